@@ -1,0 +1,40 @@
+import type { SourceId, SourceReport } from '@/models/data-source';
+
+import type { Snapshot, Source } from './source';
+
+/** The input of a build: at most one snapshot a source, and the fetches that failed. */
+export class SnapshotSet {
+  private readonly snapshots = new Map<SourceId, Snapshot<unknown>>();
+  private readonly fetchErrors = new Map<SourceId, string>();
+
+  setSnapshot<Row>(source: Source<Row>, snapshot: Snapshot<Row>): void {
+    this.snapshots.set(source.id, snapshot);
+    this.fetchErrors.delete(source.id);
+  }
+
+  setFetchError(sourceId: SourceId, message: string): void {
+    this.fetchErrors.set(sourceId, message);
+  }
+
+  /** Null when the source was never supplied. */
+  getSnapshot<Row>(source: Source<Row>): Snapshot<Row> | null {
+    // setSnapshot ties each id to its source's row type.
+    return (this.snapshots.get(source.id) as Snapshot<Row> | undefined) ?? null;
+  }
+
+  getRows<Row>(source: Source<Row>): Row[] {
+    return this.getSnapshot(source)?.rows ?? [];
+  }
+
+  getReport(sourceId: SourceId): SourceReport {
+    const snapshot = this.snapshots.get(sourceId);
+    return {
+      id: sourceId,
+      dataDate: snapshot?.dataDate ?? null,
+      readCount: snapshot?.readCount ?? 0,
+      keptCount: snapshot?.rows.length ?? 0,
+      rejectedCount: snapshot?.rejections.length ?? 0,
+      fetchError: this.fetchErrors.get(sourceId) ?? null,
+    };
+  }
+}

@@ -1,0 +1,46 @@
+import type { z } from 'zod';
+
+import type { CalendarDate } from '@/models/calendar-date';
+import type { SourceId } from '@/models/data-source';
+
+import type { SnapshotSet } from './snapshot-set';
+
+/** The rows that a reader kept from one source. The fetch step stores it as the last good copy. */
+export interface Snapshot<Row> {
+  /** The provider's own date for the data, or the day of the download where it gives none. */
+  dataDate: CalendarDate;
+  rows: Row[];
+  /** All input rows, including those out of scope and those rejected. */
+  readCount: number;
+  /** One message for each malformed row, naming the row and the cause. */
+  rejections: string[];
+}
+
+export interface FetchOptions {
+  actionDatesFile: string;
+  /** Maximum number of EU label PDFs to download in one run. */
+  labelBudget: number;
+  /** Maximum number of Union Register product pages to download in one run. */
+  registerPageBudget: number;
+}
+
+export interface FetchContext extends FetchOptions {
+  today: CalendarDate;
+  /** The last good copy of every source, updated as each fetch succeeds. */
+  snapshots: SnapshotSet;
+  /** Follows the app's request policy, and rejects with its `RequestError`. */
+  downloadBytes(url: string): Promise<Uint8Array>;
+  sleep(milliseconds: number): Promise<void>;
+  reportProgress(message: string): void;
+  /** Stores a partial result, so that an interrupted long fetch resumes from it. */
+  saveCheckpoint<Row>(source: Source<Row>, snapshot: Snapshot<Row>): Promise<void>;
+}
+
+export interface Source<Row> {
+  id: SourceId;
+  rowSchema: z.ZodType<Row>;
+  /** A cumulative source is refused when it loses a tenth of its rows. */
+  isCumulative: boolean;
+  /** Rejects on an unknown layout or an error page, which keeps the last good copy. */
+  fetchSnapshot(context: FetchContext): Promise<Snapshot<Row>>;
+}

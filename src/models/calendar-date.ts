@@ -1,0 +1,40 @@
+import moment from 'moment';
+import { z } from 'zod';
+
+const ISO_FORMAT = 'YYYY-MM-DD';
+
+/** A regulatory date is a `YYYY-MM-DD` day, identical in every time zone. It sorts as a string. */
+export const calendarDateSchema = z.iso.date();
+export type CalendarDate = z.infer<typeof calendarDateSchema>;
+
+/** Returns null unless `text` matches one of the moment `formats` exactly. */
+export function parseCalendarDate(text: string, formats: string | string[]): CalendarDate | null {
+  const parsed = moment.utc(text.trim(), formats, true);
+  return parsed.isValid() ? parsed.format(ISO_FORMAT) : null;
+}
+
+/** The day that the device's own clock shows at `instant`. */
+export function getLocalDate(instant: Date): CalendarDate {
+  return moment(instant).format(ISO_FORMAT);
+}
+
+export function getUtcDate(instant: Date): CalendarDate {
+  return moment.utc(instant).format(ISO_FORMAT);
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return moment.utc(date, ISO_FORMAT).add(dayCount, 'days').format(ISO_FORMAT);
+}
+
+/** Negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return moment.utc(endDate, ISO_FORMAT).diff(moment.utc(startDate, ISO_FORMAT), 'days');
+}
+
+export function formatDate(date: CalendarDate): string {
+  return moment.utc(date, ISO_FORMAT).format('D MMM YYYY');
+}
+
+export function formatMonth(date: CalendarDate): string {
+  return moment.utc(date, ISO_FORMAT).format('MMMM YYYY');
+}

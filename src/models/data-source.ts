@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import { calendarDateSchema, countDaysBetween, type CalendarDate } from './calendar-date';
+
+export const sourceIdSchema = z.enum([
+  'ema-medicines',
+  'union-register',
+  'union-register-pages',
+  'critical-medicines',
+  'eu-labels',
+  'drugs-fda',
+  'purple-book',
+  'novel-approvals',
+  'novel-compilation',
+  'press-releases',
+  'action-dates',
+  'cell-gene-products',
+  'companion-diagnostics',
+  'us-labels',
+]);
+export type SourceId = z.infer<typeof sourceIdSchema>;
+
+interface DataSource {
+  title: string;
+  credit: string;
+  /** Data older than this has missed several of the provider's usual updates. */
+  staleAfterDays: number;
+}
+
+const EMA = 'European Medicines Agency';
+const COMMISSION = 'European Commission (CC BY 4.0)';
+const FDA = 'US Food and Drug Administration';
+const OPEN_FDA = `${FDA}, through openFDA`;
+
+export const DATA_SOURCES: Record<SourceId, DataSource> = {
+  'ema-medicines': { title: 'EMA medicines table', credit: EMA, staleAfterDays: 7 },
+  'union-register': { title: 'Union Register', credit: COMMISSION, staleAfterDays: 14 },
+  'union-register-pages': {
+    title: 'Union Register product pages',
+    credit: COMMISSION,
+    staleAfterDays: 30,
+  },
+  'critical-medicines': {
+    title: 'Union list of critical medicines',
+    credit: EMA,
+    staleAfterDays: 550,
+  },
+  'eu-labels': { title: 'EU product information', credit: EMA, staleAfterDays: 30 },
+  'drugs-fda': { title: 'Drugs@FDA', credit: OPEN_FDA, staleAfterDays: 14 },
+  'purple-book': { title: 'Purple Book', credit: FDA, staleAfterDays: 90 },
+  'novel-approvals': { title: 'FDA novel drug approvals', credit: FDA, staleAfterDays: 60 },
+  'novel-compilation': {
+    title: 'FDA compilation of novel drugs',
+    credit: FDA,
+    staleAfterDays: 730,
+  },
+  'press-releases': { title: 'FDA press releases', credit: FDA, staleAfterDays: 30 },
+  'action-dates': { title: 'US action dates', credit: 'Company announcements', staleAfterDays: 45 },
+  'cell-gene-products': {
+    title: 'FDA cellular and gene therapy products',
+    credit: FDA,
+    staleAfterDays: 270,
+  },
+  'companion-diagnostics': { title: 'FDA companion diagnostics', credit: FDA, staleAfterDays: 270 },
+  'us-labels': { title: 'US prescribing information', credit: OPEN_FDA, staleAfterDays: 30 },
+};
+
+export const sourceReportSchema = z.object({
+  id: sourceIdSchema,
+  /** Null when the source was never supplied. */
+  dataDate: calendarDateSchema.nullable(),
+  readCount: z.int(),
+  keptCount: z.int(),
+  rejectedCount: z.int(),
+  /** Why the latest fetch failed; the counts then describe the last good copy. */
+  fetchError: z.string().nullable(),
+});
+export type SourceReport = z.infer<typeof sourceReportSchema>;
+
+export type SourceState = 'current' | 'stale' | 'failed' | 'missing';
+
+export function getSourceState(report: SourceReport, today: CalendarDate): SourceState {
+  if (report.dataDate === null) return 'missing';
+  if (report.fetchError !== null) return 'failed';
+  const ageInDays = countDaysBetween(report.dataDate, today);
+  return ageInDays > DATA_SOURCES[report.id].staleAfterDays ? 'stale' : 'current';
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '../calendar-date';
+import { passageSchema } from '../glance/passage';
+import { regionSchema } from '../region';
+
+export const dosingBlockSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('text'), text: z.string() }),
+  z.object({
+    kind: z.literal('table'),
+    caption: z.string().nullable(),
+    /** A cell that spans rows is repeated in each, so every row fills the table's width. */
+    rows: z.array(
+      z.array(z.object({ text: z.string(), columnSpan: z.int(), isHeader: z.boolean() })),
+    ),
+  }),
+  // A table whose cells are unknown. Run-on text would scramble doses, so the app links to the label.
+  z.object({ kind: z.literal('omittedTable'), caption: z.string().nullable() }),
+]);
+export type DosingBlock = z.infer<typeof dosingBlockSchema>;
+
+export const indicationSchema = z.object({
+  text: z.string(),
+  passages: z.array(passageSchema),
+  /** The ages that the whole text covers, normalised, such as `≥12 years`. */
+  ageLimit: z.string().nullable(),
+});
+export type Indication = z.infer<typeof indicationSchema>;
+
+export interface Presentation {
+  /** Strengths and dose form as the label names them; null when unknown. */
+  form: string | null;
+  indication: Indication;
+  /** Dosing is long and starts folded, so it is loaded separately by this id. */
+  dosingId: number | null;
+  retrievedDate: string;
+  sourceUrl: string;
+}
+
+const datedWordingSchema = z.object({ wording: z.string(), date: calendarDateSchema });
+
+export const labelSummarySchema = z.object({
+  region: regionSchema,
+  /** `table` when no label is held and the text is that of EMA's medicines table. */
+  origin: z.enum(['label', 'table']),
+  mayHaveOtherPresentations: z.boolean(),
+  /** The ages that all presentations cover together. */
+  ageLimit: z.string().nullable(),
+  ageMismatch: z.object({ table: datedWordingSchema, label: datedWordingSchema }).nullable(),
+});
+export type LabelSummary = z.infer<typeof labelSummarySchema>;
+
+/** The label of one regional record. */
+export interface Label extends LabelSummary {
+  presentations: Presentation[];
+}

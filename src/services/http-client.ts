@@ -1,0 +1,137 @@
+import { RequestError } from './request-error';
+
+const TIMEOUT_MILLISECONDS = 15_000;
+const BACKOFF_MILLISECONDS = [2_000, 4_000, 8_000];
+const TOO_MANY_REQUESTS = 429;
+
+interface DownloadOptions {
+  maxByteCount?: number;
+  onProgress?: (receivedByteCount: number) => void;
+}
+
+/** The one request policy: a 15 s timeout, and backoff on HTTP 429. Rejects with `RequestError`. */
+export interface HttpClient {
+  getText(url: string): Promise<string>;
+  getJson(url: string): Promise<unknown>;
+  /** For large files: the timeout restarts with each chunk. */
+  getBytes(url: string, options?: DownloadOptions): Promise<Uint8Array<ArrayBuffer>>;
+}
+
+type Fetch = (url: string, init: { signal: AbortSignal; credentials: 'omit' }) => Promise<Response>;
+type BodyReader<Body> = (response: Response, restartTimeout: () => void) => Promise<Body>;
+
+export function sleep(milliseconds: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, milliseconds));
+}
+
+export function createHttpClient(fetchResponse: Fetch): HttpClient {
+  async function sendOnce<Body>(url: string, readBody: BodyReader<Body>): Promise<Body> {
+    const { hostname } = new URL(url);
+    const controller = new AbortController();
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    const restartTimeout = (): void => {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(() => controller.abort(), TIMEOUT_MILLISECONDS);
+    };
+
+    restartTimeout();
+    try {
+      const response = await fetchResponse(url, { signal: controller.signal, credentials: 'omit' });
+      if (!response.ok) throw createStatusError(hostname, response.status, await response.text());
+      return await readBody(response, restartTimeout);
+    } catch (error) {
+      if (error instanceof RequestError) throw error;
+      throw controller.signal.aborted
+        ? new RequestError('timeout', `${hostname} did not answer within 15 seconds.`)
+        : new RequestError(
+            'unreachable',
+            `${hostname} could not be reached, or the connection was cut off.`,
+          );
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  }
+
+  async function sendWithBackoff<Body>(url: string, readBody: BodyReader<Body>): Promise<Body> {
+    for (const delay of BACKOFF_MILLISECONDS) {
+      try {
+        return await sendOnce(url, readBody);
+      } catch (error) {
+        if (!(error instanceof RequestError && error.failure === 'rateLimited')) throw error;
+        await sleep(delay);
+      }
+    }
+    return sendOnce(url, readBody);
+  }
+
+  const getText = (url: string): Promise<string> =>
+    sendWithBackoff(url, (response) => response.text());
+
+  return {
+    getText,
+    getJson: async (url) => parseJsonBody(url, await getText(url)),
+    getBytes: (url, options = {}) =>
+      sendWithBackoff(url, (response, restartTimeout) =>
+        readBytes(response, restartTimeout, options),
+      ),
+  };
+}
+
+function createStatusError(hostname: string, status: number, body: string): RequestError {
+  return status === TOO_MANY_REQUESTS
+    ? new RequestError('rateLimited', `${hostname} has had too many requests. Try again later.`, {
+        status,
+        body,
+      })
+    : new RequestError('httpStatus', `${hostname} answered with error ${status}.`, {
+        status,
+        body,
+      });
+}
+
+function parseJsonBody(url: string, body: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    throw new RequestError(
+      'invalidBody',
+      `${new URL(url).hostname} sent a reply that is not JSON.`,
+    );
+  }
+}
+
+async function readBytes(
+  response: Response,
+  restartTimeout: () => void,
+  { maxByteCount = Infinity, onProgress }: DownloadOptions,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const reader = response.body?.getReader();
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  while (reader) {
+    restartTimeout();
+    const { done, value } = await reader.read();
+    if (done) break;
+    byteCount += value.length;
+    if (byteCount > maxByteCount) {
+      await reader.cancel();
+      throw new RequestError(
+        'tooLarge',
+        `The download is larger than the expected ${maxByteCount} bytes.`,
+      );
+    }
+    chunks.push(value);
+    onProgress?.(byteCount);
+  }
+  return concatenateChunks(chunks, byteCount);
+}
+
+function concatenateChunks(chunks: Uint8Array[], byteCount: number): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(byteCount);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}

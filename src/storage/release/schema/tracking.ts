@@ -1,0 +1,92 @@
+import { desc } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+// JSON columns are untyped on purpose: repositories parse them with the models' zod schemas.
+
+export const releaseMetadata = sqliteTable('release_metadata', {
+  metadata: text('metadata', { mode: 'json' }).notNull(),
+});
+
+export const medicines = sqliteTable(
+  'medicines',
+  {
+    id: text('id').primaryKey(),
+    sortName: text('sort_name').notNull(),
+    searchText: text('search_text').notNull(),
+  },
+  (table) => [index('medicines_search').on(table.sortName, table.id, table.searchText)],
+);
+
+export const aliases = sqliteTable(
+  'aliases',
+  {
+    alias: text('alias').primaryKey(),
+    medicineId: text('medicine_id').notNull(),
+  },
+  (table) => [index('aliases_medicine').on(table.medicineId)],
+);
+
+export const usRecords = sqliteTable(
+  'us_records',
+  {
+    key: text('key').primaryKey(),
+    medicineId: text('medicine_id').notNull().unique(),
+    status: text('status').notNull(),
+    statusDate: text('status_date'),
+    sortName: text('sort_name').notNull(),
+    searchText: text('search_text').notNull(),
+    isNovel: integer('is_novel', { mode: 'boolean' }).notNull(),
+    isNewUse: integer('is_new_use', { mode: 'boolean' }).notNull(),
+    isCellGeneTherapy: integer('is_cell_gene_therapy', { mode: 'boolean' }).notNull(),
+    hasOpenActionDate: integer('has_open_action_date', { mode: 'boolean' }).notNull(),
+    record: text('record', { mode: 'json' }).notNull(),
+  },
+  (table) => [
+    // Covers the list's order, filters and search, so only the rows of a page are read.
+    index('us_records_list').on(
+      desc(table.statusDate),
+      table.sortName,
+      table.key,
+      table.status,
+      table.isNovel,
+      table.isNewUse,
+      table.isCellGeneTherapy,
+      table.searchText,
+    ),
+    index('us_records_upcoming').on(table.hasOpenActionDate),
+  ],
+);
+
+export const euRecords = sqliteTable(
+  'eu_records',
+  {
+    key: text('key').primaryKey(),
+    medicineId: text('medicine_id').notNull().unique(),
+    status: text('status').notNull(),
+    statusDate: text('status_date'),
+    sortName: text('sort_name').notNull(),
+    searchText: text('search_text').notNull(),
+    isOrphan: integer('is_orphan', { mode: 'boolean' }).notNull(),
+    isPrime: integer('is_prime', { mode: 'boolean' }).notNull(),
+    isAtmp: integer('is_atmp', { mode: 'boolean' }).notNull(),
+    isGeneric: integer('is_generic', { mode: 'boolean' }).notNull(),
+    isDrugDevice: integer('is_drug_device', { mode: 'boolean' }),
+    isConfirmedInRegister: integer('is_confirmed_in_register', { mode: 'boolean' }),
+    record: text('record', { mode: 'json' }).notNull(),
+  },
+  (table) => [
+    index('eu_records_list').on(
+      desc(table.statusDate),
+      table.sortName,
+      table.key,
+      table.status,
+      table.isOrphan,
+      table.isPrime,
+      table.isAtmp,
+      table.isGeneric,
+      table.isDrugDevice,
+      table.isConfirmedInRegister,
+      table.searchText,
+    ),
+  ],
+);
