@@ -1,0 +1,27 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const molecularProfiles = sqliteTable('molecular_profiles', {
+  recordKey: text('record_key').primaryKey(),
+  profile: text('profile', { mode: 'json' }).notNull(),
+});
+
+/** Maps the key of each name and synonym to the label that it finds. */
+export const molecularNames = sqliteTable(
+  'molecular_names',
+  {
+    searchKey: text('search_key').notNull(),
+    label: text('label').notNull(),
+  },
+  (table) => [index('molecular_names_search').on(table.searchKey, table.label)],
+);
+
+/** The targets and biomarkers of authorised medicines. */
+export const molecularMatches = sqliteTable(
+  'molecular_matches',
+  {
+    label: text('label').notNull(),
+    kind: text('kind', { enum: ['target', 'biomarker'] }).notNull(),
+    medicineId: text('medicine_id').notNull(),
+  },
+  (table) => [index('molecular_matches_label').on(table.label)],
+);
