@@ -1,0 +1,103 @@
+import groupBy from 'lodash/groupBy';
+import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import { z } from 'zod';
+
+import { calendarDateSchema, type CalendarDate } from '../calendar-date';
+import { collapseWhitespace } from '../text-folding';
+
+/** An approved NDA, BLA or ANDA. Names are as FDA writes them, usually in capitals. */
+export const drugsFdaApplicationSchema = z.object({
+  applicationNumber: z.string().regex(/^(?:NDA|BLA|ANDA)\d{6}$/),
+  company: z.string(),
+  /** Null when FDA lists no original submission. */
+  approvalDate: calendarDateSchema.nullable(),
+  efficacySupplementDates: z.array(calendarDateSchema),
+  /** One for each name and ingredient, in FDA's product order: the original product is first. */
+  products: z.array(
+    z.object({ name: z.string(), ingredient: z.string(), isDiscontinued: z.boolean() }),
+  ),
+});
+export type DrugsFdaApplication = z.infer<typeof drugsFdaApplicationSchema>;
+
+const submissionSchema = z.object({
+  submission_type: z.string(),
+  submission_status: z.string().nullish(),
+  submission_status_date: z.string().nullish(),
+  submission_class_code: z.string().nullish(),
+});
+type Submission = z.infer<typeof submissionSchema>;
+
+const productSchema = z.object({
+  product_number: z.string().nullish(),
+  brand_name: z.string().nullish(),
+  active_ingredients: z.array(z.object({ name: z.string() })).nullish(),
+  marketing_status: z.string().nullish(),
+});
+type Product = z.infer<typeof productSchema>;
+
+const openFdaResultSchema = z.object({
+  application_number: z.string(),
+  sponsor_name: z.string(),
+  submissions: z.array(submissionSchema).default([]),
+  products: z.array(productSchema).default([]),
+});
+
+const TENTATIVE_MARKETING_STATUS = 'None (Tentative Approval)';
+
+function listApprovalDates(submissions: Submission[]): CalendarDate[] {
+  const dates = submissions.flatMap(({ submission_status, submission_status_date }) =>
+    submission_status === 'AP' && submission_status_date
+      ? submission_status_date.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
+      : [],
+  );
+  return uniq(dates).sort();
+}
+
+function summariseProducts(products: Product[]): DrugsFdaApplication['products'] {
+  const strengths = sortBy(products, 'product_number')
+    .filter((product) => product.marketing_status !== TENTATIVE_MARKETING_STATUS)
+    .map((product) => {
+      const ingredientNames = (product.active_ingredients ?? []).map(({ name }) => name);
+      const ingredient = uniq(ingredientNames.map(collapseWhitespace)).join('; ');
+      return {
+        name: collapseWhitespace(product.brand_name ?? '') || ingredient,
+        ingredient,
+        isDiscontinued: product.marketing_status === 'Discontinued',
+      };
+    })
+    .filter((product) => product.name !== '');
+  const groups = groupBy(strengths, ({ name, ingredient }) => `${name}|${ingredient}`);
+  return Object.values(groups).flatMap((group) => sortBy(group, 'isDiscontinued').slice(0, 1));
+}
+
+/**
+ * Reads one result of openFDA's drug/drugsfda, from the API or the bulk file. Returns null for an
+ * application that has only tentative approvals or names no product, and throws if it is malformed.
+ */
+export function parseDrugsFdaApplication(openFdaResult: unknown): DrugsFdaApplication | null {
+  const result = openFdaResultSchema.parse(openFdaResult);
+  const originals = result.submissions.filter(({ submission_type }) => submission_type === 'ORIG');
+  const isApproved = originals.some(({ submission_status }) => submission_status === 'AP');
+  const products = summariseProducts(result.products);
+  if ((originals.length > 0 && !isApproved) || products.length === 0) return null;
+
+  const efficacySupplements = result.submissions.filter(
+    ({ submission_type, submission_class_code }) =>
+      submission_type === 'SUPPL' && submission_class_code === 'EFFICACY',
+  );
+  return drugsFdaApplicationSchema.parse({
+    applicationNumber: result.application_number
+      .trim()
+      .replace(/\d+$/, (digits) => digits.padStart(6, '0')),
+    company: collapseWhitespace(result.sponsor_name),
+    approvalDate: min(listApprovalDates(originals)) ?? null,
+    efficacySupplementDates: listApprovalDates(efficacySupplements),
+    products,
+  });
+}
+
+export function isGenericApplication({ applicationNumber }: DrugsFdaApplication): boolean {
+  return applicationNumber.startsWith('ANDA');
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '../calendar-date';
+
+const applicationNumberSchema = z.string().regex(/^(?:NDA|BLA)\d{6}$/);
+
+/** One presentation of a licensed biologic. */
+export const purpleBookRowSchema = z.object({
+  applicationNumber: applicationNumberSchema,
+  /** Null for an unbranded product. */
+  name: z.string().nullable(),
+  ingredient: z.string().min(1),
+  company: z.string(),
+  /** The day this presentation was approved; null where FDA gives none or a placeholder. */
+  approvalDate: calendarDateSchema.nullable(),
+  /** False when a supplement added the presentation. */
+  isOriginal: z.boolean(),
+  isBiosimilar: z.boolean(),
+  status: z.enum(['approved', 'discontinued', 'revoked']),
+});
+export type PurpleBookRow = z.infer<typeof purpleBookRowSchema>;
+
+/** A row of a yearly novel-approvals table, or a press release that names an approved medicine. */
+export const announcementSchema = z.object({
+  name: z.string().min(1),
+  ingredient: z.string(),
+  date: calendarDateSchema,
+  /** The approved use, or the press release's title. */
+  summary: z.string(),
+  sourceUrl: z.string(),
+});
+export type Announcement = z.infer<typeof announcementSchema>;
+
+/** A novel drug in FDA's compilation of approvals since 1985. */
+export const compilationRowSchema = z.object({
+  applicationNumbers: z.array(applicationNumberSchema).min(1),
+  name: z.string().min(1),
+  ingredient: z.string().min(1),
+  company: z.string(),
+  approvalDate: calendarDateSchema,
+});
+export type CompilationRow = z.infer<typeof compilationRowSchema>;
+
+/** An entry of FDA's list of approved cellular and gene therapy products. */
+export const cellGeneProductSchema = z.object({
+  /** Null for an unbranded product. */
+  name: z.string().nullable(),
+  ingredient: z.string().min(1),
+  company: z.string(),
+  sourceUrl: z.string(),
+});
+export type CellGeneProduct = z.infer<typeof cellGeneProductSchema>;
