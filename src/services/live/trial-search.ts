@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
+import { LIVE_PAGE_SIZE, type LivePage } from '@/models/live/live-page';
+import type { TrialStatus } from '@/models/live/trial';
+
+import type { HttpClient } from '../http-client';
+import { RequestError } from '../request-error';
+import { TRIAL_FIELDS, trialWireSchema } from './trial-records';
+import { parseRecords } from './wire-format';
+
+const PROVIDER_NAME = 'ClinicalTrials.gov';
+// The registry refuses NCT00000000 as an id.
+const NCT_ID = /^NCT(?!0{8})\d{8}$/i;
+
+interface TrialRequest {
+  words: string[];
+  status: TrialStatus | null;
+  cursor: string | null;
+}
+
+const studiesReplySchema = z.object({
+  studies: z.array(z.unknown()),
+  nextPageToken: z.string().optional(),
+  totalCount: z.number().optional(),
+});
+
+const versionReplySchema = z.object({ dataTimestamp: z.string() });
+
+export async function searchTrials(
+  httpClient: Pick<HttpClient, 'getJson'>,
+  baseUrl: string,
+  request: TrialRequest,
+): Promise<LivePage> {
+  const [body, dataDate] = await Promise.all([
+    httpClient.getJson(`${baseUrl}/studies?${buildParameters(request)}`),
+    request.cursor === null ? fetchDataDate(httpClient, baseUrl) : null,
+  ]);
+  const reply = studiesReplySchema.safeParse(body);
+  if (!reply.success) {
+    throw new RequestError('invalidBody', `${PROVIDER_NAME} sent a reply in an unknown format.`);
+  }
+  return {
+    records: parseRecords(reply.data.studies, trialWireSchema, PROVIDER_NAME),
+    nextCursor: reply.data.nextPageToken ?? null,
+    totalCount: reply.data.totalCount ?? null,
+    dataDate,
+  };
+}
+
+function buildParameters({ words, status, cursor }: TrialRequest): URLSearchParams {
+  const parameters = new URLSearchParams({
+    ...buildTermParameter(words),
+    'filter.advanced': 'AREA[Phase](PHASE3 OR PHASE4)',
+    fields: TRIAL_FIELDS.join(','),
+    sort: 'LastUpdatePostDate:desc',
+    pageSize: String(LIVE_PAGE_SIZE),
+    countTotal: 'true',
+  });
+  if (status) parameters.set('filter.overallStatus', status);
+  if (cursor) parameters.set('pageToken', cursor);
+  return parameters;
+}
+
+function buildTermParameter(words: string[]): Record<string, string> {
+  if (words.length === 0) return {};
+  // A `query.term` of ids alone makes the registry ignore the phase and status filters.
+  if (words.every((word) => NCT_ID.test(word))) {
+    return { 'filter.ids': words.join(',').toUpperCase() };
+  }
+  return { 'query.term': words.map((word) => `"${word}"`).join(' AND ') };
+}
+
+/** Null when the request fails: the studies are worth showing without their date. */
+async function fetchDataDate(
+  httpClient: Pick<HttpClient, 'getJson'>,
+  baseUrl: string,
+): Promise<CalendarDate | null> {
+  try {
+    const reply = versionReplySchema.parse(await httpClient.getJson(`${baseUrl}/version`));
+    const [date] = reply.dataTimestamp.split('T');
+    return calendarDateSchema.parse(date);
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { parseCalendarDate } from '@/models/calendar-date';
+import type { LiveRecord } from '@/models/live/live-record';
+import { collapseWhitespace } from '@/models/text-folding';
+
+import { RequestError } from '../request-error';
+
+// FDA's trade mark signs and dashes arrive as control characters.
+const CONTROL_CHARACTERS = /\p{Cc}/gu;
+const MISSING_VALUES = ['', 'N/A', 'Unknown'];
+
+export const requiredTextSchema = z
+  .string()
+  .transform((text) => collapseWhitespace(text.replace(CONTROL_CHARACTERS, ' ')))
+  .refine((text) => !MISSING_VALUES.includes(text));
+
+export const requiredDateSchema = z
+  .string()
+  .transform((text) => parseCalendarDate(text, ['YYYY-MM-DD', 'YYYYMMDD']))
+  .pipe(z.string());
+
+export const optionalTextSchema = requiredTextSchema.nullable().catch(null);
+export const optionalDateSchema = requiredDateSchema.nullable().catch(null);
+
+/** Converts a provider's record; the output is null for a valid record that is out of scope. */
+export type WireSchema = z.ZodType<LiveRecord | null>;
+
+/**
+ * Skips invalid records. Several records of which none is valid mean that the format has changed,
+ * which must not read as "no results".
+ */
+export function parseRecords(
+  wireRecords: unknown[],
+  wireSchema: WireSchema,
+  providerName: string,
+): LiveRecord[] {
+  const results = wireRecords.map((wireRecord) => wireSchema.safeParse(wireRecord));
+  if (results.length > 1 && results.every((result) => !result.success)) {
+    throw new RequestError('invalidBody', `${providerName} sent records in an unknown format.`);
+  }
+  return results.flatMap((result) => result.data ?? []);
+}
