@@ -1,0 +1,38 @@
+import type { Term } from '../term';
+
+export const KIDNEY_AND_URINARY_TERMS: Term[] = [
+  { label: 'Chronic kidney disease', synonyms: ['chronic renal disease'], abbreviations: ['CKD'] },
+  { label: 'Chronic renal failure', synonyms: ['chronic kidney failure'] },
+  { label: 'Chronic renal insufficiency' },
+  {
+    label: 'End-stage kidney disease',
+    synonyms: ['end-stage renal disease'],
+    abbreviations: ['ESRD', 'ESKD'],
+  },
+  { label: 'Acute kidney injury', synonyms: ['acute renal failure'] },
+  { label: 'Diabetic nephropathy', synonyms: ['diabetic kidney disease'] },
+  { label: 'IgA nephropathy', synonyms: ['immunoglobulin A nephropathy'], abbreviations: ['IgAN'] },
+  { label: 'Lupus nephritis' },
+  { label: 'C3 glomerulopathy', synonyms: ['complement 3 glomerulopathy'], abbreviations: ['C3G'] },
+  { label: 'Immune-complex membranoproliferative glomerulonephritis', abbreviations: ['IC-MPGN'] },
+  { label: 'Focal segmental glomerulosclerosis', abbreviations: ['FSGS'] },
+  { label: 'Nephrotic syndrome' },
+  { label: 'Autosomal dominant polycystic kidney disease', abbreviations: ['ADPKD'] },
+  { label: 'Distal renal tubular acidosis', abbreviations: ['dRTA'] },
+  { label: 'Kidney stones', synonyms: ['nephrolithiasis'] },
+  { label: 'Overactive bladder', abbreviations: ['OAB'] },
+  { label: 'Neurogenic detrusor overactivity', abbreviations: ['NDO'] },
+  { label: 'Urinary incontinence' },
+  { label: 'Stress urinary incontinence' },
+  { label: 'Urinary retention' },
+  { label: 'Nocturia' },
+  { label: 'Nocturnal enuresis' },
+  { label: 'Interstitial cystitis' },
+  { label: 'Bladder pain syndrome' },
+  { label: 'Vesicoureteral reflux' },
+  {
+    label: 'Benign prostatic hyperplasia',
+    synonyms: ['benign prostatic hypertrophy'],
+    abbreviations: ['BPH'],
+  },
+];

@@ -1,0 +1,30 @@
+import type { Term } from '../term';
+
+export const PAIN_AND_POISONING_TERMS: Term[] = [
+  { label: 'Pain' },
+  { label: 'Acute pain' },
+  { label: 'Chronic pain' },
+  { label: 'Breakthrough pain' },
+  { label: 'Postoperative pain', synonyms: ['post-operative pain', 'postsurgical pain'] },
+  { label: 'Neuropathic pain' },
+  {
+    label: 'Postherpetic neuralgia',
+    synonyms: ['post-herpetic neuralgia'],
+    abbreviations: ['PHN'],
+  },
+  { label: 'Trigeminal neuralgia' },
+  { label: 'Fever' },
+  { label: 'Opioid overdose' },
+  { label: 'Paracetamol overdose', synonyms: ['acetaminophen overdose'] },
+  { label: 'Cyanide poisoning' },
+  { label: 'Lead poisoning' },
+  { label: 'Methanol poisoning' },
+  { label: 'Ethylene glycol poisoning' },
+  { label: 'Methotrexate toxicity' },
+  { label: 'Extravasation' },
+  { label: 'Envenomation' },
+  { label: 'Acute radiation syndrome' },
+  { label: 'Malignant hyperthermia' },
+  { label: 'Tumour lysis syndrome' },
+  { label: 'Anticoagulation reversal', synonyms: ['reversal of anticoagulation'] },
+];
