@@ -27,6 +27,7 @@ export const IMMUNE_TERMS: Term[] = [
     synonyms: ['activated phosphoinositide 3-kinase delta syndrome'],
     abbreviations: ['APDS'],
   },
+  { label: 'CHAPLE disease', synonyms: ['CD55-deficient protein-losing enteropathy'] },
   { label: 'Congenital athymia' },
   { label: 'Cryopyrin-associated periodic syndromes' },
   { label: 'Muckle-Wells syndrome', abbreviations: ['MWS'] },
@@ -65,8 +66,15 @@ export const IMMUNE_TERMS: Term[] = [
   { label: 'Sarcoidosis' },
   { label: "Behçet's disease" },
   { label: 'Kawasaki disease' },
-  { label: 'Giant cell arteritis', abbreviations: ['GCA'] },
-  { label: 'ANCA-associated vasculitis' },
+  { label: 'Giant cell arteritis', synonyms: ['temporal arteritis'], abbreviations: ['GCA'] },
+  { label: 'Polyarteritis nodosa' },
+  {
+    label: 'ANCA-associated vasculitis',
+    synonyms: [
+      'anti-neutrophil cytoplasmic autoantibody-associated vasculitis',
+      'anti-neutrophil cytoplasmic antibody-associated vasculitis',
+    ],
+  },
   { label: 'Granulomatosis with polyangiitis', synonyms: ["Wegener's granulomatosis"] },
   {
     label: 'Eosinophilic granulomatosis with polyangiitis',
@@ -77,6 +85,7 @@ export const IMMUNE_TERMS: Term[] = [
   { label: 'Anaphylaxis' },
   { label: 'Allergic reactions' },
   { label: 'Food allergy' },
+  { label: 'Penicillin allergy', synonyms: ['penicillin hypersensitivity'] },
   { label: 'Peanut allergy' },
   { label: 'House dust mite allergy' },
   {

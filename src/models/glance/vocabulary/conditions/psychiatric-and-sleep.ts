@@ -1,9 +1,9 @@
 import type { Term } from '../term';
 
 export const PSYCHIATRIC_AND_SLEEP_TERMS: Term[] = [
-  { label: 'Schizophrenia' },
+  { label: 'Schizophrenia', synonyms: ['schizophrenic'] },
   { label: 'Schizoaffective disorder' },
-  { label: 'Psychosis' },
+  { label: 'Psychosis', synonyms: ['psychotic disorder'] },
   { label: 'Bipolar disorder' },
   { label: 'Bipolar I disorder' },
   { label: 'Bipolar II disorder' },
@@ -34,13 +34,18 @@ export const PSYCHIATRIC_AND_SLEEP_TERMS: Term[] = [
   { label: 'Autism spectrum disorder', synonyms: ['autism', 'autistic disorder'] },
   { label: 'Agitation' },
   { label: 'Bulimia nervosa' },
+  { label: 'Anorexia nervosa' },
   { label: 'Binge eating disorder' },
-  { label: 'Opioid dependence', synonyms: ['opioid drug dependence', 'opioid addiction'] },
+  {
+    label: 'Opioid dependence',
+    synonyms: ['opioid drug dependence', 'opioid addiction', 'opiate dependence'],
+  },
   { label: 'Opioid use disorder' },
   { label: 'Opioid withdrawal' },
   { label: 'Alcohol dependence' },
   { label: 'Alcohol withdrawal' },
   { label: 'Smoking cessation' },
+  { label: 'Nicotine dependence', synonyms: ['tobacco dependence'] },
   { label: 'Hypoactive sexual desire disorder', abbreviations: ['HSDD'] },
   { label: 'Insomnia' },
   { label: 'Narcolepsy' },

@@ -14,6 +14,7 @@ export const RARE_INHERITED_TERMS: Term[] = [
   },
   { label: 'Transthyretin amyloid cardiomyopathy', abbreviations: ['ATTR-CM'] },
   { label: 'Hereditary angioedema', abbreviations: ['HAE'] },
+  { label: 'C1 esterase inhibitor deficiency', synonyms: ['C1 inhibitor deficiency'] },
   {
     label: 'Alpha-1 antitrypsin deficiency',
     synonyms: ['alpha1-antitrypsin deficiency', 'alpha1-proteinase inhibitor deficiency'],

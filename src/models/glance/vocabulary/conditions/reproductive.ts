@@ -1,11 +1,16 @@
 import type { Term } from '../term';
 
 export const REPRODUCTIVE_TERMS: Term[] = [
-  { label: 'Contraception', synonyms: ['prevention of pregnancy', 'prevent pregnancy'] },
+  {
+    label: 'Contraception',
+    synonyms: ['prevention of pregnancy', 'prevent pregnancy', 'pregnancy prevention'],
+  },
   { label: 'Emergency contraception', synonyms: ['emergency contraceptive'] },
   { label: 'Infertility' },
   { label: 'Anovulation' },
   { label: 'Ovulation induction', synonyms: ['induction of ovulation'] },
+  { label: 'Stimulation of follicular development' },
+  { label: 'Luteal support', synonyms: ['luteal phase support'] },
   { label: 'Controlled ovarian stimulation', synonyms: ['controlled ovarian hyperstimulation'] },
   {
     label: 'Assisted reproduction',
@@ -22,6 +27,8 @@ export const REPRODUCTIVE_TERMS: Term[] = [
     abbreviations: ['PCOS'],
   },
   { label: 'Endometriosis' },
+  { label: 'Endometrial hyperplasia' },
+  { label: 'Abnormal uterine bleeding' },
   { label: 'Uterine fibroids', synonyms: ['uterine leiomyoma'] },
   { label: 'Heavy menstrual bleeding', synonyms: ['menorrhagia'] },
   { label: 'Dysmenorrhoea' },
@@ -36,6 +43,8 @@ export const REPRODUCTIVE_TERMS: Term[] = [
   { label: 'Dyspareunia' },
   { label: 'Preterm birth', synonyms: ['pre-term birth'] },
   { label: 'Induction of labour', synonyms: ['labour induction'] },
+  { label: 'Cervical ripening' },
+  { label: 'Termination of pregnancy', synonyms: ['termination of intrauterine pregnancy'] },
   { label: 'Postpartum haemorrhage' },
   { label: 'Pre-eclampsia', synonyms: ['preeclampsia'] },
   { label: 'Erectile dysfunction' },

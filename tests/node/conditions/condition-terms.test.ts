@@ -1,0 +1,70 @@
+import groupBy from 'lodash/groupBy';
+
+import { createTermMatcher } from '@/models/glance/term-matcher';
+import { CONDITION_TERMS } from '@/models/glance/vocabulary/conditions';
+import { NON_CONDITION_TERMS } from '@/models/glance/vocabulary/conditions/non-conditions';
+
+const matchConditions = createTermMatcher(CONDITION_TERMS);
+
+function findLabels(text: string) {
+  return matchConditions(text).map((match) => match.term.label);
+}
+
+describe('the vocabulary of conditions', () => {
+  test('has no label twice', () => {
+    const duplicates = Object.values(groupBy(CONDITION_TERMS, 'label')).filter(
+      (terms) => terms.length > 1,
+    );
+    expect(duplicates).toEqual([]);
+  });
+
+  test('maps each wording to its own term and no other', () => {
+    const conflicts = CONDITION_TERMS.flatMap(({ label, synonyms = [], abbreviations = [] }) =>
+      [label, ...synonyms, ...abbreviations].filter(
+        (wording) => findLabels(wording).join() !== label,
+      ),
+    );
+    expect(conflicts).toEqual([]);
+  });
+
+  test('keeps the "non" prefix of a synonym in its label', () => {
+    const prefixPattern = /\bnon/i;
+    const unsignedTerms = CONDITION_TERMS.filter(
+      ({ label, synonyms = [] }) =>
+        synonyms.some((synonym) => prefixPattern.test(synonym)) && !prefixPattern.test(label),
+    );
+    expect(unsignedTerms).toEqual([]);
+  });
+
+  test('matches no ordinary word in a heading in capitals', () => {
+    expect(findLabels('ALL AIDS AS CAP CAPS HIT MASH MEN PAD PET SAD TED TRAPS WAS')).toEqual([]);
+  });
+
+  test('matches no gene symbol that doubles as the abbreviation of a disease', () => {
+    expect(findLabels('variants of DMD, NF1, PAH, TSC or VHL')).toEqual([]);
+  });
+
+  test.each([
+    ['pulmonary arterial hypertension', 'Pulmonary arterial hypertension'],
+    ['ocular hypertension', 'Ocular hypertension'],
+    ['central diabetes insipidus', 'Diabetes insipidus'],
+    ['non-small-cell lung carcinoma', 'Non-small cell lung cancer'],
+    ['non-Hodgkin’s lymphoma', 'Non-Hodgkin lymphoma'],
+    ['nonvalvular atrial fibrillation', 'Non-valvular atrial fibrillation'],
+    ['non-radiographic axial spondyloarthritis', 'Non-radiographic axial spondyloarthritis'],
+    ['non-cystic fibrosis bronchiectasis', 'Non-cystic fibrosis bronchiectasis'],
+    ['post-polycythemia vera myelofibrosis', 'Post-polycythaemia vera myelofibrosis'],
+    ['respiratory depression', 'Respiratory depression'],
+    ['yellow fever', 'Yellow fever'],
+    ['German measles', 'Rubella'],
+  ])('reads "%s" as a whole, not as the shorter term within it', (text, expectedLabel) => {
+    expect(findLabels(text)).toEqual([expectedLabel]);
+  });
+
+  test('lists a phrase as a non-condition only where a condition would match within it', () => {
+    const redundantTerms = NON_CONDITION_TERMS.filter(
+      ({ label }) => findLabels(label).length === 0,
+    );
+    expect(redundantTerms).toEqual([]);
+  });
+});
