@@ -1,0 +1,164 @@
+import he from 'he';
+import zipObject from 'lodash/zipObject';
+
+import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
+import { DATA_SOURCES } from '@/models/data-source';
+import { emaMedicineSchema, getEuRecordKey, type EmaMedicine } from '@/models/eu/ema-medicine';
+import { collapseWhitespace } from '@/models/text-folding';
+
+import { readRows, requireColumns } from '../read-rows';
+import type { Snapshot, Source } from '../source';
+import { parseDateCell, readWorkbookText } from './workbook';
+
+const TABLE_URL =
+  'https://www.ema.europa.eu/en/documents/report/medicines-output-medicines-report_en.xlsx';
+const TITLE = DATA_SOURCES['ema-medicines'].title;
+
+const COLUMNS = {
+  category: 'Category',
+  name: 'Name of medicine',
+  productNumber: 'EMA product number',
+  status: 'Medicine status',
+  opinionOutcome: 'Opinion status',
+  commonName: 'International non-proprietary name (INN) / common name',
+  activeSubstance: 'Active substance',
+  atcCodes: 'ATC code (human)',
+  indication: 'Therapeutic indication',
+  isAtmp: 'Advanced therapy',
+  isBiosimilar: 'Biosimilar',
+  isConditional: 'Conditional approval',
+  isExceptional: 'Exceptional circumstances',
+  isGeneric: 'Generic',
+  isOrphan: 'Orphan medicine',
+  isPrime: 'PRIME: priority medicine',
+  company: 'Marketing authorisation developer / applicant / holder',
+  opinionDate: 'Opinion adopted date',
+  applicationWithdrawalDate: 'Withdrawal of application date',
+  // Not "European Commission decision date", which is the latest decision of any kind.
+  authorisationDate: 'Marketing authorisation date',
+  refusalDate: 'Refusal of marketing authorisation date',
+  withdrawalDate: 'Withdrawal / expiry / revocation / lapse of marketing authorisation date',
+  suspensionDate: 'Suspension of marketing authorisation date',
+  lastUpdatedDate: 'Last updated date',
+  url: 'Medicine URL',
+};
+type Column = keyof typeof COLUMNS;
+type TableRow = Record<Column, string>;
+
+const FORMER_GENERIC_HEADER = 'Generic or hybrid';
+
+const STATUSES = new Map<string, { status: EmaMedicine['status']; endDateColumn?: Column }>([
+  ['Authorised', { status: 'authorised' }],
+  ['Opinion', { status: 'opinion' }],
+  ['Opinion under re-examination', { status: 'reexamination' }],
+  ['Refused', { status: 'refused', endDateColumn: 'refusalDate' }],
+  [
+    'Application withdrawn',
+    { status: 'applicationWithdrawn', endDateColumn: 'applicationWithdrawalDate' },
+  ],
+  [
+    'Withdrawn from rolling review',
+    { status: 'rollingReviewWithdrawn', endDateColumn: 'applicationWithdrawalDate' },
+  ],
+  ['Suspended', { status: 'suspended', endDateColumn: 'suspensionDate' }],
+  ['Withdrawn', { status: 'withdrawn', endDateColumn: 'withdrawalDate' }],
+  ['Expired', { status: 'expired', endDateColumn: 'withdrawalDate' }],
+  ['Lapsed', { status: 'lapsed', endDateColumn: 'withdrawalDate' }],
+  ['Revoked', { status: 'revoked', endDateColumn: 'withdrawalDate' }],
+]);
+
+// Levels 2 to 5. The column also holds "Not yet assigned" and mistyped codes.
+const ATC_CODE_PATTERN = /^[A-Z]\d{2}([A-Z]{1,2}|[A-Z]{2}\d{2})?$/;
+
+export const emaMedicinesSource: Source<EmaMedicine> = {
+  id: 'ema-medicines',
+  rowSchema: emaMedicineSchema,
+  isCumulative: true,
+  fetchSnapshot: async (context) => readEmaMedicines(await context.downloadBytes(TABLE_URL)),
+};
+
+export async function readEmaMedicines(bytes: Uint8Array): Promise<Snapshot<EmaMedicine>> {
+  const sheet = await readWorkbookText(bytes, TITLE);
+  const seenKeys = new Set<string>();
+  const parseHumanRow = (row: TableRow): EmaMedicine | null => {
+    if (row.category === 'Veterinary') return null;
+    const medicine = parseMedicine(row);
+    const key = getEuRecordKey(medicine.productNumber);
+    if (seenKeys.has(key)) throw new Error('an earlier row has the same product number');
+    seenKeys.add(key);
+    return medicine;
+  };
+  const result = readRows(
+    readTableRows(sheet),
+    parseHumanRow,
+    (row) => `${row.name} (${row.productNumber})`,
+  );
+  if (result.rows.length === 0) {
+    throw new Error(`${TITLE} has no readable human row: ${result.rejections[0] ?? 'it is empty'}`);
+  }
+  return { dataDate: readTableDate(sheet), ...result };
+}
+
+function readTableRows(sheet: string[][]): TableRow[] {
+  const headerIndex = sheet.findIndex((cells) => cells.includes(COLUMNS.name));
+  const headers = (sheet[headerIndex] ?? []).map((header) =>
+    header === FORMER_GENERIC_HEADER ? COLUMNS.isGeneric : header,
+  );
+  requireColumns(headers, Object.values(COLUMNS), TITLE);
+  const columnIndexes = Object.values(COLUMNS).map((header) => headers.indexOf(header));
+  return sheet
+    .slice(headerIndex + 1)
+    .filter((cells) => cells.some(Boolean))
+    .map((cells) => columnIndexes.map((columnIndex) => cells[columnIndex] ?? ''))
+    .map((values) => zipObject(Object.keys(COLUMNS), values) as TableRow);
+}
+
+/** The first row holds the build time, such as `06/07/2026 - 06:00`. */
+function readTableDate(sheet: string[][]): CalendarDate {
+  const dateText = /\d{2}\/\d{2}\/\d{4}/.exec(sheet[0]?.join(' ') ?? '')?.[0] ?? '';
+  const date = parseCalendarDate(dateText, 'DD/MM/YYYY');
+  if (date === null) throw new Error(`${TITLE} has an unknown layout: no date in the first row`);
+  return date;
+}
+
+function parseMedicine(row: TableRow): EmaMedicine {
+  if (row.category !== 'Human') throw new Error(`unknown category "${row.category}"`);
+  const statusMapping = STATUSES.get(row.status);
+  if (!statusMapping) throw new Error(`unknown status "${row.status}"`);
+  const { status, endDateColumn } = statusMapping;
+  return emaMedicineSchema.parse({
+    productNumber: row.productNumber,
+    name: decodeText(row.name),
+    ingredient: splitList(decodeText(row.commonName || row.activeSubstance)).join('; '),
+    company: decodeText(row.company) || null,
+    status,
+    opinionOutcome: row.opinionOutcome.toLowerCase() || null,
+    opinionDate: parseDateCell(row.opinionDate),
+    authorisationDate: parseDateCell(row.authorisationDate),
+    endDate: endDateColumn ? parseDateCell(row[endDateColumn]) : null,
+    lastUpdatedDate: parseDateCell(row.lastUpdatedDate),
+    isConditional: parseFlag(row.isConditional),
+    isExceptional: parseFlag(row.isExceptional),
+    isOrphan: parseFlag(row.isOrphan),
+    isPrime: parseFlag(row.isPrime),
+    isAtmp: parseFlag(row.isAtmp),
+    isGeneric: parseFlag(row.isGeneric),
+    isBiosimilar: parseFlag(row.isBiosimilar),
+    atcCodes: splitList(row.atcCodes).filter((code) => ATC_CODE_PATTERN.test(code)),
+    indication: decodeText(row.indication) || null,
+    url: row.url,
+  });
+}
+
+function parseFlag(text: string): boolean {
+  if (text !== 'Yes' && text !== 'No') throw new Error(`flag "${text}" is neither Yes nor No`);
+  return text === 'Yes';
+}
+
+function decodeText(text: string): string {
+  return collapseWhitespace(he.decode(text));
+}
+
+function splitList(text: string): string[] {
+  return text.split(/\s*;\s*/).filter(Boolean);
+}

@@ -1,0 +1,105 @@
+import min from 'lodash/min';
+import { z } from 'zod';
+
+import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
+import { describeError } from '@/models/error-description';
+import { findEuRecordKey } from '@/models/eu/ema-medicine';
+import { getRegisterPageUrl, readRegisterArray } from '@/models/eu/register-list';
+import { registerPageSchema, type RegisterPage } from '@/models/eu/register-page';
+import { RequestError } from '@/services/request-error';
+
+import type { FetchContext, Snapshot, Source } from '../source';
+import { emaMedicinesSource } from './ema-medicines';
+import { listPageRequests, type PageRequest } from './register-page-queue';
+import { unionRegisterSource } from './union-register';
+
+const REQUEST_INTERVAL_MILLISECONDS = 1_000;
+
+const AUTHORISATION_TYPE = /^Centralised - Authorisation$/i;
+const SWITCH_TYPE = /Switch to non-conditio/i;
+
+const procedureSchema = z.object({
+  type: z.string().trim(),
+  ema_number: z.string().nullable(),
+  decision: z.object({ date: calendarDateSchema.nullable() }),
+});
+type Procedure = z.infer<typeof procedureSchema>;
+type ProcedureSummary = Pick<RegisterPage, 'recordKey' | 'authorisationDate' | 'switchDate'>;
+
+export const unionRegisterPagesSource: Source<RegisterPage> = {
+  id: 'union-register-pages',
+  rowSchema: registerPageSchema,
+  isCumulative: true,
+  fetchSnapshot: fetchPages,
+};
+
+async function fetchPages(context: FetchContext): Promise<Snapshot<RegisterPage>> {
+  const { snapshots, today } = context;
+  const medicines = snapshots.getRows(emaMedicinesSource);
+  const entries = snapshots.getRows(unionRegisterSource);
+  if (medicines.length === 0 || entries.length === 0) {
+    throw new Error('Product pages cannot be selected without the EMA table and the Register list');
+  }
+  const pages = new Map(
+    snapshots.getRows(unionRegisterPagesSource).map((page) => [page.serialNumber, page]),
+  );
+  const requests = listPageRequests(medicines, entries, pages, today).slice(
+    0,
+    context.registerPageBudget,
+  );
+
+  const { newPages, rejections } = await downloadPages(requests, context);
+  if (newPages.length === 0 && rejections.length > 0) throw new Error(rejections[0]);
+  for (const page of newPages) pages.set(page.serialNumber, page);
+  return {
+    dataDate: today,
+    rows: [...pages.values()],
+    readCount: pages.size + rejections.length,
+    rejections,
+  };
+}
+
+async function downloadPages(
+  requests: PageRequest[],
+  context: FetchContext,
+): Promise<{ newPages: RegisterPage[]; rejections: string[] }> {
+  const newPages: RegisterPage[] = [];
+  const rejections: string[] = [];
+  for (const [index, { serialNumber, wasConditional }] of requests.entries()) {
+    const url = getRegisterPageUrl(serialNumber);
+    context.reportProgress(`Union Register page ${index + 1} of ${requests.length}`);
+    await context.sleep(REQUEST_INTERVAL_MILLISECONDS);
+    try {
+      const summary = readRegisterPage(new TextDecoder().decode(await context.downloadBytes(url)));
+      newPages.push({ serialNumber, wasConditional, readDate: context.today, ...summary });
+    } catch (error) {
+      rejections.push(`${url}: ${describeError(error)}`);
+      // A host that throttles or does not answer would fail the remaining pages too.
+      if (error instanceof RequestError && error.failure !== 'httpStatus') break;
+    }
+  }
+  return { newPages, rejections };
+}
+
+export function readRegisterPage(html: string): ProcedureSummary {
+  return summariseProcedures(
+    z.array(procedureSchema).parse(readRegisterArray(html, 'dataSet_proc')),
+  );
+}
+
+export function summariseProcedures(procedures: Procedure[]): ProcedureSummary {
+  const authorisations = procedures.filter(({ type }) => AUTHORISATION_TYPE.test(type));
+  const switches = procedures.filter(({ type }) => SWITCH_TYPE.test(type));
+  const recordKeys = [...authorisations, ...switches].map((procedure) =>
+    findEuRecordKey(procedure.ema_number ?? ''),
+  );
+  return {
+    recordKey: recordKeys.find(Boolean) ?? null,
+    authorisationDate: findFirstDecisionDate(authorisations),
+    switchDate: findFirstDecisionDate(switches),
+  };
+}
+
+function findFirstDecisionDate(procedures: Procedure[]): CalendarDate | null {
+  return min(procedures.map((procedure) => procedure.decision.date)) ?? null;
+}

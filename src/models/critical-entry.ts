@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from './calendar-date';
+
+/** A line of the Union list of critical medicines, which names substances and not products. */
+export const criticalSubstanceSchema = z.object({
+  atcCode: z.string().regex(/^[A-Z]\d{2}[A-Z]{2}\d{2}$/),
+  substance: z.string().min(1),
+  route: z.string().nullable(),
+  /** The nearest ATC heading above the line, such as "A03F - Propulsives". */
+  groupHeading: z.string().nullable(),
+  inclusionDate: calendarDateSchema.nullable(),
+});
+export type CriticalSubstance = z.infer<typeof criticalSubstanceSchema>;
+
+export interface CriticalEntry extends CriticalSubstance {
+  /** Centrally authorised products only, so most entries have none. */
+  products: { medicineId: string; name: string; company: string | null }[];
+}

@@ -1,0 +1,66 @@
+import type { CalendarDate } from '../calendar-date';
+import { addEvents } from './eu-events';
+import type { EuRecord } from './eu-record';
+import { isOpinionStatus } from './eu-status';
+import { REGISTER_LIST_PATH, REGISTER_URL, type RegisterEntry } from './register-list';
+import { matchRegisterEntries, type RegisterCandidate } from './register-matching';
+
+export type CheckedProduct = RegisterCandidate & Pick<EuRecord, 'isConfirmedInRegister'>;
+
+/** `authorised` is an opinion whose product the Register already lists. */
+export type RegisterFinding = 'confirmed' | 'missing' | 'authorised';
+
+/**
+ * The Union Register check, in both directions, for the builder and the app. The result holds
+ * only the products whose record has to change, by product number.
+ */
+export function checkRegister(
+  products: CheckedProduct[],
+  entries: RegisterEntry[],
+): Map<string, RegisterFinding> {
+  const entriesByProduct = matchRegisterEntries(products, entries);
+  const findings = new Map<string, RegisterFinding>();
+  for (const { productNumber, status, isConfirmedInRegister } of products) {
+    const isListed = entriesByProduct.has(productNumber);
+    if (isOpinionStatus(status) && isListed) findings.set(productNumber, 'authorised');
+    if (status === 'authorised' && isConfirmedInRegister !== isListed) {
+      findings.set(productNumber, isListed ? 'confirmed' : 'missing');
+    }
+  }
+  return findings;
+}
+
+export function applyRegisterFinding(
+  record: EuRecord,
+  finding: RegisterFinding | undefined,
+  registerDate: CalendarDate,
+): EuRecord {
+  if (finding === undefined) return record;
+  const checkedRecord = { ...record, isConfirmedInRegister: finding !== 'missing' };
+  return finding === 'authorised' ? markFirstSeen(checkedRecord, registerDate) : checkedRecord;
+}
+
+/** Makes the record authorised, with the day it was first seen in place of the unknown date. */
+export function markFirstSeen(record: EuRecord, firstSeenDate: CalendarDate): EuRecord {
+  // An undated re-examination or authorisation would read as later than the sighting.
+  const datedEvents = record.events.filter((event) => event.date !== null);
+  return addEvents(
+    {
+      ...record,
+      status: 'authorised',
+      statusDate: firstSeenDate,
+      firstSeenInRegisterDate: firstSeenDate,
+      estimatedDecisionDate: null,
+      events: datedEvents,
+    },
+    [
+      {
+        kind: 'firstSeenInRegister',
+        date: firstSeenDate,
+        detail: null,
+        sourceId: 'union-register',
+        sourceUrl: REGISTER_URL + REGISTER_LIST_PATH,
+      },
+    ],
+  );
+}
