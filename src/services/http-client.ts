@@ -17,7 +17,7 @@ export interface HttpClient {
   getBytes(url: string, options?: DownloadOptions): Promise<Uint8Array<ArrayBuffer>>;
 }
 
-type Fetch = (url: string, init: { signal: AbortSignal; credentials: 'omit' }) => Promise<Response>;
+type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 type BodyReader<Body> = (response: Response, restartTimeout: () => void) => Promise<Body>;
 
 export function sleep(milliseconds: number): Promise<void> {
@@ -36,7 +36,11 @@ export function createHttpClient(fetchResponse: Fetch): HttpClient {
 
     restartTimeout();
     try {
-      const response = await fetchResponse(url, { signal: controller.signal, credentials: 'omit' });
+      const response = await fetchResponse(url, {
+        signal: controller.signal,
+        credentials: 'omit',
+        cache: 'no-store',
+      });
       if (!response.ok) throw createStatusError(hostname, response.status, await response.text());
       return await readBody(response, restartTimeout);
     } catch (error) {

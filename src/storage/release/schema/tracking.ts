@@ -5,6 +5,8 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const releaseMetadata = sqliteTable('release_metadata', {
   metadata: text('metadata', { mode: 'json' }).notNull(),
+  /** Null as published. The app records the verified hash here before it swaps the file in. */
+  sha256: text('sha256'),
 });
 
 export const medicines = sqliteTable(

@@ -1,0 +1,88 @@
+import { getUtcDate } from '@/models/calendar-date';
+import { DATA_SOURCES, sourceIdSchema } from '@/models/data-source';
+import { computeDecisionWindow } from '@/models/eu/decision-window';
+import { RELEASE_FORMAT_VERSION, type ReleaseMetadata } from '@/models/release';
+import { createDatabase } from '@/storage/database';
+import { insertMedicines } from '@/storage/release/medicine-repository';
+import { insertReleaseMetadata } from '@/storage/release/metadata-repository';
+
+import type { BuildInput } from './build-input';
+import { createReleaseTables } from './database/create-tables';
+import { createSqlJsDriver, openSqlJsConnection } from './database/sql-js-driver';
+import { buildEuRecords } from './eu/build-eu-records';
+import { writeCriticalEntries } from './eu/write-critical-entries';
+import { markDrugDevices } from './labels/mark-drug-devices';
+import { matchLabels } from './labels/match-labels';
+import { writeLabels } from './labels/write-labels';
+import { linkMedicines } from './linking/link-medicines';
+import { writeCounterparts } from './linking/write-counterparts';
+import { writeMolecularData } from './molecular/write-molecular-data';
+import { buildUsRecords } from './us/build-us-records';
+
+// Label text fills large pages better than SQLite's default of 4,096 bytes.
+const PAGE_SIZE_BYTES = 16_384;
+
+export interface BuildOptions extends Omit<BuildInput, 'today'> {
+  /** The build's only clock. */
+  publishedAt: Date;
+  /** Defaults to the day of `publishedAt`, as `2027.01.08`. */
+  version?: string;
+  reportProgress?: (message: string) => void;
+}
+
+export interface BuiltRelease {
+  metadata: ReleaseMetadata;
+  bytes: Uint8Array;
+}
+
+export async function buildRelease(options: BuildOptions): Promise<BuiltRelease> {
+  const { snapshots, previousRelease, publishedAt, reportProgress } = options;
+  const input: BuildInput = { snapshots, previousRelease, today: getUtcDate(publishedAt) };
+  checkNoSourceLost(input);
+
+  reportProgress?.('Reconciling records');
+  const usRecords = buildUsRecords(input);
+  const euRecords = buildEuRecords(input);
+  if (usRecords.length + euRecords.length === 0)
+    throw new Error('No source supplied a record, so there is nothing to publish');
+  const labels = matchLabels(usRecords, euRecords, input);
+  const medicines = linkMedicines(usRecords, markDrugDevices(euRecords, labels), input);
+  const metadata: ReleaseMetadata = {
+    version: options.version ?? input.today.replaceAll('-', '.'),
+    publishedAt: publishedAt.toISOString(),
+    formatVersion: RELEASE_FORMAT_VERSION,
+    sources: sourceIdSchema.options.map((sourceId) => snapshots.getReport(sourceId)),
+    decisionWindow: computeDecisionWindow(euRecords, input.today),
+  };
+
+  reportProgress?.(`Writing ${medicines.length} medicines and ${labels.size} labels`);
+  const connection = await openSqlJsConnection();
+  try {
+    const driver = createSqlJsDriver(connection);
+    const database = createDatabase(driver);
+    await driver.executeScript(`PRAGMA page_size = ${PAGE_SIZE_BYTES}; BEGIN`);
+    await createReleaseTables(driver);
+    await insertReleaseMetadata(database, metadata);
+    await insertMedicines(database, medicines);
+    await writeLabels(database, labels);
+    await writeMolecularData(database, medicines, labels, input);
+    await writeCounterparts(database, medicines, input);
+    await writeCriticalEntries(database, medicines, input);
+    await driver.executeScript('COMMIT; VACUUM');
+    return { metadata, bytes: connection.export() };
+  } finally {
+    connection.close();
+  }
+}
+
+/** A release without a source that the previous one had would drop its records from every phone. */
+function checkNoSourceLost({ snapshots, previousRelease }: BuildInput): void {
+  const lostTitles = (previousRelease?.metadata.sources ?? [])
+    .filter((report) => report.keptCount > 0 && snapshots.getReport(report.id).dataDate === null)
+    .map((report) => DATA_SOURCES[report.id].title);
+  if (lostTitles.length > 0) {
+    throw new Error(
+      `The previous release has sources of which this build has no copy: ${lostTitles.join(', ')}`,
+    );
+  }
+}

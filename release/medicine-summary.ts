@@ -1,0 +1,85 @@
+import uniq from 'lodash/uniq';
+
+import type { CalendarDate } from '@/models/calendar-date';
+import type { AuthorisationType, EuRecord } from '@/models/eu/eu-record';
+import { getPrimaryRecord, type Medicine } from '@/models/medicine';
+import type { ReleaseMetadata } from '@/models/release';
+import type { Database } from '@/storage/database';
+import { isCriticalMedicine } from '@/storage/release/critical-repository';
+import { findLabel } from '@/storage/release/label-repository';
+import { findMolecularProfile } from '@/storage/release/molecular-repository';
+
+// The overall status is the first of these that either region has.
+const STATUS_PRECEDENCE = ['approved', 'authorised', 'announced', 'opinion', 'pending'];
+
+/** The flat view of a medicine that `release:inspect` prints. */
+export async function summariseMedicine(
+  database: Database,
+  medicine: Medicine,
+  metadata: ReleaseMetadata,
+): Promise<Record<string, unknown>> {
+  const { us, eu } = medicine;
+  const { name, ingredient } = getPrimaryRecord(medicine);
+  const usStatus = us?.status ?? null;
+  const euStatus = eu?.status === 'positiveOpinion' ? 'opinion' : (eu?.status ?? null);
+  const euLabel = eu && (await findLabel(database, eu.key));
+  return {
+    id: medicine.id,
+    name,
+    inn: ingredient,
+    regions: [us && 'US', eu && 'EU'].filter(Boolean),
+    usAppNo: us?.applicationNumbers[0] ?? null,
+    usAppNos: us?.applicationNumbers ?? [],
+    euProductNo: eu?.productNumber ?? null,
+    flags: {
+      orphan: eu?.isOrphan ?? false,
+      prime: eu?.isPrime ?? false,
+      atmp: eu?.isAtmp ?? false,
+      generic: eu?.isGeneric ?? false,
+      drugDevice: eu?.isDrugDevice ?? null,
+    },
+    novel: us?.isNovel ?? false,
+    authType: eu?.authorisationType ?? null,
+    authHistory: eu ? listAuthorisationTypes(eu) : [],
+    usApprovalDate: us?.approvalDate ?? null,
+    opinionDate: eu?.opinionDate ?? null,
+    euDecisionDate: eu?.authorisationDate ?? null,
+    estEcDecisionDate: eu?.estimatedDecisionDate ?? null,
+    pdufaDate: us?.openActionDates.map((actionDate) => actionDate.date).sort()[0] ?? null,
+    status:
+      STATUS_PRECEDENCE.find((status) => status === usStatus || status === euStatus) ??
+      euStatus ??
+      usStatus,
+    usStatus,
+    euStatus,
+    unionRegisterConfirmed: eu?.isConfirmedInRegister ?? null,
+    targets: await listTargetNames(database, medicine),
+    tableAgeLimit: euLabel?.tableAgeLimit ?? null,
+    critical: await isCriticalMedicine(database, medicine.id),
+    cgt: Boolean(us?.isCellGeneTherapy || eu?.isAtmp),
+    sourceUpdated:
+      metadata.sources.find(({ id }) => id === (eu ? 'ema-medicines' : 'drugs-fda'))?.dataDate ??
+      null,
+  };
+}
+
+function listAuthorisationTypes(
+  record: EuRecord,
+): { type: AuthorisationType; date: CalendarDate | null }[] {
+  const changes = record.events.filter((event) => event.kind === 'typeChange');
+  const initialType = changes[0]?.fromType ?? record.authorisationType;
+  const wasAuthorised = record.status === 'authorised' || record.authorisationDate !== null;
+  if (!initialType || !wasAuthorised) return [];
+  return [
+    { type: initialType, date: record.authorisationDate },
+    ...changes.map((change) => ({ type: change.toType, date: change.date })),
+  ];
+}
+
+async function listTargetNames(database: Database, { us, eu }: Medicine): Promise<string[]> {
+  const records = [us, eu].filter((record) => record !== null);
+  const profiles = await Promise.all(
+    records.map((record) => findMolecularProfile(database, record.key)),
+  );
+  return uniq(profiles.flatMap((profile) => profile.targets.map((target) => target.name)));
+}

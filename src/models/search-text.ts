@@ -1,0 +1,25 @@
+import uniq from 'lodash/uniq';
+
+import type { EuRecord } from './eu/eu-record';
+import { foldText } from './text-folding';
+import type { UsRecord } from './us/us-record';
+
+export const MAX_SEARCH_LENGTH = 100;
+
+/** The distinct folded words of the brands, ingredients, companies and numbers of `records`. */
+export function buildSearchText(records: (EuRecord | UsRecord | null)[]): string {
+  const fields = records
+    .filter((record) => record !== null)
+    .flatMap((record) => [
+      record.name,
+      record.ingredient,
+      record.company,
+      ...('productNumber' in record ? [record.productNumber] : record.applicationNumbers),
+    ]);
+  return splitSearchWords(fields.join(' ')).join(' ');
+}
+
+/** A row matches a search when its search text contains every one of these words. */
+export function splitSearchWords(text: string): string[] {
+  return uniq(foldText(text).split(' ').filter(Boolean));
+}

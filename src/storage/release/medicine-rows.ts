@@ -1,0 +1,55 @@
+import type { EuRecord } from '@/models/eu/eu-record';
+import { getPrimaryRecord, type Medicine } from '@/models/medicine';
+import { buildSearchText } from '@/models/search-text';
+import { foldText } from '@/models/text-folding';
+import type { UsRecord } from '@/models/us/us-record';
+
+import type { euRecords, medicines, usRecords } from './schema/tracking';
+
+type UsRow = typeof usRecords.$inferInsert;
+type EuRow = typeof euRecords.$inferInsert;
+
+export function buildMedicineRow(medicine: Medicine): typeof medicines.$inferInsert {
+  return {
+    id: medicine.id,
+    sortName: foldText(getPrimaryRecord(medicine).name),
+    searchText: buildSearchText([medicine.us, medicine.eu]),
+  };
+}
+
+export function buildUsRow(medicine: Medicine, record: UsRecord): UsRow {
+  return {
+    ...buildSharedColumns(medicine, record),
+    isNovel: record.isNovel,
+    isNewUse: record.isNewUse,
+    isCellGeneTherapy: record.isCellGeneTherapy,
+    hasOpenActionDate: record.openActionDates.length > 0,
+  };
+}
+
+export function buildEuRow(medicine: Medicine, record: EuRecord): EuRow {
+  return {
+    ...buildSharedColumns(medicine, record),
+    isOrphan: record.isOrphan,
+    isPrime: record.isPrime,
+    isAtmp: record.isAtmp,
+    isGeneric: record.isGeneric,
+    isDrugDevice: record.isDrugDevice,
+    isConfirmedInRegister: record.isConfirmedInRegister,
+  };
+}
+
+function buildSharedColumns(
+  medicine: Medicine,
+  record: EuRecord | UsRecord,
+): Pick<UsRow, keyof UsRow & keyof EuRow> {
+  return {
+    key: record.key,
+    medicineId: medicine.id,
+    status: record.status,
+    statusDate: record.statusDate,
+    sortName: foldText(record.name),
+    searchText: buildSearchText([record]),
+    record,
+  };
+}

@@ -1,0 +1,11 @@
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import * as labels from './labels';
+import * as molecular from './molecular';
+import * as tracking from './tracking';
+
+export const RELEASE_TABLES: SQLiteTable[] = Object.values({
+  ...tracking,
+  ...labels,
+  ...molecular,
+});
