@@ -7,7 +7,7 @@ import { trialStatusSchema, type Trial } from '@/models/live/trial';
 
 import { optionalDateSchema, optionalTextSchema, requiredTextSchema } from './wire-format';
 
-/** What `trialWireSchema` reads. A `Struct` brings the date's type, actual or estimated. */
+/** The registry's names for the fields that `trialWireSchema` reads. */
 export const TRIAL_FIELDS = [
   'NCTId',
   'BriefTitle',
@@ -16,8 +16,10 @@ export const TRIAL_FIELDS = [
   'Condition',
   'InterventionName',
   'LeadSponsorName',
-  'StartDateStruct',
-  'PrimaryCompletionDateStruct',
+  'StartDate',
+  'StartDateType',
+  'PrimaryCompletionDate',
+  'PrimaryCompletionDateType',
   'LastUpdatePostDate',
 ];
 
