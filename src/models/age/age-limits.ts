@@ -1,0 +1,120 @@
+import type { Span } from '../glance/passage';
+import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from '../glance/patterns';
+import { getMatchSpan } from '../glance/spans';
+import { ADULT_AGE_DAYS, DAYS_PER_UNIT, formatAge, type AgeRange, type AgeUnit } from './age-range';
+import { COMPARATOR_PREFIX, COMPARATOR_SUFFIX, parseComparator } from './comparators';
+
+interface LabelledRange extends AgeRange {
+  /** Short text for a badge. A limit keeps the numbers of its wording. */
+  label: string;
+}
+
+export type AgeWording = LabelledRange & Span;
+
+interface Age {
+  count: number;
+  unit: AgeUnit;
+}
+
+type LimitParts = Partial<
+  Record<'prefix' | 'from' | 'fromUnit' | 'connector' | 'count' | 'unit' | 'suffix', string>
+>;
+
+const NUMBER_WORDS = (
+  'birth one two three four five six seven eight nine ten eleven twelve thirteen fourteen ' +
+  'fifteen sixteen seventeen eighteen'
+).split(' ');
+
+const NUMBER = anyOf('\\d{1,2}(?:\\.\\d)?', ...NUMBER_WORDS);
+const UNIT = anyOf(...Object.keys(DAYS_PER_UNIT));
+const OF_AGE = '(?: (?:of age|age|old)\\b)?';
+const PREFIX = `(?<prefix>(?:${anyOf('(?:the )?age of', 'age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,3})`;
+// A bare space or "?" between two numbers is a hyphen that EMA's table lost.
+const CONNECTOR = anyOf(
+  ` ?${anyOf('up to(?: and including)?', 'to', 'through', 'and', HYPHEN)} ?(?:(?:<|≤|less than|under|below|younger than) ?)?`,
+  '(?<=(?<![.\\d])\\d{1,2})[\\s?\u00ad](?=\\d)',
+);
+const RANGE_START = `(?:(?<from>${NUMBER}|newborn)(?: ?(?<fromUnit>${UNIT})s?${OF_AGE})?(?<connector>${CONNECTOR}))?`;
+const LIMIT_PATTERN = compilePattern(
+  `(?<![\\w.])${PREFIX}${RANGE_START}(?<count>${NUMBER}) ?${HYPHEN}?(?<unit>${UNIT})s?\\b` +
+    `${OF_AGE}(?:,? (?<suffix>${COMPARATOR_SUFFIX})${OF_AGE})?`,
+  'gi',
+);
+
+const PERSON = anyOf(
+  'patients?|adults?|adolescents?|child(?:ren)?|infants?|toddlers|neonates|newborns|pa?ediatrics?',
+  'individuals|persons|people|subjects|population|those|(?:wo)?men|(?:fe)?males|girls|boys',
+);
+const AGE_WORD_PATTERN =
+  /\b(?:age[ds]?|old|older|younger|birth|newborn)\b|years and (?:above|over)/i;
+const PERSON_BEFORE_PATTERN = compilePattern(`\\b${PERSON}(?: of)?[\\s,(]*$`);
+const OTHER_AGE_BEFORE_PATTERN = compilePattern('\\b(?:gestational|bone|menstrual|by|at) $');
+const OTHER_AGE_AFTER_PATTERN = compilePattern(
+  ' (?:of )?(?:gestation|pregnancy|amenorrh|after|post|prior|before|following)',
+  'iy',
+);
+
+export function followsPersonNoun(text: string, index: number): boolean {
+  return matchBefore(PERSON_BEFORE_PATTERN, text, index) !== null;
+}
+
+/** Tells a patient's age from a duration ("for at least 6 months") or a gestational age. */
+function isPatientAge(text: string, { start, end }: Span): boolean {
+  if (matchBefore(OTHER_AGE_BEFORE_PATTERN, text, start)) return false;
+  if (AGE_WORD_PATTERN.test(text.slice(start, end))) return true;
+  return followsPersonNoun(text, start) && !matchFrom(OTHER_AGE_AFTER_PATTERN, text, end);
+}
+
+function parseAge(count = '', unit = ''): Age {
+  return {
+    count: Number(count) || Math.max(0, NUMBER_WORDS.indexOf(count.toLowerCase())),
+    unit: unit.toLowerCase() as AgeUnit,
+  };
+}
+
+function toDays({ count, unit }: Age): number {
+  return count * DAYS_PER_UNIT[unit];
+}
+
+/** "To 17 years" includes the 17-year-olds, but labels write "to 18 years" for all minors. */
+function toExclusiveDays(age: Age): number {
+  const days = toDays(age);
+  return days === ADULT_AGE_DAYS ? days : days + DAYS_PER_UNIT[age.unit];
+}
+
+function formatRangeStart(from: Age, to: Age): string {
+  if (from.count === 0) return 'Birth';
+  return from.unit === to.unit ? String(from.count) : formatAge(from.count, from.unit);
+}
+
+function parseRange(parts: LimitParts): LabelledRange | null {
+  const from = parseAge(parts.from, parts.fromUnit ?? parts.unit);
+  const to = parseAge(parts.count, parts.unit);
+  if (toDays(from) >= toDays(to)) return null;
+  const isExclusive = parseComparator(parts.connector) === '<';
+  return {
+    label: `${formatRangeStart(from, to)} to ${isExclusive ? '<' : ''}${formatAge(to.count, to.unit)}`,
+    minimumDays: toDays(from),
+    maximumDays: isExclusive ? toDays(to) : toExclusiveDays(to),
+  };
+}
+
+function parseSingleBound(parts: LimitParts): LabelledRange | null {
+  const comparator = parseComparator(parts.prefix, parts.suffix);
+  if (!comparator) return null;
+  const age = parseAge(parts.count, parts.unit);
+  const label = `${comparator}${formatAge(age.count, age.unit)}`;
+  if (comparator === '<') return { label, minimumDays: null, maximumDays: toDays(age) };
+  if (comparator === '≤') return { label, minimumDays: null, maximumDays: toExclusiveDays(age) };
+  return { label, minimumDays: toDays(age), maximumDays: null };
+}
+
+/** Ages given in numbers: "aged 2 years and older", "6 to 17 years". */
+export function findAgeLimits(text: string): AgeWording[] {
+  return Array.from(text.matchAll(LIMIT_PATTERN)).flatMap((match) => {
+    const span = getMatchSpan(match);
+    const parts: LimitParts = match.groups ?? {};
+    const range = parts.from ? parseRange(parts) : parseSingleBound(parts);
+    return range && isPatientAge(text, span) ? [{ ...span, ...range }] : [];
+  });
+}

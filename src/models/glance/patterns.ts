@@ -1,0 +1,30 @@
+/** A non-capturing group that matches any of `alternatives`. */
+export function anyOf(...alternatives: string[]): string {
+  return `(?:${alternatives.join('|')})`;
+}
+
+/**
+ * Compiles `source` so that a space matches any white space, line wraps included, and ` ?` makes
+ * it optional. The repetition is bounded so that a long run of blanks cannot cause backtracking.
+ */
+export function compilePattern(source: string, flags = 'i'): RegExp {
+  return new RegExp(source.replace(/ \?/g, '\\s{0,3}').replace(/ /g, '\\s{1,40}'), flags);
+}
+
+/** Runs a sticky or global `pattern` from `index`. */
+export function matchFrom(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
+  pattern.lastIndex = index;
+  return pattern.exec(text);
+}
+
+/** Runs a `pattern` that ends in `$` on at most `length` characters before `index`. */
+export function matchBefore(
+  pattern: RegExp,
+  text: string,
+  index: number,
+  length = 80,
+): RegExpExecArray | null {
+  return pattern.exec(text.slice(Math.max(0, index - length), index));
+}
+
+export const HYPHEN = '[-‐‑‒–−]';

@@ -1,0 +1,30 @@
+import sortBy from 'lodash/sortBy';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
+
+import type { Span } from './passage';
+
+export function getMatchSpan(match: RegExpExecArray): Span {
+  return { start: match.index, end: match.index + match[0].length };
+}
+
+export function shiftSpan<T extends Span>(span: T, offset: number): T {
+  return { ...span, start: span.start + offset, end: span.end + offset };
+}
+
+/** Sorts `spans` and joins those that overlap. */
+export function mergeSpans(spans: Span[]): Span[] {
+  const merged: Span[] = [];
+  for (const { start, end } of sortBy(spans, 'start')) {
+    const previous = merged.at(-1);
+    if (previous && start <= previous.end) previous.end = Math.max(previous.end, end);
+    else merged.push({ start, end });
+  }
+  return merged;
+}
+
+/** `sortedSpans` must be in order and must not overlap each other. */
+export function overlapsAny(span: Span, sortedSpans: Span[]): boolean {
+  const index = sortedLastIndexBy(sortedSpans, { start: span.start, end: span.start }, 'end');
+  const candidate = sortedSpans[index];
+  return candidate !== undefined && candidate.start < span.end;
+}

@@ -1,0 +1,36 @@
+import { ADULT_AGE_DAYS, DAYS_PER_UNIT, type AgeRange } from '../../age/age-range';
+import type { Term } from './term';
+
+const YEAR = DAYS_PER_UNIT.year;
+
+// Labels use "children" for any minor, so it has no lower bound and ends at adulthood.
+export const AGE_GROUP_TERMS: (Term & AgeRange)[] = [
+  { label: 'All ages', synonyms: ['all age groups', 'any age'], minimumDays: 0, maximumDays: null },
+  { label: 'From birth', minimumDays: 0, maximumDays: null },
+  {
+    label: 'Newborns',
+    synonyms: ['neonates', 'newborn infants', 'neonatal patients'],
+    minimumDays: 0,
+    maximumDays: 28,
+  },
+  {
+    label: 'Preterm infants',
+    synonyms: [
+      'premature infants',
+      'preterm neonates',
+      'premature neonates',
+      'preterm newborns',
+      'premature newborns',
+      'preterm newborn infants',
+    ],
+    minimumDays: 0,
+    maximumDays: YEAR,
+  },
+  { label: 'Infants', minimumDays: null, maximumDays: 2 * YEAR },
+  { label: 'Toddlers', minimumDays: YEAR, maximumDays: 3 * YEAR },
+  { label: 'Children', minimumDays: null, maximumDays: ADULT_AGE_DAYS },
+  { label: 'Paediatric', minimumDays: null, maximumDays: ADULT_AGE_DAYS },
+  { label: 'Adolescents', minimumDays: 12 * YEAR, maximumDays: ADULT_AGE_DAYS },
+  { label: 'Adults', minimumDays: ADULT_AGE_DAYS, maximumDays: null },
+  { label: 'Elderly', synonyms: ['geriatric'], minimumDays: 65 * YEAR, maximumDays: null },
+];
