@@ -1,0 +1,5 @@
+import { getIngredientKey } from '../ingredient';
+
+export function getSubstanceKey(ingredient: string): string {
+  return getIngredientKey(ingredient);
+}

@@ -1,0 +1,46 @@
+import { eq } from 'drizzle-orm';
+import groupBy from 'lodash/groupBy';
+
+import type { CriticalEntry } from '@/models/critical-entry';
+import { euRecordSchema } from '@/models/eu/eu-record';
+
+import type { Database } from '../database';
+import { criticalEntries, criticalProducts } from './schema/critical';
+import { euRecords } from './schema/tracking';
+
+const productSchema = euRecordSchema.pick({ name: true, company: true });
+
+/** In the order of the Union list, each with its products by name. */
+export async function listCriticalEntries(database: Database): Promise<CriticalEntry[]> {
+  const entryRows = await database
+    .select()
+    .from(criticalEntries)
+    .orderBy(criticalEntries.entryIndex);
+  const productRows = await database
+    .select({
+      entryIndex: criticalProducts.entryIndex,
+      medicineId: euRecords.medicineId,
+      record: euRecords.record,
+    })
+    .from(criticalProducts)
+    .innerJoin(euRecords, eq(euRecords.key, criticalProducts.euRecordKey))
+    .orderBy(euRecords.sortName, euRecords.key);
+  const productRowsByEntry = groupBy(productRows, 'entryIndex');
+  return entryRows.map(({ entryIndex, ...substance }) => ({
+    ...substance,
+    products: (productRowsByEntry[entryIndex] ?? []).map(({ medicineId, record }) => ({
+      medicineId,
+      ...productSchema.parse(record),
+    })),
+  }));
+}
+
+export async function isCriticalMedicine(database: Database, medicineId: string): Promise<boolean> {
+  const rows = await database
+    .select({ entryIndex: criticalProducts.entryIndex })
+    .from(criticalProducts)
+    .innerJoin(euRecords, eq(euRecords.key, criticalProducts.euRecordKey))
+    .where(eq(euRecords.medicineId, medicineId))
+    .limit(1);
+  return rows.length > 0;
+}

@@ -1,0 +1,18 @@
+import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const recordSubstances = sqliteTable(
+  'record_substances',
+  {
+    counterpartKey: text('counterpart_key').notNull(),
+    recordKey: text('record_key').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.counterpartKey, table.recordKey] }),
+    index('record_substances_record').on(table.recordKey),
+  ],
+);
+
+/** The ingredients of approved generics (ANDAs), which have no record of their own. */
+export const usGenericSubstances = sqliteTable('us_generic_substances', {
+  counterpartKey: text('counterpart_key').primaryKey(),
+});
