@@ -6,13 +6,26 @@ import { collapseWhitespace } from '@/models/text-folding';
 
 import { RequestError } from '../request-error';
 
-// FDA's trade mark signs and dashes arrive as control characters.
-const CONTROL_CHARACTERS = /\p{Cc}/gu;
 const MISSING_VALUES = ['', 'N/A', 'Unknown'];
+
+// FDA's data has a control character in place of each ™, ®, dash or ≥ that it has lost.
+const LOST_CHARACTER = /\p{Cc}/gu;
+const LOST_SIGN_BEFORE_NUMBER = /\p{Cc}(?=\d)|(?<!\p{L})\p{Cc}(?= \d)/gu;
+const LOST_CHARACTER_BEFORE_WORD = /\p{Cc}(?=\p{L})/gu;
+
+/** A lost sign before a number stays visible: without it, "2–21 years" would read "2 21 years". */
+function cleanText(text: string): string {
+  return collapseWhitespace(
+    collapseWhitespace(text)
+      .replace(LOST_SIGN_BEFORE_NUMBER, '[?]')
+      .replace(LOST_CHARACTER_BEFORE_WORD, ' ')
+      .replace(LOST_CHARACTER, ''),
+  );
+}
 
 export const requiredTextSchema = z
   .string()
-  .transform((text) => collapseWhitespace(text.replace(CONTROL_CHARACTERS, ' ')))
+  .transform(cleanText)
   .refine((text) => !MISSING_VALUES.includes(text));
 
 export const requiredDateSchema = z

@@ -1,0 +1,89 @@
+import { describeDecision } from '@/models/live/device';
+import { splitSearchWords } from '@/models/live/live-query';
+import { getLiveSearchText, getLiveSourceUrl } from '@/models/live/live-record';
+import { formatRecallClass, groupRecallsByEvent } from '@/models/live/recall';
+import { formatTrialDate, formatTrialPhase } from '@/models/live/trial';
+import {
+  clearanceWireSchema,
+  pmaWireSchema,
+  recallWireSchema,
+} from '@/services/live/open-fda-records';
+import { trialWireSchema } from '@/services/live/trial-records';
+
+import {
+  buildWireClearance,
+  buildWirePma,
+  buildWireRecall,
+  buildWireStudy,
+} from '../../support/live-builders';
+
+const buildClearance = (fields = {}) => clearanceWireSchema.parse(buildWireClearance(fields));
+const buildRecall = (fields = {}) => recallWireSchema.parse(buildWireRecall(fields));
+const buildTrial = (modules = {}) => trialWireSchema.parse(buildWireStudy(modules))!;
+
+test.each([
+  ['SESE', 'Substantially equivalent'],
+  ['DENG', 'De Novo granted'],
+  ['APWD', 'Approved, later withdrawn'],
+  ['ZZZZ', 'FDA decision code ZZZZ'],
+])('the decision code %s reads "%s"', (code, expected) => {
+  expect(describeDecision(code)).toBe(expected);
+});
+
+test('a recall without a class says so', () => {
+  expect(formatRecallClass(null)).toBe('Class not stated');
+});
+
+test('a trial of two phases names both', () => {
+  const trial = buildTrial({ designModule: { phases: ['PHASE2', 'PHASE3'] } });
+  expect(formatTrialPhase(trial.phase)).toBe('Phase 2/3');
+});
+
+test.each([
+  ['2027-02-15', false, '15 Feb 2027'],
+  ['2027-02', false, 'February 2027'],
+  ['2027', false, '2027'],
+  ['2027-02', true, 'February 2027 (estimated)'],
+])('the trial date %s (estimated: %s) reads "%s"', (date, isEstimated, expected) => {
+  expect(formatTrialDate({ date, isEstimated })).toBe(expected);
+});
+
+test.each([
+  ['HR+/HER2− tumour', ['HR+', 'HER2-', 'tumour']],
+  ['Me\u0301nie\u0300re’s', ["Meniere's"]],
+  ['3.5 mm, (PD‑L1).', ['3.5', 'mm', 'PD-L1']],
+  ['-pump', ['pump']],
+])('the words of %s are %j', (term, expected) => {
+  expect(splitSearchWords(term)).toEqual(expected);
+});
+
+describe('groupRecallsByEvent', () => {
+  test('joins the products of one event, wherever they are in the list', () => {
+    const [first, second, third] = ['7', '8', '7'].map((eventId, index) =>
+      buildRecall({ event_id: eventId, recall_number: `Z-900${index}-2027` }),
+    );
+    expect(groupRecallsByEvent([first!, second!, third!])).toEqual([[first, third], [second]]);
+  });
+
+  test('keeps recalls without an event apart', () => {
+    const recalls = ['Z-9001-2027', 'Z-9002-2027'].map((recallNumber) =>
+      buildRecall({ event_id: '', recall_number: recallNumber }),
+    );
+    expect(groupRecallsByEvent(recalls)).toHaveLength(2);
+  });
+});
+
+test('the offline search text is folded and covers id, title and conditions', () => {
+  const trial = buildTrial({ conditionsModule: { conditions: ['Ménière Disease'] } });
+  expect(getLiveSearchText(trial)).toBe('nct99000001 a study of velmatinib meniere disease');
+});
+
+test.each([
+  ['/cfpma/pma.cfm?id=P260901', pmaWireSchema.parse(buildWirePma())!],
+  ['/cfpmn/pmn.cfm?ID=K269001', buildClearance()],
+  ['/cfpmn/denovo.cfm?ID=DEN260901', buildClearance({ k_number: 'DEN260901' })],
+  ['/ires/index.cfm?Event=990001', buildRecall()],
+  ['https://clinicaltrials.gov/study/NCT99000001', buildTrial()],
+])('a record links to %s', (expectedUrl, record) => {
+  expect(getLiveSourceUrl(record)).toContain(expectedUrl);
+});
