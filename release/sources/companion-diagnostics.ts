@@ -8,11 +8,12 @@ import { readHtmlTable } from './html-table';
 import { readRows } from './read-rows';
 import type { Snapshot, Source } from './source';
 
+const SOURCE_TITLE = DATA_SOURCES['companion-diagnostics'].title;
 const LIST_URL =
   'https://www.fda.gov/medical-devices/in-vitro-diagnostics/list-fda-authorized-companion-diagnostic-devices-in-vitro-and-imaging-tools';
 
 /** The beginning of each column's header, in the order that `readDiagnosticRows` expects. */
-export const DIAGNOSTIC_HEADERS = [
+const MAIN_HEADERS = [
   'Diagnostic Name',
   'Indication',
   'Drug Trade Name',
@@ -20,6 +21,10 @@ export const DIAGNOSTIC_HEADERS = [
   'Biomarker(s) (Details)',
   'PMA',
 ];
+
+/** The second table lists the tests that are labelled for a group of medicines. */
+const GROUP_HEADERS = ['Diagnostic Name', 'Indication', 'PMA', 'Device Indication'];
+const GROUP_REFERENCE = /,? see table below/i;
 
 const NAME_AND_MANUFACTURER = /^(.+?)\s*\(([^()]+)\)$/;
 const APPLICATION_NUMBER = /(NDA|BLA)\s*(\d{5,6})(?!\d)/g;
@@ -41,12 +46,23 @@ export const companionDiagnosticsSource: Source<CompanionDiagnosticRow> = {
   isCumulative: true,
   async fetchSnapshot({ downloadBytes, today }) {
     const html = new TextDecoder().decode(await downloadBytes(LIST_URL));
-    const { title } = DATA_SOURCES['companion-diagnostics'];
-    const table = readHtmlTable(html, DIAGNOSTIC_HEADERS, title);
+    const table = readHtmlTable(html, MAIN_HEADERS, SOURCE_TITLE);
     const cellRows = table.rows.map((cells) => cells.map((cell) => cell.text));
-    return readDiagnosticRows(cellRows, table.pageDate ?? today);
+    const hasGroupTable = cellRows.flat().some((cell) => GROUP_REFERENCE.test(cell));
+    const groupRows = hasGroupTable ? readGroupTable(html) : [];
+    return readDiagnosticRows([...cellRows, ...groupRows], table.pageDate ?? today);
   },
 };
+
+/** Returns rows in the main table's layout. One cell names both the biomarker and the medicines. */
+function readGroupTable(html: string): string[][] {
+  return readHtmlTable(html, GROUP_HEADERS, SOURCE_TITLE).rows.map((cells) => {
+    const [device = '', indication = '', submission = '', groupText = ''] = cells.map(
+      (cell) => cell.text,
+    );
+    return [device, indication, groupText, 'Group labelling', groupText, submission];
+  });
+}
 
 export function readDiagnosticRows(
   cellRows: string[][],
@@ -64,7 +80,7 @@ function parseRow(cells: string[]): CompanionDiagnosticRow | null {
     throw new Error('a cell is empty');
   }
   const applicationNumbers = parseApplicationNumbers(drugNames);
-  // A test that is labelled for a whole class of medicines names no application.
+  // The main table's pointer to the group table names no application.
   if (applicationNumbers.length === 0) return null;
 
   const [, name, manufacturer] = NAME_AND_MANUFACTURER.exec(device) ?? [];
@@ -78,7 +94,7 @@ function parseRow(cells: string[]): CompanionDiagnosticRow | null {
       indication,
       biomarker,
       details,
-      submission: formatUsDates(submission),
+      submission: formatUsDates(submission.replace(GROUP_REFERENCE, '')),
     },
   };
 }

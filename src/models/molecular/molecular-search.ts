@@ -20,15 +20,20 @@ const GREEK_LETTER_NAMES: Record<string, string> = {
   γ: 'gamma',
   δ: 'delta',
   ε: 'epsilon',
+  ζ: 'zeta',
   κ: 'kappa',
   μ: 'mu',
 };
 
+/** Replaces each Greek letter with its name as a word of its own. */
+export function spellGreekLetters(text: string): string {
+  // NFKC turns the micro sign into μ, and subscripts into digits.
+  return text
+    .normalize('NFKC')
+    .replace(/[α-ω]/gi, (letter) => ` ${GREEK_LETTER_NAMES[letter.toLowerCase()] ?? letter} `);
+}
+
 /** The form in which names are compared: "TNF-α", "TNF alpha" and "tnfalpha" share one key. */
 export function getMolecularKey(name: string): string {
-  const latinName = name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[α-ω]/g, (letter) => GREEK_LETTER_NAMES[letter] ?? letter);
-  return foldText(latinName).replace(/ /g, '');
+  return foldText(spellGreekLetters(name)).replace(/ /g, '').replace('interleukin', 'il');
 }

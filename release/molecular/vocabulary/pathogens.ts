@@ -1,0 +1,51 @@
+import type { TargetTerm } from './target-term';
+
+/** Proteins of viruses, bacteria and fungi. */
+export const PATHOGEN_TARGETS: TargetTerm[] = [
+  { label: 'Reverse transcriptase' },
+  { label: 'HIV integrase', synonyms: ['integrase'] },
+  { label: 'HIV protease', synonyms: ['HIV-1 protease', 'HIV-2 protease'] },
+  { label: 'HIV capsid', synonyms: ['HIV-1 capsid'] },
+  { label: 'HIV gp120', synonyms: ['gp120'] },
+  { label: 'HIV gp41', synonyms: ['gp41'] },
+  { label: 'HBV polymerase' },
+  { label: 'HCV NS3/4A protease', synonyms: ['NS3/4A', 'NS3'] },
+  { label: 'HCV NS5A', synonyms: ['NS5A'] },
+  { label: 'HCV NS5B polymerase', synonyms: ['NS5B', 'NS5B RNA-dependent RNA polymerase'] },
+  { label: 'CMV UL97 kinase', synonyms: ['UL97', 'pUL97'] },
+  { label: 'CMV terminase', synonyms: ['DNA terminase'] },
+  { label: 'Viral DNA polymerase' },
+  { label: 'Neuraminidase' },
+  { label: 'Cap-dependent endonuclease' },
+  {
+    label: 'RSV fusion protein',
+    synonyms: [
+      'RSV F protein',
+      'fusion (F) protein',
+      'prefusion protein',
+      'anti-F protein',
+      'fusion protein of respiratory syncytial virus',
+    ],
+  },
+  { label: 'SARS-CoV-2 spike protein', synonyms: ['spike protein'] },
+  { label: 'SARS-CoV-2 main protease', synonyms: ['Mpro', '3CLpro'] },
+  { label: 'Orthopoxvirus VP37', synonyms: ['VP37'] },
+  { label: 'RNA polymerase' },
+  { label: 'Penicillin-binding protein', synonyms: ['PBP'] },
+  { label: 'Beta-lactamase' },
+  { label: 'Urease' },
+  { label: 'DNA gyrase', synonyms: ['DNA gyrase (topoisomerase II)'] },
+  { label: 'Topoisomerase IV' },
+  {
+    label: 'Bacterial ribosome',
+    synonyms: ['30S ribosomal subunit', '50S ribosomal subunit', '50S subunit'],
+  },
+  { label: 'Mycobacterial ATP synthase', synonyms: ['mycobacterial ATP'] },
+  { label: 'C. difficile toxin B', synonyms: ['toxin B'] },
+  { label: 'Anthrax protective antigen', synonyms: ['protective antigen'] },
+  {
+    label: 'Lanosterol 14α-demethylase',
+    synonyms: ['CYP51', 'lanosterol demethylase', '14α-sterol demethylase'],
+  },
+  { label: '1,3-β-D-glucan synthase', synonyms: ['glucan synthase'] },
+];

@@ -1,0 +1,6 @@
+import type { Term } from '@/models/glance/vocabulary/term';
+
+export interface TargetTerm extends Term {
+  /** The label of a broader term. A search for the family finds its members. */
+  family?: string;
+}
