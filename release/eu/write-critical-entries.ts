@@ -1,4 +1,4 @@
-import { createCriticalProductFinder } from '@/models/eu/critical-products';
+import { matchCriticalProducts } from '@/models/eu/critical-products';
 import type { Medicine } from '@/models/medicine';
 import type { Database } from '@/storage/database';
 import { insertRows } from '@/storage/insert-rows';
@@ -12,18 +12,12 @@ export async function writeCriticalEntries(
   medicines: Medicine[],
   input: BuildInput,
 ): Promise<void> {
-  const entries = input.snapshots
-    .getRows(criticalMedicinesSource)
-    .map((substance, entryIndex) => ({ ...substance, entryIndex }));
-  const findProducts = createCriticalProductFinder(
-    medicines.flatMap((medicine) => medicine.eu ?? []),
+  const substances = input.snapshots.getRows(criticalMedicinesSource);
+  const euRecords = medicines.flatMap((medicine) => medicine.eu ?? []);
+  const entryRows = substances.map((substance, entryIndex) => ({ ...substance, entryIndex }));
+  const productRows = matchCriticalProducts(substances, euRecords).flatMap((records, entryIndex) =>
+    records.map((record) => ({ entryIndex, euRecordKey: record.key })),
   );
-  const productRows = entries.flatMap((entry) =>
-    findProducts(entry).map((record) => ({
-      entryIndex: entry.entryIndex,
-      euRecordKey: record.key,
-    })),
-  );
-  await insertRows(database, criticalEntries, entries);
+  await insertRows(database, criticalEntries, entryRows);
   await insertRows(database, criticalProducts, productRows);
 }

@@ -1,7 +1,19 @@
 import type { EmaMedicine } from '@/models/eu/ema-medicine';
 import type { EuRecord } from '@/models/eu/eu-record';
+import type { RegisterEntry } from '@/models/eu/register-list';
 import type { RegisterPage } from '@/models/eu/register-page';
 import { buildTableRecord } from '@/models/eu/table-record';
+import { RELEASE_FORMAT_VERSION } from '@/models/release';
+import type { UsRecord } from '@/models/us/us-record';
+import type { BuildInput, PreviousRelease } from '@release/build-input';
+import { buildEuRecords } from '@release/eu/build-eu-records';
+import { linkMedicines } from '@release/linking/link-medicines';
+import { EU_SOURCES } from '@release/sources/eu';
+import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
+import { unionRegisterSource } from '@release/sources/eu/union-register';
+import { unionRegisterPagesSource } from '@release/sources/eu/union-register-pages';
+import { SnapshotSet } from '@release/sources/snapshot-set';
+import type { FetchContext, Source } from '@release/sources/source';
 
 export function buildEmaMedicine(overrides: Partial<EmaMedicine> = {}): EmaMedicine {
   return {
@@ -51,6 +63,65 @@ export function buildRegisterPage(overrides: Partial<RegisterPage> = {}): Regist
     switchDate: null,
     readDate: '2026-08-01',
     wasConditional: false,
+    ...overrides,
+  };
+}
+
+export function buildRegisterEntry(overrides: Partial<RegisterEntry> = {}): RegisterEntry {
+  return { euNumber: 'EU/1/26/9001', name: 'Velmora', ...overrides };
+}
+
+export function setRows<Row>(
+  snapshots: SnapshotSet,
+  source: Source<Row>,
+  rows: Row[],
+  dataDate = '2026-09-01',
+) {
+  snapshots.setSnapshot(source, { dataDate, rows, readCount: rows.length, rejections: [] });
+}
+
+interface EuSources {
+  date?: string;
+  medicines?: EmaMedicine[];
+  entries?: RegisterEntry[];
+  pages?: RegisterPage[];
+  previousRelease?: PreviousRelease | null;
+}
+
+/** A source that is left out was never supplied. */
+export function buildEuInput(sources: EuSources = {}): BuildInput {
+  const { date = '2026-09-01', medicines, entries, pages, previousRelease = null } = sources;
+  const snapshots = new SnapshotSet();
+  if (medicines) setRows(snapshots, emaMedicinesSource, medicines, date);
+  if (entries) setRows(snapshots, unionRegisterSource, entries, date);
+  if (pages) setRows(snapshots, unionRegisterPagesSource, pages, date);
+  return { snapshots, previousRelease, today: date };
+}
+
+export function buildEuRelease(input: BuildInput, usRecords: UsRecord[] = []): PreviousRelease {
+  return {
+    medicines: linkMedicines(usRecords, buildEuRecords(input), input),
+    metadata: {
+      version: input.today,
+      publishedAt: `${input.today}T06:00:00.000Z`,
+      formatVersion: RELEASE_FORMAT_VERSION,
+      sources: EU_SOURCES.map((source) => input.snapshots.getReport(source.id)),
+      decisionWindow: null,
+    },
+  };
+}
+
+export function buildEuFetchContext(overrides: Partial<FetchContext>): FetchContext {
+  return {
+    today: '2026-09-01',
+    snapshots: new SnapshotSet(),
+    actionDatesFile: '',
+    labelBudget: 0,
+    registerPageBudget: 10,
+    downloadBytes: (url) => Promise.reject(new Error(`Unexpected download of ${url}`)),
+    sleep: async () => {},
+    reportProgress: () => {},
+    saveCheckpoint: async () => {},
     ...overrides,
   };
 }

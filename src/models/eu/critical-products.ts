@@ -1,4 +1,4 @@
-import union from 'lodash/union';
+import partition from 'lodash/partition';
 
 import type { CriticalSubstance } from '../critical-entry';
 import { indexByKeys } from '../key-index';
@@ -7,22 +7,26 @@ import { getSubstanceKey } from './substance-key';
 
 const THERAPEUTIC_SUBGROUP_LENGTH = 3;
 
-/** Finds a list line's authorised products by ATC code, and by substance where the code differs. */
-export function createCriticalProductFinder(
+/** The authorised products of each line: by ATC code, and by substance where the code has changed. */
+export function matchCriticalProducts(
+  substances: CriticalSubstance[],
   euRecords: EuRecord[],
-): (substance: CriticalSubstance) => EuRecord[] {
-  const authorisedRecords = euRecords.filter((record) => record.status === 'authorised');
-  const recordsByCode = indexByKeys(authorisedRecords, (record) => record.atcCodes);
-  const recordsBySubstance = indexByKeys(authorisedRecords, (record) => [
+): EuRecord[][] {
+  const listedCodes = new Set(substances.map(({ atcCode }) => atcCode));
+  const [listedRecords, otherRecords] = partition(
+    euRecords.filter((record) => record.status === 'authorised'),
+    (record) => record.atcCodes.some((code) => listedCodes.has(code)),
+  );
+  const recordsByCode = indexByKeys(listedRecords, (record) => record.atcCodes);
+  const recordsBySubstance = indexByKeys(otherRecords, (record) => [
     getSubstanceKey(record.ingredient),
   ]);
-  return ({ atcCode, substance }) =>
-    union(
-      recordsByCode.get(atcCode),
-      recordsBySubstance
-        .get(getSubstanceKey(substance))
-        ?.filter((record) => isCodeCompatible(record, atcCode)),
-    );
+  return substances.map(({ atcCode, substance }) => [
+    ...(recordsByCode.get(atcCode) ?? []),
+    ...(recordsBySubstance.get(getSubstanceKey(substance)) ?? []).filter((record) =>
+      isCodeCompatible(record, atcCode),
+    ),
+  ]);
 }
 
 /** A revised code stays in its therapeutic subgroup; a code outside it is another use of the substance. */

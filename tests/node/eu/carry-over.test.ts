@@ -1,0 +1,137 @@
+import {
+  buildEmaMedicine,
+  buildEmaOpinion,
+  buildEuInput,
+  buildEuRelease,
+  buildRegisterEntry,
+  buildRegisterPage,
+} from '../../support/eu-builders';
+
+const RELEASE_DATES = ['2026-09-01', '2026-10-01', '2026-11-01'];
+const ENTRIES = [buildRegisterEntry()];
+const CONDITIONAL = { medicines: [buildEmaMedicine({ isConditional: true })] };
+const STANDARD = { medicines: [buildEmaMedicine()] };
+const LISTED_OPINION = { medicines: [buildEmaOpinion()], entries: ENTRIES };
+const NEGATIVE_OPINION = { medicines: [buildEmaOpinion({ opinionOutcome: 'negative' })] };
+
+/** Builds one release from each element of `releaseSources`, and returns the last EU record. */
+function buildReleases(...releaseSources) {
+  let previousRelease = null;
+  for (const [index, sources] of releaseSources.entries()) {
+    previousRelease = buildEuRelease(
+      buildEuInput({ date: RELEASE_DATES[index], previousRelease, ...sources }),
+    );
+  }
+  return previousRelease.medicines[0].eu;
+}
+
+function listTypeChanges(record) {
+  return record.events.filter((event) => event.kind === 'typeChange');
+}
+
+describe('the first-seen date', () => {
+  test('stays the same in later releases', () => {
+    expect(buildReleases(LISTED_OPINION, LISTED_OPINION).firstSeenInRegisterDate).toBe(
+      '2026-09-01',
+    );
+  });
+
+  test('stays when the table says authorised without a date', () => {
+    const record = buildReleases(LISTED_OPINION, {
+      medicines: [buildEmaOpinion({ status: 'authorised' })],
+      entries: ENTRIES,
+    });
+    expect(record.statusDate).toBe('2026-09-01');
+  });
+
+  test('is replaced by the date in the table', () => {
+    const medicines = [buildEmaOpinion({ status: 'authorised', authorisationDate: '2026-08-20' })];
+    expect(buildReleases(LISTED_OPINION, { medicines, entries: ENTRIES })).toMatchObject({
+      statusDate: '2026-08-20',
+      firstSeenInRegisterDate: null,
+    });
+  });
+});
+
+test.each([
+  ['first seen', []],
+  ['dated', [buildRegisterPage({ authorisationDate: '2026-08-20' })]],
+])(
+  'a product %s in the Register stays authorised, as a mismatch, when it leaves the list',
+  (_description, pages) => {
+    const renamedInRegister = {
+      ...LISTED_OPINION,
+      entries: [buildRegisterEntry({ name: 'Tessaprin' })],
+    };
+    expect(buildReleases({ ...LISTED_OPINION, pages }, renamedInRegister)).toMatchObject({
+      status: 'authorised',
+      isConfirmedInRegister: false,
+    });
+  },
+);
+
+describe('a change of type', () => {
+  test('known only from the flag lies between the two tables, in every later release', () => {
+    expect(listTypeChanges(buildReleases(CONDITIONAL, STANDARD, STANDARD))).toMatchObject([
+      {
+        fromType: 'conditional',
+        toType: 'standard',
+        earliestDate: '2026-09-01',
+        date: '2026-10-01',
+      },
+    ]);
+  });
+
+  test('takes the exact day once the product page gives it', () => {
+    const dated = {
+      ...STANDARD,
+      entries: ENTRIES,
+      pages: [buildRegisterPage({ switchDate: '2026-08-14' })],
+    };
+    expect(listTypeChanges(buildReleases(CONDITIONAL, STANDARD, dated))).toMatchObject([
+      { earliestDate: null, date: '2026-08-14' },
+    ]);
+  });
+
+  test('is removed when the flag returns', () => {
+    expect(listTypeChanges(buildReleases(CONDITIONAL, STANDARD, CONDITIONAL))).toEqual([]);
+  });
+
+  test('is not inferred from a flag that is set late', () => {
+    expect(listTypeChanges(buildReleases(STANDARD, CONDITIONAL))).toEqual([]);
+  });
+
+  test('is not inferred from a flag that is cleared on withdrawal', () => {
+    const withdrawn = { medicines: [buildEmaMedicine({ status: 'withdrawn' })] };
+    expect(listTypeChanges(buildReleases(CONDITIONAL, withdrawn))).toEqual([]);
+  });
+
+  test('is not inferred from a previous release whose table is newer', () => {
+    expect(
+      listTypeChanges(buildReleases(CONDITIONAL, { ...STANDARD, date: '2026-01-01' })),
+    ).toEqual([]);
+  });
+});
+
+describe('opinions', () => {
+  test('a reversed opinion stays in the history', () => {
+    const reversed = { medicines: [buildEmaOpinion({ opinionDate: '2026-09-17' })] };
+    expect(buildReleases(NEGATIVE_OPINION, reversed, reversed).events).toMatchObject([
+      { kind: 'negativeOpinion', date: '2026-06-25' },
+      { kind: 'positiveOpinion', date: '2026-09-17' },
+    ]);
+  });
+
+  test('an outcome is kept after the table clears it', () => {
+    const refused = { medicines: [buildEmaOpinion({ status: 'refused', opinionOutcome: null })] };
+    expect(buildReleases(NEGATIVE_OPINION, refused).events[0].kind).toBe('negativeOpinion');
+  });
+
+  test('a corrected date on an authorised row makes no second opinion', () => {
+    const corrected = { medicines: [buildEmaMedicine({ opinionDate: '2024-01-26' })] };
+    expect(buildReleases(STANDARD, corrected).events).toMatchObject([
+      { date: '2024-01-26' },
+      { kind: 'authorised' },
+    ]);
+  });
+});

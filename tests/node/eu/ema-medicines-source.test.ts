@@ -1,0 +1,118 @@
+import omit from 'lodash/omit';
+import writeExcelFile from 'write-excel-file/node';
+
+import { readEmaMedicines } from '@release/sources/eu/ema-medicines';
+
+const HUMAN_ROW = {
+  Category: 'Human',
+  'Name of medicine': 'Velmora',
+  'EMA product number': 'EMEA/H/C/009001',
+  'Medicine status': 'Authorised',
+  'Opinion status': null,
+  'International non-proprietary name (INN) / common name': 'velmoranib',
+  'Active substance': 'velmoranib mesilate',
+  'ATC code (human)': 'L01EX99',
+  'Therapeutic indication': 'Treatment of melanoma.',
+  'Advanced therapy': 'No',
+  Biosimilar: 'No',
+  'Conditional approval': 'No',
+  'Exceptional circumstances': 'No',
+  Generic: 'No',
+  'Orphan medicine': 'Yes',
+  'PRIME: priority medicine': 'No',
+  'Marketing authorisation developer / applicant / holder': 'Northfield Pharma\u00a0',
+  'European Commission decision date': '19/06/2026',
+  'Opinion adopted date': '25/01/2024',
+  'Withdrawal of application date': null,
+  'Marketing authorisation date': '04/03/2024',
+  'Refusal of marketing authorisation date': null,
+  'Withdrawal / expiry / revocation / lapse of marketing authorisation date': null,
+  'Suspension of marketing authorisation date': null,
+  'Last updated date': '02/07/2026',
+  'Medicine URL': 'https://www.ema.europa.eu/en/medicines/human/EPAR/velmora',
+};
+
+async function readTable(
+  rows,
+  titleRow = ['Content type:', 'Medicine', 'Generated on:', '06/07/2026 - 06:00'],
+) {
+  const sheet = [titleRow, [], Object.keys(rows[0]), ...rows.map(Object.values)];
+  return readEmaMedicines(await writeExcelFile(sheet, { dateFormat: 'dd/mm/yyyy' }).toBuffer());
+}
+
+async function readRow(overrides) {
+  return (await readTable([{ ...HUMAN_ROW, ...overrides }])).rows[0];
+}
+
+test('dates the snapshot by the first row of the workbook', async () => {
+  expect((await readTable([HUMAN_ROW])).dataDate).toBe('2026-07-06');
+});
+
+test('takes the authorisation date, not the latest Commission decision', async () => {
+  expect((await readRow({})).authorisationDate).toBe('2024-03-04');
+});
+
+test('reads a date that a spreadsheet program stored as a date cell', async () => {
+  const row = await readRow({ 'Marketing authorisation date': new Date('2024-03-04T00:00:00Z') });
+  expect(row.authorisationDate).toBe('2024-03-04');
+});
+
+test('skips veterinary rows without rejecting them', async () => {
+  const snapshot = await readTable([HUMAN_ROW, { ...HUMAN_ROW, Category: 'Veterinary' }]);
+  expect(snapshot).toMatchObject({ readCount: 2, rows: [{ name: 'Velmora' }], rejections: [] });
+});
+
+test('decodes entities in the indication', async () => {
+  const row = await readRow({ 'Therapeutic indication': 'Children&nbsp;&lt;12 years' });
+  expect(row.indication).toBe('Children <12 years');
+});
+
+test('uses the active substance when the common name is empty', async () => {
+  const row = await readRow({ 'International non-proprietary name (INN) / common name': null });
+  expect(row.ingredient).toBe('velmoranib mesilate');
+});
+
+test('keeps only well-formed ATC codes', async () => {
+  const row = await readRow({ 'ATC code (human)': 'N04;N04BX99;Not yet assigned;L01XE3' });
+  expect(row.atcCodes).toEqual(['N04', 'N04BX99']);
+});
+
+test('ignores a refusal date on an authorised row', async () => {
+  const row = await readRow({ 'Refusal of marketing authorisation date': '26/01/2024' });
+  expect(row).toMatchObject({ status: 'authorised', endDate: null });
+});
+
+test('accepts the former header of the generic column', async () => {
+  const snapshot = await readTable([{ ...omit(HUMAN_ROW, 'Generic'), 'Generic or hybrid': 'Yes' }]);
+  expect(snapshot.rows[0].isGeneric).toBe(true);
+});
+
+test.each([
+  [{ 'Medicine status': 'Paused' }, 'unknown status "Paused"'],
+  [{ 'Opinion adopted date': '31/02/2024' }, '"31/02/2024" is not a date'],
+  [{ 'Orphan medicine': 'Maybe' }, 'neither Yes nor No'],
+  [{ 'EMA product number': 'R/0023' }, 'not an EMA product number'],
+  [{ 'EMA product number': 'EMEA/H/C009001' }, 'same product number'],
+  [{ 'Medicine URL': 'javascript:void(0)' }, 'url'],
+])('rejects only the row with %j', async (overrides, expectedCause) => {
+  const malformedRow = { ...HUMAN_ROW, 'EMA product number': 'EMEA/H/C/009002', ...overrides };
+  const snapshot = await readTable([HUMAN_ROW, malformedRow]);
+  expect(snapshot.rows).toHaveLength(1);
+  expect(snapshot.rejections).toEqual([expect.stringContaining(expectedCause)]);
+});
+
+test('refuses a layout without a required column, and names it', async () => {
+  await expect(readTable([omit(HUMAN_ROW, 'Opinion status')])).rejects.toThrow(
+    'no column "Opinion status"',
+  );
+});
+
+test('refuses a workbook that states no date', async () => {
+  await expect(readTable([HUMAN_ROW], ['Medicine'])).rejects.toThrow('no date in the first row');
+});
+
+test('refuses an error page sent as the workbook', async () => {
+  await expect(readEmaMedicines(Buffer.from('<html>Error 429</html>'))).rejects.toThrow(
+    'error page',
+  );
+});

@@ -1,0 +1,135 @@
+import { RequestError } from '@/services/request-error';
+import {
+  readRegisterPage,
+  unionRegisterPagesSource,
+} from '@release/sources/eu/union-register-pages';
+
+import {
+  buildEmaMedicine,
+  buildEmaOpinion,
+  buildEuFetchContext,
+  buildEuInput,
+  buildRegisterEntry,
+  buildRegisterPage,
+} from '../../support/eu-builders';
+
+const PAGE_HTML = `<script>\r\nvar dataSet_proc = ${JSON.stringify(
+  [
+    ['Centralised - Authorisation', '2025-05-05'],
+    ['Centralised - Authorisation', '2024-03-21'],
+    ['Centralised - Variation', null],
+    ['Centralised - Authorisation - Switch to non-conditional', '2026-04-24'],
+  ].map(([type, date]) => ({ type, ema_number: 'EMEA/H/C/9001/X/2', decision: { date } })),
+)};\r\n</script>`;
+
+const THREE_PRODUCTS = {
+  medicines: [
+    buildEmaMedicine({ productNumber: 'EMEA/H/C/009003', name: 'Standard' }),
+    buildEmaMedicine({
+      productNumber: 'EMEA/H/C/009002',
+      name: 'Conditional',
+      isConditional: true,
+    }),
+    buildEmaOpinion({ name: 'Undated' }),
+  ],
+  entries: [
+    { euNumber: 'EU/1/24/9003', name: 'Standard' },
+    { euNumber: 'EU/1/24/9002', name: 'Conditional' },
+    { euNumber: 'EU/1/26/9001', name: 'Undated' },
+  ],
+};
+
+function createDownloadMock() {
+  return jest.fn().mockResolvedValue(Buffer.from(PAGE_HTML));
+}
+
+function fetchPages(sources, contextOverrides = {}) {
+  const { snapshots } = buildEuInput(sources);
+  return unionRegisterPagesSource.fetchSnapshot(
+    buildEuFetchContext({ snapshots, downloadBytes: createDownloadMock(), ...contextOverrides }),
+  );
+}
+
+function listSerialNumbers(snapshot) {
+  return snapshot.rows.map((page) => page.serialNumber);
+}
+
+test('reads the first authorisation and the switch from the procedure list', () => {
+  expect(readRegisterPage(PAGE_HTML)).toEqual({
+    recordKey: 'eu-009001',
+    authorisationDate: '2024-03-21',
+    switchDate: '2026-04-24',
+  });
+});
+
+test('spends the budget on missing dates, then on conditional products', async () => {
+  expect(listSerialNumbers(await fetchPages(THREE_PRODUCTS, { registerPageBudget: 2 }))).toEqual([
+    '9001',
+    '9002',
+  ]);
+});
+
+test('keeps the pages of earlier runs, and continues with the next', async () => {
+  const snapshot = await fetchPages(
+    { ...THREE_PRODUCTS, pages: [buildRegisterPage()] },
+    { registerPageBudget: 1 },
+  );
+  expect(listSerialNumbers(snapshot)).toEqual(['9001', '9002']);
+});
+
+test.each([
+  ['a standard product', {}, {}, 0],
+  ['an unchanged conditional product', { isConditional: true }, {}, 0],
+  ['a conditional product after 30 days', { isConditional: true }, { readDate: '2026-08-02' }, 1],
+  [
+    'a product whose conditional flag was cleared since',
+    { lastUpdatedDate: '2026-08-25' },
+    { wasConditional: true },
+    1,
+  ],
+  [
+    'a product whose switch is dated',
+    { lastUpdatedDate: '2026-08-25' },
+    { wasConditional: true, switchDate: '2026-04-24' },
+    0,
+  ],
+  ['a product that is still undated', { authorisationDate: null }, { authorisationDate: null }, 1],
+  [
+    'an undated product on the same day',
+    { authorisationDate: null },
+    { authorisationDate: null, readDate: '2026-09-01' },
+    0,
+  ],
+])(
+  'rereading the page of %s',
+  async (_description, medicineOverrides, pageOverrides, expectedCount) => {
+    const downloadBytes = createDownloadMock();
+    const pages = [buildRegisterPage({ readDate: '2026-08-20', ...pageOverrides })];
+    await fetchPages(
+      { medicines: [buildEmaMedicine(medicineOverrides)], entries: [buildRegisterEntry()], pages },
+      { downloadBytes },
+    );
+    expect(downloadBytes).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test('reports an error page and continues', async () => {
+  const downloadBytes = createDownloadMock().mockResolvedValueOnce(
+    Buffer.from('<html>Sorry</html>'),
+  );
+  const snapshot = await fetchPages(THREE_PRODUCTS, { downloadBytes });
+  expect(listSerialNumbers(snapshot)).toEqual(['9002', '9003']);
+  expect(snapshot.rejections).toEqual([expect.stringContaining('h9001.htm')]);
+});
+
+test('stops at a rate limit and keeps what it has read', async () => {
+  const downloadBytes = createDownloadMock()
+    .mockResolvedValueOnce(Buffer.from(PAGE_HTML))
+    .mockRejectedValueOnce(new RequestError('rateLimited', 'Too many requests'));
+  expect(listSerialNumbers(await fetchPages(THREE_PRODUCTS, { downloadBytes }))).toEqual(['9001']);
+});
+
+test('fails when no page could be read', async () => {
+  const downloadBytes = jest.fn().mockRejectedValue(new RequestError('timeout', 'No answer'));
+  await expect(fetchPages(THREE_PRODUCTS, { downloadBytes })).rejects.toThrow('No answer');
+});

@@ -1,0 +1,116 @@
+import { once } from 'node:events';
+
+import express from 'express';
+import range from 'lodash/range';
+
+import { createUnionRegisterConfirmation } from '@/services/confirmations/union-register';
+import { createHttpClient } from '@/services/http-client';
+import {
+  findMedicine,
+  insertMedicines,
+  listLinkedMedicines,
+} from '@/storage/release/medicine-repository';
+import { insertReleaseMetadata } from '@/storage/release/metadata-repository';
+import {
+  buildAgreeingRegister,
+  createUnionRegisterRouter,
+} from '@dev/stand-in/union-register-router';
+
+import {
+  buildEmaMedicine,
+  buildEmaOpinion,
+  buildEuInput,
+  buildEuRelease,
+  buildRegisterEntry,
+} from '../../support/eu-builders';
+import { createReleaseDatabase } from '../../support/release-database';
+
+const CHECK_DATE = '2026-09-03';
+const AUTHORISED_MEDICINES = range(10, 30).map((index) =>
+  buildEmaMedicine({ productNumber: `EMEA/H/C/0080${index}`, name: `Product ${index}` }),
+);
+const MEDICINES = [buildEmaOpinion(), ...AUTHORISED_MEDICINES];
+const ENTRIES = AUTHORISED_MEDICINES.map(({ name }, index) => ({
+  name,
+  euNumber: `EU/1/24/${8010 + index}`,
+}));
+const RELEASE = buildEuRelease(buildEuInput({ medicines: MEDICINES, entries: ENTRIES }));
+
+let server;
+let servedRegister;
+let database;
+
+beforeAll(async () => {
+  server = express()
+    .use(createUnionRegisterRouter(() => servedRegister))
+    .listen(0, '127.0.0.1');
+  await once(server, 'listening');
+});
+
+afterAll(() => once(server.close(), 'close'));
+
+beforeEach(async () => {
+  database = await createReleaseDatabase();
+  await insertReleaseMetadata(database, RELEASE.metadata);
+  await insertMedicines(database, RELEASE.medicines);
+});
+
+async function runConfirmation(entries, date = CHECK_DATE) {
+  servedRegister = { date, entries };
+  const confirmation = createUnionRegisterConfirmation(
+    createHttpClient(fetch),
+    `http://127.0.0.1:${server.address().port}`,
+  );
+  const cachedPayload = JSON.stringify(
+    await confirmation.fetchPayload(RELEASE.metadata, CHECK_DATE),
+  );
+  await confirmation.applyPayload(database, JSON.parse(cachedPayload), CHECK_DATE);
+}
+
+test('authorises an opinion that the Register now lists', async () => {
+  await runConfirmation([...ENTRIES, buildRegisterEntry()]);
+  expect((await findMedicine(database, 'eu-009001')).eu).toMatchObject({
+    status: 'authorised',
+    firstSeenInRegisterDate: CHECK_DATE,
+  });
+});
+
+test('tags a product that the Register no longer lists', async () => {
+  await runConfirmation(ENTRIES.slice(1));
+  expect((await findMedicine(database, 'eu-008010')).eu.isConfirmedInRegister).toBe(false);
+});
+
+test('gives the same records as the builder', async () => {
+  const entries = [...ENTRIES.slice(1), buildRegisterEntry()];
+  await runConfirmation(entries);
+  const expected = buildEuRelease(
+    buildEuInput({ date: CHECK_DATE, medicines: MEDICINES, entries }),
+  );
+  expect(await listLinkedMedicines(database)).toEqual(expected.medicines);
+});
+
+test('keeps the first-seen date at a later check', async () => {
+  await runConfirmation([...ENTRIES, buildRegisterEntry()]);
+  await runConfirmation([...ENTRIES, buildRegisterEntry()], '2026-09-10');
+  expect((await findMedicine(database, 'eu-009001')).eu.statusDate).toBe(CHECK_DATE);
+});
+
+test('writes nothing when the Register agrees with the release', async () => {
+  const insertSpy = jest.spyOn(database, 'insert');
+  await runConfirmation(
+    buildAgreeingRegister(
+      RELEASE.medicines.map(({ eu }) => eu),
+      CHECK_DATE,
+    ).entries,
+  );
+  expect(insertSpy).not.toHaveBeenCalled();
+});
+
+test('ignores a list that is older than the one in the release', async () => {
+  await runConfirmation(ENTRIES.slice(1), '2026-08-01');
+  expect(await listLinkedMedicines(database)).toEqual(RELEASE.medicines);
+});
+
+test('refuses a list that has lost a tenth of its rows', async () => {
+  await expect(runConfirmation(ENTRIES.slice(2))).rejects.toThrow('it has 18 products, and had 20');
+});
