@@ -63,6 +63,7 @@ const MAPPINGS: Record<OpenFdaEndpoint, Mapping> = {
     ...HARMONISED_DRUG_MAPPING,
     id: 'keyword',
     set_id: 'keyword',
+    'openfda.is_original_packager': 'keyword',
     effective_time: 'date',
     indications_and_usage: 'text',
   },
