@@ -1,5 +1,3 @@
-import writeExcelFile from 'write-excel-file/node';
-
 import { isCriticalMedicine, listCriticalEntries } from '@/storage/release/critical-repository';
 import { insertMedicines, saveMedicines } from '@/storage/release/medicine-repository';
 import { writeCriticalEntries } from '@release/eu/write-critical-entries';
@@ -14,6 +12,7 @@ import {
   setRows,
 } from '../../support/eu-builders';
 import { createReleaseDatabase } from '../../support/release-database';
+import { buildWorkbook } from '../../support/workbook';
 
 const SUBSTANCE = {
   atcCode: 'L01EX99',
@@ -33,7 +32,7 @@ describe('the workbook reader', () => {
   const ENTRY_ROW = ['L01EX99\u00a0', 'Velmoranib', 'oral use', new Date('2023-12-01T00:00:00Z')];
 
   async function readList(sheet) {
-    const bytes = await writeExcelFile(sheet, { dateFormat: 'dd/mm/yyyy' }).toBuffer();
+    const bytes = await buildWorkbook(sheet);
     return criticalMedicinesSource.fetchSnapshot(
       buildEuFetchContext({ downloadBytes: async () => bytes }),
     );

@@ -1,7 +1,8 @@
 import omit from 'lodash/omit';
-import writeExcelFile from 'write-excel-file/node';
 
 import { readEmaMedicines } from '@release/sources/eu/ema-medicines';
+
+import { buildWorkbook } from '../../support/workbook';
 
 const HUMAN_ROW = {
   Category: 'Human',
@@ -37,7 +38,7 @@ async function readTable(
   titleRow = ['Content type:', 'Medicine', 'Generated on:', '06/07/2026 - 06:00'],
 ) {
   const sheet = [titleRow, [], Object.keys(rows[0]), ...rows.map(Object.values)];
-  return readEmaMedicines(await writeExcelFile(sheet, { dateFormat: 'dd/mm/yyyy' }).toBuffer());
+  return readEmaMedicines(await buildWorkbook(sheet));
 }
 
 async function readRow(overrides) {
