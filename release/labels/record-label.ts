@@ -22,4 +22,8 @@ export interface RecordLabel {
   origin: 'label' | 'table';
   mayHaveOtherPresentations: boolean;
   presentations: PresentationText[];
+  /** EU only: the dose forms of presentations whose text is not held. */
+  otherForms?: string[];
+  /** EU only: the indication in EMA's medicines table, and the table's date. */
+  tableIndication?: { text: string; date: CalendarDate };
 }

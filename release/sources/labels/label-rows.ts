@@ -22,10 +22,12 @@ export const euLabelRowSchema = z.object({
   mayHaveOtherPresentations: z.boolean(),
   /** One for each SmPC. Empty while no version of the PDF could be read. */
   presentations: z.array(labelSectionsSchema),
+  /** The dose forms of presentations whose text is not held. */
+  otherForms: z.array(z.string()).optional(),
   /** The documents index's `last_updated_date` for the version that was read. */
   updatedAt: z.string().optional(),
-  /** The day on which a newer version could not be read. */
-  failedDate: calendarDateSchema.optional(),
+  /** The failed attempts, since the last success, to read a newer version. */
+  failures: z.object({ count: z.int(), lastDate: calendarDateSchema }).optional(),
 });
 export type EuLabelRow = z.infer<typeof euLabelRowSchema>;
 

@@ -46,6 +46,8 @@ export const labelSummarySchema = z.object({
   mayHaveOtherPresentations: z.boolean(),
   /** The ages that all presentations cover together. */
   ageLimit: z.string().nullable(),
+  /** The same for the text of EMA's medicines table; null for a US label. */
+  tableAgeLimit: z.string().nullable(),
   ageMismatch: z.object({ table: datedWordingSchema, label: datedWordingSchema }).nullable(),
 });
 export type LabelSummary = z.infer<typeof labelSummarySchema>;

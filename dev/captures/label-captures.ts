@@ -1,0 +1,100 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import type { EmaMedicine } from '@/models/eu/ema-medicine';
+import { getCurrentName } from '@/models/eu/product-names';
+import { indexByKeys } from '@/models/key-index';
+import { foldText } from '@/models/text-folding';
+import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
+import { euLabelsSource } from '@release/sources/labels/eu-labels';
+import { readProductInformation } from '@release/sources/labels/eu/product-information';
+import {
+  euLabelRowSchema,
+  type EuLabelRow,
+  type UsLabelRow,
+} from '@release/sources/labels/label-rows';
+import { usLabelsSource } from '@release/sources/labels/us-labels';
+import { describeLabelResult, parseLabelResult } from '@release/sources/labels/us/label-result';
+import { readRows } from '@release/sources/read-rows';
+import type { SnapshotSet } from '@release/sources/snapshot-set';
+import type { Snapshot } from '@release/sources/source';
+
+import type { CaptureOptions } from './capture-options';
+import { readGzippedJsonLines } from './labels/json-lines';
+import { convertProduct, readEarlierSmpcs, readProducts } from './labels/smpc-text';
+
+// The captures state no date of their own.
+const US_LABELS_DATE = '2026-07-23';
+const EU_LABELS_DATE = '2026-07-12';
+
+/** Read from their PDFs, which hold all presentations. Each has the date in its own metadata. */
+const PDF_DATES = {
+  'eliquis-epar-product-information_en.pdf': '2023-06-16',
+  'herceptin-epar-product-information_en.pdf': '2023-02-27',
+  'humira-epar-product-information_en.pdf': '2022-10-06',
+};
+
+export async function loadLabelCaptures(
+  snapshots: SnapshotSet,
+  { capturesDirectory }: CaptureOptions,
+): Promise<void> {
+  const medicines = snapshots.getRows(emaMedicinesSource);
+  snapshots.setSnapshot(usLabelsSource, await readUsLabels(capturesDirectory));
+  snapshots.setSnapshot(euLabelsSource, await readEuLabels(capturesDirectory, medicines));
+}
+
+export function readUsLabelResults(capturesDirectory: string): Promise<unknown[]> {
+  const file = path.join(capturesDirectory, 'us/labels_2026-07.trimmed.jsonl.gz');
+  return readGzippedJsonLines(file, z.unknown());
+}
+
+async function readUsLabels(capturesDirectory: string): Promise<Snapshot<UsLabelRow>> {
+  const results = await readUsLabelResults(capturesDirectory);
+  return {
+    dataDate: US_LABELS_DATE,
+    ...readRows(results, (result) => parseLabelResult(result, US_LABELS_DATE), describeLabelResult),
+  };
+}
+
+async function readPdfLabels(capturesDirectory: string): Promise<Map<string, Partial<EuLabelRow>>> {
+  const labels = new Map<string, Partial<EuLabelRow>>();
+  for (const [fileName, retrievedDate] of Object.entries(PDF_DATES)) {
+    const bytes = await readFile(path.join(capturesDirectory, 'eu/smpc/pdf', fileName));
+    const presentations = await readProductInformation(bytes);
+    labels.set(fileName, { retrievedDate, presentations, mayHaveOtherPresentations: false });
+  }
+  return labels;
+}
+
+async function readEuLabels(
+  capturesDirectory: string,
+  medicines: EmaMedicine[],
+): Promise<Snapshot<EuLabelRow>> {
+  const earlierSmpcs = await readEarlierSmpcs(capturesDirectory);
+  const pdfLabels = await readPdfLabels(capturesDirectory);
+  const getNameKey = ({ name }: { name: string }): string => foldText(getCurrentName(name));
+  // The text has no product numbers, and a refused or expired namesake must not get its label.
+  const medicinesByName = indexByKeys(
+    medicines.filter(({ status }) => status === 'authorised'),
+    (medicine) => [getNameKey(medicine)],
+  );
+
+  const result = readRows(
+    await readProducts(capturesDirectory),
+    (product) => {
+      const [medicine, namesake] = medicinesByName.get(getNameKey(product)) ?? [];
+      if (!medicine) return null;
+      if (namesake) throw new Error('several authorised medicines have this name');
+      const fileName = path.basename(product.url);
+      return euLabelRowSchema.parse({
+        productNumber: medicine.productNumber,
+        sourceUrl: product.url,
+        ...(pdfLabels.get(fileName) ?? convertProduct(product, earlierSmpcs.get(fileName) ?? [])),
+      });
+    },
+    (product) => product.name,
+  );
+  return { dataDate: EU_LABELS_DATE, ...result };
+}

@@ -1,0 +1,47 @@
+import max from 'lodash/max';
+
+import { readPassages } from '@/models/glance/read-passages';
+import { formatAgeLimit, readAges, type TextAges } from '@/models/label/age-limit';
+import { findAgeMismatch } from '@/models/label/age-mismatch';
+import type { Indication, LabelSummary } from '@/models/label/label';
+
+import type { RecordLabel } from './record-label';
+
+interface TextReading {
+  indication: Indication;
+  ages: TextAges;
+}
+
+export function readIndicationText(text: string): TextReading {
+  const passages = readPassages(text);
+  const ages = readAges(text, passages);
+  return { indication: { text, passages, ageLimit: formatAgeLimit([ages]) }, ages };
+}
+
+function describeAgeMismatch(
+  label: RecordLabel,
+  labelAges: TextAges[],
+  tableAges: TextAges,
+): LabelSummary['ageMismatch'] {
+  const mismatch = findAgeMismatch(tableAges, labelAges, label.mayHaveOtherPresentations);
+  const labelDate = max(label.presentations.map(({ retrievedDate }) => retrievedDate));
+  if (!mismatch || !labelDate || !label.tableIndication) return null;
+  return {
+    table: { wording: mismatch.tableWording, date: label.tableIndication.date },
+    label: { wording: mismatch.labelWording, date: labelDate },
+  };
+}
+
+/** `readText` is `readIndicationText`, which a caller with many labels memoises. */
+export function summariseLabel(label: RecordLabel, readText = readIndicationText): LabelSummary {
+  const labelAges = label.presentations.map(({ indicationText }) => readText(indicationText).ages);
+  const tableAges = label.tableIndication && readText(label.tableIndication.text).ages;
+  return {
+    region: label.region,
+    origin: label.origin,
+    mayHaveOtherPresentations: label.mayHaveOtherPresentations,
+    ageLimit: formatAgeLimit(labelAges),
+    tableAgeLimit: tableAges ? formatAgeLimit([tableAges]) : null,
+    ageMismatch: tableAges ? describeAgeMismatch(label, labelAges, tableAges) : null,
+  };
+}

@@ -1,0 +1,111 @@
+import compact from 'lodash/compact';
+import maxBy from 'lodash/maxBy';
+import orderBy from 'lodash/orderBy';
+import uniq from 'lodash/uniq';
+
+import { getBrandKey } from '@/models/brand';
+import { getIngredientKey } from '@/models/ingredient';
+import { indexByKeys } from '@/models/key-index';
+import { foldText } from '@/models/text-folding';
+import type { UsRecord } from '@/models/us/us-record';
+
+import type { UsLabelRow } from '../sources/labels/label-rows';
+import { usLabelsSource } from '../sources/labels/us-labels';
+import type { SnapshotSet } from '../sources/snapshot-set';
+import type { PresentationText, RecordLabel } from './record-label';
+
+const DAILYMED_URL = 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm';
+
+/** How well a label's name fits a record. A higher rank is better. */
+const NAME_RANK = { otherBrand: 0, unbranded: 1, relatedBrand: 2, sameBrand: 3 };
+
+/** Some NDAs became BLAs with the same digits. */
+function listApplicationDigits({ applicationNumbers }: { applicationNumbers: string[] }): string[] {
+  return applicationNumbers.map((applicationNumber) => applicationNumber.replace(/\D/g, ''));
+}
+
+/** True for "Alpha" and "Alpha Pen", in either order. */
+function areRelatedBrands(name: string, otherName: string): boolean {
+  const [key, otherKey] = [`${getBrandKey(name)} `, `${getBrandKey(otherName)} `];
+  return key.startsWith(otherKey) || otherKey.startsWith(key);
+}
+
+/** `siblings` are all records of the label's application, `record` included. */
+function rankName(brandName: string, record: UsRecord, siblings: UsRecord[]): number {
+  if (getBrandKey(brandName) === getBrandKey(record.name)) return NAME_RANK.sameBrand;
+  if (siblings.some(({ name }) => getBrandKey(name) === getBrandKey(brandName))) {
+    return NAME_RANK.otherBrand;
+  }
+  const relatedRecords = siblings.filter(({ name }) => areRelatedBrands(name, brandName));
+  if (maxBy(relatedRecords, ({ name }) => name.length) === record) return NAME_RANK.relatedBrand;
+
+  const ingredientKey = getIngredientKey(record.ingredient);
+  const isUnbranded = [brandName, record.name].map(getIngredientKey).includes(ingredientKey);
+  // An unbranded label does not say which of an application's brands it copies.
+  return isUnbranded && siblings.length === 1 ? NAME_RANK.unbranded : NAME_RANK.otherBrand;
+}
+
+function isHolderLabel(row: UsLabelRow, record: UsRecord): boolean {
+  const [companyWord] = foldText(record.company ?? '').split(' ');
+  return foldText(row.labeler ?? '').split(' ')[0] === companyWord;
+}
+
+function selectLabel(
+  rows: UsLabelRow[],
+  record: UsRecord,
+  siblings: UsRecord[],
+): UsLabelRow | undefined {
+  const rankRow = (row: UsLabelRow): number =>
+    Math.max(...row.brandNames.map((brandName) => rankName(brandName, record, siblings)));
+  return orderBy(
+    rows.filter((row) => rankRow(row) > NAME_RANK.otherBrand),
+    [
+      (row) => !row.isRepackaged,
+      rankRow,
+      (row) => isHolderLabel(row, record),
+      'effectiveDate',
+      'setId',
+    ],
+  ).at(-1);
+}
+
+function convertLabelRow(row: UsLabelRow): PresentationText {
+  return {
+    form: row.form,
+    indicationText: row.indicationText,
+    dosing: row.dosing,
+    mechanismText: row.mechanismText,
+    pharmacologicClasses: row.pharmacologicClasses,
+    retrievedDate: row.retrievedDate,
+    sourceUrl: `${DAILYMED_URL}?${new URLSearchParams({ setid: row.setId })}`,
+  };
+}
+
+/** Each application of a record gives at most one presentation. */
+export function matchUsLabels(
+  records: UsRecord[],
+  snapshots: SnapshotSet,
+): Map<string, RecordLabel> {
+  const rowsByApplication = indexByKeys(snapshots.getRows(usLabelsSource), listApplicationDigits);
+  const recordsByApplication = indexByKeys(records, listApplicationDigits);
+
+  const labels = new Map<string, RecordLabel>();
+  for (const record of records) {
+    const selectedRows = listApplicationDigits(record).map((digits) =>
+      selectLabel(
+        rowsByApplication.get(digits) ?? [],
+        record,
+        recordsByApplication.get(digits) ?? [],
+      ),
+    );
+    const presentations = uniq(compact(selectedRows)).map(convertLabelRow);
+    if (presentations.length === 0) continue;
+    labels.set(record.key, {
+      region: 'US',
+      origin: 'label',
+      mayHaveOtherPresentations: selectedRows.includes(undefined),
+      presentations,
+    });
+  }
+  return labels;
+}

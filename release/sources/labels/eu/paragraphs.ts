@@ -1,0 +1,43 @@
+import { collapseWhitespace } from '@/models/text-folding';
+
+import { endsInConnective, startsSentence } from '../sentence-boundaries';
+import { LIST_MARKER, type TextLine } from './text-line';
+
+const SENTENCE_END = /[.:]$/;
+const LOWER_CASE_WORD = /^[a-z]+\b/;
+const CAPITALISED_WORD = /^[A-Z][a-z]/;
+const ATTACHED_JOINER = /\S[-‑‐–/]$/;
+/** As in "low- and high-risk", where the space after the hyphen belongs to the text. */
+const AFTER_SUSPENDED_HYPHEN = /^(?:and|or|to|and\/or) /;
+/** A wrapped range such as "10\n- 20 mg" starts with what looks like a bullet. */
+const RANGE_END = /^[-–] \d/;
+
+function continuesParagraph(previousLine: TextLine, line: TextLine): boolean {
+  if (LIST_MARKER.test(line.text)) {
+    return previousLine.isFull && /\d$/.test(previousLine.text) && RANGE_END.test(line.text);
+  }
+  if (line.separator === 'gap') return false;
+  if (SENTENCE_END.test(previousLine.text)) {
+    return previousLine.isFull && line.separator === 'none';
+  }
+  if (LOWER_CASE_WORD.test(line.text) || endsInConnective(previousLine.text)) return true;
+  if (line.separator === 'pageBreak' && CAPITALISED_WORD.test(line.text)) return false;
+  return previousLine.isFull && !startsSentence(line.text);
+}
+
+/** SmPCs are not hyphenated automatically, so a hyphen at a line's end belongs to the word. */
+function appendWrappedLine(paragraph: string, text: string): string {
+  const isOneWord = ATTACHED_JOINER.test(paragraph.slice(-2)) && !AFTER_SUSPENDED_HYPHEN.test(text);
+  return isOneWord ? paragraph + text : `${paragraph} ${text}`;
+}
+
+/** Removes line wraps: the result has one line for each paragraph, heading and list item. */
+export function unwrapLines(lines: TextLine[]): string {
+  const paragraphs: string[] = [];
+  lines.forEach((line, index) => {
+    const previousLine = lines[index - 1];
+    const isWrapped = previousLine !== undefined && continuesParagraph(previousLine, line);
+    paragraphs.push(isWrapped ? appendWrappedLine(paragraphs.pop() ?? '', line.text) : line.text);
+  });
+  return paragraphs.map(collapseWhitespace).join('\n');
+}
