@@ -1,0 +1,95 @@
+import type { SampleMedicine } from '../sample-medicine';
+
+export const NOT_AUTHORISED_MEDICINES: SampleMedicine[] = [
+  {
+    serialNumber: 801,
+    name: 'Halcyrin',
+    ingredient: 'prenolanone',
+    company: 'Larkhollow Pharma',
+    indications: ['Halcyrin is indicated for the treatment of postpartum depression in adults.'],
+    eu: { status: 'opinion', opinionDaysAgo: 84 },
+  },
+  {
+    serialNumber: 802,
+    name: 'Ardelvo',
+    ingredient: 'solvanemab',
+    company: 'Brackenmoor Biologics',
+    indications: ['Treatment of early Alzheimer’s disease in adults.'],
+    eu: { status: 'opinion', opinionDaysAgo: 28, isOpinionNegative: true },
+  },
+  {
+    serialNumber: 803,
+    name: 'Dystrava',
+    ingredient: 'elvodirsen',
+    company: 'Alder Quay Therapeutics',
+    indications: ['Treatment of Duchenne muscular dystrophy in patients aged 6 years and older.'],
+    eu: { status: 'reexamination', flags: ['orphan'], opinionDaysAgo: 56, isOpinionNegative: true },
+  },
+  {
+    serialNumber: 804,
+    name: 'Neurquel',
+    ingredient: 'tavrosodiol',
+    company: 'Tarnwick Medicines',
+    indications: ['Treatment of amyotrophic lateral sclerosis in adults.'],
+    eu: { status: 'refused', opinionDaysAgo: 250, isOpinionNegative: true, endedDaysAgo: 190 },
+  },
+  {
+    serialNumber: 805,
+    name: 'Steatrel',
+    ingredient: 'obrelifexor',
+    company: 'Corvale Pharma',
+    indications: ['Treatment of metabolic dysfunction-associated steatohepatitis in adults.'],
+    eu: { status: 'applicationWithdrawn', endedDaysAgo: 45 },
+  },
+  {
+    serialNumber: 806,
+    name: 'Myelorin',
+    ingredient: 'parvolisib',
+    company: 'Dunmarrow Biotech',
+    indications: [
+      'Myelorin is indicated for the treatment of adults with relapsed follicular lymphoma.',
+    ],
+    eu: { status: 'expired', authorisedDaysAgo: 1900, flags: ['conditional'], endedDaysAgo: 440 },
+  },
+  {
+    serialNumber: 807,
+    name: 'Oxavelle',
+    ingredient: 'tuvelotor',
+    company: 'Elsworth Lane Laboratories',
+    indications: [
+      'Oxavelle is indicated for the treatment of sickle cell disease in patients aged 12 years and older.',
+    ],
+    eu: { status: 'suspended', authorisedDaysAgo: 1500, flags: ['orphan'], endedDaysAgo: 230 },
+    us: {
+      applicationType: 'NDA',
+      approvedDaysAgo: 2100,
+      category: 'novel',
+      endStatus: 'discontinued',
+      isLabelMissing: true,
+    },
+  },
+  {
+    serialNumber: 808,
+    name: 'Hepravir',
+    ingredient: 'zelcaprevir',
+    company: 'Northfield Pharma',
+    indications: ['Hepravir is indicated for the treatment of chronic hepatitis C in adults.'],
+    eu: { status: 'withdrawn', authorisedDaysAgo: 4400, endedDaysAgo: 1600 },
+  },
+  {
+    serialNumber: 809,
+    name: 'Lymvarin',
+    ingredient: 'tesolimomab',
+    company: 'Brackenmoor Biologics',
+    indications: [
+      'LYMVARIN is indicated for the treatment of adults with relapsed non-Hodgkin lymphoma.',
+    ],
+    us: {
+      applicationType: 'BLA',
+      approvedDaysAgo: 7200,
+      category: 'novel',
+      endStatus: 'revoked',
+      isLabelMissing: true,
+    },
+  },
+];

@@ -1,0 +1,72 @@
+import type { EmaMedicine } from '@/models/eu/ema-medicine';
+import type { Diagnostic } from '@/models/molecular/molecular-profile';
+
+/** Without `rows` it is a table whose cells are unknown. The first row is the header. */
+interface SampleTable {
+  caption: string;
+  rows?: string[][];
+}
+
+export type SampleDosingBlock = string | SampleTable;
+
+export interface SamplePresentation {
+  form?: string;
+  /** One for each paragraph, heading or list item. */
+  indications: string[];
+  dosing?: SampleDosingBlock[];
+}
+
+type EuFlag =
+  'orphan' | 'prime' | 'atmp' | 'generic' | 'biosimilar' | 'conditional' | 'exceptional';
+
+export interface SampleEuProduct {
+  /** As EMA's table states it. Defaults to `authorised`. */
+  status?: EmaMedicine['status'];
+  flags?: EuFlag[];
+  atcCode?: string;
+  /** For a product without `authorisedDaysAgo`; otherwise it is about two months before that. */
+  opinionDaysAgo?: number;
+  isOpinionNegative?: boolean;
+  authorisedDaysAgo?: number;
+  /** The change from a conditional to a standard authorisation. */
+  switchedDaysAgo?: number;
+  /** The refusal, withdrawal, suspension or expiry that `status` names. */
+  endedDaysAgo?: number;
+  /** Defaults to true for an authorised product. Set it to make the two sources disagree. */
+  isInRegister?: boolean;
+  /** The table's wording, where it differs from the label's. */
+  tableIndication?: string;
+  isLabelMissing?: boolean;
+  otherPresentations?: SamplePresentation[];
+}
+
+export interface SampleUsProduct extends Partial<SamplePresentation> {
+  /** The US brand, where it differs. */
+  name?: string;
+  /** The US wording of the ingredient, where it differs. */
+  ingredient?: string;
+  /** Null for an announced decision that no dataset has yet. */
+  applicationType: 'NDA' | 'BLA' | 'ANDA' | null;
+  approvedDaysAgo: number;
+  /** Vaccines and cell and gene therapies are in the Purple Book only. */
+  category?: 'novel' | 'biosimilar' | 'vaccine' | 'cellGene';
+  endStatus?: 'discontinued' | 'revoked';
+  supplementDaysAgo?: number[];
+  /** `use` completes "FDA approves <name> ...". */
+  announcement?: { daysAgo: number; use: string };
+  pharmacologicClass?: string;
+  diagnostics?: Diagnostic[];
+  isLabelMissing?: boolean;
+}
+
+/** An invented medicine. Its presentation serves both regions unless `us` overrides a field. */
+export interface SampleMedicine extends SamplePresentation {
+  /** Three digits that end its EMA, Union Register and US application numbers. */
+  serialNumber: number;
+  name: string;
+  ingredient: string;
+  company: string;
+  mechanism?: string;
+  eu?: SampleEuProduct;
+  us?: SampleUsProduct;
+}

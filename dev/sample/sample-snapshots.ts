@@ -1,0 +1,62 @@
+import { addDays, type CalendarDate } from '@/models/calendar-date';
+import { companionDiagnosticsSource } from '@release/sources/companion-diagnostics';
+import { criticalMedicinesSource } from '@release/sources/eu/critical-medicines';
+import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
+import { unionRegisterSource } from '@release/sources/eu/union-register';
+import { unionRegisterPagesSource } from '@release/sources/eu/union-register-pages';
+import { euLabelsSource } from '@release/sources/labels/eu-labels';
+import { usLabelsSource } from '@release/sources/labels/us-labels';
+import { SnapshotSet } from '@release/sources/snapshot-set';
+import type { Source } from '@release/sources/source';
+import { actionDatesSource } from '@release/sources/us/action-dates';
+import { cellGeneProductsSource } from '@release/sources/us/cell-gene-products';
+import { drugsFdaSource } from '@release/sources/us/drugs-fda';
+import { novelApprovalsSource } from '@release/sources/us/novel-approvals';
+import { novelCompilationSource } from '@release/sources/us/novel-compilation';
+import { pressReleasesSource } from '@release/sources/us/press-releases';
+import { purpleBookSource } from '@release/sources/us/purple-book';
+
+import { createActionDates } from './rows/action-dates';
+import { createCriticalSubstances } from './rows/critical-substances';
+import { createEmaMedicines, createRegisterEntries, createRegisterPages } from './rows/eu-rows';
+import { createCompanionDiagnostics, createEuLabels, createUsLabels } from './rows/label-rows';
+import {
+  createCellGeneProducts,
+  createCompilationRows,
+  createDrugsFdaApplications,
+  createNovelApprovals,
+  createPressReleases,
+  createPurpleBookRows,
+} from './rows/us-rows';
+
+// Drugs@FDA trails FDA's announcements, which is what leaves a decision "announced".
+const DRUGS_FDA_DELAY_DAYS = 3;
+
+/** The builder's input for the invented sample, with every date counted from `today`. */
+export function createSampleSnapshots(today: CalendarDate): SnapshotSet {
+  const snapshots = new SnapshotSet();
+  function setRows<Row>(source: Source<Row>, rows: Row[], dataDate = today): void {
+    snapshots.setSnapshot(source, {
+      dataDate,
+      rows: rows.map((row) => source.rowSchema.parse(row)),
+      readCount: rows.length,
+      rejections: [],
+    });
+  }
+
+  setRows(emaMedicinesSource, createEmaMedicines(today));
+  setRows(unionRegisterSource, createRegisterEntries(today));
+  setRows(unionRegisterPagesSource, createRegisterPages(today));
+  setRows(criticalMedicinesSource, createCriticalSubstances(today));
+  setRows(drugsFdaSource, createDrugsFdaApplications(today), addDays(today, -DRUGS_FDA_DELAY_DAYS));
+  setRows(purpleBookSource, createPurpleBookRows(today));
+  setRows(novelApprovalsSource, createNovelApprovals(today));
+  setRows(novelCompilationSource, createCompilationRows(today));
+  setRows(pressReleasesSource, createPressReleases(today));
+  setRows(actionDatesSource, createActionDates(today));
+  setRows(cellGeneProductsSource, createCellGeneProducts());
+  setRows(companionDiagnosticsSource, createCompanionDiagnostics());
+  setRows(euLabelsSource, createEuLabels(today));
+  setRows(usLabelsSource, createUsLabels(today));
+  return snapshots;
+}
