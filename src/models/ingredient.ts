@@ -43,6 +43,10 @@ export function removeBiologicSuffix(ingredient: string): string {
   return ingredient.replace(BIOLOGIC_SUFFIX, '');
 }
 
+export function getBiologicSuffix(ingredient: string): string | null {
+  return ingredient.toLowerCase().match(BIOLOGIC_SUFFIX)?.[0] ?? null;
+}
+
 function getActiveMoiety(component: string): string {
   const words = foldText(component)
     .split(' ')

@@ -6,10 +6,11 @@ import { z } from 'zod';
 
 import { calendarDateSchema, type CalendarDate } from '../calendar-date';
 import { collapseWhitespace } from '../text-folding';
+import { applicationNumberSchema, normaliseApplicationNumber } from './application-number';
 
 /** An approved NDA, BLA or ANDA. Names are as FDA writes them, usually in capitals. */
 export const drugsFdaApplicationSchema = z.object({
-  applicationNumber: z.string().regex(/^(?:NDA|BLA|ANDA)\d{6}$/),
+  applicationNumber: applicationNumberSchema,
   company: z.string(),
   /** Null when FDA lists no original submission. */
   approvalDate: calendarDateSchema.nullable(),
@@ -88,9 +89,7 @@ export function parseDrugsFdaApplication(openFdaResult: unknown): DrugsFdaApplic
       submission_type === 'SUPPL' && submission_class_code === 'EFFICACY',
   );
   return drugsFdaApplicationSchema.parse({
-    applicationNumber: result.application_number
-      .trim()
-      .replace(/\d+$/, (digits) => digits.padStart(6, '0')),
+    applicationNumber: normaliseApplicationNumber(result.application_number),
     company: collapseWhitespace(result.sponsor_name),
     approvalDate: min(listApprovalDates(originals)) ?? null,
     efficacySupplementDates: listApprovalDates(efficacySupplements),

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
-
-const applicationNumberSchema = z.string().regex(/^(?:NDA|BLA)\d{6}$/);
+import { applicationNumberSchema } from './application-number';
 
 /** One presentation of a licensed biologic. */
 export const purpleBookRowSchema = z.object({
@@ -27,6 +26,8 @@ export const announcementSchema = z.object({
   date: calendarDateSchema,
   /** The approved use, or the press release's title. */
   summary: z.string(),
+  /** Present where the table links the name to its application or label. */
+  applicationDigits: z.string().optional(),
   sourceUrl: z.string(),
 });
 export type Announcement = z.infer<typeof announcementSchema>;

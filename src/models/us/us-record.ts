@@ -34,11 +34,18 @@ export const usRecordSchema = z.object({
   /** Other keys that identify this record, such as those it had before a merge. */
   aliasKeys: z.array(z.string()),
   name: z.string(),
+  /** Former brands, presentations such as a pen, and development codes. */
+  otherNames: z.array(z.string()),
+  /** Empty for a pending record: the table of action dates does not say which name it is. */
   ingredient: z.string(),
   company: z.string().nullable(),
   /** Such as `NDA220848`; the first approved application comes first. */
   applicationNumbers: z.array(z.string()),
+  /** The six digits that an announcement links to, until a dataset confirms the approval. */
+  announcedApplicationDigits: z.string().nullable(),
   status: usStatusSchema,
+  /** False when no source says whether the medicine is still marketed. */
+  hasMarketingStatus: z.boolean(),
   /** The day that the list shows, sorts and filters by. */
   statusDate: calendarDateSchema.nullable(),
   /** The first approval; a new use never changes it. */
@@ -48,9 +55,39 @@ export const usRecordSchema = z.object({
   isNovel: z.boolean(),
   isBiosimilar: z.boolean(),
   isCellGeneTherapy: z.boolean(),
+  /** Every row of the publisher's table that belongs to this record. */
+  actionDates: z.array(actionDateSchema),
   /** Action dates that no approval or outcome has resolved. */
   openActionDates: z.array(actionDateSchema),
   sourceUrl: z.string(),
   events: z.array(usEventSchema),
 });
 export type UsRecord = z.infer<typeof usRecordSchema>;
+
+export function createUsRecord(
+  fields: Pick<UsRecord, 'key' | 'name' | 'ingredient' | 'status' | 'sourceUrl'> &
+    Partial<UsRecord>,
+): UsRecord {
+  return {
+    aliasKeys: [],
+    otherNames: [],
+    company: null,
+    applicationNumbers: [],
+    announcedApplicationDigits: null,
+    hasMarketingStatus: false,
+    statusDate: null,
+    approvalDate: null,
+    isNewUse: false,
+    isNovel: false,
+    isBiosimilar: false,
+    isCellGeneTherapy: false,
+    actionDates: [],
+    openActionDates: [],
+    events: [],
+    ...fields,
+  };
+}
+
+export function listRecordKeys(record: UsRecord): string[] {
+  return [record.key, ...record.aliasKeys];
+}

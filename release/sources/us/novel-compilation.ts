@@ -1,0 +1,79 @@
+import max from 'lodash/max';
+import zipObject from 'lodash/zipObject';
+import { z } from 'zod';
+
+import { parseCalendarDate } from '@/models/calendar-date';
+import { DATA_SOURCES } from '@/models/data-source';
+import { collapseWhitespace } from '@/models/text-folding';
+import { normaliseApplicationNumber } from '@/models/us/application-number';
+import { compilationRowSchema, type CompilationRow } from '@/models/us/source-rows';
+
+import { readWorkbookText } from '../eu/workbook';
+import { readRows, requireColumns } from '../read-rows';
+import type { Snapshot, Source } from '../source';
+import { US_DATE_FORMATS } from './us-date-formats';
+
+const WORKBOOK_URL = 'https://www.fda.gov/media/177921/download?attachment';
+const TITLE = DATA_SOURCES['novel-compilation'].title;
+/** "[drug marketed without a proprietary name]" */
+const NO_BRAND_REMARK = /^\[.*\]$/;
+
+const cellsSchema = z.object({
+  'Proprietary Name': z.string(),
+  'Active Ingredient/Moiety': z.string(),
+  Applicant: z.string(),
+  'NDA/BLA': z.enum(['NDA', 'BLA']),
+  'Application Number(1)': z.string(),
+  'Application Number(2)': z.string(),
+  'Application Number(3)': z.string(),
+  'FDA Approval Date': z.string(),
+});
+
+export const novelCompilationSource: Source<CompilationRow> = {
+  id: 'novel-compilation',
+  rowSchema: compilationRowSchema,
+  isCumulative: true,
+  async fetchSnapshot({ downloadBytes }) {
+    return readNovelCompilation(await readWorkbookText(await downloadBytes(WORKBOOK_URL), TITLE));
+  },
+};
+
+/** An edition covers whole years, so its date is the end of the last year in it. */
+export function readNovelCompilation(sheetRows: string[][]): Snapshot<CompilationRow> {
+  const [columns = [], ...cellRows] = sheetRows
+    .map((cells) => cells.map(collapseWhitespace))
+    .filter((cells) => cells.some(Boolean));
+  requireColumns(columns, Object.keys(cellsSchema.shape), TITLE);
+  const result = readRows(
+    cellRows.map((cells) => zipObject(columns, cells)),
+    (cells) => parseRow(cellsSchema.parse(cells)),
+    (cells) => `${cells['Proprietary Name']}`,
+  );
+  const latestDate = max(result.rows.map((row) => row.approvalDate));
+  if (!latestDate)
+    throw new Error(`${TITLE} has no usable row: ${result.rejections[0] ?? 'it is empty'}`);
+  return { ...result, dataDate: `${latestDate.slice(0, 4)}-12-31` };
+}
+
+function parseRow(cells: z.infer<typeof cellsSchema>): CompilationRow {
+  const ingredient = cells['Active Ingredient/Moiety'];
+  const numberCells = [
+    cells['Application Number(1)'],
+    cells['Application Number(2)'],
+    cells['Application Number(3)'],
+  ];
+  const approvalDate = parseCalendarDate(cells['FDA Approval Date'], [
+    'YYYY-MM-DD',
+    ...US_DATE_FORMATS,
+  ]);
+  if (!approvalDate) throw new Error(`approval date "${cells['FDA Approval Date']}" is not a date`);
+  return compilationRowSchema.parse({
+    applicationNumbers: numberCells
+      .filter(Boolean)
+      .map((digits) => normaliseApplicationNumber(cells['NDA/BLA'] + digits)),
+    name: NO_BRAND_REMARK.test(cells['Proprietary Name']) ? ingredient : cells['Proprietary Name'],
+    ingredient,
+    company: cells.Applicant,
+    approvalDate,
+  });
+}

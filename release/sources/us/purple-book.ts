@@ -1,0 +1,107 @@
+import { parse } from 'csv-parse/sync';
+import zipObject from 'lodash/zipObject';
+import moment from 'moment';
+import { z } from 'zod';
+
+import { getUtcDate, type CalendarDate } from '@/models/calendar-date';
+import { collapseWhitespace } from '@/models/text-folding';
+import { normaliseApplicationNumber } from '@/models/us/application-number';
+import { purpleBookRowSchema, type PurpleBookRow } from '@/models/us/source-rows';
+
+import { readRows, requireColumns } from '../read-rows';
+import type { Snapshot, Source } from '../source';
+import { downloadIfPublished } from './fda-download';
+import { parsePurpleBookDate, removePlaceholderDates } from './purple-book-dates';
+
+const TITLE = 'The Purple Book';
+const DIRECTORY_URL = 'https://www.accessdata.fda.gov/drugsatfda_docs/PurpleBook';
+const MONTHS_SEARCHED = 4;
+const HEADER_LINE = /^N\/R\/U,/gm;
+
+const cellsSchema = z.object({
+  Applicant: z.string(),
+  'BLA Number': z.string(),
+  'Proprietary Name': z.string(),
+  'Proper Name': z.string(),
+  'License Type': z.string().startsWith('351('),
+  'Marketing Status': z.string().regex(/^(?:Rx|OTC|Disc)/),
+  Licensure: z.enum(['Licensed', 'Voluntarily Revoked', 'Revoked']),
+  'Approval Date': z.string(),
+  'Submission Type': z.enum(['Original', 'Supplement', '']),
+});
+type Cells = z.infer<typeof cellsSchema>;
+
+export const purpleBookSource: Source<PurpleBookRow> = {
+  id: 'purple-book',
+  rowSchema: purpleBookRowSchema,
+  isCumulative: true,
+  async fetchSnapshot(context) {
+    const storedDate = context.snapshots.getSnapshot(purpleBookSource)?.dataDate ?? '';
+    const editions = listEditions(context.today).filter(({ dataDate }) => dataDate >= storedDate);
+    for (const { url, dataDate } of editions) {
+      const csv = await downloadIfPublished(context, url);
+      if (csv !== null) return readPurpleBook(csv, dataDate);
+    }
+    throw new Error(`${TITLE} has no recent monthly file: ${editions.length} URLs answered 404`);
+  },
+};
+
+/** Newest first. FDA writes the month in the file name in either case. */
+function listEditions(today: CalendarDate): { url: string; dataDate: CalendarDate }[] {
+  return Array.from({ length: MONTHS_SEARCHED }, (_, monthCount) =>
+    moment.utc(today).subtract(monthCount, 'months').endOf('month'),
+  ).flatMap((monthEnd) => {
+    const monthName = monthEnd.format('MMMM');
+    return [monthName, monthName.toLowerCase()].map((spelling) => ({
+      url: `${DIRECTORY_URL}/${monthEnd.year()}/purplebook-search-${spelling}-data-download.csv`,
+      dataDate: getUtcDate(moment.min(monthEnd, moment.utc(today)).toDate()),
+    }));
+  });
+}
+
+/** The file holds the month's changes, and then the full list under a second header. */
+export function readPurpleBook(csv: string, dataDate: CalendarDate): Snapshot<PurpleBookRow> {
+  const [, secondHeader] = csv.matchAll(HEADER_LINE);
+  if (!secondHeader) {
+    throw new Error(`${TITLE} is an error page or has an unknown layout: no second "N/R/U" header`);
+  }
+  const [header = [], ...cellRows] = parse(csv.slice(secondHeader.index), {
+    relax_column_count: true,
+    skip_records_with_empty_values: true,
+  });
+  // Editions before 2026 use the older name.
+  const columns = header.map((column) => (column === 'BLA Type' ? 'License Type' : column.trim()));
+  requireColumns(columns, Object.keys(cellsSchema.shape), TITLE);
+
+  const result = readRows(
+    cellRows.map((cells) => zipObject(columns, cells.map(collapseWhitespace))),
+    (cells) => parseRow(cellsSchema.parse(cells), dataDate),
+    (cells) => `BLA ${cells['BLA Number']}`,
+  );
+  return { ...result, dataDate, rows: removePlaceholderDates(result.rows) };
+}
+
+function parseRow(cells: Cells, dataDate: CalendarDate): PurpleBookRow {
+  const applicationNumber = normaliseApplicationNumber(`BLA${cells['BLA Number']}`);
+  const isOriginal = cells['Submission Type'] !== 'Supplement';
+  const name = cells['Proprietary Name'];
+  return purpleBookRowSchema.parse({
+    applicationNumber,
+    name: name === '' || name === 'N/A' ? null : name,
+    ingredient: cells['Proper Name'],
+    company: cells.Applicant,
+    approvalDate: parsePurpleBookDate(
+      cells['Approval Date'],
+      { applicationNumber, isOriginal },
+      dataDate,
+    ),
+    isOriginal,
+    isBiosimilar: cells['License Type'].startsWith('351(k)'),
+    status: getStatus(cells),
+  });
+}
+
+function getStatus(cells: Cells): PurpleBookRow['status'] {
+  if (cells.Licensure !== 'Licensed') return 'revoked';
+  return cells['Marketing Status'].startsWith('Disc') ? 'discontinued' : 'approved';
+}

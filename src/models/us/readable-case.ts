@@ -1,0 +1,76 @@
+import capitalize from 'lodash/capitalize';
+import upperFirst from 'lodash/upperFirst';
+
+const WORD = /[A-Za-zÀ-ÖØ-öø-ÿ]+(?:['’][Ss]\b)?/g;
+const CONSONANT_ABBREVIATION = /^[^aeiouy]{1,4}$/i;
+
+/** Maps each word's lower-case form to its given spelling. */
+function createSpellingMap(spellings: string): Map<string, string> {
+  const words = spellings.trim().split(/\s+/);
+  return new Map(words.map((word) => [word.toLowerCase(), word]));
+}
+
+const CONNECTING_WORDS = 'and for in of with';
+const ROMAN_NUMERALS = 'II III IV VII VIIa VIII IX XIII';
+
+const BRAND_SPELLINGS = createSpellingMap(`
+  ${CONNECTING_WORDS} ${ROMAN_NUMERALS}
+  AF AQ ASA DPI EC ER ES ETM EZ HFA IB IM Jr LA LAR MAA mEq mL ODT OKT OTC RTU UBT USP
+`);
+
+const COMPANY_SPELLINGS = createSpellingMap(`
+  ${CONNECTING_WORDS} ${ROMAN_NUMERALS}
+  AB AG AS ASA EU GmbH Ltd NA NY Pvt SA SAS UK US USA Dr Hlth Ctr
+  AAA ADC ALK ANI AOP ARS EMD GE HRA IBSA ICU NCI NIH OSI OWP UCB UCLA UCSF
+  AbbVie AstraZeneca BeiGene BeOne BioCryst BioMarin GlaxoSmithKline McNeil SmithKline ViiV
+`);
+
+/** Drugs@FDA shortens these words to fit its sponsor field. */
+const COMPANY_EXPANSIONS = new Map([
+  ['hlthcare', 'Healthcare'],
+  ['pharms', 'Pharmaceuticals'],
+  ['prods', 'Products'],
+  ['therap', 'Therapeutics'],
+  ['theraps', 'Therapeutics'],
+]);
+
+const INGREDIENT_SPELLINGS = createSpellingMap(`
+  ${ROMAN_NUMERALS} Cr Cu Ga Kr Lu Ra Rb Sm Sr Tc Tl Xe Yb
+  DNA Ebola Japanese NF rDNA USP Willebrand Zaire
+`);
+
+/** A word such as "StrataGraft" or "mRNA", whose capitals its source chose. */
+function isMixedCase(word: string): boolean {
+  return word !== word.toUpperCase() && word.slice(1) !== word.slice(1).toLowerCase();
+}
+
+function formatNameWord(word: string, spellings: Map<string, string>): string {
+  if (isMixedCase(word)) return word;
+  const defaultSpelling = CONSONANT_ABBREVIATION.test(word) ? word.toUpperCase() : capitalize(word);
+  return spellings.get(word.toLowerCase()) ?? defaultSpelling;
+}
+
+export function formatBrandName(name: string): string {
+  return upperFirst(name.replace(WORD, (word) => formatNameWord(word, BRAND_SPELLINGS)));
+}
+
+export function formatCompanyName(company: string): string {
+  if (company !== company.toUpperCase()) return company;
+  const formatted = company.replace(
+    WORD,
+    (word) => COMPANY_EXPANSIONS.get(word.toLowerCase()) ?? formatNameWord(word, COMPANY_SPELLINGS),
+  );
+  return upperFirst(formatted).replace(/\.{2,}/, '.');
+}
+
+/** Lower case, except for abbreviations, element symbols and letters as in "hepatitis B". */
+export function formatIngredient(ingredient: string): string {
+  const isAllCapitals = ingredient === ingredient.toUpperCase();
+  return ingredient
+    .replace(WORD, (word) => {
+      const isAbbreviation = word === word.toUpperCase() && (!isAllCapitals || word.length === 1);
+      if (isAbbreviation || isMixedCase(word)) return word;
+      return INGREDIENT_SPELLINGS.get(word.toLowerCase()) ?? word.toLowerCase();
+    })
+    .replace(/(\d)M\b/g, '$1m');
+}

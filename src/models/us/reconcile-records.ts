@@ -1,0 +1,72 @@
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+
+import { getBrandKey } from '../brand';
+import { getIngredientKey } from '../ingredient';
+import { foldText } from '../text-folding';
+import { getAuthorityRank, mergeUsRecords } from './merge-records';
+import { areIngredientsRelated, isUnbranded } from './product-name';
+import { createRecordIndex } from './record-index';
+import { matchProvisionalRecord } from './record-matching';
+import type { UsRecord } from './us-record';
+
+/** Many companies sell "Daptomycin", so an unbranded name identifies nothing without its company. */
+function getProductIdentity(record: UsRecord): string {
+  return isUnbranded(record)
+    ? [
+        foldText(record.name),
+        getIngredientKey(record.ingredient),
+        foldText(record.company ?? ''),
+      ].join('|')
+    : getBrandKey(record.name);
+}
+
+/** A brand that was reused for another medicine gives two groups. */
+function groupByRelatedIngredient(records: UsRecord[]): UsRecord[][] {
+  let groups: UsRecord[][] = [];
+  for (const record of records) {
+    const [relatedGroups, otherGroups] = partition(groups, (group) =>
+      group.some((member) => areIngredientsRelated(member.ingredient, record.ingredient)),
+    );
+    groups = [...otherGroups, [...relatedGroups.flat(), record]];
+  }
+  return groups;
+}
+
+function mergeApplicationRecords(records: UsRecord[]): UsRecord[] {
+  return Object.values(groupBy(records, getProductIdentity))
+    .flatMap(groupByRelatedIngredient)
+    .map(mergeUsRecords);
+}
+
+function mergeProvisionalRecords(targets: UsRecord[], provisionalRecords: UsRecord[]): UsRecord[] {
+  const index = createRecordIndex(targets);
+  const distinctRecords = Object.values(groupBy(provisionalRecords, 'key')).map(mergeUsRecords);
+  const recordsByKey = new Map(targets.map((target) => [target.key, target]));
+  for (const record of distinctRecords) {
+    const key = matchProvisionalRecord(record, index)?.key ?? record.key;
+    const target = recordsByKey.get(key);
+    recordsByKey.set(key, target ? mergeUsRecords([target, record]) : record);
+  }
+  return [...recordsByKey.values()];
+}
+
+/**
+ * Merges `records` into one record a brand. The builder passes a record for every source row; the
+ * app passes stored records with those from an openFDA reply. The result does not depend on the
+ * order of `records`, holds each of their keys once, and is unchanged by a second call.
+ */
+export function reconcileUsRecords(records: UsRecord[]): UsRecord[] {
+  const sorted = sortBy(records, ['key', (record) => JSON.stringify(record)]);
+  const {
+    0: applicationRecords = [],
+    1: namedRecords = [],
+    2: actionDateRecords = [],
+  } = groupBy(sorted, getAuthorityRank);
+  const fdaRecords = mergeProvisionalRecords(
+    mergeApplicationRecords(applicationRecords),
+    namedRecords,
+  );
+  return sortBy(mergeProvisionalRecords(fdaRecords, actionDateRecords), 'key');
+}
