@@ -1,3 +1,4 @@
+import { PERSON } from '../glance/grammar';
 import type { Span } from '../glance/passage';
 import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from '../glance/patterns';
 import { getMatchSpan } from '../glance/spans';
@@ -41,10 +42,6 @@ const LIMIT_PATTERN = compilePattern(
   'gi',
 );
 
-const PERSON = anyOf(
-  'patients?|adults?|adolescents?|child(?:ren)?|infants?|toddlers|neonates|newborns|pa?ediatrics?',
-  'individuals|persons|people|subjects|population|those|(?:wo)?men|(?:fe)?males|girls|boys',
-);
 const AGE_WORD_PATTERN =
   /\b(?:age[ds]?|old|older|younger|birth|newborn)\b|years and (?:above|over)/i;
 const PERSON_BEFORE_PATTERN = compilePattern(`\\b${PERSON}(?: of)?[\\s,(]*$`);

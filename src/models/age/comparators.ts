@@ -11,7 +11,7 @@ const PREFIXES: [Comparator, string][] = [
   ['<', '<|under|below|(?:younger|less) than'],
 ];
 
-const LOWER_BOUND_SUFFIX = anyOf('older', 'above', 'over', 'more', 'greater', 'upwards?');
+const LOWER_BOUND_SUFFIX = anyOf('older', 'above', 'over', 'more', 'greater', 'higher', 'upwards?');
 const UPPER_BOUND_SUFFIX = anyOf('younger', 'below', 'under', 'less');
 
 export const COMPARATOR_PREFIX = anyOf(...PREFIXES.map(([, source]) => source));

@@ -1,4 +1,5 @@
 import { collapseWhitespace } from '../text-folding';
+import { NON_PREFIX } from './grammar';
 import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from './patterns';
 
 export type BiomarkerSign = 'positive' | 'negative' | null;
@@ -8,6 +9,8 @@ export interface BiomarkerStatus {
   suffix: string;
   sign: BiomarkerSign;
 }
+
+const NEGATIVE_STATUS: BiomarkerStatus = { suffix: '-negative', sign: 'negative' };
 
 // In order of precedence: "mutation-negative" is negative, and "mutation status" is no result.
 const STATUSES: (BiomarkerStatus & { source: string })[] = [
@@ -21,7 +24,11 @@ const STATUSES: (BiomarkerStatus & { source: string })[] = [
     suffix: ' wild-type',
     sign: 'negative',
   },
-  { source: `(?:sero)?negative|non${HYPHEN}?carriers?`, suffix: '-negative', sign: 'negative' },
+  {
+    source: `(?:sero)?negative|non${HYPHEN}?(?:carriers?|amplified|expressing)`,
+    suffix: '-negative',
+    sign: 'negative',
+  },
   { source: '(?<!positive )(?:status|test(?:s|ing)?)', suffix: '', sign: null },
   { source: 'ultralow', suffix: '-ultralow', sign: 'positive' },
   { source: `low(?!${HYPHEN}? ?(?:grade|risk))`, suffix: '-low', sign: 'positive' },
@@ -66,6 +73,7 @@ const MINUS_PATTERN = compilePattern(
   `${HYPHEN}(?=[,/)\\]]| (?:advanced|metastatic|early|breast|locally|ALL|CML)\\b)`,
   'y',
 );
+const NON_PREFIX_PATTERN = compilePattern(`\\b${NON_PREFIX}$`);
 const STATUS_BEFORE_PATTERN = compilePattern(
   `\\b${anyOf(
     `wild${HYPHEN}? ?type|(?:un|non${HYPHEN}?)?mutated|mutant|(?:over${HYPHEN}? ?)?express(?:ing|es)?`,
@@ -76,7 +84,7 @@ const STATUS_BEFORE_PATTERN = compilePattern(
 
 const SCORE_NAME = '(?<score>CPS|TPS|TAP|combined positive score|tumou?r proportion score)';
 const THRESHOLD_PATTERN = compilePattern(
-  `(?:(?!\\b(?:and|or|who|aged?|adults?|patients)\\b)[^.;≥<>]){0,60}?(?<comparator>[≥<>]|greater than or equal to) ?(?<value>\\d+(?:\\.\\d+)?(?: ?%)?)`,
+  `(?:(?!\\b(?:and|or|who|aged?|adults?|patients|negative)\\b)[^.;≥<>]){0,60}?(?<comparator>[≥<>]|greater than or equal to) ?(?<value>\\d+(?:\\.\\d+)?(?: ?%)?)`,
   'iy',
 );
 const SCORE_NAME_PATTERN = compilePattern(SCORE_NAME);
@@ -95,12 +103,14 @@ function parseStatus(wording: string | undefined): Parsed<BiomarkerStatus> | nul
 
 export function parseStatusAfter(text: string, index: number): Parsed<BiomarkerStatus> | null {
   if (matchFrom(MINUS_PATTERN, text, index)) {
-    return { value: { suffix: '-negative', sign: 'negative' }, length: 1 };
+    return { value: NEGATIVE_STATUS, length: 1 };
   }
   return parseStatus(matchFrom(STATUS_AFTER_PATTERN, text, index)?.[0]);
 }
 
 export function parseStatusBefore(text: string, index: number): Parsed<BiomarkerStatus> | null {
+  const prefix = matchBefore(NON_PREFIX_PATTERN, text, index);
+  if (prefix) return { value: NEGATIVE_STATUS, length: prefix[0].length };
   return parseStatus(matchBefore(STATUS_BEFORE_PATTERN, text, index)?.[0]);
 }
 

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import sortedIndexBy from 'lodash/sortedIndexBy';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
 import type { Span } from './passage';
@@ -27,4 +28,13 @@ export function overlapsAny(span: Span, sortedSpans: Span[]): boolean {
   const index = sortedLastIndexBy(sortedSpans, { start: span.start, end: span.start }, 'end');
   const candidate = sortedSpans[index];
   return candidate !== undefined && candidate.start < span.end;
+}
+
+/** The members of `sortedSpans` that lie inside `container`. */
+export function selectSpansWithin<T extends Span>(container: Span, sortedSpans: T[]): T[] {
+  const findIndex = (start: number): number =>
+    sortedIndexBy<Span>(sortedSpans, { start, end: start }, 'start');
+  return sortedSpans
+    .slice(findIndex(container.start), findIndex(container.end))
+    .filter(({ end }) => end <= container.end);
 }

@@ -19,6 +19,7 @@ interface Trie<T> {
 
 // A label such as "MET" or "AIDS" is an abbreviation too, and must not match "met" or "aids".
 const CAPITALS_PATTERN = /^[A-Z]+$/;
+const MAX_ASIDE_TOKENS = 5;
 
 function createNode<T>(): TrieNode<T> {
   return { children: new Map(), terms: new Set() };
@@ -39,6 +40,14 @@ interface TrieMatch<T> {
   end: number;
 }
 
+/** A phrase may run over a short aside: "growth hormone (GH) deficiency". Returns -1 for none. */
+function findAsideEnd(tokens: Token[], index: number): number {
+  if (tokens[index]?.keys.phraseKey !== '(') return -1;
+  return tokens
+    .slice(index, index + MAX_ASIDE_TOKENS)
+    .findIndex(({ keys }) => keys.phraseKey === ')');
+}
+
 function findLongestMatch<T>(
   trie: Trie<T>,
   tokens: Token[],
@@ -49,9 +58,14 @@ function findLongestMatch<T>(
   for (let index = startIndex; ; index += 1) {
     const token = tokens[index];
     const child = token && node.children.get(token.keys[trie.keyName]);
-    if (!child) return longest;
-    node = child;
-    if (node.terms.size > 0) longest = { terms: node.terms, end: token.end };
+    if (child) {
+      node = child;
+      if (node.terms.size > 0) longest = { terms: node.terms, end: token.end };
+      continue;
+    }
+    const closingOffset = index > startIndex ? findAsideEnd(tokens, index) : -1;
+    if (closingOffset === -1) return longest;
+    index += closingOffset;
   }
 }
 

@@ -177,6 +177,11 @@ export const BIOMARKER_RESULT_TERMS: BiomarkerResultTerm[] = [
     result: { name: 'CFTR', variant: 'F508del', sign: 'positive' },
   },
   {
+    label: 'CFTR non-class I mutation',
+    synonyms: ['non-class I mutation'],
+    result: { name: 'CFTR', variant: 'non-class I', sign: 'positive' },
+  },
+  {
     label: 'CFTR R117H',
     synonyms: ['R117H', 'R117H CFTR'],
     result: { name: 'CFTR', variant: 'R117H', sign: 'positive' },

@@ -1,0 +1,31 @@
+import type { Span } from './passage';
+import { mergeSpans } from './spans';
+
+// Labels have unclosed brackets. The limit keeps one from pairing with a much later one.
+const MAX_BRACKET_LENGTH = 400;
+
+/** The outermost bracket pairs of `text`, brackets included. */
+export function findBrackets(text: string): Span[] {
+  const openIndexes: number[] = [];
+  const contents: Span[] = [];
+  for (const { 0: bracket, index } of text.matchAll(/[()[\]]/g)) {
+    if (bracket === '(' || bracket === '[') {
+      openIndexes.push(index);
+      continue;
+    }
+    const openIndex = openIndexes.pop();
+    if (openIndex !== undefined && index - openIndex <= MAX_BRACKET_LENGTH) {
+      contents.push({ start: openIndex + 1, end: index });
+    }
+  }
+  return mergeSpans(contents).map(({ start, end }) => ({ start: start - 1, end: end + 1 }));
+}
+
+/** Replaces bracketed text with `(___)` of the same length, so that patterns see one clause level. */
+export function maskBrackets(text: string): string {
+  let masked = '';
+  for (const { start, end } of findBrackets(text)) {
+    masked += `${text.slice(masked.length, start)}(${'_'.repeat(end - start - 2)})`;
+  }
+  return masked + text.slice(masked.length);
+}

@@ -1,0 +1,55 @@
+import sortBy from 'lodash/sortBy';
+
+import { findAgeLimits } from '../../age/age-limits';
+import { findWeightMentions } from '../../age/weight-mentions';
+import { findBiomarkerMentions } from '../biomarker-mentions';
+import type { Badge, BadgeCategory, Span } from '../passage';
+import { compilePattern, HYPHEN } from '../patterns';
+import { collapseWhitespace } from '../../text-folding';
+import { getMatchSpan, mergeSpans, overlapsAny } from '../spans';
+import { findTermKeywords } from './term-keywords';
+
+/** A longer highlight would no longer point at the badge's words. */
+const MAX_EVIDENCE_LENGTH = 120;
+
+const STAGE_NUMBER = '(?:IV|I{1,3}|[1-5])[A-Ca-c]?\\b';
+const NUMBERED_STAGE_PATTERN = compilePattern(
+  `\\b[Ss]tages? (${STAGE_NUMBER}(?:(?: \\([^()]{1,30}\\))?(?:,? (?:or|and|to) |, | ?${HYPHEN} ?|/)(?:[Ss]tage )?${STAGE_NUMBER}){0,4})(?!\\+)`,
+  'g',
+);
+
+function findNumberedStages(text: string): (Span & { label: string })[] {
+  return Array.from(text.matchAll(NUMBERED_STAGE_PATTERN), (match) => ({
+    ...getMatchSpan(match),
+    label: `Stage ${collapseWhitespace(match[1] ?? '').replace(/ \(.*?\)|stage /gi, '')}`,
+  }));
+}
+
+function createKeywords(category: BadgeCategory, mentions: (Span & { label: string })[]): Badge[] {
+  return mentions.map(({ start, end, label }) => ({
+    start: Math.max(start, end - MAX_EVIDENCE_LENGTH),
+    end,
+    label,
+    category,
+  }));
+}
+
+/** Every wording in `text` that could be a badge, in order, before exclusions are applied. */
+export function findKeywords(text: string): Badge[] {
+  const biomarkers = findBiomarkerMentions(text);
+  const limits = [...findAgeLimits(text), ...findWeightMentions(text)];
+  // "From birth to 5 years" and "HIV-negative" hide the terms inside them.
+  const claimedSpans = mergeSpans([...biomarkers, ...limits]);
+  return sortBy(
+    [
+      ...createKeywords(
+        'biomarker',
+        biomarkers.filter(({ sign }) => sign !== null),
+      ),
+      ...createKeywords('population', limits),
+      ...createKeywords('stage', findNumberedStages(text)),
+      ...findTermKeywords(text).filter((keyword) => !overlapsAny(keyword, claimedSpans)),
+    ],
+    'start',
+  );
+}

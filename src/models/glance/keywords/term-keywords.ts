@@ -1,0 +1,68 @@
+import memoize from 'lodash/memoize';
+
+import { foldText } from '../../text-folding';
+import { NON_PREFIX } from '../grammar';
+import type { Badge } from '../passage';
+import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from '../patterns';
+import { createTermMatcher, type TermMatch } from '../term-matcher';
+import { VOCABULARY, type VocabularyTerm } from '../vocabulary';
+import { SEVERITY_TERMS } from '../vocabulary/stages';
+import { resolveAbbreviations } from './abbreviations';
+
+type Match = TermMatch<VocabularyTerm>;
+
+const matchVocabulary = createTermMatcher(VOCABULARY);
+
+const SEVERITY_LABELS = new Set(SEVERITY_TERMS.map(({ label }) => label));
+const ADJECTIVES_PATTERN = compilePattern('^,?(?: (?!(?:of|in|with|to|due|for)\\b)\\S+){0,4} $');
+
+const ALTERING_PREFIX_PATTERN = compilePattern(
+  `\\b(?:${NON_PREFIX}|(?:anti|pre|post)${HYPHEN}\\n?)$`,
+);
+const ALTERING_SUFFIX_PATTERN = compilePattern(
+  `(?: ?\\(\\w{1,9})?\\)?${anyOf(
+    `${HYPHEN} ?(?:like|free|ineligible|onset|independent)`,
+    `(?:${HYPHEN}|\\s){1,3}(?:(?:sero)?negative|uninfected|excluded|excepted|ineligible(?! for))`,
+    ` \\(${anyOf('excluded', 'contraindicated', 'not (?:studied|recommended|indicated|established)')}\\)`,
+  )}(?!\\w)`,
+  'iy',
+);
+
+const compileContext = memoize((source: string) => compilePattern(source, 'iy'));
+
+/** "Non-metastatic", "HIV-negative" and "influenza-like" do not mean the term inside them. */
+function isAltered(text: string, { start, end }: Match): boolean {
+  return (
+    matchBefore(ALTERING_PREFIX_PATTERN, text, start, 12) !== null ||
+    matchFrom(ALTERING_SUFFIX_PATTERN, text, end) !== null
+  );
+}
+
+function hasRequiredContext(text: string, { term, start, end }: Match): boolean {
+  if (!term.labelFollowedBy) return true;
+  const isLabel =
+    foldText(text.slice(start, end)).replace(/s$/, '') === foldText(term.label).replace(/s$/, '');
+  return !isLabel || matchFrom(compileContext(term.labelFollowedBy), text, end) !== null;
+}
+
+function qualifiesCondition(text: string, match: Match, following: Match[]): boolean {
+  const condition = following.find(({ term }) => term.category === 'condition');
+  return condition !== undefined && ADJECTIVES_PATTERN.test(text.slice(match.end, condition.start));
+}
+
+export function findTermKeywords(text: string): Badge[] {
+  const isUsable = (match: Match): boolean =>
+    !isAltered(text, match) && hasRequiredContext(text, match);
+  const matches = resolveAbbreviations(text, matchVocabulary(text).filter(isUsable));
+  return matches.flatMap((match, index) => {
+    const { label, category } = match.term;
+    if (category === null || (match.isAbbreviation && isAltered(text, match))) return [];
+    if (
+      SEVERITY_LABELS.has(label) &&
+      !qualifiesCondition(text, match, matches.slice(index + 1, index + 4))
+    ) {
+      return [];
+    }
+    return [{ start: match.start, end: match.end, label, category }];
+  });
+}

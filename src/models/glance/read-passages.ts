@@ -1,0 +1,42 @@
+import uniq from 'lodash/uniq';
+
+import { findBadgeCandidates, selectBadges } from './badges';
+import { joinsIndications } from './multi-indication';
+import type { Passage } from './passage';
+import { findRuledOut } from './ruled-out';
+import { selectSpansWithin } from './spans';
+import { groupPassages, statesUse } from './structure/group-passages';
+import { buildOutline, type OutlineNode } from './structure/outline';
+
+/** The segments whose words may become the badges of `group`, inherited stems included. */
+function selectSources(group: OutlineNode[], excludedNodes: Set<OutlineNode>): OutlineNode[] {
+  const ownSources = group.filter(
+    (node) =>
+      statesUse(node) &&
+      !excludedNodes.has(node) &&
+      (node.role === 'statement' || node.stems.every(statesUse)),
+  );
+  return uniq(ownSources.flatMap((node) => [...node.stems.filter(statesUse), node]));
+}
+
+/** Cuts an indication text into passages, in order, and gives each its badges or the notice. */
+export function readPassages(text: string): Passage[] {
+  const nodes = buildOutline(text);
+  const { spans: ruledOutSpans, excludedNodes } = findRuledOut(text, nodes);
+  const candidates = findBadgeCandidates(text, nodes, ruledOutSpans);
+  const multiIndicationNodes = new Set(
+    nodes.filter((node) => joinsIndications(node, ruledOutSpans)),
+  );
+
+  return groupPassages(nodes, excludedNodes).map((group) => {
+    const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0 };
+    const sources = selectSources(group, excludedNodes);
+    const multiIndication = sources.some((node) => multiIndicationNodes.has(node));
+    return {
+      ...span,
+      multiIndication,
+      badges: multiIndication ? [] : selectBadges(sources, candidates),
+      ruledOut: selectSpansWithin(span, ruledOutSpans),
+    };
+  });
+}

@@ -1,0 +1,107 @@
+import { AUXILIARY, LEAD_IN, PERSON, RELATIVE_PRONOUN, SUBORDINATOR } from '../grammar';
+import type { Span } from '../passage';
+import { anyOf, compilePattern, matchBefore, matchFrom } from '../patterns';
+import { getMatchSpan } from '../spans';
+
+/** Returns the offset at which the scope of `cue` ends. Brackets in `clause` are masked. */
+type FindScopeEnd = (clause: string, cue: Span) => number;
+
+const REGIMEN = anyOf(
+  'in combination with',
+  'as (?:an? )?(?:monotherapy|single.agent|adjunct|add.on|combination|maintenance|(?:neo)?adjuvant)',
+);
+const PURPOSE = anyOf(`for (?:the )?(?:\\S+ ){0,2}?${LEAD_IN}`, 'to (?:reduce|prevent|improve)');
+const POPULATION = `(?:in|for) ${PERSON}`;
+const NEW_CLAUSE = anyOf(RELATIVE_PRONOUN, `(?:(?:for|in) )?${SUBORDINATOR}`);
+
+const SENTENCE_PART_END = anyOf(
+  // A semicolon between bare nouns only separates the entries of a list.
+  `;(?= (?:and |or )?(?:${LEAD_IN}|(?:in|as|for|to|who|the)\\b)|[^;]{0,200}\\b${AUXILIARY}\\b)`,
+  '\\b(?:is|are) (?:also )?indicated(?= (?:for|in|as|to)\\b| ?[:,])',
+  `, (?:and|or) for the ${LEAD_IN}`,
+  '\\b(?:and|but) (?:who|whose)\\b',
+);
+
+const SENTENCE_PART_END_PATTERN = compilePattern(SENTENCE_PART_END, 'gi');
+const PARENTHESIS_END_PATTERN = compilePattern(
+  anyOf(SENTENCE_PART_END, `, ${anyOf(REGIMEN, PURPOSE, POPULATION, 'who|whose|after')}\\b`),
+  'gi',
+);
+const ATTRIBUTE_END_PATTERN = compilePattern(
+  anyOf(
+    SENTENCE_PART_END,
+    `\\b(?:and|or|but) ${anyOf(NEW_CLAUSE, AUXILIARY, REGIMEN)}\\b`,
+    '(?<=\\b(?:is|are) (?:available|indicated))\\b',
+    `\\b(?<relative>${NEW_CLAUSE})\\b`,
+    `\\b(?<phrase>(?:(?:and|or|but) )?${anyOf(REGIMEN, PURPOSE, POPULATION)})\\b`,
+    '\\b(?<attribute>(?:and|or|but) with)\\b',
+  ),
+  'gi',
+);
+
+const COMMA_BEFORE_PATTERN = /[,–—]\s*$/;
+const PREPOSITION_PATTERN = /\b(?:in|for|as)\b/i;
+const PERSON_PATTERN = compilePattern(`\\b${PERSON}\\b`);
+const PARTICIPLE_ONLY_PATTERN = compilePattern(
+  '^\\s*(?:(?:\\w+ly|be|been|yet|for) ){0,3}(?:\\w+(?:ed|ble|ive)|use|given|shown)?\\s*$',
+);
+const INSERTED_UNSUITABILITY_PATTERN = compilePattern(
+  '(?:not \\w+|unsuitable|ineligible) (?:for|to) [^,;]{1,120}(?=, (?:and|or) )',
+  'iy',
+);
+const MAX_INSPECTED_LENGTH = 300;
+
+export const findSentencePartEnd: FindScopeEnd = (clause, cue) =>
+  matchFrom(SENTENCE_PART_END_PATTERN, clause, cue.end)?.index ?? clause.length;
+
+/** An exception set off by commas ends where the sentence resumes: "X, except Y, in adults". */
+export const findExceptionEnd: FindScopeEnd = (clause, cue) => {
+  const isParenthesis = matchBefore(COMMA_BEFORE_PATTERN, clause, cue.start, 9) !== null;
+  // After "except in A", a following ", in B" continues the list.
+  const listsPhrases = PREPOSITION_PATTERN.test(clause.slice(cue.start, cue.end + 5));
+  if (!isParenthesis || listsPhrases) return findSentencePartEnd(clause, cue);
+  return matchFrom(PARENTHESIS_END_PATTERN, clause, cue.end)?.index ?? clause.length;
+};
+
+/** False where the words after `scopeText` still belong to what is denied. */
+function endsAttribute({ groups }: RegExpExecArray, scopeText: string): boolean {
+  if (groups?.relative)
+    return /^(?:who|for|in|whe)/i.test(groups.relative) && !PERSON_PATTERN.test(scopeText);
+  if (groups?.phrase)
+    return !PARTICIPLE_ONLY_PATTERN.test(scopeText) && !PERSON_PATTERN.test(scopeText);
+  if (groups?.attribute) return !/\bwith\b/i.test(scopeText);
+  return true;
+}
+
+/** An attribute runs through its list ("no A, B or C") and ends where the next one starts. */
+export const findAttributeEnd: FindScopeEnd = (clause, cue) => {
+  const insertion =
+    matchBefore(COMMA_BEFORE_PATTERN, clause, cue.start, 9) &&
+    matchFrom(INSERTED_UNSUITABILITY_PATTERN, clause, cue.start);
+  const limit = insertion ? getMatchSpan(insertion).end : clause.length;
+
+  let candidate = matchFrom(ATTRIBUTE_END_PATTERN, clause, cue.end);
+  while (candidate && candidate.index < limit) {
+    const scopeText = clause.slice(
+      cue.end,
+      Math.min(candidate.index, cue.end + MAX_INSPECTED_LENGTH),
+    );
+    if (endsAttribute(candidate, scopeText)) return candidate.index;
+    candidate = matchFrom(ATTRIBUTE_END_PATTERN, clause, getMatchSpan(candidate).end);
+  }
+  return limit;
+};
+
+/** The span from each match of the global `cuePattern` to the end of its scope. */
+export function findScopes(clause: string, cuePattern: RegExp, findEnd: FindScopeEnd): Span[] {
+  const scopes: Span[] = [];
+  let match = matchFrom(cuePattern, clause, 0);
+  while (match) {
+    const cue = getMatchSpan(match);
+    const end = Math.max(cue.end, findEnd(clause, cue));
+    scopes.push({ start: cue.start, end });
+    // A cue near the end of this scope may reach further. Skipping the others keeps the scan linear.
+    match = matchFrom(cuePattern, clause, Math.max(cue.end, end - MAX_INSPECTED_LENGTH));
+  }
+  return scopes;
+}

@@ -1,0 +1,80 @@
+import { AUXILIARY } from '../grammar';
+import { anyOf, compilePattern, HYPHEN } from '../patterns';
+
+const ADVERBS = '(?:(?:\\w+ly|yet|be|been|being|well|otherwise|considered|deemed|to) ){0,3}';
+const CONTRAINDICATED = `contra${HYPHEN}? ?indicated`;
+
+// "Not adequately controlled" and the like describe the patients who are included.
+const INCLUSIVE_AFTER_NOT = anyOf(
+  `${ADVERBS}(?:controlled|respond\\w*|responsive|stabili[sz]ed|provide adequate)`,
+  '(?:been )?(?:adequately|satisfactorily|sufficiently) treated',
+  'only|limited to|otherwise specified',
+);
+const NOT = `(?:(?:can)?not|never|no longer|\\w+n['’]t)(?! ${INCLUSIVE_AFTER_NOT}\\b)`;
+
+const UNSUITABLE = anyOf(
+  `ineligible|ineligibility|non${HYPHEN}?(?:eligible|candidates?)|unsuitable|unsuited|unfit`,
+  'inappropriate|inadvisable|unavailable|impossible',
+  CONTRAINDICATED,
+);
+const ENDORSED = anyOf(
+  'indicated|recommended|intended|approved|authori[sz]ed|licensed|used|given|administered',
+  'studied|established|evaluated|investigated|tested|shown|demonstrated|proven|effective',
+);
+const EVIDENCE = anyOf('data|evidence|experience|information|studies|trials|benefit|efficacy');
+const MISSING_EVIDENCE = `(?:no|limited|insufficient|inadequate|little|few|lack of) (?:\\w+ ){0,2}?${EVIDENCE}`;
+
+/** Takes a whole group out of the indication, so its scope runs to the end of the sentence. */
+export const EXCEPTION_CUE = anyOf(
+  'excluding|excl\\.?|excludes?|except(?:ing)?|(?:with )?the (?:exception|exclusion) of',
+  'other than|apart from|aside from|save for|rather than|instead of|as opposed to|unless',
+  `but ${NOT}`,
+  '(?<!\\bor )(?:not|never) (?:in|for|including|those|if|when)',
+  `${NOT} ${ADVERBS}${ENDORSED} (?:in|for|as|to|with|by|against|on)`,
+  `(?:${CONTRAINDICATED}|avoided|ineffective) (?:in|for)`,
+  `${MISSING_EVIDENCE} (?:(?:is |are )?(?:available|exists?) )?(?:in|for|on|with|regarding|to support)`,
+);
+
+/** Denies one attribute of the patients, or says that it does not matter. */
+export const ABSENCE_CUE = anyOf(
+  '(?<!\\bwith,? (?:or|and|and/or) |\\bwith ?/ ?)without(?! (?:or|and) with\\b)',
+  `(?<!\\bor )${NOT}|(?<=\\bor )${NOT}(?= \\w)`,
+  'no(?! (?:longer|more than|less than|later than))',
+  'none of|neither|nor|absence of|absent|lack(?:s|ing)?|devoid of|free (?:of|from)|negative for',
+  'undetectable|unable|inability|precludes?|precluding|rul(?:e|ing) out',
+  `contra${HYPHEN}?indications? (?:to|for)`,
+  `${UNSUITABLE}(?= (?:for|to|candidates?)\\b)`,
+  'regardless|irrespective|independent(?:ly)? of|whatever|whether',
+);
+
+/** Rules out the subject before it: "when metformin is inappropriate". */
+export const PREDICATE_CUE = anyOf(
+  `(?:${AUXILIARY} (?:\\w+ly |also |still |therefore )?|(?=cannot|\\w+n['’]t))${NOT}`,
+  `${AUXILIARY} ${ADVERBS}(?:\\w+,? (?:\\w+,? )?or (?:is |are )?${ADVERBS})?` +
+    anyOf(
+      UNSUITABLE,
+      'excluded|excepted|ruled out|absent|unknown|undetectable|lacking|unproven|untested|avoided|discouraged',
+      'yet to be \\w+',
+      'not (?:suitable|appropriate|possible|feasible|available)',
+    ),
+  `${EVIDENCE} (?:[^\\s;]+ ){0,12}?(?:is|are) (?:very |currently )?(?:limited|insufficient)`,
+);
+
+/** Makes a whole remark negative. */
+export const NEGATIVE_REMARK_CUE = anyOf(
+  '^\\W{0,9}(?:not?|avoid|never)',
+  'there (?:is|are|was|were|(?:has|have) been) (?:\\w+ly )?no',
+  MISSING_EVIDENCE,
+);
+
+/** Rules out the word before it: "cisplatin-ineligible". */
+export const SUFFIX_CUE = anyOf(
+  `(?:${HYPHEN} ?| )(?:ineligible|unfit|excluded|excepted)(?! (?:for|to|from)\\b)`,
+  `${HYPHEN} ?free`,
+);
+
+const ANY_CUE_PATTERN = compilePattern(`\\b${anyOf(EXCEPTION_CUE, ABSENCE_CUE)}\\b`);
+
+export function hasExclusionCue(text: string): boolean {
+  return ANY_CUE_PATTERN.test(text);
+}

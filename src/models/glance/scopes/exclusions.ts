@@ -1,0 +1,71 @@
+import { findBrackets, maskBrackets } from '../brackets';
+import { RELATIVE_PRONOUN, SUBORDINATOR } from '../grammar';
+import type { Span } from '../passage';
+import { anyOf, compilePattern, matchBefore } from '../patterns';
+import { getMatchSpan, shiftSpan } from '../spans';
+import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
+import {
+  ABSENCE_CUE,
+  EXCEPTION_CUE,
+  NEGATIVE_REMARK_CUE,
+  PREDICATE_CUE,
+  SUFFIX_CUE,
+} from './exclusion-cues';
+
+const EXCEPTION_PATTERN = compilePattern(`\\b${EXCEPTION_CUE}\\b`, 'gi');
+const ABSENCE_PATTERN = compilePattern(`\\b${ABSENCE_CUE}\\b`, 'gi');
+const PREDICATE_PATTERN = compilePattern(`\\b${PREDICATE_CUE}\\b`, 'gi');
+const SUFFIX_PATTERN = compilePattern(`\\b\\w{1,40}${SUFFIX_CUE}\\b`, 'gi');
+const NEGATIVE_REMARK_PATTERN = compilePattern(`(?:^|\\b)${NEGATIVE_REMARK_CUE}\\b`);
+
+const MAX_SUBJECT_LENGTH = 1000;
+// In "patients who are not ..." the subject is the included patients.
+const SHARED_SUBJECT_PATTERN = compilePattern(
+  `(?:\\b${anyOf(RELATIVE_PRONOUN, 'and|or|but|they')}(?: \\w+ly| either)?|\\bwho\\b[^.;]*,) $`,
+);
+const CLAUSE_OPENER_PATTERN = compilePattern(
+  `;|\\b${anyOf(SUBORDINATOR, 'but|although|however|whereas|while|once|after|provided')}\\b`,
+  'gi',
+);
+const COORDINATED_SUBJECT_PATTERN = compilePattern(
+  `\\b(?:indicated|${RELATIVE_PRONOUN})\\b.*?(?:,|\\b(?:and|or)\\b)`,
+  'is',
+);
+
+function hasOwnSubject(clause: string, cue: Span): boolean {
+  return !matchBefore(SHARED_SUBJECT_PATTERN, clause, cue.start, 200);
+}
+
+function findSubjectStart(clause: string, cue: Span): number {
+  const windowStart = Math.max(0, cue.start - MAX_SUBJECT_LENGTH);
+  const before = clause.slice(windowStart, cue.start);
+  const opener =
+    Array.from(before.matchAll(CLAUSE_OPENER_PATTERN)).at(-1) ??
+    COORDINATED_SUBJECT_PATTERN.exec(before);
+  return windowStart + (opener ? getMatchSpan(opener).end : 0);
+}
+
+function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
+  const predicates = Array.from(clause.matchAll(PREDICATE_PATTERN), getMatchSpan).filter((cue) =>
+    hasOwnSubject(clause, cue),
+  );
+  if (isRemark && (predicates.length > 0 || NEGATIVE_REMARK_PATTERN.test(clause))) {
+    return [{ start: 0, end: clause.length }];
+  }
+  return [
+    ...predicates.map((cue) => ({ start: findSubjectStart(clause, cue), end: cue.end })),
+    ...findScopes(clause, EXCEPTION_PATTERN, findExceptionEnd),
+    ...findScopes(clause, ABSENCE_PATTERN, findAttributeEnd),
+    ...Array.from(clause.matchAll(SUFFIX_PATTERN), getMatchSpan),
+  ];
+}
+
+/** What one sentence rules out. A cue inside brackets reaches no further than they do. */
+export function findExclusions(sentence: string, isRemark: boolean): Span[] {
+  const bracketed = findBrackets(sentence).flatMap(({ start, end }) =>
+    findExclusions(sentence.slice(start + 1, end - 1), false).map((span) =>
+      shiftSpan(span, start + 1),
+    ),
+  );
+  return [...findClauseExclusions(maskBrackets(sentence), isRemark), ...bracketed];
+}

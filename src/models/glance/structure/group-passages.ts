@@ -1,0 +1,66 @@
+import { compilePattern } from '../patterns';
+import type { OutlineNode } from './outline';
+
+/** Remarks longer than this would push the badges far below the words that they come from. */
+const MAX_ATTACHED_REMARK_LENGTH = 400;
+
+// The items of such a list are criteria of one indication, not indications.
+const CRITERIA_STEM_PATTERN = compilePattern(
+  '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|risk factors?) ?:?$',
+);
+const FIRST_CRITERION_PATTERN = /^who\b.*\band$/s;
+
+export function statesUse({ role }: OutlineNode): boolean {
+  return role === 'statement' || role === 'fragment' || role === 'supplement';
+}
+
+function isCriterion(node: OutlineNode, group: OutlineNode[]): boolean {
+  const stem = node.stems.at(-1);
+  if (!stem) return false;
+  const firstItem = group[group.indexOf(stem) + 1];
+  return (
+    CRITERIA_STEM_PATTERN.test(stem.clause.slice(-40)) ||
+    FIRST_CRITERION_PATTERN.test(firstItem?.clause ?? '')
+  );
+}
+
+/** The length of the remarks from `startIndex` to the end of their paragraph, up to the limit. */
+function areRemarksShort(nodes: OutlineNode[], startIndex: number): boolean {
+  let length = 0;
+  for (let index = startIndex; length <= MAX_ATTACHED_REMARK_LENGTH; index += 1) {
+    const node = nodes[index];
+    if (node?.role !== 'remark' || node.startsLine) return true;
+    length += node.text.length;
+  }
+  return false;
+}
+
+/** Groups `nodes` so that each group holds one indication with its heading, stem and remarks. */
+export function groupPassages(
+  nodes: OutlineNode[],
+  excludedNodes: Set<OutlineNode>,
+): OutlineNode[][] {
+  const groups: OutlineNode[][] = [];
+
+  function continuesGroup(group: OutlineNode[], node: OutlineNode, index: number): boolean {
+    const previous = group.at(-1);
+    if (!previous) return true;
+    if (previous.role === 'heading' || previous.role === 'limitationsHeading') return true;
+    if (node.role === 'limitationsHeading') return false;
+    if (previous.isStem || excludedNodes.has(node)) return true;
+    if (node.role === 'heading' || node.role === 'statement') return false;
+    if (excludedNodes.has(previous)) return false;
+    if (isCriterion(node, group) || node.stems.some(({ role }) => role === 'remark')) return true;
+    if (node.bullet || node.role === 'fragment') return false;
+    if (node.role === 'supplement') return !node.startsLine;
+    if (previous.role === 'remark' && !group.some(statesUse)) return true;
+    return !node.startsLine && areRemarksShort(nodes, index);
+  }
+
+  nodes.forEach((node, index) => {
+    const group = groups.at(-1);
+    if (group && continuesGroup(group, node, index)) group.push(node);
+    else groups.push([node]);
+  });
+  return groups;
+}

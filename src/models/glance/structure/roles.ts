@@ -1,0 +1,116 @@
+import { AUXILIARY, LEAD_IN, RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../grammar';
+import { anyOf, compilePattern, matchBefore } from '../patterns';
+import { LIMITATIONS_HEADING, SECTION_TITLE, SUBSECTION_NUMBER } from './layout-patterns';
+import type { Segment } from './segments';
+
+export type Role =
+  | 'heading'
+  | 'limitationsHeading'
+  /** A sentence that states an indication: "X is indicated for ...". */
+  | 'statement'
+  /** An indication without a main verb, usually a list item: "Treatment of ...". */
+  | 'fragment'
+  /** Widens the indication before it: "X can be used in all age groups". */
+  | 'supplement'
+  /** Any other sentence: guidance, evidence, a warning. It gives no badge. */
+  | 'remark';
+
+export interface ClassifiedSegment extends Segment {
+  role: Role;
+}
+
+const MAX_HEADING_LENGTH = 160;
+
+const INDICATED_PATTERN = compilePattern(
+  '\\bindicated\\b(?! ?[.;]| (?:that|by|above|below)\\b)',
+  'gi',
+);
+const NOT_A_STATEMENT_PATTERN = compilePattern(
+  anyOf(
+    '\\b(?:not|never|neither|nor|no longer)(?:,? \\w+){0,2},? $',
+    "n['’]t $",
+    '\\b(?:as|if|clinically) $|\\bcontra-? ?$',
+    `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$`,
+  ),
+);
+const PERMISSION_PATTERN = compilePattern(
+  `\\b${anyOf(
+    '(?:can|may) (?:also )?be (?:also )?(?:used|given|administered|useful)',
+    '(?:is|are) (?:also )?(?:to be )?(?:used|intended|for|approved for|effective (?:in|for)|useful)',
+    '(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|for (?:the|use))',
+  )}\\b`,
+);
+const PURPOSE_PATTERN = compilePattern(
+  `\\b(?:${LEAD_IN}|management of|to (?:treat|prevent|reduce))\\b`,
+);
+const SUBORDINATE_CLAUSE_PATTERN = compilePattern(
+  `\\s${anyOf(RELATIVE_PRONOUN, SUBORDINATOR, 'after|once|until|provided|as long as')}\\b`,
+);
+const MAIN_VERB_PATTERN = compilePattern(
+  `\\b${anyOf(
+    AUXILIARY,
+    'includes?|included|contains|provides|reduces|increases|improves|replaces|indicates|requires',
+    'showed|shows|suggests?|supports|needs|depends|consists|occurs|remains|appears|represents|applies',
+  )}\\b`,
+  '',
+);
+const OBLIGATION_PATTERN = compilePattern(`(?<!\\b${RELATIVE_PRONOUN} )\\b(?:should|must)\\b`);
+const REMARK_OPENING_PATTERN = compilePattern(
+  anyOf(
+    '^(?:please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|table \\d)\\b',
+    '^not (?:\\w+ly )?(?:indicated|recommended|for|studied|intended|approved|shown|proven|evaluated|an?)\\b',
+    '^for\\b.{0,400}\\b(?:see|refer to)\\b',
+  ),
+  'is',
+);
+const NEGATION_PATTERN = /\b(?:not|no|never)\b/i;
+
+const LIMITATIONS_HEADING_PATTERN = compilePattern(`^[\\d.*\\s]{0,9}${LIMITATIONS_HEADING}`, '');
+const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION_TITLE}$`, '');
+const PUNCTUATED_END_PATTERN = compilePattern(`(?:[.:;,]|${SECTION_REFERENCE})$`);
+const LOWER_CASE_WORD_PATTERN = /(?:^|\s)[a-z]{5}/;
+
+function statesIndication(clause: string): boolean {
+  return Array.from(clause.matchAll(INDICATED_PATTERN)).some(
+    ({ index }) => !matchBefore(NOT_A_STATEMENT_PATTERN, clause, index, 120),
+  );
+}
+
+function classifySentence({ clause, bullet }: Segment): Role {
+  if (LIMITATIONS_HEADING_PATTERN.test(`${clause}\n`)) return 'limitationsHeading';
+  if (statesIndication(clause)) return 'statement';
+  if (NUMBERED_HEADING_PATTERN.test(clause) && !clause.endsWith('.')) return 'heading';
+  if (REMARK_OPENING_PATTERN.test(clause)) return 'remark';
+
+  const [mainClause = ''] = clause.split(SUBORDINATE_CLAUSE_PATTERN, 1);
+  const permission = PERMISSION_PATTERN.exec(mainClause);
+  const isObligation = OBLIGATION_PATTERN.test(bullet ? mainClause : clause);
+  if (
+    permission &&
+    !isObligation &&
+    !NEGATION_PATTERN.test(mainClause.slice(0, permission.index + permission[0].length))
+  ) {
+    return PURPOSE_PATTERN.test(mainClause) ? 'statement' : 'supplement';
+  }
+  return isObligation || MAIN_VERB_PATTERN.test(mainClause) ? 'remark' : 'fragment';
+}
+
+function isHeading(segment: ClassifiedSegment, next: ClassifiedSegment | undefined): boolean {
+  if (segment.role !== 'fragment' || !next || next.bullet) return false;
+  if (segment.text.length > MAX_HEADING_LENGTH || PUNCTUATED_END_PATTERN.test(segment.text)) {
+    return false;
+  }
+  if (segment.bullet) return false;
+  if (!segment.startsLine) {
+    return next.role === 'statement' && !LOWER_CASE_WORD_PATTERN.test(segment.clause);
+  }
+  // "Treatment of X" is an indication that lacks its full stop, unless a statement restates it.
+  return next.role === 'statement' || !PURPOSE_PATTERN.test(segment.clause);
+}
+
+export function classifySegments(segments: Segment[]): ClassifiedSegment[] {
+  const sentences = segments.map((segment) => ({ ...segment, role: classifySentence(segment) }));
+  return sentences.map((segment, index) =>
+    isHeading(segment, sentences[index + 1]) ? { ...segment, role: 'heading' } : segment,
+  );
+}

@@ -1,0 +1,10 @@
+import type { QualifierTerm } from './qualifier-term';
+
+/** Populations that are not defined by age. */
+export const POPULATION_TERMS: QualifierTerm[] = [
+  { label: 'Postmenopausal', synonyms: ['post-menopausal'] },
+  { label: 'Premenopausal', synonyms: ['pre-menopausal'] },
+  { label: 'Women' },
+  { label: 'Men' },
+  { label: 'Pregnant women', synonyms: ['pregnant individuals'] },
+];

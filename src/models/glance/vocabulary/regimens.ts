@@ -1,0 +1,31 @@
+import type { QualifierTerm } from './qualifier-term';
+
+export const REGIMEN_TERMS: QualifierTerm[] = [
+  { label: 'Monotherapy', synonyms: ['mono-therapy', 'single agent'] },
+  {
+    label: 'Alone or in combination',
+    synonyms: ['monotherapy or in combination', 'single agent or in combination'],
+  },
+  {
+    label: 'In combination',
+    synonyms: [
+      'as combination therapy',
+      'in combination therapy',
+      'combination regimen',
+      'co-administered with',
+      'coadministered with',
+      'concomitantly with',
+    ],
+  },
+  { label: 'Add-on', synonyms: ['adjunct', 'adjunctive', 'in addition to other'] },
+  {
+    label: 'With diet',
+    synonyms: [
+      'adjunct to diet',
+      'adjunctive therapy to diet',
+      'adjunct to a reduced-calorie diet',
+      'adjunct to a low-fat diet',
+      'in combination with a reduced-calorie diet',
+    ],
+  },
+];

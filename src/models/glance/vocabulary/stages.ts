@@ -1,0 +1,57 @@
+import type { QualifierTerm } from './qualifier-term';
+
+/** Extent, course and severity of the condition. */
+export const STAGE_TERMS: QualifierTerm[] = [
+  {
+    label: 'Early',
+    labelFollowedBy: ' (?:invasive |symptomatic )?(?:breast|Alzheimer|Parkinson)',
+    synonyms: ['early-stage'],
+  },
+  { label: 'Locally advanced', synonyms: ['locally or regionally advanced'] },
+  { label: 'Advanced' },
+  { label: 'Metastatic' },
+  { label: 'Non-metastatic', synonyms: ['nonmetastatic'] },
+  { label: 'Resectable', synonyms: ['operable'] },
+  { label: 'Unresectable', synonyms: ['inoperable'] },
+  { label: 'Limited stage' },
+  { label: 'Extensive stage' },
+  { label: 'Node-positive' },
+  { label: 'Node-negative' },
+  { label: 'Non-squamous', synonyms: ['nonsquamous'] },
+  { label: 'Squamous', labelFollowedBy: ',? (?:non|NSCLC)' },
+  { label: 'Recurrent' },
+  { label: 'Relapsed or refractory', synonyms: ['relapsed/refractory', 'refractory or relapsed'] },
+  { label: 'Relapsed and refractory' },
+  { label: 'Relapsed' },
+  { label: 'Refractory', labelFollowedBy: '(?! to\\b)' },
+  { label: 'Chronic phase' },
+  { label: 'Accelerated phase' },
+  { label: 'Blast phase', synonyms: ['blast crisis'] },
+  { label: 'Castration-resistant', synonyms: ['castrate-resistant'] },
+  { label: 'Hormone-sensitive', synonyms: ['castration-sensitive'] },
+  { label: 'Platinum-resistant' },
+  { label: 'Platinum-sensitive' },
+  { label: 'Transfusion-dependent' },
+  { label: 'Non-transfusion-dependent' },
+];
+
+/** These words also qualify symptoms and risks, so they count only just before a condition. */
+export const SEVERITY_TERMS: QualifierTerm[] = [
+  { label: 'Mild' },
+  { label: 'Mild to moderate', synonyms: ['mild or moderate', 'mildly to moderately'] },
+  { label: 'Mild to moderately severe' },
+  { label: 'Mild to severe' },
+  { label: 'Moderate' },
+  {
+    label: 'Moderate to severe',
+    synonyms: [
+      'moderate or severe',
+      'moderate and severe',
+      'moderately to severely',
+      'moderate to severely',
+      'moderately or severely',
+    ],
+  },
+  { label: 'Moderately severe' },
+  { label: 'Severe' },
+];
