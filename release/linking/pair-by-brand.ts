@@ -1,27 +1,32 @@
+import compact from 'lodash/compact';
+import intersection from 'lodash/intersection';
 import orderBy from 'lodash/orderBy';
 
 import { getBrandKey } from '@/models/brand';
 import { getFormerNames } from '@/models/eu/product-names';
 import { indexByKeys } from '@/models/key-index';
-import { areIngredientsRelated } from '@/models/counterparts';
-import { getSubstanceKey } from '@/models/eu/substance-key';
+import { listCounterpartKeys } from '@/models/substances/counterpart-keys';
+import { getSubstanceKey } from '@/models/substances/substance-key';
+import { areIngredientsRelated, isUnbranded } from '@/models/us/product-name';
 
-import { isExcludedPair } from './pair-exceptions';
+import { findAddedUsBrand, isExcludedPair } from './pair-exceptions';
 import { getEuStatusRank, type RecordPair, type RegionalRecords } from './record-pair';
+
+/** Marks a description, such as "concentrate of proteolytic enzymes", which no name can be compared with. */
+const DESCRIPTION_WORD = /\b(?:autologous|cells|concentrate|extract|human|vaccine)\b/i;
 
 /** Pairs records of one brand, unless the brand names unrelated substances in the two regions. */
 export function pairByBrand(records: RegionalRecords): RecordPair[] {
-  const usRecordsByBrand = indexByKeys(records.us, (record) => [getCompactBrand(record.name)]);
+  const usRecordsByBrand = indexByKeys(records.us, (record) =>
+    isUnbranded(record) ? [] : [record.name, ...record.otherNames].map(getCompactBrand),
+  );
   const candidates = records.eu
     .flatMap((eu) =>
-      [eu.name, ...getFormerNames(eu.name)]
+      compact([eu.name, ...getFormerNames(eu.name), findAddedUsBrand(eu.name)])
         .flatMap((name) => usRecordsByBrand.get(getCompactBrand(name)) ?? [])
         .map((us) => ({ us, eu })),
     )
-    .filter(
-      (pair) =>
-        areIngredientsRelated(pair.us.ingredient, pair.eu.ingredient) && !isExcludedPair(pair),
-    );
+    .filter((pair) => couldBeSameSubstance(pair) && !isExcludedPair(pair));
 
   const pairs: RecordPair[] = [];
   const pairedKeys = new Set<string>();
@@ -31,6 +36,16 @@ export function pairByBrand(records: RegionalRecords): RecordPair[] {
     pairs.push(pair);
   }
   return pairs;
+}
+
+function couldBeSameSubstance({ us, eu }: RecordPair): boolean {
+  return (
+    [us.ingredient, eu.ingredient].some(
+      (ingredient) => ingredient === '' || DESCRIPTION_WORD.test(ingredient),
+    ) ||
+    areIngredientsRelated(us.ingredient, eu.ingredient) ||
+    intersection(listCounterpartKeys(us), listCounterpartKeys(eu)).length > 0
+  );
 }
 
 /** EMA writes MicardisPlus and NutropinAq where FDA leaves a space. */

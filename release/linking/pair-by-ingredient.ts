@@ -5,9 +5,9 @@ import sortBy from 'lodash/sortBy';
 import { getBrandKey } from '@/models/brand';
 import { countDaysBetween } from '@/models/calendar-date';
 import type { EuRecord } from '@/models/eu/eu-record';
-import { getSubstanceKey } from '@/models/eu/substance-key';
 import { indexByKeys } from '@/models/key-index';
-import { foldText } from '@/models/text-folding';
+import { getSubstanceKey } from '@/models/substances/substance-key';
+import { isUnbranded } from '@/models/us/product-name';
 import type { UsRecord } from '@/models/us/us-record';
 
 import { isExcludedPair } from './pair-exceptions';
@@ -60,10 +60,10 @@ function findOnlyProduct<Item extends EuRecord | UsRecord>(rivals: Item[]): Item
 }
 
 /** The brand's first word, unless that is the ingredient, which many companies' names begin with. */
-function getBrandFamily({ name, ingredient }: EuRecord | UsRecord): string {
-  const brandKey = getBrandKey(name);
+function getBrandFamily(record: EuRecord | UsRecord): string {
+  const brandKey = getBrandKey(record.name);
   const [firstWord = ''] = brandKey.split(' ');
-  return foldText(ingredient).split(' ').includes(firstWord) ? brandKey : firstWord;
+  return isUnbranded(record) ? brandKey : firstWord;
 }
 
 function areDatesClose({ us, eu }: RecordPair): boolean {

@@ -2,8 +2,8 @@ import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-import { listCounterpartKeys } from '@/models/counterparts';
 import type { Medicine } from '@/models/medicine';
+import { listCounterpartKeys } from '@/models/substances/counterpart-keys';
 import { isGenericApplication } from '@/models/us/drugs-fda-application';
 import type { Database } from '@/storage/database';
 import { insertRows } from '@/storage/insert-rows';

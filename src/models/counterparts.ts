@@ -1,4 +1,3 @@
-import { getSubstanceKey } from './eu/substance-key';
 import type { Medicine } from './medicine';
 import { regionSchema, type Region } from './region';
 import type { UsStatus } from './us/us-record';
@@ -26,15 +25,4 @@ export function isCounterpartIn(medicine: Medicine, region: Region): boolean {
   return (
     isAuthorisedIn(medicine, region) || (region === 'US' && medicine.us?.status === 'discontinued')
   );
-}
-
-export function listCounterpartKeys(product: { name: string; ingredient: string }): string[] {
-  return [getSubstanceKey(product.ingredient)].filter(Boolean);
-}
-
-export function areIngredientsRelated(first: string, second: string): boolean {
-  const words = getSubstanceKey(first).split(/[+ ]/);
-  return getSubstanceKey(second)
-    .split(/[+ ]/)
-    .some((word) => words.includes(word));
 }

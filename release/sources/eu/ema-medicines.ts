@@ -1,9 +1,11 @@
 import he from 'he';
+import uniq from 'lodash/uniq';
 import zipObject from 'lodash/zipObject';
 
 import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
 import { DATA_SOURCES } from '@/models/data-source';
 import { emaMedicineSchema, getEuRecordKey, type EmaMedicine } from '@/models/eu/ema-medicine';
+import { getCurrentName } from '@/models/eu/product-names';
 import { collapseWhitespace } from '@/models/text-folding';
 
 import { readRows, requireColumns } from '../read-rows';
@@ -129,7 +131,7 @@ function parseMedicine(row: TableRow): EmaMedicine {
   return emaMedicineSchema.parse({
     productNumber: row.productNumber,
     name: decodeText(row.name),
-    ingredient: splitList(decodeText(row.commonName || row.activeSubstance)).join('; '),
+    ingredient: readIngredient(row),
     company: decodeText(row.company) || null,
     status,
     opinionOutcome: row.opinionOutcome.toLowerCase() || null,
@@ -148,6 +150,13 @@ function parseMedicine(row: TableRow): EmaMedicine {
     indication: decodeText(row.indication) || null,
     url: row.url,
   });
+}
+
+/** The common name is sometimes empty, and sometimes holds the brand by mistake. */
+function readIngredient({ commonName, activeSubstance, name }: TableRow): string {
+  const isBrand = commonName.toLowerCase() === getCurrentName(name).toLowerCase();
+  const wording = commonName === '' || (isBrand && activeSubstance) ? activeSubstance : commonName;
+  return uniq(splitList(decodeText(wording))).join('; ');
 }
 
 function parseFlag(text: string): boolean {

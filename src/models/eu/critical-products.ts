@@ -2,8 +2,8 @@ import partition from 'lodash/partition';
 
 import type { CriticalSubstance } from '../critical-entry';
 import { indexByKeys } from '../key-index';
+import { getSubstanceKey } from '../substances/substance-key';
 import type { EuRecord } from './eu-record';
-import { getSubstanceKey } from './substance-key';
 
 const THERAPEUTIC_SUBGROUP_LENGTH = 3;
 

@@ -6,11 +6,11 @@ import union from 'lodash/union';
 import {
   isAuthorisedIn,
   isCounterpartIn,
-  listCounterpartKeys,
   listUnauthorisedRegions,
   type Counterparts,
 } from '@/models/counterparts';
 import { getPrimaryRecord } from '@/models/medicine';
+import { listCounterpartKeys } from '@/models/substances/counterpart-keys';
 import { foldText } from '@/models/text-folding';
 import { usRecordSchema } from '@/models/us/us-record';
 

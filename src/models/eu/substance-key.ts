@@ -1,5 +1,0 @@
-import { getIngredientKey } from '../ingredient';
-
-export function getSubstanceKey(ingredient: string): string {
-  return getIngredientKey(ingredient);
-}
