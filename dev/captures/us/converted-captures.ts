@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { cleanBrandName, getBrandKey } from '@/models/brand';
 import { actionDateSchema, type ActionDate } from '@/models/us/action-date';
 import type { DrugsFdaApplication } from '@/models/us/drugs-fda-application';
+import { splitBrandNames } from '@/models/us/product-name';
 import {
   announcementSchema,
   cellGeneProductSchema,
@@ -66,7 +67,9 @@ export function convertActionDates(
   applications: DrugsFdaApplication[],
 ): Snapshot<ActionDate> {
   const approvedBrandKeys = new Set(
-    applications.flatMap(({ products }) => products.map(({ name }) => getBrandKey(name))),
+    applications
+      .flatMap(({ products }) => products.flatMap(({ name }) => splitBrandNames(name)))
+      .map(getBrandKey),
   );
   const rows = parseTable(tsv, '\t').map(({ product = '', ...row }) =>
     actionDateSchema.parse({

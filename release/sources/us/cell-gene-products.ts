@@ -9,7 +9,8 @@ import { downloadText } from './fda-download';
 const LIST_URL =
   'https://www.fda.gov/vaccines-blood-biologics/cellular-gene-therapy-products/approved-cellular-and-gene-therapy-products';
 const HEADERS = ['Product & Trade Name', 'Manufacturer'];
-const BRAND_AND_PROPER_NAME = /^([^(,]+?) ?\((.+)\)$/;
+/** Some rows add a short name in square brackets, and some lack the closing parenthesis. */
+const BRAND_AND_PROPER_NAME = /^([^(,]+?) ?\((.+?)(?: \[.*\])?\)?$/;
 /** Unbranded rows read "HPC, Cord Blood", some with the blood bank's name after it. */
 const UNBRANDED_CORD_BLOOD = /^HPC, Cord Blood/i;
 

@@ -9,14 +9,19 @@ const TWO_DIGIT_YEAR_FORMATS = ['D-MMM-YY', 'DD-MMM-YY'];
 
 /** The numbers that FDA gave in about 2000 to the licences and applications that it then had. */
 const LEGACY_NUMBER = /^BLA10/;
-const LATEST_LEGACY_ORIGINAL_DATE = '2013-12-31';
+/** The last original approval under a legacy number was in 2004. */
+const LATEST_LEGACY_ORIGINAL_DATE = '2009-12-31';
 /** An edition is published after its month, and may hold approvals of the weeks between. */
 const PUBLICATION_DELAY_DAYS = 90;
 
-/** Dates that are shown as unknown for as long as the Purple Book gives them. */
-const DISPUTED_DATES = new Map([
-  ['BLA125736', '2021-03-03'], // Abecma: FDA's approval letter is dated 26 March 2021.
-  // These products were sold in the US before the date, under an earlier licence.
+/** Applies for as long as the Purple Book gives the wrong date. */
+const CORRECTIONS = [
+  // Abecma: the date of FDA's approval letter.
+  { applicationNumber: 'BLA125736', wrongDate: '2021-03-03', approvalDate: '2021-03-26' },
+];
+
+/** The dates of reissued licences: these products were sold in the US before. */
+const REISSUE_DATES = new Map([
   ['BLA103649', '1996-04-02'], // WinRho
   ['BLA103676', '1996-12-04'], // Atgam
   ['BLA103738', '1997-08-15'], // T.R.U.E. Test
@@ -59,9 +64,19 @@ export function removePlaceholderDates(rows: PurpleBookRow[]): PurpleBookRow[] {
   const licenceCounts = countBy(legacyLicences, getCompanyDate);
   return rows.map((row) => {
     const isShared = isLegacyOriginal(row) && licenceCounts[getCompanyDate(row)] !== 1;
-    const isDisputed = DISPUTED_DATES.get(row.applicationNumber) === row.approvalDate;
-    return isShared || isDisputed ? { ...row, approvalDate: null } : row;
+    const isReissued = REISSUE_DATES.get(row.applicationNumber) === row.approvalDate;
+    return isShared || isReissued ? { ...row, approvalDate: null } : row;
   });
+}
+
+export function correctApprovalDate(row: PurpleBookRow): PurpleBookRow {
+  const correction = CORRECTIONS.find(
+    ({ applicationNumber, wrongDate }) =>
+      applicationNumber === row.applicationNumber && wrongDate === row.approvalDate,
+  );
+  return correction
+    ? { ...row, approvalDate: correction.approvalDate, misprintedDate: correction.wrongDate }
+    : row;
 }
 
 function isLegacyOriginal(row: Pick<PurpleBookRow, 'applicationNumber' | 'isOriginal'>): boolean {

@@ -11,7 +11,11 @@ import { purpleBookRowSchema, type PurpleBookRow } from '@/models/us/source-rows
 import { readRows, requireColumns } from '../read-rows';
 import type { Snapshot, Source } from '../source';
 import { downloadIfPublished } from './fda-download';
-import { parsePurpleBookDate, removePlaceholderDates } from './purple-book-dates';
+import {
+  correctApprovalDate,
+  parsePurpleBookDate,
+  removePlaceholderDates,
+} from './purple-book-dates';
 
 const TITLE = 'The Purple Book';
 const DIRECTORY_URL = 'https://www.accessdata.fda.gov/drugsatfda_docs/PurpleBook';
@@ -78,7 +82,11 @@ export function readPurpleBook(csv: string, dataDate: CalendarDate): Snapshot<Pu
     (cells) => parseRow(cellsSchema.parse(cells), dataDate),
     (cells) => `BLA ${cells['BLA Number']}`,
   );
-  return { ...result, dataDate, rows: removePlaceholderDates(result.rows) };
+  return {
+    ...result,
+    dataDate,
+    rows: removePlaceholderDates(result.rows).map(correctApprovalDate),
+  };
 }
 
 function parseRow(cells: Cells, dataDate: CalendarDate): PurpleBookRow {

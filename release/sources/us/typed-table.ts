@@ -21,6 +21,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_BYTE_COUNT = 5_000_000;
 const REPLACEMENT_CHARACTER = '\uFFFD';
+const CONTROL_CHARACTER = /\p{Cc}/gu;
 const EMPTY_VALUE = /^(?:n\/?a|none|null|[-–—])$/i;
 
 /** Reads a CSV file that a person keeps: any usual delimiter, title lines, columns in any order. */
@@ -86,7 +87,9 @@ function parseLines(
       lines.push({
         lineNumber,
         delimiter,
-        values: values.map((value) => collapseWhitespace(value.normalize())),
+        values: values.map((value) =>
+          collapseWhitespace(value.normalize().replace(CONTROL_CHARACTER, ' ')),
+        ),
       });
       return null;
     },

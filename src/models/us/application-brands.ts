@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import uniqWith from 'lodash/uniqWith';
 import upperFirst from 'lodash/upperFirst';
 
-import { removePackagingRemark } from '../brand';
+import { getBrandKey, removePackagingRemark } from '../brand';
 import { foldText } from '../text-folding';
 import type { DrugsFdaApplication } from './drugs-fda-application';
 import { isUnbranded, splitBrandNames } from './product-name';
@@ -63,9 +63,13 @@ function listProducts({
     purpleBookRow: row,
   }));
   const products = [...drugsFdaProducts, ...purpleBookProducts];
-  return products.length === 0 && compilationRow
-    ? [{ ...compilationRow, isMarketed: null }]
-    : products;
+  if (!compilationRow) return products;
+  if (products.length === 0) return [{ ...compilationRow, isMarketed: null }];
+  // The compilation names the original product, whatever its product number.
+  return sortBy(
+    products,
+    (product) => getBrandKey(product.name) !== getBrandKey(compilationRow.name),
+  );
 }
 
 function removeStrength(name: string): string {

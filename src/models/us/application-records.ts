@@ -63,6 +63,7 @@ function listDateCandidates(
     { sourceId: 'drugs-fda', date: sources.application?.approvalDate ?? null },
     { sourceId: 'novel-compilation', date: sources.compilationRow?.approvalDate ?? null },
     purpleBookDate,
+    { sourceId: 'purple-book', date: rows[0]?.misprintedDate ?? null },
   ];
 }
 

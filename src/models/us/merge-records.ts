@@ -127,7 +127,7 @@ export function mergeUsRecords(unsortedRecords: UsRecord[]): UsRecord {
     aliasKeys: without(uniq(records.flatMap(listRecordKeys)), first.key).sort(),
     name,
     otherNames: listOtherNames(name, isCompanyReported ? records : fdaRecords),
-    ingredient,
+    ingredient: ingredient || (records.find((record) => record.ingredient)?.ingredient ?? ''),
     company: [statusRecord, ...records].find((record) => record.company)?.company ?? null,
     applicationNumbers: uniq(records.flatMap((record) => record.applicationNumbers)),
     status: isCompanyReported ? getActionDateStatus(actionDates) : statusRecord.status,

@@ -4,6 +4,7 @@ import { foldText } from '../text-folding';
 
 /** First words of descriptive names that no ingredient list holds, as in "Sterile Water". */
 const DESCRIPTIVE_FIRST_WORDS = new Set([
+  'aminoacetic',
   'bacteriostatic',
   'dehydrated',
   'kit',
@@ -59,5 +60,5 @@ export function areIngredientsRelated(first: string, second: string): boolean {
   for (let index = 0; index + SHARED_STEM_LENGTH <= firstKey.length; index += 1) {
     if (secondKey.includes(firstKey.slice(index, index + SHARED_STEM_LENGTH))) return true;
   }
-  return firstKey === secondKey;
+  return firstKey === secondKey || firstKey === '' || secondKey === '';
 }

@@ -2,6 +2,8 @@ import capitalize from 'lodash/capitalize';
 import upperFirst from 'lodash/upperFirst';
 
 const WORD = /[A-Za-zÀ-ÖØ-öø-ÿ]+(?:['’][Ss]\b)?/g;
+/** As in "alfa-2b" and "Tc-99m". */
+const LETTER_AFTER_NUMBER = /-\d+[ABM]\b/g;
 const CONSONANT_ABBREVIATION = /^[^aeiouy]{1,4}$/i;
 
 /** Maps each word's lower-case form to its given spelling. */
@@ -15,7 +17,7 @@ const ROMAN_NUMERALS = 'II III IV VII VIIa VIII IX XIII';
 
 const BRAND_SPELLINGS = createSpellingMap(`
   ${CONNECTING_WORDS} ${ROMAN_NUMERALS}
-  AF AQ ASA DPI EC ER ES ETM EZ HFA IB IM Jr LA LAR MAA mEq mL ODT OKT OTC RTU UBT USP
+  AF AQ ASA DPI EC ER ES ETM EZ HFA IB IM Jr LA LAR MAA mEq mL OCL ODT OKT OTC RTU UBT USP YF
 `);
 
 const COMPANY_SPELLINGS = createSpellingMap(`
@@ -36,7 +38,7 @@ const COMPANY_EXPANSIONS = new Map([
 
 const INGREDIENT_SPELLINGS = createSpellingMap(`
   ${ROMAN_NUMERALS} Cr Cu Ga Kr Lu Ra Rb Sm Sr Tc Tl Xe Yb
-  DNA Ebola Japanese NF rDNA USP Willebrand Zaire
+  DNA Ebola Japanese NF rDNA Ringer's USP Willebrand Zaire
 `);
 
 /** A word such as "StrataGraft" or "mRNA", whose capitals its source chose. */
@@ -72,5 +74,5 @@ export function formatIngredient(ingredient: string): string {
       if (isAbbreviation || isMixedCase(word)) return word;
       return INGREDIENT_SPELLINGS.get(word.toLowerCase()) ?? word.toLowerCase();
     })
-    .replace(/(\d)M\b/g, '$1m');
+    .replace(LETTER_AFTER_NUMBER, (text) => text.toLowerCase());
 }

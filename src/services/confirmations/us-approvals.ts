@@ -4,7 +4,6 @@ import { z } from 'zod';
 
 import { addDays, type CalendarDate } from '@/models/calendar-date';
 import type { ReleaseMetadata } from '@/models/release';
-import { getApplicationDigits } from '@/models/us/application-number';
 import { confirmApprovals, listCandidateTerms } from '@/models/us/confirm-approvals';
 import { createApplicationRecords } from '@/models/us/application-records';
 import {
@@ -14,10 +13,7 @@ import {
   type DrugsFdaApplication,
 } from '@/models/us/drugs-fda-application';
 import { listLinkedMedicines, saveMedicines } from '@/storage/release/medicine-repository';
-import {
-  listMergeCandidateIds,
-  listStoredApplicationDigits,
-} from '@/storage/release/us-approval-repository';
+import { listMergeCandidateIds, listStoredKeys } from '@/storage/release/us-approval-repository';
 
 import type { HttpClient } from '../http-client';
 import { queryOpenFda } from '../open-fda';
@@ -30,6 +26,9 @@ const MAX_WINDOW_DAYS = 365;
 const PAGE_SIZE = 100;
 /** A year has about 150 original approvals. */
 const MAX_RESULT_COUNT = 500;
+// The open ends of date ranges.
+const MIN_DATE = '1900-01-01';
+const MAX_DATE = '2999-12-31';
 
 const payloadSchema = z.array(drugsFdaApplicationSchema);
 
@@ -53,13 +52,14 @@ export function createUsApprovalsConfirmation(
     },
 
     async applyPayload(database, payload) {
-      const applications = payloadSchema.parse(payload);
-      const getDigits = ({ applicationNumber }: DrugsFdaApplication): string =>
-        getApplicationDigits(applicationNumber);
-      const storedDigits = await listStoredApplicationDigits(database, applications.map(getDigits));
-      const newRecords = applications
-        .filter((application) => !storedDigits.includes(getDigits(application)))
+      const records = payloadSchema
+        .parse(payload)
         .flatMap((application) => createApplicationRecords({ application }));
+      const storedKeys = await listStoredKeys(
+        database,
+        records.map((record) => record.key),
+      );
+      const newRecords = records.filter((record) => !storedKeys.includes(record.key));
       if (newRecords.length === 0) return;
 
       const candidateIds = await listMergeCandidateIds(database, listCandidateTerms(newRecords));
@@ -88,8 +88,8 @@ function buildSearch(startDate: CalendarDate): string {
     '(application_number:NDA* OR application_number:BLA*)',
     'submissions.submission_type:ORIG',
     'submissions.submission_status:AP',
-    formatRange(startDate, '2999-12-31'),
-    `NOT ${formatRange('1900-01-01', addDays(startDate, -1))}`,
+    formatRange(startDate, MAX_DATE),
+    `NOT ${formatRange(MIN_DATE, addDays(startDate, -1))}`,
   ].join(' AND ');
 }
 
