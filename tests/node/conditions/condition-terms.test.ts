@@ -37,11 +37,17 @@ describe('the vocabulary of conditions', () => {
   });
 
   test('matches no ordinary word in a heading in capitals', () => {
-    expect(findLabels('ALL AIDS AS CAP CAPS HIT MASH MEN PAD PET SAD TED TRAPS WAS')).toEqual([]);
+    expect(
+      findLabels('ALL AIDS AS CAP CAPS GIST HIT MASH MEN NET PAD PET SAD TED TRAPS WAS'),
+    ).toEqual([]);
   });
 
   test('matches no gene symbol that doubles as the abbreviation of a disease', () => {
     expect(findLabels('variants of DMD, NF1, PAH, TSC or VHL')).toEqual([]);
+  });
+
+  test('matches no abbreviation that has a second medical meaning', () => {
+    expect(findLabels('ACS, CAD, CHC, MCL, MS, NPC or UC')).toEqual([]);
   });
 
   test.each([

@@ -132,6 +132,9 @@ export const BACTERIAL_INFECTION_TERMS: Term[] = [
     synonyms: [
       'disease caused by Streptococcus pneumoniae',
       'invasive disease caused by Streptococcus pneumoniae',
+      'invasive disease and pneumonia caused by Streptococcus pneumoniae',
+      'invasive disease, pneumonia and acute otitis media caused by Streptococcus pneumoniae',
+      'invasive disease, pneumonia, and acute otitis media caused by Streptococcus pneumoniae',
     ],
   },
   { label: "Travellers' diarrhoea", synonyms: ["travelers' diarrhea"] },

@@ -47,7 +47,7 @@ export const BLOOD_CANCER_TERMS: Term[] = [
   { label: 'Hairy cell leukaemia' },
   { label: 'Mast cell leukaemia' },
   { label: 'Lymphoma' },
-  { label: 'Hodgkin lymphoma', synonyms: ["Hodgkin's disease"], abbreviations: ['HL'] },
+  { label: 'Hodgkin lymphoma', synonyms: ["Hodgkin's disease"] },
   {
     label: 'Classical Hodgkin lymphoma',
     synonyms: ['classic Hodgkin lymphoma'],
@@ -64,7 +64,7 @@ export const BLOOD_CANCER_TERMS: Term[] = [
     synonyms: ['primary mediastinal B-cell lymphoma'],
     abbreviations: ['PMBCL'],
   },
-  { label: 'Follicular lymphoma', abbreviations: ['FL'] },
+  { label: 'Follicular lymphoma' },
   {
     label: 'Follicular non-Hodgkin lymphoma',
     synonyms: ['follicular B-cell non-Hodgkin lymphoma'],
@@ -86,7 +86,7 @@ export const BLOOD_CANCER_TERMS: Term[] = [
   { label: 'Anaplastic large cell lymphoma', abbreviations: ['ALCL', 'sALCL', 'pcALCL'] },
   { label: 'Mycosis fungoides' },
   { label: 'Sézary syndrome' },
-  { label: "Waldenström's macroglobulinaemia", abbreviations: ['WM'] },
+  { label: "Waldenström's macroglobulinaemia" },
   {
     label: 'Post-transplant lymphoproliferative disease',
     synonyms: ['post-transplant lymphoproliferative disorder'],
@@ -111,6 +111,11 @@ export const BLOOD_CANCER_TERMS: Term[] = [
   { label: 'Indolent systemic mastocytosis' },
   { label: 'Advanced systemic mastocytosis', abbreviations: ['AdvSM'] },
   { label: 'Aggressive systemic mastocytosis' },
+  {
+    label: 'Systemic mastocytosis with an associated haematological neoplasm',
+    synonyms: ['systemic mastocytosis with associated haematological neoplasm'],
+    abbreviations: ['SM-AHN'],
+  },
   { label: 'Blastic plasmacytoid dendritic cell neoplasm', abbreviations: ['BPDCN'] },
   { label: "Multicentric Castleman's disease" },
   { label: 'Erdheim-Chester disease' },

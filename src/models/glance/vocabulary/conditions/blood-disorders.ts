@@ -57,7 +57,7 @@ export const BLOOD_DISORDER_TERMS: Term[] = [
   { label: 'Congenital thrombotic thrombocytopenic purpura', abbreviations: ['cTTP'] },
   { label: 'Purpura fulminans' },
   { label: 'Neutropenia' },
-  { label: 'Febrile neutropenia' },
+  { label: 'Febrile neutropenia', synonyms: ['neutropenia with fever'] },
   { label: 'Myelosuppression' },
   { label: 'Hypereosinophilic syndrome' },
   { label: 'Haemophagocytic lymphohistiocytosis', abbreviations: ['HLH'] },

@@ -1,14 +1,13 @@
 import type { Term } from '../term';
 
 export const EYE_TERMS: Term[] = [
-  { label: 'Age-related macular degeneration', abbreviations: ['AMD'] },
+  { label: 'Age-related macular degeneration' },
   {
     label: 'Neovascular age-related macular degeneration',
     synonyms: [
       'neovascular (wet) age-related macular degeneration',
       'wet age-related macular degeneration',
       'wet AMD',
-      'neovascular (wet) age-related macular degeneration (AMD)',
       'neovascular AMD',
       'exudative age-related macular degeneration',
     ],
@@ -63,4 +62,11 @@ export const EYE_TERMS: Term[] = [
   { label: 'Cycloplegia' },
   { label: 'Blepharoptosis' },
   { label: 'Ocular inflammation' },
+  {
+    label: 'Steroid-responsive inflammation',
+    synonyms: ['steroid-responsive inflammatory condition'],
+  },
+  { label: 'Corneal oedema' },
+  { label: 'Iritis' },
+  { label: 'Iridocyclitis' },
 ];

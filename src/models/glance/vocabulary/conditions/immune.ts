@@ -48,7 +48,6 @@ export const IMMUNE_TERMS: Term[] = [
   {
     label: 'Interleukin-1 receptor antagonist deficiency',
     synonyms: ['deficiency of interleukin-1 receptor antagonist'],
-    abbreviations: ['DIRA'],
   },
   { label: 'Cytokine release syndrome' },
   { label: 'Macrophage activation syndrome' },

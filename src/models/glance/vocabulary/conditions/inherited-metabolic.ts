@@ -9,6 +9,7 @@ export const INHERITED_METABOLIC_TERMS: Term[] = [
     synonyms: ['mucopolysaccharidosis type I'],
     abbreviations: ['MPS I'],
   },
+  { label: 'Hurler syndrome' },
   {
     label: 'Mucopolysaccharidosis II',
     synonyms: ['mucopolysaccharidosis type II', 'Hunter syndrome'],
@@ -46,6 +47,10 @@ export const INHERITED_METABOLIC_TERMS: Term[] = [
   },
   { label: 'Lysosomal acid lipase deficiency', synonyms: ['LAL deficiency'] },
   { label: 'Metachromatic leukodystrophy', abbreviations: ['MLD'] },
+  { label: 'Krabbe disease' },
+  { label: 'GM1 gangliosidosis' },
+  { label: 'GM2 gangliosidosis' },
+  { label: 'Alexander disease' },
   { label: 'Cerebral adrenoleukodystrophy', abbreviations: ['CALD'] },
   {
     label: 'CLN2 disease',
@@ -65,7 +70,7 @@ export const INHERITED_METABOLIC_TERMS: Term[] = [
   { label: 'Alkaptonuria', abbreviations: ['AKU'] },
   { label: 'Homocystinuria' },
   { label: 'Maple syrup urine disease', abbreviations: ['MSUD'] },
-  { label: 'Urea cycle disorders', abbreviations: ['UCD', 'UCDs'] },
+  { label: 'Urea cycle disorders' },
   {
     label: 'N-acetylglutamate synthase deficiency',
     synonyms: ['NAGS deficiency', 'N-acetylglutamate synthase primary deficiency'],
@@ -88,6 +93,10 @@ export const INHERITED_METABOLIC_TERMS: Term[] = [
   { label: 'Thymidine kinase 2 deficiency', abbreviations: ['TK2d'] },
   { label: 'Primary hyperoxaluria' },
   { label: 'Primary hyperoxaluria type 1', abbreviations: ['PH1'] },
+  {
+    label: 'Pyruvate dehydrogenase deficiency',
+    synonyms: ['pyruvate dehydrogenase complex deficiency'],
+  },
   { label: 'Acute hepatic porphyria', abbreviations: ['AHP'] },
   { label: 'Acute intermittent porphyria' },
   { label: 'Erythropoietic protoporphyria', abbreviations: ['EPP'] },

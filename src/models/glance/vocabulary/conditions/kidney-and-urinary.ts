@@ -2,8 +2,10 @@ import type { Term } from '../term';
 
 export const KIDNEY_AND_URINARY_TERMS: Term[] = [
   { label: 'Chronic kidney disease', synonyms: ['chronic renal disease'], abbreviations: ['CKD'] },
+  { label: 'Kidney disease', synonyms: ['renal disease'] },
+  { label: 'Polycystic kidney disease' },
   { label: 'Chronic renal failure', synonyms: ['chronic kidney failure'] },
-  { label: 'Kidney failure', synonyms: ['renal failure'] },
+  { label: 'Kidney failure', synonyms: ['renal failure', 'acute or chronic renal failure'] },
   { label: 'Chronic renal insufficiency' },
   {
     label: 'End-stage kidney disease',

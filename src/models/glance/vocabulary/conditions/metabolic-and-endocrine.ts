@@ -56,7 +56,10 @@ export const METABOLIC_AND_ENDOCRINE_TERMS: Term[] = [
   { label: 'Hyperuricaemia' },
   { label: 'Hyperkalaemia' },
   { label: 'Hypokalaemia' },
-  { label: 'Hyperphosphataemia' },
+  {
+    label: 'Hyperphosphataemia',
+    synonyms: ['elevated serum phosphorus', 'elevated serum phosphorous'],
+  },
   { label: 'Hypophosphataemia' },
   { label: 'Hypercalcaemia' },
   { label: 'Hypocalcaemia' },
@@ -75,6 +78,7 @@ export const METABOLIC_AND_ENDOCRINE_TERMS: Term[] = [
   { label: 'Growth disturbance' },
   { label: 'Short stature' },
   { label: 'Idiopathic short stature' },
+  { label: 'Small for gestational age' },
   {
     label: 'Primary IGF-1 deficiency',
     synonyms: ['primary insulin-like growth factor-1 deficiency'],

@@ -29,7 +29,7 @@ export const MUSCULOSKELETAL_TERMS: Term[] = [
     synonyms: ['nonradiographic axial spondyloarthritis'],
     abbreviations: ['nr-axSpA'],
   },
-  { label: 'Polymyalgia rheumatica', abbreviations: ['PMR'] },
+  { label: 'Polymyalgia rheumatica' },
   { label: 'Osteoarthritis', synonyms: ['osteoarthrosis'] },
   { label: 'Osteoporosis' },
   { label: 'Postmenopausal osteoporosis', synonyms: ['post-menopausal osteoporosis'] },

@@ -50,6 +50,7 @@ export const NEUROLOGICAL_TERMS: Term[] = [
   { label: "Huntington's disease" },
   { label: 'Chorea' },
   { label: 'Dyskinesia' },
+  { label: 'Motor fluctuations' },
   { label: 'Tardive dyskinesia' },
   { label: 'Cervical dystonia', synonyms: ['spasmodic torticollis'] },
   { label: 'Blepharospasm' },

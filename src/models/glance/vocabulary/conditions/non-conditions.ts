@@ -12,6 +12,10 @@ export const NON_CONDITION_TERMS: Term[] = [
   { label: 'Breast cancer resistance protein' },
   { label: 'Cystic fibrosis transmembrane' },
   { label: 'Melanoma-associated antigen' },
+  { label: 'Hepatitis B surface antigen' },
+  { label: 'Diphtheria toxin' },
+  { label: 'Diphtheria toxoid' },
+  { label: 'Tetanus toxoid' },
   { label: 'Klebsiella pneumonia' },
   { label: 'Streptococcus pneumonia' },
   { label: 'Haemophilus influenza' },
@@ -27,4 +31,5 @@ export const NON_CONDITION_TERMS: Term[] = [
   { label: 'Pain-free' },
   { label: 'Seizure-free' },
   { label: 'Anaesthesia practitioner' },
+  { label: 'Anaesthesia care unit' },
 ];

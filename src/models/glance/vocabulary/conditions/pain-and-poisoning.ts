@@ -6,6 +6,11 @@ export const PAIN_AND_POISONING_TERMS: Term[] = [
   { label: 'Non-cancer pain', synonyms: ['noncancer pain'] },
   { label: 'Bone pain' },
   { label: 'Low back pain' },
+  { label: 'Neck pain' },
+  { label: 'Chest pain' },
+  { label: 'Abdominal pain' },
+  { label: 'Bladder pain' },
+  { label: 'Toothache' },
   { label: 'Ocular pain', synonyms: ['eye pain'] },
   { label: 'Acute pain' },
   { label: 'Chronic pain' },
@@ -39,6 +44,14 @@ export const PAIN_AND_POISONING_TERMS: Term[] = [
   { label: 'Acute radiation syndrome' },
   { label: 'Internal contamination' },
   { label: 'Malignant hyperthermia' },
+  { label: 'Heat stroke' },
   { label: 'Tumour lysis syndrome' },
-  { label: 'Anticoagulation reversal', synonyms: ['reversal of anticoagulation'] },
+  {
+    label: 'Anticoagulation reversal',
+    synonyms: [
+      'reversal of anticoagulation',
+      'reversal of its anticoagulant effects',
+      'reversal of the anticoagulant effects',
+    ],
+  },
 ];

@@ -13,6 +13,8 @@ export const PROCEDURE_TERMS: Term[] = [
   { label: 'Reversal of neuromuscular blockade' },
   { label: 'Skeletal muscle relaxation' },
   { label: 'Haemostasis' },
+  { label: 'Percutaneous coronary intervention' },
+  { label: 'Cardiopulmonary bypass' },
   {
     label: 'Stem cell mobilisation',
     synonyms: ['mobilisation of haematopoietic stem cells', 'mobilize hematopoietic stem cells'],

@@ -30,7 +30,7 @@ export const RARE_INHERITED_TERMS: Term[] = [
   { label: 'Turner syndrome' },
   { label: 'Noonan syndrome' },
   { label: 'SHOX deficiency' },
-  { label: 'Bardet-Biedl syndrome', abbreviations: ['BBS'] },
+  { label: 'Bardet-Biedl syndrome' },
   { label: 'Rett syndrome' },
   { label: 'Fragile X syndrome' },
   { label: 'Angelman syndrome' },

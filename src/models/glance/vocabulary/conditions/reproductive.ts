@@ -12,6 +12,9 @@ export const REPRODUCTIVE_TERMS: Term[] = [
   { label: 'Stimulation of follicular development' },
   { label: 'Luteal support', synonyms: ['luteal phase support'] },
   { label: 'Controlled ovarian stimulation', synonyms: ['controlled ovarian hyperstimulation'] },
+  { label: 'Premature LH surge', synonyms: ['premature luteinising hormone surge'] },
+  { label: 'Premature ovulation' },
+  { label: 'Primary ovarian insufficiency', synonyms: ['primary ovarian failure'] },
   {
     label: 'Assisted reproduction',
     synonyms: [
