@@ -1,7 +1,5 @@
-import sortBy from 'lodash/sortBy';
-
 import { anyOf, compilePattern, matchBefore } from '../glance/patterns';
-import { overlapsAny } from '../glance/spans';
+import { overlapsAny, sortSpans } from '../glance/spans';
 import { findAgeGroups } from './age-groups';
 import { findAgeLimits, followsPersonNoun, type AgeWording } from './age-limits';
 
@@ -59,7 +57,7 @@ export function findAgeMentions(text: string): AgeMention[] {
     .map((group): AgeMention => ({ ...group, kind: 'group', isRiskFactor: false }));
 
   const mentions: AgeMention[] = [];
-  for (const mention of sortBy([...limits, ...groups], 'start')) {
+  for (const mention of sortSpans([...limits, ...groups])) {
     mentions.push(mention.kind === 'limit' ? absorbGroups(text, mentions, mention) : mention);
   }
   return mentions;

@@ -6,8 +6,8 @@ import { findKeywords } from './keywords/keywords';
 import type { Badge, BadgeCategory, Span } from './passage';
 import { findBackgroundSpans, findIrrelevantSpans } from './scopes/context';
 import { mergeSpans, overlapsAny, selectSpansWithin } from './spans';
-import { statesUse } from './structure/group-passages';
 import type { OutlineNode } from './structure/outline';
+import { statesUse } from './structure/roles';
 import { PREVIOUSLY_TREATED_TERM } from './vocabulary/lines';
 
 /** The keywords of one text that survive its exclusions, in order. */

@@ -7,7 +7,7 @@ import {
   type BiomarkerStatus,
 } from './biomarker-status';
 import type { Span } from './passage';
-import { compilePattern, HYPHEN, matchFrom } from './patterns';
+import { compilePattern, HYPHEN, matchBefore, matchFrom } from './patterns';
 import { createTermMatcher, type TermMatch } from './term-matcher';
 import {
   BIOMARKER_NAME_TERMS,
@@ -21,7 +21,7 @@ export interface BiomarkerMention extends Span {
   name: string;
   /** A sequence change (`G12C`) or a cut-off (`CPS ≥10`). */
   variant: string | null;
-  /** Null when the wording gives no result: "EGFR mutation status", "positive or negative". */
+  /** Null when the wording gives no result: "EGFR mutation status", "with or without". */
   sign: BiomarkerSign;
   label: string;
 }
@@ -45,6 +45,7 @@ const ALIAS_GAP_PATTERN = compilePattern('^(?: gene| IgG)? ?[([] ?$');
 const LIST_GAP_PATTERN = compilePattern(
   `^ ?\\)?${HYPHEN}?(?: ?[,/] ?|,? (?:and/or|and|or) )(?:anti${HYPHEN} ?)?$`,
 );
+const OPTIONAL_PATTERN = compilePattern('\\b(?:with (?:or|and) without (?:an? )?|if )$');
 const DRUG_TARGET_PATTERN = compilePattern(
   `(?:[\\s)]|${HYPHEN}){0,4}(?:inhibitor|directed|targeted|antagonist|block|tyrosine kinase inhibitor)`,
   'iy',
@@ -137,5 +138,9 @@ export function findBiomarkerMentions(text: string): BiomarkerMention[] {
     .map((match) => parseCandidate(text, match));
   applyLeadingStatuses(text, candidates);
   applyTrailingStatuses(text, candidates);
-  return candidates.flatMap(createMention);
+  return candidates
+    .flatMap(createMention)
+    .map((mention) =>
+      matchBefore(OPTIONAL_PATTERN, text, mention.start) ? { ...mention, sign: null } : mention,
+    );
 }

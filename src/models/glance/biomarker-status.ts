@@ -15,7 +15,8 @@ const NEGATIVE_STATUS: BiomarkerStatus = { suffix: '-negative', sign: 'negative'
 // In order of precedence: "mutation-negative" is negative, and "mutation status" is no result.
 const STATUSES: (BiomarkerStatus & { source: string })[] = [
   {
-    source: 'positive (?:or|and) negative|negative (?:or|and) positive|\\+/-',
+    source:
+      'positive (?:or|and) negative|negative (?:or|and) positive|\\+/-|non.?carriers? or heterozygotes',
     suffix: '',
     sign: null,
   },

@@ -1,4 +1,5 @@
 import type { Span } from './passage';
+import { matchEvery } from './patterns';
 import { mergeSpans } from './spans';
 
 // Labels have unclosed brackets. The limit keeps one from pairing with a much later one.
@@ -8,7 +9,7 @@ const MAX_BRACKET_LENGTH = 400;
 export function findBrackets(text: string): Span[] {
   const openIndexes: number[] = [];
   const contents: Span[] = [];
-  for (const { 0: bracket, index } of text.matchAll(/[()[\]]/g)) {
+  for (const { 0: bracket, index } of matchEvery(/[()[\]]/g, text)) {
     if (bracket === '(' || bracket === '[') {
       openIndexes.push(index);
       continue;

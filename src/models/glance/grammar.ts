@@ -29,6 +29,9 @@ export const NON_PREFIX = `non(?: ?${HYPHEN} ?| )`;
 /** The words that open an indication. */
 export const LEAD_IN = `${anyOf('treatment|prevention|prophylaxis')} of`;
 
+/** The lead-in of "other products for the treatment of diabetes" opens no indication. */
+export const CO_MEDICATION = `other (?:\\w+ ){0,3}(?:products|drugs|medicines) (?:used )?(?:for|in) the ${LEAD_IN}`;
+
 /** "( 1.2 , 14.1 )": how US Highlights point to the full section. */
 export const SECTION_REFERENCE =
   '\\( ?\\d{1,2}(?:\\.\\d{1,2})?(?: ?, ?\\d{1,2}(?:\\.\\d{1,2})?){0,9} ?\\)';

@@ -1,22 +1,58 @@
-import { LEAD_IN } from './grammar';
+import { CO_MEDICATION, FUNCTION_WORD, LEAD_IN } from './grammar';
 import type { Span } from './passage';
-import { compilePattern } from './patterns';
-import { getMatchSpan, overlapsAny, shiftSpan } from './spans';
+import { anyOf, compilePattern } from './patterns';
+import { findSpans, overlapsAny, shiftSpan } from './spans';
 import type { OutlineNode } from './structure/outline';
 
-const LEAD_IN_PATTERN = compilePattern(`\\b${LEAD_IN}\\b`, 'gi');
-const JOINER_PATTERN = /;|\b(?:and|or|as\s+well\s+as)\b/i;
+const LEAD_IN_PATTERN = compilePattern(`\\b${LEAD_IN}\\b(?<!\\b${CO_MEDICATION})`, 'gi');
+const JOINER_PATTERN = compilePattern(';|\\b(?:and|or|as well as)\\b');
 const INDICATED_PATTERN = /\bindicated\b/i;
 
-/** True when `segment` joins several indications that no heading, bullet or full stop separates. */
-export function joinsIndications(segment: OutlineNode, ruledOutSpans: Span[]): boolean {
+const SECOND_PURPOSE_PATTERN = compilePattern(
+  anyOf(
+    '\\band (?:for|in) (?:the )?(?:reduction|management|control|relief)\\b',
+    '\\bindicated (?:for|in|as|to)\\b.{1,600}?\\band is (?:also )?indicated\\b',
+  ),
+  'is',
+);
+
+// US text often loses its bullets, so that list items run on without even a conjunction.
+const REGIMEN = anyOf('in combination with', 'as (?:a )?(?:single.agent|monotherapy)');
+const RUN_ON_REGIMENS_PATTERN = compilePattern(
+  `\\b${REGIMEN}.{1,300}?\\b(?:patients|treatment)\\b.{0,300}?` +
+    `${REGIMEN}(?<!\\b(?:or|and|then|continued|either|by \\S+|subsequently),? ${REGIMEN})` +
+    `[^.]{1,150}?\\b(?:in|for) (?:\\S+ ){0,3}?patients\\b`,
+  'is',
+);
+const RUN_ON_ITEM_PATTERN = compilePattern(
+  `[A-Z](?<=(?:\\s[a-z]{4,30}|\\)) .)(?<!\\b${FUNCTION_WORD} .)[a-z]{3,30},? [a-z]`,
+  'g',
+);
+const MIN_RUN_ON_ITEM_COUNT = 2;
+
+function joinsLeadIns(node: OutlineNode, ruledOutSpans: Span[]): boolean {
   // A lead-in before "indicated" belongs to a run-in heading, which the sentence restates.
-  const statementStart = segment.role === 'statement' ? segment.text.search(INDICATED_PATTERN) : 0;
-  const leadIns = Array.from(segment.text.matchAll(LEAD_IN_PATTERN), getMatchSpan).filter(
+  const statementStart = node.role === 'statement' ? node.text.search(INDICATED_PATTERN) : 0;
+  const leadIns = findSpans(LEAD_IN_PATTERN, node.text).filter(
     (span) =>
-      span.start >= statementStart && !overlapsAny(shiftSpan(span, segment.start), ruledOutSpans),
+      span.start >= statementStart && !overlapsAny(shiftSpan(span, node.start), ruledOutSpans),
   );
-  const [first] = leadIns;
-  const last = leadIns.at(-1);
-  return !!first && !!last && JOINER_PATTERN.test(segment.text.slice(first.end, last.start));
+  return JOINER_PATTERN.test(node.text.slice(leadIns[0]?.end ?? 0, leadIns.at(-1)?.start ?? 0));
+}
+
+function isRunOnList({ role, stems, bullet, clause }: OutlineNode): boolean {
+  if (role !== 'fragment' || stems.length === 0 || bullet) return false;
+  return (
+    RUN_ON_REGIMENS_PATTERN.test(clause) ||
+    findSpans(RUN_ON_ITEM_PATTERN, clause).length >= MIN_RUN_ON_ITEM_COUNT
+  );
+}
+
+/** True when `node` may hold several indications that no heading, bullet or full stop separates. */
+export function joinsIndications(node: OutlineNode, ruledOutSpans: Span[]): boolean {
+  return (
+    joinsLeadIns(node, ruledOutSpans) ||
+    SECOND_PURPOSE_PATTERN.test(node.clause) ||
+    isRunOnList(node)
+  );
 }

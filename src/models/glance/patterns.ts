@@ -17,6 +17,15 @@ export function matchFrom(pattern: RegExp, text: string, index: number): RegExpE
   return pattern.exec(text);
 }
 
+/** All matches of a global `pattern` that never matches empty. `matchAll` would copy the pattern on each call. */
+export function matchEvery(pattern: RegExp, text: string): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = matchFrom(pattern, text, 0); match; match = pattern.exec(text)) {
+    matches.push(match);
+  }
+  return matches;
+}
+
 /** Runs a `pattern` that ends in `$` on at most `length` characters before `index`. */
 export function matchBefore(
   pattern: RegExp,

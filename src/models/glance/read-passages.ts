@@ -5,8 +5,9 @@ import { joinsIndications } from './multi-indication';
 import type { Passage } from './passage';
 import { findRuledOut } from './ruled-out';
 import { selectSpansWithin } from './spans';
-import { groupPassages, statesUse } from './structure/group-passages';
+import { groupPassages } from './structure/group-passages';
 import { buildOutline, type OutlineNode } from './structure/outline';
+import { statesUse } from './structure/roles';
 
 /** The segments whose words may become the badges of `group`, inherited stems included. */
 function selectSources(group: OutlineNode[], excludedNodes: Set<OutlineNode>): OutlineNode[] {

@@ -1,21 +1,29 @@
-import sortBy from 'lodash/sortBy';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
 import type { Span } from './passage';
+import { matchEvery } from './patterns';
 
 export function getMatchSpan(match: RegExpExecArray): Span {
   return { start: match.index, end: match.index + match[0].length };
+}
+
+export function findSpans(pattern: RegExp, text: string): Span[] {
+  return matchEvery(pattern, text).map(getMatchSpan);
 }
 
 export function shiftSpan<T extends Span>(span: T, offset: number): T {
   return { ...span, start: span.start + offset, end: span.end + offset };
 }
 
+export function sortSpans<T extends Span>(spans: T[]): T[] {
+  return [...spans].sort((first, second) => first.start - second.start);
+}
+
 /** Sorts `spans` and joins those that overlap. */
 export function mergeSpans(spans: Span[]): Span[] {
   const merged: Span[] = [];
-  for (const { start, end } of sortBy(spans, 'start')) {
+  for (const { start, end } of sortSpans(spans)) {
     const previous = merged.at(-1);
     if (previous && start <= previous.end) previous.end = Math.max(previous.end, end);
     else merged.push({ start, end });
@@ -25,7 +33,11 @@ export function mergeSpans(spans: Span[]): Span[] {
 
 /** `sortedSpans` must be in order and must not overlap each other. */
 export function overlapsAny(span: Span, sortedSpans: Span[]): boolean {
-  const index = sortedLastIndexBy(sortedSpans, { start: span.start, end: span.start }, 'end');
+  const index = sortedLastIndexBy(
+    sortedSpans,
+    { start: span.start, end: span.start },
+    ({ end }) => end,
+  );
   const candidate = sortedSpans[index];
   return candidate !== undefined && candidate.start < span.end;
 }
@@ -33,7 +45,7 @@ export function overlapsAny(span: Span, sortedSpans: Span[]): boolean {
 /** The members of `sortedSpans` that lie inside `container`. */
 export function selectSpansWithin<T extends Span>(container: Span, sortedSpans: T[]): T[] {
   const findIndex = (start: number): number =>
-    sortedIndexBy<Span>(sortedSpans, { start, end: start }, 'start');
+    sortedIndexBy<Span>(sortedSpans, { start, end: start }, (span) => span.start);
   return sortedSpans
     .slice(findIndex(container.start), findIndex(container.end))
     .filter(({ end }) => end <= container.end);

@@ -1,7 +1,8 @@
 import deburr from 'lodash/deburr';
-import memoize from 'lodash/memoize';
 
+import { foldRegionalSpelling } from '../regional-spelling';
 import type { Span } from './passage';
+import { matchEvery } from './patterns';
 
 interface TokenKeys {
   /** Compared for phrases: free of case, accents, plural ending and regional spelling. */
@@ -21,37 +22,38 @@ const POSSESSIVE = "(?:['’`´]s\\b)?";
 const PUNCTUATION = '[.,;:()[\\]•+]';
 const TOKEN_PATTERN = new RegExp(`(${WORD})${POSSESSIVE}|${PUNCTUATION}`, 'g');
 
-const SPELLING_FOLDS: [RegExp, string][] = [
-  [/α/g, 'alpha'],
-  [/β/g, 'beta'],
-  [/γ/g, 'gamma'],
-  [/[ao]e/g, 'e'],
-  [/(..)our/g, '$1or'],
-  [/([iy])z/g, '$1s'],
-  [/leuc/g, 'leuk'],
-  [/sulph/g, 'sulf'],
-  [/([bt])re(s?)$/, '$1er$2'],
-  [/(..)ies$/, '$1y'],
-  [/(ss|sh|x)es$/, '$1'],
-  [/(..[^s])s$/, '$1'],
-];
+const GREEK_LETTER_NAMES: Record<string, string> = { α: 'alpha', β: 'beta', ß: 'beta', γ: 'gamma' };
 
-function foldSpelling(word: string): string {
-  // The "A" of "hepatitis A" is not the article.
-  if (word === 'A') return word;
-  return SPELLING_FOLDS.reduce(
-    (folded, [pattern, replacement]) => folded.replace(pattern, replacement),
-    deburr(word.toLowerCase().replace('ß', 'β')),
-  );
+function removePlural(word: string): string {
+  return word
+    .replace(/(..)ies$/, '$1y')
+    .replace(/(ss|sh|x)es$/, '$1')
+    .replace(/(..[^s])s$/, '$1');
 }
 
-const getTokenKeys = memoize((word: string): TokenKeys => ({
-  phraseKey: foldSpelling(word),
-  abbreviationKey: word.replace(/([A-Z]{2})s$/, '$1'),
-}));
+function foldWord(word: string): string {
+  // The "A" of "hepatitis A" is not the article.
+  if (word === 'A') return word;
+  const latin = word
+    .toLowerCase()
+    .replace(/[αβßγ]/g, (letter) => GREEK_LETTER_NAMES[letter] ?? letter);
+  return removePlural(foldRegionalSpelling(deburr(latin)));
+}
+
+// A plain Map, because lodash's memoize doubles the time spent on tokens.
+const keysByWord = new Map<string, TokenKeys>();
+
+function getTokenKeys(word: string): TokenKeys {
+  let keys = keysByWord.get(word);
+  if (!keys) {
+    keys = { phraseKey: foldWord(word), abbreviationKey: word.replace(/([A-Z]{2})s$/, '$1') };
+    keysByWord.set(word, keys);
+  }
+  return keys;
+}
 
 export function splitTokens(text: string): Token[] {
-  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
+  return matchEvery(TOKEN_PATTERN, text).map((match) => ({
     start: match.index,
     end: match.index + match[0].length,
     keys: getTokenKeys(match[1] ?? match[0]),

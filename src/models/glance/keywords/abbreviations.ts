@@ -1,7 +1,5 @@
-import sortBy from 'lodash/sortBy';
-
 import { matchFrom } from '../patterns';
-import { getMatchSpan, overlapsAny } from '../spans';
+import { getMatchSpan, overlapsAny, sortSpans } from '../spans';
 import type { TermMatch } from '../term-matcher';
 import { splitTokens } from '../tokens';
 import type { VocabularyTerm } from '../vocabulary';
@@ -76,5 +74,5 @@ export function resolveAbbreviations(text: string, matches: Match[]): Match[] {
     const span = getMatchSpan(match);
     return term && !overlapsAny(span, kept) ? [{ ...span, term, isAbbreviation: true }] : [];
   });
-  return sortBy([...kept, ...defined], 'start');
+  return sortSpans([...kept, ...defined]);
 }

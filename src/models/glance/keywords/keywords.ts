@@ -1,12 +1,10 @@
-import sortBy from 'lodash/sortBy';
-
 import { findAgeLimits } from '../../age/age-limits';
 import { findWeightMentions } from '../../age/weight-mentions';
 import { findBiomarkerMentions } from '../biomarker-mentions';
 import type { Badge, BadgeCategory, Span } from '../passage';
 import { compilePattern, HYPHEN } from '../patterns';
 import { collapseWhitespace } from '../../text-folding';
-import { getMatchSpan, mergeSpans, overlapsAny } from '../spans';
+import { getMatchSpan, mergeSpans, overlapsAny, sortSpans } from '../spans';
 import { findTermKeywords } from './term-keywords';
 
 /** A longer highlight would no longer point at the badge's words. */
@@ -40,16 +38,13 @@ export function findKeywords(text: string): Badge[] {
   const limits = [...findAgeLimits(text), ...findWeightMentions(text)];
   // "From birth to 5 years" and "HIV-negative" hide the terms inside them.
   const claimedSpans = mergeSpans([...biomarkers, ...limits]);
-  return sortBy(
-    [
-      ...createKeywords(
-        'biomarker',
-        biomarkers.filter(({ sign }) => sign !== null),
-      ),
-      ...createKeywords('population', limits),
-      ...createKeywords('stage', findNumberedStages(text)),
-      ...findTermKeywords(text).filter((keyword) => !overlapsAny(keyword, claimedSpans)),
-    ],
-    'start',
-  );
+  return sortSpans([
+    ...createKeywords(
+      'biomarker',
+      biomarkers.filter(({ sign }) => sign !== null),
+    ),
+    ...createKeywords('population', limits),
+    ...createKeywords('stage', findNumberedStages(text)),
+    ...findTermKeywords(text).filter((keyword) => !overlapsAny(keyword, claimedSpans)),
+  ]);
 }

@@ -9,6 +9,7 @@ type FindScopeEnd = (clause: string, cue: Span) => number;
 const REGIMEN = anyOf(
   'in combination with',
   'as (?:an? )?(?:monotherapy|single.agent|adjunct|add.on|combination|maintenance|(?:neo)?adjuvant)',
+  'as (?:an? )?(?:first|second).line',
 );
 const PURPOSE = anyOf(`for (?:the )?(?:\\S+ ){0,2}?${LEAD_IN}`, 'to (?:reduce|prevent|improve)');
 const POPULATION = `(?:in|for) ${PERSON}`;
@@ -35,6 +36,7 @@ const ATTRIBUTE_END_PATTERN = compilePattern(
     `\\b(?<relative>${NEW_CLAUSE})\\b`,
     `\\b(?<phrase>(?:(?:and|or|but) )?${anyOf(REGIMEN, PURPOSE, POPULATION)})\\b`,
     '\\b(?<attribute>(?:and|or|but) with)\\b',
+    '\\b(?<with>with)\\b',
   ),
   'gi',
 );
@@ -48,6 +50,10 @@ const PARTICIPLE_ONLY_PATTERN = compilePattern(
 const INSERTED_UNSUITABILITY_PATTERN = compilePattern(
   '(?:not \\w+|unsuitable|ineligible) (?:for|to) [^,;]{1,120}(?=, (?:and|or) )',
   'iy',
+);
+// In "patients not eligible for transplant with X", X is the patients' condition.
+const UNSUITABLE_PROCEDURE_PATTERN = compilePattern(
+  '^ (?:(?:a )?(?:eligible|suitable|candidates?) )?for [^,;]*(?:transplant\\w*|surgery|resection)[\\s(_)]*$',
 );
 const MAX_INSPECTED_LENGTH = 300;
 
@@ -70,6 +76,7 @@ function endsAttribute({ groups }: RegExpExecArray, scopeText: string): boolean 
   if (groups?.phrase)
     return !PARTICIPLE_ONLY_PATTERN.test(scopeText) && !PERSON_PATTERN.test(scopeText);
   if (groups?.attribute) return !/\bwith\b/i.test(scopeText);
+  if (groups?.with) return UNSUITABLE_PROCEDURE_PATTERN.test(scopeText);
   return true;
 }
 

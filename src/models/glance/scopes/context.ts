@@ -1,5 +1,5 @@
 import { maskBrackets } from '../brackets';
-import { CROSS_REFERENCE } from '../grammar';
+import { CO_MEDICATION, CROSS_REFERENCE } from '../grammar';
 import type { Span } from '../passage';
 import { anyOf, compilePattern, HYPHEN, matchFrom } from '../patterns';
 import { getMatchSpan, mergeSpans, shiftSpan } from '../spans';
@@ -17,6 +17,8 @@ const CIRCUMSTANCE_CUE = anyOf(
   'history of',
   'at (?:\\S+ ){0,3}?(?:high-)?risk (?:of|for)',
   'result in',
+  'objective signs of|as (?:indicated|evidenced) by|lesions? on',
+  CO_MEDICATION,
   'who (?:are|were) (?:on|receiving|taking)',
 );
 const BACKGROUND_PATTERN = compilePattern(

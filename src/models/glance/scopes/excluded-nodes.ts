@@ -7,7 +7,7 @@ import type { OutlineNode } from '../structure/outline';
 const AWAITS_OBJECT_PATTERN = compilePattern(
   anyOf(
     '\\b(?:following|follows|these|below)\\b',
-    `\\b${anyOf(FUNCTION_WORD, '\\w+(?:ed|ing)|known|either|any|if|when|where|unless|lacks?|patients|those')}[\\s(_):,]{0,60}$`,
+    `\\b${anyOf(FUNCTION_WORD, '\\w+(?:ed|ing)|known|if|when|where|unless|lacks?|patients|those')}(?: either| any| both)?[\\s(_):,]{0,60}$`,
     '^(?:exc|with the|other than|but not|unless)',
     '^\\S+(?: \\S+)? ?:$',
   ),

@@ -10,7 +10,8 @@ const INCLUSIVE_AFTER_NOT = anyOf(
   '(?:been )?(?:adequately|satisfactorily|sufficiently) treated',
   'only|limited to|otherwise specified',
 );
-const NOT = `(?:(?:can)?not|never|no longer|\\w+n['’]t)(?! ${INCLUSIVE_AFTER_NOT}\\b)`;
+const CONTRACTION = `(?:${AUXILIARY}|ca|wo)n['’]t`;
+const NOT = `(?:(?:can)?not|never|no longer|${CONTRACTION})(?! ${INCLUSIVE_AFTER_NOT}\\b)`;
 
 const UNSUITABLE = anyOf(
   `ineligible|ineligibility|non${HYPHEN}?(?:eligible|candidates?)|unsuitable|unsuited|unfit`,
@@ -38,7 +39,8 @@ export const EXCEPTION_CUE = anyOf(
 /** Denies one attribute of the patients, or says that it does not matter. */
 export const ABSENCE_CUE = anyOf(
   '(?<!\\bwith,? (?:or|and|and/or) |\\bwith ?/ ?)without(?! (?:or|and) with\\b)',
-  `(?<!\\bor )${NOT}|(?<=\\bor )${NOT}(?= \\w)`,
+  // A closing "or not" leaves the choice open.
+  `(?:(?:do|does|did) )?${NOT}(?<!\\bor not(?! \\w))`,
   'no(?! (?:longer|more than|less than|later than))',
   'none of|neither|nor|absence of|absent|lack(?:s|ing)?|devoid of|free (?:of|from)|negative for',
   'undetectable|unable|inability|precludes?|precluding|rul(?:e|ing) out',
@@ -49,7 +51,7 @@ export const ABSENCE_CUE = anyOf(
 
 /** Rules out the subject before it: "when metformin is inappropriate". */
 export const PREDICATE_CUE = anyOf(
-  `(?:${AUXILIARY} (?:\\w+ly |also |still |therefore )?|(?=cannot|\\w+n['’]t))${NOT}`,
+  `(?:${AUXILIARY} (?:\\w+ly |also |still |therefore )?|(?=cannot|${CONTRACTION}))${NOT}`,
   `${AUXILIARY} ${ADVERBS}(?:\\w+,? (?:\\w+,? )?or (?:is |are )?${ADVERBS})?` +
     anyOf(
       UNSUITABLE,

@@ -2,7 +2,7 @@ import { findBrackets, maskBrackets } from '../brackets';
 import { RELATIVE_PRONOUN, SUBORDINATOR } from '../grammar';
 import type { Span } from '../passage';
 import { anyOf, compilePattern, matchBefore } from '../patterns';
-import { getMatchSpan, shiftSpan } from '../spans';
+import { findSpans, getMatchSpan, shiftSpan } from '../spans';
 import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
 import {
   ABSENCE_CUE,
@@ -15,7 +15,7 @@ import {
 const EXCEPTION_PATTERN = compilePattern(`\\b${EXCEPTION_CUE}\\b`, 'gi');
 const ABSENCE_PATTERN = compilePattern(`\\b${ABSENCE_CUE}\\b`, 'gi');
 const PREDICATE_PATTERN = compilePattern(`\\b${PREDICATE_CUE}\\b`, 'gi');
-const SUFFIX_PATTERN = compilePattern(`\\b\\w{1,40}${SUFFIX_CUE}\\b`, 'gi');
+const SUFFIX_PATTERN = compilePattern(`${SUFFIX_CUE}\\b`, 'gi');
 const NEGATIVE_REMARK_PATTERN = compilePattern(`(?:^|\\b)${NEGATIVE_REMARK_CUE}\\b`);
 
 const MAX_SUBJECT_LENGTH = 1000;
@@ -45,8 +45,13 @@ function findSubjectStart(clause: string, cue: Span): number {
   return windowStart + (opener ? getMatchSpan(opener).end : 0);
 }
 
+function includePreviousWord(clause: string, cue: Span): Span {
+  const word = matchBefore(/\w*$/, clause, cue.start, 40)?.[0] ?? '';
+  return { start: cue.start - word.length, end: cue.end };
+}
+
 function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
-  const predicates = Array.from(clause.matchAll(PREDICATE_PATTERN), getMatchSpan).filter((cue) =>
+  const predicates = findSpans(PREDICATE_PATTERN, clause).filter((cue) =>
     hasOwnSubject(clause, cue),
   );
   if (isRemark && (predicates.length > 0 || NEGATIVE_REMARK_PATTERN.test(clause))) {
@@ -56,7 +61,7 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
     ...predicates.map((cue) => ({ start: findSubjectStart(clause, cue), end: cue.end })),
     ...findScopes(clause, EXCEPTION_PATTERN, findExceptionEnd),
     ...findScopes(clause, ABSENCE_PATTERN, findAttributeEnd),
-    ...Array.from(clause.matchAll(SUFFIX_PATTERN), getMatchSpan),
+    ...findSpans(SUFFIX_PATTERN, clause).map((cue) => includePreviousWord(clause, cue)),
   ];
 }
 

@@ -3,10 +3,9 @@ import sortedUniq from 'lodash/sortedUniq';
 
 import { findBrackets } from '../brackets';
 import { AUXILIARY, FUNCTION_WORD, SECTION_REFERENCE } from '../grammar';
-import type { Span } from '../passage';
 import { anyOf, compilePattern, matchBefore, matchFrom } from '../patterns';
 import { hasExclusionCue } from '../scopes/exclusion-cues';
-import { getMatchSpan, overlapsAny } from '../spans';
+import { findSpans, overlapsAny } from '../spans';
 import {
   BULLET_CHARACTER,
   BULLET_GLYPH,
@@ -30,12 +29,12 @@ const HIGHLIGHT_END = anyOf(
 );
 const COLON = `:${TRAILING_REFERENCE} `;
 
-const CAPITALISED_WORD = `[(\\d]{0,2}[a-z]?[A-Z]\\S{0,40}`;
-const HEADING_WORD = anyOf(CAPITALISED_WORD, FUNCTION_WORD, 'due', '[^a-z\\s]\\S{0,20}');
+const HEADING_WORD = anyOf('(?:[^a-z\\s]|[a-z][A-Z])\\S{0,40}', FUNCTION_WORD, 'due');
+const NEXT_BLOCK = anyOf(BULLET_GLYPH, SUBSECTION_NUMBER);
 // A run-in heading ends before its last capitalised word, which starts the sentence.
 const NUMBERED_HEADING =
   `(?<![\\w.,]|(?:[Ss]ections?|and) )${SUBSECTION_NUMBER}` +
-  `(?:(?:(?!(?:is|are)\\b|${BULLET_GLYPH})${HEADING_WORD} ){1,30}(?=[A-Z]|${BULLET_GLYPH}))?`;
+  `(?:(?:(?!(?:is|are)\\b|${NEXT_BLOCK})${HEADING_WORD}(?: |$)){1,30}(?=[A-Z]|${NEXT_BLOCK}|$))?`;
 
 const AFTER_CONTENT_WORD = `(?<=(?:\\b[a-z]{2,30}|[)\\]]) )(?<!\\b(?:${FUNCTION_WORD}|when|if|because|which) )`;
 const CAPITALISED_OPENING = anyOf(
@@ -50,7 +49,9 @@ const BOUNDARY_BEFORE_PATTERN = compilePattern(
   anyOf(
     BULLET_GLYPH,
     `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;,.] |[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
-    '(?<=\\s)o(?=\\s)',
+    '\\bo(?<=\\so)(?=\\s)',
+    '\\b[a-h]\\)(?<=[;:] (?:and )?..) ',
+    `[A-Z](?<=\\b(?:adults|patients|older|children|neonates) .)[a-z]`,
     `\\b(?=[A-Z])${AFTER_CONTENT_WORD}${CAPITALISED_OPENING}`,
   ),
   'g',
@@ -93,12 +94,14 @@ function isParagraphBreak(text: string, start: number, end: number): boolean {
 
 /** Offsets at which a heading, sentence or list item starts, in order. */
 export function findBoundaries(text: string): number[] {
-  const findSpans = (pattern: RegExp): Span[] => Array.from(text.matchAll(pattern), getMatchSpan);
   const offsets = [
-    ...findSpans(BOUNDARY_AFTER_PATTERN).map(({ end }) => end),
-    ...findSpans(BOUNDARY_BEFORE_PATTERN).map(({ start }) => start),
-    ...HEADING_PATTERNS.flatMap(findSpans).flatMap(({ start, end }) => [start, end]),
-    ...findSpans(/\n\s*/g)
+    ...findSpans(BOUNDARY_AFTER_PATTERN, text).map(({ end }) => end),
+    ...findSpans(BOUNDARY_BEFORE_PATTERN, text).map(({ start }) => start),
+    ...HEADING_PATTERNS.flatMap((pattern) => findSpans(pattern, text)).flatMap(({ start, end }) => [
+      start,
+      end,
+    ]),
+    ...findSpans(/\n\s*/g, text)
       .filter(({ start, end }) => isParagraphBreak(text, start, end))
       .map(({ end }) => end),
   ];

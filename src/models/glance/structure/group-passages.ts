@@ -1,5 +1,6 @@
 import { compilePattern } from '../patterns';
 import type { OutlineNode } from './outline';
+import { statesUse } from './roles';
 
 /** Remarks longer than this would push the badges far below the words that they come from. */
 const MAX_ATTACHED_REMARK_LENGTH = 400;
@@ -9,10 +10,6 @@ const CRITERIA_STEM_PATTERN = compilePattern(
   '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|risk factors?) ?:?$',
 );
 const FIRST_CRITERION_PATTERN = /^who\b.*\band$/s;
-
-export function statesUse({ role }: OutlineNode): boolean {
-  return role === 'statement' || role === 'fragment' || role === 'supplement';
-}
 
 function isCriterion(node: OutlineNode, group: OutlineNode[]): boolean {
   const stem = node.stems.at(-1);

@@ -2,7 +2,8 @@ import findLastIndex from 'lodash/findLastIndex';
 
 import { SECTION_REFERENCE } from '../grammar';
 import { compilePattern } from '../patterns';
-import { classifySegments, type ClassifiedSegment } from './roles';
+import { hasExclusionCue } from '../scopes/exclusion-cues';
+import { classifySegments, isTitleCase, type ClassifiedSegment } from './roles';
 import { splitSegments } from './segments';
 
 export interface OutlineNode extends ClassifiedSegment {
@@ -20,7 +21,9 @@ interface OpenList {
 }
 
 const MAX_DEPTH = 6;
+const MAX_INSPECTED_LENGTH = 200;
 const SENTENCE_END_PATTERN = compilePattern(`(?:\\.|${SECTION_REFERENCE})$`);
+const REFERENCE_END_PATTERN = compilePattern(`${SECTION_REFERENCE} ?\\.?$`);
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
 const LIST_ANNOUNCEMENT_PATTERN = compilePattern('\\b(?:the following|as follows|listed below)\\b');
 
@@ -29,7 +32,9 @@ function introducesList(segment: ClassifiedSegment, next: ClassifiedSegment | un
   if (COLON_END_PATTERN.test(segment.clause)) return true;
   if (!next.bullet || next.bullet === segment.bullet) return false;
   if (LIST_ANNOUNCEMENT_PATTERN.test(segment.clause)) return true;
-  return !SENTENCE_END_PATTERN.test(segment.text);
+  // A stem may end in a stray full stop, but its items still continue it in lower case.
+  if (segment.role === 'statement' && !segment.bullet && /^[a-z]/.test(next.clause)) return true;
+  return !SENTENCE_END_PATTERN.test(segment.text) || (!segment.bullet && isTitleCase(segment));
 }
 
 function getFirstWord({ clause }: OutlineNode): string | undefined {
@@ -41,8 +46,10 @@ function leavesInnerList({ stem, lastItem }: OpenList, node: OutlineNode): boole
   if (!lastItem || stem.bullet !== node.bullet) return false;
   if (stem.role === 'statement' && !stem.bullet) return node.startsLine && !lastItem.startsLine;
   if (node.isStem) return true;
-  const isParallel = getFirstWord(node) === getFirstWord(lastItem);
-  return stem.role !== 'remark' && SENTENCE_END_PATTERN.test(lastItem.text) && !isParallel;
+  if (stem.role === 'remark' || getFirstWord(node) === getFirstWord(lastItem)) return false;
+  // A full stop is too weak a sign where leaving the list could end an exclusion early.
+  const mayExclude = hasExclusionCue(stem.clause.slice(-MAX_INSPECTED_LENGTH));
+  return (mayExclude ? REFERENCE_END_PATTERN : SENTENCE_END_PATTERN).test(lastItem.text);
 }
 
 function isItemOf(list: OpenList, node: OutlineNode): boolean {

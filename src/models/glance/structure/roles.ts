@@ -1,5 +1,6 @@
 import { AUXILIARY, LEAD_IN, RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../grammar';
-import { anyOf, compilePattern, matchBefore } from '../patterns';
+import { anyOf, compilePattern, matchBefore, matchEvery } from '../patterns';
+import { hasExclusionCue } from '../scopes/exclusion-cues';
 import { LIMITATIONS_HEADING, SECTION_TITLE, SUBSECTION_NUMBER } from './layout-patterns';
 import type { Segment } from './segments';
 
@@ -37,6 +38,7 @@ const PERMISSION_PATTERN = compilePattern(
   `\\b${anyOf(
     '(?:can|may) (?:also )?be (?:also )?(?:used|given|administered|useful)',
     '(?:is|are) (?:also )?(?:to be )?(?:used|intended|for|approved for|effective (?:in|for)|useful)',
+    'includes patients with',
     '(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|for (?:the|use))',
   )}\\b`,
 );
@@ -44,34 +46,51 @@ const PURPOSE_PATTERN = compilePattern(
   `\\b(?:${LEAD_IN}|management of|to (?:treat|prevent|reduce))\\b`,
 );
 const SUBORDINATE_CLAUSE_PATTERN = compilePattern(
-  `\\s${anyOf(RELATIVE_PRONOUN, SUBORDINATOR, 'after|once|until|provided|as long as')}\\b`,
+  `(?:^(?=[a-z])|\\s)${anyOf(RELATIVE_PRONOUN, SUBORDINATOR, 'after|once|until|provided|as (?:long as|may)')}\\b`,
+  '',
 );
+// A verb that opens an item, or follows "and", continues a relative clause.
 const MAIN_VERB_PATTERN = compilePattern(
-  `\\b${anyOf(
+  `\\s(?<!\\b(?:and|or) )${anyOf(
     AUXILIARY,
     'includes?|included|contains|provides|reduces|increases|improves|replaces|indicates|requires',
     'showed|shows|suggests?|supports|needs|depends|consists|occurs|remains|appears|represents|applies',
+    'helps|refers|begins|implies|consisted|occur|require|reduced the',
   )}\\b`,
+  '',
+);
+// The main verb follows an opening or inserted clause: "In patients who ..., resistance is frequent".
+const DELAYED_VERB_PATTERN = compilePattern(
+  anyOf(
+    `^(?:In|When|If|Because|Since|Although)\\b[^,]{1,300}, (?:(?!${RELATIVE_PRONOUN}|${SUBORDINATOR}|and |or )[\\w-]+ ){1,12}${AUXILIARY}\\b`,
+    `^\\S{1,40}, when [^,]{1,200}, ${AUXILIARY}\\b`,
+  ),
   '',
 );
 const OBLIGATION_PATTERN = compilePattern(`(?<!\\b${RELATIVE_PRONOUN} )\\b(?:should|must)\\b`);
 const REMARK_OPENING_PATTERN = compilePattern(
   anyOf(
-    '^(?:please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|table \\d)\\b',
+    '^(?:please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution)\\b',
+    // A table or a footnote.
+    '^(?:table \\d|[*†]\\w|\\d[^\\S\\n][a-z]+,)',
     '^not (?:\\w+ly )?(?:indicated|recommended|for|studied|intended|approved|shown|proven|evaluated|an?)\\b',
-    '^for\\b.{0,400}\\b(?:see|refer to)\\b',
+    '^(?:for|with respect to)\\b.{0,400}\\b(?:see|refer to)\\b',
   ),
   'is',
 );
+const PROSE_STATEMENT_PATTERN = compilePattern(
+  '\\b(?:is an?|effective|valuable|useful|is recommended (?:for|in|as))\\b',
+);
 const NEGATION_PATTERN = /\b(?:not|no|never)\b/i;
 
-const LIMITATIONS_HEADING_PATTERN = compilePattern(`^[\\d.*\\s]{0,9}${LIMITATIONS_HEADING}`, '');
-const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION_TITLE}$`, '');
+const LIMITATIONS_HEADING_PATTERN = compilePattern(`^.{0,9}${LIMITATIONS_HEADING}`, '');
+const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION_TITLE}:?$`, '');
+const SUBSECTION_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}`, '');
 const PUNCTUATED_END_PATTERN = compilePattern(`(?:[.:;,]|${SECTION_REFERENCE})$`);
 const LOWER_CASE_WORD_PATTERN = /(?:^|\s)[a-z]{5}/;
 
 function statesIndication(clause: string): boolean {
-  return Array.from(clause.matchAll(INDICATED_PATTERN)).some(
+  return matchEvery(INDICATED_PATTERN, clause).some(
     ({ index }) => !matchBefore(NOT_A_STATEMENT_PATTERN, clause, index, 120),
   );
 }
@@ -92,7 +111,13 @@ function classifySentence({ clause, bullet }: Segment): Role {
   ) {
     return PURPOSE_PATTERN.test(mainClause) ? 'statement' : 'supplement';
   }
-  return isObligation || MAIN_VERB_PATTERN.test(mainClause) ? 'remark' : 'fragment';
+  const hasMainVerb =
+    MAIN_VERB_PATTERN.test(mainClause) || (!bullet && DELAYED_VERB_PATTERN.test(clause));
+  return isObligation || hasMainVerb ? 'remark' : 'fragment';
+}
+
+export function isTitleCase({ clause }: Segment): boolean {
+  return !LOWER_CASE_WORD_PATTERN.test(clause);
 }
 
 function isHeading(segment: ClassifiedSegment, next: ClassifiedSegment | undefined): boolean {
@@ -102,15 +127,41 @@ function isHeading(segment: ClassifiedSegment, next: ClassifiedSegment | undefin
   }
   if (segment.bullet) return false;
   if (!segment.startsLine) {
-    return next.role === 'statement' && !LOWER_CASE_WORD_PATTERN.test(segment.clause);
+    return next.role === 'statement' && isTitleCase(segment);
   }
   // "Treatment of X" is an indication that lacks its full stop, unless a statement restates it.
   return next.role === 'statement' || !PURPOSE_PATTERN.test(segment.clause);
 }
 
+/** Subsections without a body are a list of indications: "indicated for: 1.1 Acne 1.2 Rosacea". */
+function isBareSubsection(sentences: ClassifiedSegment[], index: number): boolean {
+  const isSubsection = (offset: number): boolean =>
+    sentences[index + offset]?.role === 'heading' &&
+    SUBSECTION_PATTERN.test(sentences[index + offset]?.text ?? '');
+  return isSubsection(0) && (isSubsection(-1) || isSubsection(1));
+}
+
+export function statesUse({ role }: ClassifiedSegment): boolean {
+  return role === 'statement' || role === 'fragment' || role === 'supplement';
+}
+
+/** Older labels open with plain prose: "X has proved valuable for ...". */
+function findProseStatement(sentences: ClassifiedSegment[]): ClassifiedSegment | undefined {
+  if (sentences.some(statesUse)) return undefined;
+  const opening = sentences.find(({ role }) => role !== 'heading');
+  const isAffirmative =
+    opening?.role === 'remark' &&
+    PROSE_STATEMENT_PATTERN.test(opening.clause) &&
+    !hasExclusionCue(opening.clause);
+  return isAffirmative ? opening : undefined;
+}
+
 export function classifySegments(segments: Segment[]): ClassifiedSegment[] {
   const sentences = segments.map((segment) => ({ ...segment, role: classifySentence(segment) }));
-  return sentences.map((segment, index) =>
-    isHeading(segment, sentences[index + 1]) ? { ...segment, role: 'heading' } : segment,
-  );
+  const proseStatement = findProseStatement(sentences);
+  return sentences.map((segment, index) => {
+    if (segment === proseStatement) return { ...segment, role: 'statement' };
+    if (isBareSubsection(sentences, index)) return { ...segment, role: 'fragment' };
+    return isHeading(segment, sentences[index + 1]) ? { ...segment, role: 'heading' } : segment;
+  });
 }

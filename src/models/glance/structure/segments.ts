@@ -15,7 +15,7 @@ export interface Segment extends Span {
 }
 
 const BULLET_PATTERN = compilePattern(
-  `^${anyOf(BULLET_GLYPH, `${anyOf(BULLET_CHARACTER, LIST_NUMBER)}(?=\\s)(?! INDICATION)`)}`,
+  `^${anyOf(BULLET_GLYPH, `${anyOf(BULLET_CHARACTER, LIST_NUMBER)}(?=\\s)(?! INDICATION| \\d{1,2} [A-Z])`)}`,
   '',
 );
 const MAX_WORDLESS_LENGTH = 200;

@@ -3,6 +3,7 @@ import { AGE_GROUP_TERMS } from './age-groups';
 import { CONDITION_TERMS } from './conditions';
 import { NON_CONDITION_TERMS } from './conditions/non-conditions';
 import { LINE_TERMS } from './lines';
+import { NON_QUALIFIER_TERMS } from './non-qualifiers';
 import { POPULATION_TERMS } from './populations';
 import { PURPOSE_TERMS } from './purposes';
 import type { QualifierTerm } from './qualifier-term';
@@ -26,5 +27,5 @@ export const VOCABULARY: VocabularyTerm[] = [
   ...assignCategory('line', LINE_TERMS),
   ...assignCategory('stage', [...STAGE_TERMS, ...SEVERITY_TERMS]),
   ...assignCategory('regimen', REGIMEN_TERMS),
-  ...assignCategory(null, NON_CONDITION_TERMS),
+  ...assignCategory(null, [...NON_CONDITION_TERMS, ...NON_QUALIFIER_TERMS]),
 ];
