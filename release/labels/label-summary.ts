@@ -1,9 +1,10 @@
 import max from 'lodash/max';
 
 import { readPassages } from '@/models/glance/read-passages';
-import { formatAgeLimit, readAges, type TextAges } from '@/models/label/age-limit';
+import { formatAgeLimit } from '@/models/label/age-limit';
 import { findAgeMismatch } from '@/models/label/age-mismatch';
 import type { Indication, LabelSummary } from '@/models/label/label';
+import { combineAges, listDistinctAges, readAges, type TextAges } from '@/models/label/text-ages';
 
 import type { RecordLabel } from './record-label';
 
@@ -15,12 +16,12 @@ interface TextReading {
 export function readIndicationText(text: string): TextReading {
   const passages = readPassages(text);
   const ages = readAges(text, passages);
-  return { indication: { text, passages, ageLimit: formatAgeLimit([ages]) }, ages };
+  return { indication: { text, passages, ageLimit: formatAgeLimit(ages) }, ages };
 }
 
 function describeAgeMismatch(
   label: RecordLabel,
-  labelAges: TextAges[],
+  labelAges: TextAges,
   tableAges: TextAges,
 ): LabelSummary['ageMismatch'] {
   const mismatch = findAgeMismatch(tableAges, labelAges, label.mayHaveOtherPresentations);
@@ -34,14 +35,18 @@ function describeAgeMismatch(
 
 /** `readText` is `readIndicationText`, which a caller with many labels memoises. */
 export function summariseLabel(label: RecordLabel, readText = readIndicationText): LabelSummary {
-  const labelAges = label.presentations.map(({ indicationText }) => readText(indicationText).ages);
+  const labelAges = combineAges(
+    label.presentations.map(({ indicationText }) => readText(indicationText).ages),
+  );
   const tableAges = label.tableIndication && readText(label.tableIndication.text).ages;
+  // An age that only the table names may be that of a presentation which is not held.
+  const otherAges = tableAges && label.mayHaveOtherPresentations ? listDistinctAges(tableAges) : [];
   return {
     region: label.region,
     origin: label.origin,
     mayHaveOtherPresentations: label.mayHaveOtherPresentations,
-    ageLimit: formatAgeLimit(labelAges),
-    tableAgeLimit: tableAges ? formatAgeLimit([tableAges]) : null,
+    ageLimit: formatAgeLimit(labelAges, otherAges),
+    tableAgeLimit: tableAges ? formatAgeLimit(tableAges) : null,
     ageMismatch: tableAges ? describeAgeMismatch(label, labelAges, tableAges) : null,
   };
 }

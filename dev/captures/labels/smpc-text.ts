@@ -8,6 +8,7 @@ import type { EuLabelRow } from '@release/sources/labels/label-rows';
 
 import { convertExtractedText } from './extracted-text';
 import { readGzippedJsonLines } from './json-lines';
+import { readEarlierLayouts } from './table-evidence';
 
 // The first day of the capture, which took nine.
 const TEXT_RETRIEVED_DATE = '2026-07-04';
@@ -74,12 +75,17 @@ export function convertProduct(
   earlierSmpcs: EarlierSmpc[],
 ): Omit<EuLabelRow, 'productNumber'> {
   const sameSmpc = findSameSmpc(product, earlierSmpcs);
+  const earlierLayouts = readEarlierLayouts((sameSmpc ?? earlierSmpcs[0])?.['4.2'] ?? '');
   const sections = { ...product, '1': sameSmpc?.['1'] ?? null, '5.1': product[MECHANISM_KEY] };
   return {
     sourceUrl: product.url,
     retrievedDate: TEXT_RETRIEVED_DATE,
     mayHaveOtherPresentations: true,
-    presentations: [readPresentation((section) => convertExtractedText(sections[section]))],
+    presentations: [
+      readPresentation((section) =>
+        convertExtractedText(sections[section], section === '4.2' ? earlierLayouts : undefined),
+      ),
+    ],
     otherForms: earlierSmpcs
       .filter((smpc) => smpc !== sameSmpc)
       .flatMap((smpc) => readForm(convertExtractedText(smpc['1'])) ?? []),

@@ -1,24 +1,37 @@
-const CONNECTIVES =
-  'a|an|and|are|as|at|be|by|for|from|in|is|of|on|or|see|than|that|the|to|under|when|who|with|also|section|heading|subsection';
-const FINAL_CONNECTIVE = new RegExp(String.raw`(?:,|(?:^|[\s(\[])(?:${CONNECTIVES}|See))$`);
+import { anyOf } from '@/models/glance/patterns';
 
-/** Words that take a capital only where a sentence starts. */
-const SENTENCE_OPENERS = [
-  'The|This|These|There|It|An|No|All|Each',
-  'In|For|If|When|As|At|After|Before|Prior|During|Since|Because|Due|Based|Although|Once|To',
-  'Patients|Limited|Data|Experience|Caution|Use|Do|Administer',
-].join('|');
-const SENTENCE_START = String.raw`(?:${SENTENCE_OPENERS}) [a-z]`;
+const CONNECTIVE = anyOf(
+  'a|an|the|and|or|is|are|be|also|than|that|when|who',
+  'as|at|by|for|from|in|of|on|to|under|with',
+  '[Ss]ee|section|subsection|heading|Adult|Pa?ediatric|Geriatric',
+);
+const FINAL_CONNECTIVE = new RegExp(String.raw`(?:,|(?:^|[\s(\[])${CONNECTIVE})$`);
+const LONGEST_CONNECTIVE_LENGTH = 12;
+
+/** Words that take a capital where a sentence starts, and are no part of a name. */
+const OPENING_WORD = anyOf(
+  'The|This|These|There|It|An|No|All|Each|Patients|Limited|Data|Experience|Caution',
+  'In|For|If|When|As|At|On|To|After|Before|Prior|During|Since|Because|Due|Based|Although',
+  'Do|Use|Administer|Advise|Assess|Avoid|Consider|Evaluate|Individualize|Initiate|Instruct',
+  'Monitor|Obtain|Perform|Premedicate|Reconstitute|Reduce|Select|Swallow|Take|Verify',
+);
+const WHOLE_OPENING_WORD = new RegExp(`^${OPENING_WORD}$`);
+/** As in the title "Testing Prior to Initiation". */
+const TITLE_CONTINUATION = String.raw`(?:to|in|with|of|for|on|and|or|at) (?:the )?[A-Z<>≥\d]`;
+const SENTENCE_START = `${OPENING_WORD} (?!${TITLE_CONTINUATION})[a-z]`;
 const LEADING_SENTENCE_START = new RegExp(`^${SENTENCE_START}`);
 const UNPUNCTUATED_SENTENCE_START = new RegExp(
-  String.raw`(?<=[\p{L}\d)\]]) (?=${SENTENCE_START})`,
-  'gu',
+  String.raw` (?=${SENTENCE_START})(?<=[\w)\]] )`,
+  'g',
 );
-const LONGEST_CONNECTIVE_LENGTH = 12;
 
 /** Whether `text` stops in mid-phrase, as after "treated with". */
 export function endsInConnective(text: string): boolean {
   return FINAL_CONNECTIVE.test(text.slice(-LONGEST_CONNECTIVE_LENGTH));
+}
+
+export function isOpeningWord(word: string): boolean {
+  return WHOLE_OPENING_WORD.test(word);
 }
 
 export function startsSentence(text: string): boolean {

@@ -13,7 +13,9 @@ interface LineGroup {
 
 const FOOTNOTE =
   /^(?:[*†‡§¶#^¹²³⁴⁵⁶⁷⁸⁹]|\(?[a-z\d][.)]? ?[A-Z]|Abbreviations?\b|\S+ ?=|[A-Z]{2,}:)/;
-const HEADING = /^[A-Z][^.:]{2,90}:?$/;
+/** On one line a fraction loses its division. The usual one is the creatinine clearance formula. */
+const FRACTION = /-{8}|140 ?[-–] ?age/;
+const HEADING = /^(?!.*\d ?(?:mg|m[lL]|micro))[A-Z][^.:]{2,90}:?$/;
 /** Headings of the SmPC template, which no table continues past. */
 const TEMPLATE_HEADING = /^(?:Special populations|Paediatric population|Method of administration)/;
 const TABLE_INTRODUCTION = /\b(?:table|below|as follows|following|formula)\b/i;
@@ -29,7 +31,7 @@ function startsGroup(line: TextLine, previousLine: TextLine): boolean {
 function classifyLines(lines: TextLine[]): LineGroup['kind'] {
   const text = lines.map((line) => line.text).join(' ');
   if (CAPTION_NUMBER.test(text)) return 'caption';
-  if (lines.some((line) => line.layout === 'columns')) return 'columns';
+  if (FRACTION.test(text) || lines.some((line) => line.layout === 'columns')) return 'columns';
   if (FOOTNOTE.test(text)) return 'unknown';
   if (TEMPLATE_HEADING.test(text) || lines.some((line) => line.layout === 'body')) return 'body';
   return HEADING.test(text) ? 'heading' : 'unknown';

@@ -1,6 +1,8 @@
 /** Word writes the characters of its Symbol and Wingdings fonts at U+F000 plus their font code. */
 const PRIVATE_USE_OFFSET = 0xf000;
 const PRIVATE_USE_CHARACTER = /[\ue000-\uf8ff]/g;
+/** A PDF holds one only where it prints a hyphen, but a phone would not show it. */
+const SOFT_HYPHEN = '\u00ad';
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** The Symbol font has these at their ASCII codes. */
@@ -51,5 +53,5 @@ function decodeCharacter(character: string): string {
 
 /** An unknown code becomes U+FFFD, so that the reader sees that a sign is missing. */
 export function decodeSymbolFont(text: string): string {
-  return text.replace(PRIVATE_USE_CHARACTER, decodeCharacter);
+  return text.replace(PRIVATE_USE_CHARACTER, decodeCharacter).replaceAll(SOFT_HYPHEN, '-');
 }

@@ -2,25 +2,17 @@ import sortBy from 'lodash/sortBy';
 
 import type { DosingBlock } from '@/models/label/label';
 
-import { formatSection } from './section-text';
+import { isDosingHighlights } from './highlights';
+import { cleanText, restoreLineBreaks } from './section-text';
+import { splitSubsections } from './subsections';
 import { readTableMarkup, type MarkupTable } from './table-markup';
 
 /** While the text is formatted, a table is its index between two object replacement characters. */
-const PLACEHOLDER = /\ufffc(\d*)\ufffc/;
+const PLACEHOLDER = /\ufffc(\d*)\ufffc/g;
 const OMITTED_TABLE: DosingBlock = { kind: 'omittedTable', caption: null };
 
 /** A caption with no table in the rest of its subsection: the rows are run-on text or a picture. */
 const UNMARKED_TABLE = /(?<=[.:)\]] |\n)Table \d+[.:] [A-Z][^\ufffc]*?(?=\n2\.\d|$)/g;
-
-/** Null when `text` does not hold `runOnText`. The two differ in white space only. */
-function replaceRunOnText(text: string, runOnText: string, replacement: string): string | null {
-  const characters = runOnText.replace(/\s/g, '');
-  const characterIndex = text.replaceAll(' ', '').indexOf(characters);
-  if (characterIndex === -1) return null;
-  const start = skipCharacters(text, 0, characterIndex);
-  const end = skipCharacters(text, start, characters.length);
-  return `${text.slice(0, start)} ${replacement} ${text.slice(end)}`;
-}
 
 /** The offset that lies `characterCount` characters after `start`, not counting spaces. */
 function skipCharacters(text: string, start: number, characterCount: number): number {
@@ -31,31 +23,58 @@ function skipCharacters(text: string, start: number, characterCount: number): nu
   return offset;
 }
 
+/** A table's markup and its copy in the text differ in white space only. */
+function removeSpaces(text: string): string {
+  return text.replace(/\s+/g, '');
+}
+
+function insertPlaceholder(text: string, table: MarkupTable, tableIndex: number): string {
+  const placeholder = `\ufffc${tableIndex}\ufffc`;
+  const characters = removeSpaces(table.runOnText);
+  // A table that is only a picture has no words by which to find its position.
+  if (characters === '') return `${text} ${placeholder}`;
+  const characterIndex = removeSpaces(text).indexOf(characters);
+  // openFDA lists a table twice where it repeats a subsection.
+  if (characterIndex === -1) return text;
+  const start = skipCharacters(text, 0, characterIndex);
+  const end = skipCharacters(text, start, characters.length);
+  return `${text.slice(0, start)} ${placeholder} ${text.slice(end)}`;
+}
+
 /** Longest table first, since a short table may be an excerpt of a long one. */
-function insertPlaceholders(text: string, tables: MarkupTable[]): string | null {
-  let result: string | null = text;
-  for (const [index, { runOnText }] of sortBy(
-    [...tables.entries()],
-    ([, table]) => -table.runOnText.length,
-  )) {
-    const placeholder = `\ufffc${index}\ufffc`;
-    if (result === null) break;
-    // A table that is only a picture has no words by which to find its position.
-    result = runOnText.trim()
-      ? replaceRunOnText(result, runOnText, placeholder)
-      : `${result} ${placeholder}`;
-  }
-  return result;
+function insertPlaceholders(text: string, tables: MarkupTable[]): string {
+  return sortBy(tables, (table) => -table.runOnText.length).reduce(
+    (result, table) => insertPlaceholder(result, table, tables.indexOf(table)),
+    text,
+  );
+}
+
+function formatText(text: string, tables: MarkupTable[], brandNames: string[]): string {
+  const expandTables = (part: string): string =>
+    part.replace(PLACEHOLDER, (_, index: string) =>
+      cleanText(tables[Number(index)]?.runOnText ?? ''),
+    );
+  const { preamble, subsections } = splitSubsections(cleanText(text), 2, brandNames);
+  const isHighlights = isDosingHighlights(
+    expandTables(preamble),
+    expandTables(subsections.join(' ')),
+  );
+  return restoreLineBreaks(isHighlights ? subsections : [preamble, ...subsections]);
 }
 
 /** Section 2, with the run-on copy of each table replaced by the cells of its markup. */
-export function readUsDosing(text: string, tableMarkups: string[]): DosingBlock[] {
+export function readUsDosing(
+  text: string,
+  tableMarkups: string[],
+  brandNames: string[],
+): DosingBlock[] {
   const tables = tableMarkups.map(readTableMarkup);
-  const textWithPlaceholders = insertPlaceholders(text, tables);
-  // A table that was not found is still somewhere in the text, so none of the text is safe to show.
-  if (textWithPlaceholders === null) return [OMITTED_TABLE];
+  const characters = removeSpaces(text);
+  // A table that cannot be found is still somewhere in the text, so none of it is safe to show.
+  if (tables.some((table) => !characters.includes(removeSpaces(table.runOnText))))
+    return [OMITTED_TABLE];
 
-  return formatSection(textWithPlaceholders, 2)
+  return formatText(insertPlaceholders(text, tables), tables, brandNames)
     .replace(UNMARKED_TABLE, '\ufffc\ufffc')
     .split(PLACEHOLDER)
     .flatMap((part, index): DosingBlock[] => {

@@ -1,50 +1,114 @@
+import escapeRegExp from 'lodash/escapeRegExp';
+
+import type { Span } from '@/models/glance/passage';
+import { getMatchSpan } from '@/models/glance/spans';
+
+import { endsInConnective } from '../sentence-boundaries';
+import {
+  listStems,
+  maskCrossReferences,
+  measureRepetition,
+  SECTION_POINTER,
+  splitSentences,
+} from './repetition';
+
 // openFDA joins a section's parts with no marker, in this order: the text above its first
 // subsection, its summary from the Highlights of Prescribing Information, and its subsections.
+// A `preamble` is all that precedes the first numbered subsection.
 
-const CROSS_REFERENCE = /\[[^\]]*\]/g;
-/** The Highlights point to the full text with bare section numbers: "(1.1)", "(2.3, 8.6)". */
-const SECTION_POINTER = /\((?:1?\d(?:\.\d{1,2})?[,; ]*)+\)/g;
-const LIMITATIONS_OF_USE = /limitations? of us/i;
-const SENTENCE_START = /(?<=[.\])\ufffc]) (?=[A-Z•\ufffc])/g;
-/** As in "BRAND is a kinase inhibitor indicated for", with which Highlights of indications open. */
-const CLASS_STATEMENT_START = / (?=(?:[A-Z][A-Z\d-]+[®™]? )+(?:\([^)]*\) )?is an? )/g;
-const STEM_LENGTH = 5;
-const MIN_REPEATED_RATIO = 0.8;
+const LIMITATIONS_OF_USE = /(?:Important )?limitations? of us(?:e|age)/gi;
+/** The Highlights must name the class: "BRAND is a kinase inhibitor indicated for". */
+const CLASS_STATEMENT =
+  /^(?:(?!\. |indicated).){0,90}(?:\b(?:is|are) (?!(?:also )?indicated)|, an? )/;
+const INDICATION_STATEMENT =
+  /^(?:(?!\. ).){0,400}?\b(?:indicated|for (?:use|(?:the )?treatment))\b/;
 
-function listStems(text: string): string[] {
-  const words = text
-    .replace(CROSS_REFERENCE, ' ')
-    .replace(SECTION_POINTER, ' ')
-    .replace(/\b(?:is|are|,) an? .{0,250}?\bindicated\b/, ' ')
-    .toLowerCase()
-    .match(/[a-z]{4,}|\d+(?:\.\d+)?/g);
-  return (words ?? []).map((word) => word.slice(0, STEM_LENGTH));
+const MIN_SUMMARY_REPETITION = 0.5;
+const MIN_SENTENCE_REPETITION = 0.75;
+
+function findPointers(text: string): Span[] {
+  return Array.from(maskCrossReferences(text).matchAll(SECTION_POINTER), getMatchSpan);
 }
 
-/** The share of the words of `text` that `otherText` has too. */
-function measureRepetition(text: string, otherText: string): number {
-  const otherStems = new Set(listStems(otherText));
-  const stems = listStems(text);
-  return stems.length === 0
-    ? 1
-    : stems.filter((stem) => otherStems.has(stem)).length / stems.length;
+function findLimitations(text: string): number[] {
+  return Array.from(text.matchAll(LIMITATIONS_OF_USE), (match) => match.index);
 }
 
-export function removeHighlights(preamble: string, subsectionText: string): string {
-  const offsets = [
-    0,
-    ...[...preamble.matchAll(SENTENCE_START), ...preamble.matchAll(CLASS_STATEMENT_START)].map(
-      (m) => m.index,
-    ),
-  ].sort((a, b) => a - b);
-  const offset = offsets.find((o) => {
-    const kept = `${preamble.slice(0, o)} ${subsectionText}`;
-    const dropped = preamble.slice(o);
-    return (
-      measureRepetition(dropped, kept) >= MIN_REPEATED_RATIO &&
-      (o === 0 || /^ .{0,250}indicated/.test(dropped)) &&
-      (!LIMITATIONS_OF_USE.test(dropped) || LIMITATIONS_OF_USE.test(kept))
+/** Whether each sentence of `text` is said again by some three adjacent sentences of `keptText`. */
+function isRepeated(text: string, keptText: string): boolean {
+  if (text.trim() === '') return true;
+  const keptStems = splitSentences(keptText).map(listStems);
+  const windows = keptStems.map((_, index) => new Set(keptStems.slice(index, index + 3).flat()));
+  return splitSentences(text)
+    .map(listStems)
+    .every((stems) =>
+      windows.some((window) => measureRepetition(stems, window) >= MIN_SENTENCE_REPETITION),
     );
-  });
-  return preamble.slice(0, offset);
+}
+
+/** What follows the last pointer may be an unnumbered subsection, and a limitation is never lost. */
+function canRemove(highlights: string, keptText: string): boolean {
+  const [limitationsStart] = findLimitations(highlights);
+  if (limitationsStart !== undefined && findLimitations(keptText).length === 0) return false;
+  const lastPointerEnd = findPointers(highlights).at(-1)?.end;
+  const summaryEnd = lastPointerEnd ?? splitSentences(highlights)[0]?.length ?? 0;
+  // The full text seldom repeats the medicine's class.
+  const summaryStems = listStems(highlights.replace(INDICATION_STATEMENT, ''));
+  return (
+    measureRepetition(summaryStems, new Set(listStems(keptText))) >= MIN_SUMMARY_REPETITION &&
+    isRepeated(highlights.slice(Math.min(summaryEnd, limitationsStart ?? Infinity)), keptText)
+  );
+}
+
+/** Of the statements that may open the Highlights the last is taken, which removes the least. */
+function findHighlightsStart(preamble: string, brandNames: string[]): number | undefined {
+  const head = preamble.slice(0, findPointers(preamble)[0]?.start);
+  const subjects = [preamble, ...brandNames].flatMap((text) => text.match(/[\w-]+/)?.[0] ?? []);
+  const subject = new RegExp(`(?<=^| )(?:• )?(?:${subjects.map(escapeRegExp).join('|')})\\b`, 'gi');
+  const offsets = Array.from(head.matchAll(subject), (match) => match.index).filter(
+    (offset) =>
+      /[A-Z•]/.test(head.charAt(offset)) && !endsInConnective(head.slice(0, offset).trimEnd()),
+  );
+  const statementOffsets = offsets.filter((offset) =>
+    INDICATION_STATEMENT.test(preamble.slice(offset)),
+  );
+  return (
+    statementOffsets.findLast((offset) => CLASS_STATEMENT.test(preamble.slice(offset))) ??
+    (head === preamble ? undefined : statementOffsets.at(-1))
+  );
+}
+
+/** Returns `preamble` unchanged unless both ends of the Highlights are certain. */
+export function removeIndicationHighlights(
+  preamble: string,
+  subsectionText: string,
+  brandNames: string[],
+): string {
+  const start = findHighlightsStart(preamble, brandNames);
+  if (start === undefined) return preamble;
+  const removeUpTo = (end: number): string =>
+    `${preamble.slice(0, start)}${preamble.slice(end).trim()}`.trim();
+  const end = [
+    preamble.length,
+    findPointers(preamble).at(-1)?.end ?? 0,
+    ...findLimitations(preamble),
+  ]
+    .filter((offset) => offset > start)
+    .sort((offset, otherOffset) => otherOffset - offset)
+    .find((offset) => {
+      const keptText = `${removeUpTo(offset)} ${subsectionText}`;
+      return /\bindicated\b/.test(keptText) && canRemove(preamble.slice(start, offset), keptText);
+    });
+  return end === undefined ? preamble : removeUpTo(end);
+}
+
+/**
+ * Dosing Highlights have no fixed opening, so they go only when they are the whole preamble: the
+ * sentences before the first pointer must say nothing that the subsections do not.
+ */
+export function isDosingHighlights(preamble: string, subsectionText: string): boolean {
+  const [firstPointer] = findPointers(preamble);
+  if (!firstPointer) return false;
+  const leadingText = splitSentences(preamble.slice(0, firstPointer.start)).slice(0, -1).join(' ');
+  return isRepeated(leadingText, subsectionText) && canRemove(preamble, subsectionText);
 }

@@ -6,7 +6,7 @@ import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
 
 import { usLabelRowSchema, type UsLabelRow } from '../label-rows';
 import { readUsDosing } from './dosing';
-import { cleanText, formatSection, joinEntries } from './section-text';
+import { cleanText, joinEntries, readIndications } from './section-text';
 
 const textsSchema = z.array(z.string()).default([]);
 
@@ -34,7 +34,7 @@ const FORM_QUALIFIER =
   'for|oral|orally|disintegrating|chewable|sublingual|buccal|injectable|(?:extended|delayed)[- ]release|topical|ophthalmic|otic|nasal|inhalation|transdermal|vaginal|intravenous|subcutaneous|intravitreal';
 /** Section 3 opens each dose form with its name and a colon: "Tablets for oral suspension: 5 mg". */
 const FORM_LEAD_IN = new RegExp(
-  String.raw`\b(?:(?:${FORM_QUALIFIER}|${FORM_NOUN}) )*(?:${FORM_NOUN})(?= ?:)`,
+  String.raw`\b(?:(?:${FORM_NOUN}) (?=for (?!injection)))?(?:(?:${FORM_QUALIFIER}) )*(?:${FORM_NOUN})(?= ?:)`,
   'gi',
 );
 
@@ -48,7 +48,7 @@ function readForm(text: string): string | null {
 /** Reads one result of openFDA's drug/label. Null for a label without indications. */
 export function parseLabelResult(result: unknown, retrievedDate: CalendarDate): UsLabelRow | null {
   const { openfda, ...label } = labelResultSchema.parse(result);
-  const indicationText = formatSection(joinEntries(label.indications_and_usage), 1);
+  const indicationText = readIndications(label.indications_and_usage, openfda.brand_name);
   if (indicationText === '') return null;
   return usLabelRowSchema.parse({
     setId: label.set_id,
@@ -63,6 +63,7 @@ export function parseLabelResult(result: unknown, retrievedDate: CalendarDate): 
     dosing: readUsDosing(
       joinEntries(label.dosage_and_administration),
       label.dosage_and_administration_table,
+      openfda.brand_name,
     ),
     mechanismText: cleanText(joinEntries(label.mechanism_of_action)) || null,
     pharmacologicClasses: [...openfda.pharm_class_epc, ...openfda.pharm_class_moa],

@@ -1,11 +1,9 @@
 import { collapseWhitespace } from '@/models/text-folding';
 
 import { breakLinesAt, separateRunInHeadings } from '../sentence-boundaries';
-import { formatSuperscript } from '../superscripts';
-import { removeHighlights } from './highlights';
+import { raiseExponents } from '../superscripts';
+import { removeIndicationHighlights } from './highlights';
 import { splitSubsections } from './subsections';
-
-export type UsSectionNumber = 1 | 2;
 
 const TITLES = [
   'INDICATIONSANDUSAGE',
@@ -22,14 +20,21 @@ const SECTION_TITLE = new RegExp(
 );
 
 // openFDA puts a space at every markup boundary, and so between a base and its exponent.
-const SPACED_POWER_OF_TEN = /(?<=[\d ][x×X] ?10) (-?\d{1,2})\b(?![.,]\d)/g;
-const SPACED_COUNT_POWER = /(?<=\b10) (\d{1,2})(?= (?:\/[mµμ]?L|cells|PFU|CFU|CAR|vg)\b)/g;
-const SPACED_UNIT_POWER = /(?<=[\d/ ](?:m|mm|cm)) ([23])\b(?![.,]\d)/g;
-const SPACE_INSIDE_PUNCTUATION = /(?<=[([]) | (?=[)\]®™]|[.,;:](?: |$))/g;
+const SPACED_POWERS = [
+  /([\d ][x×X] ?10) (-?\d{1,2})\b(?![.,]\d)/g,
+  /\b(10) (\d{1,2})(?= (?:\/[mµμ]?L|cells|PFU|CFU|CAR|vg)\b)/g,
+  /([\d/ ][cm]?m) ([23])\b(?![.,]\d)/g,
+];
+const SPACE_INSIDE_PUNCTUATION = / (?:(?<=[([] )|(?=[)\]®™]|[.,;:](?: |$)))/g;
 
 const BULLET_START = / (?=[•●▪■◦○])/g;
-const LIMITATIONS_HEADING = / (?=(?:Important )?Limitations? of [Uu]se\b)(?<!Important )/g;
-const LIMITATIONS_HEADING_END = /(?<=^(?:Important )?Limitations? of [Uu]se:?) /gm;
+/** Most lists lose their bullets, which leaves a lower-case word after a full stop. */
+const UNMARKED_ITEM_START = / (?<=(?:[a-z]{4}|[A-Z]{2}|[)\]])\. )(?=[a-z]{1,20} )/g;
+const LIST_START = / (?<=\bindicated\b[^.:\n]{0,200}: )/g;
+const NEXT_INDICATION_START = / (?<=\. )(?=[A-Z][^.:\n]{0,200}? is (?:also )?indicated)/g;
+const LIMITATIONS_HEADING =
+  / (?=(?:Important )?Limitations? of [Uu]se\b)(?<!Important |\d\.\d{1,2} )/g;
+const LIMITATIONS_HEADING_END = / (?<=^(?:1\.\d+ )?(?:Important )?Limitations? of [Uu]se:? )/gm;
 
 /** openFDA sometimes repeats a subsection as a further entry of the section's field. */
 export function joinEntries(entries: string[]): string {
@@ -41,24 +46,28 @@ export function joinEntries(entries: string[]): string {
 
 /** Removes the section's title and the spaces that its markup left, and restores exponents. */
 export function cleanText(text: string): string {
-  const raiseExponent = (_: string, exponent: string): string => formatSuperscript(exponent);
-  return collapseWhitespace(text)
+  return raiseExponents(collapseWhitespace(text), SPACED_POWERS)
     .replace(SECTION_TITLE, '')
-    .replace(SPACED_POWER_OF_TEN, raiseExponent)
-    .replace(SPACED_COUNT_POWER, raiseExponent)
-    .replace(SPACED_UNIT_POWER, raiseExponent)
     .replace(SPACE_INSIDE_PUNCTUATION, '');
 }
 
-function restoreLineBreaks(text: string): string {
-  return breakLinesAt(separateRunInHeadings(text), LIMITATIONS_HEADING)
+/** openFDA's text is one line. This breaks it wherever the wording shows that the label does. */
+export function restoreLineBreaks(parts: string[]): string {
+  const text = separateRunInHeadings(parts.filter(Boolean).join('\n'));
+  return breakLinesAt(text, LIMITATIONS_HEADING)
     .replace(LIMITATIONS_HEADING_END, '\n')
-    .replace(BULLET_START, '\n');
+    .replace(BULLET_START, '\n')
+    .replace(UNMARKED_ITEM_START, '\n');
 }
 
-/** The section without its Highlights, with a line break wherever the wording shows one. */
-export function formatSection(text: string, sectionNumber: UsSectionNumber): string {
-  const { preamble, subsections } = splitSubsections(cleanText(text), sectionNumber);
-  const introduction = removeHighlights(preamble, subsections.join(' '));
-  return [introduction, ...subsections].filter(Boolean).map(restoreLineBreaks).join('\n');
+export function readIndications(entries: string[], brandNames: string[]): string {
+  const { preamble, subsections } = splitSubsections(
+    cleanText(joinEntries(entries)),
+    1,
+    brandNames,
+  );
+  const introduction = removeIndicationHighlights(preamble, subsections.join(' '), brandNames);
+  return restoreLineBreaks([introduction, ...subsections])
+    .replace(LIST_START, '\n')
+    .replace(NEXT_INDICATION_START, '\n');
 }

@@ -1,4 +1,5 @@
 import { load, type Cheerio, type CheerioAPI } from 'cheerio';
+import he from 'he';
 import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 
@@ -113,7 +114,7 @@ function fillRow(row: (Cell | undefined)[], width: number): Cell[] {
 /** Reads one entry of openFDA's `*_table` fields, which hold Structured Product Labeling markup. */
 export function readTableMarkup(markup: string): MarkupTable {
   const $ = load(collapseWhitespace(markup), { xml: true });
-  const runOnText = $.root().text();
+  const runOnText = collapseWhitespace(he.decode(markup.replace(/<[^>]*>/g, ' ')));
   flattenFormatting($);
   const footnotes = extractFootnotes($);
   const footerLines = $('tfoot td, tfoot th')

@@ -1,0 +1,66 @@
+import { collapseWhitespace } from '@/models/text-folding';
+import { decodeSymbolFont } from '@release/sources/labels/eu/symbol-font';
+import { CAPTION_NUMBER, LIST_MARKER, type TextLine } from '@release/sources/labels/eu/text-line';
+
+// The 2026 text keeps the spacing of a line that has several columns, but trims a line that lies
+// in one cell. The 2023 text keeps all spacing, so it shows where the same words stood before.
+
+const SPACED_BULLET = /(?<=\S) ([•●▪]) +/g;
+// Few lists are indented as deeply as a second column, and none as deeply as a page's middle.
+const POSSIBLE_CELL_INDENT = ' '.repeat(18);
+const CERTAIN_CELL_INDENT = ' '.repeat(32);
+/** In a table, an exponent can end up on a line of its own. */
+const LOST_EXPONENT = /[x×] ?10 \/[lL]/;
+const OPENING_LENGTH = 24;
+
+const FINITE_VERB = /\b(?:is|are|was|were|has|have|should|must|may|can|will)\b/;
+const CELL_INSTRUCTION =
+  /^(?:Withhold|Resume|Restart|Reduce|Interrupt|Permanently|Discontinue|Continue|Stop|Hold|Consider|Administer|Initiate|Monitor|Grade|If|Upon|Once)\b/;
+const MIN_BODY_LENGTH = 60;
+
+/** The layout of each line of a section that lay in a table, by the line's first characters. */
+export type EarlierLayouts = Map<string, TextLine['layout']>;
+
+function getOpening(line: string): string {
+  return collapseWhitespace(line.trimStart().slice(0, OPENING_LENGTH * 4)).slice(0, OPENING_LENGTH);
+}
+
+function hasColumns(line: string): boolean {
+  const text = line.trim();
+  if (!text.includes('   ')) return false;
+  const content = text.replace(LIST_MARKER, '').replace(CAPTION_NUMBER, '');
+  return content.replace(SPACED_BULLET, ' $1 ').trim().includes('   ');
+}
+
+export function readEarlierLayouts(earlierSection: string): EarlierLayouts {
+  const layouts: EarlierLayouts = new Map();
+  const bodyOpenings: string[] = [];
+  for (const line of decodeSymbolFont(earlierSection).split(/[\n\f]/)) {
+    if (hasColumns(line) || line.startsWith(CERTAIN_CELL_INDENT))
+      layouts.set(getOpening(line), 'columns');
+    else if (line.startsWith(POSSIBLE_CELL_INDENT)) layouts.set(getOpening(line), 'unknown');
+    else bodyOpenings.push(getOpening(line));
+  }
+  for (const opening of bodyOpenings) layouts.delete(opening);
+  return layouts;
+}
+
+function readsAsBodyText(line: string): boolean {
+  return (
+    line.length >= MIN_BODY_LENGTH &&
+    /^[A-Z]/.test(line) &&
+    FINITE_VERB.test(line) &&
+    !CELL_INSTRUCTION.test(line)
+  );
+}
+
+export function inferLayout(
+  line: string,
+  followsBlankLine: boolean,
+  earlierLayouts?: EarlierLayouts,
+): TextLine['layout'] {
+  if (hasColumns(line) || LOST_EXPONENT.test(line)) return 'columns';
+  const earlierLayout = line.length >= OPENING_LENGTH && earlierLayouts?.get(getOpening(line));
+  if (earlierLayout) return earlierLayout;
+  return followsBlankLine && readsAsBodyText(line) ? 'body' : 'unknown';
+}
