@@ -14,7 +14,7 @@ const ROLE = joinAlternatives(
 const ROLE_QUALIFIER = joinAlternatives(
   /receptors?|tyrosine|kinases?|enzyme|protein|family|chemokine|immune checkpoint|T cell/,
   /selective|specific|partial|inverse|positive|allosteric|platelet|splicing|strand transfer/,
-  /dynamics|polymeri[sz]ation|protease|polymerase|(?:sub)?type|alpha|beta|and|\d/,
+  /dynamics|polymeri[sz]ation|protease|polymerase|(?:sub)?type|alpha|beta|delta|and|\d/,
 );
 
 const EFFECT = joinAlternatives(
@@ -36,7 +36,7 @@ const ACTION = joinAlternatives(
   /bind(?:s|ing)?|attach(?:es|ment)|affinit(?:y|ies)|target(?:s|ed|ing)?|against|directed/,
   /anti(?! [a-z]{4})|inhibit(?:s|ed|ing|ion|ors?|ory activity)?|block(?:s|ing|ade|er of)?/,
   /neutrali[sz]\w+|inactivat\w+|(?:ant)?agoni[sz]\w+|modulat\w+|stimulator|potentiator/,
-  /activat(?:es|ing(?! +mutation)|or)|(?:via|through|by|and) (?:the )?activation/,
+  /activat(?:es?|ing(?! +mutation)|or)|(?:via|through|by|and) (?:the )?activation/,
   /stabili[sz]e[rs]?|cleav(?:es|ing)|closes|bridges|degrades|(?:causes|mediated) degradation/,
   /complexes with|interacts with|(?:specific|selective|selectivity) for|recogni[sz]es|acts? on|mRNA for/,
 );
@@ -72,7 +72,7 @@ const CLOSING = joinAlternatives(
   /devoid|little|negligible|minimal|weak(?:ly|er)?|lower|low affinity for|than|compared|unlike/,
   /over|versus|thereby|thus|therefore|hence|consequently|in turn|downstream|subsequent(?:ly)?/,
   /(?:result|lead)(?:s|ing) (?:in|to)|responsible for|(?:essential|required|necessary) for/,
-  /role in|resistan\w+|pathogen(?:ic|esis)|relative to|provides (?:a \w+ )?blockade|exposed to/,
+  /role in|resistan\w+|pathogen(?:ic|esis)|relative to|less poten\w+|exposed to/,
   /(?:in|the) combination|combined with|conjunction|other agents/,
 );
 

@@ -6,17 +6,14 @@ import type { RecordLabel } from '../labels/record-label';
 import { getIndicationSection, EU_DOSING_SECTION } from './label-sections';
 import { splitSentences } from './sentences';
 
-const TEST = /\b(?:test(?:s|ed|ing)?|assay|IVD|validated|screening|genotyp(?:ed|ing)|status)\b/;
+const TEST =
+  /\b(?:test(?:s|ed|ing)?|assay|IVD|validated|detection|screening|genotyp(?:ed|ing)|status)\b/i;
 const INSTRUCTION = /\b(?:should|must|requir\w+|mandatory|necessary|recommended|needs?)\b/;
-const MOLECULAR_SUBJECT = new RegExp(
-  [
-    /\b(?:mutations?|gene(?:tic)?|genomic|genotyped|allele|(?:over)?expression|IVD)\b/,
-    /\b(?:(?<!sero)positivity|tumour status,|tropic)/,
-    /\b(?:ALK|ROS1|HER2|PD.L1|[gs]?BRCA|HRD|[KN]?RAS|EGFR|FGFR|[dp]?MMR|MSI|MRD|AFP|AAV|CYP2|HLA)/,
-  ]
-    .map((pattern) => pattern.source)
-    .join('|'),
-);
+const MOLECULAR_WORD =
+  'mutations?|alterations?|gene(?:tic)?|genomic|genotyped|allele|(?:over)?expression|positivity|IVD';
+const MOLECULAR_NAME =
+  'ALK|ROS1|HER2|PD.L1|[gs]?BRCA\\d?|HRD|[KN]?RAS|[EF]GFR|[dp]?MMR|MSI|MRD|AFP|AAV\\d';
+const MOLECULAR_SUBJECT = new RegExp(`\\b(?:${MOLECULAR_WORD}|${MOLECULAR_NAME})\\b`);
 /** These tests follow a treatment; they do not select patients for it. */
 const MONITORING = /\b(?:monitor\w*|transcript levels|molecular response|counselling)\b/i;
 

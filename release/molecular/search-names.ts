@@ -1,3 +1,5 @@
+import union from 'lodash/union';
+
 import {
   BIOMARKER_NAME_TERMS,
   BIOMARKER_RESULT_TERMS,
@@ -29,18 +31,28 @@ const RELATED_BIOMARKER_NAMES: Record<string, string[]> = {
   dMMR: ['MMR'],
 };
 
-const RECEPTOR_SUFFIX = / receptor$/;
+/** Other ways to type a name: "GLP-1" for its receptor, "interleukin" in full, American spelling. */
+const TYPED_VARIANTS: [RegExp, string][] = [
+  [/ receptor$/, ''],
+  [/^IL\b/, 'interleukin'],
+  [/tumour/, 'tumor'],
+  [/oestrogen/i, 'estrogen'],
+];
 const PROTEIN_CHANGE = /\b[A-Z]\d{2,4}[A-Z]?\b/g;
 
 function listWordings(term: Term): string[] {
-  return [term.label, ...(term.synonyms ?? []), ...(term.abbreviations ?? [])];
+  return TYPED_VARIANTS.reduce(
+    (wordings, [pattern, replacement]) =>
+      union(
+        wordings,
+        wordings.map((wording) => wording.replace(pattern, replacement)),
+      ),
+    [term.label, ...(term.synonyms ?? []), ...(term.abbreviations ?? [])],
+  );
 }
 
-/** Every name that finds a target. People type "GLP-1" for the GLP-1 receptor. */
 export function listTargetSearchNames(targetName: string): string[] {
-  return listTermAndFamilies(targetName)
-    .flatMap(listWordings)
-    .flatMap((wording) => [wording, wording.replace(RECEPTOR_SUFFIX, '')]);
+  return listTermAndFamilies(targetName).flatMap(listWordings);
 }
 
 export function listBiomarkerSearchNames({ name, baseName }: FoundBiomarker): string[] {

@@ -20,6 +20,7 @@ const NOTATION_REWRITES: [RegExp, string][] = [
     /\s*\)((?:\s*(?:\d+|alpha|beta|gamma|delta|receptors?|reductase|transporters?|reuptake)\b)+)/gi,
     ' $1)',
   ],
+  [/\bPPAR +alpha\)? \/ delta/g, 'PPAR alpha and PPAR delta'],
   // An "opioid antagonist" acts on the receptor.
   [
     /\b(opioid|dopamine|aldosterone|angiotensin II|beta 2|GLP 1)(?= (?:partial )?(?:ant)?agonist)/gi,
@@ -27,7 +28,7 @@ const NOTATION_REWRITES: [RegExp, string][] = [
   ],
   [/\bcalcium(?= antagonist)/g, 'calcium channel'],
   // "Serotonin and noradrenaline reuptake" names two transporters.
-  [/\b(serotonin|dopamine)(?= (?:\(5 HT\) )?and nor\w+ (?:\(NA )?reuptake)/g, '$1 reuptake'],
+  [/\b(serotonin|dopamine)(?= (?:\(5 HT\) )?and nor\w+ (?:\(NA +)?reuptake)/g, '$1 reuptake'],
   // "GIP and GLP-1 receptor" names two receptors.
   [/\b(GIP|mu|delta|kappa|D [23])(?=\s*(?:,|and\b|\()[^;]{0,40}\breceptor)/g, '$1 receptor'],
 ];

@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-import type { EuRecord } from '@/models/eu/eu-record';
+import { isAuthorisedIn } from '@/models/counterparts';
 import type { Medicine } from '@/models/medicine';
 import {
   molecularProfileSchema,
@@ -9,7 +9,7 @@ import {
   type MolecularProfile,
 } from '@/models/molecular/molecular-profile';
 import { getMolecularKey } from '@/models/molecular/molecular-search';
-import type { UsRecord } from '@/models/us/us-record';
+import { regionSchema } from '@/models/region';
 import type { Database } from '@/storage/database';
 import { insertRows } from '@/storage/insert-rows';
 import {
@@ -25,9 +25,9 @@ import { findBiomarkers, type FoundBiomarker } from './find-biomarkers';
 import { findTargets } from './find-targets';
 import { findTestingStatements } from './find-testing-statements';
 import { createDiagnosticMatcher } from './match-diagnostics';
+import type { MedicineNames } from './mechanism-sentences';
 import { listBiomarkerSearchNames, listTargetSearchNames } from './search-names';
 
-type RegionalRecord = EuRecord | UsRecord;
 type NameRow = typeof molecularNames.$inferInsert;
 type MatchRow = typeof molecularMatches.$inferInsert;
 
@@ -37,11 +37,10 @@ interface LabelFacts extends Omit<MolecularProfile, 'diagnostics'> {
 
 interface RecordFacts extends LabelFacts {
   medicineId: string;
-  record: RegionalRecord;
+  recordKey: string;
+  isAuthorised: boolean;
   diagnostics: Diagnostic[];
 }
-
-const AUTHORISED_STATUSES: RegionalRecord['status'][] = ['authorised', 'approved', 'announced'];
 
 export async function writeMolecularData(
   database: Database,
@@ -49,36 +48,43 @@ export async function writeMolecularData(
   labels: Map<string, RecordLabel>,
   input: BuildInput,
 ): Promise<void> {
-  const matchDiagnostics = createDiagnosticMatcher(
-    input.snapshots.getRows(companionDiagnosticsSource),
-  );
-  const allFacts = medicines.flatMap(({ id, eu, us }) =>
-    [eu, us]
-      .filter((record) => record !== null)
-      .map((record) => ({
-        medicineId: id,
-        record,
-        ...readLabelFacts(labels.get(record.key), record),
-        diagnostics: record === us ? matchDiagnostics(us) : [],
-      })),
-  );
+  const allFacts = readRecordFacts(medicines, labels, input);
   const profileRows = allFacts.filter(hasAnyFact).map((facts) => ({
-    recordKey: facts.record.key,
+    recordKey: facts.recordKey,
     profile: molecularProfileSchema.parse(facts),
   }));
   await insertRows(database, molecularProfiles, profileRows);
 
-  const searchableFacts = allFacts.filter(({ record }) =>
-    AUTHORISED_STATUSES.includes(record.status),
-  );
+  const searchableFacts = allFacts.filter((facts) => facts.isAuthorised);
   await insertRows(database, molecularNames, buildNameRows(searchableFacts));
   await insertRows(database, molecularMatches, searchableFacts.flatMap(buildMatchRows));
 }
 
-function readLabelFacts(label: RecordLabel | undefined, record: RegionalRecord): LabelFacts {
+function readRecordFacts(
+  medicines: Medicine[],
+  labels: Map<string, RecordLabel>,
+  { snapshots }: BuildInput,
+): RecordFacts[] {
+  const matchDiagnostics = createDiagnosticMatcher(snapshots.getRows(companionDiagnosticsSource));
+  return medicines.flatMap((medicine) =>
+    regionSchema.options.flatMap((region) => {
+      const record = region === 'US' ? medicine.us : medicine.eu;
+      if (!record) return [];
+      return {
+        medicineId: medicine.id,
+        recordKey: record.key,
+        isAuthorised: isAuthorisedIn(medicine, region),
+        ...readLabelFacts(labels.get(record.key), record),
+        diagnostics: record === medicine.us ? matchDiagnostics(medicine.us) : [],
+      };
+    }),
+  );
+}
+
+function readLabelFacts(label: RecordLabel | undefined, medicineNames: MedicineNames): LabelFacts {
   if (!label) return { targets: [], biomarkers: [], testingStatements: [] };
   return {
-    targets: findTargets(label, record),
+    targets: findTargets(label, medicineNames),
     biomarkers: findBiomarkers(label),
     testingStatements: findTestingStatements(label),
   };

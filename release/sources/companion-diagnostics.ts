@@ -3,6 +3,10 @@ import { z } from 'zod';
 import { formatDate, parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
 import { DATA_SOURCES } from '@/models/data-source';
 import { diagnosticSchema } from '@/models/molecular/molecular-profile';
+import {
+  applicationNumberSchema,
+  normaliseApplicationNumber,
+} from '@/models/us/application-number';
 
 import { readHtmlTable } from './html-table';
 import { readRows } from './read-rows';
@@ -28,14 +32,12 @@ const GROUP_REFERENCE = /,? see table below/i;
 
 const NAME_AND_MANUFACTURER = /^(.+?)\s*\(([^()]+)\)$/;
 const APPLICATION_NUMBER = /(NDA|BLA)\s*(\d{5,6})(?!\d)/g;
-const APPLICATION_DIGIT_COUNT = 6;
 const US_DATE = /\d{1,2}\/ ?\d{1,2}\/ ?\d{4}/g;
 
 const companionDiagnosticRowSchema = z.object({
   /** FDA's text for the medicine or combination, with brands and ingredients. */
   drugNames: z.string(),
-  /** Such as `NDA208065`. */
-  applicationNumbers: z.array(z.string()),
+  applicationNumbers: z.array(applicationNumberSchema),
   diagnostic: diagnosticSchema,
 });
 export type CompanionDiagnosticRow = z.infer<typeof companionDiagnosticRowSchema>;
@@ -45,14 +47,20 @@ export const companionDiagnosticsSource: Source<CompanionDiagnosticRow> = {
   rowSchema: companionDiagnosticRowSchema,
   isCumulative: true,
   async fetchSnapshot({ downloadBytes, today }) {
-    const html = new TextDecoder().decode(await downloadBytes(LIST_URL));
-    const table = readHtmlTable(html, MAIN_HEADERS, SOURCE_TITLE);
-    const cellRows = table.rows.map((cells) => cells.map((cell) => cell.text));
-    const hasGroupTable = cellRows.flat().some((cell) => GROUP_REFERENCE.test(cell));
-    const groupRows = hasGroupTable ? readGroupTable(html) : [];
-    return readDiagnosticRows([...cellRows, ...groupRows], table.pageDate ?? today);
+    return readDiagnosticsPage(new TextDecoder().decode(await downloadBytes(LIST_URL)), today);
   },
 };
+
+export function readDiagnosticsPage(
+  html: string,
+  today: CalendarDate,
+): Snapshot<CompanionDiagnosticRow> {
+  const table = readHtmlTable(html, MAIN_HEADERS, SOURCE_TITLE);
+  const cellRows = table.rows.map((cells) => cells.map((cell) => cell.text));
+  const hasGroupTable = cellRows.flat().some((cell) => GROUP_REFERENCE.test(cell));
+  const groupRows = hasGroupTable ? readGroupTable(html) : [];
+  return readDiagnosticRows([...cellRows, ...groupRows], table.pageDate ?? today);
+}
 
 /** Returns rows in the main table's layout. One cell names both the biomarker and the medicines. */
 function readGroupTable(html: string): string[][] {
@@ -100,9 +108,8 @@ function parseRow(cells: string[]): CompanionDiagnosticRow | null {
 }
 
 function parseApplicationNumbers(text: string): string[] {
-  return Array.from(
-    text.matchAll(APPLICATION_NUMBER),
-    ([, type, digits = '']) => `${type}${digits.padStart(APPLICATION_DIGIT_COUNT, '0')}`,
+  return Array.from(text.matchAll(APPLICATION_NUMBER), ([, type, digits]) =>
+    normaliseApplicationNumber(`${type}${digits}`),
   );
 }
 

@@ -3,7 +3,7 @@ import type { TargetTerm } from './target-term';
 /** Hormones and growth factors, with their receptors. */
 export const HORMONE_TARGETS: TargetTerm[] = [
   { label: 'Androgen receptor', synonyms: ['AR'] },
-  { label: 'Oestrogen receptor', synonyms: ['ER', 'ERα', 'ESR1', 'estrogen receptor'] },
+  { label: 'Oestrogen receptor', synonyms: ['ER', 'ERα', 'ESR1'] },
   { label: 'Progesterone receptor' },
   { label: 'Glucocorticoid receptor', synonyms: ['corticosteroid hormone receptor'] },
   { label: 'Mineralocorticoid receptor', synonyms: ['aldosterone receptor'] },
@@ -18,7 +18,7 @@ export const HORMONE_TARGETS: TargetTerm[] = [
   { label: 'Retinoic acid receptor', synonyms: ['RAR'] },
   { label: 'Retinoid X receptor', synonyms: ['RXR'] },
   { label: 'Farnesoid X receptor', synonyms: ['FXR'] },
-  { label: 'PPAR', synonyms: ['peroxisome proliferator-activated receptor', 'PPARα/δ'] },
+  { label: 'PPAR', synonyms: ['peroxisome proliferator-activated receptor'] },
   { label: 'PPARα', family: 'PPAR' },
   {
     label: 'PPARγ',

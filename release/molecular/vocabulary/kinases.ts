@@ -101,7 +101,7 @@ export const KINASE_TARGETS: TargetTerm[] = [
   { label: 'TIE2' },
   { label: 'IGF-1 receptor', synonyms: ['IGF-1R', 'insulin-like growth factor 1 receptor'] },
   { label: 'BCR-ABL', synonyms: ['BCR-ABL1', 'ABL', 'ABL1'] },
-  { label: 'SRC', synonyms: ['SRC family'], abbreviations: ['Src'] },
+  { label: 'SRC family', synonyms: ['SRC'], abbreviations: ['Src', 'Lck', 'LCK', 'Lyn', 'LYN'] },
   { label: 'BTK', synonyms: ['Bruton tyrosine kinase', "Bruton's tyrosine kinase"] },
   { label: 'TEC family', synonyms: ['TEC'] },
   { label: 'SYK', synonyms: ['spleen tyrosine kinase'] },

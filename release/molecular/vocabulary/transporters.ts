@@ -11,7 +11,7 @@ export const TRANSPORTER_TARGETS: TargetTerm[] = [
     family: 'Potassium channel',
     synonyms: ['KATP', 'ATP-dependent potassium channel'],
   },
-  { label: 'HCN channel', synonyms: ['pacemaker If current'] },
+  { label: 'HCN channel', synonyms: ['pacemaker If current', 'pacemaker I f current'] },
   { label: 'ClC-2' },
   { label: 'CFTR', synonyms: ['cystic fibrosis transmembrane conductance regulator'] },
   { label: 'Ryanodine receptor', synonyms: ['RYR1'] },
@@ -41,7 +41,7 @@ export const TRANSPORTER_TARGETS: TargetTerm[] = [
     synonyms: [
       'norepinephrine transporter',
       'noradrenaline reuptake',
-      'NA reuptake',
+      'noradrenaline (NA) reuptake',
       'norepinephrine reuptake',
       'reuptake of norepinephrine',
     ],

@@ -35,5 +35,5 @@ export function spellGreekLetters(text: string): string {
 
 /** The form in which names are compared: "TNF-α", "TNF alpha" and "tnfalpha" share one key. */
 export function getMolecularKey(name: string): string {
-  return foldText(spellGreekLetters(name)).replace(/ /g, '').replace('interleukin', 'il');
+  return foldText(spellGreekLetters(name)).replace(/ /g, '');
 }
