@@ -5,15 +5,16 @@ import orderBy from 'lodash/orderBy';
 import { getBrandKey } from '@/models/brand';
 import { getFormerNames } from '@/models/eu/product-names';
 import { indexByKeys } from '@/models/key-index';
-import { listCounterpartKeys } from '@/models/substances/counterpart-keys';
+import { listSubstanceFamilies } from '@/models/substances/substance-families';
 import { getSubstanceKey } from '@/models/substances/substance-key';
-import { areIngredientsRelated, isUnbranded } from '@/models/us/product-name';
+import { isUnbranded } from '@/models/us/product-name';
 
-import { findAddedUsBrand, isExcludedPair } from './pair-exceptions';
+import { findAddedUsBrand, isAddedPair, isExcludedPair } from './pair-exceptions';
 import { getEuStatusRank, type RecordPair, type RegionalRecords } from './record-pair';
 
 /** Marks a description, such as "concentrate of proteolytic enzymes", which no name can be compared with. */
-const DESCRIPTION_WORD = /\b(?:autologous|cells|concentrate|extract|human|vaccine)\b/i;
+const DESCRIPTION_WORD = /\b(?:autologous|cells|concentrate|extract|vaccine)\b/i;
+const WORD_PREFIX = /\b[a-z]{5}/g;
 
 /** Pairs records of one brand, unless the brand names unrelated substances in the two regions. */
 export function pairByBrand(records: RegionalRecords): RecordPair[] {
@@ -26,7 +27,7 @@ export function pairByBrand(records: RegionalRecords): RecordPair[] {
         .flatMap((name) => usRecordsByBrand.get(getCompactBrand(name)) ?? [])
         .map((us) => ({ us, eu })),
     )
-    .filter((pair) => couldBeSameSubstance(pair) && !isExcludedPair(pair));
+    .filter((pair) => isAddedPair(pair) || (couldBeSameSubstance(pair) && !isExcludedPair(pair)));
 
   const pairs: RecordPair[] = [];
   const pairedKeys = new Set<string>();
@@ -39,12 +40,26 @@ export function pairByBrand(records: RegionalRecords): RecordPair[] {
 }
 
 function couldBeSameSubstance({ us, eu }: RecordPair): boolean {
+  if (!isComparable(us.ingredient) || !isComparable(eu.ingredient)) return true;
+  const usKey = getSubstanceKey(us.ingredient);
+  const euKey = getSubstanceKey(eu.ingredient);
   return (
-    [us.ingredient, eu.ingredient].some(
-      (ingredient) => ingredient === '' || DESCRIPTION_WORD.test(ingredient),
-    ) ||
-    areIngredientsRelated(us.ingredient, eu.ingredient) ||
-    intersection(listCounterpartKeys(us), listCounterpartKeys(eu)).length > 0
+    containsWordPrefix(usKey, euKey) ||
+    containsWordPrefix(euKey, usKey) ||
+    intersection(listSubstanceFamilies(us.ingredient), listSubstanceFamilies(eu.ingredient))
+      .length > 0
+  );
+}
+
+function isComparable(ingredient: string): boolean {
+  return ingredient !== '' && !DESCRIPTION_WORD.test(ingredient);
+}
+
+/** Compares beginnings, since unrelated substances share endings such as -tinib. */
+function containsWordPrefix(substanceKey: string, otherKey: string): boolean {
+  return (
+    otherKey.match(WORD_PREFIX)?.some((prefix) => substanceKey.includes(prefix)) ??
+    substanceKey === otherKey
   );
 }
 

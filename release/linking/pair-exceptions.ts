@@ -15,7 +15,7 @@ const EXCLUDED_PAIRS: PairException[] = [
 const DESCRIBED_SUBSTANCE = 'A regulator describes the substance instead of naming it';
 const RIVAL_PRODUCT = "The originator's product in both regions, beside rivals of its substance";
 
-/** One product under two brands that the rules leave unpaired. */
+/** Records of one product that the rules leave unpaired. */
 const ADDED_PAIRS: PairException[] = [
   ['Adynovi', 'Adynovate', DESCRIBED_SUBSTANCE],
   ['Altuvoct', 'Altuviiio', DESCRIBED_SUBSTANCE],
@@ -24,8 +24,10 @@ const ADDED_PAIRS: PairException[] = [
   ['Enrylaze', 'Rylaze', DESCRIBED_SUBSTANCE],
   ['Imvanex', 'Jynneos', DESCRIBED_SUBSTANCE],
   ['Ondexxya', 'Andexxa', DESCRIBED_SUBSTANCE],
+  ['Optison', 'Optison', "EMA names the microspheres' gas, and FDA their shell"],
   ['Prevenar 13', 'Prevnar 13', DESCRIBED_SUBSTANCE],
   ['Prevenar 20', 'Prevnar 20', DESCRIBED_SUBSTANCE],
+  ['Surfaxin', 'Surfaxin', DESCRIBED_SUBSTANCE],
   ['Veyvondi', 'Vonvendi', DESCRIBED_SUBSTANCE],
   ['Brilique', 'Brilinta', RIVAL_PRODUCT],
   ['Champix', 'Chantix', RIVAL_PRODUCT],
@@ -48,6 +50,10 @@ function indexUsBrands(exceptions: PairException[]): Map<string, string> {
 
 export function isExcludedPair({ eu, us }: RecordPair): boolean {
   return excludedUsBrands.get(getBrandKey(eu.name)) === getBrandKey(us.name);
+}
+
+export function isAddedPair({ eu, us }: RecordPair): boolean {
+  return findAddedUsBrand(eu.name) === getBrandKey(us.name);
 }
 
 export function findAddedUsBrand(euName: string): string | undefined {

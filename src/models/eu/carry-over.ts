@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../calendar-date';
-import { addEvents } from './eu-events';
+import { countDaysBetween, type CalendarDate } from '../calendar-date';
+import { addEvents, isOpinionEvent, removeEvents } from './eu-events';
 import type { EuEvent, EuRecord } from './eu-record';
 import { isOpinionStatus } from './eu-status';
 import { markFirstSeen } from './register-check';
@@ -11,7 +11,10 @@ export interface TableDates {
   currentDate: CalendarDate;
 }
 
-const OPINION_KINDS: EuEvent['kind'][] = ['positiveOpinion', 'negativeOpinion', 'opinion'];
+const DECISION_KINDS: EuEvent['kind'][] = ['authorised', 'refused'];
+
+// EMA's committee meets once a month.
+const MIN_DAYS_BETWEEN_OPINIONS = 14;
 
 /** EMA's table holds only the present, so history comes from the previous release's record. */
 export function carryOverHistory(
@@ -19,44 +22,41 @@ export function carryOverHistory(
   previous: EuRecord,
   tableDates: TableDates,
 ): EuRecord {
-  const recordWithDates = carryOverRegisterAuthorisation(
-    carryOverOpinions(record, previous),
-    previous,
-  );
-  return carryOverTypeChanges(recordWithDates, previous, tableDates);
+  const withOpinions = carryOverEarlierOpinions(carryOverOutcome(record, previous), previous);
+  const withAuthorisation = carryOverRegisterAuthorisation(withOpinions, previous);
+  return carryOverTypeChanges(withAuthorisation, previous, tableDates);
 }
 
-/** A new opinion overwrites the date of the earlier one, and a decision clears the outcome. */
-function carryOverOpinions(record: EuRecord, previous: EuRecord): EuRecord {
+/** The table clears an opinion's outcome once the Commission has decided. */
+function carryOverOutcome(record: EuRecord, previous: EuRecord): EuRecord {
+  const knownOpinion = previous.events.find(
+    (event) =>
+      isOpinionEvent(event) && event.kind !== 'opinion' && event.date === record.opinionDate,
+  );
+  if (!knownOpinion || isOpinionStatus(record.status)) return record;
+  return addEvents(removeEvents(record, isOpinionEvent), [relinkEvent(knownOpinion, record)]);
+}
+
+/** A new opinion overwrites the date of the earlier one, and so does a correction. */
+function carryOverEarlierOpinions(record: EuRecord, previous: EuRecord): EuRecord {
   const { opinionDate } = record;
-  if (opinionDate === null) return record;
-  const opinions = previous.events.filter((event) => OPINION_KINDS.includes(event.kind));
-  const earlierOpinions = opinions.filter(
-    (opinion) =>
-      opinion.date !== null && opinion.date < opinionDate && !isCorrected(opinion, previous),
-  );
-  const sameDayOpinion = opinions.find((opinion) => opinion.date === opinionDate);
-  const keepsKnownOutcome =
-    sameDayOpinion && sameDayOpinion.kind !== 'opinion' && !isOpinionStatus(record.status);
-  const events = record.events.map((event) =>
-    keepsKnownOutcome && OPINION_KINDS.includes(event.kind)
-      ? relinkEvent(sameDayOpinion, record)
-      : event,
-  );
+  const earlierOpinions = previous.events.filter(isOpinionEvent).filter(({ date }) => {
+    if (date === null || opinionDate === null || date >= opinionDate) return false;
+    const isCorrection =
+      countDaysBetween(date, opinionDate) < MIN_DAYS_BETWEEN_OPINIONS ||
+      (date === previous.opinionDate && isDecidedInTable(previous));
+    return !isCorrection;
+  });
   return addEvents(
-    { ...record, events },
+    record,
     earlierOpinions.map((opinion) => relinkEvent(opinion, record)),
   );
 }
 
-/** No new opinion follows a decision in EMA's table, so a later date there is a correction. */
-function isCorrected(opinion: EuEvent, previous: EuRecord): boolean {
-  const wasDecidedInTable = previous.events.some(
-    (event) =>
-      event.sourceId === 'ema-medicines' &&
-      (event.kind === 'authorised' || event.kind === 'refused'),
+function isDecidedInTable(record: EuRecord): boolean {
+  return record.events.some(
+    ({ sourceId, kind }) => sourceId === 'ema-medicines' && DECISION_KINDS.includes(kind),
   );
-  return wasDecidedInTable && opinion.date === previous.opinionDate;
 }
 
 /** EMA changes the addresses of its pages. */

@@ -32,7 +32,7 @@ const euEventSchema = z.discriminatedUnion('kind', [
     kind: z.literal('typeChange'),
     fromType: authorisationTypeSchema,
     toType: authorisationTypeSchema,
-    /** Set when the exact day is unknown: the change lies between this day and `date`. */
+    /** Set when the exact day is unknown: EMA's table changed between this day and `date`. */
     earliestDate: calendarDateSchema.nullable(),
   }),
 ]);

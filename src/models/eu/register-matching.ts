@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 import moment from 'moment';
 
 import { indexByKeys } from '../key-index';
@@ -26,7 +27,7 @@ export function matchRegisterEntries(
   const productsByFormerName = indexByName(products, getFormerNames);
   const matches = new Map<string, RegisterEntry>();
   const formerNameMatches = new Map<string, RegisterEntry>();
-  for (const entry of entries) {
+  for (const entry of sortBy(entries, 'euNumber')) {
     const nameKey = getNameKey(entry.name);
     const namesakes = productsByName.get(nameKey);
     const owner = findOwner(entry, namesakes ?? productsByFormerName.get(nameKey) ?? []);

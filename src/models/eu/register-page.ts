@@ -24,7 +24,8 @@ export type RegisterPage = z.infer<typeof registerPageSchema>;
 const PAGE_EVENT_FIELDS = { detail: null, sourceId: 'union-register-pages' } as const;
 
 export function applyRegisterPage(record: EuRecord, page: RegisterPage): EuRecord {
-  if (!wasEverAuthorised(record.status)) return record;
+  const isNamesakePage = page.recordKey !== null && page.recordKey !== record.key;
+  if (isNamesakePage || !wasEverAuthorised(record.status)) return record;
   const pageUrl = getRegisterPageUrl(page.serialNumber);
   const isUndated = record.status === 'authorised' && record.authorisationDate === null;
   const datedRecord =

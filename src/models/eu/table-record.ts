@@ -3,6 +3,7 @@ import pick from 'lodash/pick';
 import { addDays, type CalendarDate } from '../calendar-date';
 import { EC_DECISION_DAYS } from './decision-window';
 import { getEuRecordKey, type EmaMedicine } from './ema-medicine';
+import { addEvents } from './eu-events';
 import type { AuthorisationType, EuEvent, EuRecord, EuStatus } from './eu-record';
 import { isOpinionStatus, wasEverAuthorised } from './eu-status';
 
@@ -27,7 +28,7 @@ export function buildTableRecord(row: EmaMedicine): EuRecord {
   const { opinionDate } = medicine;
   const status = medicine.status === 'opinion' ? getOpinionStatus(medicine) : medicine.status;
   const hasEstimate = status === 'positiveOpinion' && opinionDate !== null;
-  return {
+  const record: EuRecord = {
     ...pick(medicine, COPIED_FIELDS),
     key: getEuRecordKey(medicine.productNumber),
     status,
@@ -38,8 +39,9 @@ export function buildTableRecord(row: EmaMedicine): EuRecord {
     isConfirmedInRegister: null,
     isDrugDevice: null,
     sourceUrl: medicine.url,
-    events: listEvents(medicine, status),
+    events: [],
   };
+  return addEvents(record, listEvents(medicine, status));
 }
 
 /** Some date cells hold the date of a later procedure, or of a namesake. */

@@ -135,3 +135,8 @@ describe('opinions', () => {
     ]);
   });
 });
+
+test('an opinion date that moves by a day makes no second opinion', () => {
+  const corrected = { medicines: [buildEmaOpinion({ opinionDate: '2026-06-26' })] };
+  expect(buildReleases({ medicines: [buildEmaOpinion()] }, corrected).events).toHaveLength(1);
+});

@@ -68,10 +68,15 @@ test('decodes entities in the indication', async () => {
   expect(row.indication).toBe('Children <12 years');
 });
 
-test('uses the active substance when the common name is empty', async () => {
-  const row = await readRow({ 'International non-proprietary name (INN) / common name': null });
-  expect(row.ingredient).toBe('velmoranib mesilate');
-});
+test.each([null, 'velmora'])(
+  'uses the active substance when the common name is %s',
+  async (commonName) => {
+    const row = await readRow({
+      'International non-proprietary name (INN) / common name': commonName,
+    });
+    expect(row.ingredient).toBe('velmoranib mesilate');
+  },
+);
 
 test('keeps only well-formed ATC codes', async () => {
   const row = await readRow({ 'ATC code (human)': 'N04;N04BX99;Not yet assigned;L01XE3' });

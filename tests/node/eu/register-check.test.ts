@@ -141,6 +141,13 @@ describe('a product page', () => {
     });
   });
 
+  test('is ignored when its procedures have another EMA number', () => {
+    const [record] = checkMedicines([buildEmaOpinion()], {}, [
+      buildRegisterPage({ recordKey: 'eu-008001' }),
+    ]);
+    expect(record.authorisationDate).toBeNull();
+  });
+
   test('still applies to a product that has left the active list', () => {
     const [record] = checkMedicines(
       [buildEmaMedicine({ status: 'withdrawn' })],

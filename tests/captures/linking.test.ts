@@ -1,0 +1,80 @@
+import { getBrandKey } from '@/models/brand';
+import { findCounterparts } from '@/storage/release/counterpart-repository';
+import { insertMedicines } from '@/storage/release/medicine-repository';
+import { loadEuCaptures } from '@dev/captures/eu-captures';
+import { loadUsCaptures } from '@dev/captures/us-captures';
+import { writeCounterparts } from '@release/linking/write-counterparts';
+import { SnapshotSet } from '@release/sources/snapshot-set';
+import { buildUsRecords } from '@release/us/build-us-records';
+
+import { buildEuRelease } from '../support/eu-builders';
+import { createReleaseDatabase } from '../support/release-database';
+import { CAPTURES_DIRECTORY } from './support';
+
+const input = { snapshots: new SnapshotSet(), previousRelease: null, today: '2026-11-01' };
+let usRecords;
+let release;
+let database;
+
+beforeAll(async () => {
+  await loadEuCaptures(input.snapshots, { capturesDirectory: CAPTURES_DIRECTORY });
+  await loadUsCaptures(input.snapshots, { capturesDirectory: CAPTURES_DIRECTORY });
+  usRecords = buildUsRecords(input);
+  release = buildEuRelease(input, usRecords);
+  database = await createReleaseDatabase();
+  await insertMedicines(database, release.medicines);
+  await writeCounterparts(database, release.medicines, input);
+});
+
+function findEuMedicine(name, status = 'authorised') {
+  return release.medicines.find(({ eu }) => eu?.name === name && eu.status === status);
+}
+
+test.each([
+  ['Lumykras', 'lumakras'],
+  ['Jakavi', 'jakafi'],
+  ['Kadcyla', 'kadcyla'],
+  ['Herceptin', 'herceptin'],
+  ['Blenrep', 'blenrep'],
+  ['Advate', 'advate'],
+  ['Fampyra', 'ampyra'],
+  ['MabThera', 'rituxan'],
+])('%s pairs with %s', (euName, expectedUsBrand) => {
+  expect(getBrandKey(findEuMedicine(euName).us.name)).toBe(expectedUsBrand);
+});
+
+test.each([
+  ['Blenrep', 'expired'],
+  ['Arepanrix', 'withdrawn'],
+  ['Aerinaze', 'authorised'],
+  ['Imatinib Accord', 'authorised'],
+])('%s (%s) has no pair', (name, status) => {
+  expect(findEuMedicine(name, status).us).toBeNull();
+});
+
+test('a second release from the same captures is unchanged', () => {
+  expect(buildEuRelease({ ...input, previousRelease: release }, usRecords)).toEqual(release);
+});
+
+test('nothing in the US has the ingredient of Valdoxan', async () => {
+  expect(await findCounterparts(database, findEuMedicine('Valdoxan').id)).toEqual({
+    medicines: [],
+    hasUsGenerics: false,
+  });
+});
+
+test('US generics of glyburide count for glibenclamide', async () => {
+  expect((await findCounterparts(database, findEuMedicine('Amglidia').id)).hasUsGenerics).toBe(
+    true,
+  );
+});
+
+test.each([
+  ['Imatinib Accord', 'gleevec'],
+  ['Refixia', 'rebinyn'],
+  ['HBVaxPro', 'engerix b'],
+  ['Agilus', 'ryanodex'],
+])('the counterparts of %s include %s', async (euName, expectedUsBrand) => {
+  const { medicines } = await findCounterparts(database, findEuMedicine(euName).id);
+  expect(medicines.map(({ us }) => getBrandKey(us.name))).toContain(expectedUsBrand);
+});
