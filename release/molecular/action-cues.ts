@@ -38,7 +38,8 @@ const ACTION = joinAlternatives(
   /neutrali[sz]\w+|inactivat\w+|(?:ant)?agoni[sz]\w+|modulat\w+|stimulator|potentiator/,
   /activat(?:es?|ing(?! +mutation)|or)|(?:via|through|by|and) (?:the )?activation/,
   /stabili[sz]e[rs]?|cleav(?:es|ing)|closes|bridges|degrades|(?:causes|mediated) degradation/,
-  /complexes with|interacts with|(?:specific|selective|selectivity) for|recogni[sz]es|acts? on|mRNA for/,
+  /complexes with|interacts with|(?:specific|selective|selectivity) for/,
+  /recogni[sz]es|acts? on|mRNA for/,
 );
 
 /** Where the sentence has not said what the medicine binds, the blocked contact names the target. */
@@ -50,37 +51,55 @@ const BLOCKED_CONTACT = [
   .map((part) => part.source)
   .join('');
 
-/** Introduces a binding partner, an effect or a comparison. */
-const ASIDE = joinAlternatives(
-  /(?:block|inhibit|prevent|reduc|increas)\w* (?:(?!by|and|that|which|through|via)\S+ ){0,5}?binding(?! site)/,
-  /from binding|interactions?|with(?<=interaction of +with)|ligation/,
-  /(?:hetero)?dimeri[sz]ation of|cleavage|conversion/,
+/** Introduces the target's ligand, substrate or relative. */
+const PARTNER = joinAlternatives(
+  /(?:block|inhibit|prevent)\w* (?:(?!by|and|that|which|through|via)\S+ ){0,5}?binding(?! site)/,
+  /(?:reduc|increas)\w* (?:(?!by|and|that|which|through|via)\S+ ){0,5}?binding(?! site)/,
+  /from binding|interactions?|with(?<=interaction of +with)|ligation|activation of(?= +by)/,
+  /(?:hetero)?dimeri[sz]ation of|cleavage|conversion|member of|(?:which|that) belongs/,
+  /(?:ligand|target)s? for|its (?:\w+ )?(?:ligand|receptor)s?/,
+);
+
+/** Introduces what the medicine is made from, resembles or counteracts. */
+const COMPOSITION = joinAlternatives(
+  /portions? (?:of|from)|(?<!agonist )analog(?:ue)?s? of|reversal/,
+);
+
+/** Introduces something that changes, or the cells and patients in which it does. */
+const OBSERVATION = joinAlternatives(
   /(?:prevent|reduc|decreas|increas|induc|suppress|interfer)(?:e?s?|ed|ing)|regulation of/,
   /(?:auto)?phosphorylation|production|release|secretion|levels?|expression|effects of/,
-  /signall?ing(?! from)|activation of(?= +by)|upregulation|deposition|degradation|adhesion|growth of/,
+  /signall?ing(?! from)|upregulation|deposition|degradation|adhesion|growth of/,
   /proliferation|viability|lines|models?|expressing|harbou?ring|tumou?rs with|patients/,
-  /(?:mediated|activated|stimulated|caused) by(?! \w*(?:ing|ion))|member of|(?:which|that) belongs|portions? (?:of|from)/,
-  /(?:ligand|target)s? for|its (?:\w+ )?(?:ligand|receptor)s?|(?<!agonist )analog(?:ue)?s? of|reversal/,
+  /(?:mediated|activated|stimulated|caused) by(?! \w*(?:ing|ion))/,
 );
 
 /** "…, a member of a class, is a DPP-4 inhibitor": the aside has ended. */
 const DEFINITION = /\b(?:is|are|as) an?\b|, (?:and )?an?\b|:/;
 
-/** Nothing after these words is a target: it is denied, compared, or follows from the action. */
-const CLOSING = joinAlternatives(
-  /not(?! (?:\w+ ){0,2}(?:understood|known|established|elucidated))|no|neither|without|lacks?/,
-  /devoid|little|negligible|minimal|weak(?:ly|er)?|lower|low affinity for|than|compared|unlike/,
-  /over|versus|thereby|thus|therefore|hence|consequently|in turn|downstream|subsequent(?:ly)?/,
-  /(?:result|lead)(?:s|ing) (?:in|to)|responsible for|(?:essential|required|necessary) for/,
-  /role in|resistan\w+|pathogen(?:ic|esis)|relative to|less poten\w+|exposed to/,
-  /(?:in|the) combination|combined with|conjunction|other agents/,
+const NEGATION = joinAlternatives(
+  /not(?! (?:\w+ ){0,2}(?:understood|known|established|elucidated))|no|neither|nor|without/,
+  /cannot|unable|fail(?:s|ed) to|inactive (?:against|at)|spar(?:es|ing)|except|lacks?|devoid/,
+  /little|negligible|minimal|weak(?:ly|er)?|low affinity for/,
 );
 
+const COMPARISON = joinAlternatives(
+  /lower|less poten\w+|than|compared|unlike|over|versus|relative to/,
+  /(?:in|the) combination|combined with|conjunction|other agents|exposed to|resistan\w+/,
+);
+
+const CONSEQUENCE = joinAlternatives(
+  /thereby|thus|therefore|hence|consequently|in turn|downstream|indirectly|subsequent(?:ly)?/,
+  /(?:result|lead)(?:s|ing) (?:in|to)|responsible for|(?:essential|required|necessary) for/,
+  /role in|pathogen(?:ic|esis)/,
+);
+
+/** A closing cue holds to the end of the sentence, an aside until the next action or definition. */
 export const CUE = new RegExp(
   [
-    `(?<closing>${CLOSING})`,
+    `(?<closing>${NEGATION}|${COMPARISON}|${CONSEQUENCE})`,
     BLOCKED_CONTACT,
-    `(?<aside>${ASIDE})`,
+    `(?<aside>${PARTNER}|${COMPOSITION}|${OBSERVATION})`,
     `(?<definition>${DEFINITION.source})`,
     ACTION,
   ].join('|'),
@@ -90,10 +109,11 @@ export const CUE = new RegExp(
 /** Marks a whole sentence as being about other medicines, a trial or a negative finding. */
 export const OTHER_SUBJECT = new RegExp(
   joinAlternatives(
-    /^Combinations? of|co ?administ\w+|SmPC|placebo|baseline|volunteers|clinical (?:trial|stud)\w*/,
+    /^Combinations? of|co ?administ\w+|SmPC|placebo|baseline|volunteers/,
+    /clinical (?:trial|stud)\w*/,
     /(?:was|were|is|are) not (?:\w+ )?(?:detected|observed|inhibited|affected|seen)/,
-    /at (?:the |\w+molar )?(?:doses|concentrations?) (?:above|of \d|\d+ to)|at higher concentrations/,
-    /cytokine synthesis|less sensitive/,
+    /at (?:the |\w+molar )?(?:doses|concentrations?) (?:above|of \d|\d+ to)/,
+    /at higher concentrations|cytokine synthesis|less sensitive/,
   ),
   'i',
 );

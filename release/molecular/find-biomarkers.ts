@@ -2,8 +2,12 @@ import uniqBy from 'lodash/uniqBy';
 
 import { findBiomarkerMentions } from '@/models/glance/biomarker-mentions';
 import type { Span } from '@/models/glance/passage';
-import { compilePattern, matchBefore, matchFrom } from '@/models/glance/patterns';
-import { readPassages } from '@/models/glance/read-passages';
+import { matchBefore, matchFrom } from '@/models/glance/patterns';
+import { findRuledOut } from '@/models/glance/ruled-out';
+import { findIrrelevantSpans } from '@/models/glance/scopes/context';
+import { mergeSpans, overlapsAny } from '@/models/glance/spans';
+import { buildOutline } from '@/models/glance/structure/outline';
+import { statesUse } from '@/models/glance/structure/roles';
 import type { Biomarker } from '@/models/molecular/molecular-profile';
 import { collapseWhitespace } from '@/models/text-folding';
 
@@ -15,9 +19,8 @@ export interface FoundBiomarker extends Biomarker {
   baseName: string;
 }
 
-/** These words rule nothing out, but say that the result is not required either. */
-const OPTIONAL_RESULT_PREFIX = compilePattern('\\b(?:with or without|and, if) $');
-const OPTIONAL_RESULT_SUFFIX = /[^.]{0,200}\bindicated only after\b/y;
+/** "In patients with X, it is indicated only after…" restricts those patients and requires no X. */
+const SUBGROUP_RESTRICTION = /[^.]{0,200}\bindicated only after\b/y;
 
 /** Words before and after a mention without which its quotation would be broken or narrower. */
 const WORDING_PREFIX = /\banti-$/i;
@@ -36,24 +39,23 @@ export function findBiomarkers(label: RecordLabel): FoundBiomarker[] {
 function findInText(text: string, sourceSection: string): FoundBiomarker[] {
   const mentions = findBiomarkerMentions(text);
   if (mentions.length === 0) return [];
-  // A mention has a badge only inside a statement of use and outside every exclusion.
-  const badges = readPassages(text).flatMap((passage) => passage.badges);
+  // Headings and remarks ("patients with X should first…") state no requirement.
+  const nodes = buildOutline(text);
+  const useNodes = nodes.filter(statesUse);
+  const blockedSpans = mergeSpans([
+    ...findRuledOut(text, nodes).spans,
+    ...findIrrelevantSpans(useNodes),
+  ]);
 
   return mentions.flatMap((mention) => {
-    const { sign, label: name, name: baseName, start } = mention;
-    const hasBadge = badges.some(
-      (badge) => badge.category === 'biomarker' && badge.start === start,
-    );
-    if (sign === null || !hasBadge || isOptionalResult(text, mention)) return [];
+    const { sign, label: name, name: baseName } = mention;
+    const isRequired =
+      overlapsAny(mention, useNodes) &&
+      !overlapsAny(mention, blockedSpans) &&
+      !matchFrom(SUBGROUP_RESTRICTION, text, mention.end);
+    if (sign === null || !isRequired) return [];
     return { name, baseName, wording: quoteWording(text, mention), sign, sourceSection };
   });
-}
-
-function isOptionalResult(text: string, { start, end }: Span): boolean {
-  return Boolean(
-    matchBefore(OPTIONAL_RESULT_PREFIX, text, start) ??
-    matchFrom(OPTIONAL_RESULT_SUFFIX, text, end),
-  );
 }
 
 function quoteWording(text: string, { start, end }: Span): string {

@@ -22,11 +22,23 @@ const ACTING_SUBJECT = /^(?!This\b)(\w+) (?:inhibits|binds|is an?)\b/;
 
 const MINIMUM_NAME_LENGTH = 5;
 /** Words of ingredient names that labels also use of the body's own substances. */
-const COMMON_NAME_WORDS = new Set(
-  'human factor coagulation recombinant protein inhibitor sodium calcium potassium chloride phosphate hormone virus antigen cells'.split(
-    ' ',
-  ),
-);
+const COMMON_NAME_WORDS = new Set([
+  'human',
+  'factor',
+  'coagulation',
+  'recombinant',
+  'protein',
+  'inhibitor',
+  'sodium',
+  'calcium',
+  'potassium',
+  'chloride',
+  'phosphate',
+  'hormone',
+  'virus',
+  'antigen',
+  'cells',
+]);
 
 /** The sentences about the medicine. The others describe the disease or the body. */
 export function listMechanismSentences(

@@ -54,3 +54,10 @@ it.each([
 ])('quotes the whole of "%s"', (wording) => {
   expect(findInIndication(`lung cancer that is ${wording}.`)).toMatchObject([{ wording }]);
 });
+
+it('keeps a biomarker of a passage that holds several indications', () => {
+  const biomarkers = findInIndication(
+    'the treatment of ALK-positive lung cancer and the prevention of gout.',
+  );
+  expect(biomarkers).toMatchObject([{ name: 'ALK-positive' }]);
+});

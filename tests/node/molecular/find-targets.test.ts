@@ -59,6 +59,8 @@ describe('a name that is no target', () => {
   it.each([
     ['denied', 'Veltranib inhibits BTK but does not inhibit EGFR.'],
     ['denied afterwards', 'Veltranib inhibits BTK. Binding of veltranib to EGFR was not detected.'],
+    ['spared', 'Veltranib inhibits BTK while sparing EGFR.'],
+    ['indirect', 'Veltranib inhibits BTK and indirectly inhibits AKT.'],
     ['compared', 'Veltranib is selective for BTK over EGFR.'],
     ['downstream', 'Veltranib inhibits BTK, thereby inhibiting AKT.'],
     ['an effect', 'Veltranib inhibits BTK and inhibits the release of TNF.'],
