@@ -1,11 +1,10 @@
 import { DATA_SOURCES } from '@/models/data-source';
 import { describeError } from '@/models/error-description';
+import { hasLostTooManyRows } from '@/models/row-loss';
 
 import type { SnapshotSet } from './sources/snapshot-set';
 import { loadSnapshots, saveSource } from './sources/snapshot-store';
 import type { FetchContext, Snapshot, Source } from './sources/source';
-
-const MAX_ROW_LOSS_RATIO = 0.1;
 
 /** Updates `directory` source by source. A source that fails keeps its last good copy. */
 export async function fetchSources(
@@ -40,7 +39,7 @@ function checkRowLoss(lastGoodCopy: Snapshot<unknown> | null, snapshot: Snapshot
   const rowCount = snapshot.rows.length;
   if (rowCount === 0)
     throw new Error(`None of the ${snapshot.readCount} downloaded rows is usable`);
-  if (previousRowCount - rowCount >= previousRowCount * MAX_ROW_LOSS_RATIO) {
+  if (hasLostTooManyRows(previousRowCount, rowCount)) {
     throw new Error(
       `The download has ${rowCount} rows, at least a tenth fewer than the last good copy's ${previousRowCount}`,
     );

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema, countDaysBetween, type CalendarDate } from './calendar-date';
+import type { Region } from './region';
 
 export const sourceIdSchema = z.enum([
   'ema-medicines',
@@ -19,6 +20,8 @@ export const sourceIdSchema = z.enum([
   'us-labels',
 ]);
 export type SourceId = z.infer<typeof sourceIdSchema>;
+
+export const MAIN_SOURCE_IDS: Record<Region, SourceId> = { US: 'drugs-fda', EU: 'ema-medicines' };
 
 interface DataSource {
   title: string;

@@ -1,4 +1,5 @@
 import type { EuRecord } from './eu/eu-record';
+import type { Region } from './region';
 import type { UsRecord } from './us/us-record';
 
 /** At most one record of each region, and at least one in all, under an id that never changes. */
@@ -13,7 +14,16 @@ export interface LinkedMedicine extends Medicine {
   aliases: string[];
 }
 
-/** The record that names the medicine: EMA's, which keeps the brand's own letter case. */
+/** A regional record as a list shows it. */
+export type ListedRecord =
+  | { region: 'US'; medicineId: string; record: UsRecord }
+  | { region: 'EU'; medicineId: string; record: EuRecord };
+
+export function getRegionalRecord(medicine: Medicine, region: Region): EuRecord | UsRecord | null {
+  return region === 'US' ? medicine.us : medicine.eu;
+}
+
+/** The record that names the medicine: the EU's, unless only the US has authorised it. */
 export function getPrimaryRecord(medicine: Medicine): EuRecord | UsRecord {
   const isApprovedInUsOnly =
     medicine.us?.status === 'approved' && medicine.eu?.status !== 'authorised';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { sourceReportSchema } from './data-source';
+import { sourceReportSchema, type SourceId, type SourceReport } from './data-source';
 
 /** Increment when a released app can no longer read the release's tables. */
 export const RELEASE_FORMAT_VERSION = 1;
@@ -35,3 +35,21 @@ export const releaseMetadataSchema = manifestSchema
     decisionWindow: decisionWindowSchema.nullable(),
   });
 export type ReleaseMetadata = z.infer<typeof releaseMetadataSchema>;
+
+export interface InstalledRelease extends ReleaseMetadata {
+  sha256: string;
+}
+
+export function getSourceReport(metadata: ReleaseMetadata, sourceId: SourceId): SourceReport {
+  const report = metadata.sources.find((source) => source.id === sourceId);
+  return (
+    report ?? {
+      id: sourceId,
+      dataDate: null,
+      readCount: 0,
+      keptCount: 0,
+      rejectedCount: 0,
+      fetchError: null,
+    }
+  );
+}

@@ -14,7 +14,9 @@ export function buildSearchText(records: (EuRecord | UsRecord | null)[]): string
       record.name,
       record.ingredient,
       record.company,
-      ...('productNumber' in record ? [record.productNumber] : record.applicationNumbers),
+      ...('productNumber' in record
+        ? [record.productNumber]
+        : [...record.applicationNumbers, ...record.otherNames]),
     ]);
   return splitSearchWords(fields.join(' ')).join(' ');
 }
@@ -22,4 +24,12 @@ export function buildSearchText(records: (EuRecord | UsRecord | null)[]): string
 /** A row matches a search when its search text contains every one of these words. */
 export function splitSearchWords(text: string): string[] {
   return uniq(foldText(text).split(' ').filter(Boolean));
+}
+
+/** For short lists held in memory; `buildSearchCondition` is the SQL form. */
+export function matchesSearch(text: string, search: string): boolean {
+  if (search.trim() === '') return true;
+  const words = splitSearchWords(search);
+  const foldedText = foldText(text);
+  return words.length > 0 && words.every((word) => foldedText.includes(word));
 }

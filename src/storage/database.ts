@@ -10,10 +10,21 @@ export interface SqlDriver {
 
 export type Database = SqliteRemoteDatabase;
 
+export interface Page {
+  limit: number;
+  offset: number;
+}
+
 export function createDatabase(driver: SqlDriver): Database {
   return drizzle(async (sql, parameters, method) => {
     const rows = await driver.queryRows(sql, parameters);
     // For `get`, Drizzle expects the row itself, and undefined when there is none.
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
+}
+
+/** The first column of the first row. */
+export async function queryValue(driver: SqlDriver, sql: string): Promise<SqlValue | undefined> {
+  const [row] = await driver.queryRows(sql, []);
+  return row?.[0];
 }

@@ -8,7 +8,7 @@ import type { LinkedMedicine, Medicine } from '@/models/medicine';
 import { foldText } from '@/models/text-folding';
 import { usRecordSchema } from '@/models/us/us-record';
 
-import type { Database } from '../database';
+import type { Database, Page } from '../database';
 import { insertRows } from '../insert-rows';
 import { buildSearchCondition } from '../search-condition';
 import { buildEuRow, buildMedicineRow, buildUsRow } from './medicine-rows';
@@ -79,12 +79,13 @@ export async function listLinkedMedicines(
   }));
 }
 
-/** Names that begin with `search` come first. */
+/** Names that begin with `search` come first. A blank `search` matches nothing. */
 export async function searchMedicines(
   database: Database,
   search: string,
-  page: { limit: number; offset: number },
+  page: Page,
 ): Promise<Medicine[]> {
+  if (search.trim() === '') return [];
   const rows = await database
     .select({ id: medicines.id })
     .from(medicines)

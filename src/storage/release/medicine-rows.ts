@@ -1,3 +1,4 @@
+import { getFingerprint } from '@/models/change-mark';
 import type { EuRecord } from '@/models/eu/eu-record';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
 import { buildSearchText } from '@/models/search-text';
@@ -50,6 +51,7 @@ function buildSharedColumns(
     statusDate: record.statusDate,
     sortName: foldText(record.name),
     searchText: buildSearchText([record]),
+    fingerprint: getFingerprint(record),
     record,
   };
 }

@@ -28,15 +28,20 @@ export const aliases = sqliteTable(
   (table) => [index('aliases_medicine').on(table.medicineId)],
 );
 
+const recordColumns = {
+  key: text('key').primaryKey(),
+  medicineId: text('medicine_id').notNull(),
+  status: text('status').notNull(),
+  statusDate: text('status_date'),
+  sortName: text('sort_name').notNull(),
+  searchText: text('search_text').notNull(),
+  fingerprint: text('fingerprint').notNull(),
+};
+
 export const usRecords = sqliteTable(
   'us_records',
   {
-    key: text('key').primaryKey(),
-    medicineId: text('medicine_id').notNull().unique(),
-    status: text('status').notNull(),
-    statusDate: text('status_date'),
-    sortName: text('sort_name').notNull(),
-    searchText: text('search_text').notNull(),
+    ...recordColumns,
     isNovel: integer('is_novel', { mode: 'boolean' }).notNull(),
     isNewUse: integer('is_new_use', { mode: 'boolean' }).notNull(),
     isCellGeneTherapy: integer('is_cell_gene_therapy', { mode: 'boolean' }).notNull(),
@@ -55,6 +60,7 @@ export const usRecords = sqliteTable(
       table.isCellGeneTherapy,
       table.searchText,
     ),
+    index('us_records_medicine').on(table.medicineId, table.fingerprint),
     index('us_records_upcoming').on(table.hasOpenActionDate),
   ],
 );
@@ -62,12 +68,7 @@ export const usRecords = sqliteTable(
 export const euRecords = sqliteTable(
   'eu_records',
   {
-    key: text('key').primaryKey(),
-    medicineId: text('medicine_id').notNull().unique(),
-    status: text('status').notNull(),
-    statusDate: text('status_date'),
-    sortName: text('sort_name').notNull(),
-    searchText: text('search_text').notNull(),
+    ...recordColumns,
     isOrphan: integer('is_orphan', { mode: 'boolean' }).notNull(),
     isPrime: integer('is_prime', { mode: 'boolean' }).notNull(),
     isAtmp: integer('is_atmp', { mode: 'boolean' }).notNull(),
@@ -77,6 +78,7 @@ export const euRecords = sqliteTable(
     record: text('record', { mode: 'json' }).notNull(),
   },
   (table) => [
+    index('eu_records_medicine').on(table.medicineId, table.fingerprint),
     index('eu_records_list').on(
       desc(table.statusDate),
       table.sortName,

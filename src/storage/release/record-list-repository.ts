@@ -1,0 +1,92 @@
+import { and, between, count, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import orderBy from 'lodash/orderBy';
+
+import type { DateRange } from '@/models/date-range';
+import { euRecordSchema, type EuStatus } from '@/models/eu/eu-record';
+import type { EuFlag } from '@/models/list-filters';
+import type { ListedRecord } from '@/models/medicine';
+import type { Region } from '@/models/region';
+import { usRecordSchema, type UsStatus } from '@/models/us/us-record';
+
+import type { Database, Page } from '../database';
+import { buildSearchCondition } from '../search-condition';
+import { euRecords, usRecords } from './schema/tracking';
+
+const TABLES = { US: usRecords, EU: euRecords };
+
+type UsFlag = 'isNovel' | 'isNewUse' | 'isCellGeneTherapy' | 'hasOpenActionDate';
+
+/** A flag that is absent or undefined is not tested; null selects records where it is unknown. */
+type FlagValues<Flag extends string> = Partial<Record<Flag, boolean | null>>;
+
+/** All conditions combine with AND. */
+export type RecordQuery = { search?: string; dateRange?: DateRange | null } & (
+  | { region: 'US'; statuses?: UsStatus[]; flags?: FlagValues<UsFlag> }
+  | { region: 'EU'; statuses?: EuStatus[]; flags?: FlagValues<EuFlag | 'isConfirmedInRegister'> }
+);
+
+/** Newest first; records without a date come last. */
+export async function listRecords(
+  database: Database,
+  query: RecordQuery,
+  page?: Page,
+): Promise<ListedRecord[]> {
+  const table = TABLES[query.region];
+  const selection = database
+    .select({ medicineId: table.medicineId, record: table.record })
+    .from(table)
+    .where(buildCondition(query))
+    .orderBy(desc(table.statusDate), table.sortName, table.key);
+  const rows = await (page ? selection.limit(page.limit).offset(page.offset) : selection);
+  return rows.map(({ medicineId, record }) =>
+    query.region === 'US'
+      ? { region: 'US', medicineId, record: usRecordSchema.parse(record) }
+      : { region: 'EU', medicineId, record: euRecordSchema.parse(record) },
+  );
+}
+
+export async function listRecordsAcrossRegions(
+  database: Database,
+  queries: RecordQuery[],
+): Promise<ListedRecord[]> {
+  const regionalLists = await Promise.all(queries.map((query) => listRecords(database, query)));
+  return orderBy(regionalLists.flat(), ({ record }) => record.statusDate ?? '', 'desc');
+}
+
+export async function countRecords(database: Database, query: RecordQuery): Promise<number> {
+  const [row] = await database
+    .select({ recordCount: count() })
+    .from(TABLES[query.region])
+    .where(buildCondition(query));
+  return row?.recordCount ?? 0;
+}
+
+/** `Fingerprints` as JSON text, which crosses from SQLite as one value instead of thousands of rows. */
+export async function getFingerprintsJson(database: Database, region: Region): Promise<string> {
+  const table = TABLES[region];
+  const [row] = await database
+    .select({ json: sql<string>`json_group_object(${table.medicineId}, ${table.fingerprint})` })
+    .from(table);
+  return row?.json ?? '{}';
+}
+
+function buildCondition({
+  region,
+  search = '',
+  dateRange,
+  statuses,
+  flags = {},
+}: RecordQuery): SQL | undefined {
+  const table = TABLES[region];
+  const flagConditions = Object.entries(flags).map(([flag, value]) => {
+    if (value === undefined) return undefined;
+    const column = region === 'US' ? usRecords[flag as UsFlag] : euRecords[flag as EuFlag];
+    return value === null ? isNull(column) : eq(column, value);
+  });
+  return and(
+    statuses && inArray(table.status, statuses),
+    dateRange ? between(table.statusDate, dateRange.startDate, dateRange.endDate) : undefined,
+    ...flagConditions,
+    buildSearchCondition(table.searchText, search),
+  );
+}

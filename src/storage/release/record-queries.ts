@@ -1,0 +1,58 @@
+import type { CalendarDate } from '@/models/calendar-date';
+import { DAYS_PER_WEEK, getRecentRange } from '@/models/date-range';
+import type { Filters } from '@/models/list-filters';
+
+import type { RecordQuery } from './record-list-repository';
+
+/** One query for each region, US first. */
+export type RegionalQueries = [RecordQuery, RecordQuery];
+
+export const REGISTER_MISMATCH_QUERY: RecordQuery = {
+  region: 'EU',
+  flags: { isConfirmedInRegister: false },
+};
+
+export const UNKNOWN_DOSE_FORM_QUERY: RecordQuery = { region: 'EU', flags: { isDrugDevice: null } };
+
+export const UPCOMING_QUERIES: RegionalQueries = [
+  { region: 'US', flags: { hasOpenActionDate: true } },
+  { region: 'EU', statuses: ['positiveOpinion'] },
+];
+
+export function buildUsListQuery(filters: Filters['us'], today: CalendarDate): RecordQuery {
+  return {
+    region: 'US',
+    search: filters.search,
+    // Applications that FDA has not approved belong to Upcoming dates.
+    statuses: ['approved', 'announced', 'discontinued', 'revoked'],
+    flags: filters.isNovelOnly ? { isNovel: true } : {},
+    dateRange: filters.dayCount && getRecentRange(today, filters.dayCount),
+  };
+}
+
+export function buildEuListQuery(filters: Filters['eu'], today: CalendarDate): RecordQuery {
+  return {
+    region: 'EU',
+    search: filters.search,
+    statuses: filters.status ? [filters.status] : undefined,
+    flags: Object.fromEntries(filters.flags.map((flag) => [flag, true])),
+    dateRange: filters.dayCount && getRecentRange(today, filters.dayCount),
+  };
+}
+
+/** First authorisations only: an opinion or a new use is not one. */
+export function buildThisWeekQueries(today: CalendarDate): RegionalQueries {
+  const dateRange = getRecentRange(today, DAYS_PER_WEEK);
+  return [
+    { region: 'US', statuses: ['approved', 'announced'], flags: { isNewUse: false }, dateRange },
+    { region: 'EU', statuses: ['authorised'], dateRange },
+  ];
+}
+
+export function buildCellGeneQueries({ search, region }: Filters['cell-gene']): RecordQuery[] {
+  const queries: RegionalQueries = [
+    { region: 'US', search, flags: { isCellGeneTherapy: true } },
+    { region: 'EU', search, flags: { isAtmp: true } },
+  ];
+  return queries.filter((query) => region === null || query.region === region);
+}
