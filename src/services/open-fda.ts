@@ -8,6 +8,8 @@ import { RequestError } from './request-error';
 const NOT_FOUND_STATUS = 404;
 const NO_MATCH_BODY = /"code"\s*:\s*"NOT_FOUND"/;
 
+export const OPEN_FDA_URL = 'https://api.fda.gov';
+
 export type OpenFdaEndpoint =
   'device/pma' | 'device/510k' | 'device/enforcement' | 'drug/drugsfda' | 'drug/label';
 

@@ -1,0 +1,133 @@
+import { Mutex } from 'async-mutex';
+import isEqual from 'lodash/isEqual';
+import { createStore } from 'zustand/vanilla';
+
+import { isRefreshDue } from '@/models/refresh-schedule';
+import type { SqliteFile } from '@/storage/sqlite-file';
+import { checkFileStructure, findInstalledRelease } from '@/storage/release/release-file';
+import { clearCacheTables } from '@/storage/user/cache-repository';
+import { getSettings, updateSettings } from '@/storage/user/settings-repository';
+
+import type { DataContext } from '../app-dependencies';
+import { describeFailure } from '../failure-description';
+import type { RefreshProgress, RefreshState } from './refresh-state';
+import { runRefresh } from './run-refresh';
+
+const CORRUPT_RELEASE_MESSAGE =
+  'The medicines data on this phone was damaged and must be downloaded again. Your watchlist is safe.';
+const INTERRUPTED_MESSAGE =
+  'The last refresh was interrupted, so it is running again. Your watchlist is safe.';
+
+/** Runs refreshes and cache changes one at a time, and publishes their state. */
+export class RefreshService {
+  readonly store = createStore<RefreshState>(() => ({
+    progress: null,
+    dataRevision: 0,
+    notice: null,
+  }));
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly context: DataContext) {}
+
+  /** Resolves to whether every step succeeded. A failure becomes a notice. */
+  refreshNow(): Promise<boolean> {
+    return this.runReported(async () => {
+      await this.eraseCorruptRelease();
+      await this.runSteps();
+    });
+  }
+
+  /** As `refreshNow`, but at most once in 24 hours while a release is installed. */
+  refreshIfDue(): Promise<boolean> {
+    return this.runReported(async () => {
+      const { lastAttemptAt, isRefreshUnfinished } =
+        await this.context.userStore.runQuery(getSettings);
+      const release = await this.context.releaseStore
+        .runExclusive(findInstalledRelease)
+        .catch(() => null);
+      if (release && !isRefreshUnfinished && !isRefreshDue(lastAttemptAt, new Date())) return;
+      if (isRefreshUnfinished) this.postNotice(INTERRUPTED_MESSAGE);
+      await this.eraseCorruptRelease();
+      await this.runSteps();
+    });
+  }
+
+  /** For a failed read: downloads the release again if its file is corrupt. */
+  repairRelease(): Promise<boolean> {
+    return this.runReported(async () => {
+      if (await this.eraseCorruptRelease()) await this.runSteps();
+    });
+  }
+
+  /** Removes the release, confirmations and live results, and lifts the 24-hour limit. */
+  clearCache(): Promise<boolean> {
+    const { releaseStore, userStore } = this.context;
+    return this.runReported(async () => {
+      await releaseStore.runExclusive((file) => file.erase());
+      await userStore.runTransaction(async (database) => {
+        await clearCacheTables(database);
+        await updateSettings(database, {
+          lastRefreshAt: null,
+          lastAttemptAt: null,
+          releaseRefusal: null,
+          refreshFailure: null,
+        });
+      });
+      await userStore.runExclusive((file) => file.executeScript('VACUUM'));
+      this.reportDataChange();
+    });
+  }
+
+  private runReported(operation: () => Promise<void>): Promise<boolean> {
+    return this.mutex.runExclusive(async () => {
+      try {
+        await operation();
+        return true;
+      } catch (error) {
+        this.postNotice(describeFailure(error), true);
+        this.reportDataChange();
+        return false;
+      } finally {
+        this.reportProgress(null);
+      }
+    });
+  }
+
+  private runSteps(): Promise<void> {
+    return runRefresh(this.context, {
+      reportProgress: (progress) => this.reportProgress(progress),
+      reportDataChange: () => this.reportDataChange(),
+    });
+  }
+
+  private async eraseCorruptRelease(): Promise<boolean> {
+    this.reportProgress({ step: 'checking' });
+    if (await this.context.releaseStore.runExclusive(isReadable)) return false;
+    await this.context.releaseStore.runExclusive((file) => file.erase());
+    this.postNotice(CORRUPT_RELEASE_MESSAGE);
+    this.reportDataChange();
+    return true;
+  }
+
+  private reportProgress(progress: RefreshProgress | null): void {
+    if (!isEqual(progress, this.store.getState().progress)) this.store.setState({ progress });
+  }
+
+  private reportDataChange(): void {
+    this.store.setState(({ dataRevision }) => ({ dataRevision: dataRevision + 1 }));
+  }
+
+  private postNotice(message: string, canRetry = false): void {
+    this.store.setState({ notice: { message, canRetry } });
+  }
+}
+
+async function isReadable(file: SqliteFile): Promise<boolean> {
+  try {
+    await checkFileStructure(file);
+    await findInstalledRelease(file);
+    return true;
+  } catch {
+    return false;
+  }
+}

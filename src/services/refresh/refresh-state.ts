@@ -1,0 +1,11 @@
+export type RefreshProgress =
+  { step: 'checking' | 'installing' | 'confirming' } | { step: 'downloading'; percent: number };
+
+export interface RefreshState {
+  /** Null while no refresh runs. */
+  progress: RefreshProgress | null;
+  /** Incremented whenever stored data may have changed. */
+  dataRevision: number;
+  /** The latest thing to tell the user. */
+  notice: { message: string; canRetry: boolean } | null;
+}
