@@ -1,0 +1,36 @@
+import type { LiveQuery } from '@/models/live/live-query';
+import type { Region } from '@/models/region';
+import type { RecordQuery } from '@/storage/release/record-list-repository';
+
+/** The first element says which event invalidates a query: a refresh, or a write by the user. */
+export const queryKeys = {
+  installedRelease: ['installed-release'],
+  release: {
+    root: ['release'],
+    recordPages: (query: RecordQuery) => ['release', 'record-pages', query],
+    records: (queries: RecordQuery[]) => ['release', 'records', queries],
+    recordCount: (query: RecordQuery) => ['release', 'record-count', query],
+    fingerprints: (region: Region) => ['release', 'fingerprints', region],
+    medicineSearch: (search: string) => ['release', 'medicine-search', search],
+    medicine: (id: string) => ['release', 'medicine', id],
+    dosings: (dosingIds: number[]) => ['release', 'dosings', dosingIds],
+    comparison: (ids: string[], region: Region) => ['release', 'comparison', ids, region],
+    targetSearch: (search: string) => ['release', 'target-search', search],
+    criticalEntries: ['release', 'critical-entries'],
+    cellGeneRecords: (queries: RecordQuery[]) => ['release', 'cell-gene-records', queries],
+  },
+  user: {
+    root: ['user'],
+    settings: ['user', 'settings'],
+    watchItems: ['user', 'watch-items'],
+    savedFilters: ['user', 'saved-filters'],
+    checkTimes: ['user', 'check-times'],
+    cacheSize: ['user', 'cache-size'],
+    liveCache: (query: LiveQuery) => ['user', 'live-cache', query],
+  },
+  live: {
+    root: ['live'],
+    pages: (query: LiveQuery) => ['live', 'pages', query],
+    record: (id: string) => ['live', 'record', id],
+  },
+} as const;

@@ -1,0 +1,14 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/** Returns `batchSize` more of `items` on each frame, so a long label never blocks a tap. */
+export function useIncrementalItems<Item>(items: Item[], batchSize: number): Item[] {
+  const [itemCount, setItemCount] = useState(batchSize);
+  useEffect(() => {
+    if (itemCount >= items.length) return;
+    const frameId = requestAnimationFrame(() =>
+      startTransition(() => setItemCount(itemCount + batchSize)),
+    );
+    return () => cancelAnimationFrame(frameId);
+  }, [itemCount, items.length, batchSize]);
+  return items.slice(0, itemCount);
+}

@@ -1,0 +1,44 @@
+import type { CriticalEntry } from '@/models/critical-entry';
+import type { ConditionsOfUse } from '@/models/label/conditions-of-use';
+import type { Filters } from '@/models/list-filters';
+import type { ListedRecord } from '@/models/medicine';
+import { matchesSearch } from '@/models/search-text';
+import { listCriticalEntries } from '@/storage/release/critical-repository';
+import { listConditionsOfUse } from '@/storage/release/label-repository';
+import { listRecordsAcrossRegions } from '@/storage/release/record-list-repository';
+import { buildCellGeneQueries } from '@/storage/release/record-queries';
+
+import { getListState, type ListState } from './list-state';
+import { queryKeys } from './query-keys';
+import { useReleaseQuery } from './use-release-query';
+
+export type CellGeneRecord = ListedRecord & { conditionsOfUse: ConditionsOfUse | null };
+
+export function useCriticalEntries(
+  search: string,
+): ListState<CriticalEntry> & { totalCount: number | undefined } {
+  const query = useReleaseQuery(queryKeys.release.criticalEntries, listCriticalEntries);
+  const entries = query.data?.filter(({ substance, atcCode, products }) =>
+    matchesSearch(
+      [substance, atcCode, ...products.map((product) => product.name)].join(' '),
+      search,
+    ),
+  );
+  return { ...getListState(query, entries), totalCount: query.data?.length };
+}
+
+export function useCellGeneRecords(filters: Filters['cell-gene']): ListState<CellGeneRecord> {
+  const queries = buildCellGeneQueries(filters);
+  const query = useReleaseQuery(queryKeys.release.cellGeneRecords(queries), async (database) => {
+    const records = await listRecordsAcrossRegions(database, queries);
+    const conditionsByKey = await listConditionsOfUse(
+      database,
+      records.map(({ record }) => record.key),
+    );
+    return records.map((listed) => ({
+      ...listed,
+      conditionsOfUse: conditionsByKey.get(listed.record.key) ?? null,
+    }));
+  });
+  return getListState(query, query.data);
+}

@@ -1,0 +1,70 @@
+import { useEffect, useState } from 'react';
+import noop from 'lodash/noop';
+
+import type { Fingerprints } from '@/models/change-mark';
+import { DEFAULT_FILTERS, type Filters } from '@/models/list-filters';
+import type { ListedRecord } from '@/models/medicine';
+import type { Region } from '@/models/region';
+import { useServices } from '@/providers/services-context';
+import { getFingerprintsJson, type RecordQuery } from '@/storage/release/record-list-repository';
+import { buildEuListQuery, buildUsListQuery } from '@/storage/release/record-queries';
+import { swapViewedFingerprints } from '@/storage/user/viewed-list-repository';
+
+import type { ListState } from './list-state';
+import { queryKeys } from './query-keys';
+import { useRecordCount, useRecordPages } from './use-records';
+import { useReleaseQuery } from './use-release-query';
+import { useToday } from './use-today';
+
+export interface RegionalList extends ListState<ListedRecord> {
+  matchCount: number | undefined;
+  totalCount: number | undefined;
+  viewedFingerprints: Fingerprints | null;
+}
+
+export function useUsList(filters: Filters['us']): RegionalList {
+  const today = useToday();
+  return useRegionalList(
+    buildUsListQuery(filters, today),
+    buildUsListQuery(DEFAULT_FILTERS.us, today),
+  );
+}
+
+export function useEuList(filters: Filters['eu']): RegionalList {
+  const today = useToday();
+  return useRegionalList(
+    buildEuListQuery(filters, today),
+    buildEuListQuery(DEFAULT_FILTERS.eu, today),
+  );
+}
+
+function useRegionalList(query: RecordQuery, unfilteredQuery: RecordQuery): RegionalList {
+  return {
+    ...useRecordPages(query),
+    matchCount: useRecordCount(query),
+    totalCount: useRecordCount(unfilteredQuery),
+    viewedFingerprints: useViewedFingerprints(query.region),
+  };
+}
+
+/** The list as the user last saw it. It stays fixed during a visit, so marks do not vanish. */
+function useViewedFingerprints(region: Region): Fingerprints | null {
+  const { userStore } = useServices();
+  const [viewedFingerprints, setViewedFingerprints] = useState<Fingerprints | null>(null);
+  const currentJson = useReleaseQuery(queryKeys.release.fingerprints(region), (database) =>
+    getFingerprintsJson(database, region),
+  ).data;
+
+  useEffect(() => {
+    if (currentJson === undefined) return;
+    userStore
+      .runTransaction((database) => swapViewedFingerprints(database, region, currentJson))
+      .then((previousJson) =>
+        setViewedFingerprints((viewed) => viewed ?? JSON.parse(previousJson ?? currentJson)),
+      )
+      // On a full disk the list works without marks, and the next visit shows them.
+      .catch(noop);
+  }, [userStore, region, currentJson]);
+
+  return viewedFingerprints;
+}

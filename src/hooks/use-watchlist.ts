@@ -1,0 +1,52 @@
+import { noteSchema, type WatchItem, type WatchTarget } from '@/models/user/watch-item';
+import { useServices } from '@/providers/services-context';
+import {
+  addWatchItem,
+  deleteWatchItems,
+  listWatchItems,
+  saveWatchItems,
+} from '@/storage/user/watchlist-repository';
+
+import { getListState, type ListState } from './list-state';
+import { queryKeys } from './query-keys';
+import { offerUndo, reportWriteFailure, useUserQuery, useUserWrite } from './use-user-data';
+
+export interface Watchlist extends ListState<WatchItem> {
+  addTarget: (target: WatchTarget) => void;
+  removeItems: (items: WatchItem[]) => void;
+  /** Stars a target that has no item yet. Rejects if the write fails. */
+  saveNote: (subject: WatchItem | WatchTarget, note: string) => Promise<void>;
+}
+
+export function useWatchlist(): Watchlist {
+  const { createId } = useServices();
+  const query = useUserQuery(queryKeys.user.watchItems, listWatchItems);
+  const runWrite = useUserWrite(queryKeys.user.watchItems);
+
+  function buildItem(subject: WatchItem | WatchTarget, note: string): WatchItem {
+    const now = new Date().toISOString();
+    return {
+      id: createId(),
+      createdAt: now,
+      ...subject,
+      note: noteSchema.parse(note),
+      updatedAt: now,
+    };
+  }
+
+  return {
+    ...getListState(query, query.data),
+    addTarget: (target) =>
+      void runWrite((database) => addWatchItem(database, buildItem(target, ''))).catch(
+        reportWriteFailure,
+      ),
+    saveNote: (subject, note) =>
+      runWrite((database) => saveWatchItems(database, [buildItem(subject, note)])),
+    removeItems: (items) =>
+      offerUndo(
+        runWrite((database) => deleteWatchItems(database, items)),
+        'Removed from the watchlist.',
+        () => runWrite((database) => saveWatchItems(database, items)),
+      ),
+  };
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { MAX_SEARCH_LENGTH } from '@/models/search-text';
+
+import { Icon } from '../icons';
+import { createStyleHook, useColors } from '../theme';
+import { inputTypography, radii, sizes, spacing } from '../tokens';
+import { IconButton } from './button';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  onSubmit?: () => void;
+}
+
+export function SearchField({ label, value, onChange, onSubmit }: SearchFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={useColors().secondary}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, value !== '' && styles.filledInput]}
+      />
+      <View style={styles.searchIcon}>
+        <Icon name="search" color="secondary" />
+      </View>
+      {value !== '' && (
+        <View style={styles.clearButton}>
+          <IconButton
+            label="Clear search"
+            icon="close"
+            color="secondary"
+            onPress={() => onChange('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  field: { justifyContent: 'center' },
+  input: {
+    ...inputTypography,
+    minHeight: sizes.control,
+    paddingLeft: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.xl,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    color: colors.text,
+  },
+  filledInput: { paddingRight: sizes.control },
+  searchIcon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: spacing.xs },
+}));

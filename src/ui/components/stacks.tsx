@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { spacing } from '../tokens';
+
+export interface StackProps extends ViewProps {
+  gap?: keyof typeof spacing;
+  /** Takes the space that its siblings leave. */
+  fill?: boolean;
+}
+
+export function Column({ gap = 'md', fill, style, ...viewProps }: StackProps): ReactNode {
+  return <View {...viewProps} style={[{ gap: spacing[gap] }, fill && styles.fill, style]} />;
+}
+
+export function Row({
+  gap = 'sm',
+  wrap,
+  style,
+  ...stackProps
+}: StackProps & { wrap?: boolean }): ReactNode {
+  return <Column {...stackProps} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap', alignItems: 'stretch' },
+});

@@ -1,0 +1,78 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { dismissToast, useToastStore } from '@/hooks/toast-store';
+
+import { createStyleHook } from '../theme';
+import { radii, shadows, sizes, spacing } from '../tokens';
+import { Caption } from './app-text';
+import { IconButton, TextButton } from './button';
+
+const VISIBLE_MILLISECONDS = 10_000;
+const ENTRANCE_MILLISECONDS = 180;
+
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(dismissToast, VISIBLE_MILLISECONDS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+
+  function runAction(): void {
+    dismissToast();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.host, { bottom: insets.bottom + spacing.lg }]}>
+      <Animated.View
+        role="alert"
+        entering={FadeInDown.duration(ENTRANCE_MILLISECONDS)}
+        style={styles.toast}
+      >
+        <Caption color="background" style={styles.message}>
+          {message}
+        </Caption>
+        {action && <TextButton label={action.label} color="brandTint" onPress={runAction} />}
+        <IconButton
+          label="Dismiss message"
+          icon="close"
+          color="background"
+          onPress={dismissToast}
+        />
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  host: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    paddingVertical: spacing.xs,
+    paddingRight: spacing.xs,
+    borderRadius: radii.xl,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,32 @@
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { showToast } from '@/hooks/toast-store';
+import type { LiveRecord } from '@/models/live/live-record';
+
+/** A screen opened by a link has no history, so it goes back to Home. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function openMedicine(id: string): void {
+  router.push({ pathname: '/medicine/[id]', params: { id } });
+}
+
+/** One id compares the EU with the US; several compare the medicines with each other. */
+export function openComparison(ids: string[]): void {
+  router.push({ pathname: '/compare/[ids]', params: { ids: ids.join(',') } });
+}
+
+export function openLiveRecord({ type, id }: Pick<LiveRecord, 'type' | 'id'>): void {
+  router.push({ pathname: `/${type}/[id]`, params: { id } });
+}
+
+/** Uses the in-app browser, or the system's handler on a phone that has none. */
+export function openWebPage(url: string): void {
+  openBrowserAsync(url)
+    .catch(() => openURL(url))
+    .catch(() => showToast({ message: `No browser could open ${url}` }));
+}

@@ -1,0 +1,41 @@
+import memoize from 'lodash/memoize';
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+
+import { darkColors, lightColors, sizes, type Colors } from './tokens';
+
+const ColorsContext = createContext(lightColors);
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
+  return <ColorsContext value={colors}>{children}</ColorsContext>;
+}
+
+export function useColors(): Colors {
+  return use(ColorsContext);
+}
+
+/** Returns a hook for a style sheet, which is created once for each colour scheme. */
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  defineStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const getStyles = memoize((colors: Colors) => StyleSheet.create(defineStyles(colors)));
+  return function useStyles() {
+    return getStyles(useColors());
+  };
+}
+
+/** `size` grown by the user's text size, for boxes that must fit words. */
+export function useTextScaledSize(size: number): number {
+  return size * useWindowDimensions().fontScale;
+}
+
+/** Columns share the screen between its margins, but never get too narrow for a long word. */
+export function useColumnWidth(columnCount: number, sideMargin: number): number {
+  const availableWidth =
+    Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * sideMargin;
+  return Math.max(
+    useTextScaledSize(sizes.minColumnWidth),
+    Math.floor(availableWidth / columnCount),
+  );
+}

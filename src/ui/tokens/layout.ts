@@ -1,0 +1,30 @@
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
+
+export const radii = { sm: 12, md: 16, lg: 20, xl: 24, pill: 999 } as const;
+
+export const sizes = {
+  border: 1,
+  touchTarget: 44,
+  control: 48,
+  smallIcon: 16,
+  icon: 20,
+  iconTile: 36,
+  progressBar: 6,
+  timelineDot: 10,
+  noteField: 120,
+  illustration: 132,
+  maxContentWidth: 720,
+  /** The minimum widths below are multiplied by the user's font scale. */
+  minTileWidth: 104,
+  minRegionCardWidth: 150,
+  minPickerWidth: 150,
+  minRowTitleWidth: 130,
+  minColumnWidth: 120,
+} as const;
+
+export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
+
+export const shadows = {
+  card: '0 4px 14px rgba(31, 42, 44, 0.07)',
+  floating: '0 8px 20px rgba(31, 42, 44, 0.2)',
+} as const;
