@@ -1,0 +1,11 @@
+// Icons and config plugins apply to native builds only, and their paths are relative to the root.
+const { name, slug, version, scheme, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
+  web: { bundler: 'metro', output: 'single' },
+};

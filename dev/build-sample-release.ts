@@ -1,0 +1,17 @@
+import { getLocalDate } from '@/models/calendar-date';
+import { buildRelease } from '@release/build-release';
+import { createManifest, type PublishedRelease } from '@release/release-directory';
+
+import { createSampleSnapshots } from './sample/sample-snapshots';
+
+/** Runs the invented sample through the real builder, dated relative to `publishedAt`. */
+export async function buildSampleRelease(publishedAt: Date): Promise<PublishedRelease> {
+  const today = getLocalDate(publishedAt);
+  const release = await buildRelease({
+    snapshots: createSampleSnapshots(today),
+    previousRelease: null,
+    publishedAt,
+    version: `sample-${today.replaceAll('-', '.')}`,
+  });
+  return { manifest: createManifest(release), bytes: release.bytes };
+}

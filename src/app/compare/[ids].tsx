@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { useComparison } from '@/hooks/use-comparison';
+import type { Region } from '@/models/region';
+import { ComparisonContent } from '@/ui/compare/comparison-content';
+
+export default function ComparisonRoute(): ReactNode {
+  const ids = useLocalSearchParams<{ ids: string }>().ids.split(',');
+  const [preferredRegion, setPreferredRegion] = useState<Region>('EU');
+  const query = useComparison(ids, preferredRegion);
+  return (
+    <ComparisonContent
+      query={query}
+      isSingleMedicine={ids.length === 1}
+      preferredRegion={preferredRegion}
+      onRegionChange={setPreferredRegion}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useLiveRecord } from '@/hooks/use-live-record';
+import { LiveRecordContent } from '@/ui/live/live-record-content';
+
+export default function DeviceRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useLiveRecord('device', id);
+  return <LiveRecordContent query={query} />;
+}

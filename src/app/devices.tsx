@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+
+import { useFilters } from '@/hooks/filter-store';
+import { useLiveList } from '@/hooks/use-live-list';
+import { DevicesContent } from '@/ui/live/devices-content';
+
+export default function DevicesRoute(): ReactNode {
+  const { filters, updateFilters } = useFilters('devices');
+  const list = useLiveList({ list: filters.list, term: filters.search, status: null });
+  return <DevicesContent list={list} filters={filters} updateFilters={updateFilters} />;
+}

@@ -1,0 +1,57 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
+
+import type { ComparisonColumn } from '@/models/compare/comparison';
+import type { DosingBlock, Presentation } from '@/models/label/label';
+import type { RegionalDetail } from '@/models/medicine-detail';
+
+import { mergePresentations } from '../label/presentation-groups';
+
+/** One text for each column; null for a column without a label, or with nothing to say. */
+export function listColumnTexts(
+  columns: ComparisonColumn[],
+  getText: (regional: RegionalDetail) => string | null | undefined,
+): (string | null)[] {
+  return columns.map(
+    ({ regional, absence }) => (regional && !absence && getText(regional)) || null,
+  );
+}
+
+export function joinNames(items: { name: string }[]): string {
+  return uniq(items.map((item) => item.name)).join('\n');
+}
+
+export function getIndicationsText(regional: RegionalDetail): string {
+  return joinPresentations(regional, (presentation) => presentation.indication.text);
+}
+
+export function getDosingText(
+  regional: RegionalDetail,
+  blocksById: Map<number, DosingBlock[]>,
+): string {
+  return joinPresentations(regional, ({ dosingId }) => {
+    const blocks = dosingId === null ? [] : (blocksById.get(dosingId) ?? []);
+    // A column is too narrow for a table, and run-on cells would scramble the doses.
+    return blocks
+      .map((block) => (block.kind === 'text' ? block.text : '[Table: open the label]'))
+      .join('\n');
+  });
+}
+
+export function listDosingIds(columns: ComparisonColumn[]): number[] {
+  const presentations = columns.flatMap(({ regional }) => regional?.label?.presentations ?? []);
+  return uniq(presentations.flatMap(({ dosingId }) => dosingId ?? []));
+}
+
+/** Each distinct text once, headed by its dose forms where there are several texts. */
+function joinPresentations(
+  { label }: RegionalDetail,
+  getText: (presentation: Presentation) => string,
+): string {
+  const presentations = mergePresentations(label?.presentations ?? [], getText);
+  return presentations
+    .map((presentation) =>
+      compact([presentations.length > 1 && presentation.form, getText(presentation)]).join('\n'),
+    )
+    .join('\n\n');
+}

@@ -1,0 +1,102 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useDosings } from '@/hooks/use-medicine';
+import type { ComparisonColumn } from '@/models/compare/comparison';
+import { compareLines, compareTexts } from '@/models/compare/text-differences';
+
+import { Button } from '../components/button';
+import { QueryContent } from '../components/query-content';
+import { Column, Row } from '../components/stacks';
+import { useColumnWidth } from '../theme';
+import { spacing } from '../tokens';
+import { ColumnHeader } from './column-header';
+import {
+  getDosingText,
+  getIndicationsText,
+  joinNames,
+  listColumnTexts,
+  listDosingIds,
+} from './column-texts';
+import { ComparisonRow } from './comparison-row';
+
+// Narrower than the screen's margin, so that three columns fit a 390-point phone.
+const SIDE_MARGIN = spacing.sm;
+
+export function ComparisonTable({ columns }: { columns: ComparisonColumn[] }): ReactNode {
+  const [isDosingShown, setIsDosingShown] = useState(false);
+  const width = useColumnWidth(columns.length, SIDE_MARGIN) * columns.length;
+  const indicationTexts = useMemo(() => listColumnTexts(columns, getIndicationsText), [columns]);
+  const nameRows = {
+    'Age limits': listColumnTexts(columns, ({ label }) => label?.ageLimit),
+    Biomarkers: listColumnTexts(columns, ({ profile }) => joinNames(profile.biomarkers)),
+    Targets: listColumnTexts(columns, ({ profile }) => joinNames(profile.targets)),
+  };
+
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      <Column gap="lg" style={{ width }}>
+        <Row gap="xs" style={styles.headers}>
+          {columns.map((column, index) => (
+            <ColumnHeader key={index} column={column} />
+          ))}
+        </Row>
+        <ComparisonRow
+          title="Indications"
+          columns={columns}
+          texts={indicationTexts}
+          compare={compareTexts}
+          variant="smallQuotation"
+        />
+        {Object.entries(nameRows).map(([title, texts]) => (
+          <ComparisonRow
+            key={title}
+            title={title}
+            columns={columns}
+            texts={texts}
+            compare={compareLines}
+            variant="caption"
+          />
+        ))}
+        {isDosingShown ? (
+          <DosingRow columns={columns} />
+        ) : (
+          <Button tone="brand" label="Compare dosing" onPress={() => setIsDosingShown(true)} />
+        )}
+      </Column>
+    </ScrollView>
+  );
+}
+
+function DosingRow({ columns }: { columns: ComparisonColumn[] }): ReactNode {
+  const query = useDosings(listDosingIds(columns));
+  const blocksById = query.data;
+  const texts = useMemo(
+    () => listColumnTexts(columns, (regional) => blocksById && getDosingText(regional, blocksById)),
+    [columns, blocksById],
+  );
+  return (
+    <QueryContent query={query}>
+      {() => (
+        <ComparisonRow
+          title="Dosing"
+          columns={columns}
+          texts={texts}
+          compare={compareTexts}
+          variant="smallQuotation"
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -spacing.xl },
+  content: { paddingHorizontal: SIDE_MARGIN },
+  headers: { alignItems: 'stretch' },
+});

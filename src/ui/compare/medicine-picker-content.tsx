@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { useCompareStore } from '@/hooks/compare-store';
+import type { ListState } from '@/hooks/list-state';
+import type { Medicine } from '@/models/medicine';
+
+import type { EmptyStateProps } from '../components/empty-state';
+import { SearchField } from '../components/search-field';
+import { NO_MEDICINE_FOUND } from '../medicine/medicine-row';
+import { ReleaseListScreen } from '../release/release-list-screen';
+import { SelectableMedicineRow, SelectionFooter } from './selection';
+
+const SEARCH_PROMPT: EmptyStateProps = {
+  icon: 'compare',
+  message: 'Search for the medicines whose labels you want side by side.',
+};
+
+interface MedicinePickerContentProps {
+  search: string;
+  onSearchChange: (search: string) => void;
+  results: ListState<Medicine>;
+}
+
+export function MedicinePickerContent({
+  search,
+  onSearchChange,
+  results,
+}: MedicinePickerContentProps): ReactNode {
+  const selection = useCompareStore((state) => state.selection);
+  return (
+    <ReleaseListScreen
+      title="Compare"
+      subtitle="Pick two or three medicines, or one to set its EU label against its US label"
+      sourceIds={[]}
+      list={results}
+      getKey={(medicine) => medicine.id}
+      renderItem={(medicine) => <SelectableMedicineRow medicine={medicine} />}
+      emptyState={search.trim() === '' ? SEARCH_PROMPT : NO_MEDICINE_FOUND}
+      footer={selection.length > 0 && <SelectionFooter selection={selection} />}
+    >
+      <SearchField label="Search medicines" value={search} onChange={onSearchChange} />
+    </ReleaseListScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import moment from 'moment';
+import type { ReactNode } from 'react';
+
+import type { ListState } from '@/hooks/list-state';
+import { useInstalledRelease } from '@/hooks/use-release-query';
+import type { CalendarDate } from '@/models/calendar-date';
+import type { Medicine } from '@/models/medicine';
+
+import { ListScreen } from '../components/list-screen';
+import { SearchField } from '../components/search-field';
+import { MedicineRow, NO_MEDICINE_FOUND } from '../medicine/medicine-row';
+import { NoReleaseState } from '../release/no-release-state';
+import { DataAgeBanner } from '../release/release-banners';
+import { ReleaseStatus } from '../release/release-status';
+import { AreaTiles } from './area-tiles';
+import { WeekSummary } from './week-summary';
+
+interface HomeContentProps {
+  today: CalendarDate;
+  search: string;
+  onSearchChange: (search: string) => void;
+  results: ListState<Medicine>;
+}
+
+export function HomeContent({
+  today,
+  search,
+  onSearchChange,
+  results,
+}: HomeContentProps): ReactNode {
+  const release = useInstalledRelease();
+  const isSearching = search.trim() !== '' && release !== null;
+  return (
+    <ListScreen
+      hasTopBar={false}
+      overline={moment.utc(today).format('dddd D MMMM')}
+      title="Twindocket"
+      list={isSearching ? results : { items: [], error: null, retry: results.retry }}
+      getKey={(medicine) => medicine.id}
+      renderItem={(medicine) => <MedicineRow medicine={medicine} />}
+      emptyState={isSearching ? NO_MEDICINE_FOUND : null}
+    >
+      <SearchField
+        label="Medicine, ingredient or number"
+        value={search}
+        onChange={onSearchChange}
+      />
+      <DataAgeBanner />
+      {!isSearching && (
+        <>
+          {release === null && <NoReleaseState />}
+          {release && <WeekSummary release={release} />}
+          <AreaTiles />
+          <ReleaseStatus />
+        </>
+      )}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,87 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Badge, Passage } from '@/models/glance/passage';
+
+import { Caption } from '../components/app-text';
+import { Banner } from '../components/banner';
+import { Column } from '../components/stacks';
+import { Tag } from '../components/tag';
+import { Touchable } from '../components/touchable';
+import { spacing, type Tone } from '../tokens';
+import { MarkedText, type Mark } from './marked-text';
+
+interface PassageViewProps {
+  /** The whole indication text, which all spans index. */
+  text: string;
+  passage: Passage;
+  selectedBadge: Badge | null;
+  onSelectBadge: (badge: Badge | null) => void;
+}
+
+export const PassageView = memo(function PassageView({
+  text,
+  passage,
+  selectedBadge,
+  onSelectBadge,
+}: PassageViewProps): ReactNode {
+  const marks: Mark[] = passage.ruledOut.map((span) => ({ ...span, kind: 'ruledOut' }));
+  if (selectedBadge) marks.push({ ...selectedBadge, kind: 'evidence' });
+  const isEvidenceInherited =
+    selectedBadge !== null &&
+    passage.badges.includes(selectedBadge) &&
+    selectedBadge.start < passage.start;
+
+  return (
+    <Column gap="sm">
+      <MarkedText text={text} span={passage} marks={marks} variant="quotation" />
+      {passage.multiIndication && (
+        <Banner message="This passage may cover more than one indication — read the text" />
+      )}
+      {passage.badges.length > 0 && (
+        <View role="group" aria-label="At a glance">
+          <Caption>At a glance</Caption>
+          <View style={styles.badges}>
+            {passage.badges.map((badge) => (
+              <BadgeButton
+                key={badge.label}
+                badge={badge}
+                isSelected={badge === selectedBadge}
+                onSelect={onSelectBadge}
+              />
+            ))}
+          </View>
+          {isEvidenceInherited && (
+            <Caption>{`From the lead-in above: “${text.slice(selectedBadge.start, selectedBadge.end)}”`}</Caption>
+          )}
+        </View>
+      )}
+    </Column>
+  );
+});
+
+interface BadgeButtonProps {
+  badge: Badge;
+  isSelected: boolean;
+  onSelect: (badge: Badge | null) => void;
+}
+
+function BadgeButton({ badge, isSelected, onSelect }: BadgeButtonProps): ReactNode {
+  const categoryTone: Tone =
+    badge.category === 'condition' || badge.category === 'biomarker' ? 'brand' : 'neutral';
+  return (
+    <Touchable
+      accessibilityHint="Highlights its words in the text"
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onSelect(isSelected ? null : badge)}
+      style={styles.badge}
+    >
+      <Tag label={badge.label} tone={isSelected ? 'selected' : categoryTone} isLarge />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  badge: { justifyContent: 'center', paddingVertical: spacing.xs },
+});

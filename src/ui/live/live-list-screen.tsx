@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+
+import { useIsOffline } from '@/hooks/use-is-offline';
+import type { LiveListState } from '@/hooks/use-live-list';
+import { formatDate } from '@/models/calendar-date';
+import type { LiveRecord } from '@/models/live/live-record';
+import { groupRecallsByEvent } from '@/models/live/recall';
+
+import { Banner } from '../components/banner';
+import { ListScreen, type ListScreenProps } from '../components/list-screen';
+import { formatCount, joinDetails } from '../formatting';
+import { LiveRow } from './live-row';
+
+interface LiveListScreenProps extends Pick<
+  ListScreenProps<LiveRecord>,
+  'title' | 'subtitle' | 'actions' | 'emptyState' | 'children'
+> {
+  provider: string;
+  list: LiveListState;
+}
+
+export function LiveListScreen({
+  provider,
+  list,
+  subtitle,
+  emptyState,
+  children,
+  ...screenProps
+}: LiveListScreenProps): ReactNode {
+  const isOffline = useIsOffline();
+  const { totalCount, dataDate, origin } = list;
+  return (
+    <ListScreen
+      {...screenProps}
+      subtitle={joinDetails(
+        subtitle,
+        list.items &&
+          totalCount !== null &&
+          formatCount(totalCount, origin === 'cache' ? 'cached result' : 'result'),
+        dataDate ? `${provider} data of ${formatDate(dataDate)}` : provider,
+      )}
+      list={{ ...list, items: list.items && gatherRecallEvents(list.items) }}
+      getKey={(record) => record.id}
+      getSectionTitle={getEventTitle}
+      renderItem={(record) => <LiveRow record={record} />}
+      emptyState={
+        isOffline
+          ? {
+              icon: 'offline',
+              message: `Nothing cached on this phone matches. Connect to search ${provider}.`,
+            }
+          : emptyState
+      }
+      onRefresh={list.reload}
+    >
+      {isOffline && <Banner icon="offline" message="Offline — showing cached results" />}
+      {children}
+    </ListScreen>
+  );
+}
+
+/** Makes the products of each recall event adjacent. Other lists keep their order. */
+function gatherRecallEvents(records: LiveRecord[]): LiveRecord[] {
+  const recalls = records.filter((record) => record.type === 'recall');
+  return recalls.length > 0 ? groupRecallsByEvent(recalls).flat() : records;
+}
+
+function getEventTitle(record: LiveRecord): string {
+  return record.type === 'recall'
+    ? joinDetails(record.firm, record.eventId && `event ${record.eventId}`)
+    : '';
+}

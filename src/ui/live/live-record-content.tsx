@@ -1,0 +1,66 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { getLiveSourceUrl, getLiveTitle, type LiveRecord } from '@/models/live/live-record';
+import { getLiveTarget } from '@/models/user/watch-item';
+
+import { Banner } from '../components/banner';
+import { Card } from '../components/card';
+import { EmptyState } from '../components/empty-state';
+import { ExternalLink } from '../components/external-link';
+import { Fact } from '../components/fact';
+import { QueryContent } from '../components/query-content';
+import { ScreenTitle, ScrollScreen } from '../components/screen';
+import { TagList } from '../components/tag';
+import { WatchActions, WatchNotes } from '../watchlist/watch-controls';
+import { getLiveFacts } from './live-facts';
+import { listLiveTags, shortenTitle } from './live-row';
+
+const OVERLINES = { device: 'US device', recall: 'US device recall', trial: 'Late-stage trial' };
+
+export function LiveRecordContent({
+  query,
+}: {
+  query: UseQueryResult<LiveRecord | null>;
+}): ReactNode {
+  return (
+    <ScrollScreen actions={query.data && <WatchActions target={getLiveTarget(query.data)} />}>
+      <QueryContent query={query}>
+        {(record) =>
+          record ? (
+            <LiveRecordSections record={record} />
+          ) : (
+            <EmptyState icon="search" message="No record that Twindocket covers has this number." />
+          )
+        }
+      </QueryContent>
+    </ScrollScreen>
+  );
+}
+
+function LiveRecordSections({ record }: { record: LiveRecord }): ReactNode {
+  const isOffline = useIsOffline();
+  const fullTitle = getLiveTitle(record);
+  const title = shortenTitle(fullTitle);
+  return (
+    <>
+      <ScreenTitle overline={OVERLINES[record.type]} title={title} />
+      {isOffline && (
+        <Banner icon="offline" message="Offline — showing the copy stored on this phone" />
+      )}
+      <TagList tags={listLiveTags(record)} />
+      <WatchNotes target={getLiveTarget(record)} />
+      <Card>
+        {Object.entries(getLiveFacts(record)).map(([name, value]) => (
+          <Fact key={name} name={name} value={value} />
+        ))}
+        {title !== fullTitle && <Fact name="Full name" value={fullTitle} />}
+        <ExternalLink
+          label={record.type === 'trial' ? 'Open on ClinicalTrials.gov' : 'Open FDA’s page'}
+          url={getLiveSourceUrl(record)}
+        />
+      </Card>
+    </>
+  );
+}

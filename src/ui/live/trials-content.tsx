@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import type { FilterState } from '@/hooks/filter-store';
+import type { LiveListState } from '@/hooks/use-live-list';
+import { TRIAL_STATUS_LABELS, trialStatusSchema } from '@/models/live/trial';
+
+import { Picker } from '../components/picker';
+import { SearchField } from '../components/search-field';
+import { Row } from '../components/stacks';
+import { SavedFiltersButton } from '../watchlist/filter-buttons';
+import { LiveListScreen } from './live-list-screen';
+
+const STATUS_OPTIONS = [
+  { label: 'All statuses', value: null },
+  ...trialStatusSchema.options.map((status) => ({
+    label: TRIAL_STATUS_LABELS[status],
+    value: status,
+  })),
+];
+
+export function TrialsContent({
+  list,
+  filters,
+  updateFilters,
+}: FilterState<'trials'> & { list: LiveListState }): ReactNode {
+  return (
+    <LiveListScreen
+      title="Late-stage trials"
+      subtitle="Phase 3 and 4"
+      provider="ClinicalTrials.gov"
+      actions={<SavedFiltersButton screen="trials" />}
+      list={list}
+      emptyState={{ icon: 'trials', message: 'No phase 3 or 4 trials match this search.' }}
+    >
+      <SearchField
+        label="Condition, drug, sponsor or ID"
+        value={filters.search}
+        onChange={(search) => updateFilters({ search })}
+        onSubmit={list.submitSearch}
+      />
+      <Row>
+        <Picker
+          label="Status"
+          options={STATUS_OPTIONS}
+          value={filters.status}
+          onChange={(status) => updateFilters({ status })}
+        />
+      </Row>
+    </LiveListScreen>
+  );
+}

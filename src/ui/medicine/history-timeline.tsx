@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useIncrementalItems } from '@/hooks/use-incremental-items';
+import { DATA_SOURCES } from '@/models/data-source';
+import type { Medicine } from '@/models/medicine';
+
+import { AppText, Caption } from '../components/app-text';
+import { Disclosure } from '../components/disclosure';
+import { Touchable } from '../components/touchable';
+import { formatCount, joinDetails } from '../formatting';
+import { Icon } from '../icons';
+import { openWebPage } from '../navigation';
+import { createStyleHook, useColors } from '../theme';
+import { radii, sizes, spacing, tones } from '../tokens';
+import { describeEventDate, listHistoryEntries, type HistoryEntry } from './history-entries';
+
+const ENTRY_BATCH_SIZE = 12;
+
+export function HistoryTimeline({ medicine }: { medicine: Medicine }): ReactNode {
+  const entries = listHistoryEntries(medicine);
+  if (entries.length === 0) return null;
+  return (
+    <Disclosure
+      title={joinDetails('Authorisation history', formatCount(entries.length, 'entry', 'entries'))}
+    >
+      <TimelineEntries entries={entries} />
+    </Disclosure>
+  );
+}
+
+function TimelineEntries({ entries }: { entries: HistoryEntry[] }): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View>
+      {useIncrementalItems(entries, ENTRY_BATCH_SIZE).map(({ region, title, event }, index) => (
+        <Touchable
+          key={index}
+          role="link"
+          onPress={() => openWebPage(event.sourceUrl)}
+          style={styles.entry}
+        >
+          <View style={styles.rail}>
+            <View style={[styles.dot, { backgroundColor: colors[tones[region].foreground] }]} />
+            {index < entries.length - 1 && <View style={styles.line} />}
+          </View>
+          <View style={styles.text}>
+            <AppText variant="control">{joinDetails(region, title)}</AppText>
+            <Caption>
+              {joinDetails(describeEventDate(event), DATA_SOURCES[event.sourceId].title)}
+            </Caption>
+            {event.detail ? <Caption>{event.detail}</Caption> : null}
+          </View>
+          <Icon name="externalLink" color="brand" size={sizes.smallIcon} />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  entry: { flexDirection: 'row', gap: spacing.md },
+  rail: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
+  dot: { width: sizes.timelineDot, height: sizes.timelineDot, borderRadius: radii.pill },
+  line: { flex: 1, width: sizes.border, backgroundColor: colors.border },
+  text: { flex: 1, paddingBottom: spacing.md },
+}));

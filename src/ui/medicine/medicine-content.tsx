@@ -1,0 +1,113 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import uniqBy from 'lodash/uniqBy';
+import type { ReactNode } from 'react';
+
+import { clearSelection, toggleSelection } from '@/hooks/compare-store';
+import { useInstalledRelease } from '@/hooks/use-release-query';
+import { getPrimaryRecord, type Medicine } from '@/models/medicine';
+import type { MedicineDetail } from '@/models/medicine-detail';
+import { getMedicineTarget } from '@/models/user/watch-item';
+
+import { Button, IconButton } from '../components/button';
+import { QueryContent } from '../components/query-content';
+import { ScreenTitle, ScrollScreen } from '../components/screen';
+import { Section } from '../components/section';
+import { TagList, type TagProps } from '../components/tag';
+import { DosingSection } from '../label/dosing-section';
+import { IndicationsSection } from '../label/indications-section';
+import { openComparison } from '../navigation';
+import { DataAgeBanner } from '../release/release-banners';
+import { listEuTags, listUsTags } from '../tracking/record-facts';
+import { WatchActions, WatchNotes } from '../watchlist/watch-controls';
+import { ActionDateCard, EstimatedDecision } from './due-dates';
+import { HistoryTimeline } from './history-timeline';
+import { describeMedicine } from './medicine-row';
+import { MissingMedicine } from './missing-medicine';
+import { BiomarkerSection, TargetSection } from './molecular-sections';
+import { RegionCards } from './region-cards';
+
+interface MedicineContentProps {
+  id: string;
+  query: UseQueryResult<MedicineDetail | null>;
+}
+
+export function MedicineContent({ id, query }: MedicineContentProps): ReactNode {
+  const release = useInstalledRelease();
+  if (release === null || query.data === null)
+    return <MissingMedicine id={id} hasRelease={release !== null} />;
+  return (
+    <ScrollScreen actions={query.data && <MedicineActions medicine={query.data.medicine} />}>
+      <QueryContent query={query}>
+        {(detail) => detail && <MedicineSections key={detail.medicine.id} detail={detail} />}
+      </QueryContent>
+    </ScrollScreen>
+  );
+}
+
+function MedicineActions({ medicine }: { medicine: Medicine }): ReactNode {
+  return (
+    <>
+      <IconButton
+        isRaised
+        label="Compare EU and US"
+        icon="compare"
+        onPress={() => openComparison([medicine.id])}
+      />
+      <WatchActions target={getMedicineTarget(medicine)} />
+    </>
+  );
+}
+
+function MedicineSections({ detail }: { detail: MedicineDetail }): ReactNode {
+  const { medicine, regions } = detail;
+  return (
+    <>
+      <ScreenTitle title={getPrimaryRecord(medicine).name} subtitle={describeMedicine(medicine)} />
+      <DataAgeBanner />
+      <TagList tags={listMedicineTags(detail)} />
+      <RegionCards medicine={medicine} />
+      {medicine.eu && <EstimatedDecision record={medicine.eu} />}
+      {medicine.us?.openActionDates.map((actionDate, index) => (
+        <ActionDateCard key={index} actionDate={actionDate} />
+      ))}
+      <HistoryTimeline medicine={medicine} />
+      <WatchNotes target={getMedicineTarget(medicine)} />
+      {regions.map((regional) => (
+        <IndicationsSection key={regional.region} regional={regional} />
+      ))}
+      <BiomarkerSection regions={regions} />
+      <TargetSection regions={regions} />
+      <DosingSection regions={regions} />
+      <Section title="Compare">
+        <Button
+          tone="brand"
+          label="EU label against US label"
+          onPress={() => openComparison([medicine.id])}
+        />
+        <Button
+          tone="brand"
+          label="With other medicines"
+          onPress={() => openMedicinePicker(medicine)}
+        />
+      </Section>
+    </>
+  );
+}
+
+function listMedicineTags({ medicine: { us, eu }, isCritical }: MedicineDetail): TagProps[] {
+  return uniqBy(
+    [
+      ...(eu ? listEuTags(eu) : []),
+      ...(us ? listUsTags(us) : []),
+      ...(isCritical ? [{ label: 'EU critical medicine' }] : []),
+    ],
+    'label',
+  );
+}
+
+function openMedicinePicker(medicine: Medicine): void {
+  clearSelection();
+  toggleSelection(medicine);
+  router.push('/compare');
+}

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+
+import type { RegionalDetail } from '@/models/medicine-detail';
+import type { Diagnostic } from '@/models/molecular/molecular-profile';
+
+import { AppText, Caption } from '../components/app-text';
+import { Card } from '../components/card';
+import { Disclosure } from '../components/disclosure';
+import { Section } from '../components/section';
+import { Column } from '../components/stacks';
+import { formatCount, joinDetails } from '../formatting';
+import { SourceBanner } from '../release/release-banners';
+import type { TextVariant } from '../tokens';
+
+interface SourcedText {
+  text: string;
+  source: string;
+}
+
+export function BiomarkerSection({ regions }: { regions: RegionalDetail[] }): ReactNode {
+  const biomarkers = regions.flatMap(({ region, profile }) =>
+    profile.biomarkers.map(({ name, wording, sourceSection }) => ({
+      text: wording,
+      source: joinDetails(name, region, sourceSection),
+    })),
+  );
+  const testingStatements = regions.flatMap(({ region, profile }) =>
+    profile.testingStatements.map(({ text, sourceSection }) => ({
+      text,
+      source: joinDetails(region, sourceSection),
+    })),
+  );
+  const diagnostics = regions.flatMap(({ profile }) => profile.diagnostics);
+  return (
+    <Section title="Biomarkers and companion diagnostics">
+      <Card>
+        <SourcedTexts items={biomarkers} variant="quotation" />
+        {biomarkers.length === 0 && (
+          <Caption>No biomarker was found in the label text that this release holds.</Caption>
+        )}
+      </Card>
+      {testingStatements.length > 0 && (
+        <Disclosure
+          title="What the EU label says about testing"
+          caption="EU labels name no companion diagnostic"
+        >
+          <SourcedTexts items={testingStatements} variant="quotation" />
+        </Disclosure>
+      )}
+      {diagnostics.length > 0 && (
+        <Disclosure title={formatCount(diagnostics.length, 'FDA companion diagnostic')}>
+          <SourceBanner sourceIds={['companion-diagnostics']} />
+          <SourcedTexts items={diagnostics.map(describeDiagnostic)} variant="control" />
+        </Disclosure>
+      )}
+    </Section>
+  );
+}
+
+export function TargetSection({ regions }: { regions: RegionalDetail[] }): ReactNode {
+  const sourcesByName = new Map<string, string>();
+  for (const { region, profile } of regions) {
+    for (const { name, sourceSection } of profile.targets) {
+      sourcesByName.set(
+        name,
+        joinDetails(sourcesByName.get(name), `${region} ${sourceSection.toLowerCase()}`),
+      );
+    }
+  }
+  return (
+    <Section title="Targets">
+      <Card>
+        <SourcedTexts
+          items={Array.from(sourcesByName, ([text, source]) => ({ text, source }))}
+          variant="control"
+        />
+        {sourcesByName.size === 0 && (
+          <Caption>No target was found in the label text that this release holds.</Caption>
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+function describeDiagnostic({
+  name,
+  manufacturer,
+  biomarker,
+  details,
+  indication,
+  submission,
+}: Diagnostic): SourcedText {
+  return {
+    text: joinDetails(name, manufacturer),
+    source: [`${biomarker}: ${details}`, indication, submission].join('\n'),
+  };
+}
+
+function SourcedTexts({
+  items,
+  variant,
+}: {
+  items: SourcedText[];
+  variant: TextVariant;
+}): ReactNode {
+  return items.map(({ text, source }, index) => (
+    <Column key={index} gap="xxs">
+      <AppText selectable variant={variant}>
+        {text}
+      </AppText>
+      <Caption>{source}</Caption>
+    </Column>
+  ));
+}

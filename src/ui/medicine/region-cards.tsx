@@ -1,0 +1,116 @@
+import compact from 'lodash/compact';
+import upperFirst from 'lodash/upperFirst';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatDate, type CalendarDate } from '@/models/calendar-date';
+import type { EuRecord } from '@/models/eu/eu-record';
+import { getRegionalRecord, type Medicine } from '@/models/medicine';
+import { regionSchema, type Region } from '@/models/region';
+import type { UsRecord, UsStatus } from '@/models/us/us-record';
+
+import { AppText, Caption } from '../components/app-text';
+import { Card } from '../components/card';
+import { ExternalLink } from '../components/external-link';
+import { Column, Row } from '../components/stacks';
+import { useTextScaledSize } from '../theme';
+import { sizes, spacing, tones } from '../tokens';
+import {
+  describeRegionalStatus,
+  formatApplicationNumbers,
+  getEuDate,
+} from '../tracking/record-facts';
+import { describeEventDate, describeTypeChange } from './history-entries';
+
+const MAX_SHOWN_APPLICATIONS = 6;
+const ONCE_APPROVED_STATUSES: UsStatus[] = ['approved', 'discontinued', 'revoked'];
+
+export function RegionCards({ medicine }: { medicine: Medicine }): ReactNode {
+  return (
+    <Row wrap>
+      {regionSchema.options.map((region) => (
+        <RegionCard key={region} medicine={medicine} region={region} />
+      ))}
+    </Row>
+  );
+}
+
+function RegionCard({ medicine, region }: { medicine: Medicine; region: Region }): ReactNode {
+  const flexBasis = useTextScaledSize(sizes.minRegionCardWidth);
+  const record = getRegionalRecord(medicine, region);
+  const lines =
+    region === 'US'
+      ? medicine.us && listUsLines(medicine.us)
+      : medicine.eu && listEuLines(medicine.eu);
+  const tone = record ? region : 'neutral';
+  const color = tones[tone].foreground;
+  return (
+    <Card
+      role="group"
+      aria-label={`${region} status`}
+      tone={tone}
+      gap="xxs"
+      style={[styles.card, record && styles.linkedCard, { flexBasis }]}
+    >
+      <AppText variant="headline" color={color}>
+        {describeRegionalStatus(medicine, region)}
+      </AppText>
+      <Column gap="xxs" style={styles.card}>
+        {(lines ?? ['No matching record']).map((line) => (
+          <Caption key={line} selectable>
+            {line}
+          </Caption>
+        ))}
+      </Column>
+      {record && (
+        <ExternalLink
+          label={getLinkLabel(record.sourceUrl, region)}
+          url={record.sourceUrl}
+          color={color}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** A pending US record links to the company's announcement, not to FDA. */
+function getLinkLabel(sourceUrl: string, region: Region): string {
+  if (region === 'EU') return 'EMA page';
+  return new URL(sourceUrl).hostname.endsWith('.fda.gov') ? 'FDA page' : 'Source';
+}
+
+function listUsLines(record: UsRecord): string[] {
+  return compact([
+    ONCE_APPROVED_STATUSES.includes(record.status) && describeDate('Approved', record.approvalDate),
+    record.status === 'announced' &&
+      !record.isNewUse &&
+      describeDate('Announced', record.statusDate),
+    record.isNewUse && describeDate('New use announced', record.statusDate),
+    record.status === 'announced' && 'Not yet in FDA’s datasets',
+    formatApplicationNumbers(record.applicationNumbers, MAX_SHOWN_APPLICATIONS),
+  ]);
+}
+
+function listEuLines(record: EuRecord): string[] {
+  const { value, caption } = getEuDate(record);
+  const typeChanges = record.events.filter((event) => event.kind === 'typeChange');
+  return compact([
+    record.status !== 'authorised' &&
+      record.authorisationDate &&
+      describeDate('Authorised', record.authorisationDate),
+    record.estimatedDecisionDate
+      ? describeDate('Opinion', record.opinionDate)
+      : describeDate(upperFirst(caption), value),
+    ...typeChanges.map((event) => `${describeTypeChange(event)}, ${describeEventDate(event)}`),
+    record.productNumber,
+  ]);
+}
+
+function describeDate(caption: string, date: CalendarDate | null): string {
+  return date ? `${caption} ${formatDate(date)}` : `${caption}, date unknown`;
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 1 },
+  linkedCard: { paddingBottom: spacing.xs },
+});

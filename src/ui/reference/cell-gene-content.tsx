@@ -1,0 +1,81 @@
+import compact from 'lodash/compact';
+import type { ReactNode } from 'react';
+
+import type { FilterState } from '@/hooks/filter-store';
+import type { ListState } from '@/hooks/list-state';
+import type { CellGeneRecord } from '@/hooks/use-reference-lists';
+import { regionSchema } from '@/models/region';
+
+import { Caption } from '../components/app-text';
+import { Segments } from '../components/chip';
+import { ListRow } from '../components/list-row';
+import { SearchField } from '../components/search-field';
+import type { TagProps } from '../components/tag';
+import { joinDetails } from '../formatting';
+import { openMedicine } from '../navigation';
+import { ReleaseListScreen } from '../release/release-list-screen';
+import { formatApplicationNumbers, getRecordDate, getStatusTag } from '../tracking/record-facts';
+import { getRecordKey } from '../tracking/record-row';
+import { SavedFiltersButton } from '../watchlist/filter-buttons';
+
+const REGION_OPTIONS = [
+  { label: 'Both regions', value: null },
+  ...regionSchema.options.map((region) => ({ label: region, value: region })),
+];
+
+export function CellGeneContent({
+  list,
+  filters,
+  updateFilters,
+}: FilterState<'cell-gene'> & { list: ListState<CellGeneRecord> }): ReactNode {
+  return (
+    <ReleaseListScreen
+      title="Cell & gene therapy"
+      subtitle="US licences and EU advanced therapies"
+      sourceIds={['cell-gene-products', 'ema-medicines']}
+      supportingSourceIds={['purple-book']}
+      actions={<SavedFiltersButton screen="cell-gene" />}
+      list={list}
+      getKey={getRecordKey}
+      renderItem={(listed) => <CellGeneRow listed={listed} />}
+      emptyState={{ icon: 'cellGene', message: 'No cell or gene therapy in this data matches.' }}
+    >
+      <SearchField
+        label="Search therapies"
+        value={filters.search}
+        onChange={(search) => updateFilters({ search })}
+      />
+      <Segments
+        label="Region"
+        options={REGION_OPTIONS}
+        value={filters.region}
+        onChange={(region) => updateFilters({ region })}
+      />
+    </ReleaseListScreen>
+  );
+}
+
+function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
+  const { region, record, conditionsOfUse } = listed;
+  const reference =
+    region === 'US' ? formatApplicationNumbers(record.applicationNumbers) : record.productNumber;
+  return (
+    <ListRow
+      title={record.name}
+      subtitle={joinDetails(record.ingredient, reference)}
+      date={getRecordDate(listed)}
+      tags={compact<TagProps>([
+        { label: region, tone: region },
+        getStatusTag(listed),
+        conditionsOfUse?.ageLimit ? { label: `Age ${conditionsOfUse.ageLimit}` } : null,
+      ])}
+      onPress={() => openMedicine(listed.medicineId)}
+    >
+      <Caption>
+        {conditionsOfUse
+          ? joinDetails(...conditionsOfUse.conditions)
+          : 'Its label is not in this release.'}
+      </Caption>
+    </ListRow>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { useRefreshProgress } from '@/hooks/use-refresh';
+import { useInstalledRelease } from '@/hooks/use-release-query';
+import { useSettings } from '@/hooks/use-settings';
+import { getIntegrityState, type IntegrityState } from '@/models/refresh-schedule';
+
+import { Caption } from '../components/app-text';
+import { Column, Row } from '../components/stacks';
+import { formatTimestamp, joinDetails } from '../formatting';
+import { Icon, type IconName } from '../icons';
+import type { ColorName } from '../tokens';
+import { RefreshProgressView } from './refresh-progress-view';
+
+const INTEGRITY_ICONS: Record<IntegrityState, { name: IconName; color: ColorName }> = {
+  verified: { name: 'verified', color: 'success' },
+  failed: { name: 'warning', color: 'danger' },
+  pending: { name: 'pending', color: 'secondary' },
+};
+
+/** The release's version and integrity state, and the outcome of the last refresh. */
+export function ReleaseStatus(): ReactNode {
+  const release = useInstalledRelease();
+  const settings = useSettings().data;
+  const progress = useRefreshProgress();
+  if (release === undefined || !settings) return null;
+
+  const integrityState = getIntegrityState(release, settings);
+  const { lastRefreshAt, refreshFailure } = settings;
+  return (
+    <Row gap="md" role="status" aria-label="Data status">
+      <Icon {...INTEGRITY_ICONS[integrityState]} />
+      <Column fill gap="xxs">
+        <Caption>
+          {joinDetails(release ? `Release ${release.version}` : 'No release', integrityState)}
+        </Caption>
+        {progress ? (
+          <RefreshProgressView progress={progress} />
+        ) : (
+          <Caption>
+            {lastRefreshAt
+              ? `Last refreshed ${formatTimestamp(lastRefreshAt)}`
+              : 'Not refreshed yet'}
+          </Caption>
+        )}
+        {release && refreshFailure !== null && !progress && (
+          <Caption color="danger">{`${refreshFailure} The data already on this phone is still shown.`}</Caption>
+        )}
+      </Column>
+    </Row>
+  );
+}

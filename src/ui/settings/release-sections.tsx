@@ -1,0 +1,72 @@
+import upperFirst from 'lodash/upperFirst';
+import type { ReactNode } from 'react';
+
+import { useRecordCount } from '@/hooks/use-records';
+import { useCheckTimes } from '@/hooks/use-refresh';
+import { useToday } from '@/hooks/use-today';
+import { formatDate } from '@/models/calendar-date';
+import { DATA_SOURCES, getSourceState } from '@/models/data-source';
+import { getSourceReport, type InstalledRelease } from '@/models/release';
+import { REGISTER_MISMATCH_QUERY } from '@/storage/release/record-queries';
+
+import { AppText, Caption } from '../components/app-text';
+import { Card } from '../components/card';
+import { Fact } from '../components/fact';
+import { Section } from '../components/section';
+import { Column } from '../components/stacks';
+import { formatCount, formatTimestamp, joinDetails } from '../formatting';
+import { describeSourceStatus } from '../release/source-status';
+
+export function ReleaseSections({ release }: { release: InstalledRelease }): ReactNode {
+  const today = useToday();
+  const checkTimes = useCheckTimes();
+  const mismatchCount = useRecordCount(REGISTER_MISMATCH_QUERY);
+  const openFdaCheckedAt = checkTimes['drugs-fda'];
+  return (
+    <>
+      <Section title="Data release">
+        <Card>
+          <Fact name="Version" value={release.version} />
+          <Fact name="Published" value={upperFirst(formatTimestamp(release.publishedAt))} />
+          <Fact name="SHA-256" value={release.sha256} />
+          <Fact
+            name="Union Register check"
+            value={describeRegisterCheck(release, checkTimes['union-register'], mismatchCount)}
+          />
+          <Fact
+            name="openFDA check for new approvals"
+            value={openFdaCheckedAt ? upperFirst(formatTimestamp(openFdaCheckedAt)) : 'Not run yet'}
+          />
+        </Card>
+      </Section>
+      <Section title="Sources">
+        <Card>
+          {release.sources.map((report) => (
+            <Column key={report.id} gap="xxs" accessible>
+              <AppText variant="control">{DATA_SOURCES[report.id].title}</AppText>
+              <Caption color={getSourceState(report, today) === 'current' ? 'secondary' : 'notice'}>
+                {joinDetails(DATA_SOURCES[report.id].credit, describeSourceStatus(report, today))}
+              </Caption>
+            </Column>
+          ))}
+          <Caption>
+            Devices and recalls come live from openFDA, and trials from ClinicalTrials.gov. Each of
+            those lists shows its own date.
+          </Caption>
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+function describeRegisterCheck(
+  release: InstalledRelease,
+  checkedAt: string | undefined,
+  mismatchCount: number | undefined,
+): string {
+  const { dataDate } = getSourceReport(release, 'union-register');
+  const mismatches =
+    mismatchCount !== undefined && formatCount(mismatchCount, 'mismatch', 'mismatches');
+  if (checkedAt) return joinDetails(upperFirst(formatTimestamp(checkedAt)), mismatches);
+  return dataDate ? joinDetails(`List of ${formatDate(dataDate)}`, mismatches) : 'Not run yet';
+}

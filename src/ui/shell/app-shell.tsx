@@ -1,0 +1,55 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useRefreshLifecycle } from '@/hooks/use-refresh-lifecycle';
+import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
+import type { Settings } from '@/models/user/settings';
+
+import { ToastHost } from '../components/toast-host';
+import { iconFontAssets } from '../icons';
+import { ThemeProvider } from '../theme';
+import { fontAssets } from '../tokens';
+import { StorageErrorScreen } from './error-screens';
+import { FirstLaunchScreen } from './first-launch-screen';
+
+/** Holds `children` back until fonts and settings have loaded and the disclaimer is accepted. */
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
+  const settings = useSettings();
+  const isReady = (areFontsLoaded || fontError !== null) && !settings.isPending;
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider>
+        <StatusBar style="auto" />
+        {settings.data ? (
+          <StartedApp settings={settings.data}>{children}</StartedApp>
+        ) : (
+          <StorageErrorScreen error={settings.error} />
+        )}
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function StartedApp({
+  settings,
+  children,
+}: {
+  settings: Settings;
+  children: ReactNode;
+}): ReactNode {
+  const updateSettings = useUpdateSettings();
+  useRefreshLifecycle(settings.backgroundRefresh);
+  if (settings.disclaimerAccepted) return children;
+  return <FirstLaunchScreen onAccept={() => updateSettings({ disclaimerAccepted: true })} />;
+}

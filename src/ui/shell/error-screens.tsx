@@ -1,0 +1,74 @@
+import { reloadAppAsync } from 'expo';
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { describeFailure } from '@/services/failure-description';
+
+import { Caption } from '../components/app-text';
+import { Button } from '../components/button';
+import { EmptyState } from '../components/empty-state';
+import { ScrollScreen } from '../components/screen';
+import { ThemeProvider } from '../theme';
+
+// In a browser, only one tab at a time can hold the database files.
+const FILE_LOCKED_PATTERN = /NoModificationAllowedError|createSyncAccessHandle|Invalid VFS state/;
+
+export function StorageErrorScreen({ error }: { error: unknown }): ReactNode {
+  const cause = describeFailure(error);
+  const isLocked = FILE_LOCKED_PATTERN.test(cause);
+  return (
+    <ScrollScreen hasTopBar={false}>
+      <EmptyState
+        icon="warning"
+        title={
+          isLocked ? 'Twindocket is open in another tab' : 'Your saved data could not be opened'
+        }
+        message={
+          isLocked ? 'Close the other tab, then reload this one.' : `Nothing was deleted. ${cause}`
+        }
+      >
+        <Button label="Reload" onPress={() => void reloadAppAsync()} />
+      </EmptyState>
+    </ScrollScreen>
+  );
+}
+
+/** Also replaces the root layout, so it brings its own theme and hides the splash screen. */
+export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => hideSplashScreen(), []);
+
+  function returnHome(): void {
+    router.dismissTo('/');
+    void retry();
+  }
+
+  return (
+    <ThemeProvider>
+      <ScrollScreen hasTopBar={false}>
+        <EmptyState
+          icon="warning"
+          title="This screen could not be shown"
+          message="Your watchlist and notes are safe."
+        >
+          <Caption selectable>{error.message}</Caption>
+          <Button label="Go to Home" onPress={returnHome} />
+        </EmptyState>
+      </ScrollScreen>
+    </ThemeProvider>
+  );
+}
+
+export function NotFoundScreen(): ReactNode {
+  return (
+    <ScrollScreen>
+      <EmptyState
+        icon="search"
+        title="Page not found"
+        message="This link leads to no page in Twindocket."
+      >
+        <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import upperFirst from 'lodash/upperFirst';
+import type { ReactNode } from 'react';
+
+import { useCompareStore } from '@/hooks/compare-store';
+import type { FilterState } from '@/hooks/filter-store';
+import type { ListState } from '@/hooks/list-state';
+import {
+  MINIMUM_MOLECULAR_QUERY_LENGTH,
+  type MolecularMatch,
+  type MolecularSearchResult,
+} from '@/models/molecular/molecular-search';
+
+import { SelectableMedicineRow, SelectionFooter } from '../compare/selection';
+import { SearchField } from '../components/search-field';
+import type { TagProps } from '../components/tag';
+import { ReleaseListScreen } from '../release/release-list-screen';
+import { SavedFiltersButton } from '../watchlist/filter-buttons';
+
+export function TargetSearchContent({
+  list,
+  filters,
+  updateFilters,
+}: FilterState<'targets'> & { list: ListState<MolecularSearchResult> }): ReactNode {
+  const selection = useCompareStore((state) => state.selection);
+  const isSearching = filters.search.trim().length >= MINIMUM_MOLECULAR_QUERY_LENGTH;
+  return (
+    <ReleaseListScreen
+      title="Targets & biomarkers"
+      subtitle="Authorised medicines, as their labels describe them"
+      sourceIds={['eu-labels', 'us-labels']}
+      actions={<SavedFiltersButton screen="targets" />}
+      list={list}
+      getKey={({ medicine }) => medicine.id}
+      renderItem={({ medicine, matches }) => (
+        <SelectableMedicineRow medicine={medicine} tags={matches.map(getMatchTag)} />
+      )}
+      emptyState={{
+        icon: 'targets',
+        message: isSearching
+          ? 'No label in this release names that target or biomarker.'
+          : `Type at least ${MINIMUM_MOLECULAR_QUERY_LENGTH} characters, such as KRAS, HER2 or PD-1. Then select up to 3 medicines to compare.`,
+      }}
+      footer={selection.length > 0 && <SelectionFooter selection={selection} />}
+    >
+      <SearchField
+        label="Target or biomarker"
+        value={filters.search}
+        onChange={(search) => updateFilters({ search })}
+      />
+    </ReleaseListScreen>
+  );
+}
+
+function getMatchTag({ kind, label }: MolecularMatch): TagProps {
+  return { label: `${upperFirst(kind)}: ${label}`, tone: kind === 'target' ? 'brand' : 'neutral' };
+}

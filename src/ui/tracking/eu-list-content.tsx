@@ -1,0 +1,97 @@
+import xor from 'lodash/xor';
+import type { ReactNode } from 'react';
+
+import type { FilterState } from '@/hooks/filter-store';
+import { useRecordCount } from '@/hooks/use-records';
+import type { RegionalList } from '@/hooks/use-regional-list';
+import { getChangeMark } from '@/models/change-mark';
+import { euStatusSchema } from '@/models/eu/eu-record';
+import { euFlagSchema } from '@/models/list-filters';
+import { UNKNOWN_DOSE_FORM_QUERY } from '@/storage/release/record-queries';
+
+import { Banner } from '../components/banner';
+import { Chip } from '../components/chip';
+import { Picker } from '../components/picker';
+import { SearchField } from '../components/search-field';
+import { Row } from '../components/stacks';
+import { formatCount, formatMatchCount } from '../formatting';
+import { ReleaseListScreen } from '../release/release-list-screen';
+import { ClearFiltersButton, SavedFiltersButton } from '../watchlist/filter-buttons';
+import { DateRangePicker } from './date-range-picker';
+import { getRecordKey, RecordRow } from './record-row';
+import { EU_FLAG_LABELS, EU_STATUS_LABELS } from './status-labels';
+
+const STATUS_OPTIONS = [
+  { label: 'All statuses', value: null },
+  ...euStatusSchema.options.map((status) => ({ label: EU_STATUS_LABELS[status], value: status })),
+];
+
+export function EuListContent({
+  list,
+  filters,
+  updateFilters,
+}: FilterState<'eu'> & { list: RegionalList }): ReactNode {
+  return (
+    <ReleaseListScreen
+      title="EU medicines"
+      subtitle={formatMatchCount(
+        list.matchCount,
+        list.totalCount,
+        'centrally assessed human medicines',
+      )}
+      sourceIds={['ema-medicines']}
+      actions={<SavedFiltersButton screen="eu" />}
+      list={list}
+      getKey={getRecordKey}
+      renderItem={(listed) => (
+        <RecordRow listed={listed} changeMark={getChangeMark(listed, list.viewedFingerprints)} />
+      )}
+      emptyState={{
+        icon: 'euMedicines',
+        message: 'No EU medicines in this data match all of these filters.',
+        children: <ClearFiltersButton screen="eu" />,
+      }}
+    >
+      <SearchField
+        label="Search EU medicines"
+        value={filters.search}
+        onChange={(search) => updateFilters({ search })}
+      />
+      <Row wrap>
+        {euFlagSchema.options.map((flag) => (
+          <Chip
+            key={flag}
+            label={EU_FLAG_LABELS[flag]}
+            isChecked={filters.flags.includes(flag)}
+            onPress={() => updateFilters({ flags: xor(filters.flags, [flag]) })}
+          />
+        ))}
+      </Row>
+      <Row wrap>
+        <Picker
+          label="Status"
+          options={STATUS_OPTIONS}
+          value={filters.status}
+          onChange={(status) => updateFilters({ status })}
+        />
+        <DateRangePicker
+          value={filters.dayCount}
+          onChange={(dayCount) => updateFilters({ dayCount })}
+        />
+      </Row>
+      {filters.flags.includes('isDrugDevice') && <DrugDeviceBanner />}
+    </ReleaseListScreen>
+  );
+}
+
+function DrugDeviceBanner(): ReactNode {
+  const unknownCount = useRecordCount(UNKNOWN_DOSE_FORM_QUERY);
+  if (unknownCount === undefined) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon="info"
+      message={`Drug+Device is read from the dose form in the label, such as a pre-filled pen, an inhaler or an implant. The form is unknown for ${formatCount(unknownCount, 'medicine')}.`}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { AuthorisationType, EuStatus } from '@/models/eu/eu-record';
+import type { EuFlag } from '@/models/list-filters';
+import type { UsStatus } from '@/models/us/us-record';
+
+export const EU_STATUS_LABELS: Record<EuStatus, string> = {
+  authorised: 'Authorised',
+  positiveOpinion: 'Positive opinion',
+  negativeOpinion: 'Negative opinion',
+  opinion: 'Opinion, outcome not stated',
+  reexamination: 'Under re-examination',
+  refused: 'Refused',
+  applicationWithdrawn: 'Application withdrawn',
+  rollingReviewWithdrawn: 'Withdrawn from rolling review',
+  withdrawn: 'Withdrawn',
+  suspended: 'Suspended',
+  expired: 'Expired',
+  lapsed: 'Lapsed',
+  revoked: 'Revoked',
+};
+
+export const US_STATUS_LABELS: Record<UsStatus, string> = {
+  approved: 'Approved',
+  announced: 'Announced',
+  pending: 'Pending',
+  completeResponse: 'Complete response',
+  applicationWithdrawn: 'Application withdrawn',
+  discontinued: 'Discontinued',
+  revoked: 'Licence revoked',
+};
+
+export const AUTHORISATION_TYPE_LABELS: Record<AuthorisationType, string> = {
+  standard: 'Standard',
+  conditional: 'Conditional',
+  exceptional: 'Exceptional circumstances',
+};
+
+export const EU_FLAG_LABELS: Record<EuFlag, string> = {
+  isOrphan: 'Orphan',
+  isPrime: 'PRIME',
+  isAtmp: 'ATMP',
+  isGeneric: 'Generic',
+  isDrugDevice: 'Drug+Device',
+};

@@ -1,0 +1,76 @@
+import compact from 'lodash/compact';
+import type { ReactNode } from 'react';
+
+import type { ListState } from '@/hooks/list-state';
+import { countDaysBetween, formatMonth, type CalendarDate } from '@/models/calendar-date';
+import { isDecisionPending, type UpcomingDate } from '@/models/upcoming-dates';
+
+import { Caption } from '../components/app-text';
+import { Banner } from '../components/banner';
+import { ListRow } from '../components/list-row';
+import type { TagProps } from '../components/tag';
+import { formatCount, joinDetails } from '../formatting';
+import { openMedicine } from '../navigation';
+import { ReleaseListScreen } from '../release/release-list-screen';
+import { DecisionProgress } from './decision-progress';
+
+interface UpcomingContentProps {
+  list: ListState<UpcomingDate>;
+  today: CalendarDate;
+}
+
+export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNode {
+  const actionDateCount = list.items?.filter((item) => item.region === 'US').length;
+  return (
+    <ReleaseListScreen
+      title="Upcoming dates"
+      subtitle="Estimated EC decisions and US action dates"
+      sourceIds={['ema-medicines', 'action-dates']}
+      list={list}
+      getKey={({ record, date, actionDate }) => joinDetails(record.key, date, actionDate?.use)}
+      getSectionTitle={({ date }) =>
+        isDecisionPending(date, today) ? 'Decision pending' : formatMonth(date)
+      }
+      renderItem={(item) => <UpcomingRow item={item} today={today} />}
+      emptyState={{
+        icon: 'upcoming',
+        message: 'This data holds no date that is still to be decided.',
+      }}
+    >
+      {actionDateCount !== undefined && (
+        <Banner
+          tone="neutral"
+          icon="info"
+          message={`FDA publishes no action dates. This list has ${formatCount(actionDateCount, 'company-reported date')}, which is not all of them.`}
+        />
+      )}
+    </ReleaseListScreen>
+  );
+}
+
+function UpcomingRow({ item, today }: { item: UpcomingDate; today: CalendarDate }): ReactNode {
+  const { region, record, date, actionDate } = item;
+  const isPending = isDecisionPending(date, today);
+  const tags = compact<TagProps>([
+    isPending && {
+      label: `${formatCount(countDaysBetween(date, today), 'day')} past`,
+      tone: 'notice',
+    },
+    actionDate && { label: 'Company-reported', tone: 'US' },
+    actionDate?.kind === 'newUse' && { label: 'New use' },
+  ]);
+  return (
+    <ListRow
+      title={record.name}
+      subtitle={joinDetails(region, record.ingredient || record.company)}
+      date={{ value: date, caption: actionDate ? 'action date' : 'estimated' }}
+      tags={tags}
+      onPress={() => openMedicine(item.medicineId)}
+    >
+      {actionDate?.use ? <Caption>{actionDate.use}</Caption> : null}
+      {region === 'EU' && !isPending && (
+        <DecisionProgress opinionDate={record.opinionDate} today={today} />
+      )}
+    </ListRow>
+  );
+}

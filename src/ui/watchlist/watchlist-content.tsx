@@ -1,0 +1,139 @@
+import { router } from 'expo-router';
+import sortBy from 'lodash/sortBy';
+import { useState, type ReactNode } from 'react';
+
+import { replaceFilters } from '@/hooks/filter-store';
+import type { SavedFilters } from '@/hooks/use-saved-filters';
+import type { Watchlist } from '@/hooks/use-watchlist';
+import type { SavedFilter } from '@/models/user/saved-filter';
+import { getStarredRecord, type WatchItem } from '@/models/user/watch-item';
+
+import { AREAS } from '../areas';
+import { AppText, Caption } from '../components/app-text';
+import { IconButton } from '../components/button';
+import { ListRow } from '../components/list-row';
+import { ListScreen } from '../components/list-screen';
+import { Column } from '../components/stacks';
+import { shortenTitle } from '../live/live-row';
+import { openLiveRecord, openMedicine } from '../navigation';
+import { NoteSheet } from './note-sheet';
+import { SwipeToDelete } from './swipe-to-delete';
+
+const SECTION_TITLES = { medicine: 'Medicines', device: 'Devices and recalls', trial: 'Trials' };
+
+interface WatchlistContentProps {
+  watchlist: Watchlist;
+  savedFilters: SavedFilters;
+}
+
+export function WatchlistContent({ watchlist, savedFilters }: WatchlistContentProps): ReactNode {
+  const [editedItem, setEditedItem] = useState<WatchItem | null>(null);
+  const entries = watchlist.items &&
+    savedFilters.items && [...sortBySection(watchlist.items), ...savedFilters.items];
+  return (
+    <>
+      <ListScreen
+        title="Watchlist"
+        subtitle="Stars, notes and saved filters, kept only on this phone"
+        list={{ ...(savedFilters.error ? savedFilters : watchlist), items: entries }}
+        getKey={(entry) => entry.id}
+        getSectionTitle={(entry) =>
+          'screen' in entry ? 'Saved filters' : SECTION_TITLES[entry.targetType]
+        }
+        // The keys stop a recycled row from keeping the swipe position of a deleted one.
+        renderItem={(entry) =>
+          'screen' in entry ? (
+            <SavedFilterRow
+              key={entry.id}
+              filter={entry}
+              onDelete={() => savedFilters.removeFilter(entry)}
+            />
+          ) : (
+            <WatchItemRow
+              key={entry.id}
+              item={entry}
+              onEdit={() => setEditedItem(entry)}
+              onDelete={() => watchlist.removeItems([entry])}
+            />
+          )
+        }
+        emptyState={{ icon: 'star', message: 'Nothing saved yet — tap the star on any record.' }}
+      />
+      {editedItem && <NoteSheet subject={editedItem} onClose={() => setEditedItem(null)} />}
+    </>
+  );
+}
+
+interface WatchItemRowProps {
+  item: WatchItem;
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+function WatchItemRow({ item, onEdit, onDelete }: WatchItemRowProps): ReactNode {
+  return (
+    <SwipeToDelete onDelete={onDelete}>
+      <Column fill>
+        <ListRow
+          title={shortenTitle(item.name)}
+          subtitle={item.description}
+          accessibilityHint="Edits the note"
+          onPress={onEdit}
+        >
+          {item.note === '' ? (
+            <Caption color="brand">Add a note</Caption>
+          ) : (
+            <AppText>{item.note}</AppText>
+          )}
+        </ListRow>
+      </Column>
+      <IconButton
+        label={`Delete ${item.name}`}
+        icon="delete"
+        color="secondary"
+        onPress={onDelete}
+      />
+      <IconButton label={`Open ${item.name}`} icon="next" onPress={() => openWatchItem(item)} />
+    </SwipeToDelete>
+  );
+}
+
+function SavedFilterRow({
+  filter,
+  onDelete,
+}: {
+  filter: SavedFilter;
+  onDelete: () => void;
+}): ReactNode {
+  return (
+    <SwipeToDelete onDelete={onDelete}>
+      <Column fill>
+        <ListRow
+          title={filter.name}
+          subtitle={AREAS[filter.screen].title}
+          onPress={() => openSavedFilter(filter)}
+        />
+      </Column>
+      <IconButton
+        label={`Delete ${filter.name}`}
+        icon="delete"
+        color="secondary"
+        onPress={onDelete}
+      />
+    </SwipeToDelete>
+  );
+}
+
+function sortBySection(items: WatchItem[]): WatchItem[] {
+  return sortBy(items, (item) => Object.keys(SECTION_TITLES).indexOf(item.targetType));
+}
+
+function openWatchItem(item: WatchItem): void {
+  if (item.targetType === 'medicine') openMedicine(item.targetId);
+  else openLiveRecord(getStarredRecord(item) ?? { type: item.targetType, id: item.targetId });
+}
+
+function openSavedFilter({ screen, params }: SavedFilter): void {
+  replaceFilters(screen, params);
+  router.push(`/${screen}`);
+}
