@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { indexByKeys } from '@/models/key-index';
 import type { LinkedMedicine, Medicine } from '@/models/medicine';
 
-export type RecordGroup = Omit<Medicine, 'id'>;
+type RecordGroup = Omit<Medicine, 'id'>;
 
 /** Maps each alias to the first record key of the group that it resolves to. */
 type OwnerIndex = Map<string, string>;

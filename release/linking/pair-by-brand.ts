@@ -12,7 +12,7 @@ import { isUnbranded } from '@/models/us/product-name';
 import { findAddedUsBrand, isAddedPair, isExcludedPair } from './pair-exceptions';
 import { getEuStatusRank, type RecordPair, type RegionalRecords } from './record-pair';
 
-/** Marks a description, such as "concentrate of proteolytic enzymes", which no name can be compared with. */
+/** Marks a description, such as "birch bark extract", which cannot be compared with a name. */
 const DESCRIPTION_WORD = /\b(?:autologous|cells|concentrate|extract|vaccine)\b/i;
 const WORD_PREFIX = /\b[a-z]{5}/g;
 
@@ -43,11 +43,15 @@ function couldBeSameSubstance({ us, eu }: RecordPair): boolean {
   if (!isComparable(us.ingredient) || !isComparable(eu.ingredient)) return true;
   const usKey = getSubstanceKey(us.ingredient);
   const euKey = getSubstanceKey(eu.ingredient);
+  const sharedFamilies = intersection(
+    listSubstanceFamilies(us.ingredient),
+    listSubstanceFamilies(eu.ingredient),
+  );
   return (
+    usKey === euKey ||
+    sharedFamilies.length > 0 ||
     containsWordPrefix(usKey, euKey) ||
-    containsWordPrefix(euKey, usKey) ||
-    intersection(listSubstanceFamilies(us.ingredient), listSubstanceFamilies(eu.ingredient))
-      .length > 0
+    containsWordPrefix(euKey, usKey)
   );
 }
 
@@ -57,10 +61,8 @@ function isComparable(ingredient: string): boolean {
 
 /** Compares beginnings, since unrelated substances share endings such as -tinib. */
 function containsWordPrefix(substanceKey: string, otherKey: string): boolean {
-  return (
-    otherKey.match(WORD_PREFIX)?.some((prefix) => substanceKey.includes(prefix)) ??
-    substanceKey === otherKey
-  );
+  const prefixes = otherKey.match(WORD_PREFIX) ?? [];
+  return prefixes.some((prefix) => substanceKey.includes(prefix));
 }
 
 /** EMA writes MicardisPlus and NutropinAq where FDA leaves a space. */
@@ -68,6 +70,7 @@ function getCompactBrand(name: string): string {
   return getBrandKey(name).replaceAll(' ', '');
 }
 
+/** Each criterion sorts false, or the lower rank, first. */
 function sortBestFirst(pairs: RecordPair[]): RecordPair[] {
   const newestFirst = orderBy(pairs, ['eu.key', 'us.key'], ['desc', 'asc']);
   return orderBy(newestFirst, [

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from './calendar-date';
 
+export const CRITICAL_LIST_URL =
+  'https://www.ema.europa.eu/en/documents/other/union-list-critical-medicines-en.xlsx';
+
 /** A line of the Union list of critical medicines, which names substances and not products. */
 export const criticalSubstanceSchema = z.object({
   atcCode: z.string().regex(/^[A-Z]\d{2}[A-Z]{2}\d{2}$/),

@@ -1,13 +1,15 @@
 import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
-import { criticalSubstanceSchema, type CriticalSubstance } from '@/models/critical-entry';
+import {
+  CRITICAL_LIST_URL,
+  criticalSubstanceSchema,
+  type CriticalSubstance,
+} from '@/models/critical-entry';
 import { DATA_SOURCES } from '@/models/data-source';
 
 import { readRows, requireColumns } from '../read-rows';
 import type { Snapshot, Source } from '../source';
 import { parseDateCell, readWorkbookText } from './workbook';
 
-const LIST_URL =
-  'https://www.ema.europa.eu/en/documents/other/union-list-critical-medicines-en.xlsx';
 const TITLE = DATA_SOURCES['critical-medicines'].title;
 
 const CODE_HEADER = 'ATC level 5';
@@ -29,7 +31,7 @@ export const criticalMedicinesSource: Source<CriticalSubstance> = {
   rowSchema: criticalSubstanceSchema,
   isCumulative: true,
   fetchSnapshot: async (context) =>
-    readCriticalMedicines(await context.downloadBytes(LIST_URL), context.today),
+    readCriticalMedicines(await context.downloadBytes(CRITICAL_LIST_URL), context.today),
 };
 
 async function readCriticalMedicines(

@@ -6,7 +6,7 @@ import { markFirstSeen } from './register-check';
 import { applySwitch, dateAuthorisation } from './register-page';
 
 /** The days of the EMA tables behind the previous release and this one. */
-export interface TableDates {
+interface TableDates {
   previousDate: CalendarDate;
   currentDate: CalendarDate;
 }
@@ -39,9 +39,10 @@ function carryOverOutcome(record: EuRecord, previous: EuRecord): EuRecord {
 
 /** A new opinion overwrites the date of the earlier one, and so does a correction. */
 function carryOverEarlierOpinions(record: EuRecord, previous: EuRecord): EuRecord {
-  const { opinionDate } = record;
+  const { opinionDate, authorisationDate } = record;
   const earlierOpinions = previous.events.filter(isOpinionEvent).filter(({ date }) => {
-    if (date === null || opinionDate === null || date >= opinionDate) return false;
+    if (date === null) return false;
+    if (opinionDate === null) return authorisationDate !== null && date < authorisationDate;
     const isCorrection =
       countDaysBetween(date, opinionDate) < MIN_DAYS_BETWEEN_OPINIONS ||
       (date === previous.opinionDate && isDecidedInTable(previous));
@@ -71,8 +72,8 @@ function carryOverRegisterAuthorisation(record: EuRecord, previous: EuRecord): E
       ? record.authorisationDate === null
       : isOpinionStatus(record.status);
   if (!isUndated) return record;
-  if (previous.firstSeenInRegisterDate)
-    return markFirstSeen(record, previous.firstSeenInRegisterDate);
+  const firstSeenDate = previous.firstSeenInRegisterDate;
+  if (firstSeenDate) return markFirstSeen(record, firstSeenDate);
   const pageEvent = previous.events.find(
     (event) => event.kind === 'authorised' && isFromRegisterPage(event),
   );
@@ -103,9 +104,9 @@ function carryOverTypeChanges(
 function findFlagChange(record: EuRecord, previous: EuRecord, tableDates: TableDates): EuEvent[] {
   const fromType = previous.authorisationType;
   const toType = record.authorisationType;
+  if (fromType === null || toType === null || toType === fromType) return [];
   // A standard authorisation never changes type: a flag that appears late was missing before.
-  if (fromType === null || fromType === 'standard' || toType === null || toType === fromType)
-    return [];
+  if (fromType === 'standard') return [];
   return [
     {
       kind: 'typeChange',

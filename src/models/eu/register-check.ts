@@ -5,10 +5,10 @@ import { isOpinionStatus } from './eu-status';
 import { REGISTER_LIST_PATH, REGISTER_URL, type RegisterEntry } from './register-list';
 import { matchRegisterEntries, type RegisterCandidate } from './register-matching';
 
-export type CheckedProduct = RegisterCandidate & Pick<EuRecord, 'isConfirmedInRegister'>;
+type CheckedProduct = RegisterCandidate & Pick<EuRecord, 'isConfirmedInRegister'>;
 
 /** `authorised` is an opinion whose product the Register already lists. */
-export type RegisterFinding = 'confirmed' | 'missing' | 'authorised';
+type RegisterFinding = 'confirmed' | 'missing' | 'authorised';
 
 /**
  * The Union Register check, in both directions, for the builder and the app. The result holds

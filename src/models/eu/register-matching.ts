@@ -2,8 +2,8 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import moment from 'moment';
 
+import { getBrandKey } from '../brand';
 import { indexByKeys } from '../key-index';
-import { foldText } from '../text-folding';
 import { getEuRecordKey } from './ema-medicine';
 import type { EuRecord } from './eu-record';
 import { isOpinionStatus, wasEverAuthorised } from './eu-status';
@@ -44,7 +44,7 @@ function indexByName(
 }
 
 function getNameKey(name: string): string {
-  return foldText(name).replace('hydrochlorothiazide', 'hct').replace(/ /g, '');
+  return getBrandKey(name).replace('hydrochlorothiazide', 'hct').replace(/ /g, '');
 }
 
 function findOwner(

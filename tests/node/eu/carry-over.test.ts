@@ -140,3 +140,11 @@ test('an opinion date that moves by a day makes no second opinion', () => {
   const corrected = { medicines: [buildEmaOpinion({ opinionDate: '2026-06-26' })] };
   expect(buildReleases({ medicines: [buildEmaOpinion()] }, corrected).events).toHaveLength(1);
 });
+
+test('an opinion stays when the table overwrites its date with that of a later procedure', () => {
+  const overwritten = { medicines: [buildEmaMedicine({ opinionDate: '2026-09-17' })] };
+  expect(buildReleases(STANDARD, overwritten).events[0]).toMatchObject({
+    kind: 'positiveOpinion',
+    date: '2024-01-25',
+  });
+});
