@@ -1,4 +1,4 @@
-import { createInterface } from 'node:readline';
+import { text as readText } from 'node:stream/consumers';
 
 import { Command } from 'commander';
 import { z } from 'zod';
@@ -18,25 +18,19 @@ const inputSchema = z.object({
 
 function parseInputLine(line: string, lineNumber: number): z.infer<typeof inputSchema> {
   try {
-    return inputSchema.parse(JSON.parse(line));
+    return inputSchema.parse(JSON.parse(line.trim()));
   } catch (error) {
     throw new Error(`Invalid input on line ${lineNumber}: ${describeError(error)}`);
   }
 }
 
 async function printPassages(): Promise<void> {
-  let lineNumber = 0;
-  for await (const untrimmedLine of createInterface({
-    input: process.stdin,
-    crlfDelay: Infinity,
-  })) {
-    lineNumber += 1;
-    // trim() also removes a byte order mark.
-    const line = untrimmedLine.trim();
-    if (line === '') continue;
-    const { id, text } = parseInputLine(line, lineNumber);
+  const lines = (await readText(process.stdin)).split('\n');
+  lines.forEach((line, index) => {
+    if (line.trim() === '') return;
+    const { id, text } = parseInputLine(line, index + 1);
     console.log(JSON.stringify({ id, passages: readPassages(text) }));
-  }
+  });
 }
 
 runCommand(

@@ -1,6 +1,13 @@
 import { PERSON } from '../glance/grammar';
 import type { Span } from '../glance/passage';
-import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from '../glance/patterns';
+import {
+  anyOf,
+  compilePattern,
+  HYPHEN,
+  matchBefore,
+  matchEvery,
+  matchFrom,
+} from '../glance/patterns';
 import { getMatchSpan } from '../glance/spans';
 import { ADULT_AGE_DAYS, DAYS_PER_UNIT, formatAge, type AgeRange, type AgeUnit } from './age-range';
 import { COMPARATOR_PREFIX, COMPARATOR_SUFFIX, parseComparator } from './comparators';
@@ -28,6 +35,7 @@ const NUMBER_WORDS = (
 
 const NUMBER = anyOf('\\d{1,2}(?:\\.\\d)?', ...NUMBER_WORDS);
 const UNIT = anyOf(...Object.keys(DAYS_PER_UNIT));
+const UNIT_PATTERN = compilePattern(UNIT);
 const OF_AGE = '(?: (?:of age|age|old)\\b)?';
 const PREFIX = `(?<prefix>(?:${anyOf('(?:the )?age of', 'age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,3})`;
 // A bare space or "?" between two numbers is a hyphen that EMA's table lost.
@@ -108,7 +116,8 @@ function parseSingleBound(parts: LimitParts): LabelledRange | null {
 
 /** Ages given in numbers: "aged 2 years and older", "6 to 17 years". */
 export function findAgeLimits(text: string): AgeWording[] {
-  return Array.from(text.matchAll(LIMIT_PATTERN)).flatMap((match) => {
+  if (!UNIT_PATTERN.test(text)) return [];
+  return matchEvery(LIMIT_PATTERN, text).flatMap((match) => {
     const span = getMatchSpan(match);
     const parts: LimitParts = match.groups ?? {};
     const range = parts.from ? parseRange(parts) : parseSingleBound(parts);

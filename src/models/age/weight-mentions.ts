@@ -1,5 +1,5 @@
 import type { Span } from '../glance/passage';
-import { anyOf, compilePattern, HYPHEN } from '../glance/patterns';
+import { anyOf, compilePattern, HYPHEN, matchEvery } from '../glance/patterns';
 import { getMatchSpan } from '../glance/spans';
 import { COMPARATOR_PREFIX, COMPARATOR_SUFFIX, parseComparator } from './comparators';
 
@@ -28,7 +28,8 @@ function formatWeight({ prefix, from, connector, count, suffix }: WeightParts): 
 
 /** Body weight limits: "weighing at least 40 kg" is labelled `≥40 kg`. */
 export function findWeightMentions(text: string): WeightMention[] {
-  return Array.from(text.matchAll(WEIGHT_PATTERN)).flatMap((match) => {
+  if (!/kg|kilogram/i.test(text)) return [];
+  return matchEvery(WEIGHT_PATTERN, text).flatMap((match) => {
     const label = formatWeight(match.groups ?? {});
     return label ? [{ ...getMatchSpan(match), label }] : [];
   });

@@ -10,12 +10,13 @@ import type { OutlineNode } from './structure/outline';
 import { statesUse } from './structure/roles';
 import { PREVIOUSLY_TREATED_TERM } from './vocabulary/lines';
 
-/** The keywords of one text that survive its exclusions, in order. */
-export interface BadgeCandidates {
+interface SegmentKeywords {
   foreground: Badge[];
-  /** Conditions from the patient's history, for a passage that names no other. */
-  backgroundConditions: Badge[];
+  /** From the patient's history. Only a passage that names no other condition uses these. */
+  background: Badge[];
 }
+
+type KeywordsByNode = Map<OutlineNode, SegmentKeywords>;
 
 const CATEGORY_ORDER: BadgeCategory[] = [
   'condition',
@@ -27,42 +28,59 @@ const CATEGORY_ORDER: BadgeCategory[] = [
   'purpose',
 ];
 
+/** Age, biomarkers and the fact of an earlier treatment hold wherever the sentence names them. */
+function describesPatient({ category, label }: Badge): boolean {
+  return (
+    category === 'population' || category === 'biomarker' || label === PREVIOUSLY_TREATED_TERM.label
+  );
+}
+
+/** The keywords of each segment that survive the exclusions of `text`. */
 export function findBadgeCandidates(
   text: string,
   nodes: OutlineNode[],
   ruledOutSpans: Span[],
-): BadgeCandidates {
+): KeywordsByNode {
   const useNodes = nodes.filter(statesUse);
   const blockedSpans = mergeSpans([...ruledOutSpans, ...findIrrelevantSpans(useNodes)]);
   const backgroundSpans = findBackgroundSpans(useNodes);
-  const isBackground = (keyword: Badge): boolean =>
-    keyword.category !== 'population' &&
-    keyword.category !== 'biomarker' &&
-    keyword.label !== PREVIOUSLY_TREATED_TERM.label &&
-    overlapsAny(keyword, backgroundSpans);
-
-  const keywords = findKeywords(text).filter((keyword) => !overlapsAny(keyword, blockedSpans));
-  const [background, foreground] = partition(keywords, isBackground);
-  return {
-    foreground,
-    backgroundConditions: background.filter(({ category }) => category === 'condition'),
-  };
+  const [foreground, background] = partition(
+    findKeywords(text).filter((keyword) => !overlapsAny(keyword, blockedSpans)),
+    (keyword) => describesPatient(keyword) || !overlapsAny(keyword, backgroundSpans),
+  );
+  const selectDistinct = (node: OutlineNode, keywords: Badge[]): Badge[] =>
+    uniqBy(selectSpansWithin(node, keywords), ({ label }) => label);
+  return new Map(
+    nodes.map((node) => [
+      node,
+      {
+        foreground: selectDistinct(node, foreground),
+        background: selectDistinct(node, background),
+      },
+    ]),
+  );
 }
 
 /** `sources` are the segments that state one indication, with the stems that they complete. */
-export function selectBadges(sources: OutlineNode[], candidates: BadgeCandidates): Badge[] {
-  const collect = (nodes: OutlineNode[], keywords: Badge[]): Badge[] =>
-    nodes.flatMap((node) => selectSpansWithin(node, keywords));
-  const badges = collect(sources, candidates.foreground);
+export function selectBadges(sources: OutlineNode[], candidates: KeywordsByNode): Badge[] {
+  const collectKeywords = (nodes: OutlineNode[], kind: keyof SegmentKeywords): Badge[] =>
+    nodes.flatMap((node) => candidates.get(node)?.[kind] ?? []);
+  const badges = collectKeywords(sources, 'foreground');
   const addIfMissing = (category: BadgeCategory, fallbacks: Badge[]): void => {
     if (badges.some((badge) => badge.category === category)) return;
     badges.push(...fallbacks.filter((badge) => badge.category === category));
   };
 
   // A heading may cover several indications, so it only supplies what the passage leaves unsaid.
-  const headingBadges = collect(sources.at(-1)?.headings ?? [], candidates.foreground);
+  const headingBadges = collectKeywords(sources.at(-1)?.headings ?? [], 'foreground');
   addIfMissing('condition', headingBadges);
   addIfMissing('population', headingBadges);
-  addIfMissing('condition', collect(sources, candidates.backgroundConditions));
+  addIfMissing(
+    'condition',
+    collectKeywords(
+      sources.filter(({ role }) => role !== 'supplement'),
+      'background',
+    ),
+  );
   return sortBy(uniqBy(badges, 'label'), ({ category }) => CATEGORY_ORDER.indexOf(category));
 }

@@ -9,6 +9,7 @@ import {
 import type { Span } from './passage';
 import { compilePattern, HYPHEN, matchBefore, matchFrom } from './patterns';
 import { createTermMatcher, type TermMatch } from './term-matcher';
+import type { Token } from './tokens';
 import {
   BIOMARKER_NAME_TERMS,
   BIOMARKER_RESULT_TERMS,
@@ -132,8 +133,8 @@ function createMention(candidate: Candidate): BiomarkerMention[] {
 }
 
 /** Biomarkers with their status, in order. Those inside an exclusion are included. */
-export function findBiomarkerMentions(text: string): BiomarkerMention[] {
-  const candidates = joinAliases(text, matchNames(text))
+export function findBiomarkerMentions(text: string, tokens?: Token[]): BiomarkerMention[] {
+  const candidates = joinAliases(text, matchNames(text, tokens))
     .filter(({ end }) => !matchFrom(DRUG_TARGET_PATTERN, text, end))
     .map((match) => parseCandidate(text, match));
   applyLeadingStatuses(text, candidates);

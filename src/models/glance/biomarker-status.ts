@@ -79,7 +79,7 @@ const STATUS_BEFORE_PATTERN = compilePattern(
   `\\b${anyOf(
     `wild${HYPHEN}? ?type|(?:un|non${HYPHEN}?)?mutated|mutant|(?:over${HYPHEN}? ?)?express(?:ing|es)?`,
     `(?:mutations?(?:\\(s\\))?|variants?|alterations?|(?:over)?expression|amplification) (?:in|of)(?: the)?`,
-    '(?:sero)?(?:positive|negative) for(?: the| serum)?',
+    `(?:(?:sero)?(?:positive|negative)|wild${HYPHEN}? ?type) for(?: the| serum)?`,
   )} $`,
 );
 

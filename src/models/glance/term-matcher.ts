@@ -71,9 +71,12 @@ function findLongestMatch<T>(
 
 /**
  * Returns a function that lists the leftmost-longest matches of `terms` in a text, in order.
- * Terms that share a wording each give a match with the same span.
+ * Terms that share a wording each give a match with the same span. Pass `tokens` to share
+ * one tokenisation between matchers.
  */
-export function createTermMatcher<T extends Term>(terms: T[]): (text: string) => TermMatch<T>[] {
+export function createTermMatcher<T extends Term>(
+  terms: T[],
+): (text: string, tokens?: Token[]) => TermMatch<T>[] {
   const phrases: Trie<T> = { root: createNode(), keyName: 'phraseKey' };
   const abbreviations: Trie<T> = { root: createNode(), keyName: 'abbreviationKey' };
   for (const term of terms) {
@@ -83,8 +86,7 @@ export function createTermMatcher<T extends Term>(terms: T[]): (text: string) =>
     for (const wording of term.abbreviations ?? []) insertWording(abbreviations, wording, term);
   }
 
-  return (text) => {
-    const tokens = splitTokens(text);
+  return (text, tokens = splitTokens(text)) => {
     const matches: TermMatch<T>[] = [];
     let matchedEnd = 0;
     tokens.forEach(({ start }, index) => {

@@ -1,4 +1,4 @@
-import { matchFrom } from '../patterns';
+import { matchEvery, matchFrom } from '../patterns';
 import { getMatchSpan, overlapsAny, sortSpans } from '../spans';
 import type { TermMatch } from '../term-matcher';
 import { splitTokens } from '../tokens';
@@ -8,7 +8,10 @@ type Match = TermMatch<VocabularyTerm>;
 
 const ABBREVIATION = '[a-z]{0,2}[A-Z][a-z]?[A-Z][A-Za-z]{0,5}';
 const ABBREVIATION_PATTERN = new RegExp(`\\b${ABBREVIATION}\\b`, 'g');
-const DEFINITION_PATTERN = new RegExp(`\\s{0,3}\\(\\s?(${ABBREVIATION})\\s?\\)`, 'y');
+const DEFINITION_PATTERN = new RegExp(
+  `\\s{0,3}\\(\\s?(?:\\w{2,5}\\+\\s)?(${ABBREVIATION})\\s?\\)`,
+  'y',
+);
 const MAX_LONG_FORM_LENGTH = 80;
 const MIN_CONTENT_WORD_LENGTH = 4;
 
@@ -69,7 +72,7 @@ export function resolveAbbreviations(text: string, matches: Match[]): Match[] {
     );
     return !isShared && !redefinedWordings.has(getWording(match));
   });
-  const defined = Array.from(text.matchAll(ABBREVIATION_PATTERN)).flatMap((match) => {
+  const defined = matchEvery(ABBREVIATION_PATTERN, text).flatMap((match) => {
     const term = definitions.get(match[0]);
     const span = getMatchSpan(match);
     return term && !overlapsAny(span, kept) ? [{ ...span, term, isAbbreviation: true }] : [];

@@ -1,23 +1,24 @@
 import { findAgeLimits } from '../../age/age-limits';
 import { findWeightMentions } from '../../age/weight-mentions';
+import { collapseWhitespace } from '../../text-folding';
 import { findBiomarkerMentions } from '../biomarker-mentions';
 import type { Badge, BadgeCategory, Span } from '../passage';
-import { compilePattern, HYPHEN } from '../patterns';
-import { collapseWhitespace } from '../../text-folding';
+import { compilePattern, HYPHEN, matchEvery } from '../patterns';
 import { getMatchSpan, mergeSpans, overlapsAny, sortSpans } from '../spans';
+import { splitTokens } from '../tokens';
 import { findTermKeywords } from './term-keywords';
 
 /** A longer highlight would no longer point at the badge's words. */
 const MAX_EVIDENCE_LENGTH = 120;
 
-const STAGE_NUMBER = '(?:IV|I{1,3}|[1-5])[A-Ca-c]?\\b';
+const STAGE_NUMBER = '(?:IV|I{1,3}|[1-5])(?:[a-c]| ?[A-C])?\\b';
 const NUMBERED_STAGE_PATTERN = compilePattern(
   `\\b[Ss]tages? (${STAGE_NUMBER}(?:(?: \\([^()]{1,30}\\))?(?:,? (?:or|and|to) |, | ?${HYPHEN} ?|/)(?:[Ss]tage )?${STAGE_NUMBER}){0,4})(?!\\+)`,
   'g',
 );
 
 function findNumberedStages(text: string): (Span & { label: string })[] {
-  return Array.from(text.matchAll(NUMBERED_STAGE_PATTERN), (match) => ({
+  return matchEvery(NUMBERED_STAGE_PATTERN, text).map((match) => ({
     ...getMatchSpan(match),
     label: `Stage ${collapseWhitespace(match[1] ?? '').replace(/ \(.*?\)|stage /gi, '')}`,
   }));
@@ -34,7 +35,8 @@ function createKeywords(category: BadgeCategory, mentions: (Span & { label: stri
 
 /** Every wording in `text` that could be a badge, in order, before exclusions are applied. */
 export function findKeywords(text: string): Badge[] {
-  const biomarkers = findBiomarkerMentions(text);
+  const tokens = splitTokens(text);
+  const biomarkers = findBiomarkerMentions(text, tokens);
   const limits = [...findAgeLimits(text), ...findWeightMentions(text)];
   // "From birth to 5 years" and "HIV-negative" hide the terms inside them.
   const claimedSpans = mergeSpans([...biomarkers, ...limits]);
@@ -45,6 +47,6 @@ export function findKeywords(text: string): Badge[] {
     ),
     ...createKeywords('population', limits),
     ...createKeywords('stage', findNumberedStages(text)),
-    ...findTermKeywords(text).filter((keyword) => !overlapsAny(keyword, claimedSpans)),
+    ...findTermKeywords(text, tokens).filter((keyword) => !overlapsAny(keyword, claimedSpans)),
   ]);
 }

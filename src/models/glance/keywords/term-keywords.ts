@@ -5,6 +5,7 @@ import { NON_PREFIX } from '../grammar';
 import type { Badge } from '../passage';
 import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from '../patterns';
 import { createTermMatcher, type TermMatch } from '../term-matcher';
+import type { Token } from '../tokens';
 import { VOCABULARY, type VocabularyTerm } from '../vocabulary';
 import { SEVERITY_TERMS } from '../vocabulary/stages';
 import { resolveAbbreviations } from './abbreviations';
@@ -20,7 +21,7 @@ const ALTERING_PREFIX_PATTERN = compilePattern(
   `\\b(?:${NON_PREFIX}|(?:anti|pre|post)${HYPHEN}\\n?)$`,
 );
 const ALTERING_SUFFIX_PATTERN = compilePattern(
-  `(?: ?\\(\\w{1,9})?\\)?${anyOf(
+  `(?:(?: ?\\(\\w{1,9})?\\))?${anyOf(
     `${HYPHEN} ?(?:like|free|ineligible|onset|independent)`,
     `(?:${HYPHEN}|\\s){1,3}(?:(?:sero)?negative|uninfected|excluded|excepted|ineligible(?! for))`,
     ` \\(${anyOf('excluded', 'contraindicated', 'not (?:studied|recommended|indicated|established)')}\\)`,
@@ -50,10 +51,10 @@ function qualifiesCondition(text: string, match: Match, following: Match[]): boo
   return condition !== undefined && ADJECTIVES_PATTERN.test(text.slice(match.end, condition.start));
 }
 
-export function findTermKeywords(text: string): Badge[] {
+export function findTermKeywords(text: string, tokens: Token[]): Badge[] {
   const isUsable = (match: Match): boolean =>
     !isAltered(text, match) && hasRequiredContext(text, match);
-  const matches = resolveAbbreviations(text, matchVocabulary(text).filter(isUsable));
+  const matches = resolveAbbreviations(text, matchVocabulary(text, tokens).filter(isUsable));
   return matches.flatMap((match, index) => {
     const { label, category } = match.term;
     if (category === null || (match.isAbbreviation && isAltered(text, match))) return [];

@@ -11,7 +11,10 @@ const REGIMEN = anyOf(
   'as (?:an? )?(?:monotherapy|single.agent|adjunct|add.on|combination|maintenance|(?:neo)?adjuvant)',
   'as (?:an? )?(?:first|second).line',
 );
-const PURPOSE = anyOf(`for (?:the )?(?:\\S+ ){0,2}?${LEAD_IN}`, 'to (?:reduce|prevent|improve)');
+const PURPOSE = anyOf(
+  `for (?:the )?(?:\\S+ ){0,2}?${LEAD_IN}`,
+  'to (?:reduce|prevent|improve|replace)|for use as',
+);
 const POPULATION = `(?:in|for) ${PERSON}`;
 const NEW_CLAUSE = anyOf(RELATIVE_PRONOUN, `(?:(?:for|in) )?${SUBORDINATOR}`);
 
@@ -23,30 +26,33 @@ const SENTENCE_PART_END = anyOf(
   '\\b(?:and|but) (?:who|whose)\\b',
 );
 
-const SENTENCE_PART_END_PATTERN = compilePattern(SENTENCE_PART_END, 'gi');
+// Case-sensitive, because "WHO" and "WAS" are not "who" and "was".
+const SENTENCE_PART_END_PATTERN = compilePattern(SENTENCE_PART_END, 'g');
 const PARENTHESIS_END_PATTERN = compilePattern(
-  anyOf(SENTENCE_PART_END, `, ${anyOf(REGIMEN, PURPOSE, POPULATION, 'who|whose|after')}\\b`),
-  'gi',
+  anyOf(SENTENCE_PART_END, `, ${anyOf(REGIMEN, PURPOSE, POPULATION, 'who|whose|after|with')}\\b`),
+  'g',
 );
 const ATTRIBUTE_END_PATTERN = compilePattern(
   anyOf(
     SENTENCE_PART_END,
     `\\b(?:and|or|but) ${anyOf(NEW_CLAUSE, AUXILIARY, REGIMEN)}\\b`,
+    ', (?:is|are|has|have)\\b',
     '(?<=\\b(?:is|are) (?:available|indicated))\\b',
     `\\b(?<relative>${NEW_CLAUSE})\\b`,
     `\\b(?<phrase>(?:(?:and|or|but) )?${anyOf(REGIMEN, PURPOSE, POPULATION)})\\b`,
     '\\b(?<attribute>(?:and|or|but) with)\\b',
     '\\b(?<with>with)\\b',
   ),
-  'gi',
+  'g',
 );
 
-const COMMA_BEFORE_PATTERN = /[,–—]\s*$/;
-const PREPOSITION_PATTERN = /\b(?:in|for|as)\b/i;
+const REPEATABLE_WORD_PATTERN = /^(?:,|and|but)\s+(in|for|as|with|who|whose)\b/;
 const PERSON_PATTERN = compilePattern(`\\b${PERSON}\\b`);
 const PARTICIPLE_ONLY_PATTERN = compilePattern(
-  '^\\s*(?:(?:\\w+ly|be|been|yet|for) ){0,3}(?:\\w+(?:ed|ble|ive)|use|given|shown)?\\s*$',
+  '^\\s*(?:(?:\\w+ly|be|been|yet|for) ){0,3}(?:\\w+(?:ed|ble|ive)|use|given|shown|(?:a )?candidates?)?\\s*$',
 );
+// In "not treated with A in combination with B", the combination is the earlier treatment.
+const THERAPY_PATTERN = /(?:treat|therap|receiv)[^,]*$/;
 const INSERTED_UNSUITABILITY_PATTERN = compilePattern(
   '(?:not \\w+|unsuitable|ineligible) (?:for|to) [^,;]{1,120}(?=, (?:and|or) )',
   'iy',
@@ -57,22 +63,46 @@ const UNSUITABLE_PROCEDURE_PATTERN = compilePattern(
 );
 const MAX_INSPECTED_LENGTH = 300;
 
-export const findSentencePartEnd: FindScopeEnd = (clause, cue) =>
-  matchFrom(SENTENCE_PART_END_PATTERN, clause, cue.end)?.index ?? clause.length;
+function followsComma(clause: string, cue: Span): boolean {
+  return matchBefore(/[,–—]\s*$/, clause, cue.start) !== null;
+}
+
+/** The first match of `pattern` after `cue` that `isEnd` accepts, or the end of `clause`. */
+function findFirstEnd(
+  clause: string,
+  cue: Span,
+  pattern: RegExp,
+  isEnd: (candidate: RegExpExecArray, scopeText: string) => boolean,
+): number {
+  let candidate = matchFrom(pattern, clause, cue.end);
+  while (candidate) {
+    const scopeText = clause.slice(
+      cue.end,
+      Math.min(candidate.index, cue.end + MAX_INSPECTED_LENGTH),
+    );
+    if (isEnd(candidate, scopeText)) return candidate.index;
+    candidate = matchFrom(pattern, clause, candidate.index + Math.max(1, candidate[0].length));
+  }
+  return clause.length;
+}
 
 /** An exception set off by commas ends where the sentence resumes: "X, except Y, in adults". */
 export const findExceptionEnd: FindScopeEnd = (clause, cue) => {
-  const isParenthesis = matchBefore(COMMA_BEFORE_PATTERN, clause, cue.start, 9) !== null;
-  // After "except in A", a following ", in B" continues the list.
-  const listsPhrases = PREPOSITION_PATTERN.test(clause.slice(cue.start, cue.end + 5));
-  if (!isParenthesis || listsPhrases) return findSentencePartEnd(clause, cue);
-  return matchFrom(PARENTHESIS_END_PATTERN, clause, cue.end)?.index ?? clause.length;
+  const isParenthesis = followsComma(clause, cue);
+  const pattern = isParenthesis ? PARENTHESIS_END_PATTERN : SENTENCE_PART_END_PATTERN;
+  return findFirstEnd(clause, cue, pattern, (candidate, scopeText) => {
+    // A repeated word continues the list: "except in A, in B", "except those who A and who B".
+    const word = REPEATABLE_WORD_PATTERN.exec(candidate[0])?.[1];
+    return !word || !`${clause.slice(cue.start, cue.end)} ${scopeText}`.split(/\s+/).includes(word);
+  });
 };
 
 /** False where the words after `scopeText` still belong to what is denied. */
 function endsAttribute({ groups }: RegExpExecArray, scopeText: string): boolean {
   if (groups?.relative)
     return /^(?:who|for|in|whe)/i.test(groups.relative) && !PERSON_PATTERN.test(scopeText);
+  if (groups?.phrase && /^in\s+combination/.test(groups.phrase) && THERAPY_PATTERN.test(scopeText))
+    return false;
   if (groups?.phrase)
     return !PARTICIPLE_ONLY_PATTERN.test(scopeText) && !PERSON_PATTERN.test(scopeText);
   if (groups?.attribute) return !/\bwith\b/i.test(scopeText);
@@ -82,21 +112,11 @@ function endsAttribute({ groups }: RegExpExecArray, scopeText: string): boolean 
 
 /** An attribute runs through its list ("no A, B or C") and ends where the next one starts. */
 export const findAttributeEnd: FindScopeEnd = (clause, cue) => {
+  // "Recurrent, not amenable to surgery, or metastatic".
   const insertion =
-    matchBefore(COMMA_BEFORE_PATTERN, clause, cue.start, 9) &&
-    matchFrom(INSERTED_UNSUITABILITY_PATTERN, clause, cue.start);
-  const limit = insertion ? getMatchSpan(insertion).end : clause.length;
-
-  let candidate = matchFrom(ATTRIBUTE_END_PATTERN, clause, cue.end);
-  while (candidate && candidate.index < limit) {
-    const scopeText = clause.slice(
-      cue.end,
-      Math.min(candidate.index, cue.end + MAX_INSPECTED_LENGTH),
-    );
-    if (endsAttribute(candidate, scopeText)) return candidate.index;
-    candidate = matchFrom(ATTRIBUTE_END_PATTERN, clause, getMatchSpan(candidate).end);
-  }
-  return limit;
+    followsComma(clause, cue) && matchFrom(INSERTED_UNSUITABILITY_PATTERN, clause, cue.start);
+  const searched = insertion ? clause.slice(0, getMatchSpan(insertion).end) : clause;
+  return findFirstEnd(searched, cue, ATTRIBUTE_END_PATTERN, endsAttribute);
 };
 
 /** The span from each match of the global `cuePattern` to the end of its scope. */

@@ -1,9 +1,9 @@
 import { maskBrackets } from '../brackets';
 import { CO_MEDICATION, CROSS_REFERENCE } from '../grammar';
 import type { Span } from '../passage';
-import { anyOf, compilePattern, HYPHEN, matchFrom } from '../patterns';
-import { getMatchSpan, mergeSpans, shiftSpan } from '../spans';
-import type { Segment } from '../structure/segments';
+import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from '../patterns';
+import { findSpans, mergeSpans, shiftSpan } from '../spans';
+import type { OutlineNode } from '../structure/outline';
 import { findAttributeEnd, findScopes } from './clause-ends';
 
 const EARLIER_TREATMENT_CUE = anyOf(
@@ -16,7 +16,7 @@ const EARLIER_TREATMENT_CUE = anyOf(
 const CIRCUMSTANCE_CUE = anyOf(
   'history of',
   'at (?:\\S+ ){0,3}?(?:high-)?risk (?:of|for)',
-  'result in',
+  'result in|undergoing',
   'objective signs of|as (?:indicated|evidenced) by|lesions? on',
   CO_MEDICATION,
   'who (?:are|were) (?:on|receiving|taking)',
@@ -25,10 +25,14 @@ const BACKGROUND_PATTERN = compilePattern(
   `\\b${anyOf(EARLIER_TREATMENT_CUE, CIRCUMSTANCE_CUE)}\\b`,
   'gi',
 );
+const EXAMPLES_PATTERN = compilePattern('\\((?:e\\.g\\.|for example)[^()]{1,300}\\)', 'g');
 
 const RISK_FACTOR_PATTERN = compilePattern(
   `\\b(?:risk factors?|co${HYPHEN}? ?morbid\\w*)\\b`,
   'gi',
+);
+const RISK_FACTOR_STEM_PATTERN = compilePattern(
+  '\\brisk factors?(?: for(?: \\w+){1,3})?(?:,? (?:such as|including))? ?:?$',
 );
 const RISK_FACTOR_END_PATTERN = compilePattern(
   '\\b(?:indicated|as an adjunct|in combination with|to reduce|for the (?:treatment|prevention))\\b',
@@ -46,23 +50,28 @@ function findRiskFactorEnd(clause: string, cue: Span): number {
   return matchFrom(RISK_FACTOR_END_PATTERN, clause, cue.end)?.index ?? clause.length;
 }
 
-function collectSpans(segments: Segment[], findSpans: (sentence: string) => Span[]): Span[] {
+function collectSpans(nodes: OutlineNode[], findSpans: (sentence: string) => Span[]): Span[] {
   return mergeSpans(
-    segments.flatMap(({ text, start }) => findSpans(text).map((span) => shiftSpan(span, start))),
+    nodes.flatMap(({ text, start }) => findSpans(text).map((span) => shiftSpan(span, start))),
   );
 }
 
 /** Phrases about the patient's past or risks: "after first-line therapy", "at risk of fracture". */
-export function findBackgroundSpans(segments: Segment[]): Span[] {
-  return collectSpans(segments, (sentence) =>
-    findScopes(maskBrackets(sentence), BACKGROUND_PATTERN, findAttributeEnd),
-  );
+export function findBackgroundSpans(nodes: OutlineNode[]): Span[] {
+  return collectSpans(nodes, (sentence) => [
+    ...findScopes(maskBrackets(sentence), BACKGROUND_PATTERN, findAttributeEnd),
+    ...findSpans(EXAMPLES_PATTERN, sentence),
+  ]);
 }
 
 /** Phrases that never name the use: risk factors, the drug's class and cross-references. */
-export function findIrrelevantSpans(segments: Segment[]): Span[] {
-  return collectSpans(segments, (sentence) => [
+export function findIrrelevantSpans(nodes: OutlineNode[]): Span[] {
+  const listedRiskFactors = nodes.filter(({ stems }) =>
+    stems.some(({ clause }) => matchBefore(RISK_FACTOR_STEM_PATTERN, clause, clause.length)),
+  );
+  const phrases = collectSpans(nodes, (sentence) => [
     ...findScopes(maskBrackets(sentence), RISK_FACTOR_PATTERN, findRiskFactorEnd),
-    ...Array.from(sentence.matchAll(DRUG_CLASS_OR_REFERENCE_PATTERN), getMatchSpan),
+    ...findSpans(DRUG_CLASS_OR_REFERENCE_PATTERN, sentence),
   ]);
+  return [...listedRiskFactors, ...phrases];
 }

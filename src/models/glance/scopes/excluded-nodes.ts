@@ -11,7 +11,9 @@ const AWAITS_OBJECT_PATTERN = compilePattern(
     '^(?:exc|with the|other than|but not|unless)',
     '^\\S+(?: \\S+)? ?:$',
   ),
+  '',
 );
+const DENIAL_OPENING_PATTERN = /^(?:not?|do not|avoid|contraindicated)\b/i;
 const RESTRICTION_PATTERN = /\b(?:only|solely)\b/i;
 const SUBSECTION_REFERENCE_PATTERN = /\(\s?1\.(\d{1,2})\b/;
 
@@ -20,6 +22,10 @@ function excludesItems(stem: OutlineNode, exclusions: Span[]): boolean {
     if (end < stem.end) return false;
     return start === stem.start || AWAITS_OBJECT_PATTERN.test(stem.clause.slice(start - stem.end));
   });
+}
+
+function isDenial(node: OutlineNode | undefined): boolean {
+  return node?.role === 'remark' && DENIAL_OPENING_PATTERN.test(node.clause);
 }
 
 /** The N of the first "( 1.N )" in `node`, or 0. */
@@ -34,7 +40,8 @@ function endsLimitations(
   subsection: number,
 ): boolean {
   if (node.role === 'heading') return /^\d/.test(node.text) || next?.role === 'statement';
-  if (node.role === 'statement') return !RESTRICTION_PATTERN.test(node.clause);
+  if (node.role === 'statement')
+    return node.clause.includes('indicated') && !RESTRICTION_PATTERN.test(node.clause);
   // Highlights put a limitation between two items, and the second points to a later subsection.
   const item = node.isStem ? next : node;
   return node.role === 'fragment' && subsection > 0 && getReferencedSubsection(item) > subsection;
@@ -70,5 +77,9 @@ export function findExcludedNodes(
       excludingParents.has(parent),
     ),
   );
-  return new Set([...findLimitations(nodes), ...excludedItems]);
+  // "Children: not recommended."
+  const deniedStems = nodes.filter(
+    ({ isStem, role }, index) => isStem && role === 'fragment' && isDenial(nodes[index + 1]),
+  );
+  return new Set([...findLimitations(nodes), ...excludedItems, ...deniedStems]);
 }

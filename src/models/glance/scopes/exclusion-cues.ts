@@ -6,7 +6,7 @@ const CONTRAINDICATED = `contra${HYPHEN}? ?indicated`;
 
 // "Not adequately controlled" and the like describe the patients who are included.
 const INCLUSIVE_AFTER_NOT = anyOf(
-  `${ADVERBS}(?:controlled|respond\\w*|responsive|stabili[sz]ed|provide adequate)`,
+  `${ADVERBS}(?:controlled(?! ovarian)|respond\\w*|responsive|stabili[sz]ed|provide adequate)`,
   '(?:been )?(?:adequately|satisfactorily|sufficiently) treated',
   'only|limited to|otherwise specified',
 );
@@ -27,7 +27,7 @@ const MISSING_EVIDENCE = `(?:no|limited|insufficient|inadequate|little|few|lack 
 
 /** Takes a whole group out of the indication, so its scope runs to the end of the sentence. */
 export const EXCEPTION_CUE = anyOf(
-  'excluding|excl\\.?|excludes?|except(?:ing)?|(?:with )?the (?:exception|exclusion) of',
+  'excluding|excl\\.?|excludes?|except(?:ing)?|(?:(?:with )?the )?(?:exception|exclusion) of',
   'other than|apart from|aside from|save for|rather than|instead of|as opposed to|unless',
   `but ${NOT}`,
   '(?<!\\bor )(?:not|never) (?:in|for|including|those|if|when)',
@@ -43,7 +43,7 @@ export const ABSENCE_CUE = anyOf(
   `(?:(?:do|does|did) )?${NOT}(?<!\\bor not(?! \\w))`,
   'no(?! (?:longer|more than|less than|later than))',
   'none of|neither|nor|absence of|absent|lack(?:s|ing)?|devoid of|free (?:of|from)|negative for',
-  'undetectable|unable|inability|precludes?|precluding|rul(?:e|ing) out',
+  'undetectable|unable|unwilling|refuses?|inability|precludes?|precluding|rul(?:e|ing) out',
   `contra${HYPHEN}?indications? (?:to|for)`,
   `${UNSUITABLE}(?= (?:for|to|candidates?)\\b)`,
   'regardless|irrespective|independent(?:ly)? of|whatever|whether',
@@ -52,26 +52,28 @@ export const ABSENCE_CUE = anyOf(
 /** Rules out the subject before it: "when metformin is inappropriate". */
 export const PREDICATE_CUE = anyOf(
   `(?:${AUXILIARY} (?:\\w+ly |also |still |therefore )?|(?=cannot|${CONTRACTION}))${NOT}`,
-  `${AUXILIARY} ${ADVERBS}(?:\\w+,? (?:\\w+,? )?or (?:is |are )?${ADVERBS})?` +
+  `(?:${AUXILIARY}|being|tests?) ${ADVERBS}(?:\\w+,? (?:\\w+,? )?or (?:is |are )?${ADVERBS})?` +
     anyOf(
       UNSUITABLE,
-      'excluded|excepted|ruled out|absent|unknown|undetectable|lacking|unproven|untested|avoided|discouraged',
-      'yet to be \\w+',
+      'excluded|excepted|ruled out|eliminated|ineffective|absent|unknown|undetectable|lacking|unproven|untested|avoided|discouraged',
+      'yet to be \\w+|negative(?! for)|a contraindication',
       'not (?:suitable|appropriate|possible|feasible|available)',
     ),
+  `(?:not ${ENDORSED}|${CONTRAINDICATED})(?<=: (?:not )?\\w+)`,
+  '(?:excluded|excepted)(?= ?(?:[.,;:]|$))',
   `${EVIDENCE} (?:[^\\s;]+ ){0,12}?(?:is|are) (?:very |currently )?(?:limited|insufficient)`,
 );
 
 /** Makes a whole remark negative. */
 export const NEGATIVE_REMARK_CUE = anyOf(
-  '^\\W{0,9}(?:not?|avoid|never)',
+  '^\\W{0,9}(?:not?|avoid|never|contraindicated)',
   'there (?:is|are|was|were|(?:has|have) been) (?:\\w+ly )?no',
   MISSING_EVIDENCE,
 );
 
 /** Rules out the word before it: "cisplatin-ineligible". */
 export const SUFFIX_CUE = anyOf(
-  `(?:${HYPHEN} ?| )(?:ineligible|unfit|excluded|excepted)(?! (?:for|to|from)\\b)`,
+  `(?:${HYPHEN} ?| )(?:ineligible|unfit)(?! (?:for|to)\\b)`,
   `${HYPHEN} ?free`,
 );
 

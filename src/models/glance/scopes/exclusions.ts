@@ -1,7 +1,7 @@
 import { findBrackets, maskBrackets } from '../brackets';
-import { RELATIVE_PRONOUN, SUBORDINATOR } from '../grammar';
+import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../grammar';
 import type { Span } from '../passage';
-import { anyOf, compilePattern, matchBefore } from '../patterns';
+import { anyOf, compilePattern, matchBefore, matchEvery, matchFrom } from '../patterns';
 import { findSpans, getMatchSpan, shiftSpan } from '../spans';
 import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
 import {
@@ -17,31 +17,47 @@ const ABSENCE_PATTERN = compilePattern(`\\b${ABSENCE_CUE}\\b`, 'gi');
 const PREDICATE_PATTERN = compilePattern(`\\b${PREDICATE_CUE}\\b`, 'gi');
 const SUFFIX_PATTERN = compilePattern(`${SUFFIX_CUE}\\b`, 'gi');
 const NEGATIVE_REMARK_PATTERN = compilePattern(`(?:^|\\b)${NEGATIVE_REMARK_CUE}\\b`);
+const SECTION_REFERENCE_PATTERN = compilePattern(
+  anyOf(SECTION_REFERENCE, '\\(see sections? [\\d.]+\\)', '\\[see '),
+  'y',
+);
 
 const MAX_SUBJECT_LENGTH = 1000;
+const MAX_RELATIVE_CLAUSE_LENGTH = 200;
 // In "patients who are not ..." the subject is the included patients.
 const SHARED_SUBJECT_PATTERN = compilePattern(
-  `(?:\\b${anyOf(RELATIVE_PRONOUN, 'and|or|but|they')}(?: \\w+ly| either)?|\\bwho\\b[^.;]*,) $`,
+  `(?:\\b${anyOf(RELATIVE_PRONOUN, 'and|or|but|they')}(?: (?:currently|previously|otherwise|still|either))?|\\bwho\\b[^.;]*,) $`,
+  '',
 );
 const CLAUSE_OPENER_PATTERN = compilePattern(
-  `;|\\b${anyOf(SUBORDINATOR, 'but|although|however|whereas|while|once|after|provided')}\\b`,
-  'gi',
+  `;(?=\\s)|\\b${anyOf(SUBORDINATOR, 'but|although|however|whereas|while|provided', '(?:is|are) \\w+,? and')}\\b`,
+  'g',
 );
 const COORDINATED_SUBJECT_PATTERN = compilePattern(
-  `\\b(?:indicated|${RELATIVE_PRONOUN})\\b.*?(?:,|\\b(?:and|or)\\b)`,
-  'is',
+  `\\b(?:indicated|${RELATIVE_PRONOUN})\\b.*?(?:,|\\b(?:and|or|after|once)\\b)`,
+  's',
 );
 
-function hasOwnSubject(clause: string, cue: Span): boolean {
-  return !matchBefore(SHARED_SUBJECT_PATTERN, clause, cue.start, 200);
+/** Negative predicates that have a subject of their own. */
+function findNegativePredicates(clause: string): Span[] {
+  return findSpans(PREDICATE_PATTERN, clause).filter(
+    ({ start }) => !matchBefore(SHARED_SUBJECT_PATTERN, clause, start, MAX_RELATIVE_CLAUSE_LENGTH),
+  );
+}
+
+/** True for "Patients who have X were excluded", whose main verb follows a relative clause. */
+export function hasNegativeMainVerb(clause: string): boolean {
+  const [predicate] = findNegativePredicates(clause);
+  if (!predicate) return false;
+  const opener = matchFrom(CLAUSE_OPENER_PATTERN, clause, 0);
+  return !opener || opener.index > predicate.start;
 }
 
 function findSubjectStart(clause: string, cue: Span): number {
   const windowStart = Math.max(0, cue.start - MAX_SUBJECT_LENGTH);
   const before = clause.slice(windowStart, cue.start);
   const opener =
-    Array.from(before.matchAll(CLAUSE_OPENER_PATTERN)).at(-1) ??
-    COORDINATED_SUBJECT_PATTERN.exec(before);
+    matchEvery(CLAUSE_OPENER_PATTERN, before).at(-1) ?? COORDINATED_SUBJECT_PATTERN.exec(before);
   return windowStart + (opener ? getMatchSpan(opener).end : 0);
 }
 
@@ -51,9 +67,7 @@ function includePreviousWord(clause: string, cue: Span): Span {
 }
 
 function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
-  const predicates = findSpans(PREDICATE_PATTERN, clause).filter((cue) =>
-    hasOwnSubject(clause, cue),
-  );
+  const predicates = findNegativePredicates(clause);
   if (isRemark && (predicates.length > 0 || NEGATIVE_REMARK_PATTERN.test(clause))) {
     return [{ start: 0, end: clause.length }];
   }
@@ -67,10 +81,12 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
 
 /** What one sentence rules out. A cue inside brackets reaches no further than they do. */
 export function findExclusions(sentence: string, isRemark: boolean): Span[] {
-  const bracketed = findBrackets(sentence).flatMap(({ start, end }) =>
-    findExclusions(sentence.slice(start + 1, end - 1), false).map((span) =>
-      shiftSpan(span, start + 1),
-    ),
-  );
+  const bracketed = findBrackets(sentence)
+    .filter(({ start }) => !matchFrom(SECTION_REFERENCE_PATTERN, sentence, start))
+    .flatMap(({ start, end }) =>
+      findExclusions(sentence.slice(start + 1, end - 1), false).map((span) =>
+        shiftSpan(span, start + 1),
+      ),
+    );
   return [...findClauseExclusions(maskBrackets(sentence), isRemark), ...bracketed];
 }

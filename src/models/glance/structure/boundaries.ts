@@ -37,11 +37,14 @@ const NUMBERED_HEADING =
   `(?:(?:(?!(?:is|are)\\b|${NEXT_BLOCK})${HEADING_WORD}(?: |$)){1,30}(?=[A-Z]|${NEXT_BLOCK}|$))?`;
 
 const AFTER_CONTENT_WORD = `(?<=(?:\\b[a-z]{2,30}|[)\\]]) )(?<!\\b(?:${FUNCTION_WORD}|when|if|because|which) )`;
+const PRODUCT_AND_VERB = '(?:[A-Z][\\w-]{2,30} ){1,2}(?:[®™] )?(?:is|are)';
 const CAPITALISED_OPENING = anyOf(
   '(?:Treatment|Prevention|Prophylaxis|Reduction|Management|Maintenance|Relief|Adjunctive) [a-z]',
   '(?:For|To|As|In|The|This) [a-z]',
   '(?:Adults?|Pa?ediatric|Patients|Children) [a-z]',
-  '(?:[A-Z][\\w-]{2,30} ){1,2}(?:[®™] )?(?:is|are) (?:an?|also|not|indicated)\\b',
+  `${PRODUCT_AND_VERB} an?\\b`,
+  // A product name may hold lower-case words, so this needs an earlier, unfinished statement.
+  `${PRODUCT_AND_VERB} (?<=indicated[^.]{1,600})(?:also |not )?indicated\\b`,
 );
 
 const BOUNDARY_AFTER_PATTERN = compilePattern(anyOf(SENTENCE_END, HIGHLIGHT_END, COLON), 'g');
@@ -62,7 +65,7 @@ const HEADING_PATTERNS = [SECTION_TITLE, NUMBERED_HEADING, LIMITATIONS_HEADING].
 
 const MAX_HEADING_LINE_LENGTH = 80;
 const MAX_LINE_LENGTH = 600;
-const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\w`, 'y');
+const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\S`, 'y');
 const UNFINISHED_LINE_PATTERN = compilePattern(`(?:\\b${FUNCTION_WORD}|[-,/])$`, '');
 const VERB_PATTERN = compilePattern(`\\b(?:${AUXILIARY}|indicated)\\b`);
 const HEADING_LINE_PATTERN = new RegExp(

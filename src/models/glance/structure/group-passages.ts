@@ -21,7 +21,7 @@ function isCriterion(node: OutlineNode, group: OutlineNode[]): boolean {
   );
 }
 
-/** The length of the remarks from `startIndex` to the end of their paragraph, up to the limit. */
+/** Measures the remarks from `startIndex` to the end of their paragraph. */
 function areRemarksShort(nodes: OutlineNode[], startIndex: number): boolean {
   let length = 0;
   for (let index = startIndex; length <= MAX_ATTACHED_REMARK_LENGTH; index += 1) {
@@ -38,6 +38,7 @@ export function groupPassages(
   excludedNodes: Set<OutlineNode>,
 ): OutlineNode[][] {
   const groups: OutlineNode[][] = [];
+  let groupStatesUse = false;
 
   function continuesGroup(group: OutlineNode[], node: OutlineNode, index: number): boolean {
     const previous = group.at(-1);
@@ -50,14 +51,19 @@ export function groupPassages(
     if (isCriterion(node, group) || node.stems.some(({ role }) => role === 'remark')) return true;
     if (node.bullet || node.role === 'fragment') return false;
     if (node.role === 'supplement') return !node.startsLine;
-    if (previous.role === 'remark' && !group.some(statesUse)) return true;
+    if (previous.role === 'remark' && !groupStatesUse) return true;
     return !node.startsLine && areRemarksShort(nodes, index);
   }
 
   nodes.forEach((node, index) => {
     const group = groups.at(-1);
-    if (group && continuesGroup(group, node, index)) group.push(node);
-    else groups.push([node]);
+    if (group && continuesGroup(group, node, index)) {
+      group.push(node);
+      groupStatesUse ||= statesUse(node);
+    } else {
+      groups.push([node]);
+      groupStatesUse = statesUse(node);
+    }
   });
   return groups;
 }

@@ -1,6 +1,6 @@
 import findLastIndex from 'lodash/findLastIndex';
 
-import { SECTION_REFERENCE } from '../grammar';
+import { FUNCTION_WORD, SECTION_REFERENCE } from '../grammar';
 import { compilePattern } from '../patterns';
 import { hasExclusionCue } from '../scopes/exclusion-cues';
 import { classifySegments, isTitleCase, type ClassifiedSegment } from './roles';
@@ -24,14 +24,23 @@ const MAX_DEPTH = 6;
 const MAX_INSPECTED_LENGTH = 200;
 const SENTENCE_END_PATTERN = compilePattern(`(?:\\.|${SECTION_REFERENCE})$`);
 const REFERENCE_END_PATTERN = compilePattern(`${SECTION_REFERENCE} ?\\.?$`);
+const UNFINISHED_PATTERN = compilePattern(`\\b${FUNCTION_WORD}$`, '');
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
 const LIST_ANNOUNCEMENT_PATTERN = compilePattern('\\b(?:the following|as follows|listed below)\\b');
 
-function introducesList(segment: ClassifiedSegment, next: ClassifiedSegment | undefined): boolean {
+function introducesList(
+  segment: ClassifiedSegment,
+  next: ClassifiedSegment | undefined,
+  lists: OpenList[],
+): boolean {
   if (!next || segment.role === 'heading' || segment.role === 'limitationsHeading') return false;
   if (COLON_END_PATTERN.test(segment.clause)) return true;
   if (!next.bullet || next.bullet === segment.bullet) return false;
   if (LIST_ANNOUNCEMENT_PATTERN.test(segment.clause)) return true;
+  const isPartOfItem = segment.bullet !== '' || (segment.role === 'remark' && !segment.startsLine);
+  if (isPartOfItem && lists.some(({ lastItem }) => lastItem?.bullet === next.bullet)) {
+    return UNFINISHED_PATTERN.test(segment.clause);
+  }
   // A stem may end in a stray full stop, but its items still continue it in lower case.
   if (segment.role === 'statement' && !segment.bullet && /^[a-z]/.test(next.clause)) return true;
   return !SENTENCE_END_PATTERN.test(segment.text) || (!segment.bullet && isTitleCase(segment));
@@ -74,7 +83,7 @@ export function buildOutline(text: string): OutlineNode[] {
   let headings: OutlineNode[] = [];
 
   return segments.map((segment, index) => {
-    const isStem = introducesList(segment, segments[index + 1]);
+    const isStem = introducesList(segment, segments[index + 1], lists);
     const node: OutlineNode = { ...segment, isStem, stems: [], headings };
     if (node.role === 'limitationsHeading') return node;
     if (node.role === 'heading') {

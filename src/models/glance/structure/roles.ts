@@ -1,6 +1,7 @@
 import { AUXILIARY, LEAD_IN, RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../grammar';
 import { anyOf, compilePattern, matchBefore, matchEvery } from '../patterns';
 import { hasExclusionCue } from '../scopes/exclusion-cues';
+import { hasNegativeMainVerb } from '../scopes/exclusions';
 import { LIMITATIONS_HEADING, SECTION_TITLE, SUBSECTION_NUMBER } from './layout-patterns';
 import type { Segment } from './segments';
 
@@ -28,7 +29,7 @@ const INDICATED_PATTERN = compilePattern(
 );
 const NOT_A_STATEMENT_PATTERN = compilePattern(
   anyOf(
-    '\\b(?:not|never|neither|nor|no longer)(?:,? \\w+){0,2},? $',
+    '\\b(?:not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
     "n['’]t $",
     '\\b(?:as|if|clinically) $|\\bcontra-? ?$',
     `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$`,
@@ -50,12 +51,13 @@ const SUBORDINATE_CLAUSE_PATTERN = compilePattern(
   '',
 );
 // A verb that opens an item, or follows "and", continues a relative clause.
+const RELATIVE_CONTINUATION_PATTERN = /^(?:is|are|has|have)\s/;
 const MAIN_VERB_PATTERN = compilePattern(
   `\\s(?<!\\b(?:and|or) )${anyOf(
     AUXILIARY,
     'includes?|included|contains|provides|reduces|increases|improves|replaces|indicates|requires',
     'showed|shows|suggests?|supports|needs|depends|consists|occurs|remains|appears|represents|applies',
-    'helps|refers|begins|implies|consisted|occur|require|reduced the',
+    'helps|refers|begins|implies|consisted|occur|require|reduced the|(?<=s )(?:increase|lower|cause)',
   )}\\b`,
   '',
 );
@@ -70,7 +72,7 @@ const DELAYED_VERB_PATTERN = compilePattern(
 const OBLIGATION_PATTERN = compilePattern(`(?<!\\b${RELATIVE_PRONOUN} )\\b(?:should|must)\\b`);
 const REMARK_OPENING_PATTERN = compilePattern(
   anyOf(
-    '^(?:please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution)\\b',
+    '^(?:please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated)\\b',
     // A table or a footnote.
     '^(?:table \\d|[*†]\\w|\\d[^\\S\\n][a-z]+,)',
     '^not (?:\\w+ly )?(?:indicated|recommended|for|studied|intended|approved|shown|proven|evaluated|an?)\\b',
@@ -83,7 +85,7 @@ const PROSE_STATEMENT_PATTERN = compilePattern(
 );
 const NEGATION_PATTERN = /\b(?:not|no|never)\b/i;
 
-const LIMITATIONS_HEADING_PATTERN = compilePattern(`^.{0,9}${LIMITATIONS_HEADING}`, '');
+const LIMITATIONS_HEADING_PATTERN = compilePattern(`^.{0,9}${LIMITATIONS_HEADING}`, 's');
 const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION_TITLE}:?$`, '');
 const SUBSECTION_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}`, '');
 const PUNCTUATED_END_PATTERN = compilePattern(`(?:[.:;,]|${SECTION_REFERENCE})$`);
@@ -101,6 +103,8 @@ function classifySentence({ clause, bullet }: Segment): Role {
   if (NUMBERED_HEADING_PATTERN.test(clause) && !clause.endsWith('.')) return 'heading';
   if (REMARK_OPENING_PATTERN.test(clause)) return 'remark';
 
+  if (RELATIVE_CONTINUATION_PATTERN.test(clause)) return 'fragment';
+
   const [mainClause = ''] = clause.split(SUBORDINATE_CLAUSE_PATTERN, 1);
   const permission = PERMISSION_PATTERN.exec(mainClause);
   const isObligation = OBLIGATION_PATTERN.test(bullet ? mainClause : clause);
@@ -109,10 +113,12 @@ function classifySentence({ clause, bullet }: Segment): Role {
     !isObligation &&
     !NEGATION_PATTERN.test(mainClause.slice(0, permission.index + permission[0].length))
   ) {
-    return PURPOSE_PATTERN.test(mainClause) ? 'statement' : 'supplement';
+    return PURPOSE_PATTERN.test(mainClause) || clause.endsWith(':') ? 'statement' : 'supplement';
   }
   const hasMainVerb =
-    MAIN_VERB_PATTERN.test(mainClause) || (!bullet && DELAYED_VERB_PATTERN.test(clause));
+    MAIN_VERB_PATTERN.test(mainClause) ||
+    (!bullet && DELAYED_VERB_PATTERN.test(clause)) ||
+    (/^[A-Z]/.test(clause) && hasNegativeMainVerb(clause));
   return isObligation || hasMainVerb ? 'remark' : 'fragment';
 }
 

@@ -20,4 +20,5 @@ export const NON_QUALIFIER_TERMS: Term[] = [
   { label: 'Previously untreated and previously treated' },
   { label: 'No more than two prior', synonyms: ['no more than 2 prior'] },
   { label: 'Moderate to advanced' },
+  { label: 'In combination with safer sex' },
 ];

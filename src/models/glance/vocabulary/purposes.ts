@@ -34,7 +34,12 @@ export const PURPOSE_TERMS: QualifierTerm[] = [
   },
   {
     label: 'Immunisation',
-    synonyms: ['active immunisation', 'booster vaccination', 'booster immunisation'],
+    synonyms: [
+      'active immunisation',
+      'vaccination against',
+      'booster vaccination',
+      'booster immunisation',
+    ],
   },
   {
     label: 'Diagnosis',
@@ -59,6 +64,6 @@ export const PURPOSE_TERMS: QualifierTerm[] = [
   {
     label: 'Replacement therapy',
     labelFollowedBy: '(?<!renal replacement therapy)',
-    synonyms: ['enzyme replacement therapy', 'substitution therapy', 'substitution treatment'],
+    synonyms: ['enzyme replacement therapy'],
   },
 ];

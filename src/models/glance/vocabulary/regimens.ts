@@ -19,9 +19,8 @@ export const REGIMEN_TERMS: QualifierTerm[] = [
   },
   { label: 'Add-on', synonyms: ['adjunct', 'adjunctive', 'in addition to other'] },
   {
-    label: 'With diet',
+    label: 'Adjunct to diet',
     synonyms: [
-      'adjunct to diet',
       'adjunctive therapy to diet',
       'adjunct to a reduced-calorie diet',
       'adjunct to a low-fat diet',

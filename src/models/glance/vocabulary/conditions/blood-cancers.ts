@@ -117,6 +117,7 @@ export const BLOOD_CANCER_TERMS: Term[] = [
     abbreviations: ['SM-AHN'],
   },
   { label: 'Blastic plasmacytoid dendritic cell neoplasm', abbreviations: ['BPDCN'] },
+  { label: "Castleman's disease" },
   { label: "Multicentric Castleman's disease" },
   { label: 'Erdheim-Chester disease' },
   { label: 'Histiocytic neoplasms' },

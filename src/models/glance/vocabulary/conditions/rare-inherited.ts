@@ -5,7 +5,13 @@ export const RARE_INHERITED_TERMS: Term[] = [
   { label: 'Light chain amyloidosis', synonyms: ['AL amyloidosis'] },
   {
     label: 'Transthyretin amyloidosis',
-    synonyms: ['transthyretin-mediated amyloidosis', 'ATTR amyloidosis'],
+    // "Wild-type or hereditary" covers both forms.
+    synonyms: [
+      'transthyretin-mediated amyloidosis',
+      'ATTR amyloidosis',
+      'or hereditary transthyretin amyloidosis',
+      'or hereditary transthyretin-mediated amyloidosis',
+    ],
   },
   {
     label: 'Hereditary transthyretin amyloidosis',

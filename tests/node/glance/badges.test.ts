@@ -1,0 +1,101 @@
+import { readPassages } from '@/models/glance/read-passages';
+
+import { readBadgeLabels } from '../../support/glance-readers';
+
+const STEM = 'Zorvex is indicated for';
+
+test.each([
+  [
+    'orders badges by category',
+    'the first-line treatment, as monotherapy, of adults with metastatic KRAS G12C-mutated colorectal cancer.',
+    ['Colorectal cancer', 'KRAS G12C', 'Adults', 'Metastatic', 'First line', 'Monotherapy'],
+  ],
+  [
+    'gives age and weight limits their own badges',
+    'asthma in children aged 6 to 11 years weighing at least 20 kg.',
+    ['Asthma', 'Children', '6 to 11 years', '≥20 kg'],
+  ],
+  ['keeps a negative sign', 'HER2-negative breast cancer.', ['Breast cancer', 'HER2-negative']],
+  [
+    'keeps a whole list of stages',
+    'stage IIB, IIC or III melanoma.',
+    ['Melanoma', 'Stage IIB, IIC or III'],
+  ],
+  ['shows a label once', 'non-small cell lung cancer (NSCLC).', ['Non-small cell lung cancer']],
+  ['does not read "non-" as the term after it', 'pain in non-cancer patients.', ['Pain']],
+  [
+    'does not read an earlier treatment as the line or regimen',
+    'melanoma after first-line therapy given in combination with surgery.',
+    ['Melanoma'],
+  ],
+  [
+    'says that the patients were treated before',
+    'melanoma in adults who have failed adjuvant therapy.',
+    ['Melanoma', 'Adults', 'Previously treated'],
+  ],
+  [
+    'does not badge a risk factor',
+    'atrial fibrillation with a risk factor such as hypertension or age ≥ 70 years.',
+    ['Atrial fibrillation'],
+  ],
+  [
+    'does not badge a list of risk factors',
+    'atrial fibrillation with one of these risk factors:\n• hypertension\n• age ≥ 70 years',
+    ['Atrial fibrillation'],
+  ],
+  ['does not badge the history beside a condition', 'gout with a history of asthma.', ['Gout']],
+  [
+    'badges the history when no other condition is named',
+    'adults with a history of gout.',
+    ['Gout', 'Adults'],
+  ],
+  [
+    'badges a severity only of a condition',
+    'severe asthma with mild symptoms.',
+    ['Asthma', 'Severe'],
+  ],
+  ['does not read ordinary words as abbreviations', 'all adults who met the criteria.', ['Adults']],
+  [
+    'drops an abbreviation that the text defines otherwise',
+    'adults with a chronic lung lesion (CLL).',
+    ['Adults'],
+  ],
+])('%s', (_, ending, labels) => {
+  expect(readBadgeLabels(`${STEM} ${ending}`)).toEqual([labels]);
+});
+
+test('a badge spans its evidence', () => {
+  const text = `${STEM} multiple\nmyeloma.`;
+  const [{ start, end }] = readPassages(text)[0].badges;
+  expect(text.slice(start, end)).toBe('multiple\nmyeloma');
+});
+
+test.each([
+  ['ulcerative colitis', 'Ulcerative colitis'],
+  ['urothelial carcinoma', 'Urothelial carcinoma'],
+])('UC means %s where the text defines it so', (longForm, label) => {
+  const text = `${STEM} ${longForm} (UC). ${STEM} UC in children.`;
+  expect(readBadgeLabels(text)[1]).toEqual([label, 'Children']);
+});
+
+test('the class of the drug gives no badge', () => {
+  expect(readBadgeLabels('ZORVEX is a hepatitis C protease inhibitor indicated for gout.')).toEqual(
+    [['Gout']],
+  );
+});
+
+test('guidance gives no badge', () => {
+  expect(readBadgeLabels(`${STEM} gout. Children with asthma should be monitored.`)).toEqual([
+    ['Gout'],
+  ]);
+});
+
+test('a sentence that widens the indication adds its badges', () => {
+  expect(readBadgeLabels(`${STEM} gout. It can be used in all age groups.`)).toEqual([
+    ['Gout', 'All ages'],
+  ]);
+});
+
+test('an indication in plain prose gives badges', () => {
+  expect(readBadgeLabels('Zorvex has proved effective in gout.')).toEqual([['Gout']]);
+});

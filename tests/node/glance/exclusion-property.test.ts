@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+import chunk from 'lodash/chunk';
+
+import { readPassages } from '@/models/glance/read-passages';
+import { VOCABULARY } from '@/models/glance/vocabulary';
+import {
+  BIOMARKER_NAME_TERMS,
+  BIOMARKER_RESULT_TERMS,
+} from '@/models/glance/vocabulary/biomarkers';
+
+import { readBadgeLabels } from '../../support/glance-readers';
+import { EXCLUSION_FRAMES, PLACEHOLDER } from './exclusion-frames';
+
+const SEED = 41;
+const TERMS_PER_LIST = 6;
+
+const TERMS = [
+  ...VOCABULARY.filter(({ category }) => category !== null),
+  ...BIOMARKER_RESULT_TERMS,
+  ...BIOMARKER_NAME_TERMS.map(({ label }) => ({ label: `${label} mutations` })),
+  { label: 'patients aged 12 years and older', synonyms: ['a weight of at least 40 kg'] },
+];
+
+// A label is capitalised as a badge; within a sentence it starts in lower case.
+const toSentenceCase = (label) =>
+  label.replace(/^[A-Z](?=[a-z]+\b)/, (letter) => letter.toLowerCase());
+const LABELS = TERMS.map(({ label }) => toSentenceCase(label));
+const WORDINGS = [
+  ...LABELS,
+  ...TERMS.flatMap((term) => [...(term.synonyms ?? []), ...(term.abbreviations ?? [])]),
+].filter(
+  // After "or", a wording such as "have failed" rightly opens a new clause.
+  (wording) => !/^(?:with|as|in|to|for|has|have|responded) /.test(wording),
+);
+
+function findLeaks(frame, excludedText, wrapIndexes = []) {
+  const start = frame.indexOf(PLACEHOLDER);
+  const end = start + excludedText.length;
+  let spaceIndex = 0;
+  const text = frame
+    .replace(PLACEHOLDER, () => excludedText)
+    .replace(/ /g, () => (wrapIndexes.includes(spaceIndex++) ? '\n' : ' '));
+  return readPassages(text)
+    .flatMap(({ badges }) => badges)
+    .filter((badge) => badge.start < end && start < badge.end)
+    .map(({ label }) => `${label} from ${JSON.stringify(text)}`);
+}
+
+describe.each(EXCLUSION_FRAMES)('under %j', (frame) => {
+  test('no vocabulary term gives a badge', () => {
+    const lists = chunk(LABELS, TERMS_PER_LIST).map((labels) => labels.join(', '));
+    expect(lists.flatMap((list) => findLeaks(frame, list))).toEqual([]);
+  });
+
+  test('the indication keeps its badges', () => {
+    expect(readBadgeLabels(frame.replace(PLACEHOLDER, 'asthma'))[0]).toEqual([
+      'Gout',
+      'Adults',
+      'Treatment',
+    ]);
+  });
+});
+
+test('no wording gives a badge under an exclusion, however it is listed and wrapped', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...EXCLUSION_FRAMES),
+      fc.array(fc.constantFrom(...WORDINGS), { minLength: 1, maxLength: 4 }),
+      fc.constantFrom(', ', ' or ', ' and ', ', or ', ' and/or ', '/'),
+      fc.array(fc.nat(30), { maxLength: 3 }),
+      (frame, wordings, separator, wrapIndexes) => {
+        expect(findLeaks(frame, wordings.join(separator), wrapIndexes)).toEqual([]);
+      },
+    ),
+    { seed: SEED, numRuns: 10_000 },
+  );
+});
+
+test('every condition gives its badge when nothing excludes it', () => {
+  const unbadgedLabels = VOCABULARY.filter(({ category }) => category === 'condition')
+    .map(({ label }) => label)
+    .filter((label) => !readBadgeLabels(`Zorvex is indicated in ${label}.`)[0].includes(label));
+  expect(unbadgedLabels).toEqual([]);
+});

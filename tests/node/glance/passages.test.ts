@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+
+import { readPassages } from '@/models/glance/read-passages';
+
+import { readBadgeLabels, readPassageTexts } from '../../support/glance-readers';
+
+// "|" marks each expected cut.
+test.each([
+  ['paragraphs', 'Treatment of gout.\n\n|Treatment of asthma.'],
+  ['statements', 'Zorvex is indicated for gout. |It is also indicated for asthma.'],
+  ['headings', 'Gout\n\nZorvex is indicated for gout.\n\n|Asthma\nZorvex is indicated for asthma.'],
+  ['bullets', 'Zorvex is indicated for:\n- gout\n|- asthma'],
+  ['bullets on one line', 'ZORVEX is indicated for: • gout |• asthma'],
+  ['numbered items', 'Zorvex is indicated for:\n1. gout\n|2. asthma'],
+  ['section references', 'ZORVEX is indicated for: gout ( 1.1 ) |asthma. ( 1.2 ) |acne. ( 1.3 )'],
+  [
+    'numbered headings',
+    '1 INDICATIONS AND USAGE 1.1 Gout ZORVEX is indicated for gout. |1.2 Acne ZORVEX is indicated for acne.',
+  ],
+  ['a lost bullet', 'ZORVEX is indicated for: Treatment of gout |Prevention of asthma'],
+  ['a paragraph of guidance', 'Treatment of gout.\n\n|Official guidance should be followed.'],
+  ['no line wrap', 'Zorvex is indicated for active\nCrohn’s disease in\n\nadults.'],
+  [
+    'no abbreviated word',
+    'Zorvex is indicated for infections, e.g. Lyme disease or E. coli sepsis.',
+  ],
+  [
+    'no criterion',
+    'Zorvex is indicated for tumours that: • are metastatic, and • have a RET fusion.',
+  ],
+])('cuts at %s', (_, markedText) => {
+  expect(readPassageTexts(markedText.replaceAll('|', ''))).toEqual(
+    markedText.split('|').map((part) => part.trim()),
+  );
+});
+
+describe('inheritance', () => {
+  test('an item takes the badges of its stem', () => {
+    expect(readBadgeLabels('Zorvex is indicated in adults for:\n• gout\n• asthma')).toEqual([
+      ['Gout', 'Adults'],
+      ['Asthma', 'Adults'],
+    ]);
+  });
+
+  test('an inner stem reaches only its own items', () => {
+    expect(
+      readBadgeLabels('Zorvex is indicated for:\n• gout in:\n- men\n- women\n• asthma'),
+    ).toEqual([['Gout', 'Men'], ['Gout', 'Women'], ['Asthma']]);
+  });
+
+  test('a second list takes nothing from the first', () => {
+    const text =
+      'Zorvex can be used in adults for: Gout. Zorvex can be used in children for: Asthma.';
+    expect(readBadgeLabels(text)[1]).toEqual(['Asthma', 'Children']);
+  });
+
+  test('a heading supplies the condition that a passage leaves unsaid', () => {
+    const text = 'Gout\n\nZorvex is indicated in men.\n\nZorvex is indicated in women.';
+    expect(readBadgeLabels(text)[1]).toEqual(['Gout', 'Women']);
+  });
+
+  test('a heading adds no condition to a passage that names one', () => {
+    expect(readBadgeLabels('Gout and asthma\n\nZorvex is indicated for gout.')).toEqual([['Gout']]);
+  });
+
+  test('criteria add their badges to the one indication', () => {
+    const text = 'ZORVEX is indicated for solid tumors that: have a RET fusion, are metastatic.';
+    expect(readBadgeLabels(text)).toEqual([['Solid tumours', 'RET fusion', 'Metastatic']]);
+  });
+});
+
+describe('the multi-indication notice', () => {
+  test.each([
+    'indicated for the treatment of colorectal cancer and prevention of its recurrence',
+    'Treatment of gout; prevention of asthma.',
+    'Zorvex is indicated for gout, and for the reduction of pain.',
+    'ZORVEX is indicated for melanoma: in combination with A in untreated patients as monotherapy in relapsed patients.',
+    'ZORVEX is indicated for: Chronic gout Severe asthma Plaque psoriasis.',
+  ])('replaces the badges of %j', (text) => {
+    expect(readPassages(text)).toMatchObject([{ multiIndication: true, badges: [] }]);
+  });
+
+  test.each([
+    'Treatment and prevention of gout.',
+    'Zorvex is indicated for the treatment of gout and not for the prevention of flares.',
+    'Treatment of gout, alone or with other medicines for the treatment of gout.',
+    'Treatment of gout and tophi\n\nZorvex is indicated for the treatment of gout.',
+  ])('is not shown for %j', (text) => {
+    expect(readPassages(text)).toMatchObject([{ multiIndication: false }]);
+  });
+});
+
+test('blank text has no passage', () => {
+  expect(readPassages(' \n')).toEqual([]);
+});
+
+test('the passages of any text add up to it', () => {
+  const piece = fc.constantFrom(
+    ...['Zorvex is indicated for', 'gout', 'Asthma', 'no', 'Limitations of Use', '( 1.1 )', '1.2'],
+    ...['.', ':', ';', '(', ')', '•', '-', ' ', ' ', '\n', '\r\n\r\n', '😀'],
+  );
+  const removeWhitespace = (text) => text.replace(/\s/g, '');
+  fc.assert(
+    fc.property(fc.string({ unit: piece, maxLength: 40, size: 'max' }), (text) => {
+      expect(removeWhitespace(readPassageTexts(text).join(''))).toBe(removeWhitespace(text));
+    }),
+    { seed: 41, numRuns: 2000 },
+  );
+});

@@ -1,0 +1,16 @@
+import { readPassages } from '@/models/glance/read-passages';
+
+/** The badge labels of each passage of `text`. */
+export function readBadgeLabels(text: string): string[][] {
+  return readPassages(text).map(({ badges }) => badges.map(({ label }) => label));
+}
+
+export function readPassageTexts(text: string): string[] {
+  return readPassages(text).map(({ start, end }) => text.slice(start, end));
+}
+
+export function readRuledOutTexts(text: string): string[] {
+  return readPassages(text).flatMap(({ ruledOut }) =>
+    ruledOut.map(({ start, end }) => text.slice(start, end)),
+  );
+}
