@@ -21,7 +21,7 @@ export const euStatusSchema = z.enum([
 ]);
 export type EuStatus = z.infer<typeof euStatusSchema>;
 
-export const authorisationTypeSchema = z.enum(['standard', 'conditional', 'exceptional']);
+const authorisationTypeSchema = z.enum(['standard', 'conditional', 'exceptional']);
 export type AuthorisationType = z.infer<typeof authorisationTypeSchema>;
 
 const euEventSchema = z.discriminatedUnion('kind', [
