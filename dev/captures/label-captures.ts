@@ -87,6 +87,7 @@ async function readEuLabels(
       const [medicine, namesake] = medicinesByName.get(getNameKey(product)) ?? [];
       if (!medicine) return null;
       if (namesake) throw new Error('several authorised medicines have this name');
+      if (!product['4.1']) throw new Error('the text has no section 4.1');
       const fileName = path.basename(product.url);
       return euLabelRowSchema.parse({
         productNumber: medicine.productNumber,

@@ -1,12 +1,12 @@
 import compact from 'lodash/compact';
-import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
 
 import { getBrandKey } from '@/models/brand';
-import { getIngredientKey } from '@/models/ingredient';
 import { indexByKeys } from '@/models/key-index';
 import { foldText } from '@/models/text-folding';
+import { getApplicationDigits } from '@/models/us/application-number';
+import { isUnbranded } from '@/models/us/product-name';
 import type { UsRecord } from '@/models/us/us-record';
 
 import type { UsLabelRow } from '../sources/labels/label-rows';
@@ -19,12 +19,16 @@ const DAILYMED_URL = 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm';
 /** How well a label's name fits a record. A higher rank is better. */
 const NAME_RANK = { otherBrand: 0, unbranded: 1, relatedBrand: 2, sameBrand: 3 };
 
-/** Some NDAs became BLAs with the same digits. */
 function listApplicationDigits({ applicationNumbers }: { applicationNumbers: string[] }): string[] {
-  return applicationNumbers.map((applicationNumber) => applicationNumber.replace(/\D/g, ''));
+  return applicationNumbers.map(getApplicationDigits);
 }
 
-/** True for "Alpha" and "Alpha Pen", in either order. */
+/** A record's other names do not count: one may be a product for another route. */
+function hasBrand({ name }: UsRecord, brandName: string): boolean {
+  return getBrandKey(name) === getBrandKey(brandName);
+}
+
+/** True for "Alpha" and "Alpha Starter Pack", in either order. */
 function areRelatedBrands(name: string, otherName: string): boolean {
   const [key, otherKey] = [`${getBrandKey(name)} `, `${getBrandKey(otherName)} `];
   return key.startsWith(otherKey) || otherKey.startsWith(key);
@@ -32,17 +36,14 @@ function areRelatedBrands(name: string, otherName: string): boolean {
 
 /** `siblings` are all records of the label's application, `record` included. */
 function rankName(brandName: string, record: UsRecord, siblings: UsRecord[]): number {
-  if (getBrandKey(brandName) === getBrandKey(record.name)) return NAME_RANK.sameBrand;
-  if (siblings.some(({ name }) => getBrandKey(name) === getBrandKey(brandName))) {
-    return NAME_RANK.otherBrand;
-  }
+  if (hasBrand(record, brandName)) return NAME_RANK.sameBrand;
+  if (siblings.some((sibling) => hasBrand(sibling, brandName))) return NAME_RANK.otherBrand;
   const relatedRecords = siblings.filter(({ name }) => areRelatedBrands(name, brandName));
-  if (maxBy(relatedRecords, ({ name }) => name.length) === record) return NAME_RANK.relatedBrand;
+  if (relatedRecords.length === 1 && relatedRecords[0] === record) return NAME_RANK.relatedBrand;
 
-  const ingredientKey = getIngredientKey(record.ingredient);
-  const isUnbranded = [brandName, record.name].map(getIngredientKey).includes(ingredientKey);
   // An unbranded label does not say which of an application's brands it copies.
-  return isUnbranded && siblings.length === 1 ? NAME_RANK.unbranded : NAME_RANK.otherBrand;
+  const lacksBrand = isUnbranded(record) || isUnbranded({ ...record, name: brandName });
+  return lacksBrand && siblings.length === 1 ? NAME_RANK.unbranded : NAME_RANK.otherBrand;
 }
 
 function isHolderLabel(row: UsLabelRow, record: UsRecord): boolean {

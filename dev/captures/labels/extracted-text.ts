@@ -12,7 +12,7 @@ import { inferLayout, type EarlierLayouts } from './table-evidence';
 // The text captures were extracted from PDFs by other tools. They have no positions, so what the
 // PDF reader measures is inferred here from spacing and wording.
 
-const PAGE_BREAK = /\n(?: *\d{1,3} *\n*)?\f/g;
+const PAGE_BREAK = /\n(?: *\d{1,3} *\n*)?(?:\f|$)/g;
 const FULL_LINE_LENGTH = 75;
 
 // The 2026 text joins adjacent lines with a space, whatever they were.

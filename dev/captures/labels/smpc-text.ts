@@ -1,10 +1,12 @@
 import path from 'node:path';
 
+import capitalize from 'lodash/capitalize';
 import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 
 import { readForm, readPresentation } from '@release/sources/labels/eu/presentation';
 import type { EuLabelRow } from '@release/sources/labels/label-rows';
+import { breakLinesAt } from '@release/sources/labels/sentence-boundaries';
 
 import { convertExtractedText } from './extracted-text';
 import { readGzippedJsonLines } from './json-lines';
@@ -70,13 +72,25 @@ function findSameSmpc(product: Product, earlierSmpcs: EarlierSmpc[]): EarlierSmp
   )?.smpc;
 }
 
+/** The 2026 text joins a heading to its sentence: "Psoriasis Alpha is indicated for". */
+function separateHeadings(indications: string, productName: string): string {
+  const brand = productName.match(/\w+/)?.[0] ?? productName;
+  const subject = `(?:${capitalize(brand)}|${brand.toUpperCase()})(?: [A-Z]\\w+)?`;
+  return breakLinesAt(indications, new RegExp(` (?<=[a-z)] )(?=${subject},? (?:is|in|as) )`, 'g'));
+}
+
 export function convertProduct(
   product: Product,
   earlierSmpcs: EarlierSmpc[],
 ): Omit<EuLabelRow, 'productNumber'> {
   const sameSmpc = findSameSmpc(product, earlierSmpcs);
   const earlierLayouts = readEarlierLayouts((sameSmpc ?? earlierSmpcs[0])?.['4.2'] ?? '');
-  const sections = { ...product, '1': sameSmpc?.['1'] ?? null, '5.1': product[MECHANISM_KEY] };
+  const sections = {
+    '1': sameSmpc?.['1'] ?? null,
+    '4.1': separateHeadings(product['4.1'] ?? '', product.name),
+    '4.2': product['4.2'],
+    '5.1': product[MECHANISM_KEY],
+  };
   return {
     sourceUrl: product.url,
     retrievedDate: TEXT_RETRIEVED_DATE,

@@ -29,7 +29,7 @@ function getLatestStartDays(age: PatientAge): number {
 function findYoungerAge(ages: TextAges, otherAges: TextAges): Wordings {
   const youngest = minBy(ages.indicatedAges, getLatestStartDays);
   const otherYoungest = minBy(listDistinctAges(otherAges), (age) => age.minimumDays ?? 0);
-  if (!youngest || !otherYoungest || !otherAges.isComplete) return null;
+  if (!youngest || !otherYoungest) return null;
   const isYounger =
     getLatestStartDays(youngest) + TOLERANCE_DAYS < (otherYoungest.minimumDays ?? 0);
   return isYounger ? [youngest.wording, otherYoungest.wording] : null;
@@ -39,7 +39,7 @@ function findYoungerAge(ages: TextAges, otherAges: TextAges): Wordings {
 function findOlderAge(ages: TextAges, otherAges: TextAges): Wordings {
   const oldest = maxBy(ages.indicatedAges, getEndDays);
   const otherOldest = maxBy(otherAges.mentionedAges, getEndDays);
-  if (!oldest || !otherOldest || !otherAges.isComplete) return null;
+  if (!oldest || !otherOldest) return null;
   const isOlder = getEndDays(oldest) > getEndDays(otherOldest) + TOLERANCE_DAYS;
   return isOlder ? [oldest.wording, otherOldest.wording] : null;
 }
@@ -50,6 +50,7 @@ export function findAgeMismatch(
   labelAges: TextAges,
   mayHaveOtherPresentations: boolean,
 ): AgeMismatch | null {
+  if (tableAges.indicatedAges.length === 0 || labelAges.indicatedAges.length === 0) return null;
   const widerLabel =
     findYoungerAge(labelAges, tableAges) ??
     (mayHaveOtherPresentations ? null : findOlderAge(labelAges, tableAges));

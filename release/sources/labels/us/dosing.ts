@@ -12,7 +12,8 @@ const PLACEHOLDER = /\ufffc(\d*)\ufffc/g;
 const OMITTED_TABLE: DosingBlock = { kind: 'omittedTable', caption: null };
 
 /** A caption with no table in the rest of its subsection: the rows are run-on text or a picture. */
-const UNMARKED_TABLE = /(?<=[.:)\]] |\n)Table \d+[.:] [A-Z][^\ufffc]*?(?=\n2\.\d|$)/g;
+const UNMARKED_TABLE =
+  /(?<!\b(?:in|to|and|or|per|from|[Ss]ee) )Table \d+[.:] [A-Z][^\ufffc]*?(?=\n2\.\d|$)/g;
 
 /** The offset that lies `characterCount` characters after `start`, not counting spaces. */
 function skipCharacters(text: string, start: number, characterCount: number): number {

@@ -22,7 +22,8 @@ const labelResultSchema = z.object({
     application_number: textsSchema,
     brand_name: textsSchema,
     manufacturer_name: textsSchema,
-    is_original_packager: z.array(z.boolean()).default([]),
+    // Documented as a string, and sent as a boolean.
+    is_original_packager: z.array(z.coerce.string()).default([]),
     pharm_class_epc: textsSchema,
     pharm_class_moa: textsSchema,
   }),
@@ -55,7 +56,7 @@ export function parseLabelResult(result: unknown, retrievedDate: CalendarDate): 
     applicationNumbers: openfda.application_number,
     brandNames: openfda.brand_name,
     labeler: openfda.manufacturer_name[0] ?? null,
-    isRepackaged: !openfda.is_original_packager.includes(true),
+    isRepackaged: !openfda.is_original_packager.includes('true'),
     effectiveDate: parseCalendarDate(label.effective_time, 'YYYYMMDD'),
     retrievedDate,
     form: readForm(joinEntries(label.dosage_forms_and_strengths)),

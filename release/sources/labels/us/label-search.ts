@@ -1,10 +1,9 @@
 import chunk from 'lodash/chunk';
 
-import { queryOpenFda } from '@/services/open-fda';
+import { OPEN_FDA_URL, queryOpenFda } from '@/services/open-fda';
 
 import type { FetchContext } from '../../source';
 
-const OPEN_FDA_URL = 'https://api.fda.gov';
 const APPLICATIONS_PER_SEARCH = 50;
 // A label is about 150 KB.
 const LABELS_PER_PAGE = 100;

@@ -1,0 +1,138 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import countBy from 'lodash/countBy';
+import uniq from 'lodash/uniq';
+
+import { findLabel } from '@/storage/release/label-repository';
+import { convertExtractedText } from '@dev/captures/labels/extracted-text';
+import { readEarlierSmpcs } from '@dev/captures/labels/smpc-text';
+import { writeLabels } from '@release/labels/write-labels';
+import { readDocumentsIndex } from '@release/sources/labels/eu/documents-index';
+import { readPresentation } from '@release/sources/labels/eu/presentation';
+import { isPdf, readProductInformation } from '@release/sources/labels/eu/product-information';
+import type { LabelSections } from '@release/sources/labels/label-rows';
+
+import { buildPresentation, buildRecordLabel, joinDosingText } from '../support/label-builders';
+import { createReleaseDatabase } from '../support/release-database';
+import { CAPTURES_DIRECTORY } from './support';
+
+const FILE_SUFFIX = '-epar-product-information_en.pdf';
+const PDF_NAMES = readdirSync(path.join(CAPTURES_DIRECTORY, 'eu/smpc/pdf')).map((fileName) =>
+  fileName.replace(FILE_SUFFIX, ''),
+);
+
+const readCapture = (file: string) => readFileSync(path.join(CAPTURES_DIRECTORY, 'eu', file));
+const pdfLabels: Record<string, LabelSections[]> = {};
+const textLabels: Record<string, LabelSections[]> = {};
+
+beforeAll(async () => {
+  for (const name of PDF_NAMES) {
+    pdfLabels[name] = await readProductInformation(readCapture(`smpc/pdf/${name}${FILE_SUFFIX}`));
+  }
+  for (const [fileName, smpcs] of await readEarlierSmpcs(CAPTURES_DIRECTORY)) {
+    textLabels[fileName.replace(FILE_SUFFIX, '')] = smpcs.map((smpc) =>
+      readPresentation((section) => convertExtractedText(smpc[section])),
+    );
+  }
+}, 600_000);
+
+describe('the 25 PDFs', () => {
+  test('give one presentation for each SmPC', () => {
+    const counts = PDF_NAMES.map((name) => [name, pdfLabels[name].length]);
+    expect(counts).toHaveLength(25);
+    expect(Object.fromEntries(counts.filter(([, count]) => count !== 1))).toEqual({
+      eliquis: 2,
+      herceptin: 2,
+      humira: 5,
+      kalydeco: 2,
+      trimbow: 3,
+      vitrakvi: 3,
+    });
+  });
+
+  test.each(PDF_NAMES)('%s has a form, dosing and a mechanism in each SmPC', (name) => {
+    for (const { form, dosing, mechanismText } of pdfLabels[name]) {
+      expect(form.toLowerCase()).toContain(name.replace('-', ' '));
+      expect(joinDosingText(dosing)).toMatch(/^Method of administration$/m);
+      expect(mechanismText).toMatch(/^Pharmacotherapeutic group/);
+    }
+  });
+
+  test.each(PDF_NAMES.filter((name) => name !== 'humira'))(
+    '%s has the same indication words and signs as an independent extraction',
+    (name) => {
+      const listCharacters = (presentations: LabelSections[]) =>
+        presentations.map(({ indicationText }) =>
+          indicationText.normalize('NFKC').replace(/\s/g, ''),
+        );
+      expect(listCharacters(pdfLabels[name])).toEqual(listCharacters(textLabels[name]));
+    },
+  );
+
+  test.each([
+    ['kalydeco', 3],
+    ['eliquis', 1],
+    ['humira', 5],
+    ['piqray', 5],
+    ['ozempic', 0],
+  ])('%s has %i dosing tables', (name, tableCount) => {
+    const [{ dosing }] = pdfLabels[name];
+    expect(dosing.filter(({ kind }) => kind === 'omittedTable')).toHaveLength(tableCount);
+  });
+
+  test('keep the exponent of a cell dose', () => {
+    expect(joinDosingText(pdfLabels.kymriah[0].dosing)).toContain('5 × 10⁶');
+  });
+});
+
+describe('the 1,262 products of the 2023 text', () => {
+  test('keep all their presentations in a release', async () => {
+    const database = await createReleaseDatabase();
+    const labels = Object.entries(textLabels).map(
+      ([name, sections]) =>
+        [name, buildRecordLabel({ presentations: sections.map(buildPresentation) })] as const,
+    );
+    await writeLabels(database, new Map(labels));
+    const storedLabels = await Promise.all(labels.map(([name]) => findLabel(database, name)));
+    expect(countBy(storedLabels, ({ presentations }) => Math.min(presentations.length, 6))).toEqual(
+      {
+        1: 971,
+        2: 193,
+        3: 50,
+        4: 21,
+        5: 14,
+        6: 13,
+      },
+    );
+  });
+
+  test('have equal indications where only the line wraps differ', () => {
+    expect(uniq(textLabels.vitrakvi.map(({ indicationText }) => indicationText))).toHaveLength(1);
+  });
+
+  test('have no page number or private-use character in an indication', () => {
+    const texts = Object.values(textLabels)
+      .flat()
+      .map(({ indicationText }) => indicationText);
+    expect(texts.filter((text) => /^\d+$|[\f\ue000-\uf8ff\ufffd]/m.test(text))).toEqual([]);
+  });
+});
+
+test('the documents index gives only the adopted labels of human medicines', () => {
+  const { documents } = readDocumentsIndex(
+    readCapture(
+      'ema-documents/sample-2026-10-01/documents-output-epar_documents_json-report_en.json',
+    ),
+  );
+  expect(documents.map(({ recordKey }) => recordKey)).toEqual([
+    'eu-005675',
+    'eu-002633',
+    'eu-004006',
+    'eu-000796',
+  ]);
+});
+
+test("EMA's 429 page is no PDF", () => {
+  expect(isPdf(readCapture('ema-errors/429-body.html'))).toBe(false);
+});
