@@ -11,18 +11,19 @@ const SALT_WORDS = createWordSet(`
   acetate adipate arginine aspartate benzoate besilate besylate bisulfate bitartrate bromide calcium
   camsilate camsylate carbonate chloride choline citrate decanoate diacetate diaspartate dichloride
   difumarate dihydrochloride dihydrogen dimaleate dimeglumine dimesilate dimesylate diolamine
-  diphosphate dipotassium disodium ditosilate ditosylate edisylate erbumine esilate esylate fumarate
-  gluconate hcl hemifumarate hemisulfate hyclate hydrobromide hydrochloride hydrogen isethionate
-  lactate lactobionate lysine magnesium malate maleate meglumine mesilate mesylate methylsulfate
-  monohydrochloride monosodium monosulfate napsylate nitrate olamine oxalate pamoate phosphate
-  potassium saccharate sodium succinate sulfate sulphate tartrate tetrahydrochloride tetrasodium
-  tosilate tosylate trifenatate trihydrochloride trisodium trometamol tromethamine xinafoate
+  diphosphate dipotassium disodium ditosilate ditosylate ditromethamine edisylate erbumine esilate
+  esylate fumarate gluconate hcl hemifumarate hemisulfate hyclate hydrobromide hydrochloride
+  hydrogen isethionate lactate lactobionate laurylsulfate lysine magnesium malate maleate meglumine
+  mesilate mesylate methylsulfate monohydrochloride monosodium monosulfate napsylate nitrate olamine
+  oxalate pamoate phosphate potassium saccharate sodium succinate sulfate sulphate tartrate
+  tetrahydrochloride tetrasodium tosilate tosylate trifenatate trihydrochloride trisodium trometamol
+  tromethamine xinafoate
 `);
 
 const NON_IDENTIFYING_WORDS = createWordSet(`
-  anhydrous dihydrate ethanolate hemihydrate hemipentahydrate heptahydrate hexahydrate hydrate
-  monohydrate pentahydrate sesquihydrate tetrahydrate trihydrate
-  as dibasic kit monobasic recombinant salt usp
+  anhydrous as dibasic dihydrate ethanolate hemiheptahydrate hemihydrate hemipentahydrate
+  heptahydrate hexahydrate hydrate kit monobasic monohydrate pentahydrate recombinant salt
+  sesquihydrate tetrahydrate trihydrate usp
 `);
 
 /** With one of these as its only other word, the salt itself is the medicine (zinc acetate). */

@@ -3,13 +3,13 @@ import { readFile } from 'node:fs/promises';
 import max from 'lodash/max';
 import { z } from 'zod';
 
-import type { CalendarDate } from '@/models/calendar-date';
+import { addDays, type CalendarDate } from '@/models/calendar-date';
 import { collapseWhitespace, foldText } from '@/models/text-folding';
 import { actionDateSchema, type ActionDate } from '@/models/us/action-date';
 
 import { readRows } from '../read-rows';
 import type { Snapshot, Source } from '../source';
-import { readTypedTable, type TypedRow } from './typed-table';
+import { readTypedTable } from './typed-table';
 import { parseTypedDate } from './typed-date';
 
 const COLUMNS = [
@@ -48,7 +48,7 @@ export const actionDatesSource: Source<ActionDate> = {
 export function readActionDates(csv: Buffer, today: CalendarDate): Snapshot<ActionDate> {
   const result = readRows(
     readTypedTable(csv, COLUMNS, 'The table of action dates'),
-    parseRow,
+    ({ cells }) => parseRow(cells, today),
     ({ lineNumber, cells }) => `Line ${lineNumber} (${cells.Product})`,
   );
   if (result.rows.length === 0 && result.rejections.length > 0) {
@@ -57,7 +57,10 @@ export function readActionDates(csv: Buffer, today: CalendarDate): Snapshot<Acti
   return { ...result, dataDate: max(result.rows.map((row) => row.asOfDate)) ?? today };
 }
 
-function parseRow({ cells }: TypedRow<Column>): ActionDate {
+function parseRow(cells: Record<Column, string>, today: CalendarDate): ActionDate {
+  const asOfDate = parseTypedDate(cells['As of'], 'As of');
+  // The publisher's day can be one ahead of the builder's.
+  if (asOfDate > addDays(today, 1)) throw new Error(`As of "${cells['As of']}" is in the future`);
   return {
     product: requireName(cells, 'Product'),
     otherNames: cells['Other names'].split(/[;,]/).map(collapseWhitespace).filter(Boolean),
@@ -68,7 +71,7 @@ function parseRow({ cells }: TypedRow<Column>): ActionDate {
     sourceUrl: z
       .httpUrl(`Source link "${cells['Source link']}" is not an http or https URL`)
       .parse(cells['Source link']),
-    asOfDate: parseTypedDate(cells['As of'], 'As of'),
+    asOfDate,
     outcome: cells.Outcome === '' ? null : parseChoice(cells, 'Outcome', OUTCOMES),
   };
 }

@@ -6,7 +6,7 @@ import { collapseWhitespace, foldText } from '@/models/text-folding';
 
 import { requireColumns } from '../read-rows';
 
-export interface TypedRow<Column extends string> {
+interface TypedRow<Column extends string> {
   lineNumber: number;
   cells: Record<Column, string>;
 }

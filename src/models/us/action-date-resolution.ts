@@ -2,8 +2,8 @@ import { countDaysBetween, formatDate, type CalendarDate } from '../calendar-dat
 import type { ActionDate } from './action-date';
 import type { UsEvent, UsRecord, UsStatus } from './us-record';
 
-/** A standard review with one extension: an earlier approval belongs to another application. */
-const LONGEST_REVIEW_DAYS = 460;
+/** FDA sets an action date at most ten months ahead: an earlier approval is of another application. */
+const LONGEST_REVIEW_DAYS = 310;
 /** FDA's data does not name a new use, so only a decision close to the action date is taken for it. */
 const NEW_USE_LEAD_DAYS = 30;
 
@@ -14,7 +14,7 @@ const STATUS_BY_OUTCOME = {
   approved: 'announced',
 } as const;
 
-export function isSinceSubmission(date: CalendarDate | null, actionDate: ActionDate): boolean {
+export function isAfterReviewStart(date: CalendarDate | null, actionDate: ActionDate): boolean {
   return date !== null && countDaysBetween(date, actionDate.date) <= LONGEST_REVIEW_DAYS;
 }
 
@@ -22,7 +22,7 @@ function isFirstApprovalResolved(actionDate: ActionDate, record: UsRecord): bool
   const isApprovedOnUnknownDate = record.status === 'approved' && record.approvalDate === null;
   return (
     isApprovedOnUnknownDate ||
-    record.events.some((event) => isSinceSubmission(event.date, actionDate))
+    record.events.some((event) => isAfterReviewStart(event.date, actionDate))
   );
 }
 

@@ -1,3 +1,4 @@
+import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import uniqWith from 'lodash/uniqWith';
 import upperFirst from 'lodash/upperFirst';
@@ -81,7 +82,7 @@ function startsWithName(name: string, prefix: string): boolean {
 }
 
 /** "Wegovy HD" is a presentation of Wegovy, and "Isovue-300" one of the same brand as "Isovue-370". */
-function isSameBrand(first: string, second: string): boolean {
+export function isSameBrand(first: string, second: string): boolean {
   return (
     startsWithName(first, removeStrength(second)) || startsWithName(second, removeStrength(first))
   );
@@ -107,15 +108,17 @@ function groupByBrand(products: Product[]): ProductGroup[] {
 }
 
 /** A number stays in the name ("Prevnar 13") unless the brand's products differ in it. */
+function removeVaryingStrength(name: string, productNames: string[]): string {
+  const variants = productNames.filter((productName) => isSameBrand(name, productName));
+  const hasStrength = STRENGTH_OR_DILUENT.test(name);
+  if (!hasStrength || variants.every((variant) => startsWithName(variant, name))) return name;
+  return minBy(variants.map(removeStrength), 'length') ?? name;
+}
+
 function getGroupName(group: ProductGroup): string {
-  const allNames = listBrandNames(group);
-  const brandNames = uniqWith(splitBrandNames(group[0].name), isSameBrand).map((name) => {
-    const hasOtherStrength = allNames.some(
-      (other) => isSameBrand(name, other) && !startsWithName(other, name),
-    );
-    return hasOtherStrength ? removeStrength(name) : name;
-  });
-  return brandNames.map(formatBrandName).join(' / ');
+  return uniqWith(splitBrandNames(group[0].name), isSameBrand)
+    .map((name) => formatBrandName(removeVaryingStrength(name, listBrandNames(group))))
+    .join(' / ');
 }
 
 function getUnbrandedName(group: ProductGroup): string {
@@ -148,4 +151,9 @@ export function listApplicationBrands(sources: ApplicationSources): ApplicationB
   return groupByBrand(products.filter((product) => !isUnbranded(product))).map((group) =>
     createBrand(group, getGroupName(group), listBrandNames(group).map(formatBrandName)),
   );
+}
+
+/** The compilation keeps the original brand's name at approval, such as Brintellix for Trintellix. */
+export function listNamesAtApproval({ compilationRow }: ApplicationSources): string[] {
+  return compilationRow && !isUnbranded(compilationRow) ? splitBrandNames(compilationRow.name) : [];
 }

@@ -1,112 +1,19 @@
-import min from 'lodash/min';
-
-import { formatDate, type CalendarDate } from '../calendar-date';
-import { DATA_SOURCES, type SourceId } from '../data-source';
 import {
   listApplicationBrands,
+  listNamesAtApproval,
   type ApplicationBrand,
   type ApplicationSources,
 } from './application-brands';
+import {
+  createApprovalEvent,
+  createSupplementEvent,
+  getApplicationUrl,
+} from './application-events';
 import { getApplicationDigits } from './application-number';
 import { isCellGeneTherapyName } from './cell-gene-therapy';
-import { isUnbranded, splitBrandNames } from './product-name';
 import { formatCompanyName, formatIngredient } from './readable-case';
 import { createApplicationKey } from './record-key';
-import type { CompilationRow } from './source-rows';
-import { createUsRecord, type UsEvent, type UsRecord, type UsStatus } from './us-record';
-
-const DRUGS_FDA_PAGE_URL =
-  'https://www.accessdata.fda.gov/scripts/cder/daf/index.cfm?event=overview.process&ApplNo=';
-const PURPLE_BOOK_PAGE_URL = 'https://purplebooksearch.fda.gov/';
-const COMPILATION_PAGE_URL =
-  'https://www.fda.gov/drugs/drug-approvals-and-databases/compilation-cder-new-molecular-entity-nme-drug-and-new-biologic-approvals';
-
-/** On this day the NDAs of insulins and other proteins were deemed BLAs. Nothing was approved. */
-const BLA_TRANSITION_DATE = '2020-03-23';
-const FORMER_NDA_NUMBER = /^BLA[02]/;
-/** The zero of SQL Server and spreadsheet dates. */
-const PLACEHOLDER_DATE = '1900-01-01';
-
-interface SourcedDate {
-  sourceId: SourceId;
-  date: CalendarDate | null;
-}
-
-function getSourceUrl(sourceId: SourceId, applicationNumber: string): string {
-  if (sourceId === 'drugs-fda') return DRUGS_FDA_PAGE_URL + getApplicationDigits(applicationNumber);
-  return sourceId === 'purple-book' ? PURPLE_BOOK_PAGE_URL : COMPILATION_PAGE_URL;
-}
-
-function getMainSourceId(sources: ApplicationSources): SourceId {
-  if (sources.application) return 'drugs-fda';
-  return sources.purpleBookRows?.length ? 'purple-book' : 'novel-compilation';
-}
-
-function isApprovalDate(date: CalendarDate | null, applicationNumber: string): boolean {
-  const isTransition = date === BLA_TRANSITION_DATE && FORMER_NDA_NUMBER.test(applicationNumber);
-  return date !== null && date > PLACEHOLDER_DATE && !isTransition;
-}
-
-/** In order of precedence. Only the Purple Book dates a brand that was added to an application. */
-function listDateCandidates(
-  brand: ApplicationBrand,
-  isOriginalBrand: boolean,
-  sources: ApplicationSources,
-): SourcedDate[] {
-  const rows = brand.purpleBookRows.filter((row) => row.isOriginal || !isOriginalBrand);
-  const purpleBookDate: SourcedDate = {
-    sourceId: 'purple-book',
-    date: min(rows.map((row) => row.approvalDate)) ?? null,
-  };
-  if (!isOriginalBrand) return [purpleBookDate];
-  return [
-    { sourceId: 'drugs-fda', date: sources.application?.approvalDate ?? null },
-    { sourceId: 'novel-compilation', date: sources.compilationRow?.approvalDate ?? null },
-    purpleBookDate,
-    { sourceId: 'purple-book', date: rows[0]?.misprintedDate ?? null },
-  ];
-}
-
-function createApprovalEvent(
-  brand: ApplicationBrand,
-  isOriginalBrand: boolean,
-  sources: ApplicationSources,
-): UsEvent {
-  const { applicationNumber } = brand;
-  const candidates = listDateCandidates(brand, isOriginalBrand, sources).filter(({ date }) =>
-    isApprovalDate(date, applicationNumber),
-  );
-  const { sourceId, date } = candidates[0] ?? { sourceId: getMainSourceId(sources), date: null };
-  const conflict = candidates.find((candidate) => candidate.date !== date);
-  const detail = conflict?.date
-    ? `${applicationNumber}. The ${DATA_SOURCES[conflict.sourceId].title} gives ${formatDate(conflict.date)}.`
-    : applicationNumber;
-  return {
-    kind: 'approved',
-    date,
-    detail,
-    sourceId,
-    sourceUrl: getSourceUrl(sourceId, applicationNumber),
-  };
-}
-
-/** FDA files a supplement under the application, and does not say which brand it concerns. */
-function createSupplementEvent(
-  date: CalendarDate,
-  brand: ApplicationBrand,
-  brands: ApplicationBrand[],
-): UsEvent {
-  const otherNames = brands.filter((other) => other !== brand).map((other) => other.name);
-  const remark =
-    otherNames.length > 0 ? `, an application shared with ${otherNames.join(', ')}` : '';
-  return {
-    kind: 'efficacySupplement',
-    date,
-    detail: brand.applicationNumber + remark,
-    sourceId: 'drugs-fda',
-    sourceUrl: getSourceUrl('drugs-fda', brand.applicationNumber),
-  };
-}
+import { createUsRecord, type UsRecord, type UsStatus } from './us-record';
 
 function getBrandStatus({ isMarketed, purpleBookRows }: ApplicationBrand): UsStatus {
   const isRevoked =
@@ -115,16 +22,10 @@ function getBrandStatus({ isMarketed, purpleBookRows }: ApplicationBrand): UsSta
   return isMarketed === false ? 'discontinued' : 'approved';
 }
 
-/** The compilation keeps the name at approval, such as Brintellix for Trintellix. */
-function listFormerNames(row: CompilationRow | undefined): string[] {
-  return row && !isUnbranded(row) ? splitBrandNames(row.name) : [];
-}
-
 /** One record for each brand on the application. `reconcileUsRecords` merges those of one brand. */
 export function createApplicationRecords(sources: ApplicationSources): UsRecord[] {
   return listApplicationBrands(sources).map((brand, index, brands) => {
     const isOriginalBrand = index === 0;
-    const compilationRow = isOriginalBrand ? sources.compilationRow : undefined;
     const approval = createApprovalEvent(brand, isOriginalBrand, sources);
     const supplements = (sources.application?.efficacySupplementDates ?? [])
       .filter((date) => (approval.date === null ? isOriginalBrand : date > approval.date))
@@ -136,7 +37,7 @@ export function createApplicationRecords(sources: ApplicationSources): UsRecord[
         isOriginalBrand ? '' : brand.name,
       ),
       name: brand.name,
-      otherNames: [...brand.productNames, ...listFormerNames(compilationRow)],
+      otherNames: [...brand.productNames, ...(isOriginalBrand ? listNamesAtApproval(sources) : [])],
       ingredient: formatIngredient(brand.ingredient),
       company: formatCompanyName(brand.company) || null,
       applicationNumbers: [brand.applicationNumber],
@@ -144,10 +45,10 @@ export function createApplicationRecords(sources: ApplicationSources): UsRecord[
       hasMarketingStatus: brand.isMarketed !== null,
       statusDate: approval.date,
       approvalDate: approval.date,
-      isNovel: compilationRow !== undefined,
+      isNovel: isOriginalBrand && sources.compilationRow !== undefined,
       isBiosimilar: sources.purpleBookRows?.some((row) => row.isBiosimilar) ?? false,
       isCellGeneTherapy: isCellGeneTherapyName(brand.ingredient),
-      sourceUrl: getSourceUrl(getMainSourceId(sources), brand.applicationNumber),
+      sourceUrl: getApplicationUrl(sources, brand.applicationNumber),
       events: [approval, ...supplements],
     });
   });

@@ -15,25 +15,19 @@ import {
   listOutcomeEvents,
 } from './action-date-resolution';
 import { isUnbranded } from './product-name';
-import { isActionDateKey } from './record-key';
+import { getRecordOrigin, RECORD_ORIGINS } from './record-origin';
 import { listRecordKeys, type UsEvent, type UsRecord, type UsStatus } from './us-record';
 
 /** FDA's announcement of an approval and its date in a dataset are at most this far apart. */
 export const ANNOUNCEMENT_TOLERANCE_DAYS = 7;
 
-/** Among records of equal authority. A brand is marketed while any of its applications is. */
+/** Among records of one origin. A brand is marketed while any of its applications is. */
 const STATUS_PRECEDENCE: UsStatus[] = ['announced', 'approved', 'discontinued', 'revoked'];
-
-/** 0 for a dataset's record, 1 for a medicine that FDA has only named, 2 for a company's report. */
-export function getAuthorityRank(record: UsRecord): 0 | 1 | 2 {
-  if (record.applicationNumbers.length > 0) return 0;
-  return isActionDateKey(record.key) ? 2 : 1;
-}
 
 /** Puts first the record that gives the merged record its key and approval date. */
 function sortByPrecedence(records: UsRecord[]): UsRecord[] {
   const sorted = sortBy(records, [
-    getAuthorityRank,
+    (record) => RECORD_ORIGINS.indexOf(getRecordOrigin(record)),
     'approvalDate',
     (record) => !record.isNovel,
     'key',
@@ -43,7 +37,7 @@ function sortByPrecedence(records: UsRecord[]): UsRecord[] {
   // An undated application with a lower number is older, so the first approval date is unknown.
   const olderUndated = sorted.filter(
     (record) =>
-      getAuthorityRank(record) === 0 &&
+      getRecordOrigin(record) === 'application' &&
       record.approvalDate === null &&
       record.key < earliestDated.key,
   );
@@ -51,7 +45,7 @@ function sortByPrecedence(records: UsRecord[]): UsRecord[] {
 }
 
 function findStatusRecord(first: UsRecord, records: UsRecord[]): UsRecord {
-  const peers = records.filter((record) => getAuthorityRank(record) === getAuthorityRank(first));
+  const peers = records.filter((record) => getRecordOrigin(record) === getRecordOrigin(first));
   const [statusRecord = first] = sortBy(peers, [
     (record) => STATUS_PRECEDENCE.indexOf(record.status),
     (record) => !record.hasMarketingStatus,
@@ -101,7 +95,7 @@ export function mergeUsRecords(unsortedRecords: UsRecord[]): UsRecord {
   const records = sortByPrecedence(unsortedRecords);
   const [first] = records;
   if (!first) throw new Error('mergeUsRecords needs at least one record');
-  const fdaRecords = records.filter((record) => !isActionDateKey(record.key));
+  const fdaRecords = records.filter((record) => getRecordOrigin(record) !== 'actionDate');
   const isCompanyReported = fdaRecords.length === 0;
   const { name, ingredient } = findNameRecord(first, fdaRecords);
   const statusRecord = findStatusRecord(first, records);

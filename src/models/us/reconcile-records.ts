@@ -5,10 +5,11 @@ import sortBy from 'lodash/sortBy';
 import { getBrandKey } from '../brand';
 import { getIngredientKey } from '../ingredient';
 import { foldText } from '../text-folding';
-import { getAuthorityRank, mergeUsRecords } from './merge-records';
+import { mergeUsRecords } from './merge-records';
 import { areIngredientsRelated, isUnbranded } from './product-name';
 import { createRecordIndex } from './record-index';
 import { matchProvisionalRecord } from './record-matching';
+import { getRecordOrigin } from './record-origin';
 import type { UsRecord } from './us-record';
 
 /** Many companies sell "Daptomycin", so an unbranded name identifies nothing without its company. */
@@ -43,13 +44,18 @@ function mergeApplicationRecords(records: UsRecord[]): UsRecord[] {
 function mergeProvisionalRecords(targets: UsRecord[], provisionalRecords: UsRecord[]): UsRecord[] {
   const index = createRecordIndex(targets);
   const distinctRecords = Object.values(groupBy(provisionalRecords, 'key')).map(mergeUsRecords);
-  const recordsByKey = new Map(targets.map((target) => [target.key, target]));
-  for (const record of distinctRecords) {
-    const key = matchProvisionalRecord(record, index)?.key ?? record.key;
-    const target = recordsByKey.get(key);
-    recordsByKey.set(key, target ? mergeUsRecords([target, record]) : record);
-  }
-  return [...recordsByKey.values()];
+  const { unmatched = [], ...recordsByTargetKey } = groupBy(
+    distinctRecords,
+    (record) => matchProvisionalRecord(record, index)?.key ?? 'unmatched',
+  );
+  if (unmatched.length === distinctRecords.length) return [...targets, ...unmatched];
+
+  const mergedTargets = targets.map((target) => {
+    const matchedRecords = recordsByTargetKey[target.key];
+    return matchedRecords ? mergeUsRecords([target, ...matchedRecords]) : target;
+  });
+  // A merge can give a target the brand or company by which another record matches it.
+  return mergeProvisionalRecords(mergedTargets, unmatched);
 }
 
 /**
@@ -59,14 +65,11 @@ function mergeProvisionalRecords(targets: UsRecord[], provisionalRecords: UsReco
  */
 export function reconcileUsRecords(records: UsRecord[]): UsRecord[] {
   const sorted = sortBy(records, ['key', (record) => JSON.stringify(record)]);
-  const {
-    0: applicationRecords = [],
-    1: namedRecords = [],
-    2: actionDateRecords = [],
-  } = groupBy(sorted, getAuthorityRank);
+  const recordsByOrigin = groupBy(sorted, getRecordOrigin);
+  const applicationRecords = mergeApplicationRecords(recordsByOrigin.application ?? []);
   const fdaRecords = mergeProvisionalRecords(
-    mergeApplicationRecords(applicationRecords),
-    namedRecords,
+    applicationRecords,
+    recordsByOrigin.announcement ?? [],
   );
-  return sortBy(mergeProvisionalRecords(fdaRecords, actionDateRecords), 'key');
+  return sortBy(mergeProvisionalRecords(fdaRecords, recordsByOrigin.actionDate ?? []), 'key');
 }

@@ -1,7 +1,6 @@
-import uniq from 'lodash/uniq';
-
 import { getBrandKey } from '../brand';
 import { getIngredientKey } from '../ingredient';
+import { indexByKeys } from '../key-index';
 import { getApplicationDigits } from './application-number';
 import { isUnbranded, splitBrandNames } from './product-name';
 import type { UsRecord } from './us-record';
@@ -17,14 +16,7 @@ function createLookup(
   records: UsRecord[],
   listKeys: (record: UsRecord) => string[],
 ): (key: string) => UsRecord[] {
-  const recordsByKey = new Map<string, UsRecord[]>();
-  for (const record of records) {
-    for (const key of uniq(listKeys(record)).filter(Boolean)) {
-      const matches = recordsByKey.get(key);
-      if (matches) matches.push(record);
-      else recordsByKey.set(key, [record]);
-    }
-  }
+  const recordsByKey = indexByKeys(records, listKeys);
   return (key) => recordsByKey.get(key) ?? [];
 }
 

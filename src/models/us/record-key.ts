@@ -1,6 +1,6 @@
 import { foldText } from '../text-folding';
 
-const ACTION_DATE_KEY_PREFIX = 'us-action-';
+export const ACTION_DATE_KEY_PREFIX = 'us-action-';
 
 function createSlug(text: string): string {
   return foldText(text).replaceAll(' ', '-');
@@ -18,8 +18,4 @@ export function createNameKey(name: string): string {
 
 export function createActionDateKey(company: string, product: string): string {
   return ACTION_DATE_KEY_PREFIX + createSlug(`${company} ${product}`);
-}
-
-export function isActionDateKey(key: string): boolean {
-  return key.startsWith(ACTION_DATE_KEY_PREFIX);
 }

@@ -4,15 +4,15 @@ import { countDaysBetween } from '../calendar-date';
 import { getBiologicSuffix } from '../ingredient';
 import { foldText } from '../text-folding';
 import type { ActionDate } from './action-date';
-import { isSinceSubmission } from './action-date-resolution';
+import { isAfterReviewStart } from './action-date-resolution';
 import { ANNOUNCEMENT_TOLERANCE_DAYS } from './merge-records';
 import { areIngredientsRelated } from './product-name';
 import type { RecordIndex } from './record-index';
-import { isActionDateKey } from './record-key';
+import { getRecordOrigin } from './record-origin';
 import type { UsRecord } from './us-record';
 
 /** An ambiguous match is no match. */
-function getSoleRecord(candidates: UsRecord[]): UsRecord | undefined {
+export function getSoleRecord(candidates: UsRecord[]): UsRecord | undefined {
   return uniq(candidates).length === 1 ? candidates[0] : undefined;
 }
 
@@ -36,22 +36,28 @@ function isApprovedNearAnnouncement(candidate: UsRecord, announced: UsRecord): b
 function matchAnnouncement(announced: UsRecord, index: RecordIndex): UsRecord | undefined {
   const isRelated = (candidate: UsRecord): boolean =>
     areIngredientsRelated(candidate.ingredient, announced.ingredient);
+  const isNear = (candidate: UsRecord): boolean => isApprovedNearAnnouncement(candidate, announced);
+
   const numberMatches = index.findByApplicationDigits(announced.announcedApplicationDigits ?? '');
-  const brandMatches = index.findByBrand(announced.name);
+  const numberMatch = getSoleRecord(numberMatches.filter(isRelated));
+  if (numberMatch) return numberMatch;
+
   // Sources word an ingredient differently, but a novel drug is never an old one of the same name.
-  const rewordedMatches = brandMatches.filter(
-    (candidate) => !announced.isNovel || isApprovedNearAnnouncement(candidate, announced),
-  );
+  const brandMatches = index
+    .findByBrand(announced.name)
+    .filter((candidate) => !announced.isNovel || isRelated(candidate) || isNear(candidate));
+  if (brandMatches.length > 0) {
+    return (
+      getSoleRecord(brandMatches) ??
+      getSoleRecord(brandMatches.filter(isRelated)) ??
+      getSoleRecord(brandMatches.filter(isNear))
+    );
+  }
+
   const ingredientMatches = index
     .findByIngredient(announced.ingredient)
-    .filter((candidate) => isApprovedNearAnnouncement(candidate, announced))
     .filter((candidate) => !haveDifferentSuffixes(candidate.ingredient, announced.ingredient));
-  return (
-    getSoleRecord(numberMatches.filter(isRelated)) ??
-    getSoleRecord(brandMatches.filter(isRelated)) ??
-    getSoleRecord(rewordedMatches) ??
-    getSoleRecord(ingredientMatches)
-  );
+  return getSoleRecord(ingredientMatches.filter(isNear));
 }
 
 function getCompanyKey(company: string | null): string | undefined {
@@ -78,7 +84,7 @@ function listIngredientMatches(actionDate: ActionDate, index: RecordIndex): UsRe
         actionDate.kind === 'newUse' ||
         candidate.events.some(
           ({ kind, date }) =>
-            (kind === 'approved' || kind === 'announced') && isSinceSubmission(date, actionDate),
+            (kind === 'approved' || kind === 'announced') && isAfterReviewStart(date, actionDate),
         ),
     );
 }
@@ -97,7 +103,7 @@ function matchActionDates(actionDates: ActionDate[], index: RecordIndex): UsReco
 
 /** The indexed record that a record without an application number belongs to. */
 export function matchProvisionalRecord(record: UsRecord, index: RecordIndex): UsRecord | undefined {
-  return isActionDateKey(record.key)
+  return getRecordOrigin(record) === 'actionDate'
     ? matchActionDates(record.actionDates, index)
     : matchAnnouncement(record, index);
 }

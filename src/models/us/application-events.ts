@@ -1,0 +1,120 @@
+import compact from 'lodash/compact';
+import min from 'lodash/min';
+
+import { formatDate, type CalendarDate } from '../calendar-date';
+import { DATA_SOURCES, type SourceId } from '../data-source';
+import {
+  isSameBrand,
+  listNamesAtApproval,
+  type ApplicationBrand,
+  type ApplicationSources,
+} from './application-brands';
+import { getApplicationDigits } from './application-number';
+import type { UsEvent } from './us-record';
+
+const DRUGS_FDA_PAGE_URL =
+  'https://www.accessdata.fda.gov/scripts/cder/daf/index.cfm?event=overview.process&ApplNo=';
+const PURPLE_BOOK_PAGE_URL = 'https://purplebooksearch.fda.gov/';
+const COMPILATION_PAGE_URL =
+  'https://www.fda.gov/drugs/drug-approvals-and-databases/compilation-cder-new-molecular-entity-nme-drug-and-new-biologic-approvals';
+
+/** On this day the NDAs of insulins and other proteins were deemed BLAs. Nothing was approved. */
+const BLA_TRANSITION_DATE = '2020-03-23';
+const FORMER_NDA_NUMBER = /^BLA[02]/;
+/** The zero of SQL Server and spreadsheet dates. */
+const PLACEHOLDER_DATE = '1900-01-01';
+
+interface SourcedDate {
+  sourceId: SourceId;
+  date: CalendarDate | null;
+}
+
+function getSourceUrl(sourceId: SourceId, applicationNumber: string): string {
+  if (sourceId === 'drugs-fda') return DRUGS_FDA_PAGE_URL + getApplicationDigits(applicationNumber);
+  return sourceId === 'purple-book' ? PURPLE_BOOK_PAGE_URL : COMPILATION_PAGE_URL;
+}
+
+function getMainSourceId(sources: ApplicationSources): SourceId {
+  if (sources.application) return 'drugs-fda';
+  return sources.purpleBookRows?.length ? 'purple-book' : 'novel-compilation';
+}
+
+export function getApplicationUrl(sources: ApplicationSources, applicationNumber: string): string {
+  return getSourceUrl(getMainSourceId(sources), applicationNumber);
+}
+
+function isApprovalDate(date: CalendarDate | null, applicationNumber: string): boolean {
+  const isTransition = date === BLA_TRANSITION_DATE && FORMER_NDA_NUMBER.test(applicationNumber);
+  return date !== null && date > PLACEHOLDER_DATE && !isTransition;
+}
+
+/** In order of precedence. Only the Purple Book dates a brand that was added to an application. */
+function listDateCandidates(
+  brand: ApplicationBrand,
+  isOriginalBrand: boolean,
+  sources: ApplicationSources,
+): SourcedDate[] {
+  const rows = brand.purpleBookRows.filter((row) => row.isOriginal || !isOriginalBrand);
+  const purpleBookDate: SourcedDate = {
+    sourceId: 'purple-book',
+    date: min(rows.map((row) => row.approvalDate)) ?? null,
+  };
+  if (!isOriginalBrand) return [purpleBookDate];
+  return [
+    { sourceId: 'drugs-fda', date: sources.application?.approvalDate ?? null },
+    { sourceId: 'novel-compilation', date: sources.compilationRow?.approvalDate ?? null },
+    purpleBookDate,
+    // Never chosen; listed so that the event says what the Purple Book prints.
+    { sourceId: 'purple-book', date: rows[0]?.misprintedDate ?? null },
+  ];
+}
+
+function describeRenaming(brand: ApplicationBrand, sources: ApplicationSources): string | null {
+  const names = listNamesAtApproval(sources);
+  const isRenamed = names.length > 0 && !names.some((name) => isSameBrand(name, brand.name));
+  return isRenamed ? `Approved under the name ${names.join(', ')}` : null;
+}
+
+export function createApprovalEvent(
+  brand: ApplicationBrand,
+  isOriginalBrand: boolean,
+  sources: ApplicationSources,
+): UsEvent {
+  const { applicationNumber } = brand;
+  const candidates = listDateCandidates(brand, isOriginalBrand, sources).filter(({ date }) =>
+    isApprovalDate(date, applicationNumber),
+  );
+  const { sourceId, date } = candidates[0] ?? { sourceId: getMainSourceId(sources), date: null };
+  const conflict = candidates.find((candidate) => candidate.date !== date);
+  const detail = compact([
+    applicationNumber,
+    isOriginalBrand && describeRenaming(brand, sources),
+    conflict?.date &&
+      `The ${DATA_SOURCES[conflict.sourceId].title} gives ${formatDate(conflict.date)}`,
+  ]).join('. ');
+  return {
+    kind: 'approved',
+    date,
+    detail,
+    sourceId,
+    sourceUrl: getSourceUrl(sourceId, applicationNumber),
+  };
+}
+
+/** FDA files a supplement under the application, and does not say which brand it concerns. */
+export function createSupplementEvent(
+  date: CalendarDate,
+  brand: ApplicationBrand,
+  brands: ApplicationBrand[],
+): UsEvent {
+  const otherNames = brands.filter((other) => other !== brand).map((other) => other.name);
+  const remark =
+    otherNames.length > 0 ? `, an application shared with ${otherNames.join(', ')}` : '';
+  return {
+    kind: 'efficacySupplement',
+    date,
+    detail: brand.applicationNumber + remark,
+    sourceId: 'drugs-fda',
+    sourceUrl: getSourceUrl('drugs-fda', brand.applicationNumber),
+  };
+}

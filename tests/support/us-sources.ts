@@ -1,0 +1,94 @@
+import type { ActionDate } from '@/models/us/action-date';
+import type { DrugsFdaApplication } from '@/models/us/drugs-fda-application';
+import type {
+  Announcement,
+  CellGeneProduct,
+  CompilationRow,
+  PurpleBookRow,
+} from '@/models/us/source-rows';
+import { listRecordKeys, type UsRecord } from '@/models/us/us-record';
+import type { LinkedMedicine } from '@/models/medicine';
+import type { ReleaseMetadata } from '@/models/release';
+import { RequestError } from '@/services/request-error';
+import { SnapshotSet } from '@release/sources/snapshot-set';
+import type { Snapshot, Source } from '@release/sources/source';
+import { actionDatesSource } from '@release/sources/us/action-dates';
+import { cellGeneProductsSource } from '@release/sources/us/cell-gene-products';
+import { drugsFdaSource } from '@release/sources/us/drugs-fda';
+import { novelApprovalsSource } from '@release/sources/us/novel-approvals';
+import { novelCompilationSource } from '@release/sources/us/novel-compilation';
+import { pressReleasesSource } from '@release/sources/us/press-releases';
+import { purpleBookSource } from '@release/sources/us/purple-book';
+import { buildUsRecords } from '@release/us/build-us-records';
+
+import { buildEuFetchContext } from './eu-builders';
+
+export interface UsRows {
+  applications?: DrugsFdaApplication[];
+  purpleBook?: PurpleBookRow[];
+  compilation?: CompilationRow[];
+  novel?: Announcement[];
+  press?: Announcement[];
+  cellGene?: CellGeneProduct[];
+  actionDates?: ActionDate[];
+}
+
+export function buildUsMetadata(drugsFdaDate: string | null): ReleaseMetadata {
+  const counts = { readCount: 0, keptCount: 0, rejectedCount: 0 };
+  return {
+    version: 'test',
+    publishedAt: '2024-03-10T06:00:00Z',
+    formatVersion: 1,
+    sources: [{ id: 'drugs-fda', dataDate: drugsFdaDate, fetchError: null, ...counts }],
+    decisionWindow: null,
+  };
+}
+
+export function buildUsMedicine(us: UsRecord): LinkedMedicine {
+  return { id: us.key, us, eu: null, aliases: listRecordKeys(us) };
+}
+
+export function buildUsSnapshot<Row>(rows: Row[] = [], dataDate = '2026-01-05'): Snapshot<Row> {
+  return { dataDate, rows, readCount: rows.length, rejections: [] };
+}
+
+/** Runs the builder's US step on `rows`. */
+export function buildRecords(rows: UsRows, previousRecords: UsRecord[] = []): UsRecord[] {
+  const snapshots = new SnapshotSet();
+  snapshots.setSnapshot(drugsFdaSource, buildUsSnapshot(rows.applications));
+  snapshots.setSnapshot(purpleBookSource, buildUsSnapshot(rows.purpleBook));
+  snapshots.setSnapshot(novelCompilationSource, buildUsSnapshot(rows.compilation));
+  snapshots.setSnapshot(novelApprovalsSource, buildUsSnapshot(rows.novel));
+  snapshots.setSnapshot(pressReleasesSource, buildUsSnapshot(rows.press));
+  snapshots.setSnapshot(cellGeneProductsSource, buildUsSnapshot(rows.cellGene));
+  snapshots.setSnapshot(actionDatesSource, buildUsSnapshot(rows.actionDates));
+  const previousRelease = {
+    metadata: buildUsMetadata(null),
+    medicines: previousRecords.map(buildUsMedicine),
+  };
+  return buildUsRecords({ snapshots, previousRelease, today: '2026-09-01' });
+}
+
+export function createNotFoundError(body = 'Page not found') {
+  return new RequestError('httpStatus', 'www.fda.gov answered with error 404.', {
+    status: 404,
+    body,
+  });
+}
+
+/** `replies` is keyed by the end of the URL; every other URL answers 404. Sends no request. */
+export function fetchFromReplies<Row>(
+  source: Source<Row>,
+  replies: Record<string, string | Uint8Array | Error>,
+  { today = '2026-09-01', lastGoodCopy }: { today?: string; lastGoodCopy?: Snapshot<Row> } = {},
+) {
+  const snapshots = new SnapshotSet();
+  if (lastGoodCopy) snapshots.setSnapshot(source, lastGoodCopy);
+  const downloadBytes = async (url: string) => {
+    const [, reply = createNotFoundError()] =
+      Object.entries(replies).find(([suffix]) => url.endsWith(suffix)) ?? [];
+    if (reply instanceof Error) throw reply;
+    return Buffer.from(reply);
+  };
+  return source.fetchSnapshot(buildEuFetchContext({ today, snapshots, downloadBytes }));
+}
