@@ -77,8 +77,14 @@ function removeStrength(name: string): string {
   return name.replace(STRENGTH_OR_DILUENT, '');
 }
 
+/** Compares whole words, except that sources space one name differently (Redi-Ject, RediJect). */
 function startsWithName(name: string, prefix: string): boolean {
-  return foldText(name).replaceAll(' ', '').startsWith(foldText(prefix).replaceAll(' ', ''));
+  const foldedName = foldText(name);
+  const foldedPrefix = foldText(prefix);
+  return (
+    foldedName.startsWith(`${foldedPrefix} `) ||
+    foldedName.replaceAll(' ', '') === foldedPrefix.replaceAll(' ', '')
+  );
 }
 
 /** "Wegovy HD" is a presentation of Wegovy, and "Isovue-300" one of the same brand as "Isovue-370". */

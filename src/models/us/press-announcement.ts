@@ -7,7 +7,7 @@ const APPROVAL_TITLE = /\b(?:approves|approval|licenses)\b/i;
 const OTHER_DECISION =
   /\b(?:withdraws?|withdrawal of|revok\w+|rescind\w*|suspends?|tentative\w*|conditional(?:ly)? approv\w+|emergency use|generics?)\b/i;
 const ANIMAL_WORD =
-  /\b(?:animals?(?! rule)|veterinary|dogs?|puppies|cats?|kittens|canine|feline|cattle|cows|calves|horses|swine|pigs|sheep|goats|poultry|chickens|turkeys|livestock|pets?)\b/i;
+  /\b(?:animals?(?! rule)|veterinary|dogs?|puppies|cats?|kittens|canine|feline|cattle|cows|calves|horses|swine|pigs|sheep|goats|poultry|chickens|turkeys|livestock|pets)\b/i;
 const DEVICE_WORD =
   /\b(?:devices?|tests?|assays?|valves?|stents?|catheters?|lens(?:es)?|fillers?|software|(?<!immune |nervous )systems?)\b/i;
 

@@ -118,6 +118,13 @@ describe('a second brand on one application', () => {
     });
   });
 
+  test('may begin with the letters of the first', () => {
+    expect(buildFromNames('VELTRANA-76', 'VELT-60')).toMatchObject([
+      { name: 'Veltrana-76' },
+      { name: 'Velt-60' },
+    ]);
+  });
+
   test('is not novel', () => {
     expect(buildRecords(rows).map((record) => record.isNovel)).toEqual([true, false]);
   });

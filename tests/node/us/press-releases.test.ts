@@ -12,6 +12,7 @@ describe('findApprovedMedicine', () => {
     'The U.S. Food and Drug Administration (FDA) has approved Veltrana (veltranib) for gout.',
     'The FDA granted accelerated approval to Veltrana (veltranib), an immune system modulator.',
     'The FDA approved a new indication for Veltrana (veltranib) to treat gout found by a test.',
+    'The FDA approved Veltrana (veltranib) for PET imaging of gout.',
     'The FDA expanded the approval of Veltrana (veltranib) to children.',
     'The FDA approved Veltrana (veltranib) as a biosimilar to Tembrio (tembrastat).',
   ])('finds the medicine in "%s"', (description) => {
