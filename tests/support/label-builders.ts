@@ -8,7 +8,7 @@ import type { EuLabelRow, LabelSections, UsLabelRow } from '@release/sources/lab
 const FULL_WIDTH_LINE =
   'This sentence is long enough to reach the right margin of the page, as running text in a label does.';
 
-export function buildSections(overrides: Partial<LabelSections> = {}): LabelSections {
+function buildSections(overrides: Partial<LabelSections> = {}): LabelSections {
   return {
     form: 'Velmora 40 mg film-coated tablets',
     indicationText: 'Velmora is indicated for the treatment of adults with advanced melanoma.',

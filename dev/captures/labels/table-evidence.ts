@@ -5,7 +5,7 @@ import { CAPTION_NUMBER, LIST_MARKER, type TextLine } from '@release/sources/lab
 // The 2026 text keeps the spacing of a line that has several columns, but trims a line that lies
 // in one cell. The 2023 text keeps all spacing, so it shows where the same words stood before.
 
-const SPACED_BULLET = /(?<=\S) ([•●▪]) +/g;
+const JOINED_LIST_MARKER = /(?<=\S) ([•●▪−]|\d[.)]) +/g;
 // Few lists are indented as deeply as a second column, and none as deeply as a page's middle.
 const POSSIBLE_CELL_INDENT = ' '.repeat(18);
 const CERTAIN_CELL_INDENT = ' '.repeat(32);
@@ -29,7 +29,7 @@ function hasColumns(line: string): boolean {
   const text = line.trim();
   if (!text.includes('   ')) return false;
   const content = text.replace(LIST_MARKER, '').replace(CAPTION_NUMBER, '');
-  return content.replace(SPACED_BULLET, ' $1 ').trim().includes('   ');
+  return content.replace(JOINED_LIST_MARKER, ' $1 ').trim().includes('   ');
 }
 
 export function readEarlierLayouts(earlierSection: string): EarlierLayouts {

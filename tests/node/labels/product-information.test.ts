@@ -45,6 +45,18 @@ describe('sections', () => {
     expect(await readProductInformation(pdf)).toEqual([await readSmpc({})]);
   });
 
+  test('leaves out a running footer', async () => {
+    const lines = buildSmpcLines();
+    const breakIndex = lines.indexOf('Treatment of gout in adults.');
+    const firstPage = [
+      ...lines.slice(0, breakIndex),
+      ...Array(58 - breakIndex).fill(''),
+      'Version 3',
+    ];
+    const pdf = await buildPdf([firstPage, lines.slice(breakIndex)]);
+    expect(await readProductInformation(pdf)).toEqual([await readSmpc({})]);
+  });
+
   test('rejects a PDF without section 4.1', async () => {
     await expect(readProductInformation(await buildPdf([['Minutes']]))).rejects.toThrow(
       'unknown layout',

@@ -54,6 +54,13 @@ describe('Highlights', () => {
     expect(readText(FULL, second, SUMMARY, '( 1 )')).toBe(`${FULL}\n${second}`);
   });
 
+  test.each([
+    'VELTRANA is not indicated for the treatment of acute gout in adults.',
+    'VELTRANA is further indicated for the treatment of chronic gout in children.',
+  ])('does not take "%s" for Highlights', (sentence) => {
+    expect(readText(FULL, sentence)).toContain(sentence);
+  });
+
   test('keeps a text that is stated only once', () => {
     expect(readText(SUMMARY, '( 1 )')).toBe(`${SUMMARY} (1)`);
   });

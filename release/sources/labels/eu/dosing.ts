@@ -11,8 +11,9 @@ interface LineGroup {
   kind: 'caption' | 'columns' | 'body' | 'heading' | 'unknown';
 }
 
-const FOOTNOTE =
-  /^(?:[*†‡§¶#^¹²³⁴⁵⁶⁷⁸⁹]|\(?[a-z\d][.)]? ?[A-Z]|Abbreviations?\b|\S+ ?=|[A-Z]{2,}:)/;
+const FOOTNOTE_MARK = String.raw`[*†‡§¶#^¹²³⁴⁵⁶⁷⁸⁹]|\(?[a-z\d][.)]? ?[A-Z]`;
+const ABBREVIATION_KEY = String.raw`Abbreviations?\b|\S+ ?=|[A-Z]{2,}:`;
+const FOOTNOTE = new RegExp(`^(?:${FOOTNOTE_MARK}|${ABBREVIATION_KEY})`);
 /** On one line a fraction loses its division. The usual one is the creatinine clearance formula. */
 const FRACTION = /-{8}|140 ?[-–] ?age/;
 const HEADING = /^(?!.*\d ?(?:mg|m[lL]|micro))[A-Z][^.:]{2,90}:?$/;

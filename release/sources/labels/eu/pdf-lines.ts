@@ -31,6 +31,8 @@ const MIN_LINE_SPACING = 0.85;
 const PARAGRAPH_SPACING = 1.5;
 
 const MAX_SCRIPT_SIZE_RATIO = 0.85;
+// The template's bottom margin is 57 points.
+const FOOTER_HEIGHT_POINTS = 50;
 const MARGIN_TOLERANCE_POINTS = 2;
 const MIN_BODY_WIDTH_RATIO = 0.6;
 const AVERAGE_CHARACTER_WIDTH = 0.55;
@@ -76,15 +78,16 @@ function joinRuns(mainRun: TextRun, runs: TextRun[], pageIndex: number): PdfLine
   return { ...line, text: collapseWhitespace(line.text) };
 }
 
-/** A page's lines from top to bottom, without its page number. */
+/** A page's lines from top to bottom, without its page number and footer. */
 export function assembleLines(runs: TextRun[], pageIndex: number): PdfLine[] {
   const lines = groupRunsByLine(runs).map((group) =>
     joinRuns(group.mainRun, group.runs, pageIndex),
   );
-  return /^\d+$/.test(lines.at(-1)?.text ?? '') ? lines.slice(0, -1) : lines;
+  const isPageNumber = (line: PdfLine): boolean => line === lines.at(-1) && /^\d+$/.test(line.text);
+  return lines.filter((line) => line.baseline > FOOTER_HEIGHT_POINTS && !isPageNumber(line));
 }
 
-export interface Margins {
+interface Margins {
   left: number;
   right: number;
 }

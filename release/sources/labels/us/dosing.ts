@@ -72,8 +72,8 @@ export function readUsDosing(
   const tables = tableMarkups.map(readTableMarkup);
   const characters = removeSpaces(text);
   // A table that cannot be found is still somewhere in the text, so none of it is safe to show.
-  if (tables.some((table) => !characters.includes(removeSpaces(table.runOnText))))
-    return [OMITTED_TABLE];
+  const areAllFound = tables.every((table) => characters.includes(removeSpaces(table.runOnText)));
+  if (!areAllFound) return [OMITTED_TABLE];
 
   return formatText(insertPlaceholders(text, tables), tables, brandNames)
     .replace(UNMARKED_TABLE, '\ufffc\ufffc')

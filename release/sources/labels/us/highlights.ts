@@ -17,13 +17,17 @@ import {
 // A `preamble` is all that precedes the first numbered subsection.
 
 const LIMITATIONS_OF_USE = /(?:Important )?limitations? of us(?:e|age)/gi;
+const SUBJECT = String.raw`^(?:(?!\. |indicated).){0,90}`;
+const CLASS_OPENING = String.raw`\b(?:is|are) (?!(?:not|only|also|indicated)\b)|, an? `;
 /** The Highlights must name the class: "BRAND is a kinase inhibitor indicated for". */
-const CLASS_STATEMENT =
-  /^(?:(?!\. |indicated).){0,90}(?:\b(?:is|are) (?!(?:also )?indicated)|, an? )/;
-const INDICATION_STATEMENT =
-  /^(?:(?!\. ).){0,400}?\b(?:indicated|for (?:use|(?:the )?treatment))\b/;
+const CLASS_STATEMENT = new RegExp(`${SUBJECT}(?:${CLASS_OPENING})`);
+const INDICATION_CUE = 'indicated|for use|for (?:the )?treatment';
+const INDICATION_STATEMENT = new RegExp(
+  String.raw`^(?:(?!\. ).){0,400}?\b(?<!not )(?:${INDICATION_CUE})\b`,
+);
 
-const MIN_SUMMARY_REPETITION = 0.5;
+// Pointers prove that a text is a summary. Without them, only near-total repetition does.
+const MIN_SUMMARY_REPETITION = { withPointers: 0.5, withoutPointers: 0.95 };
 const MIN_SENTENCE_REPETITION = 0.75;
 
 function findPointers(text: string): Span[] {
@@ -50,13 +54,14 @@ function isRepeated(text: string, keptText: string): boolean {
 function canRemove(highlights: string, keptText: string): boolean {
   const [limitationsStart] = findLimitations(highlights);
   if (limitationsStart !== undefined && findLimitations(keptText).length === 0) return false;
-  const lastPointerEnd = findPointers(highlights).at(-1)?.end;
-  const summaryEnd = lastPointerEnd ?? splitSentences(highlights)[0]?.length ?? 0;
+  const lastPointer = findPointers(highlights).at(-1);
   // The full text seldom repeats the medicine's class.
   const summaryStems = listStems(highlights.replace(INDICATION_STATEMENT, ''));
+  const repetition = measureRepetition(summaryStems, new Set(listStems(keptText)));
+  const uncertainStart = Math.min(lastPointer?.end ?? Infinity, limitationsStart ?? Infinity);
   return (
-    measureRepetition(summaryStems, new Set(listStems(keptText))) >= MIN_SUMMARY_REPETITION &&
-    isRepeated(highlights.slice(Math.min(summaryEnd, limitationsStart ?? Infinity)), keptText)
+    repetition >= MIN_SUMMARY_REPETITION[lastPointer ? 'withPointers' : 'withoutPointers'] &&
+    isRepeated(highlights.slice(uncertainStart), keptText)
   );
 }
 

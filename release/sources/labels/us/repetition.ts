@@ -1,4 +1,4 @@
-const CROSS_REFERENCE = /\[see [^\]]*\]/gi;
+const CROSS_REFERENCE = /\[see [^\]]*\]|\(see [^)]*\)/gi;
 const SENTENCE_BOUNDARY = /(?<=[.:]) (?=[A-Z])| • /;
 const CONTENT_WORD = /[a-z]{4,}|\bnot?\b|\d+(?:\.\d+)?/g;
 // Long enough to tell words apart, and short enough to equate "approved" and "approval".
