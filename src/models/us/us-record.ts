@@ -4,7 +4,7 @@ import { calendarDateSchema } from '../calendar-date';
 import { historyEventBaseSchema } from '../history-event';
 import { actionDateSchema } from './action-date';
 
-export const usStatusSchema = z.enum([
+const usStatusSchema = z.enum([
   'approved',
   'announced',
   'pending',
