@@ -1,5 +1,4 @@
 import partition from 'lodash/partition';
-import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { findKeywords } from './keywords/keywords';
@@ -61,26 +60,41 @@ export function findBadgeCandidates(
   );
 }
 
+function collectKeywords(
+  nodes: OutlineNode[],
+  candidates: KeywordsByNode,
+  kind: keyof SegmentKeywords,
+): Badge[] {
+  return nodes.flatMap((node) => candidates.get(node)?.[kind] ?? []);
+}
+
+/** The badges of `category` from the first of `alternatives` that has any. */
+function selectFirstNamed(category: BadgeCategory, alternatives: Badge[][]): Badge[] {
+  return (
+    alternatives
+      .map((badges) => badges.filter((badge) => badge.category === category))
+      .find((badges) => badges.length > 0) ?? []
+  );
+}
+
 /** `sources` are the segments that state one indication, with the stems that they complete. */
 export function selectBadges(sources: OutlineNode[], candidates: KeywordsByNode): Badge[] {
-  const collectKeywords = (nodes: OutlineNode[], kind: keyof SegmentKeywords): Badge[] =>
-    nodes.flatMap((node) => candidates.get(node)?.[kind] ?? []);
-  const badges = collectKeywords(sources, 'foreground');
-  const addIfMissing = (category: BadgeCategory, fallbacks: Badge[]): void => {
-    if (badges.some((badge) => badge.category === category)) return;
-    badges.push(...fallbacks.filter((badge) => badge.category === category));
-  };
-
+  const own = collectKeywords(sources, candidates, 'foreground');
   // A heading may cover several indications, so it only supplies what the passage leaves unsaid.
-  const headingBadges = collectKeywords(sources.at(-1)?.headings ?? [], 'foreground');
-  addIfMissing('condition', headingBadges);
-  addIfMissing('population', headingBadges);
-  addIfMissing(
-    'condition',
-    collectKeywords(
-      sources.filter(({ role }) => role !== 'supplement'),
-      'background',
-    ),
+  const fromHeadings = collectKeywords(sources.at(-1)?.headings ?? [], candidates, 'foreground');
+  const fromHistory = collectKeywords(
+    sources.filter(({ role }) => role !== 'supplement'),
+    candidates,
+    'background',
   );
-  return sortBy(uniqBy(badges, 'label'), ({ category }) => CATEGORY_ORDER.indexOf(category));
+  const fallbacks: Partial<Record<BadgeCategory, Badge[][]>> = {
+    condition: [fromHeadings, fromHistory],
+    population: [fromHeadings],
+  };
+  return uniqBy(
+    CATEGORY_ORDER.flatMap((category) =>
+      selectFirstNamed(category, [own, ...(fallbacks[category] ?? [])]),
+    ),
+    ({ label }) => label,
+  );
 }

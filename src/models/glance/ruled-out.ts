@@ -4,7 +4,7 @@ import { compilePattern, matchBefore, matchFrom } from './patterns';
 import { findExcludedNodes } from './scopes/excluded-nodes';
 import { findExclusions } from './scopes/exclusions';
 import { mergeSpans, shiftSpan } from './spans';
-import { buildOutline, type OutlineNode } from './structure/outline';
+import type { OutlineNode } from './structure/outline';
 
 interface RuledOut {
   /** In order, and each inside one segment. */
@@ -31,6 +31,7 @@ function trimSpan(text: string, span: Span): Span {
   return { start, end };
 }
 
+/** The phrases of `text` that exclude or deny something, cue words included. */
 export function findRuledOut(text: string, nodes: OutlineNode[]): RuledOut {
   const exclusionsByNode = new Map(
     nodes.map((node) => [
@@ -43,9 +44,4 @@ export function findRuledOut(text: string, nodes: OutlineNode[]): RuledOut {
     .map((span) => trimSpan(text, span))
     .filter(({ start, end }) => start < end);
   return { spans, excludedNodes };
-}
-
-/** The phrases of `text` that exclude or deny something, cue words included, in order. */
-export function findRuledOutSpans(text: string): Span[] {
-  return findRuledOut(text, buildOutline(text)).spans;
 }

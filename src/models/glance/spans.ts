@@ -42,11 +42,16 @@ export function overlapsAny(span: Span, sortedSpans: Span[]): boolean {
   return candidate !== undefined && candidate.start < span.end;
 }
 
+function countSpansBefore(offset: number, sortedSpans: Span[]): number {
+  return sortedIndexBy(sortedSpans, { start: offset, end: offset }, ({ start }) => start);
+}
+
 /** The members of `sortedSpans` that lie inside `container`. */
 export function selectSpansWithin<T extends Span>(container: Span, sortedSpans: T[]): T[] {
-  const findIndex = (start: number): number =>
-    sortedIndexBy<Span>(sortedSpans, { start, end: start }, (span) => span.start);
   return sortedSpans
-    .slice(findIndex(container.start), findIndex(container.end))
+    .slice(
+      countSpansBefore(container.start, sortedSpans),
+      countSpansBefore(container.end, sortedSpans),
+    )
     .filter(({ end }) => end <= container.end);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import chunk from 'lodash/chunk';
 
 import { readPassages } from '@/models/glance/read-passages';
@@ -30,7 +30,7 @@ const WORDINGS = [
   ...TERMS.flatMap((term) => [...(term.synonyms ?? []), ...(term.abbreviations ?? [])]),
 ].filter(
   // After "or", a wording such as "have failed" rightly opens a new clause.
-  (wording) => !/^(?:with|as|in|to|for|has|have|responded) /.test(wording),
+  (wording) => !/^(?:with|as|in|to|for|after|has|have|responded) /.test(wording),
 );
 
 function findLeaks(frame, excludedText, wrapIndexes = []) {

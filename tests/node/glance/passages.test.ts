@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readPassages } from '@/models/glance/read-passages';
 
@@ -19,6 +19,14 @@ test.each([
   ],
   ['a lost bullet', 'ZORVEX is indicated for: Treatment of gout |Prevention of asthma'],
   ['a paragraph of guidance', 'Treatment of gout.\n\n|Official guidance should be followed.'],
+  [
+    'the lines of an unwrapped text',
+    `Zorvex is indicated for ${'very '.repeat(25)}mild:\n• gout\n|Guidance should be followed.`,
+  ],
+  [
+    'a lost bullet after a line break',
+    'ZORVEX is indicated for:\nGout in adults |Treatment of asthma',
+  ],
   ['no line wrap', 'Zorvex is indicated for active\nCrohn’s disease in\n\nadults.'],
   [
     'no abbreviated word',
@@ -52,6 +60,15 @@ describe('inheritance', () => {
     const text =
       'Zorvex can be used in adults for: Gout. Zorvex can be used in children for: Asthma.';
     expect(readBadgeLabels(text)[1]).toEqual(['Asthma', 'Children']);
+  });
+
+  test('an item after a list of guidance returns to the outer stem', () => {
+    const text =
+      'ZORVEX is indicated in adults for: gout. Patients should have: fever. ( 1.1 ) asthma. ( 1.2 )';
+    expect(readBadgeLabels(text)).toEqual([
+      ['Gout', 'Adults'],
+      ['Asthma', 'Adults'],
+    ]);
   });
 
   test('a heading supplies the condition that a passage leaves unsaid', () => {

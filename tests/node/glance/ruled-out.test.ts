@@ -51,8 +51,8 @@ test('a subject is found whatever text was read before', () => {
   ]);
 });
 
-test('a heading above a denial gives no badge', () => {
-  const text = `${STEM} gout.\n\nPaediatric population\n\nThere is no relevant use.`;
+test.each(['\n\n', ' '])('a heading followed by %j and a denial gives no badge', (gap) => {
+  const text = `${STEM} gout.\n\nPaediatric population${gap}The dose is not established.`;
   expect(readBadgeLabels(text)).toEqual([['Gout'], []]);
 });
 
@@ -65,6 +65,7 @@ describe('Limitations of Use', () => {
   test.each([
     ['a numbered heading', '1.2 Asthma ZORVEX is indicated for asthma.'],
     ['a new statement', 'ZORVEX is an antibody indicated for asthma. ( 1 )'],
+    ['the label of a new statement', 'Limited Population: ZORVEX is indicated for asthma.'],
     ['an item that points to a later subsection', 'asthma. ( 1.2 )'],
   ])('end at %s', (_, continuation) => {
     const text = `${STEM}: gout. ( 1.1 ) Limitations of Use: May worsen psoriasis. ${continuation}`;

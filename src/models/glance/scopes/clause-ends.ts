@@ -38,7 +38,8 @@ const ATTRIBUTE_END_PATTERN = compilePattern(
     `\\b(?:and|or|but) ${anyOf(NEW_CLAUSE, AUXILIARY, REGIMEN)}\\b`,
     ', (?:is|are|has|have)\\b',
     '(?<=\\b(?:is|are) (?:available|indicated))\\b',
-    `\\b(?<relative>${NEW_CLAUSE})\\b`,
+    // "That" and "which" are left out: they usually describe the thing denied.
+    '\\b(?<relative>who|whose|when|where|(?:for|in) (?:whom|which))\\b',
     `\\b(?<phrase>(?:(?:and|or|but) )?${anyOf(REGIMEN, PURPOSE, POPULATION)})\\b`,
     '\\b(?<attribute>(?:and|or|but) with)\\b',
     '\\b(?<with>with)\\b',
@@ -48,7 +49,7 @@ const ATTRIBUTE_END_PATTERN = compilePattern(
 
 const REPEATABLE_WORD_PATTERN = /^(?:,|and|but)\s+(in|for|as|with|who|whose)\b/;
 const PERSON_PATTERN = compilePattern(`\\b${PERSON}\\b`);
-const PARTICIPLE_ONLY_PATTERN = compilePattern(
+const AWAITS_OBJECT_PATTERN = compilePattern(
   '^\\s*(?:(?:\\w+ly|be|been|yet|for) ){0,3}(?:\\w+(?:ed|ble|ive)|use|given|shown|(?:a )?candidates?)?\\s*$',
 );
 // In "not treated with A in combination with B", the combination is the earlier treatment.
@@ -98,15 +99,13 @@ export const findExceptionEnd: FindScopeEnd = (clause, cue) => {
 };
 
 /** False where the words after `scopeText` still belong to what is denied. */
-function endsAttribute({ groups }: RegExpExecArray, scopeText: string): boolean {
-  if (groups?.relative)
-    return /^(?:who|for|in|whe)/i.test(groups.relative) && !PERSON_PATTERN.test(scopeText);
-  if (groups?.phrase && /^in\s+combination/.test(groups.phrase) && THERAPY_PATTERN.test(scopeText))
-    return false;
-  if (groups?.phrase)
-    return !PARTICIPLE_ONLY_PATTERN.test(scopeText) && !PERSON_PATTERN.test(scopeText);
-  if (groups?.attribute) return !/\bwith\b/i.test(scopeText);
-  if (groups?.with) return UNSUITABLE_PROCEDURE_PATTERN.test(scopeText);
+function endsAttribute({ groups = {} }: RegExpExecArray, scopeText: string): boolean {
+  if (groups.relative) return !PERSON_PATTERN.test(scopeText);
+  if (groups.phrase?.includes('combination') && THERAPY_PATTERN.test(scopeText)) return false;
+  if (groups.phrase)
+    return !AWAITS_OBJECT_PATTERN.test(scopeText) && !PERSON_PATTERN.test(scopeText);
+  if (groups.attribute) return !/\bwith\b/i.test(scopeText);
+  if (groups.with) return UNSUITABLE_PROCEDURE_PATTERN.test(scopeText);
   return true;
 }
 

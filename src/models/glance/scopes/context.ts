@@ -32,7 +32,7 @@ const RISK_FACTOR_PATTERN = compilePattern(
   'gi',
 );
 const RISK_FACTOR_STEM_PATTERN = compilePattern(
-  '\\brisk factors?(?: for(?: \\w+){1,3})?(?:,? (?:such as|including))? ?:?$',
+  '\\b(?<!other )risk factors?(?: for(?: \\w+){1,3})?(?:,? (?:such as|including))? ?:?$',
 );
 const RISK_FACTOR_END_PATTERN = compilePattern(
   '\\b(?:indicated|as an adjunct|in combination with|to reduce|for the (?:treatment|prevention))\\b',

@@ -40,10 +40,12 @@ function endsLimitations(
   subsection: number,
 ): boolean {
   if (node.role === 'heading') return /^\d/.test(node.text) || next?.role === 'statement';
-  if (node.role === 'statement')
-    return node.clause.includes('indicated') && !RESTRICTION_PATTERN.test(node.clause);
+  // A label such as "Asthma:" belongs to what follows it.
+  const item = node.role === 'fragment' && node.isStem ? next : node;
+  if (item?.role === 'statement') {
+    return item.clause.includes('indicated') && !RESTRICTION_PATTERN.test(item.clause);
+  }
   // Highlights put a limitation between two items, and the second points to a later subsection.
-  const item = node.isStem ? next : node;
   return node.role === 'fragment' && subsection > 0 && getReferencedSubsection(item) > subsection;
 }
 

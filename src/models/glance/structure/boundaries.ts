@@ -2,25 +2,24 @@ import sortBy from 'lodash/sortBy';
 import sortedUniq from 'lodash/sortedUniq';
 
 import { findBrackets } from '../brackets';
-import { AUXILIARY, FUNCTION_WORD, SECTION_REFERENCE } from '../grammar';
-import { anyOf, compilePattern, matchBefore, matchFrom } from '../patterns';
-import { hasExclusionCue } from '../scopes/exclusion-cues';
+import { FUNCTION_WORD, SECTION_REFERENCE } from '../grammar';
+import { anyOf, compilePattern } from '../patterns';
 import { findSpans, overlapsAny } from '../spans';
 import {
   BULLET_CHARACTER,
   BULLET_GLYPH,
   LIMITATIONS_HEADING,
-  LIST_NUMBER,
   SECTION_TITLE,
   SUBSECTION_NUMBER,
 } from './layout-patterns';
+import { findParagraphStarts } from './paragraphs';
 
-const ABBREVIATED_WORD = anyOf('e\\.g|i\\.e|U\\.S|vs|approx|incl|excl|spp?|var|subsp|St|No|cf');
+const ABBREVIATED_WORD = anyOf('e\\.g|i\\.e|U\\.S|vs|approx|incl|excl|var|subsp|St|No|cf');
 const TRAILING_REFERENCE = `(?: ?${SECTION_REFERENCE}(?: ?\\.)?){0,3}`;
 const SENTENCE_END = anyOf(
   `\\.(?<!\\b${ABBREVIATED_WORD}\\.)${TRAILING_REFERENCE} (?![a-z(\\s])`,
   // US text has lost many bullets, so a list item may follow a full stop in lower case.
-  `\\.(?<!\\b(?:${ABBREVIATED_WORD}|etc|\\w)\\.)${TRAILING_REFERENCE} (?=[a-z])`,
+  `\\.(?<!\\b(?:${ABBREVIATED_WORD}|etc|spp?|\\w)\\.)${TRAILING_REFERENCE} (?=[a-z])`,
 );
 const CONTINUATION = '(?:and|or|in(?! combination)|with|who|when|caused|due|that)\\b';
 const HIGHLIGHT_END = anyOf(
@@ -63,38 +62,6 @@ const HEADING_PATTERNS = [SECTION_TITLE, NUMBERED_HEADING, LIMITATIONS_HEADING].
   compilePattern(source, 'g'),
 );
 
-const MAX_HEADING_LINE_LENGTH = 80;
-const MAX_LINE_LENGTH = 600;
-const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\S`, 'y');
-const UNFINISHED_LINE_PATTERN = compilePattern(`(?:\\b${FUNCTION_WORD}|[-,/])$`, '');
-const VERB_PATTERN = compilePattern(`\\b(?:${AUXILIARY}|indicated)\\b`);
-const HEADING_LINE_PATTERN = new RegExp(
-  `(?:^|[.:\\n]\\s{0,9}\\n)[^\\n]{1,${MAX_HEADING_LINE_LENGTH}}$`,
-);
-
-/** Tells the end of a paragraph or heading from a line wrap, which a page break can double. */
-function isParagraphBreak(text: string, start: number, end: number): boolean {
-  if (matchFrom(NUMBERED_ITEM_PATTERN, text, end)) return true;
-  const before = text.slice(Math.max(0, start - MAX_LINE_LENGTH), start).trimEnd();
-  const after = text.slice(end, end + MAX_LINE_LENGTH);
-  if (!/^[A-Z]/.test(after) || matchBefore(UNFINISHED_LINE_PATTERN, before, before.length, 20)) {
-    return false;
-  }
-
-  const lastLine = before.slice(before.lastIndexOf('\n') + 1);
-  const [nextSentence = ''] = after.split(/(?<=\.)\s|\n\s*\n/, 1);
-  const startsSentence = VERB_PATTERN.test(nextSentence);
-  const isBlankLine = text.slice(start + 1, end).includes('\n');
-  if (isBlankLine)
-    return startsSentence || !nextSentence.endsWith('.') || !hasExclusionCue(lastLine);
-  return (
-    startsSentence &&
-    HEADING_LINE_PATTERN.test(before) &&
-    !VERB_PATTERN.test(lastLine) &&
-    !hasExclusionCue(lastLine)
-  );
-}
-
 /** Offsets at which a heading, sentence or list item starts, in order. */
 export function findBoundaries(text: string): number[] {
   const offsets = [
@@ -104,9 +71,7 @@ export function findBoundaries(text: string): number[] {
       start,
       end,
     ]),
-    ...findSpans(/\n\s*/g, text)
-      .filter(({ start, end }) => isParagraphBreak(text, start, end))
-      .map(({ end }) => end),
+    ...findParagraphStarts(text),
   ];
   const brackets = findBrackets(text);
   return sortedUniq(sortBy(offsets)).filter(

@@ -1,4 +1,4 @@
-import { compilePattern } from '../patterns';
+import { compilePattern, matchBefore } from '../patterns';
 import type { OutlineNode } from './outline';
 import { statesUse } from './roles';
 
@@ -7,7 +7,7 @@ const MAX_ATTACHED_REMARK_LENGTH = 400;
 
 // The items of such a list are criteria of one indication, not indications.
 const CRITERIA_STEM_PATTERN = compilePattern(
-  '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|risk factors?) ?:?$',
+  '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|(?<!other )risk factors?) ?:?$',
 );
 const FIRST_CRITERION_PATTERN = /^who\b.*\band$/s;
 
@@ -16,7 +16,7 @@ function isCriterion(node: OutlineNode, group: OutlineNode[]): boolean {
   if (!stem) return false;
   const firstItem = group[group.indexOf(stem) + 1];
   return (
-    CRITERIA_STEM_PATTERN.test(stem.clause.slice(-40)) ||
+    matchBefore(CRITERIA_STEM_PATTERN, stem.clause, stem.clause.length) !== null ||
     FIRST_CRITERION_PATTERN.test(firstItem?.clause ?? '')
   );
 }

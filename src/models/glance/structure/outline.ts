@@ -2,7 +2,7 @@ import findLastIndex from 'lodash/findLastIndex';
 
 import { FUNCTION_WORD, SECTION_REFERENCE } from '../grammar';
 import { compilePattern } from '../patterns';
-import { hasExclusionCue } from '../scopes/exclusion-cues';
+import { findExclusions } from '../scopes/exclusions';
 import { classifySegments, isTitleCase, type ClassifiedSegment } from './roles';
 import { splitSegments } from './segments';
 
@@ -55,9 +55,10 @@ function leavesInnerList({ stem, lastItem }: OpenList, node: OutlineNode): boole
   if (!lastItem || stem.bullet !== node.bullet) return false;
   if (stem.role === 'statement' && !stem.bullet) return node.startsLine && !lastItem.startsLine;
   if (node.isStem) return true;
-  if (stem.role === 'remark' || getFirstWord(node) === getFirstWord(lastItem)) return false;
-  // A full stop is too weak a sign where leaving the list could end an exclusion early.
-  const mayExclude = hasExclusionCue(stem.clause.slice(-MAX_INSPECTED_LENGTH));
+  if (getFirstWord(node) === getFirstWord(lastItem)) return false;
+  // Leaving too early would badge an item that the stem excludes, so that takes a stronger sign.
+  const mayExclude = findExclusions(stem.text.slice(-MAX_INSPECTED_LENGTH), false).length > 0;
+  if (stem.role === 'remark') return !mayExclude && REFERENCE_END_PATTERN.test(lastItem.text);
   return (mayExclude ? REFERENCE_END_PATTERN : SENTENCE_END_PATTERN).test(lastItem.text);
 }
 

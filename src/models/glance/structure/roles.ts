@@ -1,21 +1,9 @@
-import { AUXILIARY, LEAD_IN, RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../grammar';
-import { anyOf, compilePattern, matchBefore, matchEvery } from '../patterns';
+import { SECTION_REFERENCE } from '../grammar';
+import { compilePattern } from '../patterns';
 import { hasExclusionCue } from '../scopes/exclusion-cues';
-import { hasNegativeMainVerb } from '../scopes/exclusions';
-import { LIMITATIONS_HEADING, SECTION_TITLE, SUBSECTION_NUMBER } from './layout-patterns';
+import { SUBSECTION_NUMBER } from './layout-patterns';
 import type { Segment } from './segments';
-
-export type Role =
-  | 'heading'
-  | 'limitationsHeading'
-  /** A sentence that states an indication: "X is indicated for ...". */
-  | 'statement'
-  /** An indication without a main verb, usually a list item: "Treatment of ...". */
-  | 'fragment'
-  /** Widens the indication before it: "X can be used in all age groups". */
-  | 'supplement'
-  /** Any other sentence: guidance, evidence, a warning. It gives no badge. */
-  | 'remark';
+import { classifySentence, namesPurpose, type Role } from './sentence-role';
 
 export interface ClassifiedSegment extends Segment {
   role: Role;
@@ -23,120 +11,27 @@ export interface ClassifiedSegment extends Segment {
 
 const MAX_HEADING_LENGTH = 160;
 
-const INDICATED_PATTERN = compilePattern(
-  '\\bindicated\\b(?! ?[.;]| (?:that|by|above|below)\\b)',
-  'gi',
-);
-const NOT_A_STATEMENT_PATTERN = compilePattern(
-  anyOf(
-    '\\b(?:not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
-    "n['’]t $",
-    '\\b(?:as|if|clinically) $|\\bcontra-? ?$',
-    `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$`,
-  ),
-);
-const PERMISSION_PATTERN = compilePattern(
-  `\\b${anyOf(
-    '(?:can|may) (?:also )?be (?:also )?(?:used|given|administered|useful)',
-    '(?:is|are) (?:also )?(?:to be )?(?:used|intended|for|approved for|effective (?:in|for)|useful)',
-    'includes patients with',
-    '(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|for (?:the|use))',
-  )}\\b`,
-);
-const PURPOSE_PATTERN = compilePattern(
-  `\\b(?:${LEAD_IN}|management of|to (?:treat|prevent|reduce))\\b`,
-);
-const SUBORDINATE_CLAUSE_PATTERN = compilePattern(
-  `(?:^(?=[a-z])|\\s)${anyOf(RELATIVE_PRONOUN, SUBORDINATOR, 'after|once|until|provided|as (?:long as|may)')}\\b`,
-  '',
-);
-// A verb that opens an item, or follows "and", continues a relative clause.
-const RELATIVE_CONTINUATION_PATTERN = /^(?:is|are|has|have)\s/;
-const MAIN_VERB_PATTERN = compilePattern(
-  `\\s(?<!\\b(?:and|or) )${anyOf(
-    AUXILIARY,
-    'includes?|included|contains|provides|reduces|increases|improves|replaces|indicates|requires',
-    'showed|shows|suggests?|supports|needs|depends|consists|occurs|remains|appears|represents|applies',
-    'helps|refers|begins|implies|consisted|occur|require|reduced the|(?<=s )(?:increase|lower|cause)',
-  )}\\b`,
-  '',
-);
-// The main verb follows an opening or inserted clause: "In patients who ..., resistance is frequent".
-const DELAYED_VERB_PATTERN = compilePattern(
-  anyOf(
-    `^(?:In|When|If|Because|Since|Although)\\b[^,]{1,300}, (?:(?!${RELATIVE_PRONOUN}|${SUBORDINATOR}|and |or )[\\w-]+ ){1,12}${AUXILIARY}\\b`,
-    `^\\S{1,40}, when [^,]{1,200}, ${AUXILIARY}\\b`,
-  ),
-  '',
-);
-const OBLIGATION_PATTERN = compilePattern(`(?<!\\b${RELATIVE_PRONOUN} )\\b(?:should|must)\\b`);
-const REMARK_OPENING_PATTERN = compilePattern(
-  anyOf(
-    '^(?:please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated)\\b',
-    // A table or a footnote.
-    '^(?:table \\d|[*†]\\w|\\d[^\\S\\n][a-z]+,)',
-    '^not (?:\\w+ly )?(?:indicated|recommended|for|studied|intended|approved|shown|proven|evaluated|an?)\\b',
-    '^(?:for|with respect to)\\b.{0,400}\\b(?:see|refer to)\\b',
-  ),
-  'is',
-);
 const PROSE_STATEMENT_PATTERN = compilePattern(
   '\\b(?:is an?|effective|valuable|useful|is recommended (?:for|in|as))\\b',
 );
-const NEGATION_PATTERN = /\b(?:not|no|never)\b/i;
-
-const LIMITATIONS_HEADING_PATTERN = compilePattern(`^.{0,9}${LIMITATIONS_HEADING}`, 's');
-const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION_TITLE}:?$`, '');
 const SUBSECTION_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}`, '');
 const PUNCTUATED_END_PATTERN = compilePattern(`(?:[.:;,]|${SECTION_REFERENCE})$`);
 const LOWER_CASE_WORD_PATTERN = /(?:^|\s)[a-z]{5}/;
-
-function statesIndication(clause: string): boolean {
-  return matchEvery(INDICATED_PATTERN, clause).some(
-    ({ index }) => !matchBefore(NOT_A_STATEMENT_PATTERN, clause, index, 120),
-  );
-}
-
-function classifySentence({ clause, bullet }: Segment): Role {
-  if (LIMITATIONS_HEADING_PATTERN.test(`${clause}\n`)) return 'limitationsHeading';
-  if (statesIndication(clause)) return 'statement';
-  if (NUMBERED_HEADING_PATTERN.test(clause) && !clause.endsWith('.')) return 'heading';
-  if (REMARK_OPENING_PATTERN.test(clause)) return 'remark';
-
-  if (RELATIVE_CONTINUATION_PATTERN.test(clause)) return 'fragment';
-
-  const [mainClause = ''] = clause.split(SUBORDINATE_CLAUSE_PATTERN, 1);
-  const permission = PERMISSION_PATTERN.exec(mainClause);
-  const isObligation = OBLIGATION_PATTERN.test(bullet ? mainClause : clause);
-  if (
-    permission &&
-    !isObligation &&
-    !NEGATION_PATTERN.test(mainClause.slice(0, permission.index + permission[0].length))
-  ) {
-    return PURPOSE_PATTERN.test(mainClause) || clause.endsWith(':') ? 'statement' : 'supplement';
-  }
-  const hasMainVerb =
-    MAIN_VERB_PATTERN.test(mainClause) ||
-    (!bullet && DELAYED_VERB_PATTERN.test(clause)) ||
-    (/^[A-Z]/.test(clause) && hasNegativeMainVerb(clause));
-  return isObligation || hasMainVerb ? 'remark' : 'fragment';
-}
 
 export function isTitleCase({ clause }: Segment): boolean {
   return !LOWER_CASE_WORD_PATTERN.test(clause);
 }
 
 function isHeading(segment: ClassifiedSegment, next: ClassifiedSegment | undefined): boolean {
-  if (segment.role !== 'fragment' || !next || next.bullet) return false;
+  if (segment.role !== 'fragment' || segment.bullet || !next || next.bullet) return false;
   if (segment.text.length > MAX_HEADING_LENGTH || PUNCTUATED_END_PATTERN.test(segment.text)) {
     return false;
   }
-  if (segment.bullet) return false;
-  if (!segment.startsLine) {
-    return next.role === 'statement' && isTitleCase(segment);
-  }
+  if (!segment.startsLine) return next.role === 'statement' && isTitleCase(segment);
+  // Two fragments on one line are list items that lost their bullets.
+  if (!next.startsLine && next.role === 'fragment') return false;
   // "Treatment of X" is an indication that lacks its full stop, unless a statement restates it.
-  return next.role === 'statement' || !PURPOSE_PATTERN.test(segment.clause);
+  return next.role === 'statement' || !namesPurpose(segment.clause);
 }
 
 /** Subsections without a body are a list of indications: "indicated for: 1.1 Acne 1.2 Rosacea". */

@@ -63,7 +63,7 @@ export const PURPOSE_TERMS: QualifierTerm[] = [
   },
   {
     label: 'Replacement therapy',
-    labelFollowedBy: '(?<!renal replacement therapy)',
+    labelFollowedBy: '(?<!renal replacement therapy) (?:in|for|of|to|\\()',
     synonyms: ['enzyme replacement therapy'],
   },
 ];
