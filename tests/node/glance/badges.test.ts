@@ -99,3 +99,15 @@ test('a sentence that widens the indication adds its badges', () => {
 test('an indication in plain prose gives badges', () => {
   expect(readBadgeLabels('Zorvex has proved effective in gout.')).toEqual([['Gout']]);
 });
+
+test.each([
+  ['an example in brackets', `${STEM} gout. It can be used abroad (e.g. where measles is common).`],
+  [
+    'a procedure that the patients undergo',
+    `${STEM} gout in patients undergoing percutaneous coronary intervention.`,
+  ],
+  ['a warning after a list', `${STEM}: gout. These products increase the risk of asthma.`],
+  ['the substitution of separate tablets', 'Zorvex is indicated as substitution therapy in gout.'],
+])('%s gives no badge', (_, text) => {
+  expect(readBadgeLabels(text)).toEqual([['Gout']]);
+});

@@ -79,6 +79,6 @@ describe('Limitations of Use', () => {
 });
 
 test('a contraindications section that was cut into the text gives no badge', () => {
-  const text = `${STEM} gout.\n\n4.3 Contraindications\n\nAsthma.\n\nPatients with:\n- heart failure.`;
+  const text = `${STEM} gout.\n\n4.3        n Contraindications\n\nAsthma.\n\nPatients with:\n- heart failure.`;
   expect(readBadgeLabels(text)).toEqual([['Gout'], []]);
 });

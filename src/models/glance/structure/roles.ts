@@ -14,6 +14,7 @@ const MAX_HEADING_LENGTH = 160;
 const PROSE_STATEMENT_PATTERN = compilePattern(
   '\\b(?:is an?|effective|valuable|useful|is recommended (?:for|in|as))\\b',
 );
+const LATER_SECTION_PATTERN = compilePattern('^4\\.[23] .{0,9}(?:Posology|Contraindications)', '');
 const SUBSECTION_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}`, '');
 const PUNCTUATED_END_PATTERN = compilePattern(`(?:[.:;,]|${SECTION_REFERENCE})$`);
 const LOWER_CASE_WORD_PATTERN = /(?:^|\s)[a-z]{5}/;
@@ -60,7 +61,10 @@ function findProseStatement(sentences: ClassifiedSegment[]): ClassifiedSegment |
 export function classifySegments(segments: Segment[]): ClassifiedSegment[] {
   const sentences = segments.map((segment) => ({ ...segment, role: classifySentence(segment) }));
   const proseStatement = findProseStatement(sentences);
+  // A watermark can hide the end of an SmPC's section 4.1, so that the text runs into later ones.
+  const laterSection = segments.find(({ text }) => LATER_SECTION_PATTERN.test(text));
   return sentences.map((segment, index) => {
+    if (laterSection && segment.start >= laterSection.start) return { ...segment, role: 'remark' };
     if (segment === proseStatement) return { ...segment, role: 'statement' };
     if (isBareSubsection(sentences, index)) return { ...segment, role: 'fragment' };
     return isHeading(segment, sentences[index + 1]) ? { ...segment, role: 'heading' } : segment;
