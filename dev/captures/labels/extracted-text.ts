@@ -12,7 +12,8 @@ import { inferLayout, type EarlierLayouts } from './table-evidence';
 // The text captures were extracted from PDFs by other tools. They have no positions, so what the
 // PDF reader measures is inferred here from spacing and wording.
 
-const PAGE_BREAK = /\n(?: *\d{1,3} *\n*)?(?:\f|$)/g;
+const RUNNING_FOOTER = /Classified as [\w /&]+ by the European Medicines Agency|VV-LAB-\d+[ \d.]*/g;
+const PAGE_BREAK = /^\s*\d{1,3}\n|\n(?: *\d{1,3}[ \n]*)?(?:\f|$)/g;
 const FULL_LINE_LENGTH = 75;
 
 // The 2026 text joins adjacent lines with a space, whatever they were.
@@ -43,6 +44,7 @@ export function convertExtractedText(
   earlierLayouts?: EarlierLayouts,
 ): TextLine[] {
   const rawLines = restoreExponents(decodeSymbolFont(section ?? ''))
+    .replace(RUNNING_FOOTER, '')
     .replace(PAGE_BREAK, '\n\n')
     .split('\n');
   const lines: TextLine[] = [];
