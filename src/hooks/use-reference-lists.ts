@@ -1,4 +1,5 @@
 import type { CriticalEntry } from '@/models/critical-entry';
+import { wasEverAuthorised } from '@/models/eu/eu-status';
 import type { ConditionsOfUse } from '@/models/label/conditions-of-use';
 import type { Filters } from '@/models/list-filters';
 import type { ListedRecord } from '@/models/medicine';
@@ -31,9 +32,13 @@ export function useCellGeneRecords(filters: Filters['cell-gene']): ListState<Cel
   const queries = buildCellGeneQueries(filters);
   const query = useReleaseQuery(queryKeys.release.cellGeneRecords(queries), async (database) => {
     const records = await listRecordsAcrossRegions(database, queries);
+    // The text of an application that was refused or withdrawn states no conditions of use.
+    const authorisedRecords = records.filter(
+      ({ region, record }) => region === 'US' || wasEverAuthorised(record.status),
+    );
     const conditionsByKey = await listConditionsOfUse(
       database,
-      records.map(({ record }) => record.key),
+      authorisedRecords.map(({ record }) => record.key),
     );
     return records.map((listed) => ({
       ...listed,

@@ -10,5 +10,5 @@ export function foldText(text: string): string {
 
 /** Replaces each run of white space, U+00A0 included, with one space. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }

@@ -27,6 +27,10 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+export function joinLines(...lines: (string | false | null | undefined)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
 /** "4 of 2,321 records", or "2,321 records" when all match. Undefined until both counts are known. */
 export function formatMatchCount(
   matchCount: number | undefined,

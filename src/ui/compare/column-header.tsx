@@ -64,7 +64,9 @@ function ColumnSource({
       <>
         <AppText variant="control">No matching product was identified</AppText>
         {hasUsGenerics && <Caption>FDA has approved generics with the same ingredients.</Caption>}
-        {medicines.length > 0 && <Caption>These have the same ingredients:</Caption>}
+        {medicines.length > 0 && (
+          <Caption>These have the same or closely related ingredients:</Caption>
+        )}
         {medicines.slice(0, MAX_OFFERED_COUNTERPARTS).map((medicine) => (
           <TextButton
             key={medicine.id}

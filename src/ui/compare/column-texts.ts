@@ -4,8 +4,7 @@ import uniq from 'lodash/uniq';
 import type { ComparisonColumn } from '@/models/compare/comparison';
 import type { DosingBlock, Presentation } from '@/models/label/label';
 import type { RegionalDetail } from '@/models/medicine-detail';
-
-import { mergePresentations } from '../label/presentation-groups';
+import { mergePresentations } from '@/models/presentation-groups';
 
 /** One text for each column; null for a column without a label, or with nothing to say. */
 export function listColumnTexts(

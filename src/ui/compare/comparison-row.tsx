@@ -1,11 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import type { ComparisonColumn } from '@/models/compare/comparison';
 import type { TextComparison } from '@/models/compare/text-differences';
 import type { Span } from '@/models/glance/passage';
-import { findSpans } from '@/models/glance/spans';
 
 import { Caption, Heading } from '../components/app-text';
 import { TextButton } from '../components/button';
@@ -17,7 +15,6 @@ import { createStyleHook } from '../theme';
 import { radii, sizes, spacing, tones, type TextVariant } from '../tokens';
 
 const FOLDED_CHARACTER_COUNT = 420;
-const PARAGRAPH_BATCH_SIZE = 12;
 
 interface ComparisonRowProps {
   title: string;
@@ -90,22 +87,10 @@ interface CellTextProps {
 
 function CellText({ text, differences, isExpanded, variant }: CellTextProps): ReactNode {
   const end = isExpanded ? text.length : getFoldOffset(text);
-  const paragraphs = useMemo(() => findSpans(/.+/g, text.slice(0, end)), [text, end]);
-  const marks = useMemo(
-    () => differences.map((span): Mark => ({ ...span, kind: 'difference' })),
-    [differences],
-  );
+  const marks = differences.map((span): Mark => ({ ...span, kind: 'difference' }));
   return (
     <Column gap="xs">
-      {useIncrementalItems(paragraphs, PARAGRAPH_BATCH_SIZE).map((paragraph) => (
-        <MarkedText
-          key={paragraph.start}
-          text={text}
-          span={paragraph}
-          marks={marks}
-          variant={variant}
-        />
-      ))}
+      <MarkedText text={text.slice(0, end)} marks={marks} variant={variant} />
       {end < text.length && <Caption>… continues</Caption>}
     </Column>
   );

@@ -28,7 +28,7 @@ export function ComparisonTable({ columns }: { columns: ComparisonColumn[] }): R
   const width = useColumnWidth(columns.length, SIDE_MARGIN) * columns.length;
   const indicationTexts = useMemo(() => listColumnTexts(columns, getIndicationsText), [columns]);
   const nameRows = {
-    'Age limits': listColumnTexts(columns, ({ label }) => label?.ageLimit),
+    'Age limits, over all indications': listColumnTexts(columns, ({ label }) => label?.ageLimit),
     Biomarkers: listColumnTexts(columns, ({ profile }) => joinNames(profile.biomarkers)),
     Targets: listColumnTexts(columns, ({ profile }) => joinNames(profile.targets)),
   };

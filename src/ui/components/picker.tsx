@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import DropDownPicker from 'react-native-dropdown-picker';
+import noop from 'lodash/noop';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
 
 import { Icon } from '../icons';
 import { createStyleHook, useTextScaledSize } from '../theme';
@@ -7,6 +8,8 @@ import { radii, sizes, spacing, typography } from '../tokens';
 import { AppText } from './app-text';
 import type { ChoiceProps } from './chip';
 import { Touchable } from './touchable';
+
+const SelectOptionContext = createContext<(index: number) => void>(noop);
 
 /** The library's values are option indexes, since it cannot hold null. */
 export function Picker<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
@@ -21,40 +24,52 @@ export function Picker<Value>({ label, options, value, onChange }: ChoiceProps<V
   }
 
   return (
-    <DropDownPicker
-      open={isOpen}
-      setOpen={setIsOpen}
-      items={options.map((option, index) => ({ label: option.label, value: index }))}
-      value={selectedIndex}
-      setValue={(getIndex) => selectOption(getIndex(selectedIndex))}
-      listMode="SCROLLVIEW"
-      dropDownDirection="BOTTOM"
-      maxHeight={useTextScaledSize(sizes.control) * options.length}
-      disableBorderRadius={false}
-      scrollViewProps={{ nestedScrollEnabled: true, keyboardShouldPersistTaps: 'handled' }}
-      props={{
-        role: 'button',
-        'aria-expanded': isOpen,
-        'aria-label': `${label}: ${options[selectedIndex]?.label}`,
-      }}
-      containerStyle={[styles.container, { flexBasis: useTextScaledSize(sizes.minPickerWidth) }]}
-      style={[styles.surface, styles.control]}
-      dropDownContainerStyle={[styles.surface, styles.optionList]}
-      textStyle={styles.text}
-      ArrowDownIconComponent={() => <Icon name="expand" size={sizes.smallIcon} />}
-      ArrowUpIconComponent={() => <Icon name="collapse" size={sizes.smallIcon} />}
-      renderListItem={(item) => (
-        <Touchable
-          role="radio"
-          aria-checked={item.isSelected}
-          onPress={() => selectOption(item.value)}
-          style={styles.option}
-        >
-          <AppText variant="control">{item.label}</AppText>
-          {item.isSelected && <Icon name="selected" color="brand" size={sizes.smallIcon} />}
-        </Touchable>
-      )}
-    />
+    <SelectOptionContext value={selectOption}>
+      <DropDownPicker
+        open={isOpen}
+        setOpen={setIsOpen}
+        items={options.map((option, index) => ({ label: option.label, value: index }))}
+        value={selectedIndex}
+        setValue={(getIndex) => selectOption(getIndex(selectedIndex))}
+        listMode="SCROLLVIEW"
+        dropDownDirection="BOTTOM"
+        maxHeight={useTextScaledSize(sizes.control) * options.length}
+        disableBorderRadius={false}
+        scrollViewProps={{ nestedScrollEnabled: true, keyboardShouldPersistTaps: 'handled' }}
+        props={{
+          role: 'button',
+          'aria-expanded': isOpen,
+          'aria-label': `${label}: ${options[selectedIndex]?.label}`,
+        }}
+        containerStyle={[styles.container, { flexBasis: useTextScaledSize(sizes.minPickerWidth) }]}
+        style={[styles.surface, styles.control]}
+        dropDownContainerStyle={[styles.surface, styles.optionList]}
+        textStyle={styles.text}
+        ArrowDownIconComponent={() => <Icon name="expand" size={sizes.smallIcon} />}
+        ArrowUpIconComponent={() => <Icon name="collapse" size={sizes.smallIcon} />}
+        renderListItem={PickerOption}
+      />
+    </SelectOptionContext>
+  );
+}
+
+/** Replaces the library's row, which has no accessibility role and a fixed height. */
+function PickerOption({
+  label,
+  value,
+  isSelected,
+}: RenderListItemPropsInterface<number>): ReactElement {
+  const selectOption = use(SelectOptionContext);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => selectOption(value)}
+      style={useStyles().option}
+    >
+      <AppText variant="control">{label}</AppText>
+      {isSelected && <Icon name="selected" color="brand" size={sizes.smallIcon} />}
+    </Touchable>
   );
 }
 

@@ -8,6 +8,7 @@ import { sizes, spacing } from '../tokens';
 import { Caption, Heading } from './app-text';
 import { IconButton } from './button';
 import { Column, Row } from './stacks';
+import { ToastHost } from './toast-host';
 
 export interface ScreenFrameProps {
   /** False for a screen that has nothing to go back to. */
@@ -25,6 +26,7 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <SafeAreaView role="main" edges={['top', 'left', 'right']} style={styles.screen}>
       <View style={styles.column}>
@@ -34,7 +36,10 @@ export function ScreenFrame({
             <Row gap="md">{actions}</Row>
           </Row>
         )}
-        {children}
+        <View style={styles.body}>
+          {children}
+          <ToastHost bottomInset={footer ? 0 : insets.bottom} />
+        </View>
         {footer ? (
           <SafeAreaView edges={['bottom']} style={styles.footer}>
             {footer}
@@ -101,6 +106,7 @@ const useStyles = createStyleHook((colors) => ({
     alignSelf: 'center',
     paddingTop: spacing.md,
   },
+  body: { flex: 1 },
   topBar: {
     justifyContent: 'space-between',
     paddingHorizontal: spacing.xl,

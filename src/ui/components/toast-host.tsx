@@ -1,7 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useToastStore } from '@/hooks/toast-store';
 
@@ -10,20 +9,11 @@ import { radii, shadows, sizes, spacing } from '../tokens';
 import { Caption } from './app-text';
 import { IconButton, TextButton } from './button';
 
-const VISIBLE_MILLISECONDS = 10_000;
 const ENTRANCE_MILLISECONDS = 180;
 
-export function ToastHost(): ReactNode {
+export function ToastHost({ bottomInset }: { bottomInset: number }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(dismissToast, VISIBLE_MILLISECONDS);
-    return () => clearTimeout(timeoutId);
-  }, [toast]);
 
   if (!toast) return null;
   const { message, action } = toast;
@@ -34,7 +24,7 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + spacing.lg }]}>
+    <View style={[styles.host, { bottom: bottomInset + spacing.lg }]}>
       <Animated.View
         role="alert"
         entering={FadeInDown.duration(ENTRANCE_MILLISECONDS)}

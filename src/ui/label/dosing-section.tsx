@@ -5,6 +5,7 @@ import { useDosings } from '@/hooks/use-medicine';
 import { formatDate } from '@/models/calendar-date';
 import type { DosingBlock } from '@/models/label/label';
 import type { RegionalDetail } from '@/models/medicine-detail';
+import { mergePresentations } from '@/models/presentation-groups';
 
 import { AppText } from '../components/app-text';
 import { Card } from '../components/card';
@@ -14,9 +15,9 @@ import { QueryContent } from '../components/query-content';
 import { Section } from '../components/section';
 import { joinDetails } from '../formatting';
 import { DosingTable } from './dosing-table';
-import { mergePresentations } from './presentation-groups';
+import { MarkedText } from './marked-text';
 
-const BLOCK_BATCH_SIZE = 4;
+const BLOCK_BATCH_SIZE = 2;
 const SECTION_NAMES = { EU: 'Section 4.2', US: 'Section 2' };
 
 export function DosingSection({ regions }: { regions: RegionalDetail[] }): ReactNode {
@@ -60,12 +61,7 @@ const DosingBlockView = memo(function DosingBlockView({
   block: DosingBlock;
   labelUrl: string;
 }): ReactNode {
-  if (block.kind === 'text')
-    return (
-      <AppText selectable variant="quotation">
-        {block.text}
-      </AppText>
-    );
+  if (block.kind === 'text') return <MarkedText text={block.text} />;
   const caption = block.caption !== null && (
     <AppText variant="smallQuotation">{block.caption}</AppText>
   );

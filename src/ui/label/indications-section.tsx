@@ -3,24 +3,36 @@ import type { ReactNode } from 'react';
 import { formatDate } from '@/models/calendar-date';
 import type { Label, Presentation } from '@/models/label/label';
 import type { RegionalDetail } from '@/models/medicine-detail';
+import { mergePresentations } from '@/models/presentation-groups';
 
-import { Caption } from '../components/app-text';
+import { AppText, Caption } from '../components/app-text';
 import { Banner } from '../components/banner';
 import { Card } from '../components/card';
+import { Disclosure } from '../components/disclosure';
 import { ExternalLink } from '../components/external-link';
 import { Section } from '../components/section';
 import { Column } from '../components/stacks';
 import { joinDetails } from '../formatting';
-import { IndicationCard } from './indication-card';
-import { mergePresentations } from './presentation-groups';
+import { PassageList } from './passage-list';
+
+const MAX_UNFOLDED_PRESENTATIONS = 2;
+
+interface IndicationsSectionProps {
+  regional: RegionalDetail;
+  isAuthorised: boolean;
+}
 
 export function IndicationsSection({
   regional: { region, record, label },
-}: {
-  regional: RegionalDetail;
-}): ReactNode {
+  isAuthorised,
+}: IndicationsSectionProps): ReactNode {
   return (
     <Section title={`${region} indications`}>
+      {label && !isAuthorised && (
+        <Banner
+          message={`Not currently authorised in the ${region}. This text describes a proposed or former use.`}
+        />
+      )}
       {label ? (
         <LabelIndications label={label} />
       ) : (
@@ -42,31 +54,52 @@ function LabelIndications({ label }: { label: Label }): ReactNode {
     <>
       {label.ageMismatch && <AgeMismatchBanner {...label.ageMismatch} />}
       {presentations.map((presentation, index) => (
-        <IndicationCard
+        <PresentationCard
           key={index}
-          indication={presentation.indication}
-          header={
-            <Column gap="xxs">
-              {presentation.form !== null && (
-                <Caption variant="strongCaption" color="text">
-                  {presentation.form}
-                </Caption>
-              )}
-              <Caption>{describeTextOrigin(label, presentation)}</Caption>
-            </Column>
-          }
-          footer={
-            <ExternalLink
-              label={label.origin === 'label' ? 'Open the label' : 'Open the source'}
-              url={presentation.sourceUrl}
-            />
-          }
+          label={label}
+          presentation={presentation}
+          isFolded={presentations.length > MAX_UNFOLDED_PRESENTATIONS}
         />
       ))}
       {label.origin === 'label' && label.mayHaveOtherPresentations && (
         <Caption>The label may have other presentations, with other indications or ages.</Caption>
       )}
     </>
+  );
+}
+
+interface PresentationCardProps {
+  label: Label;
+  presentation: Presentation;
+  isFolded: boolean;
+}
+
+function PresentationCard({ label, presentation, isFolded }: PresentationCardProps): ReactNode {
+  const { form, indication, sourceUrl } = presentation;
+  const caption = describeTextOrigin(label, presentation);
+  const body = (
+    <>
+      <PassageList {...indication} />
+      <ExternalLink
+        label={label.origin === 'label' ? 'Open the label' : 'Open the source'}
+        url={sourceUrl}
+      />
+    </>
+  );
+  if (isFolded && form !== null)
+    return (
+      <Disclosure title={form} caption={caption}>
+        {body}
+      </Disclosure>
+    );
+  return (
+    <Card gap="sm">
+      <Column gap="xxs">
+        {form !== null && <AppText variant="control">{form}</AppText>}
+        <Caption>{caption}</Caption>
+      </Column>
+      {body}
+    </Card>
   );
 }
 

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Badge, Passage } from '@/models/glance/passage';
+import { shiftSpan } from '@/models/glance/spans';
 
 import { Caption } from '../components/app-text';
 import { Banner } from '../components/banner';
@@ -34,7 +35,10 @@ export const PassageView = memo(function PassageView({
 
   return (
     <Column gap="sm">
-      <MarkedText text={text} span={passage} marks={marks} variant="quotation" />
+      <MarkedText
+        text={text.slice(passage.start, passage.end)}
+        marks={marks.map((mark) => shiftSpan(mark, -passage.start))}
+      />
       {passage.multiIndication && (
         <Banner message="This passage may cover more than one indication — read the text" />
       )}

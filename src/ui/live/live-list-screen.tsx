@@ -8,7 +8,7 @@ import { groupRecallsByEvent } from '@/models/live/recall';
 
 import { Banner } from '../components/banner';
 import { ListScreen, type ListScreenProps } from '../components/list-screen';
-import { formatCount, joinDetails } from '../formatting';
+import { formatCount, joinDetails, joinLines } from '../formatting';
 import { LiveRow } from './live-row';
 
 interface LiveListScreenProps extends Pick<
@@ -29,14 +29,13 @@ export function LiveListScreen({
 }: LiveListScreenProps): ReactNode {
   const isOffline = useIsOffline();
   const { totalCount, dataDate, origin } = list;
+  const resultCount =
+    totalCount !== null && formatCount(totalCount, origin === 'cache' ? 'cached result' : 'result');
   return (
     <ListScreen
       {...screenProps}
-      subtitle={joinDetails(
-        subtitle,
-        list.items &&
-          totalCount !== null &&
-          formatCount(totalCount, origin === 'cache' ? 'cached result' : 'result'),
+      subtitle={joinLines(
+        joinDetails(subtitle, list.items && resultCount),
         dataDate ? `${provider} data of ${formatDate(dataDate)}` : provider,
       )}
       list={{ ...list, items: list.items && gatherRecallEvents(list.items) }}
@@ -66,7 +65,5 @@ function gatherRecallEvents(records: LiveRecord[]): LiveRecord[] {
 }
 
 function getEventTitle(record: LiveRecord): string {
-  return record.type === 'recall'
-    ? joinDetails(record.firm, record.eventId && `event ${record.eventId}`)
-    : '';
+  return record.type === 'recall' ? `Recall event ${record.eventId ?? record.id}` : '';
 }

@@ -8,7 +8,7 @@ import { formatTrialPhase, TRIAL_STATUS_LABELS } from '@/models/live/trial';
 
 import { ListRow } from '../components/list-row';
 import type { TagProps } from '../components/tag';
-import { joinDetails } from '../formatting';
+import { joinDetails, joinLines } from '../formatting';
 import { openLiveRecord } from '../navigation';
 
 // A recall's product description can run to pages of catalogue numbers.
@@ -19,7 +19,7 @@ export const LiveRow = memo(function LiveRow({ record }: { record: LiveRecord })
   return (
     <ListRow
       title={shortenTitle(getLiveTitle(record))}
-      subtitle={joinDetails(getOrganisation(record), record.id)}
+      subtitle={joinLines(getOrganisation(record), record.id)}
       date={{ value: getLiveSortDate(record), caption: DATE_CAPTIONS[record.type] }}
       tags={listLiveTags(record)}
       onPress={() => openLiveRecord(record)}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { clearSelection, toggleSelection } from '@/hooks/compare-store';
 import { useInstalledRelease } from '@/hooks/use-release-query';
+import { isCounterpartIn } from '@/models/counterparts';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
 import type { MedicineDetail } from '@/models/medicine-detail';
 import { getMedicineTarget } from '@/models/user/watch-item';
@@ -74,7 +75,11 @@ function MedicineSections({ detail }: { detail: MedicineDetail }): ReactNode {
       <HistoryTimeline medicine={medicine} />
       <WatchNotes target={getMedicineTarget(medicine)} />
       {regions.map((regional) => (
-        <IndicationsSection key={regional.region} regional={regional} />
+        <IndicationsSection
+          key={regional.region}
+          regional={regional}
+          isAuthorised={isCounterpartIn(medicine, regional.region)}
+        />
       ))}
       <BiomarkerSection regions={regions} />
       <TargetSection regions={regions} />
@@ -100,7 +105,7 @@ function listMedicineTags({ medicine: { us, eu }, isCritical }: MedicineDetail):
     [
       ...(eu ? listEuTags(eu) : []),
       ...(us ? listUsTags(us) : []),
-      ...(isCritical ? [{ label: 'EU critical medicine' }] : []),
+      ...(isCritical ? [{ label: 'Substance on the EU critical list' }] : []),
     ],
     'label',
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { RegionalDetail } from '@/models/medicine-detail';
 import type { Diagnostic } from '@/models/molecular/molecular-profile';
+import type { Region } from '@/models/region';
 
 import { AppText, Caption } from '../components/app-text';
 import { Card } from '../components/card';
@@ -20,21 +21,24 @@ interface SourcedText {
 export function BiomarkerSection({ regions }: { regions: RegionalDetail[] }): ReactNode {
   const biomarkers = regions.flatMap(({ region, profile }) =>
     profile.biomarkers.map(({ name, wording, sourceSection }) => ({
-      text: wording,
-      source: joinDetails(name, region, sourceSection),
+      text: name,
+      source: joinDetails(
+        wording !== name && `“${wording}”`,
+        describeSection(region, sourceSection),
+      ),
     })),
   );
   const testingStatements = regions.flatMap(({ region, profile }) =>
     profile.testingStatements.map(({ text, sourceSection }) => ({
       text,
-      source: joinDetails(region, sourceSection),
+      source: describeSection(region, sourceSection),
     })),
   );
   const diagnostics = regions.flatMap(({ profile }) => profile.diagnostics);
   return (
     <Section title="Biomarkers and companion diagnostics">
       <Card>
-        <SourcedTexts items={biomarkers} variant="quotation" />
+        <SourcedTexts items={biomarkers} variant="control" />
         {biomarkers.length === 0 && (
           <Caption>No biomarker was found in the label text that this release holds.</Caption>
         )}
@@ -63,7 +67,7 @@ export function TargetSection({ regions }: { regions: RegionalDetail[] }): React
     for (const { name, sourceSection } of profile.targets) {
       sourcesByName.set(
         name,
-        joinDetails(sourcesByName.get(name), `${region} ${sourceSection.toLowerCase()}`),
+        joinDetails(sourcesByName.get(name), describeSection(region, sourceSection)),
       );
     }
   }
@@ -80,6 +84,10 @@ export function TargetSection({ regions }: { regions: RegionalDetail[] }): React
       </Card>
     </Section>
   );
+}
+
+function describeSection(region: Region, sourceSection: string): string {
+  return `${region} ${sourceSection.toLowerCase()}`;
 }
 
 function describeDiagnostic({

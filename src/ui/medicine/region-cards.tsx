@@ -22,6 +22,7 @@ import {
 } from '../tracking/record-facts';
 import { describeEventDate, describeTypeChange } from './history-entries';
 
+const FDA_URL_PATTERN = /^https?:\/\/[\w.]+\.fda\.gov\//;
 const MAX_SHOWN_APPLICATIONS = 6;
 const ONCE_APPROVED_STATUSES: UsStatus[] = ['approved', 'discontinued', 'revoked'];
 
@@ -55,7 +56,7 @@ function RegionCard({ medicine, region }: { medicine: Medicine; region: Region }
       <AppText variant="headline" color={color}>
         {describeRegionalStatus(medicine, region)}
       </AppText>
-      <Column gap="xxs" style={styles.card}>
+      <Column gap="xxs" style={styles.lines}>
         {(lines ?? ['No matching record']).map((line) => (
           <Caption key={line} selectable>
             {line}
@@ -76,7 +77,7 @@ function RegionCard({ medicine, region }: { medicine: Medicine; region: Region }
 /** A pending US record links to the company's announcement, not to FDA. */
 function getLinkLabel(sourceUrl: string, region: Region): string {
   if (region === 'EU') return 'EMA page';
-  return new URL(sourceUrl).hostname.endsWith('.fda.gov') ? 'FDA page' : 'Source';
+  return FDA_URL_PATTERN.test(sourceUrl) ? 'FDA page' : 'Source';
 }
 
 function listUsLines(record: UsRecord): string[] {
@@ -87,6 +88,8 @@ function listUsLines(record: UsRecord): string[] {
       describeDate('Announced', record.statusDate),
     record.isNewUse && describeDate('New use announced', record.statusDate),
     record.status === 'announced' && 'Not yet in FDA’s datasets',
+    record.status === 'discontinued' && 'FDA lists no marketed product',
+    record.status === 'approved' && !record.hasMarketingStatus && 'Marketing status unknown',
     formatApplicationNumbers(record.applicationNumbers, MAX_SHOWN_APPLICATIONS),
   ]);
 }
@@ -111,6 +114,7 @@ function describeDate(caption: string, date: CalendarDate | null): string {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1 },
+  card: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
+  lines: { flexGrow: 1 },
   linkedCard: { paddingBottom: spacing.xs },
 });

@@ -11,7 +11,7 @@ import { Segments } from '../components/chip';
 import { ListRow } from '../components/list-row';
 import { SearchField } from '../components/search-field';
 import type { TagProps } from '../components/tag';
-import { joinDetails } from '../formatting';
+import { joinDetails, joinLines } from '../formatting';
 import { openMedicine } from '../navigation';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { formatApplicationNumbers, getRecordDate, getStatusTag } from '../tracking/record-facts';
@@ -62,7 +62,7 @@ function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
   return (
     <ListRow
       title={record.name}
-      subtitle={joinDetails(record.ingredient, reference)}
+      subtitle={joinLines(record.ingredient, reference)}
       date={getRecordDate(listed)}
       tags={compact<TagProps>([
         { label: region, tone: region },
@@ -74,7 +74,7 @@ function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
       <Caption>
         {conditionsOfUse
           ? joinDetails(...conditionsOfUse.conditions)
-          : 'Its label is not in this release.'}
+          : 'This release holds no label for it.'}
       </Caption>
     </ListRow>
   );

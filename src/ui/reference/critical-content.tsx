@@ -4,11 +4,12 @@ import type { FilterState } from '@/hooks/filter-store';
 import type { ListState } from '@/hooks/list-state';
 import { CRITICAL_LIST_URL, type CriticalEntry } from '@/models/critical-entry';
 
+import { Caption } from '../components/app-text';
 import { ExternalLink } from '../components/external-link';
 import { ListRow } from '../components/list-row';
 import { SearchField } from '../components/search-field';
 import { Sheet } from '../components/sheet';
-import { Column } from '../components/stacks';
+import { Column, Row } from '../components/stacks';
 import type { TagProps } from '../components/tag';
 import { formatCount, formatMatchCount, joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
@@ -54,7 +55,10 @@ export function CriticalContent({ list, filters, updateFilters }: CriticalConten
           value={filters.search}
           onChange={(search) => updateFilters({ search })}
         />
-        <ExternalLink label="EMA’s list" url={CRITICAL_LIST_URL} />
+        <Row gap="md">
+          <Caption>Entries name substances. A linked product may use another route.</Caption>
+          <ExternalLink label="EMA’s list" url={CRITICAL_LIST_URL} />
+        </Row>
       </ReleaseListScreen>
       {listedEntry && <ProductsSheet entry={listedEntry} onClose={() => setListedEntry(null)} />}
     </>

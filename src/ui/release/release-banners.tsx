@@ -41,12 +41,12 @@ export function SourceBanner({ sourceIds }: { sourceIds: SourceId[] }): ReactNod
   const reports = release ? listOutdatedSources(release, sourceIds, today) : [];
   if (reports.length === 0) return null;
   return (
-    <Banner title="Recent changes may be missing" message={reports.map(describeGap).join(' ')} />
+    <Banner title="Recent changes may be missing" message={reports.map(describeGap).join('\n')} />
   );
 }
 
 function describeGap({ id, dataDate, fetchError }: SourceReport): string {
   const { title } = DATA_SOURCES[id];
-  if (dataDate === null) return `${title}: not supplied.`;
-  return `${title}: ${fetchError === null ? 'nothing' : 'update failed, nothing'} after ${formatDate(dataDate)}.`;
+  if (dataDate === null) return `${title}: not supplied`;
+  return `${title}: as of ${formatDate(dataDate)}${fetchError === null ? '' : ', update failed'}`;
 }

@@ -8,7 +8,7 @@ import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 
 import { ListScreen, type ListScreenProps } from '../components/list-screen';
 import { ScreenTitle, ScrollScreen } from '../components/screen';
-import { joinDetails } from '../formatting';
+import { joinLines } from '../formatting';
 import { NoReleaseState } from './no-release-state';
 import { DataAgeBanner, SourceBanner } from './release-banners';
 
@@ -39,7 +39,7 @@ export function ReleaseListScreen<Item>({
   }
   const credits = release ? sourceIds.map((sourceId) => describeSource(release, sourceId)) : [];
   return (
-    <ListScreen {...listProps} subtitle={joinDetails(subtitle, ...credits)} onRefresh={refreshNow}>
+    <ListScreen {...listProps} subtitle={joinLines(subtitle, ...credits)} onRefresh={refreshNow}>
       <DataAgeBanner />
       <SourceBanner sourceIds={[...sourceIds, ...supportingSourceIds]} />
       {children}

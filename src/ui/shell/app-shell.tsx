@@ -8,7 +8,6 @@ import { useRefreshLifecycle } from '@/hooks/use-refresh-lifecycle';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import type { Settings } from '@/models/user/settings';
 
-import { ToastHost } from '../components/toast-host';
 import { iconFontAssets } from '../icons';
 import { ThemeProvider } from '../theme';
 import { fontAssets } from '../tokens';
@@ -35,7 +34,6 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
         ) : (
           <StorageErrorScreen error={settings.error} />
         )}
-        <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -19,7 +19,7 @@ export const sizes = {
   minRegionCardWidth: 150,
   minPickerWidth: 150,
   minRowTitleWidth: 130,
-  minColumnWidth: 120,
+  minColumnWidth: 104,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;

@@ -29,8 +29,8 @@ export const typography = {
   strongCaption: defineStyle('PublicSans_600SemiBold', 13, 19),
   tag: defineStyle('PublicSans_600SemiBold', 12, 16),
   /** A label's own words. */
-  quotation: defineStyle('SourceSerif4_400Regular', 17, 25),
-  smallQuotation: defineStyle('SourceSerif4_400Regular', 14, 20),
+  quotation: defineStyle('SourceSerif4_400Regular', 16, 24),
+  smallQuotation: defineStyle('SourceSerif4_400Regular', 13, 19),
 };
 export type TextVariant = keyof typeof typography;
 

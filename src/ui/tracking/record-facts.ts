@@ -59,8 +59,10 @@ export function getStatusTag({ region, record }: ListedRecord): TagProps | null 
 }
 
 export function listUsTags(record: UsRecord): TagProps[] {
+  // Beside the date of a new use, a bare "Novel" would read as a new molecule.
+  const novelLabel = record.isNewUse ? 'Novel when first approved' : 'Novel';
   return compact<TagProps>([
-    record.isNovel && { label: 'Novel', tone: 'US' },
+    record.isNovel && { label: novelLabel, tone: 'US' },
     record.isBiosimilar && { label: 'Biosimilar' },
   ]);
 }

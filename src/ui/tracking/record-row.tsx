@@ -7,7 +7,7 @@ import type { ListedRecord } from '@/models/medicine';
 
 import { ListRow } from '../components/list-row';
 import type { TagProps } from '../components/tag';
-import { joinDetails } from '../formatting';
+import { joinDetails, joinLines } from '../formatting';
 import { openMedicine } from '../navigation';
 import {
   formatApplicationNumbers,
@@ -35,7 +35,7 @@ export const RecordRow = memo(function RecordRow({
   return (
     <ListRow
       title={record.name}
-      subtitle={joinDetails(record.ingredient, describeReference(listed))}
+      subtitle={getSubtitle(listed)}
       date={getRecordDate(listed)}
       tags={tags}
       onPress={() => openMedicine(listed.medicineId)}
@@ -47,10 +47,14 @@ export function getRecordKey({ record }: ListedRecord): string {
   return record.key;
 }
 
-function describeReference(listed: ListedRecord): string | null {
-  if (listed.region === 'US') return formatApplicationNumbers(listed.record.applicationNumbers, 1);
-  const { opinionDate } = listed.record;
-  return opinionDate && opinionDate !== getRecordDate(listed).value
-    ? `opinion ${formatDate(opinionDate)}`
-    : null;
+function getSubtitle(listed: ListedRecord): string {
+  const { region, record } = listed;
+  if (region === 'US')
+    return joinDetails(record.ingredient, formatApplicationNumbers(record.applicationNumbers, 1));
+  const { opinionDate } = record;
+  const isOpinionDateShown = opinionDate === getRecordDate(listed).value;
+  return joinLines(
+    record.ingredient,
+    opinionDate && !isOpinionDateShown && `Opinion ${formatDate(opinionDate)}`,
+  );
 }

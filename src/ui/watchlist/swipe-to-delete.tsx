@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -15,11 +15,14 @@ interface SwipeToDeleteProps {
 /** `children` must also offer a delete button, for users who cannot swipe. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <ReanimatedSwipeable
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={onDelete}
       overshootRight={false}
-      childrenContainerStyle={styles.content}
+      childrenContainerStyle={[styles.content, isSwiping && styles.swipedContent]}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
           <Icon name="delete" color="danger" />
@@ -41,6 +44,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingRight: spacing.xs,
     backgroundColor: colors.surface,
   },
+  // The release that ends a swipe must not also count as a tap on the row.
+  swipedContent: { pointerEvents: 'box-only' },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

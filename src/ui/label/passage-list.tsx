@@ -8,26 +8,16 @@ import type { Indication } from '@/models/label/label';
 
 import { Caption } from '../components/app-text';
 import { Button } from '../components/button';
-import { Card, Divider } from '../components/card';
+import { Divider } from '../components/card';
 import { Picker } from '../components/picker';
-import { Row } from '../components/stacks';
+import { Column, Row } from '../components/stacks';
 import { PassageView } from './passage-view';
 
 const PASSAGE_BATCH_SIZE = 3;
 // A text with more passages than this starts folded and can be narrowed to one condition.
 const MAX_UNFOLDED_PASSAGES = 6;
 
-interface IndicationCardProps {
-  indication: Indication;
-  header: ReactNode;
-  footer: ReactNode;
-}
-
-export function IndicationCard({
-  indication: { text, passages },
-  header,
-  footer,
-}: IndicationCardProps): ReactNode {
+export function PassageList({ text, passages }: Indication): ReactNode {
   const [selectedBadge, setSelectedBadge] = useState<Badge | null>(null);
   const [condition, setCondition] = useState<string | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -41,8 +31,7 @@ export function IndicationCard({
   );
 
   return (
-    <Card gap="sm">
-      {header}
+    <Column gap="sm">
       {isLong && (
         <ConditionPicker passages={passages} condition={condition} onChange={setCondition} />
       )}
@@ -70,8 +59,7 @@ export function IndicationCard({
       {shownPassages.some((passage) => passage.ruledOut.length > 0) && (
         <Caption>Underlined words rule something out, so they give no badge.</Caption>
       )}
-      {footer}
-    </Card>
+    </Column>
   );
 }
 

@@ -1,0 +1,33 @@
+import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
+
+import type { Presentation } from './label/label';
+
+const STRENGTH = String.raw`\d[\d. ]* (?:mg|micrograms?|IU|units)(?:/m[lL])?`;
+// A brand, one simple strength, and a dose form that holds no further number.
+const SIMPLE_FORM_PATTERN = new RegExp(String.raw`^(\D+ )(${STRENGTH})( \D+)$`);
+
+/** One presentation for each distinct key, whose `form` lists the forms of all that share it. */
+export function mergePresentations(
+  presentations: Presentation[],
+  getKey: (presentation: Presentation) => unknown,
+): Presentation[] {
+  return uniqBy(presentations, getKey).map((first) => {
+    const forms = presentations
+      .filter((other) => getKey(other) === getKey(first))
+      .flatMap((other) => other.form?.split('\n') ?? []);
+    return { ...first, form: joinForms(uniq(forms)) || null };
+  });
+}
+
+/** Forms that differ only in strength are written once: "Brand 5 mg, 10 mg tablets". */
+function joinForms(forms: string[]): string {
+  const formsByTemplate = groupBy(forms, (form) => form.replace(SIMPLE_FORM_PATTERN, '$1{}$3'));
+  return Object.entries(formsByTemplate)
+    .map(([template, similarForms]) => {
+      const strengths = similarForms.map((form) => form.replace(SIMPLE_FORM_PATTERN, '$2'));
+      return template.replace('{}', strengths.join(', '));
+    })
+    .join('; ');
+}
