@@ -4,6 +4,8 @@ const SPELLING_FOLDS: [RegExp, string][] = [
   [/([iy])z/g, '$1s'],
   [/leuc/g, 'leuk'],
   [/sulph/g, 'sulf'],
+  [/(..[ae])ll(ed|ing)$/, '$1l$2'],
+  [/gramme/, 'gram'],
   [/([bt])re(s?)$/, '$1er$2'],
 ];
 

@@ -1,22 +1,11 @@
-import isEqual from 'lodash/isEqual';
-import memoize from 'lodash/memoize';
+import intersection from 'lodash/intersection';
 
 import type { Span } from '../glance/passage';
-import { getMatchSpan } from '../glance/spans';
-import { foldRegionalSpelling } from '../regional-spelling';
+import { joinKeys, splitSentences, type Sentence } from './comparison-tokens';
 
-// Comparing runs of words catches a "not" or a dose that the other text has only elsewhere, and
-// ignores paragraphs that merely moved. It takes linear time, which a sequence diff does not.
+// Comparing runs of words catches a "not" or a dose that the other text has only elsewhere. It
+// takes linear time, which a sequence diff does not.
 const RUN_LENGTH = 3;
-
-const WORD = '[a-zà-öø-ÿα-ωµ]+';
-const NUMBER = String.raw`\d+(?:\.\d+)?`;
-const MEANINGFUL_SIGN = '[<>≤≥=%+⁰¹²³⁴-⁹]';
-const TOKEN_PATTERN = new RegExp([WORD, NUMBER, MEANINGFUL_SIGN].join('|'), 'gi');
-
-interface Token extends Span {
-  key: string;
-}
 
 export interface TextComparison {
   isSame: boolean;
@@ -24,61 +13,62 @@ export interface TextComparison {
   differences: Span[][];
 }
 
-/** Ignores case, spacing, punctuation and regional spelling. A null text takes no part. */
+/**
+ * Ignores case, spacing, punctuation, regional spelling and the order of sentences. A null text
+ * takes no part. Each sentence that another text lacks gets at least one span.
+ */
 export function compareTexts(texts: (string | null)[]): TextComparison {
-  const tokenLists = texts.map((text) => (text === null ? null : splitTokens(text)));
-  const presentLists = tokenLists.filter((tokens) => tokens !== null);
-  const runLists = presentLists.map(listRuns);
-  const runSets = runLists.map((runs) => new Set(runs));
-  const isSharedRun = (run: string): boolean => runSets.every((runSet) => runSet.has(run));
+  const sentenceLists = texts.map((text) => splitSentences(text ?? ''));
+  const sharedRuns = findSharedKeys(sentenceLists.map((sentences) => sentences.flatMap(listRuns)));
+  // Whole texts are searched, because a line break may split a sentence in one text only.
+  const textKeys = sentenceLists
+    .filter((sentences) => sentences.length > 0)
+    .map((sentences) => ` ${joinKeys(sentences)} `);
+
+  function findDifferences(sentence: Sentence): Span[] {
+    if (textKeys.every((textKey) => textKey.includes(` ${sentence.key} `))) return [];
+    const spans = findUnsharedSpans(sentence, sharedRuns);
+    // Shared wording in a new arrangement, such as two doses swapped, marks the whole sentence.
+    return spans.length > 0 ? spans : [sentence];
+  }
+
+  return buildComparison(sentenceLists.map((sentences) => sentences.flatMap(findDifferences)));
+}
+
+/** As `compareTexts`, for texts of one name a line. A name differs as a whole. */
+export function compareLines(texts: (string | null)[]): TextComparison {
+  const lineLists = texts.map((text) => splitSentences(text ?? ''));
+  const sharedKeys = findSharedKeys(lineLists.map((lines) => lines.map(({ key }) => key)));
+  return buildComparison(lineLists.map((lines) => lines.filter(({ key }) => !sharedKeys.has(key))));
+}
+
+function buildComparison(spanLists: Span[][]): TextComparison {
   return {
-    isSame: runLists.every((runs) => isEqual(runs, runLists[0])),
-    differences: tokenLists.map((tokens) => (tokens ? findUnsharedSpans(tokens, isSharedRun) : [])),
+    isSame: spanLists.every((spans) => spans.length === 0),
+    differences: spanLists.map((spans) => spans.map(({ start, end }) => ({ start, end }))),
   };
 }
 
-/** As `compareTexts`, for texts of one name a line. A name differs as a whole, in any order. */
-export function compareLines(texts: (string | null)[]): TextComparison {
-  const lineLists = texts.map((text) =>
-    Array.from(text?.matchAll(/.+/g) ?? [], (match) => ({
-      ...getMatchSpan(match),
-      key: joinKeys(splitTokens(match[0])),
-    })),
-  );
-  const presentLists = lineLists.filter((lines) => lines.length > 0);
-  const isShared = ({ key }: Token): boolean =>
-    presentLists.every((lines) => lines.some((line) => line.key === key));
-  const differences = lineLists.map((lines) => lines.filter((line) => !isShared(line)));
-  return { isSame: differences.flat().length === 0, differences };
-}
-
-function splitTokens(text: string): Token[] {
-  const getKey = memoize((word: string) => foldRegionalSpelling(word.toLowerCase()));
-  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
-    ...getMatchSpan(match),
-    key: getKey(match[0]),
-  }));
-}
-
-function joinKeys(tokens: Token[]): string {
-  return tokens.map((token) => token.key).join(' ');
+function findSharedKeys(keyLists: string[][]): Set<string> {
+  return new Set(intersection(...keyLists.filter((keys) => keys.length > 0)));
 }
 
 /** Run `i` ends at token `i`. The runs at both ends are shorter, so every token lies in three. */
-function listRuns(tokens: Token[]): string[] {
+function listRuns({ tokens }: Sentence): string[] {
   return Array.from({ length: tokens.length + RUN_LENGTH - 1 }, (_, index) =>
     joinKeys(tokens.slice(Math.max(0, index + 1 - RUN_LENGTH), index + 1)),
   );
 }
 
 /** Joins neighbouring tokens that lie in no shared run. */
-function findUnsharedSpans(tokens: Token[], isSharedRun: (run: string) => boolean): Span[] {
-  const sharedFlags = listRuns(tokens).map(isSharedRun);
+function findUnsharedSpans(sentence: Sentence, sharedRuns: Set<string>): Span[] {
+  const sharedFlags = listRuns(sentence).map((run) => sharedRuns.has(run));
   const spans: Span[] = [];
-  tokens.forEach(({ start, end }, index) => {
+  sentence.tokens.forEach(({ start, end }, index) => {
     if (sharedFlags.slice(index, index + RUN_LENGTH).includes(true)) return;
     const previousSpan = spans.at(-1);
-    if (previousSpan && previousSpan.end === tokens[index - 1]?.end) previousSpan.end = end;
+    if (previousSpan && previousSpan.end === sentence.tokens[index - 1]?.end)
+      previousSpan.end = end;
     else spans.push({ start, end });
   });
   return spans;

@@ -1,0 +1,76 @@
+import { compareLines, compareTexts } from '@/models/compare/text-differences';
+
+function listDifferences(texts: (string | null)[], compare = compareTexts) {
+  return compare(texts).differences.map((spans, index) =>
+    spans.map(({ start, end }) => texts[index]!.slice(start, end)),
+  );
+}
+
+test.each([
+  ['case', 'ZEROLYN is indicated in adults', 'Zerolyn is indicated in adults'],
+  ['spacing', 'Give 10mg\nonce  daily', 'Give 10 mg once daily'],
+  [
+    'regional spelling',
+    'paediatric tumour with oedema after immunisation',
+    'pediatric tumor with edema after immunization',
+  ],
+  ['doubled consonants', 'as labelled in the programme', 'as labeled in the program'],
+  ['thousands separators', 'up to 1 200 mg a day', 'up to 1,200 mg a day'],
+])('a difference of %s is not highlighted', (_description, first, second) => {
+  expect(compareTexts([first, second])).toEqual({ isSame: true, differences: [[], []] });
+});
+
+test.each([
+  [
+    'dose',
+    'The dose is 200 mg every 3 weeks',
+    'The dose is 400 mg every 3 weeks',
+    [['200'], ['400']],
+  ],
+  [
+    'decimal point',
+    'The dose is 2.5 mg once daily',
+    'The dose is 25 mg once daily',
+    [['2.5'], ['25']],
+  ],
+  [
+    'sign',
+    'for patients aged ≥ 12 years only',
+    'for patients aged < 12 years only',
+    [['≥'], ['<']],
+  ],
+  [
+    'negation',
+    'It is not indicated in children',
+    'It is indicated in children',
+    [['not'], ['It is indicated in children']],
+  ],
+])('a different %s is highlighted', (_description, first, second, expectedDifferences) => {
+  expect(listDifferences([first, second])).toEqual(expectedDifferences);
+});
+
+test('doses swapped between two populations are highlighted', () => {
+  const describeDoses = (adultDose: number, childDose: number) =>
+    `In adults the recommended starting dose is ${adultDose} mg once daily. In children the recommended starting dose is ${childDose} mg once daily.`;
+  const [firstDifferences] = listDifferences([describeDoses(20, 10), describeDoses(10, 20)]);
+  expect(firstDifferences!.join(' ')).toMatch(/20.*10/);
+});
+
+test('a paragraph that only moved is not highlighted', () => {
+  const [first, second] = [
+    'Zerolyn treats asthma in adults.',
+    'Zerolyn prevents migraine in children.',
+  ];
+  expect(listDifferences([`${first}\n${second}`, `${second}\n${first}`])).toEqual([[], []]);
+});
+
+test('a column without text makes no difference in the others', () => {
+  expect(listDifferences(['Treatment of asthma', null])).toEqual([[], []]);
+});
+
+test('names are compared whole and in any order', () => {
+  expect(listDifferences(['KRAS G12C\nEGFR', 'EGFR\nKRAS G12D'], compareLines)).toEqual([
+    ['KRAS G12C'],
+    ['KRAS G12D'],
+  ]);
+});
