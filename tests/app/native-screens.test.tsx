@@ -1,0 +1,66 @@
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { buildSampleRelease } from '@dev/build-sample-release';
+import type { PublishedRelease } from '@release/release-directory';
+
+import { renderApp } from './render-app';
+
+let release: PublishedRelease;
+
+beforeAll(async () => {
+  release = await buildSampleRelease(new Date());
+});
+
+/** React Native throws on text outside a Text element, which a browser draws without complaint. */
+function listBareStrings(node = screen.toJSON(), isInsideText = false): string[] {
+  if (Array.isArray(node)) return node.flatMap((child) => listBareStrings(child, isInsideText));
+  if (typeof node === 'string') return isInsideText ? [] : [node];
+  return listBareStrings(node.children ?? [], node.type === 'Text');
+}
+
+test.each([
+  ['/', '8 authorised this week'],
+  ['/this-week', 'In the US'],
+  ['/us', 'Lumavex'],
+  ['/eu', 'Quorvex'],
+  ['/upcoming', 'Decision pending'],
+  ['/medicine/eu-009101', 'excluding patients with EGFR mutations'],
+  ['/compare/eu-009301', 'Not authorised in this region'],
+  ['/compare', /^Search for the medicines/],
+  ['/targets', /^Type at least 2 characters/],
+  ['/critical', 'Dorvaparin'],
+  ['/cell-gene', 'Dermavoq'],
+  ['/devices', 'This could not be loaded'],
+  ['/trials', 'This could not be loaded'],
+  ['/watchlist', 'Nothing saved yet — tap the star on any record.'],
+  ['/settings', /1 mismatch$/],
+])('%s renders with native components', async (initialUrl, expectedText) => {
+  await renderApp({ initialUrl, release });
+  await screen.findByText(expectedText);
+  expect(listBareStrings()).toEqual([]);
+});
+
+test.each(['/us', '/eu'])('pulling %s down runs a refresh', async (initialUrl) => {
+  const { releaseSource } = await renderApp({ initialUrl, release });
+  await screen.findAllByText(/^(Lumavex|Quorvex)$/);
+  const fetchManifest = jest.spyOn(releaseSource, 'fetchManifest');
+  fireEvent(screen.getByRole('heading'), 'refresh');
+
+  await waitFor(() => expect(fetchManifest).toHaveBeenCalled());
+});
+
+test('a build without a release address says so', async () => {
+  await renderApp();
+  expect(await screen.findAllByText(/^This build has no release address/)).not.toHaveLength(0);
+});
+
+test('a render error shows a way back to Home', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const renderBrokenScreen = () => {
+    throw new Error('Render failed');
+  };
+  await renderApp({ release, overrides: { upcoming: renderBrokenScreen } });
+  fireEvent.press(await screen.findByText('Upcoming dates'));
+  fireEvent.press(await screen.findByText('Go to Home'));
+  expect(screen).toHavePathname('/');
+});

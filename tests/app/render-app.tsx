@@ -1,0 +1,53 @@
+import { renderRouter } from 'expo-router/testing-library';
+import uniqueId from 'lodash/uniqueId';
+
+import { AppProviders } from '@/providers/app-providers';
+import { createAppServices } from '@/services/app-services';
+import { createHttpClient } from '@/services/http-client';
+import { createProviderClients } from '@/services/provider-clients';
+import { parseReleaseUrl } from '@/services/release-source';
+import { updateSettings } from '@/storage/user/settings-repository';
+import { getStandInEndpoints } from '@dev/stand-in/stand-in-endpoints';
+import { computeSha256, type PublishedRelease } from '@release/release-directory';
+
+import { openSqlJsFile } from '../support/sql-js-file';
+
+interface RenderOptions {
+  initialUrl?: string;
+  /** Without one, the app is a build that has no release address. */
+  release?: PublishedRelease;
+  overrides?: Record<string, () => null>;
+}
+
+/** Renders the real routes as on iOS, with every provider unreachable. */
+export async function renderApp({ initialUrl = '/', release, overrides = {} }: RenderOptions = {}) {
+  const httpClient = createHttpClient(() => Promise.reject(new Error('Network request failed')));
+  const endpoints = {
+    ...getStandInEndpoints('https://provider.example'),
+    getReleaseUrl: () => parseReleaseUrl(undefined),
+  };
+  const services = createAppServices({
+    ...createProviderClients(httpClient, endpoints),
+    ...(release && {
+      releaseSource: {
+        fetchManifest: async () => release.manifest,
+        downloadFile: async () => release.bytes,
+      },
+    }),
+    openSqliteFile: openSqlJsFile,
+    computeSha256: async (bytes) => computeSha256(bytes),
+    createId: uniqueId,
+  });
+  await services.userStore.runTransaction((database) =>
+    updateSettings(database, { disclaimerAccepted: true }),
+  );
+  await services.refreshService.refreshNow();
+  renderRouter(
+    { appDir: './src/app', overrides },
+    {
+      initialUrl,
+      wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    },
+  );
+  return services;
+}
