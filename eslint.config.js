@@ -21,7 +21,7 @@ const ITERATOR_HELPER_SELECTOR =
   '[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]';
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '.cache/', '**/migrations/', 'test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '**/migrations/', 'test-results/']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },

@@ -1,0 +1,70 @@
+import { expect, test } from './support/fixtures';
+
+test('check 3: both presentations show indications and dosing with a retrieval date', async ({
+  app,
+}) => {
+  await app.openMedicine('Zerolyn');
+  for (const form of ['120 mg film-coated tablets', '40 mg granules in sachet']) {
+    await expect(app.getGroup('EU indications')).toContainText(
+      new RegExp(`${form}Section 4.1 · retrieved \\d+ \\w+ \\d{4}Zerolyn`),
+    );
+    await app.pressButton(`EU dosing · ${form}`);
+    await expect(app.getGroup('Dosing')).toContainText(
+      new RegExp(`${form}Section 4.2 · retrieved \\d+ \\w+ \\d{4}[^·]*recommended dose`),
+    );
+  }
+});
+
+test('check 4: an excluded biomarker gets no badge', async ({ app }) => {
+  await app.openMedicine('Zerolyn');
+  await expect(app.getText(/^excluding patients with EGFR mutations$/)).toHaveCSS(
+    'text-decoration-line',
+    'underline',
+  );
+  await expect(app.getGroup('At a glance').first().getByRole('button')).toHaveText([
+    'Non-small cell lung cancer',
+    'KRAS G12C',
+    'Adults',
+    'First line',
+    'Treatment',
+  ]);
+});
+
+test('check 5: a multi-indication passage shows the notice and no badges', async ({ app }) => {
+  await app.openMedicine('Zerolyn');
+  const passage = app.getText('colorectal cancer and prevention of its recurrence').locator('..');
+  await expect(passage).toContainText(
+    'This passage may cover more than one indication — read the text',
+  );
+  await expect(passage.getByRole('button')).toHaveCount(0);
+});
+
+test('check 6: differing age limits show the notice with both wordings', async ({ app }) => {
+  await app.openMedicine('Pediavon');
+  await expect(app.getText('EMA’s table and the label give different age limits')).toBeVisible();
+  await expect(app.getText(/^Table of/)).toHaveText(
+    /12 years.*Label retrieved.*(adults|18 years)/s,
+  );
+});
+
+test('tapping a badge highlights its words', async ({ app }) => {
+  await app.openMedicine('Zerolyn');
+  await app.pressButton('First line');
+  await expect(app.getText(/^first-line$/)).toHaveCSS('background-color', 'rgb(24, 95, 102)');
+});
+
+test('a US dosing table is drawn cell by cell', async ({ app, page }) => {
+  await app.openMedicine('Zerolyn');
+  await app.pressButton('US dosing');
+  await expect(page.getByRole('row', { name: 'First reduction' }).getByRole('cell')).toHaveText([
+    'First reduction',
+    '360 mg once daily',
+    '3',
+  ]);
+});
+
+test('an EU dosing table is replaced by a link to the label', async ({ app, page }) => {
+  await app.openMedicine('Zerolyn');
+  await app.pressButton('EU dosing · 120 mg');
+  await expect(page.getByRole('link', { name: 'Read this table in the label' })).toBeVisible();
+});

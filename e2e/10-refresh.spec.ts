@@ -1,0 +1,39 @@
+import moment from 'moment';
+
+import { reviseRelease } from '../tests/support/release-variants';
+import { expect, test } from './support/fixtures';
+
+test('check 8: an altered hash fails the refresh and keeps the old data', async ({
+  app,
+  request,
+}) => {
+  await request.post('/control/fault/altered-hash');
+  await app.refreshData();
+  await expect(app.getDataStatus()).toContainText(/· failed.*does not match its published SHA-256/);
+  await app.pressButton('EU medicines');
+  await expect(app.getButton('Quorvex')).toBeVisible();
+});
+
+test('opening the app a day later installs the new release', async ({
+  app,
+  context,
+  standIn,
+  sampleRelease,
+}) => {
+  standIn.state.release = await reviseRelease(sampleRelease, { version: 'next' });
+  await context.clock.setSystemTime(moment().add(25, 'hours').toDate());
+  const restartedApp = await app.restartApp();
+  await expect(restartedApp.getDataStatus()).toContainText('Release next · verified');
+});
+
+test('offline, the lists stay readable under a banner with the data’s age', async ({
+  app,
+  context,
+}) => {
+  await context.clock.setSystemTime(moment().add(5, 'days').toDate());
+  await context.setOffline(true);
+  await app.pressButton('EU medicines');
+  await expect(app.getText(/^Offline — data of \d+ \w+ \d{4}, [4-6] days old/)).toBeVisible();
+  await app.pressButton('Quorvex');
+  await expect(app.getGroup('EU indications')).toContainText('Quorvex is indicated');
+});

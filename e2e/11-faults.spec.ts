@@ -1,0 +1,162 @@
+import moment from 'moment';
+
+import { reviseRelease } from '../tests/support/release-variants';
+import { AppPage } from './support/app-page';
+import { corruptReleaseFile } from './support/database-files';
+import { expect, test } from './support/fixtures';
+
+const INTERRUPTION_COUNT = 20;
+// Large enough that download and swap each last for several interruption points.
+const PADDING_BYTE_COUNT = 12_000_000;
+
+async function expectWatchlistIntact(app: AppPage) {
+  await app.pressButton('Watchlist');
+  await expect(app.getButton('Quorvex')).toContainText('Pricing review');
+  await expect(app.getButton('Aurevalve')).toBeVisible();
+  await app.pressButton('Back');
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.pressButton('EU medicines', 'Quorvex', 'Add a note');
+  await app.saveNote('Pricing review');
+  await app.pressButton('Back', 'Back', 'Devices', 'Aurevalve', 'Add to watchlist');
+  await app.getButton('Remove from watchlist').waitFor();
+  await app.pressButton('Back', 'Back');
+});
+
+test('the app survives the page ending at 20 moments of a refresh', async ({
+  app,
+  standIn,
+  sampleRelease,
+}) => {
+  test.slow();
+  standIn.state.release = await reviseRelease(
+    sampleRelease,
+    { version: 'calibration' },
+    PADDING_BYTE_COUNT,
+  );
+  await app.pressButton('Settings', 'Refresh now');
+  const startTime = Date.now();
+  await app.getText('Release calibration').waitFor();
+  const refreshMilliseconds = Date.now() - startTime;
+  await app.pressButton('Back');
+
+  let currentApp = app;
+  for (let index = 0; index < INTERRUPTION_COUNT; index++) {
+    standIn.state.release = await reviseRelease(
+      sampleRelease,
+      { version: `revision-${index}` },
+      PADDING_BYTE_COUNT,
+    );
+    await currentApp.pressButton('Settings', 'Refresh now');
+    await currentApp.page.waitForTimeout((refreshMilliseconds * index) / INTERRUPTION_COUNT);
+    currentApp = await currentApp.restartApp();
+    await expect(currentApp.getDataStatus()).toContainText(/verifiedLast refreshed/);
+    await expect(currentApp.getButton('8 authorised this week')).toBeVisible();
+    await expectWatchlistIntact(currentApp);
+  }
+});
+
+test('an interrupted refresh is reported and completed at the next start', async ({
+  app,
+  page,
+  standIn,
+  sampleRelease,
+}) => {
+  Object.assign(standIn.state, {
+    fault: 'slow',
+    release: await reviseRelease(sampleRelease, { version: 'next' }),
+  });
+  await Promise.all([
+    page.waitForRequest(/manifest\.json/),
+    app.pressButton('Settings', 'Refresh now'),
+  ]);
+  await page.close();
+  standIn.state.fault = 'none';
+  const restartedApp = await app.restartApp();
+  await expect(restartedApp.getAlert()).toContainText('The last refresh was interrupted');
+  await expect(restartedApp.getDataStatus()).toContainText('Release next · verified');
+  await expectWatchlistIntact(restartedApp);
+});
+
+test('full storage fails the refresh and keeps the old release', async ({
+  app,
+  page,
+  context,
+  standIn,
+  sampleRelease,
+}) => {
+  const { usage = 0 } = await page.evaluate(() => navigator.storage.estimate());
+  const session = await context.newCDPSession(await context.newPage());
+  await session.send('Storage.overrideQuotaForOrigin', {
+    origin: standIn.url,
+    quotaSize: usage + 2_000_000,
+  });
+  standIn.state.release = await reviseRelease(
+    sampleRelease,
+    { version: 'next' },
+    PADDING_BYTE_COUNT,
+  );
+  await app.refreshData();
+
+  const restartedApp = await app.restartApp();
+  await expect(restartedApp.getDataStatus()).toContainText(
+    /Release sample-.*too little free storage/,
+  );
+  await expect(restartedApp.getButton('8 authorised this week')).toBeVisible();
+  await expectWatchlistIntact(restartedApp);
+});
+
+for (const [part, startOffset] of [
+  ['header', 0],
+  ['tables', 32_768],
+] as const) {
+  test(`a release.db with corrupt ${part} is reported and downloaded again`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await page.close();
+    await corruptReleaseFile(context, startOffset);
+    const restartedApp = await app.restartApp();
+    await expect(restartedApp.getAlert()).toContainText('was damaged');
+    await expect(restartedApp.getButton('8 authorised this week')).toBeVisible();
+    await expectWatchlistIntact(restartedApp);
+  });
+}
+
+test('an older release is refused', async ({ app, standIn, sampleRelease }) => {
+  standIn.state.release = await reviseRelease(sampleRelease, {
+    version: 'old',
+    publishedAt: '2020-01-01T00:00:00.000Z',
+  });
+  await app.refreshData();
+  const restartedApp = await app.restartApp();
+  await expect(restartedApp.getDataStatus()).toContainText(
+    /Release sample-.*older than the one on this phone/,
+  );
+  await expectWatchlistIntact(restartedApp);
+});
+
+test('a clock moved back is reported and does not block the refresh', async ({
+  app,
+  context,
+  standIn,
+  sampleRelease,
+}) => {
+  standIn.state.release = await reviseRelease(sampleRelease, { version: 'next' });
+  await context.clock.setSystemTime(moment().subtract(30, 'days').toDate());
+  const restartedApp = await app.restartApp();
+  await expect(restartedApp.getText('Check the clock')).toBeVisible();
+  await expect(restartedApp.getDataStatus()).toContainText('Release next · verified');
+  await expectWatchlistIntact(restartedApp);
+});
+
+test('a second tab says so, and works once the first is closed', async ({ page, context }) => {
+  const secondApp = new AppPage(await context.newPage());
+  await secondApp.page.goto('/');
+  await expect(secondApp.getText('Twindocket is open in another tab')).toBeVisible();
+  await page.close();
+  await secondApp.pressButton('Reload');
+  await expectWatchlistIntact(secondApp);
+});
