@@ -70,6 +70,12 @@ function selectLabel(
   ).at(-1);
 }
 
+/** An unbranded copy, or the label of one of a record's names, may cover only some of its products. */
+function coversEveryName(rows: UsLabelRow[], { name, otherNames }: UsRecord): boolean {
+  const brandKeys = new Set(rows.flatMap((row) => row.brandNames).map(getBrandKey));
+  return [name, ...otherNames].every((recordName) => brandKeys.has(getBrandKey(recordName)));
+}
+
 function convertLabelRow(row: UsLabelRow): PresentationText {
   return {
     form: row.form,
@@ -99,13 +105,13 @@ export function matchUsLabels(
         recordsByApplication.get(digits) ?? [],
       ),
     );
-    const presentations = uniq(compact(selectedRows)).map(convertLabelRow);
-    if (presentations.length === 0) continue;
+    const rows = uniq(compact(selectedRows));
+    if (rows.length === 0) continue;
     labels.set(record.key, {
       region: 'US',
       origin: 'label',
-      mayHaveOtherPresentations: selectedRows.includes(undefined),
-      presentations,
+      mayHaveOtherPresentations: selectedRows.includes(undefined) || !coversEveryName(rows, record),
+      presentations: rows.map(convertLabelRow),
     });
   }
   return labels;

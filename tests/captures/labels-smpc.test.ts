@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 
 import { findLabel } from '@/storage/release/label-repository';
 import { convertExtractedText } from '@dev/captures/labels/extracted-text';
-import { readEarlierSmpcs } from '@dev/captures/labels/smpc-text';
+import { convertProduct, readEarlierSmpcs, readProducts } from '@dev/captures/labels/smpc-text';
 import { writeLabels } from '@release/labels/write-labels';
 import { readDocumentsIndex } from '@release/sources/labels/eu/documents-index';
 import { readPresentation } from '@release/sources/labels/eu/presentation';
@@ -118,6 +118,11 @@ describe('the 1,262 products of the 2023 text', () => {
     // Page 1 is the cover, so a lone 1 is a footnote mark.
     expect(texts.filter((text) => /^(?!1$)\d+$|[\f\ue000-\uf8ff\ufffd]/m.test(text))).toEqual([]);
   });
+});
+
+test('the watermarked 2026 text of Stocrin is rejected', async () => {
+  const product = (await readProducts(CAPTURES_DIRECTORY)).find(({ name }) => name === 'Stocrin');
+  expect(() => convertProduct(product, [])).toThrow('runs on into section 4.2');
 });
 
 test('the documents index gives only the adopted labels of human medicines', () => {

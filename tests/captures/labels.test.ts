@@ -64,6 +64,8 @@ describe('EU labels', () => {
     ['Kalydeco', false],
     ['Intuniv', false],
     ['Emend', false],
+    ['Invanz', false],
+    ['Truxima', true],
   ])('%s shows the age notice: %s', (name, expected) => {
     expect(summariseLabel(findMedicine(name).label).ageMismatch !== null).toBe(expected);
   });
@@ -91,6 +93,16 @@ describe('EU labels', () => {
     );
     expect(joinDosingText(dosing)).toContain('Missed dose');
     expect(joinDosingText(dosing)).not.toMatch(cellPattern);
+  });
+
+  test.each([
+    ['Abseamed', /^Reticulocyte count|^150 IU/m],
+    ['Cervarix', /Immunization and schedule/],
+    ['Columvi', /For Grade 2: Tocilizumab/],
+  ])('the dosing text of %s holds no stray line of a table', (name, linePattern) => {
+    const [{ dosing }] = findMedicine(name).label.presentations;
+    expect(joinDosingText(dosing)).toContain('Method of administration');
+    expect(joinDosingText(dosing)).not.toMatch(linePattern);
   });
 
   test('no dose has a flattened power of ten', () => {

@@ -11,7 +11,7 @@ const COUNTED_UNIT = String.raw` ?(?:\/[mµμ]?[lL]\b|cells|plaque|PFU|CFU|CAR|v
 const FLATTENED_POWERS = [
   new RegExp(`((?<![A-Za-z])[x×X] ?10) ?${EXPONENT}(?!${MASS_OR_VOLUME})`, 'g'),
   new RegExp(String.raw`\b(10)${EXPONENT}(?=${COUNTED_UNIT})`, 'g'),
-  /([\d/ ][cm]?m)([23])\b/g,
+  /([\d/ (][cm]?m)([23])(?!\d)/g,
   /\b([WH]|[WwHh]eight)(0\.\d{3})/g,
 ];
 

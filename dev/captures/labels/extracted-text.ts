@@ -1,3 +1,5 @@
+import { anyOf } from '@/models/glance/patterns';
+import { appendWrappedLine } from '@release/sources/labels/eu/paragraphs';
 import { decodeSymbolFont } from '@release/sources/labels/eu/symbol-font';
 import type { TextLine } from '@release/sources/labels/eu/text-line';
 import {
@@ -12,19 +14,36 @@ import { inferLayout, type EarlierLayouts } from './table-evidence';
 // The text captures were extracted from PDFs by other tools. They have no positions, so what the
 // PDF reader measures is inferred here from spacing and wording.
 
-const RUNNING_FOOTER = /Classified as [\w /&]+ by the European Medicines Agency|VV-LAB-\d+[ \d.]*/g;
+// What EMA and the companies stamp on each page.
+const CLASSIFICATION = anyOf(
+  String.raw`Classified as [\w /&]+ by the European Medicines Agency`,
+  String.raw`© \w+ \(\d{4}\) (?:CONFIDENTIAL|INTERNAL USE)`,
+  String.raw`^(?:[\w ]{1,30} - )?(?:Internal|Restricted|Confidential)$| +Draft$`,
+);
+const DOCUMENT_NUMBER = anyOf(
+  String.raw`VV-LAB-\d+[ \d.]*|REG-\d+\/v\.\d+`,
+  String.raw`eDoc-\d+ - Version \d+\. ?\d+|Internal Doc Ref: v[\d.]+`,
+);
+const PAGE_STAMP = new RegExp(`${CLASSIFICATION}|${DOCUMENT_NUMBER}`, 'gm');
 const PAGE_BREAK = /^\s*\d{1,3}\n|\n(?: *\d{1,3}[ \n]*)?(?:\f|$)/g;
 const FULL_LINE_LENGTH = 75;
 
 // The 2026 text joins adjacent lines with a space, whatever they were.
-const SPLIT_COMPOUND = /(\w[-‑]) (?!(?:and|or|to|and\/or|nor|versus|vs) )(?=\w)/g;
+const SPACE_AFTER_HYPHEN = / (?<=\w[-‑] )(?=\w)/;
 const JOINED_BULLET = / ([•●▪]) */g;
 const JOINED_DASH_BULLET = /(: |[.;,] (?:or |and )?)([-–−] )(?=[a-zA-Z])/g;
-const JOINED_CAPTION = / (?=Table \d+[.:] [A-Z][^.]*$)/g;
+const JOINED_CAPTION = / (?=Table \d+[.:]? [A-Z][^.]*$)/g;
+const STANDARD_HEADING = anyOf(
+  'Posology|Method of administration|Missed doses?|Duration of treatment|Special populations',
+  'Elderly|Paediatric population|(?:Renal|Hepatic) impairment',
+);
+const JOINED_HEADING = new RegExp(`^(${STANDARD_HEADING}) (?!Patients$)(?=[A-Z])`, 'gm');
 
 function splitJoinedLines(text: string): string[] {
   return breakLinesAt(separateRunInHeadings(text), JOINED_CAPTION)
-    .replace(SPLIT_COMPOUND, '$1')
+    .split(SPACE_AFTER_HYPHEN)
+    .reduce(appendWrappedLine)
+    .replace(JOINED_HEADING, '$1\n')
     .replace(JOINED_BULLET, '\n$1 ')
     .replace(JOINED_DASH_BULLET, '$1\n$2')
     .split('\n')
@@ -44,7 +63,7 @@ export function convertExtractedText(
   earlierLayouts?: EarlierLayouts,
 ): TextLine[] {
   const rawLines = restoreExponents(decodeSymbolFont(section ?? ''))
-    .replace(RUNNING_FOOTER, '')
+    .replace(PAGE_STAMP, '')
     .replace(PAGE_BREAK, '\n\n')
     .split('\n');
   const lines: TextLine[] = [];

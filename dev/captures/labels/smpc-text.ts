@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { readForm, readPresentation } from '@release/sources/labels/eu/presentation';
 import type { EuLabelRow } from '@release/sources/labels/label-rows';
-import { breakLinesAt } from '@release/sources/labels/sentence-boundaries';
+import { breakLinesAt, endsInConnective } from '@release/sources/labels/sentence-boundaries';
 
 import { convertExtractedText } from './extracted-text';
 import { readGzippedJsonLines } from './json-lines';
@@ -88,7 +88,8 @@ export function convertProduct(
   const sections = {
     '1': sameSmpc?.['1'] ?? null,
     '4.1': separateHeadings(product['4.1'] ?? '', product.name),
-    '4.2': product['4.2'],
+    // The capture cut some sections in mid-sentence, at a number that it took for a heading's.
+    '4.2': endsInConnective(product['4.2'] ?? '') ? null : product['4.2'],
     '5.1': product[MECHANISM_KEY],
   };
   return {

@@ -1,4 +1,5 @@
 import { collapseWhitespace } from '@/models/text-folding';
+import { CELL_INSTRUCTION } from '@release/sources/labels/eu/line-groups';
 import { decodeSymbolFont } from '@release/sources/labels/eu/symbol-font';
 import { CAPTION_NUMBER, LIST_MARKER, type TextLine } from '@release/sources/labels/eu/text-line';
 
@@ -12,10 +13,10 @@ const CERTAIN_CELL_INDENT = ' '.repeat(32);
 /** In a table, an exponent can end up on a line of its own. */
 const LOST_EXPONENT = /[x×] ?10 \/[lL]/;
 const OPENING_LENGTH = 24;
+const MID_PHRASE_CAPITAL = /(?<=[a-z] )[A-Z]/g;
 
 const FINITE_VERB = /\b(?:is|are|was|were|has|have|should|must|may|can|will)\b/;
-const CELL_INSTRUCTION =
-  /^(?:Withhold|Resume|Restart|Reduce|Interrupt|Permanently|Discontinue|Continue|Stop|Hold|Consider|Administer|Initiate|Monitor|Grade|If|Upon|Once)\b/;
+const CELL_CONDITION = /^(?:Grade|If|Upon|Once)\b/;
 const MIN_BODY_LENGTH = 60;
 
 /** The layout of each line of a section that lay in a table, by the line's first characters. */
@@ -50,7 +51,24 @@ function readsAsBodyText(line: string): boolean {
     line.length >= MIN_BODY_LENGTH &&
     /^[A-Z]/.test(line) &&
     FINITE_VERB.test(line) &&
-    !CELL_INSTRUCTION.test(line)
+    !CELL_INSTRUCTION.test(line) &&
+    !CELL_CONDITION.test(line)
+  );
+}
+
+/** A shorter text than an opening is too common to identify a line. */
+function findEarlierLayout(
+  text: string,
+  earlierLayouts?: EarlierLayouts,
+): TextLine['layout'] | undefined {
+  return text.length >= OPENING_LENGTH ? earlierLayouts?.get(getOpening(text)) : undefined;
+}
+
+/** Header cells that were joined into one line: a capital in mid-phrase opens an earlier cell. */
+function joinsEarlierCells(line: string, earlierLayouts?: EarlierLayouts): boolean {
+  if (line.includes('.')) return false;
+  return Array.from(line.matchAll(MID_PHRASE_CAPITAL)).some(
+    ({ index }) => findEarlierLayout(line.slice(index), earlierLayouts) === 'columns',
   );
 }
 
@@ -60,7 +78,8 @@ export function inferLayout(
   earlierLayouts?: EarlierLayouts,
 ): TextLine['layout'] {
   if (hasColumns(line) || LOST_EXPONENT.test(line)) return 'columns';
-  const earlierLayout = line.length >= OPENING_LENGTH && earlierLayouts?.get(getOpening(line));
+  const earlierLayout = findEarlierLayout(line, earlierLayouts);
   if (earlierLayout) return earlierLayout;
+  if (joinsEarlierCells(line, earlierLayouts)) return 'columns';
   return followsBlankLine && readsAsBodyText(line) ? 'body' : 'unknown';
 }

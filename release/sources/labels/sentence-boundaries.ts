@@ -14,6 +14,8 @@ const OPENING_WORD = anyOf(
   'In|For|If|When|As|At|On|To|After|Before|Prior|During|Since|Because|Due|Based|Although',
   'Do|Use|Administer|Advise|Assess|Avoid|Consider|Evaluate|Individualize|Initiate|Instruct',
   'Monitor|Obtain|Perform|Premedicate|Reconstitute|Reduce|Select|Swallow|Take|Verify',
+  'Always|Visually|Aseptically|Confirm|Determine|Dilute|Discontinue|Ensure|Exclude|Follow',
+  'Inject|Inspect|Instill|Manage|Modify|Prepare|Refer|Remove|Shake|Vaccinate',
 );
 const WHOLE_OPENING_WORD = new RegExp(`^${OPENING_WORD}$`);
 /** As in the title "Testing Prior to Initiation". */

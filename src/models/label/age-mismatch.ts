@@ -29,7 +29,7 @@ function getLatestStartDays(age: PatientAge): number {
 function findYoungerAge(ages: TextAges, otherAges: TextAges): Wordings {
   const youngest = minBy(ages.indicatedAges, getLatestStartDays);
   const otherYoungest = minBy(listDistinctAges(otherAges), (age) => age.minimumDays ?? 0);
-  if (!youngest || !otherYoungest) return null;
+  if (!youngest || !otherYoungest || !otherAges.isComplete) return null;
   const isYounger =
     getLatestStartDays(youngest) + TOLERANCE_DAYS < (otherYoungest.minimumDays ?? 0);
   return isYounger ? [youngest.wording, otherYoungest.wording] : null;
@@ -39,18 +39,20 @@ function findYoungerAge(ages: TextAges, otherAges: TextAges): Wordings {
 function findOlderAge(ages: TextAges, otherAges: TextAges): Wordings {
   const oldest = maxBy(ages.indicatedAges, getEndDays);
   const otherOldest = maxBy(otherAges.mentionedAges, getEndDays);
-  if (!oldest || !otherOldest) return null;
+  if (!oldest || !otherOldest || !otherAges.isComplete) return null;
   const isOlder = getEndDays(oldest) > getEndDays(otherOldest) + TOLERANCE_DAYS;
   return isOlder ? [oldest.wording, otherOldest.wording] : null;
 }
 
-/** Compares the ages in EMA's table with those of all held presentations together. */
+/**
+ * Compares the ages in EMA's table with those of all held presentations together. The narrower
+ * text must be complete, since an indication without an age may cover the other text's patients.
+ */
 export function findAgeMismatch(
   tableAges: TextAges,
   labelAges: TextAges,
   mayHaveOtherPresentations: boolean,
 ): AgeMismatch | null {
-  if (tableAges.indicatedAges.length === 0 || labelAges.indicatedAges.length === 0) return null;
   const widerLabel =
     findYoungerAge(labelAges, tableAges) ??
     (mayHaveOtherPresentations ? null : findOlderAge(labelAges, tableAges));

@@ -23,6 +23,8 @@ export interface TextAges {
 
 /** As in "aged 65 years or ineligible for chemotherapy", which admits younger adults. */
 const ALTERNATIVE_CRITERION = /^,? or (?:who|with|ineligible|unsuitable|unfit)\b/;
+/** As in "indicated in adults for the following indications:", which limits all that follow. */
+const COMMON_STEM_END = /^ for the following indications:/;
 const UNCLOSED_BRACKET = /\([^)]*$/;
 
 function addWording(text: string, mention: AgeMention): PatientAge {
@@ -49,9 +51,10 @@ export function readAges(text: string, passages: Passage[]): TextAges {
     .map((mention) => addWording(text, mention));
   const selectAges = (passage: Passage): PatientAge[] => selectPassageAges(passage, mentionedAges);
   const indicatedAges = uniq(passages.flatMap(selectAges));
-  const isComplete =
-    indicatedAges.length > 0 &&
-    passages.filter(statesIndication).every((passage) => selectAges(passage).length > 0);
+  const commonAge = indicatedAges.find((age) => COMMON_STEM_END.test(text.slice(age.end)));
+  const hasAge = (passage: Passage): boolean =>
+    selectAges(passage).length > 0 || passage.start > (commonAge?.end ?? Infinity);
+  const isComplete = indicatedAges.length > 0 && passages.filter(statesIndication).every(hasAge);
   return { indicatedAges, mentionedAges, isComplete };
 }
 

@@ -117,6 +117,18 @@ describe('mismatch notice', () => {
     expect(findMismatch(labelPatients, tablePatients)).toBeNull();
   });
 
+  const AGELESS_INDICATION = 'Velmora is indicated for the treatment of gout.';
+
+  test('does not show when an indication in the table names no age', () => {
+    const tableText = `${AGELESS_INDICATION} ${indicate('adults')}`;
+    expect(summariseTexts([indicate('patients ≥2 years')], tableText).ageMismatch).toBeNull();
+  });
+
+  test("shows when the table's opening limits all its indications", () => {
+    const tableText = `Velmora is indicated in adults for the following indications: Asthma ${indicate('patients')} ${AGELESS_INDICATION}`;
+    expect(summariseTexts([indicate('patients ≥2 years')], tableText).ageMismatch).not.toBeNull();
+  });
+
   test('does not show when another presentation covers the ages in the table', () => {
     const labelTexts = [indicate('adults'), indicate('children aged 2 to 17 years')];
     expect(

@@ -94,6 +94,19 @@ describe('US', () => {
     expect(matchRows([{ brandNames: ['Veltranib'] }], [VELTRANA, SECOND_BRAND])).toBeUndefined();
   });
 
+  test.each([
+    ['its own label', {}, [], false],
+    ['only an unbranded label', { brandNames: ['Veltranib'] }, [], true],
+    ['no label under its other name', {}, ['Veltrana Cosmetic'], true],
+  ])(
+    'tells whether a brand with %s may have other presentations',
+    (_, row, otherNames, expected) => {
+      expect(matchRows([row], [buildUsRecord({ otherNames })]).mayHaveOtherPresentations).toBe(
+        expected,
+      );
+    },
+  );
+
   describe('a brand with two applications', () => {
     const applicationNumbers = ['NDA900001', 'NDA900005'];
     const records = [buildUsRecord({ applicationNumbers })];

@@ -113,7 +113,7 @@ describe('verbatim text', () => {
   });
 });
 
-describe('dosing tables', () => {
+describe('tables', () => {
   const ROWS = ['Weight\tDose', 'Under 30 kg\t20 mg', 'From 30 kg\t40 mg'];
 
   test('replaces a table and keeps its caption and the text around it', async () => {
@@ -148,9 +148,36 @@ describe('dosing tables', () => {
     ['the last paragraph of a tall cell', ['\tNo evening dose.']],
     ['a footnote', [`* ${BODY_LINE}`]],
     ['a full-width row between other rows', [BODY_LINE, '', ...ROWS]],
+    ['a full-width row that refers to another table', [`${BODY_LINE} See Table 5.`, '', ...ROWS]],
+    ["a flow chart's last boxes", ['Haemoglobin rises by 1 g/dL', '', 'Stop treatment']],
   ])('omits %s with the table', async (_, lines) => {
     const { dosing } = await readSmpc({ dosing: [...ROWS, '', ...lines] });
     expect(dosing).toEqual([{ kind: 'omittedTable', caption: null }]);
+  });
+
+  test("omits a flow chart's first box", async () => {
+    const { dosing } = await readSmpc({
+      dosing: ['Titrate thus:', '', '20 mg for 2 weeks', '', ...ROWS],
+    });
+    expect(dosing).toEqual([
+      { kind: 'text', text: 'Titrate thus:' },
+      { kind: 'omittedTable', caption: null },
+    ]);
+  });
+
+  test('links once to a table that repeats its caption', async () => {
+    const table = ['Table 1: Dose by weight', ...ROWS];
+    const { dosing } = await readSmpc({ dosing: [...table, '', 'Severe gout', '', ...table] });
+    expect(dosing).toEqual([{ kind: 'omittedTable', caption: 'Table 1: Dose by weight' }]);
+  });
+
+  test('puts a note in place of a table among the indications', async () => {
+    const { indicationText } = await readSmpc({
+      indications: ['For adults.', '', 'Table 1: Weight limits', '', ...ROWS, '', 'For children.'],
+    });
+    expect(indicationText).toBe(
+      'For adults.\nTable 1: Weight limits\n[Table: open the label]\nFor children.',
+    );
   });
 
   test('omits a fraction, which one line would turn into a product', async () => {

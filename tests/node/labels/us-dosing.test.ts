@@ -28,6 +28,31 @@ describe('Highlights', () => {
       readText(`${instruction} Take 40 mg once daily with food. ( 2.1 ) ${SUBSECTION}`),
     ).toContain(instruction);
   });
+
+  test.each([
+    ['a prohibition', 'Do not crush the tablets.'],
+    ['a dose', 'The dosage with food is 80 mg.'],
+  ])('keeps Highlights with %s that the subsections lack', (_, statement) => {
+    expect(
+      readText(`Take 40 mg once daily with food. ( 2.1 ) ${statement} ( 2.1 ) ${SUBSECTION}`).split(
+        '\n',
+      ),
+    ).toContain(`${statement} (2.1)`);
+  });
+});
+
+describe('line breaks', () => {
+  test('puts an unnumbered heading on its own line', () => {
+    expect(readText('Take it with food. Patients with Gout The dosage is 20 mg.')).toBe(
+      'Take it with food.\nPatients with Gout\nThe dosage is 20 mg.',
+    );
+  });
+
+  test('does not break a heading before "Prior to"', () => {
+    expect(readText('2.1 Testing Prior to Treatment Confirm the diagnosis.')).toBe(
+      '2.1 Testing Prior to Treatment\nConfirm the diagnosis.',
+    );
+  });
 });
 
 describe('exponents', () => {
@@ -70,6 +95,14 @@ describe('tables in the text', () => {
       { kind: 'omittedTable', caption: null },
       { kind: 'text', text: '2.2 Food\nTake with food.' },
     ]);
+  });
+
+  test('links to a table that the text refers to and the markup lacks', () => {
+    expect(readDosing('Table 1 gives the dosage.').at(-1).kind).toBe('omittedTable');
+  });
+
+  test("does not link to another section's table", () => {
+    expect(readDosing('Test first [see Microbiology (12.4), Table 9].')).toHaveLength(1);
   });
 
   test('shows no text when a table cannot be found in it', () => {

@@ -85,6 +85,19 @@ describe('layout', () => {
     expect(readText('VELTRANA is indicated:', items)).toBe(`VELTRANA is indicated:\n${expected}`);
   });
 
+  test('rejoins a Limitations of Use heading that markup split', () => {
+    expect(readText(FULL, 'Limitation s of U se', LIMITATION)).toBe(
+      `${FULL}\nLimitations of Use\n${LIMITATION}`,
+    );
+  });
+
+  test.each([
+    '1.INDICATIONS & USAGE SECTION',
+    'These highlights do not include everything. Initial U.S. Approval: 2025 1 INDICATIONS AND USAGE',
+  ])('removes the title "%s"', (title) => {
+    expect(parseResult({ indications_and_usage: [`${title} ${FULL}`] }).indicationText).toBe(FULL);
+  });
+
   test('does not break a heading inside the brand', () => {
     expect(readText('1.1 Chronic Gout VELTRANA XR is indicated in adults.')).toBe(
       '1.1 Chronic Gout\nVELTRANA XR is indicated in adults.',

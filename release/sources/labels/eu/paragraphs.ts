@@ -8,7 +8,10 @@ const LOWER_CASE_WORD = /^[a-z]+\b/;
 const CAPITALISED_WORD = /^[A-Z][a-z]/;
 const ATTACHED_JOINER = /\S[-‑‐–/]$/;
 /** As in "low- and high-risk", where the space after the hyphen belongs to the text. */
-const AFTER_SUSPENDED_HYPHEN = /^(?:and|or|to|and\/or) /;
+const AFTER_SUSPENDED_HYPHEN = /^(?:and|or|to|and\/or|nor|versus|vs) /;
+/** In "CD34- cells" the hyphen is a minus sign. */
+const NEGATIVE_MARKER = /[A-Z]\d+[-‑] (?:cells?|component|fraction|tumours?|disease|breast)\b/;
+const JOINT_CONTEXT_LENGTH = 12;
 /** A wrapped range such as "10\n- 20 mg" starts with what looks like a bullet. */
 const RANGE_END = /^[-–] \d/;
 
@@ -26,8 +29,12 @@ function continuesParagraph(previousLine: TextLine, line: TextLine): boolean {
 }
 
 /** SmPCs are not hyphenated automatically, so a hyphen at a line's end belongs to the word. */
-function appendWrappedLine(paragraph: string, text: string): string {
-  const isOneWord = ATTACHED_JOINER.test(paragraph.slice(-2)) && !AFTER_SUSPENDED_HYPHEN.test(text);
+export function appendWrappedLine(paragraph: string, text: string): string {
+  const lineEnd = paragraph.slice(-JOINT_CONTEXT_LENGTH);
+  const isOneWord =
+    ATTACHED_JOINER.test(lineEnd) &&
+    !AFTER_SUSPENDED_HYPHEN.test(text) &&
+    !NEGATIVE_MARKER.test(`${lineEnd} ${text.slice(0, JOINT_CONTEXT_LENGTH)}`);
   return isOneWord ? paragraph + text : `${paragraph} ${text}`;
 }
 

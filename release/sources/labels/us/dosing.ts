@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import type { DosingBlock } from '@/models/label/label';
 
 import { isDosingHighlights } from './highlights';
+import { maskCrossReferences } from './repetition';
 import { cleanText, restoreLineBreaks } from './section-text';
 import { splitSubsections } from './subsections';
 import { readTableMarkup, type MarkupTable } from './table-markup';
@@ -14,6 +15,8 @@ const OMITTED_TABLE: DosingBlock = { kind: 'omittedTable', caption: null };
 /** A caption with no table in the rest of its subsection: the rows are run-on text or a picture. */
 const UNMARKED_TABLE =
   /(?<!\b(?:in|to|and|or|per|from|[Ss]ee) )Table \d+[.:] [A-Z][^\ufffc]*?(?=\n2\.\d|$)/g;
+
+const TABLE_REFERENCE = /\bTable \d+/g;
 
 /** The offset that lies `characterCount` characters after `start`, not counting spaces. */
 function skipCharacters(text: string, start: number, characterCount: number): number {
@@ -63,6 +66,15 @@ function formatText(text: string, tables: MarkupTable[], brandNames: string[]): 
   return restoreLineBreaks(isHighlights ? subsections : [preamble, ...subsections]);
 }
 
+/** A picture of a table leaves no markup and no caption, only the sentence that refers to it. */
+function linkMissingTables(blocks: DosingBlock[]): DosingBlock[] {
+  const references = blocks.flatMap((block) =>
+    block.kind === 'text' ? (maskCrossReferences(block.text).match(TABLE_REFERENCE) ?? []) : [],
+  );
+  const tableCount = blocks.filter((block) => block.kind !== 'text').length;
+  return new Set(references).size > tableCount ? [...blocks, OMITTED_TABLE] : blocks;
+}
+
 /** Section 2, with the run-on copy of each table replaced by the cells of its markup. */
 export function readUsDosing(
   text: string,
@@ -75,7 +87,7 @@ export function readUsDosing(
   const areAllFound = tables.every((table) => characters.includes(removeSpaces(table.runOnText)));
   if (!areAllFound) return [OMITTED_TABLE];
 
-  return formatText(insertPlaceholders(text, tables), tables, brandNames)
+  const blocks = formatText(insertPlaceholders(text, tables), tables, brandNames)
     .replace(UNMARKED_TABLE, '\ufffc\ufffc')
     .split(PLACEHOLDER)
     .flatMap((part, index): DosingBlock[] => {
@@ -83,4 +95,5 @@ export function readUsDosing(
       if (isTableIndex) return tables[Number.parseInt(part, 10)]?.blocks ?? [OMITTED_TABLE];
       return part.trim() ? [{ kind: 'text', text: part.trim() }] : [];
     });
+  return linkMissingTables(blocks);
 }

@@ -5,6 +5,8 @@ import { getMatchSpan } from '@/models/glance/spans';
 
 import { endsInConnective } from '../sentence-boundaries';
 import {
+  listDoseAmounts,
+  listNumbers,
   listStems,
   maskCrossReferences,
   measureRepetition,
@@ -25,10 +27,12 @@ const INDICATION_CUE = 'indicated|for use|for (?:the )?treatment';
 const INDICATION_STATEMENT = new RegExp(
   String.raw`^(?:(?!\. ).){0,400}?\b(?<!not )(?:${INDICATION_CUE})\b`,
 );
+const PROHIBITION = /\b(?:not|never|avoid|contraindicated)\b/i;
 
 // Pointers prove that a text is a summary. Without them, only near-total repetition does.
 const MIN_SUMMARY_REPETITION = { withPointers: 0.5, withoutPointers: 0.95 };
 const MIN_SENTENCE_REPETITION = 0.75;
+const MIN_PROHIBITION_REPETITION = 0.85;
 
 function findPointers(text: string): Span[] {
   return Array.from(maskCrossReferences(text).matchAll(SECTION_POINTER), getMatchSpan);
@@ -108,6 +112,23 @@ export function removeIndicationHighlights(
 }
 
 /**
+ * Dosing Highlights also summarise other sections, such as the contraindications, and they alone
+ * state the dose where the full section's table is a picture.
+ */
+function addsDoseOrProhibition(highlights: string, keptText: string): boolean {
+  const keptNumbers = new Set(listNumbers(keptText));
+  if (listDoseAmounts(highlights).some((amount) => !keptNumbers.has(amount))) return true;
+  const keptStems = new Set(listStems(keptText));
+  return highlights
+    .split(SECTION_POINTER)
+    .flatMap(splitSentences)
+    .filter((sentence) => PROHIBITION.test(sentence))
+    .some(
+      (sentence) => measureRepetition(listStems(sentence), keptStems) < MIN_PROHIBITION_REPETITION,
+    );
+}
+
+/**
  * Dosing Highlights have no fixed opening, so they go only when they are the whole preamble: the
  * sentences before the first pointer must say nothing that the subsections do not.
  */
@@ -115,5 +136,9 @@ export function isDosingHighlights(preamble: string, subsectionText: string): bo
   const [firstPointer] = findPointers(preamble);
   if (!firstPointer) return false;
   const leadingText = splitSentences(preamble.slice(0, firstPointer.start)).slice(0, -1).join(' ');
-  return isRepeated(leadingText, subsectionText) && canRemove(preamble, subsectionText);
+  return (
+    isRepeated(leadingText, subsectionText) &&
+    canRemove(preamble, subsectionText) &&
+    !addsDoseOrProhibition(preamble, subsectionText)
+  );
 }

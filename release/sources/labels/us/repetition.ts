@@ -1,6 +1,8 @@
 const CROSS_REFERENCE = /\[see [^\]]*\]|\(see [^)]*\)/gi;
 const SENTENCE_BOUNDARY = /(?<=[.:]) (?=[A-Z])| • /;
 const CONTENT_WORD = /[a-z]{4,}|\bnot?\b|\d+(?:\.\d+)?/g;
+const NUMBER = /\d+(?:,\d{3})*(?:\.\d+)?/g;
+const DOSE_AMOUNT = new RegExp(`${NUMBER.source}(?= ?(?:mg|mcg|g|mL|[Uu]nits)\\b)`, 'g');
 // Long enough to tell words apart, and short enough to equate "approved" and "approval".
 const STEM_LENGTH = 5;
 
@@ -19,6 +21,18 @@ export function splitSentences(text: string): string[] {
 export function listStems(text: string): string[] {
   const words = maskCrossReferences(text).replace(SECTION_POINTER, ' ').toLowerCase();
   return (words.match(CONTENT_WORD) ?? []).map((word) => word.slice(0, STEM_LENGTH));
+}
+
+function parseNumber(text: string): number {
+  return Number(text.replaceAll(',', ''));
+}
+
+export function listDoseAmounts(text: string): number[] {
+  return Array.from(text.matchAll(DOSE_AMOUNT), ([amount]) => parseNumber(amount));
+}
+
+export function listNumbers(text: string): number[] {
+  return Array.from(text.matchAll(NUMBER), ([number]) => parseNumber(number));
 }
 
 /** The share of `stems` that are in `otherStems`; 1 when there are none. */

@@ -3,7 +3,7 @@ import { collapseWhitespace } from '@/models/text-folding';
 import { breakLinesAt, separateRunInHeadings } from '../sentence-boundaries';
 import { raiseExponents } from '../superscripts';
 import { removeIndicationHighlights } from './highlights';
-import { splitSubsections } from './subsections';
+import { MINOR_WORD, splitSubsections } from './subsections';
 
 const TITLES = [
   'INDICATIONSANDUSAGE',
@@ -12,11 +12,21 @@ const TITLES = [
   'DOSAGE&ADMINISTRATION',
   'MECHANISMOFACTION',
 ];
-// Markup inside a title leaves a space in mid-word.
-const SPACED_TITLES = TITLES.map((title) => [...title].join(' ?')).join('|');
+
+/** Markup inside a heading leaves a space in mid-word. */
+function allowSpaces(letters: string): string {
+  return [...letters].join(' ?');
+}
+
+const SPACED_TITLES = TITLES.map(allowSpaces).join('|');
+const HIGHLIGHTS_NOTICE = String.raw`These highlights do not include .*?Approval: \d{4}`;
 const SECTION_TITLE = new RegExp(
-  String.raw`^[\d. ]*(?:${SPACED_TITLES}|INDICATIONS?|Uses|Directions)\b[:. ]*`,
+  String.raw`^(?:${HIGHLIGHTS_NOTICE})?[\d. ]*(?:${SPACED_TITLES}|INDICATIONS?|Uses|Directions)(?: SECTION)?\b[:. ]*`,
   'i',
+);
+const SPACED_LIMITATIONS_HEADING = new RegExp(
+  `${allowSpaces('Limitation')}(?: ?s)? of ${allowSpaces('Use')}\\b`,
+  'g',
 );
 
 // openFDA puts a space at every markup boundary, and so between a base and its exponent.
@@ -35,6 +45,14 @@ const NEXT_INDICATION_START = / (?<=\. )(?=[A-Z][^.:\n]{0,200}? is (?:also )?ind
 const LIMITATIONS_HEADING =
   / (?=(?:Important )?Limitations? of [Uu]se\b)(?<!Important |\d\.\d{1,2} )/g;
 const LIMITATIONS_HEADING_END = / (?<=^(?:1\.\d+ )?(?:Important )?Limitations? of [Uu]se:? )/gm;
+const TITLE_WORD = String.raw`(?:[A-Z(<>≥\d][^ .\n\ufffc]*|${MINOR_WORD})`;
+/** Words in title case between a full stop and a line break are the heading of what follows. */
+const TRAILING_HEADING = new RegExp(
+  String.raw` (?<=(?:[a-z]{2}|[A-Z]{2}|[)\]])\. )(?=[A-Z][^ .\n\ufffc]*(?: ${TITLE_WORD}){0,20}\n)`,
+  'g',
+);
+/** A pointer such as "(2.1)" ends an item of the Highlights. */
+const POINTER_END = / (?<=[.a-z] \([12](?:\.\d{1,2})(?:, [\d.]+)*\)\.? )(?=[A-Z])/g;
 
 /** openFDA sometimes repeats a subsection as a further entry of the section's field. */
 export function joinEntries(entries: string[]): string {
@@ -48,6 +66,9 @@ export function joinEntries(entries: string[]): string {
 export function cleanText(text: string): string {
   return raiseExponents(collapseWhitespace(text), SPACED_POWERS)
     .replace(SECTION_TITLE, '')
+    .replace(SPACED_LIMITATIONS_HEADING, (heading) =>
+      heading.replaceAll(' ', '').replace('of', ' of '),
+    )
     .replace(SPACE_INSIDE_PUNCTUATION, '');
 }
 
@@ -57,7 +78,9 @@ export function restoreLineBreaks(parts: string[]): string {
   return breakLinesAt(text, LIMITATIONS_HEADING)
     .replace(LIMITATIONS_HEADING_END, '\n')
     .replace(BULLET_START, '\n')
-    .replace(UNMARKED_ITEM_START, '\n');
+    .replace(UNMARKED_ITEM_START, '\n')
+    .replace(POINTER_END, '\n')
+    .replace(TRAILING_HEADING, '\n');
 }
 
 export function readIndications(entries: string[], brandNames: string[]): string {

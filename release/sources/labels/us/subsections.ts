@@ -8,7 +8,7 @@ const CROSS_REFERENCE_START = /(?:[([]|\d[,;]|\b(?:[Ss]ections?|Table|Figure|Ste
 const LOOKBEHIND_LENGTH = 16;
 
 /** What a title leaves in lower case. */
-const MINOR_WORD = anyOf(
+export const MINOR_WORD = anyOf(
   'a|an|the|and|or|and/or|than|who|are|not|due',
   'as|at|by|for|from|in|of|on|to|via|with|without|after|before|during',
 );
@@ -37,6 +37,11 @@ function getLeadingLetters(text: string): string | undefined {
   return /^[a-z]+/i.exec(text)?.[0].toLowerCase();
 }
 
+/** As "to Administration" does after "Prior". */
+function continuesTitle(words: string[]): boolean {
+  return /^[A-Z][a-z]/.test(words.find((word) => !WHOLE_MINOR_WORD.test(word)) ?? '');
+}
+
 /**
  * A heading is in title case, so its end lies before the first lower-case word. The line is broken
  * only where the sentence opens with the brand or with a common opening word.
@@ -50,7 +55,7 @@ function separateHeading(subsection: string, brandNames: string[]): string {
   const sentenceIndex = words.slice(0, Math.max(proseIndex, 0)).findLastIndex((word, index) => {
     const previousWord = words[index - 1] ?? '';
     if (WHOLE_MINOR_WORD.test(previousWord) || endsInConnective(previousWord)) return false;
-    if (isOpeningWord(word)) return !/^[A-Z][a-z]/.test(words[index + 1] ?? '');
+    if (isOpeningWord(word)) return !continuesTitle(words.slice(index + 1, proseIndex));
     // "Administer BRAND" opens a sentence, while "Patients BRAND" spans the end of a heading.
     const isObject = isOpeningWord(previousWord) && previousWord !== 'Patients';
     return brandWords.includes(getLeadingLetters(word) ?? '') && !isObject;

@@ -70,7 +70,7 @@ function readSpan(attribute: string | undefined): number {
   return clamp(Number.parseInt(attribute ?? '', 10) || 1, 1, MAX_SPAN);
 }
 
-function readCell(element: Selection): SpanningCell {
+function readCell(element: Selection, isInHeader: boolean): SpanningCell {
   const text = readLines(element);
   const boldText = element.find('content[styleCode*="bold"]').text();
   const isBold = text !== '' && boldText.replace(/\W/g, '') === text.replace(/\W/g, '');
@@ -78,7 +78,7 @@ function readCell(element: Selection): SpanningCell {
     cell: {
       text,
       columnSpan: readSpan(element.attr('colspan')),
-      isHeader: isBold || element.is('th, thead td'),
+      isHeader: isBold || isInHeader,
     },
     rowSpan: readSpan(element.attr('rowspan')),
   };
@@ -121,13 +121,14 @@ export function readTableMarkup(markup: string): MarkupTable {
     .toArray()
     .map((cell) => readLines($(cell)));
   const caption = collapseWhitespace($('table > caption').text()) || null;
+  const headerCells = new Set($('th, thead td').toArray());
   const markupRows = $('thead > tr, tbody > tr')
     .toArray()
     .map((row) =>
       $(row)
         .children()
         .toArray()
-        .map((cell) => readCell($(cell))),
+        .map((cell) => readCell($(cell), headerCells.has(cell))),
     );
   const rows = layOutRows(markupRows).filter((row) => row.some((cell) => cell.text !== ''));
 
