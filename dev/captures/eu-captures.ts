@@ -16,8 +16,8 @@ import {
   unionRegisterPagesSource,
 } from '@release/sources/eu/union-register-pages';
 import type { SnapshotSet } from '@release/sources/snapshot-set';
-import type { Snapshot } from '@release/sources/source';
 
+import { createSnapshot } from '../create-snapshot';
 import type { CaptureOptions } from './capture-options';
 
 // The converted captures state no date of their own.
@@ -114,8 +114,4 @@ async function convertCriticalList(file: string): Promise<CriticalSubstance[]> {
 
 async function readCsv(file: string): Promise<Record<string, string>[]> {
   return parse<Record<string, string>>(await readFile(file), { columns: true });
-}
-
-function createSnapshot<Row>(rows: Row[], dataDate: string): Snapshot<Row> {
-  return { dataDate, rows, readCount: rows.length, rejections: [] };
 }

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import intersection from 'lodash/intersection';
 import orderBy from 'lodash/orderBy';
 
-import { getBrandKey } from '@/models/brand';
+import { getCompactBrandKey } from '@/models/brand';
 import { getFormerNames } from '@/models/eu/product-names';
 import { indexByKeys } from '@/models/key-index';
 import { listSubstanceFamilies } from '@/models/substances/substance-families';
@@ -19,12 +19,12 @@ const WORD_PREFIX = /\b[a-z]{5}/g;
 /** Pairs records of one brand, unless the brand names unrelated substances in the two regions. */
 export function pairByBrand(records: RegionalRecords): RecordPair[] {
   const usRecordsByBrand = indexByKeys(records.us, (record) =>
-    isUnbranded(record) ? [] : [record.name, ...record.otherNames].map(getCompactBrand),
+    isUnbranded(record) ? [] : [record.name, ...record.otherNames].map(getCompactBrandKey),
   );
   const candidates = records.eu
     .flatMap((eu) =>
       compact([eu.name, ...getFormerNames(eu.name), findAddedUsBrand(eu.name)])
-        .flatMap((name) => usRecordsByBrand.get(getCompactBrand(name)) ?? [])
+        .flatMap((name) => usRecordsByBrand.get(getCompactBrandKey(name)) ?? [])
         .map((us) => ({ us, eu })),
     )
     .filter((pair) => isAddedPair(pair) || (couldBeSameSubstance(pair) && !isExcludedPair(pair)));
@@ -65,16 +65,11 @@ function containsWordPrefix(substanceKey: string, otherKey: string): boolean {
   return prefixes.some((prefix) => substanceKey.includes(prefix));
 }
 
-/** EMA writes MicardisPlus and NutropinAq where FDA leaves a space. */
-function getCompactBrand(name: string): string {
-  return getBrandKey(name).replaceAll(' ', '');
-}
-
 /** Each criterion sorts false, or the lower rank, first. */
 function sortBestFirst(pairs: RecordPair[]): RecordPair[] {
   const newestFirst = orderBy(pairs, ['eu.key', 'us.key'], ['desc', 'asc']);
   return orderBy(newestFirst, [
-    ({ us, eu }) => getCompactBrand(us.name) !== getCompactBrand(eu.name),
+    ({ us, eu }) => getCompactBrandKey(us.name) !== getCompactBrandKey(eu.name),
     ({ eu }) => getEuStatusRank(eu.status),
     ({ us }) => us.status !== 'approved',
     ({ us, eu }) => getSubstanceKey(us.ingredient) !== getSubstanceKey(eu.ingredient),

@@ -8,9 +8,11 @@ import {
   normaliseApplicationNumber,
 } from '@/models/us/application-number';
 
+import { downloadText } from './download-text';
 import { readHtmlTable } from './html-table';
 import { readRows } from './read-rows';
 import type { Snapshot, Source } from './source';
+import { US_DATE_FORMATS } from './us/us-date-formats';
 
 const SOURCE_TITLE = DATA_SOURCES['companion-diagnostics'].title;
 const LIST_URL =
@@ -46,8 +48,8 @@ export const companionDiagnosticsSource: Source<CompanionDiagnosticRow> = {
   id: 'companion-diagnostics',
   rowSchema: companionDiagnosticRowSchema,
   isCumulative: true,
-  async fetchSnapshot({ downloadBytes, today }) {
-    return readDiagnosticsPage(new TextDecoder().decode(await downloadBytes(LIST_URL)), today);
+  async fetchSnapshot(context) {
+    return readDiagnosticsPage(await downloadText(context, LIST_URL), context.today);
   },
 };
 
@@ -116,7 +118,7 @@ function parseApplicationNumbers(text: string): string[] {
 /** A European reader would take `07/01/2019` for 7 January. */
 function formatUsDates(text: string): string {
   return text.replace(US_DATE, (usDate) => {
-    const date = parseCalendarDate(usDate.replaceAll(' ', ''), ['MM/DD/YYYY', 'M/D/YYYY']);
+    const date = parseCalendarDate(usDate.replaceAll(' ', ''), US_DATE_FORMATS);
     return date ? formatDate(date) : usDate;
   });
 }

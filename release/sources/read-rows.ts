@@ -1,3 +1,5 @@
+import zipObject from 'lodash/zipObject';
+
 import { describeError } from '@/models/error-description';
 
 import type { Snapshot } from './source';
@@ -19,6 +21,26 @@ export function readRows<Input, Row>(
     }
   });
   return { rows, readCount: inputs.length, rejections };
+}
+
+export function requireRows(
+  { rows, rejections }: Omit<Snapshot<unknown>, 'dataDate'>,
+  sourceTitle: string,
+): void {
+  if (rows.length === 0) {
+    throw new Error(`${sourceTitle} has no usable row: ${rejections[0] ?? 'it is empty'}`);
+  }
+}
+
+/** The non-empty rows below the first of `tableRows`, each keyed by the column names in that row. */
+export function mapRowsToColumns(
+  tableRows: string[][],
+  expectedColumns: readonly string[],
+  sourceTitle: string,
+): Record<string, string>[] {
+  const [columns = [], ...cellRows] = tableRows.filter((cells) => cells.some(Boolean));
+  requireColumns(columns, expectedColumns, sourceTitle);
+  return cellRows.map((cells) => zipObject(columns, cells));
 }
 
 export function requireColumns(

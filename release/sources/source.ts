@@ -39,7 +39,7 @@ export interface FetchContext extends FetchOptions {
 export interface Source<Row> {
   id: SourceId;
   rowSchema: z.ZodType<Row>;
-  /** A cumulative source is refused when it loses a tenth of its rows. */
+  /** A cumulative source is refused when it loses a tenth of its rows, or its date goes back. */
   isCumulative: boolean;
   /** Rejects on an unknown layout or an error page, which keeps the last good copy. */
   fetchSnapshot(context: FetchContext): Promise<Snapshot<Row>>;

@@ -18,3 +18,8 @@ export function cleanBrandName(name: string): string {
 export function getBrandKey(name: string): string {
   return foldText(cleanBrandName(name));
 }
+
+/** Without spaces, which sources disagree on: MicardisPlus and Micardis Plus. */
+export function getCompactBrandKey(name: string): string {
+  return getBrandKey(name).replaceAll(' ', '');
+}

@@ -5,6 +5,7 @@ import type { RegisterPage } from '@/models/eu/register-page';
 import { buildTableRecord } from '@/models/eu/table-record';
 import { RELEASE_FORMAT_VERSION } from '@/models/release';
 import type { UsRecord } from '@/models/us/us-record';
+import { createSnapshot } from '@dev/create-snapshot';
 import type { BuildInput, PreviousRelease } from '@release/build-input';
 import { buildEuRecords } from '@release/eu/build-eu-records';
 import { linkMedicines } from '@release/linking/link-medicines';
@@ -77,7 +78,7 @@ export function setRows<Row>(
   rows: Row[],
   dataDate = '2026-09-01',
 ) {
-  snapshots.setSnapshot(source, { dataDate, rows, readCount: rows.length, rejections: [] });
+  snapshots.setSnapshot(source, createSnapshot(rows, dataDate));
 }
 
 interface EuSources {

@@ -10,6 +10,7 @@ import { listRecordKeys, type UsRecord } from '@/models/us/us-record';
 import type { LinkedMedicine } from '@/models/medicine';
 import type { ReleaseMetadata } from '@/models/release';
 import { RequestError } from '@/services/request-error';
+import { createSnapshot } from '@dev/create-snapshot';
 import { SnapshotSet } from '@release/sources/snapshot-set';
 import type { Snapshot, Source } from '@release/sources/source';
 import { actionDatesSource } from '@release/sources/us/action-dates';
@@ -49,7 +50,7 @@ export function buildUsMedicine(us: UsRecord): LinkedMedicine {
 }
 
 export function buildUsSnapshot<Row>(rows: Row[] = [], dataDate = '2026-01-05'): Snapshot<Row> {
-  return { dataDate, rows, readCount: rows.length, rejections: [] };
+  return createSnapshot(rows, dataDate);
 }
 
 /** Runs the builder's US step on `rows`. */

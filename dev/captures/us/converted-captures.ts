@@ -13,6 +13,8 @@ import {
 import type { Snapshot } from '@release/sources/source';
 import { getNovelApprovalsUrl } from '@release/sources/us/novel-approvals';
 
+import { createSnapshot } from '../../create-snapshot';
+
 // These captures are not in a provider's format, and state no date of their own.
 const NOVEL_ROWS_DATE = '2026-10-24';
 const ACTION_DATES_DATE = '2026-11-03';
@@ -58,7 +60,7 @@ export function convertCellGeneProducts(csv: string): Snapshot<CellGeneProduct> 
         sourceUrl: row.drugs_at_fda_url,
       }),
     );
-  return { dataDate: CELL_GENE_PRODUCTS_DATE, rows, readCount: rows.length, rejections: [] };
+  return createSnapshot(rows, CELL_GENE_PRODUCTS_DATE);
 }
 
 /** The capture has no "Kind" column: a date for a brand that is in Drugs@FDA is for a new use. */
@@ -84,5 +86,5 @@ export function convertActionDates(
       outcome: null,
     }),
   );
-  return { dataDate: ACTION_DATES_DATE, rows, readCount: rows.length, rejections: [] };
+  return createSnapshot(rows, ACTION_DATES_DATE);
 }

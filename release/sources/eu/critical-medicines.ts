@@ -6,9 +6,9 @@ import {
 } from '@/models/critical-entry';
 import { DATA_SOURCES } from '@/models/data-source';
 
-import { readRows, requireColumns } from '../read-rows';
+import { readRows, requireColumns, requireRows } from '../read-rows';
 import type { Snapshot, Source } from '../source';
-import { parseDateCell, readWorkbookText } from './workbook';
+import { parseDateCell, readWorkbookText } from '../workbook';
 
 const TITLE = DATA_SOURCES['critical-medicines'].title;
 
@@ -51,9 +51,7 @@ async function readCriticalMedicines(
     parseSubstance,
     (row) => `${row.atcCode} ${row.substance}`,
   );
-  if (result.rows.length === 0) {
-    throw new Error(`${TITLE} has no readable entry: ${result.rejections[0] ?? 'it is empty'}`);
-  }
+  requireRows(result, TITLE);
   return { dataDate: findTitleDate(sheet.slice(0, headerIndex)) ?? today, ...result };
 }
 

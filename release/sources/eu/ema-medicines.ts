@@ -2,15 +2,15 @@ import he from 'he';
 import uniq from 'lodash/uniq';
 import zipObject from 'lodash/zipObject';
 
-import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
+import { countDaysBetween, parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
 import { DATA_SOURCES } from '@/models/data-source';
 import { emaMedicineSchema, getEuRecordKey, type EmaMedicine } from '@/models/eu/ema-medicine';
 import { getCurrentName } from '@/models/eu/product-names';
 import { collapseWhitespace } from '@/models/text-folding';
 
-import { readRows, requireColumns } from '../read-rows';
+import { readRows, requireColumns, requireRows } from '../read-rows';
 import type { Snapshot, Source } from '../source';
-import { parseDateCell, readWorkbookText } from './workbook';
+import { parseDateCell, readWorkbookText } from '../workbook';
 
 const TABLE_URL =
   'https://www.ema.europa.eu/en/documents/report/medicines-output-medicines-report_en.xlsx';
@@ -41,6 +41,7 @@ const COLUMNS = {
   refusalDate: 'Refusal of marketing authorisation date',
   withdrawalDate: 'Withdrawal / expiry / revocation / lapse of marketing authorisation date',
   suspensionDate: 'Suspension of marketing authorisation date',
+  firstPublishedDate: 'First published date',
   lastUpdatedDate: 'Last updated date',
   url: 'Medicine URL',
 };
@@ -72,6 +73,9 @@ const STATUSES = new Map<string, { status: EmaMedicine['status']; endDateColumn?
 // Levels 2 to 5. The column also holds "Not yet assigned" and mistyped codes.
 const ATC_CODE_PATTERN = /^[A-Z]\d{2}([A-Z]{1,2}|[A-Z]{2}\d{2})?$/;
 
+// No authorisation has come more than 15 months after EMA first published the product's page.
+const MAX_DAYS_FROM_PUBLICATION = 2 * 365;
+
 export const emaMedicinesSource: Source<EmaMedicine> = {
   id: 'ema-medicines',
   rowSchema: emaMedicineSchema,
@@ -95,9 +99,7 @@ export async function readEmaMedicines(bytes: Uint8Array): Promise<Snapshot<EmaM
     parseHumanRow,
     (row) => `${row.name} (${row.productNumber})`,
   );
-  if (result.rows.length === 0) {
-    throw new Error(`${TITLE} has no readable human row: ${result.rejections[0] ?? 'it is empty'}`);
-  }
+  requireRows(result, TITLE);
   return { dataDate: readTableDate(sheet), ...result };
 }
 
@@ -136,7 +138,7 @@ function parseMedicine(row: TableRow): EmaMedicine {
     status,
     opinionOutcome: row.opinionOutcome.toLowerCase() || null,
     opinionDate: parseDateCell(row.opinionDate),
-    authorisationDate: parseDateCell(row.authorisationDate),
+    authorisationDate: readAuthorisationDate(row),
     endDate: endDateColumn ? parseDateCell(row[endDateColumn]) : null,
     lastUpdatedDate: parseDateCell(row.lastUpdatedDate),
     isConditional: parseFlag(row.isConditional),
@@ -150,6 +152,14 @@ function parseMedicine(row: TableRow): EmaMedicine {
     indication: decodeText(row.indication) || null,
     url: row.url,
   });
+}
+
+/** The cell is sometimes overwritten with the date of a later decision, such as the withdrawal. */
+function readAuthorisationDate(row: TableRow): CalendarDate | null {
+  const date = parseDateCell(row.authorisationDate);
+  const firstPublishedDate = parseDateCell(row.firstPublishedDate);
+  if (date === null || firstPublishedDate === null) return date;
+  return countDaysBetween(firstPublishedDate, date) > MAX_DAYS_FROM_PUBLICATION ? null : date;
 }
 
 /** The common name is sometimes empty, and sometimes holds the brand by mistake. */

@@ -8,6 +8,7 @@ import { getRegisterPageUrl, readRegisterArray } from '@/models/eu/register-list
 import { registerPageSchema, type RegisterPage } from '@/models/eu/register-page';
 import { RequestError } from '@/services/request-error';
 
+import { downloadText } from '../download-text';
 import type { FetchContext, Snapshot, Source } from '../source';
 import { emaMedicinesSource } from './ema-medicines';
 import { listPageRequests, type PageRequest } from './register-page-queue';
@@ -70,7 +71,7 @@ async function downloadPages(
     context.reportProgress(`Union Register page ${index + 1} of ${requests.length}`);
     await context.sleep(REQUEST_INTERVAL_MILLISECONDS);
     try {
-      const summary = readRegisterPage(new TextDecoder().decode(await context.downloadBytes(url)));
+      const summary = readRegisterPage(await downloadText(context, url));
       newPages.push({ serialNumber, wasConditional, readDate: context.today, ...summary });
     } catch (error) {
       rejections.push(`${url}: ${describeError(error)}`);

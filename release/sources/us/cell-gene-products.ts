@@ -1,10 +1,10 @@
 import { DATA_SOURCES } from '@/models/data-source';
 import { cellGeneProductSchema, type CellGeneProduct } from '@/models/us/source-rows';
 
+import { downloadText } from '../download-text';
 import { readHtmlTable, type HtmlCell } from '../html-table';
 import { readRows } from '../read-rows';
 import type { Source } from '../source';
-import { downloadText } from './fda-download';
 
 const LIST_URL =
   'https://www.fda.gov/vaccines-blood-biologics/cellular-gene-therapy-products/approved-cellular-and-gene-therapy-products';

@@ -1,14 +1,11 @@
 import { RequestError } from '@/services/request-error';
 
+import { downloadText } from '../download-text';
 import type { FetchContext } from '../source';
 
 const NOT_FOUND_STATUS = 404;
 /** fda.gov sends the clients that it refuses to an apology page, which also answers 404. */
 const ABUSE_DETECTION_PAGE = /apology|abuse-detection/i;
-
-export async function downloadText(context: FetchContext, url: string): Promise<string> {
-  return new TextDecoder().decode(await context.downloadBytes(url));
-}
 
 /** Resolves to null when `url` does not exist, and rejects when FDA refuses the client. */
 export async function downloadIfPublished(

@@ -2,6 +2,7 @@ import max from 'lodash/max';
 import sumBy from 'lodash/sumBy';
 
 import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
+import { hasLostTooManyRows } from '@/models/row-loss';
 import { announcementSchema, type Announcement } from '@/models/us/source-rows';
 
 import { readHtmlTable, type HtmlCell } from '../html-table';
@@ -13,7 +14,6 @@ import { US_DATE_FORMATS } from './us-date-formats';
 const HEADERS = ['Drug Name', 'Active Ingredient', 'Approval Date', 'FDA-approved use'];
 const LINKED_APPLICATION_DIGITS = /(?:ApplNo=|\/label\/\d{4}\/)(\d{6})/i;
 const TRAILING_LINK_TEXT = /\s*(?:Drug Trials? Snapshots?|Press Release).*$/i;
-const MINIMUM_KEPT_ROW_RATIO = 0.9;
 
 export const novelApprovalsSource: Source<Announcement> = {
   id: 'novel-approvals',
@@ -55,7 +55,7 @@ async function fetchYear(
     throw new Error(`The novel approvals page of ${year} answered 404: ${url}`);
   }
   const page = readNovelApprovals(html, year, context.today);
-  if (page.rows.length < storedRowCount * MINIMUM_KEPT_ROW_RATIO) {
+  if (hasLostTooManyRows(storedRowCount, page.rows.length)) {
     throw new Error(
       `The novel approvals page of ${year} has ${page.rows.length} rows, and its last good copy has ${storedRowCount}`,
     );

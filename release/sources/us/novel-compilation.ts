@@ -1,5 +1,4 @@
 import max from 'lodash/max';
-import zipObject from 'lodash/zipObject';
 import { z } from 'zod';
 
 import { parseCalendarDate } from '@/models/calendar-date';
@@ -8,9 +7,9 @@ import { collapseWhitespace } from '@/models/text-folding';
 import { normaliseApplicationNumber } from '@/models/us/application-number';
 import { compilationRowSchema, type CompilationRow } from '@/models/us/source-rows';
 
-import { readWorkbookText } from '../eu/workbook';
-import { readRows, requireColumns } from '../read-rows';
+import { mapRowsToColumns, readRows, requireRows } from '../read-rows';
 import type { Snapshot, Source } from '../source';
+import { readWorkbookText } from '../workbook';
 import { US_DATE_FORMATS } from './us-date-formats';
 
 const WORKBOOK_URL = 'https://www.fda.gov/media/177921/download?attachment';
@@ -40,19 +39,15 @@ export const novelCompilationSource: Source<CompilationRow> = {
 
 /** An edition covers whole years, so its date is the end of the last year in it. */
 export function readNovelCompilation(sheetRows: string[][]): Snapshot<CompilationRow> {
-  const [columns = [], ...cellRows] = sheetRows
-    .map((cells) => cells.map(collapseWhitespace))
-    .filter((cells) => cells.some(Boolean));
-  requireColumns(columns, Object.keys(cellsSchema.shape), TITLE);
+  const tableRows = sheetRows.map((cells) => cells.map(collapseWhitespace));
   const result = readRows(
-    cellRows.map((cells) => zipObject(columns, cells)),
+    mapRowsToColumns(tableRows, Object.keys(cellsSchema.shape), TITLE),
     (cells) => parseRow(cellsSchema.parse(cells)),
     (cells) => `${cells['Proprietary Name']}`,
   );
-  const latestDate = max(result.rows.map((row) => row.approvalDate));
-  if (!latestDate)
-    throw new Error(`${TITLE} has no usable row: ${result.rejections[0] ?? 'it is empty'}`);
-  return { ...result, dataDate: `${latestDate.slice(0, 4)}-12-31` };
+  requireRows(result, TITLE);
+  const lastYear = max(result.rows.map((row) => row.approvalDate.slice(0, 4)));
+  return { ...result, dataDate: `${lastYear}-12-31` };
 }
 
 function parseRow(cells: z.infer<typeof cellsSchema>): CompilationRow {

@@ -11,9 +11,9 @@ import { collapseWhitespace } from '@/models/text-folding';
 import { findApprovedMedicine } from '@/models/us/press-announcement';
 import { announcementSchema, type Announcement } from '@/models/us/source-rows';
 
+import { downloadText } from '../download-text';
 import { readRows } from '../read-rows';
 import type { Snapshot, Source } from '../source';
-import { downloadText } from './fda-download';
 
 const FEED_URL =
   'https://www.fda.gov/about-fda/contact-fda/stay-informed/rss-feeds/press-releases/rss.xml';

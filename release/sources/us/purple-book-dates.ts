@@ -2,36 +2,16 @@ import countBy from 'lodash/countBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { addDays, parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
+import { isLegacyLicence } from '@/models/us/application-number';
 import type { PurpleBookRow } from '@/models/us/source-rows';
 
 const FULL_YEAR_FORMATS = ['MMMM D, YYYY', 'MMMM DD, YYYY'];
 const TWO_DIGIT_YEAR_FORMATS = ['D-MMM-YY', 'DD-MMM-YY'];
 
-/** The numbers that FDA gave in about 2000 to the licences and applications that it then had. */
-const LEGACY_NUMBER = /^BLA10/;
 /** The last original approval under a legacy number was in 2004. */
 const LATEST_LEGACY_ORIGINAL_DATE = '2009-12-31';
 /** An edition is published after its month, and may hold approvals of the weeks between. */
 const PUBLICATION_DELAY_DAYS = 90;
-
-/** Applies for as long as the Purple Book gives the wrong date. */
-const CORRECTIONS = [
-  // Abecma: the date of FDA's approval letter.
-  { applicationNumber: 'BLA125736', wrongDate: '2021-03-03', approvalDate: '2021-03-26' },
-];
-
-/** The dates of reissued licences: these products were sold in the US before. */
-const REISSUE_DATES = new Map([
-  ['BLA103649', '1996-04-02'], // WinRho
-  ['BLA103676', '1996-12-04'], // Atgam
-  ['BLA103738', '1997-08-15'], // T.R.U.E. Test
-  ['BLA103777', '1998-04-23'], // RhoGAM
-  ['BLA103782', '1998-04-20'], // Aplisol
-  ['BLA103837', '1998-11-03'], // Fluvirin
-  ['BLA103869', '1999-05-19'], // Thymoglobulin
-  ['BLA103945', '2001-10-23'], // Nabi-HB
-  ['BLA103960', '2000-04-11'], // Humate-P
-]);
 
 /** A two-digit year takes the latest century that the edition and the licence number allow. */
 export function parsePurpleBookDate(
@@ -64,21 +44,10 @@ export function removePlaceholderDates(rows: PurpleBookRow[]): PurpleBookRow[] {
   const licenceCounts = countBy(legacyLicences, getCompanyDate);
   return rows.map((row) => {
     const isShared = isLegacyOriginal(row) && licenceCounts[getCompanyDate(row)] !== 1;
-    const isReissued = REISSUE_DATES.get(row.applicationNumber) === row.approvalDate;
-    return isShared || isReissued ? { ...row, approvalDate: null } : row;
+    return isShared ? { ...row, approvalDate: null } : row;
   });
 }
 
-export function correctApprovalDate(row: PurpleBookRow): PurpleBookRow {
-  const correction = CORRECTIONS.find(
-    ({ applicationNumber, wrongDate }) =>
-      applicationNumber === row.applicationNumber && wrongDate === row.approvalDate,
-  );
-  return correction
-    ? { ...row, approvalDate: correction.approvalDate, misprintedDate: correction.wrongDate }
-    : row;
-}
-
 function isLegacyOriginal(row: Pick<PurpleBookRow, 'applicationNumber' | 'isOriginal'>): boolean {
-  return row.isOriginal && LEGACY_NUMBER.test(row.applicationNumber);
+  return row.isOriginal && isLegacyLicence(row.applicationNumber);
 }

@@ -1,5 +1,4 @@
 import { parse } from 'csv-parse/sync';
-import zipObject from 'lodash/zipObject';
 import moment from 'moment';
 import { z } from 'zod';
 
@@ -8,14 +7,10 @@ import { collapseWhitespace } from '@/models/text-folding';
 import { normaliseApplicationNumber } from '@/models/us/application-number';
 import { purpleBookRowSchema, type PurpleBookRow } from '@/models/us/source-rows';
 
-import { readRows, requireColumns } from '../read-rows';
+import { mapRowsToColumns, readRows } from '../read-rows';
 import type { Snapshot, Source } from '../source';
 import { downloadIfPublished } from './fda-download';
-import {
-  correctApprovalDate,
-  parsePurpleBookDate,
-  removePlaceholderDates,
-} from './purple-book-dates';
+import { parsePurpleBookDate, removePlaceholderDates } from './purple-book-dates';
 
 const TITLE = 'The Purple Book';
 const DIRECTORY_URL = 'https://www.accessdata.fda.gov/drugsatfda_docs/PurpleBook';
@@ -69,24 +64,17 @@ export function readPurpleBook(csv: string, dataDate: CalendarDate): Snapshot<Pu
   if (!secondHeader) {
     throw new Error(`${TITLE} is an error page or has an unknown layout: no second "N/R/U" header`);
   }
-  const [header = [], ...cellRows] = parse(csv.slice(secondHeader.index), {
-    relax_column_count: true,
-    skip_records_with_empty_values: true,
-  });
-  // Editions before 2026 use the older name.
-  const columns = header.map((column) => (column === 'BLA Type' ? 'License Type' : column.trim()));
-  requireColumns(columns, Object.keys(cellsSchema.shape), TITLE);
-
+  // Editions before 2026 name the column "BLA Type".
+  const fullList = csv.slice(secondHeader.index).replace('BLA Type', 'License Type');
+  const tableRows = parse(fullList, { relax_column_count: true }).map((cells) =>
+    cells.map(collapseWhitespace),
+  );
   const result = readRows(
-    cellRows.map((cells) => zipObject(columns, cells.map(collapseWhitespace))),
+    mapRowsToColumns(tableRows, Object.keys(cellsSchema.shape), TITLE),
     (cells) => parseRow(cellsSchema.parse(cells), dataDate),
     (cells) => `BLA ${cells['BLA Number']}`,
   );
-  return {
-    ...result,
-    dataDate,
-    rows: removePlaceholderDates(result.rows).map(correctApprovalDate),
-  };
+  return { ...result, dataDate, rows: removePlaceholderDates(result.rows) };
 }
 
 function parseRow(cells: Cells, dataDate: CalendarDate): PurpleBookRow {

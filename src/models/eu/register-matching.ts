@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import moment from 'moment';
 
-import { getBrandKey } from '../brand';
+import { getCompactBrandKey } from '../brand';
 import { indexByKeys } from '../key-index';
 import { getEuRecordKey } from './ema-medicine';
 import type { EuRecord } from './eu-record';
@@ -44,7 +44,7 @@ function indexByName(
 }
 
 function getNameKey(name: string): string {
-  return getBrandKey(name).replace('hydrochlorothiazide', 'hct').replace(/ /g, '');
+  return getCompactBrandKey(name).replace('hydrochlorothiazide', 'hct');
 }
 
 function findOwner(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, type CalendarDate } from '../calendar-date';
+import { calendarDateSchema, formatDate, type CalendarDate } from '../calendar-date';
 import { addEvents, removeEvents } from './eu-events';
 import type { EuRecord } from './eu-record';
 import { wasEverAuthorised } from './eu-status';
@@ -27,12 +27,22 @@ export function applyRegisterPage(record: EuRecord, page: RegisterPage): EuRecor
   const isNamesakePage = page.recordKey !== null && page.recordKey !== record.key;
   if (isNamesakePage || !wasEverAuthorised(record.status)) return record;
   const pageUrl = getRegisterPageUrl(page.serialNumber);
-  const isUndated = record.status === 'authorised' && record.authorisationDate === null;
-  const datedRecord =
-    isUndated && page.authorisationDate
-      ? dateAuthorisation(record, page.authorisationDate, pageUrl)
-      : record;
+  const datedRecord = page.authorisationDate
+    ? applyAuthorisationDate(record, page.authorisationDate, pageUrl)
+    : record;
   return page.switchDate ? applySwitch(datedRecord, page.switchDate, pageUrl) : datedRecord;
+}
+
+/** The table's date stands, and the history gives the Register's where it differs. */
+function applyAuthorisationDate(record: EuRecord, date: CalendarDate, pageUrl: string): EuRecord {
+  const isUndated = record.status === 'authorised' && record.authorisationDate === null;
+  if (isUndated) return dateAuthorisation(record, date, pageUrl);
+  if (record.authorisationDate === date) return record;
+  const detail = `The Union Register gives ${formatDate(date)}`;
+  const events = record.events.map((event) =>
+    event.kind === 'authorised' ? { ...event, detail } : event,
+  );
+  return { ...record, events };
 }
 
 /** The Commission's decision date replaces the first-seen date and the undated events before it. */

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 
-import { addDays, type CalendarDate } from '../calendar-date';
+import { addDays, countDaysBetween, type CalendarDate } from '../calendar-date';
 import { EC_DECISION_DAYS } from './decision-window';
 import { getEuRecordKey, type EmaMedicine } from './ema-medicine';
 import { addEvents } from './eu-events';
@@ -21,6 +21,9 @@ const COPIED_FIELDS = [
   'isBiosimilar',
   'atcCodes',
 ] as const;
+
+// A longer gap is a mistyped year, or an opinion that a later one replaced.
+const MAX_DAYS_FROM_OPINION = 365;
 
 /** The record that EMA's table alone supports. */
 export function buildTableRecord(row: EmaMedicine): EuRecord {
@@ -51,9 +54,18 @@ function clearUnreliableDates(medicine: EmaMedicine): EmaMedicine {
   if (authorisationDate === null) return medicine;
   return {
     ...medicine,
-    opinionDate: opinionDate !== null && opinionDate < authorisationDate ? opinionDate : null,
+    opinionDate: isPlausibleOpinionDate(opinionDate, authorisationDate) ? opinionDate : null,
     endDate: endDate !== null && endDate > authorisationDate ? endDate : null,
   };
+}
+
+function isPlausibleOpinionDate(
+  opinionDate: CalendarDate | null,
+  authorisationDate: CalendarDate,
+): boolean {
+  if (opinionDate === null) return false;
+  const dayCount = countDaysBetween(opinionDate, authorisationDate);
+  return dayCount > 0 && dayCount <= MAX_DAYS_FROM_OPINION;
 }
 
 function getOpinionStatus({ opinionOutcome, status }: EmaMedicine): EuStatus {

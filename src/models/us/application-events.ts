@@ -9,7 +9,7 @@ import {
   type ApplicationBrand,
   type ApplicationSources,
 } from './application-brands';
-import { getApplicationDigits } from './application-number';
+import { getApplicationDigits, isLegacyLicence } from './application-number';
 import type { UsEvent } from './us-record';
 
 const DRUGS_FDA_PAGE_URL =
@@ -27,7 +27,17 @@ const PLACEHOLDER_DATE = '1900-01-01';
 interface SourcedDate {
   sourceId: SourceId;
   date: CalendarDate | null;
+  sourceUrl?: string;
 }
+
+/** Where the Purple Book is wrong: the date of the approval letter on FDA's page for the product. */
+const APPROVAL_LETTERS: Partial<Record<string, SourcedDate>> = {
+  BLA125736: {
+    sourceId: 'cell-gene-products',
+    date: '2021-03-26',
+    sourceUrl: 'https://www.fda.gov/vaccines-blood-biologics/abecma',
+  },
+};
 
 function getSourceUrl(sourceId: SourceId, applicationNumber: string): string {
   if (sourceId === 'drugs-fda') return DRUGS_FDA_PAGE_URL + getApplicationDigits(applicationNumber);
@@ -60,13 +70,12 @@ function listDateCandidates(
     date: min(rows.map((row) => row.approvalDate)) ?? null,
   };
   if (!isOriginalBrand) return [purpleBookDate];
-  return [
+  return compact<SourcedDate>([
+    APPROVAL_LETTERS[brand.applicationNumber],
     { sourceId: 'drugs-fda', date: sources.application?.approvalDate ?? null },
     { sourceId: 'novel-compilation', date: sources.compilationRow?.approvalDate ?? null },
     purpleBookDate,
-    // Never chosen; listed so that the event says what the Purple Book prints.
-    { sourceId: 'purple-book', date: rows[0]?.misprintedDate ?? null },
-  ];
+  ]);
 }
 
 function describeRenaming(brand: ApplicationBrand, sources: ApplicationSources): string | null {
@@ -84,20 +93,29 @@ export function createApprovalEvent(
   const candidates = listDateCandidates(brand, isOriginalBrand, sources).filter(({ date }) =>
     isApprovalDate(date, applicationNumber),
   );
-  const { sourceId, date } = candidates[0] ?? { sourceId: getMainSourceId(sources), date: null };
+  const { sourceId, date, sourceUrl }: SourcedDate = candidates[0] ?? {
+    sourceId: getMainSourceId(sources),
+    date: null,
+  };
   const conflict = candidates.find((candidate) => candidate.date !== date);
+  const mayBeReissue =
+    isOriginalBrand &&
+    date !== null &&
+    sourceId === 'purple-book' &&
+    isLegacyLicence(applicationNumber);
   const detail = compact([
     applicationNumber,
     isOriginalBrand && describeRenaming(brand, sources),
     conflict?.date &&
       `The ${DATA_SOURCES[conflict.sourceId].title} gives ${formatDate(conflict.date)}`,
+    mayBeReissue && 'For a licence this old, the date may be that of a reissue',
   ]).join('. ');
   return {
     kind: 'approved',
     date,
     detail,
     sourceId,
-    sourceUrl: getSourceUrl(sourceId, applicationNumber),
+    sourceUrl: sourceUrl ?? getSourceUrl(sourceId, applicationNumber),
   };
 }
 

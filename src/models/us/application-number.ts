@@ -13,3 +13,8 @@ export function normaliseApplicationNumber(text: string): string {
 export function getApplicationDigits(applicationNumber: string): string {
   return applicationNumber.slice(-DIGIT_COUNT);
 }
+
+/** BLA 10xxxx: the numbers of the biologic licences and applications from before about 2000. */
+export function isLegacyLicence(applicationNumber: string): boolean {
+  return applicationNumber.startsWith('BLA10');
+}

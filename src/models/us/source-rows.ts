@@ -12,8 +12,6 @@ export const purpleBookRowSchema = z.object({
   company: z.string(),
   /** The day this presentation was approved; null where FDA gives none or a placeholder. */
   approvalDate: calendarDateSchema.nullable(),
-  /** What the Purple Book prints, where `approvalDate` is corrected from the approval letter. */
-  misprintedDate: calendarDateSchema.optional(),
   /** False when a supplement added the presentation. */
   isOriginal: z.boolean(),
   isBiosimilar: z.boolean(),

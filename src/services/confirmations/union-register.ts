@@ -1,4 +1,3 @@
-import type { SourceReport } from '@/models/data-source';
 import { applyRegisterFinding, checkRegister } from '@/models/eu/register-check';
 import {
   parseRegisterList,
@@ -6,7 +5,7 @@ import {
   registerListSchema,
   type RegisterList,
 } from '@/models/eu/register-list';
-import type { ReleaseMetadata } from '@/models/release';
+import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import { hasLostTooManyRows } from '@/models/row-loss';
 import type { Database } from '@/storage/database';
 import { listLinkedMedicines, saveMedicines } from '@/storage/release/medicine-repository';
@@ -33,7 +32,7 @@ export function createUnionRegisterConfirmation(
 
 function readPayload(html: string, metadata: ReleaseMetadata): RegisterList {
   const { date, entries } = parseRegisterList(html);
-  const expectedCount = findRegisterReport(metadata)?.keptCount ?? 0;
+  const expectedCount = getSourceReport(metadata, SOURCE_ID).keptCount;
   if (hasLostTooManyRows(expectedCount, entries.length)) {
     throw new Error(
       `The Union Register's list is incomplete: it has ${entries.length} products, and had ${expectedCount}.`,
@@ -43,7 +42,7 @@ function readPayload(html: string, metadata: ReleaseMetadata): RegisterList {
 }
 
 async function applyRegisterList(database: Database, register: RegisterList): Promise<void> {
-  const releaseListDate = findRegisterReport(await getReleaseMetadata(database))?.dataDate;
+  const releaseListDate = getSourceReport(await getReleaseMetadata(database), SOURCE_ID).dataDate;
   // An older list would tag every product that was authorised since.
   if (releaseListDate && register.date < releaseListDate) return;
 
@@ -62,8 +61,4 @@ async function applyRegisterList(database: Database, register: RegisterList): Pr
       eu: eu && applyRegisterFinding(eu, findings.get(eu.productNumber), register.date),
     })),
   );
-}
-
-function findRegisterReport(metadata: ReleaseMetadata): SourceReport | undefined {
-  return metadata.sources.find((report) => report.id === SOURCE_ID);
 }

@@ -3,7 +3,7 @@ import isError from 'lodash/isError';
 import { z } from 'zod';
 
 import { addDays, type CalendarDate } from '@/models/calendar-date';
-import type { ReleaseMetadata } from '@/models/release';
+import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import { confirmApprovals, listCandidateTerms } from '@/models/us/confirm-approvals';
 import { createApplicationRecords } from '@/models/us/application-records';
 import {
@@ -71,7 +71,7 @@ export function createUsApprovalsConfirmation(
 
 function getWindowStartDate(metadata: ReleaseMetadata, today: CalendarDate): CalendarDate {
   const earliestDate = addDays(today, -MAX_WINDOW_DAYS);
-  const dataDate = metadata.sources.find((source) => source.id === 'drugs-fda')?.dataDate;
+  const { dataDate } = getSourceReport(metadata, 'drugs-fda');
   if (!dataDate) return earliestDate;
   const startDate = addDays(dataDate, -PUBLICATION_MARGIN_DAYS);
   return startDate > earliestDate ? startDate : earliestDate;

@@ -2,51 +2,18 @@ import omit from 'lodash/omit';
 
 import { readEmaMedicines } from '@release/sources/eu/ema-medicines';
 
-import { buildWorkbook } from '../../support/workbook';
+import { buildEmaWorkbook, EMA_ROW } from '../../support/provider-files';
 
-const HUMAN_ROW = {
-  Category: 'Human',
-  'Name of medicine': 'Velmora',
-  'EMA product number': 'EMEA/H/C/009001',
-  'Medicine status': 'Authorised',
-  'Opinion status': null,
-  'International non-proprietary name (INN) / common name': 'velmoranib',
-  'Active substance': 'velmoranib mesilate',
-  'ATC code (human)': 'L01EX99',
-  'Therapeutic indication': 'Treatment of melanoma.',
-  'Advanced therapy': 'No',
-  Biosimilar: 'No',
-  'Conditional approval': 'No',
-  'Exceptional circumstances': 'No',
-  Generic: 'No',
-  'Orphan medicine': 'Yes',
-  'PRIME: priority medicine': 'No',
-  'Marketing authorisation developer / applicant / holder': 'Northfield Pharma\u00a0',
-  'European Commission decision date': '19/06/2026',
-  'Opinion adopted date': '25/01/2024',
-  'Withdrawal of application date': null,
-  'Marketing authorisation date': '04/03/2024',
-  'Refusal of marketing authorisation date': null,
-  'Withdrawal / expiry / revocation / lapse of marketing authorisation date': null,
-  'Suspension of marketing authorisation date': null,
-  'Last updated date': '02/07/2026',
-  'Medicine URL': 'https://www.ema.europa.eu/en/medicines/human/EPAR/velmora',
-};
-
-async function readTable(
-  rows,
-  titleRow = ['Content type:', 'Medicine', 'Generated on:', '06/07/2026 - 06:00'],
-) {
-  const sheet = [titleRow, [], Object.keys(rows[0]), ...rows.map(Object.values)];
-  return readEmaMedicines(await buildWorkbook(sheet));
+async function readTable(rows, titleRow?) {
+  return readEmaMedicines(await buildEmaWorkbook(rows, titleRow));
 }
 
 async function readRow(overrides) {
-  return (await readTable([{ ...HUMAN_ROW, ...overrides }])).rows[0];
+  return (await readTable([{ ...EMA_ROW, ...overrides }])).rows[0];
 }
 
 test('dates the snapshot by the first row of the workbook', async () => {
-  expect((await readTable([HUMAN_ROW])).dataDate).toBe('2026-07-06');
+  expect((await readTable([EMA_ROW])).dataDate).toBe('2026-07-06');
 });
 
 test('takes the authorisation date, not the latest Commission decision', async () => {
@@ -59,7 +26,7 @@ test('reads a date that a spreadsheet program stored as a date cell', async () =
 });
 
 test('skips veterinary rows without rejecting them', async () => {
-  const snapshot = await readTable([HUMAN_ROW, { ...HUMAN_ROW, Category: 'Veterinary' }]);
+  const snapshot = await readTable([EMA_ROW, { ...EMA_ROW, Category: 'Veterinary' }]);
   expect(snapshot).toMatchObject({ readCount: 2, rows: [{ name: 'Velmora' }], rejections: [] });
 });
 
@@ -89,7 +56,7 @@ test('ignores a refusal date on an authorised row', async () => {
 });
 
 test('accepts the former header of the generic column', async () => {
-  const snapshot = await readTable([{ ...omit(HUMAN_ROW, 'Generic'), 'Generic or hybrid': 'Yes' }]);
+  const snapshot = await readTable([{ ...omit(EMA_ROW, 'Generic'), 'Generic or hybrid': 'Yes' }]);
   expect(snapshot.rows[0].isGeneric).toBe(true);
 });
 
@@ -101,20 +68,20 @@ test.each([
   [{ 'EMA product number': 'EMEA/H/C009001' }, 'same product number'],
   [{ 'Medicine URL': 'javascript:void(0)' }, 'url'],
 ])('rejects only the row with %j', async (overrides, expectedCause) => {
-  const malformedRow = { ...HUMAN_ROW, 'EMA product number': 'EMEA/H/C/009002', ...overrides };
-  const snapshot = await readTable([HUMAN_ROW, malformedRow]);
+  const malformedRow = { ...EMA_ROW, 'EMA product number': 'EMEA/H/C/009002', ...overrides };
+  const snapshot = await readTable([EMA_ROW, malformedRow]);
   expect(snapshot.rows).toHaveLength(1);
   expect(snapshot.rejections).toEqual([expect.stringContaining(expectedCause)]);
 });
 
 test('refuses a layout without a required column, and names it', async () => {
-  await expect(readTable([omit(HUMAN_ROW, 'Opinion status')])).rejects.toThrow(
+  await expect(readTable([omit(EMA_ROW, 'Opinion status')])).rejects.toThrow(
     'no column "Opinion status"',
   );
 });
 
 test('refuses a workbook that states no date', async () => {
-  await expect(readTable([HUMAN_ROW], ['Medicine'])).rejects.toThrow('no date in the first row');
+  await expect(readTable([EMA_ROW], ['Medicine'])).rejects.toThrow('no date in the first row');
 });
 
 test('refuses an error page sent as the workbook', async () => {
@@ -122,3 +89,14 @@ test('refuses an error page sent as the workbook', async () => {
     'error page',
   );
 });
+
+test.each([
+  ['18/04/2025', '2025-04-18'],
+  ['18/02/2026', null],
+])(
+  'reads the authorisation date %s of a page published in January 2024 as %s',
+  async (cell, expectedDate) => {
+    const row = await readRow({ 'Marketing authorisation date': cell });
+    expect(row.authorisationDate).toBe(expectedDate);
+  },
+);

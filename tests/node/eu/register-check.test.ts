@@ -130,6 +130,19 @@ describe('a product page', () => {
     expect(record.authorisationDate).toBe('2024-03-21');
   });
 
+  test.each([
+    ['2024-03-21', null],
+    ['2024-03-22', 'The Union Register gives 22 Mar 2024'],
+  ])(
+    "that gives %s beside the table's 2024-03-21 adds the remark %p",
+    (authorisationDate, detail) => {
+      const [record] = checkMedicines([buildEmaMedicine()], {}, [
+        buildRegisterPage({ authorisationDate }),
+      ]);
+      expect(record.events.at(-1)).toMatchObject({ kind: 'authorised', detail });
+    },
+  );
+
   test('dates a switch, even while the table still says conditional', () => {
     const [record] = checkMedicines([buildEmaMedicine({ isConditional: true })], {}, [SWITCH_PAGE]);
     expect(record.authorisationType).toBe('standard');

@@ -70,6 +70,11 @@ test.each(['2024-03-21', '2025-09-18'])(
   },
 );
 
+test('drops an opinion date over a year before the authorisation', () => {
+  const record = buildTableRecord(buildEmaMedicine({ opinionDate: '2023-01-25' }));
+  expect(record).toMatchObject({ opinionDate: null, events: [{ kind: 'authorised' }] });
+});
+
 test('drops the authorisation date of an application that was withdrawn', () => {
   expect(
     buildTableRecord(buildEmaMedicine({ status: 'applicationWithdrawn' })).authorisationDate,

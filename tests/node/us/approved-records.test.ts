@@ -173,6 +173,14 @@ describe('the approval date', () => {
     expect(buildRecords({ applications })).toMatchObject([{ approvalDate: expected }]);
   });
 
+  test.each([
+    ['BLA109999', 'BLA109999. For a licence this old, the date may be that of a reissue'],
+    ['BLA900002', 'BLA900002'],
+  ])('of %s in the Purple Book has the detail "%s"', (applicationNumber, detail) => {
+    const [record] = buildRecords({ purpleBook: [buildPurpleBookRow({ applicationNumber })] });
+    expect(record?.events).toMatchObject([{ detail }]);
+  });
+
   test('is unknown when the Purple Book holds only supplements', () => {
     expect(buildRecords({ purpleBook: [buildPurpleBookRow({ isOriginal: false })] })).toMatchObject(
       [{ approvalDate: null }],

@@ -9,26 +9,10 @@ import {
   readNovelCompilation,
 } from '@release/sources/us/novel-compilation';
 
+import { buildHtmlTable, buildNovelPage, COMPILATION_HEADERS } from '../../support/provider-files';
 import { buildAnnouncement, buildCompilationRow } from '../../support/us-builders';
 import { buildUsSnapshot, createNotFoundError, fetchFromReplies } from '../../support/us-sources';
 import { buildWorkbook } from '../../support/workbook';
-
-function buildTable(...rows: string[][]) {
-  return `<table>${rows.map((cells) => `<tr><td>${cells.join('</td><td>')}</td></tr>`).join('')}</table>`;
-}
-
-function buildNovelPage(date: string, name = 'Veltrana', use = 'To treat gout') {
-  return buildTable(
-    [
-      'No.',
-      'Drug Name',
-      'Active Ingredient',
-      'Approval Date',
-      'FDA-approved use on approval date*',
-    ],
-    ['1.', name, 'veltranib', date, use],
-  );
-}
 
 describe('readNovelApprovals', () => {
   const readPage = (html: string) => readNovelApprovals(html, 2026, '2026-09-01');
@@ -116,18 +100,9 @@ describe('novelApprovalsSource', () => {
 });
 
 describe('novelCompilationSource', () => {
-  const headers = [
-    'Proprietary  Name',
-    'Active Ingredient/Moiety',
-    'Applicant',
-    'NDA/BLA',
-    ...[1, 2, 3].map((index) => ` Application Number(${index})`),
-    'FDA Approval Date',
-  ];
-
   test('reads number and date cells of the workbook', async () => {
     const workbook = await buildWorkbook([
-      headers,
+      COMPILATION_HEADERS,
       ['Veltrana', 'veltranib', 'Norvane', 'NDA', 19999, 900001, null, new Date('2024-03-14')],
     ]);
     expect(await fetchFromReplies(novelCompilationSource, { attachment: workbook })).toMatchObject({
@@ -138,11 +113,13 @@ describe('novelCompilationSource', () => {
 
   test('names an unbranded drug by its ingredient', () => {
     const cells = ['[no brand]', 'veltranib', 'Norvane', 'NDA', '900001', '', '', '3/14/2024'];
-    expect(readNovelCompilation([headers, cells]).rows).toMatchObject([{ name: 'veltranib' }]);
+    expect(readNovelCompilation([COMPILATION_HEADERS, cells]).rows).toMatchObject([
+      { name: 'veltranib' },
+    ]);
   });
 
   test('names a missing column', () => {
-    expect(() => readNovelCompilation([headers.slice(0, -1)])).toThrow(
+    expect(() => readNovelCompilation([COMPILATION_HEADERS.slice(0, -1)])).toThrow(
       'no column "FDA Approval Date"',
     );
   });
@@ -152,7 +129,7 @@ describe('cellGeneProductsSource', () => {
   const fetchPage = (html: string) =>
     fetchFromReplies(cellGeneProductsSource, { 'therapy-products': html });
   const fetchProduct = (cell: string) =>
-    fetchPage(buildTable(['Product &amp; Trade Name', 'Manufacturer'], [cell, 'Aldane']));
+    fetchPage(buildHtmlTable(['Product &amp; Trade Name', 'Manufacturer'], [cell, 'Aldane']));
 
   test.each([
     ['DERMAVEX (aldastemcel)', 'DERMAVEX', 'aldastemcel'],

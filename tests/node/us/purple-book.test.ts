@@ -1,33 +1,11 @@
 import { purpleBookSource, readPurpleBook } from '@release/sources/us/purple-book';
 
+import { buildPurpleBookCsv, type PurpleBookCells } from '../../support/provider-files';
 import { buildPurpleBookRow } from '../../support/us-builders';
 import { buildUsSnapshot, createNotFoundError, fetchFromReplies } from '../../support/us-sources';
 
-const DEFAULT_CELLS = {
-  'N/R/U': '',
-  Applicant: 'Aldane Biologics',
-  'BLA Number': '900002',
-  'Proprietary Name': 'Quorzel',
-  'Proper Name': 'quorzelimab',
-  'License Type': '351(a)',
-  'Marketing Status': 'Rx',
-  Licensure: 'Licensed',
-  'Approval Date': '17-Jun-15',
-  'Submission Type': 'Original',
-};
-type Cells = Partial<typeof DEFAULT_CELLS>;
-
-function buildCsv(...rows: Cells[]) {
-  const header = Object.keys(DEFAULT_CELLS).join();
-  const formatRow = (cells: Cells) => Object.values({ ...DEFAULT_CELLS, ...cells }).join();
-  const changedRow = formatRow({ 'N/R/U': 'U', 'BLA Number': '900099' });
-  return ['Monthly report', header, changedRow, ',,', header, ...rows.map(formatRow), ',,'].join(
-    '\r\n',
-  );
-}
-
 const readCsv = (csv: string) => readPurpleBook(csv, '2026-07-31');
-const readRows = (...rows: Cells[]) => readCsv(buildCsv(...rows)).rows;
+const readRows = (...rows: PurpleBookCells[]) => readCsv(buildPurpleBookCsv(...rows)).rows;
 
 describe('readPurpleBook', () => {
   test('reads the full list and not the changes above it', () => {
@@ -35,7 +13,7 @@ describe('readPurpleBook', () => {
   });
 
   test('reads the older layout', () => {
-    const csv = buildCsv({ 'Approval Date': '"June 17, 2015"' }).replaceAll(
+    const csv = buildPurpleBookCsv({ 'Approval Date': '"June 17, 2015"' }).replaceAll(
       'License Type',
       'BLA Type',
     );
@@ -81,13 +59,13 @@ describe('readPurpleBook', () => {
   });
 
   test('reports a row with an unreadable date', () => {
-    expect(readCsv(buildCsv({ 'Approval Date': 'soon' })).rejections).toEqual([
+    expect(readCsv(buildPurpleBookCsv({ 'Approval Date': 'soon' })).rejections).toEqual([
       'BLA 900002: approval date "soon" is not a date',
     ]);
   });
 
   test('names a missing column', () => {
-    expect(() => readCsv(buildCsv({}).replaceAll('Licensure', 'State'))).toThrow(
+    expect(() => readCsv(buildPurpleBookCsv({}).replaceAll('Licensure', 'State'))).toThrow(
       'no column "Licensure"',
     );
   });
@@ -98,7 +76,7 @@ describe('readPurpleBook', () => {
 });
 
 describe('purpleBookSource', () => {
-  const julyReply = { '2026/purplebook-search-july-data-download.csv': buildCsv({}) };
+  const julyReply = { '2026/purplebook-search-july-data-download.csv': buildPurpleBookCsv({}) };
 
   test('falls back to the newest published month, in either letter case', async () => {
     expect(await fetchFromReplies(purpleBookSource, julyReply)).toMatchObject({
