@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 
+import { isOpinionStatus } from '@/models/eu/eu-status';
 import { indexByKeys } from '@/models/key-index';
 import type { LinkedMedicine, Medicine } from '@/models/medicine';
 
@@ -29,13 +30,19 @@ export function assignIds(
   const medicines = groups.map((group) => {
     const groupKey = getGroupKey(group);
     const aliases = aliasesByOwner.get(groupKey) ?? [];
-    return { ...group, id: aliases.find((alias) => previousIds.has(alias)) ?? groupKey, aliases };
+    const inheritedIds = aliases.filter((alias) => previousIds.has(alias));
+    return { ...group, id: chooseKeyByRegion(groupKey, inheritedIds) ?? groupKey, aliases };
   });
   return sortBy(medicines, 'id');
 }
 
+/**
+ * The EU record's key, unless that record is closed: a new EU application would replace it in the
+ * pair, and the id has to stay with the product.
+ */
 function getGroupKey({ eu, us }: RecordGroup): string {
-  const record = eu ?? us;
+  const isEuRecordOpen = eu !== null && (eu.status === 'authorised' || isOpinionStatus(eu.status));
+  const record = isEuRecordOpen ? eu : (us ?? eu);
   if (!record) throw new Error('A record group has neither a US nor an EU record');
   return record.key;
 }
@@ -60,12 +67,18 @@ function listInheritedAliases(
   const keys = compact([previous.eu?.key, previous.us?.key, previous.id, ...previous.aliases]);
   const survivingKeys = keys.filter((key) => currentOwners.has(key));
   return keys.flatMap((alias): [string, string][] => {
-    const successorKey =
-      survivingKeys.find((key) => getRegionPrefix(key) === getRegionPrefix(alias)) ??
-      survivingKeys[0];
+    const successorKey = chooseKeyByRegion(alias, survivingKeys);
     const owner = successorKey && currentOwners.get(successorKey);
     return owner ? [[alias, owner]] : [];
   });
+}
+
+/** The first of `candidateKeys` in the region of `key`, or else the first of all. */
+function chooseKeyByRegion(key: string, candidateKeys: string[]): string | undefined {
+  const prefix = getRegionPrefix(key);
+  return (
+    candidateKeys.find((candidate) => getRegionPrefix(candidate) === prefix) ?? candidateKeys[0]
+  );
 }
 
 function getRegionPrefix(key: string): string {

@@ -23,6 +23,7 @@ const FAMILIES: Record<string, RegExp> = {
   'hepatitis B immunoglobulin': /hepatitis b (immunoglobulin|immune globulin)/,
   'human insulin': /^(human insulin|insulin\b.* human)\b/,
   'normal immunoglobulin': /normal immunoglobulin|^immune globulin/,
+  pancrelipase: /^(pancrelipase|pancreas powder)/,
   'sulfur hexafluoride': /sul(ph|f)ur hexafluoride/,
   'von Willebrand factor': /vonicog|von willebrand factor/,
   zinc: /^zinc( acetate)?$/,

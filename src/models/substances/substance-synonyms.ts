@@ -30,4 +30,5 @@ export const US_NAMES_BY_EU_NAME: Record<string, string> = {
   retigabine: 'ezogabine',
   rifampicin: 'rifampin',
   salbutamol: 'albuterol',
+  ursodoxicoltaurine: 'taurursodiol',
 };

@@ -53,3 +53,20 @@ test("a record's own key is never another medicine's alias", () => {
     { id: 'us-2', aliases: ['us-2'] },
   ]);
 });
+
+describe('when a new EU application replaces a refused one in the pair', () => {
+  const REFUSED = { ...EU, status: 'refused' };
+  const NEW_APPLICATION = { ...EU, key: 'eu-2', status: 'positiveOpinion' };
+
+  test.each([
+    ['began as a pair', []],
+    ['was merged from two', [UNRELATED_US, REFUSED]],
+  ])('a medicine that %s keeps its id', (_, firstRecords) => {
+    const [{ id }] = linkReleases(firstRecords, [US, REFUSED]);
+    const medicines = linkReleases(firstRecords, [US, REFUSED], [US, REFUSED, NEW_APPLICATION]);
+    expect(medicines.find((medicine) => medicine.id === id)).toMatchObject({
+      us: US,
+      eu: NEW_APPLICATION,
+    });
+  });
+});

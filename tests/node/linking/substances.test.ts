@@ -14,6 +14,7 @@ test.each([
   ['alendronic acid; colecalciferol', 'alendronate sodium; cholecalciferol'],
   ['hydroxycarbamide', 'HYDROXYUREA'],
   ['clopidogrel; acetylsalicylic acid', 'aspirin; clopidogrel bisulfate'],
+  ['sodium phenylbutyrate; ursodoxicoltaurine', 'sodium phenylbutyrate; taurursodiol'],
   ['human insulin (rDNA)', 'insulin recombinant human'],
   ['trastuzumab emtansine', 'ado-trastuzumab emtansine'],
 ])('%s and %s are one substance', (euWording, usWording) => {
@@ -23,6 +24,7 @@ test.each([
 test.each([
   ['beclometasone', 'beclomethasone dipropionate'],
   ['velmorumab', 'velmorumab and hyaluronidase-abcd'],
+  ['pancreas powder', 'pancrelipase (amylase; lipase; protease)'],
   ['insulin lispro', 'insulin lispro protamine; insulin lispro'],
   ['velmoctocog alfa', 'antihemophilic factor (recombinant)'],
   ['meningococcal vaccine', 'meningococcal polysaccharide diphtheria toxoid conjugate vaccine'],
