@@ -1,5 +1,5 @@
 import { getUtcDate } from '@/models/calendar-date';
-import { DATA_SOURCES, sourceIdSchema } from '@/models/data-source';
+import { sourceIdSchema } from '@/models/data-source';
 import { computeDecisionWindow } from '@/models/eu/decision-window';
 import { RELEASE_FORMAT_VERSION, type ReleaseMetadata } from '@/models/release';
 import { createDatabase } from '@/storage/database';
@@ -17,6 +17,7 @@ import { writeLabels } from './labels/write-labels';
 import { linkMedicines } from './linking/link-medicines';
 import { writeCounterparts } from './linking/write-counterparts';
 import { writeMolecularData } from './molecular/write-molecular-data';
+import { checkAgainstPreviousRelease } from './source-checks';
 import { buildUsRecords } from './us/build-us-records';
 
 // Label text fills large pages better than SQLite's default of 4,096 bytes.
@@ -38,7 +39,7 @@ export interface BuiltRelease {
 export async function buildRelease(options: BuildOptions): Promise<BuiltRelease> {
   const { snapshots, previousRelease, publishedAt, reportProgress } = options;
   const input: BuildInput = { snapshots, previousRelease, today: getUtcDate(publishedAt) };
-  checkNoSourceLost(input);
+  if (previousRelease) checkAgainstPreviousRelease(snapshots, previousRelease.metadata);
 
   reportProgress?.('Reconciling records');
   const usRecords = buildUsRecords(input);
@@ -72,17 +73,5 @@ export async function buildRelease(options: BuildOptions): Promise<BuiltRelease>
     return { metadata, bytes: connection.export() };
   } finally {
     connection.close();
-  }
-}
-
-/** A release without a source that the previous one had would drop its records from every phone. */
-function checkNoSourceLost({ snapshots, previousRelease }: BuildInput): void {
-  const lostTitles = (previousRelease?.metadata.sources ?? [])
-    .filter((report) => report.keptCount > 0 && snapshots.getReport(report.id).dataDate === null)
-    .map((report) => DATA_SOURCES[report.id].title);
-  if (lostTitles.length > 0) {
-    throw new Error(
-      `The previous release has sources of which this build has no copy: ${lostTitles.join(', ')}`,
-    );
   }
 }

@@ -1,7 +1,8 @@
-import { DATA_SOURCES } from '@/models/data-source';
+import { DATA_SOURCES, type SourceReport } from '@/models/data-source';
 import { describeError } from '@/models/error-description';
-import { hasLostTooManyRows } from '@/models/row-loss';
 
+import { checkNoRegression } from './source-checks';
+import { requireRows } from './sources/read-rows';
 import type { SnapshotSet } from './sources/snapshot-set';
 import { loadSnapshots, saveSource } from './sources/snapshot-store';
 import type { FetchContext, Snapshot, Source } from './sources/source';
@@ -24,7 +25,7 @@ export async function fetchSources(
     );
     try {
       const snapshot = await source.fetchSnapshot({ ...environment, snapshots, saveCheckpoint });
-      if (source.isCumulative) checkRowLoss(snapshots.getSnapshot(source), snapshot);
+      if (source.isCumulative) checkCumulativeSnapshot(snapshots.getReport(source.id), snapshot);
       await saveCheckpoint(source, snapshot);
     } catch (error) {
       snapshots.setFetchError(source.id, describeError(error));
@@ -34,14 +35,8 @@ export async function fetchSources(
   return snapshots;
 }
 
-function checkRowLoss(lastGoodCopy: Snapshot<unknown> | null, snapshot: Snapshot<unknown>): void {
-  const previousRowCount = lastGoodCopy?.rows.length ?? 0;
-  const rowCount = snapshot.rows.length;
-  if (rowCount === 0)
-    throw new Error(`None of the ${snapshot.readCount} downloaded rows is usable`);
-  if (hasLostTooManyRows(previousRowCount, rowCount)) {
-    throw new Error(
-      `The download has ${rowCount} rows, at least a tenth fewer than the last good copy's ${previousRowCount}`,
-    );
-  }
+function checkCumulativeSnapshot(lastGoodCopy: SourceReport, snapshot: Snapshot<unknown>): void {
+  requireRows(snapshot, DATA_SOURCES[lastGoodCopy.id].title);
+  const download = { dataDate: snapshot.dataDate, keptCount: snapshot.rows.length };
+  checkNoRegression(lastGoodCopy, download, 'the last good copy');
 }

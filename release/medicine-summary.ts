@@ -1,16 +1,29 @@
+import compact from 'lodash/compact';
+import max from 'lodash/max';
 import uniq from 'lodash/uniq';
 
 import type { CalendarDate } from '@/models/calendar-date';
+import type { SourceId } from '@/models/data-source';
 import type { AuthorisationType, EuRecord } from '@/models/eu/eu-record';
+import { wasEverAuthorised } from '@/models/eu/eu-status';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
-import type { ReleaseMetadata } from '@/models/release';
+import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import type { Database } from '@/storage/database';
 import { isCriticalMedicine } from '@/storage/release/critical-repository';
 import { findLabel } from '@/storage/release/label-repository';
 import { findMolecularProfile } from '@/storage/release/molecular-repository';
 
-// The overall status is the first of these that either region has.
-const STATUS_PRECEDENCE = ['approved', 'authorised', 'announced', 'opinion', 'pending'];
+// The overall status is the first of these that either region has, and otherwise the EU's.
+const STATUS_PRECEDENCE = [
+  'approved',
+  'authorised',
+  'announced',
+  'opinion',
+  'pending',
+  'withdrawn',
+  'discontinued',
+  'revoked',
+];
 
 /** The flat view of a medicine that `release:inspect` prints. */
 export async function summariseMedicine(
@@ -26,16 +39,16 @@ export async function summariseMedicine(
   return {
     id: medicine.id,
     name,
-    inn: ingredient,
+    inn: ingredient || eu?.ingredient || us?.ingredient || null,
     regions: [us && 'US', eu && 'EU'].filter(Boolean),
     usAppNo: us?.applicationNumbers[0] ?? null,
     usAppNos: us?.applicationNumbers ?? [],
     euProductNo: eu?.productNumber ?? null,
     flags: {
-      orphan: eu?.isOrphan ?? false,
-      prime: eu?.isPrime ?? false,
-      atmp: eu?.isAtmp ?? false,
-      generic: eu?.isGeneric ?? false,
+      orphan: eu?.isOrphan ?? null,
+      prime: eu?.isPrime ?? null,
+      atmp: eu?.isAtmp ?? null,
+      generic: eu?.isGeneric ?? null,
       drugDevice: eu?.isDrugDevice ?? null,
     },
     novel: us?.isNovel ?? false,
@@ -57,10 +70,18 @@ export async function summariseMedicine(
     tableAgeLimit: euLabel?.tableAgeLimit ?? null,
     critical: await isCriticalMedicine(database, medicine.id),
     cgt: Boolean(us?.isCellGeneTherapy || eu?.isAtmp),
-    sourceUpdated:
-      metadata.sources.find(({ id }) => id === (eu ? 'ema-medicines' : 'drugs-fda'))?.dataDate ??
-      null,
+    sourceUpdated: getLatestSourceDate(medicine, metadata),
   };
+}
+
+/** The date of the newest source that says something of the medicine. */
+function getLatestSourceDate({ us, eu }: Medicine, metadata: ReleaseMetadata): CalendarDate | null {
+  const sourceIds = compact<SourceId>([
+    ...[...(us?.events ?? []), ...(eu?.events ?? [])].map((event) => event.sourceId),
+    us && us.actionDates.length > 0 && 'action-dates',
+    us?.isCellGeneTherapy && 'cell-gene-products',
+  ]);
+  return max(sourceIds.map((sourceId) => getSourceReport(metadata, sourceId).dataDate)) ?? null;
 }
 
 function listAuthorisationTypes(
@@ -68,8 +89,7 @@ function listAuthorisationTypes(
 ): { type: AuthorisationType; date: CalendarDate | null }[] {
   const changes = record.events.filter((event) => event.kind === 'typeChange');
   const initialType = changes[0]?.fromType ?? record.authorisationType;
-  const wasAuthorised = record.status === 'authorised' || record.authorisationDate !== null;
-  if (!initialType || !wasAuthorised) return [];
+  if (!initialType || !wasEverAuthorised(record.status)) return [];
   return [
     { type: initialType, date: record.authorisationDate },
     ...changes.map((change) => ({ type: change.toType, date: change.date })),

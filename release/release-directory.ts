@@ -4,6 +4,7 @@ import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import { DrizzleQueryError } from 'drizzle-orm';
 import writeFileAtomic from 'write-file-atomic';
 
 import { describeError } from '@/models/error-description';
@@ -52,13 +53,30 @@ export async function publishRelease(directory: string, release: BuiltRelease): 
   return manifest;
 }
 
-export function hasRelease(directory: string): boolean {
+/** Null for a directory without a release. A damaged release is an error, since it holds the ids. */
+export async function readPreviousRelease(directory: string): Promise<PreviousRelease | null> {
+  const fileNames = existsSync(directory) ? await readdir(directory) : [];
+  const hasDataFile = fileNames.some((fileName) => DATA_FILE_PATTERN.test(fileName));
+  if (!hasRelease(directory) && !hasDataFile) return null;
+  try {
+    return await readReleaseContents((await readPublishedRelease(directory)).bytes);
+  } catch (error) {
+    throw new Error(
+      `Cannot read the previous release: ${describeError(error)}. Restore it from the published copy, or build into an empty directory, which resets ids and history.`,
+    );
+  }
+}
+
+function hasRelease(directory: string): boolean {
   return existsSync(path.join(directory, MANIFEST_FILE_NAME));
 }
 
 export async function readPublishedRelease(directory: string): Promise<PublishedRelease> {
   const manifest = await readManifest(directory);
   const filePath = path.join(directory, manifest.file);
+  if (!existsSync(filePath)) {
+    throw new Error(`${filePath} is missing, although ${MANIFEST_FILE_NAME} names it`);
+  }
   const bytes = await readFile(filePath);
   if (computeSha256(bytes) !== manifest.sha256) {
     throw new Error(`${filePath} does not have the SHA-256 that ${MANIFEST_FILE_NAME} gives`);
@@ -74,6 +92,9 @@ export async function readReleaseContents(bytes: Uint8Array): Promise<PreviousRe
       metadata: await getReleaseMetadata(database),
       medicines: await listLinkedMedicines(database),
     };
+  } catch (error) {
+    // Drizzle's message is the SQL text; the cause is SQLite's own error.
+    throw error instanceof DrizzleQueryError ? error.cause : error;
   } finally {
     connection.close();
   }

@@ -2,7 +2,12 @@ import { Command } from 'commander';
 
 import { getUtcDate, type CalendarDate } from '@/models/calendar-date';
 import { buildAndPublish } from '@release/commands/build-and-publish';
-import { parseDateOption, printProgress, runCommand } from '@release/commands/command-line';
+import {
+  parseDateOption,
+  parseFileOption,
+  printProgress,
+  runCommand,
+} from '@release/commands/command-line';
 import { SOURCES } from '@release/sources';
 import { saveSource } from '@release/sources/snapshot-store';
 
@@ -36,7 +41,11 @@ runCommand(
       '--out <dir>',
       'receives the release; the one already there is the previous one',
     )
-    .option('--ema-table <file>', 'an EMA workbook to use instead of the newest captured one')
+    .option(
+      '--ema-table <file>',
+      'an EMA workbook to use instead of the newest captured one',
+      parseFileOption,
+    )
     .option('--today <date>', 'the day of the release', parseDateOption, getUtcDate(new Date()))
     .option('--sources <dir>', 'also stores the captures as fetched sources')
     .action(buildCaptures),

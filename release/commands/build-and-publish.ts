@@ -1,12 +1,7 @@
 import { getUtcDate } from '@/models/calendar-date';
 
 import { buildRelease } from '../build-release';
-import {
-  hasRelease,
-  publishRelease,
-  readPublishedRelease,
-  readReleaseContents,
-} from '../release-directory';
+import { publishRelease, readPreviousRelease } from '../release-directory';
 import { printSourceReport } from '../source-report';
 import type { SnapshotSet } from '../sources/snapshot-set';
 import { printProgress } from './command-line';
@@ -18,12 +13,9 @@ export async function buildAndPublish(
   publishedAt: Date,
 ): Promise<void> {
   try {
-    const previousRelease = hasRelease(outputDirectory)
-      ? await readReleaseContents((await readPublishedRelease(outputDirectory)).bytes)
-      : null;
     const release = await buildRelease({
       snapshots,
-      previousRelease,
+      previousRelease: await readPreviousRelease(outputDirectory),
       publishedAt,
       reportProgress: printProgress,
     });

@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+
 import { InvalidArgumentError, type Command } from 'commander';
 
 import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
@@ -24,5 +26,11 @@ export function parseCountOption(value: string): number {
 export function parseDateOption(value: string): CalendarDate {
   if (!calendarDateSchema.safeParse(value).success)
     throw new InvalidArgumentError('Expected a date as YYYY-MM-DD.');
+  return value;
+}
+
+export function parseFileOption(value: string): string {
+  if (!statSync(value, { throwIfNoEntry: false })?.isFile())
+    throw new InvalidArgumentError('No such file.');
   return value;
 }

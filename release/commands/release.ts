@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import { Command } from 'commander';
 
 import { getUtcDate } from '@/models/calendar-date';
@@ -6,38 +8,49 @@ import { createHttpClient, sleep } from '@/services/http-client';
 import { version } from '../../package.json';
 import { fetchSources } from '../fetch-sources';
 import { SOURCES } from '../sources';
+import type { SnapshotSet } from '../sources/snapshot-set';
 import { loadSnapshots } from '../sources/snapshot-store';
+import { actionDatesSource } from '../sources/us/action-dates';
 import { buildAndPublish } from './build-and-publish';
-import { parseCountOption, printProgress, runCommand } from './command-line';
+import { parseCountOption, parseFileOption, printProgress, runCommand } from './command-line';
 
 // EMA and FDA refuse some clients that do not identify themselves.
 const REQUEST_HEADERS = { 'User-Agent': `Twindocket-release-builder/${version}` };
+const DEFAULT_ACTION_DATES_FILE = 'release/action-dates.csv';
 
 interface ReleaseOptions {
   sources: string;
   out: string;
-  actionDates: string;
+  actionDates?: string;
   labelBudget: number;
   registerPageBudget: number;
   fetch: boolean;
 }
 
 async function runRelease(options: ReleaseOptions): Promise<void> {
+  if (!options.fetch && !existsSync(options.sources)) {
+    throw new Error(`--no-fetch needs fetched sources, and ${options.sources} does not exist`);
+  }
+  await buildAndPublish(await updateSources(options), options.out, new Date());
+}
+
+async function updateSources(options: ReleaseOptions): Promise<SnapshotSet> {
   const httpClient = createHttpClient((url, init) =>
     fetch(url, { ...init, headers: REQUEST_HEADERS }),
   );
-  const snapshots = options.fetch
-    ? await fetchSources(options.sources, SOURCES, {
-        today: getUtcDate(new Date()),
-        actionDatesFile: options.actionDates,
-        labelBudget: options.labelBudget,
-        registerPageBudget: options.registerPageBudget,
-        downloadBytes: httpClient.getBytes,
-        sleep,
-        reportProgress: printProgress,
-      })
-    : await loadSnapshots(options.sources, SOURCES);
-  await buildAndPublish(snapshots, options.out, new Date());
+  const environment = {
+    today: getUtcDate(new Date()),
+    actionDatesFile: options.actionDates ?? DEFAULT_ACTION_DATES_FILE,
+    labelBudget: options.labelBudget,
+    registerPageBudget: options.registerPageBudget,
+    downloadBytes: httpClient.getBytes,
+    sleep,
+    reportProgress: printProgress,
+  };
+  if (options.fetch) return fetchSources(options.sources, SOURCES, environment);
+  // The table of action dates is a local file, so --no-fetch reads one that is named.
+  if (options.actionDates) await fetchSources(options.sources, [actionDatesSource], environment);
+  return loadSnapshots(options.sources, SOURCES);
 }
 
 runCommand(
@@ -50,8 +63,8 @@ runCommand(
     )
     .option(
       '--action-dates <file>',
-      'CSV of company-reported US action dates',
-      'release/action-dates.csv',
+      `CSV of company-reported US action dates (default: ${DEFAULT_ACTION_DATES_FILE})`,
+      parseFileOption,
     )
     .option(
       '--label-budget <count>',
@@ -65,6 +78,6 @@ runCommand(
       parseCountOption,
       25,
     )
-    .option('--no-fetch', 'build from --sources as it is, without a network')
+    .option('--no-fetch', 'build from --sources, and --action-dates if given, without a network')
     .action(runRelease),
 );

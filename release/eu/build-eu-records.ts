@@ -8,6 +8,7 @@ import { getRegisterSerialNumber } from '@/models/eu/register-list';
 import { matchRegisterEntries } from '@/models/eu/register-matching';
 import { applyRegisterPage } from '@/models/eu/register-page';
 import { buildTableRecord } from '@/models/eu/table-record';
+import { getSourceReport } from '@/models/release';
 
 import type { BuildInput, PreviousRelease } from '../build-input';
 import { emaMedicinesSource } from '../sources/eu/ema-medicines';
@@ -28,11 +29,9 @@ function addPreviousHistory(
   previousRelease: PreviousRelease | null,
   currentDate: CalendarDate,
 ): EuRecord[] {
-  const previousDate = previousRelease?.metadata.sources.find(
-    (report) => report.id === emaMedicinesSource.id,
-  )?.dataDate;
-  // A release built from a later table is not this table's past.
-  if (!previousRelease || !previousDate || previousDate > currentDate) return records;
+  if (!previousRelease) return records;
+  const previousDate = getSourceReport(previousRelease.metadata, 'ema-medicines').dataDate;
+  if (previousDate === null) return records;
   const previousRecords = new Map(previousRelease.medicines.map(({ eu }) => [eu?.key, eu]));
   return records.map((record) => {
     const previous = previousRecords.get(record.key);

@@ -1,0 +1,113 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import mapValues from 'lodash/mapValues';
+
+import { createHttpClient } from '@/services/http-client';
+import { buildAndPublish } from '@release/commands/build-and-publish';
+import { fetchSources } from '@release/fetch-sources';
+import { readPreviousRelease } from '@release/release-directory';
+import { SOURCES } from '@release/sources';
+
+import { inspectRelease } from '../../support/child-processes';
+import { setUpTemporaryDirectories } from '../../support/temporary-directory';
+import { buildProviderReplies } from './provider-replies';
+
+const TODAY = '2026-07-06';
+
+const createDirectory = setUpTemporaryDirectories();
+const sourcesDirectory = createDirectory();
+const outputDirectory = createDirectory();
+const httpClient = createHttpClient(fetch);
+let replies;
+let firstRelease;
+let printedMedicines;
+
+// The request path is the provider's URL, percent-encoded.
+const server = createServer((request, response) => {
+  const [providerUrl] = decodeURIComponent(request.url.slice(1)).split('?');
+  const reply = replies[providerUrl];
+  response.writeHead(reply ? 200 : 404, { Connection: 'close' }).end(reply);
+});
+
+async function fetchAndPublish() {
+  const snapshots = await fetchSources(sourcesDirectory, SOURCES, {
+    today: TODAY,
+    actionDatesFile: 'release/action-dates.csv',
+    labelBudget: 8,
+    registerPageBudget: 25,
+    downloadBytes: (url) =>
+      httpClient.getBytes(`http://127.0.0.1:${server.address().port}/${encodeURIComponent(url)}`),
+    sleep: async () => {},
+    reportProgress: () => {},
+  });
+  await buildAndPublish(snapshots, outputDirectory, new Date(TODAY));
+  return readPreviousRelease(outputDirectory);
+}
+
+function findReport({ metadata }, sourceId) {
+  return metadata.sources.find((report) => report.id === sourceId);
+}
+
+const DOWNLOADED_SOURCE_IDS = SOURCES.map(({ id }) => id).filter((id) => id !== 'action-dates');
+
+beforeAll(async () => {
+  for (const method of ['log', 'error', 'table']) jest.spyOn(console, method).mockImplementation();
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  replies = await buildProviderReplies();
+  firstRelease = await fetchAndPublish();
+  printedMedicines = inspectRelease(outputDirectory);
+});
+
+afterAll(() => once(server.close(), 'close'));
+
+test.each(DOWNLOADED_SOURCE_IDS)('%s is downloaded and read', (sourceId) => {
+  const report = findReport(firstRelease, sourceId);
+  expect(report).toMatchObject({ fetchError: null, rejectedCount: 0 });
+  expect(report.keptCount).toBeGreaterThan(0);
+});
+
+test('the release joins what the sources say', () => {
+  expect(printedMedicines).toMatchObject([
+    {
+      name: 'Velmora',
+      unionRegisterConfirmed: true,
+      authHistory: [
+        { type: 'conditional', date: '2024-03-04' },
+        { type: 'standard', date: '2026-04-24' },
+      ],
+      critical: true,
+      flags: { drugDevice: false },
+    },
+    { name: 'Veltrana', usApprovalDate: '2024-03-14', novel: true },
+    { name: 'Quorzel', usApprovalDate: '2015-06-17' },
+    { name: 'Dermavex', status: 'approved', cgt: true },
+    { name: 'Nuvexa', status: 'announced', novel: true },
+    { name: 'Orbexa', status: 'announced', novel: true },
+    { name: 'Tessaprin', status: 'announced', novel: false },
+  ]);
+});
+
+describe('when every provider then sends an error page with status 200', () => {
+  let secondRelease;
+
+  beforeAll(async () => {
+    replies = mapValues(replies, () => '<html><body>Service unavailable</body></html>');
+    secondRelease = await fetchAndPublish();
+  });
+
+  // The product page is stored, and is not requested again.
+  test.each(DOWNLOADED_SOURCE_IDS.filter((id) => id !== 'union-register-pages'))(
+    '%s keeps its last good copy and names the cause',
+    (sourceId) => {
+      expect(findReport(secondRelease, sourceId)).toEqual({
+        ...findReport(firstRelease, sourceId),
+        fetchError: expect.stringMatching(/error page|not valid JSON/),
+      });
+    },
+  );
+
+  test('no medicine changes', () => {
+    expect(secondRelease.medicines).toEqual(firstRelease.medicines);
+  });
+});

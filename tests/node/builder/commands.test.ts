@@ -1,0 +1,145 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import find from 'lodash/find';
+
+import { SOURCES } from '@release/sources';
+import { saveSource } from '@release/sources/snapshot-store';
+import { actionDatesSource } from '@release/sources/us/action-dates';
+import { drugsFdaSource } from '@release/sources/us/drugs-fda';
+
+import { inspectRelease, runNpmScript } from '../../support/child-processes';
+import { buildEmaOpinion, buildEuInput, setRows } from '../../support/eu-builders';
+import { hashFiles, setUpTemporaryDirectories } from '../../support/temporary-directory';
+import { buildActionDate, buildApplication } from '../../support/us-builders';
+
+const ACTION_DATES_HEADER =
+  'Product,Other names,Company,Use,Kind,Action date,Source link,As of,Outcome';
+
+const createDirectory = setUpTemporaryDirectories();
+let sourcesDirectory;
+let outputDirectory;
+
+/** Always passes --no-fetch, so that no test contacts a provider. A repeated option overrides. */
+function runRelease(...args) {
+  return runNpmScript(
+    'release',
+    '--no-fetch',
+    '--sources',
+    sourcesDirectory,
+    '--out',
+    outputDirectory,
+    ...args,
+  );
+}
+
+function writeActionDates(...lines) {
+  const file = path.join(createDirectory(), 'action-dates.csv');
+  writeFileSync(file, lines.join('\n'));
+  return file;
+}
+
+const listPublishedNames = () => inspectRelease(outputDirectory).map(({ name }) => name);
+const describeFailure = (cause) => ({ status: 1, stderr: expect.stringContaining(cause) });
+
+beforeEach(async () => {
+  sourcesDirectory = createDirectory();
+  outputDirectory = createDirectory();
+  const { snapshots } = buildEuInput({ medicines: [buildEmaOpinion()] });
+  setRows(snapshots, drugsFdaSource, [buildApplication()], '2026-08-28');
+  setRows(snapshots, actionDatesSource, [buildActionDate({ product: 'Tessaprin' })], '2026-08-15');
+  for (const source of SOURCES) await saveSource(sourcesDirectory, source, snapshots);
+});
+
+describe('release', () => {
+  test('ends with the date and counts of each source', () => {
+    expect(runRelease()).toMatchObject({
+      status: 0,
+      stdout: expect.stringMatching(/Drugs@FDA .*2026-08-28.* 1 .* 1 .* 0 /),
+    });
+  });
+
+  test.each([
+    [['--label-budget', 'many'], 'Expected a non-negative integer'],
+    [['--sources', 'missing-directory'], 'missing-directory does not exist'],
+    [['--action-dates', 'missing.csv'], "'missing.csv' is invalid. No such file"],
+  ])('refuses %j', (args, cause) => {
+    expect(runRelease(...args)).toMatchObject(describeFailure(cause));
+  });
+
+  test('refuses a damaged --out and changes no file in it', () => {
+    runRelease();
+    writeFileSync(path.join(outputDirectory, 'manifest.json'), '<html>');
+    const expectedHashes = hashFiles(outputDirectory);
+    expect(runRelease()).toMatchObject(describeFailure('manifest.json is not a release manifest'));
+    expect(hashFiles(outputDirectory)).toEqual(expectedHashes);
+  });
+
+  test('reads --action-dates although it fetches nothing', () => {
+    const row = 'Orbexa,,Norvane,gout,first approval,2027-03-18,https://example.org,2024-01-15,';
+    runRelease('--action-dates', writeActionDates(ACTION_DATES_HEADER, row));
+    expect(listPublishedNames()).toEqual(['Velmora', 'Veltrana', 'Orbexa']);
+  });
+
+  test('reports a malformed --action-dates file and publishes its last good copy', () => {
+    const { stdout } = runRelease('--action-dates', writeActionDates('<html>Error</html>'));
+    expect(stdout).toMatch(/US action dates failed: .*no column "Product"/);
+    expect(listPublishedNames()).toContain('Tessaprin');
+  });
+});
+
+describe('release:inspect', () => {
+  test('refuses a directory without a release', () => {
+    expect(runNpmScript('release:inspect', outputDirectory)).toMatchObject(
+      describeFailure('holds no release'),
+    );
+  });
+
+  test('prints null for each unknown value', () => {
+    runRelease();
+    expect(find(inspectRelease(outputDirectory), { name: 'Tessaprin' })).toEqual({
+      id: 'us-action-norvane-tessaprin',
+      name: 'Tessaprin',
+      inn: null,
+      regions: ['US'],
+      usAppNo: null,
+      usAppNos: [],
+      euProductNo: null,
+      flags: { orphan: null, prime: null, atmp: null, generic: null, drugDevice: null },
+      novel: false,
+      authType: null,
+      authHistory: [],
+      usApprovalDate: null,
+      opinionDate: null,
+      euDecisionDate: null,
+      estEcDecisionDate: null,
+      pdufaDate: '2024-03-20',
+      status: 'pending',
+      usStatus: 'pending',
+      euStatus: null,
+      unionRegisterConfirmed: null,
+      targets: [],
+      tableAgeLimit: null,
+      critical: false,
+      cgt: false,
+      sourceUpdated: '2026-08-15',
+    });
+  });
+});
+
+test.each([
+  [[], 'holds no captures: eu/ is missing'],
+  [['--today', '2026-02-30'], 'Expected a date as YYYY-MM-DD'],
+  [['--ema-table', 'missing.xlsx'], "'missing.xlsx' is invalid. No such file"],
+])('release:captures refuses an empty directory with %j', (args, cause) => {
+  expect(
+    runNpmScript(
+      'release:captures',
+      '--captures',
+      createDirectory(),
+      '--out',
+      outputDirectory,
+      ...args,
+    ),
+  ).toMatchObject(describeFailure(cause));
+});
