@@ -5,7 +5,10 @@ export type Comparator = '≥' | '>' | '≤' | '<';
 // Inclusive wordings come first, because "less than or equal to" contains "less than".
 const PREFIXES: [Comparator, string][] = [
   // EMA's table writes a lost ≥ as "?". U+F0B3 is ≥ in the Symbol font of a PDF.
-  ['≥', '≥|>=|\\?|\uf0b3|at least|(?:greater|more) (?:than )?or equal to|from|minimum'],
+  [
+    '≥',
+    '≥|>=|\\?|\uf0b3|at least|(?:greater|more) (?:than )?or equal to|from|minimum(?: (?:body )?weight of)?',
+  ],
   ['≤', '≤|<=|less than or equal to|up to(?: and including)?'],
   ['>', '>|over|above|(?:older|more|greater) than'],
   ['<', '<|under|below|(?:younger|less) than'],

@@ -34,6 +34,20 @@ function describesPatient({ category, label }: Badge): boolean {
   );
 }
 
+/** A heading that runs into a stem may name biomarkers that only some of its items require. */
+function removeHeadingBiomarkers(node: OutlineNode, keywords: Badge[]): Badge[] {
+  if (!node.isStem) return keywords;
+  const verbStart = node.start + node.text.indexOf('indicated');
+  return keywords.filter(({ category, start }) => category !== 'biomarker' || start > verbStart);
+}
+
+function selectDistinct(node: OutlineNode, keywords: Badge[]): Badge[] {
+  return uniqBy(
+    removeHeadingBiomarkers(node, selectSpansWithin(node, keywords)),
+    ({ label }) => label,
+  );
+}
+
 /** The keywords of each segment that survive the exclusions of `text`. */
 export function findBadgeCandidates(
   text: string,
@@ -47,16 +61,16 @@ export function findBadgeCandidates(
     findKeywords(text).filter((keyword) => !overlapsAny(keyword, blockedSpans)),
     (keyword) => describesPatient(keyword) || !overlapsAny(keyword, backgroundSpans),
   );
-  const selectDistinct = (node: OutlineNode, keywords: Badge[]): Badge[] =>
-    uniqBy(selectSpansWithin(node, keywords), ({ label }) => label);
   return new Map(
-    nodes.map((node) => [
-      node,
-      {
-        foreground: selectDistinct(node, foreground),
-        background: selectDistinct(node, background),
-      },
-    ]),
+    nodes
+      .filter(({ role }) => role !== 'remark')
+      .map((node) => [
+        node,
+        {
+          foreground: selectDistinct(node, foreground),
+          background: selectDistinct(node, background),
+        },
+      ]),
   );
 }
 
@@ -77,11 +91,20 @@ function selectFirstNamed(category: BadgeCategory, alternatives: Badge[][]): Bad
   );
 }
 
+export function listConditions(node: OutlineNode, candidates: KeywordsByNode): Badge[] {
+  const keywords = candidates.get(node)?.foreground ?? [];
+  return keywords.filter(({ category }) => category === 'condition');
+}
+
 /** `sources` are the segments that state one indication, with the stems that they complete. */
-export function selectBadges(sources: OutlineNode[], candidates: KeywordsByNode): Badge[] {
+export function selectBadges(
+  sources: OutlineNode[],
+  headings: OutlineNode[],
+  candidates: KeywordsByNode,
+): Badge[] {
   const own = collectKeywords(sources, candidates, 'foreground');
   // A heading may cover several indications, so it only supplies what the passage leaves unsaid.
-  const fromHeadings = collectKeywords(sources.at(-1)?.headings ?? [], candidates, 'foreground');
+  const fromHeadings = collectKeywords(headings, candidates, 'foreground');
   const fromHistory = collectKeywords(
     sources.filter(({ role }) => role !== 'supplement'),
     candidates,

@@ -47,6 +47,7 @@ const LIST_GAP_PATTERN = compilePattern(
   `^ ?\\)?${HYPHEN}?(?: ?[,/] ?|,? (?:and/or|and|or) )(?:anti${HYPHEN} ?)?$`,
 );
 const OPTIONAL_PATTERN = compilePattern('\\b(?:with (?:or|and) without (?:an? )?|if )$');
+const DONOR_PATTERN = compilePattern(' donor', 'iy');
 const DRUG_TARGET_PATTERN = compilePattern(
   `(?:[\\s)]|${HYPHEN}){0,4}(?:inhibitor|directed|targeted|antagonist|block|tyrosine kinase inhibitor)`,
   'iy',
@@ -132,6 +133,10 @@ function createMention(candidate: Candidate): BiomarkerMention[] {
   return [{ start, end, ...result, sign: status.sign, label: label + status.suffix }];
 }
 
+function isRequiredOfPatient(text: string, { start, end }: Span): boolean {
+  return !matchBefore(OPTIONAL_PATTERN, text, start) && !matchFrom(DONOR_PATTERN, text, end);
+}
+
 /** Biomarkers with their status, in order. Those inside an exclusion are included. */
 export function findBiomarkerMentions(text: string, tokens?: Token[]): BiomarkerMention[] {
   const candidates = joinAliases(text, matchNames(text, tokens))
@@ -141,7 +146,5 @@ export function findBiomarkerMentions(text: string, tokens?: Token[]): Biomarker
   applyTrailingStatuses(text, candidates);
   return candidates
     .flatMap(createMention)
-    .map((mention) =>
-      matchBefore(OPTIONAL_PATTERN, text, mention.start) ? { ...mention, sign: null } : mention,
-    );
+    .map((mention) => (isRequiredOfPatient(text, mention) ? mention : { ...mention, sign: null }));
 }

@@ -15,10 +15,14 @@ const NEGATIVE_STATUS: BiomarkerStatus = { suffix: '-negative', sign: 'negative'
 // In order of precedence: "mutation-negative" is negative, and "mutation status" is no result.
 const STATUSES: (BiomarkerStatus & { source: string })[] = [
   {
-    source:
-      'positive (?:or|and) negative|negative (?:or|and) positive|\\+/-|non.?carriers? or heterozygotes',
+    source: 'positive (?:or|and) negative|negative (?:or|and) positive|\\+/-',
     suffix: '',
     sign: null,
+  },
+  {
+    source: `${NON_PREFIX}carriers or heterozygotes|heterozygotes or ${NON_PREFIX}carriers`,
+    suffix: ' non-carrier or heterozygote',
+    sign: 'negative',
   },
   {
     source: `wild${HYPHEN}? ?type|unmutated|non${HYPHEN}?mutated`,
@@ -83,12 +87,13 @@ const STATUS_BEFORE_PATTERN = compilePattern(
   )} $`,
 );
 
-const SCORE_NAME = '(?<score>CPS|TPS|TAP|combined positive score|tumou?r proportion score)';
 const THRESHOLD_PATTERN = compilePattern(
   `(?:(?!\\b(?:and|or|who|aged?|adults?|patients|negative)\\b)[^.;≥<>]){0,60}?(?<comparator>[≥<>]|greater than or equal to) ?(?<value>\\d+(?:\\.\\d+)?(?: ?%)?)`,
   'iy',
 );
-const SCORE_NAME_PATTERN = compilePattern(SCORE_NAME);
+const SCORE_NAME_PATTERN = compilePattern(
+  '\\b(?:CPS|TPS|TAP|IC|combined positive score|tumou?r proportion score)\\b',
+);
 
 interface Parsed<T> {
   value: T;

@@ -19,6 +19,7 @@ export function findBrackets(text: string): Span[] {
       contents.push({ start: openIndex + 1, end: index });
     }
   }
+  if (contents.length === 0) return [];
   return mergeSpans(contents).map(({ start, end }) => ({ start: start - 1, end: end + 1 }));
 }
 

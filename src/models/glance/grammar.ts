@@ -24,7 +24,8 @@ export const FUNCTION_WORD = anyOf(
   'no|not|including|excluding|except|who|whose|that|is|are|has|have',
 );
 
-export const NON_PREFIX = `non(?: ?${HYPHEN} ?| )`;
+/** EMA's table writes a lost hyphen as "?". */
+export const NON_PREFIX = `non(?: ?${HYPHEN} ?| |\\?)`;
 
 /** The words that open an indication. */
 export const LEAD_IN = `${anyOf('treatment|prevention|prophylaxis')} of`;

@@ -1,3 +1,4 @@
+import { maskBrackets } from './brackets';
 import { CO_MEDICATION, FUNCTION_WORD, LEAD_IN } from './grammar';
 import type { Span } from './passage';
 import { anyOf, compilePattern } from './patterns';
@@ -6,6 +7,7 @@ import type { OutlineNode } from './structure/outline';
 
 const LEAD_IN_PATTERN = compilePattern(`\\b${LEAD_IN}\\b(?<!\\b${CO_MEDICATION})`, 'gi');
 const JOINER_PATTERN = compilePattern(';|\\b(?:and|or|as well as)\\b');
+const LIST_SEMICOLON_PATTERN = compilePattern(';(?! including)');
 const INDICATED_PATTERN = /\bindicated\b/i;
 
 const SECOND_PURPOSE_PATTERN = compilePattern(
@@ -14,6 +16,16 @@ const SECOND_PURPOSE_PATTERN = compilePattern(
     '\\bindicated (?:for|in|as|to)\\b.{1,600}?\\band is (?:also )?indicated\\b',
   ),
   'is',
+);
+
+// "First-line treatment of X and for patients who …" gives each group its own line, age or stage.
+const SECOND_GROUP_PATTERN = compilePattern(
+  anyOf(
+    '(?:\\band for|, and in) (?:\\w+ )?(?:patients|adults) (?:\\S+ ){0,6}?(?:who|with)\\b',
+    '\\bfor patients\\b[^.]{1,200}, or as (?:a single.agent|monotherapy)\\b',
+    ', or (?:in|as) (?:first|second).line treatment\\b',
+  ),
+  '',
 );
 
 // US text often loses its bullets, so that list items run on without even a conjunction.
@@ -48,11 +60,28 @@ function isRunOnList({ role, stems, bullet, clause }: OutlineNode): boolean {
   );
 }
 
-/** True when `node` may hold several indications that no heading, bullet or full stop separates. */
-export function joinsIndications(node: OutlineNode, ruledOutSpans: Span[]): boolean {
+function hasSemicolonBetween(conditions: Span[], node: OutlineNode): boolean {
+  const offsets = conditions.map(({ start }) => start - node.start);
+  return (
+    offsets.length > 1 &&
+    LIST_SEMICOLON_PATTERN.test(maskBrackets(node.text).slice(offsets[0], offsets.at(-1)))
+  );
+}
+
+/**
+ * True when `node` may hold several indications that no heading, bullet or full stop separates.
+ * `conditions` are the different conditions that it names, in order.
+ */
+export function joinsIndications(
+  node: OutlineNode,
+  conditions: Span[],
+  ruledOutSpans: Span[],
+): boolean {
   return (
     joinsLeadIns(node, ruledOutSpans) ||
     SECOND_PURPOSE_PATTERN.test(node.clause) ||
+    SECOND_GROUP_PATTERN.test(node.clause) ||
+    hasSemicolonBetween(conditions, node) ||
     isRunOnList(node)
   );
 }

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 
-import { findBadgeCandidates, selectBadges } from './badges';
+import { findBadgeCandidates, listConditions, selectBadges } from './badges';
 import { joinsIndications } from './multi-indication';
 import type { Passage } from './passage';
 import { findRuledOut } from './ruled-out';
@@ -20,13 +20,20 @@ function selectSources(group: OutlineNode[], excludedNodes: Set<OutlineNode>): O
   return uniq(ownSources.flatMap((node) => [...node.stems.filter(statesUse), node]));
 }
 
+/** A lone "It can be given alone" may follow a run-in heading, which the outline does not see. */
+function selectHeadings(group: OutlineNode[], sources: OutlineNode[]): OutlineNode[] {
+  return group[0]?.role === 'supplement' ? [] : (sources.at(-1)?.headings ?? []);
+}
+
 /** Cuts an indication text into passages, in order, and gives each its badges or the notice. */
 export function readPassages(text: string): Passage[] {
   const nodes = buildOutline(text);
   const { spans: ruledOutSpans, excludedNodes } = findRuledOut(text, nodes);
   const candidates = findBadgeCandidates(text, nodes, ruledOutSpans);
   const multiIndicationNodes = new Set(
-    nodes.filter((node) => joinsIndications(node, ruledOutSpans)),
+    nodes
+      .filter(statesUse)
+      .filter((node) => joinsIndications(node, listConditions(node, candidates), ruledOutSpans)),
   );
 
   return groupPassages(nodes, excludedNodes).map((group) => {
@@ -36,7 +43,9 @@ export function readPassages(text: string): Passage[] {
     return {
       ...span,
       multiIndication,
-      badges: multiIndication ? [] : selectBadges(sources, candidates),
+      badges: multiIndication
+        ? []
+        : selectBadges(sources, selectHeadings(group, sources), candidates),
       ruledOut: selectSpansWithin(span, ruledOutSpans),
     };
   });

@@ -86,11 +86,14 @@ export function createTermMatcher<T extends Term>(
     for (const wording of term.abbreviations ?? []) insertWording(abbreviations, wording, term);
   }
 
+  const startsWording = ({ phraseKey, abbreviationKey }: Token['keys']): boolean =>
+    phrases.root.children.has(phraseKey) || abbreviations.root.children.has(abbreviationKey);
+
   return (text, tokens = splitTokens(text)) => {
     const matches: TermMatch<T>[] = [];
     let matchedEnd = 0;
-    tokens.forEach(({ start }, index) => {
-      if (start < matchedEnd) return;
+    tokens.forEach(({ start, keys }, index) => {
+      if (start < matchedEnd || !startsWording(keys)) return;
       const phrase = findLongestMatch(phrases, tokens, index);
       const abbreviation = findLongestMatch(abbreviations, tokens, index);
       const isAbbreviation = (abbreviation?.end ?? 0) > (phrase?.end ?? 0);

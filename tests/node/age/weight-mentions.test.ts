@@ -3,6 +3,7 @@ import { findWeightMentions } from '@/models/age/weight-mentions';
 test.each([
   ['weighing at least 12.5 kg', ['≥12.5 kg']],
   ['weighing 40 kg or more', ['≥40 kg']],
+  ['with a minimum body weight of 18 kg', ['≥18 kg']],
   ['under 30 kg', ['<30 kg']],
   ['from 10 kg to less than 25 kg', ['10 to <25 kg']],
   ['a BMI of at least 30 kg/m²', []],

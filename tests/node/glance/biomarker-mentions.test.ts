@@ -16,6 +16,8 @@ test.each([
   ['wild-type for KRAS G12C', ['KRAS G12C wild-type']],
   ['a mutation in the SMN1 gene', ['SMN1 mutation']],
   ['express PD-L1 with a combined positive score (CPS) ≥ 10', ['PD-L1 CPS ≥10']],
+  ['PD-L1 on immune cells (IC) ≥ 5%', ['PD-L1 IC ≥5%']],
+  ['ApoE ε4 heterozygotes or non-carriers', ['ApoE ε4 non-carrier or heterozygote']],
   ['PD-L1 negative (<1%)', ['PD-L1-negative']],
   ['mismatch repair proficient (pMMR)', ['pMMR']],
 ])('reads %j', (text, labels) => {
@@ -36,6 +38,7 @@ test.each([
   'HER2 status',
   'with or without EGFR mutations',
   'if RAS wild-type',
+  'a graft from a CMV-positive donor',
   'HBeAg positive or negative',
 ])('gives %j no sign', (text) => {
   expect(findBiomarkerMentions(text)).toMatchObject([{ sign: null }]);

@@ -27,6 +27,8 @@ test.each([
     'a lost bullet after a line break',
     'ZORVEX is indicated for:\nGout in adults |Treatment of asthma',
   ],
+  ['a full stop that lost its space', 'Treatment of gout.|Treatment of asthma.'],
+  ['bullets that lost their line break', 'Zorvex is indicated for:- gout;|- asthma'],
   ['no line wrap', 'Zorvex is indicated for active\nCrohn’s disease in\n\nadults.'],
   [
     'no abbreviated word',
@@ -80,6 +82,31 @@ describe('inheritance', () => {
     expect(readBadgeLabels('Gout and asthma\n\nZorvex is indicated for gout.')).toEqual([['Gout']]);
   });
 
+  test('a regimen on a line of its own replaces the regimen above it', () => {
+    const text =
+      'Zorvex is indicated for gout:\nas monotherapy\n- in men\n\nas add-on therapy with\n- colchicine';
+    expect(readBadgeLabels(text)).toEqual([
+      ['Gout', 'Men', 'Monotherapy'],
+      ['Gout', 'Add-on'],
+    ]);
+  });
+
+  test('an item takes no biomarker from a heading that runs into its stem', () => {
+    const text =
+      'RET-mutant and ALK-positive tumours Zorvex is indicated for:\n• ALK-positive glioma';
+    expect(readBadgeLabels(text)).toEqual([['Glioma', 'ALK-positive']]);
+  });
+
+  test('a sentence that only widens an indication takes nothing from a distant heading', () => {
+    const text =
+      'Gout\n\nZorvex is indicated for gout.\n\nAcne Zorvex is indicated for acne.\n\nIt can be given as monotherapy.';
+    expect(readBadgeLabels(text).at(-1)).toEqual(['Monotherapy']);
+  });
+
+  test('a sentence that widens its own heading takes the condition from it', () => {
+    expect(readBadgeLabels('Gout\n\nZorvex is intended for men.')).toEqual([['Gout', 'Men']]);
+  });
+
   test('criteria add their badges to the one indication', () => {
     const text = 'ZORVEX is indicated for solid tumors that: have a RET fusion, are metastatic.';
     expect(readBadgeLabels(text)).toEqual([['Solid tumours', 'RET fusion', 'Metastatic']]);
@@ -92,6 +119,11 @@ describe('the multi-indication notice', () => {
     'Treatment of gout; prevention of asthma.',
     'Zorvex is indicated for gout, and for the reduction of pain.',
     'ZORVEX is indicated for melanoma: in combination with A in untreated patients as monotherapy in relapsed patients.',
+    'Treatment of gout with colchicine for patients with tophi, or as monotherapy in children.',
+    'Zorvex is indicated in: severe gout; relapsed melanoma.',
+    'Zorvex is indicated for untreated melanoma and for patients who have relapsed.',
+    'Zorvex is indicated in adults with gout, and in paediatric patients with acne.',
+    'Zorvex is indicated for relapsed melanoma, or in first-line treatment of frail adults.',
     'ZORVEX is indicated for: Chronic gout Severe asthma Plaque psoriasis.',
   ])('replaces the badges of %j', (text) => {
     expect(readPassages(text)).toMatchObject([{ multiIndication: true, badges: [] }]);
@@ -99,6 +131,8 @@ describe('the multi-indication notice', () => {
 
   test.each([
     'Treatment and prevention of gout.',
+    'Treatment of pain; including migraine.',
+    'Treatment of gout in adults and in paediatric patients with tophi.',
     'Zorvex is indicated for the treatment of gout and not for the prevention of flares.',
     'Treatment of gout, alone or with other medicines for the treatment of gout.',
     'Treatment of gout and tophi\n\nZorvex is indicated for the treatment of gout.',

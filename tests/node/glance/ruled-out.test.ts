@@ -14,6 +14,7 @@ test.each([
   ['where the sentence resumes', 'melanoma, {excluding uveal melanoma}, in adults.'],
   ['after a list of phrases', 'gout, {except in children, in adolescents and in the elderly}.'],
   ['before the population', 'melanoma {without BRAF, NRAS or KIT mutations} in adults.'],
+  ['before an alternative', 'CML {without prior therapy}, or in blast phase.'],
   ['before a relative clause', 'adults {without cirrhosis} who have gout.'],
   ['after the relative clause of those excluded', 'gout {except adults who smoke and who cough}.'],
   ['before the next verb', 'adults who {do not have asthma} and have gout.'],

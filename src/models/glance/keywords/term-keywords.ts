@@ -15,10 +15,12 @@ type Match = TermMatch<VocabularyTerm>;
 const matchVocabulary = createTermMatcher(VOCABULARY);
 
 const SEVERITY_LABELS = new Set(SEVERITY_TERMS.map(({ label }) => label));
-const ADJECTIVES_PATTERN = compilePattern('^,?(?: (?!(?:of|in|with|to|due|for)\\b)\\S+){0,4} $');
+const ADJECTIVES_PATTERN = compilePattern(
+  '^,?(?: (?!(?:of|in|with|to|due|for|risk)\\b)\\S+){0,4} $',
+);
 
 const ALTERING_PREFIX_PATTERN = compilePattern(
-  `\\b(?:${NON_PREFIX}|(?:anti|pre|post)${HYPHEN}\\n?)$`,
+  `\\b(?:${NON_PREFIX}|(?:anti|pre|post|re)${HYPHEN}\\n?)$`,
 );
 const ALTERING_SUFFIX_PATTERN = compilePattern(
   `(?:(?: ?\\(\\w{1,9})?\\))?${anyOf(
@@ -30,6 +32,7 @@ const ALTERING_SUFFIX_PATTERN = compilePattern(
 );
 
 const compileContext = memoize((source: string) => compilePattern(source, 'iy'));
+const foldWording = memoize((wording: string) => foldText(wording).replace(/s$/, ''));
 
 /** "Non-metastatic", "HIV-negative" and "influenza-like" do not mean the term inside them. */
 function isAltered(text: string, { start, end }: Match): boolean {
@@ -41,8 +44,7 @@ function isAltered(text: string, { start, end }: Match): boolean {
 
 function hasRequiredContext(text: string, { term, start, end }: Match): boolean {
   if (!term.labelFollowedBy) return true;
-  const isLabel =
-    foldText(text.slice(start, end)).replace(/s$/, '') === foldText(term.label).replace(/s$/, '');
+  const isLabel = foldWording(text.slice(start, end)) === foldWording(term.label);
   return !isLabel || matchFrom(compileContext(term.labelFollowedBy), text, end) !== null;
 }
 

@@ -8,7 +8,7 @@ type FindScopeEnd = (clause: string, cue: Span) => number;
 
 const REGIMEN = anyOf(
   'in combination with',
-  'as (?:an? )?(?:monotherapy|single.agent|adjunct|add.on|combination|maintenance|(?:neo)?adjuvant)',
+  'as (?:an? )?(?:monotherapy|single.agent|adjunct(?:ive)?|add.on|combination|maintenance|(?:neo)?adjuvant)',
   'as (?:an? )?(?:first|second).line',
 );
 const PURPOSE = anyOf(
@@ -42,18 +42,20 @@ const ATTRIBUTE_END_PATTERN = compilePattern(
     '\\b(?<relative>who|whose|when|where|(?:for|in) (?:whom|which))\\b',
     `\\b(?<phrase>(?:(?:and|or|but) )?${anyOf(REGIMEN, PURPOSE, POPULATION)})\\b`,
     '\\b(?<attribute>(?:and|or|but) with)\\b',
+    ', or in \\w+ (?:phase|stage)\\b',
     '\\b(?<with>with)\\b',
   ),
   'g',
 );
 
 const REPEATABLE_WORD_PATTERN = /^(?:,|and|but)\s+(in|for|as|with|who|whose)\b/;
-const PERSON_PATTERN = compilePattern(`\\b${PERSON}\\b`);
+const PERSON_PATTERN = compilePattern(`\\b${PERSON}\\b(?!['’])`);
 const AWAITS_OBJECT_PATTERN = compilePattern(
   '^\\s*(?:(?:\\w+ly|be|been|yet|for) ){0,3}(?:\\w+(?:ed|ble|ive)|use|given|shown|(?:a )?candidates?)?\\s*$',
 );
-// In "not treated with A in combination with B", the combination is the earlier treatment.
+// In "not treated with A in combination with B", the regimen is that of the earlier treatment.
 const THERAPY_PATTERN = /(?:treat|therap|receiv)[^,]*$/;
+const THERAPY_REGIMEN_PATTERN = /combination|monotherapy/;
 const INSERTED_UNSUITABILITY_PATTERN = compilePattern(
   '(?:not \\w+|unsuitable|ineligible) (?:for|to) [^,;]{1,120}(?=, (?:and|or) )',
   'iy',
@@ -98,12 +100,18 @@ export const findExceptionEnd: FindScopeEnd = (clause, cue) => {
   });
 };
 
+function continuesAttribute(phrase: string, scopeText: string): boolean {
+  return (
+    (THERAPY_REGIMEN_PATTERN.test(phrase) && THERAPY_PATTERN.test(scopeText)) ||
+    AWAITS_OBJECT_PATTERN.test(scopeText) ||
+    PERSON_PATTERN.test(scopeText)
+  );
+}
+
 /** False where the words after `scopeText` still belong to what is denied. */
 function endsAttribute({ groups = {} }: RegExpExecArray, scopeText: string): boolean {
   if (groups.relative) return !PERSON_PATTERN.test(scopeText);
-  if (groups.phrase?.includes('combination') && THERAPY_PATTERN.test(scopeText)) return false;
-  if (groups.phrase)
-    return !AWAITS_OBJECT_PATTERN.test(scopeText) && !PERSON_PATTERN.test(scopeText);
+  if (groups.phrase) return !continuesAttribute(groups.phrase, scopeText);
   if (groups.attribute) return !/\bwith\b/i.test(scopeText);
   if (groups.with) return UNSUITABLE_PROCEDURE_PATTERN.test(scopeText);
   return true;

@@ -8,16 +8,17 @@ import { findAttributeEnd, findScopes } from './clause-ends';
 
 const EARLIER_TREATMENT_CUE = anyOf(
   'after|(?<!the )following|prior|previous|despite|received|undergone|completed',
-  'failed|failing|failure (?:of|to|on)|progress(?:ed|ing|ion) (?:on|during|with)',
-  '(?:respon\\w+|refractory|resistan(?:t|ce)|intoleran(?:t|ce)) (?:\\w+ly )?(?:to|of|with)',
+  'failed|failing|failure (?:of|to|on)|progress(?:ed|ing|ion) (?:on|during|with|within)',
+  '(?:respon\\w+|refractory|resistan(?:t|ce)|intoleran(?:t|ce)) (?:\\w+ly |\\(_+\\) )?(?:to|of|with)',
   '(?:treated|controlled|stabili[sz]ed|suppressed) (?:with|on|by)',
-  '(?:eligible|candidates?) for',
+  '(?:eligible|candidates?) for|(?:for|in) whom|while on',
+  '(?:receiving|caused by) (?:\\S+ ){0,2}(?:chemo)?therapy',
 );
 const CIRCUMSTANCE_CUE = anyOf(
   'history of',
   'at (?:\\S+ ){0,3}?(?:high-)?risk (?:of|for)',
-  'result in|undergoing',
-  'objective signs of|as (?:indicated|evidenced) by|lesions? on',
+  'result in|lead to|undergoing|particularly',
+  'objective signs of|as (?:indicated|evidenced) by|lesions? on|last episode of',
   CO_MEDICATION,
   'who (?:are|were) (?:on|receiving|taking)',
 );
@@ -25,7 +26,10 @@ const BACKGROUND_PATTERN = compilePattern(
   `\\b${anyOf(EARLIER_TREATMENT_CUE, CIRCUMSTANCE_CUE)}\\b`,
   'gi',
 );
-const EXAMPLES_PATTERN = compilePattern('\\((?:e\\.g\\.|for example)[^()]{1,300}\\)', 'g');
+const EXAMPLES_PATTERN = compilePattern(
+  '[([](?:e\\.g\\.|for example|such as|particularly)(?:[^()[\\]]|\\(\\w+\\)){1,300}[)\\]]',
+  'g',
+);
 
 const RISK_FACTOR_PATTERN = compilePattern(
   `\\b(?:risk factors?|co${HYPHEN}? ?morbid\\w*)\\b`,

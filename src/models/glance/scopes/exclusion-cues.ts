@@ -29,6 +29,7 @@ const MISSING_EVIDENCE = `(?:no|limited|insufficient|inadequate|little|few|lack 
 export const EXCEPTION_CUE = anyOf(
   'excluding|excl\\.?|excludes?|except(?:ing)?|(?:(?:with )?the )?(?:exception|exclusion) of',
   'other than|apart from|aside from|save for|rather than|instead of|as opposed to|unless',
+  'exclusive of|outside of|barring',
   `but ${NOT}`,
   '(?<!\\bor )(?:not|never) (?:in|for|including|those|if|when)',
   `${NOT} ${ADVERBS}${ENDORSED} (?:in|for|as|to|with|by|against|on)`,
@@ -38,12 +39,13 @@ export const EXCEPTION_CUE = anyOf(
 
 /** Denies one attribute of the patients, or says that it does not matter. */
 export const ABSENCE_CUE = anyOf(
-  '(?<!\\bwith,? (?:or|and|and/or) |\\bwith ?/ ?)without(?! (?:or|and) with\\b)',
+  '(?<!\\bwith,? (?:or|and|and/or) |\\bwith ?/ ?)(?:with(?:- )?out|w/o)(?! (?:or|and) with\\b)',
   // A closing "or not" leaves the choice open.
   `(?:(?:do|does|did) )?${NOT}(?<!\\bor not(?! \\w))`,
   'no(?! (?:longer|more than|less than|later than))',
   'none of|neither|nor|absence of|absent|lack(?:s|ing)?|devoid of|free (?:of|from)|negative for',
   'undetectable|unable|unwilling|refuses?|inability|precludes?|precluding|rul(?:e|ing) out',
+  'unrelated to|unaccompanied by|na[iï]ve to|yet to',
   `contra${HYPHEN}?indications? (?:to|for)`,
   `${UNSUITABLE}(?= (?:for|to|candidates?)\\b)`,
   'regardless|irrespective|independent(?:ly)? of|whatever|whether',

@@ -17,8 +17,8 @@ const ABSENCE_PATTERN = compilePattern(`\\b${ABSENCE_CUE}\\b`, 'gi');
 const PREDICATE_PATTERN = compilePattern(`\\b${PREDICATE_CUE}\\b`, 'gi');
 const SUFFIX_PATTERN = compilePattern(`${SUFFIX_CUE}\\b`, 'gi');
 const NEGATIVE_REMARK_PATTERN = compilePattern(`(?:^|\\b)${NEGATIVE_REMARK_CUE}\\b`);
-const SECTION_REFERENCE_PATTERN = compilePattern(
-  anyOf(SECTION_REFERENCE, '\\(see sections? [\\d.]+\\)', '\\[see '),
+const ABBREVIATION_OR_REFERENCE_PATTERN = compilePattern(
+  anyOf('\\([A-Z]\\w*\\)', SECTION_REFERENCE, '\\(see sections? [\\d.]+\\)', '\\[see '),
   'y',
 );
 
@@ -30,7 +30,7 @@ const SHARED_SUBJECT_PATTERN = compilePattern(
   '',
 );
 const CLAUSE_OPENER_PATTERN = compilePattern(
-  `;(?=\\s)|\\b${anyOf(SUBORDINATOR, 'but|although|however|whereas|while|provided', '(?:is|are) \\w+,? and')}\\b`,
+  `;(?=\\s)|\\b${anyOf(SUBORDINATOR, 'but|although|however|whereas|while|provided|as long as', '(?:is|are) \\w+,? and')}\\b`,
   'g',
 );
 const COORDINATED_SUBJECT_PATTERN = compilePattern(
@@ -82,7 +82,7 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
 /** What one sentence rules out. A cue inside brackets reaches no further than they do. */
 export function findExclusions(sentence: string, isRemark: boolean): Span[] {
   const bracketed = findBrackets(sentence)
-    .filter(({ start }) => !matchFrom(SECTION_REFERENCE_PATTERN, sentence, start))
+    .filter(({ start }) => !matchFrom(ABBREVIATION_OR_REFERENCE_PATTERN, sentence, start))
     .flatMap(({ start, end }) =>
       findExclusions(sentence.slice(start + 1, end - 1), false).map((span) =>
         shiftSpan(span, start + 1),

@@ -20,6 +20,8 @@ const SENTENCE_END = anyOf(
   `\\.(?<!\\b${ABBREVIATED_WORD}\\.)${TRAILING_REFERENCE} (?![a-z(\\s])`,
   // US text has lost many bullets, so a list item may follow a full stop in lower case.
   `\\.(?<!\\b(?:${ABBREVIATED_WORD}|etc|spp?|\\w)\\.)${TRAILING_REFERENCE} (?=[a-z])`,
+  // EMA's table joins paragraphs without a space.
+  '\\.(?<=[a-z]{4}\\.|\\)\\.)(?=[A-Z][a-z])',
 );
 const CONTINUATION = '(?:and|or|in(?! combination)|with|who|when|caused|due|that)\\b';
 const HIGHLIGHT_END = anyOf(
@@ -50,7 +52,7 @@ const BOUNDARY_AFTER_PATTERN = compilePattern(anyOf(SENTENCE_END, HIGHLIGHT_END,
 const BOUNDARY_BEFORE_PATTERN = compilePattern(
   anyOf(
     BULLET_GLYPH,
-    `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;,.] |[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
+    `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
     '\\bo(?<=\\so)(?=\\s)',
     '\\b[a-h]\\)(?<=[;:] (?:and )?..) ',
     `[A-Z](?<=\\b(?:adults|patients|older|children|neonates) .)[a-z]`,

@@ -14,5 +14,5 @@ export const LIMITATIONS_HEADING = anyOf(
   '(?:IMPORTANT )?LIMITATIONS? OF USE',
   'limitations? of use(?= ?:)',
   'Important Limitations?',
-  '(?:Limitations?|Contraindications?|Exclusions?|Exclusion criteria)(?= ?:|\\n)',
+  '(?:Limitations?|Contraindications?|Exceptions?|Exclusions?|Exclusion criteria)(?= ?:|\\n)',
 );

@@ -4,7 +4,7 @@ import { compilePattern, matchBefore, matchFrom } from '../patterns';
 import { hasExclusionCue } from '../scopes/exclusion-cues';
 import { findExclusions } from '../scopes/exclusions';
 import { findSpans } from '../spans';
-import { LIST_NUMBER } from './layout-patterns';
+import { BULLET_CHARACTER, BULLET_GLYPH, LIST_NUMBER } from './layout-patterns';
 
 interface LineBreak {
   textBefore: string;
@@ -17,6 +17,11 @@ const MAX_INSPECTED_LENGTH = 600;
 const MIN_UNWRAPPED_LINE_LENGTH = 130;
 
 const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\S`, 'y');
+// "as dual therapy with" on a line of its own, above its bullets.
+const REGIMEN_STEM_PATTERN = compilePattern(
+  `as (?:\\S+ ){0,2}(?:mono)?therapy[^\\n]{0,40}\\n\\s{0,40}(?:${BULLET_GLYPH}|${BULLET_CHARACTER} )`,
+  'y',
+);
 const UNFINISHED_LINE_PATTERN = compilePattern(`(?:\\b${FUNCTION_WORD}|[-,/])$`, '');
 const VERB_PATTERN = compilePattern(`\\b(?:${AUXILIARY}|indicated)\\b`, '');
 const SHORT_FIRST_LINE_PATTERN = /(?:^|[.:\n]\s{0,9}\n)[^\n]{1,80}$/;
@@ -52,7 +57,7 @@ function endsUnwrappedLine({ lastLine, nextSentence }: LineBreak): boolean {
 
 function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boolean): boolean {
   if (matchFrom(NUMBERED_ITEM_PATTERN, text, end)) return true;
-  if (!/[A-Z]/.test(text.charAt(end))) return false;
+  if (!/[A-Z]/.test(text.charAt(end)) && !matchFrom(REGIMEN_STEM_PATTERN, text, end)) return false;
   const textBefore = text.slice(Math.max(0, start - MAX_INSPECTED_LENGTH), start).trimEnd();
   if (matchBefore(UNFINISHED_LINE_PATTERN, textBefore, textBefore.length)) return false;
 

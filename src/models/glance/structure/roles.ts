@@ -35,12 +35,16 @@ function isHeading(segment: ClassifiedSegment, next: ClassifiedSegment | undefin
   return next.role === 'statement' || !namesPurpose(segment.clause);
 }
 
+function isSubsection(segment: ClassifiedSegment | undefined): boolean {
+  return segment?.role === 'heading' && SUBSECTION_PATTERN.test(segment.text);
+}
+
 /** Subsections without a body are a list of indications: "indicated for: 1.1 Acne 1.2 Rosacea". */
 function isBareSubsection(sentences: ClassifiedSegment[], index: number): boolean {
-  const isSubsection = (offset: number): boolean =>
-    sentences[index + offset]?.role === 'heading' &&
-    SUBSECTION_PATTERN.test(sentences[index + offset]?.text ?? '');
-  return isSubsection(0) && (isSubsection(-1) || isSubsection(1));
+  return (
+    isSubsection(sentences[index]) &&
+    (isSubsection(sentences[index - 1]) || isSubsection(sentences[index + 1]))
+  );
 }
 
 export function statesUse({ role }: ClassifiedSegment): boolean {

@@ -33,8 +33,9 @@ const NOT_A_STATEMENT_PATTERN = compilePattern(
 );
 const PERMISSION_PATTERN = compilePattern(
   `\\b${anyOf(
-    '(?:can|may) (?:also )?be (?:also )?(?:used|given|administered|useful)',
+    '(?:can|may) (?:also )?be (?:also )?(?:used|given|administered|initiated|useful)',
     '(?:is|are) (?:also )?(?:to be )?(?:used|intended|for|approved for|effective (?:in|for)|useful)',
+    'is (?:to be initiated in|appropriate for use in|only recommended for)',
     'includes patients with',
     '(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|for (?:the|use))',
   )}\\b`,
@@ -49,7 +50,7 @@ const SUBORDINATE_CLAUSE_PATTERN = compilePattern(
 // A verb that opens an item, or follows "and", continues a relative clause.
 const RELATIVE_CONTINUATION_PATTERN = /^(?:is|are|has|have)\s/;
 const MAIN_VERB_PATTERN = compilePattern(
-  `\\s(?<!\\b(?:and|or) )${anyOf(
+  `\\s(?<!\\b(?:and|or|to) )${anyOf(
     AUXILIARY,
     'includes?|included|contains|provides|reduces|increases|improves|replaces|indicates|requires',
     'showed|shows|suggests?|supports|needs|depends|consists|occurs|remains|appears|represents|applies',
@@ -69,14 +70,15 @@ const OBLIGATION_PATTERN = compilePattern(`(?<!\\b${RELATIVE_PRONOUN} )\\b(?:sho
 const REMARK_OPENING_PATTERN = compilePattern(
   anyOf(
     '^(?:please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated)\\b',
+    '^(?:the )?(?:efficacy|safety|effectiveness|results|data|studies)\\b',
     // A table or a footnote.
-    '^(?:table \\d|[*†]\\w|\\d[^\\S\\n][a-z]+,)',
+    '^(?:table \\d|[*†]\\w|\\w+(?= =)|\\d[^\\S\\n][a-z]+,)',
     '^not (?:\\w+ly )?(?:indicated|recommended|for|studied|intended|approved|shown|proven|evaluated|an?)\\b',
     '^(?:for|with respect to)\\b.{0,400}\\b(?:see|refer to)\\b',
   ),
   'is',
 );
-const NEGATION_PATTERN = /\b(?:not|no|never)\b/i;
+const NEGATION_PATTERN = /\b(?:not|no|never|whether)\b/i;
 
 const LIMITATIONS_HEADING_PATTERN = compilePattern(`^.{0,9}${LIMITATIONS_HEADING}`, 's');
 const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION_TITLE}:?$`, '');

@@ -6,7 +6,7 @@ const YEAR = DAYS_PER_UNIT.year;
 // Labels use "children" for any minor, so it has no lower bound and ends at adulthood.
 export const AGE_GROUP_TERMS: (Term & AgeRange)[] = [
   { label: 'All ages', synonyms: ['all age groups', 'any age'], minimumDays: 0, maximumDays: null },
-  { label: 'From birth', minimumDays: 0, maximumDays: null },
+  { label: 'From birth', synonyms: ['newborn and older'], minimumDays: 0, maximumDays: null },
   {
     label: 'Newborns',
     synonyms: ['neonates', 'newborn infants', 'neonatal patients'],

@@ -50,6 +50,13 @@ export const LINE_TERMS: QualifierTerm[] = [
   { label: 'First line', synonyms: ['1st line', 'front-line', 'frontline'] },
   { label: 'Second line', synonyms: ['2nd line'] },
   { label: 'Third line', synonyms: ['3rd line'] },
+  { label: 'First or second line', synonyms: ['first and second line'] },
+  { label: 'Second or third line', synonyms: ['second and third line'] },
+  {
+    label: 'Initial therapy',
+    labelFollowedBy: '(?<=as initial therapy)',
+    synonyms: ['as initial treatment', 'as initial endocrine'],
+  },
   { label: 'Newly diagnosed' },
   { label: 'Previously untreated', synonyms: ['treatment-naive'] },
   PREVIOUSLY_TREATED_TERM,
@@ -63,7 +70,7 @@ export const LINE_TERMS: QualifierTerm[] = [
   { label: 'Consolidation' },
   {
     label: 'Maintenance',
-    labelFollowedBy: ',? (?:\\w+ )?(?:treatment|therapy|monotherapy|of remission)',
+    labelFollowedBy: ',? (?!dialysis)(?:\\w+ )?(?:treatment|therapy|monotherapy|of remission)',
   },
   { label: 'Conditioning' },
 ];

@@ -17,7 +17,11 @@ export const NON_QUALIFIER_TERMS: Term[] = [
       'treatment-naive or treatment-experienced',
     ],
   },
-  { label: 'Previously untreated and previously treated' },
+  {
+    label: 'Previously untreated and previously treated',
+    synonyms: ['previously treated and untreated'],
+  },
+  { label: 'Refractory anaemia' },
   { label: 'No more than two prior', synonyms: ['no more than 2 prior'] },
   { label: 'Moderate to advanced' },
   { label: 'In combination with safer sex' },

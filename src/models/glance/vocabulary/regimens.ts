@@ -1,16 +1,22 @@
 import type { QualifierTerm } from './qualifier-term';
 
 export const REGIMEN_TERMS: QualifierTerm[] = [
-  { label: 'Monotherapy', synonyms: ['mono-therapy', 'single agent'] },
+  { label: 'Monotherapy', synonyms: ['mono-therapy', 'single agent', 'or alone', 'or used alone'] },
   {
     label: 'Alone or in combination',
-    synonyms: ['monotherapy or in combination', 'single agent or in combination'],
+    synonyms: [
+      'alone, or in combination',
+      'monotherapy or in combination',
+      'monotherapy or in conjunction',
+      'single agent or in combination',
+    ],
   },
   {
     label: 'In combination',
     synonyms: [
       'as combination therapy',
       'in combination therapy',
+      'in established combination therapy',
       'combination regimen',
       'co-administered with',
       'coadministered with',

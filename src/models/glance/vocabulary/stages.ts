@@ -47,6 +47,7 @@ export const SEVERITY_TERMS: QualifierTerm[] = [
     synonyms: [
       'moderate or severe',
       'moderate and severe',
+      'moderate/severe',
       'moderately to severely',
       'moderate to severely',
       'moderately or severely',

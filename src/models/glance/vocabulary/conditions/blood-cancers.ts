@@ -58,6 +58,7 @@ export const BLOOD_CANCER_TERMS: Term[] = [
   { label: 'T-cell lymphoma' },
   { label: 'Large B-cell lymphoma', abbreviations: ['LBCL'] },
   { label: 'Diffuse large B-cell lymphoma', abbreviations: ['DLBCL'] },
+  { label: 'Diffuse large B-cell non-Hodgkin lymphoma' },
   { label: 'High-grade B-cell lymphoma', abbreviations: ['HGBL', 'HGBCL'] },
   {
     label: 'Primary mediastinal large B-cell lymphoma',
@@ -67,7 +68,7 @@ export const BLOOD_CANCER_TERMS: Term[] = [
   { label: 'Follicular lymphoma' },
   {
     label: 'Follicular non-Hodgkin lymphoma',
-    synonyms: ['follicular B-cell non-Hodgkin lymphoma'],
+    synonyms: ['follicular B-cell non-Hodgkin lymphoma', 'follicular NHL'],
   },
   { label: 'Mantle cell lymphoma' },
   { label: 'Marginal zone lymphoma', abbreviations: ['MZL'] },

@@ -49,7 +49,10 @@ export const METABOLIC_AND_ENDOCRINE_TERMS: Term[] = [
   { label: 'Lipoprotein lipase deficiency' },
   { label: 'Lipodystrophy' },
   { label: 'Leptin deficiency' },
-  { label: 'Pro-opiomelanocortin deficiency', synonyms: ['POMC deficiency'] },
+  {
+    label: 'Pro-opiomelanocortin deficiency',
+    synonyms: ['POMC deficiency', 'pro-opiomelanocortin, including PCSK1, deficiency'],
+  },
   { label: 'Leptin receptor deficiency', synonyms: ['LEPR deficiency'] },
   { label: 'Gout' },
   { label: 'Gouty arthritis' },

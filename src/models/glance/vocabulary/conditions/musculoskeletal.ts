@@ -45,7 +45,7 @@ export const MUSCULOSKELETAL_TERMS: Term[] = [
   { label: 'Tumour-induced osteomalacia' },
   { label: 'Rickets' },
   { label: 'Heterotopic ossification' },
-  { label: 'Skeletal-related events' },
+  { label: 'Skeletal-related events', synonyms: ['skeletal events'] },
   { label: 'Cartilage defects' },
   { label: 'Degenerative disc disease' },
   { label: "Dupuytren's contracture" },

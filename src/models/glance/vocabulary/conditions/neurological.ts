@@ -3,7 +3,11 @@ import type { Term } from '../term';
 export const NEUROLOGICAL_TERMS: Term[] = [
   { label: 'Multiple sclerosis' },
   { label: 'Relapsing multiple sclerosis', synonyms: ['relapsing forms of multiple sclerosis'] },
-  { label: 'Relapsing-remitting multiple sclerosis', abbreviations: ['RRMS'] },
+  {
+    label: 'Relapsing-remitting multiple sclerosis',
+    synonyms: ['relapsing-remitting MS'],
+    abbreviations: ['RRMS'],
+  },
   {
     label: 'Primary progressive multiple sclerosis',
     synonyms: ['primary progressive MS'],

@@ -48,6 +48,11 @@ export const PROCEDURE_TERMS: Term[] = [
     synonyms: ['hepatic transplant', 'liver transplantation', 'liver allograft'],
   },
   {
+    label: 'Kidney, heart or liver transplant',
+    synonyms: ['renal, cardiac or hepatic transplant', 'kidney, liver or heart allograft'],
+  },
+  { label: 'Kidney or liver transplant', synonyms: ['kidney or liver allograft'] },
+  {
     label: 'Heart transplant',
     synonyms: ['cardiac transplant', 'heart transplantation', 'heart allograft'],
   },

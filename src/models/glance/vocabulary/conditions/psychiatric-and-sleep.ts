@@ -38,7 +38,12 @@ export const PSYCHIATRIC_AND_SLEEP_TERMS: Term[] = [
   { label: 'Binge eating disorder' },
   {
     label: 'Opioid dependence',
-    synonyms: ['opioid drug dependence', 'opioid addiction', 'opiate dependence'],
+    synonyms: [
+      'opioid drug dependence',
+      'opioid addiction',
+      'opiate dependence',
+      'opiate addiction',
+    ],
   },
   { label: 'Opioid use disorder' },
   { label: 'Opioid withdrawal' },

@@ -42,6 +42,14 @@ export const RESPIRATORY_TERMS: Term[] = [
   { label: 'Vasomotor rhinitis' },
   { label: 'Seasonal allergic rhinitis', synonyms: ['hay fever'] },
   { label: 'Perennial allergic rhinitis' },
+  { label: 'Allergic fungal rhinosinusitis' },
+  {
+    label: 'Seasonal or perennial allergic rhinitis',
+    synonyms: [
+      'seasonal and perennial allergic rhinitis',
+      'perennial or seasonal allergic rhinitis',
+    ],
+  },
   { label: 'Sinusitis', synonyms: ['rhinosinusitis'] },
   {
     label: 'Chronic rhinosinusitis with nasal polyps',

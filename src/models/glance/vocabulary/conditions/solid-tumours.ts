@@ -55,6 +55,7 @@ export const SOLID_TUMOUR_TERMS: Term[] = [
     label: 'Gastro-oesophageal junction adenocarcinoma',
     synonyms: ['gastroesophageal junction adenocarcinoma'],
   },
+  { label: 'Oesophageal or gastro-oesophageal junction cancer' },
   {
     label: 'Gastro-oesophageal junction cancer',
     synonyms: ['gastroesophageal junction cancer', 'gastroesophageal junction carcinoma'],
