@@ -3,7 +3,7 @@ import moment from 'moment';
 import type { InstalledRelease } from './release';
 import type { Settings } from './user/settings';
 
-export const REFRESH_INTERVAL_HOURS = 24;
+const REFRESH_INTERVAL_HOURS = 24;
 
 export type IntegrityState = 'verified' | 'failed' | 'pending';
 

@@ -1,7 +1,7 @@
 import type { SqlDriver } from './database';
 
 /** An in-memory database that can replace the contents of the file it was staged for. */
-export interface StagedDatabase extends SqlDriver {
+interface StagedDatabase extends SqlDriver {
   /** Atomic: after a crash the file holds either its old contents or the new ones. */
   replaceFile(): Promise<void>;
   close(): Promise<void>;

@@ -39,3 +39,9 @@ export function useColumnWidth(columnCount: number, sideMargin: number): number 
     Math.floor(availableWidth / columnCount),
   );
 }
+
+/** True when text is so large that a row has room for one column of words only. */
+export function useIsLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < sizes.minTwoColumnWidth;
+}

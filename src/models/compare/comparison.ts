@@ -6,7 +6,7 @@ import type { Region } from '../region';
 export const MAX_COMPARED_MEDICINES = 3;
 
 /** Why a column shows no label. */
-export type Absence =
+type Absence =
   | { kind: 'labelMissing' }
   | { kind: 'notAuthorised' }
   // Something in the region has the same ingredients, or the data cannot rule that out.

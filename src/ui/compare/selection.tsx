@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { toggleSelection, useCompareStore } from '@/hooks/compare-store';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
@@ -51,16 +52,18 @@ export function SelectableMedicineRow({
 export function SelectionFooter({ selection }: { selection: Medicine[] }): ReactNode {
   return (
     <Column gap="sm">
-      <Row wrap gap="xs">
-        {selection.map((medicine) => (
-          <Chip
-            key={medicine.id}
-            isChecked
-            label={getPrimaryRecord(medicine).name}
-            onPress={() => toggleSelection(medicine)}
-          />
-        ))}
-      </Row>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled">
+        <Row gap="xs">
+          {selection.map((medicine) => (
+            <Chip
+              key={medicine.id}
+              isChecked
+              label={getPrimaryRecord(medicine).name}
+              onPress={() => toggleSelection(medicine)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
       <Button
         label={selection.length > 1 ? `Compare ${selection.length} medicines` : 'Compare EU and US'}
         onPress={() => openComparison(selection.map((medicine) => medicine.id))}

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate, type CalendarDate } from '@/models/calendar-date';
 
-import { useTextScaledSize } from '../theme';
-import { sizes, spacing } from '../tokens';
+import { useIsLargeText } from '../theme';
+import { spacing } from '../tokens';
 import { AppText, Caption } from './app-text';
-import { Column, Row } from './stacks';
+import { Column } from './stacks';
 import { TagList, type TagProps } from './tag';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -34,25 +34,25 @@ export function ListRow({
   children,
   ...touchableProps
 }: ListRowProps): ReactNode {
-  const titleWidth = useTextScaledSize(sizes.minRowTitleWidth);
+  const isSideBySide = !useIsLargeText();
   const content = (
     <>
       {leading}
       <Column fill gap="sm">
-        <Row wrap>
-          <View style={[styles.titles, { flexBasis: titleWidth }]}>
+        <View style={isSideBySide && styles.header}>
+          <View style={isSideBySide && styles.titles}>
             <AppText variant="headline">{title}</AppText>
             {subtitle ? <Caption>{subtitle}</Caption> : null}
           </View>
           {date && (
-            <View style={styles.date}>
+            <View style={isSideBySide && styles.date}>
               <AppText variant="control">
                 {date.value ? formatDate(date.value) : 'Date unknown'}
               </AppText>
-              <Caption>{date.caption}</Caption>
+              <Caption style={isSideBySide && styles.dateCaption}>{date.caption}</Caption>
             </View>
           )}
-        </Row>
+        </View>
         <TagList tags={tags} />
         {children}
       </Column>
@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
-  date: { alignItems: 'flex-end', flexShrink: 1, paddingTop: spacing.xxs },
+  header: { flexDirection: 'row', gap: spacing.sm },
+  titles: { flex: 1 },
+  date: { alignItems: 'flex-end', maxWidth: '42%', paddingTop: spacing.xxs },
+  dateCaption: { textAlign: 'right' },
 });

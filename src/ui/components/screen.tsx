@@ -3,7 +3,7 @@ import { ScrollView, View, type ViewStyle } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '../navigation';
-import { createStyleHook } from '../theme';
+import { createStyleHook, useIsLargeText } from '../theme';
 import { sizes, spacing } from '../tokens';
 import { Caption, Heading } from './app-text';
 import { IconButton } from './button';
@@ -73,6 +73,7 @@ export interface ScreenTitleProps {
 const MAX_LARGE_TITLE_LENGTH = 40;
 
 export function ScreenTitle({ title, overline, subtitle }: ScreenTitleProps): ReactNode {
+  const isCompact = useIsLargeText() || title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <Column gap="xxs">
       {overline ? (
@@ -80,7 +81,7 @@ export function ScreenTitle({ title, overline, subtitle }: ScreenTitleProps): Re
           {overline}
         </Caption>
       ) : null}
-      <Heading selectable variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}>
+      <Heading selectable variant={isCompact ? 'title' : 'largeTitle'}>
         {title}
       </Heading>
       {subtitle ? <Caption>{subtitle}</Caption> : null}

@@ -4,8 +4,9 @@ import { TextInput, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '@/models/search-text';
 
 import { Icon } from '../icons';
-import { createStyleHook, useColors } from '../theme';
+import { createStyleHook, useColors, useIsLargeText } from '../theme';
 import { inputTypography, radii, sizes, spacing } from '../tokens';
+import { Caption } from './app-text';
 import { IconButton } from './button';
 
 interface SearchFieldProps {
@@ -15,14 +16,31 @@ interface SearchFieldProps {
   onSubmit?: () => void;
 }
 
-export function SearchField({ label, value, onChange, onSubmit }: SearchFieldProps): ReactNode {
+/** A placeholder cannot wrap, so with large text the label stands above the field. */
+export function SearchField(props: SearchFieldProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <View>
+      {isLargeText && <Caption>{props.label}</Caption>}
+      <SearchInput {...props} placeholder={isLargeText ? 'Search' : props.label} />
+    </View>
+  );
+}
+
+function SearchInput({
+  label,
+  placeholder,
+  value,
+  onChange,
+  onSubmit,
+}: SearchFieldProps & { placeholder: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.field}>
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={useColors().secondary}
         value={value}
         onChangeText={onChange}

@@ -3,9 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import { useDosings } from '@/hooks/use-medicine';
 import { formatDate } from '@/models/calendar-date';
-import type { DosingBlock } from '@/models/label/label';
+import type { DosingBlock, Presentation } from '@/models/label/label';
 import type { RegionalDetail } from '@/models/medicine-detail';
 import { mergePresentations } from '@/models/presentation-groups';
+import type { Region } from '@/models/region';
 
 import { AppText } from '../components/app-text';
 import { Card } from '../components/card';
@@ -21,23 +22,39 @@ const BLOCK_BATCH_SIZE = 2;
 const SECTION_NAMES = { EU: 'Section 4.2', US: 'Section 2' };
 
 export function DosingSection({ regions }: { regions: RegionalDetail[] }): ReactNode {
-  const disclosures = regions.flatMap(({ region, label }) =>
-    mergePresentations(label?.presentations ?? [], ({ dosingId }) => dosingId).flatMap(
-      ({ dosingId, form, retrievedDate, sourceUrl }) =>
-        dosingId === null ? (
-          []
-        ) : (
-          <Disclosure
-            key={`${region}-${dosingId}`}
-            title={joinDetails(`${region} dosing`, form)}
-            caption={joinDetails(SECTION_NAMES[region], `retrieved ${formatDate(retrievedDate)}`)}
-          >
-            <Dosing dosingId={dosingId} labelUrl={sourceUrl} />
-          </Disclosure>
-        ),
-    ),
-  );
+  const disclosures = regions.flatMap(({ region, label }) => {
+    const presentations = label?.origin === 'label' ? label.presentations : [];
+    return mergePresentations(presentations, ({ dosingId }) => dosingId).map((presentation) => (
+      <DosingDisclosure
+        key={`${region}-${presentation.dosingId}`}
+        region={region}
+        presentation={presentation}
+      />
+    ));
+  });
   return disclosures.length > 0 && <Section title="Dosing">{disclosures}</Section>;
+}
+
+function DosingDisclosure({
+  region,
+  presentation,
+}: {
+  region: Region;
+  presentation: Presentation;
+}): ReactNode {
+  const { dosingId, form, retrievedDate, sourceUrl } = presentation;
+  return (
+    <Disclosure
+      title={joinDetails(`${region} dosing`, form)}
+      caption={joinDetails(SECTION_NAMES[region], `retrieved ${formatDate(retrievedDate)}`)}
+    >
+      {dosingId === null ? (
+        <ExternalLink label="This section could not be read. Open the label" url={sourceUrl} />
+      ) : (
+        <Dosing dosingId={dosingId} labelUrl={sourceUrl} />
+      )}
+    </Disclosure>
+  );
 }
 
 function Dosing({ dosingId, labelUrl }: { dosingId: number; labelUrl: string }): ReactNode {

@@ -17,8 +17,8 @@ export const sizes = {
   /** The minimum widths below are multiplied by the user's font scale. */
   minTileWidth: 104,
   minRegionCardWidth: 150,
-  minPickerWidth: 150,
-  minRowTitleWidth: 130,
+  minPickerWidth: 134,
+  minTwoColumnWidth: 310,
   minColumnWidth: 104,
 } as const;
 

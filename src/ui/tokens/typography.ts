@@ -35,4 +35,4 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** No line height: on iOS it moves a single-line input's text off centre. */
-export const inputTypography: TextStyle = { fontFamily: 'PublicSans_400Regular', fontSize: 16 };
+export const inputTypography: TextStyle = { fontFamily: 'PublicSans_400Regular', fontSize: 15 };
