@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { reviseRelease } from '../tests/support/release-variants';
+import { reviseRelease } from '@dev/stand-in/release-variants';
 import { expect, test } from './support/fixtures';
 
 test('check 8: an altered hash fails the refresh and keeps the old data', async ({

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { reviseRelease } from '../tests/support/release-variants';
+import { reviseRelease } from '@dev/stand-in/release-variants';
 import { AppPage } from './support/app-page';
 import { corruptReleaseFile } from './support/database-files';
 import { expect, test } from './support/fixtures';

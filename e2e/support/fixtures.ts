@@ -15,9 +15,9 @@ export const test = base.extend<
   { projectRoot: string; standIn: StandIn; app: AppPage },
   { sampleRelease: PublishedRelease }
 >({
-  // Playwright reads a fixture's dependencies from the pattern of its first parameter.
-  // eslint-disable-next-line no-empty-pattern
   sampleRelease: [
+    // Playwright reads a fixture's dependencies from the pattern of its first parameter.
+    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => provide(await buildSampleRelease(new Date())),
     { scope: 'worker' },
   ],

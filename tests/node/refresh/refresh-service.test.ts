@@ -3,7 +3,7 @@ import moment from 'moment';
 import { updateSettings } from '@/storage/user/settings-repository';
 import { listWatchItems, saveWatchItems } from '@/storage/user/watchlist-repository';
 
-import { reviseRelease } from '../../support/release-variants';
+import { reviseRelease } from '@dev/stand-in/release-variants';
 import { buildWatchItem } from '../../support/user-builders';
 import { startRefreshHarness, type RefreshHarness } from './refresh-harness';
 

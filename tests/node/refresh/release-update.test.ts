@@ -1,7 +1,7 @@
 import type { Manifest } from '@/models/release';
 import type { PublishedRelease } from '@release/release-directory';
 
-import { replaceReleaseBytes, reviseRelease } from '../../support/release-variants';
+import { replaceReleaseBytes, reviseRelease } from '@dev/stand-in/release-variants';
 import { startRefreshHarness, type RefreshHarness } from './refresh-harness';
 
 let harness: RefreshHarness;
