@@ -16,7 +16,7 @@ export interface Snapshot<Row> {
   rejections: string[];
 }
 
-export interface FetchOptions {
+interface FetchOptions {
   actionDatesFile: string;
   /** Maximum number of EU label PDFs to download in one run. */
   labelBudget: number;

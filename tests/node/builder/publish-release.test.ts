@@ -21,7 +21,7 @@ const publishVersion = (version) => publishRelease(directory, buildTextRelease(v
 const readPublishedText = async () => String((await readPublishedRelease(directory)).bytes);
 
 function publishWithFault(fault, functionName, callNumber) {
-  return runTypeScriptFile('tests/node/builder/publish-with-fault.ts', [
+  return runTypeScriptFile(require.resolve('./publish-with-fault'), [
     directory,
     fault,
     functionName,

@@ -1,7 +1,7 @@
 import { runTypeScriptFile } from '../../support/child-processes';
 
 function runDateRules(timeZone) {
-  const { status, stdout, stderr } = runTypeScriptFile('tests/node/builder/print-dates.ts', [], {
+  const { status, stdout, stderr } = runTypeScriptFile(require.resolve('./print-dates'), [], {
     TZ: timeZone,
   });
   if (status !== 0) throw new Error(stderr);
