@@ -31,6 +31,7 @@ async function runDev(expoArguments: string[], options: { release?: string }): P
         ...process.env,
         EXPO_NO_TELEMETRY: '1',
         EXPO_PUBLIC_STAND_IN_PORT: String(standIn.port),
+        EXPO_PUBLIC_STAND_IN_SHA256: release.manifest.sha256,
       },
     },
   );

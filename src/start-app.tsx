@@ -3,12 +3,12 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import type { AppDependencies } from '@/services/app-dependencies';
-import { createAppServices } from '@/services/app-services';
+import { createAppServices, type AppServices } from '@/services/app-services';
 import { defineRefreshTask } from '@/services/background-refresh';
 
 import { Root } from './root';
 
-export function startApp(dependencies: AppDependencies): void {
+export function startApp(dependencies: AppDependencies): AppServices {
   // By default NetInfo polls a Google host on iOS.
   configureNetInfo({ reachabilityShouldRun: () => false });
   void preventAutoHideAsync();
@@ -16,4 +16,5 @@ export function startApp(dependencies: AppDependencies): void {
   const services = createAppServices(dependencies);
   defineRefreshTask(services.refreshService);
   registerRootComponent(() => <Root services={services} />);
+  return services;
 }

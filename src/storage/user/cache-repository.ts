@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../database';
-import { cachedConfirmations, cachedLiveRecords } from './schema';
+import { cachedConfirmations, cachedLiveRecords, viewedLists } from './schema';
 
 /** The size of the cache tables, which share `user.db` with the user's own records. */
 export async function getCacheByteCount(database: Database): Promise<number> {
@@ -18,6 +18,7 @@ export async function getCacheByteCount(database: Database): Promise<number> {
 export async function clearCacheTables(database: Database): Promise<void> {
   await database.delete(cachedConfirmations);
   await database.delete(cachedLiveRecords);
+  await database.delete(viewedLists);
 }
 
 function sumByteCounts(column: SQLiteColumn): SQL<number> {
