@@ -59,9 +59,10 @@ function subscribeToRefreshState(
 
 function repairOnFailedRead(refreshService: RefreshService, queryClient: QueryClient): () => void {
   return queryClient.getQueryCache().subscribe((event) => {
-    const hasFailed = event.type === 'updated' && event.action.type === 'error';
-    if (hasFailed && RELEASE_KEY_ROOTS.includes(event.query.queryKey[0]))
-      void refreshService.repairRelease();
+    if (event.type !== 'updated' || event.action.type !== 'error') return;
+    if (RELEASE_KEY_ROOTS.includes(event.query.queryKey[0])) {
+      void refreshService.repairRelease(event.action.error);
+    }
   });
 }
 

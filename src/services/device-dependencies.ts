@@ -1,4 +1,5 @@
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 
 import { openExpoSqliteFile } from '@/storage/expo-sqlite-file';
 
@@ -6,10 +7,16 @@ import type { AppDependencies } from './app-dependencies';
 import { createHttpClient } from './http-client';
 import { createProviderClients, type Endpoints } from './provider-clients';
 
+// Native fetch ignores the `cache` option. In a browser this header would force a CORS preflight.
+const REQUEST_HEADERS = Platform.select({ native: { 'Cache-Control': 'no-cache, no-store' } });
+
 /** The real clients, SQLite and crypto of the device, pointed at `endpoints`. */
 export function createDeviceDependencies(endpoints: Endpoints): AppDependencies {
   return {
-    ...createProviderClients(createHttpClient(fetch), endpoints),
+    ...createProviderClients(
+      createHttpClient((url, init) => fetch(url, { ...init, headers: REQUEST_HEADERS })),
+      endpoints,
+    ),
     openSqliteFile: openExpoSqliteFile,
     computeSha256,
     createId: randomUUID,

@@ -1,4 +1,5 @@
 import { RequestError } from './request-error';
+import { startRequestTimeout, type RequestTimeout } from './request-timeout';
 
 const TIMEOUT_MILLISECONDS = 15_000;
 const BACKOFF_MILLISECONDS = [2_000, 4_000, 8_000];
@@ -25,34 +26,37 @@ export function sleep(milliseconds: number): Promise<void> {
 }
 
 export function createHttpClient(fetchResponse: Fetch): HttpClient {
+  async function sendRequest<Body>(
+    url: string,
+    readBody: BodyReader<Body>,
+    timeout: RequestTimeout,
+  ): Promise<Body> {
+    const response = await fetchResponse(url, {
+      signal: timeout.signal,
+      credentials: 'omit',
+      cache: 'no-store',
+    });
+    if (!response.ok)
+      throw createStatusError(new URL(url).hostname, response.status, await response.text());
+    return readBody(response, timeout.restart);
+  }
+
   async function sendOnce<Body>(url: string, readBody: BodyReader<Body>): Promise<Body> {
     const { hostname } = new URL(url);
-    const controller = new AbortController();
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
-    const restartTimeout = (): void => {
-      clearTimeout(timeoutId);
-      timeoutId = setTimeout(() => controller.abort(), TIMEOUT_MILLISECONDS);
-    };
-
-    restartTimeout();
+    const timeout = startRequestTimeout(TIMEOUT_MILLISECONDS);
     try {
-      const response = await fetchResponse(url, {
-        signal: controller.signal,
-        credentials: 'omit',
-        cache: 'no-store',
-      });
-      if (!response.ok) throw createStatusError(hostname, response.status, await response.text());
-      return await readBody(response, restartTimeout);
+      // On a phone an aborted body read can hang or resolve truncated, so aborting is not enough.
+      return await Promise.race([timeout.expiry, sendRequest(url, readBody, timeout)]);
     } catch (error) {
       if (error instanceof RequestError) throw error;
-      throw controller.signal.aborted
+      throw timeout.signal.aborted
         ? new RequestError('timeout', `${hostname} did not answer within 15 seconds.`)
         : new RequestError(
             'unreachable',
             `${hostname} could not be reached, or the connection was cut off.`,
           );
     } finally {
-      clearTimeout(timeoutId);
+      timeout.cancel();
     }
   }
 

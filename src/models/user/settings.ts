@@ -6,7 +6,7 @@ export const settingsSchema = z.object({
   disclaimerAccepted: z.boolean().default(false),
   /** When the installed release was last found to be the current one. */
   lastRefreshAt: z.iso.datetime().nullable().default(null),
-  /** When a refresh last reached any host. The 24-hour limit counts from here. */
+  /** When a refresh last reached the release host. The 24-hour limit counts from here. */
   lastAttemptAt: z.iso.datetime().nullable().default(null),
   /** Why the latest download was refused; null once a release is verified again. */
   releaseRefusal: z.string().nullable().default(null),

@@ -26,6 +26,7 @@ export class RefreshService {
     notice: null,
   }));
   private readonly mutex = new Mutex();
+  private hasRepairedRelease = false;
 
   constructor(private readonly context: DataContext) {}
 
@@ -52,10 +53,14 @@ export class RefreshService {
     });
   }
 
-  /** For a failed read: downloads the release again if its file is corrupt. */
-  repairRelease(): Promise<boolean> {
+  /** After a failed read, downloads a corrupt release again: once, since storage may be faulty. */
+  repairRelease(readError: unknown): Promise<boolean> {
+    // SQLite's structure check cannot see damage inside a JSON value.
+    const isKnownCorrupt = readError instanceof SyntaxError;
     return this.runReported(async () => {
-      if (await this.eraseCorruptRelease()) await this.runSteps();
+      if (this.hasRepairedRelease || !(await this.eraseCorruptRelease(isKnownCorrupt))) return;
+      this.hasRepairedRelease = true;
+      await this.runSteps();
     });
   }
 
@@ -85,7 +90,6 @@ export class RefreshService {
         return true;
       } catch (error) {
         this.postNotice(describeFailure(error), true);
-        this.reportDataChange();
         return false;
       } finally {
         this.reportProgress(null);
@@ -97,12 +101,12 @@ export class RefreshService {
     return runRefresh(this.context, {
       reportProgress: (progress) => this.reportProgress(progress),
       reportDataChange: () => this.reportDataChange(),
-    });
+    }).finally(() => this.reportDataChange());
   }
 
-  private async eraseCorruptRelease(): Promise<boolean> {
+  private async eraseCorruptRelease(isKnownCorrupt = false): Promise<boolean> {
     this.reportProgress({ step: 'checking' });
-    if (await this.context.releaseStore.runExclusive(isReadable)) return false;
+    if (!isKnownCorrupt && (await this.context.releaseStore.runExclusive(isReadable))) return false;
     await this.context.releaseStore.runExclusive((file) => file.erase());
     this.postNotice(CORRUPT_RELEASE_MESSAGE);
     this.reportDataChange();

@@ -1,8 +1,10 @@
 import uniq from 'lodash/uniq';
 
 import { liveListSchema } from '@/models/live/live-query';
+import { isRefreshDue } from '@/models/refresh-schedule';
 import type { Settings } from '@/models/user/settings';
 import { findInstalledRelease } from '@/storage/release/release-file';
+import { getCheckTimes } from '@/storage/user/confirmation-repository';
 import { updateSettings } from '@/storage/user/settings-repository';
 
 import type { DataContext } from '../app-dependencies';
@@ -33,18 +35,19 @@ export async function runRefresh(context: DataContext, observer: RefreshObserver
   observer.reportDataChange();
 
   observer.reportProgress({ step: 'confirming' });
-  const results = [releaseResult, ...(await runProviderSteps(context))];
+  // A refresh that loses the release host does not use up the day's attempt, so it may be repeated
+  // often. The providers are then still asked only once a day.
+  const hasReachedHost = !isConnectionFailure(releaseResult);
+  const shouldAskProviders = hasReachedHost || (await isProviderCheckDue(context));
+  const results = [releaseResult, ...(shouldAskProviders ? await runProviderSteps(context) : [])];
   const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
   const refreshFailure = uniq(errors.map(describeFailure)).join(' ') || null;
-  // A refresh that reached no host does not use up the day's attempt.
-  const hasReachedHost = errors.filter(isConnectionError).length < results.length;
   await saveSettings(context, {
     refreshFailure,
     isRefreshUnfinished: false,
     ...(hasReachedHost && { lastAttemptAt: new Date().toISOString() }),
   });
   if (refreshFailure) throw new Error(refreshFailure);
-  observer.reportDataChange();
 }
 
 async function runProviderSteps(context: DataContext): Promise<StepResult[]> {
@@ -67,7 +70,13 @@ function getReleaseOutcome(result: StepResult): Partial<Settings> {
   return result.reason instanceof ReleaseRefusal ? { releaseRefusal: result.reason.message } : {};
 }
 
-function isConnectionError(error: unknown): boolean {
+async function isProviderCheckDue(context: DataContext): Promise<boolean> {
+  const checkTimes = await context.userStore.runQuery(getCheckTimes);
+  return isRefreshDue(checkTimes['union-register'] ?? null, new Date());
+}
+
+function isConnectionFailure(result: StepResult): boolean {
+  const error: unknown = result.status === 'rejected' && result.reason;
   return error instanceof RequestError && ['timeout', 'unreachable'].includes(error.failure);
 }
 

@@ -6,7 +6,7 @@ beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());
 
 /** A fetch whose body sends one byte after each of `delays`, and fails when aborted. */
-function createTricklingFetch(delays: number[]) {
+function createChunkedFetch(delays: number[]) {
   return async (_url: string, { signal }: RequestInit) => {
     const body = new ReadableStream({
       async start(controller) {
@@ -31,7 +31,7 @@ async function settleRequest(request: Promise<unknown>) {
 }
 
 test('a reply that takes longer than 15 s in all times out', async () => {
-  const client = createHttpClient(createTricklingFetch([10_000, 10_000]));
+  const client = createHttpClient(createChunkedFetch([10_000, 10_000]));
   expect(await settleRequest(client.getJson(REQUEST_URL))).toMatchObject({
     result: { failure: 'timeout' },
     elapsedMilliseconds: 15_000,
@@ -39,12 +39,12 @@ test('a reply that takes longer than 15 s in all times out', async () => {
 });
 
 test('a download may take longer than 15 s while bytes arrive', async () => {
-  const client = createHttpClient(createTricklingFetch([14_000, 14_000]));
+  const client = createHttpClient(createChunkedFetch([14_000, 14_000]));
   expect((await settleRequest(client.getBytes(REQUEST_URL))).result).toEqual(Uint8Array.of(49, 49));
 });
 
 test('a download times out 15 s after its last byte', async () => {
-  const client = createHttpClient(createTricklingFetch([5_000, 30_000]));
+  const client = createHttpClient(createChunkedFetch([5_000, 30_000]));
   expect(await settleRequest(client.getBytes(REQUEST_URL))).toMatchObject({
     result: { failure: 'timeout' },
     elapsedMilliseconds: 20_000,
@@ -76,4 +76,11 @@ test('a sign-in page sent in place of JSON is named as the cause', async () => {
   await expect(client.getJson(REQUEST_URL)).rejects.toThrow(
     'provider.example sent a reply that is not JSON.',
   );
+});
+
+test('a request that ignores the abort signal still times out', async () => {
+  const client = createHttpClient(() => new Promise(() => {}));
+  expect((await settleRequest(client.getBytes(REQUEST_URL))).result).toMatchObject({
+    failure: 'timeout',
+  });
 });

@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { RequestError } from '@/services/request-error';
 import { updateSettings } from '@/storage/user/settings-repository';
 import { listWatchItems, saveWatchItems } from '@/storage/user/watchlist-repository';
 
@@ -44,6 +45,15 @@ describe('the 24-hour limit', () => {
     expect(harness.countRequests(/manifest/)).toBe(1);
   });
 
+  test('while the release host is down, the providers are not asked again the same day', async () => {
+    await setLastAttempt(30);
+    jest
+      .spyOn(harness.releaseSource, 'fetchManifest')
+      .mockRejectedValue(new RequestError('timeout', 'Timeout'));
+    await harness.refreshService.refreshIfDue();
+    expect(harness.state.requestUrls).toEqual([]);
+  });
+
   test('clearing the cache lifts it', async () => {
     await harness.refreshService.clearCache();
     await harness.refreshService.refreshIfDue();
@@ -80,6 +90,19 @@ test('a confirmed approval survives a swap to a release that still has it as ann
 
   expect((await harness.getRelease())?.version).toBe('next');
   expect((await harness.findMedicine('Lumavex')).us?.status).toBe('approved');
+});
+
+describe('after a failed read', () => {
+  test('an intact release is kept', async () => {
+    await harness.refreshService.repairRelease(new Error('database is locked'));
+    expect(harness.state.requestUrls).toEqual([]);
+  });
+
+  test('a corrupt release is downloaded again, but only once', async () => {
+    await harness.refreshService.repairRelease(new SyntaxError('Unexpected token'));
+    await harness.refreshService.repairRelease(new SyntaxError('Unexpected token'));
+    expect(harness.countRequests(/\.db$/)).toBe(1);
+  });
 });
 
 describe('the watchlist after a refresh', () => {
