@@ -2,14 +2,14 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { LiveRecord } from '@/models/live/live-record';
 import { useServices } from '@/providers/services-context';
-import { findLiveRecord } from '@/services/cached-live-search';
+import { findLiveRecord, type FoundLiveRecord } from '@/services/cached-live-search';
 
 import { queryKeys } from './query-keys';
 
 export function useLiveRecord(
   type: LiveRecord['type'],
   id: string,
-): UseQueryResult<LiveRecord | null> {
+): UseQueryResult<FoundLiveRecord | null> {
   const services = useServices();
   // No in-memory copy is kept, because any search may update the stored record.
   return useQuery({

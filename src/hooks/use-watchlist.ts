@@ -1,7 +1,7 @@
 import { noteSchema, type WatchItem, type WatchTarget } from '@/models/user/watch-item';
 import { useServices } from '@/providers/services-context';
 import {
-  addWatchItem,
+  mergeWatchItems,
   deleteWatchItems,
   listWatchItems,
   saveWatchItems,
@@ -37,7 +37,7 @@ export function useWatchlist(): Watchlist {
   return {
     ...getListState(query, query.data),
     addTarget: (target) =>
-      void runWrite((database) => addWatchItem(database, buildItem(target, ''))).catch(
+      void runWrite((database) => mergeWatchItems(database, [buildItem(target, '')])).catch(
         reportWriteFailure,
       ),
     saveNote: (subject, note) =>
@@ -46,7 +46,7 @@ export function useWatchlist(): Watchlist {
       offerUndo(
         runWrite((database) => deleteWatchItems(database, items)),
         'Removed from the watchlist.',
-        () => runWrite((database) => saveWatchItems(database, items)),
+        () => runWrite((database) => mergeWatchItems(database, items)),
       ),
   };
 }

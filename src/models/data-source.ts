@@ -23,6 +23,12 @@ export type SourceId = z.infer<typeof sourceIdSchema>;
 
 export const MAIN_SOURCE_IDS: Record<Region, SourceId> = { US: 'drugs-fda', EU: 'ema-medicines' };
 
+/** The other sources through which a region's list learns of a decision. */
+export const SUPPORTING_SOURCE_IDS: Record<Region, SourceId[]> = {
+  US: ['purple-book', 'novel-approvals', 'press-releases'],
+  EU: ['union-register'],
+};
+
 interface DataSource {
   title: string;
   credit: string;

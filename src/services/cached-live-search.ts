@@ -1,8 +1,9 @@
 import noop from 'lodash/noop';
 
+import { getLocalDate } from '@/models/calendar-date';
 import type { LivePage } from '@/models/live/live-page';
 import type { LiveQuery } from '@/models/live/live-query';
-import type { LiveRecord } from '@/models/live/live-record';
+import type { DatedLiveRecord, LiveRecord } from '@/models/live/live-record';
 import { getStarredRecord } from '@/models/user/watch-item';
 import { cacheLivePage, findCachedLiveRecord } from '@/storage/user/live-cache-repository';
 import { listWatchItems } from '@/storage/user/watchlist-repository';
@@ -22,15 +23,28 @@ export async function searchAndCache(
   return page;
 }
 
+export type FoundLiveRecord = DatedLiveRecord & { isStarredCopy: boolean };
+
 /** A starred record opens from its stored copy, so the provider never learns what is watched. */
 export async function findLiveRecord(
   context: DataContext,
   type: LiveRecord['type'],
   id: string,
-): Promise<LiveRecord | null> {
-  const storedRecord = await context.userStore.runQuery(async (database) => {
-    const watchItem = (await listWatchItems(database)).find((item) => item.targetId === id);
-    return (await findCachedLiveRecord(database, id)) ?? (watchItem && getStarredRecord(watchItem));
-  });
-  return storedRecord ?? context.liveSearch.fetchRecord(type, id);
+): Promise<FoundLiveRecord | null> {
+  const cached = await context.userStore.runQuery((database) => findCachedLiveRecord(database, id));
+  if (cached) return { ...cached, isStarredCopy: false };
+
+  const watchItem = (await context.userStore.runQuery(listWatchItems)).find(
+    (item) => item.targetId === id,
+  );
+  const starredRecord = watchItem && getStarredRecord(watchItem);
+  if (starredRecord)
+    return {
+      record: starredRecord,
+      dataDate: getLocalDate(new Date(watchItem.createdAt)),
+      isStarredCopy: true,
+    };
+
+  const record = await context.liveSearch.fetchRecord(type, id);
+  return record && { record, dataDate: null, isStarredCopy: false };
 }

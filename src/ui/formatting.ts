@@ -1,6 +1,9 @@
+import truncate from 'lodash/truncate';
 import moment from 'moment';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
+// A recall's product description can run to pages of catalogue numbers.
+const MAX_TITLE_LENGTH = 160;
 
 export function formatNumber(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -20,6 +23,10 @@ export function formatTimestamp(timestamp: string): string {
   return instant.format(
     instant.isSame(moment(), 'day') ? '[today at] HH:mm' : 'D MMM YYYY [at] HH:mm',
   );
+}
+
+export function shortenTitle(title: string): string {
+  return truncate(title, { length: MAX_TITLE_LENGTH, separator: ' ', omission: '…' });
 }
 
 /** Joins the parts that are present. */

@@ -19,11 +19,10 @@ export interface TextComparison {
  */
 export function compareTexts(texts: (string | null)[]): TextComparison {
   const sentenceLists = texts.map((text) => splitSentences(text ?? ''));
-  const sharedRuns = findSharedKeys(sentenceLists.map((sentences) => sentences.flatMap(listRuns)));
+  const comparedLists = sentenceLists.filter((sentences) => sentences.length > 0);
+  const sharedRuns = findSharedKeys(comparedLists.map((sentences) => sentences.flatMap(listRuns)));
   // Whole texts are searched, because a line break may split a sentence in one text only.
-  const textKeys = sentenceLists
-    .filter((sentences) => sentences.length > 0)
-    .map((sentences) => ` ${joinKeys(sentences)} `);
+  const textKeys = comparedLists.map((sentences) => ` ${joinKeys(sentences)} `);
 
   function findDifferences(sentence: Sentence): Span[] {
     if (textKeys.every((textKey) => textKey.includes(` ${sentence.key} `))) return [];
@@ -35,10 +34,11 @@ export function compareTexts(texts: (string | null)[]): TextComparison {
   return buildComparison(sentenceLists.map((sentences) => sentences.flatMap(findDifferences)));
 }
 
-/** As `compareTexts`, for texts of one name a line. A name differs as a whole. */
+/** As `compareTexts`, for texts of one name a line. A name differs as a whole, and from ''. */
 export function compareLines(texts: (string | null)[]): TextComparison {
   const lineLists = texts.map((text) => splitSentences(text ?? ''));
-  const sharedKeys = findSharedKeys(lineLists.map((lines) => lines.map(({ key }) => key)));
+  const comparedLists = lineLists.filter((_, index) => texts[index] !== null);
+  const sharedKeys = findSharedKeys(comparedLists.map((lines) => lines.map(({ key }) => key)));
   return buildComparison(lineLists.map((lines) => lines.filter(({ key }) => !sharedKeys.has(key))));
 }
 
@@ -50,7 +50,7 @@ function buildComparison(spanLists: Span[][]): TextComparison {
 }
 
 function findSharedKeys(keyLists: string[][]): Set<string> {
-  return new Set(intersection(...keyLists.filter((keys) => keys.length > 0)));
+  return new Set(intersection(...keyLists));
 }
 
 /** Run `i` ends at token `i`. The runs at both ends are shorter, so every token lies in three. */

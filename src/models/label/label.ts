@@ -4,6 +4,9 @@ import { calendarDateSchema } from '../calendar-date';
 import { passageSchema } from '../glance/passage';
 import { regionSchema } from '../region';
 
+/** Stands for a table inside running text. */
+export const OMITTED_TABLE_TEXT = '[Table: open the label]';
+
 export const dosingBlockSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: z.string() }),
   z.object({

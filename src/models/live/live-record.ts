@@ -23,6 +23,12 @@ export const liveRecordSchema = z.discriminatedUnion('type', [
 ]);
 export type LiveRecord = z.infer<typeof liveRecordSchema>;
 
+export interface DatedLiveRecord {
+  record: LiveRecord;
+  /** The day that this copy reflects, where known. */
+  dataDate: CalendarDate | null;
+}
+
 export function getLiveList(record: LiveRecord): LiveList {
   if (record.type === 'device') return record.kind;
   return record.type === 'recall' ? 'recalls' : 'trials';

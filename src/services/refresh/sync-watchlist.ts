@@ -1,25 +1,20 @@
 import isEqual from 'lodash/isEqual';
 
-import { findRedundantItems, getMedicineTarget, type WatchItem } from '@/models/user/watch-item';
+import { getMedicineTarget, type WatchItem } from '@/models/user/watch-item';
 import { findMedicine } from '@/storage/release/medicine-repository';
-import {
-  deleteWatchItems,
-  listWatchItems,
-  saveWatchItems,
-} from '@/storage/user/watchlist-repository';
+import { listWatchItems, mergeWatchItems } from '@/storage/user/watchlist-repository';
 
 import type { DataContext } from '../app-dependencies';
 
 /** Points each starred medicine at its current id and name. One that left the release is kept. */
 export function syncWatchlist(context: DataContext): Promise<void> {
   return context.userStore.runTransaction(async (userDatabase) => {
-    const resolvedItems: WatchItem[] = [];
-    for (const item of await listWatchItems(userDatabase)) {
-      const resolvedItem = await resolveItem(context, item);
-      if (!isEqual(resolvedItem, item)) await saveWatchItems(userDatabase, [resolvedItem]);
-      resolvedItems.push(resolvedItem);
-    }
-    await deleteWatchItems(userDatabase, findRedundantItems(resolvedItems));
+    const items = await listWatchItems(userDatabase);
+    const resolvedItems = await Promise.all(items.map((item) => resolveItem(context, item)));
+    await mergeWatchItems(
+      userDatabase,
+      resolvedItems.filter((item, index) => !isEqual(item, items[index])),
+    );
   });
 }
 

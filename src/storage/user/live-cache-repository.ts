@@ -8,7 +8,7 @@ import {
   getLiveSearchText,
   getLiveSortDate,
   liveRecordSchema,
-  type LiveRecord,
+  type DatedLiveRecord,
 } from '@/models/live/live-record';
 
 import type { Database } from '../database';
@@ -84,7 +84,8 @@ export async function searchLiveCache(database: Database, query: LiveQuery): Pro
 export async function findCachedLiveRecord(
   database: Database,
   id: string,
-): Promise<LiveRecord | null> {
-  const [row] = await database.select({ record: cache.record }).from(cache).where(eq(cache.id, id));
-  return liveRecordSchema.safeParse(row?.record).data ?? null;
+): Promise<DatedLiveRecord | null> {
+  const [row] = await database.select().from(cache).where(eq(cache.id, id));
+  const record = liveRecordSchema.safeParse(row?.record).data;
+  return row && record ? { record, dataDate: row.dataDate } : null;
 }

@@ -1,18 +1,12 @@
 import { desc, inArray } from 'drizzle-orm';
 
-import { hasSameTarget, type WatchItem } from '@/models/user/watch-item';
+import { findRedundantItems, type WatchItem } from '@/models/user/watch-item';
 
 import type { Database } from '../database';
 import { watchItems } from './schema';
 
 export async function listWatchItems(database: Database): Promise<WatchItem[]> {
   return database.select().from(watchItems).orderBy(desc(watchItems.createdAt), watchItems.id);
-}
-
-/** Does nothing if the target is already starred, as after a double tap. */
-export async function addWatchItem(database: Database, item: WatchItem): Promise<void> {
-  const isStarred = (await listWatchItems(database)).some((stored) => hasSameTarget(stored, item));
-  if (!isStarred) await database.insert(watchItems).values(item);
 }
 
 /** Inserts each item, or replaces the stored one with its id. */
@@ -23,6 +17,12 @@ export async function saveWatchItems(database: Database, items: WatchItem[]): Pr
       .values(item)
       .onConflictDoUpdate({ target: watchItems.id, set: item });
   }
+}
+
+/** As `saveWatchItems`, for items whose target may be starred already. No note is dropped. */
+export async function mergeWatchItems(database: Database, items: WatchItem[]): Promise<void> {
+  await saveWatchItems(database, items);
+  await deleteWatchItems(database, findRedundantItems(await listWatchItems(database)));
 }
 
 export async function deleteWatchItems(database: Database, items: WatchItem[]): Promise<void> {

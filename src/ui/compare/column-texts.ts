@@ -2,17 +2,17 @@ import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import type { ComparisonColumn } from '@/models/compare/comparison';
-import type { DosingBlock, Presentation } from '@/models/label/label';
+import { OMITTED_TABLE_TEXT, type DosingBlock, type Presentation } from '@/models/label/label';
 import type { RegionalDetail } from '@/models/medicine-detail';
 import { mergePresentations } from '@/models/presentation-groups';
 
-/** One text for each column; null for a column without a label, or with nothing to say. */
+/** One text for each column; null for a column without a label, or whose value is unknown. */
 export function listColumnTexts(
   columns: ComparisonColumn[],
   getText: (regional: RegionalDetail) => string | null | undefined,
 ): (string | null)[] {
-  return columns.map(
-    ({ regional, absence }) => (regional && !absence && getText(regional)) || null,
+  return columns.map(({ regional, absence }) =>
+    regional && !absence ? (getText(regional) ?? null) : null,
   );
 }
 
@@ -32,7 +32,7 @@ export function getDosingText(
     const blocks = dosingId === null ? [] : (blocksById.get(dosingId) ?? []);
     // A column is too narrow for a table, and run-on cells would scramble the doses.
     return blocks
-      .map((block) => (block.kind === 'text' ? block.text : '[Table: open the label]'))
+      .map((block) => (block.kind === 'text' ? block.text : OMITTED_TABLE_TEXT))
       .join('\n');
   });
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useInstalledRelease } from '@/hooks/use-release-query';
 import type { ComparisonColumn } from '@/models/compare/comparison';
-import { MAIN_SOURCE_IDS } from '@/models/data-source';
+import { MAIN_SOURCE_IDS, SUPPORTING_SOURCE_IDS } from '@/models/data-source';
 import type { Region } from '@/models/region';
 
 import { Segments } from '../components/chip';
@@ -42,7 +42,12 @@ export function ComparisonContent({
         subtitle="Highlighted wording is missing from at least one other column"
       />
       <DataAgeBanner />
-      <SourceBanner sourceIds={unauthorisedColumns.map(({ region }) => MAIN_SOURCE_IDS[region])} />
+      <SourceBanner
+        sourceIds={unauthorisedColumns.flatMap(({ region }) => [
+          MAIN_SOURCE_IDS[region],
+          ...SUPPORTING_SOURCE_IDS[region],
+        ])}
+      />
       {!isSingleMedicine && (
         <Segments
           label="Preferred region"

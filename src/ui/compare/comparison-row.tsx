@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ComparisonColumn } from '@/models/compare/comparison';
 import type { TextComparison } from '@/models/compare/text-differences';
 import type { Span } from '@/models/glance/passage';
+import { OMITTED_TABLE_TEXT } from '@/models/label/label';
 
 import { Caption, Heading } from '../components/app-text';
 import { TextButton } from '../components/button';
@@ -23,6 +24,8 @@ interface ComparisonRowProps {
   columns: ComparisonColumn[];
   compare: (texts: (string | null)[]) => TextComparison;
   variant: TextVariant;
+  /** Shown for a label that has no such text. */
+  emptyText: string;
 }
 
 export function ComparisonRow({
@@ -31,18 +34,19 @@ export function ComparisonRow({
   columns,
   compare,
   variant,
+  emptyText,
 }: ComparisonRowProps): ReactNode {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const { isSame, differences } = useMemo(() => compare(texts), [compare, texts]);
-  const isComparable = texts.filter((text) => text !== null).length > 1;
+  const isFullyCompared = texts.every((text) => text && !text.includes(OMITTED_TABLE_TEXT));
   const isLong = texts.some((text) => text !== null && getFoldOffset(text) < text.length);
 
   return (
     <Column role="group" aria-label={title} gap="sm">
       <Row style={styles.heading}>
         <Heading>{title}</Heading>
-        {isComparable && (
+        {(isFullyCompared || !isSame) && (
           <Tag label={isSame ? 'Same' : 'Differs'} tone={isSame ? 'neutral' : 'notice'} />
         )}
       </Row>
@@ -60,7 +64,7 @@ export function ComparisonRow({
                 variant={variant}
               />
             ) : (
-              <Caption>{absence ? '—' : 'None found in the text'}</Caption>
+              <Caption>{absence ? '—' : emptyText}</Caption>
             )}
           </View>
         ))}

@@ -22,16 +22,33 @@ import { ComparisonRow } from './comparison-row';
 
 // Narrower than the screen's margin, so that three columns fit a 390-point phone.
 const SIDE_MARGIN = spacing.sm;
+const NO_NAME_TEXT = 'None found in the text';
+const NO_SECTION_TEXT = 'Not in this release: open the label';
 
 export function ComparisonTable({ columns }: { columns: ComparisonColumn[] }): ReactNode {
   const [isDosingShown, setIsDosingShown] = useState(false);
   const width = useColumnWidth(columns.length, SIDE_MARGIN) * columns.length;
   const indicationTexts = useMemo(() => listColumnTexts(columns, getIndicationsText), [columns]);
-  const nameRows = {
-    'Age limits, over all indications': listColumnTexts(columns, ({ label }) => label?.ageLimit),
-    Biomarkers: listColumnTexts(columns, ({ profile }) => joinNames(profile.biomarkers)),
-    Targets: listColumnTexts(columns, ({ profile }) => joinNames(profile.targets)),
-  };
+  const nameRows = [
+    {
+      title: 'Age limits',
+      texts: listColumnTexts(
+        columns,
+        ({ label }) => label?.ageLimit && `${label.ageLimit} over all indications`,
+      ),
+      emptyText: 'No single limit: read the indications',
+    },
+    {
+      title: 'Biomarkers',
+      texts: listColumnTexts(columns, ({ profile }) => joinNames(profile.biomarkers)),
+      emptyText: NO_NAME_TEXT,
+    },
+    {
+      title: 'Targets',
+      texts: listColumnTexts(columns, ({ profile }) => joinNames(profile.targets)),
+      emptyText: NO_NAME_TEXT,
+    },
+  ];
 
   return (
     <ScrollView
@@ -51,14 +68,14 @@ export function ComparisonTable({ columns }: { columns: ComparisonColumn[] }): R
           columns={columns}
           texts={indicationTexts}
           compare={compareTexts}
+          emptyText={NO_SECTION_TEXT}
           variant="smallQuotation"
         />
-        {Object.entries(nameRows).map(([title, texts]) => (
+        {nameRows.map((row) => (
           <ComparisonRow
-            key={title}
-            title={title}
+            key={row.title}
+            {...row}
             columns={columns}
-            texts={texts}
             compare={compareLines}
             variant="caption"
           />
@@ -88,6 +105,7 @@ function DosingRow({ columns }: { columns: ComparisonColumn[] }): ReactNode {
           columns={columns}
           texts={texts}
           compare={compareTexts}
+          emptyText={NO_SECTION_TEXT}
           variant="smallQuotation"
         />
       )}

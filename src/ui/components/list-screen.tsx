@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import type { ListState } from '@/hooks/list-state';
 import { describeFailure } from '@/services/failure-description';
@@ -18,6 +17,9 @@ import {
   type ScreenTitleProps,
 } from './screen';
 import { Column } from './stacks';
+
+const ROWS_PER_SCREEN = 8;
+const RENDERED_SCREEN_COUNT = 5;
 
 export interface ListScreenProps<Item> extends ScreenFrameProps, ScreenTitleProps {
   list: ListState<Item>;
@@ -50,7 +52,7 @@ export function ListScreen<Item>({
 
   return (
     <ScreenFrame {...frameProps}>
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (
@@ -78,10 +80,11 @@ export function ListScreen<Item>({
         ListFooterComponent={<ListStatus list={list} emptyState={emptyState} />}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
-        // A new search must start at the top, not follow a row to its new position.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={ROWS_PER_SCREEN}
+        maxToRenderPerBatch={ROWS_PER_SCREEN}
+        windowSize={RENDERED_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={useContentPadding()}
         {...usePullToRefresh(onRefresh)}
       />

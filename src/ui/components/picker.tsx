@@ -37,7 +37,7 @@ export function Picker<Value>({ label, options, value, onChange }: ChoiceProps<V
         disableBorderRadius={false}
         scrollViewProps={{ nestedScrollEnabled: true, keyboardShouldPersistTaps: 'handled' }}
         props={{
-          role: 'button',
+          accessibilityRole: 'button',
           'aria-expanded': isOpen,
           'aria-label': `${label}: ${options[selectedIndex]?.label}`,
         }}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '../navigation';
@@ -29,7 +29,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   return (
     <SafeAreaView role="main" edges={['top', 'left', 'right']} style={styles.screen}>
-      <View style={styles.column}>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {hasTopBar && (
           <Row style={styles.topBar}>
             <IconButton isRaised label="Back" icon="back" onPress={goBack} />
@@ -45,7 +45,7 @@ export function ScreenFrame({
             {footer}
           </SafeAreaView>
         ) : null}
-      </View>
+      </KeyboardAvoidingView>
     </SafeAreaView>
   );
 }

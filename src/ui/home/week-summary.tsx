@@ -2,12 +2,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useThisWeek, useUpcomingDates } from '@/hooks/use-dated-records';
+import { useCheckTimes } from '@/hooks/use-refresh';
 import { useToday } from '@/hooks/use-today';
 import { countDaysBetween, formatDate, type CalendarDate } from '@/models/calendar-date';
-import { getSourceState, MAIN_SOURCE_IDS } from '@/models/data-source';
+import { MAIN_SOURCE_IDS } from '@/models/data-source';
 import { regionSchema, type Region } from '@/models/region';
 import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import { isDecisionPending } from '@/models/upcoming-dates';
+import { coversThisWeek } from '@/models/week-coverage';
+import type { CheckTimes } from '@/storage/user/confirmation-repository';
 
 import { AppText, Caption } from '../components/app-text';
 import { Card } from '../components/card';
@@ -18,13 +21,16 @@ import { tones } from '../tokens';
 
 export function WeekSummary({ release }: { release: ReleaseMetadata }): ReactNode {
   const today = useToday();
+  const checkTimes = useCheckTimes();
   const { items: records, error, retry } = useThisWeek();
   const nextDate = useUpcomingDates().items?.find(
     ({ date }) => !isDecisionPending(date, today),
   )?.date;
   if (!records) return error && <FailedState error={error} onRetry={retry} />;
 
-  const gaps = regionSchema.options.flatMap((region) => describeGap(release, region, today) ?? []);
+  const gaps = regionSchema.options.flatMap(
+    (region) => describeGap(release, region, checkTimes, today) ?? [],
+  );
   const isCountUnknown = gaps.length > 0 && records.length === 0;
   const regionalCounts = regionSchema.options.map(
     (region) => `${records.filter((listed) => listed.region === region).length} in the ${region}`,
@@ -49,10 +55,15 @@ export function WeekSummary({ release }: { release: ReleaseMetadata }): ReactNod
   );
 }
 
-function describeGap(release: ReleaseMetadata, region: Region, today: CalendarDate): string | null {
+function describeGap(
+  release: ReleaseMetadata,
+  region: Region,
+  checkTimes: CheckTimes,
+  today: CalendarDate,
+): string | null {
   const report = getSourceReport(release, MAIN_SOURCE_IDS[region]);
   if (report.dataDate === null) return `no ${region} data`;
-  return getSourceState(report, today) === 'current'
+  return coversThisWeek(report, checkTimes[region === 'US' ? 'drugs-fda' : 'union-register'], today)
     ? null
     : `${region} data ends ${formatDate(report.dataDate)}`;
 }

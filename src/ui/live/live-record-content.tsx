@@ -2,8 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { getLiveSourceUrl, getLiveTitle, type LiveRecord } from '@/models/live/live-record';
+import { formatDate } from '@/models/calendar-date';
+import { getLiveSourceUrl, getLiveTitle } from '@/models/live/live-record';
 import { getLiveTarget } from '@/models/user/watch-item';
+import type { FoundLiveRecord } from '@/services/cached-live-search';
 
 import { Banner } from '../components/banner';
 import { Card } from '../components/card';
@@ -13,23 +15,26 @@ import { Fact } from '../components/fact';
 import { QueryContent } from '../components/query-content';
 import { ScreenTitle, ScrollScreen } from '../components/screen';
 import { TagList } from '../components/tag';
+import { shortenTitle } from '../formatting';
 import { WatchActions, WatchNotes } from '../watchlist/watch-controls';
 import { getLiveFacts } from './live-facts';
-import { listLiveTags, shortenTitle } from './live-row';
+import { listLiveTags } from './live-row';
 
 const OVERLINES = { device: 'US device', recall: 'US device recall', trial: 'Late-stage trial' };
 
 export function LiveRecordContent({
   query,
 }: {
-  query: UseQueryResult<LiveRecord | null>;
+  query: UseQueryResult<FoundLiveRecord | null>;
 }): ReactNode {
   return (
-    <ScrollScreen actions={query.data && <WatchActions target={getLiveTarget(query.data)} />}>
+    <ScrollScreen
+      actions={query.data && <WatchActions target={getLiveTarget(query.data.record)} />}
+    >
       <QueryContent query={query}>
-        {(record) =>
-          record ? (
-            <LiveRecordSections record={record} />
+        {(found) =>
+          found ? (
+            <LiveRecordSections {...found} />
           ) : (
             <EmptyState icon="search" message="No record that Twindocket covers has this number." />
           )
@@ -39,13 +44,24 @@ export function LiveRecordContent({
   );
 }
 
-function LiveRecordSections({ record }: { record: LiveRecord }): ReactNode {
+function LiveRecordSections({ record, dataDate, isStarredCopy }: FoundLiveRecord): ReactNode {
   const isOffline = useIsOffline();
   const fullTitle = getLiveTitle(record);
   const title = shortenTitle(fullTitle);
   return (
     <>
-      <ScreenTitle overline={OVERLINES[record.type]} title={title} />
+      <ScreenTitle
+        overline={OVERLINES[record.type]}
+        title={title}
+        subtitle={dataDate ? `As of ${formatDate(dataDate)}` : undefined}
+      />
+      {isStarredCopy && (
+        <Banner
+          tone="neutral"
+          icon="info"
+          message="This is the copy saved with your star. Search for its number to get the latest."
+        />
+      )}
       {isOffline && (
         <Banner icon="offline" message="Offline — showing the copy stored on this phone" />
       )}

@@ -1,4 +1,3 @@
-import truncate from 'lodash/truncate';
 import { memo, type ReactNode } from 'react';
 
 import { describeDecision } from '@/models/live/device';
@@ -8,11 +7,9 @@ import { formatTrialPhase, TRIAL_STATUS_LABELS } from '@/models/live/trial';
 
 import { ListRow } from '../components/list-row';
 import type { TagProps } from '../components/tag';
-import { joinDetails, joinLines } from '../formatting';
+import { joinDetails, joinLines, shortenTitle } from '../formatting';
 import { openLiveRecord } from '../navigation';
 
-// A recall's product description can run to pages of catalogue numbers.
-const MAX_TITLE_LENGTH = 160;
 const DATE_CAPTIONS = { device: 'decision', recall: 'reported', trial: 'updated' };
 
 export const LiveRow = memo(function LiveRow({ record }: { record: LiveRecord }): ReactNode {
@@ -26,10 +23,6 @@ export const LiveRow = memo(function LiveRow({ record }: { record: LiveRecord })
     />
   );
 });
-
-export function shortenTitle(title: string): string {
-  return truncate(title, { length: MAX_TITLE_LENGTH, separator: ' ', omission: '…' });
-}
 
 export function listLiveTags(record: LiveRecord): TagProps[] {
   switch (record.type) {

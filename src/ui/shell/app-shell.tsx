@@ -11,6 +11,7 @@ import type { Settings } from '@/models/user/settings';
 import { iconFontAssets } from '../icons';
 import { ThemeProvider } from '../theme';
 import { fontAssets } from '../tokens';
+import { NoteSheet } from '../watchlist/note-sheet';
 import { StorageErrorScreen } from './error-screens';
 import { FirstLaunchScreen } from './first-launch-screen';
 
@@ -48,6 +49,13 @@ function StartedApp({
 }): ReactNode {
   const updateSettings = useUpdateSettings();
   useRefreshLifecycle(settings.backgroundRefresh);
-  if (settings.disclaimerAccepted) return children;
-  return <FirstLaunchScreen onAccept={() => updateSettings({ disclaimerAccepted: true })} />;
+  if (!settings.disclaimerAccepted) {
+    return <FirstLaunchScreen onAccept={() => updateSettings({ disclaimerAccepted: true })} />;
+  }
+  return (
+    <>
+      {children}
+      <NoteSheet />
+    </>
+  );
 }

@@ -5,6 +5,7 @@ import type { FilterState } from '@/hooks/filter-store';
 import { useRecordCount } from '@/hooks/use-records';
 import type { RegionalList } from '@/hooks/use-regional-list';
 import { getChangeMark } from '@/models/change-mark';
+import { SUPPORTING_SOURCE_IDS } from '@/models/data-source';
 import { euStatusSchema } from '@/models/eu/eu-record';
 import { euFlagSchema } from '@/models/list-filters';
 import { UNKNOWN_DOSE_FORM_QUERY } from '@/storage/release/record-queries';
@@ -40,6 +41,7 @@ export function EuListContent({
         'centrally assessed human medicines',
       )}
       sourceIds={['ema-medicines']}
+      supportingSourceIds={SUPPORTING_SOURCE_IDS.EU}
       actions={<SavedFiltersButton screen="eu" />}
       list={list}
       getKey={getRecordKey}

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 
 import type { ListState } from '@/hooks/list-state';
-import { MAIN_SOURCE_IDS } from '@/models/data-source';
+import { MAIN_SOURCE_IDS, SUPPORTING_SOURCE_IDS } from '@/models/data-source';
 import type { ListedRecord } from '@/models/medicine';
 
 import { ReleaseListScreen } from '../release/release-list-screen';
@@ -14,6 +14,7 @@ export function ThisWeekContent({ list }: { list: ListState<ListedRecord> }): Re
       title="This week"
       subtitle="First authorisations of the last seven days"
       sourceIds={Object.values(MAIN_SOURCE_IDS)}
+      supportingSourceIds={Object.values(SUPPORTING_SOURCE_IDS).flat()}
       list={{ ...list, items: list.items && sortBy(list.items, ({ region }) => region === 'EU') }}
       getKey={getRecordKey}
       getSectionTitle={({ region }) => `In the ${region}`}

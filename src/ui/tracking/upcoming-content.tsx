@@ -26,6 +26,7 @@ export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNod
       title="Upcoming dates"
       subtitle="Estimated EC decisions and US action dates"
       sourceIds={['ema-medicines', 'action-dates']}
+      supportingSourceIds={['union-register', 'drugs-fda']}
       list={list}
       getKey={({ record, date, actionDate }) => joinDetails(record.key, date, actionDate?.use)}
       getSectionTitle={({ date }) =>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { FilterState } from '@/hooks/filter-store';
 import type { RegionalList } from '@/hooks/use-regional-list';
 import { getChangeMark } from '@/models/change-mark';
+import { SUPPORTING_SOURCE_IDS } from '@/models/data-source';
 
 import { Chip } from '../components/chip';
 import { SearchField } from '../components/search-field';
@@ -27,7 +28,7 @@ export function UsListContent({
         'NDA and BLA brands, no generics',
       )}
       sourceIds={['drugs-fda']}
-      supportingSourceIds={['purple-book', 'novel-approvals', 'press-releases']}
+      supportingSourceIds={SUPPORTING_SOURCE_IDS.US}
       actions={<SavedFiltersButton screen="us" />}
       list={list}
       getKey={getRecordKey}

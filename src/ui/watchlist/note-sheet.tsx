@@ -1,23 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { closeNote, useNoteStore } from '@/hooks/note-store';
 import { useWatchlist } from '@/hooks/use-watchlist';
-import {
-  MAX_NOTE_LENGTH,
-  noteSchema,
-  type WatchItem,
-  type WatchTarget,
-} from '@/models/user/watch-item';
+import { MAX_NOTE_LENGTH, noteSchema } from '@/models/user/watch-item';
 
 import { Caption } from '../components/app-text';
 import { TextFormSheet } from '../components/text-form-sheet';
+import { shortenTitle } from '../formatting';
 
-interface NoteSheetProps {
-  subject: WatchItem | WatchTarget;
-  onClose: () => void;
-}
-
-export function NoteSheet({ subject, onClose }: NoteSheetProps): ReactNode {
+export function NoteSheet(): ReactNode {
   const { saveNote } = useWatchlist();
+  const subject = useNoteStore((state) => state.subject);
+  if (!subject) return null;
   return (
     <TextFormSheet
       title="Your note"
@@ -26,9 +20,9 @@ export function NoteSheet({ subject, onClose }: NoteSheetProps): ReactNode {
       schema={noteSchema}
       submitLabel="Save note"
       onSave={(note) => saveNote(subject, note)}
-      onClose={onClose}
+      onClose={closeNote}
     >
-      <Caption>{subject.name}</Caption>
+      <Caption>{shortenTitle(subject.name)}</Caption>
     </TextFormSheet>
   );
 }

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import sortBy from 'lodash/sortBy';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { replaceFilters } from '@/hooks/filter-store';
+import { openNote } from '@/hooks/note-store';
 import type { SavedFilters } from '@/hooks/use-saved-filters';
 import type { Watchlist } from '@/hooks/use-watchlist';
 import type { SavedFilter } from '@/models/user/saved-filter';
@@ -14,9 +15,8 @@ import { IconButton } from '../components/button';
 import { ListRow } from '../components/list-row';
 import { ListScreen } from '../components/list-screen';
 import { Column } from '../components/stacks';
-import { shortenTitle } from '../live/live-row';
+import { shortenTitle } from '../formatting';
 import { openLiveRecord, openMedicine } from '../navigation';
-import { NoteSheet } from './note-sheet';
 import { SwipeToDelete } from './swipe-to-delete';
 
 const SECTION_TITLES = { medicine: 'Medicines', device: 'Devices and recalls', trial: 'Trials' };
@@ -27,50 +27,34 @@ interface WatchlistContentProps {
 }
 
 export function WatchlistContent({ watchlist, savedFilters }: WatchlistContentProps): ReactNode {
-  const [editedItem, setEditedItem] = useState<WatchItem | null>(null);
   const entries = watchlist.items &&
     savedFilters.items && [...sortBySection(watchlist.items), ...savedFilters.items];
   return (
-    <>
-      <ListScreen
-        title="Watchlist"
-        subtitle="Stars, notes and saved filters, kept only on this phone"
-        list={{ ...(savedFilters.error ? savedFilters : watchlist), items: entries }}
-        getKey={(entry) => entry.id}
-        getSectionTitle={(entry) =>
-          'screen' in entry ? 'Saved filters' : SECTION_TITLES[entry.targetType]
-        }
-        // The keys stop a recycled row from keeping the swipe position of a deleted one.
-        renderItem={(entry) =>
-          'screen' in entry ? (
-            <SavedFilterRow
-              key={entry.id}
-              filter={entry}
-              onDelete={() => savedFilters.removeFilter(entry)}
-            />
-          ) : (
-            <WatchItemRow
-              key={entry.id}
-              item={entry}
-              onEdit={() => setEditedItem(entry)}
-              onDelete={() => watchlist.removeItems([entry])}
-            />
-          )
-        }
-        emptyState={{ icon: 'star', message: 'Nothing saved yet — tap the star on any record.' }}
-      />
-      {editedItem && <NoteSheet subject={editedItem} onClose={() => setEditedItem(null)} />}
-    </>
+    <ListScreen
+      title="Watchlist"
+      subtitle="Stars, notes and saved filters, kept only on this phone"
+      list={{ ...(savedFilters.error ? savedFilters : watchlist), items: entries }}
+      getKey={(entry) => entry.id}
+      getSectionTitle={(entry) =>
+        'screen' in entry ? 'Saved filters' : SECTION_TITLES[entry.targetType]
+      }
+      renderItem={(entry) =>
+        'screen' in entry ? (
+          <SavedFilterRow filter={entry} onDelete={() => savedFilters.removeFilter(entry)} />
+        ) : (
+          <WatchItemRow
+            item={entry}
+
+            onDelete={() => watchlist.removeItems([entry])}
+          />
+        )
+      }
+      emptyState={{ icon: 'star', message: 'Nothing saved yet — tap the star on any record.' }}
+    />
   );
 }
 
-interface WatchItemRowProps {
-  item: WatchItem;
-  onEdit: () => void;
-  onDelete: () => void;
-}
-
-function WatchItemRow({ item, onEdit, onDelete }: WatchItemRowProps): ReactNode {
+function WatchItemRow({ item, onDelete }: { item: WatchItem; onDelete: () => void }): ReactNode {
   return (
     <SwipeToDelete onDelete={onDelete}>
       <Column fill>
@@ -78,7 +62,7 @@ function WatchItemRow({ item, onEdit, onDelete }: WatchItemRowProps): ReactNode 
           title={shortenTitle(item.name)}
           subtitle={item.description}
           accessibilityHint="Edits the note"
-          onPress={onEdit}
+          onPress={() => openNote(item)}
         >
           {item.note === '' ? (
             <Caption color="brand">Add a note</Caption>

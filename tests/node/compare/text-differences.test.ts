@@ -74,3 +74,11 @@ test('names are compared whole and in any order', () => {
     ['KRAS G12D'],
   ]);
 });
+
+test('a name differs from a label that has none', () => {
+  expect(listDifferences(['KRAS G12C', 'KRAS G12C', ''], compareLines)).toEqual([
+    ['KRAS G12C'],
+    ['KRAS G12C'],
+    [],
+  ]);
+});

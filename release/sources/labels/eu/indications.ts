@@ -1,8 +1,8 @@
+import { OMITTED_TABLE_TEXT } from '@/models/label/label';
+
 import { groupLines, readCaption } from './line-groups';
 import { unwrapLines } from './paragraphs';
 import type { TextLine } from './text-line';
-
-const OMITTED_TABLE_NOTE = '[Table: open the label]';
 
 function createParagraph(text: string): TextLine {
   return { text, separator: 'gap', isFull: false, layout: 'body' };
@@ -18,7 +18,7 @@ export function readEuIndications(lines: TextLine[]): string {
   for (const group of groupLines(lines)) {
     const caption = readCaption(group);
     isInTable = caption !== null || (isInTable && group.kind === 'columns');
-    if (caption) textLines.push(createParagraph(caption), createParagraph(OMITTED_TABLE_NOTE));
+    if (caption) textLines.push(createParagraph(caption), createParagraph(OMITTED_TABLE_TEXT));
     if (!isInTable) textLines.push(...group.lines);
   }
   return unwrapLines(textLines);
