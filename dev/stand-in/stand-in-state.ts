@@ -10,7 +10,7 @@ import { createSampleRecallRecords } from '../sample/recalls';
 import { createSampleStudies } from '../sample/trials';
 import type { OpenFdaData } from './open-fda/open-fda-router';
 import type { TrialRegistryData } from './trial-registry/trial-registry-router';
-import { buildAgreeingRegister } from './union-register-router';
+import { buildRegisterFromRecords } from './union-register-router';
 
 export const faultSchema = z.enum(['none', 'slow', 'unreachable', 'rate-limited', 'altered-hash']);
 
@@ -34,7 +34,7 @@ export async function createStandInState(
   const euRecords = medicines.flatMap((medicine) => medicine.eu ?? []);
   return {
     release,
-    register: buildAgreeingRegister(
+    register: buildRegisterFromRecords(
       euRecords,
       getSourceReport(metadata, 'union-register').dataDate ?? today,
     ),

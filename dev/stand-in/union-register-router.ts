@@ -19,7 +19,7 @@ export function createUnionRegisterRouter(getRegister: () => RegisterList): Rout
 }
 
 /** The active list that leaves `euRecords` as they are. Its EU numbers are invented. */
-export function buildAgreeingRegister(euRecords: EuRecord[], date: CalendarDate): RegisterList {
+export function buildRegisterFromRecords(euRecords: EuRecord[], date: CalendarDate): RegisterList {
   const entries = euRecords
     .filter((record) => record.status === 'authorised' && record.isConfirmedInRegister !== false)
     .map((record, index) => ({

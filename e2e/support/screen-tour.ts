@@ -55,16 +55,16 @@ async function selectThreeTargets(app: AppPage) {
   for (const name of ['Kravexa', 'Sotrelia', 'Zerolyn']) await app.toggleCheckbox(name);
 }
 
-/** Visits every screen from first launch on, and returns the problems found, by screen name. */
-export async function inspectEveryScreen(app: AppPage, findProblems: () => Promise<string[]>) {
+/** Visits every screen from first launch on, and returns the violations found, by screen name. */
+export async function inspectEveryScreen(app: AppPage, findViolations: () => Promise<string[]>) {
   await app.page.goto('/');
   await app.getButton('I understand').waitFor();
-  const problems = (await findProblems()).map((problem) => `First launch: ${problem}`);
+  const violations = (await findViolations()).map((violation) => `First launch: ${violation}`);
   for (const [screenName, openScreen] of STEPS) {
     await openScreen(app);
     await app.page.getByRole('heading').first().waitFor();
     await app.page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-    problems.push(...(await findProblems()).map((problem) => `${screenName}: ${problem}`));
+    violations.push(...(await findViolations()).map((violation) => `${screenName}: ${violation}`));
   }
-  return problems;
+  return violations;
 }

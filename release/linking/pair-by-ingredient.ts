@@ -24,14 +24,16 @@ const MAX_DAYS_APART = 10 * 365.25;
 export function pairByIngredient(records: RegionalRecords, brandPairs: RecordPair[]): RecordPair[] {
   const unpaired = listUnpairedRecords(records, brandPairs);
   const allUsRecords = indexBySubstance(records.us);
-  const usRivals = indexBySubstance(unpaired.us.filter((record) => !record.isBiosimilar));
-  const euRivals = indexBySubstance(
+  const usCandidates = indexBySubstance(unpaired.us.filter((record) => !record.isBiosimilar));
+  const euCandidates = indexBySubstance(
     unpaired.eu.filter((record) => !record.isGeneric && !record.isBiosimilar),
   );
   const pairedBrands = new Set(brandPairs.map(({ eu }) => getBrandKey(eu.name)));
 
-  return [...euRivals].flatMap(([substanceKey, euRecords]) => {
-    const us = findOnlyProduct(sortBy(usRivals.get(substanceKey), ['approvalDate', 'name', 'key']));
+  return [...euCandidates].flatMap(([substanceKey, euRecords]) => {
+    const us = findOnlyProduct(
+      sortBy(usCandidates.get(substanceKey), ['approvalDate', 'name', 'key']),
+    );
     const eu = findOnlyProduct(sortEuRecords(euRecords));
     if (!us || !eu || pairedBrands.has(getBrandKey(eu.name))) return [];
     const firstUsDate = min(allUsRecords.get(substanceKey)?.map((record) => record.approvalDate));
@@ -54,9 +56,9 @@ function sortEuRecords(records: EuRecord[]): EuRecord[] {
   );
 }
 
-/** The first of `rivals` if all are one brand family, such as Alpha and Alpha XR. */
-function findOnlyProduct<Item extends EuRecord | UsRecord>(rivals: Item[]): Item | undefined {
-  return new Set(rivals.map(getBrandFamily)).size === 1 ? rivals[0] : undefined;
+/** The first of `candidates` if all are one brand family, such as Alpha and Alpha XR. */
+function findOnlyProduct<Item extends EuRecord | UsRecord>(candidates: Item[]): Item | undefined {
+  return new Set(candidates.map(getBrandFamily)).size === 1 ? candidates[0] : undefined;
 }
 
 /** The brand's first word, unless that is the ingredient, which many companies' names begin with. */

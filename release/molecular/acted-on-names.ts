@@ -9,7 +9,7 @@ export function findActedOnNames(sentence: string): string[] {
   const text = normaliseNotation(sentence);
   const mentions = findTargetMentions(text);
   if (mentions.length === 0 || OTHER_SUBJECT.test(text)) return [];
-  const context = mentions.reduce(blankMention, text);
+  const context = mentions.reduce(maskMention, text);
   const cues = Array.from(context.matchAll(CUE));
 
   return mentions
@@ -21,7 +21,7 @@ export function findActedOnNames(sentence: string): string[] {
 }
 
 /** A name may hold a cue ("tissue factor pathway inhibitor"), or separate another from its role. */
-function blankMention(text: string, { start, end }: TargetMention): string {
+function maskMention(text: string, { start, end }: TargetMention): string {
   return text.slice(0, start) + ' '.repeat(end - start) + text.slice(end);
 }
 

@@ -1,4 +1,4 @@
-import { raiseExponents } from '@release/sources/labels/superscripts';
+import { formatExponents } from '@release/sources/labels/superscripts';
 
 // Text extraction flattens superscripts, so that 2 × 10⁶ cells reads "2 × 106 cells".
 
@@ -16,5 +16,5 @@ const FLATTENED_POWERS = [
 ];
 
 export function restoreExponents(text: string): string {
-  return raiseExponents(text, FLATTENED_POWERS);
+  return formatExponents(text, FLATTENED_POWERS);
 }

@@ -20,8 +20,8 @@ export const QUOTED_PHRASE = String.raw`"(?:[^"\\]|\\.)*"`;
  * parentheses, which openFDA accepts and then evaluates without the usual precedence.
  */
 export function parseExpression(expression: string, grammar: Grammar): RecordPredicate {
-  const strayText = expression.replace(grammar.tokenPattern, '').trim();
-  if (strayText) throw new SyntaxError(`Unexpected characters: ${strayText}`);
+  const unmatchedText = expression.replace(grammar.tokenPattern, '').trim();
+  if (unmatchedText) throw new SyntaxError(`Unexpected characters: ${unmatchedText}`);
 
   const tokens: string[] = expression.match(grammar.tokenPattern) ?? [];
   const predicate = parseOperands(tokens, null, grammar);

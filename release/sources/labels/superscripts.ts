@@ -14,7 +14,7 @@ export function formatSuperscript(raisedText: string): string {
 }
 
 /** Each of `powerPatterns` is global, and captures a base and then its exponent. */
-export function raiseExponents(text: string, powerPatterns: RegExp[]): string {
+export function formatExponents(text: string, powerPatterns: RegExp[]): string {
   const formatPower = (_: string, base: string, exponent: string): string =>
     base + formatSuperscript(exponent);
   return powerPatterns.reduce((result, pattern) => result.replace(pattern, formatPower), text);

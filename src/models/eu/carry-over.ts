@@ -3,7 +3,7 @@ import { addEvents, isOpinionEvent, removeEvents } from './eu-events';
 import type { EuEvent, EuRecord } from './eu-record';
 import { isOpinionStatus } from './eu-status';
 import { markFirstSeen } from './register-check';
-import { applySwitch, dateAuthorisation } from './register-page';
+import { applySwitch, setAuthorisationDate } from './register-page';
 
 /** The days of the EMA tables behind the previous release and this one. */
 interface TableDates {
@@ -77,7 +77,9 @@ function carryOverRegisterAuthorisation(record: EuRecord, previous: EuRecord): E
   const pageEvent = previous.events.find(
     (event) => event.kind === 'authorised' && isFromRegisterPage(event),
   );
-  return pageEvent?.date ? dateAuthorisation(record, pageEvent.date, pageEvent.sourceUrl) : record;
+  return pageEvent?.date
+    ? setAuthorisationDate(record, pageEvent.date, pageEvent.sourceUrl)
+    : record;
 }
 
 function isFromRegisterPage(event: EuEvent): boolean {
@@ -93,10 +95,12 @@ function carryOverTypeChanges(
   const datedSwitch = changes.find(isFromRegisterPage);
   if (datedSwitch?.date) return applySwitch(record, datedSwitch.date, datedSwitch.sourceUrl);
   // A flag that returns to its former value was an error in the table.
-  const standingChanges = changes.filter((change) => change.fromType !== record.authorisationType);
-  const isReverted = standingChanges.length < changes.length;
+  const unrevertedChanges = changes.filter(
+    (change) => change.fromType !== record.authorisationType,
+  );
+  const isReverted = unrevertedChanges.length < changes.length;
   return addEvents(record, [
-    ...standingChanges.map((change) => relinkEvent(change, record)),
+    ...unrevertedChanges.map((change) => relinkEvent(change, record)),
     ...(isReverted ? [] : findFlagChange(record, previous, tableDates)),
   ]);
 }

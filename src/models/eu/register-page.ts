@@ -36,7 +36,7 @@ export function applyRegisterPage(record: EuRecord, page: RegisterPage): EuRecor
 /** The table's date stands, and the history gives the Register's where it differs. */
 function applyAuthorisationDate(record: EuRecord, date: CalendarDate, pageUrl: string): EuRecord {
   const isUndated = record.status === 'authorised' && record.authorisationDate === null;
-  if (isUndated) return dateAuthorisation(record, date, pageUrl);
+  if (isUndated) return setAuthorisationDate(record, date, pageUrl);
   if (record.authorisationDate === date) return record;
   const detail = `The Union Register gives ${formatDate(date)}`;
   const events = record.events.map((event) =>
@@ -46,7 +46,11 @@ function applyAuthorisationDate(record: EuRecord, date: CalendarDate, pageUrl: s
 }
 
 /** The Commission's decision date replaces the first-seen date and the undated events before it. */
-export function dateAuthorisation(record: EuRecord, date: CalendarDate, pageUrl: string): EuRecord {
+export function setAuthorisationDate(
+  record: EuRecord,
+  date: CalendarDate,
+  pageUrl: string,
+): EuRecord {
   return addEvents(
     {
       ...removeEvents(

@@ -25,8 +25,8 @@ export function listCandidateTerms(newRecords: UsRecord[]): string[] {
  */
 function assignRecord(record: UsRecord, owners: LinkedMedicine[]): LinkedMedicine[] {
   const keys = listRecordKeys(record);
-  const [survivor, ...otherOwners] = sortBy(owners, (owner) => owner.eu === null);
-  if (!survivor) return [{ id: record.key, us: record, eu: null, aliases: keys }];
+  const [mergeTarget, ...otherOwners] = sortBy(owners, (owner) => owner.eu === null);
+  if (!mergeTarget) return [{ id: record.key, us: record, eu: null, aliases: keys }];
 
   const detached = otherOwners
     .filter((owner) => owner.eu !== null)
@@ -39,7 +39,7 @@ function assignRecord(record: UsRecord, owners: LinkedMedicine[]): LinkedMedicin
     union(keys, ...owners.map((owner) => owner.aliases)),
     detached.flatMap((medicine) => medicine.aliases),
   );
-  return [{ ...survivor, us: record, aliases }, ...detached];
+  return [{ ...mergeTarget, us: record, aliases }, ...detached];
 }
 
 /** Reconciles `newRecords` with the stored `candidates`, and returns the medicines that change. */

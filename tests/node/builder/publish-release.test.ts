@@ -96,8 +96,8 @@ describe('readPreviousRelease', () => {
     ['manifest.json is not a release manifest', () => writeFileSync(getPath('manifest.json'), '{')],
     ['.db is missing', () => rmSync(getPath(firstManifest.file))],
     ['.db does not have the SHA-256', () => writeFileSync(getPath(firstManifest.file), 'fir')],
-  ])('throws when %s', async (cause, damageRelease) => {
-    damageRelease();
+  ])('throws when %s', async (cause, corruptRelease) => {
+    corruptRelease();
     await expect(readPreviousRelease(directory)).rejects.toThrow(cause);
   });
 

@@ -12,7 +12,7 @@ import {
 } from '@/storage/release/medicine-repository';
 import { insertReleaseMetadata } from '@/storage/release/metadata-repository';
 import {
-  buildAgreeingRegister,
+  buildRegisterFromRecords,
   createUnionRegisterRouter,
 } from '@dev/stand-in/union-register-router';
 
@@ -98,7 +98,7 @@ test('keeps the first-seen date at a later check', async () => {
 test('writes nothing when the Register agrees with the release', async () => {
   const insertSpy = jest.spyOn(database, 'insert');
   await runConfirmation(
-    buildAgreeingRegister(
+    buildRegisterFromRecords(
       RELEASE.medicines.map(({ eu }) => eu),
       CHECK_DATE,
     ).entries,

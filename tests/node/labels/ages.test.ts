@@ -2,7 +2,7 @@ import { summariseLabel } from '@release/labels/label-summary';
 
 import { buildPresentation, buildRecordLabel } from '../../support/label-builders';
 
-const indicate = (patients: string) =>
+const buildIndicationText = (patients: string) =>
   `Velmora is indicated for the treatment of asthma in ${patients}.`;
 
 function summariseTexts(
@@ -29,7 +29,7 @@ describe('age limit', () => {
     ['all age groups', 'All ages'],
     ['adults with risk factors such as age ≥ 75 years', '≥18 years'],
   ])('normalises "%s" to "%s"', (patients, expected) => {
-    expect(summariseTexts([indicate(patients)]).ageLimit).toBe(expected);
+    expect(summariseTexts([buildIndicationText(patients)]).ageLimit).toBe(expected);
   });
 
   test.each([
@@ -42,35 +42,35 @@ describe('age limit', () => {
     'patients aged ≥ 65 years or ineligible for surgery',
     'adults and children aged 2 to 5 years',
   ])('is unknown for "%s"', (patients) => {
-    expect(summariseTexts([indicate(patients)]).ageLimit).toBeNull();
+    expect(summariseTexts([buildIndicationText(patients)]).ageLimit).toBeNull();
   });
 
   test('ignores an excluded age', () => {
-    const text = `${indicate('adults')}\nVelmora is not indicated in children under 6 years of age.`;
+    const text = `${buildIndicationText('adults')}\nVelmora is not indicated in children under 6 years of age.`;
     expect(summariseTexts([text]).ageLimit).toBe('≥18 years');
   });
 
   test('is unknown when one of two indications names no age', () => {
-    const text = `${indicate('adults')}\nVelmora is indicated for the treatment of cystic fibrosis.`;
+    const text = `${buildIndicationText('adults')}\nVelmora is indicated for the treatment of cystic fibrosis.`;
     expect(summariseTexts([text]).ageLimit).toBeNull();
   });
 
   test('is unknown when a remark reaches past the indicated ages', () => {
-    const text = `${indicate('patients aged 4 to 17 years')} Velmora may be continued in patients 18 years of age and older.`;
+    const text = `${buildIndicationText('patients aged 4 to 17 years')} Velmora may be continued in patients 18 years of age and older.`;
     expect(summariseTexts([text]).ageLimit).toBeNull();
   });
 
   test('covers all presentations together', () => {
     const texts = [
-      indicate('patients aged 6 years and older'),
-      indicate('children aged 4 months to less than 6 years'),
+      buildIndicationText('patients aged 6 years and older'),
+      buildIndicationText('children aged 4 months to less than 6 years'),
     ];
     expect(summariseTexts(texts).ageLimit).toBe('≥4 months');
   });
 
   test('is unknown when the table shows that a presentation for other ages is missing', () => {
-    const tableText = indicate('patients aged 2 years and older');
-    expect(summariseTexts([indicate('adults')], tableText, true).ageLimit).toBeNull();
+    const tableText = buildIndicationText('patients aged 2 years and older');
+    expect(summariseTexts([buildIndicationText('adults')], tableText, true).ageLimit).toBeNull();
   });
 });
 
@@ -80,12 +80,18 @@ describe('mismatch notice', () => {
     tablePatients: string,
     mayHaveOtherPresentations = false,
   ) =>
-    summariseTexts([indicate(labelPatients)], indicate(tablePatients), mayHaveOtherPresentations)
-      .ageMismatch;
+    summariseTexts(
+      [buildIndicationText(labelPatients)],
+      buildIndicationText(tablePatients),
+      mayHaveOtherPresentations,
+    ).ageMismatch;
 
   test('gives both limits, and both wordings with their dates', () => {
     expect(
-      summariseTexts([indicate('patients ≥18 years')], indicate('patients ≥12 years')),
+      summariseTexts(
+        [buildIndicationText('patients ≥18 years')],
+        buildIndicationText('patients ≥12 years'),
+      ),
     ).toMatchObject({
       ageLimit: '≥18 years',
       tableAgeLimit: '≥12 years',
@@ -120,19 +126,27 @@ describe('mismatch notice', () => {
   const AGELESS_INDICATION = 'Velmora is indicated for the treatment of gout.';
 
   test('does not show when an indication in the table names no age', () => {
-    const tableText = `${AGELESS_INDICATION} ${indicate('adults')}`;
-    expect(summariseTexts([indicate('patients ≥2 years')], tableText).ageMismatch).toBeNull();
+    const tableText = `${AGELESS_INDICATION} ${buildIndicationText('adults')}`;
+    expect(
+      summariseTexts([buildIndicationText('patients ≥2 years')], tableText).ageMismatch,
+    ).toBeNull();
   });
 
   test("shows when the table's opening limits all its indications", () => {
-    const tableText = `Velmora is indicated in adults for the following indications: Asthma ${indicate('patients')} ${AGELESS_INDICATION}`;
-    expect(summariseTexts([indicate('patients ≥2 years')], tableText).ageMismatch).not.toBeNull();
+    const tableText = `Velmora is indicated in adults for the following indications: Asthma ${buildIndicationText('patients')} ${AGELESS_INDICATION}`;
+    expect(
+      summariseTexts([buildIndicationText('patients ≥2 years')], tableText).ageMismatch,
+    ).not.toBeNull();
   });
 
   test('does not show when another presentation covers the ages in the table', () => {
-    const labelTexts = [indicate('adults'), indicate('children aged 2 to 17 years')];
+    const labelTexts = [
+      buildIndicationText('adults'),
+      buildIndicationText('children aged 2 to 17 years'),
+    ];
     expect(
-      summariseTexts(labelTexts, indicate('patients aged 2 years and older')).ageMismatch,
+      summariseTexts(labelTexts, buildIndicationText('patients aged 2 years and older'))
+        .ageMismatch,
     ).toBeNull();
   });
 

@@ -34,7 +34,7 @@ const MIN_SUMMARY_REPETITION = { withPointers: 0.5, withoutPointers: 0.95 };
 const MIN_SENTENCE_REPETITION = 0.75;
 const MIN_PROHIBITION_REPETITION = 0.85;
 
-function findPointers(text: string): Span[] {
+function findSectionReferences(text: string): Span[] {
   return Array.from(maskCrossReferences(text).matchAll(SECTION_POINTER), getMatchSpan);
 }
 
@@ -58,7 +58,7 @@ function isRepeated(text: string, keptText: string): boolean {
 function canRemove(highlights: string, keptText: string): boolean {
   const [limitationsStart] = findLimitations(highlights);
   if (limitationsStart !== undefined && findLimitations(keptText).length === 0) return false;
-  const lastPointer = findPointers(highlights).at(-1);
+  const lastPointer = findSectionReferences(highlights).at(-1);
   // The full text seldom repeats the medicine's class.
   const summaryStems = listStems(highlights.replace(INDICATION_STATEMENT, ''));
   const repetition = measureRepetition(summaryStems, new Set(listStems(keptText)));
@@ -71,7 +71,7 @@ function canRemove(highlights: string, keptText: string): boolean {
 
 /** Of the statements that may open the Highlights the last is taken, which removes the least. */
 function findHighlightsStart(preamble: string, brandNames: string[]): number | undefined {
-  const head = preamble.slice(0, findPointers(preamble)[0]?.start);
+  const head = preamble.slice(0, findSectionReferences(preamble)[0]?.start);
   const subjects = [preamble, ...brandNames].flatMap((text) => text.match(/[\w-]+/)?.[0] ?? []);
   const subject = new RegExp(`(?<=^| )(?:• )?(?:${subjects.map(escapeRegExp).join('|')})\\b`, 'gi');
   const offsets = Array.from(head.matchAll(subject), (match) => match.index).filter(
@@ -99,7 +99,7 @@ export function removeIndicationHighlights(
     `${preamble.slice(0, start)}${preamble.slice(end).trim()}`.trim();
   const end = [
     preamble.length,
-    findPointers(preamble).at(-1)?.end ?? 0,
+    findSectionReferences(preamble).at(-1)?.end ?? 0,
     ...findLimitations(preamble),
   ]
     .filter((offset) => offset > start)
@@ -133,7 +133,7 @@ function addsDoseOrProhibition(highlights: string, keptText: string): boolean {
  * sentences before the first pointer must say nothing that the subsections do not.
  */
 export function isDosingHighlights(preamble: string, subsectionText: string): boolean {
-  const [firstPointer] = findPointers(preamble);
+  const [firstPointer] = findSectionReferences(preamble);
   if (!firstPointer) return false;
   const leadingText = splitSentences(preamble.slice(0, firstPointer.start)).slice(0, -1).join(' ');
   return (

@@ -1,7 +1,7 @@
 import { collapseWhitespace } from '@/models/text-folding';
 
 import { breakLinesAt, separateRunInHeadings } from '../sentence-boundaries';
-import { raiseExponents } from '../superscripts';
+import { formatExponents } from '../superscripts';
 import { removeIndicationHighlights } from './highlights';
 import { MINOR_WORD, splitSubsections } from './subsections';
 
@@ -64,7 +64,7 @@ export function joinEntries(entries: string[]): string {
 
 /** Removes the section's title and the spaces that its markup left, and restores exponents. */
 export function cleanText(text: string): string {
-  return raiseExponents(collapseWhitespace(text), SPACED_POWERS)
+  return formatExponents(collapseWhitespace(text), SPACED_POWERS)
     .replace(SECTION_TITLE, '')
     .replace(SPACED_LIMITATIONS_HEADING, (heading) =>
       heading.replaceAll(' ', '').replace('of', ' of '),
