@@ -8,7 +8,7 @@ import {
   matchEvery,
   matchFrom,
 } from '../glance/patterns';
-import { getMatchSpan } from '../glance/spans';
+import { findSpans, getMatchSpan, mergeSpans, shiftSpan } from '../glance/spans';
 import { ADULT_AGE_DAYS, DAYS_PER_UNIT, formatAge, type AgeRange, type AgeUnit } from './age-range';
 import { COMPARATOR_PREFIX, COMPARATOR_SUFFIX, parseComparator } from './comparators';
 
@@ -35,7 +35,9 @@ const NUMBER_WORDS = (
 
 const NUMBER = anyOf('\\d{1,2}(?:\\.\\d)?', ...NUMBER_WORDS);
 const UNIT = anyOf(...Object.keys(DAYS_PER_UNIT));
-const UNIT_PATTERN = compilePattern(UNIT);
+const UNIT_PATTERN = compilePattern(UNIT, 'gi');
+/** How far the wording of a limit reaches on each side of its unit. */
+const MAX_LIMIT_REACH = 100;
 const OF_AGE = '(?: (?:of age|age|old)\\b)?';
 const PREFIX = `(?<prefix>(?:${anyOf('(?:the )?age of', 'age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,3})`;
 // A bare space or "?" between two numbers is a hyphen that EMA's table lost.
@@ -114,13 +116,21 @@ function parseSingleBound(parts: LimitParts): LabelledRange | null {
   return { label, minimumDays: toDays(age), maximumDays: null };
 }
 
-/** Ages given in numbers: "aged 2 years and older", "6 to 17 years". */
-export function findAgeLimits(text: string): AgeWording[] {
-  if (!UNIT_PATTERN.test(text)) return [];
-  return matchEvery(LIMIT_PATTERN, text).flatMap((match) => {
-    const span = getMatchSpan(match);
+function findLimitsWithin(text: string, { start, end }: Span): AgeWording[] {
+  return matchEvery(LIMIT_PATTERN, text.slice(start, end)).flatMap((match) => {
+    const span = shiftSpan(getMatchSpan(match), start);
     const parts: LimitParts = match.groups ?? {};
     const range = parts.from ? parseRange(parts) : parseSingleBound(parts);
     return range && isPatientAge(text, span) ? [{ ...span, ...range }] : [];
   });
+}
+
+/** Ages given in numbers: "aged 2 years and older", "6 to 17 years". */
+export function findAgeLimits(text: string): AgeWording[] {
+  // LIMIT_PATTERN is slow, so it reads only the text around a unit.
+  const surroundings = findSpans(UNIT_PATTERN, text).map(({ start, end }) => ({
+    start: Math.max(0, start - MAX_LIMIT_REACH),
+    end: end + MAX_LIMIT_REACH,
+  }));
+  return mergeSpans(surroundings).flatMap((span) => findLimitsWithin(text, span));
 }

@@ -1,13 +1,18 @@
+import difference from 'lodash/difference';
+import flatMap from 'lodash/flatMap';
+import flatten from 'lodash/flatten';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 
+import { findPartialChoices } from './choices';
 import { findKeywords } from './keywords/keywords';
 import type { Badge, BadgeCategory, Span } from './passage';
 import { findBackgroundSpans, findIrrelevantSpans } from './scopes/context';
-import { mergeSpans, overlapsAny, selectSpansWithin } from './spans';
+import { getCoveringSpan, mergeSpans, overlapsAny, selectSpansWithin } from './spans';
 import type { OutlineNode } from './structure/outline';
 import { statesUse } from './structure/roles';
 import { PREVIOUSLY_TREATED_TERM } from './vocabulary/lines';
+import { EITHER_REGIMEN_TERM } from './vocabulary/regimens';
 
 interface SegmentKeywords {
   foreground: Badge[];
@@ -51,26 +56,33 @@ function selectDistinct(node: OutlineNode, keywords: Badge[]): Badge[] {
 /** The keywords of each segment that survive the exclusions of `text`. */
 export function findBadgeCandidates(
   text: string,
-  nodes: OutlineNode[],
+  groups: OutlineNode[][],
   ruledOutSpans: Span[],
 ): KeywordsByNode {
-  const useNodes = nodes.filter(statesUse);
+  const badgedNodes = flatten(groups).filter((node) => statesUse(node) || node.role === 'heading');
+  const useNodes = badgedNodes.filter(statesUse);
   const blockedSpans = mergeSpans([...ruledOutSpans, ...findIrrelevantSpans(useNodes)]);
   const backgroundSpans = findBackgroundSpans(useNodes);
-  const [foreground, background] = partition(
-    findKeywords(text).filter((keyword) => !overlapsAny(keyword, blockedSpans)),
+  const [current, background] = partition(
+    findKeywords(text.slice(0, getCoveringSpan(badgedNodes).end)).filter(
+      (keyword) => !overlapsAny(keyword, blockedSpans),
+    ),
     (keyword) => describesPatient(keyword) || !overlapsAny(keyword, backgroundSpans),
   );
+  const partialChoices = groups
+    .map((group) => getCoveringSpan(group.filter(statesUse)))
+    .flatMap((statement) =>
+      findPartialChoices(text, statement, selectSpansWithin(statement, current)),
+    );
+  const foreground = difference(current, partialChoices);
   return new Map(
-    nodes
-      .filter(({ role }) => role !== 'remark')
-      .map((node) => [
-        node,
-        {
-          foreground: selectDistinct(node, foreground),
-          background: selectDistinct(node, background),
-        },
-      ]),
+    badgedNodes.map((node) => [
+      node,
+      {
+        foreground: selectDistinct(node, foreground),
+        background: selectDistinct(node, background),
+      },
+    ]),
   );
 }
 
@@ -79,7 +91,7 @@ function collectKeywords(
   candidates: KeywordsByNode,
   kind: keyof SegmentKeywords,
 ): Badge[] {
-  return nodes.flatMap((node) => candidates.get(node)?.[kind] ?? []);
+  return flatMap(nodes, (node) => candidates.get(node)?.[kind] ?? []);
 }
 
 /** The badges of `category` from the first of `alternatives` that has any. */
@@ -96,13 +108,26 @@ export function listConditions(node: OutlineNode, candidates: KeywordsByNode): B
   return keywords.filter(({ category }) => category === 'condition');
 }
 
+/** An item that names its regimen overrides the "alone or in combination" of its stem. */
+function narrowRegimen(item: OutlineNode, keywords: Badge[]): Badge[] {
+  const namesRegimen =
+    item.stems.length > 0 &&
+    keywords.some(({ category, start }) => category === 'regimen' && start >= item.start);
+  if (!namesRegimen) return keywords;
+  return keywords.filter(
+    ({ label, start }) => label !== EITHER_REGIMEN_TERM.label || start >= item.start,
+  );
+}
+
 /** `sources` are the segments that state one indication, with the stems that they complete. */
 export function selectBadges(
   sources: OutlineNode[],
   headings: OutlineNode[],
   candidates: KeywordsByNode,
 ): Badge[] {
-  const own = collectKeywords(sources, candidates, 'foreground');
+  const item = sources.at(-1);
+  if (!item) return [];
+  const own = narrowRegimen(item, collectKeywords(sources, candidates, 'foreground'));
   // A heading may cover several indications, so it only supplies what the passage leaves unsaid.
   const fromHeadings = collectKeywords(headings, candidates, 'foreground');
   const fromHistory = collectKeywords(
@@ -115,7 +140,7 @@ export function selectBadges(
     population: [fromHeadings],
   };
   return uniqBy(
-    CATEGORY_ORDER.flatMap((category) =>
+    flatMap(CATEGORY_ORDER, (category) =>
       selectFirstNamed(category, [own, ...(fallbacks[category] ?? [])]),
     ),
     ({ label }) => label,

@@ -38,6 +38,11 @@ const STATUSES: (BiomarkerStatus & { source: string })[] = [
   { source: 'ultralow', suffix: '-ultralow', sign: 'positive' },
   { source: `low(?!${HYPHEN}? ?(?:grade|risk))`, suffix: '-low', sign: 'positive' },
   { source: 'mutations?|mutated|mutant|variants?', suffix: ' mutation', sign: 'positive' },
+  {
+    source: 'fusions? or (?:other )?rearrangements?',
+    suffix: ' fusion or rearrangement',
+    sign: 'positive',
+  },
   { source: 'fusions?', suffix: ' fusion', sign: 'positive' },
   {
     source: 'rearrange(?:ments?|d)|re-arrangements?|translocations?',
@@ -91,6 +96,8 @@ const THRESHOLD_PATTERN = compilePattern(
   `(?:(?!\\b(?:and|or|who|aged?|adults?|patients|negative)\\b)[^.;≥<>]){0,60}?(?<comparator>[≥<>]|greater than or equal to) ?(?<value>\\d+(?:\\.\\d+)?(?: ?%)?)`,
   'iy',
 );
+// Of "≥ 50% TC or ≥ 10% IC", the first cut-off alone would read as required.
+const SECOND_THRESHOLD_PATTERN = compilePattern('(?: \\w+){0,3} or (?:\\w+ ){0,2}[≥>]', 'y');
 const SCORE_NAME_PATTERN = compilePattern(
   '\\b(?:CPS|TPS|TAP|IC|combined positive score|tumou?r proportion score)\\b',
 );
@@ -134,7 +141,7 @@ export function parseVariant(text: string, index: number): Parsed<string> | null
 /** Reads a cut-off such as "with a CPS ≥ 10" at `index`. */
 export function parseThreshold(text: string, index: number): Parsed<string> | null {
   const match = matchFrom(THRESHOLD_PATTERN, text, index);
-  if (!match) return null;
+  if (!match || matchFrom(SECOND_THRESHOLD_PATTERN, text, index + match[0].length)) return null;
   const { comparator = '', value = '' } = match.groups ?? {};
   const score = SCORE_NAME_PATTERN.exec(match[0])?.[0] ?? '';
   const initials = /\s/.test(score) ? score.replace(/(\w)\w*\s*/g, '$1').toUpperCase() : score;

@@ -4,7 +4,7 @@ import { findBadgeCandidates, listConditions, selectBadges } from './badges';
 import { joinsIndications } from './multi-indication';
 import type { Passage } from './passage';
 import { findRuledOut } from './ruled-out';
-import { selectSpansWithin } from './spans';
+import { getCoveringSpan, selectSpansWithin } from './spans';
 import { groupPassages } from './structure/group-passages';
 import { buildOutline, type OutlineNode } from './structure/outline';
 import { statesUse } from './structure/roles';
@@ -29,15 +29,16 @@ function selectHeadings(group: OutlineNode[], sources: OutlineNode[]): OutlineNo
 export function readPassages(text: string): Passage[] {
   const nodes = buildOutline(text);
   const { spans: ruledOutSpans, excludedNodes } = findRuledOut(text, nodes);
-  const candidates = findBadgeCandidates(text, nodes, ruledOutSpans);
+  const groups = groupPassages(nodes, excludedNodes);
+  const candidates = findBadgeCandidates(text, groups, ruledOutSpans);
   const multiIndicationNodes = new Set(
     nodes
       .filter(statesUse)
       .filter((node) => joinsIndications(node, listConditions(node, candidates), ruledOutSpans)),
   );
 
-  return groupPassages(nodes, excludedNodes).map((group) => {
-    const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0 };
+  return groups.map((group) => {
+    const span = getCoveringSpan(group);
     const sources = selectSources(group, excludedNodes);
     const multiIndication = sources.some((node) => multiIndicationNodes.has(node));
     return {

@@ -16,6 +16,10 @@ export function shiftSpan<T extends Span>(span: T, offset: number): T {
   return { ...span, start: span.start + offset, end: span.end + offset };
 }
 
+export function getCoveringSpan(sortedSpans: Span[]): Span {
+  return { start: sortedSpans[0]?.start ?? 0, end: sortedSpans.at(-1)?.end ?? 0 };
+}
+
 export function sortSpans<T extends Span>(spans: T[]): T[] {
   return [...spans].sort((first, second) => first.start - second.start);
 }
@@ -33,6 +37,7 @@ export function mergeSpans(spans: Span[]): Span[] {
 
 /** `sortedSpans` must be in order and must not overlap each other. */
 export function overlapsAny(span: Span, sortedSpans: Span[]): boolean {
+  if (sortedSpans.length === 0) return false;
   const index = sortedLastIndexBy(
     sortedSpans,
     { start: span.start, end: span.start },

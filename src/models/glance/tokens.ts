@@ -2,7 +2,6 @@ import deburr from 'lodash/deburr';
 
 import { foldRegionalSpelling } from '../regional-spelling';
 import type { Span } from './passage';
-import { matchEvery } from './patterns';
 
 interface TokenKeys {
   /** Compared for phrases: free of case, accents, plural ending and regional spelling. */
@@ -17,10 +16,11 @@ export interface Token extends Span {
 
 // Latin and Greek letters and digits.
 const WORD = '[A-Za-z0-9À-ÖØ-öø-ſΑ-ω]+';
-const POSSESSIVE = "(?:['’`´]s\\b)?";
+const POSSESSIVE = "['’`´]s\\b";
+const POSSESSIVE_PATTERN = new RegExp(POSSESSIVE);
 // Punctuation is a token so that no phrase runs across it. Hyphens and slashes count as spaces.
 const PUNCTUATION = '[.,;:()[\\]•+]';
-const TOKEN_PATTERN = new RegExp(`(${WORD})${POSSESSIVE}|${PUNCTUATION}`, 'g');
+const TOKEN_PATTERN = new RegExp(`${WORD}(?:${POSSESSIVE})?|${PUNCTUATION}`, 'g');
 
 const GREEK_LETTER_NAMES: Record<string, string> = { α: 'alpha', β: 'beta', ß: 'beta', γ: 'gamma' };
 
@@ -43,19 +43,22 @@ function foldWord(word: string): string {
 // A plain Map, because lodash's memoize doubles the time spent on tokens.
 const keysByWord = new Map<string, TokenKeys>();
 
-function getTokenKeys(word: string): TokenKeys {
-  let keys = keysByWord.get(word);
+function getTokenKeys(wording: string): TokenKeys {
+  let keys = keysByWord.get(wording);
   if (!keys) {
+    const word = wording.replace(POSSESSIVE_PATTERN, '');
     keys = { phraseKey: foldWord(word), abbreviationKey: word.replace(/([A-Z]{2})s$/, '$1') };
-    keysByWord.set(word, keys);
+    keysByWord.set(wording, keys);
   }
   return keys;
 }
 
 export function splitTokens(text: string): Token[] {
-  return matchEvery(TOKEN_PATTERN, text).map((match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-    keys: getTokenKeys(match[1] ?? match[0]),
-  }));
+  let end = 0;
+  // `match` returns bare strings, which is cheaper than one match object for each word.
+  return (text.match(TOKEN_PATTERN) ?? []).map((wording) => {
+    const start = text.indexOf(wording, end);
+    end = start + wording.length;
+    return { start, end, keys: getTokenKeys(wording) };
+  });
 }

@@ -92,6 +92,11 @@ test.each([
     'acne. It is to be initiated in children aged 9 to 14 years.',
     ['Acne', 'Children', '9 to 14 years'],
   ],
+  [
+    'does not read a prevented recurrence as a stage',
+    'the prevention of recurrent gout.',
+    ['Gout', 'Prevention'],
+  ],
   ['does not read ordinary words as abbreviations', 'all adults who met the criteria.', ['Adults']],
   [
     'drops an abbreviation that the text defines otherwise',
@@ -147,6 +152,12 @@ test.each([
   ['an example in square brackets', `${STEM} gout with another disease [e.g., asthma].`],
   ['a subgroup in brackets', `${STEM} gout (particularly in overweight patients).`],
   ['a history that does not matter', `${STEM} previously treated and untreated gout.`],
+  ['an included subgroup', `${STEM} gout, including patients with asthma.`],
+  ['the origin of the condition', `${STEM} gout arising from untreated leukaemia.`],
+  ['an optional condition', `${STEM} gout without cirrhosis or with stable cirrhosis.`],
+  ['an event that ends treatment', `${STEM} gout up to the time of kidney transplant.`],
+  ['an age group given as an example', `${STEM} gout in frail patients, such as the elderly.`],
+  ['an age group in a comparison', `${STEM} gout (urate corresponding to 7 mg/dL for adults).`],
   ['an outcome', `${STEM} gout, which may lead to chronic kidney disease.`],
   [
     'a regimen that fell short',

@@ -29,6 +29,22 @@ test.each([
   ],
   ['a full stop that lost its space', 'Treatment of gout.|Treatment of asthma.'],
   ['bullets that lost their line break', 'Zorvex is indicated for:- gout;|- asthma'],
+  [
+    'a cross-reference',
+    'ZORVEX is indicated for: Gout [see Studies (14.1)] |Acne [see Studies (14.2)]',
+  ],
+  [
+    'a bullet after an inline list',
+    'Zorvex is indicated for:\n• gout with these variants: A12B, C34D.\n|• asthma',
+  ],
+  [
+    'a bullet after an unfinished supplement',
+    'Zorvex is indicated for:\n• gout. It can be given alone\n|• asthma',
+  ],
+  [
+    'no attribute of one group',
+    'Zorvex is indicated in children with\n• gout and\n• a weight above 30 kg.',
+  ],
   ['no line wrap', 'Zorvex is indicated for active\nCrohn’s disease in\n\nadults.'],
   [
     'no abbreviated word',
@@ -124,6 +140,13 @@ describe('the multi-indication notice', () => {
     'Zorvex is indicated for untreated melanoma and for patients who have relapsed.',
     'Zorvex is indicated in adults with gout, and in paediatric patients with acne.',
     'Zorvex is indicated for relapsed melanoma, or in first-line treatment of frail adults.',
+    'Zorvex is indicated for gout in new patients who are frail and in patients with relapses.',
+    'Zorvex is indicated in mild gout, and as adjunctive therapy in severe gout.',
+    'Zorvex is indicated for mild gout in men, or severe acne in women.',
+    'Zorvex is indicated in patients at risk of gout; patients with acne.',
+    'For relief of gout and for topical treatment of acne.',
+    'ZORVEX is indicated for anaemia in adults: who refuse oral iron who have gout',
+    'ZORVEX is indicated for: Gout as monotherapy Severe pain with acne',
     'ZORVEX is indicated for: Chronic gout Severe asthma Plaque psoriasis.',
   ])('replaces the badges of %j', (text) => {
     expect(readPassages(text)).toMatchObject([{ multiIndication: true, badges: [] }]);

@@ -72,6 +72,7 @@ export function resolveAbbreviations(text: string, matches: Match[]): Match[] {
     );
     return !isShared && !redefinedWordings.has(getWording(match));
   });
+  if (definitions.size === 0) return kept;
   const defined = matchEvery(ABBREVIATION_PATTERN, text).flatMap((match) => {
     const term = definitions.get(match[0]);
     const span = getMatchSpan(match);

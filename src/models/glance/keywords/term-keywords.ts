@@ -1,3 +1,4 @@
+import flatMap from 'lodash/flatMap';
 import memoize from 'lodash/memoize';
 
 import { foldText } from '../../text-folding';
@@ -9,6 +10,7 @@ import type { Token } from '../tokens';
 import { VOCABULARY, type VocabularyTerm } from '../vocabulary';
 import { SEVERITY_TERMS } from '../vocabulary/stages';
 import { resolveAbbreviations } from './abbreviations';
+import { addListedTerms } from './shared-endings';
 
 type Match = TermMatch<VocabularyTerm>;
 
@@ -56,8 +58,9 @@ function qualifiesCondition(text: string, match: Match, following: Match[]): boo
 export function findTermKeywords(text: string, tokens: Token[]): Badge[] {
   const isUsable = (match: Match): boolean =>
     !isAltered(text, match) && hasRequiredContext(text, match);
-  const matches = resolveAbbreviations(text, matchVocabulary(text, tokens).filter(isUsable));
-  return matches.flatMap((match, index) => {
+  const wordings = addListedTerms(text, matchVocabulary(text, tokens), matchVocabulary);
+  const matches = resolveAbbreviations(text, wordings.filter(isUsable));
+  return flatMap(matches, (match, index) => {
     const { label, category } = match.term;
     if (category === null || (match.isAbbreviation && isAltered(text, match))) return [];
     if (

@@ -1,9 +1,11 @@
-import { maskBrackets } from '../brackets';
+import flatMap from 'lodash/flatMap';
+
 import { CO_MEDICATION, CROSS_REFERENCE } from '../grammar';
 import type { Span } from '../passage';
 import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from '../patterns';
 import { findSpans, mergeSpans, shiftSpan } from '../spans';
 import type { OutlineNode } from '../structure/outline';
+import { getMaskedText } from '../structure/segments';
 import { findAttributeEnd, findScopes } from './clause-ends';
 
 const EARLIER_TREATMENT_CUE = anyOf(
@@ -17,7 +19,8 @@ const EARLIER_TREATMENT_CUE = anyOf(
 const CIRCUMSTANCE_CUE = anyOf(
   'history of',
   'at (?:\\S+ ){0,3}?(?:high-)?risk (?:of|for)',
-  'result in|lead to|undergoing|particularly',
+  'result in|lead to|undergoing|particularly|up to the time of',
+  'including (?:patients|those) with',
   'objective signs of|as (?:indicated|evidenced) by|lesions? on|last episode of',
   CO_MEDICATION,
   'who (?:are|were) (?:on|receiving|taking)',
@@ -28,6 +31,12 @@ const BACKGROUND_PATTERN = compilePattern(
 );
 const EXAMPLES_PATTERN = compilePattern(
   '[([](?:e\\.g\\.|for example|such as|particularly)(?:[^()[\\]]|\\(\\w+\\)){1,300}[)\\]]',
+  'g',
+);
+
+// These end with their noun, because the list of conditions may go on after them.
+const SIDE_CONDITION_PATTERN = compilePattern(
+  anyOf('\\barising from \\w+ \\w+', '\\bwithout (\\w+) or with \\w+ \\1'),
   'g',
 );
 
@@ -42,9 +51,11 @@ const RISK_FACTOR_END_PATTERN = compilePattern(
   '\\b(?:indicated|as an adjunct|in combination with|to reduce|for the (?:treatment|prevention))\\b',
   'gi',
 );
-const DRUG_CLASS_OR_REFERENCE_PATTERN = compilePattern(
+const IRRELEVANT_PHRASE_PATTERN = compilePattern(
   anyOf(
     '(?:\\b(?:is|are)|^\\S+(?: \\S+)?,) an? (?:(?!\\bindicated\\b).){1,400}\\bindicated\\b',
+    '\\b(?:e\\.g\\.|such as),? the elderly',
+    '\\b(?:corresponding|equivalent) to [^()]{1,40} (?:for|in) adults',
     CROSS_REFERENCE,
   ),
   'gis',
@@ -54,28 +65,29 @@ function findRiskFactorEnd(clause: string, cue: Span): number {
   return matchFrom(RISK_FACTOR_END_PATTERN, clause, cue.end)?.index ?? clause.length;
 }
 
-function collectSpans(nodes: OutlineNode[], findSpans: (sentence: string) => Span[]): Span[] {
+function collectSpans(nodes: OutlineNode[], findSpans: (node: OutlineNode) => Span[]): Span[] {
   return mergeSpans(
-    nodes.flatMap(({ text, start }) => findSpans(text).map((span) => shiftSpan(span, start))),
+    flatMap(nodes, (node) => findSpans(node).map((span) => shiftSpan(span, node.start))),
   );
 }
 
 /** Phrases about the patient's past or risks: "after first-line therapy", "at risk of fracture". */
 export function findBackgroundSpans(nodes: OutlineNode[]): Span[] {
-  return collectSpans(nodes, (sentence) => [
-    ...findScopes(maskBrackets(sentence), BACKGROUND_PATTERN, findAttributeEnd),
-    ...findSpans(EXAMPLES_PATTERN, sentence),
+  return collectSpans(nodes, (node) => [
+    ...findScopes(getMaskedText(node), BACKGROUND_PATTERN, findAttributeEnd),
+    ...findSpans(EXAMPLES_PATTERN, node.text),
+    ...findSpans(SIDE_CONDITION_PATTERN, node.text),
   ]);
 }
 
-/** Phrases that never name the use: risk factors, the drug's class and cross-references. */
+/** Phrases that never name the use: risk factors, the drug's class, comparisons and cross-references. */
 export function findIrrelevantSpans(nodes: OutlineNode[]): Span[] {
   const listedRiskFactors = nodes.filter(({ stems }) =>
     stems.some(({ clause }) => matchBefore(RISK_FACTOR_STEM_PATTERN, clause, clause.length)),
   );
-  const phrases = collectSpans(nodes, (sentence) => [
-    ...findScopes(maskBrackets(sentence), RISK_FACTOR_PATTERN, findRiskFactorEnd),
-    ...findSpans(DRUG_CLASS_OR_REFERENCE_PATTERN, sentence),
+  const phrases = collectSpans(nodes, (node) => [
+    ...findScopes(getMaskedText(node), RISK_FACTOR_PATTERN, findRiskFactorEnd),
+    ...findSpans(IRRELEVANT_PHRASE_PATTERN, node.text),
   ]);
   return [...listedRiskFactors, ...phrases];
 }

@@ -81,7 +81,9 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
 
 /** What one sentence rules out. A cue inside brackets reaches no further than they do. */
 export function findExclusions(sentence: string, isRemark: boolean): Span[] {
-  const bracketed = findBrackets(sentence)
+  const brackets = findBrackets(sentence);
+  if (brackets.length === 0) return findClauseExclusions(sentence, isRemark);
+  const bracketed = brackets
     .filter(({ start }) => !matchFrom(ABBREVIATION_OR_REFERENCE_PATTERN, sentence, start))
     .flatMap(({ start, end }) =>
       findExclusions(sentence.slice(start + 1, end - 1), false).map((span) =>

@@ -25,7 +25,7 @@ const SENTENCE_END = anyOf(
 );
 const CONTINUATION = '(?:and|or|in(?! combination)|with|who|when|caused|due|that)\\b';
 const HIGHLIGHT_END = anyOf(
-  `${SECTION_REFERENCE} (?=[A-Z])`,
+  `${SECTION_REFERENCE}(?: ?\\])? (?=[A-Z])`,
   `(?=\\( ?1\\.)${SECTION_REFERENCE} (?!${CONTINUATION})(?=[a-z])`,
 );
 const COLON = `:${TRAILING_REFERENCE} `;

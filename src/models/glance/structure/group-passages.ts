@@ -10,14 +10,23 @@ const CRITERIA_STEM_PATTERN = compilePattern(
   '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|(?<!other )risk factors?) ?:?$',
 );
 const FIRST_CRITERION_PATTERN = /^who\b.*\band$/s;
+// "Patients with • obesity and • a weight above 60 kg". A list of indications has a comma before "and".
+const ATTRIBUTES_STEM_PATTERN = compilePattern('\\bwith ?:?$');
+const FIRST_ATTRIBUTE_PATTERN = compilePattern('[^,;\\s] and$');
+
+function endsWith(pattern: RegExp, { clause }: OutlineNode): boolean {
+  return matchBefore(pattern, clause, clause.length) !== null;
+}
 
 function isCriterion(node: OutlineNode, group: OutlineNode[]): boolean {
   const stem = node.stems.at(-1);
   if (!stem) return false;
+  if (endsWith(CRITERIA_STEM_PATTERN, stem)) return true;
   const firstItem = group[group.indexOf(stem) + 1];
+  if (!firstItem) return false;
   return (
-    matchBefore(CRITERIA_STEM_PATTERN, stem.clause, stem.clause.length) !== null ||
-    FIRST_CRITERION_PATTERN.test(firstItem?.clause ?? '')
+    FIRST_CRITERION_PATTERN.test(firstItem.clause) ||
+    (endsWith(ATTRIBUTES_STEM_PATTERN, stem) && endsWith(FIRST_ATTRIBUTE_PATTERN, firstItem))
   );
 }
 

@@ -28,6 +28,12 @@ const UNFINISHED_PATTERN = compilePattern(`\\b${FUNCTION_WORD}$`, '');
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
 const LIST_ANNOUNCEMENT_PATTERN = compilePattern('\\b(?:the following|as follows|listed below)\\b');
 
+/** True for words that close a list item's line, and so cannot open a list of their own. */
+function continuesItem({ role, startsLine, text }: ClassifiedSegment): boolean {
+  if (startsLine || role === 'statement') return false;
+  return role !== 'fragment' || SENTENCE_END_PATTERN.test(text);
+}
+
 function introducesList(
   segment: ClassifiedSegment,
   next: ClassifiedSegment | undefined,
@@ -37,7 +43,7 @@ function introducesList(
   if (COLON_END_PATTERN.test(segment.clause)) return true;
   if (!next.bullet || next.bullet === segment.bullet) return false;
   if (LIST_ANNOUNCEMENT_PATTERN.test(segment.clause)) return true;
-  const isPartOfItem = segment.bullet !== '' || (segment.role === 'remark' && !segment.startsLine);
+  const isPartOfItem = segment.bullet !== '' || continuesItem(segment);
   if (isPartOfItem && lists.some(({ lastItem }) => lastItem?.bullet === next.bullet)) {
     return UNFINISHED_PATTERN.test(segment.clause);
   }

@@ -23,6 +23,11 @@ const WORD_PATTERN = /[A-Za-z]{2}|[A-Z]\d/;
 const TRAILING_PUNCTUATION_PATTERN = /^\s*[:.,;(]/;
 const LINE_START_PATTERN = /(?:^|\n)\s*$/;
 
+/** `clause` with the offsets of `text`. */
+export function getMaskedText({ clause, text }: Segment): string {
+  return clause.padStart(text.length);
+}
+
 function createSegment(source: string, span: Span): Segment {
   const untrimmed = source.slice(span.start, span.end);
   const text = untrimmed.trim();

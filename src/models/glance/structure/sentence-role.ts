@@ -54,7 +54,7 @@ const MAIN_VERB_PATTERN = compilePattern(
     AUXILIARY,
     'includes?|included|contains|provides|reduces|increases|improves|replaces|indicates|requires',
     'showed|shows|suggests?|supports|needs|depends|consists|occurs|remains|appears|represents|applies',
-    'helps|refers|begins|implies|consisted|occur|require|reduced the|(?<=s )(?:increase|lower|cause)',
+    'helps|refers|begins|implies|consisted|occur|require|reduced the|significantly \\w+ed the|(?<=s )(?:increase|lower|cause)',
   )}\\b`,
   '',
 );

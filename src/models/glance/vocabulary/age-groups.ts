@@ -9,7 +9,13 @@ export const AGE_GROUP_TERMS: (Term & AgeRange)[] = [
   { label: 'From birth', synonyms: ['newborn and older'], minimumDays: 0, maximumDays: null },
   {
     label: 'Newborns',
-    synonyms: ['neonates', 'newborn infants', 'neonatal patients'],
+    synonyms: [
+      'neonates',
+      'newborn infants',
+      'neonatal patients',
+      'term neonates',
+      'term newborns',
+    ],
     minimumDays: 0,
     maximumDays: 28,
   },

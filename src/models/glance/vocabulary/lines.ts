@@ -36,6 +36,7 @@ export const PREVIOUSLY_TREATED_TERM: QualifierTerm = {
     'progressed on',
     'progressed after',
     'progressed following',
+    'progressing on',
     'progressing after',
     'progression on',
     'progression after',
@@ -65,7 +66,7 @@ export const LINE_TERMS: QualifierTerm[] = [
   {
     label: 'Induction',
     labelFollowedBy:
-      ' (?:treatment|therapy|chemotherapy|of remission|and (?:maintenance|consolidation))',
+      ' (?:treatment|therapy|chemotherapy|of remission|and (?:remission )?(?:maintenance|consolidation))',
   },
   { label: 'Consolidation' },
   {

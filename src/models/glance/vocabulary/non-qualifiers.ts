@@ -24,5 +24,7 @@ export const NON_QUALIFIER_TERMS: Term[] = [
   { label: 'Refractory anaemia' },
   { label: 'No more than two prior', synonyms: ['no more than 2 prior'] },
   { label: 'Moderate to advanced' },
+  { label: 'Severe bleeding phenotype' },
+  { label: 'Preventing the initiation' },
   { label: 'In combination with safer sex' },
 ];

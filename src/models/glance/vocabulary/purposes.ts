@@ -4,8 +4,16 @@ export const PURPOSE_TERMS: QualifierTerm[] = [
   {
     label: 'Treatment',
     labelFollowedBy:
-      '(?: \\([^()]{1,60}\\))?(?: (?:of|in|for)\\b| ?:|(?: and| or|,) (?:\\w+ )?(?:prevention|prophylaxis|control))',
-    synonyms: ['to treat', 'for treating', 'management of', 'relief of'],
+      '(?<!during treatment)(?: \\([^()]{1,60}\\))?(?: (?:of|in|for)\\b| ?:|(?: and| or|,) (?:\\w+ )?(?:prevention|prophylaxis|control))',
+    synonyms: [
+      'to treat',
+      'or treat',
+      'and treat',
+      'or correct',
+      'for treating',
+      'management of',
+      'relief of',
+    ],
   },
   {
     label: 'Prevention',

@@ -1,16 +1,19 @@
 import type { QualifierTerm } from './qualifier-term';
 
+export const EITHER_REGIMEN_TERM: QualifierTerm = {
+  label: 'Alone or in combination',
+  synonyms: [
+    'alone, or in combination',
+    'monotherapy or in combination',
+    'monotherapy or in conjunction',
+    'single agent or in combination',
+    'single agent or in established combination',
+  ],
+};
+
 export const REGIMEN_TERMS: QualifierTerm[] = [
   { label: 'Monotherapy', synonyms: ['mono-therapy', 'single agent', 'or alone', 'or used alone'] },
-  {
-    label: 'Alone or in combination',
-    synonyms: [
-      'alone, or in combination',
-      'monotherapy or in combination',
-      'monotherapy or in conjunction',
-      'single agent or in combination',
-    ],
-  },
+  EITHER_REGIMEN_TERM,
   {
     label: 'In combination',
     synonyms: [

@@ -74,7 +74,11 @@ export const IMMUNE_TERMS: Term[] = [
       'anti-neutrophil cytoplasmic antibody-associated vasculitis',
     ],
   },
-  { label: 'Granulomatosis with polyangiitis', synonyms: ["Wegener's granulomatosis"] },
+  {
+    label: 'Granulomatosis with polyangiitis',
+    synonyms: ["Wegener's granulomatosis"],
+    abbreviations: ['GPA'],
+  },
   {
     label: 'Eosinophilic granulomatosis with polyangiitis',
     synonyms: ['Churg-Strauss syndrome'],

@@ -232,6 +232,7 @@ export const SOLID_TUMOUR_TERMS: Term[] = [
   { label: 'Alveolar soft part sarcoma', abbreviations: ['ASPS'] },
   { label: "Ewing's sarcoma" },
   { label: 'Rhabdomyosarcoma' },
+  { label: 'Bone sarcoma' },
   { label: 'Osteosarcoma' },
   { label: 'Dermatofibrosarcoma protuberans', abbreviations: ['DFSP'] },
   { label: 'Desmoid tumours' },
