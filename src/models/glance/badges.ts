@@ -1,4 +1,3 @@
-import difference from 'lodash/difference';
 import flatMap from 'lodash/flatMap';
 import flatten from 'lodash/flatten';
 import partition from 'lodash/partition';
@@ -69,12 +68,13 @@ export function findBadgeCandidates(
     ),
     (keyword) => describesPatient(keyword) || !overlapsAny(keyword, backgroundSpans),
   );
-  const partialChoices = groups
-    .map((group) => getCoveringSpan(group.filter(statesUse)))
-    .flatMap((statement) =>
-      findPartialChoices(text, statement, selectSpansWithin(statement, current)),
-    );
-  const foreground = difference(current, partialChoices);
+  const partialChoices = new Set(
+    flatMap(groups, (group) => {
+      const statement = getCoveringSpan(group.filter(statesUse));
+      return findPartialChoices(text, statement, selectSpansWithin(statement, current));
+    }),
+  );
+  const foreground = current.filter((keyword) => !partialChoices.has(keyword));
   return new Map(
     badgedNodes.map((node) => [
       node,

@@ -36,4 +36,7 @@ export function matchBefore(
   return pattern.exec(text.slice(Math.max(0, index - length), index));
 }
 
+/** Faster than `\b` before many alternatives, which would also be tried at the end of each word. */
+export const WORD_START = '\\b(?=\\w)';
+
 export const HYPHEN = '[-‐‑‒–−]';

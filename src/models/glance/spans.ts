@@ -53,6 +53,7 @@ function countSpansBefore(offset: number, sortedSpans: Span[]): number {
 
 /** The members of `sortedSpans` that lie inside `container`. */
 export function selectSpansWithin<T extends Span>(container: Span, sortedSpans: T[]): T[] {
+  if (sortedSpans.length === 0) return [];
   return sortedSpans
     .slice(
       countSpansBefore(container.start, sortedSpans),

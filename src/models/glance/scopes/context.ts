@@ -2,7 +2,7 @@ import flatMap from 'lodash/flatMap';
 
 import { CO_MEDICATION, CROSS_REFERENCE } from '../grammar';
 import type { Span } from '../passage';
-import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from '../patterns';
+import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom, WORD_START } from '../patterns';
 import { findSpans, mergeSpans, shiftSpan } from '../spans';
 import type { OutlineNode } from '../structure/outline';
 import { getMaskedText } from '../structure/segments';
@@ -26,7 +26,7 @@ const CIRCUMSTANCE_CUE = anyOf(
   'who (?:are|were) (?:on|receiving|taking)',
 );
 const BACKGROUND_PATTERN = compilePattern(
-  `\\b${anyOf(EARLIER_TREATMENT_CUE, CIRCUMSTANCE_CUE)}\\b`,
+  `${WORD_START}${anyOf(EARLIER_TREATMENT_CUE, CIRCUMSTANCE_CUE)}\\b`,
   'gi',
 );
 const EXAMPLES_PATTERN = compilePattern(

@@ -1,7 +1,7 @@
 import { findBrackets, maskBrackets } from '../brackets';
 import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../grammar';
 import type { Span } from '../passage';
-import { anyOf, compilePattern, matchBefore, matchEvery, matchFrom } from '../patterns';
+import { anyOf, compilePattern, matchBefore, matchEvery, matchFrom, WORD_START } from '../patterns';
 import { findSpans, getMatchSpan, shiftSpan } from '../spans';
 import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
 import {
@@ -12,9 +12,9 @@ import {
   SUFFIX_CUE,
 } from './exclusion-cues';
 
-const EXCEPTION_PATTERN = compilePattern(`\\b${EXCEPTION_CUE}\\b`, 'gi');
-const ABSENCE_PATTERN = compilePattern(`\\b${ABSENCE_CUE}\\b`, 'gi');
-const PREDICATE_PATTERN = compilePattern(`\\b${PREDICATE_CUE}\\b`, 'gi');
+const EXCEPTION_PATTERN = compilePattern(`${WORD_START}${EXCEPTION_CUE}\\b`, 'gi');
+const ABSENCE_PATTERN = compilePattern(`${WORD_START}${ABSENCE_CUE}\\b`, 'gi');
+const PREDICATE_PATTERN = compilePattern(`${WORD_START}${PREDICATE_CUE}\\b`, 'gi');
 const SUFFIX_PATTERN = compilePattern(`${SUFFIX_CUE}\\b`, 'gi');
 const NEGATIVE_REMARK_PATTERN = compilePattern(`(?:^|\\b)${NEGATIVE_REMARK_CUE}\\b`);
 const ABBREVIATION_OR_REFERENCE_PATTERN = compilePattern(
@@ -90,5 +90,5 @@ export function findExclusions(sentence: string, isRemark: boolean): Span[] {
         shiftSpan(span, start + 1),
       ),
     );
-  return [...findClauseExclusions(maskBrackets(sentence), isRemark), ...bracketed];
+  return [...findClauseExclusions(maskBrackets(sentence, brackets), isRemark), ...bracketed];
 }

@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import sortedUniq from 'lodash/sortedUniq';
 
 import { findBrackets } from '../brackets';
@@ -76,7 +75,7 @@ export function findBoundaries(text: string): number[] {
     ...findParagraphStarts(text),
   ];
   const brackets = findBrackets(text);
-  return sortedUniq(sortBy(offsets)).filter(
+  return sortedUniq(offsets.sort((first, second) => first - second)).filter(
     (offset) => !overlapsAny({ start: offset, end: offset }, brackets),
   );
 }

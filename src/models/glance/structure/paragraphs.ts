@@ -31,7 +31,7 @@ const CAPITALISED_WORD_PATTERN = /^[A-Z][a-z]+\s/;
 /** A page break leaves a blank line inside a sentence, which must not end an exclusion. */
 function continuesExclusion({ lastLine, nextSentence }: LineBreak): boolean {
   return (
-    !VERB_PATTERN.test(nextSentence) && nextSentence.endsWith('.') && hasExclusionCue(lastLine)
+    nextSentence.endsWith('.') && !VERB_PATTERN.test(nextSentence) && hasExclusionCue(lastLine)
   );
 }
 
