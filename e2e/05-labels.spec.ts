@@ -32,7 +32,9 @@ test('check 4: an excluded biomarker gets no badge', async ({ app }) => {
 
 test('check 5: a multi-indication passage shows the notice and no badges', async ({ app }) => {
   await app.openMedicine('Zerolyn');
-  const passage = app.getText('colorectal cancer and prevention of its recurrence').locator('..');
+  const passage = app.page
+    .getByRole('article')
+    .filter({ hasText: 'colorectal cancer and prevention of its recurrence' });
   await expect(passage).toContainText(
     'This passage may cover more than one indication — read the text',
   );

@@ -2,44 +2,47 @@ import type { AppPage } from './app-page';
 
 type Step = [screenName: string, openScreen: (app: AppPage) => Promise<unknown>];
 
-const pressAll =
+// Lets a screen's queries and incremental rendering finish before it is inspected.
+const RENDER_DELAY_MILLISECONDS = 300;
+
+const createPressStep =
   (...names: string[]) =>
   (app: AppPage) =>
     app.pressButton(...names);
 
 const STEPS: Step[] = [
-  ['Home', pressAll('I understand')],
-  ['This week', pressAll('8 authorised this week')],
-  ['US drugs', pressAll('Back', 'US drugs', 'Date range:')],
-  ['EU medicines', pressAll('Back', 'EU medicines')],
-  ['Saved filters', pressAll('Saved filters')],
-  ['Upcoming dates', pressAll('Close', 'Back', 'Upcoming dates')],
-  ['Opinion detail', pressAll('Halcyrin')],
-  ['Empty watchlist', pressAll('Back', 'Back', 'Watchlist')],
-  ['Devices', pressAll('Back', 'Devices')],
-  ['Device detail', pressAll('Aurevalve', 'Add to watchlist')],
-  ['Note', pressAll('Add a note')],
+  ['Home', createPressStep('I understand')],
+  ['This week', createPressStep('8 authorised this week')],
+  ['US drugs', createPressStep('Back', 'US drugs', 'Date range:')],
+  ['EU medicines', createPressStep('Back', 'EU medicines')],
+  ['Saved filters', createPressStep('Saved filters')],
+  ['Upcoming dates', createPressStep('Close', 'Back', 'Upcoming dates')],
+  ['Opinion detail', createPressStep('Halcyrin')],
+  ['Empty watchlist', createPressStep('Back', 'Back', 'Watchlist')],
+  ['Devices', createPressStep('Back', 'Devices')],
+  ['Device detail', createPressStep('Aurevalve', 'Add to watchlist')],
+  ['Note', createPressStep('Add a note')],
   ['Recalls', (app) => app.pressButton('Close', 'Back').then(() => app.selectOption('Recalls'))],
-  ['Trials', pressAll('Back', 'Trials')],
+  ['Trials', createPressStep('Back', 'Trials')],
   ['Trial detail', (app) => app.page.getByRole('button', { name: 'NCT99000011' }).click()],
-  ['Critical medicines', pressAll('Back', 'Back', 'Critical medicines')],
-  ['Cell & gene therapy', pressAll('Back', 'Cell & gene therapy')],
-  ['Watchlist', pressAll('Back', 'Watchlist')],
+  ['Critical medicines', createPressStep('Back', 'Back', 'Critical medicines')],
+  ['Cell & gene therapy', createPressStep('Back', 'Cell & gene therapy')],
+  ['Watchlist', createPressStep('Back', 'Watchlist')],
   [
     'Toast',
     (app) => app.pressButton('Delete Aurevalve').then(() => app.getButton('Undo').waitFor()),
   ],
-  ['Settings', pressAll('Dismiss message', 'Back', 'Settings')],
-  ['Compare picker', pressAll('Back', 'Compare')],
+  ['Settings', createPressStep('Dismiss message', 'Back', 'Settings')],
+  ['Compare picker', createPressStep('Back', 'Compare')],
   ['Targets', selectThreeTargets],
-  ['Comparison', pressAll('Compare 3 medicines', 'Compare dosing')],
+  ['Comparison', createPressStep('Compare 3 medicines', 'Compare dosing')],
   [
     'Search results',
     (app) => app.pressButton('Back', 'Back').then(() => app.enterSearch('Zerolyn')),
   ],
   [
     'Medicine detail',
-    pressAll(
+    createPressStep(
       'Zerolyn',
       'Authorisation history',
       'First line',
@@ -63,7 +66,7 @@ export async function inspectEveryScreen(app: AppPage, findViolations: () => Pro
   for (const [screenName, openScreen] of STEPS) {
     await openScreen(app);
     await app.page.getByRole('heading').first().waitFor();
-    await app.page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await app.page.waitForTimeout(RENDER_DELAY_MILLISECONDS);
     violations.push(...(await findViolations()).map((violation) => `${screenName}: ${violation}`));
   }
   return violations;

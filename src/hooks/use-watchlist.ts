@@ -1,10 +1,9 @@
 import { noteSchema, type WatchItem, type WatchTarget } from '@/models/user/watch-item';
 import { useServices } from '@/providers/services-context';
 import {
-  mergeWatchItems,
+  saveWatchItems,
   deleteWatchItems,
   listWatchItems,
-  saveWatchItems,
 } from '@/storage/user/watchlist-repository';
 
 import { getListState, type ListState } from './list-state';
@@ -37,7 +36,7 @@ export function useWatchlist(): Watchlist {
   return {
     ...getListState(query, query.data),
     addTarget: (target) =>
-      void runWrite((database) => mergeWatchItems(database, [buildItem(target, '')])).catch(
+      void runWrite((database) => saveWatchItems(database, [buildItem(target, '')])).catch(
         reportWriteFailure,
       ),
     saveNote: (subject, note) =>
@@ -46,7 +45,7 @@ export function useWatchlist(): Watchlist {
       offerUndo(
         runWrite((database) => deleteWatchItems(database, items)),
         'Removed from the watchlist.',
-        () => runWrite((database) => mergeWatchItems(database, items)),
+        () => runWrite((database) => saveWatchItems(database, items)),
       ),
   };
 }

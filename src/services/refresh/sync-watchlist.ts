@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 
 import { getMedicineTarget, type WatchItem } from '@/models/user/watch-item';
 import { findMedicine } from '@/storage/release/medicine-repository';
-import { listWatchItems, mergeWatchItems } from '@/storage/user/watchlist-repository';
+import { listWatchItems, saveWatchItems } from '@/storage/user/watchlist-repository';
 
 import type { DataContext } from '../app-dependencies';
 
@@ -11,7 +11,7 @@ export function syncWatchlist(context: DataContext): Promise<void> {
   return context.userStore.runTransaction(async (userDatabase) => {
     const items = await listWatchItems(userDatabase);
     const resolvedItems = await Promise.all(items.map((item) => resolveItem(context, item)));
-    await mergeWatchItems(
+    await saveWatchItems(
       userDatabase,
       resolvedItems.filter((item, index) => !isEqual(item, items[index])),
     );

@@ -9,7 +9,7 @@ export async function listWatchItems(database: Database): Promise<WatchItem[]> {
   return database.select().from(watchItems).orderBy(desc(watchItems.createdAt), watchItems.id);
 }
 
-/** Inserts each item, or replaces the stored one with its id. */
+/** Inserts or replaces by id. A target that is already starred keeps one item for each note. */
 export async function saveWatchItems(database: Database, items: WatchItem[]): Promise<void> {
   for (const item of items) {
     await database
@@ -17,11 +17,6 @@ export async function saveWatchItems(database: Database, items: WatchItem[]): Pr
       .values(item)
       .onConflictDoUpdate({ target: watchItems.id, set: item });
   }
-}
-
-/** As `saveWatchItems`, for items whose target may be starred already. No note is dropped. */
-export async function mergeWatchItems(database: Database, items: WatchItem[]): Promise<void> {
-  await saveWatchItems(database, items);
   await deleteWatchItems(database, findRedundantItems(await listWatchItems(database)));
 }
 

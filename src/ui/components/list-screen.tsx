@@ -1,5 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
+import attempt from 'lodash/attempt';
 import { useState, type ReactNode } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { ListState } from '@/hooks/list-state';
 import { describeFailure } from '@/services/failure-description';
@@ -17,9 +19,6 @@ import {
   type ScreenTitleProps,
 } from './screen';
 import { Column } from './stacks';
-
-const ROWS_PER_SCREEN = 8;
-const RENDERED_SCREEN_COUNT = 5;
 
 export interface ListScreenProps<Item> extends ScreenFrameProps, ScreenTitleProps {
   list: ListState<Item>;
@@ -52,7 +51,7 @@ export function ListScreen<Item>({
 
   return (
     <ScreenFrame {...frameProps}>
-      <FlatList
+      <FlashList
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (
@@ -80,9 +79,9 @@ export function ListScreen<Item>({
         ListFooterComponent={<ListStatus list={list} emptyState={emptyState} />}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
-        initialNumToRender={ROWS_PER_SCREEN}
-        maxToRenderPerBatch={ROWS_PER_SCREEN}
-        windowSize={RENDERED_SCREEN_COUNT}
+        CellRendererComponent={ListCell}
+        // A new search must start at the top, not follow a row to its new position.
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={useContentPadding()}
@@ -90,6 +89,11 @@ export function ListScreen<Item>({
       />
     </ScreenFrame>
   );
+}
+
+/** FlashList throws "index out of bounds" if a row's layout event arrives after the data shrank. */
+function ListCell({ onLayout, ...viewProps }: ViewProps): ReactNode {
+  return <View {...viewProps} onLayout={(event) => attempt(() => onLayout?.(event))} />;
 }
 
 function usePullToRefresh(runRefresh: (() => Promise<unknown>) | undefined): {

@@ -34,7 +34,7 @@ export const PassageView = memo(function PassageView({
     selectedBadge.start < passage.start;
 
   return (
-    <Column gap="sm">
+    <Column role="article" gap="sm">
       <MarkedText
         text={text.slice(passage.start, passage.end)}
         marks={marks.map((mark) => shiftSpan(mark, -passage.start))}

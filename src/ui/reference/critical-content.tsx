@@ -9,7 +9,7 @@ import { ExternalLink } from '../components/external-link';
 import { ListRow } from '../components/list-row';
 import { SearchField } from '../components/search-field';
 import { Sheet } from '../components/sheet';
-import { Column, Row } from '../components/stacks';
+import { Column } from '../components/stacks';
 import type { TagProps } from '../components/tag';
 import { formatCount, formatMatchCount, joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
@@ -55,10 +55,10 @@ export function CriticalContent({ list, filters, updateFilters }: CriticalConten
           value={filters.search}
           onChange={(search) => updateFilters({ search })}
         />
-        <Row gap="md">
+        <Column gap="xxs">
           <Caption>Entries name substances. A linked product may use another route.</Caption>
           <ExternalLink label="EMA’s list" url={CRITICAL_LIST_URL} />
-        </Row>
+        </Column>
       </ReleaseListScreen>
       {listedEntry && <ProductsSheet entry={listedEntry} onClose={() => setListedEntry(null)} />}
     </>

@@ -12,12 +12,10 @@ import { getStarredRecord, type WatchItem } from '@/models/user/watch-item';
 import { AREAS } from '../areas';
 import { AppText, Caption } from '../components/app-text';
 import { IconButton } from '../components/button';
-import { ListRow } from '../components/list-row';
 import { ListScreen } from '../components/list-screen';
-import { Column } from '../components/stacks';
 import { shortenTitle } from '../formatting';
 import { openLiveRecord, openMedicine } from '../navigation';
-import { SwipeToDelete } from './swipe-to-delete';
+import { DeletableRow } from './deletable-row';
 
 const SECTION_TITLES = { medicine: 'Medicines', device: 'Devices and recalls', trial: 'Trials' };
 
@@ -38,11 +36,19 @@ export function WatchlistContent({ watchlist, savedFilters }: WatchlistContentPr
       getSectionTitle={(entry) =>
         'screen' in entry ? 'Saved filters' : SECTION_TITLES[entry.targetType]
       }
+      // The keys stop a recycled row from keeping the swipe position of a deleted one.
       renderItem={(entry) =>
         'screen' in entry ? (
-          <SavedFilterRow filter={entry} onDelete={() => savedFilters.removeFilter(entry)} />
+          <DeletableRow
+            key={entry.id}
+            title={entry.name}
+            subtitle={AREAS[entry.screen].title}
+            onPress={() => openSavedFilter(entry)}
+            onDelete={() => savedFilters.removeFilter(entry)}
+          />
         ) : (
           <WatchItemRow
+            key={entry.id}
             item={entry}
 
             onDelete={() => watchlist.removeItems([entry])}
@@ -55,56 +61,24 @@ export function WatchlistContent({ watchlist, savedFilters }: WatchlistContentPr
 }
 
 function WatchItemRow({ item, onDelete }: { item: WatchItem; onDelete: () => void }): ReactNode {
+  const title = shortenTitle(item.name);
   return (
-    <SwipeToDelete onDelete={onDelete}>
-      <Column fill>
-        <ListRow
-          title={shortenTitle(item.name)}
-          subtitle={item.description}
-          accessibilityHint="Edits the note"
-          onPress={() => openNote(item)}
-        >
-          {item.note === '' ? (
-            <Caption color="brand">Add a note</Caption>
-          ) : (
-            <AppText>{item.note}</AppText>
-          )}
-        </ListRow>
-      </Column>
-      <IconButton
-        label={`Delete ${item.name}`}
-        icon="delete"
-        color="secondary"
-        onPress={onDelete}
-      />
-      <IconButton label={`Open ${item.name}`} icon="next" onPress={() => openWatchItem(item)} />
-    </SwipeToDelete>
-  );
-}
-
-function SavedFilterRow({
-  filter,
-  onDelete,
-}: {
-  filter: SavedFilter;
-  onDelete: () => void;
-}): ReactNode {
-  return (
-    <SwipeToDelete onDelete={onDelete}>
-      <Column fill>
-        <ListRow
-          title={filter.name}
-          subtitle={AREAS[filter.screen].title}
-          onPress={() => openSavedFilter(filter)}
-        />
-      </Column>
-      <IconButton
-        label={`Delete ${filter.name}`}
-        icon="delete"
-        color="secondary"
-        onPress={onDelete}
-      />
-    </SwipeToDelete>
+    <DeletableRow
+      title={title}
+      subtitle={item.description}
+      accessibilityHint="Edits the note"
+      onPress={() => openNote(item)}
+      onDelete={onDelete}
+      trailing={
+        <IconButton label={`Open ${title}`} icon="next" onPress={() => openWatchItem(item)} />
+      }
+    >
+      {item.note === '' ? (
+        <Caption color="brand">Add a note</Caption>
+      ) : (
+        <AppText>{item.note}</AppText>
+      )}
+    </DeletableRow>
   );
 }
 

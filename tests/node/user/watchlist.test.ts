@@ -1,18 +1,18 @@
-import { listWatchItems, mergeWatchItems } from '@/storage/user/watchlist-repository';
+import { listWatchItems, saveWatchItems } from '@/storage/user/watchlist-repository';
 
 import { buildWatchItem, createUserDatabase } from '../../support/user-builders';
 
 test('starring a record twice leaves one item', async () => {
   const database = await createUserDatabase();
-  await mergeWatchItems(database, [buildWatchItem({ id: 'first' })]);
-  await mergeWatchItems(database, [buildWatchItem({ id: 'second' })]);
+  await saveWatchItems(database, [buildWatchItem({ id: 'first' })]);
+  await saveWatchItems(database, [buildWatchItem({ id: 'second' })]);
   expect(await listWatchItems(database)).toHaveLength(1);
 });
 
 test('Undo after starring again restores the note without a second item', async () => {
   const database = await createUserDatabase();
-  await mergeWatchItems(database, [buildWatchItem({ id: 'starred-again' })]);
-  await mergeWatchItems(database, [buildWatchItem({ id: 'restored', note: 'Pricing review' })]);
+  await saveWatchItems(database, [buildWatchItem({ id: 'starred-again' })]);
+  await saveWatchItems(database, [buildWatchItem({ id: 'restored', note: 'Pricing review' })]);
   expect(await listWatchItems(database)).toMatchObject([
     { id: 'restored', note: 'Pricing review' },
   ]);

@@ -1,0 +1,77 @@
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '../components/app-text';
+import { IconButton } from '../components/button';
+import { ListRow, type ListRowProps } from '../components/list-row';
+import { Column } from '../components/stacks';
+import { Icon } from '../icons';
+import { createStyleHook } from '../theme';
+import { spacing } from '../tokens';
+
+interface DeletableRowProps extends ListRowProps {
+  onPress: () => void;
+  onDelete: () => void;
+  trailing?: ReactNode;
+}
+
+/** Deleted by a swipe, or by its button for users who cannot swipe. */
+export function DeletableRow({
+  onPress,
+  onDelete,
+  trailing,
+  ...rowProps
+}: DeletableRowProps): ReactNode {
+  const styles = useStyles();
+  const isSwiping = useRef(false);
+
+  // The release that ends a swipe must not also count as a tap.
+  function handlePress(): void {
+    if (!isSwiping.current) onPress();
+  }
+
+  return (
+    <ReanimatedSwipeable
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableOpen={onDelete}
+      overshootRight={false}
+      childrenContainerStyle={styles.content}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.action}>
+          <Icon name="delete" color="danger" />
+          <AppText variant="control" color="danger">
+            Delete
+          </AppText>
+        </View>
+      )}
+    >
+      <Column fill>
+        <ListRow {...rowProps} onPress={handlePress} />
+      </Column>
+      <IconButton
+        label={`Delete ${rowProps.title}`}
+        icon="delete"
+        color="secondary"
+        onPress={onDelete}
+      />
+      {trailing}
+    </ReanimatedSwipeable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    backgroundColor: colors.surface,
+  },
+  action: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+    backgroundColor: colors.dangerTint,
+  },
+}));
