@@ -1,6 +1,6 @@
-import { anyOf } from '@/models/glance/patterns';
+import { buildAlternation } from '@/models/glance/patterns';
 
-const CONNECTIVE = anyOf(
+const CONNECTIVE = buildAlternation(
   'a|an|the|and|or|is|are|be|also|than|that|when|who',
   'as|at|by|for|from|in|of|on|to|under|with',
   '[Ss]ee|section|subsection|heading|Adult|Pa?ediatric|Geriatric',
@@ -9,7 +9,7 @@ const FINAL_CONNECTIVE = new RegExp(String.raw`(?:,|(?:^|[\s(\[])${CONNECTIVE})$
 const LONGEST_CONNECTIVE_LENGTH = 12;
 
 /** Words that take a capital where a sentence starts, and are no part of a name. */
-const OPENING_WORD = anyOf(
+const OPENING_WORD = buildAlternation(
   'The|This|These|There|It|An|No|All|Each|Patients|Limited|Data|Experience|Caution',
   'In|For|If|When|As|At|On|To|After|Before|Prior|During|Since|Because|Due|Based|Although',
   'Do|Use|Administer|Advise|Assess|Avoid|Consider|Evaluate|Individualize|Initiate|Instruct',

@@ -1,7 +1,7 @@
 import { PERSON } from '../glance/grammar';
 import type { Span } from '../glance/passage';
 import {
-  anyOf,
+  buildAlternation,
   compilePattern,
   HYPHEN,
   matchBefore,
@@ -33,16 +33,16 @@ const NUMBER_WORDS = (
   'fifteen sixteen seventeen eighteen'
 ).split(' ');
 
-const NUMBER = anyOf('\\d{1,2}(?:\\.\\d)?', ...NUMBER_WORDS);
-const UNIT = anyOf(...Object.keys(DAYS_PER_UNIT));
+const NUMBER = buildAlternation('\\d{1,2}(?:\\.\\d)?', ...NUMBER_WORDS);
+const UNIT = buildAlternation(...Object.keys(DAYS_PER_UNIT));
 const UNIT_PATTERN = compilePattern(UNIT, 'gi');
 /** How far the wording of a limit reaches on each side of its unit. */
 const MAX_LIMIT_REACH = 100;
 const OF_AGE = '(?: (?:of age|age|old)\\b)?';
-const PREFIX = `(?<prefix>(?:${anyOf('(?:the )?age of', 'age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,3})`;
+const PREFIX = `(?<prefix>(?:${buildAlternation('(?:the )?age of', 'age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,3})`;
 // A bare space or "?" between two numbers is a hyphen that EMA's table lost.
-const CONNECTOR = anyOf(
-  ` ?${anyOf('up to(?: and including)?', 'to', 'through', 'and', HYPHEN)} ?(?:(?:<|≤|less than|under|below|younger than) ?)?`,
+const CONNECTOR = buildAlternation(
+  ` ?${buildAlternation('up to(?: and including)?', 'to', 'through', 'and', HYPHEN)} ?(?:(?:<|≤|less than|under|below|younger than) ?)?`,
   '(?<=(?<![.\\d])\\d{1,2})[\\s?\u00ad](?=\\d)',
 );
 const RANGE_START = `(?:(?<from>${NUMBER}|newborn)(?: ?(?<fromUnit>${UNIT})s?${OF_AGE})?(?<connector>${CONNECTOR}))?`;

@@ -1,4 +1,4 @@
-import { anyOf, compilePattern, matchBefore } from '../glance/patterns';
+import { buildAlternation, compilePattern, matchBefore } from '../glance/patterns';
 import { overlapsAny, sortSpans } from '../glance/spans';
 import { findAgeGroups } from './age-groups';
 import { findAgeLimits, followsPersonNoun, type AgeWording } from './age-limits';
@@ -9,7 +9,7 @@ export interface AgeMention extends AgeWording {
   isRiskFactor: boolean;
 }
 
-const FILLER = anyOf('and|or|in|of|patients?|population|subjects|(?:fe)?males?|who|are');
+const FILLER = buildAlternation('and|or|in|of|patients?|population|subjects|(?:fe)?males?|who|are');
 const FILLER_ONLY_PATTERN = compilePattern(`^(?:[\\s,(/]|\\b${FILLER}\\b){0,40}$`);
 const RISK_FACTOR_BEFORE_PATTERN = compilePattern('risk factors?\\b[^.]*$');
 const RISK_FACTOR_DISTANCE = 250;
@@ -27,7 +27,7 @@ function isQualifiedBy(group: AgeMention, limit: AgeMention): boolean {
 }
 
 /** Removes from the end of `mentions` the groups that `limit` qualifies, and joins them to it. */
-function absorbGroups(text: string, mentions: AgeMention[], limit: AgeMention): AgeMention {
+function mergeGroupsIntoLimit(text: string, mentions: AgeMention[], limit: AgeMention): AgeMention {
   let { start } = limit;
   let groupMaximum = 0;
   for (let group = mentions.at(-1); group; group = mentions.at(-1)) {
@@ -58,7 +58,9 @@ export function findAgeMentions(text: string): AgeMention[] {
 
   const mentions: AgeMention[] = [];
   for (const mention of sortSpans([...limits, ...groups])) {
-    mentions.push(mention.kind === 'limit' ? absorbGroups(text, mentions, mention) : mention);
+    mentions.push(
+      mention.kind === 'limit' ? mergeGroupsIntoLimit(text, mentions, mention) : mention,
+    );
   }
   return mentions;
 }

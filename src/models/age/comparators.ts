@@ -1,4 +1,4 @@
-import { anyOf, compilePattern } from '../glance/patterns';
+import { buildAlternation, compilePattern } from '../glance/patterns';
 
 export type Comparator = '≥' | '>' | '≤' | '<';
 
@@ -14,12 +14,20 @@ const PREFIXES: [Comparator, string][] = [
   ['<', '<|under|below|(?:younger|less) than'],
 ];
 
-const LOWER_BOUND_SUFFIX = anyOf('older', 'above', 'over', 'more', 'greater', 'higher', 'upwards?');
-const UPPER_BOUND_SUFFIX = anyOf('younger', 'below', 'under', 'less');
+const LOWER_BOUND_SUFFIX = buildAlternation(
+  'older',
+  'above',
+  'over',
+  'more',
+  'greater',
+  'higher',
+  'upwards?',
+);
+const UPPER_BOUND_SUFFIX = buildAlternation('younger', 'below', 'under', 'less');
 
-export const COMPARATOR_PREFIX = anyOf(...PREFIXES.map(([, source]) => source));
+export const COMPARATOR_PREFIX = buildAlternation(...PREFIXES.map(([, source]) => source));
 // The lookahead leaves "and over 30 kg" to the limit that it opens.
-export const COMPARATOR_SUFFIX = `(?:and|or) ${anyOf(LOWER_BOUND_SUFFIX, UPPER_BOUND_SUFFIX)}\\b(?! than| \\d+ ?(?:kg|year|month))`;
+export const COMPARATOR_SUFFIX = `(?:and|or) ${buildAlternation(LOWER_BOUND_SUFFIX, UPPER_BOUND_SUFFIX)}\\b(?! than| \\d+ ?(?:kg|year|month))`;
 
 const PREFIX_PATTERNS = PREFIXES.map(([comparator, source]) => ({
   comparator,

@@ -1,5 +1,5 @@
 import type { Span } from '../glance/passage';
-import { anyOf, compilePattern, HYPHEN, matchEvery } from '../glance/patterns';
+import { buildAlternation, compilePattern, HYPHEN, matchEvery } from '../glance/patterns';
 import { getMatchSpan } from '../glance/spans';
 import { COMPARATOR_PREFIX, COMPARATOR_SUFFIX, parseComparator } from './comparators';
 
@@ -10,7 +10,7 @@ interface WeightMention extends Span {
 type WeightParts = Partial<Record<'prefix' | 'from' | 'connector' | 'count' | 'suffix', string>>;
 
 const NUMBER = '\\d{1,3}(?:\\.\\d)?';
-const CONNECTOR = `${anyOf('to', 'and', HYPHEN)} ?(?:${COMPARATOR_PREFIX} ?)?`;
+const CONNECTOR = `${buildAlternation('to', 'and', HYPHEN)} ?(?:${COMPARATOR_PREFIX} ?)?`;
 // "kg/m²" is a body mass index.
 const KILOGRAMS = '(?:kg|kilograms)\\b(?! ?/)';
 const WEIGHT_PATTERN = compilePattern(

@@ -1,6 +1,6 @@
 import { collapseWhitespace } from '../text-folding';
 import { NON_PREFIX } from './grammar';
-import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from './patterns';
+import { buildAlternation, compilePattern, HYPHEN, matchBefore, matchFrom } from './patterns';
 
 export type BiomarkerSign = 'positive' | 'negative' | null;
 
@@ -60,14 +60,14 @@ const STATUS_PATTERNS = STATUSES.map(({ source, suffix, sign }) => ({
   pattern: compilePattern(source),
   status: { suffix, sign },
 }));
-const STATUS_WORD = `${anyOf(...STATUSES.map(({ source }) => source))}(?![a-z])`;
+const STATUS_WORD = `${buildAlternation(...STATUSES.map(({ source }) => source))}(?![a-z])`;
 
 const GAP = `(?:[\\s)\\]]|${HYPHEN}){0,40}`;
-const FILLER = `(?:${GAP}${anyOf('genes?|genetic|genomic|tumou?r|protein|(?:auto)?antibody|IgG|IHC|substitution|activating|driver|tyrosine kinase domain(?: \\(TKD)?')}\\b){0,3}`;
+const FILLER = `(?:${GAP}${buildAlternation('genes?|genetic|genomic|tumou?r|protein|(?:auto)?antibody|IgG|IHC|substitution|activating|driver|tyrosine kinase domain(?: \\(TKD)?')}\\b){0,3}`;
 
 const PROTEIN_CHANGE = '[A-Z]\\d{2,4}[A-Z]?\\b';
 const EXON_CHANGE = `exon \\d{1,2}(?: \\(?${PROTEIN_CHANGE}\\)?)?(?: (?:deletion|insertion|skipping|substitution)s?)?`;
-const ONE_VARIANT = anyOf(
+const ONE_VARIANT = buildAlternation(
   EXON_CHANGE,
   PROTEIN_CHANGE,
   'ITD',
@@ -85,7 +85,7 @@ const MINUS_PATTERN = compilePattern(
 );
 const NON_PREFIX_PATTERN = compilePattern(`\\b${NON_PREFIX}$`);
 const STATUS_BEFORE_PATTERN = compilePattern(
-  `\\b${anyOf(
+  `\\b${buildAlternation(
     `wild${HYPHEN}? ?type|(?:un|non${HYPHEN}?)?mutated|mutant|(?:over${HYPHEN}? ?)?express(?:ing|es)?`,
     `(?:mutations?(?:\\(s\\))?|variants?|alterations?|(?:over)?expression|amplification) (?:in|of)(?: the)?`,
     `(?:(?:sero)?(?:positive|negative)|wild${HYPHEN}? ?type) for(?: the| serum)?`,

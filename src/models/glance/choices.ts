@@ -3,7 +3,7 @@ import partition from 'lodash/partition';
 
 import { PERSON, RELATIVE_PRONOUN, SUBORDINATOR } from './grammar';
 import type { Badge, BadgeCategory, Span } from './passage';
-import { anyOf, compilePattern, matchFrom } from './patterns';
+import { buildAlternation, compilePattern, matchFrom } from './patterns';
 import { PREVIOUSLY_TREATED_TERM } from './vocabulary/lines';
 
 /** Keywords that the text lists side by side: "recurrent, unresectable or metastatic". */
@@ -23,8 +23,13 @@ const FAMILY_BY_CATEGORY: Partial<Record<BadgeCategory, string>> = {
 const MAX_ALTERNATIVE_LENGTH = 300;
 const MAX_OPENING_LENGTH = 60;
 
-const LINKING_VERB = anyOf('is|are|was|were|has|have');
-const CLAUSE_OPENING = anyOf(RELATIVE_PRONOUN, SUBORDINATOR, LINKING_VERB, '(?:for|in) whom|not');
+const LINKING_VERB = buildAlternation('is|are|was|were|has|have');
+const CLAUSE_OPENING = buildAlternation(
+  RELATIVE_PRONOUN,
+  SUBORDINATOR,
+  LINKING_VERB,
+  '(?:for|in) whom|not',
+);
 const SAME_CLAUSE = '(?:(?!\\b(?:who|whose|and)\\b)[^.;]){0,100}?';
 
 const LIST_GAP_PATTERN = compilePattern('^(?: ?[,/] ?|,? (?:and ?/ ?)?or )$');
@@ -35,7 +40,7 @@ const OR_BEFORE_PATTERN = compilePattern(
   `or(?<=\\w\\W{1,9}or)(?:, \\w+(?: \\w+)?,)? (?:with |${CLAUSE_OPENING} (?:[a-z]+ ){0,3})?(?:an? )?$`,
 );
 const OR_AFTER_PATTERN = compilePattern(
-  anyOf(
+  buildAlternation(
     `^(?:(?:(?: \\([^()]{1,40}\\))? disease)?,?| where\\b${SAME_CLAUSE}) (?:and ?/ ?)?or (?!(?:older|more|above|greater)\\b)`,
     // "In combination with a statin, or in patients who are statin-intolerant".
     `^ with ${SAME_CLAUSE}, or (?=in ${PERSON} who [^.]{1,40}intolerant)`,
@@ -46,7 +51,7 @@ const PREDICATE_OPENING_PATTERN = compilePattern(`\\b${RELATIVE_PRONOUN} (?:${LI
 const SECOND_PREDICATE_PATTERN = compilePattern(`^${SAME_CLAUSE} or (?:${CLAUSE_OPENING}|in) `);
 const CHOICE_BOUNDARY_PATTERN = /\.\s+[A-Z]|\([^)]*$/;
 
-const UNTREATED = anyOf(
+const UNTREATED = buildAlternation(
   'unsuitable|ineligible|inappropriate|inadvisable|contra-?indicat\\w+|cannot receive',
   'no satisfactory',
   'not (?:\\w+ ){0,2}(?:candidates?|eligible|suitable|appropriate|advisable|received|an option)',

@@ -1,6 +1,6 @@
 import { AUXILIARY, CO_MEDICATION, FUNCTION_WORD, LEAD_IN, PERSON } from './grammar';
 import type { Span } from './passage';
-import { anyOf, compilePattern } from './patterns';
+import { buildAlternation, compilePattern } from './patterns';
 import { findSpans, overlapsAny, shiftSpan } from './spans';
 import type { OutlineNode } from './structure/outline';
 import { getMaskedText } from './structure/segments';
@@ -11,7 +11,7 @@ const LIST_SEMICOLON_PATTERN = compilePattern(';(?! including)');
 const INDICATED_PATTERN = /\bindicated\b/i;
 
 const SECOND_PURPOSE_PATTERN = compilePattern(
-  anyOf(
+  buildAlternation(
     '\\band (?:for|in) (?:the )?(?:reduction|management|control|relief)\\b',
     `^For \\w+ of [^.]{1,200} and for (?:\\w+ ){0,2}${LEAD_IN}`,
     '\\bindicated (?:for|in|as|to)\\b.{1,600}?\\band is (?:also )?indicated\\b',
@@ -22,7 +22,7 @@ const SECOND_PURPOSE_PATTERN = compilePattern(
 const POPULATION = `\\bin (?:\\w+ )?${PERSON}\\b`;
 // "First-line treatment of X and for patients who …" gives each group its own line, age or stage.
 const SECOND_GROUP_PATTERN = compilePattern(
-  anyOf(
+  buildAlternation(
     '(?:\\band for|, and in) (?:\\w+ )?(?:patients|adults) (?:\\S+ ){0,6}?(?:who|with)\\b',
     '\\bfor patients\\b[^.]{1,200}, or as (?:a single.agent|monotherapy)\\b',
     '\\bpatients who\\b[^.]{1,200} and in (?:\\w+ )?patients (?:who|with)\\b',
@@ -36,7 +36,7 @@ const SECOND_GROUP_PATTERN = compilePattern(
 );
 
 // US text often loses its bullets, so that list items run on without even a conjunction.
-const REGIMEN = anyOf('in combination with', 'as (?:a )?(?:single.agent|monotherapy)');
+const REGIMEN = buildAlternation('in combination with', 'as (?:a )?(?:single.agent|monotherapy)');
 const RUN_ON_REGIMENS_PATTERN = compilePattern(
   `\\b${REGIMEN}.{1,300}?\\b(?:patients|treatment)\\b.{0,300}?` +
     `${REGIMEN}(?<!\\b(?:or|and|then|continued|either|by \\S+|subsequently),? ${REGIMEN})` +

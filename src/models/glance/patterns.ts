@@ -1,5 +1,5 @@
 /** A non-capturing group that matches any of `alternatives`. */
-export function anyOf(...alternatives: string[]): string {
+export function buildAlternation(...alternatives: string[]): string {
   return `(?:${alternatives.join('|')})`;
 }
 

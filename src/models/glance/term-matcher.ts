@@ -41,7 +41,7 @@ interface TrieMatch<T> {
 }
 
 /** A phrase may run over a short aside: "growth hormone (GH) deficiency". Returns -1 for none. */
-function findAsideEnd(tokens: Token[], index: number): number {
+function findParentheticalEnd(tokens: Token[], index: number): number {
   if (tokens[index]?.keys.phraseKey !== '(') return -1;
   return tokens
     .slice(index, index + MAX_ASIDE_TOKENS)
@@ -63,7 +63,7 @@ function findLongestMatch<T>(
       if (node.terms.size > 0) longest = { terms: node.terms, end: token.end };
       continue;
     }
-    const closingOffset = index > startIndex ? findAsideEnd(tokens, index) : -1;
+    const closingOffset = index > startIndex ? findParentheticalEnd(tokens, index) : -1;
     if (closingOffset === -1) return longest;
     index += closingOffset;
   }

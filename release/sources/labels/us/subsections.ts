@@ -1,4 +1,4 @@
-import { anyOf } from '@/models/glance/patterns';
+import { buildAlternation } from '@/models/glance/patterns';
 
 import { endsInConnective, isOpeningWord } from '../sentence-boundaries';
 
@@ -8,7 +8,7 @@ const CROSS_REFERENCE_START = /(?:[([]|\d[,;]|\b(?:[Ss]ections?|Table|Figure|Ste
 const LOOKBEHIND_LENGTH = 16;
 
 /** What a title leaves in lower case. */
-export const MINOR_WORD = anyOf(
+export const MINOR_WORD = buildAlternation(
   'a|an|the|and|or|and/or|than|who|are|not|due',
   'as|at|by|for|from|in|of|on|to|via|with|without|after|before|during',
 );

@@ -3,7 +3,7 @@ import { findWeightMentions } from '../../age/weight-mentions';
 import { collapseWhitespace } from '../../text-folding';
 import { findBiomarkerMentions } from '../biomarker-mentions';
 import type { Badge, BadgeCategory, Span } from '../passage';
-import { anyOf, compilePattern, HYPHEN, matchEvery } from '../patterns';
+import { buildAlternation, compilePattern, HYPHEN, matchEvery } from '../patterns';
 import { getMatchSpan, mergeSpans, overlapsAny, sortSpans } from '../spans';
 import { splitTokens } from '../tokens';
 import { findTermKeywords } from './term-keywords';
@@ -12,7 +12,7 @@ import { findTermKeywords } from './term-keywords';
 const MAX_EVIDENCE_LENGTH = 120;
 
 const STAGE_NUMBER = '(?:IV|I{1,3}|[1-5])(?:[a-c]| ?[A-C])?\\b';
-const STAGE_DETAIL = anyOf('\\([^()]{1,30}\\)', 'bulky', 'with \\w+ \\w+');
+const STAGE_DETAIL = buildAlternation('\\([^()]{1,30}\\)', 'bulky', 'with \\w+ \\w+');
 const NUMBERED_STAGE_PATTERN = compilePattern(
   `\\b[Ss]tages? (${STAGE_NUMBER}(?:(?: ${STAGE_DETAIL})?(?:,? (?:or|and|to) |, | ?${HYPHEN} ?|/)(?:[Ss]tage )?${STAGE_NUMBER}){0,4})(?!\\+)`,
   'g',

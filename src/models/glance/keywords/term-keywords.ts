@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize';
 import { foldText } from '../../text-folding';
 import { NON_PREFIX } from '../grammar';
 import type { Badge } from '../passage';
-import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom } from '../patterns';
+import { buildAlternation, compilePattern, HYPHEN, matchBefore, matchFrom } from '../patterns';
 import { createTermMatcher, type TermMatch } from '../term-matcher';
 import type { Token } from '../tokens';
 import { VOCABULARY, type VocabularyTerm } from '../vocabulary';
@@ -25,10 +25,10 @@ const ALTERING_PREFIX_PATTERN = compilePattern(
   `\\b(?:${NON_PREFIX}|(?:anti|pre|post|re)${HYPHEN}\\n?)$`,
 );
 const ALTERING_SUFFIX_PATTERN = compilePattern(
-  `(?:(?: ?\\(\\w{1,9})?\\))?${anyOf(
+  `(?:(?: ?\\(\\w{1,9})?\\))?${buildAlternation(
     `${HYPHEN} ?(?:like|free|ineligible|onset|independent)`,
     `(?:${HYPHEN}|\\s){1,3}(?:(?:sero)?negative|uninfected|excluded|excepted|ineligible(?! for))`,
-    ` \\(${anyOf('excluded', 'contraindicated', 'not (?:studied|recommended|indicated|established)')}\\)`,
+    ` \\(${buildAlternation('excluded', 'contraindicated', 'not (?:studied|recommended|indicated|established)')}\\)`,
   )}(?!\\w)`,
   'iy',
 );

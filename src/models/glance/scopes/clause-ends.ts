@@ -1,24 +1,24 @@
 import { AUXILIARY, LEAD_IN, PERSON, RELATIVE_PRONOUN, SUBORDINATOR } from '../grammar';
 import type { Span } from '../passage';
-import { anyOf, compilePattern, matchBefore, matchFrom } from '../patterns';
+import { buildAlternation, compilePattern, matchBefore, matchFrom } from '../patterns';
 import { getMatchSpan } from '../spans';
 
 /** Returns the offset at which the scope of `cue` ends. Brackets in `clause` are masked. */
 type FindScopeEnd = (clause: string, cue: Span) => number;
 
-const REGIMEN = anyOf(
+const REGIMEN = buildAlternation(
   'in combination with',
   'as (?:an? )?(?:monotherapy|single.agent|adjunct(?:ive)?|add.on|combination|maintenance|(?:neo)?adjuvant)',
   'as (?:an? )?(?:first|second).line',
 );
-const PURPOSE = anyOf(
+const PURPOSE = buildAlternation(
   `for (?:the )?(?:\\S+ ){0,2}?${LEAD_IN}`,
   'to (?:reduce|prevent|improve|replace)|for use as',
 );
 const POPULATION = `(?:in|for) ${PERSON}`;
-const NEW_CLAUSE = anyOf(RELATIVE_PRONOUN, `(?:(?:for|in) )?${SUBORDINATOR}`);
+const NEW_CLAUSE = buildAlternation(RELATIVE_PRONOUN, `(?:(?:for|in) )?${SUBORDINATOR}`);
 
-const SENTENCE_PART_END = anyOf(
+const SENTENCE_PART_END = buildAlternation(
   // A semicolon between bare nouns only separates the entries of a list.
   `;(?= (?:and |or )?(?:${LEAD_IN}|(?:in|as|for|to|who|the)\\b)|[^;]{0,200}\\b${AUXILIARY}\\b)`,
   '\\b(?:is|are) (?:also )?indicated(?= (?:for|in|as|to)\\b| ?[:,])',
@@ -29,18 +29,21 @@ const SENTENCE_PART_END = anyOf(
 // Case-sensitive, because "WHO" and "WAS" are not "who" and "was".
 const SENTENCE_PART_END_PATTERN = compilePattern(SENTENCE_PART_END, 'g');
 const PARENTHESIS_END_PATTERN = compilePattern(
-  anyOf(SENTENCE_PART_END, `, ${anyOf(REGIMEN, PURPOSE, POPULATION, 'who|whose|after|with')}\\b`),
+  buildAlternation(
+    SENTENCE_PART_END,
+    `, ${buildAlternation(REGIMEN, PURPOSE, POPULATION, 'who|whose|after|with')}\\b`,
+  ),
   'g',
 );
 const ATTRIBUTE_END_PATTERN = compilePattern(
-  anyOf(
+  buildAlternation(
     SENTENCE_PART_END,
-    `\\b(?:and|or|but) ${anyOf(NEW_CLAUSE, AUXILIARY, REGIMEN)}\\b`,
+    `\\b(?:and|or|but) ${buildAlternation(NEW_CLAUSE, AUXILIARY, REGIMEN)}\\b`,
     ', (?:is|are|has|have)\\b',
     '(?<=\\b(?:is|are) (?:available|indicated))\\b',
     // "That" and "which" are left out: they usually describe the thing denied.
     '\\b(?<relative>who|whose|when|where|(?:for|in) (?:whom|which))\\b',
-    `\\b(?<phrase>(?:(?:and|or|but) )?${anyOf(REGIMEN, PURPOSE, POPULATION)})\\b`,
+    `\\b(?<phrase>(?:(?:and|or|but) )?${buildAlternation(REGIMEN, PURPOSE, POPULATION)})\\b`,
     '\\b(?<attribute>(?:and|or|but) with)\\b',
     ', or in \\w+ (?:phase|stage)\\b',
     '\\b(?<with>with)\\b',

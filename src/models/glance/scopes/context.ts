@@ -2,13 +2,20 @@ import flatMap from 'lodash/flatMap';
 
 import { CO_MEDICATION, CROSS_REFERENCE } from '../grammar';
 import type { Span } from '../passage';
-import { anyOf, compilePattern, HYPHEN, matchBefore, matchFrom, WORD_START } from '../patterns';
+import {
+  buildAlternation,
+  compilePattern,
+  HYPHEN,
+  matchBefore,
+  matchFrom,
+  WORD_START,
+} from '../patterns';
 import { findSpans, mergeSpans, shiftSpan } from '../spans';
 import type { OutlineNode } from '../structure/outline';
 import { getMaskedText } from '../structure/segments';
 import { findAttributeEnd, findScopes } from './clause-ends';
 
-const EARLIER_TREATMENT_CUE = anyOf(
+const EARLIER_TREATMENT_CUE = buildAlternation(
   'after|(?<!the )following|prior|previous|despite|received|undergone|completed',
   'failed|failing|failure (?:of|to|on)|progress(?:ed|ing|ion) (?:on|during|with|within)',
   '(?:respon\\w+|refractory|resistan(?:t|ce)|intoleran(?:t|ce)) (?:\\w+ly |\\(_+\\) )?(?:to|of|with)',
@@ -16,7 +23,7 @@ const EARLIER_TREATMENT_CUE = anyOf(
   '(?:eligible|candidates?) for|(?:for|in) whom|while on',
   '(?:receiving|caused by) (?:\\S+ ){0,2}(?:chemo)?therapy',
 );
-const CIRCUMSTANCE_CUE = anyOf(
+const CIRCUMSTANCE_CUE = buildAlternation(
   'history of',
   'at (?:\\S+ ){0,3}?(?:high-)?risk (?:of|for)',
   'result in|lead to|undergoing|particularly|up to the time of',
@@ -26,7 +33,7 @@ const CIRCUMSTANCE_CUE = anyOf(
   'who (?:are|were) (?:on|receiving|taking)',
 );
 const BACKGROUND_PATTERN = compilePattern(
-  `${WORD_START}${anyOf(EARLIER_TREATMENT_CUE, CIRCUMSTANCE_CUE)}\\b`,
+  `${WORD_START}${buildAlternation(EARLIER_TREATMENT_CUE, CIRCUMSTANCE_CUE)}\\b`,
   'gi',
 );
 const EXAMPLES_PATTERN = compilePattern(
@@ -36,7 +43,7 @@ const EXAMPLES_PATTERN = compilePattern(
 
 // These end with their noun, because the list of conditions may go on after them.
 const SIDE_CONDITION_PATTERN = compilePattern(
-  anyOf('\\barising from \\w+ \\w+', '\\bwithout (\\w+) or with \\w+ \\1'),
+  buildAlternation('\\barising from \\w+ \\w+', '\\bwithout (\\w+) or with \\w+ \\1'),
   'g',
 );
 
@@ -52,7 +59,7 @@ const RISK_FACTOR_END_PATTERN = compilePattern(
   'gi',
 );
 const IRRELEVANT_PHRASE_PATTERN = compilePattern(
-  anyOf(
+  buildAlternation(
     '(?:\\b(?:is|are)|^\\S+(?: \\S+)?,) an? (?:(?!\\bindicated\\b).){1,400}\\bindicated\\b',
     '\\b(?:e\\.g\\.|such as),? the elderly',
     '\\b(?:corresponding|equivalent) to [^()]{1,40} (?:for|in) adults',

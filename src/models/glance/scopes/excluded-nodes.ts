@@ -1,13 +1,13 @@
 import { FUNCTION_WORD } from '../grammar';
 import type { Span } from '../passage';
-import { anyOf, compilePattern } from '../patterns';
+import { buildAlternation, compilePattern } from '../patterns';
 import type { OutlineNode } from '../structure/outline';
 
 // "Without any of the following:" awaits its object; "ineligible for transplant:" has one.
 const AWAITS_OBJECT_PATTERN = compilePattern(
-  anyOf(
+  buildAlternation(
     '\\b(?:following|follows|these|below)\\b',
-    `\\b${anyOf(FUNCTION_WORD, '\\w+(?:ed|ing)|known|if|when|where|unless|lacks?|patients|those')}(?: either| any| both)?[\\s(_):,]{0,60}$`,
+    `\\b${buildAlternation(FUNCTION_WORD, '\\w+(?:ed|ing)|known|if|when|where|unless|lacks?|patients|those')}(?: either| any| both)?[\\s(_):,]{0,60}$`,
     '^(?:exc|with the|other than|but not|unless)',
     '^\\S+(?: \\S+)? ?:$',
   ),

@@ -1,11 +1,11 @@
 import { AUXILIARY } from '../grammar';
-import { anyOf, compilePattern, HYPHEN } from '../patterns';
+import { buildAlternation, compilePattern, HYPHEN } from '../patterns';
 
 const ADVERBS = '(?:(?:\\w+ly|yet|be|been|being|well|otherwise|considered|deemed|to) ){0,3}';
 const CONTRAINDICATED = `contra${HYPHEN}? ?indicated`;
 
 // "Not adequately controlled" and the like describe the patients who are included.
-const INCLUSIVE_AFTER_NOT = anyOf(
+const INCLUSIVE_AFTER_NOT = buildAlternation(
   `${ADVERBS}(?:controlled(?! ovarian)|respond\\w*|responsive|stabili[sz]ed|provide adequate)`,
   '(?:been )?(?:adequately|satisfactorily|sufficiently) treated',
   'only|limited to|otherwise specified',
@@ -13,20 +13,22 @@ const INCLUSIVE_AFTER_NOT = anyOf(
 const CONTRACTION = `(?:${AUXILIARY}|ca|wo)n['’]t`;
 const NOT = `(?:(?:can)?not|never|no longer|${CONTRACTION})(?! ${INCLUSIVE_AFTER_NOT}\\b)`;
 
-const UNSUITABLE = anyOf(
+const UNSUITABLE = buildAlternation(
   `ineligible|ineligibility|non${HYPHEN}?(?:eligible|candidates?)|unsuitable|unsuited|unfit`,
   'inappropriate|inadvisable|unavailable|impossible',
   CONTRAINDICATED,
 );
-const ENDORSED = anyOf(
+const ENDORSED = buildAlternation(
   'indicated|recommended|intended|approved|authori[sz]ed|licensed|used|given|administered',
   'studied|established|evaluated|investigated|tested|shown|demonstrated|proven|effective',
 );
-const EVIDENCE = anyOf('data|evidence|experience|information|studies|trials|benefit|efficacy');
+const EVIDENCE = buildAlternation(
+  'data|evidence|experience|information|studies|trials|benefit|efficacy',
+);
 const MISSING_EVIDENCE = `(?:no|limited|insufficient|inadequate|little|few|lack of) (?:\\w+ ){0,2}?${EVIDENCE}`;
 
 /** Takes a whole group out of the indication, so its scope runs to the end of the sentence. */
-export const EXCEPTION_CUE = anyOf(
+export const EXCEPTION_CUE = buildAlternation(
   'excluding|excl\\.?|excludes?|except(?:ing)?|(?:(?:with )?the )?(?:exception|exclusion) of',
   'other than|apart from|aside from|save for|rather than|instead of|as opposed to|unless',
   'exclusive of|outside of|barring',
@@ -38,7 +40,7 @@ export const EXCEPTION_CUE = anyOf(
 );
 
 /** Denies one attribute of the patients, or says that it does not matter. */
-export const ABSENCE_CUE = anyOf(
+export const ABSENCE_CUE = buildAlternation(
   '(?<!\\bwith,? (?:or|and|and/or) |\\bwith ?/ ?)(?:with(?:- )?out|w/o)(?! (?:or|and) with\\b)',
   // A closing "or not" leaves the choice open.
   `(?:(?:do|does|did) )?${NOT}(?<!\\bor not(?! \\w))`,
@@ -52,10 +54,10 @@ export const ABSENCE_CUE = anyOf(
 );
 
 /** Rules out the subject before it: "when metformin is inappropriate". */
-export const PREDICATE_CUE = anyOf(
+export const PREDICATE_CUE = buildAlternation(
   `(?:${AUXILIARY} (?:\\w+ly |also |still |therefore )?|(?=cannot|${CONTRACTION}))${NOT}`,
   `(?:${AUXILIARY}|being|tests?) ${ADVERBS}(?:\\w+,? (?:\\w+,? )?or (?:is |are )?${ADVERBS})?` +
-    anyOf(
+    buildAlternation(
       UNSUITABLE,
       'excluded|excepted|ruled out|eliminated|ineffective|absent|unknown|undetectable|lacking|unproven|untested|avoided|discouraged',
       'yet to be \\w+|negative(?! for)|a contraindication',
@@ -67,19 +69,19 @@ export const PREDICATE_CUE = anyOf(
 );
 
 /** Makes a whole remark negative. */
-export const NEGATIVE_REMARK_CUE = anyOf(
+export const NEGATIVE_REMARK_CUE = buildAlternation(
   '^\\W{0,9}(?:not?|avoid|never|contraindicated)',
   'there (?:is|are|was|were|(?:has|have) been) (?:\\w+ly )?no',
   MISSING_EVIDENCE,
 );
 
 /** Rules out the word before it: "cisplatin-ineligible". */
-export const SUFFIX_CUE = anyOf(
+export const SUFFIX_CUE = buildAlternation(
   `(?:${HYPHEN} ?| )(?:ineligible|unfit)(?! (?:for|to)\\b)`,
   `${HYPHEN} ?free`,
 );
 
-const ANY_CUE_PATTERN = compilePattern(`\\b${anyOf(EXCEPTION_CUE, ABSENCE_CUE)}\\b`);
+const ANY_CUE_PATTERN = compilePattern(`\\b${buildAlternation(EXCEPTION_CUE, ABSENCE_CUE)}\\b`);
 
 export function hasExclusionCue(text: string): boolean {
   return ANY_CUE_PATTERN.test(text);

@@ -1,7 +1,14 @@
 import { findBrackets, maskBrackets } from '../brackets';
 import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../grammar';
 import type { Span } from '../passage';
-import { anyOf, compilePattern, matchBefore, matchEvery, matchFrom, WORD_START } from '../patterns';
+import {
+  buildAlternation,
+  compilePattern,
+  matchBefore,
+  matchEvery,
+  matchFrom,
+  WORD_START,
+} from '../patterns';
 import { findSpans, getMatchSpan, shiftSpan } from '../spans';
 import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
 import {
@@ -18,7 +25,7 @@ const PREDICATE_PATTERN = compilePattern(`${WORD_START}${PREDICATE_CUE}\\b`, 'gi
 const SUFFIX_PATTERN = compilePattern(`${SUFFIX_CUE}\\b`, 'gi');
 const NEGATIVE_REMARK_PATTERN = compilePattern(`(?:^|\\b)${NEGATIVE_REMARK_CUE}\\b`);
 const ABBREVIATION_OR_REFERENCE_PATTERN = compilePattern(
-  anyOf('\\([A-Z]\\w*\\)', SECTION_REFERENCE, '\\(see sections? [\\d.]+\\)', '\\[see '),
+  buildAlternation('\\([A-Z]\\w*\\)', SECTION_REFERENCE, '\\(see sections? [\\d.]+\\)', '\\[see '),
   'y',
 );
 
@@ -26,11 +33,11 @@ const MAX_SUBJECT_LENGTH = 1000;
 const MAX_RELATIVE_CLAUSE_LENGTH = 200;
 // In "patients who are not ..." the subject is the included patients.
 const SHARED_SUBJECT_PATTERN = compilePattern(
-  `(?:\\b${anyOf(RELATIVE_PRONOUN, 'and|or|but|they')}(?: (?:currently|previously|otherwise|still|either))?|\\bwho\\b[^.;]*,) $`,
+  `(?:\\b${buildAlternation(RELATIVE_PRONOUN, 'and|or|but|they')}(?: (?:currently|previously|otherwise|still|either))?|\\bwho\\b[^.;]*,) $`,
   '',
 );
 const CLAUSE_OPENER_PATTERN = compilePattern(
-  `;(?=\\s)|\\b${anyOf(SUBORDINATOR, 'but|although|however|whereas|while|provided|as long as', '(?:is|are) \\w+,? and')}\\b`,
+  `;(?=\\s)|\\b${buildAlternation(SUBORDINATOR, 'but|although|however|whereas|while|provided|as long as', '(?:is|are) \\w+,? and')}\\b`,
   'g',
 );
 const COORDINATED_SUBJECT_PATTERN = compilePattern(

@@ -2,7 +2,7 @@ import sortedUniq from 'lodash/sortedUniq';
 
 import { findBrackets } from '../brackets';
 import { FUNCTION_WORD, SECTION_REFERENCE } from '../grammar';
-import { anyOf, compilePattern } from '../patterns';
+import { buildAlternation, compilePattern } from '../patterns';
 import { findSpans, overlapsAny } from '../spans';
 import {
   BULLET_CHARACTER,
@@ -13,9 +13,11 @@ import {
 } from './layout-patterns';
 import { findParagraphStarts } from './paragraphs';
 
-const ABBREVIATED_WORD = anyOf('e\\.g|i\\.e|U\\.S|vs|approx|incl|excl|var|subsp|St|No|cf');
+const ABBREVIATED_WORD = buildAlternation(
+  'e\\.g|i\\.e|U\\.S|vs|approx|incl|excl|var|subsp|St|No|cf',
+);
 const TRAILING_REFERENCE = `(?: ?${SECTION_REFERENCE}(?: ?\\.)?){0,3}`;
-const SENTENCE_END = anyOf(
+const SENTENCE_END = buildAlternation(
   `\\.(?<!\\b${ABBREVIATED_WORD}\\.)${TRAILING_REFERENCE} (?![a-z(\\s])`,
   // US text has lost many bullets, so a list item may follow a full stop in lower case.
   `\\.(?<!\\b(?:${ABBREVIATED_WORD}|etc|spp?|\\w)\\.)${TRAILING_REFERENCE} (?=[a-z])`,
@@ -23,14 +25,14 @@ const SENTENCE_END = anyOf(
   '\\.(?<=[a-z]{4}\\.|\\)\\.)(?=[A-Z][a-z])',
 );
 const CONTINUATION = '(?:and|or|in(?! combination)|with|who|when|caused|due|that)\\b';
-const HIGHLIGHT_END = anyOf(
+const HIGHLIGHT_END = buildAlternation(
   `${SECTION_REFERENCE}(?: ?\\])? (?=[A-Z])`,
   `(?=\\( ?1\\.)${SECTION_REFERENCE} (?!${CONTINUATION})(?=[a-z])`,
 );
 const COLON = `:${TRAILING_REFERENCE} `;
 
-const HEADING_WORD = anyOf('(?:[^a-z\\s]|[a-z][A-Z])\\S{0,40}', FUNCTION_WORD, 'due');
-const NEXT_BLOCK = anyOf(BULLET_GLYPH, SUBSECTION_NUMBER);
+const HEADING_WORD = buildAlternation('(?:[^a-z\\s]|[a-z][A-Z])\\S{0,40}', FUNCTION_WORD, 'due');
+const NEXT_BLOCK = buildAlternation(BULLET_GLYPH, SUBSECTION_NUMBER);
 // A run-in heading ends before its last capitalised word, which starts the sentence.
 const NUMBERED_HEADING =
   `(?<![\\w.,]|(?:[Ss]ections?|and) )${SUBSECTION_NUMBER}` +
@@ -38,7 +40,7 @@ const NUMBERED_HEADING =
 
 const AFTER_CONTENT_WORD = `(?<=(?:\\b[a-z]{2,30}|[)\\]]) )(?<!\\b(?:${FUNCTION_WORD}|when|if|because|which) )`;
 const PRODUCT_AND_VERB = '(?:[A-Z][\\w-]{2,30} ){1,2}(?:[®™] )?(?:is|are)';
-const CAPITALISED_OPENING = anyOf(
+const CAPITALISED_OPENING = buildAlternation(
   '(?:Treatment|Prevention|Prophylaxis|Reduction|Management|Maintenance|Relief|Adjunctive) [a-z]',
   '(?:For|To|As|In|The|This) [a-z]',
   '(?:Adults?|Pa?ediatric|Patients|Children) [a-z]',
@@ -47,9 +49,12 @@ const CAPITALISED_OPENING = anyOf(
   `${PRODUCT_AND_VERB} (?<=indicated[^.]{1,600})(?:also |not )?indicated\\b`,
 );
 
-const BOUNDARY_AFTER_PATTERN = compilePattern(anyOf(SENTENCE_END, HIGHLIGHT_END, COLON), 'g');
+const BOUNDARY_AFTER_PATTERN = compilePattern(
+  buildAlternation(SENTENCE_END, HIGHLIGHT_END, COLON),
+  'g',
+);
 const BOUNDARY_BEFORE_PATTERN = compilePattern(
-  anyOf(
+  buildAlternation(
     BULLET_GLYPH,
     `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
     '\\bo(?<=\\so)(?=\\s)',

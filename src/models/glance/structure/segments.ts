@@ -1,6 +1,6 @@
 import { maskBrackets } from '../brackets';
 import type { Span } from '../passage';
-import { anyOf, compilePattern, matchBefore } from '../patterns';
+import { buildAlternation, compilePattern, matchBefore } from '../patterns';
 import { findBoundaries } from './boundaries';
 import { BULLET_CHARACTER, BULLET_GLYPH, LIST_NUMBER } from './layout-patterns';
 
@@ -15,7 +15,7 @@ export interface Segment extends Span {
 }
 
 const BULLET_PATTERN = compilePattern(
-  `^${anyOf(BULLET_GLYPH, `${anyOf(BULLET_CHARACTER, LIST_NUMBER)}(?=\\s)(?! INDICATION| \\d{1,2} [A-Z])`)}`,
+  `^${buildAlternation(BULLET_GLYPH, `${buildAlternation(BULLET_CHARACTER, LIST_NUMBER)}(?=\\s)(?! INDICATION| \\d{1,2} [A-Z])`)}`,
   '',
 );
 const MAX_WORDLESS_LENGTH = 200;

@@ -1,5 +1,5 @@
 import { AUXILIARY, LEAD_IN, RELATIVE_PRONOUN, SUBORDINATOR } from '../grammar';
-import { anyOf, compilePattern, matchBefore, matchEvery } from '../patterns';
+import { buildAlternation, compilePattern, matchBefore, matchEvery } from '../patterns';
 import { hasNegativeMainVerb } from '../scopes/exclusions';
 import { getMatchSpan } from '../spans';
 import { LIMITATIONS_HEADING, SECTION_TITLE, SUBSECTION_NUMBER } from './layout-patterns';
@@ -24,7 +24,7 @@ const INDICATED_PATTERN = compilePattern(
   'gi',
 );
 const NOT_A_STATEMENT_PATTERN = compilePattern(
-  anyOf(
+  buildAlternation(
     '\\b(?:not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
     "n['’]t $",
     '\\b(?:as|if|clinically) $|\\bcontra-? ?$',
@@ -32,7 +32,7 @@ const NOT_A_STATEMENT_PATTERN = compilePattern(
   ),
 );
 const PERMISSION_PATTERN = compilePattern(
-  `\\b${anyOf(
+  `\\b${buildAlternation(
     '(?:can|may) (?:also )?be (?:also )?(?:used|given|administered|initiated|useful)',
     '(?:is|are) (?:also )?(?:to be )?(?:used|intended|for|approved for|effective (?:in|for)|useful)',
     'is (?:to be initiated in|appropriate for use in|only recommended for)',
@@ -44,13 +44,13 @@ const PURPOSE_PATTERN = compilePattern(
   `\\b(?:${LEAD_IN}|management of|to (?:treat|prevent|reduce))\\b`,
 );
 const SUBORDINATE_CLAUSE_PATTERN = compilePattern(
-  `(?:^(?=[a-z])|\\s)${anyOf(RELATIVE_PRONOUN, SUBORDINATOR, 'after|once|until|provided|as (?:long as|may)')}\\b`,
+  `(?:^(?=[a-z])|\\s)${buildAlternation(RELATIVE_PRONOUN, SUBORDINATOR, 'after|once|until|provided|as (?:long as|may)')}\\b`,
   '',
 );
 // A verb that opens an item, or follows "and", continues a relative clause.
 const RELATIVE_CONTINUATION_PATTERN = /^(?:is|are|has|have)\s/;
 const MAIN_VERB_PATTERN = compilePattern(
-  `\\s(?<!\\b(?:and|or|to) )${anyOf(
+  `\\s(?<!\\b(?:and|or|to) )${buildAlternation(
     AUXILIARY,
     'includes?|included|contains|provides|reduces|increases|improves|replaces|indicates|requires',
     'showed|shows|suggests?|supports|needs|depends|consists|occurs|remains|appears|represents|applies',
@@ -60,7 +60,7 @@ const MAIN_VERB_PATTERN = compilePattern(
 );
 // The main verb follows an opening or inserted clause: "In patients who ..., resistance is frequent".
 const DELAYED_VERB_PATTERN = compilePattern(
-  anyOf(
+  buildAlternation(
     `^(?:In|When|If|Because|Since|Although)\\b[^,]{1,300}, (?:(?!${RELATIVE_PRONOUN}|${SUBORDINATOR}|and |or )[\\w-]+ ){1,12}${AUXILIARY}\\b`,
     `^\\S{1,40}, when [^,]{1,200}, ${AUXILIARY}\\b`,
   ),
@@ -68,7 +68,7 @@ const DELAYED_VERB_PATTERN = compilePattern(
 );
 const OBLIGATION_PATTERN = compilePattern(`(?<!\\b${RELATIVE_PRONOUN} )\\b(?:should|must)\\b`);
 const REMARK_OPENING_PATTERN = compilePattern(
-  anyOf(
+  buildAlternation(
     '^(?:please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated)\\b',
     '^(?:the )?(?:efficacy|safety|effectiveness|results|data|studies)\\b',
     // A table or a footnote.
