@@ -1,13 +1,12 @@
 import type { MolecularSearchResult } from '@/models/molecular/molecular-search';
 import { searchMolecularNames } from '@/storage/release/molecular-repository';
 
-import { getListState, type ListState } from './list-state';
+import type { ListState } from './list-state';
 import { queryKeys } from './query-keys';
-import { useReleaseQuery } from './use-release-query';
+import { useReleasePages } from './use-release-query';
 
 export function useTargetSearch(search: string): ListState<MolecularSearchResult> {
-  const query = useReleaseQuery(queryKeys.release.targetSearch(search), (database) =>
-    searchMolecularNames(database, search),
+  return useReleasePages(queryKeys.release.targetSearch(search), (database, page) =>
+    searchMolecularNames(database, search, page),
   );
-  return getListState(query, query.data);
 }

@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { livePageSchema } from '@/models/live/live-page';
-import { MAX_TERM_LENGTH, type LiveList } from '@/models/live/live-query';
+import { type LiveList } from '@/models/live/live-query';
+import { MAX_SEARCH_LENGTH } from '@/models/search-text';
 import { getLiveList, getLiveTitle } from '@/models/live/live-record';
 import { createHttpClient } from '@/services/http-client';
 import { queryOpenFda } from '@/services/open-fda';
@@ -76,7 +77,7 @@ describe('a search of real records', () => {
 
   test('finds each clearance by the name that the app shows', async () => {
     const records = await readRecords('510k', clearanceReply);
-    const searchable = records.filter((record) => getLiveTitle(record).length <= MAX_TERM_LENGTH);
+    const searchable = records.filter((record) => getLiveTitle(record).length <= MAX_SEARCH_LENGTH);
     for (const record of searchable) {
       const query = buildLiveQuery(getLiveList(record), { term: getLiveTitle(record) });
       expect((await getLiveSearch().searchRecords(query, null)).records).toContainEqual(record);

@@ -1,4 +1,4 @@
-import { anyOf } from '@/models/glance/patterns';
+import { buildAlternation } from '@/models/glance/patterns';
 import { appendWrappedLine } from '@release/sources/labels/eu/paragraphs';
 import { decodeSymbolFont } from '@release/sources/labels/eu/symbol-font';
 import type { TextLine } from '@release/sources/labels/eu/text-line';
@@ -15,12 +15,12 @@ import { inferLayout, type EarlierLayouts } from './table-evidence';
 // PDF reader measures is inferred here from spacing and wording.
 
 // What EMA and the companies stamp on each page.
-const CLASSIFICATION = anyOf(
+const CLASSIFICATION = buildAlternation(
   String.raw`Classified as [\w /&]+ by the European Medicines Agency`,
   String.raw`© \w+ \(\d{4}\) (?:CONFIDENTIAL|INTERNAL USE)`,
   String.raw`^(?:[\w ]{1,30} - )?(?:Internal|Restricted|Confidential)$| +Draft$`,
 );
-const DOCUMENT_NUMBER = anyOf(
+const DOCUMENT_NUMBER = buildAlternation(
   String.raw`VV-LAB-\d+[ \d.]*|REG-\d+\/v\.\d+`,
   String.raw`eDoc-\d+ - Version \d+\. ?\d+|Internal Doc Ref: v[\d.]+`,
 );
@@ -33,7 +33,7 @@ const SPACE_AFTER_HYPHEN = / (?<=\w[-‑] )(?=\w)/;
 const JOINED_BULLET = / ([•●▪]) */g;
 const JOINED_DASH_BULLET = /(: |[.;,] (?:or |and )?)([-–−] )(?=[a-zA-Z])/g;
 const JOINED_CAPTION = / (?=Table \d+[.:]? [A-Z][^.]*$)/g;
-const STANDARD_HEADING = anyOf(
+const STANDARD_HEADING = buildAlternation(
   'Posology|Method of administration|Missed doses?|Duration of treatment|Special populations',
   'Elderly|Paediatric population|(?:Renal|Hepatic) impairment',
 );

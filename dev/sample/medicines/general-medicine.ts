@@ -8,14 +8,14 @@ export const GENERAL_MEDICINES: SampleMedicine[] = [
     company: 'Larkhollow Pharma',
     form: '3 mg tablets',
     indications: [
-      'Pediavon is indicated for the treatment of adults with type 2 diabetes mellitus as an adjunct to diet and exercise.',
+      'Pediavon is indicated for the treatment of adults with type 2 diabetes mellitus alongside a meal and activity plan.',
     ],
     dosing: ['The recommended dose is 3 mg once daily, 30 minutes before breakfast.'],
     mechanism: 'Lorvaglutide is a GLP-1 receptor agonist.',
     eu: {
       authorisedDaysAgo: 480,
       tableIndication:
-        'Pediavon is indicated for the treatment of patients aged 12 years and older with type 2 diabetes mellitus as an adjunct to diet and exercise.',
+        'Pediavon is indicated for the treatment of patients aged 12 years and older with type 2 diabetes mellitus alongside a meal and activity plan.',
     },
   },
   {
@@ -91,7 +91,7 @@ export const GENERAL_MEDICINES: SampleMedicine[] = [
     company: 'Alder Quay Therapeutics',
     form: 'Nasal spray: 10 mg',
     indications: [
-      'MIGRELTO is indicated for the acute treatment of migraine with or without aura in adults.',
+      'MIGRELTO is indicated in adults for the treatment of a migraine attack, with or without aura.',
       'Limitations of Use',
       'MIGRELTO has not been studied in cluster headache.',
     ],

@@ -8,7 +8,7 @@ export const IMMUNOLOGY_MEDICINES: SampleMedicine[] = [
     company: 'Brackenmoor Biologics',
     form: '200 mg solution for injection in pre-filled pen',
     indications: [
-      'Injexa is indicated for the treatment of moderate to severe atopic dermatitis in adults and adolescents aged 12 years and older.',
+      'Injexa is indicated in adults and adolescents aged 12 years and older to treat moderate to severe atopic dermatitis.',
     ],
     dosing: [
       'The first dose is 400 mg, followed by 200 mg every four weeks by subcutaneous injection.',
@@ -72,7 +72,7 @@ export const IMMUNOLOGY_MEDICINES: SampleMedicine[] = [
     company: 'Elsworth Lane Laboratories',
     form: '8 mg film-coated tablets',
     indications: [
-      'Psoralta is indicated for the treatment of moderate to severe plaque psoriasis in adults, except those with active tuberculosis.',
+      'Psoralta is indicated to treat adults who have moderate to severe plaque psoriasis, except those with active tuberculosis.',
     ],
     dosing: ['The recommended dose is 8 mg once daily.'],
     mechanism: 'Imvecitinib is a selective inhibitor of TYK2.',
@@ -110,7 +110,7 @@ export const IMMUNOLOGY_MEDICINES: SampleMedicine[] = [
     company: 'Corvale Pharma',
     form: '2 mg film-coated tablets',
     indications: [
-      'Ostrelia is indicated for the treatment of adults with moderately to severely active ulcerative colitis.',
+      'Ostrelia is indicated to treat adults who have moderately to severely active ulcerative colitis.',
     ],
     dosing: ['The recommended dosage is 2 mg orally once daily.'],
     mechanism: 'Quenasimod is a sphingosine 1-phosphate (S1P) receptor modulator.',

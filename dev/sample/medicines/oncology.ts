@@ -29,7 +29,7 @@ export const ONCOLOGY_MEDICINES: SampleMedicine[] = [
       'Melanoma',
       'Temvarro as monotherapy is indicated for the treatment of unresectable melanoma in adults and adolescents aged 12 years and older.',
       'Non-small cell lung cancer',
-      'Temvarro is indicated for the first-line treatment of adults with metastatic non-small cell lung cancer whose tumours express PD-L1 and have no EGFR or ALK alteration.',
+      'Temvarro is indicated as first-line treatment in adults who have metastatic non-small cell lung cancer whose tumours express PD-L1 and have no EGFR or ALK alteration.',
       'Renal cell carcinoma',
       'Temvarro is indicated for the adjuvant treatment of adults with renal cell carcinoma after nephrectomy.',
       'Classical Hodgkin lymphoma',

@@ -42,7 +42,7 @@ export const RAS_PATHWAY_MEDICINES: SampleMedicine[] = [
       ingredient: 'maveltinib hydrochloride',
       form: 'Tablets: 120 mg',
       indications: [
-        'ZEROLYN is indicated for the treatment of adults with KRAS G12C-mutated locally advanced or metastatic non-small cell lung cancer, as detected by an FDA-approved test, after one or more systemic therapies.',
+        'ZEROLYN is indicated for the treatment of adults with locally advanced or metastatic KRAS G12C-mutated non-small cell lung cancer, as detected by an FDA-approved test, after one or more systemic therapies.',
         'Limitations of Use',
         'ZEROLYN is not indicated for patients with pancreatic cancer.',
       ],
@@ -79,7 +79,7 @@ export const RAS_PATHWAY_MEDICINES: SampleMedicine[] = [
     company: 'Alder Quay Therapeutics',
     form: '200 mg hard capsules',
     indications: [
-      'Kravexa as monotherapy is indicated for the treatment of adults with advanced non-small cell lung cancer with a KRAS G12C mutation that has progressed after platinum-based chemotherapy.',
+      'Kravexa is indicated as monotherapy in adults who have advanced non-small cell lung cancer with a KRAS G12C mutation that has progressed after platinum-based chemotherapy.',
     ],
     dosing: ['The recommended dose is 400 mg twice daily with water.'],
     mechanism: 'Dorvarasib is an irreversible inhibitor of KRAS G12C.',

@@ -1,16 +1,17 @@
 import deburr from 'lodash/deburr';
 import { z } from 'zod';
 
+import { MAX_SEARCH_LENGTH } from '../search-text';
 import { trialStatusSchema } from './trial';
-
-export const MAX_TERM_LENGTH = 100;
 
 export const liveListSchema = z.enum(['pma', '510k', 'deNovo', 'recalls', 'trials']);
 export type LiveList = z.infer<typeof liveListSchema>;
 
 export const liveQuerySchema = z.object({
   list: liveListSchema,
-  term: z.string().max(MAX_TERM_LENGTH, `A search can have up to ${MAX_TERM_LENGTH} characters.`),
+  term: z
+    .string()
+    .max(MAX_SEARCH_LENGTH, `A search can have up to ${MAX_SEARCH_LENGTH} characters.`),
   /** Applies to trials only. */
   status: trialStatusSchema.nullable(),
 });
@@ -31,7 +32,7 @@ const SEARCH_WORD = new RegExp(
  * The words of `term`, without accents. A word holds no quote, bracket or backslash, so between
  * double quotes it is plain text in both providers' query languages.
  */
-export function splitSearchWords(term: string): string[] {
+export function splitQueryWords(term: string): string[] {
   const plainTerm = deburr(term.normalize('NFD'))
     .replace(TYPOGRAPHIC_APOSTROPHES, "'")
     .replace(TYPOGRAPHIC_HYPHENS, '-');

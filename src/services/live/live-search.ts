@@ -1,7 +1,7 @@
 import { EMPTY_LIVE_PAGE, type LivePage } from '@/models/live/live-page';
 import {
   liveQuerySchema,
-  splitSearchWords,
+  splitQueryWords,
   type LiveList,
   type LiveQuery,
 } from '@/models/live/live-query';
@@ -33,7 +33,7 @@ export function createLiveSearch(
     if (error) throw new Error(error.issues[0]?.message);
 
     const { list, term, status } = query;
-    const words = splitSearchWords(term);
+    const words = splitQueryWords(term);
     // A term of punctuation alone matches nothing; sent without words, it would match everything.
     if (words.length === 0 && term.trim() !== '') return EMPTY_LIVE_PAGE;
 

@@ -1,8 +1,6 @@
-import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
-import groupBy from 'lodash/groupBy';
+import { and, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
 
-import { getPrimaryRecord } from '@/models/medicine';
 import {
   molecularProfileSchema,
   type MolecularProfile,
@@ -14,11 +12,10 @@ import {
   type MolecularSearchResult,
 } from '@/models/molecular/molecular-search';
 
-import type { Database } from '../database';
+import type { Database, Page } from '../database';
 import { listMedicines } from './medicine-repository';
 import { molecularMatches, molecularNames, molecularProfiles } from './schema/molecular';
-
-type MatchRow = typeof molecularMatches.$inferSelect;
+import { medicines } from './schema/tracking';
 
 // Sorts after every character that a search key can hold.
 const KEY_UPPER_BOUND = '~';
@@ -35,50 +32,60 @@ export async function findMolecularProfile(
   return molecularProfileSchema.parse(row.profile);
 }
 
-/** Matches whole names and synonyms, and their beginnings only when no whole name matches. */
+/**
+ * Matches whole names and synonyms, and their beginnings only when no whole name matches. Medicines
+ * that target the name come first.
+ */
 export async function searchMolecularNames(
   database: Database,
   query: string,
+  page?: Page,
 ): Promise<MolecularSearchResult[]> {
   const searchKey = getMolecularKey(query);
   if (searchKey.length < MINIMUM_MOLECULAR_QUERY_LENGTH) return [];
 
-  const wholeNameRows = await listMatchRows(database, eq(molecularNames.searchKey, searchKey));
-  const rows =
-    wholeNameRows.length > 0 ? wholeNameRows : await listMatchRows(database, hasPrefix(searchKey));
-
-  const rowsByMedicineId = groupBy(rows, (row) => row.medicineId);
-  const medicines = await listMedicines(database, Object.keys(rowsByMedicineId));
-  const results = medicines.map((medicine) => ({
+  const wholeNameLabels = await listLabels(database, eq(molecularNames.searchKey, searchKey));
+  const labels =
+    wholeNameLabels.length > 0
+      ? wholeNameLabels
+      : await listLabels(database, buildPrefixCondition(searchKey));
+  const matchesById = await listMatchesByMedicine(database, labels, page);
+  const matchedMedicines = await listMedicines(database, [...matchesById.keys()]);
+  return matchedMedicines.map((medicine) => ({
     medicine,
-    matches: sortMatches(rowsByMedicineId[medicine.id] ?? []),
+    matches: sortBy(matchesById.get(medicine.id), (match) => match.kind !== 'target', 'label'),
   }));
-  return sortBy(
-    results,
-    ({ matches }) => !matches.some(isTarget),
-    ({ medicine }) => getPrimaryRecord(medicine).name.toLowerCase(),
-  );
 }
 
-function hasPrefix(prefix: string): SQL | undefined {
+function buildPrefixCondition(prefix: string): SQL | undefined {
   const { searchKey } = molecularNames;
   return and(gt(searchKey, prefix), lt(searchKey, prefix + KEY_UPPER_BOUND));
 }
 
-function listMatchRows(database: Database, nameCondition: SQL | undefined): Promise<MatchRow[]> {
-  const { label, kind, medicineId } = molecularMatches;
-  return database
-    .selectDistinct({ label, kind, medicineId })
+async function listLabels(database: Database, nameCondition: SQL | undefined): Promise<string[]> {
+  const rows = await database
+    .selectDistinct({ label: molecularNames.label })
     .from(molecularNames)
-    .innerJoin(molecularMatches, eq(label, molecularNames.label))
     .where(nameCondition);
+  return rows.map((row) => row.label);
 }
 
-function isTarget(match: MolecularMatch): boolean {
-  return match.kind === 'target';
-}
-
-function sortMatches(rows: MatchRow[]): MolecularMatch[] {
-  const matches = rows.map(({ kind, label }) => ({ kind, label }));
-  return sortBy(matches, (match) => !isTarget(match), 'label');
+async function listMatchesByMedicine(
+  database: Database,
+  labels: string[],
+  page?: Page,
+): Promise<Map<string, MolecularMatch[]>> {
+  const { label, kind, medicineId } = molecularMatches;
+  const selection = database
+    .select({
+      medicineId,
+      matchesJson: sql<string>`json_group_array(distinct json_object('kind', ${kind}, 'label', ${label}))`,
+    })
+    .from(molecularMatches)
+    .innerJoin(medicines, eq(medicines.id, medicineId))
+    .where(inArray(label, labels))
+    .groupBy(medicineId)
+    .orderBy(desc(sql`max(${kind} = 'target')`), medicines.sortName, medicineId);
+  const rows = await (page ? selection.limit(page.limit).offset(page.offset) : selection);
+  return new Map(rows.map((row) => [row.medicineId, JSON.parse(row.matchesJson)]));
 }

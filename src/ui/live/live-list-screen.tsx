@@ -38,7 +38,7 @@ export function LiveListScreen({
         joinDetails(subtitle, list.items && resultCount),
         dataDate ? `${provider} data of ${formatDate(dataDate)}` : provider,
       )}
-      list={{ ...list, items: list.items && gatherRecallEvents(list.items) }}
+      list={{ ...list, items: list.items && sortByRecallEvent(list.items) }}
       getKey={(record) => record.id}
       getSectionTitle={getEventTitle}
       renderItem={(record) => <LiveRow record={record} />}
@@ -59,7 +59,7 @@ export function LiveListScreen({
 }
 
 /** Makes the products of each recall event adjacent. Other lists keep their order. */
-function gatherRecallEvents(records: LiveRecord[]): LiveRecord[] {
+function sortByRecallEvent(records: LiveRecord[]): LiveRecord[] {
   const recalls = records.filter((record) => record.type === 'recall');
   return recalls.length > 0 ? groupRecallsByEvent(recalls).flat() : records;
 }

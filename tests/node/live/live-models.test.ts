@@ -1,5 +1,5 @@
 import { describeDecision } from '@/models/live/device';
-import { splitSearchWords } from '@/models/live/live-query';
+import { splitQueryWords } from '@/models/live/live-query';
 import { getLiveSearchText, getLiveSourceUrl } from '@/models/live/live-record';
 import { formatRecallClass, groupRecallsByEvent } from '@/models/live/recall';
 import { formatTrialDate, formatTrialPhase } from '@/models/live/trial';
@@ -54,7 +54,7 @@ test.each([
   ['3.5 mm, (PD‑L1).', ['3.5', 'mm', 'PD-L1']],
   ['-pump', ['pump']],
 ])('the words of %s are %j', (term, expected) => {
-  expect(splitSearchWords(term)).toEqual(expected);
+  expect(splitQueryWords(term)).toEqual(expected);
 });
 
 describe('groupRecallsByEvent', () => {

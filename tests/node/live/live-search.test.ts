@@ -1,6 +1,7 @@
 import { assert, asyncProperty, constantFrom, oneof, string } from 'fast-check';
 
-import { liveListSchema, MAX_TERM_LENGTH, type LiveQuery } from '@/models/live/live-query';
+import { liveListSchema, type LiveQuery } from '@/models/live/live-query';
+import { MAX_SEARCH_LENGTH } from '@/models/search-text';
 import { getLiveList, getLiveSortDate, type LiveRecord } from '@/models/live/live-record';
 import { createSampleClearanceRecords, createSamplePmaRecords } from '@dev/sample/devices';
 import { createSampleRecallRecords } from '@dev/sample/recalls';
@@ -124,7 +125,7 @@ describe('typed text', () => {
   });
 
   test('a term past the limit is refused with the limit', async () => {
-    await expect(searchEveryList('a'.repeat(MAX_TERM_LENGTH + 1))).rejects.toThrow(
+    await expect(searchEveryList('a'.repeat(MAX_SEARCH_LENGTH + 1))).rejects.toThrow(
       new Error('A search can have up to 100 characters.'),
     );
   });
