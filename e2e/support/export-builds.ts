@@ -1,4 +1,3 @@
-import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { DEV_PROJECT_ROOT, exportWebBuild } from '@dev/export-web-build';
@@ -8,13 +7,5 @@ export const PRODUCTION_RELEASE_URL = 'https://releases.example/twindocket';
 
 export default function exportBuilds() {
   exportWebBuild(DEV_PROJECT_ROOT);
-
-  // Metro caches inlined EXPO_PUBLIC_ values in TMPDIR, and this one must not reach a real export.
-  const cacheDirectory = path.join(PRODUCTION_PROJECT_ROOT, '.cache', 'metro');
-  mkdirSync(cacheDirectory, { recursive: true });
-  exportWebBuild(PRODUCTION_PROJECT_ROOT, {
-    EXPO_PUBLIC_RELEASE_URL: PRODUCTION_RELEASE_URL,
-    TMPDIR: cacheDirectory,
-    TEMP: cacheDirectory,
-  });
+  exportWebBuild(PRODUCTION_PROJECT_ROOT, { EXPO_PUBLIC_RELEASE_URL: PRODUCTION_RELEASE_URL });
 }
