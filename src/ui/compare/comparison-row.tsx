@@ -19,6 +19,7 @@ const FOLDED_CHARACTER_COUNT = 420;
 
 interface ComparisonRowProps {
   title: string;
+  caption?: string;
   /** One for each column; null where there is nothing to compare. Keep the array stable. */
   texts: (string | null)[];
   columns: ComparisonColumn[];
@@ -30,6 +31,7 @@ interface ComparisonRowProps {
 
 export function ComparisonRow({
   title,
+  caption,
   texts,
   columns,
   compare,
@@ -50,6 +52,7 @@ export function ComparisonRow({
           <Tag label={isSame ? 'Same' : 'Differs'} tone={isSame ? 'neutral' : 'notice'} />
         )}
       </Row>
+      {caption !== undefined && <Caption style={styles.heading}>{caption}</Caption>}
       <View style={styles.cells}>
         {columns.map(({ region, regional, absence }, index) => (
           <View key={index} style={[styles.cell, index > 0 && styles.laterCell]}>

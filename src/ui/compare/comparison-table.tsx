@@ -32,10 +32,8 @@ export function ComparisonTable({ columns }: { columns: ComparisonColumn[] }): R
   const nameRows = [
     {
       title: 'Age limits',
-      texts: listColumnTexts(
-        columns,
-        ({ label }) => label?.ageLimit && `${label.ageLimit} over all indications`,
-      ),
+      caption: 'The widest range in each label. A single indication may be narrower.',
+      texts: listColumnTexts(columns, ({ label }) => label?.ageLimit),
       emptyText: 'No single limit: read the indications',
     },
     {

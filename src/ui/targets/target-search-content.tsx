@@ -26,7 +26,7 @@ export function TargetSearchContent({
   return (
     <ReleaseListScreen
       title="Targets & biomarkers"
-      subtitle="Authorised medicines, as their labels describe them"
+      subtitle="Authorised medicines whose label is in this release"
       sourceIds={['eu-labels', 'us-labels']}
       actions={<SavedFiltersButton screen="targets" />}
       list={list}

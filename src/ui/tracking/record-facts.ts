@@ -31,7 +31,7 @@ function getUsDate(record: UsRecord): RowDate {
 
 export function getEuDate(record: EuRecord): RowDate {
   const { status, statusDate, estimatedDecisionDate } = record;
-  if (estimatedDecisionDate) return { value: estimatedDecisionDate, caption: 'estimated' };
+  if (estimatedDecisionDate) return { value: estimatedDecisionDate, caption: 'estimated decision' };
   if (isOpinionStatus(status)) return { value: record.opinionDate, caption: 'opinion' };
   if (status === 'authorised' && !record.authorisationDate && record.firstSeenInRegisterDate) {
     return { value: record.firstSeenInRegisterDate, caption: 'first seen in Register' };
