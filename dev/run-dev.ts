@@ -28,6 +28,8 @@ async function runDev(expoArguments: string[], options: { release?: string }): P
     {
       stdio: 'inherit',
       env: {
+        // Nothing here needs Expo's servers, so a closed network must not fail the start.
+        EXPO_OFFLINE: '1',
         ...process.env,
         EXPO_NO_TELEMETRY: '1',
         EXPO_PUBLIC_STAND_IN_PORT: String(standIn.port),

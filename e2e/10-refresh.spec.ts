@@ -37,3 +37,14 @@ test('offline, the lists stay readable under a banner with the data’s age', as
   await app.pressButton('Quorvex');
   await expect(app.getGroup('EU indications')).toContainText('Quorvex is indicated');
 });
+
+test('a start in airplane mode attempts no refresh', async ({ app, context, standIn }) => {
+  await context.clock.setSystemTime(moment().add(2, 'days').toDate());
+  // The page itself must still load, so only the reported state is offline.
+  await context.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  standIn.state.requestUrls = [];
+  const restartedApp = await app.restartApp('/eu');
+  await restartedApp.getButton('Quorvex').waitFor();
+  await expect(restartedApp.getText(/^Offline/)).toBeVisible();
+  expect(standIn.state.requestUrls).toEqual([]);
+});

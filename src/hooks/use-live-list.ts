@@ -14,7 +14,7 @@ import { getListState, getPagedListState, type ListState } from './list-state';
 import { queryKeys } from './query-keys';
 import { showToast } from './toast-store';
 import { useDebouncedValue } from './use-debounced-value';
-import { useIsOffline } from './use-is-offline';
+import { useIsOffline } from './use-connection';
 
 // openFDA allows an address 1,000 requests a day, so typing is debounced and results are reused.
 const DEBOUNCE_MILLISECONDS = 700;

@@ -9,7 +9,7 @@ import type { RefreshService } from '@/services/refresh/refresh-service';
 
 import { queryKeys } from './query-keys';
 import { showToast } from './toast-store';
-import { subscribeToConnection, useIsOffline } from './use-is-offline';
+import { subscribeToConnection, useIsOnline } from './use-connection';
 
 const RELEASE_KEY_ROOTS: unknown[] = [...queryKeys.installedRelease, ...queryKeys.release.root];
 
@@ -17,7 +17,7 @@ const RELEASE_KEY_ROOTS: unknown[] = [...queryKeys.installedRelease, ...queryKey
 export function useRefreshLifecycle(isBackgroundRefreshEnabled: boolean): void {
   const { refreshService } = useServices();
   const queryClient = useQueryClient();
-  const isOffline = useIsOffline();
+  const isOnline = useIsOnline();
 
   useEffect(() => subscribeToConnection(), []);
   useEffect(
@@ -26,8 +26,8 @@ export function useRefreshLifecycle(isBackgroundRefreshEnabled: boolean): void {
   );
   useEffect(() => repairOnFailedRead(refreshService, queryClient), [refreshService, queryClient]);
   useEffect(
-    () => (isOffline ? undefined : refreshOnForeground(refreshService)),
-    [refreshService, isOffline],
+    () => (isOnline ? refreshOnForeground(refreshService) : undefined),
+    [refreshService, isOnline],
   );
   useEffect(() => {
     setBackgroundRefresh(isBackgroundRefreshEnabled).catch((error: unknown) =>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useIsOffline } from '@/hooks/use-connection';
 import type { LiveListState } from '@/hooks/use-live-list';
 import { formatDate } from '@/models/calendar-date';
 import type { LiveRecord } from '@/models/live/live-record';

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useIsOffline } from '@/hooks/use-connection';
 import { formatDate } from '@/models/calendar-date';
 import { getLiveSourceUrl, getLiveTitle } from '@/models/live/live-record';
 import { getLiveTarget } from '@/models/user/watch-item';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useIsOffline } from '@/hooks/use-connection';
 import { useManualRefresh, useRefreshProgress } from '@/hooks/use-refresh';
 import { useSettings } from '@/hooks/use-settings';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useIsOffline } from '@/hooks/use-connection';
 import { useInstalledRelease } from '@/hooks/use-release-query';
 import { useToday } from '@/hooks/use-today';
 import { countDaysBetween, formatDate, getUtcDate } from '@/models/calendar-date';
