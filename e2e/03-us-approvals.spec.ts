@@ -72,3 +72,10 @@ test('Home finds a medicine by brand, ingredient, company or number', async ({ a
     await expect(app.getButton('Zerolyn')).toBeVisible();
   }
 });
+
+test('a medicine with two brands opens under the one that was tapped', async ({ app, page }) => {
+  await app.pressButton('US drugs');
+  await app.openMedicine('Ibtrava');
+  await expect(page.getByRole('heading', { name: 'Ibtrava' })).toBeVisible();
+  await expect(app.getText('Olbrexa in the EU')).toBeVisible();
+});

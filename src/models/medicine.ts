@@ -23,11 +23,17 @@ export function getRegionalRecord(medicine: Medicine, region: Region): EuRecord 
   return region === 'US' ? medicine.us : medicine.eu;
 }
 
-/** The record that names the medicine: the EU's, unless only the US has authorised it. */
-export function getPrimaryRecord(medicine: Medicine): EuRecord | UsRecord {
-  const isApprovedInUsOnly =
-    medicine.us?.status === 'approved' && medicine.eu?.status !== 'authorised';
-  const record = isApprovedInUsOnly ? medicine.us : (medicine.eu ?? medicine.us);
+/** The record that names the medicine. By default the EU's, unless only the US product is active. */
+export function getPrimaryRecord(
+  medicine: Medicine,
+  preferredRegion = getDefaultRegion(medicine),
+): EuRecord | UsRecord {
+  const record = getRegionalRecord(medicine, preferredRegion) ?? medicine.eu ?? medicine.us;
   if (!record) throw new Error(`Medicine ${medicine.id} has no regional record`);
   return record;
+}
+
+function getDefaultRegion({ us, eu }: Medicine): Region {
+  const isActiveInEu = eu?.status === 'authorised' || eu?.status === 'positiveOpinion';
+  return us?.status === 'approved' && !isActiveInEu ? 'US' : 'EU';
 }

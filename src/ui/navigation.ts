@@ -4,6 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import { showToast } from '@/hooks/toast-store';
 import type { LiveRecord } from '@/models/live/live-record';
+import type { Region } from '@/models/region';
 
 /** A screen opened by a link has no history, so it goes back to Home. */
 export function goBack(): void {
@@ -11,8 +12,9 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function openMedicine(id: string): void {
-  router.push({ pathname: '/medicine/[id]', params: { id } });
+/** With `region`, the detail is titled by that region's brand. */
+export function openMedicine(id: string, region?: Region): void {
+  router.push({ pathname: '/medicine/[id]', params: { id, region } });
 }
 
 /** One id compares the EU with the US; several compare the medicines with each other. */

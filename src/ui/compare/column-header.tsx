@@ -73,7 +73,7 @@ function ColumnSource({
             label={getRegionalRecord(medicine, region)?.name ?? ''}
             icon="next"
             color={color}
-            onPress={() => openMedicine(medicine.id)}
+            onPress={() => openMedicine(medicine.id, region)}
           />
         ))}
         {hiddenCount > 0 && (

@@ -8,6 +8,7 @@ import { useInstalledRelease } from '@/hooks/use-release-query';
 import { isCounterpartIn } from '@/models/counterparts';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
 import type { MedicineDetail } from '@/models/medicine-detail';
+import type { Region } from '@/models/region';
 import { getMedicineTarget } from '@/models/user/watch-item';
 
 import { Button, IconButton } from '../components/button';
@@ -30,17 +31,22 @@ import { RegionCards } from './region-cards';
 
 interface MedicineContentProps {
   id: string;
+  titleRegion: Region | undefined;
   query: UseQueryResult<MedicineDetail | null>;
 }
 
-export function MedicineContent({ id, query }: MedicineContentProps): ReactNode {
+export function MedicineContent({ id, titleRegion, query }: MedicineContentProps): ReactNode {
   const release = useInstalledRelease();
   if (release === null || query.data === null)
     return <MissingMedicine id={id} hasRelease={release !== null} />;
   return (
     <ScrollScreen actions={query.data && <MedicineActions medicine={query.data.medicine} />}>
       <QueryContent query={query}>
-        {(detail) => detail && <MedicineSections key={detail.medicine.id} detail={detail} />}
+        {(detail) =>
+          detail && (
+            <MedicineSections key={detail.medicine.id} detail={detail} titleRegion={titleRegion} />
+          )
+        }
       </QueryContent>
     </ScrollScreen>
   );
@@ -60,11 +66,20 @@ function MedicineActions({ medicine }: { medicine: Medicine }): ReactNode {
   );
 }
 
-function MedicineSections({ detail }: { detail: MedicineDetail }): ReactNode {
+function MedicineSections({
+  detail,
+  titleRegion,
+}: {
+  detail: MedicineDetail;
+  titleRegion?: Region;
+}): ReactNode {
   const { medicine, regions } = detail;
   return (
     <>
-      <ScreenTitle title={getPrimaryRecord(medicine).name} subtitle={describeMedicine(medicine)} />
+      <ScreenTitle
+        title={getPrimaryRecord(medicine, titleRegion).name}
+        subtitle={describeMedicine(medicine, titleRegion)}
+      />
       <DataAgeBanner />
       <TagList tags={listMedicineTags(detail)} />
       <RegionCards medicine={medicine} />

@@ -36,8 +36,8 @@ export const MedicineRow = memo(function MedicineRow({
 });
 
 /** The other region's brand where it differs, the ingredient and the company. */
-export function describeMedicine(medicine: Medicine): string {
-  const { name, ingredient, company } = getPrimaryRecord(medicine);
+export function describeMedicine(medicine: Medicine, titleRegion?: Region): string {
+  const { name, ingredient, company } = getPrimaryRecord(medicine, titleRegion);
   const otherBrands = regionSchema.options.map((region) => {
     const record = getRegionalRecord(medicine, region);
     return record && foldText(record.name) !== foldText(name) && `${record.name} in the ${region}`;

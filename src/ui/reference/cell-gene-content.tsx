@@ -69,7 +69,7 @@ function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
         getStatusTag(listed),
         conditionsOfUse?.ageLimit ? { label: `Age ${conditionsOfUse.ageLimit}` } : null,
       ])}
-      onPress={() => openMedicine(listed.medicineId)}
+      onPress={() => openMedicine(listed.medicineId, region)}
     >
       <Caption>
         {conditionsOfUse

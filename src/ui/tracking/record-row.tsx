@@ -38,7 +38,7 @@ export const RecordRow = memo(function RecordRow({
       subtitle={getSubtitle(listed)}
       date={getRecordDate(listed)}
       tags={tags}
-      onPress={() => openMedicine(listed.medicineId)}
+      onPress={() => openMedicine(listed.medicineId, region)}
     />
   );
 });

@@ -66,7 +66,7 @@ function UpcomingRow({ item, today }: { item: UpcomingDate; today: CalendarDate 
       subtitle={joinDetails(region, record.ingredient || record.company)}
       date={{ value: date, caption: actionDate ? 'action date' : 'estimated' }}
       tags={tags}
-      onPress={() => openMedicine(item.medicineId)}
+      onPress={() => openMedicine(item.medicineId, region)}
     >
       {actionDate?.use ? <Caption>{actionDate.use}</Caption> : null}
       {region === 'EU' && !isPending && (
