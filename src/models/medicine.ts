@@ -1,5 +1,6 @@
 import type { EuRecord } from './eu/eu-record';
-import type { Region } from './region';
+import { regionSchema, type Region } from './region';
+import { foldText } from './text-folding';
 import type { UsRecord } from './us/us-record';
 
 /** At most one record of each region, and at least one in all, under an id that never changes. */
@@ -31,6 +32,16 @@ export function getPrimaryRecord(
   const record = getRegionalRecord(medicine, preferredRegion) ?? medicine.eu ?? medicine.us;
   if (!record) throw new Error(`Medicine ${medicine.id} has no regional record`);
   return record;
+}
+
+/** Each regional brand that differs from `name`, as "Brand in the US". */
+export function listOtherBrands(medicine: Medicine, name: string): string[] {
+  return regionSchema.options.flatMap((region) => {
+    const record = getRegionalRecord(medicine, region);
+    return record && foldText(record.name) !== foldText(name)
+      ? `${record.name} in the ${region}`
+      : [];
+  });
 }
 
 function getDefaultRegion({ us, eu }: Medicine): Region {

@@ -1,9 +1,10 @@
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
 import { getLiveTitle, liveRecordSchema, type LiveRecord } from '../live/live-record';
-import { getPrimaryRecord, type Medicine } from '../medicine';
+import { getPrimaryRecord, listOtherBrands, type Medicine } from '../medicine';
 
 export const MAX_NOTE_LENGTH = 1000;
 
@@ -42,7 +43,7 @@ export function getMedicineTarget(medicine: Medicine): WatchTarget {
     targetType: 'medicine',
     targetId: medicine.id,
     name,
-    description: ingredient,
+    description: compact([...listOtherBrands(medicine, name), ingredient]).join(' · '),
     liveRecord: null,
   };
 }

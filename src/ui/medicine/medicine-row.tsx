@@ -1,8 +1,12 @@
 import { memo, type ReactNode } from 'react';
 
-import { getPrimaryRecord, getRegionalRecord, type Medicine } from '@/models/medicine';
-import { regionSchema } from '@/models/region';
-import { foldText } from '@/models/text-folding';
+import {
+  getPrimaryRecord,
+  getRegionalRecord,
+  listOtherBrands,
+  type Medicine,
+} from '@/models/medicine';
+import { regionSchema, type Region } from '@/models/region';
 
 import type { EmptyStateProps } from '../components/empty-state';
 import { ListRow, type ListRowProps } from '../components/list-row';
@@ -38,9 +42,5 @@ export const MedicineRow = memo(function MedicineRow({
 /** The other region's brand where it differs, the ingredient and the company. */
 export function describeMedicine(medicine: Medicine, titleRegion?: Region): string {
   const { name, ingredient, company } = getPrimaryRecord(medicine, titleRegion);
-  const otherBrands = regionSchema.options.map((region) => {
-    const record = getRegionalRecord(medicine, region);
-    return record && foldText(record.name) !== foldText(name) && `${record.name} in the ${region}`;
-  });
-  return joinDetails(...otherBrands, ingredient, company);
+  return joinDetails(...listOtherBrands(medicine, name), ingredient, company);
 }

@@ -1,5 +1,8 @@
+import { getMedicineTarget } from '@/models/user/watch-item';
 import { listWatchItems, saveWatchItems } from '@/storage/user/watchlist-repository';
 
+import { buildEuRecord } from '../../support/eu-builders';
+import { buildUsRecord } from '../../support/us-builders';
 import { buildWatchItem, createUserDatabase } from '../../support/user-builders';
 
 test('starring a record twice leaves one item', async () => {
@@ -16,4 +19,10 @@ test('Undo after starring again restores the note without a second item', async 
   expect(await listWatchItems(database)).toMatchObject([
     { id: 'restored', note: 'Pricing review' },
   ]);
+});
+
+test('a starred medicine keeps the brands of both regions', () => {
+  const eu = buildEuRecord({ name: 'Olbrexa', ingredient: 'olbrutinib' });
+  const target = getMedicineTarget({ id: eu.key, eu, us: buildUsRecord({ name: 'Ibtrava' }) });
+  expect(target).toMatchObject({ name: 'Olbrexa', description: 'Ibtrava in the US · olbrutinib' });
 });
