@@ -55,8 +55,7 @@ test.each([
   ['Zolgensma', { usStatus: 'approved', usApprovalDate: '2019-05-24', cgt: true }],
   ['Viagra', { usStatus: 'approved', usApprovalDate: '1998-03-27' }],
   ['Kesimpta', { usApprovalDate: '2020-08-20', novel: false }],
-  // Daybu in the EU.
-  ['Daybue', { euStatus: 'opinion', estEcDecisionDate: '2026-08-31' }],
+  ['Daybu', { euStatus: 'opinion', estEcDecisionDate: '2026-08-31' }],
   // Lumakras in the US.
   ['Lumykras', { usAppNos: ['NDA214665'] }],
   ['Kadcyla', { usAppNos: ['BLA125427'], euProductNo: 'EMEA/H/C/002389' }],
