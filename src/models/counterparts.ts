@@ -1,6 +1,6 @@
 import type { Medicine } from './medicine';
 import { regionSchema, type Region } from './region';
-import type { UsStatus } from './us/us-record';
+import { US_APPROVED_STATUSES } from './us/us-status';
 
 export interface Counterparts {
   /** Products with the same ingredients in a region where the medicine is not authorised. */
@@ -8,8 +8,6 @@ export interface Counterparts {
   /** True when FDA has approved a generic (ANDA) of those ingredients. Generics have no record. */
   hasUsGenerics: boolean;
 }
-
-const US_APPROVED_STATUSES: UsStatus[] = ['approved', 'announced'];
 
 export function isAuthorisedIn(medicine: Medicine, region: Region): boolean {
   if (region === 'EU') return medicine.eu?.status === 'authorised';

@@ -13,11 +13,15 @@ export function mergePresentations(
   presentations: Presentation[],
   getKey: (presentation: Presentation) => unknown,
 ): Presentation[] {
-  return uniqBy(presentations, getKey).map((first) => {
-    const forms = presentations
-      .filter((other) => getKey(other) === getKey(first))
-      .flatMap((other) => other.form?.split('\n') ?? []);
-    return { ...first, form: joinForms(uniq(forms)) || null };
+  const entries = presentations.map((presentation) => ({
+    presentation,
+    key: getKey(presentation),
+  }));
+  return uniqBy(entries, 'key').map(({ presentation, key }) => {
+    const forms = entries
+      .filter((other) => other.key === key)
+      .flatMap((other) => other.presentation.form?.split('\n') ?? []);
+    return { ...presentation, form: joinForms(uniq(forms)) || null };
   });
 }
 

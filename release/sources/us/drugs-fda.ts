@@ -8,11 +8,12 @@ import {
   parseDrugsFdaApplication,
   type DrugsFdaApplication,
 } from '@/models/us/drugs-fda-application';
+import { OPEN_FDA_URL } from '@/services/open-fda';
 
 import { readRows } from '../read-rows';
 import type { Snapshot, Source } from '../source';
 
-const DOWNLOAD_INDEX_URL = 'https://api.fda.gov/download.json';
+const DOWNLOAD_INDEX_URL = `${OPEN_FDA_URL}/download.json`;
 
 const downloadIndexSchema = z.object({
   results: z.object({

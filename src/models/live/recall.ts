@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
+import { indexByKeys } from '../key-index';
 
 /** One recalled product in FDA's enforcement reports. */
 export const recallSchema = z.object({
@@ -22,21 +23,11 @@ export const recallSchema = z.object({
 });
 export type Recall = z.infer<typeof recallSchema>;
 
-/** The products of one recall event. */
-export type RecallGroup = [Recall, ...Recall[]];
-
 export function formatRecallClass(recallClass: Recall['recallClass']): string {
   return recallClass ? `Class ${recallClass}` : 'Class not stated';
 }
 
 /** Groups keep the order in which their first products appear. */
-export function groupRecallsByEvent(recalls: Recall[]): RecallGroup[] {
-  const groups = new Map<string, RecallGroup>();
-  for (const recall of recalls) {
-    const key = recall.eventId ?? recall.id;
-    const group = groups.get(key);
-    if (group) group.push(recall);
-    else groups.set(key, [recall]);
-  }
-  return [...groups.values()];
+export function groupRecallsByEvent(recalls: Recall[]): Recall[][] {
+  return [...indexByKeys(recalls, (recall) => [recall.eventId || recall.id]).values()];
 }

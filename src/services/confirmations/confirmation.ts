@@ -8,5 +8,5 @@ export interface Confirmation {
   /** Resolves to JSON, which the refresh caches and re-applies to any older release. */
   fetchPayload(metadata: ReleaseMetadata, today: CalendarDate): Promise<unknown>;
   /** Validates `payload` and updates the records. Idempotent; the caller holds the transaction. */
-  applyPayload(database: Database, payload: unknown, checkDate: CalendarDate): Promise<void>;
+  applyPayload(database: Database, payload: unknown): Promise<void>;
 }

@@ -15,10 +15,9 @@ export async function runConfirmation(
   metadata: ReleaseMetadata,
 ): Promise<void> {
   const now = new Date();
-  const checkDate = getUtcDate(now);
-  const payload = await confirmation.fetchPayload(metadata, checkDate);
+  const payload = await confirmation.fetchPayload(metadata, getUtcDate(now));
   await context.releaseStore.runTransaction((database) =>
-    confirmation.applyPayload(database, payload, checkDate),
+    confirmation.applyPayload(database, payload),
   );
   await context.userStore.runTransaction((database) =>
     saveConfirmation(database, {
@@ -48,7 +47,7 @@ export async function applyCachedConfirmations(
     if (!isNewerThanRelease) continue;
     // An invalid cached payload must not block the install; this refresh fetches a new one.
     await runTransaction(staged, (database) =>
-      confirmation.applyPayload(database, cached.payload, checkDate),
+      confirmation.applyPayload(database, cached.payload),
     ).catch(noop);
   }
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/models/calendar-date';
 import { DAYS_PER_WEEK, getRecentRange } from '@/models/date-range';
 import type { Filters } from '@/models/list-filters';
+import { US_APPROVED_STATUSES, US_DATASET_STATUSES } from '@/models/us/us-status';
 
 import type { RecordQuery } from './record-list-repository';
 
@@ -26,7 +27,7 @@ export function buildUsListQuery(filters: Filters['us'], today: CalendarDate): R
     region: 'US',
     search: filters.search,
     // Applications that FDA has not approved belong to Upcoming dates.
-    statuses: ['approved', 'announced', 'discontinued', 'revoked'],
+    statuses: [...US_DATASET_STATUSES, 'announced'],
     flags: filters.isNovelOnly ? novelFlags : {},
     dateRange: filters.dayCount && getRecentRange(today, filters.dayCount),
   };
@@ -46,7 +47,7 @@ export function buildEuListQuery(filters: Filters['eu'], today: CalendarDate): R
 export function buildThisWeekQueries(today: CalendarDate): RegionalQueries {
   const dateRange = getRecentRange(today, DAYS_PER_WEEK);
   return [
-    { region: 'US', statuses: ['approved', 'announced'], flags: { isNewUse: false }, dateRange },
+    { region: 'US', statuses: US_APPROVED_STATUSES, flags: { isNewUse: false }, dateRange },
     { region: 'EU', statuses: ['authorised'], dateRange },
   ];
 }

@@ -1,11 +1,9 @@
 import { inArray, notInArray, or, sql } from 'drizzle-orm';
 
-import type { UsStatus } from '@/models/us/us-record';
+import { US_DATASET_STATUSES } from '@/models/us/us-status';
 
 import type { Database } from '../database';
 import { aliases, usRecords } from './schema/tracking';
-
-const DATASET_STATUSES: UsStatus[] = ['approved', 'discontinued', 'revoked'];
 
 /** Those of `recordKeys` that already resolve to a medicine. */
 export async function listStoredKeys(database: Database, recordKeys: string[]): Promise<string[]> {
@@ -23,7 +21,7 @@ export async function listMergeCandidateIds(
   const keys = database
     .select({ key: usRecords.key })
     .from(usRecords)
-    .where(or(notInArray(usRecords.status, DATASET_STATUSES), ...termConditions));
+    .where(or(notInArray(usRecords.status, US_DATASET_STATUSES), ...termConditions));
   const rows = await database
     .select({ id: usRecords.medicineId })
     .from(usRecords)

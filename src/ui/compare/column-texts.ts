@@ -1,10 +1,11 @@
-import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import type { ComparisonColumn } from '@/models/compare/comparison';
 import { OMITTED_TABLE_TEXT, type DosingBlock, type Presentation } from '@/models/label/label';
 import type { RegionalDetail } from '@/models/medicine-detail';
 import { mergePresentations } from '@/models/presentation-groups';
+
+import { joinLines } from '../formatting';
 
 /** One text for each column; null for a column without a label, or whose value is unknown. */
 export function listColumnTexts(
@@ -50,7 +51,7 @@ function joinPresentations(
   const presentations = mergePresentations(label?.presentations ?? [], getText);
   return presentations
     .map((presentation) =>
-      compact([presentations.length > 1 && presentation.form, getText(presentation)]).join('\n'),
+      joinLines(presentations.length > 1 && presentation.form, getText(presentation)),
     )
     .join('\n\n');
 }

@@ -7,7 +7,8 @@ import { formatDate, type CalendarDate } from '@/models/calendar-date';
 import type { EuRecord } from '@/models/eu/eu-record';
 import { getRegionalRecord, type Medicine } from '@/models/medicine';
 import { regionSchema, type Region } from '@/models/region';
-import type { UsRecord, UsStatus } from '@/models/us/us-record';
+import type { UsRecord } from '@/models/us/us-record';
+import { US_DATASET_STATUSES } from '@/models/us/us-status';
 
 import { AppText, Caption } from '../components/app-text';
 import { Card } from '../components/card';
@@ -24,7 +25,6 @@ import { describeEventDate, describeTypeChange } from './history-entries';
 
 const FDA_URL_PATTERN = /^https?:\/\/[\w.]+\.fda\.gov\//;
 const MAX_SHOWN_APPLICATIONS = 6;
-const ONCE_APPROVED_STATUSES: UsStatus[] = ['approved', 'discontinued', 'revoked'];
 
 export function RegionCards({ medicine }: { medicine: Medicine }): ReactNode {
   return (
@@ -82,7 +82,7 @@ function getLinkLabel(sourceUrl: string, region: Region): string {
 
 function listUsLines(record: UsRecord): string[] {
   return compact([
-    ONCE_APPROVED_STATUSES.includes(record.status) && describeDate('Approved', record.approvalDate),
+    US_DATASET_STATUSES.includes(record.status) && describeDate('Approved', record.approvalDate),
     record.status === 'announced' &&
       !record.isNewUse &&
       describeDate('Announced', record.statusDate),

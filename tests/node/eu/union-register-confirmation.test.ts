@@ -64,7 +64,7 @@ async function runConfirmation(entries, date = CHECK_DATE) {
   const cachedPayload = JSON.stringify(
     await confirmation.fetchPayload(RELEASE.metadata, CHECK_DATE),
   );
-  await confirmation.applyPayload(database, JSON.parse(cachedPayload), CHECK_DATE);
+  await confirmation.applyPayload(database, JSON.parse(cachedPayload));
 }
 
 test('authorises an opinion that the Register now lists', async () => {

@@ -125,7 +125,7 @@ describe('applyPayload', () => {
   ) {
     const database = await createReleaseDatabase();
     await insertMedicines(database, medicines);
-    await getConfirmation().applyPayload(database, payload, '2024-03-20');
+    await getConfirmation().applyPayload(database, payload);
     return database;
   }
 
@@ -200,7 +200,7 @@ describe('applyPayload', () => {
   test('changes nothing when applied again', async () => {
     const database = await applyPayload(twoPendingMedicines);
     const expectedMedicines = await listLinkedMedicines(database);
-    await getConfirmation().applyPayload(database, [buildApplication()], '2024-03-21');
+    await getConfirmation().applyPayload(database, [buildApplication()]);
     expect(await listLinkedMedicines(database)).toEqual(expectedMedicines);
   });
 

@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 
 import { OPEN_FDA_URL, queryOpenFda } from '@/services/open-fda';
 
+import { downloadText } from '../../download-text';
 import type { FetchContext } from '../../source';
 
 const APPLICATIONS_PER_SEARCH = 50;
@@ -26,7 +27,7 @@ export function createLabelSearch(context: FetchContext): LabelSearch {
       );
     }
     await context.sleep(REQUEST_INTERVAL_MILLISECONDS);
-    return JSON.parse(new TextDecoder().decode(await context.downloadBytes(url)));
+    return JSON.parse(await downloadText(context, url));
   };
 
   return async function* searchLabels(applicationNumbers, conditions) {
