@@ -1,6 +1,6 @@
 import { getLocalDate } from '@/models/calendar-date';
 import { buildRelease } from '@release/build-release';
-import { createManifest, type PublishedRelease } from '@release/release-directory';
+import { createManifest, type PublishedRelease } from '@release/publish/release-directory';
 
 import { createSampleSnapshots } from './sample/sample-snapshots';
 

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@/models/calendar-date';
-import type { Snapshot } from '@release/sources/source';
+import type { Snapshot } from '@release/sources/snapshot';
 
 /** A snapshot of rows that did not pass through a reader. */
 export function createSnapshot<Row>(rows: Row[], dataDate: CalendarDate): Snapshot<Row> {

@@ -4,7 +4,7 @@ import { Command } from 'commander';
 
 import { getLocalDate } from '@/models/calendar-date';
 import { runCommand } from '@release/commands/command-line';
-import { readPublishedRelease } from '@release/release-directory';
+import { readPublishedRelease } from '@release/publish/release-directory';
 
 import { buildSampleRelease } from './build-sample-release';
 import { startStandIn } from './stand-in/stand-in-server';

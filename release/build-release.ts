@@ -7,18 +7,18 @@ import { insertMedicines } from '@/storage/release/medicine-repository';
 import { insertReleaseMetadata } from '@/storage/release/metadata-repository';
 
 import type { BuildInput } from './build-input';
-import { createReleaseTables } from './database/create-tables';
-import { createSqlJsDriver, openSqlJsConnection } from './database/sql-js-driver';
-import { buildEuRecords } from './eu/build-eu-records';
-import { writeCriticalEntries } from './eu/write-critical-entries';
+import { createReleaseTables } from './publish/create-tables';
+import { createSqlJsDriver, openSqlJsConnection } from './publish/sql-js-driver';
+import { buildEuRecords } from './records/eu/build-eu-records';
+import { writeCriticalEntries } from './records/eu/write-critical-entries';
 import { markDrugDevices } from './labels/mark-drug-devices';
 import { matchLabels } from './labels/match-labels';
 import { writeLabels } from './labels/write-labels';
-import { linkMedicines } from './linking/link-medicines';
-import { writeCounterparts } from './linking/write-counterparts';
-import { writeMolecularData } from './molecular/write-molecular-data';
-import { checkAgainstPreviousRelease } from './source-checks';
-import { buildUsRecords } from './us/build-us-records';
+import { linkMedicines } from './records/linking/link-medicines';
+import { writeCounterparts } from './records/linking/write-counterparts';
+import { writeMolecularData } from './labels/targets/write-molecular-data';
+import { checkAgainstPreviousRelease } from './archive/source-checks';
+import { buildUsRecords } from './records/us/build-us-records';
 
 // Label text fills large pages better than SQLite's default of 4,096 bytes.
 const PAGE_SIZE_BYTES = 16_384;

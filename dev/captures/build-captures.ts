@@ -9,7 +9,7 @@ import {
   runCommand,
 } from '@release/commands/command-line';
 import { SOURCES } from '@release/sources';
-import { saveSource } from '@release/sources/snapshot-store';
+import { saveSource } from '@release/archive/snapshot-store';
 
 import { loadCaptures } from './load-captures';
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { criticalSubstanceSchema, type CriticalSubstance } from '@/models/critical-entry';
 import { readRegisterDate } from '@/models/eu/register-list';
-import type { RegisterPage } from '@/models/eu/register-page';
+import type { RegisterPage } from '@release/records/eu/register-page';
 import { criticalMedicinesSource } from '@release/sources/eu/critical-medicines';
 import { emaMedicinesSource, readEmaMedicines } from '@release/sources/eu/ema-medicines';
 import { readUnionRegister, unionRegisterSource } from '@release/sources/eu/union-register';

@@ -9,17 +9,20 @@ import { indexByKeys } from '@/models/key-index';
 import { foldText } from '@/models/text-folding';
 import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
 import { euLabelsSource } from '@release/sources/labels/eu-labels';
-import { readProductInformation } from '@release/sources/labels/eu/product-information';
+import { readProductInformation } from '@release/labels/documents/pdf/product-information';
 import {
   euLabelRowSchema,
   type EuLabelRow,
   type UsLabelRow,
 } from '@release/sources/labels/label-rows';
 import { usLabelsSource } from '@release/sources/labels/us-labels';
-import { describeLabelResult, parseLabelResult } from '@release/sources/labels/us/label-result';
+import {
+  describeLabelResult,
+  parseLabelResult,
+} from '@release/labels/documents/open-fda/label-result';
 import { readRows } from '@release/sources/read-rows';
 import type { SnapshotSet } from '@release/sources/snapshot-set';
-import type { Snapshot } from '@release/sources/source';
+import type { Snapshot } from '@release/sources/snapshot';
 
 import type { CaptureOptions } from './capture-options';
 import { readGzippedJsonLines } from './labels/json-lines';

@@ -1,6 +1,6 @@
 import type { ReleaseMetadata } from '@/models/release';
-import { openSqlJsConnection } from '@release/database/sql-js-driver';
-import { computeSha256, type PublishedRelease } from '@release/release-directory';
+import { openSqlJsConnection } from '@release/publish/sql-js-driver';
+import { computeSha256, type PublishedRelease } from '@release/publish/release-directory';
 
 type MetadataChanges = Partial<Pick<ReleaseMetadata, 'version' | 'publishedAt'>>;
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CalendarDate } from '@/models/calendar-date';
 import type { RegisterList } from '@/models/eu/register-list';
 import { getSourceReport } from '@/models/release';
-import { readReleaseContents, type PublishedRelease } from '@release/release-directory';
+import { readReleaseContents, type PublishedRelease } from '@release/publish/release-directory';
 
 import { createSampleClearanceRecords, createSamplePmaRecords } from '../sample/devices';
 import { createSampleRecallRecords } from '../sample/recalls';

@@ -5,7 +5,7 @@ import { buildSampleRelease } from '@dev/build-sample-release';
 import { DEV_PROJECT_ROOT, getWebBuildDirectory } from '@dev/export-web-build';
 import { startStandIn, type StandIn } from '@dev/stand-in/stand-in-server';
 import { createStandInState } from '@dev/stand-in/stand-in-state';
-import type { PublishedRelease } from '@release/release-directory';
+import type { PublishedRelease } from '@release/publish/release-directory';
 
 import { AppPage } from './app-page';
 

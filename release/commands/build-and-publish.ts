@@ -1,8 +1,8 @@
 import { getUtcDate } from '@/models/calendar-date';
 
 import { buildRelease } from '../build-release';
-import { publishRelease, readPreviousRelease } from '../release-directory';
-import { printSourceReport } from '../source-report';
+import { publishRelease, readPreviousRelease } from '../publish/release-directory';
+import { printSourceReport } from './source-report';
 import type { SnapshotSet } from '../sources/snapshot-set';
 import { printProgress } from './command-line';
 

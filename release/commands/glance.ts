@@ -4,7 +4,7 @@ import { Command } from 'commander';
 import { z } from 'zod';
 
 import { describeError } from '@/models/error-description';
-import { readPassages } from '@/models/glance/read-passages';
+import { readPassages } from '../labels/indications/read-passages';
 
 import { runCommand } from './command-line';
 

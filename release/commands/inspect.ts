@@ -4,9 +4,9 @@ import { createDatabase } from '@/storage/database';
 import { listLinkedMedicines } from '@/storage/release/medicine-repository';
 import { getReleaseMetadata } from '@/storage/release/metadata-repository';
 
-import { createSqlJsDriver, openSqlJsConnection } from '../database/sql-js-driver';
-import { summariseMedicine } from '../medicine-summary';
-import { readPublishedRelease } from '../release-directory';
+import { createSqlJsDriver, openSqlJsConnection } from '../publish/sql-js-driver';
+import { summariseMedicine } from './medicine-summary';
+import { readPublishedRelease } from '../publish/release-directory';
 import { runCommand } from './command-line';
 
 async function printMedicines(directory: string): Promise<void> {

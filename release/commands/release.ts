@@ -6,10 +6,10 @@ import { getUtcDate } from '@/models/calendar-date';
 import { createHttpClient, sleep } from '@/services/http-client';
 
 import { version } from '../../package.json';
-import { fetchSources } from '../fetch-sources';
+import { fetchSources } from '../archive/fetch-sources';
 import { SOURCES } from '../sources';
 import type { SnapshotSet } from '../sources/snapshot-set';
-import { loadSnapshots } from '../sources/snapshot-store';
+import { loadSnapshots } from '../archive/snapshot-store';
 import { actionDatesSource } from '../sources/us/action-dates';
 import { buildAndPublish } from './build-and-publish';
 import { parseCountOption, parseFileOption, printProgress, runCommand } from './command-line';

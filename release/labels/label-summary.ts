@@ -1,10 +1,10 @@
 import max from 'lodash/max';
 
-import { readPassages } from '@/models/glance/read-passages';
-import { formatAgeLimit } from '@/models/label/age-limit';
-import { findAgeMismatch } from '@/models/label/age-mismatch';
+import { readPassages } from './indications/read-passages';
+import { formatAgeLimit } from './ages/age-limit';
+import { findAgeMismatch } from './ages/age-mismatch';
 import type { Indication, LabelSummary } from '@/models/label/label';
-import { combineAges, listDistinctAges, readAges, type TextAges } from '@/models/label/text-ages';
+import { combineAges, listDistinctAges, readAges, type TextAges } from './ages/text-ages';
 
 import type { RecordLabel } from './record-label';
 

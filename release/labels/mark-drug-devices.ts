@@ -1,5 +1,5 @@
 import type { EuRecord } from '@/models/eu/eu-record';
-import { detectDrugDevice } from '@/models/label/drug-device';
+import { detectDrugDevice } from './drug-device';
 
 import type { RecordLabel } from './record-label';
 

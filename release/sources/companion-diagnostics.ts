@@ -11,7 +11,8 @@ import {
 import { downloadText } from './download-text';
 import { readHtmlTable } from './html-table';
 import { readRows } from './read-rows';
-import type { Snapshot, Source } from './source';
+import type { Snapshot } from './snapshot';
+import type { Source } from './source';
 import { US_DATE_FORMATS } from './us/us-date-formats';
 
 const SOURCE_TITLE = DATA_SOURCES['companion-diagnostics'].title;

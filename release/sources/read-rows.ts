@@ -2,7 +2,7 @@ import zipObject from 'lodash/zipObject';
 
 import { describeError } from '@/models/error-description';
 
-import type { Snapshot } from './source';
+import type { Snapshot } from './snapshot';
 
 /** `parseRow` returns null for a row that is out of scope, and throws for a malformed one. */
 export function readRows<Input, Row>(

@@ -1,13 +1,13 @@
 import type { SourceId, SourceReport } from '@/models/data-source';
 
-import type { Snapshot, Source } from './source';
+import type { Snapshot, SourceDefinition } from './snapshot';
 
 /** The input of a build: at most one snapshot a source, and the fetches that failed. */
 export class SnapshotSet {
   private readonly snapshots = new Map<SourceId, Snapshot<unknown>>();
   private readonly fetchErrors = new Map<SourceId, string>();
 
-  setSnapshot<Row>(source: Source<Row>, snapshot: Snapshot<Row>): void {
+  setSnapshot<Row>(source: SourceDefinition<Row>, snapshot: Snapshot<Row>): void {
     this.snapshots.set(source.id, snapshot);
     this.fetchErrors.delete(source.id);
   }
@@ -17,12 +17,12 @@ export class SnapshotSet {
   }
 
   /** Null when the source was never supplied. */
-  getSnapshot<Row>(source: Source<Row>): Snapshot<Row> | null {
+  getSnapshot<Row>(source: SourceDefinition<Row>): Snapshot<Row> | null {
     // setSnapshot ties each id to its source's row type.
     return (this.snapshots.get(source.id) as Snapshot<Row> | undefined) ?? null;
   }
 
-  getRows<Row>(source: Source<Row>): Row[] {
+  getRows<Row>(source: SourceDefinition<Row>): Row[] {
     return this.getSnapshot(source)?.rows ?? [];
   }
 

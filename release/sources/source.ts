@@ -1,20 +1,7 @@
-import type { z } from 'zod';
-
 import type { CalendarDate } from '@/models/calendar-date';
-import type { SourceId } from '@/models/data-source';
 
+import type { Snapshot, SourceDefinition } from './snapshot';
 import type { SnapshotSet } from './snapshot-set';
-
-/** The rows that a reader kept from one source. The fetch step stores it as the last good copy. */
-export interface Snapshot<Row> {
-  /** The provider's own date for the data, or the day of the download where it gives none. */
-  dataDate: CalendarDate;
-  rows: Row[];
-  /** All input rows, including those out of scope and those rejected. */
-  readCount: number;
-  /** One message for each malformed row, naming the row and the cause. */
-  rejections: string[];
-}
 
 interface FetchOptions {
   actionDatesFile: string;
@@ -36,9 +23,7 @@ export interface FetchContext extends FetchOptions {
   saveCheckpoint<Row>(source: Source<Row>, snapshot: Snapshot<Row>): Promise<void>;
 }
 
-export interface Source<Row> {
-  id: SourceId;
-  rowSchema: z.ZodType<Row>;
+export interface Source<Row> extends SourceDefinition<Row> {
   /** A cumulative source is refused when it loses a tenth of its rows, or its date goes back. */
   isCumulative: boolean;
   /** Rejects on an unknown layout or an error page, which keeps the last good copy. */

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { buildSampleRelease } from '@dev/build-sample-release';
-import type { PublishedRelease } from '@release/release-directory';
+import type { PublishedRelease } from '@release/publish/release-directory';
 
 import { renderApp } from './render-app';
 

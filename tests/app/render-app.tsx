@@ -8,7 +8,7 @@ import { createProviderClients } from '@/services/provider-clients';
 import { parseReleaseUrl } from '@/services/release-source';
 import { updateSettings } from '@/storage/user/settings-repository';
 import { getStandInEndpoints } from '@dev/stand-in/stand-in-endpoints';
-import { computeSha256, type PublishedRelease } from '@release/release-directory';
+import { computeSha256, type PublishedRelease } from '@release/publish/release-directory';
 
 import { openSqlJsFile } from '../support/sql-js-file';
 

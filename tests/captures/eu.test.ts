@@ -7,7 +7,7 @@ import { computeDecisionWindow } from '@/models/eu/decision-window';
 import { listCriticalEntries } from '@/storage/release/critical-repository';
 import { insertMedicines } from '@/storage/release/medicine-repository';
 import { listEmaTableFiles, loadEuCaptures } from '@dev/captures/eu-captures';
-import { writeCriticalEntries } from '@release/eu/write-critical-entries';
+import { writeCriticalEntries } from '@release/records/eu/write-critical-entries';
 import { readEmaMedicines } from '@release/sources/eu/ema-medicines';
 import { readUnionRegister } from '@release/sources/eu/union-register';
 import { unionRegisterPagesSource } from '@release/sources/eu/union-register-pages';

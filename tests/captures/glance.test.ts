@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { readPassages } from '@/models/glance/read-passages';
+import { readPassages } from '@release/labels/indications/read-passages';
 import { readUsLabelResults } from '@dev/captures/label-captures';
 import { readProducts } from '@dev/captures/labels/smpc-text';
 

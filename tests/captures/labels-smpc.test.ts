@@ -8,9 +8,9 @@ import { findLabel } from '@/storage/release/label-repository';
 import { convertExtractedText } from '@dev/captures/labels/extracted-text';
 import { convertProduct, readEarlierSmpcs, readProducts } from '@dev/captures/labels/smpc-text';
 import { writeLabels } from '@release/labels/write-labels';
-import { readDocumentsIndex } from '@release/sources/labels/eu/documents-index';
-import { readPresentation } from '@release/sources/labels/eu/presentation';
-import { isPdf, readProductInformation } from '@release/sources/labels/eu/product-information';
+import { readDocumentsIndex } from '@release/sources/labels/documents-index';
+import { readPresentation } from '@release/labels/documents/pdf/presentation';
+import { isPdf, readProductInformation } from '@release/labels/documents/pdf/product-information';
 import type { LabelSections } from '@release/sources/labels/label-rows';
 
 import { buildPresentation, buildRecordLabel, joinDosingText } from '../support/label-builders';

@@ -1,12 +1,12 @@
 import { readUsLabelResults } from '@dev/captures/label-captures';
 import { loadCaptures } from '@dev/captures/load-captures';
-import { buildEuRecords } from '@release/eu/build-eu-records';
+import { buildEuRecords } from '@release/records/eu/build-eu-records';
 import { summariseLabel } from '@release/labels/label-summary';
 import { markDrugDevices } from '@release/labels/mark-drug-devices';
 import { matchLabels } from '@release/labels/match-labels';
 import { usLabelsSource } from '@release/sources/labels/us-labels';
-import { readTableMarkup } from '@release/sources/labels/us/table-markup';
-import { buildUsRecords } from '@release/us/build-us-records';
+import { readTableMarkup } from '@release/labels/documents/open-fda/table-markup';
+import { buildUsRecords } from '@release/records/us/build-us-records';
 
 import { joinDosingText } from '../support/label-builders';
 import { CAPTURES_DIRECTORY } from './support';

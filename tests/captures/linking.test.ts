@@ -3,9 +3,9 @@ import { findCounterparts } from '@/storage/release/counterpart-repository';
 import { insertMedicines } from '@/storage/release/medicine-repository';
 import { loadEuCaptures } from '@dev/captures/eu-captures';
 import { loadUsCaptures } from '@dev/captures/us-captures';
-import { writeCounterparts } from '@release/linking/write-counterparts';
+import { writeCounterparts } from '@release/records/linking/write-counterparts';
 import { SnapshotSet } from '@release/sources/snapshot-set';
-import { buildUsRecords } from '@release/us/build-us-records';
+import { buildUsRecords } from '@release/records/us/build-us-records';
 
 import { buildEuRelease } from '../support/eu-builders';
 import { createReleaseDatabase } from '../support/release-database';

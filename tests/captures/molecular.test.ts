@@ -3,11 +3,11 @@ import type { Database } from '@/storage/database';
 import { insertMedicines } from '@/storage/release/medicine-repository';
 import { findMolecularProfile, searchMolecularNames } from '@/storage/release/molecular-repository';
 import { loadCaptures } from '@dev/captures/load-captures';
-import { buildEuRecords } from '@release/eu/build-eu-records';
+import { buildEuRecords } from '@release/records/eu/build-eu-records';
 import { matchLabels } from '@release/labels/match-labels';
-import { linkMedicines } from '@release/linking/link-medicines';
-import { writeMolecularData } from '@release/molecular/write-molecular-data';
-import { buildUsRecords } from '@release/us/build-us-records';
+import { linkMedicines } from '@release/records/linking/link-medicines';
+import { writeMolecularData } from '@release/labels/targets/write-molecular-data';
+import { buildUsRecords } from '@release/records/us/build-us-records';
 
 import { createReleaseDatabase } from '../support/release-database';
 import { CAPTURES_DIRECTORY } from './support';

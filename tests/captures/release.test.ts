@@ -6,7 +6,7 @@ import difference from 'lodash/difference';
 import filter from 'lodash/filter';
 
 import { listEmaTableFiles } from '@dev/captures/eu-captures';
-import { readPreviousRelease } from '@release/release-directory';
+import { readPreviousRelease } from '@release/publish/release-directory';
 import { readEmaMedicines } from '@release/sources/eu/ema-medicines';
 
 import { inspectRelease, runNpmScript } from '../support/child-processes';

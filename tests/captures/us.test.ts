@@ -15,7 +15,7 @@ import { drugsFdaSource } from '@release/sources/us/drugs-fda';
 import { novelCompilationSource } from '@release/sources/us/novel-compilation';
 import { pressReleasesSource } from '@release/sources/us/press-releases';
 import { purpleBookSource, readPurpleBook } from '@release/sources/us/purple-book';
-import { buildUsRecords } from '@release/us/build-us-records';
+import { buildUsRecords } from '@release/records/us/build-us-records';
 
 import { buildUsMedicine } from '../support/us-sources';
 import { CAPTURES_DIRECTORY } from './support';

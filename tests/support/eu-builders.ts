@@ -1,14 +1,14 @@
 import type { EmaMedicine } from '@/models/eu/ema-medicine';
 import type { EuRecord } from '@/models/eu/eu-record';
 import type { RegisterEntry } from '@/models/eu/register-list';
-import type { RegisterPage } from '@/models/eu/register-page';
-import { buildTableRecord } from '@/models/eu/table-record';
+import type { RegisterPage } from '@release/records/eu/register-page';
+import { buildTableRecord } from '@release/records/eu/table-record';
 import { RELEASE_FORMAT_VERSION } from '@/models/release';
 import type { UsRecord } from '@/models/us/us-record';
 import { createSnapshot } from '@dev/create-snapshot';
 import type { BuildInput, PreviousRelease } from '@release/build-input';
-import { buildEuRecords } from '@release/eu/build-eu-records';
-import { linkMedicines } from '@release/linking/link-medicines';
+import { buildEuRecords } from '@release/records/eu/build-eu-records';
+import { linkMedicines } from '@release/records/linking/link-medicines';
 import { EU_SOURCES } from '@release/sources/eu';
 import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
 import { unionRegisterSource } from '@release/sources/eu/union-register';

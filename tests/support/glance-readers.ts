@@ -1,4 +1,4 @@
-import { readPassages } from '@/models/glance/read-passages';
+import { readPassages } from '@release/labels/indications/read-passages';
 
 /** The badge labels of each passage of `text`. */
 export function readBadgeLabels(text: string): string[][] {

@@ -1,6 +1,6 @@
 import { createDatabase } from '@/storage/database';
-import { createReleaseTables } from '@release/database/create-tables';
-import { createSqlJsDriver, openSqlJsConnection } from '@release/database/sql-js-driver';
+import { createReleaseTables } from '@release/publish/create-tables';
+import { createSqlJsDriver, openSqlJsConnection } from '@release/publish/sql-js-driver';
 
 export async function createReleaseDatabase() {
   const driver = createSqlJsDriver(await openSqlJsConnection());

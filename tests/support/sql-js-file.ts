@@ -1,5 +1,5 @@
 import type { SqliteFile } from '@/storage/sqlite-file';
-import { createSqlJsDriver, openSqlJsConnection } from '@release/database/sql-js-driver';
+import { createSqlJsDriver, openSqlJsConnection } from '@release/publish/sql-js-driver';
 
 /** An in-memory `SqliteFile`, since expo-sqlite does not run in Jest. */
 export async function openSqlJsFile(): Promise<SqliteFile> {

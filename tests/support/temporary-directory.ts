@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { computeSha256 } from '@release/release-directory';
+import { computeSha256 } from '@release/publish/release-directory';
 
 /** Returns a function that creates empty directories, which are removed after the file's tests. */
 export function setUpTemporaryDirectories() {

@@ -12,7 +12,8 @@ import type { ReleaseMetadata } from '@/models/release';
 import { RequestError } from '@/services/request-error';
 import { createSnapshot } from '@dev/create-snapshot';
 import { SnapshotSet } from '@release/sources/snapshot-set';
-import type { Snapshot, Source } from '@release/sources/source';
+import type { Snapshot } from '@release/sources/snapshot';
+import type { Source } from '@release/sources/source';
 import { actionDatesSource } from '@release/sources/us/action-dates';
 import { cellGeneProductsSource } from '@release/sources/us/cell-gene-products';
 import { drugsFdaSource } from '@release/sources/us/drugs-fda';
@@ -20,7 +21,7 @@ import { novelApprovalsSource } from '@release/sources/us/novel-approvals';
 import { novelCompilationSource } from '@release/sources/us/novel-compilation';
 import { pressReleasesSource } from '@release/sources/us/press-releases';
 import { purpleBookSource } from '@release/sources/us/purple-book';
-import { buildUsRecords } from '@release/us/build-us-records';
+import { buildUsRecords } from '@release/records/us/build-us-records';
 
 import { buildEuFetchContext } from './eu-builders';
 

@@ -1,4 +1,4 @@
-import { formatExponents } from '@release/sources/labels/superscripts';
+import { formatExponents } from '@release/labels/documents/superscripts';
 
 // Text extraction flattens superscripts, so that 2 × 10⁶ cells reads "2 × 106 cells".
 

@@ -1,12 +1,12 @@
 import { buildAlternation } from '@/models/glance/patterns';
-import { appendWrappedLine } from '@release/sources/labels/eu/paragraphs';
-import { decodeSymbolFont } from '@release/sources/labels/eu/symbol-font';
-import type { TextLine } from '@release/sources/labels/eu/text-line';
+import { appendWrappedLine } from '@release/labels/documents/pdf/paragraphs';
+import { decodeSymbolFont } from '@release/labels/documents/pdf/symbol-font';
+import type { TextLine } from '@release/labels/documents/pdf/text-line';
 import {
   breakLinesAt,
   endsInConnective,
   separateRunInHeadings,
-} from '@release/sources/labels/sentence-boundaries';
+} from '@release/labels/documents/sentence-boundaries';
 
 import { restoreExponents } from './exponents';
 import { inferLayout, type EarlierLayouts } from './table-evidence';

@@ -4,9 +4,9 @@ import capitalize from 'lodash/capitalize';
 import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 
-import { readForm, readPresentation } from '@release/sources/labels/eu/presentation';
+import { readForm, readPresentation } from '@release/labels/documents/pdf/presentation';
 import type { EuLabelRow } from '@release/sources/labels/label-rows';
-import { breakLinesAt, endsInConnective } from '@release/sources/labels/sentence-boundaries';
+import { breakLinesAt, endsInConnective } from '@release/labels/documents/sentence-boundaries';
 
 import { convertExtractedText } from './extracted-text';
 import { readGzippedJsonLines } from './json-lines';

@@ -1,7 +1,11 @@
 import { collapseWhitespace } from '@/models/text-folding';
-import { CELL_INSTRUCTION } from '@release/sources/labels/eu/line-groups';
-import { decodeSymbolFont } from '@release/sources/labels/eu/symbol-font';
-import { CAPTION_NUMBER, LIST_MARKER, type TextLine } from '@release/sources/labels/eu/text-line';
+import { CELL_INSTRUCTION } from '@release/labels/documents/pdf/line-groups';
+import { decodeSymbolFont } from '@release/labels/documents/pdf/symbol-font';
+import {
+  CAPTION_NUMBER,
+  LIST_MARKER,
+  type TextLine,
+} from '@release/labels/documents/pdf/text-line';
 
 // The 2026 text keeps the spacing of a line that has several columns, but trims a line that lies
 // in one cell. The 2023 text keeps all spacing, so it shows where the same words stood before.

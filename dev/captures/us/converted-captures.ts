@@ -10,7 +10,7 @@ import {
   type Announcement,
   type CellGeneProduct,
 } from '@/models/us/source-rows';
-import type { Snapshot } from '@release/sources/source';
+import type { Snapshot } from '@release/sources/snapshot';
 import { getNovelApprovalsUrl } from '@release/sources/us/novel-approvals';
 
 import { createSnapshot } from '../../create-snapshot';

@@ -3,7 +3,7 @@ import moment from 'moment';
 import { addDays, type CalendarDate } from '@/models/calendar-date';
 import { getEuRecordKey, type EmaMedicine } from '@/models/eu/ema-medicine';
 import type { RegisterEntry } from '@/models/eu/register-list';
-import type { RegisterPage } from '@/models/eu/register-page';
+import type { RegisterPage } from '@release/records/eu/register-page';
 
 import { getProductNumber, getSampleUrl } from './identifiers';
 import { EU_PRODUCTS, type EuProduct } from './regional-products';

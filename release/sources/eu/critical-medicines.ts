@@ -7,7 +7,8 @@ import {
 import { DATA_SOURCES } from '@/models/data-source';
 
 import { readRows, requireColumns, requireRows } from '../read-rows';
-import type { Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { Source } from '../source';
 import { parseDateCell, readWorkbookText } from '../workbook';
 
 const TITLE = DATA_SOURCES['critical-medicines'].title;

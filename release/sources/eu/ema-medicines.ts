@@ -9,7 +9,8 @@ import { getCurrentName } from '@/models/eu/product-names';
 import { collapseWhitespace } from '@/models/text-folding';
 
 import { readRows, requireColumns, requireRows } from '../read-rows';
-import type { Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { Source } from '../source';
 import { parseDateCell, readWorkbookText } from '../workbook';
 
 const TABLE_URL =

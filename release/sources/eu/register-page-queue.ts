@@ -5,7 +5,7 @@ import type { EmaMedicine } from '@/models/eu/ema-medicine';
 import { isOpinionStatus } from '@/models/eu/eu-status';
 import { getRegisterSerialNumber, type RegisterEntry } from '@/models/eu/register-list';
 import { matchRegisterEntries } from '@/models/eu/register-matching';
-import type { RegisterPage } from '@/models/eu/register-page';
+import type { RegisterPage } from '../../records/eu/register-page';
 
 // Regulation (EC) No 507/2006 created the conditional authorisation.
 const FIRST_CONDITIONAL_DATE = '2006-03-29';

@@ -5,11 +5,12 @@ import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
 import { describeError } from '@/models/error-description';
 import { findEuRecordKey } from '@/models/eu/ema-medicine';
 import { getRegisterPageUrl, readRegisterArray } from '@/models/eu/register-list';
-import { registerPageSchema, type RegisterPage } from '@/models/eu/register-page';
+import { registerPageSchema, type RegisterPage } from '../../records/eu/register-page';
 import { RequestError } from '@/services/request-error';
 
 import { downloadText } from '../download-text';
-import type { FetchContext, Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { FetchContext, Source } from '../source';
 import { emaMedicinesSource } from './ema-medicines';
 import { listPageRequests, type PageRequest } from './register-page-queue';
 import { unionRegisterSource } from './union-register';

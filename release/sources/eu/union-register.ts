@@ -6,7 +6,8 @@ import {
   type RegisterEntry,
 } from '@/models/eu/register-list';
 
-import type { Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { Source } from '../source';
 
 export const unionRegisterSource: Source<RegisterEntry> = {
   id: 'union-register',

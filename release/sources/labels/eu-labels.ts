@@ -2,9 +2,10 @@ import type { CalendarDate } from '@/models/calendar-date';
 import { describeError } from '@/models/error-description';
 import { getEuRecordKey } from '@/models/eu/ema-medicine';
 
-import type { FetchContext, Snapshot, Source } from '../source';
-import { DOCUMENTS_INDEX_URL, readDocumentsIndex } from './eu/documents-index';
-import { downloadLabel, isDownloadDue, isHostFailure } from './eu/label-download';
+import type { Snapshot } from '../snapshot';
+import type { FetchContext, Source } from '../source';
+import { DOCUMENTS_INDEX_URL, readDocumentsIndex } from './documents-index';
+import { downloadLabel, isDownloadDue, isHostFailure } from './label-download';
 import { euLabelRowSchema, type EuLabelRow } from './label-rows';
 
 // EMA has answered 429 after as few as four requests in a minute.

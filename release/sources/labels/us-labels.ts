@@ -7,12 +7,16 @@ import { isGenericApplication } from '@/models/us/drugs-fda-application';
 
 import { readRows } from '../read-rows';
 import type { SnapshotSet } from '../snapshot-set';
-import type { FetchContext, Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { FetchContext, Source } from '../source';
 import { drugsFdaSource } from '../us/drugs-fda';
 import { purpleBookSource } from '../us/purple-book';
 import { usLabelRowSchema, type UsLabelRow } from './label-rows';
-import { describeLabelResult, parseLabelResult } from './us/label-result';
-import { createLabelSearch } from './us/label-search';
+import {
+  describeLabelResult,
+  parseLabelResult,
+} from '../../labels/documents/open-fda/label-result';
+import { createLabelSearch } from './label-search';
 
 const NOT_REPACKAGED = 'openfda.is_original_packager:true';
 // A revision reaches openFDA days or weeks after its effective date.

@@ -8,7 +8,8 @@ import { collapseWhitespace, foldText } from '@/models/text-folding';
 import { actionDateSchema, type ActionDate } from '@/models/us/action-date';
 
 import { readRows } from '../read-rows';
-import type { Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { Source } from '../source';
 import { readTypedTable } from './typed-table';
 import { parseTypedDate } from './typed-date';
 

@@ -11,7 +11,8 @@ import {
 import { OPEN_FDA_URL } from '@/services/open-fda';
 
 import { readRows } from '../read-rows';
-import type { Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { Source } from '../source';
 
 const DOWNLOAD_INDEX_URL = `${OPEN_FDA_URL}/download.json`;
 

@@ -7,7 +7,8 @@ import { announcementSchema, type Announcement } from '@/models/us/source-rows';
 
 import { readHtmlTable, type HtmlCell } from '../html-table';
 import { readRows } from '../read-rows';
-import type { FetchContext, Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { FetchContext, Source } from '../source';
 import { downloadIfPublished } from './fda-download';
 import { US_DATE_FORMATS } from './us-date-formats';
 

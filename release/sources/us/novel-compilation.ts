@@ -8,7 +8,8 @@ import { normaliseApplicationNumber } from '@/models/us/application-number';
 import { compilationRowSchema, type CompilationRow } from '@/models/us/source-rows';
 
 import { mapRowsToColumns, readRows, requireRows } from '../read-rows';
-import type { Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { Source } from '../source';
 import { readWorkbookText } from '../workbook';
 import { US_DATE_FORMATS } from './us-date-formats';
 

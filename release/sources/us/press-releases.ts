@@ -8,12 +8,13 @@ import { z } from 'zod';
 import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
 import { describeError } from '@/models/error-description';
 import { collapseWhitespace } from '@/models/text-folding';
-import { findApprovedMedicine } from '@/models/us/press-announcement';
+import { findApprovedMedicine } from '../../records/us/press-announcement';
 import { announcementSchema, type Announcement } from '@/models/us/source-rows';
 
 import { downloadText } from '../download-text';
 import { readRows } from '../read-rows';
-import type { Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { Source } from '../source';
 
 const FEED_URL =
   'https://www.fda.gov/about-fda/contact-fda/stay-informed/rss-feeds/press-releases/rss.xml';

@@ -8,7 +8,8 @@ import { normaliseApplicationNumber } from '@/models/us/application-number';
 import { purpleBookRowSchema, type PurpleBookRow } from '@/models/us/source-rows';
 
 import { mapRowsToColumns, readRows } from '../read-rows';
-import type { Snapshot, Source } from '../source';
+import type { Snapshot } from '../snapshot';
+import type { Source } from '../source';
 import { downloadIfPublished } from './fda-download';
 import { parsePurpleBookDate, removePlaceholderDates } from './purple-book-dates';
 

@@ -1,5 +1,5 @@
 import { PERSON } from '../glance/grammar';
-import type { Span } from '../glance/passage';
+import type { Span } from '../label/passage';
 import {
   buildAlternation,
   compilePattern,
@@ -8,7 +8,7 @@ import {
   matchEvery,
   matchFrom,
 } from '../glance/patterns';
-import { findSpans, getMatchSpan, mergeSpans, shiftSpan } from '../glance/spans';
+import { findSpans, getMatchSpan, mergeSpans, shiftSpan } from '../label/spans';
 import { ADULT_AGE_DAYS, DAYS_PER_UNIT, formatAge, type AgeRange, type AgeUnit } from './age-range';
 import { COMPARATOR_PREFIX, COMPARATOR_SUFFIX, parseComparator } from './comparators';
 

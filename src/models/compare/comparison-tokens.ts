@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import type { Span } from '../glance/passage';
+import type { Span } from '../label/passage';
 import { foldRegionalSpelling } from '../regional-spelling';
 
 const WORD = '[a-zà-öø-ÿα-ωµ]+';

@@ -1,6 +1,6 @@
 import intersection from 'lodash/intersection';
 
-import type { Span } from '../glance/passage';
+import type { Span } from '../label/passage';
 import { joinKeys, splitSentences, type Sentence } from './comparison-tokens';
 
 // Comparing runs of words catches a "not" or a dose that the other text has only elsewhere. It

@@ -1,4 +1,4 @@
-import type { Span } from './passage';
+import type { Span } from '../label/passage';
 import { splitTokens, type Token } from './tokens';
 import type { Term } from './vocabulary/term';
 

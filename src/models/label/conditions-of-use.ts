@@ -1,8 +1,8 @@
 import uniq from 'lodash/uniq';
 
 import { findAgeMentions } from '../age/age-mentions';
-import type { Badge } from '../glance/passage';
-import { overlapsAny } from '../glance/spans';
+import type { Badge } from './passage';
+import { overlapsAny } from './spans';
 import type { Indication, Label } from './label';
 
 export interface ConditionsOfUse {

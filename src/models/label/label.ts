@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
-import { passageSchema } from '../glance/passage';
+import { passageSchema } from './passage';
 import { regionSchema } from '../region';
 
 /** Stands for a table inside running text. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { ComparisonColumn } from '@/models/compare/comparison';
 import type { TextComparison } from '@/models/compare/text-differences';
-import type { Span } from '@/models/glance/passage';
+import type { Span } from '@/models/label/passage';
 import { OMITTED_TABLE_TEXT } from '@/models/label/label';
 
 import { Caption, Heading } from '../components/app-text';

@@ -5,8 +5,8 @@ import { memo, type ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import { useIncrementalItems } from '@/hooks/use-incremental-items';
-import type { Span } from '@/models/glance/passage';
-import { shiftSpan } from '@/models/glance/spans';
+import type { Span } from '@/models/label/passage';
+import { shiftSpan } from '@/models/label/spans';
 
 import { AppText } from '../components/app-text';
 import { Column } from '../components/stacks';

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import { Fragment, useState, type ReactNode } from 'react';
 
 import { useIncrementalItems } from '@/hooks/use-incremental-items';
-import type { Badge, Passage } from '@/models/glance/passage';
+import type { Badge, Passage } from '@/models/label/passage';
 import type { Indication } from '@/models/label/label';
 
 import { Caption } from '../components/app-text';

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Badge, Passage } from '@/models/glance/passage';
-import { shiftSpan } from '@/models/glance/spans';
+import type { Badge, Passage } from '@/models/label/passage';
+import { shiftSpan } from '@/models/label/spans';
 
 import { Caption } from '../components/app-text';
 import { Banner } from '../components/banner';

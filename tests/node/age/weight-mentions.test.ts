@@ -1,4 +1,4 @@
-import { findWeightMentions } from '@/models/age/weight-mentions';
+import { findWeightMentions } from '@release/labels/ages/weight-mentions';
 
 test.each([
   ['weighing at least 12.5 kg', ['≥12.5 kg']],

@@ -5,8 +5,8 @@ import mapValues from 'lodash/mapValues';
 
 import { createHttpClient } from '@/services/http-client';
 import { buildAndPublish } from '@release/commands/build-and-publish';
-import { fetchSources } from '@release/fetch-sources';
-import { readPreviousRelease } from '@release/release-directory';
+import { fetchSources } from '@release/archive/fetch-sources';
+import { readPreviousRelease } from '@release/publish/release-directory';
 import { SOURCES } from '@release/sources';
 
 import { inspectRelease } from '../../support/child-processes';

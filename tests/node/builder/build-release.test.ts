@@ -1,6 +1,6 @@
 import { createSampleSnapshots } from '@dev/sample/sample-snapshots';
 import { buildRelease } from '@release/build-release';
-import { computeSha256, readReleaseContents } from '@release/release-directory';
+import { computeSha256, readReleaseContents } from '@release/publish/release-directory';
 import { SOURCES } from '@release/sources';
 import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
 import { SnapshotSet } from '@release/sources/snapshot-set';

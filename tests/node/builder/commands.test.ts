@@ -4,7 +4,7 @@ import path from 'node:path';
 import find from 'lodash/find';
 
 import { SOURCES } from '@release/sources';
-import { saveSource } from '@release/sources/snapshot-store';
+import { saveSource } from '@release/archive/snapshot-store';
 import { actionDatesSource } from '@release/sources/us/action-dates';
 import { drugsFdaSource } from '@release/sources/us/drugs-fda';
 

@@ -2,8 +2,8 @@ import range from 'lodash/range';
 import { z } from 'zod';
 
 import { createSnapshot } from '@dev/create-snapshot';
-import { fetchSources } from '@release/fetch-sources';
-import { loadSnapshots } from '@release/sources/snapshot-store';
+import { fetchSources } from '@release/archive/fetch-sources';
+import { loadSnapshots } from '@release/archive/snapshot-store';
 
 import { buildEuFetchContext } from '../../support/eu-builders';
 import { setUpTemporaryDirectories } from '../../support/temporary-directory';

@@ -12,7 +12,7 @@ import { getRecentRange } from '@/models/date-range';
 import { isDecisionPending } from '@/models/upcoming-dates';
 import { createSampleSnapshots } from '@dev/sample/sample-snapshots';
 import { buildRelease } from '@release/build-release';
-import { computeSha256 } from '@release/release-directory';
+import { computeSha256 } from '@release/publish/release-directory';
 import { readWorkbookText } from '@release/sources/workbook';
 
 import { buildWorkbook } from '../../support/workbook';

@@ -6,7 +6,7 @@ import {
   publishRelease,
   readPreviousRelease,
   readPublishedRelease,
-} from '@release/release-directory';
+} from '@release/publish/release-directory';
 
 import { runTypeScriptFile } from '../../support/child-processes';
 import { setUpTemporaryDirectories } from '../../support/temporary-directory';

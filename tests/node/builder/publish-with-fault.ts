@@ -1,7 +1,7 @@
 // Run as a child process: publishes the release "second", and interrupts one file system call.
 import fs from 'node:fs';
 
-import { publishRelease } from '@release/release-directory';
+import { publishRelease } from '@release/publish/release-directory';
 
 import { buildTextRelease } from './built-release';
 

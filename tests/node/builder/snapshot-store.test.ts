@@ -6,7 +6,7 @@ import { createSampleSnapshots } from '@dev/sample/sample-snapshots';
 import { SOURCES } from '@release/sources';
 import { unionRegisterSource } from '@release/sources/eu/union-register';
 import { SnapshotSet } from '@release/sources/snapshot-set';
-import { loadSnapshots, saveSource } from '@release/sources/snapshot-store';
+import { loadSnapshots, saveSource } from '@release/archive/snapshot-store';
 
 import { setUpTemporaryDirectories } from '../../support/temporary-directory';
 

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 
 import { createTermMatcher } from '@/models/glance/term-matcher';
-import { CONDITION_TERMS } from '@/models/glance/vocabulary/conditions';
-import { NON_CONDITION_TERMS } from '@/models/glance/vocabulary/conditions/non-conditions';
+import { CONDITION_TERMS } from '@release/labels/vocabulary/conditions';
+import { NON_CONDITION_TERMS } from '@release/labels/vocabulary/conditions/non-conditions';
 
 const matchConditions = createTermMatcher(CONDITION_TERMS);
 

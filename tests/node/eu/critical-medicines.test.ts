@@ -1,6 +1,6 @@
 import { isCriticalMedicine, listCriticalEntries } from '@/storage/release/critical-repository';
 import { insertMedicines, saveMedicines } from '@/storage/release/medicine-repository';
-import { writeCriticalEntries } from '@release/eu/write-critical-entries';
+import { writeCriticalEntries } from '@release/records/eu/write-critical-entries';
 import { criticalMedicinesSource } from '@release/sources/eu/critical-medicines';
 
 import {

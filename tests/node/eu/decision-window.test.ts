@@ -2,7 +2,7 @@ import range from 'lodash/range';
 
 import { addDays } from '@/models/calendar-date';
 import { computeDecisionWindow } from '@/models/eu/decision-window';
-import { buildTableRecord } from '@/models/eu/table-record';
+import { buildTableRecord } from '@release/records/eu/table-record';
 
 import { buildEmaMedicine } from '../../support/eu-builders';
 

@@ -1,4 +1,4 @@
-import { buildEuRecords } from '@release/eu/build-eu-records';
+import { buildEuRecords } from '@release/records/eu/build-eu-records';
 
 import {
   buildEmaMedicine,

@@ -1,4 +1,4 @@
-import { buildTableRecord } from '@/models/eu/table-record';
+import { buildTableRecord } from '@release/records/eu/table-record';
 
 import { buildEmaMedicine, buildEmaOpinion } from '../../support/eu-builders';
 

@@ -1,4 +1,4 @@
-import { readPassages } from '@/models/glance/read-passages';
+import { readPassages } from '@release/labels/indications/read-passages';
 
 import { readBadgeLabels } from '../../support/glance-readers';
 

@@ -1,4 +1,4 @@
-import { findBiomarkerMentions } from '@/models/glance/biomarker-mentions';
+import { findBiomarkerMentions } from '@release/labels/indications/biomarker-mentions';
 
 test.each([
   ['a KRAS G12C mutation', ['KRAS G12C']],

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import chunk from 'lodash/chunk';
 
-import { readPassages } from '@/models/glance/read-passages';
-import { VOCABULARY } from '@/models/glance/vocabulary';
+import { readPassages } from '@release/labels/indications/read-passages';
+import { VOCABULARY } from '@release/labels/vocabulary';
 import {
   BIOMARKER_NAME_TERMS,
   BIOMARKER_RESULT_TERMS,
-} from '@/models/glance/vocabulary/biomarkers';
+} from '@release/labels/vocabulary/biomarkers';
 
 import { readBadgeLabels } from '../../support/glance-readers';
 import { EXCLUSION_FRAMES, PLACEHOLDER } from './exclusion-frames';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { readPassages } from '@/models/glance/read-passages';
+import { readPassages } from '@release/labels/indications/read-passages';
 
 import { readBadgeLabels, readPassageTexts } from '../../support/glance-readers';
 

@@ -1,9 +1,6 @@
 import { RequestError } from '@/services/request-error';
 import { euLabelsSource } from '@release/sources/labels/eu-labels';
-import {
-  DOCUMENTS_INDEX_URL,
-  readDocumentsIndex,
-} from '@release/sources/labels/eu/documents-index';
+import { DOCUMENTS_INDEX_URL, readDocumentsIndex } from '@release/sources/labels/documents-index';
 import { SnapshotSet } from '@release/sources/snapshot-set';
 
 import { buildEuFetchContext } from '../../support/eu-builders';

@@ -2,8 +2,8 @@ import { restoreExponents } from '@dev/captures/labels/exponents';
 import { convertExtractedText } from '@dev/captures/labels/extracted-text';
 import { convertProduct } from '@dev/captures/labels/smpc-text';
 import { readEarlierLayouts } from '@dev/captures/labels/table-evidence';
-import { readDosing } from '@release/sources/labels/eu/dosing';
-import { unwrapLines } from '@release/sources/labels/eu/paragraphs';
+import { readDosing } from '@release/labels/documents/pdf/dosing';
+import { unwrapLines } from '@release/labels/documents/pdf/paragraphs';
 
 const ROWS = ' Weight          Dose\n Under 30 kg     20 mg';
 const SENTENCE = 'Treatment should be resumed at the next lower dose once the rash has cleared.';

@@ -1,5 +1,5 @@
-import { readProductInformation } from '@release/sources/labels/eu/product-information';
-import { decodeSymbolFont } from '@release/sources/labels/eu/symbol-font';
+import { readProductInformation } from '@release/labels/documents/pdf/product-information';
+import { decodeSymbolFont } from '@release/labels/documents/pdf/symbol-font';
 
 import { buildPdf, buildSmpcLines } from '../../support/label-builders';
 

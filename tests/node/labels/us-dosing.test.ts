@@ -1,5 +1,5 @@
-import { readUsDosing } from '@release/sources/labels/us/dosing';
-import { readTableMarkup } from '@release/sources/labels/us/table-markup';
+import { readUsDosing } from '@release/labels/documents/open-fda/dosing';
+import { readTableMarkup } from '@release/labels/documents/open-fda/table-markup';
 
 const TABLE =
   '<table><caption>Table 1: Dose by Weight</caption><thead><tr><th>Weight</th><th>Dose</th></tr></thead>' +

@@ -1,4 +1,4 @@
-import { parseLabelResult } from '@release/sources/labels/us/label-result';
+import { parseLabelResult } from '@release/labels/documents/open-fda/label-result';
 
 import { buildLabelResult } from '../../support/label-builders';
 

@@ -1,6 +1,6 @@
 import { findCounterparts } from '@/storage/release/counterpart-repository';
 import { insertMedicines, saveMedicines } from '@/storage/release/medicine-repository';
-import { writeCounterparts } from '@release/linking/write-counterparts';
+import { writeCounterparts } from '@release/records/linking/write-counterparts';
 import { drugsFdaSource } from '@release/sources/us/drugs-fda';
 
 import { buildEuInput, buildEuRecord, setRows } from '../../support/eu-builders';

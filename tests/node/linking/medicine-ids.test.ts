@@ -1,4 +1,4 @@
-import { linkMedicines } from '@release/linking/link-medicines';
+import { linkMedicines } from '@release/records/linking/link-medicines';
 
 import { buildEuInput, buildEuRecord, buildEuRelease } from '../../support/eu-builders';
 import { buildUsRecord } from '../../support/us-builders';

@@ -1,4 +1,4 @@
-import { createDiagnosticMatcher } from '@release/molecular/match-diagnostics';
+import { createDiagnosticMatcher } from '@release/labels/targets/match-diagnostics';
 import { readDiagnosticsPage } from '@release/sources/companion-diagnostics';
 
 import { buildDiagnosticRow } from '../../support/molecular-builders';

@@ -1,4 +1,4 @@
-import { findBiomarkers } from '@release/molecular/find-biomarkers';
+import { findBiomarkers } from '@release/labels/targets/find-biomarkers';
 
 import { buildSingleLabel } from '../../support/molecular-builders';
 

@@ -1,6 +1,6 @@
-import { findTargets } from '@release/molecular/find-targets';
-import { findTargetMentions, normaliseNotation } from '@release/molecular/target-mentions';
-import { TARGET_TERMS } from '@release/molecular/vocabulary';
+import { findTargets } from '@release/labels/targets/find-targets';
+import { findTargetMentions, normaliseNotation } from '@release/labels/targets/target-mentions';
+import { TARGET_TERMS } from '@release/labels/vocabulary/targets';
 
 import { buildSingleLabel } from '../../support/molecular-builders';
 

@@ -1,4 +1,4 @@
-import { findTestingStatements } from '@release/molecular/find-testing-statements';
+import { findTestingStatements } from '@release/labels/targets/find-testing-statements';
 
 import { buildSingleLabel } from '../../support/molecular-builders';
 

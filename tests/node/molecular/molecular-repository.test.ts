@@ -2,7 +2,7 @@ import type { EuStatus } from '@/models/eu/eu-record';
 import type { Database } from '@/storage/database';
 import { insertMedicines } from '@/storage/release/medicine-repository';
 import { findMolecularProfile, searchMolecularNames } from '@/storage/release/molecular-repository';
-import { writeMolecularData } from '@release/molecular/write-molecular-data';
+import { writeMolecularData } from '@release/labels/targets/write-molecular-data';
 import { companionDiagnosticsSource } from '@release/sources/companion-diagnostics';
 import { SnapshotSet } from '@release/sources/snapshot-set';
 

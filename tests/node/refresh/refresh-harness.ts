@@ -13,7 +13,7 @@ import { buildSampleRelease } from '@dev/build-sample-release';
 import { getStandInEndpoints } from '@dev/stand-in/stand-in-endpoints';
 import { startStandIn } from '@dev/stand-in/stand-in-server';
 import { createStandInState } from '@dev/stand-in/stand-in-state';
-import { computeSha256 } from '@release/release-directory';
+import { computeSha256 } from '@release/publish/release-directory';
 
 import { openSqlJsFile } from '../../support/sql-js-file';
 

@@ -1,5 +1,5 @@
 import type { Manifest } from '@/models/release';
-import type { PublishedRelease } from '@release/release-directory';
+import type { PublishedRelease } from '@release/publish/release-directory';
 
 import { replaceReleaseBytes, reviseRelease } from '@dev/stand-in/release-variants';
 import { startRefreshHarness, type RefreshHarness } from './refresh-harness';

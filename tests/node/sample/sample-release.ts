@@ -5,7 +5,7 @@ import { createDatabase } from '@/storage/database';
 import { listLinkedMedicines } from '@/storage/release/medicine-repository';
 import { createSampleSnapshots } from '@dev/sample/sample-snapshots';
 import { buildRelease } from '@release/build-release';
-import { createSqlJsDriver, openSqlJsConnection } from '@release/database/sql-js-driver';
+import { createSqlJsDriver, openSqlJsConnection } from '@release/publish/sql-js-driver';
 
 export async function buildSampleRelease(today: string) {
   const { bytes, metadata } = await buildRelease({

@@ -1,4 +1,4 @@
-import { findApprovedMedicine } from '@/models/us/press-announcement';
+import { findApprovedMedicine } from '@release/records/us/press-announcement';
 import { readPressReleases } from '@release/sources/us/press-releases';
 
 import { buildAnnouncement } from '../../support/us-builders';

@@ -1,0 +1,150 @@
+import {
+  AUXILIARY,
+  LEAD_IN,
+  PERSON,
+  RELATIVE_PRONOUN,
+  SUBORDINATOR,
+} from '@/models/glance/grammar';
+import type { Span } from '@/models/label/passage';
+import { buildAlternation, compilePattern, matchBefore, matchFrom } from '@/models/glance/patterns';
+import { getMatchSpan } from '@/models/label/spans';
+
+/** Returns the offset at which the scope of `cue` ends. Brackets in `clause` are masked. */
+type FindScopeEnd = (clause: string, cue: Span) => number;
+
+const REGIMEN = buildAlternation(
+  'in combination with',
+  'as (?:an? )?(?:monotherapy|single.agent|adjunct(?:ive)?|add.on|combination|maintenance|(?:neo)?adjuvant)',
+  'as (?:an? )?(?:first|second).line',
+);
+const PURPOSE = buildAlternation(
+  `for (?:the )?(?:\\S+ ){0,2}?${LEAD_IN}`,
+  'to (?:reduce|prevent|improve|replace)|for use as',
+);
+const POPULATION = `(?:in|for) ${PERSON}`;
+const NEW_CLAUSE = buildAlternation(RELATIVE_PRONOUN, `(?:(?:for|in) )?${SUBORDINATOR}`);
+
+const SENTENCE_PART_END = buildAlternation(
+  // A semicolon between bare nouns only separates the entries of a list.
+  `;(?= (?:and |or )?(?:${LEAD_IN}|(?:in|as|for|to|who|the)\\b)|[^;]{0,200}\\b${AUXILIARY}\\b)`,
+  '\\b(?:is|are) (?:also )?indicated(?= (?:for|in|as|to)\\b| ?[:,])',
+  `, (?:and|or) for the ${LEAD_IN}`,
+  '\\b(?:and|but) (?:who|whose)\\b',
+);
+
+// Case-sensitive, because "WHO" and "WAS" are not "who" and "was".
+const SENTENCE_PART_END_PATTERN = compilePattern(SENTENCE_PART_END, 'g');
+const PARENTHESIS_END_PATTERN = compilePattern(
+  buildAlternation(
+    SENTENCE_PART_END,
+    `, ${buildAlternation(REGIMEN, PURPOSE, POPULATION, 'who|whose|after|with')}\\b`,
+  ),
+  'g',
+);
+const ATTRIBUTE_END_PATTERN = compilePattern(
+  buildAlternation(
+    SENTENCE_PART_END,
+    `\\b(?:and|or|but) ${buildAlternation(NEW_CLAUSE, AUXILIARY, REGIMEN)}\\b`,
+    ', (?:is|are|has|have)\\b',
+    '(?<=\\b(?:is|are) (?:available|indicated))\\b',
+    // "That" and "which" are left out: they usually describe the thing denied.
+    '\\b(?<relative>who|whose|when|where|(?:for|in) (?:whom|which))\\b',
+    `\\b(?<phrase>(?:(?:and|or|but) )?${buildAlternation(REGIMEN, PURPOSE, POPULATION)})\\b`,
+    '\\b(?<attribute>(?:and|or|but) with)\\b',
+    ', or in \\w+ (?:phase|stage)\\b',
+    '\\b(?<with>with)\\b',
+  ),
+  'g',
+);
+
+const REPEATABLE_WORD_PATTERN = /^(?:,|and|but)\s+(in|for|as|with|who|whose)\b/;
+const PERSON_PATTERN = compilePattern(`\\b${PERSON}\\b(?!['’])`);
+const AWAITS_OBJECT_PATTERN = compilePattern(
+  '^\\s*(?:(?:\\w+ly|be|been|yet|for) ){0,3}(?:\\w+(?:ed|ble|ive)|use|given|shown|(?:a )?candidates?)?\\s*$',
+);
+// In "not treated with A in combination with B", the regimen is that of the earlier treatment.
+const THERAPY_PATTERN = /(?:treat|therap|receiv)[^,]*$/;
+const THERAPY_REGIMEN_PATTERN = /combination|monotherapy/;
+const INSERTED_UNSUITABILITY_PATTERN = compilePattern(
+  '(?:not \\w+|unsuitable|ineligible) (?:for|to) [^,;]{1,120}(?=, (?:and|or) )',
+  'iy',
+);
+// In "patients not eligible for transplant with X", X is the patients' condition.
+const UNSUITABLE_PROCEDURE_PATTERN = compilePattern(
+  '^ (?:(?:a )?(?:eligible|suitable|candidates?) )?for [^,;]*(?:transplant\\w*|surgery|resection)[\\s(_)]*$',
+);
+const MAX_INSPECTED_LENGTH = 300;
+
+function followsComma(clause: string, cue: Span): boolean {
+  return matchBefore(/[,–—]\s*$/, clause, cue.start) !== null;
+}
+
+/** The first match of `pattern` after `cue` that `isEnd` accepts, or the end of `clause`. */
+function findFirstEnd(
+  clause: string,
+  cue: Span,
+  pattern: RegExp,
+  isEnd: (candidate: RegExpExecArray, scopeText: string) => boolean,
+): number {
+  let candidate = matchFrom(pattern, clause, cue.end);
+  while (candidate) {
+    const scopeText = clause.slice(
+      cue.end,
+      Math.min(candidate.index, cue.end + MAX_INSPECTED_LENGTH),
+    );
+    if (isEnd(candidate, scopeText)) return candidate.index;
+    candidate = matchFrom(pattern, clause, candidate.index + Math.max(1, candidate[0].length));
+  }
+  return clause.length;
+}
+
+/** An exception set off by commas ends where the sentence resumes: "X, except Y, in adults". */
+export const findExceptionEnd: FindScopeEnd = (clause, cue) => {
+  const isParenthesis = followsComma(clause, cue);
+  const pattern = isParenthesis ? PARENTHESIS_END_PATTERN : SENTENCE_PART_END_PATTERN;
+  return findFirstEnd(clause, cue, pattern, (candidate, scopeText) => {
+    // A repeated word continues the list: "except in A, in B", "except those who A and who B".
+    const word = REPEATABLE_WORD_PATTERN.exec(candidate[0])?.[1];
+    return !word || !`${clause.slice(cue.start, cue.end)} ${scopeText}`.split(/\s+/).includes(word);
+  });
+};
+
+function continuesAttribute(phrase: string, scopeText: string): boolean {
+  return (
+    (THERAPY_REGIMEN_PATTERN.test(phrase) && THERAPY_PATTERN.test(scopeText)) ||
+    AWAITS_OBJECT_PATTERN.test(scopeText) ||
+    PERSON_PATTERN.test(scopeText)
+  );
+}
+
+/** False where the words after `scopeText` still belong to what is denied. */
+function endsAttribute({ groups = {} }: RegExpExecArray, scopeText: string): boolean {
+  if (groups.relative) return !PERSON_PATTERN.test(scopeText);
+  if (groups.phrase) return !continuesAttribute(groups.phrase, scopeText);
+  if (groups.attribute) return !/\bwith\b/i.test(scopeText);
+  if (groups.with) return UNSUITABLE_PROCEDURE_PATTERN.test(scopeText);
+  return true;
+}
+
+/** An attribute runs through its list ("no A, B or C") and ends where the next one starts. */
+export const findAttributeEnd: FindScopeEnd = (clause, cue) => {
+  // "Recurrent, not amenable to surgery, or metastatic".
+  const insertion =
+    followsComma(clause, cue) && matchFrom(INSERTED_UNSUITABILITY_PATTERN, clause, cue.start);
+  const searched = insertion ? clause.slice(0, getMatchSpan(insertion).end) : clause;
+  return findFirstEnd(searched, cue, ATTRIBUTE_END_PATTERN, endsAttribute);
+};
+
+/** The span from each match of the global `cuePattern` to the end of its scope. */
+export function findScopes(clause: string, cuePattern: RegExp, findEnd: FindScopeEnd): Span[] {
+  const scopes: Span[] = [];
+  let match = matchFrom(cuePattern, clause, 0);
+  while (match) {
+    const cue = getMatchSpan(match);
+    const end = Math.max(cue.end, findEnd(clause, cue));
+    scopes.push({ start: cue.start, end });
+    // A cue near the end of this scope may reach further. Skipping the others keeps the scan linear.
+    match = matchFrom(cuePattern, clause, Math.max(cue.end, end - MAX_INSPECTED_LENGTH));
+  }
+  return scopes;
+}

@@ -1,0 +1,101 @@
+import { findBrackets, maskBrackets } from '../brackets';
+import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '@/models/glance/grammar';
+import type { Span } from '@/models/label/passage';
+import {
+  buildAlternation,
+  compilePattern,
+  matchBefore,
+  matchEvery,
+  matchFrom,
+  WORD_START,
+} from '@/models/glance/patterns';
+import { findSpans, getMatchSpan, shiftSpan } from '@/models/label/spans';
+import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
+import {
+  ABSENCE_CUE,
+  EXCEPTION_CUE,
+  NEGATIVE_REMARK_CUE,
+  PREDICATE_CUE,
+  SUFFIX_CUE,
+} from './exclusion-cues';
+
+const EXCEPTION_PATTERN = compilePattern(`${WORD_START}${EXCEPTION_CUE}\\b`, 'gi');
+const ABSENCE_PATTERN = compilePattern(`${WORD_START}${ABSENCE_CUE}\\b`, 'gi');
+const PREDICATE_PATTERN = compilePattern(`${WORD_START}${PREDICATE_CUE}\\b`, 'gi');
+const SUFFIX_PATTERN = compilePattern(`${SUFFIX_CUE}\\b`, 'gi');
+const NEGATIVE_REMARK_PATTERN = compilePattern(`(?:^|\\b)${NEGATIVE_REMARK_CUE}\\b`);
+const ABBREVIATION_OR_REFERENCE_PATTERN = compilePattern(
+  buildAlternation('\\([A-Z]\\w*\\)', SECTION_REFERENCE, '\\(see sections? [\\d.]+\\)', '\\[see '),
+  'y',
+);
+
+const MAX_SUBJECT_LENGTH = 1000;
+const MAX_RELATIVE_CLAUSE_LENGTH = 200;
+// In "patients who are not ..." the subject is the included patients.
+const SHARED_SUBJECT_PATTERN = compilePattern(
+  `(?:\\b${buildAlternation(RELATIVE_PRONOUN, 'and|or|but|they')}(?: (?:currently|previously|otherwise|still|either))?|\\bwho\\b[^.;]*,) $`,
+  '',
+);
+const CLAUSE_OPENER_PATTERN = compilePattern(
+  `;(?=\\s)|\\b${buildAlternation(SUBORDINATOR, 'but|although|however|whereas|while|provided|as long as', '(?:is|are) \\w+,? and')}\\b`,
+  'g',
+);
+const COORDINATED_SUBJECT_PATTERN = compilePattern(
+  `\\b(?:indicated|${RELATIVE_PRONOUN})\\b.*?(?:,|\\b(?:and|or|after|once)\\b)`,
+  's',
+);
+
+/** Negative predicates that have a subject of their own. */
+function findNegativePredicates(clause: string): Span[] {
+  return findSpans(PREDICATE_PATTERN, clause).filter(
+    ({ start }) => !matchBefore(SHARED_SUBJECT_PATTERN, clause, start, MAX_RELATIVE_CLAUSE_LENGTH),
+  );
+}
+
+/** True for "Patients who have X were excluded", whose main verb follows a relative clause. */
+export function hasNegativeMainVerb(clause: string): boolean {
+  const [predicate] = findNegativePredicates(clause);
+  if (!predicate) return false;
+  const opener = matchFrom(CLAUSE_OPENER_PATTERN, clause, 0);
+  return !opener || opener.index > predicate.start;
+}
+
+function findSubjectStart(clause: string, cue: Span): number {
+  const windowStart = Math.max(0, cue.start - MAX_SUBJECT_LENGTH);
+  const before = clause.slice(windowStart, cue.start);
+  const opener =
+    matchEvery(CLAUSE_OPENER_PATTERN, before).at(-1) ?? COORDINATED_SUBJECT_PATTERN.exec(before);
+  return windowStart + (opener ? getMatchSpan(opener).end : 0);
+}
+
+function includePreviousWord(clause: string, cue: Span): Span {
+  const word = matchBefore(/\w*$/, clause, cue.start, 40)?.[0] ?? '';
+  return { start: cue.start - word.length, end: cue.end };
+}
+
+function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
+  const predicates = findNegativePredicates(clause);
+  if (isRemark && (predicates.length > 0 || NEGATIVE_REMARK_PATTERN.test(clause))) {
+    return [{ start: 0, end: clause.length }];
+  }
+  return [
+    ...predicates.map((cue) => ({ start: findSubjectStart(clause, cue), end: cue.end })),
+    ...findScopes(clause, EXCEPTION_PATTERN, findExceptionEnd),
+    ...findScopes(clause, ABSENCE_PATTERN, findAttributeEnd),
+    ...findSpans(SUFFIX_PATTERN, clause).map((cue) => includePreviousWord(clause, cue)),
+  ];
+}
+
+/** What one sentence rules out. A cue inside brackets reaches no further than they do. */
+export function findExclusions(sentence: string, isRemark: boolean): Span[] {
+  const brackets = findBrackets(sentence);
+  if (brackets.length === 0) return findClauseExclusions(sentence, isRemark);
+  const bracketed = brackets
+    .filter(({ start }) => !matchFrom(ABBREVIATION_OR_REFERENCE_PATTERN, sentence, start))
+    .flatMap(({ start, end }) =>
+      findExclusions(sentence.slice(start + 1, end - 1), false).map((span) =>
+        shiftSpan(span, start + 1),
+      ),
+    );
+  return [...findClauseExclusions(maskBrackets(sentence, brackets), isRemark), ...bracketed];
+}

@@ -1,0 +1,86 @@
+import sortedUniq from 'lodash/sortedUniq';
+
+import { findBrackets } from '../brackets';
+import { FUNCTION_WORD, SECTION_REFERENCE } from '@/models/glance/grammar';
+import { buildAlternation, compilePattern } from '@/models/glance/patterns';
+import { findSpans, overlapsAny } from '@/models/label/spans';
+import {
+  BULLET_CHARACTER,
+  BULLET_GLYPH,
+  LIMITATIONS_HEADING,
+  SECTION_TITLE,
+  SUBSECTION_NUMBER,
+} from './layout-patterns';
+import { findParagraphStarts } from './paragraphs';
+
+const ABBREVIATED_WORD = buildAlternation(
+  'e\\.g|i\\.e|U\\.S|vs|approx|incl|excl|var|subsp|St|No|cf',
+);
+const TRAILING_REFERENCE = `(?: ?${SECTION_REFERENCE}(?: ?\\.)?){0,3}`;
+const SENTENCE_END = buildAlternation(
+  `\\.(?<!\\b${ABBREVIATED_WORD}\\.)${TRAILING_REFERENCE} (?![a-z(\\s])`,
+  // US text has lost many bullets, so a list item may follow a full stop in lower case.
+  `\\.(?<!\\b(?:${ABBREVIATED_WORD}|etc|spp?|\\w)\\.)${TRAILING_REFERENCE} (?=[a-z])`,
+  // EMA's table joins paragraphs without a space.
+  '\\.(?<=[a-z]{4}\\.|\\)\\.)(?=[A-Z][a-z])',
+);
+const CONTINUATION = '(?:and|or|in(?! combination)|with|who|when|caused|due|that)\\b';
+const HIGHLIGHT_END = buildAlternation(
+  `${SECTION_REFERENCE}(?: ?\\])? (?=[A-Z])`,
+  `(?=\\( ?1\\.)${SECTION_REFERENCE} (?!${CONTINUATION})(?=[a-z])`,
+);
+const COLON = `:${TRAILING_REFERENCE} `;
+
+const HEADING_WORD = buildAlternation('(?:[^a-z\\s]|[a-z][A-Z])\\S{0,40}', FUNCTION_WORD, 'due');
+const NEXT_BLOCK = buildAlternation(BULLET_GLYPH, SUBSECTION_NUMBER);
+// A run-in heading ends before its last capitalised word, which starts the sentence.
+const NUMBERED_HEADING =
+  `(?<![\\w.,]|(?:[Ss]ections?|and) )${SUBSECTION_NUMBER}` +
+  `(?:(?:(?!(?:is|are)\\b|${NEXT_BLOCK})${HEADING_WORD}(?: |$)){1,30}(?=[A-Z]|${NEXT_BLOCK}|$))?`;
+
+const AFTER_CONTENT_WORD = `(?<=(?:\\b[a-z]{2,30}|[)\\]]) )(?<!\\b(?:${FUNCTION_WORD}|when|if|because|which) )`;
+const PRODUCT_AND_VERB = '(?:[A-Z][\\w-]{2,30} ){1,2}(?:[®™] )?(?:is|are)';
+const CAPITALISED_OPENING = buildAlternation(
+  '(?:Treatment|Prevention|Prophylaxis|Reduction|Management|Maintenance|Relief|Adjunctive) [a-z]',
+  '(?:For|To|As|In|The|This) [a-z]',
+  '(?:Adults?|Pa?ediatric|Patients|Children) [a-z]',
+  `${PRODUCT_AND_VERB} an?\\b`,
+  // A product name may hold lower-case words, so this needs an earlier, unfinished statement.
+  `${PRODUCT_AND_VERB} (?<=indicated[^.]{1,600})(?:also |not )?indicated\\b`,
+);
+
+const BOUNDARY_AFTER_PATTERN = compilePattern(
+  buildAlternation(SENTENCE_END, HIGHLIGHT_END, COLON),
+  'g',
+);
+const BOUNDARY_BEFORE_PATTERN = compilePattern(
+  buildAlternation(
+    BULLET_GLYPH,
+    `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
+    '\\bo(?<=\\so)(?=\\s)',
+    '\\b[a-h]\\)(?<=[;:] (?:and )?..) ',
+    `[A-Z](?<=\\b(?:adults|patients|older|children|neonates) .)[a-z]`,
+    `\\b(?=[A-Z])${AFTER_CONTENT_WORD}${CAPITALISED_OPENING}`,
+  ),
+  'g',
+);
+const HEADING_PATTERNS = [SECTION_TITLE, NUMBERED_HEADING, LIMITATIONS_HEADING].map((source) =>
+  compilePattern(source, 'g'),
+);
+
+/** Offsets at which a heading, sentence or list item starts, in order. */
+export function findBoundaries(text: string): number[] {
+  const offsets = [
+    ...findSpans(BOUNDARY_AFTER_PATTERN, text).map(({ end }) => end),
+    ...findSpans(BOUNDARY_BEFORE_PATTERN, text).map(({ start }) => start),
+    ...HEADING_PATTERNS.flatMap((pattern) => findSpans(pattern, text)).flatMap(({ start, end }) => [
+      start,
+      end,
+    ]),
+    ...findParagraphStarts(text),
+  ];
+  const brackets = findBrackets(text);
+  return sortedUniq(offsets.sort((first, second) => first - second)).filter(
+    (offset) => !overlapsAny({ start: offset, end: offset }, brackets),
+  );
+}

@@ -1,0 +1,82 @@
+import { AUXILIARY, FUNCTION_WORD } from '@/models/glance/grammar';
+import type { Span } from '@/models/label/passage';
+import { compilePattern, matchBefore, matchFrom } from '@/models/glance/patterns';
+import { hasExclusionCue } from '../scopes/exclusion-cues';
+import { findExclusions } from '../scopes/exclusions';
+import { findSpans } from '@/models/label/spans';
+import { BULLET_CHARACTER, BULLET_GLYPH, LIST_NUMBER } from './layout-patterns';
+
+interface LineBreak {
+  textBefore: string;
+  lastLine: string;
+  nextSentence: string;
+}
+
+const MAX_INSPECTED_LENGTH = 600;
+// No printed line of a label is this long, so a text that has such a line was unwrapped.
+const MIN_UNWRAPPED_LINE_LENGTH = 130;
+
+const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\S`, 'y');
+// "as dual therapy with" on a line of its own, above its bullets.
+const REGIMEN_STEM_PATTERN = compilePattern(
+  `as (?:\\S+ ){0,2}(?:mono)?therapy[^\\n]{0,40}\\n\\s{0,40}(?:${BULLET_GLYPH}|${BULLET_CHARACTER} )`,
+  'y',
+);
+const UNFINISHED_LINE_PATTERN = compilePattern(`(?:\\b${FUNCTION_WORD}|[-,/])$`, '');
+const VERB_PATTERN = compilePattern(`\\b(?:${AUXILIARY}|indicated)\\b`, '');
+const SHORT_FIRST_LINE_PATTERN = /(?:^|[.:\n]\s{0,9}\n)[^\n]{1,80}$/;
+const LINE_WRAP_PATTERN = /\w\n[a-z]{2}/;
+const CAPITALISED_WORD_PATTERN = /^[A-Z][a-z]+\s/;
+
+/** A page break leaves a blank line inside a sentence, which must not end an exclusion. */
+function continuesExclusion({ lastLine, nextSentence }: LineBreak): boolean {
+  return (
+    nextSentence.endsWith('.') && !VERB_PATTERN.test(nextSentence) && hasExclusionCue(lastLine)
+  );
+}
+
+function endsHeading({ textBefore, lastLine, nextSentence }: LineBreak): boolean {
+  return (
+    VERB_PATTERN.test(nextSentence) &&
+    !VERB_PATTERN.test(lastLine) &&
+    SHORT_FIRST_LINE_PATTERN.test(textBefore) &&
+    !hasExclusionCue(lastLine)
+  );
+}
+
+/** A wrong cut could part a term from its cue, so a break beside an exclusion needs a statement after it. */
+function endsUnwrappedLine({ lastLine, nextSentence }: LineBreak): boolean {
+  if (nextSentence.includes(' is indicated')) return true;
+  const isCapitalised = CAPITALISED_WORD_PATTERN.test(nextSentence);
+  if (!isCapitalised && !VERB_PATTERN.test(nextSentence)) return false;
+  const breakIndex = lastLine.length;
+  return !findExclusions(`${lastLine} ${nextSentence}`, false).some(
+    ({ start, end }) => start < breakIndex && breakIndex < end,
+  );
+}
+
+function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boolean): boolean {
+  if (matchFrom(NUMBERED_ITEM_PATTERN, text, end)) return true;
+  if (!/[A-Z]/.test(text.charAt(end)) && !matchFrom(REGIMEN_STEM_PATTERN, text, end)) return false;
+  const textBefore = text.slice(Math.max(0, start - MAX_INSPECTED_LENGTH), start).trimEnd();
+  if (matchBefore(UNFINISHED_LINE_PATTERN, textBefore, textBefore.length)) return false;
+
+  const [nextSentence = ''] = text
+    .slice(end, end + MAX_INSPECTED_LENGTH)
+    .split(/(?<=[.:])\s|\n\s*\n/, 1);
+  const lastLine = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
+  const lineBreak = { textBefore, lastLine, nextSentence };
+  const isBlankLine = text.slice(start + 1, end).includes('\n');
+  if (isBlankLine) return !continuesExclusion(lineBreak);
+  return endsHeading(lineBreak) || (isUnwrapped && endsUnwrappedLine(lineBreak));
+}
+
+/** Offsets after the line breaks that end a paragraph or heading, as opposed to line wraps. */
+export function findParagraphStarts(text: string): number[] {
+  const isUnwrapped =
+    !LINE_WRAP_PATTERN.test(text) &&
+    text.split('\n').some((line) => line.length >= MIN_UNWRAPPED_LINE_LENGTH);
+  return findSpans(/\n\s*/g, text)
+    .filter((whitespace) => isParagraphBreak(text, whitespace, isUnwrapped))
+    .map(({ end }) => end);
+}

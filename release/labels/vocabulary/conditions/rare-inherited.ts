@@ -1,0 +1,52 @@
+import type { Term } from '@/models/glance/vocabulary/term';
+
+export const RARE_INHERITED_TERMS: Term[] = [
+  { label: 'Amyloidosis' },
+  { label: 'Light chain amyloidosis', synonyms: ['AL amyloidosis'] },
+  {
+    label: 'Transthyretin amyloidosis',
+    // "Wild-type or hereditary" covers both forms.
+    synonyms: [
+      'transthyretin-mediated amyloidosis',
+      'ATTR amyloidosis',
+      'or hereditary transthyretin amyloidosis',
+      'or hereditary transthyretin-mediated amyloidosis',
+    ],
+  },
+  {
+    label: 'Hereditary transthyretin amyloidosis',
+    synonyms: ['hereditary transthyretin-mediated amyloidosis', 'hATTR amyloidosis'],
+    abbreviations: ['hATTR', 'ATTRv'],
+  },
+  { label: 'Transthyretin amyloid cardiomyopathy', abbreviations: ['ATTR-CM'] },
+  { label: 'Hereditary angioedema', abbreviations: ['HAE'] },
+  { label: 'C1 esterase inhibitor deficiency', synonyms: ['C1 inhibitor deficiency'] },
+  {
+    label: 'Alpha-1 antitrypsin deficiency',
+    synonyms: ['alpha1-antitrypsin deficiency', 'alpha1-proteinase inhibitor deficiency'],
+  },
+  { label: 'Achondroplasia' },
+  { label: 'Osteogenesis imperfecta' },
+  { label: 'Fibrodysplasia ossificans progressiva' },
+  { label: 'X-linked hypophosphataemia', abbreviations: ['XLH'] },
+  { label: 'Osteopetrosis' },
+  { label: 'Hutchinson-Gilford progeria syndrome', abbreviations: ['HGPS'] },
+  { label: 'Progeroid laminopathies', synonyms: ['progeroid laminopathy'] },
+  { label: 'Prader-Willi syndrome', abbreviations: ['PWS'] },
+  { label: 'Turner syndrome' },
+  { label: 'Noonan syndrome' },
+  { label: 'SHOX deficiency' },
+  { label: 'Bardet-Biedl syndrome' },
+  { label: 'Rett syndrome' },
+  { label: 'Fragile X syndrome' },
+  { label: 'Angelman syndrome' },
+  { label: 'Tuberous sclerosis complex', synonyms: ['tuberous sclerosis'] },
+  { label: 'Neurofibromatosis type 1', synonyms: ['neurofibromatosis 1'] },
+  { label: 'Von Hippel-Lindau disease', synonyms: ['VHL disease'] },
+  { label: 'PIK3CA-related overgrowth spectrum' },
+  {
+    label: 'Allan-Herndon-Dudley syndrome',
+    synonyms: ['MCT8 deficiency', 'monocarboxylate transporter 8 deficiency'],
+  },
+  { label: 'Fanconi anaemia' },
+];

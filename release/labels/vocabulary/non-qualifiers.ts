@@ -1,0 +1,30 @@
+import type { Term } from '@/models/glance/vocabulary/term';
+
+/** Phrases that contain a population, line, stage or regimen term without meaning it. */
+export const NON_QUALIFIER_TERMS: Term[] = [
+  { label: 'Adult height' },
+  { label: 'Paediatric use information' },
+  { label: 'Men and women', synonyms: ['women and men', 'men or women', 'women or men'] },
+  {
+    label: 'Pre- and postmenopausal',
+    synonyms: ['pre- or postmenopausal', 'pre- and post-menopausal'],
+  },
+  {
+    label: 'Treatment-naive or -experienced',
+    synonyms: [
+      'treatment-naive and -experienced',
+      'treatment-naive and treatment-experienced',
+      'treatment-naive or treatment-experienced',
+    ],
+  },
+  {
+    label: 'Previously untreated and previously treated',
+    synonyms: ['previously treated and untreated'],
+  },
+  { label: 'Refractory anaemia' },
+  { label: 'No more than two prior', synonyms: ['no more than 2 prior'] },
+  { label: 'Moderate to advanced' },
+  { label: 'Severe bleeding phenotype' },
+  { label: 'Preventing the initiation' },
+  { label: 'In combination with safer sex' },
+];

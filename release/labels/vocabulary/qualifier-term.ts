@@ -1,0 +1,9 @@
+import type { Term } from '@/models/glance/vocabulary/term';
+
+export interface QualifierTerm extends Term {
+  /**
+   * For a label that is also an everyday word: a pattern that the text after it must match.
+   * Synonyms are exempt.
+   */
+  labelFollowedBy?: string;
+}

@@ -1,0 +1,63 @@
+import sortBy from 'lodash/sortBy';
+
+import type { CalendarDate } from '@/models/calendar-date';
+import { carryOverHistory } from './carry-over';
+import type { EuRecord } from '@/models/eu/eu-record';
+import { applyRegisterFinding, checkRegister } from '@/models/eu/register-check';
+import { getRegisterSerialNumber } from '@/models/eu/register-list';
+import { matchRegisterEntries } from '@/models/eu/register-matching';
+import { applyRegisterPage } from './register-page';
+import { buildTableRecord } from './table-record';
+import { getSourceReport } from '@/models/release';
+
+import type { BuildInput, PreviousRelease } from '../../build-input';
+import { emaMedicinesSource } from '../../sources/eu/ema-medicines';
+import { unionRegisterSource } from '../../sources/eu/union-register';
+import { unionRegisterPagesSource } from '../../sources/eu/union-register-pages';
+import type { SnapshotSet } from '../../sources/snapshot-set';
+
+export function buildEuRecords({ snapshots, previousRelease }: BuildInput): EuRecord[] {
+  const table = snapshots.getSnapshot(emaMedicinesSource);
+  if (!table) return [];
+  const tableRecords = sortBy(table.rows.map(buildTableRecord), 'key');
+  const recordsWithHistory = addPreviousHistory(tableRecords, previousRelease, table.dataDate);
+  return addRegisterPages(addRegisterCheck(recordsWithHistory, snapshots), snapshots);
+}
+
+function addPreviousHistory(
+  records: EuRecord[],
+  previousRelease: PreviousRelease | null,
+  currentDate: CalendarDate,
+): EuRecord[] {
+  if (!previousRelease) return records;
+  const previousDate = getSourceReport(previousRelease.metadata, 'ema-medicines').dataDate;
+  if (previousDate === null) return records;
+  const previousRecords = new Map(previousRelease.medicines.map(({ eu }) => [eu?.key, eu]));
+  return records.map((record) => {
+    const previous = previousRecords.get(record.key);
+    return previous ? carryOverHistory(record, previous, { previousDate, currentDate }) : record;
+  });
+}
+
+function addRegisterCheck(records: EuRecord[], snapshots: SnapshotSet): EuRecord[] {
+  const register = snapshots.getSnapshot(unionRegisterSource);
+  if (!register) return records;
+  const findings = checkRegister(records, register.rows);
+  return records.map((record) =>
+    applyRegisterFinding(record, findings.get(record.productNumber), register.dataDate),
+  );
+}
+
+function addRegisterPages(records: EuRecord[], snapshots: SnapshotSet): EuRecord[] {
+  const pages = sortBy(snapshots.getRows(unionRegisterPagesSource), 'serialNumber');
+  const pagesBySerialNumber = new Map(pages.map((page) => [page.serialNumber, page]));
+  const pagesByRecordKey = new Map(pages.map((page) => [page.recordKey, page]));
+  const entriesByProduct = matchRegisterEntries(records, snapshots.getRows(unionRegisterSource));
+  return records.map((record) => {
+    const entry = entriesByProduct.get(record.productNumber);
+    const page = entry
+      ? pagesBySerialNumber.get(getRegisterSerialNumber(entry.euNumber))
+      : pagesByRecordKey.get(record.key);
+    return page ? applyRegisterPage(record, page) : record;
+  });
+}

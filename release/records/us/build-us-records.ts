@@ -1,0 +1,79 @@
+import groupBy from 'lodash/groupBy';
+import minBy from 'lodash/minBy';
+import uniq from 'lodash/uniq';
+
+import { getApplicationDigits } from '@/models/us/application-number';
+import { createApplicationRecords } from '@/models/us/application-records';
+import { isGenericApplication } from '@/models/us/drugs-fda-application';
+import {
+  createActionDateRecord,
+  createAnnouncedRecord,
+  createCellGeneRecord,
+} from './provisional-records';
+import { reconcileUsRecords } from '@/models/us/reconcile-records';
+import type { UsRecord } from '@/models/us/us-record';
+
+import type { BuildInput } from '../../build-input';
+import type { SnapshotSet } from '../../sources/snapshot-set';
+import { actionDatesSource } from '../../sources/us/action-dates';
+import { cellGeneProductsSource } from '../../sources/us/cell-gene-products';
+import { drugsFdaSource } from '../../sources/us/drugs-fda';
+import { novelApprovalsSource } from '../../sources/us/novel-approvals';
+import { novelCompilationSource } from '../../sources/us/novel-compilation';
+import { pressReleasesSource } from '../../sources/us/press-releases';
+import { purpleBookSource } from '../../sources/us/purple-book';
+import { inheritKeys } from './inherit-keys';
+
+export function buildUsRecords({ snapshots, previousRelease }: BuildInput): UsRecord[] {
+  const records = reconcileUsRecords([
+    ...listApplicationRecords(snapshots),
+    ...listProvisionalRecords(snapshots),
+  ]);
+  const previousRecords = previousRelease?.medicines.flatMap((medicine) => medicine.us ?? []) ?? [];
+  return inheritKeys(records, previousRecords);
+}
+
+function groupByDigits<Row extends { applicationNumber: string }>(
+  rows: Row[],
+): Record<string, Row[]> {
+  return groupBy(rows, (row) => getApplicationDigits(row.applicationNumber));
+}
+
+function listApplicationRecords(snapshots: SnapshotSet): UsRecord[] {
+  const applications = groupByDigits(
+    snapshots.getRows(drugsFdaSource).filter((application) => !isGenericApplication(application)),
+  );
+  const purpleBookRows = groupByDigits(snapshots.getRows(purpleBookSource));
+  const compilationRows = groupByDigits(
+    snapshots
+      .getRows(novelCompilationSource)
+      .flatMap((row) =>
+        row.applicationNumbers.map((applicationNumber) => ({ ...row, applicationNumber })),
+      ),
+  );
+  const allDigits = uniq([applications, purpleBookRows, compilationRows].flatMap(Object.keys));
+  return allDigits.flatMap((digits) =>
+    createApplicationRecords({
+      // Should an application be listed both as an NDA and as the BLA it became, the BLA is current.
+      application: minBy(applications[digits], 'applicationNumber'),
+      purpleBookRows: purpleBookRows[digits],
+      compilationRow: minBy(compilationRows[digits], (row) => row.approvalDate + row.name),
+    }),
+  );
+}
+
+function listProvisionalRecords(snapshots: SnapshotSet): UsRecord[] {
+  return [
+    ...snapshots
+      .getRows(novelApprovalsSource)
+      .map((row) => createAnnouncedRecord(row, 'novel-approvals')),
+    ...snapshots
+      .getRows(pressReleasesSource)
+      .map((row) => createAnnouncedRecord(row, 'press-releases')),
+    // An unbranded row cannot be tied to one licence; cord blood is recognised by its proper name.
+    ...snapshots
+      .getRows(cellGeneProductsSource)
+      .flatMap(({ name, ...row }) => (name ? createCellGeneRecord({ ...row, name }) : [])),
+    ...snapshots.getRows(actionDatesSource).map(createActionDateRecord),
+  ];
+}

@@ -1,0 +1,21 @@
+import type { z } from 'zod';
+
+import type { CalendarDate } from '@/models/calendar-date';
+import type { SourceId } from '@/models/data-source';
+
+/** The rows that a reader kept from one source. The fetch step stores it as the last good copy. */
+export interface Snapshot<Row> {
+  /** The provider's own date for the data, or the day of the download where it gives none. */
+  dataDate: CalendarDate;
+  rows: Row[];
+  /** All input rows, including those out of scope and those rejected. */
+  readCount: number;
+  /** One message for each malformed row, naming the row and the cause. */
+  rejections: string[];
+}
+
+/** Ties a source id to the type of its rows. */
+export interface SourceDefinition<Row> {
+  id: SourceId;
+  rowSchema: z.ZodType<Row>;
+}
