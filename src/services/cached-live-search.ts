@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 
 import { getLocalDate } from '@/models/calendar-date';
 import type { LivePage } from '@/models/live/live-page';
-import type { LiveQuery } from '@/models/live/live-query';
+import { liveListSchema, type LiveQuery } from '@/models/live/live-query';
 import type { DatedLiveRecord, LiveRecord } from '@/models/live/live-record';
 import { getStarredRecord } from '@/models/user/watch-item';
 import { cacheLivePage, findCachedLiveRecord } from '@/storage/user/live-cache-repository';
@@ -21,6 +21,13 @@ export async function searchAndCache(
     .runTransaction((database) => cacheLivePage(database, query.list, page))
     .catch(noop);
   return page;
+}
+
+/** The first page of each list is then readable offline without an earlier visit. */
+export function prefetchLiveLists(context: DataContext): Promise<LivePage>[] {
+  return liveListSchema.options.map((list) =>
+    searchAndCache(context, { list, term: '', status: null }, null),
+  );
 }
 
 export type FoundLiveRecord = DatedLiveRecord & { isStarredCopy: boolean };

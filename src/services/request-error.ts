@@ -1,8 +1,9 @@
+import { UserFacingError } from './user-facing-error';
+
 type RequestFailure =
   'timeout' | 'unreachable' | 'rateLimited' | 'httpStatus' | 'tooLarge' | 'invalidBody';
 
-/** The message is shown to the user as it is. */
-export class RequestError extends Error {
+export class RequestError extends UserFacingError {
   constructor(
     readonly failure: RequestFailure,
     message: string,
