@@ -7,20 +7,7 @@ import { regionSchema } from '../region';
 /** Stands for a table inside running text. */
 export const OMITTED_TABLE_TEXT = '[Table: open the label]';
 
-export const dosingBlockSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('text'), text: z.string() }),
-  z.object({
-    kind: z.literal('table'),
-    caption: z.string().nullable(),
-    /** A cell that spans rows is repeated in each, so every row fills the table's width. */
-    rows: z.array(
-      z.array(z.object({ text: z.string(), columnSpan: z.int(), isHeader: z.boolean() })),
-    ),
-  }),
-  // A table whose cells are unknown. Run-on text would scramble doses, so the app links to the label.
-  z.object({ kind: z.literal('omittedTable'), caption: z.string().nullable() }),
-]);
-export type DosingBlock = z.infer<typeof dosingBlockSchema>;
+export { dosingBlockSchema, type DosingBlock } from './dosing';
 
 export const indicationSchema = z.object({
   text: z.string(),
