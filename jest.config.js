@@ -8,14 +8,14 @@ module.exports = {
   // With a cold transform cache, the first route test compiles all of React Native.
   testTimeout: 120_000,
   projects: [
-    {
-      displayName: 'app',
-      preset: 'jest-expo',
+    ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
       roots: ['<rootDir>/tests/app'],
       resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['<rootDir>/tests/app/setup.ts'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/app/setup.ts'],
       moduleNameMapper,
-    },
+    })),
     {
       // jest-expo stubs fetch, so HTTP clients and the builder are tested in plain Node.
       displayName: 'node',

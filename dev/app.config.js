@@ -1,5 +1,6 @@
 // Icons and config plugins apply to native builds only, and their paths are relative to the root.
-const { name, slug, version, scheme, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, version, scheme, userInterfaceStyle, experiments } =
+  require('../app.json').expo;
 
 module.exports = {
   name,
@@ -7,5 +8,6 @@ module.exports = {
   version,
   scheme,
   userInterfaceStyle,
+  experiments,
   web: { bundler: 'metro', output: 'single' },
 };

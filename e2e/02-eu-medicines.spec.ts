@@ -1,14 +1,11 @@
 import { expect, test } from './support/fixtures';
 
-test('check 2: Orphan and ATMP together leave only records with both flags', async ({
-  app,
-  page,
-}) => {
+test('check 2: Orphan and ATMP together leave only records with both flags', async ({ app }) => {
   await app.pressButton('EU medicines');
   await app.toggleCheckbox('Orphan');
   await app.toggleCheckbox('ATMP');
   await expect(app.getText(/^3 of \d+/)).toBeVisible();
-  await expect(page.getByRole('button', { name: /\d{4}/ })).toHaveCount(3);
+  await expect(app.getRows()).toHaveCount(3);
   for (const name of ['Quorvex', 'Genvarta', 'Cellitra'])
     await expect(app.getButton(name)).toContainText(/Orphan.*ATMP/);
 });
@@ -16,7 +13,9 @@ test('check 2: Orphan and ATMP together leave only records with both flags', asy
 test('the status picker narrows the list to one status', async ({ app }) => {
   await app.pressButton('EU medicines', 'Status:');
   await app.selectOption('Positive opinion');
-  await expect(app.getButton('Velmarya')).toContainText(/Opinion \d+ \w+ \d{4}.*estimated/);
+  await expect(app.getButton('Velmarya')).toContainText(
+    /Positive opinion.*\d+ \w+ \d{4}.*decision estimated \d+ \w+ \d{4}/,
+  );
   await expect(app.getButton('Quorvex')).toBeHidden();
 });
 
@@ -50,7 +49,7 @@ test('an opinion that enters the Union Register becomes authorised', async ({ ap
   standIn.state.register.entries.push({ name: 'Ostrelia', euNumber: `EU/1/${year}/9900` });
   await app.refreshData();
   await app.pressButton('EU medicines');
-  await expect(app.getButton('Ostrelia')).toContainText(/first seen in Register.*Authorised/);
+  await expect(app.getButton('Ostrelia')).toContainText(/Authorised.*first seen in Register/);
 });
 
 test('a change of type shows with its date and source', async ({ app, page }) => {

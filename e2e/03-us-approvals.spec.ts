@@ -8,7 +8,7 @@ test('check 7: an announced decision merges into one approved record', async ({ 
   await app.pressButton('Back');
   await app.refreshData();
   await app.pressButton('US drugs');
-  await expect(app.getButton('Lumavex')).toHaveText([/NDA\s900777.*approved/]);
+  await expect(app.getButton('Lumavex')).toHaveText([/Approved.*NDA\s900777/]);
   await expect(app.getButton('Lumavex')).not.toContainText('Announced');
 });
 
@@ -47,15 +47,15 @@ test('Novel only leaves out other approvals', async ({ app }) => {
 });
 
 test('the date range leaves out older approvals', async ({ app }) => {
-  await app.pressButton('US drugs', 'Date range:');
+  await app.pressButton('US drugs', 'Date:');
   await app.selectOption('Last 7 days');
   await expect(app.getText(/^5 of \d+/)).toBeVisible();
   await expect(app.getButton('Migrelto')).toBeHidden();
 });
 
-test('the weekly summary opens the records that it counts', async ({ app, page }) => {
+test('the weekly summary opens the records that it counts', async ({ app }) => {
   await app.pressButton('8 authorised this week');
-  await expect(page.getByRole('button', { name: /\d{4}/ })).toHaveCount(8);
+  await expect(app.getRows()).toHaveCount(8);
 });
 
 test('Home finds a medicine by brand, ingredient, company or number', async ({ app }) => {

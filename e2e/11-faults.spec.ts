@@ -51,7 +51,7 @@ test('the app survives the page ending at 20 moments of a refresh', async ({
     await currentApp.pressButton('Settings', 'Refresh now');
     await currentApp.page.waitForTimeout((refreshMilliseconds * index) / INTERRUPTION_COUNT);
     currentApp = await currentApp.restartApp();
-    await expect(currentApp.getDataStatus()).toContainText(/verifiedLast refreshed/);
+    await expect(currentApp.getDataStatus()).toContainText(/verified · refreshed/);
     await expect(currentApp.getButton('8 authorised this week')).toBeVisible();
     await expectWatchlistIntact(currentApp);
   }

@@ -34,7 +34,7 @@ test('the production entry contacts only the release host and the three provider
 
   const app = new AppPage(page);
   await app.completeFirstLaunch();
-  await expect(app.getDataStatus()).toHaveText(/verifiedLast refreshed today at \d\d:\d\d$/);
+  await expect(app.getDataStatus()).toHaveText(/verified · refreshed \d\d:\d\d$/);
   await app.pressButton('Devices', 'Aurevalve', 'Add to watchlist', 'Back', 'Back', 'Trials');
   await app.getText('· 28 results').waitFor();
   await app.pressButton(

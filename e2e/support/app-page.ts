@@ -1,8 +1,14 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
+
+import { DOUBLE_TAP_MILLISECONDS } from '@/ui/components/double-tap';
+
+const NEARBY_TAP_DISTANCE = 44;
 
 /** The app as a user meets it. Everything is found by its accessible name. */
 export class AppPage {
+  private previousTap = { x: 0, y: 0, time: 0 };
+
   constructor(readonly page: Page) {}
 
   /** Screens lower in the stack stay mounted, so only visible text counts. */
@@ -19,6 +25,10 @@ export class AppPage {
     return this.page.getByRole('group', { name, exact: true });
   }
 
+  getRows() {
+    return this.page.getByTestId('list-row').filter({ visible: true });
+  }
+
   getAlert() {
     return this.page.getByRole('alert');
   }
@@ -27,16 +37,34 @@ export class AppPage {
     return this.page.getByRole('status', { name: 'Data status' });
   }
 
+  /** A separate tap: near the previous one, it waits so that the app sees no double tap. */
+  async tapControl(control: Locator) {
+    await control.hover();
+    const { x = 0, y = 0, width = 0, height = 0 } = (await control.boundingBox()) ?? {};
+    const centre = { x: x + width / 2, y: y + height / 2 };
+    const { previousTap } = this;
+    if (Math.hypot(centre.x - previousTap.x, centre.y - previousTap.y) < NEARBY_TAP_DISTANCE)
+      await this.page.waitForTimeout(
+        Math.max(0, previousTap.time + DOUBLE_TAP_MILLISECONDS - Date.now()),
+      );
+    await control.click();
+    this.previousTap = { ...centre, time: Date.now() };
+  }
+
+  async waitForRefresh() {
+    await this.getText('· refreshed').waitFor();
+  }
+
   async pressButton(...names: string[]) {
-    for (const name of names) await this.getButton(name).click();
+    for (const name of names) await this.tapControl(this.getButton(name));
   }
 
   async toggleCheckbox(name: string) {
-    await this.page.getByRole('checkbox', { name }).click();
+    await this.tapControl(this.page.getByRole('checkbox', { name }));
   }
 
   async selectOption(name: string) {
-    await this.page.getByRole('radio', { name, exact: true }).click();
+    await this.tapControl(this.page.getByRole('radio', { name, exact: true }));
   }
 
   async enterSearch(text: string) {
@@ -58,7 +86,7 @@ export class AppPage {
   async completeFirstLaunch() {
     await this.page.goto('/');
     await this.pressButton('I understand');
-    await this.getText('Last refreshed').waitFor();
+    await this.waitForRefresh();
   }
 
   /** From Home to Home. */
@@ -68,7 +96,7 @@ export class AppPage {
       this.page.waitForRequest(/manifest\.json/),
       this.pressButton('Refresh now'),
     ]);
-    await this.getText('Last refreshed').waitFor();
+    await this.waitForRefresh();
     await this.pressButton('Back');
   }
 

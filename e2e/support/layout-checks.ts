@@ -45,6 +45,9 @@ export function findClippedText(page: Page) {
         scrollsX ||= overflowX === 'auto';
         scrollsY ||= overflowY === 'auto';
       }
+      // A header's title and a row's long lines end in an ellipsis by design.
+      const { textOverflow } = getComputedStyle(element);
+      if (textOverflow === 'ellipsis') return false;
       return (
         element.scrollWidth > element.clientWidth + 1 ||
         element.scrollHeight > element.clientHeight + 4

@@ -1,7 +1,7 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppShell } from '@/ui/shell/app-shell';
+import { AppStack } from '@/ui/shell/app-stack';
 import { RenderErrorScreen } from '@/ui/shell/error-screens';
 
 export { RenderErrorScreen as ErrorBoundary };
@@ -9,10 +9,7 @@ export { RenderErrorScreen as ErrorBoundary };
 export default function RootLayout(): ReactNode {
   return (
     <AppShell>
-      <Stack
-        screenOptions={{ headerShown: false }}
-        unstable_screenErrorBoundary={RenderErrorScreen}
-      />
+      <AppStack />
     </AppShell>
   );
 }

@@ -40,6 +40,15 @@ const EMA = 'European Medicines Agency';
 const COMMISSION = 'European Commission (CC BY 4.0)';
 const FDA = 'US Food and Drug Administration';
 const OPEN_FDA = `${FDA}, through openFDA`;
+const COMPANIES = 'Company announcements';
+
+const SHORT_CREDITS: Record<string, string> = {
+  [EMA]: 'EMA',
+  [COMMISSION]: 'EC',
+  [FDA]: 'FDA',
+  [OPEN_FDA]: 'FDA',
+  [COMPANIES]: 'Companies',
+};
 
 export const DATA_SOURCES: Record<SourceId, DataSource> = {
   'ema-medicines': { title: 'EMA medicines table', credit: EMA, staleAfterDays: 7 },
@@ -64,7 +73,7 @@ export const DATA_SOURCES: Record<SourceId, DataSource> = {
     staleAfterDays: 730,
   },
   'press-releases': { title: 'FDA press releases', credit: FDA, staleAfterDays: 30 },
-  'action-dates': { title: 'US action dates', credit: 'Company announcements', staleAfterDays: 45 },
+  'action-dates': { title: 'US action dates', credit: COMPANIES, staleAfterDays: 45 },
   'cell-gene-products': {
     title: 'FDA cellular and gene therapy products',
     credit: FDA,
@@ -73,6 +82,11 @@ export const DATA_SOURCES: Record<SourceId, DataSource> = {
   'companion-diagnostics': { title: 'FDA companion diagnostics', credit: FDA, staleAfterDays: 270 },
   'us-labels': { title: 'US prescribing information', credit: OPEN_FDA, staleAfterDays: 30 },
 };
+
+export function getShortCredit(sourceId: SourceId): string {
+  const { credit } = DATA_SOURCES[sourceId];
+  return SHORT_CREDITS[credit] ?? credit;
+}
 
 export const sourceReportSchema = z.object({
   id: sourceIdSchema,

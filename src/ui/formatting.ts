@@ -1,6 +1,8 @@
 import truncate from 'lodash/truncate';
 import moment from 'moment';
 
+import { formatDate, type CalendarDate } from '@/models/calendar-date';
+
 const BYTES_PER_MEGABYTE = 1_000_000;
 // A recall's product description can run to pages of catalogue numbers.
 const MAX_TITLE_LENGTH = 160;
@@ -25,6 +27,18 @@ export function formatTimestamp(timestamp: string): string {
   );
 }
 
+/** "08:12" on the same day, and "6 Jan 2027" afterwards. */
+export function formatShortTimestamp(timestamp: string, today: CalendarDate): string {
+  const instant = moment(timestamp);
+  return instant.format(instant.isSame(today, 'day') ? 'HH:mm' : 'D MMM YYYY');
+}
+
+/** "11 Jan" in the year of `today`, and "11 Jan 2026" in any other. */
+export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
+  const day = moment.utc(date);
+  return day.isSame(moment.utc(today), 'year') ? day.format('D MMM') : formatDate(date);
+}
+
 export function shortenTitle(title: string): string {
   return truncate(title, { length: MAX_TITLE_LENGTH, separator: ' ', omission: '…' });
 }
@@ -38,13 +52,13 @@ export function joinLines(...lines: (string | false | null | undefined)[]): stri
   return lines.filter(Boolean).join('\n');
 }
 
-/** "4 of 2,321 records", or "2,321 records" when all match. Undefined until both counts are known. */
+/** "4 of 2,321", or "2,321 records" when all match. Undefined until both counts are known. */
 export function formatMatchCount(
   matchCount: number | undefined,
   totalCount: number | undefined,
   noun: string,
 ): string | undefined {
   if (matchCount === undefined || totalCount === undefined) return undefined;
-  const total = `${formatNumber(totalCount)} ${noun}`;
-  return matchCount === totalCount ? total : `${formatNumber(matchCount)} of ${total}`;
+  const total = formatNumber(totalCount);
+  return matchCount === totalCount ? `${total} ${noun}` : `${formatNumber(matchCount)} of ${total}`;
 }

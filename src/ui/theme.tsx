@@ -5,10 +5,18 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { darkColors, lightColors, sizes, type Colors } from './tokens';
 
 const ColorsContext = createContext(lightColors);
+const LargeTextContext = createContext(false);
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
-  return <ColorsContext value={colors}>{children}</ColorsContext>;
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <ColorsContext value={colors}>
+      <LargeTextContext value={width / fontScale < sizes.minTwoColumnWidth}>
+        {children}
+      </LargeTextContext>
+    </ColorsContext>
+  );
 }
 
 export function useColors(): Colors {
@@ -42,6 +50,5 @@ export function useColumnWidth(columnCount: number, sideMargin: number): number 
 
 /** True when text is so large that a row has room for one column of words only. */
 export function useIsLargeText(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < sizes.minTwoColumnWidth;
+  return use(LargeTextContext);
 }

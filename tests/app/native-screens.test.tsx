@@ -44,7 +44,7 @@ test.each(['/us', '/eu'])('pulling %s down runs a refresh', async (initialUrl) =
   const { releaseSource } = await renderApp({ initialUrl, release });
   await screen.findAllByText(/^(Lumavex|Quorvex)$/);
   const fetchManifest = jest.spyOn(releaseSource, 'fetchManifest');
-  fireEvent(screen.getByRole('heading'), 'refresh');
+  fireEvent(screen.getByRole('searchbox'), 'refresh');
 
   await waitFor(() => expect(fetchManifest).toHaveBeenCalled());
 });

@@ -2,7 +2,8 @@ import { renderRouter } from 'expo-router/testing-library';
 import uniqueId from 'lodash/uniqueId';
 
 import { AppProviders } from '@/providers/app-providers';
-import { createAppServices } from '@/services/app-services';
+import type { AppDependencies } from '@/services/app-dependencies';
+import { createAppServices, type AppServices } from '@/services/app-services';
 import { createHttpClient } from '@/services/http-client';
 import { createProviderClients } from '@/services/provider-clients';
 import { parseReleaseUrl } from '@/services/release-source';
@@ -17,10 +18,19 @@ interface RenderOptions {
   /** Without one, the app is a build that has no release address. */
   release?: PublishedRelease;
   overrides?: Record<string, () => null>;
+  dependencies?: Partial<AppDependencies>;
+  /** Runs after the first refresh and before the first render. */
+  prepare?: (services: AppServices) => unknown;
 }
 
-/** Renders the real routes as on iOS, with every provider unreachable. */
-export async function renderApp({ initialUrl = '/', release, overrides = {} }: RenderOptions = {}) {
+/** Renders the real routes with every provider unreachable. */
+export async function renderApp({
+  initialUrl = '/',
+  release,
+  overrides = {},
+  dependencies,
+  prepare,
+}: RenderOptions = {}) {
   const httpClient = createHttpClient(() => Promise.reject(new Error('Network request failed')));
   const endpoints = {
     ...getStandInEndpoints('https://provider.example'),
@@ -37,11 +47,13 @@ export async function renderApp({ initialUrl = '/', release, overrides = {} }: R
     openSqliteFile: openSqlJsFile,
     computeSha256: async (bytes) => computeSha256(bytes),
     createId: uniqueId,
+    ...dependencies,
   });
   await services.userStore.runTransaction((database) =>
     updateSettings(database, { disclaimerAccepted: true }),
   );
   await services.refreshService.refreshNow();
+  await prepare?.(services);
   renderRouter(
     { appDir: './src/app', overrides },
     {

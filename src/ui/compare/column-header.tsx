@@ -11,8 +11,8 @@ import { ExternalLink } from '../components/external-link';
 import { formatNumber } from '../formatting';
 import { describeTextOrigin } from '../label/indications-section';
 import { openMedicine } from '../navigation';
-import { radii, spacing, tones } from '../tokens';
-import { describeRegionalStatus } from '../tracking/record-facts';
+import { radii, spacing, tones, type ColorName } from '../tokens';
+import { describeRegionalStatus, getRegionalTone } from '../tracking/record-facts';
 
 const MAX_OFFERED_COUNTERPARTS = 8;
 
@@ -24,13 +24,14 @@ const SEARCH_SCOPES = {
 export function ColumnHeader({ column }: { column: ComparisonColumn }): ReactNode {
   const { medicine, region, regional } = column;
   const { name } = regional?.record ?? getPrimaryRecord(medicine);
-  const color = tones[region].foreground;
+  const tone = getRegionalTone(medicine, region);
+  const color = tones[tone].foreground;
   return (
     <Card
       role="group"
       aria-label={`${region} column: ${name}`}
       fill
-      tone={region}
+      tone={tone}
       gap="xxs"
       style={styles.header}
     >
@@ -38,17 +39,18 @@ export function ColumnHeader({ column }: { column: ComparisonColumn }): ReactNod
         {describeRegionalStatus(medicine, region)}
       </Caption>
       {regional && <AppText variant="headline">{name}</AppText>}
-      <ColumnSource column={column} />
+      <ColumnSource column={column} color={color} />
     </Card>
   );
 }
 
 function ColumnSource({
   column: { region, regional, absence },
+  color,
 }: {
   column: ComparisonColumn;
+  color: ColorName;
 }): ReactNode {
-  const color = tones[region].foreground;
   if (absence?.kind === 'notAuthorised') {
     return (
       <>
@@ -87,7 +89,7 @@ function ColumnSource({
   if (!label || !presentation) {
     return (
       <>
-        <Caption>Its label is not in this release.</Caption>
+        <Caption>Its label is not available here.</Caption>
         {regional && <ExternalLink label="Source" url={regional.record.sourceUrl} color={color} />}
       </>
     );

@@ -6,12 +6,14 @@ import type { ComparisonColumn } from '@/models/compare/comparison';
 import { MAIN_SOURCE_IDS, SUPPORTING_SOURCE_IDS } from '@/models/data-source';
 import type { Region } from '@/models/region';
 
+import { Caption } from '../components/app-text';
 import { Segments } from '../components/chip';
 import { EmptyState } from '../components/empty-state';
 import { QueryContent } from '../components/query-content';
-import { ScreenTitle, ScrollScreen } from '../components/screen';
+import { ScrollScreen } from '../components/screen';
 import { NoReleaseState } from '../release/no-release-state';
-import { DataAgeBanner, SourceBanner } from '../release/release-banners';
+import { DataAgeBanner } from '../release/release-banners';
+import { SourceLine } from '../release/source-line';
 import { ComparisonTable } from './comparison-table';
 
 const REGION_OPTIONS = (['EU', 'US'] as const).map((region) => ({
@@ -36,17 +38,14 @@ export function ComparisonContent({
   const unauthorisedColumns =
     query.data?.filter(({ absence }) => absence?.kind === 'notAuthorised') ?? [];
   return (
-    <ScrollScreen>
-      <ScreenTitle
-        title={isSingleMedicine ? 'EU against US' : 'Labels compared'}
-        subtitle="Highlighted wording is missing from at least one other column"
-      />
+    <ScrollScreen title={isSingleMedicine ? 'EU against US' : 'Labels compared'}>
+      <Caption>Highlighted wording is missing from at least one other column.</Caption>
       <DataAgeBanner />
-      <SourceBanner
-        sourceIds={unauthorisedColumns.flatMap(({ region }) => [
-          MAIN_SOURCE_IDS[region],
-          ...SUPPORTING_SOURCE_IDS[region],
-        ])}
+      <SourceLine
+        sourceIds={unauthorisedColumns.map(({ region }) => MAIN_SOURCE_IDS[region])}
+        supportingSourceIds={unauthorisedColumns.flatMap(
+          ({ region }) => SUPPORTING_SOURCE_IDS[region],
+        )}
       />
       {!isSingleMedicine && (
         <Segments
@@ -67,6 +66,11 @@ export function ComparisonContent({
 
 function renderColumns(columns: ComparisonColumn[]): ReactNode {
   if (columns.length === 0)
-    return <EmptyState icon="compare" message="The current release has none of these medicines." />;
+    return (
+      <EmptyState
+        icon="compare"
+        message="None of these medicines is listed. Search for them by name in Compare."
+      />
+    );
   return <ComparisonTable columns={columns} />;
 }

@@ -9,7 +9,7 @@ import { Button } from '../components/button';
 import { QueryContent } from '../components/query-content';
 import { Column, Row } from '../components/stacks';
 import { useColumnWidth } from '../theme';
-import { spacing } from '../tokens';
+import { sizes, spacing } from '../tokens';
 import { ColumnHeader } from './column-header';
 import {
   getDosingText,
@@ -23,7 +23,7 @@ import { ComparisonRow } from './comparison-row';
 // Narrower than the screen's margin, so that three columns fit a 390-point phone.
 const SIDE_MARGIN = spacing.sm;
 const NO_NAME_TEXT = 'None found in the text';
-const NO_SECTION_TEXT = 'Not in this release: open the label';
+const NO_SECTION_TEXT = 'Not available here: open the label';
 
 export function ComparisonTable({ columns }: { columns: ComparisonColumn[] }): ReactNode {
   const [isDosingShown, setIsDosingShown] = useState(false);
@@ -112,7 +112,7 @@ function DosingRow({ columns }: { columns: ComparisonColumn[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -spacing.xl },
+  scroller: { marginHorizontal: -sizes.screenMargin },
   content: { paddingHorizontal: SIDE_MARGIN },
   headers: { alignItems: 'stretch' },
 });

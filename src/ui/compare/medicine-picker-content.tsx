@@ -12,7 +12,8 @@ import { SelectableMedicineRow, SelectionFooter } from './selection';
 
 const SEARCH_PROMPT: EmptyStateProps = {
   icon: 'compare',
-  message: 'Search for the medicines whose labels you want side by side.',
+  message:
+    'Search for the medicines to compare. Pick two or three, or one to set its EU label against its US label.',
 };
 
 interface MedicinePickerContentProps {
@@ -30,7 +31,6 @@ export function MedicinePickerContent({
   return (
     <ReleaseListScreen
       title="Compare"
-      subtitle="Pick two or three medicines, or one to set its EU label against its US label"
       sourceIds={[]}
       list={results}
       getKey={(medicine) => medicine.id}

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { toggleSelection, useCompareStore } from '@/hooks/compare-store';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
 
 import { Button, IconButton } from '../components/button';
-import { Chip } from '../components/chip';
+import { Chip, ChipRow } from '../components/chip';
 import { Column, Row } from '../components/stacks';
 import type { TagProps } from '../components/tag';
 import { MedicineRow } from '../medicine/medicine-row';
@@ -52,18 +51,17 @@ export function SelectableMedicineRow({
 export function SelectionFooter({ selection }: { selection: Medicine[] }): ReactNode {
   return (
     <Column gap="sm">
-      <ScrollView horizontal keyboardShouldPersistTaps="handled">
-        <Row gap="xs">
-          {selection.map((medicine) => (
-            <Chip
-              key={medicine.id}
-              isChecked
-              label={getPrimaryRecord(medicine).name}
-              onPress={() => toggleSelection(medicine)}
-            />
-          ))}
-        </Row>
-      </ScrollView>
+      <ChipRow>
+        {selection.map((medicine) => (
+          <Chip
+            key={medicine.id}
+            isChecked
+            icon="close"
+            label={getPrimaryRecord(medicine).name}
+            onPress={() => toggleSelection(medicine)}
+          />
+        ))}
+      </ChipRow>
       <Button
         label={selection.length > 1 ? `Compare ${selection.length} medicines` : 'Compare EU and US'}
         onPress={() => openComparison(selection.map((medicine) => medicine.id))}

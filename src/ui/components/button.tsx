@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '../icons';
-import { createStyleHook, useColors } from '../theme';
-import { radii, shadows, sizes, spacing, tones, type ColorName, type Tone } from '../tokens';
+import { useColors } from '../theme';
+import { radii, sizes, spacing, tones, type ColorName, type Tone } from '../tokens';
 import { AppText } from './app-text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -21,7 +22,7 @@ export function Button({
   return (
     <Touchable
       {...touchableProps}
-      style={[useStyles().pill, { backgroundColor: useColors()[background] }]}
+      style={[styles.pill, { backgroundColor: useColors()[background] }]}
     >
       {icon && <Icon name={icon} color={foreground} />}
       <AppText variant="control" color={foreground}>
@@ -38,7 +39,7 @@ export function TextButton({
   ...touchableProps
 }: ButtonProps & { color?: ColorName }): ReactNode {
   return (
-    <Touchable {...touchableProps} style={useStyles().textButton}>
+    <Touchable {...touchableProps} style={styles.textButton}>
       <AppText variant="control" color={color}>
         {label}
       </AppText>
@@ -56,23 +57,18 @@ interface IconButtonProps extends ButtonProps {
 export function IconButton({
   label,
   icon,
-  color,
+  color = 'brand',
   isRaised,
   ...touchableProps
 }: IconButtonProps): ReactNode {
-  const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      {...touchableProps}
-      style={[styles.iconButton, isRaised && styles.raised]}
-    >
-      <Icon name={icon} color={color} />
+    <Touchable aria-label={label} {...touchableProps} style={styles.iconButton}>
+      <Icon name={icon} color={color} size={sizes.largeIcon} />
     </Touchable>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,5 +81,4 @@ const useStyles = createStyleHook((colors) => ({
   },
   textButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  raised: { backgroundColor: colors.surface, boxShadow: shadows.card },
-}));
+});

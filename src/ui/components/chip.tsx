@@ -1,35 +1,69 @@
 import type { ReactNode } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
 
-import { Icon } from '../icons';
+import { Icon, type IconName } from '../icons';
 import { createStyleHook } from '../theme';
 import { radii, sizes, spacing } from '../tokens';
 import { AppText } from './app-text';
-import { Row } from './stacks';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
-interface ChipProps {
+interface ChipButtonProps extends TouchableProps {
   label: string;
+  isFilled: boolean;
+  icon?: IconName;
+}
+
+/** A pill inside a 44-point target. Filling it keeps its width, so its neighbours stay in place. */
+export function ChipButton({
+  label,
+  isFilled,
+  icon,
+  ...touchableProps
+}: ChipButtonProps): ReactNode {
+  const styles = useStyles();
+  const color = isFilled ? 'onBrand' : 'text';
+  return (
+    <Touchable {...touchableProps} style={styles.target}>
+      <View style={[styles.pill, isFilled && styles.filled]}>
+        <AppText variant="control" color={color}>
+          {label}
+        </AppText>
+        {icon && <Icon name={icon} color={color} size={sizes.smallIcon} />}
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipProps extends Pick<ChipButtonProps, 'label' | 'icon'> {
   isChecked: boolean;
   onPress: () => void;
   role?: 'checkbox' | 'radio';
 }
 
-export function Chip({ label, isChecked, onPress, role = 'checkbox' }: ChipProps): ReactNode {
-  const styles = useStyles();
+export function Chip({ isChecked, role = 'checkbox', ...buttonProps }: ChipProps): ReactNode {
   return (
-    <Touchable
+    <ChipButton
+      {...buttonProps}
       role={role}
       aria-checked={isChecked}
-      onPress={onPress}
-      style={[styles.chip, isChecked && styles.checked]}
-    >
-      {isChecked && role === 'checkbox' && (
-        <Icon name="selected" color="onBrand" size={sizes.smallIcon} />
-      )}
-      <AppText variant="control" color={isChecked ? 'onBrand' : 'text'}>
-        {label}
-      </AppText>
-    </Touchable>
+      isFilled={isChecked}
+      haptic="selection"
+    />
+  );
+}
+
+/** One line of chips and pickers that scrolls sideways, from one edge of the screen to the other. */
+export function ChipRow(viewProps: ViewProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      {...viewProps}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    />
   );
 }
 
@@ -40,6 +74,7 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** A `ChipRow` in which exactly one chip is checked. */
 export function Segments<Value>({
   label,
   options,
@@ -47,7 +82,7 @@ export function Segments<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   return (
-    <Row wrap role="radiogroup" aria-label={label}>
+    <ChipRow role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -57,21 +92,25 @@ export function Segments<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  chip: {
+  target: { paddingVertical: spacing.xs },
+  pill: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    minHeight: sizes.chip,
     paddingHorizontal: spacing.md,
     borderRadius: radii.xl,
     borderWidth: sizes.border,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  checked: { borderColor: colors.brand, backgroundColor: colors.brand },
+  filled: { borderColor: colors.brand, backgroundColor: colors.brand },
+  row: { flexGrow: 0, marginHorizontal: -sizes.screenMargin, marginVertical: -spacing.xxs },
+  rowContent: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
 }));

@@ -3,84 +3,130 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate, type CalendarDate } from '@/models/calendar-date';
 
+import { joinLines } from '../formatting';
 import { useIsLargeText } from '../theme';
 import { spacing } from '../tokens';
 import { AppText, Caption } from './app-text';
-import { Column } from './stacks';
-import { TagList, type TagProps } from './tag';
+import { Tag, type TagProps } from './tag';
 import { Touchable, type TouchableProps } from './touchable';
+
+const MAX_LINE_COUNT = 2;
 
 export interface RowDate {
   value: CalendarDate | null;
-  /** What it is the date of. */
-  caption: string;
+  /** What it is the date of. Omit it only where a tag or the subtitle says so. */
+  caption?: string;
 }
 
-export interface ListRowProps extends TouchableProps {
+interface RowTextProps {
   title: string;
-  subtitle: string;
-  date?: RowDate;
+  /** Drawn after the title, on its line. */
   tags?: TagProps[];
+  date?: RowDate;
+  /** What the product is for. */
+  use?: string | null;
+  /** The detail line. */
+  subtitle: string;
+}
+
+export interface ListRowProps extends RowTextProps, TouchableProps {
   leading?: ReactNode;
 }
 
-/** Without `onPress` the row is plain text. */
+/** Without `onPress` the row is plain text. `children` follow the detail line. */
 export function ListRow({
   title,
-  subtitle,
+  tags,
   date,
-  tags = [],
+  use,
+  subtitle,
   leading,
   children,
   ...touchableProps
 }: ListRowProps): ReactNode {
-  const isSideBySide = !useIsLargeText();
-  const content = (
+  const lines = (
     <>
-      {leading}
-      <Column fill gap="sm">
-        <View style={isSideBySide && styles.header}>
-          <View style={isSideBySide && styles.titles}>
-            <AppText variant="headline">{title}</AppText>
-            {subtitle ? <Caption>{subtitle}</Caption> : null}
-          </View>
-          {date && (
-            <View style={isSideBySide && styles.date}>
-              <AppText variant="control">
-                {date.value ? formatDate(date.value) : 'Date unknown'}
-              </AppText>
-              <Caption style={isSideBySide && styles.dateCaption}>{date.caption}</Caption>
-            </View>
-          )}
-        </View>
-        <TagList tags={tags} />
-        {children}
-      </Column>
+      <RowText title={title} tags={tags} date={date} use={use} subtitle={subtitle} />
+      {children}
     </>
   );
-  if (!touchableProps.onPress)
-    return (
-      <View accessible style={styles.row}>
-        {content}
-      </View>
-    );
-  return (
-    <Touchable {...touchableProps} style={styles.row}>
+  const content = leading ? (
+    <>
+      {leading}
+      <View style={styles.fill}>{lines}</View>
+    </>
+  ) : (
+    lines
+  );
+  const style = [styles.row, Boolean(leading) && styles.rowWithLeading];
+  return touchableProps.onPress ? (
+    <Touchable testID="list-row" {...touchableProps} style={style}>
       {content}
     </Touchable>
+  ) : (
+    <View testID="list-row" accessible style={style}>
+      {content}
+    </View>
+  );
+}
+
+/** With large text, every part takes its own line and none is shortened. */
+function RowText({ title, tags, date, use, subtitle }: RowTextProps): ReactNode {
+  const isCompact = !useIsLargeText();
+  const lineCount = isCompact ? MAX_LINE_COUNT : undefined;
+  const detail = subtitle ? <Caption numberOfLines={lineCount}>{subtitle}</Caption> : null;
+  const secondLine = use ? <AppText numberOfLines={lineCount}>{use}</AppText> : detail;
+  const titleAndTags = (
+    <View style={styles.titleAndTags}>
+      <AppText variant="headline" numberOfLines={lineCount}>
+        {title}
+      </AppText>
+      {tags?.map((tag, index) => (
+        <Tag key={index} {...tag} />
+      ))}
+    </View>
+  );
+  // A captioned date is two lines high, so the second line stands beside it.
+  return (
+    <>
+      <View style={isCompact && styles.line}>
+        {date?.caption ? (
+          <View style={styles.shrink}>
+            {titleAndTags}
+            {secondLine}
+          </View>
+        ) : (
+          titleAndTags
+        )}
+        {date && (
+          <Caption style={isCompact && styles.date}>
+            {joinLines(date.value ? formatDate(date.value) : 'Date unknown', date.caption)}
+          </Caption>
+        )}
+      </View>
+      {!date?.caption && secondLine}
+      {use ? detail : null}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.md - spacing.xxs,
   },
-  header: { flexDirection: 'row', gap: spacing.sm },
-  titles: { flex: 1 },
-  date: { alignItems: 'flex-end', maxWidth: '42%', paddingTop: spacing.xxs },
-  dateCaption: { textAlign: 'right' },
+  rowWithLeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  titleAndTags: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    rowGap: spacing.xxs,
+  },
+  date: { flexShrink: 0, paddingTop: spacing.xxs, textAlign: 'right' },
 });

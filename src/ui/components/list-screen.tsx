@@ -1,46 +1,46 @@
 import { FlashList } from '@shopify/flash-list';
-import attempt from 'lodash/attempt';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { ListState } from '@/hooks/list-state';
 import { describeFailure } from '@/services/failure-description';
 
 import { createStyleHook } from '../theme';
 import { radii, spacing } from '../tokens';
-import { Heading } from './app-text';
+import { Caption, Heading } from './app-text';
 import { Banner } from './banner';
 import { EmptyState, FailedState, LoadingState, type EmptyStateProps } from './empty-state';
-import {
-  ScreenFrame,
-  ScreenTitle,
-  useContentPadding,
-  type ScreenFrameProps,
-  type ScreenTitleProps,
-} from './screen';
+import { ListCell } from './list-cell';
+import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './screen';
 import { Column } from './stacks';
 
-export interface ListScreenProps<Item> extends ScreenFrameProps, ScreenTitleProps {
+export interface ListScreenProps<Item> extends ScreenFrameProps {
+  /** One line between the controls and the rows. */
+  subtitle?: string;
   list: ListState<Item>;
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
   /** Consecutive items with the same title share a card under that heading. */
   getSectionTitle?: (item: Item) => string;
+  /** Drawn under a section's title, from the section's first item. */
+  renderSectionDetail?: (item: Item) => ReactNode;
+  /** Drawn after the last row. */
+  listFooter?: ReactNode;
   /** Null when an empty list needs no explanation. */
   emptyState: EmptyStateProps | null;
   onRefresh?: () => Promise<unknown>;
 }
 
-/** A virtualised list of rows in cards. `children` are the controls between title and rows. */
+/** A virtualised list of rows in cards. `children` are the controls above the rows. */
 export function ListScreen<Item>({
   list,
   getKey,
   renderItem,
   getSectionTitle,
+  renderSectionDetail,
+  listFooter,
   emptyState,
   onRefresh,
-  title,
-  overline,
   subtitle,
   children,
   ...frameProps
@@ -57,6 +57,9 @@ export function ListScreen<Item>({
         renderItem={({ item, index }) => (
           <CardRow
             sectionTitle={sectionTitles[index]}
+            sectionDetail={
+              sectionTitles[index] !== sectionTitles[index - 1] && renderSectionDetail?.(item)
+            }
             isFirst={sectionTitles[index] !== sectionTitles[index - 1]}
             isLast={sectionTitles[index] !== sectionTitles[index + 1]}
           >
@@ -64,9 +67,9 @@ export function ListScreen<Item>({
           </CardRow>
         )}
         ListHeaderComponent={
-          <Column style={styles.header}>
-            <ScreenTitle title={title} overline={overline} subtitle={subtitle} />
+          <Column gap="sm" style={styles.header}>
             {children}
+            {subtitle ? <Caption>{subtitle}</Caption> : null}
             {list.error && items.length > 0 && (
               <Banner
                 tone="danger"
@@ -76,7 +79,12 @@ export function ListScreen<Item>({
             )}
           </Column>
         }
-        ListFooterComponent={<ListStatus list={list} emptyState={emptyState} />}
+        ListFooterComponent={
+          <>
+            <ListStatus list={list} emptyState={emptyState} />
+            {listFooter}
+          </>
+        }
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         CellRendererComponent={ListCell}
@@ -89,11 +97,6 @@ export function ListScreen<Item>({
       />
     </ScreenFrame>
   );
-}
-
-/** FlashList throws "index out of bounds" if a row's layout event arrives after the data shrank. */
-function ListCell({ onLayout, ...viewProps }: ViewProps): ReactNode {
-  return <View {...viewProps} onLayout={(event) => attempt(() => onLayout?.(event))} />;
 }
 
 function usePullToRefresh(runRefresh: (() => Promise<unknown>) | undefined): {
@@ -123,17 +126,27 @@ function ListStatus({
 
 interface CardRowProps {
   sectionTitle: string | undefined;
+  sectionDetail: ReactNode;
   isFirst: boolean;
   isLast: boolean;
   children: ReactNode;
 }
 
-function CardRow({ sectionTitle, isFirst, isLast, children }: CardRowProps): ReactNode {
+function CardRow({
+  sectionTitle,
+  sectionDetail,
+  isFirst,
+  isLast,
+  children,
+}: CardRowProps): ReactNode {
   const styles = useStyles();
   return (
     <>
       {isFirst && sectionTitle ? (
-        <Heading style={styles.sectionTitle}>{sectionTitle}</Heading>
+        <View style={styles.sectionTitle}>
+          <Heading>{sectionTitle}</Heading>
+          {sectionDetail}
+        </View>
       ) : null}
       <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
         {children}
@@ -143,22 +156,22 @@ function CardRow({ sectionTitle, isFirst, isLast, children }: CardRowProps): Rea
 }
 
 const useStyles = createStyleHook((colors) => ({
-  header: { paddingBottom: spacing.md },
+  header: { paddingBottom: spacing.sm },
   sectionTitle: { paddingBottom: spacing.sm },
   row: {
     overflow: 'hidden',
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: StyleSheet.hairlineWidth,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
   },
   firstRow: {
-    borderTopWidth: StyleSheet.hairlineWidth,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
   },
   lastRow: {
-    marginBottom: spacing.lg,
+    marginBottom: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomLeftRadius: radii.lg,
     borderBottomRightRadius: radii.lg,
   },

@@ -1,70 +1,92 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
-import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNavigation } from 'expo-router';
+import { HeaderHeightContext } from 'expo-router/react-navigation';
+import { use, useLayoutEffect, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '../navigation';
-import { createStyleHook, useIsLargeText } from '../theme';
+import { createStyleHook, useIsLargeText, useTextScaledSize } from '../theme';
 import { sizes, spacing } from '../tokens';
-import { Caption, Heading } from './app-text';
-import { IconButton } from './button';
+import { AppText, Caption, Heading } from './app-text';
 import { Column, Row } from './stacks';
 import { ToastHost } from './toast-host';
 
-export interface ScreenFrameProps {
-  /** False for a screen that has nothing to go back to. */
-  hasTopBar?: boolean;
+interface HeaderProps {
+  /** The native header's title. Omitted by a screen that has no header. */
+  title?: string;
+  /** Icon buttons at the end of the header. */
   actions?: ReactNode;
+}
+
+export interface ScreenFrameProps extends HeaderProps {
+  hasTopBar?: boolean;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function ScreenFrame({
-  hasTopBar = true,
-  actions,
-  footer,
-  children,
-}: ScreenFrameProps): ReactNode {
+export function ScreenFrame({ title, actions, footer, children }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const headerHeight = use(HeaderHeightContext) ?? 0;
+  const safeAreaPadding = {
+    paddingTop: headerHeight > 0 ? 0 : insets.top + spacing.sm,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
-    <SafeAreaView role="main" edges={['top', 'left', 'right']} style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        {hasTopBar && (
-          <Row style={styles.topBar}>
-            <IconButton isRaised label="Back" icon="back" onPress={goBack} />
-            <Row gap="md">{actions}</Row>
-          </Row>
-        )}
+    <View role="main" style={[styles.screen, safeAreaPadding]}>
+      {title || actions ? <HeaderOptions title={title} actions={actions} /> : null}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+        style={styles.column}
+      >
         <View style={styles.body}>
           {children}
           <ToastHost bottomInset={footer ? 0 : insets.bottom} />
         </View>
         {footer ? (
-          <SafeAreaView edges={['bottom']} style={styles.footer}>
-            {footer}
-          </SafeAreaView>
+          <View style={[styles.footer, { marginBottom: insets.bottom }]}>{footer}</View>
         ) : null}
       </KeyboardAvoidingView>
-    </SafeAreaView>
+    </View>
   );
 }
 
+function HeaderOptions({ title = '', actions }: HeaderProps): null {
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title,
+      headerRight: actions ? () => <Row gap="xxs">{actions}</Row> : undefined,
+    });
+  }, [navigation, title, actions]);
+  return null;
+}
+
 export function ScrollScreen({ children, ...frameProps }: ScreenFrameProps): ReactNode {
+  const styles = useStyles();
+  const contentPadding = useContentPadding();
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
         tabIndex={0}
-        contentContainerStyle={useContentPadding()}
+        contentContainerStyle={[styles.content, contentPadding]}
         keyboardShouldPersistTaps="handled"
       >
-        <Column>{children}</Column>
+        {children}
       </ScrollView>
     </ScreenFrame>
   );
 }
 
-export interface ScreenTitleProps {
+interface ScreenTitleProps {
   title: string;
   overline?: string;
   subtitle?: string;
@@ -72,6 +94,7 @@ export interface ScreenTitleProps {
 
 const MAX_LARGE_TITLE_LENGTH = 40;
 
+/** A title in the content, for a screen without a header or a name too long for one. */
 export function ScreenTitle({ title, overline, subtitle }: ScreenTitleProps): ReactNode {
   const isCompact = useIsLargeText() || title.length > MAX_LARGE_TITLE_LENGTH;
   return (
@@ -89,11 +112,25 @@ export function ScreenTitle({ title, overline, subtitle }: ScreenTitleProps): Re
   );
 }
 
+const MAX_HEADER_BUTTON_COUNT = 4;
+
+/** Repeats the header's `title` in full where the header may have to shorten it. */
+export function LongTitle({ title }: { title: string }): ReactNode {
+  const { width } = useWindowDimensions();
+  const titleWidth = useTextScaledSize(title.length * sizes.headerCharacterWidth);
+  if (titleWidth <= width - MAX_HEADER_BUTTON_COUNT * sizes.control) return null;
+  return (
+    <AppText selectable variant="title">
+      {title}
+    </AppText>
+  );
+}
+
 /** The padding of scrolling content, which keeps its end clear of the home indicator. */
 export function useContentPadding(): ViewStyle {
   return {
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.xxl + useSafeAreaInsets().bottom,
   };
 }
@@ -105,16 +142,11 @@ const useStyles = createStyleHook((colors) => ({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
-    paddingTop: spacing.md,
   },
   body: { flex: 1 },
-  topBar: {
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.sm,
-  },
+  content: { gap: spacing.md },
   footer: {
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: sizes.screenMargin,
     paddingVertical: spacing.md,
     borderTopWidth: sizes.border,
     borderColor: colors.subtle,

@@ -72,7 +72,7 @@ const useStyles = createStyleHook((colors) => ({
   field: { justifyContent: 'center' },
   input: {
     ...inputTypography,
-    minHeight: sizes.control,
+    minHeight: sizes.touchTarget,
     paddingLeft: sizes.touchTarget,
     paddingVertical: spacing.sm,
     borderRadius: radii.xl,

@@ -3,15 +3,38 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../tokens';
 import { Heading } from './app-text';
-import { Column } from './stacks';
+import { Column, Row } from './stacks';
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+interface SectionHeadingProps {
+  title: string;
+  /** At the end of the line, such as a tag. */
+  accessory?: ReactNode;
+}
+
+function SectionHeading({ title, accessory }: SectionHeadingProps): ReactNode {
+  if (!accessory) return <Heading>{title}</Heading>;
+  return (
+    <Row style={styles.heading}>
+      <Heading>{title}</Heading>
+      {accessory}
+    </Row>
+  );
+}
+
+export function Section({
+  title,
+  accessory,
+  children,
+}: SectionHeadingProps & { children: ReactNode }): ReactNode {
   return (
     <Column role="group" aria-label={title} gap="sm" style={styles.section}>
-      <Heading>{title}</Heading>
+      <SectionHeading title={title} accessory={accessory} />
       {children}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  section: { marginTop: spacing.xs },
+  heading: { justifyContent: 'space-between' },
+});

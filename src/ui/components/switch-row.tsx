@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { useColors } from '../theme';
+import { spacing } from '../tokens';
 import { AppText, Caption } from './app-text';
-import { Row } from './stacks';
 import { Touchable } from './touchable';
 
 interface SwitchRowProps {
@@ -13,29 +13,36 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The text toggles too, since the platform's switch is lower than 44 points. */
+/** The row takes the taps, since the platform's switch is lower than 44 points. */
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (
-    <Row>
-      <Touchable
-        role="none"
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onChange(!value)}
-        style={styles.text}
-      >
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      haptic="selection"
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={styles.text}>
         <AppText variant="control">{label}</AppText>
         <Caption>{description}</Caption>
-      </Touchable>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ false: colors.border, true: colors.brand }}
-      />
-    </Row>
+      </View>
+      <View style={styles.switch}>
+        <Switch
+          aria-label={label}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: colors.border, true: colors.brand }}
+        />
+      </View>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+  switch: { pointerEvents: 'none' },
+});

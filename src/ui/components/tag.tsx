@@ -42,7 +42,7 @@ export function TagList({ tags }: { tags: TagProps[] }): ReactNode {
 const styles = StyleSheet.create({
   tag: {
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xxs,
     borderRadius: radii.sm,
     overflow: 'hidden',
   },

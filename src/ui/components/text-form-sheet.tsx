@@ -4,6 +4,7 @@ import type { z } from 'zod';
 
 import { describeWriteFailure } from '@/hooks/use-user-data';
 
+import { playHaptic } from '../haptics';
 import { Banner } from './banner';
 import { Button } from './button';
 import { Sheet } from './sheet';
@@ -38,21 +39,41 @@ export function TextFormSheet({
   const form = useForm({
     defaultValues: { text: initialText },
     onSubmit: ({ value }) =>
-      onSave(schema.parse(value.text)).then(onClose, (error: unknown) =>
-        setSaveFailure(describeWriteFailure(error)),
+      onSave(schema.parse(value.text)).then(
+        () => {
+          playHaptic('success');
+          onClose();
+        },
+        (error: unknown) => {
+          playHaptic('warning');
+          setSaveFailure(describeWriteFailure(error));
+        },
       ),
   });
 
   function requestClose(): void {
-    if (form.state.isDefaultValue) onClose();
-    else setIsConfirmingDiscard(true);
+    if (form.state.isDefaultValue) return onClose();
+    playHaptic('warning');
+    setIsConfirmingDiscard(true);
   }
 
   return (
-    <Sheet title={title} onClose={requestClose}>
-      {isConfirmingDiscard && (
-        <Banner message="Discard what you typed?" action={{ label: 'Discard', onPress: onClose }} />
-      )}
+    <Sheet
+      title={title}
+      onClose={requestClose}
+      footer={
+        <>
+          {isConfirmingDiscard && (
+            <Banner
+              message="Discard what you typed?"
+              action={{ label: 'Discard', onPress: onClose }}
+            />
+          )}
+          {saveFailure !== null && <Banner tone="danger" message={saveFailure} />}
+          <Button label={submitLabel} onPress={() => void form.handleSubmit()} />
+        </>
+      }
+    >
       {children}
       <form.Field name="text" validators={{ onChange: schema }}>
         {({ state, handleChange }) => (
@@ -64,8 +85,6 @@ export function TextFormSheet({
           />
         )}
       </form.Field>
-      {saveFailure !== null && <Banner tone="danger" message={saveFailure} />}
-      <Button label={submitLabel} onPress={() => void form.handleSubmit()} />
     </Sheet>
   );
 }

@@ -1,25 +1,41 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
+import { playHaptic, type Haptic } from '../haptics';
 import { opacities, sizes } from '../tokens';
+import { useSingleTap } from './double-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  ref?: Ref<View>;
+  /** Played with each accepted press. */
+  haptic?: Haptic;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** The base of every control: a 44-point target that shows when it is pressed. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+/** The base of every control: a 44-point target that shows a press, and acts once on a double tap. */
+export function Touchable({
+  haptic,
+  onPress,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const handlePress = useSingleTap((event) => {
+    if (haptic) playHaptic(haptic);
+    onPress?.(event);
+  });
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,
@@ -28,6 +44,11 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
       ]}
     />
   );
+}
+
+/** Fills a modal behind its content, and closes it when tapped. */
+export function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  return <Touchable aria-label="Dismiss" onPress={onPress} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({

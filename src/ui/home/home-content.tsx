@@ -7,7 +7,9 @@ import type { CalendarDate } from '@/models/calendar-date';
 import type { Medicine } from '@/models/medicine';
 
 import { ListScreen } from '../components/list-screen';
+import { ScreenTitle } from '../components/screen';
 import { SearchField } from '../components/search-field';
+import { Column } from '../components/stacks';
 import { MedicineRow, NO_MEDICINE_FOUND } from '../medicine/medicine-row';
 import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
@@ -32,14 +34,12 @@ export function HomeContent({
   const isSearching = search.trim() !== '' && release !== null;
   return (
     <ListScreen
-      hasTopBar={false}
-      overline={moment.utc(today).format('dddd D MMMM')}
-      title="Twindocket"
       list={isSearching ? results : { items: [], error: null, retry: results.retry }}
       getKey={(medicine) => medicine.id}
       renderItem={(medicine) => <MedicineRow medicine={medicine} />}
       emptyState={isSearching ? NO_MEDICINE_FOUND : null}
     >
+      <ScreenTitle overline={moment.utc(today).format('dddd D MMMM')} title="Twindocket" />
       <SearchField
         label="Medicine, ingredient or number"
         value={search}
@@ -47,12 +47,12 @@ export function HomeContent({
       />
       <DataAgeBanner />
       {!isSearching && (
-        <>
+        <Column>
           {release === null && <NoReleaseState />}
           {release && <WeekSummary release={release} />}
           <AreaTiles />
           <ReleaseStatus />
-        </>
+        </Column>
       )}
     </ListScreen>
   );

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useThisWeek, useUpcomingDates } from '@/hooks/use-dated-records';
 import { useCheckTimes } from '@/hooks/use-refresh';
 import { useToday } from '@/hooks/use-today';
 import { countDaysBetween, formatDate, type CalendarDate } from '@/models/calendar-date';
 import { MAIN_SOURCE_IDS } from '@/models/data-source';
+import type { ListedRecord } from '@/models/medicine';
 import { regionSchema, type Region } from '@/models/region';
 import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import { isDecisionPending } from '@/models/upcoming-dates';
@@ -13,13 +15,23 @@ import { coversThisWeek } from '@/models/week-coverage';
 import type { CheckTimes } from '@/storage/user/confirmation-repository';
 
 import { AppText, Caption } from '../components/app-text';
-import { Card } from '../components/card';
+import { Divider } from '../components/card';
 import { FailedState } from '../components/empty-state';
+import { ListRow } from '../components/list-row';
+import { Column } from '../components/stacks';
 import { Touchable } from '../components/touchable';
 import { formatCount, joinDetails } from '../formatting';
-import { tones } from '../tokens';
+import { Icon } from '../icons';
+import { openMedicine } from '../navigation';
+import { createStyleHook, useColors } from '../theme';
+import { radii, spacing, tones } from '../tokens';
+import { getRecordDate, getStatusTag } from '../tracking/record-facts';
+
+const MAX_ROW_COUNT = 3;
 
 export function WeekSummary({ release }: { release: ReleaseMetadata }): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
   const today = useToday();
   const checkTimes = useCheckTimes();
   const { items: records, error, retry } = useThisWeek();
@@ -38,20 +50,45 @@ export function WeekSummary({ release }: { release: ReleaseMetadata }): ReactNod
   const tone = gaps.length > 0 ? 'notice' : 'brand';
   const color = tones[tone].foreground;
   return (
-    <Touchable onPress={() => router.navigate('/this-week')}>
-      <Card tone={tone} gap="xxs">
-        <AppText variant="title" color={color}>
-          {isCountUnknown ? 'This week is not covered' : `${records.length} authorised this week`}
-        </AppText>
-        <Caption color={color}>
-          {joinDetails(
-            ...(isCountUnknown ? [] : regionalCounts),
-            ...gaps,
-            nextDate && describeNextDate(nextDate, today),
-          )}
-        </Caption>
-      </Card>
-    </Touchable>
+    <View style={styles.card}>
+      <Touchable
+        onPress={() => router.navigate('/this-week')}
+        style={[styles.summary, { backgroundColor: colors[tones[tone].background] }]}
+      >
+        <Column fill gap="xxs">
+          <AppText variant="title" color={color}>
+            {isCountUnknown ? 'This week is not covered' : `${records.length} authorised this week`}
+          </AppText>
+          <Caption color={color}>
+            {joinDetails(
+              ...(isCountUnknown ? [] : regionalCounts),
+              ...gaps,
+              nextDate && describeNextDate(nextDate, today),
+            )}
+          </Caption>
+        </Column>
+        <Icon name="next" color={color} />
+      </Touchable>
+      {records.slice(0, MAX_ROW_COUNT).map((listed, index) => (
+        <Fragment key={listed.record.key}>
+          {index > 0 && <Divider />}
+          <WeekRow listed={listed} />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+function WeekRow({ listed }: { listed: ListedRecord }): ReactNode {
+  const { region, record, medicineId } = listed;
+  return (
+    <ListRow
+      title={record.name}
+      tags={[{ label: region, tone: region }]}
+      date={getRecordDate(listed)}
+      subtitle={joinDetails(getStatusTag(listed).label, record.ingredient)}
+      onPress={() => openMedicine(medicineId, region)}
+    />
   );
 }
 
@@ -73,3 +110,19 @@ function describeNextDate(nextDate: CalendarDate, today: CalendarDate): string {
     ? 'next date today'
     : `next date in ${formatCount(countDaysBetween(today, nextDate), 'day')}`;
 }
+
+const useStyles = createStyleHook((colors) => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+}));

@@ -37,7 +37,7 @@ export function IndicationsSection({
         <LabelIndications label={label} />
       ) : (
         <Card gap="xxs">
-          <Caption>{`This release holds no ${region} label text for this medicine.`}</Caption>
+          <Caption>{`This medicine’s ${region} label is not available here.`}</Caption>
           <ExternalLink label="Open the source" url={record.sourceUrl} />
         </Card>
       )}

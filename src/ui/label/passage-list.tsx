@@ -47,15 +47,9 @@ export function PassageList({ text, passages }: Indication): ReactNode {
         </Fragment>
       ))}
       {isFolded && (
-        <Button
-          tone="brand"
-          label={`Show all ${passages.length} passages`}
-          onPress={() => setIsExpanded(true)}
-        />
+        <Button tone="brand" label="Show the full text" onPress={() => setIsExpanded(true)} />
       )}
-      {condition !== null && (
-        <Caption>{`Showing ${matchingPassages.length} of ${passages.length} passages.`}</Caption>
-      )}
+      {condition !== null && <Caption>Text about other conditions is hidden.</Caption>}
       {shownPassages.some((passage) => passage.ruledOut.length > 0) && (
         <Caption>Underlined words rule something out, so they give no badge.</Caption>
       )}

@@ -11,9 +11,10 @@ import type { MedicineDetail } from '@/models/medicine-detail';
 import type { Region } from '@/models/region';
 import { getMedicineTarget } from '@/models/user/watch-item';
 
+import { Caption } from '../components/app-text';
 import { Button, IconButton } from '../components/button';
 import { QueryContent } from '../components/query-content';
-import { ScreenTitle, ScrollScreen } from '../components/screen';
+import { LongTitle, ScrollScreen } from '../components/screen';
 import { Section } from '../components/section';
 import { TagList, type TagProps } from '../components/tag';
 import { DosingSection } from '../label/dosing-section';
@@ -40,7 +41,10 @@ export function MedicineContent({ id, titleRegion, query }: MedicineContentProps
   if (release === null || query.data === null)
     return <MissingMedicine id={id} hasRelease={release !== null} />;
   return (
-    <ScrollScreen actions={query.data && <MedicineActions medicine={query.data.medicine} />}>
+    <ScrollScreen
+      title={query.data ? getPrimaryRecord(query.data.medicine, titleRegion).name : undefined}
+      actions={query.data && <MedicineActions medicine={query.data.medicine} />}
+    >
       <QueryContent query={query}>
         {(detail) =>
           detail && (
@@ -76,10 +80,8 @@ function MedicineSections({
   const { medicine, regions } = detail;
   return (
     <>
-      <ScreenTitle
-        title={getPrimaryRecord(medicine, titleRegion).name}
-        subtitle={describeMedicine(medicine, titleRegion)}
-      />
+      <LongTitle title={getPrimaryRecord(medicine, titleRegion).name} />
+      <Caption selectable>{describeMedicine(medicine, titleRegion)}</Caption>
       <DataAgeBanner />
       <TagList tags={listMedicineTags(detail)} />
       <RegionCards medicine={medicine} />

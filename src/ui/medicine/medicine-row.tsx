@@ -12,7 +12,7 @@ import type { EmptyStateProps } from '../components/empty-state';
 import { ListRow, type ListRowProps } from '../components/list-row';
 import { joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
-import { describeRegionalStatus } from '../tracking/record-facts';
+import { describeRegionalStatus, getRegionalTone } from '../tracking/record-facts';
 
 export const NO_MEDICINE_FOUND: EmptyStateProps = {
   icon: 'search',
@@ -31,7 +31,7 @@ export const MedicineRow = memo(function MedicineRow({
       subtitle={describeMedicine(medicine)}
       tags={regions.map((region) => ({
         label: describeRegionalStatus(medicine, region),
-        tone: region,
+        tone: getRegionalTone(medicine, region),
       }))}
       onPress={() => openMedicine(medicine.id)}
       {...rowProps}

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useWatchlist } from '@/hooks/use-watchlist';
 
+import { Caption } from '../components/app-text';
 import { EmptyState } from '../components/empty-state';
-import { ScreenTitle, ScrollScreen } from '../components/screen';
+import { ScrollScreen } from '../components/screen';
 import { NoReleaseState } from '../release/no-release-state';
 import { WatchActions, WatchNotes } from '../watchlist/watch-controls';
 
@@ -17,13 +18,16 @@ export function MissingMedicine({
 }): ReactNode {
   const watchItem = useWatchlist().items?.find((item) => item.targetId === id);
   return (
-    <ScrollScreen actions={watchItem && <WatchActions target={watchItem} />}>
-      <ScreenTitle title={watchItem?.name ?? 'Medicine'} subtitle={watchItem?.description} />
+    <ScrollScreen
+      title={watchItem?.name ?? 'Medicine'}
+      actions={watchItem && <WatchActions target={watchItem} />}
+    >
+      {watchItem && <Caption>{watchItem.description}</Caption>}
       {watchItem && <WatchNotes target={watchItem} />}
       {hasRelease ? (
         <EmptyState
           icon="search"
-          message="The current release has no such medicine. Search for it by name on Home."
+          message="This medicine is not in the current data. Search for it by name on Home."
         />
       ) : (
         <NoReleaseState />

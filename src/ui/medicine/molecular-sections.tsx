@@ -10,7 +10,7 @@ import { Disclosure } from '../components/disclosure';
 import { Section } from '../components/section';
 import { Column } from '../components/stacks';
 import { formatCount, joinDetails } from '../formatting';
-import { SourceBanner } from '../release/release-banners';
+import { SourceLine } from '../release/source-line';
 import type { TextVariant } from '../tokens';
 
 interface SourcedText {
@@ -40,7 +40,7 @@ export function BiomarkerSection({ regions }: { regions: RegionalDetail[] }): Re
       <Card>
         <SourcedTexts items={biomarkers} variant="control" />
         {biomarkers.length === 0 && (
-          <Caption>No biomarker was found in the label text that this release holds.</Caption>
+          <Caption>No biomarker was found in the label text available here.</Caption>
         )}
       </Card>
       {testingStatements.length > 0 && (
@@ -53,7 +53,7 @@ export function BiomarkerSection({ regions }: { regions: RegionalDetail[] }): Re
       )}
       {diagnostics.length > 0 && (
         <Disclosure title={formatCount(diagnostics.length, 'FDA companion diagnostic')}>
-          <SourceBanner sourceIds={['companion-diagnostics']} />
+          <SourceLine sourceIds={['companion-diagnostics']} />
           <SourcedTexts items={diagnostics.map(describeDiagnostic)} variant="control" />
         </Disclosure>
       )}
@@ -79,7 +79,7 @@ export function TargetSection({ regions }: { regions: RegionalDetail[] }): React
           variant="control"
         />
         {sourcesByName.size === 0 && (
-          <Caption>No target was found in the label text that this release holds.</Caption>
+          <Caption>No target was found in the label text available here.</Caption>
         )}
       </Card>
     </Section>

@@ -20,6 +20,7 @@ import {
   describeRegionalStatus,
   formatApplicationNumbers,
   getEuDate,
+  getRegionalTone,
 } from '../tracking/record-facts';
 import { describeEventDate, describeTypeChange } from './history-entries';
 
@@ -43,7 +44,7 @@ function RegionCard({ medicine, region }: { medicine: Medicine; region: Region }
     region === 'US'
       ? medicine.us && listUsLines(medicine.us)
       : medicine.eu && listEuLines(medicine.eu);
-  const tone = record ? region : 'neutral';
+  const tone = getRegionalTone(medicine, region);
   const color = tones[tone].foreground;
   return (
     <Card
@@ -101,9 +102,7 @@ function listEuLines(record: EuRecord): string[] {
     record.status !== 'authorised' &&
       record.authorisationDate &&
       describeDate('Authorised', record.authorisationDate),
-    record.estimatedDecisionDate
-      ? describeDate('Opinion', record.opinionDate)
-      : describeDate(upperFirst(caption), value),
+    describeDate(upperFirst(caption), value),
     ...typeChanges.map((event) => `${describeTypeChange(event)}, ${describeEventDate(event)}`),
     record.productNumber,
   ]);

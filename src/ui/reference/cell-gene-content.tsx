@@ -6,12 +6,11 @@ import type { ListState } from '@/hooks/list-state';
 import type { CellGeneRecord } from '@/hooks/use-reference-lists';
 import { regionSchema } from '@/models/region';
 
-import { Caption } from '../components/app-text';
 import { Segments } from '../components/chip';
 import { ListRow } from '../components/list-row';
 import { SearchField } from '../components/search-field';
 import type { TagProps } from '../components/tag';
-import { joinDetails, joinLines } from '../formatting';
+import { joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { formatApplicationNumbers, getRecordDate, getStatusTag } from '../tracking/record-facts';
@@ -31,7 +30,7 @@ export function CellGeneContent({
   return (
     <ReleaseListScreen
       title="Cell & gene therapy"
-      subtitle="US licences and EU advanced therapies"
+      coverage="US-licensed cell and gene therapies, and EU advanced therapies."
       sourceIds={['cell-gene-products', 'ema-medicines']}
       supportingSourceIds={['purple-book']}
       actions={<SavedFiltersButton screen="cell-gene" />}
@@ -62,7 +61,12 @@ function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
   return (
     <ListRow
       title={record.name}
-      subtitle={joinLines(record.ingredient, reference)}
+      use={conditionsOfUse && joinDetails(...conditionsOfUse.conditions)}
+      subtitle={joinDetails(
+        reference,
+        !conditionsOfUse && 'label not available here',
+        record.ingredient,
+      )}
       date={getRecordDate(listed)}
       tags={compact<TagProps>([
         { label: region, tone: region },
@@ -70,12 +74,6 @@ function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
         conditionsOfUse?.ageLimit ? { label: `Age ${conditionsOfUse.ageLimit}` } : null,
       ])}
       onPress={() => openMedicine(listed.medicineId, region)}
-    >
-      <Caption>
-        {conditionsOfUse
-          ? joinDetails(...conditionsOfUse.conditions)
-          : 'This release holds no label for it.'}
-      </Caption>
-    </ListRow>
+    />
   );
 }

@@ -4,7 +4,6 @@ import type { FilterState } from '@/hooks/filter-store';
 import type { ListState } from '@/hooks/list-state';
 import { CRITICAL_LIST_URL, type CriticalEntry } from '@/models/critical-entry';
 
-import { Caption } from '../components/app-text';
 import { ExternalLink } from '../components/external-link';
 import { ListRow } from '../components/list-row';
 import { SearchField } from '../components/search-field';
@@ -33,7 +32,9 @@ export function CriticalContent({ list, filters, updateFilters }: CriticalConten
     <>
       <ReleaseListScreen
         title="Critical medicines"
-        subtitle={formatMatchCount(list.items?.length, list.totalCount, 'EU entries')}
+        countText={formatMatchCount(list.items?.length, list.totalCount, 'EU entries')}
+        coverage="The Union list names substances. A linked product may use another route."
+        details={<ExternalLink label="EMA’s list" url={CRITICAL_LIST_URL} />}
         sourceIds={['critical-medicines']}
         actions={<SavedFiltersButton screen="critical" />}
         list={list}
@@ -55,10 +56,6 @@ export function CriticalContent({ list, filters, updateFilters }: CriticalConten
           value={filters.search}
           onChange={(search) => updateFilters({ search })}
         />
-        <Column gap="xxs">
-          <Caption>Entries name substances. A linked product may use another route.</Caption>
-          <ExternalLink label="EMA’s list" url={CRITICAL_LIST_URL} />
-        </Column>
       </ReleaseListScreen>
       {listedEntry && <ProductsSheet entry={listedEntry} onClose={() => setListedEntry(null)} />}
     </>

@@ -4,11 +4,9 @@ import { useIsOffline } from '@/hooks/use-connection';
 import { useInstalledRelease } from '@/hooks/use-release-query';
 import { useToday } from '@/hooks/use-today';
 import { countDaysBetween, formatDate, getUtcDate } from '@/models/calendar-date';
-import { DATA_SOURCES, type SourceId, type SourceReport } from '@/models/data-source';
 
 import { Banner } from '../components/banner';
 import { formatCount } from '../formatting';
-import { listOutdatedSources } from './source-status';
 
 // West of UTC, the phone's date can be one day behind the release's.
 const MIN_PLAUSIBLE_AGE_DAYS = -1;
@@ -32,21 +30,4 @@ export function DataAgeBanner(): ReactNode {
   if (!isOffline) return null;
   const age = ageInDays > 0 ? `${formatCount(ageInDays, 'day')} old` : 'less than a day old';
   return <Banner icon="offline" message={`Offline — data of ${formatDate(releaseDate)}, ${age}`} />;
-}
-
-/** Names each source that has stalled, failed or is absent, so a gap never reads as "no news". */
-export function SourceBanner({ sourceIds }: { sourceIds: SourceId[] }): ReactNode {
-  const release = useInstalledRelease();
-  const today = useToday();
-  const reports = release ? listOutdatedSources(release, sourceIds, today) : [];
-  if (reports.length === 0) return null;
-  return (
-    <Banner title="Recent changes may be missing" message={reports.map(describeGap).join('\n')} />
-  );
-}
-
-function describeGap({ id, dataDate, fetchError }: SourceReport): string {
-  const { title } = DATA_SOURCES[id];
-  if (dataDate === null) return `${title}: not supplied`;
-  return `${title}: as of ${formatDate(dataDate)}${fetchError === null ? '' : ', update failed'}`;
 }

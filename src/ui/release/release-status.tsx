@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useRefreshProgress } from '@/hooks/use-refresh';
 import { useInstalledRelease } from '@/hooks/use-release-query';
 import { useSettings } from '@/hooks/use-settings';
+import { useToday } from '@/hooks/use-today';
 import { getIntegrityState, type IntegrityState } from '@/models/refresh-schedule';
 
 import { Caption } from '../components/app-text';
 import { Column, Row } from '../components/stacks';
-import { formatTimestamp, joinDetails } from '../formatting';
+import { formatShortTimestamp, joinDetails } from '../formatting';
 import { Icon, type IconName } from '../icons';
-import type { ColorName } from '../tokens';
+import { sizes, type ColorName } from '../tokens';
 import { RefreshProgressView } from './refresh-progress-view';
 
 const INTEGRITY_ICONS: Record<IntegrityState, { name: IconName; color: ColorName }> = {
@@ -23,30 +24,30 @@ export function ReleaseStatus(): ReactNode {
   const release = useInstalledRelease();
   const settings = useSettings().data;
   const progress = useRefreshProgress();
+  const today = useToday();
   if (release === undefined || !settings) return null;
 
   const integrityState = getIntegrityState(release, settings);
   const { lastRefreshAt, refreshFailure } = settings;
+  const refreshText = lastRefreshAt
+    ? `refreshed ${formatShortTimestamp(lastRefreshAt, today)}`
+    : 'no refresh yet';
   return (
-    <Row gap="md" role="status" aria-label="Data status">
-      <Icon {...INTEGRITY_ICONS[integrityState]} />
-      <Column fill gap="xxs">
+    <Column gap="xs" role="status" aria-label="Data status">
+      <Row gap="xs">
+        <Icon {...INTEGRITY_ICONS[integrityState]} size={sizes.smallIcon} />
         <Caption>
-          {joinDetails(release ? `Release ${release.version}` : 'No release', integrityState)}
+          {joinDetails(
+            release ? `Release ${release.version}` : 'No release',
+            integrityState,
+            !progress && refreshText,
+          )}
         </Caption>
-        {progress ? (
-          <RefreshProgressView progress={progress} />
-        ) : (
-          <Caption>
-            {lastRefreshAt
-              ? `Last refreshed ${formatTimestamp(lastRefreshAt)}`
-              : 'Not refreshed yet'}
-          </Caption>
-        )}
-        {release && refreshFailure !== null && !progress && (
-          <Caption color="danger">{`${refreshFailure} The data already on this phone is still shown.`}</Caption>
-        )}
-      </Column>
-    </Row>
+      </Row>
+      {progress && <RefreshProgressView progress={progress} />}
+      {release && refreshFailure !== null && !progress && (
+        <Caption color="danger">{`${refreshFailure} The data already on this phone is still shown.`}</Caption>
+      )}
+    </Column>
   );
 }

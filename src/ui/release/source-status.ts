@@ -15,7 +15,7 @@ const STATE_SUFFIXES: Record<SourceState, string> = {
 };
 
 export function describeSourceStatus(report: SourceReport, today: CalendarDate): string {
-  if (report.dataDate === null) return 'not supplied in this release';
+  if (report.dataDate === null) return 'no data supplied';
   return `data of ${formatDate(report.dataDate)}${STATE_SUFFIXES[getSourceState(report, today)]}`;
 }
 

@@ -5,17 +5,15 @@ import { useRecordCount } from '@/hooks/use-records';
 import { useCheckTimes } from '@/hooks/use-refresh';
 import { useToday } from '@/hooks/use-today';
 import { formatDate } from '@/models/calendar-date';
-import { DATA_SOURCES, getSourceState } from '@/models/data-source';
 import { getSourceReport, type InstalledRelease } from '@/models/release';
 import { REGISTER_MISMATCH_QUERY } from '@/storage/release/record-queries';
 
-import { AppText, Caption } from '../components/app-text';
+import { Caption } from '../components/app-text';
 import { Card } from '../components/card';
 import { Fact } from '../components/fact';
 import { Section } from '../components/section';
-import { Column } from '../components/stacks';
 import { formatCount, formatTimestamp, joinDetails } from '../formatting';
-import { describeSourceStatus } from '../release/source-status';
+import { SourceFact } from '../release/source-line';
 
 export function ReleaseSections({ release }: { release: InstalledRelease }): ReactNode {
   const today = useToday();
@@ -42,12 +40,7 @@ export function ReleaseSections({ release }: { release: InstalledRelease }): Rea
       <Section title="Sources">
         <Card>
           {release.sources.map((report) => (
-            <Column key={report.id} gap="xxs" accessible>
-              <AppText variant="control">{DATA_SOURCES[report.id].title}</AppText>
-              <Caption color={getSourceState(report, today) === 'current' ? 'secondary' : 'notice'}>
-                {joinDetails(DATA_SOURCES[report.id].credit, describeSourceStatus(report, today))}
-              </Caption>
-            </Column>
+            <SourceFact key={report.id} report={report} today={today} />
           ))}
           <Caption>
             Devices and recalls come live from openFDA, and trials from ClinicalTrials.gov. Each of

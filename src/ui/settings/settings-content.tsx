@@ -6,7 +6,7 @@ import type { Settings } from '@/models/user/settings';
 
 import { AppText, Caption } from '../components/app-text';
 import { Card } from '../components/card';
-import { ScreenTitle, ScrollScreen } from '../components/screen';
+import { ScrollScreen } from '../components/screen';
 import { Section } from '../components/section';
 import { DataAgeBanner } from '../release/release-banners';
 import { Disclaimer } from '../shell/disclaimer';
@@ -22,11 +22,7 @@ interface SettingsContentProps {
 
 export function SettingsContent({ settings, onChange, release }: SettingsContentProps): ReactNode {
   return (
-    <ScrollScreen>
-      <ScreenTitle
-        title="Settings"
-        subtitle={`Twindocket ${Constants.expoConfig?.version ?? ''}`}
-      />
+    <ScrollScreen title="Settings">
       <DataAgeBanner />
       {settings && (
         <RefreshSection
@@ -52,6 +48,7 @@ export function SettingsContent({ settings, onChange, release }: SettingsContent
       <Section title="Disclaimer">
         <Disclaimer />
       </Section>
+      <Caption>{`Twindocket ${Constants.expoConfig?.version ?? ''}`}</Caption>
     </ScrollScreen>
   );
 }

@@ -7,7 +7,7 @@ import { Disclaimer } from './disclaimer';
 
 export function FirstLaunchScreen({ onAccept }: { onAccept: () => void }): ReactNode {
   return (
-    <ScrollScreen hasTopBar={false} footer={<Button label="I understand" onPress={onAccept} />}>
+    <ScrollScreen footer={<Button label="I understand" onPress={onAccept} />}>
       <TwinDockets />
       <ScreenTitle
         overline="Welcome to"

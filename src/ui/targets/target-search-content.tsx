@@ -26,7 +26,7 @@ export function TargetSearchContent({
   return (
     <ReleaseListScreen
       title="Targets & biomarkers"
-      subtitle="Authorised medicines whose label is in this release"
+      coverage="Authorised medicines whose label is available in Twindocket. Others may name the same target."
       sourceIds={['eu-labels', 'us-labels']}
       actions={<SavedFiltersButton screen="targets" />}
       list={list}
@@ -37,7 +37,7 @@ export function TargetSearchContent({
       emptyState={{
         icon: 'targets',
         message: isSearching
-          ? 'No label in this release names that target or biomarker.'
+          ? 'No label available here names that target or biomarker.'
           : `Type at least ${MINIMUM_MOLECULAR_QUERY_LENGTH} characters, such as KRAS, HER2 or PD-1. Then select up to 3 medicines to compare.`,
       }}
       footer={selection.length > 0 && <SelectionFooter selection={selection} />}

@@ -34,5 +34,8 @@ export const typography = {
 };
 export type TextVariant = keyof typeof typography;
 
+/** A native header accepts no line height. */
+export const headerTypography = { fontFamily: 'PublicSans_600SemiBold', fontSize: 17 };
+
 /** No line height: on iOS it moves a single-line input's text off centre. */
 export const inputTypography: TextStyle = { fontFamily: 'PublicSans_400Regular', fontSize: 15 };

@@ -13,5 +13,5 @@ const OPTIONS = [
 export function DateRangePicker(
   props: Pick<ChoiceProps<Filters['us']['dayCount']>, 'value' | 'onChange'>,
 ): ReactNode {
-  return <Picker label="Date range" options={OPTIONS} {...props} />;
+  return <Picker label="Date" options={OPTIONS} {...props} />;
 }

@@ -11,10 +11,9 @@ import { euFlagSchema } from '@/models/list-filters';
 import { UNKNOWN_DOSE_FORM_QUERY } from '@/storage/release/record-queries';
 
 import { Banner } from '../components/banner';
-import { Chip } from '../components/chip';
+import { Chip, ChipRow } from '../components/chip';
 import { Picker } from '../components/picker';
 import { SearchField } from '../components/search-field';
-import { Row } from '../components/stacks';
 import { formatCount, formatMatchCount } from '../formatting';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { ClearFiltersButton, SavedFiltersButton } from '../watchlist/filter-buttons';
@@ -35,11 +34,8 @@ export function EuListContent({
   return (
     <ReleaseListScreen
       title="EU medicines"
-      subtitle={formatMatchCount(
-        list.matchCount,
-        list.totalCount,
-        'centrally assessed human medicines',
-      )}
+      countText={formatMatchCount(list.matchCount, list.totalCount, 'medicines')}
+      coverage="Centrally assessed human medicines. National authorisations are not covered."
       sourceIds={['ema-medicines']}
       supportingSourceIds={SUPPORTING_SOURCE_IDS.EU}
       actions={<SavedFiltersButton screen="eu" />}
@@ -59,17 +55,7 @@ export function EuListContent({
         value={filters.search}
         onChange={(search) => updateFilters({ search })}
       />
-      <Row wrap>
-        {euFlagSchema.options.map((flag) => (
-          <Chip
-            key={flag}
-            label={EU_FLAG_LABELS[flag]}
-            isChecked={filters.flags.includes(flag)}
-            onPress={() => updateFilters({ flags: xor(filters.flags, [flag]) })}
-          />
-        ))}
-      </Row>
-      <Row wrap>
+      <ChipRow>
         <Picker
           label="Status"
           options={STATUS_OPTIONS}
@@ -80,7 +66,15 @@ export function EuListContent({
           value={filters.dayCount}
           onChange={(dayCount) => updateFilters({ dayCount })}
         />
-      </Row>
+        {euFlagSchema.options.map((flag) => (
+          <Chip
+            key={flag}
+            label={EU_FLAG_LABELS[flag]}
+            isChecked={filters.flags.includes(flag)}
+            onPress={() => updateFilters({ flags: xor(filters.flags, [flag]) })}
+          />
+        ))}
+      </ChipRow>
       {filters.flags.includes('isDrugDevice') && <DrugDeviceBanner />}
     </ReleaseListScreen>
   );

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 
+import { formatDate } from '@/models/calendar-date';
 import type { EuRecord } from '@/models/eu/eu-record';
 import { isOpinionStatus } from '@/models/eu/eu-status';
 import { euFlagSchema } from '@/models/list-filters';
@@ -10,18 +11,32 @@ import type { UsRecord } from '@/models/us/us-record';
 import type { RowDate } from '../components/list-row';
 import type { TagProps } from '../components/tag';
 import { joinDetails } from '../formatting';
+import type { Tone } from '../tokens';
 import {
   AUTHORISATION_TYPE_LABELS,
   EU_FLAG_LABELS,
   EU_STATUS_LABELS,
+  EU_STATUS_TONES,
   US_STATUS_LABELS,
+  US_STATUS_TONES,
 } from './status-labels';
 
+/** For a row that shows `getStatusTag`: the caption is omitted where that tag already says it. */
 export function getRecordDate(listed: ListedRecord): RowDate {
-  return listed.region === 'US' ? getUsDate(listed.record) : getEuDate(listed.record);
+  const date = listed.region === 'US' ? getUsDate(listed.record) : getEuDate(listed.record);
+  const isNamedByTag = getStatusTag(listed).label.toLowerCase().includes(date.caption);
+  return isNamedByTag ? { value: date.value } : date;
 }
 
-function getUsDate(record: UsRecord): RowDate {
+/** The estimated decision of an opinion, or the opinion that preceded a decision. */
+export function describeRelatedDate(record: EuRecord): string | null {
+  const { estimatedDecisionDate, opinionDate } = record;
+  if (estimatedDecisionDate) return `decision estimated ${formatDate(estimatedDecisionDate)}`;
+  if (!opinionDate || opinionDate === getEuDate(record).value) return null;
+  return `opinion ${formatDate(opinionDate)}`;
+}
+
+function getUsDate(record: UsRecord): Required<RowDate> {
   if (record.isNewUse) return { value: record.statusDate, caption: 'new use announced' };
   return {
     value: record.statusDate,
@@ -29,9 +44,8 @@ function getUsDate(record: UsRecord): RowDate {
   };
 }
 
-export function getEuDate(record: EuRecord): RowDate {
-  const { status, statusDate, estimatedDecisionDate } = record;
-  if (estimatedDecisionDate) return { value: estimatedDecisionDate, caption: 'estimated decision' };
+export function getEuDate(record: EuRecord): Required<RowDate> {
+  const { status, statusDate } = record;
   if (isOpinionStatus(status)) return { value: record.opinionDate, caption: 'opinion' };
   if (status === 'authorised' && !record.authorisationDate && record.firstSeenInRegisterDate) {
     return { value: record.firstSeenInRegisterDate, caption: 'first seen in Register' };
@@ -43,19 +57,17 @@ export function getEuDate(record: EuRecord): RowDate {
   };
 }
 
-/** Null for a plain approval or authorisation, which the date's caption already states. */
-export function getStatusTag({ region, record }: ListedRecord): TagProps | null {
-  if (region === 'US') {
-    if (record.isNewUse) return { label: 'New use', tone: 'US' };
-    if (record.status === 'approved') return null;
-    return {
-      label: US_STATUS_LABELS[record.status],
-      tone: record.status === 'announced' ? 'US' : 'notice',
-    };
-  }
-  if (record.status === 'authorised' && record.authorisationDate) return null;
-  const isFavourable = record.status === 'positiveOpinion' || record.status === 'authorised';
-  return { label: EU_STATUS_LABELS[record.status], tone: isFavourable ? 'EU' : 'notice' };
+export function getStatusTag({ region, record }: ListedRecord): TagProps {
+  if (region === 'EU')
+    return { label: EU_STATUS_LABELS[record.status], tone: EU_STATUS_TONES[record.status] };
+  if (record.isNewUse) return { label: 'New use', tone: 'US' };
+  return { label: US_STATUS_LABELS[record.status], tone: US_STATUS_TONES[record.status] };
+}
+
+/** Neutral where the medicine has no record in `region`. */
+export function getRegionalTone({ us, eu }: Medicine, region: Region): Tone {
+  if (region === 'US') return us ? US_STATUS_TONES[us.status] : 'neutral';
+  return eu ? EU_STATUS_TONES[eu.status] : 'neutral';
 }
 
 export function listUsTags(record: UsRecord): TagProps[] {

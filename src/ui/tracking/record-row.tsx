@@ -1,21 +1,25 @@
 import compact from 'lodash/compact';
+import truncate from 'lodash/truncate';
 import { memo, type ReactNode } from 'react';
 
-import { formatDate } from '@/models/calendar-date';
 import type { ChangeMark } from '@/models/change-mark';
 import type { ListedRecord } from '@/models/medicine';
 
 import { ListRow } from '../components/list-row';
 import type { TagProps } from '../components/tag';
-import { joinDetails, joinLines } from '../formatting';
+import { joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
 import {
+  describeRelatedDate,
   formatApplicationNumbers,
   getRecordDate,
   getStatusTag,
   listEuTags,
   listUsTags,
 } from './record-facts';
+
+// A vaccine's ingredients would otherwise push the number or date out of the detail line.
+const MAX_INGREDIENT_LENGTH = 48;
 
 interface RecordRowProps {
   listed: ListedRecord;
@@ -28,7 +32,7 @@ export const RecordRow = memo(function RecordRow({
 }: RecordRowProps): ReactNode {
   const { region, record } = listed;
   const tags = compact<TagProps>([
-    changeMark && { label: changeMark, tone: 'brand' },
+    changeMark && { label: changeMark, tone: 'selected' },
     getStatusTag(listed),
     ...(region === 'US' ? listUsTags(record) : listEuTags(record)),
   ]);
@@ -47,14 +51,11 @@ export function getRecordKey({ record }: ListedRecord): string {
   return record.key;
 }
 
-function getSubtitle(listed: ListedRecord): string {
-  const { region, record } = listed;
-  if (region === 'US')
-    return joinDetails(record.ingredient, formatApplicationNumbers(record.applicationNumbers, 1));
-  const { opinionDate } = record;
-  const isOpinionDateShown = opinionDate === getRecordDate(listed).value;
-  return joinLines(
-    record.ingredient,
-    opinionDate && !isOpinionDateShown && `Opinion ${formatDate(opinionDate)}`,
+function getSubtitle({ region, record }: ListedRecord): string {
+  return joinDetails(
+    truncate(record.ingredient, { length: MAX_INGREDIENT_LENGTH, separator: ' ', omission: '…' }),
+    region === 'US'
+      ? formatApplicationNumbers(record.applicationNumbers, 1)
+      : describeRelatedDate(record),
   );
 }

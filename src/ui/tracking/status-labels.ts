@@ -2,6 +2,8 @@ import type { AuthorisationType, EuStatus } from '@/models/eu/eu-record';
 import type { EuFlag } from '@/models/list-filters';
 import type { UsStatus } from '@/models/us/us-record';
 
+import type { Tone } from '../tokens';
+
 export const EU_STATUS_LABELS: Record<EuStatus, string> = {
   authorised: 'Authorised',
   positiveOpinion: 'Positive opinion',
@@ -26,6 +28,33 @@ export const US_STATUS_LABELS: Record<UsStatus, string> = {
   applicationWithdrawn: 'Application withdrawn',
   discontinued: 'Discontinued',
   revoked: 'Licence revoked',
+};
+
+/** A region's colour means "may be marketed there", so no other status takes it. */
+export const EU_STATUS_TONES: Record<EuStatus, Tone> = {
+  authorised: 'EU',
+  positiveOpinion: 'brand',
+  negativeOpinion: 'danger',
+  opinion: 'notice',
+  reexamination: 'notice',
+  refused: 'danger',
+  applicationWithdrawn: 'neutral',
+  rollingReviewWithdrawn: 'neutral',
+  withdrawn: 'neutral',
+  suspended: 'danger',
+  expired: 'neutral',
+  lapsed: 'neutral',
+  revoked: 'danger',
+};
+
+export const US_STATUS_TONES: Record<UsStatus, Tone> = {
+  approved: 'US',
+  announced: 'brand',
+  pending: 'notice',
+  completeResponse: 'danger',
+  applicationWithdrawn: 'neutral',
+  discontinued: 'neutral',
+  revoked: 'danger',
 };
 
 export const AUTHORISATION_TYPE_LABELS: Record<AuthorisationType, string> = {

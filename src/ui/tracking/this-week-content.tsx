@@ -12,7 +12,7 @@ export function ThisWeekContent({ list }: { list: ListState<ListedRecord> }): Re
   return (
     <ReleaseListScreen
       title="This week"
-      subtitle="First authorisations of the last seven days"
+      coverage="First authorisations of the last seven days."
       sourceIds={Object.values(MAIN_SOURCE_IDS)}
       supportingSourceIds={Object.values(SUPPORTING_SOURCE_IDS).flat()}
       list={{ ...list, items: list.items && sortBy(list.items, ({ region }) => region === 'EU') }}
@@ -21,7 +21,8 @@ export function ThisWeekContent({ list }: { list: ListState<ListedRecord> }): Re
       renderItem={(listed) => <RecordRow listed={listed} />}
       emptyState={{
         icon: 'upcoming',
-        message: 'This data holds no authorisation from the last seven days.',
+        message:
+          'No authorisation from the last seven days is listed. Pull down to check for new data.',
       }}
     />
   );

@@ -6,7 +6,6 @@ import { countDaysBetween, formatMonth, type CalendarDate } from '@/models/calen
 import { isDecisionPending, type UpcomingDate } from '@/models/upcoming-dates';
 
 import { Caption } from '../components/app-text';
-import { Banner } from '../components/banner';
 import { ListRow } from '../components/list-row';
 import type { TagProps } from '../components/tag';
 import { formatCount, joinDetails } from '../formatting';
@@ -24,7 +23,7 @@ export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNod
   return (
     <ReleaseListScreen
       title="Upcoming dates"
-      subtitle="Estimated EC decisions and US action dates"
+      coverage="Estimated EC decisions, and the US action dates that companies have reported."
       sourceIds={['ema-medicines', 'action-dates']}
       supportingSourceIds={['union-register', 'drugs-fda']}
       list={list}
@@ -35,15 +34,11 @@ export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNod
       renderItem={(item) => <UpcomingRow item={item} today={today} />}
       emptyState={{
         icon: 'upcoming',
-        message: 'This data holds no date that is still to be decided.',
+        message: 'No date that is still to be decided is listed. Pull down to check for new data.',
       }}
     >
       {actionDateCount !== undefined && (
-        <Banner
-          tone="neutral"
-          icon="info"
-          message={`FDA publishes no action dates. This list has ${formatCount(actionDateCount, 'company-reported date')}, which is not all of them.`}
-        />
+        <Caption>{`FDA publishes no action dates. This list has ${formatCount(actionDateCount, 'company-reported date')}, which is not all of them.`}</Caption>
       )}
     </ReleaseListScreen>
   );
@@ -53,22 +48,23 @@ function UpcomingRow({ item, today }: { item: UpcomingDate; today: CalendarDate 
   const { region, record, date, actionDate } = item;
   const isPending = isDecisionPending(date, today);
   const tags = compact<TagProps>([
+    { label: region, tone: region },
     isPending && {
       label: `${formatCount(countDaysBetween(date, today), 'day')} past`,
       tone: 'notice',
     },
-    actionDate && { label: 'Company-reported', tone: 'US' },
+    actionDate && { label: 'Company-reported' },
     actionDate?.kind === 'newUse' && { label: 'New use' },
   ]);
   return (
     <ListRow
       title={record.name}
-      subtitle={joinDetails(region, record.ingredient || record.company)}
+      use={actionDate?.use}
+      subtitle={joinDetails(record.ingredient || record.company)}
       date={{ value: date, caption: actionDate ? 'action date' : 'estimated' }}
       tags={tags}
       onPress={() => openMedicine(item.medicineId, region)}
     >
-      {actionDate?.use ? <Caption>{actionDate.use}</Caption> : null}
       {region === 'EU' && !isPending && (
         <DecisionProgress opinionDate={record.opinionDate} today={today} />
       )}

@@ -5,9 +5,8 @@ import type { RegionalList } from '@/hooks/use-regional-list';
 import { getChangeMark } from '@/models/change-mark';
 import { SUPPORTING_SOURCE_IDS } from '@/models/data-source';
 
-import { Chip } from '../components/chip';
+import { Chip, ChipRow } from '../components/chip';
 import { SearchField } from '../components/search-field';
-import { Column, Row } from '../components/stacks';
 import { formatMatchCount } from '../formatting';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { ClearFiltersButton, SavedFiltersButton } from '../watchlist/filter-buttons';
@@ -22,11 +21,8 @@ export function UsListContent({
   return (
     <ReleaseListScreen
       title="US drug approvals"
-      subtitle={formatMatchCount(
-        list.matchCount,
-        list.totalCount,
-        'NDA and BLA brands, no generics',
-      )}
+      countText={formatMatchCount(list.matchCount, list.totalCount, 'brands')}
+      coverage="Brands approved under an NDA or a BLA. Generics are not listed."
       sourceIds={['drugs-fda']}
       supportingSourceIds={SUPPORTING_SOURCE_IDS.US}
       actions={<SavedFiltersButton screen="us" />}
@@ -46,19 +42,17 @@ export function UsListContent({
         value={filters.search}
         onChange={(search) => updateFilters({ search })}
       />
-      <Row wrap>
-        <Column>
-          <Chip
-            label="Novel only"
-            isChecked={filters.isNovelOnly}
-            onPress={() => updateFilters({ isNovelOnly: !filters.isNovelOnly })}
-          />
-        </Column>
+      <ChipRow>
         <DateRangePicker
           value={filters.dayCount}
           onChange={(dayCount) => updateFilters({ dayCount })}
         />
-      </Row>
+        <Chip
+          label="Novel only"
+          isChecked={filters.isNovelOnly}
+          onPress={() => updateFilters({ isNovelOnly: !filters.isNovelOnly })}
+        />
+      </ChipRow>
     </ReleaseListScreen>
   );
 }

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../icons';
+import { sizes, spacing } from '../tokens';
+import { Caption } from './app-text';
+import { Sheet } from './sheet';
+import { Row } from './stacks';
+import { Tag } from './tag';
+import { Touchable } from './touchable';
+
+interface ProvenanceLineProps {
+  /** Such as "249 of 2,321 · EMA, 11 Jan". */
+  summary: string;
+  /** A few words, such as "1 source is late". */
+  warning?: string | null;
+  /** The details, shown in a sheet. */
+  children: ReactNode;
+}
+
+/** One line that says whose data a screen shows, and opens the details. */
+export function ProvenanceLine({ summary, warning, children }: ProvenanceLineProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        accessibilityHint="Shows where this data comes from"
+        onPress={() => setIsOpen(true)}
+        style={styles.line}
+      >
+        <Row gap="xs" style={styles.summary}>
+          <Caption>{summary}</Caption>
+          <Icon name="info" color="secondary" size={sizes.smallIcon} />
+        </Row>
+        {warning ? <Tag label={warning} tone="notice" /> : null}
+      </Touchable>
+      {isOpen && (
+        <Sheet title="About this data" onClose={() => setIsOpen(false)}>
+          {children}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    // The 44-point target extends over the gaps above and below the line.
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  summary: { flexShrink: 1 },
+});

@@ -1,0 +1,49 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider as NavigationThemeProvider,
+  type NativeStackNavigationOptions,
+  type Theme,
+} from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '../components/button';
+import { goBack } from '../navigation';
+import { useColors } from '../theme';
+import { darkColors, headerTypography, type Colors } from '../tokens';
+import { RenderErrorScreen } from './error-screens';
+
+const HEADER_OPTIONS: NativeStackNavigationOptions = {
+  title: '',
+  headerTitleStyle: headerTypography,
+  // The system's button is absent on a screen opened by a link, and acts twice on a double tap.
+  headerLeft: () => <IconButton label="Back" icon="back" onPress={goBack} />,
+};
+const HOME_OPTIONS: NativeStackNavigationOptions = { title: 'Twindocket', headerShown: false };
+
+/** The app's one navigator. A screen passes its `title` and `actions` to its frame. */
+export function AppStack(): ReactNode {
+  const colors = useColors();
+  return (
+    <NavigationThemeProvider value={createNavigationTheme(colors)}>
+      <Stack screenOptions={HEADER_OPTIONS} unstable_screenErrorBoundary={RenderErrorScreen}>
+        <Stack.Screen name="index" options={HOME_OPTIONS} />
+      </Stack>
+    </NavigationThemeProvider>
+  );
+}
+
+function createNavigationTheme(colors: Colors): Theme {
+  return {
+    ...(colors === darkColors ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.brand,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
