@@ -10,8 +10,9 @@ interface DownloadOptions {
   onProgress?: (receivedByteCount: number) => void;
 }
 
-/** The one request policy: a 15 s timeout, and backoff on HTTP 429. Rejects with `RequestError`. */
+/** The app's request policy: a 15 s timeout, and backoff on HTTP 429. Rejects with `RequestError`. */
 export interface HttpClient {
+  /** For large pages: the timeout restarts with each chunk. */
   getText(url: string): Promise<string>;
   getJson(url: string): Promise<unknown>;
   /** For large files: the timeout restarts with each chunk. */
@@ -72,16 +73,16 @@ export function createHttpClient(fetchResponse: Fetch): HttpClient {
     return sendOnce(url, readBody);
   }
 
-  const getText = (url: string): Promise<string> =>
-    sendWithBackoff(url, (response) => response.text());
+  const getBytes: HttpClient['getBytes'] = (url, options = {}) =>
+    sendWithBackoff(url, (response, restartTimeout) =>
+      readBytes(response, restartTimeout, options),
+    );
 
   return {
-    getText,
-    getJson: async (url) => parseJsonBody(url, await getText(url)),
-    getBytes: (url, options = {}) =>
-      sendWithBackoff(url, (response, restartTimeout) =>
-        readBytes(response, restartTimeout, options),
-      ),
+    getText: async (url) => new TextDecoder().decode(await getBytes(url)),
+    getJson: async (url) =>
+      parseJsonBody(url, await sendWithBackoff(url, (response) => response.text())),
+    getBytes,
   };
 }
 

@@ -43,6 +43,11 @@ test('a download may take longer than 15 s while bytes arrive', async () => {
   expect((await settleRequest(client.getBytes(REQUEST_URL))).result).toEqual(Uint8Array.of(49, 49));
 });
 
+test('a page may take longer than 15 s while bytes arrive', async () => {
+  const client = createHttpClient(createChunkedFetch([14_000, 14_000]));
+  expect((await settleRequest(client.getText(REQUEST_URL))).result).toBe('11');
+});
+
 test('a download times out 15 s after its last byte', async () => {
   const client = createHttpClient(createChunkedFetch([5_000, 30_000]));
   expect(await settleRequest(client.getBytes(REQUEST_URL))).toMatchObject({
