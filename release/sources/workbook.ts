@@ -1,3 +1,4 @@
+import { strFromU8, zipSync } from 'fflate';
 import isDate from 'lodash/isDate';
 import { readSheet } from 'read-excel-file/node';
 
@@ -5,7 +6,12 @@ import { getUtcDate, parseCalendarDate, type CalendarDate } from '@/models/calen
 import { describeError } from '@/models/error-description';
 import { collapseWhitespace } from '@/models/text-folding';
 
+import { checkSheetSize } from './sheet-size';
+import { MAX_UNZIPPED_WORKBOOK_BYTE_COUNT } from './size-limits';
+import { unzipFiles } from './zip';
+
 const DATE_FORMATS = ['DD/MM/YYYY', 'YYYY-MM-DD'];
+const SHEET_PATH = /worksheets\/[^/]+\.xml$/;
 
 /** The first sheet as trimmed text: an empty cell is '', and a date cell is `YYYY-MM-DD`. */
 export async function readWorkbookText(
@@ -13,12 +19,17 @@ export async function readWorkbookText(
   sourceTitle: string,
 ): Promise<string[][]> {
   try {
-    const rows = await readSheet(Buffer.from(bytes));
+    const files = unzipFiles(bytes, MAX_UNZIPPED_WORKBOOK_BYTE_COUNT);
+    for (const [filePath, content] of Object.entries(files)) {
+      if (SHEET_PATH.test(filePath)) checkSheetSize(strFromU8(content));
+    }
+    // The reader gets exactly the files that were checked, and does not inflate them again.
+    const rows = await readSheet(Buffer.from(zipSync(files, { level: 0 })));
     return rows.map((cells) => cells.map(formatCell));
   } catch (error) {
-    throw new Error(
-      `${sourceTitle} is an error page or a damaged workbook: ${describeError(error)}`,
-    );
+    const problem =
+      error instanceof RangeError ? 'too large' : 'an error page or a damaged workbook';
+    throw new Error(`${sourceTitle} is ${problem}: ${describeError(error)}`);
   }
 }
 
