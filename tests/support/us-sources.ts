@@ -9,8 +9,8 @@ import type {
 import { listRecordKeys, type UsRecord } from '@/models/us/us-record';
 import type { LinkedMedicine } from '@/models/medicine';
 import type { ReleaseMetadata } from '@/models/release';
-import { RequestError } from '@/services/request-error';
 import { createSnapshot } from '@dev/create-snapshot';
+import { createResponseError } from '@release/sources/http/response-errors';
 import { SnapshotSet } from '@release/sources/snapshot-set';
 import type { Snapshot } from '@release/sources/snapshot';
 import type { Source } from '@release/sources/source';
@@ -72,8 +72,10 @@ export function buildRecords(rows: UsRows, previousRecords: UsRecord[] = []): Us
 }
 
 export function createNotFoundError(body = 'Page not found') {
-  return new RequestError('httpStatus', 'www.fda.gov answered with error 404.', {
+  return createResponseError('www.fda.gov', {
     status: 404,
+    finalUrl: 'https://www.fda.gov/',
+    retryAfterHeader: null,
     body,
   });
 }
