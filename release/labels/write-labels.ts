@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import memoize from 'lodash/memoize';
 import { z } from 'zod';
 
@@ -11,9 +13,12 @@ import type { RecordLabel } from './record-label';
 
 const dosingSchema = z.array(dosingBlockSchema);
 
-/** Equal texts get the same id. */
+// The most that is a safe integer in JavaScript.
+const TEXT_ID_BYTE_COUNT = 6;
+
+/** The id is a hash of `text`, so an unchanged text is in no change file. */
 function assignId(idsByText: Map<string, number>, text: string): number {
-  const id = idsByText.get(text) ?? idsByText.size + 1;
+  const id = createHash('sha256').update(text).digest().readUIntBE(0, TEXT_ID_BYTE_COUNT);
   idsByText.set(text, id);
   return id;
 }

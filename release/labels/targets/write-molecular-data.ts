@@ -56,8 +56,16 @@ export async function writeMolecularData(
   await insertRows(database, molecularProfiles, profileRows);
 
   const searchableFacts = allFacts.filter((facts) => facts.isAuthorised);
-  await insertRows(database, molecularNames, buildNameRows(searchableFacts));
-  await insertRows(database, molecularMatches, searchableFacts.flatMap(buildMatchRows));
+  await insertRows(database, molecularNames, removeDuplicateRows(buildNameRows(searchableFacts)));
+  await insertRows(
+    database,
+    molecularMatches,
+    removeDuplicateRows(searchableFacts.flatMap(buildMatchRows)),
+  );
+}
+
+function removeDuplicateRows<Row>(rows: Row[]): Row[] {
+  return uniqBy(rows, (row) => JSON.stringify(row));
 }
 
 function readRecordFacts(

@@ -10,6 +10,7 @@ import {
   type Counterparts,
 } from '@/models/counterparts';
 import { getPrimaryRecord } from '@/models/medicine';
+import { parsePublishedValue } from '@/models/published-value';
 import { listCounterpartKeys } from '@/models/substances/counterpart-keys';
 import { foldText } from '@/models/text-folding';
 import { usRecordSchema } from '@/models/us/us-record';
@@ -61,7 +62,9 @@ async function listUnindexedIds(database: Database, keys: string[]): Promise<str
     .where(notInArray(usRecords.key, indexedKeys));
   return rows
     .filter((row) =>
-      listCounterpartKeys(usRecordSchema.parse(row.record)).some((key) => keys.includes(key)),
+      listCounterpartKeys(parsePublishedValue(usRecordSchema, row.record)).some((key) =>
+        keys.includes(key),
+      ),
     )
     .map((row) => row.medicineId);
 }

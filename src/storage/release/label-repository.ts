@@ -10,6 +10,7 @@ import {
   type DosingBlock,
   type Label,
 } from '@/models/label/label';
+import { parsePublishedValue } from '@/models/published-value';
 
 import type { Database } from '../database';
 import { dosings, indications, labels, presentations } from './schema/labels';
@@ -21,7 +22,7 @@ export async function findLabel(database: Database, recordKey: string): Promise<
 
 export async function findDosing(database: Database, dosingId: number): Promise<DosingBlock[]> {
   const [row] = await database.select().from(dosings).where(eq(dosings.id, dosingId));
-  return z.array(dosingBlockSchema).parse(row?.blocks ?? []);
+  return parsePublishedValue(z.array(dosingBlockSchema), row?.blocks ?? []);
 }
 
 /** A record that has no label is absent from the result. */
@@ -55,10 +56,10 @@ async function listLabels(database: Database, recordKeys: string[]): Promise<Map
     labelRows.map(({ recordKey, summary }) => [
       recordKey,
       {
-        ...labelSummarySchema.parse(summary),
+        ...parsePublishedValue(labelSummarySchema, summary),
         presentations: (rowsByRecordKey[recordKey] ?? []).map((row) => ({
           form: row.presentations.form,
-          indication: indicationSchema.parse(row.indications.indication),
+          indication: parsePublishedValue(indicationSchema, row.indications.indication),
           dosingId: row.presentations.dosingId,
           retrievedDate: row.presentations.retrievedDate,
           sourceUrl: row.presentations.sourceUrl,

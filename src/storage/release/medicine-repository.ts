@@ -5,6 +5,7 @@ import uniq from 'lodash/uniq';
 
 import { euRecordSchema } from '@/models/eu/eu-record';
 import type { LinkedMedicine, Medicine } from '@/models/medicine';
+import { parsePublishedValue } from '@/models/published-value';
 import { foldText } from '@/models/text-folding';
 import { usRecordSchema } from '@/models/us/us-record';
 
@@ -116,8 +117,8 @@ async function selectMedicines(
     .orderBy(medicines.id);
   return rows.map(({ id, us, eu }) => ({
     id,
-    us: us === null ? null : usRecordSchema.parse(us),
-    eu: eu === null ? null : euRecordSchema.parse(eu),
+    us: us === null ? null : parsePublishedValue(usRecordSchema, us),
+    eu: eu === null ? null : parsePublishedValue(euRecordSchema, eu),
   }));
 }
 

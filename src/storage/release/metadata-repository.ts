@@ -1,3 +1,4 @@
+import { parsePublishedValue } from '@/models/published-value';
 import { releaseMetadataSchema, type ReleaseMetadata } from '@/models/release';
 
 import type { Database } from '../database';
@@ -15,5 +16,5 @@ export async function insertReleaseMetadata(
 /** Rejects when `database` is not a release. */
 export async function getReleaseMetadata(database: Database): Promise<ReleaseMetadata> {
   const [row] = await database.select().from(releaseMetadata);
-  return releaseMetadataSchema.parse(row?.metadata);
+  return parsePublishedValue(releaseMetadataSchema, row?.metadata);
 }

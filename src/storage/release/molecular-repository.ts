@@ -11,6 +11,7 @@ import {
   type MolecularMatch,
   type MolecularSearchResult,
 } from '@/models/molecular/molecular-search';
+import { parsePublishedValue } from '@/models/published-value';
 
 import type { Database, Page } from '../database';
 import { listMedicines } from './medicine-repository';
@@ -29,7 +30,7 @@ export async function findMolecularProfile(
     .from(molecularProfiles)
     .where(eq(molecularProfiles.recordKey, recordKey));
   if (!row) return { targets: [], biomarkers: [], testingStatements: [], diagnostics: [] };
-  return molecularProfileSchema.parse(row.profile);
+  return parsePublishedValue(molecularProfileSchema, row.profile);
 }
 
 /**

@@ -5,6 +5,7 @@ import type { DateRange } from '@/models/date-range';
 import { euRecordSchema, type EuStatus } from '@/models/eu/eu-record';
 import type { EuFlag } from '@/models/list-filters';
 import type { ListedRecord } from '@/models/medicine';
+import { parsePublishedValue } from '@/models/published-value';
 import type { Region } from '@/models/region';
 import { usRecordSchema, type UsStatus } from '@/models/us/us-record';
 
@@ -40,8 +41,8 @@ export async function listRecords(
   const rows = await (page ? selection.limit(page.limit).offset(page.offset) : selection);
   return rows.map(({ medicineId, record }) =>
     query.region === 'US'
-      ? { region: 'US', medicineId, record: usRecordSchema.parse(record) }
-      : { region: 'EU', medicineId, record: euRecordSchema.parse(record) },
+      ? { region: 'US', medicineId, record: parsePublishedValue(usRecordSchema, record) }
+      : { region: 'EU', medicineId, record: parsePublishedValue(euRecordSchema, record) },
   );
 }
 

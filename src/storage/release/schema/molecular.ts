@@ -1,4 +1,4 @@
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const molecularProfiles = sqliteTable('molecular_profiles', {
   recordKey: text('record_key').primaryKey(),
@@ -12,7 +12,7 @@ export const molecularNames = sqliteTable(
     searchKey: text('search_key').notNull(),
     label: text('label').notNull(),
   },
-  (table) => [index('molecular_names_search').on(table.searchKey, table.label)],
+  (table) => [primaryKey({ columns: [table.searchKey, table.label] })],
 );
 
 /** The targets and biomarkers of authorised medicines. */
@@ -23,5 +23,5 @@ export const molecularMatches = sqliteTable(
     kind: text('kind', { enum: ['target', 'biomarker'] }).notNull(),
     medicineId: text('medicine_id').notNull(),
   },
-  (table) => [index('molecular_matches_label').on(table.label)],
+  (table) => [primaryKey({ columns: [table.label, table.kind, table.medicineId] })],
 );
