@@ -4,9 +4,13 @@ import { create } from 'zustand';
 
 const VISIBLE_MILLISECONDS = 10_000;
 
+type ToastSource = 'refresh' | 'userWrite' | 'liveSearch';
+
 interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Lets the sender withdraw the toast when its cause has gone. */
+  source?: ToastSource;
 }
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -21,4 +25,8 @@ export function showToast(toast: Toast): void {
 
 export function dismissToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+export function dismissToastFrom(source: ToastSource): void {
+  if (useToastStore.getState().toast?.source === source) dismissToast();
 }

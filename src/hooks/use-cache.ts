@@ -2,19 +2,18 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/providers/services-context';
 import { getFileByteCount } from '@/storage/release/release-file';
-import { getCacheByteCount } from '@/storage/user/cache-repository';
 
 import { queryKeys } from './query-keys';
 import { showToast } from './toast-store';
 
 export function useCache(): { byteCount: number | undefined; clearCache: () => Promise<void> } {
-  const { releaseStore, userStore, refreshService } = useServices();
+  const { releaseStore, cacheStore, refreshService } = useServices();
   const queryClient = useQueryClient();
   const sizeQuery = useQuery({
     queryKey: queryKeys.user.cacheSize,
     queryFn: async () =>
       (await releaseStore.runExclusive(getFileByteCount)) +
-      (await userStore.runQuery(getCacheByteCount)),
+      (await cacheStore.runExclusive(getFileByteCount)),
     // Live searches grow the cache without invalidating this query.
     staleTime: 0,
   });

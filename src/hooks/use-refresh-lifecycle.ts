@@ -2,13 +2,13 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { describeError } from '@/models/error-description';
 import { useServices } from '@/providers/services-context';
 import { setBackgroundRefresh } from '@/services/background-refresh';
 import type { RefreshService } from '@/services/refresh/refresh-service';
+import type { RefreshState } from '@/services/refresh/refresh-state';
 
 import { queryKeys } from './query-keys';
-import { showToast } from './toast-store';
+import { dismissToastFrom, showToast } from './toast-store';
 import { subscribeToConnection, useIsOnline } from './use-connection';
 
 const RELEASE_KEY_ROOTS: unknown[] = [...queryKeys.installedRelease, ...queryKeys.release.root];
@@ -29,11 +29,7 @@ export function useRefreshLifecycle(isBackgroundRefreshEnabled: boolean): void {
     () => (isOnline ? refreshOnForeground(refreshService) : undefined),
     [refreshService, isOnline],
   );
-  useEffect(() => {
-    setBackgroundRefresh(isBackgroundRefreshEnabled).catch((error: unknown) =>
-      showToast({ message: `Background refresh could not be changed. ${describeError(error)}` }),
-    );
-  }, [isBackgroundRefreshEnabled]);
+  useEffect(() => applyBackgroundRefresh(isBackgroundRefreshEnabled), [isBackgroundRefreshEnabled]);
 }
 
 function refreshOnForeground(refreshService: RefreshService): () => void {
@@ -48,13 +44,31 @@ function subscribeToRefreshState(
   refreshService: RefreshService,
   queryClient: QueryClient,
 ): () => void {
-  const retryAction = { label: 'Retry', onPress: () => void refreshService.refreshNow() };
-  return refreshService.store.subscribe(({ dataRevision, notice }, previousState) => {
+  return refreshService.store.subscribe(({ dataRevision, notice, progress }, previousState) => {
     if (dataRevision !== previousState.dataRevision) void reloadStoredData(queryClient);
-    if (notice && notice !== previousState.notice) {
-      showToast({ message: notice.message, action: notice.canRetry ? retryAction : undefined });
+    if (notice !== previousState.notice) showNotice(notice);
+    // The refresh has stored newer rows than those that the live lists reuse from memory.
+    if (previousState.progress && !progress) {
+      void queryClient.resetQueries({ queryKey: queryKeys.live.lists });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.live.records });
     }
   });
+}
+
+function showNotice(notice: RefreshState['notice']): void {
+  if (!notice) return dismissToastFrom('refresh');
+  const { message, retry } = notice;
+  showToast({ source: 'refresh', message, action: retry && { label: 'Retry', onPress: retry } });
+}
+
+function applyBackgroundRefresh(isEnabled: boolean): void {
+  setBackgroundRefresh(isEnabled).catch(() =>
+    showToast({
+      message:
+        'This phone refused to change background refresh. Check its settings for Twindocket, then try again.',
+      action: { label: 'Retry', onPress: () => applyBackgroundRefresh(isEnabled) },
+    }),
+  );
 }
 
 function repairOnFailedRead(refreshService: RefreshService, queryClient: QueryClient): () => void {

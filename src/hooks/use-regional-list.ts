@@ -8,7 +8,7 @@ import type { Region } from '@/models/region';
 import { useServices } from '@/providers/services-context';
 import { getFingerprintsJson, type RecordQuery } from '@/storage/release/record-list-repository';
 import { buildEuListQuery, buildUsListQuery } from '@/storage/release/record-queries';
-import { swapViewedFingerprints } from '@/storage/user/viewed-list-repository';
+import { swapViewedFingerprints } from '@/storage/cache/viewed-list-repository';
 
 import type { ListState } from './list-state';
 import { queryKeys } from './query-keys';
@@ -49,7 +49,7 @@ function useRegionalList(query: RecordQuery, unfilteredQuery: RecordQuery): Regi
 
 /** The list as the user last saw it. It stays fixed during a visit, so marks do not vanish. */
 function useViewedFingerprints(region: Region): Fingerprints | null {
-  const { userStore } = useServices();
+  const { cacheStore } = useServices();
   const [viewedFingerprints, setViewedFingerprints] = useState<Fingerprints | null>(null);
   const currentJson = useReleaseQuery(queryKeys.release.fingerprints(region), (database) =>
     getFingerprintsJson(database, region),
@@ -57,14 +57,14 @@ function useViewedFingerprints(region: Region): Fingerprints | null {
 
   useEffect(() => {
     if (currentJson === undefined) return;
-    userStore
+    cacheStore
       .runTransaction((database) => swapViewedFingerprints(database, region, currentJson))
       .then((previousJson) =>
         setViewedFingerprints((viewed) => viewed ?? JSON.parse(previousJson ?? currentJson)),
       )
       // On a full disk the list works without marks, and the next visit shows them.
       .catch(noop);
-  }, [userStore, region, currentJson]);
+  }, [cacheStore, region, currentJson]);
 
   return viewedFingerprints;
 }

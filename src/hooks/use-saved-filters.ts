@@ -1,14 +1,14 @@
 import type { SavedFilter } from '@/models/user/saved-filter';
 import { useServices } from '@/providers/services-context';
 import {
-  deleteSavedFilter,
   insertSavedFilter,
   listSavedFilters,
+  removeSavedFilter,
 } from '@/storage/user/saved-filter-repository';
 
 import { getListState, type ListState } from './list-state';
 import { queryKeys } from './query-keys';
-import { offerUndo, useUserQuery, useUserWrite } from './use-user-data';
+import { attemptWrite, useUndoableWrite, useUserQuery, useUserWrite } from './use-user-data';
 
 export interface SavedFilters extends ListState<SavedFilter> {
   /** Rejects if the write fails. */
@@ -20,18 +20,24 @@ export function useSavedFilters(): SavedFilters {
   const { createId } = useServices();
   const query = useUserQuery(queryKeys.user.savedFilters, listSavedFilters);
   const runWrite = useUserWrite(queryKeys.user.savedFilters);
-  const insertFilter = (filter: SavedFilter): Promise<void> =>
-    runWrite((database) => insertSavedFilter(database, filter));
+  const runUndoableWrite = useUndoableWrite();
 
   return {
     ...getListState(query, query.data),
     saveFilter: (filter) =>
-      insertFilter({ ...filter, id: createId(), createdAt: new Date().toISOString() }),
+      runWrite((database) =>
+        insertSavedFilter(database, {
+          ...filter,
+          id: createId(),
+          createdAt: new Date().toISOString(),
+        }),
+      ),
     removeFilter: (filter) =>
-      offerUndo(
-        runWrite((database) => deleteSavedFilter(database, filter)),
-        'Saved filter deleted.',
-        () => insertFilter(filter),
+      attemptWrite(() =>
+        runUndoableWrite(
+          (database) => removeSavedFilter(database, filter),
+          'Saved filter deleted.',
+        ),
       ),
   };
 }

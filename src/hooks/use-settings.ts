@@ -4,7 +4,7 @@ import type { Settings } from '@/models/user/settings';
 import { getSettings, updateSettings } from '@/storage/user/settings-repository';
 
 import { queryKeys } from './query-keys';
-import { reportWriteFailure, useUserQuery, useUserWrite } from './use-user-data';
+import { attemptWrite, useUserQuery, useUserWrite } from './use-user-data';
 
 export function useSettings(): UseQueryResult<Settings> {
   return useUserQuery(queryKeys.user.settings, getSettings);
@@ -12,6 +12,5 @@ export function useSettings(): UseQueryResult<Settings> {
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const runWrite = useUserWrite(queryKeys.user.settings);
-  return (changes) =>
-    void runWrite((database) => updateSettings(database, changes)).catch(reportWriteFailure);
+  return (changes) => attemptWrite(() => runWrite((database) => updateSettings(database, changes)));
 }

@@ -8,8 +8,10 @@ import {
 import { useServices } from '@/providers/services-context';
 import { describeFailure } from '@/services/failure-description';
 import type { DatabaseOperation } from '@/storage/sqlite-store';
+import { restoreEntries } from '@/storage/user/restore-entries';
 
-import { showToast } from './toast-store';
+import { queryKeys } from './query-keys';
+import { dismissToastFrom, showToast } from './toast-store';
 
 export function useUserQuery<Result>(
   queryKey: QueryKey,
@@ -22,29 +24,43 @@ export function useUserQuery<Result>(
 /** The returned function commits `operation` and reloads `queryKey`. It rejects if the write fails. */
 export function useUserWrite(
   queryKey: QueryKey,
-): (operation: DatabaseOperation<void>) => Promise<void> {
+): <Result>(operation: DatabaseOperation<Result>) => Promise<Result> {
   const { userStore } = useServices();
   const queryClient = useQueryClient();
   return async (operation) => {
-    await userStore.runTransaction(operation);
+    const result = await userStore.runTransaction(operation);
+    dismissToastFrom('userWrite');
     await queryClient.invalidateQueries({ queryKey });
+    return result;
   };
+}
+
+/** As `useUserWrite`. If `operation` resolves to any ids of removed entries, a toast offers Undo. */
+export function useUndoableWrite(): (
+  operation: DatabaseOperation<number[]>,
+  message: string,
+) => Promise<void> {
+  const runWrite = useUserWrite(queryKeys.user.records);
+  return async (operation, message) => {
+    const entryIds = await runWrite(operation);
+    if (entryIds.length === 0) return;
+    const undoRemoval = (): void =>
+      attemptWrite(() => runWrite((database) => restoreEntries(database, entryIds)));
+    showToast({ source: 'userWrite', message, action: { label: 'Undo', onPress: undoRemoval } });
+  };
+}
+
+/** If `write` rejects, a toast names the cause and offers to run it again. */
+export function attemptWrite(write: () => Promise<unknown>): void {
+  write().catch((error: unknown) =>
+    showToast({
+      source: 'userWrite',
+      message: describeWriteFailure(error),
+      action: { label: 'Retry', onPress: () => attemptWrite(write) },
+    }),
+  );
 }
 
 export function describeWriteFailure(error: unknown): string {
   return `Not saved. ${describeFailure(error)}`;
-}
-
-export function reportWriteFailure(error: unknown): void {
-  showToast({ message: describeWriteFailure(error) });
-}
-
-/** Offers Undo once `deletion` has succeeded. */
-export function offerUndo(
-  deletion: Promise<void>,
-  message: string,
-  restore: () => Promise<void>,
-): void {
-  const action = { label: 'Undo', onPress: () => void restore().catch(reportWriteFailure) };
-  deletion.then(() => showToast({ message, action }), reportWriteFailure);
 }

@@ -1,14 +1,15 @@
 import { noteSchema, type WatchItem, type WatchTarget } from '@/models/user/watch-item';
 import { useServices } from '@/providers/services-context';
 import {
-  saveWatchItems,
-  deleteWatchItems,
   listWatchItems,
+  removeWatchItems,
+  saveNote,
+  starTarget,
 } from '@/storage/user/watchlist-repository';
 
 import { getListState, type ListState } from './list-state';
 import { queryKeys } from './query-keys';
-import { offerUndo, reportWriteFailure, useUserQuery, useUserWrite } from './use-user-data';
+import { attemptWrite, useUndoableWrite, useUserQuery, useUserWrite } from './use-user-data';
 
 export interface Watchlist extends ListState<WatchItem> {
   addTarget: (target: WatchTarget) => void;
@@ -20,7 +21,8 @@ export interface Watchlist extends ListState<WatchItem> {
 export function useWatchlist(): Watchlist {
   const { createId } = useServices();
   const query = useUserQuery(queryKeys.user.watchItems, listWatchItems);
-  const runWrite = useUserWrite(queryKeys.user.watchItems);
+  const runWrite = useUserWrite(queryKeys.user.records);
+  const runUndoableWrite = useUndoableWrite();
 
   function buildItem(subject: WatchItem | WatchTarget, note: string): WatchItem {
     const now = new Date().toISOString();
@@ -36,16 +38,18 @@ export function useWatchlist(): Watchlist {
   return {
     ...getListState(query, query.data),
     addTarget: (target) =>
-      void runWrite((database) => saveWatchItems(database, [buildItem(target, '')])).catch(
-        reportWriteFailure,
-      ),
+      attemptWrite(() => runWrite((database) => starTarget(database, buildItem(target, '')))),
     saveNote: (subject, note) =>
-      runWrite((database) => saveWatchItems(database, [buildItem(subject, note)])),
+      runUndoableWrite(
+        (database) => saveNote(database, buildItem(subject, note)),
+        note.trim() === '' ? 'Note removed.' : 'Note changed.',
+      ),
     removeItems: (items) =>
-      offerUndo(
-        runWrite((database) => deleteWatchItems(database, items)),
-        'Removed from the watchlist.',
-        () => runWrite((database) => saveWatchItems(database, items)),
+      attemptWrite(() =>
+        runUndoableWrite(
+          (database) => removeWatchItems(database, items),
+          'Removed from the watchlist.',
+        ),
       ),
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { euStatusSchema } from './eu/eu-record';
 import { liveListSchema } from './live/live-query';
+import { recallClassSchema } from './live/recall';
 import { trialStatusSchema } from './live/trial';
 import { regionSchema } from './region';
 
@@ -27,7 +28,12 @@ const filtersSchema = z.object({
       dayCount: dayCountSchema,
     })
     .prefault({}),
-  devices: searchSchema.extend({ list: deviceListSchema.default('pma') }).prefault({}),
+  devices: searchSchema
+    .extend({
+      list: deviceListSchema.default('pma'),
+      recallClass: recallClassSchema.nullable().default(null),
+    })
+    .prefault({}),
   trials: searchSchema.extend({ status: trialStatusSchema.nullable().default(null) }).prefault({}),
   targets: searchSchema.prefault({}),
   critical: searchSchema.prefault({}),
@@ -44,5 +50,5 @@ export function parseFilters<Screen extends FilterScreen>(
   screen: Screen,
   params: unknown,
 ): Filters[Screen] {
-  return filtersSchema.parse({ [screen]: params })[screen];
+  return filtersSchema.parse({ [screen]: params ?? {} })[screen];
 }

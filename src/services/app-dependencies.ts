@@ -1,3 +1,4 @@
+import type { CacheStore } from '@/storage/cache/cache-store';
 import type { SqliteFile } from '@/storage/sqlite-file';
 import type { SqliteStore } from '@/storage/sqlite-store';
 
@@ -19,4 +20,5 @@ export interface AppDependencies {
 export interface DataContext extends AppDependencies {
   userStore: SqliteStore;
   releaseStore: SqliteStore;
+  cacheStore: CacheStore;
 }

@@ -1,5 +1,6 @@
+import { CacheStore } from '@/storage/cache/cache-store';
 import { SqliteStore } from '@/storage/sqlite-store';
-import { migrateUserDatabase } from '@/storage/user/migrate-user-database';
+import { prepareUserDatabase } from '@/storage/user/prepare-user-database';
 
 import type { AppDependencies, DataContext } from './app-dependencies';
 import { RefreshService } from './refresh/refresh-service';
@@ -10,12 +11,14 @@ export interface AppServices extends DataContext {
 
 /** Synchronous and free of React: a background launch uses the services with no view mounted. */
 export function createAppServices(dependencies: AppDependencies): AppServices {
+  const cacheStore = new CacheStore(() => dependencies.openSqliteFile('cache.db'));
   const context: DataContext = {
     ...dependencies,
+    cacheStore,
     releaseStore: new SqliteStore(() => dependencies.openSqliteFile('release.db')),
     userStore: new SqliteStore(async () => {
       const file = await dependencies.openSqliteFile('user.db');
-      await migrateUserDatabase(file);
+      await prepareUserDatabase(file, cacheStore);
       return file;
     }),
   };

@@ -1,16 +1,20 @@
 import { describeError } from '@/models/error-description';
+import { getStorageFailure, type StorageFailure } from '@/storage/storage-failure';
 
-import { RequestError } from './request-error';
-
-const STORAGE_FAILURE_PATTERN = /disk is full|disk I\/O error|QuotaExceeded/i;
+import { UserFacingError } from './user-facing-error';
 
 export const STORAGE_FULL_MESSAGE =
   'This phone has too little free storage. Free some and try again.';
 
-/** The cause of a failed request or write, in words for the user. */
+const STORAGE_MESSAGES: Record<StorageFailure, string> = {
+  full: STORAGE_FULL_MESSAGE,
+  corrupt: 'Some data stored on this phone is damaged. Close Twindocket, reopen it and try again.',
+  locked: 'Twindocket is open in another tab. Close that tab, then reload this one.',
+};
+
+/** The cause of a failure and what to do, in words for the user. */
 export function describeFailure(error: unknown): string {
-  const message = describeError(error);
-  const isStorageFailure =
-    !(error instanceof RequestError) && STORAGE_FAILURE_PATTERN.test(message);
-  return isStorageFailure ? STORAGE_FULL_MESSAGE : message;
+  if (error instanceof UserFacingError) return error.message;
+  const storageFailure = getStorageFailure(error);
+  return storageFailure ? STORAGE_MESSAGES[storageFailure] : describeError(error);
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
 
 import type { HttpClient } from './http-client';
-import { RequestError } from './request-error';
+import { createInvalidBodyError, RequestError } from './request-error';
 
 const NOT_FOUND_STATUS = 404;
 const NO_MATCH_BODY = /"code"\s*:\s*"NOT_FOUND"/;
@@ -58,7 +58,7 @@ export async function queryOpenFda(
 function parseReply(body: unknown): OpenFdaPage {
   const reply = replySchema.safeParse(body);
   if (!reply.success) {
-    throw new RequestError('invalidBody', 'openFDA sent a reply in an unknown format.');
+    throw createInvalidBodyError('openFDA');
   }
   const { meta, results } = reply.data;
   return { results, totalCount: meta.results.total, dataDate: meta.last_updated };

@@ -13,3 +13,10 @@ export class RequestError extends UserFacingError {
     this.name = 'RequestError';
   }
 }
+
+export function createInvalidBodyError(providerName: string): RequestError {
+  return new RequestError(
+    'invalidBody',
+    `${providerName} sent a reply in an unknown format. Try again later.`,
+  );
+}

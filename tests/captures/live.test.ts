@@ -73,7 +73,27 @@ test.each(listFiles('openfda/errors'))('%s is an empty list', async (file) => {
 
 describe('a search of real records', () => {
   const clearanceReply = readOpenFdaReply('openfda/510k/unsorted-100_2026-01.json');
-  const { getLiveSearch } = setUpProviders({ records: { 'device/510k': clearanceReply.results } });
+  const pmaReply = readOpenFdaReply('openfda/pma/converted_all-originals_2026-08.json');
+  const { getLiveSearch } = setUpProviders({
+    records: { 'device/510k': clearanceReply.results, 'device/pma': pmaReply.results },
+  });
+
+  test.each([
+    ['defib', /\bdefib/i],
+    ['medtr', /\bmedtr/i],
+    ['W.L. Gore', /\bW\. ?L\. Gore/i],
+  ])('%s finds every PMA that names it', async (term, pattern) => {
+    const expectedCount = pmaReply.results.filter((record: any) =>
+      pattern.test([record.trade_name, record.generic_name, record.applicant].join(' ')),
+    ).length;
+    const page = await getLiveSearch().searchRecords(buildLiveQuery('pma', { term }), null);
+    expect([page.totalCount, expectedCount > 0]).toEqual([expectedCount, true]);
+  });
+
+  test('finds a clearance by its product code', async () => {
+    const page = await getLiveSearch().searchRecords(buildLiveQuery('510k', { term: 'QSZ' }), null);
+    expect(page.records).toMatchObject([{ productCode: 'QSZ' }]);
+  });
 
   test('finds each clearance by the name that the app shows', async () => {
     const records = await readRecords('510k', clearanceReply);

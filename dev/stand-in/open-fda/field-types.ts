@@ -1,6 +1,6 @@
 import type { OpenFdaEndpoint } from '@/services/open-fda';
 
-export type FieldType = 'text' | 'keyword' | 'date';
+export type FieldType = 'text' | 'keyword' | 'date' | 'long';
 
 /** `exactText` is a text field with a keyword sub-field named `.exact`. */
 type Mapping = Record<string, FieldType | 'exactText'>;
@@ -41,6 +41,7 @@ const MAPPINGS: Record<OpenFdaEndpoint, Mapping> = {
   },
   'device/enforcement': {
     recall_number: 'exactText',
+    event_id: 'long',
     recalling_firm: 'exactText',
     classification: 'exactText',
     product_type: 'exactText',

@@ -50,14 +50,20 @@ function createValuePredicate(fieldType: FieldType, token: string): ValuePredica
   const text = isQuoted ? token.slice(1, -1) : token;
   if (fieldType === 'date') return createDatePredicate(text);
   if (RANGE_TOKEN.test(token)) throw new Error(`A range needs a date field: ${token}`);
-  if (!isQuoted && text.includes('*')) return createWildcardPredicate(fieldType, text);
-  if (fieldType === 'keyword') return (value) => value === text;
+  if (fieldType === 'long' && !/^\d+$/.test(text)) throw new SyntaxError(`Invalid number: ${text}`);
+  if (isQuoted && text.includes('*')) throw new Error(`A quoted * is not a wildcard: ${token}`);
+  if (text.includes('*')) return createWildcardPredicate(fieldType, text);
+  if (fieldType !== 'text') return (value) => value === text;
 
   const phrase = ` ${splitIndexedWords(text).join(' ')} `;
   return (value) => ` ${splitIndexedWords(value).join(' ')} `.includes(phrase);
 }
 
+/** Elasticsearch does not split a wildcard into words, and ignores case in text fields only. */
 function createWildcardPredicate(fieldType: FieldType, wildcard: string): ValuePredicate {
+  if (fieldType === 'text' && /[+-]/.test(wildcard)) {
+    throw new Error(`A wildcard cannot match across indexed words: ${wildcard}`);
+  }
   const source = `^${wildcard.split('*').map(escapeRegExp).join('.*')}$`;
   const pattern = new RegExp(source, fieldType === 'keyword' ? '' : 'i');
   return fieldType === 'keyword'

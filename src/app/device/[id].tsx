@@ -6,6 +6,6 @@ import { LiveRecordContent } from '@/ui/live/live-record-content';
 
 export default function DeviceRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useLiveRecord('device', id);
-  return <LiveRecordContent query={query} />;
+  const liveRecord = useLiveRecord('device', id);
+  return <LiveRecordContent {...liveRecord} />;
 }

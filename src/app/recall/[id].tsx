@@ -6,6 +6,6 @@ import { LiveRecordContent } from '@/ui/live/live-record-content';
 
 export default function RecallRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useLiveRecord('recall', id);
-  return <LiveRecordContent query={query} />;
+  const liveRecord = useLiveRecord('recall', id);
+  return <LiveRecordContent {...liveRecord} />;
 }

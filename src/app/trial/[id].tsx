@@ -6,6 +6,6 @@ import { LiveRecordContent } from '@/ui/live/live-record-content';
 
 export default function TrialRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useLiveRecord('trial', id);
-  return <LiveRecordContent query={query} />;
+  const liveRecord = useLiveRecord('trial', id);
+  return <LiveRecordContent {...liveRecord} />;
 }

@@ -7,6 +7,8 @@ export const livePageSchema = z.object({
   records: z.array(liveRecordSchema),
   /** Null on the last page. A page can be empty without being the last. */
   nextCursor: z.string().nullable(),
+  /** True on the last page that the provider allows, when more records match. */
+  isAtPagingLimit: z.boolean(),
   /** Null on later pages of trials, for which the registry sends no count. */
   totalCount: z.number().nullable(),
   /** The day that the provider last updated its data. Read it from the first page. */
@@ -15,10 +17,3 @@ export const livePageSchema = z.object({
 export type LivePage = z.infer<typeof livePageSchema>;
 
 export const LIVE_PAGE_SIZE = 25;
-
-export const EMPTY_LIVE_PAGE: LivePage = {
-  records: [],
-  nextCursor: null,
-  totalCount: 0,
-  dataDate: null,
-};

@@ -4,7 +4,8 @@ import type { CalendarDate } from '../calendar-date';
 import { foldText } from '../text-folding';
 import { deviceSchema, type Device } from './device';
 import type { LiveList } from './live-query';
-import { recallSchema } from './recall';
+import { parseUnnumberedRecallId, recallSchema } from './recall';
+import { spellGreekLetters } from './search-words';
 import { trialSchema } from './trial';
 
 const FDA_DATABASES_URL = 'https://www.accessdata.fda.gov/scripts';
@@ -23,12 +24,6 @@ export const liveRecordSchema = z.discriminatedUnion('type', [
 ]);
 export type LiveRecord = z.infer<typeof liveRecordSchema>;
 
-export interface DatedLiveRecord {
-  record: LiveRecord;
-  /** The day that this copy reflects, where known. */
-  dataDate: CalendarDate | null;
-}
-
 export function getLiveList(record: LiveRecord): LiveList {
   if (record.type === 'device') return record.kind;
   return record.type === 'recall' ? 'recalls' : 'trials';
@@ -39,6 +34,11 @@ export function getLiveTitle(record: LiveRecord): string {
   return record.type === 'recall' ? record.deviceName : record.title;
 }
 
+/** The provider's number for the record. Null for a recall that FDA has not numbered. */
+export function getLiveNumber(record: LiveRecord): string | null {
+  return record.type === 'recall' && parseUnnumberedRecallId(record.id) ? null : record.id;
+}
+
 /** The date by which the provider orders the record's list. */
 export function getLiveSortDate(record: LiveRecord): CalendarDate | null {
   if (record.type === 'device') return record.decisionDate;
@@ -47,11 +47,12 @@ export function getLiveSortDate(record: LiveRecord): CalendarDate | null {
 
 /** The folded text that an offline search matches. */
 export function getLiveSearchText(record: LiveRecord): string {
-  return foldText([record.id, getLiveTitle(record), ...listSearchedDetails(record)].join(' '));
+  const fields = [getLiveNumber(record), getLiveTitle(record), ...listSearchedDetails(record)];
+  return foldText(spellGreekLetters(fields.join(' ')));
 }
 
 function listSearchedDetails(record: LiveRecord): (string | null)[] {
-  if (record.type === 'device') return [record.applicant, record.genericName];
+  if (record.type === 'device') return [record.applicant, record.genericName, record.productCode];
   if (record.type === 'recall') return [record.firm, record.reason];
   return [record.sponsor, ...record.conditions, ...record.interventions];
 }

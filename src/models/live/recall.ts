@@ -1,19 +1,24 @@
+import { str as computeCrc32 } from 'crc-32';
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
-import { indexByKeys } from '../key-index';
+
+const UNNUMBERED_ID = /^UNNUMBERED-(.*)-\d+$/;
+
+export const recallClassSchema = z.enum(['I', 'II', 'III']);
+export type RecallClass = z.infer<typeof recallClassSchema>;
 
 /** One recalled product in FDA's enforcement reports. */
 export const recallSchema = z.object({
   type: z.literal('recall'),
-  /** The recall number, such as Z-0232-2027. */
+  /** The recall number, such as Z-0232-2027, or else the result of `buildUnnumberedRecallId`. */
   id: z.string(),
   /** Shared by the products that were recalled together. */
   eventId: z.string().nullable(),
   deviceName: z.string(),
   firm: z.string().nullable(),
   /** Null until FDA has classified the recall. */
-  recallClass: z.enum(['I', 'II', 'III']).nullable(),
+  recallClass: recallClassSchema.nullable(),
   reason: z.string().nullable(),
   /** The day of the weekly enforcement report that listed the recall. */
   reportDate: calendarDateSchema,
@@ -23,11 +28,17 @@ export const recallSchema = z.object({
 });
 export type Recall = z.infer<typeof recallSchema>;
 
-export function formatRecallClass(recallClass: Recall['recallClass']): string {
-  return recallClass ? `Class ${recallClass}` : 'Class not stated';
+/** FDA lists some recalls before it numbers them. `productText` tells an event's products apart. */
+export function buildUnnumberedRecallId(eventId: string | null, productText: string): string {
+  return `UNNUMBERED-${eventId ?? ''}-${Math.abs(computeCrc32(productText))}`;
 }
 
-/** Groups keep the order in which their first products appear. */
-export function groupRecallsByEvent(recalls: Recall[]): Recall[][] {
-  return [...indexByKeys(recalls, (recall) => [recall.eventId || recall.id]).values()];
+/** Null for a recall number. */
+export function parseUnnumberedRecallId(id: string): Pick<Recall, 'eventId'> | null {
+  const match = UNNUMBERED_ID.exec(id);
+  return match && { eventId: match[1] || null };
+}
+
+export function formatRecallClass(recallClass: Recall['recallClass']): string {
+  return recallClass ? `Class ${recallClass}` : 'Class not stated';
 }

@@ -31,3 +31,14 @@ export function createFilterNameSchema(existingNames: string[]): z.ZodType<strin
       'This list already has a filter with that name.',
     );
 }
+
+/** `name`, or the first of "name (2)", "name (3)" and so on that is free. */
+export function getUniqueName(name: string, existingNames: string[]): string {
+  const nameSchema = createFilterNameSchema(existingNames);
+  let candidate = name;
+  for (let number = 2; !nameSchema.safeParse(candidate).success; number += 1) {
+    const suffix = ` (${number})`;
+    candidate = [...name].slice(0, MAX_FILTER_NAME_LENGTH - suffix.length).join('') + suffix;
+  }
+  return candidate;
+}

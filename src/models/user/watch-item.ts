@@ -3,8 +3,10 @@ import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
-import { getLiveTitle, liveRecordSchema, type LiveRecord } from '../live/live-record';
-import { getPrimaryRecord, listOtherBrands, type Medicine } from '../medicine';
+import { getLiveNumber, getLiveTitle } from '../live/live-record';
+import { parseRecordCopy, type RecordCopy } from '../live/record-copy';
+import { getPrimaryRecord, getRegionalRecord, listOtherBrands, type Medicine } from '../medicine';
+import { regionSchema, type Region } from '../region';
 
 export const MAX_NOTE_LENGTH = 1000;
 
@@ -26,8 +28,12 @@ export interface WatchTarget {
   targetId: string;
   name: string;
   description: string;
-  /** A device, recall or trial as it was starred, so that opening it needs no request. */
+  /** The region whose brand names a medicine. */
+  region: Region | null;
+  /** The newest copy seen of a device, recall or trial, so that opening it needs no request. */
   liveRecord: unknown;
+  liveDataDate: RecordCopy['dataDate'];
+  liveRetrievedAt: RecordCopy['retrievedAt'];
 }
 
 export interface WatchItem extends WatchTarget {
@@ -37,30 +43,55 @@ export interface WatchItem extends WatchTarget {
   updatedAt: string;
 }
 
-export function getMedicineTarget(medicine: Medicine): WatchTarget {
-  const { name, ingredient } = getPrimaryRecord(medicine);
+/** The target keeps the brand of `preferredRegion`, as the medicine's page shows it. */
+export function getMedicineTarget(medicine: Medicine, preferredRegion?: Region): WatchTarget {
+  const record = getPrimaryRecord(medicine, preferredRegion);
   return {
     targetType: 'medicine',
     targetId: medicine.id,
-    name,
-    description: compact([...listOtherBrands(medicine, name), ingredient]).join(' · '),
+    name: record.name,
+    description: compact([...listOtherBrands(medicine, record.name), record.ingredient]).join(
+      ' · ',
+    ),
+    region: record === medicine.us ? 'US' : 'EU',
     liveRecord: null,
+    liveDataDate: null,
+    liveRetrievedAt: null,
   };
 }
 
-/** A recall is starred as a device, by its recall number. */
-export function getLiveTarget(record: LiveRecord): WatchTarget {
+/** Points `item` at `medicine` under the brand by which it was starred. */
+export function retargetItem(item: WatchItem, medicine: Medicine): WatchItem {
+  // Format 1 stored no region.
+  const region =
+    item.region ??
+    regionSchema.options.find(
+      (candidate) => getRegionalRecord(medicine, candidate)?.name === item.name,
+    );
+  return { ...item, ...getMedicineTarget(medicine, region) };
+}
+
+/** A recall is starred as a device. */
+export function getLiveTarget({ record, dataDate, retrievedAt }: RecordCopy): WatchTarget {
   return {
     targetType: record.type === 'trial' ? 'trial' : 'device',
     targetId: record.id,
     name: getLiveTitle(record),
-    description: record.id,
+    description: getLiveNumber(record) ?? '',
+    region: null,
     liveRecord: record,
+    liveDataDate: dataDate,
+    liveRetrievedAt: retrievedAt,
   };
 }
 
-export function getStarredRecord(target: WatchTarget): LiveRecord | null {
-  return liveRecordSchema.safeParse(target.liveRecord).data ?? null;
+export function getStarredCopy(target: WatchTarget): RecordCopy | null {
+  if (target.targetType === 'medicine') return null;
+  return parseRecordCopy({
+    record: target.liveRecord,
+    dataDate: target.liveDataDate,
+    retrievedAt: target.liveRetrievedAt,
+  });
 }
 
 export function hasSameTarget(first: WatchTarget, second: WatchTarget): boolean {

@@ -1,22 +1,23 @@
-import { EMPTY_LIVE_PAGE, type LivePage } from '@/models/live/live-page';
-import {
-  liveQuerySchema,
-  splitQueryWords,
-  type LiveList,
-  type LiveQuery,
-} from '@/models/live/live-query';
+import type { LivePage } from '@/models/live/live-page';
+import type { LiveList, LiveQuery } from '@/models/live/live-query';
 import type { LiveRecord } from '@/models/live/live-record';
+import { parseUnnumberedRecallId } from '@/models/live/recall';
+import type { RecordCopy } from '@/models/live/record-copy';
+import { describeUnsendableTerm, formatFieldTerm } from '@/models/live/search-term';
 
 import type { HttpClient } from '../http-client';
+import { UserFacingError } from '../user-facing-error';
 import { searchDevices } from './device-search';
 import { getDeviceKind } from './open-fda-records';
 import { searchTrials } from './trial-search';
+
+type FetchedRecord = Omit<RecordCopy, 'retrievedAt'>;
 
 export interface LiveSearch {
   /** Newest first. `cursor` is null for the first page, then the previous page's `nextCursor`. */
   searchRecords(query: LiveQuery, cursor: string | null): Promise<LivePage>;
   /** Null when no list holds such a record. */
-  fetchRecord(type: LiveRecord['type'], id: string): Promise<LiveRecord | null>;
+  fetchRecord(type: LiveRecord['type'], id: string): Promise<FetchedRecord | null>;
 }
 
 interface ProviderUrls {
@@ -29,23 +30,31 @@ export function createLiveSearch(
   { openFdaUrl, trialRegistryUrl }: ProviderUrls,
 ): LiveSearch {
   async function searchRecords(query: LiveQuery, cursor: string | null): Promise<LivePage> {
-    const { error } = liveQuerySchema.safeParse(query);
-    if (error) throw new Error(error.issues[0]?.message);
+    const unsendableReason = describeUnsendableTerm(query);
+    if (unsendableReason) throw new UserFacingError(unsendableReason);
 
-    const { list, term, status } = query;
-    const words = splitQueryWords(term);
-    // A term of punctuation alone matches nothing; sent without words, it would match everything.
-    if (words.length === 0 && term.trim() !== '') return EMPTY_LIVE_PAGE;
-
+    const { list } = query;
     return list === 'trials'
-      ? searchTrials(httpClient, trialRegistryUrl, { words, status, cursor })
-      : searchDevices(httpClient, openFdaUrl, { list, words, cursor });
+      ? searchTrials(httpClient, trialRegistryUrl, { ...query, cursor })
+      : searchDevices(httpClient, openFdaUrl, { ...query, list, cursor });
   }
 
-  async function fetchRecord(type: LiveRecord['type'], id: string): Promise<LiveRecord | null> {
-    const term = id.trim().toUpperCase();
-    const page = await searchRecords({ list: getListForId(type, term), term, status: null }, null);
-    return page.records.find((record) => record.id === term) ?? null;
+  async function fetchRecord(type: LiveRecord['type'], id: string): Promise<FetchedRecord | null> {
+    const recordId = id.trim().toUpperCase();
+    const eventId = parseUnnumberedRecallId(recordId)?.eventId;
+    const term = eventId ? formatFieldTerm({ field: 'eventId', value: eventId }) : recordId;
+    let cursor: string | null = null;
+    do {
+      const page: LivePage = await searchRecords(
+        { list: getListForId(type, recordId), term },
+        cursor,
+      );
+      const record = page.records.find((candidate) => candidate.id === recordId);
+      if (record) return { record, dataDate: page.dataDate };
+      // Only an event can have the record on a later page.
+      cursor = eventId ? page.nextCursor : null;
+    } while (cursor !== null);
+    return null;
   }
 
   return { searchRecords, fetchRecord };

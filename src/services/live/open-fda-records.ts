@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Device } from '@/models/live/device';
-import type { Recall } from '@/models/live/recall';
+import { buildUnnumberedRecallId, type Recall } from '@/models/live/recall';
 
 import {
   optionalDateSchema,
@@ -97,9 +97,10 @@ export const pmaWireSchema = decisionSchema
 /** A record of `device/enforcement`, the only endpoint that states a recall's class. */
 export const recallWireSchema = z
   .object({
-    recall_number: requiredTextSchema,
+    recall_number: optionalTextSchema,
     event_id: optionalTextSchema,
     product_description: requiredTextSchema,
+    code_info: optionalTextSchema,
     recalling_firm: optionalTextSchema,
     classification: optionalTextSchema,
     reason_for_recall: optionalTextSchema,
@@ -110,7 +111,12 @@ export const recallWireSchema = z
   })
   .transform((record): Recall => ({
     type: 'recall',
-    id: record.recall_number,
+    id:
+      record.recall_number ??
+      buildUnnumberedRecallId(
+        record.event_id,
+        [record.product_description, record.code_info].join(),
+      ),
     eventId: record.event_id,
     deviceName: record.product_description,
     firm: record.recalling_firm,

@@ -2,20 +2,18 @@ import { z } from 'zod';
 
 import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
 import { LIVE_PAGE_SIZE, type LivePage } from '@/models/live/live-page';
-import type { TrialStatus } from '@/models/live/trial';
+import type { LiveQuery } from '@/models/live/live-query';
+import { getListForNumber } from '@/models/live/search-term';
+import { splitQueryWords } from '@/models/live/search-words';
 
 import type { HttpClient } from '../http-client';
-import { RequestError } from '../request-error';
+import { createInvalidBodyError } from '../request-error';
 import { TRIAL_FIELDS, trialWireSchema } from './trial-records';
 import { parseRecords } from './wire-format';
 
 const PROVIDER_NAME = 'ClinicalTrials.gov';
-// The registry refuses NCT00000000 as an id.
-const NCT_ID = /^NCT(?!0{8})\d{8}$/i;
 
-interface TrialRequest {
-  words: string[];
-  status: TrialStatus | null;
+interface TrialRequest extends LiveQuery {
   cursor: string | null;
 }
 
@@ -38,19 +36,20 @@ export async function searchTrials(
   ]);
   const reply = studiesReplySchema.safeParse(body);
   if (!reply.success) {
-    throw new RequestError('invalidBody', `${PROVIDER_NAME} sent a reply in an unknown format.`);
+    throw createInvalidBodyError(PROVIDER_NAME);
   }
   return {
     records: parseRecords(reply.data.studies, trialWireSchema, PROVIDER_NAME),
     nextCursor: reply.data.nextPageToken ?? null,
+    isAtPagingLimit: false,
     totalCount: reply.data.totalCount ?? null,
     dataDate,
   };
 }
 
-function buildParameters({ words, status, cursor }: TrialRequest): URLSearchParams {
+function buildParameters({ term, status, cursor }: TrialRequest): URLSearchParams {
   const parameters = new URLSearchParams({
-    ...buildTermParameter(words),
+    ...buildTermParameter(splitQueryWords(term)),
     'filter.advanced': 'AREA[Phase](PHASE3 OR PHASE4)',
     fields: TRIAL_FIELDS.join(','),
     sort: 'LastUpdatePostDate:desc',
@@ -65,7 +64,7 @@ function buildParameters({ words, status, cursor }: TrialRequest): URLSearchPara
 function buildTermParameter(words: string[]): Record<string, string> {
   if (words.length === 0) return {};
   // A `query.term` of ids alone makes the registry ignore the phase and status filters.
-  if (words.every((word) => NCT_ID.test(word))) {
+  if (words.every((word) => getListForNumber(word) === 'trials')) {
     return { 'filter.ids': words.join(',').toUpperCase() };
   }
   return { 'query.term': words.map((word) => `"${word}"`).join(' AND ') };

@@ -4,7 +4,7 @@ import { parseCalendarDate } from '@/models/calendar-date';
 import type { LiveRecord } from '@/models/live/live-record';
 import { collapseWhitespace } from '@/models/text-folding';
 
-import { RequestError } from '../request-error';
+import { createInvalidBodyError } from '../request-error';
 
 const MISSING_VALUES = ['', 'N/A', 'Unknown'];
 
@@ -50,7 +50,7 @@ export function parseRecords(
 ): LiveRecord[] {
   const results = wireRecords.map((wireRecord) => wireSchema.safeParse(wireRecord));
   if (results.length > 1 && results.every((result) => !result.success)) {
-    throw new RequestError('invalidBody', `${providerName} sent records in an unknown format.`);
+    throw createInvalidBodyError(providerName);
   }
   return results.flatMap((result) => result.data ?? []);
 }

@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { isRefreshDue } from '@/models/refresh-schedule';
 import type { SqliteFile } from '@/storage/sqlite-file';
 import { checkFileStructure, findInstalledRelease } from '@/storage/release/release-file';
-import { clearCacheTables } from '@/storage/user/cache-repository';
+import { cachedConfirmations } from '@/storage/user/schema';
 import { getSettings, updateSettings } from '@/storage/user/settings-repository';
 
 import type { DataContext } from '../app-dependencies';
@@ -66,30 +66,41 @@ export class RefreshService {
 
   /** Removes the release, confirmations and live results, and lifts the 24-hour limit. */
   clearCache(): Promise<boolean> {
-    const { releaseStore, userStore } = this.context;
-    return this.runReported(async () => {
-      await releaseStore.runExclusive((file) => file.erase());
-      await userStore.runTransaction(async (database) => {
-        await clearCacheTables(database);
-        await updateSettings(database, {
-          lastRefreshAt: null,
-          lastAttemptAt: null,
-          releaseRefusal: null,
-          refreshFailure: null,
-        });
-      });
-      await userStore.runExclusive((file) => file.executeScript('VACUUM'));
-      this.reportDataChange();
-    });
+    const { cacheStore, releaseStore, userStore } = this.context;
+    return this.runReported(
+      async () => {
+        try {
+          // The files go first, because a full disk needs their space before it can save a setting.
+          await cacheStore.erase();
+          await releaseStore.runExclusive((file) => file.erase());
+          await userStore.runTransaction(async (database) => {
+            await database.delete(cachedConfirmations);
+            await updateSettings(database, {
+              lastRefreshAt: null,
+              lastAttemptAt: null,
+              releaseRefusal: null,
+              refreshFailure: null,
+            });
+          });
+          this.clearFailureNotice();
+        } finally {
+          this.reportDataChange();
+        }
+      },
+      () => this.clearCache(),
+    );
   }
 
-  private runReported(operation: () => Promise<void>): Promise<boolean> {
+  private runReported(
+    operation: () => Promise<void>,
+    retry = (): Promise<boolean> => this.refreshNow(),
+  ): Promise<boolean> {
     return this.mutex.runExclusive(async () => {
       try {
         await operation();
         return true;
       } catch (error) {
-        this.postNotice(describeFailure(error), true);
+        this.postNotice(describeFailure(error), retry);
         return false;
       } finally {
         this.reportProgress(null);
@@ -98,6 +109,7 @@ export class RefreshService {
   }
 
   private runSteps(): Promise<void> {
+    this.clearFailureNotice();
     return runRefresh(this.context, {
       reportProgress: (progress) => this.reportProgress(progress),
       reportDataChange: () => this.reportDataChange(),
@@ -121,8 +133,12 @@ export class RefreshService {
     this.store.setState(({ dataRevision }) => ({ dataRevision: dataRevision + 1 }));
   }
 
-  private postNotice(message: string, canRetry = false): void {
-    this.store.setState({ notice: { message, canRetry } });
+  private postNotice(message: string, retry?: () => Promise<boolean>): void {
+    this.store.setState({ notice: { message, retry } });
+  }
+
+  private clearFailureNotice(): void {
+    if (this.store.getState().notice?.retry) this.store.setState({ notice: null });
   }
 }
 

@@ -6,6 +6,6 @@ export interface RefreshState {
   progress: RefreshProgress | null;
   /** Incremented whenever stored data may have changed. */
   dataRevision: number;
-  /** The latest thing to tell the user. */
-  notice: { message: string; canRetry: boolean } | null;
+  /** The latest thing to tell the user. `retry` repeats the operation that failed. */
+  notice: { message: string; retry?: () => Promise<boolean> } | null;
 }

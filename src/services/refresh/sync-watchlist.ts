@@ -1,7 +1,13 @@
 import isEqual from 'lodash/isEqual';
 
-import { getMedicineTarget, type WatchItem } from '@/models/user/watch-item';
+import { retargetItem, type WatchItem } from '@/models/user/watch-item';
+import type { Database } from '@/storage/database';
 import { findMedicine } from '@/storage/release/medicine-repository';
+import {
+  deleteExpiredEntries,
+  listRemovedEntries,
+  updateRemovedEntry,
+} from '@/storage/user/removed-entry-repository';
 import { listWatchItems, saveWatchItems } from '@/storage/user/watchlist-repository';
 
 import type { DataContext } from '../app-dependencies';
@@ -15,7 +21,19 @@ export function syncWatchlist(context: DataContext): Promise<void> {
       userDatabase,
       resolvedItems.filter((item, index) => !isEqual(item, items[index])),
     );
+    await syncRemovedEntries(context, userDatabase);
   });
+}
+
+/** Starring a medicine again then finds its note, also after its id has changed. */
+async function syncRemovedEntries(context: DataContext, userDatabase: Database): Promise<void> {
+  await deleteExpiredEntries(userDatabase, new Date());
+  for (const entry of await listRemovedEntries(userDatabase)) {
+    if (entry.kind === 'savedFilter') continue;
+    const content = await resolveItem(context, entry.content);
+    if (!isEqual(content, entry.content))
+      await updateRemovedEntry(userDatabase, { ...entry, content });
+  }
 }
 
 async function resolveItem(context: DataContext, item: WatchItem): Promise<WatchItem> {
@@ -23,5 +41,5 @@ async function resolveItem(context: DataContext, item: WatchItem): Promise<Watch
   const medicine = await context.releaseStore.runQuery((database) =>
     findMedicine(database, item.targetId),
   );
-  return medicine ? { ...item, ...getMedicineTarget(medicine) } : item;
+  return medicine ? retargetItem(item, medicine) : item;
 }

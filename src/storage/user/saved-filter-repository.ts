@@ -1,8 +1,9 @@
 import { desc, eq } from 'drizzle-orm';
 
-import type { SavedFilter } from '@/models/user/saved-filter';
+import { getUniqueName, type SavedFilter } from '@/models/user/saved-filter';
 
 import type { Database } from '../database';
+import { insertRemovedEntries } from './removed-entry-repository';
 import { savedFilters } from './schema';
 
 export async function listSavedFilters(database: Database): Promise<SavedFilter[]> {
@@ -13,6 +14,25 @@ export async function insertSavedFilter(database: Database, filter: SavedFilter)
   await database.insert(savedFilters).values(filter);
 }
 
-export async function deleteSavedFilter(database: Database, filter: SavedFilter): Promise<void> {
-  await database.delete(savedFilters).where(eq(savedFilters.id, filter.id));
+/** Resolves to the id of the removed entry, or to no id for a filter that is no longer listed. */
+export async function removeSavedFilter(
+  database: Database,
+  filter: SavedFilter,
+): Promise<number[]> {
+  const deletedFilters = await database
+    .delete(savedFilters)
+    .where(eq(savedFilters.id, filter.id))
+    .returning();
+  return insertRemovedEntries(
+    database,
+    deletedFilters.map((content) => ({ kind: 'savedFilter', content })),
+  );
+}
+
+/** A filter whose name has been taken since its removal gets a numbered name. */
+export async function restoreSavedFilter(database: Database, filter: SavedFilter): Promise<void> {
+  const existingNames = (await listSavedFilters(database))
+    .filter(({ screen }) => screen === filter.screen)
+    .map(({ name }) => name);
+  await insertSavedFilter(database, { ...filter, name: getUniqueName(filter.name, existingNames) });
 }

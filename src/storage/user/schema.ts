@@ -1,13 +1,17 @@
-import { index, integer, primaryKey, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
 
 import type { FilterScreen } from '@/models/list-filters';
+import type { Region } from '@/models/region';
+import type { RemovedEntry } from '@/models/user/removed-entry';
 import type { WatchTarget } from '@/models/user/watch-item';
+
+import { lenientJson } from '../json-column';
 
 // After a change here, run `npm run migration:generate`. Released migrations are never edited.
 
 export const settings = sqliteTable('settings', {
   name: text('name').primaryKey(),
-  value: text('value', { mode: 'json' }),
+  value: lenientJson('value'),
 });
 
 export const watchItems = sqliteTable('watch_items', {
@@ -16,7 +20,10 @@ export const watchItems = sqliteTable('watch_items', {
   targetId: text('target_id').notNull(),
   name: text('name').notNull(),
   description: text('description').notNull(),
-  liveRecord: text('live_record', { mode: 'json' }),
+  region: text('region').$type<Region>(),
+  liveRecord: lenientJson('live_record'),
+  liveDataDate: text('live_data_date'),
+  liveRetrievedAt: text('live_retrieved_at'),
   note: text('note').notNull(),
   createdAt: text('created_at').notNull(),
   updatedAt: text('updated_at').notNull(),
@@ -28,15 +35,20 @@ export const savedFilters = sqliteTable(
     id: text('id').primaryKey(),
     screen: text('screen').$type<FilterScreen>().notNull(),
     name: text('name').notNull(),
-    params: text('params', { mode: 'json' }).notNull(),
+    params: lenientJson('params').notNull(),
     createdAt: text('created_at').notNull(),
   },
   (table) => [unique().on(table.screen, table.name)],
 );
 
-export const viewedLists = sqliteTable('viewed_lists', {
-  region: text('region').primaryKey(),
-  fingerprints: text('fingerprints').notNull(),
+/** What the user removed, kept restorable for `RETENTION_DAYS`. */
+export const removedEntries = sqliteTable('removed_entries', {
+  // Ids are never reused, so an old Undo cannot restore another entry.
+  id: integer('id').primaryKey({ autoIncrement: true }),
+  kind: text('kind').$type<RemovedEntry['kind']>().notNull(),
+  /** The removed row. A column added to its table later therefore needs a default, or to allow null. */
+  content: lenientJson('content').notNull(),
+  removedAt: text('removed_at').notNull(),
 });
 
 export const cachedConfirmations = sqliteTable('cached_confirmations', {
@@ -44,22 +56,3 @@ export const cachedConfirmations = sqliteTable('cached_confirmations', {
   checkedAt: text('checked_at').notNull(),
   payload: text('payload', { mode: 'json' }).notNull(),
 });
-
-export const cachedLiveRecords = sqliteTable(
-  'cached_live_records',
-  {
-    list: text('list').notNull(),
-    id: text('id').notNull(),
-    status: text('status'),
-    sortDate: text('sort_date'),
-    dataDate: text('data_date'),
-    /** Rises with each stored page. Unlike a timestamp, it survives a change of the clock. */
-    batchNumber: integer('batch_number').notNull(),
-    searchText: text('search_text').notNull(),
-    record: text('record', { mode: 'json' }).notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.id, table.list] }),
-    index('cached_live_records_order').on(table.list, table.sortDate, table.id),
-  ],
-);

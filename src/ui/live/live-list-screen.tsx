@@ -1,10 +1,11 @@
+import min from 'lodash/min';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '@/hooks/use-connection';
 import type { LiveListState } from '@/hooks/use-live-list';
 import { formatDate } from '@/models/calendar-date';
 import type { LiveRecord } from '@/models/live/live-record';
-import { groupRecallsByEvent } from '@/models/live/recall';
+import { sortByRecallEvent } from '@/models/live/record-copy';
 
 import { Banner } from '../components/banner';
 import { ListScreen, type ListScreenProps } from '../components/list-screen';
@@ -28,7 +29,8 @@ export function LiveListScreen({
   ...screenProps
 }: LiveListScreenProps): ReactNode {
   const isOffline = useIsOffline();
-  const { totalCount, dataDate, origin } = list;
+  const { totalCount, origin } = list;
+  const dataDate = min(list.items?.map((copy) => copy.dataDate));
   const resultCount =
     totalCount !== null && formatCount(totalCount, origin === 'cache' ? 'cached result' : 'result');
   return (
@@ -38,7 +40,10 @@ export function LiveListScreen({
         joinDetails(subtitle, list.items && resultCount),
         dataDate ? `${provider} data of ${formatDate(dataDate)}` : provider,
       )}
-      list={{ ...list, items: list.items && sortByRecallEvent(list.items) }}
+      list={{
+        ...list,
+        items: list.items && sortByRecallEvent(list.items).map((copy) => copy.record),
+      }}
       getKey={(record) => record.id}
       getSectionTitle={getEventTitle}
       renderItem={(record) => <LiveRow record={record} />}
@@ -56,12 +61,6 @@ export function LiveListScreen({
       {children}
     </ListScreen>
   );
-}
-
-/** Makes the products of each recall event adjacent. Other lists keep their order. */
-function sortByRecallEvent(records: LiveRecord[]): LiveRecord[] {
-  const recalls = records.filter((record) => record.type === 'recall');
-  return recalls.length > 0 ? groupRecallsByEvent(recalls).flat() : records;
 }
 
 function getEventTitle(record: LiveRecord): string {

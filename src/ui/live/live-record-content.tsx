@@ -1,13 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useIsOffline } from '@/hooks/use-connection';
-import { formatDate } from '@/models/calendar-date';
+import type { LiveRecordState } from '@/hooks/use-live-record';
 import { getLiveSourceUrl, getLiveTitle } from '@/models/live/live-record';
+import type { RecordCopy } from '@/models/live/record-copy';
 import { getLiveTarget } from '@/models/user/watch-item';
-import type { FoundLiveRecord } from '@/services/cached-live-search';
 
-import { Banner } from '../components/banner';
 import { Card } from '../components/card';
 import { EmptyState } from '../components/empty-state';
 import { ExternalLink } from '../components/external-link';
@@ -17,24 +14,19 @@ import { ScreenTitle, ScrollScreen } from '../components/screen';
 import { TagList } from '../components/tag';
 import { shortenTitle } from '../formatting';
 import { WatchActions, WatchNotes } from '../watchlist/watch-controls';
+import { CopyStatus } from './copy-status';
 import { getLiveFacts } from './live-facts';
 import { listLiveTags } from './live-row';
 
 const OVERLINES = { device: 'US device', recall: 'US device recall', trial: 'Late-stage trial' };
 
-export function LiveRecordContent({
-  query,
-}: {
-  query: UseQueryResult<FoundLiveRecord | null>;
-}): ReactNode {
+export function LiveRecordContent({ query, update }: LiveRecordState): ReactNode {
   return (
-    <ScrollScreen
-      actions={query.data && <WatchActions target={getLiveTarget(query.data.record)} />}
-    >
+    <ScrollScreen actions={query.data && <WatchActions target={getLiveTarget(query.data)} />}>
       <QueryContent query={query}>
-        {(found) =>
-          found ? (
-            <LiveRecordSections {...found} />
+        {(copy) =>
+          copy ? (
+            <LiveRecordSections copy={copy} update={update} />
           ) : (
             <EmptyState icon="search" message="No record that Twindocket covers has this number." />
           )
@@ -44,29 +36,22 @@ export function LiveRecordContent({
   );
 }
 
-function LiveRecordSections({ record, dataDate, isStarredCopy }: FoundLiveRecord): ReactNode {
-  const isOffline = useIsOffline();
+function LiveRecordSections({
+  copy,
+  update,
+}: {
+  copy: RecordCopy;
+  update: LiveRecordState['update'];
+}): ReactNode {
+  const { record } = copy;
   const fullTitle = getLiveTitle(record);
   const title = shortenTitle(fullTitle);
   return (
     <>
-      <ScreenTitle
-        overline={OVERLINES[record.type]}
-        title={title}
-        subtitle={dataDate ? `As of ${formatDate(dataDate)}` : undefined}
-      />
-      {isStarredCopy && (
-        <Banner
-          tone="neutral"
-          icon="info"
-          message="This is the copy saved with your star. Search for its number to get the latest."
-        />
-      )}
-      {isOffline && (
-        <Banner icon="offline" message="Offline — showing the copy stored on this phone" />
-      )}
+      <ScreenTitle overline={OVERLINES[record.type]} title={title} />
       <TagList tags={listLiveTags(record)} />
-      <WatchNotes target={getLiveTarget(record)} />
+      <CopyStatus copy={copy} update={update} />
+      <WatchNotes target={getLiveTarget(copy)} />
       <Card>
         {Object.entries(getLiveFacts(record)).map(([name, value]) => (
           <Fact key={name} name={name} value={value} />

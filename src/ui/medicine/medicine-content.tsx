@@ -43,7 +43,9 @@ export function MedicineContent({ id, titleRegion, query }: MedicineContentProps
   return (
     <ScrollScreen
       title={query.data ? getPrimaryRecord(query.data.medicine, titleRegion).name : undefined}
-      actions={query.data && <MedicineActions medicine={query.data.medicine} />}
+      actions={
+        query.data && <MedicineActions medicine={query.data.medicine} titleRegion={titleRegion} />
+      }
     >
       <QueryContent query={query}>
         {(detail) =>
@@ -56,7 +58,13 @@ export function MedicineContent({ id, titleRegion, query }: MedicineContentProps
   );
 }
 
-function MedicineActions({ medicine }: { medicine: Medicine }): ReactNode {
+function MedicineActions({
+  medicine,
+  titleRegion,
+}: {
+  medicine: Medicine;
+  titleRegion?: Region;
+}): ReactNode {
   return (
     <>
       <IconButton
@@ -65,7 +73,7 @@ function MedicineActions({ medicine }: { medicine: Medicine }): ReactNode {
         icon="compare"
         onPress={() => openComparison([medicine.id])}
       />
-      <WatchActions target={getMedicineTarget(medicine)} />
+      <WatchActions target={getMedicineTarget(medicine, titleRegion)} />
     </>
   );
 }

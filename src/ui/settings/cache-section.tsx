@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useCache } from '@/hooks/use-cache';
-import { MAX_CACHED_RECORDS_PER_LIST } from '@/storage/user/live-cache-repository';
+import { MAX_CACHED_RECORDS_PER_LIST } from '@/storage/cache/live-cache-repository';
 
 import { AppText, Caption } from '../components/app-text';
 import { Button } from '../components/button';

@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useRefreshLifecycle } from '@/hooks/use-refresh-lifecycle';
@@ -48,9 +48,17 @@ function StartedApp({
   children: ReactNode;
 }): ReactNode {
   const updateSettings = useUpdateSettings();
+  // Also held in memory, so that a setting that cannot be saved does not lock the user out.
+  const [hasAccepted, setHasAccepted] = useState(settings.disclaimerAccepted);
   useRefreshLifecycle(settings.backgroundRefresh);
-  if (!settings.disclaimerAccepted) {
-    return <FirstLaunchScreen onAccept={() => updateSettings({ disclaimerAccepted: true })} />;
+
+  function acceptDisclaimer(): void {
+    setHasAccepted(true);
+    updateSettings({ disclaimerAccepted: true });
+  }
+
+  if (!hasAccepted) {
+    return <FirstLaunchScreen onAccept={acceptDisclaimer} />;
   }
   return (
     <>

@@ -4,19 +4,16 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { describeFailure } from '@/services/failure-description';
+import { getStorageFailure } from '@/storage/storage-failure';
 
-import { Caption } from '../components/app-text';
 import { Button } from '../components/button';
 import { EmptyState } from '../components/empty-state';
 import { ScrollScreen } from '../components/screen';
 import { ThemeProvider } from '../theme';
 
-// In a browser, only one tab at a time can hold the database files.
-const FILE_LOCKED_PATTERN = /NoModificationAllowedError|createSyncAccessHandle|Invalid VFS state/;
-
 export function StorageErrorScreen({ error }: { error: unknown }): ReactNode {
   const cause = describeFailure(error);
-  const isLocked = FILE_LOCKED_PATTERN.test(cause);
+  const isLocked = getStorageFailure(error) === 'locked';
   return (
     <ScrollScreen hasTopBar={false}>
       <EmptyState
@@ -35,7 +32,7 @@ export function StorageErrorScreen({ error }: { error: unknown }): ReactNode {
 }
 
 /** Also replaces the root layout, so it brings its own theme and hides the splash screen. */
-export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => hideSplashScreen(), []);
 
   function returnHome(): void {
@@ -49,9 +46,8 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNo
         <EmptyState
           icon="warning"
           title="This screen could not be shown"
-          message="Your watchlist and notes are safe."
+          message="A fault in Twindocket stopped it. Your watchlist and notes are safe. Update the app if it keeps happening."
         >
-          <Caption selectable>{error.message}</Caption>
           <Button label="Go to Home" onPress={returnHome} />
         </EmptyState>
       </ScrollScreen>

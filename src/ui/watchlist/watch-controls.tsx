@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { openNote } from '@/hooks/note-store';
+import { useRemovedEntries } from '@/hooks/use-removed-entries';
 import { useWatchlist } from '@/hooks/use-watchlist';
+import { findRemovedItems } from '@/models/user/removed-entry';
 import { hasSameTarget, type WatchTarget } from '@/models/user/watch-item';
 
 import { AppText, Caption } from '../components/app-text';
@@ -12,16 +14,19 @@ import { Touchable } from '../components/touchable';
 /** The note and star buttons of a record's top bar. */
 export function WatchActions({ target }: { target: WatchTarget }): ReactNode {
   const { items, addTarget, removeItems } = useWatchlist();
+  const removedEntries = useRemovedEntries().items ?? [];
   if (!items) return null;
   const targetItems = items.filter((candidate) => hasSameTarget(candidate, target));
   const [item] = targetItems;
+  // Saving a note stars the record again, so the editor starts from the note that would return.
+  const [removedEntry] = findRemovedItems(removedEntries, target);
   return (
     <>
       <IconButton
         isRaised
         label={item?.note ? 'Edit note' : 'Add a note'}
         icon="edit"
-        onPress={() => openNote(item ?? target)}
+        onPress={() => openNote(item ?? { ...removedEntry?.content, ...target })}
       />
       <IconButton
         isRaised

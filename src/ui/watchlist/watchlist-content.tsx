@@ -7,15 +7,16 @@ import { openNote } from '@/hooks/note-store';
 import type { SavedFilters } from '@/hooks/use-saved-filters';
 import type { Watchlist } from '@/hooks/use-watchlist';
 import type { SavedFilter } from '@/models/user/saved-filter';
-import { getStarredRecord, type WatchItem } from '@/models/user/watch-item';
+import { getStarredCopy, type WatchItem } from '@/models/user/watch-item';
 
 import { AREAS } from '../areas';
-import { AppText, Caption } from '../components/app-text';
-import { IconButton } from '../components/button';
+import { Caption } from '../components/app-text';
+import { IconButton, TextButton } from '../components/button';
 import { ListScreen } from '../components/list-screen';
 import { shortenTitle } from '../formatting';
 import { openLiveRecord, openMedicine } from '../navigation';
 import { DeletableRow } from './deletable-row';
+import { NotePreview } from './note-preview';
 
 const SECTION_TITLES = { medicine: 'Medicines', device: 'Devices and recalls', trial: 'Trials' };
 
@@ -31,6 +32,7 @@ export function WatchlistContent({ watchlist, savedFilters }: WatchlistContentPr
     <ListScreen
       title="Watchlist"
       subtitle="Stars, notes and saved filters, kept only on this phone"
+      actions={<TextButton label="Recently removed" onPress={() => router.push('/removed')} />}
       list={{ ...(savedFilters.error ? savedFilters : watchlist), items: entries }}
       getKey={(entry) => entry.id}
       getSectionTitle={(entry) =>
@@ -50,7 +52,6 @@ export function WatchlistContent({ watchlist, savedFilters }: WatchlistContentPr
           <WatchItemRow
             key={entry.id}
             item={entry}
-
             onDelete={() => watchlist.removeItems([entry])}
           />
         )
@@ -76,7 +77,7 @@ function WatchItemRow({ item, onDelete }: { item: WatchItem; onDelete: () => voi
       {item.note === '' ? (
         <Caption color="brand">Add a note</Caption>
       ) : (
-        <AppText>{item.note}</AppText>
+        <NotePreview note={item.note} />
       )}
     </DeletableRow>
   );
@@ -87,8 +88,8 @@ function sortBySection(items: WatchItem[]): WatchItem[] {
 }
 
 function openWatchItem(item: WatchItem): void {
-  if (item.targetType === 'medicine') openMedicine(item.targetId);
-  else openLiveRecord(getStarredRecord(item) ?? { type: item.targetType, id: item.targetId });
+  if (item.targetType === 'medicine') openMedicine(item.targetId, item.region ?? undefined);
+  else openLiveRecord(getStarredCopy(item)?.record ?? { type: item.targetType, id: item.targetId });
 }
 
 function openSavedFilter({ screen, params }: SavedFilter): void {

@@ -1,6 +1,7 @@
 import { assert, asyncProperty, constantFrom, oneof, string } from 'fast-check';
 
 import { liveListSchema, type LiveQuery } from '@/models/live/live-query';
+import { describeUnsendableTerm } from '@/models/live/search-term';
 import { MAX_SEARCH_LENGTH } from '@/models/search-text';
 import { getLiveList, getLiveSortDate, type LiveRecord } from '@/models/live/live-record';
 import { createSampleClearanceRecords, createSamplePmaRecords } from '@dev/sample/devices';
@@ -105,21 +106,32 @@ describe('typed text', () => {
     'NOT pump',
     'x" OR applicant:"Corvanta',
     'AREA[Phase]PHASE1',
-    '*',
-    '???',
-    '胰岛素',
-    '胰岛素 pump',
     'NCT00000000',
     PHASE_1_TRIAL_ID,
   ])('%s finds nothing, without an error', async (term) => {
     expect(await searchEveryList(term)).toEqual([]);
   });
 
+  test.each([
+    ['*', 'Signs alone cannot be searched for'],
+    ['???', 'Signs alone cannot be searched for'],
+    ['胰岛素 pump', 'openFDA cannot search for “胰岛素”'],
+    ['product code QSZ', 'recall reports have no product codes'],
+  ])(
+    '%s is refused with the reason, and does not read as no results',
+    async (term, expectedReason) => {
+      await expect(fetchAllRecords(buildLiveQuery('recalls', { term }))).rejects.toThrow(
+        expectedReason,
+      );
+    },
+  );
+
   test('no text makes a provider refuse the request', async () => {
     const terms = oneof(string({ maxLength: 30 }), string({ unit: 'binary', maxLength: 30 }));
     await assert(
       asyncProperty(constantFrom(...LISTS), terms, async (list, term) => {
-        await getLiveSearch().searchRecords(buildLiveQuery(list, { term }), null);
+        const query = buildLiveQuery(list, { term });
+        if (!describeUnsendableTerm(query)) await getLiveSearch().searchRecords(query, null);
       }),
     );
   });
@@ -149,16 +161,20 @@ describe('fetchRecord', () => {
     ['device', 'DEN260901'],
     ['recall', 'Z-9089-2027'],
   ] as const)('finds the %s %s in any case', async (type, id) => {
-    expect(await getLiveSearch().fetchRecord(type, id.toLowerCase())).toMatchObject({ type, id });
+    expect(await getLiveSearch().fetchRecord(type, id.toLowerCase())).toMatchObject({
+      record: { type, id },
+      dataDate: DATA_DATE,
+    });
   });
 
   test('dates a PMA from its original, not from a later supplement', async () => {
-    const record = await getLiveSearch().fetchRecord('device', 'P260901');
+    const { record } = await getLiveSearch().fetchRecord('device', 'P260901');
     expect(record).toMatchObject({ kind: 'pma', decisionDate: '2026-12-21' });
   });
 
   test('requests every field of a trial', async () => {
-    expect(await getLiveSearch().fetchRecord('trial', 'NCT99000012')).toEqual({
+    const { record } = await getLiveSearch().fetchRecord('trial', 'NCT99000012');
+    expect(record).toEqual({
       type: 'trial',
       id: 'NCT99000012',
       title: 'Long-Term Safety of Trelzotamab in Relapsed B-Cell ALL',

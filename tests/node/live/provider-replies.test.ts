@@ -45,7 +45,7 @@ describe('a page', () => {
 
   test('fails when none of its records is valid', async () => {
     await expect(readRecords('510k', { number: 'K1' }, { number: 'K2' })).rejects.toThrow(
-      'openFDA sent records in an unknown format.',
+      'openFDA sent a reply in an unknown format.',
     );
   });
 

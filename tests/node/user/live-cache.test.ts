@@ -1,53 +1,45 @@
 import range from 'lodash/range';
 
-import { EMPTY_LIVE_PAGE } from '@/models/live/live-page';
+import { addDays } from '@/models/calendar-date';
 import type { LiveQuery } from '@/models/live/live-query';
-import type { Trial } from '@/models/live/trial';
-import type { Database } from '@/storage/database';
+import type { RecordCopy } from '@/models/live/record-copy';
 import {
   cacheLivePage,
   MAX_CACHED_RECORDS_PER_LIST,
   searchLiveCache,
-} from '@/storage/user/live-cache-repository';
+} from '@/storage/cache/live-cache-repository';
+import { CacheStore } from '@/storage/cache/cache-store';
 
-import { createUserDatabase } from '../../support/user-builders';
+import { openSqlJsFile } from '../../support/sql-js-file';
+import { buildTrialCopy } from '../../support/user-builders';
 
-const TRIAL: Trial = {
-  type: 'trial',
-  id: 'NCT1',
-  title: 'Vestrapine in Ménière’s disease',
-  phase: '3',
-  status: 'RECRUITING',
-  conditions: [],
-  interventions: [],
-  sponsor: null,
-  start: null,
-  primaryCompletion: null,
-  lastUpdateDate: '2027-01-01',
-};
+let cacheStore: CacheStore;
 
-let database: Database;
-
-const cacheTrials = (records: Trial[]) =>
-  cacheLivePage(database, 'trials', { ...EMPTY_LIVE_PAGE, records });
+const cachePage = (copies: RecordCopy[], { term = '', isFirstPage = true } = {}) =>
+  cacheStore.runTransaction((database) =>
+    cacheLivePage(database, { query: { list: 'trials', term }, isFirstPage, copies }),
+  );
 
 async function searchIds(query: Partial<LiveQuery> = {}) {
-  const page = await searchLiveCache(database, {
-    list: 'trials',
-    term: '',
-    status: null,
-    ...query,
-  });
-  return page.records.map((record) => record.id);
+  const copies = await cacheStore.runQuery((database) =>
+    searchLiveCache(database, { list: 'trials', term: '', ...query }),
+  );
+  return copies.map(({ record }) => record.id);
 }
 
+const OLDER_COPIES = range(MAX_CACHED_RECORDS_PER_LIST).map((index) =>
+  buildTrialCopy({ id: `NCT9${index}`, lastUpdateDate: addDays('2026-12-01', -index) }),
+);
+
 beforeEach(async () => {
-  database = await createUserDatabase();
-  await cacheTrials([TRIAL]);
+  cacheStore = new CacheStore(() => openSqlJsFile());
+  await cachePage([buildTrialCopy({ interventions: ['Interferon beta'] })]);
 });
 
 test.each([
   ['MENIERE', ['NCT1']],
+  ['interferon β', ['NCT1']],
+  ['interferon γ', []],
   ['vestrapine asthma', []],
   ['%', []],
   ["' OR 1=1 --", []],
@@ -56,18 +48,31 @@ test.each([
 });
 
 test('a record fetched again replaces its cached copy', async () => {
-  await cacheTrials([{ ...TRIAL, status: 'COMPLETED' }]);
+  await cachePage([buildTrialCopy({ status: 'COMPLETED' })]);
   expect([
     await searchIds({ status: 'RECRUITING' }),
     await searchIds({ status: 'COMPLETED' }),
   ]).toEqual([[], ['NCT1']]);
 });
 
-test('a full list evicts the record fetched longest ago', async () => {
-  await cacheTrials(
-    range(MAX_CACHED_RECORDS_PER_LIST).map((index) => ({ ...TRIAL, id: `NCT9${index}` })),
-  );
-  const ids = await searchIds();
-  expect(ids).toHaveLength(MAX_CACHED_RECORDS_PER_LIST);
-  expect(ids).not.toContain('NCT1');
+describe('a full list', () => {
+  test('evicts the oldest search', async () => {
+    await cachePage([buildTrialCopy({ id: 'NCT2' })], { term: 'earlier' });
+    await cachePage(OLDER_COPIES, { term: 'later' });
+    const ids = await searchIds();
+    expect(ids).toHaveLength(MAX_CACHED_RECORDS_PER_LIST);
+    expect(ids).not.toContain('NCT2');
+  });
+
+  test('keeps the first page of a search that is paged far', async () => {
+    await cachePage([buildTrialCopy({ id: 'NCT2' })], { term: 'asthma' });
+    await cachePage(OLDER_COPIES, { term: 'asthma', isFirstPage: false });
+    expect(await searchIds()).toContain('NCT2');
+  });
+
+  test('keeps the first unfiltered page, also after a search has returned its records', async () => {
+    await cachePage([buildTrialCopy()], { term: 'earlier' });
+    await cachePage(OLDER_COPIES, { term: 'later' });
+    expect(await searchIds()).toContain('NCT1');
+  });
 });

@@ -1,23 +1,33 @@
+import omit from 'lodash/omit';
+
 import { parseFilters } from '@/models/list-filters';
-import { getStarredRecord } from '@/models/user/watch-item';
+import { getStarredCopy } from '@/models/user/watch-item';
 import type { Database } from '@/storage/database';
+import { restoreEntries } from '@/storage/user/restore-entries';
 import { listSavedFilters } from '@/storage/user/saved-filter-repository';
 import { getSettings } from '@/storage/user/settings-repository';
 import { listWatchItems } from '@/storage/user/watchlist-repository';
 
 import formatOneSql from '../../fixtures/user-format-1.sql';
+import formatTwoSql from '../../fixtures/user-format-2.sql';
 import { buildWatchItem, createUserDatabase } from '../../support/user-builders';
 
-describe('a user.db of format version 1', () => {
+// The fixture's removed entries expire 30 days after their dates.
+jest.useFakeTimers({ now: new Date('2027-01-09'), advanceTimers: true });
+
+describe.each([
+  [1, formatOneSql],
+  [2, formatTwoSql],
+])('a user.db of format version %i', (_version, fixtureSql) => {
   let database: Database;
 
   beforeAll(async () => {
-    database = await createUserDatabase(formatOneSql);
+    database = await createUserDatabase(fixtureSql);
   });
 
   test('keeps its stars and notes', async () => {
     expect(await listWatchItems(database)).toMatchObject([
-      buildWatchItem({ note: "Ménière's ≥12 years 💊" }),
+      omit(buildWatchItem({ note: "Ménière's ≥12 years 💊" }), 'region'),
       { targetType: 'device', targetId: 'P260901', name: 'Aurevalve', note: 'Check sizes' },
       { targetType: 'device', targetId: 'Z-9080-2027', name: 'Glycora pump', note: '' },
       {
@@ -30,7 +40,9 @@ describe('a user.db of format version 1', () => {
   });
 
   test('keeps the copies of its starred device, recall and trial', async () => {
-    const records = (await listWatchItems(database)).map(getStarredRecord);
+    const records = (await listWatchItems(database)).map(
+      (item) => getStarredCopy(item)?.record ?? null,
+    );
     expect(records).toMatchObject([
       null,
       { decisionCode: 'APPR' },
@@ -63,5 +75,27 @@ describe('a user.db of format version 1', () => {
       disclaimerAccepted: true,
       lastRefreshAt: '2027-01-07T08:12:00.000Z',
     });
+  });
+});
+
+describe('format version 2', () => {
+  test('keeps the region and copy dates of its stars', async () => {
+    expect(await listWatchItems(await createUserDatabase(formatTwoSql))).toMatchObject([
+      { region: 'US' },
+      { liveDataDate: '2027-01-02', liveRetrievedAt: '2027-01-03T08:59:00.000Z' },
+      { liveDataDate: null, liveRetrievedAt: null },
+      { liveDataDate: '2027-01-08' },
+    ]);
+  });
+
+  test('restores its removed star, note and filter', async () => {
+    const database = await createUserDatabase(formatTwoSql);
+    await restoreEntries(database, [1, 2, 3]);
+    expect((await listWatchItems(database)).map((item) => item.note)).toEqual(
+      expect.arrayContaining(['Ask the holder', 'First draft']),
+    );
+    expect(await listSavedFilters(database)).toContainEqual(
+      expect.objectContaining({ name: 'Class I' }),
+    );
   });
 });

@@ -1,0 +1,12 @@
+CREATE TABLE `removed_entries` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`kind` text NOT NULL,
+	`content` text NOT NULL,
+	`removed_at` text NOT NULL
+);
+--> statement-breakpoint
+DROP TABLE `cached_live_records`;--> statement-breakpoint
+DROP TABLE `viewed_lists`;--> statement-breakpoint
+ALTER TABLE `watch_items` ADD `region` text;--> statement-breakpoint
+ALTER TABLE `watch_items` ADD `live_data_date` text;--> statement-breakpoint
+ALTER TABLE `watch_items` ADD `live_retrieved_at` text;
