@@ -82,7 +82,7 @@ function separateHeadings(indications: string, productName: string): string {
 export function convertProduct(
   product: Product,
   earlierSmpcs: EarlierSmpc[],
-): Omit<EuLabelRow, 'productNumber'> {
+): Omit<EuLabelRow, 'productNumber' | 'source'> {
   const sameSmpc = findSameSmpc(product, earlierSmpcs);
   const earlierLayouts = readEarlierLayouts((sameSmpc ?? earlierSmpcs[0])?.['4.2'] ?? '');
   const sections = {

@@ -59,7 +59,7 @@ describe('sections', () => {
 
   test('rejects a PDF without section 4.1', async () => {
     await expect(readProductInformation(await buildPdf([['Minutes']]))).rejects.toThrow(
-      'unknown layout',
+      'holds no SmPC',
     );
   });
 });

@@ -21,6 +21,13 @@ const SECTION_HEADINGS: Record<SectionNumber, { start: RegExp; end: RegExp }> = 
   '5.1': { start: /^5\. ?1\.? ?Pharmacodynamic propert/i, end: /^5\. ?2\.? ?Pharmacokinetic/i },
 };
 
+/** Some annexes of the Union Register hold only the conditions, the labelling or the leaflet. */
+export class NoSmpcError extends Error {
+  constructor() {
+    super('The PDF holds no SmPC: no heading "4.1 Therapeutic indications" precedes Annex II');
+  }
+}
+
 export function isPdf(bytes: Uint8Array): boolean {
   return new TextDecoder().decode(bytes.subarray(0, PDF_SIGNATURE.length)) === PDF_SIGNATURE;
 }
@@ -83,7 +90,8 @@ export async function readProductInformation(bytes: Uint8Array): Promise<LabelSe
     const margins = measureMargins(lines);
     return readPresentation((section) => describeLines(sliceSection(lines, section), margins));
   });
-  if (presentations.length === 0 || presentations.some(({ indicationText }) => !indicationText)) {
+  if (presentations.length === 0) throw new NoSmpcError();
+  if (presentations.some(({ indicationText }) => !indicationText)) {
     throw new Error('The PDF has an unknown layout: no text between the headings 4.1 and 4.2');
   }
   return presentations;
