@@ -6,19 +6,14 @@ import { createDatabase } from '@/storage/database';
 import { insertMedicines } from '@/storage/release/medicine-repository';
 import { insertReleaseMetadata } from '@/storage/release/metadata-repository';
 
-import type { BuildInput } from './build-input';
+import type { BuildInput, PreviousRelease } from './build-input';
+import { buildMedicines } from './build-medicines';
 import { createReleaseTables } from './publish/create-tables';
 import { createSqlJsDriver, openSqlJsConnection } from './publish/sql-js-driver';
-import { buildEuRecords } from './records/eu/build-eu-records';
 import { writeCriticalEntries } from './records/eu/write-critical-entries';
-import { markDrugDevices } from './labels/mark-drug-devices';
-import { matchLabels } from './labels/match-labels';
 import { writeLabels } from './labels/write-labels';
-import { linkMedicines } from './records/linking/link-medicines';
 import { writeCounterparts } from './records/linking/write-counterparts';
 import { writeMolecularData } from './labels/targets/write-molecular-data';
-import { checkAgainstPreviousRelease } from './archive/source-checks';
-import { buildUsRecords } from './records/us/build-us-records';
 
 // Label text fills large pages better than SQLite's default of 4,096 bytes.
 const PAGE_SIZE_BYTES = 16_384;
@@ -36,18 +31,15 @@ export interface BuiltRelease {
   bytes: Uint8Array;
 }
 
-export async function buildRelease(options: BuildOptions): Promise<BuiltRelease> {
+export async function buildRelease(
+  options: BuildOptions,
+): Promise<BuiltRelease & { history: PreviousRelease }> {
   const { snapshots, previousRelease, publishedAt, reportProgress } = options;
   const input: BuildInput = { snapshots, previousRelease, today: getUtcDate(publishedAt) };
-  if (previousRelease) checkAgainstPreviousRelease(snapshots, previousRelease.metadata);
 
   reportProgress?.('Reconciling records');
-  const usRecords = buildUsRecords(input);
-  const euRecords = buildEuRecords(input);
-  if (usRecords.length + euRecords.length === 0)
-    throw new Error('No source supplied a record, so there is nothing to publish');
-  const labels = matchLabels(usRecords, euRecords, input);
-  const medicines = linkMedicines(usRecords, markDrugDevices(euRecords, labels), input);
+  const { medicines, labels, absences } = buildMedicines(input);
+  const euRecords = medicines.flatMap(({ eu }) => eu ?? []);
   const metadata: ReleaseMetadata = {
     version: options.version ?? input.today.replaceAll('-', '.'),
     publishedAt: publishedAt.toISOString(),
@@ -70,7 +62,7 @@ export async function buildRelease(options: BuildOptions): Promise<BuiltRelease>
     await writeCounterparts(database, medicines, input);
     await writeCriticalEntries(database, medicines, input);
     await driver.executeScript('COMMIT; VACUUM');
-    return { metadata, bytes: connection.export() };
+    return { metadata, bytes: connection.export(), history: { metadata, medicines, absences } };
   } finally {
     connection.close();
   }

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { getUtcDate, type CalendarDate } from '@/models/calendar-date';
+import { withArchive } from '@release/archive/with-archive';
 import { buildAndPublish } from '@release/commands/build-and-publish';
 import {
   parseDateOption,
@@ -8,9 +9,8 @@ import {
   printProgress,
   runCommand,
 } from '@release/commands/command-line';
-import { SOURCES } from '@release/sources';
-import { saveSource } from '@release/archive/snapshot-store';
 
+import { archiveCaptures, prepareHistoryCache } from './archive-captures';
 import { loadCaptures } from './load-captures';
 
 interface CapturesCommandOptions {
@@ -23,30 +23,31 @@ interface CapturesCommandOptions {
 
 async function buildCaptures(options: CapturesCommandOptions): Promise<void> {
   printProgress(`Reading ${options.captures}`);
-  const snapshots = await loadCaptures({
+  const captures = await loadCaptures({
     capturesDirectory: options.captures,
     emaTableFile: options.emaTable,
   });
-  if (options.sources) {
-    for (const source of SOURCES) await saveSource(options.sources, source, snapshots);
-  }
-  await buildAndPublish(snapshots, options.out, new Date(options.today));
+  const archiveDirectory = options.sources ?? (await prepareHistoryCache(options.out));
+  const directories = { archiveDirectory, outputDirectory: options.out };
+  await withArchive(directories, async () => {
+    const snapshots = options.sources
+      ? await archiveCaptures(archiveDirectory, captures, options)
+      : captures;
+    await buildAndPublish(snapshots, directories, new Date(options.today));
+  });
 }
 
 runCommand(
   new Command('npm run release:captures --')
     .description("Builds a data release from captured copies of the providers' files.")
     .requiredOption('--captures <dir>', 'the directory that holds eu/ and us/')
-    .requiredOption(
-      '--out <dir>',
-      'receives the release; the one already there is the previous one',
-    )
+    .requiredOption('--out <dir>', 'receives the release')
     .option(
       '--ema-table <file>',
       'an EMA workbook to use instead of the newest captured one',
       parseFileOption,
     )
     .option('--today <date>', 'the day of the release', parseDateOption, getUtcDate(new Date()))
-    .option('--sources <dir>', 'also stores the captures as fetched sources')
+    .option('--sources <dir>', 'the archive, to which each run adds one day')
     .action(buildCaptures),
 );

@@ -7,7 +7,8 @@ import type { SnapshotSet } from '@release/sources/snapshot-set';
 import { actionDatesSource } from '@release/sources/us/action-dates';
 import { cellGeneProductsSource } from '@release/sources/us/cell-gene-products';
 import { drugsFdaSource, readDrugsFda } from '@release/sources/us/drugs-fda';
-import { novelApprovalsSource, readNovelApprovals } from '@release/sources/us/novel-approvals';
+import { novelApprovalsSource } from '@release/sources/us/novel-approvals';
+import { readNovelApprovals } from '@release/sources/us/novel-approvals-page';
 import {
   novelCompilationSource,
   readNovelCompilation,
@@ -23,6 +24,7 @@ import {
 } from './us/converted-captures';
 
 const PURPLE_BOOK_DATE = '2025-04-30';
+const COMPILATION_DATE = '2024-12-31';
 const NOVEL_PAGE_YEAR = 2026;
 const NOVEL_PAGE_DATE = '2026-09-14';
 
@@ -50,7 +52,10 @@ export async function loadUsCaptures(
   );
 
   const compilationCsv = await readText('novel/cder-nme-compilation_1985-2024.csv');
-  snapshots.setSnapshot(novelCompilationSource, readNovelCompilation(parse(compilationCsv)));
+  snapshots.setSnapshot(
+    novelCompilationSource,
+    readNovelCompilation(parse(compilationCsv), COMPILATION_DATE),
+  );
 
   for (const file of ['feeds/press-releases_2026-09.xml', 'feeds/press-releases_2026-10-06.xml']) {
     const storedRows = snapshots.getRows(pressReleasesSource);

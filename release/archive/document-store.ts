@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
@@ -21,6 +21,19 @@ export function createDocumentStore(directory: string): DocumentStore {
       return new Uint8Array(gunzipSync(await readFile(path.join(directory, getFileName(hash)))));
     },
   };
+}
+
+/** Also removes the temporary files of a run that was killed. */
+export async function removeDocumentsExcept(directory: string, hashes: string[]): Promise<void> {
+  if (!existsSync(directory)) return;
+  const keptFileNames = new Set(hashes.map(getFileName));
+  for (const fileName of await readdir(directory)) {
+    if (!keptFileNames.has(fileName)) await rm(path.join(directory, fileName));
+  }
+}
+
+export function getDocumentsDirectory(archiveDirectory: string, sourceId: string): string {
+  return path.join(archiveDirectory, 'documents', sourceId);
 }
 
 function getFileName(hash: string): string {

@@ -1,28 +1,52 @@
-import { existsSync } from 'node:fs';
-import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import writeFileAtomic from 'write-file-atomic';
-import { z } from 'zod';
-
-import { calendarDateSchema } from '@/models/calendar-date';
-import { describeError } from '@/models/error-description';
+import compact from 'lodash/compact';
 
 import { SnapshotSet } from '../sources/snapshot-set';
 import type { Source } from '../sources/source';
+import {
+  createArchivedSource,
+  createArchivedSourceSchema,
+  type ArchivedSource,
+} from './archived-source';
+import { getDocumentsDirectory, removeDocumentsExcept } from './document-store';
+import { readJsonFile, writeJsonFile } from './json-file';
+import { getLastGoodSnapshot } from './last-good-rows';
 
-/** Writes the source's last good copy and the error of its latest fetch to `<source id>.json`. */
-export async function saveSource(
+export const DAMAGED_SOURCE_REMEDY = 'Restore the file, or delete it to fetch the source again.';
+
+export async function loadSource<Row>(
   directory: string,
-  source: Source<unknown>,
-  snapshots: SnapshotSet,
+  source: Source<Row>,
+): Promise<ArchivedSource<Row>> {
+  const archived = await readJsonFile(
+    getSourcePath(directory, source.id),
+    createArchivedSourceSchema(source.rowSchema),
+    DAMAGED_SOURCE_REMEDY,
+  );
+  return archived ?? createArchivedSource(source);
+}
+
+export function saveSource<Row>(
+  directory: string,
+  source: Source<Row>,
+  archived: ArchivedSource<Row>,
 ): Promise<void> {
-  const content = {
-    fetchError: snapshots.getReport(source.id).fetchError,
-    snapshot: snapshots.getSnapshot(source),
-  };
-  await mkdir(directory, { recursive: true });
-  await writeFileAtomic(getSourcePath(directory, source), JSON.stringify(content));
+  return writeJsonFile(getSourcePath(directory, source.id), archived);
+}
+
+/** Call it after `saveSource`, so that the saved file never lists a deleted document. */
+export function pruneDocuments<Row>(
+  directory: string,
+  source: Source<Row>,
+  { snapshot, recordings, refusedRecording }: ArchivedSource<Row>,
+): Promise<void> {
+  return removeDocumentsExcept(getDocumentsDirectory(directory, source.id), [
+    ...compact([...recordings, refusedRecording]).flatMap(({ hashesByUrl }) =>
+      Object.values(hashesByUrl),
+    ),
+    ...(snapshot?.rows ?? []).flatMap((row) => source.rowDocuments?.listHashes(row) ?? []),
+  ]);
 }
 
 export async function loadSnapshots(
@@ -30,34 +54,20 @@ export async function loadSnapshots(
   sources: Source<unknown>[],
 ): Promise<SnapshotSet> {
   const snapshots = new SnapshotSet();
-  for (const source of sources) {
-    const filePath = getSourcePath(directory, source);
-    if (!existsSync(filePath)) continue;
-    try {
-      loadSource(await readFile(filePath, 'utf8'), source, snapshots);
-    } catch (error) {
-      throw new Error(
-        `Cannot load ${filePath}: ${describeError(error)}. Delete the file to fetch the source again.`,
-      );
-    }
-  }
+  for (const source of sources) addSource(snapshots, source, await loadSource(directory, source));
   return snapshots;
 }
 
-function loadSource(json: string, source: Source<unknown>, snapshots: SnapshotSet): void {
-  const snapshotSchema = z.object({
-    dataDate: calendarDateSchema,
-    rows: z.array(source.rowSchema),
-    readCount: z.int(),
-    rejections: z.array(z.string()),
-  });
-  const { snapshot, fetchError } = z
-    .object({ snapshot: snapshotSchema.nullable(), fetchError: z.string().nullable() })
-    .parse(JSON.parse(json));
+export function addSource<Row>(
+  snapshots: SnapshotSet,
+  source: Source<Row>,
+  archived: ArchivedSource<Row>,
+): void {
+  const snapshot = getLastGoodSnapshot(source, archived);
   if (snapshot) snapshots.setSnapshot(source, snapshot);
-  if (fetchError) snapshots.setFetchError(source.id, fetchError);
+  if (archived.fetchError) snapshots.setFetchError(source.id, archived.fetchError);
 }
 
-function getSourcePath(directory: string, source: Source<unknown>): string {
-  return path.join(directory, `${source.id}.json`);
+export function getSourcePath(directory: string, sourceId: string): string {
+  return path.join(directory, `${sourceId}.json`);
 }

@@ -1,24 +1,27 @@
 import { getUtcDate } from '@/models/calendar-date';
 
+import { loadHistory, saveHistory } from '../archive/history-store';
+import type { ReleaseDirectories } from '../archive/with-archive';
 import { buildRelease } from '../build-release';
-import { publishRelease, readPreviousRelease } from '../publish/release-directory';
+import { publishRelease } from '../publish/release-directory';
 import { printSourceReport } from './source-report';
 import type { SnapshotSet } from '../sources/snapshot-set';
 import { printProgress } from './command-line';
 
-/** The release already in `outputDirectory` is the previous one. */
+/** Call it inside `withArchive`. */
 export async function buildAndPublish(
   snapshots: SnapshotSet,
-  outputDirectory: string,
+  { archiveDirectory, outputDirectory }: ReleaseDirectories,
   publishedAt: Date,
 ): Promise<void> {
   try {
     const release = await buildRelease({
       snapshots,
-      previousRelease: await readPreviousRelease(outputDirectory),
+      previousRelease: await loadHistory(archiveDirectory),
       publishedAt,
       reportProgress: printProgress,
     });
+    await saveHistory(archiveDirectory, release.history);
     const manifest = await publishRelease(outputDirectory, release);
     printProgress(
       `Published ${manifest.version} (${manifest.file}, ${manifest.bytes} bytes) in ${outputDirectory}`,

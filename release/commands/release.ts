@@ -7,6 +7,7 @@ import { createHttpClient, sleep } from '@/services/http-client';
 
 import { version } from '../../package.json';
 import { fetchSources } from '../archive/fetch-sources';
+import { withArchive } from '../archive/with-archive';
 import { SOURCES } from '../sources';
 import type { SnapshotSet } from '../sources/snapshot-set';
 import { loadSnapshots } from '../archive/snapshot-store';
@@ -31,7 +32,10 @@ async function runRelease(options: ReleaseOptions): Promise<void> {
   if (!options.fetch && !existsSync(options.sources)) {
     throw new Error(`--no-fetch needs fetched sources, and ${options.sources} does not exist`);
   }
-  await buildAndPublish(await updateSources(options), options.out, new Date());
+  const directories = { archiveDirectory: options.sources, outputDirectory: options.out };
+  await withArchive(directories, async () =>
+    buildAndPublish(await updateSources(options), directories, new Date()),
+  );
 }
 
 async function updateSources(options: ReleaseOptions): Promise<SnapshotSet> {
@@ -56,11 +60,8 @@ async function updateSources(options: ReleaseOptions): Promise<SnapshotSet> {
 runCommand(
   new Command('npm run release --')
     .description("Fetches the regulators' files and builds a data release.")
-    .requiredOption('--sources <dir>', 'keeps the last good copy of each source between runs')
-    .requiredOption(
-      '--out <dir>',
-      'receives the release; the one already there is the previous one',
-    )
+    .requiredOption('--sources <dir>', 'the archive: documents, last good rows, ids and history')
+    .requiredOption('--out <dir>', 'receives the release')
     .option(
       '--action-dates <file>',
       `CSV of company-reported US action dates (default: ${DEFAULT_ACTION_DATES_FILE})`,

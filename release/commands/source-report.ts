@@ -24,9 +24,10 @@ export function printSourceReport(snapshots: SnapshotSet, today: CalendarDate): 
     const { title } = DATA_SOURCES[source.id];
     const { fetchError } = snapshots.getReport(source.id);
     if (fetchError) console.log(`${title} failed: ${fetchError}`);
-    const rejections = snapshots.getSnapshot(source)?.rejections ?? [];
+    const { rejections = [], notes = [] } = snapshots.getSnapshot(source) ?? {};
     for (const rejection of rejections.slice(0, MAX_PRINTED_REJECTIONS)) {
       console.log(`${title} rejected ${rejection}`);
     }
+    for (const note of notes) console.log(`${title}: ${note}`);
   }
 }

@@ -33,7 +33,8 @@ const MAIN_HEADERS = [
 const GROUP_HEADERS = ['Diagnostic Name', 'Indication', 'PMA', 'Device Indication'];
 const GROUP_REFERENCE = /,? see table below/i;
 
-const NAME_AND_MANUFACTURER = /^(.+?)\s*\(([^()]+)\)$/;
+/** Some rows lack the closing parenthesis. */
+const NAME_AND_MANUFACTURER = /^(.+?)\s*\(([^()]+)\)?$/;
 const APPLICATION_NUMBER = /(NDA|BLA)\s*(\d{5,6})(?!\d)/g;
 const US_DATE = /\d{1,2}\/ ?\d{1,2}\/ ?\d{4}/g;
 
@@ -49,6 +50,17 @@ export const companionDiagnosticsSource: Source<CompanionDiagnosticRow> = {
   id: 'companion-diagnostics',
   rowSchema: companionDiagnosticRowSchema,
   isCumulative: true,
+  retention: {
+    describeRow: ({ diagnostic, applicationNumbers }) =>
+      `${diagnostic.name} for ${applicationNumbers.join(', ')}`,
+    listKeys: ({ diagnostic: { name, biomarker, indication, submission }, applicationNumbers }) => [
+      [applicationNumbers, name, biomarker, indication].join('|'),
+      [applicationNumbers, name].join('|'),
+      submission,
+      [applicationNumbers, biomarker].join('|'),
+    ],
+    keepsDelistedRows: false,
+  },
   async fetchSnapshot(context) {
     return readDiagnosticsPage(await downloadText(context, LIST_URL), context.today);
   },

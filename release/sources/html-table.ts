@@ -1,4 +1,4 @@
-import { load } from 'cheerio';
+import { load, type CheerioAPI } from 'cheerio';
 
 import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
 import { collapseWhitespace } from '@/models/text-folding';
@@ -11,8 +11,13 @@ export interface HtmlCell {
 interface HtmlTable {
   /** Each row has one cell for each of `expectedHeaders`, in that order. */
   rows: HtmlCell[][];
-  /** The page's last `<time>` element, where FDA states how current the content is. */
   pageDate: CalendarDate | null;
+}
+
+/** The page's last `<time>` element, where FDA states how current the content is. */
+export function readPageDate($: CheerioAPI): CalendarDate | null {
+  const timestamp = $('time[datetime]').last().attr('datetime');
+  return calendarDateSchema.safeParse(timestamp?.slice(0, 10)).data ?? null;
 }
 
 /** Reads the first table that has a column starting with each of `expectedHeaders`. */
@@ -23,8 +28,6 @@ export function readHtmlTable(
 ): HtmlTable {
   const $ = load(html);
   $('br, p, li').before(' ');
-  const pageTimestamp = $('time[datetime]').last().attr('datetime');
-  const pageDate = calendarDateSchema.safeParse(pageTimestamp?.slice(0, 10)).data ?? null;
 
   for (const table of $('table').toArray()) {
     const [headerCells = [], ...bodyRows] = $(table)
@@ -46,7 +49,7 @@ export function readHtmlTable(
     const rows = bodyRows.map((cells) =>
       columnIndexes.map((columnIndex) => cells[columnIndex] ?? { text: '', href: null }),
     );
-    return { rows, pageDate };
+    return { rows, pageDate: readPageDate($) };
   }
   throw new Error(
     `${sourceTitle} is an error page or has an unknown layout: no table with the columns "${expectedHeaders.join('", "')}"`,

@@ -9,5 +9,8 @@ export const SOURCES: Source<unknown>[] = [
   ...EU_SOURCES,
   ...US_SOURCES,
   companionDiagnosticsSource,
-  ...LABEL_SOURCES,
+  ...LABEL_SOURCES.map((source): Source<unknown> => ({
+    dependsOn: ['drugs-fda', 'purple-book'],
+    ...source,
+  })),
 ];

@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+
 import type { SourceId, SourceReport } from '@/models/data-source';
 
 import type { Snapshot, SourceDefinition } from './snapshot';
@@ -24,6 +26,12 @@ export class SnapshotSet {
 
   getRows<Row>(source: SourceDefinition<Row>): Row[] {
     return this.getSnapshot(source)?.rows ?? [];
+  }
+
+  /** Without the last good rows that the latest download lacked. */
+  getListedRows<Row>(source: SourceDefinition<Row>): Row[] {
+    const missingRows = this.getSnapshot(source)?.missingRows?.map(({ row }) => row);
+    return difference(this.getRows(source), missingRows ?? []);
   }
 
   getReport(sourceId: SourceId): SourceReport {

@@ -12,6 +12,20 @@ export interface Snapshot<Row> {
   readCount: number;
   /** One message for each malformed row, naming the row and the cause. */
   rejections: string[];
+  /** Lines for the publisher's report, such as the size of a backlog. */
+  notes?: string[];
+  /** Set by the archive: the last good rows that the latest download rejected or omitted. */
+  missingRows?: MissingRow<Row>[];
+}
+
+export interface MissingRow<Row> {
+  row: Row;
+  /** The `dataDate` of the last download that had the row. */
+  lastListedDate: CalendarDate;
+  /** The day of the first download without it. */
+  missingSinceDate: CalendarDate;
+  /** True once downloads have lacked the row for 30 days. */
+  isDelisted: boolean;
 }
 
 /** Ties a source id to the type of its rows. */

@@ -112,6 +112,14 @@ export function buildEuRelease(input: BuildInput, usRecords: UsRecord[] = []): P
   };
 }
 
+function createMemoryDocumentStore() {
+  const documents: Uint8Array[] = [];
+  return {
+    saveDocument: async (bytes: Uint8Array) => String(documents.push(bytes) - 1),
+    loadDocument: async (hash: string) => documents[Number(hash)],
+  };
+}
+
 export function buildEuFetchContext(overrides: Partial<FetchContext>): FetchContext {
   return {
     today: '2026-09-01',
@@ -122,6 +130,7 @@ export function buildEuFetchContext(overrides: Partial<FetchContext>): FetchCont
     downloadBytes: (url) => Promise.reject(new Error(`Unexpected download of ${url}`)),
     sleep: async () => {},
     reportProgress: () => {},
+    documents: createMemoryDocumentStore(),
     saveCheckpoint: async () => {},
     ...overrides,
   };

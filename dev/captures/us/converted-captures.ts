@@ -11,7 +11,7 @@ import {
   type CellGeneProduct,
 } from '@/models/us/source-rows';
 import type { Snapshot } from '@release/sources/snapshot';
-import { getNovelApprovalsUrl } from '@release/sources/us/novel-approvals';
+import { getNovelApprovalsUrl } from '@release/sources/us/novel-approvals-page';
 
 import { createSnapshot } from '../../create-snapshot';
 

@@ -30,12 +30,18 @@ function addPreviousHistory(
   currentDate: CalendarDate,
 ): EuRecord[] {
   if (!previousRelease) return records;
-  const previousDate = getSourceReport(previousRelease.metadata, 'ema-medicines').dataDate;
-  if (previousDate === null) return records;
+  const previousTableDate = getSourceReport(previousRelease.metadata, 'ema-medicines').dataDate;
+  if (previousTableDate === null) return records;
   const previousRecords = new Map(previousRelease.medicines.map(({ eu }) => [eu?.key, eu]));
   return records.map((record) => {
     const previous = previousRecords.get(record.key);
-    return previous ? carryOverHistory(record, previous, { previousDate, currentDate }) : record;
+    if (!previous) return record;
+    const lastListedDate =
+      previousRelease.absences?.[record.key]?.lastListedDate ?? previousTableDate;
+    // After a table that was dated in the future, only the authorisation bounds a change.
+    const previousDate =
+      lastListedDate <= currentDate ? lastListedDate : (previous.authorisationDate ?? currentDate);
+    return carryOverHistory(record, previous, { previousDate, currentDate });
   });
 }
 

@@ -18,6 +18,8 @@ export const registerPageSchema = z.object({
   readDate: calendarDateSchema,
   /** True if EMA's table called the product conditional at this or an earlier read. */
   wasConditional: z.boolean(),
+  /** The page in the archive's document store. */
+  documentHash: z.string().optional(),
 });
 export type RegisterPage = z.infer<typeof registerPageSchema>;
 

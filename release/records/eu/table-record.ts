@@ -2,10 +2,12 @@ import pick from 'lodash/pick';
 
 import { addDays, countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 import { EC_DECISION_DAYS } from '@/models/eu/decision-window';
-import { getEuRecordKey, type EmaMedicine } from '@/models/eu/ema-medicine';
+import type { EmaMedicine } from '@/models/eu/ema-medicine';
 import { addEvents } from '@/models/eu/eu-events';
 import type { AuthorisationType, EuEvent, EuRecord, EuStatus } from '@/models/eu/eu-record';
 import { isOpinionStatus, wasEverAuthorised } from '@/models/eu/eu-status';
+
+import { getEmaRowKey } from '../../sources/eu/ema-row-retention';
 
 const COPIED_FIELDS = [
   'productNumber',
@@ -33,7 +35,7 @@ export function buildTableRecord(row: EmaMedicine): EuRecord {
   const hasEstimate = status === 'positiveOpinion' && opinionDate !== null;
   const record: EuRecord = {
     ...pick(medicine, COPIED_FIELDS),
-    key: getEuRecordKey(medicine.productNumber),
+    key: getEmaRowKey(medicine),
     status,
     statusDate: getStatusDate(medicine),
     estimatedDecisionDate: hasEstimate ? addDays(opinionDate, EC_DECISION_DAYS) : null,

@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+import find from 'lodash/find';
 import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
@@ -11,6 +13,7 @@ import {
   createCellGeneRecord,
 } from './provisional-records';
 import { reconcileUsRecords } from '@/models/us/reconcile-records';
+import type { PurpleBookRow } from '@/models/us/source-rows';
 import type { UsRecord } from '@/models/us/us-record';
 
 import type { BuildInput } from '../../build-input';
@@ -43,7 +46,7 @@ function listApplicationRecords(snapshots: SnapshotSet): UsRecord[] {
   const applications = groupByDigits(
     snapshots.getRows(drugsFdaSource).filter((application) => !isGenericApplication(application)),
   );
-  const purpleBookRows = groupByDigits(snapshots.getRows(purpleBookSource));
+  const purpleBookRows = groupByDigits(listPurpleBookRows(snapshots));
   const compilationRows = groupByDigits(
     snapshots
       .getRows(novelCompilationSource)
@@ -60,6 +63,17 @@ function listApplicationRecords(snapshots: SnapshotSet): UsRecord[] {
       compilationRow: minBy(compilationRows[digits], (row) => row.approvalDate + row.name),
     }),
   );
+}
+
+/** An omitted presentation keeps its date, but the brand's listed ones decide the status. */
+function listPurpleBookRows(snapshots: SnapshotSet): PurpleBookRow[] {
+  const listedRows = snapshots.getListedRows(purpleBookSource);
+  const omittedRows = difference(snapshots.getRows(purpleBookSource), listedRows);
+  const updateStatus = (row: PurpleBookRow): PurpleBookRow => {
+    const { applicationNumber, name } = row;
+    return { ...row, status: (find(listedRows, { applicationNumber, name }) ?? row).status };
+  };
+  return [...listedRows, ...omittedRows.map(updateStatus)];
 }
 
 function listProvisionalRecords(snapshots: SnapshotSet): UsRecord[] {

@@ -31,6 +31,11 @@ export const criticalMedicinesSource: Source<CriticalSubstance> = {
   id: 'critical-medicines',
   rowSchema: criticalSubstanceSchema,
   isCumulative: true,
+  retention: {
+    describeRow,
+    listKeys: ({ atcCode, substance, route }) => [`${atcCode}|${route}`, atcCode, substance],
+    keepsDelistedRows: false,
+  },
   fetchSnapshot: async (context) =>
     readCriticalMedicines(await context.downloadBytes(CRITICAL_LIST_URL), context.today),
 };
@@ -47,13 +52,13 @@ async function readCriticalMedicines(
     .slice(headerIndex + 1)
     .map((cells) => HEADER_PREFIXES.map((header) => cells[headers.indexOf(header)] ?? ''));
 
-  const result = readRows(
-    attachGroupHeadings(bodyRows),
-    parseSubstance,
-    (row) => `${row.atcCode} ${row.substance}`,
-  );
+  const result = readRows(attachGroupHeadings(bodyRows), parseSubstance, describeRow);
   requireRows(result, TITLE);
   return { dataDate: findTitleDate(sheet.slice(0, headerIndex)) ?? today, ...result };
+}
+
+function describeRow({ atcCode, substance }: Pick<ListRow, 'atcCode' | 'substance'>): string {
+  return `${atcCode} ${substance}`;
 }
 
 function normaliseHeader(cell: string): string {

@@ -4,7 +4,7 @@ import zipObject from 'lodash/zipObject';
 
 import { countDaysBetween, parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
 import { DATA_SOURCES } from '@/models/data-source';
-import { emaMedicineSchema, getEuRecordKey, type EmaMedicine } from '@/models/eu/ema-medicine';
+import { emaMedicineSchema, type EmaMedicine } from '@/models/eu/ema-medicine';
 import { getCurrentName } from '@/models/eu/product-names';
 import { collapseWhitespace } from '@/models/text-folding';
 
@@ -12,6 +12,7 @@ import { readRows, requireColumns, requireRows } from '../read-rows';
 import type { Snapshot } from '../snapshot';
 import type { Source } from '../source';
 import { parseDateCell, readWorkbookText } from '../workbook';
+import { EMA_ROW_RETENTION, getEmaRowKey } from './ema-row-retention';
 
 const TABLE_URL =
   'https://www.ema.europa.eu/en/documents/report/medicines-output-medicines-report_en.xlsx';
@@ -81,18 +82,26 @@ export const emaMedicinesSource: Source<EmaMedicine> = {
   id: 'ema-medicines',
   rowSchema: emaMedicineSchema,
   isCumulative: true,
+  retention: EMA_ROW_RETENTION,
+  usuallyFilledFields: ['ingredient', 'authorisationDate'],
+  // A withdrawal or an expiry can be published before it takes effect.
+  listPastDates: (row) => [row.opinionDate, row.authorisationDate],
   fetchSnapshot: async (context) => readEmaMedicines(await context.downloadBytes(TABLE_URL)),
 };
 
 export async function readEmaMedicines(bytes: Uint8Array): Promise<Snapshot<EmaMedicine>> {
   const sheet = await readWorkbookText(bytes, TITLE);
   const seenKeys = new Set<string>();
+  const seenNumbers = new Set<string>();
   const parseHumanRow = (row: TableRow): EmaMedicine | null => {
     if (row.category === 'Veterinary') return null;
     const medicine = parseMedicine(row);
-    const key = getEuRecordKey(medicine.productNumber);
+    const key = getEmaRowKey(medicine);
     if (seenKeys.has(key)) throw new Error('an earlier row has the same product number');
     seenKeys.add(key);
+    // Products share procedure numbers, and the Register check tells products apart by this text.
+    if (seenNumbers.has(medicine.productNumber)) medicine.productNumber += ` (${medicine.name})`;
+    seenNumbers.add(medicine.productNumber);
     return medicine;
   };
   const result = readRows(

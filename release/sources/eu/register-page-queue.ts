@@ -6,6 +6,7 @@ import { isOpinionStatus } from '@/models/eu/eu-status';
 import { getRegisterSerialNumber, type RegisterEntry } from '@/models/eu/register-list';
 import { matchRegisterEntries } from '@/models/eu/register-matching';
 import type { RegisterPage } from '../../records/eu/register-page';
+import { isFutureDate } from '../future-date';
 
 // Regulation (EC) No 507/2006 created the conditional authorisation.
 const FIRST_CONDITIONAL_DATE = '2006-03-29';
@@ -72,6 +73,7 @@ function couldHaveNewSwitch(
   today: CalendarDate,
 ): boolean {
   if (page.switchDate !== null) return false;
+  if (isFutureDate(page.readDate, today)) return true;
   const isRowUpdated =
     medicine.lastUpdatedDate !== null && medicine.lastUpdatedDate >= page.readDate;
   return isRowUpdated || countDaysBetween(page.readDate, today) >= CONDITIONAL_PAGE_MAX_AGE_DAYS;

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import min from 'lodash/min';
 import { z } from 'zod';
 
@@ -8,7 +9,6 @@ import { getRegisterPageUrl, readRegisterArray } from '@/models/eu/register-list
 import { registerPageSchema, type RegisterPage } from '../../records/eu/register-page';
 import { RequestError } from '@/services/request-error';
 
-import { downloadText } from '../download-text';
 import type { Snapshot } from '../snapshot';
 import type { FetchContext, Source } from '../source';
 import { emaMedicinesSource } from './ema-medicines';
@@ -32,6 +32,15 @@ export const unionRegisterPagesSource: Source<RegisterPage> = {
   id: 'union-register-pages',
   rowSchema: registerPageSchema,
   isCumulative: true,
+  dependsOn: ['ema-medicines', 'union-register'],
+  rowDocuments: {
+    listHashes: (page) => compact([page.documentHash]),
+    async rereadRow(page, documents) {
+      if (!page.documentHash) return page;
+      const bytes = await documents.loadDocument(page.documentHash);
+      return { ...page, ...readRegisterPage(new TextDecoder().decode(bytes)) };
+    },
+  },
   fetchSnapshot: fetchPages,
 };
 
@@ -72,8 +81,14 @@ async function downloadPages(
     context.reportProgress(`Union Register page ${index + 1} of ${requests.length}`);
     await context.sleep(REQUEST_INTERVAL_MILLISECONDS);
     try {
-      const summary = readRegisterPage(await downloadText(context, url));
-      newPages.push({ serialNumber, wasConditional, readDate: context.today, ...summary });
+      const bytes = await context.downloadBytes(url);
+      newPages.push({
+        serialNumber,
+        wasConditional,
+        readDate: context.today,
+        ...readRegisterPage(new TextDecoder().decode(bytes)),
+        documentHash: await context.documents.saveDocument(bytes),
+      });
     } catch (error) {
       rejections.push(`${url}: ${describeError(error)}`);
       // A host that throttles or does not answer would fail the remaining pages too.

@@ -13,6 +13,11 @@ export const unionRegisterSource: Source<RegisterEntry> = {
   id: 'union-register',
   rowSchema: registerEntrySchema,
   isCumulative: true,
+  retention: {
+    describeRow: ({ name, euNumber }) => `${name} (${euNumber})`,
+    listKeys: ({ euNumber }) => [euNumber],
+    keepsDelistedRows: false,
+  },
   fetchSnapshot: async (context) =>
     readUnionRegister(await context.downloadBytes(REGISTER_URL + REGISTER_LIST_PATH)),
 };

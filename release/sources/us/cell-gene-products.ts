@@ -9,8 +9,8 @@ import type { Source } from '../source';
 const LIST_URL =
   'https://www.fda.gov/vaccines-blood-biologics/cellular-gene-therapy-products/approved-cellular-and-gene-therapy-products';
 const HEADERS = ['Product & Trade Name', 'Manufacturer'];
-/** Some rows add a short name in square brackets, and some lack the closing parenthesis. */
-const BRAND_AND_PROPER_NAME = /^([^(,]+?) ?\((.+?)(?: \[.*\])?\)?$/;
+/** A row may add a short name in square brackets, lack the closing parenthesis, or use a comma. */
+const BRAND_AND_PROPER_NAME = /^([^(,]+?)(?: ?\(|, )(.+?)(?: \[.*\])?\)?$/;
 /** Unbranded rows read "HPC, Cord Blood", some with the blood bank's name after it. */
 const UNBRANDED_CORD_BLOOD = /^HPC, Cord Blood/i;
 
@@ -18,6 +18,15 @@ export const cellGeneProductsSource: Source<CellGeneProduct> = {
   id: 'cell-gene-products',
   rowSchema: cellGeneProductSchema,
   isCumulative: true,
+  retention: {
+    describeRow: ({ name, ingredient, company }) => `${name ?? ingredient} (${company})`,
+    listKeys: ({ name, ingredient, company, sourceUrl }) => [
+      name ?? `${ingredient}|${company}`,
+      sourceUrl,
+      `${ingredient}|${company}`,
+    ],
+    keepsDelistedRows: true,
+  },
   async fetchSnapshot(context) {
     const { title } = DATA_SOURCES['cell-gene-products'];
     const table = readHtmlTable(await downloadText(context, LIST_URL), HEADERS, title);

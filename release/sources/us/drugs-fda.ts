@@ -1,7 +1,8 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8 } from 'fflate';
+import difference from 'lodash/difference';
 import { z } from 'zod';
 
-import { calendarDateSchema } from '@/models/calendar-date';
+import { calendarDateSchema, countDaysBetween } from '@/models/calendar-date';
 import { describeError } from '@/models/error-description';
 import {
   drugsFdaApplicationSchema,
@@ -13,8 +14,12 @@ import { OPEN_FDA_URL } from '@/services/open-fda';
 import { readRows } from '../read-rows';
 import type { Snapshot } from '../snapshot';
 import type { Source } from '../source';
+import { unzipFiles } from '../zip';
 
 const DOWNLOAD_INDEX_URL = `${OPEN_FDA_URL}/download.json`;
+
+// A supplement that moves by up to a month has had its date corrected.
+const MAX_CORRECTION_DAYS = 31;
 
 const downloadIndexSchema = z.object({
   results: z.object({
@@ -31,6 +36,18 @@ export const drugsFdaSource: Source<DrugsFdaApplication> = {
   id: 'drugs-fda',
   rowSchema: drugsFdaApplicationSchema,
   isCumulative: true,
+  retention: {
+    describeRow: ({ products, applicationNumber }) => `${products[0]?.name} (${applicationNumber})`,
+    // An NDA that is deemed a BLA keeps its digits.
+    listKeys: ({ applicationNumber }) => [
+      applicationNumber,
+      applicationNumber.replace(/^NDA/, 'BLA'),
+    ],
+    fillGaps,
+    keepsDelistedRows: true,
+  },
+  usuallyFilledFields: ['approvalDate', 'products.ingredient'],
+  listPastDates: (row) => [row.approvalDate, ...row.efficacySupplementDates],
   async fetchSnapshot({ downloadBytes }) {
     const urls = readPartitionUrls(await downloadBytes(DOWNLOAD_INDEX_URL));
     return readDrugsFda(await Promise.all(urls.map((url) => downloadBytes(url))));
@@ -50,6 +67,20 @@ export function readDrugsFda(zipFiles: Uint8Array[]): Snapshot<DrugsFdaApplicati
   };
 }
 
+/** FDA never takes an approved submission back, so one that a row no longer has is a gap. */
+function fillGaps(row: DrugsFdaApplication, lastGoodRow: DrugsFdaApplication): DrugsFdaApplication {
+  const dates = row.efficacySupplementDates;
+  const addedDates = difference(dates, lastGoodRow.efficacySupplementDates);
+  const lostDates = difference(lastGoodRow.efficacySupplementDates, dates).filter((date) =>
+    addedDates.every((added) => Math.abs(countDaysBetween(date, added)) > MAX_CORRECTION_DAYS),
+  );
+  return {
+    ...row,
+    approvalDate: row.approvalDate ?? lastGoodRow.approvalDate,
+    efficacySupplementDates: [...dates, ...lostDates].sort(),
+  };
+}
+
 function readPartitionUrls(bytes: Uint8Array): string[] {
   try {
     const index = downloadIndexSchema.parse(JSON.parse(strFromU8(bytes)));
@@ -63,9 +94,10 @@ function readPartitionUrls(bytes: Uint8Array): string[] {
 
 function readPartition(zipFile: Uint8Array): z.infer<typeof partitionSchema> {
   try {
-    const [jsonFile = new Uint8Array()] = Object.values(unzipSync(zipFile));
+    const [jsonFile = new Uint8Array()] = Object.values(unzipFiles(zipFile));
     return partitionSchema.parse(JSON.parse(strFromU8(jsonFile)));
   } catch (error) {
+    if (error instanceof RangeError) throw error;
     throw new Error(
       `Drugs@FDA is an error page, a damaged zip or has an unknown layout: ${describeError(error)}`,
     );

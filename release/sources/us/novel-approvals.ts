@@ -1,44 +1,80 @@
 import max from 'lodash/max';
 import sumBy from 'lodash/sumBy';
 
-import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
+import type { CalendarDate } from '@/models/calendar-date';
+import { describeError } from '@/models/error-description';
 import { hasLostTooManyRows } from '@/models/row-loss';
 import { announcementSchema, type Announcement } from '@/models/us/source-rows';
 
-import { readHtmlTable, type HtmlCell } from '../html-table';
-import { readRows } from '../read-rows';
 import type { Snapshot } from '../snapshot';
 import type { FetchContext, Source } from '../source';
 import { downloadIfPublished } from './fda-download';
-import { US_DATE_FORMATS } from './us-date-formats';
-
-const HEADERS = ['Drug Name', 'Active Ingredient', 'Approval Date', 'FDA-approved use'];
-const LINKED_APPLICATION_DIGITS = /(?:ApplNo=|\/label\/\d{4}\/)(\d{6})/i;
-const TRAILING_LINK_TEXT = /\s*(?:Drug Trials? Snapshots?|Press Release).*$/i;
+import { getNovelApprovalsUrl, readNovelApprovals } from './novel-approvals-page';
 
 export const novelApprovalsSource: Source<Announcement> = {
   id: 'novel-approvals',
   rowSchema: announcementSchema,
   isCumulative: true,
-  async fetchSnapshot(context) {
-    const year = Number(context.today.slice(0, 4));
-    const pages = [await fetchYear(context, year - 1), await fetchYear(context, year)].filter(
-      (page) => page !== null,
-    );
-    const olderRows = context.snapshots
-      .getRows(novelApprovalsSource)
-      .filter((row) => row.date < `${year - 1}-01-01`);
-    return {
-      dataDate: max(pages.map((page) => page.dataDate)) ?? context.today,
-      rows: [...olderRows, ...pages.flatMap((page) => page.rows)],
-      readCount: olderRows.length + sumBy(pages, 'readCount'),
-      rejections: pages.flatMap((page) => page.rejections),
-    };
+  retention: {
+    describeRow: ({ name, date }) => `${name} (${date})`,
+    listKeys: ({ name, ingredient, date }) => [`${name}|${date}`, `${ingredient}|${date}`, name],
+    keepsDelistedRows: true,
   },
+  listPastDates: (row) => [row.date],
+  fetchSnapshot: fetchRecentYears,
 };
 
-export function getNovelApprovalsUrl(year: number): string {
-  return `https://www.fda.gov/drugs/novel-drug-approvals-fda/novel-drug-approvals-${year}`;
+/** A page that fails keeps its stored rows, and the other page is still read. */
+async function fetchRecentYears(context: FetchContext): Promise<Snapshot<Announcement>> {
+  const currentYear = getYear(context.today);
+  const pagesByYear = new Map<number, Snapshot<Announcement>>();
+  const notes: string[] = [];
+  const errors: unknown[] = [];
+  for (const year of [currentYear - 1, currentYear]) {
+    try {
+      const page = await fetchYear(context, year);
+      if (page) pagesByYear.set(year, page);
+    } catch (error) {
+      if (hasCompleteYear(context, year))
+        notes.push(`kept the rows of ${year}: ${describeError(error)}`);
+      else errors.push(error);
+    }
+  }
+  const snapshot = { ...mergePages(context, pagesByYear), notes };
+  if (errors.length === 0) return snapshot;
+  if (pagesByYear.size > 0) await context.saveCheckpoint(novelApprovalsSource, snapshot);
+  throw errors[0];
+}
+
+function hasCompleteYear(context: FetchContext, year: number): boolean {
+  const storedDate = context.snapshots.getReport('novel-approvals').dataDate ?? '';
+  return countStoredRows(context, year) > 0 && storedDate > `${year}-12-31`;
+}
+
+function mergePages(
+  context: FetchContext,
+  pagesByYear: Map<number, Snapshot<Announcement>>,
+): Snapshot<Announcement> {
+  const pages = [...pagesByYear.values()];
+  const otherRows = context.snapshots
+    .getListedRows(novelApprovalsSource)
+    .filter((row) => !pagesByYear.has(getYear(row.date)));
+  const storedDate = context.snapshots.getReport('novel-approvals').dataDate;
+  const dates = pages.map((page) => page.dataDate);
+  // The page that was not read may be the one that gave the stored date.
+  if (pages.length < 2 && storedDate && storedDate <= context.today) dates.push(storedDate);
+  return {
+    dataDate: max(dates) ?? context.today,
+    rows: [...otherRows, ...pages.flatMap((page) => page.rows)],
+    readCount: otherRows.length + sumBy(pages, 'readCount'),
+    rejections: pages.flatMap((page) => page.rejections),
+  };
+}
+
+function countStoredRows(context: FetchContext, year: number): number {
+  return context.snapshots
+    .getListedRows(novelApprovalsSource)
+    .filter((row) => getYear(row.date) === year).length;
 }
 
 /** Null only for a page that has not appeared yet: FDA adds it with January's first approval. */
@@ -47,9 +83,7 @@ async function fetchYear(
   year: number,
 ): Promise<Snapshot<Announcement> | null> {
   const url = getNovelApprovalsUrl(year);
-  const storedRowCount = context.snapshots
-    .getRows(novelApprovalsSource)
-    .filter((row) => row.sourceUrl === url).length;
+  const storedRowCount = countStoredRows(context, year);
   const html = await downloadIfPublished(context, url);
   if (html === null) {
     if (storedRowCount === 0 && context.today.startsWith(`${year}-01`)) return null;
@@ -64,37 +98,6 @@ async function fetchYear(
   return page;
 }
 
-export function readNovelApprovals(
-  html: string,
-  year: number,
-  today: CalendarDate,
-): Snapshot<Announcement> {
-  const table = readHtmlTable(html, HEADERS, `The novel approvals page of ${year}`);
-  return {
-    dataDate: table.pageDate ?? today,
-    ...readRows(
-      table.rows,
-      (cells) => parseRow(cells, year),
-      ([name]) => `${name?.text} (${year})`,
-    ),
-  };
-}
-
-function parseRow([name, ingredient, date, use]: HtmlCell[], year: number): Announcement {
-  return announcementSchema.parse({
-    name: name?.text,
-    ingredient: ingredient?.text,
-    date: parseApprovalDate(date?.text ?? '', year),
-    summary: use?.text.replace(TRAILING_LINK_TEXT, ''),
-    applicationDigits: LINKED_APPLICATION_DIGITS.exec(name?.href ?? '')?.[1],
-    sourceUrl: getNovelApprovalsUrl(year),
-  });
-}
-
-/** Accepts a mistyped century, as in "4/28/0022" on the page of 2022. */
-function parseApprovalDate(text: string, year: number): CalendarDate {
-  const date = parseCalendarDate(text, US_DATE_FORMATS)?.replace(/^00/, '20');
-  if (!date?.startsWith(String(year)))
-    throw new Error(`approval date "${text}" is not a day of ${year}`);
-  return date;
+function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
 }

@@ -1,7 +1,7 @@
 import max from 'lodash/max';
 import { z } from 'zod';
 
-import { parseCalendarDate } from '@/models/calendar-date';
+import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
 import { DATA_SOURCES } from '@/models/data-source';
 import { collapseWhitespace } from '@/models/text-folding';
 import { normaliseApplicationNumber } from '@/models/us/application-number';
@@ -33,13 +33,29 @@ export const novelCompilationSource: Source<CompilationRow> = {
   id: 'novel-compilation',
   rowSchema: compilationRowSchema,
   isCumulative: true,
-  async fetchSnapshot({ downloadBytes }) {
-    return readNovelCompilation(await readWorkbookText(await downloadBytes(WORKBOOK_URL), TITLE));
+  retention: {
+    describeRow: ({ name, applicationNumbers }) => `${name} (${applicationNumbers.join(', ')})`,
+    listKeys: ({ name, applicationNumbers }) => [
+      `${applicationNumbers}|${name}`,
+      applicationNumbers.join(),
+      name,
+    ],
+    keepsDelistedRows: true,
+  },
+  listPastDates: (row) => [row.approvalDate],
+  async fetchSnapshot({ downloadBytes, today }) {
+    return readNovelCompilation(
+      await readWorkbookText(await downloadBytes(WORKBOOK_URL), TITLE),
+      today,
+    );
   },
 };
 
-/** An edition covers whole years, so its date is the end of the last year in it. */
-export function readNovelCompilation(sheetRows: string[][]): Snapshot<CompilationRow> {
+/** An edition covers whole years, so its date is the end of the last completed year in it. */
+export function readNovelCompilation(
+  sheetRows: string[][],
+  today: CalendarDate,
+): Snapshot<CompilationRow> {
   const tableRows = sheetRows.map((cells) => cells.map(collapseWhitespace));
   const result = readRows(
     mapRowsToColumns(tableRows, Object.keys(cellsSchema.shape), TITLE),
@@ -47,8 +63,8 @@ export function readNovelCompilation(sheetRows: string[][]): Snapshot<Compilatio
     (cells) => `${cells['Proprietary Name']}`,
   );
   requireRows(result, TITLE);
-  const lastYear = max(result.rows.map((row) => row.approvalDate.slice(0, 4)));
-  return { ...result, dataDate: `${lastYear}-12-31` };
+  const yearEnds = result.rows.map((row) => `${row.approvalDate.slice(0, 4)}-12-31`);
+  return { ...result, dataDate: max(yearEnds.filter((yearEnd) => yearEnd <= today)) ?? today };
 }
 
 function parseRow(cells: z.infer<typeof cellsSchema>): CompilationRow {

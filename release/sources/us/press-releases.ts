@@ -40,6 +40,8 @@ export const pressReleasesSource: Source<Announcement> = {
   rowSchema: announcementSchema,
   // The feed holds twenty items, of which none may be an approval.
   isCumulative: false,
+  // Items that have left the feed cannot be downloaded again.
+  maxRecordingCount: 365,
   async fetchSnapshot(context) {
     const storedRows = context.snapshots.getRows(pressReleasesSource);
     return readPressReleases(await downloadText(context, FEED_URL), storedRows);

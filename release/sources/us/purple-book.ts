@@ -35,9 +35,27 @@ export const purpleBookSource: Source<PurpleBookRow> = {
   id: 'purple-book',
   rowSchema: purpleBookRowSchema,
   isCumulative: true,
+  retention: {
+    describeRow: ({ name, ingredient, applicationNumber }) =>
+      `${name ?? ingredient} (${applicationNumber})`,
+    listKeys: ({ applicationNumber, name, isOriginal, approvalDate }) => [
+      [applicationNumber, name, isOriginal, approvalDate].join('|'),
+      [applicationNumber, isOriginal, approvalDate].join('|'),
+      [applicationNumber, name, isOriginal].join('|'),
+    ],
+    fillGaps: (row, { approvalDate }) => ({
+      ...row,
+      approvalDate: row.approvalDate ?? approvalDate,
+    }),
+    keepsDelistedRows: true,
+  },
+  usuallyFilledFields: ['company'],
+  listPastDates: (row) => [row.approvalDate],
   async fetchSnapshot(context) {
     const storedDate = context.snapshots.getSnapshot(purpleBookSource)?.dataDate ?? '';
-    const editions = listEditions(context.today).filter(({ dataDate }) => dataDate >= storedDate);
+    const editions = listEditions(context.today).filter(
+      ({ dataDate }) => dataDate >= storedDate || storedDate > context.today,
+    );
     for (const { url, dataDate } of editions) {
       const csv = await downloadIfPublished(context, url);
       if (csv !== null) return readPurpleBook(csv, dataDate);

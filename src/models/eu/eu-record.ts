@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
+import { delistingSchema } from '../delisting';
 import { historyEventBaseSchema } from '../history-event';
 
 export const euStatusSchema = z.enum([
@@ -67,5 +68,6 @@ export const euRecordSchema = z.object({
   atcCodes: z.array(z.string()),
   sourceUrl: z.string(),
   events: z.array(euEventSchema),
+  delisting: delistingSchema.optional(),
 });
 export type EuRecord = z.infer<typeof euRecordSchema>;

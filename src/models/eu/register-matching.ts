@@ -4,7 +4,7 @@ import moment from 'moment';
 
 import { getCompactBrandKey } from '../brand';
 import { indexByKeys } from '../key-index';
-import { getEuRecordKey } from './ema-medicine';
+import { findEuRecordKey } from './ema-medicine';
 import type { EuRecord } from './eu-record';
 import { isOpinionStatus, wasEverAuthorised } from './eu-status';
 import { getCurrentName, getFormerNames } from './product-names';
@@ -54,7 +54,7 @@ function findOwner(
   const findNewest = (
     predicate: (product: RegisterCandidate) => boolean,
   ): RegisterCandidate | undefined =>
-    maxBy(namesakes.filter(predicate), (product) => getEuRecordKey(product.productNumber));
+    maxBy(namesakes.filter(predicate), (product) => findEuRecordKey(product.productNumber) ?? '');
   return (
     findNewest((product) => product.status === 'authorised') ??
     findNewest((product) => couldHaveHeldNumber(product, entry.euNumber)) ??

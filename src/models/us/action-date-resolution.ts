@@ -37,6 +37,7 @@ function isNewUseResolved(actionDate: ActionDate, record: UsRecord): boolean {
 }
 
 export function listOpenActionDates(record: UsRecord): ActionDate[] {
+  if (record.delisting?.sourceId === 'action-dates') return [];
   return record.actionDates.filter((actionDate) => {
     const isResolved = actionDate.kind === 'newUse' ? isNewUseResolved : isFirstApprovalResolved;
     return actionDate.outcome === null && !isResolved(actionDate, record);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
+import { delistingSchema } from '../delisting';
 import { historyEventBaseSchema } from '../history-event';
 import { actionDateSchema } from './action-date';
 
@@ -61,6 +62,7 @@ export const usRecordSchema = z.object({
   openActionDates: z.array(actionDateSchema),
   sourceUrl: z.string(),
   events: z.array(usEventSchema),
+  delisting: delistingSchema.optional(),
 });
 export type UsRecord = z.infer<typeof usRecordSchema>;
 

@@ -6,7 +6,7 @@ import mapValues from 'lodash/mapValues';
 import { createHttpClient } from '@/services/http-client';
 import { buildAndPublish } from '@release/commands/build-and-publish';
 import { fetchSources } from '@release/archive/fetch-sources';
-import { readPreviousRelease } from '@release/publish/release-directory';
+import { loadHistory } from '@release/archive/history-store';
 import { SOURCES } from '@release/sources';
 
 import { inspectRelease } from '../../support/child-processes';
@@ -41,8 +41,12 @@ async function fetchAndPublish() {
     sleep: async () => {},
     reportProgress: () => {},
   });
-  await buildAndPublish(snapshots, outputDirectory, new Date(TODAY));
-  return readPreviousRelease(outputDirectory);
+  await buildAndPublish(
+    snapshots,
+    { archiveDirectory: sourcesDirectory, outputDirectory },
+    new Date(TODAY),
+  );
+  return loadHistory(sourcesDirectory);
 }
 
 function findReport({ metadata }, sourceId) {

@@ -1,9 +1,6 @@
 import { cellGeneProductsSource } from '@release/sources/us/cell-gene-products';
-import {
-  getNovelApprovalsUrl,
-  novelApprovalsSource,
-  readNovelApprovals,
-} from '@release/sources/us/novel-approvals';
+import { novelApprovalsSource } from '@release/sources/us/novel-approvals';
+import { readNovelApprovals } from '@release/sources/us/novel-approvals-page';
 import {
   novelCompilationSource,
   readNovelCompilation,
@@ -56,6 +53,39 @@ describe('novelApprovalsSource', () => {
     expect(snapshot.rows).toMatchObject([{ date: '2025-06-09' }]);
   });
 
+  describe("this year's page without a table", () => {
+    const replies = { ...lastYearReply, '-2026': '<h1>Novel Drug Approvals for 2026</h1>' };
+
+    test('is an empty list early in the year', async () => {
+      const { rows } = await fetchFromReplies(novelApprovalsSource, replies, {
+        today: januaryDate,
+      });
+      expect(rows).toMatchObject([{ date: '2025-06-09' }]);
+    });
+
+    test('is an unknown layout later in the year', async () => {
+      await expect(fetchFromReplies(novelApprovalsSource, replies)).rejects.toThrow(
+        'unknown layout',
+      );
+    });
+  });
+
+  test('fails in January on an error page', async () => {
+    const replies = { ...lastYearReply, '-2026': '<h1>Service unavailable</h1>' };
+    await expect(
+      fetchFromReplies(novelApprovalsSource, replies, { today: januaryDate }),
+    ).rejects.toThrow('error page');
+  });
+
+  test("keeps last year's rows when only that page fails", async () => {
+    const lastGoodCopy = buildUsSnapshot([buildAnnouncement({ date: '2025-06-09' })]);
+    const replies = { '-2026': buildNovelPage('3/4/2026') };
+    expect(await fetchFromReplies(novelApprovalsSource, replies, { lastGoodCopy })).toMatchObject({
+      rows: [{ date: '2025-06-09' }, { date: '2026-03-04' }],
+      notes: [expect.stringContaining('kept the rows of 2025')],
+    });
+  });
+
   test('fails on a missing page later in the year', async () => {
     await expect(fetchFromReplies(novelApprovalsSource, lastYearReply)).rejects.toThrow(
       'of 2026 answered 404',
@@ -63,9 +93,7 @@ describe('novelApprovalsSource', () => {
   });
 
   test('fails in January on a missing page that was read before', async () => {
-    const lastGoodCopy = buildUsSnapshot([
-      buildAnnouncement({ sourceUrl: getNovelApprovalsUrl(2026) }),
-    ]);
+    const lastGoodCopy = buildUsSnapshot([buildAnnouncement({ date: '2026-01-02' })]);
     await expect(
       fetchFromReplies(novelApprovalsSource, lastYearReply, { today: januaryDate, lastGoodCopy }),
     ).rejects.toThrow('answered 404');
@@ -82,8 +110,8 @@ describe('novelApprovalsSource', () => {
   });
 
   test('fails when a page has lost rows', async () => {
-    const row = buildAnnouncement({ sourceUrl: getNovelApprovalsUrl(2025) });
-    const options = { today: januaryDate, lastGoodCopy: buildUsSnapshot([row, row]) };
+    const row = buildAnnouncement({ date: '2025-06-09' });
+    const options = { today: januaryDate, lastGoodCopy: buildUsSnapshot([row, row], '2025-12-30') };
     await expect(fetchFromReplies(novelApprovalsSource, lastYearReply, options)).rejects.toThrow(
       'last good copy has 2',
     );
@@ -113,9 +141,25 @@ describe('novelCompilationSource', () => {
 
   test('names an unbranded drug by its ingredient', () => {
     const cells = ['[no brand]', 'veltranib', 'Norvane', 'NDA', '900001', '', '', '3/14/2024'];
-    expect(readNovelCompilation([COMPILATION_HEADERS, cells]).rows).toMatchObject([
+    expect(readNovelCompilation([COMPILATION_HEADERS, cells], '2026-09-01').rows).toMatchObject([
       { name: 'veltranib' },
     ]);
+  });
+
+  test('takes no date from a year that has not ended', () => {
+    const rows = ['3/14/2024', '3/14/2204'].map((date) => [
+      'Veltrana',
+      'veltranib',
+      'Norvane',
+      'NDA',
+      '900001',
+      '',
+      '',
+      date,
+    ]);
+    expect(readNovelCompilation([COMPILATION_HEADERS, ...rows], '2026-09-01').dataDate).toBe(
+      '2024-12-31',
+    );
   });
 
   test('names a missing column', () => {
@@ -135,6 +179,7 @@ describe('cellGeneProductsSource', () => {
     ['DERMAVEX (aldastemcel)', 'DERMAVEX', 'aldastemcel'],
     ['DERMAVEX (aldastemcel [alda-cel])', 'DERMAVEX', 'aldastemcel'],
     ['DERMAVEX&nbsp;(aldastemcel', 'DERMAVEX', 'aldastemcel'],
+    ['Dermavex, HPC Cord Blood', 'Dermavex', 'HPC Cord Blood'],
     ['HPC, Cord Blood - Aldane Bank', null, 'HPC, Cord Blood'],
   ])('reads "%s"', async (cell, name, ingredient) => {
     expect((await fetchProduct(cell)).rows).toMatchObject([{ name, ingredient }]);

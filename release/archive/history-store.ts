@@ -1,0 +1,56 @@
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { calendarDateSchema } from '@/models/calendar-date';
+import { sourceIdSchema } from '@/models/data-source';
+import { euRecordSchema } from '@/models/eu/eu-record';
+import { releaseMetadataSchema } from '@/models/release';
+import { usRecordSchema } from '@/models/us/us-record';
+
+import type { PreviousRelease } from '../build-input';
+import { ARCHIVE_FORMAT_VERSION } from './archived-source';
+import { readJsonFile, writeJsonFile } from './json-file';
+
+const HISTORY_FILE_NAME = 'history.json';
+
+/** A field that is added to a record needs a default, or stored histories no longer load. */
+export const historySchema = z.object({
+  metadata: releaseMetadataSchema,
+  medicines: z.array(
+    z.object({
+      id: z.string(),
+      aliases: z.array(z.string()),
+      us: usRecordSchema.nullable(),
+      eu: euRecordSchema.nullable(),
+    }),
+  ),
+  absences: z
+    .record(
+      z.string(),
+      z.object({
+        sourceId: sourceIdSchema,
+        lastListedDate: calendarDateSchema,
+        missingSinceDate: calendarDateSchema,
+        isDelisted: z.boolean(),
+      }),
+    )
+    .optional(),
+});
+
+/** Every medicine that was ever built, with its id, aliases and events. Null before the first build. */
+export function loadHistory(archiveDirectory: string): Promise<PreviousRelease | null> {
+  return readJsonFile(
+    path.join(archiveDirectory, HISTORY_FILE_NAME),
+    historySchema.extend({ formatVersion: z.literal(ARCHIVE_FORMAT_VERSION) }),
+    'Restore the file from a backup: deleting it resets ids and history.',
+  );
+}
+
+/** Call it before publishing, so that no phone holds an id that the archive lacks. */
+export function saveHistory(archiveDirectory: string, history: PreviousRelease): Promise<void> {
+  return writeJsonFile(path.join(archiveDirectory, HISTORY_FILE_NAME), {
+    formatVersion: ARCHIVE_FORMAT_VERSION,
+    ...history,
+  });
+}

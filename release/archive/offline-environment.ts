@@ -1,0 +1,11 @@
+import type { FetchEnvironment } from '../sources/source';
+
+/** For reading data that is already at hand. */
+export const OFFLINE_ENVIRONMENT: Omit<FetchEnvironment, 'today'> = {
+  actionDatesFile: '',
+  labelBudget: 0,
+  registerPageBudget: 0,
+  downloadBytes: (url) => Promise.reject(new Error(`Cannot download ${url} offline`)),
+  sleep: async () => {},
+  reportProgress: () => {},
+};
