@@ -6,7 +6,7 @@ test('check 3: both presentations show indications and dosing with a retrieval d
   await app.openMedicine('Zerolyn');
   for (const form of ['120 mg film-coated tablets', '40 mg granules in sachet']) {
     await expect(app.getGroup('EU indications')).toContainText(
-      new RegExp(`${form}Section 4.1 · retrieved \\d+ \\w+ \\d{4}Zerolyn`),
+      new RegExp(`${form}Section 4.1 · EMA label of [^·]+· retrieved \\d+ \\w+ \\d{4}Zerolyn`),
     );
     await app.pressButton(`EU dosing · ${form}`);
     await expect(app.getGroup('Dosing')).toContainText(

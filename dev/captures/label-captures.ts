@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { z } from 'zod';
-
 import type { EmaMedicine } from '@/models/eu/ema-medicine';
 import { getCurrentName } from '@/models/eu/product-names';
 import { indexByKeys } from '@/models/key-index';
@@ -10,26 +8,17 @@ import { foldText } from '@/models/text-folding';
 import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
 import { euLabelsSource } from '@release/sources/labels/eu-labels';
 import { readProductInformation } from '@release/labels/documents/pdf/product-information';
-import {
-  euLabelRowSchema,
-  type EuLabelRow,
-  type UsLabelRow,
-} from '@release/sources/labels/label-rows';
+import { euLabelRowSchema, type EuLabelRow } from '@release/sources/labels/label-rows';
 import { usLabelsSource } from '@release/sources/labels/us-labels';
-import {
-  describeLabelResult,
-  parseLabelResult,
-} from '@release/labels/documents/open-fda/label-result';
 import { readRows } from '@release/sources/read-rows';
 import type { SnapshotSet } from '@release/sources/snapshot-set';
 import type { Snapshot } from '@release/sources/snapshot';
 
 import type { CaptureOptions } from './capture-options';
-import { readGzippedJsonLines } from './labels/json-lines';
 import { convertProduct, readEarlierSmpcs, readProducts } from './labels/smpc-text';
+import { readUsLabels } from './labels/us-label-captures';
 
 // The captures state no date of their own.
-const US_LABELS_DATE = '2026-07-23';
 const EU_LABELS_DATE = '2026-07-12';
 
 /** Read from their PDFs, which hold all presentations. Each has the date in its own metadata. */
@@ -46,19 +35,6 @@ export async function loadLabelCaptures(
   const medicines = snapshots.getRows(emaMedicinesSource);
   snapshots.setSnapshot(usLabelsSource, await readUsLabels(capturesDirectory));
   snapshots.setSnapshot(euLabelsSource, await readEuLabels(capturesDirectory, medicines));
-}
-
-export function readUsLabelResults(capturesDirectory: string): Promise<unknown[]> {
-  const file = path.join(capturesDirectory, 'us/labels_2026-07.trimmed.jsonl.gz');
-  return readGzippedJsonLines(file, z.unknown());
-}
-
-async function readUsLabels(capturesDirectory: string): Promise<Snapshot<UsLabelRow>> {
-  const results = await readUsLabelResults(capturesDirectory);
-  return {
-    dataDate: US_LABELS_DATE,
-    ...readRows(results, (result) => parseLabelResult(result, US_LABELS_DATE), describeLabelResult),
-  };
 }
 
 async function readPdfLabels(capturesDirectory: string): Promise<Map<string, Partial<EuLabelRow>>> {

@@ -1,4 +1,5 @@
 import type { EmaMedicine } from '@/models/eu/ema-medicine';
+import type { LabelChange } from '@/models/label/label-change';
 import type { Diagnostic } from '@/models/molecular/molecular-profile';
 
 /** Without `rows` it is a table whose cells are unknown. The first row is the header. */
@@ -14,6 +15,14 @@ export interface SamplePresentation {
   /** One for each paragraph, heading or list item. */
   indications: string[];
   dosing?: SampleDosingBlock[];
+  /** US only. The first line is its title. */
+  boxedWarning?: string[];
+}
+
+export interface SampleRevision {
+  section: LabelChange['section'];
+  daysAgo: number;
+  earlierWording: Partial<SamplePresentation>;
 }
 
 type EuFlag =
@@ -37,6 +46,8 @@ export interface SampleEuProduct {
   /** The table's wording, where it differs from the label's. */
   tableIndication?: string;
   isLabelMissing?: boolean;
+  /** Changes of the label, newest first. */
+  revisions?: SampleRevision[];
   otherPresentations?: SamplePresentation[];
 }
 
@@ -57,6 +68,8 @@ export interface SampleUsProduct extends Partial<SamplePresentation> {
   pharmacologicClass?: string;
   diagnostics?: Diagnostic[];
   isLabelMissing?: boolean;
+  /** Changes of the label, newest first. */
+  revisions?: SampleRevision[];
 }
 
 /** An invented medicine. Its presentation serves both regions unless `us` overrides a field. */

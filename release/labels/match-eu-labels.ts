@@ -1,18 +1,19 @@
 import keyBy from 'lodash/keyBy';
 
-import { getEuRecordKey } from '@/models/eu/ema-medicine';
 import type { EuRecord } from '@/models/eu/eu-record';
+import { wasEverAuthorised } from '@/models/eu/eu-status';
 
 import { emaMedicinesSource } from '../sources/eu/ema-medicines';
 import { euLabelsSource } from '../sources/labels/eu-labels';
-import type { EuLabelRow } from '../sources/labels/label-rows';
+import { getUpdateDate, type EuLabelRow } from '../sources/labels/label-rows';
 import type { SnapshotSet } from '../sources/snapshot-set';
 import type { RecordLabel } from './record-label';
+import { getProductKey, refileEuLabels } from './refile-eu-labels';
 
 type TableIndication = NonNullable<RecordLabel['tableIndication']>;
 
 function convertLabelRow(row: EuLabelRow, tableIndication?: TableIndication): RecordLabel {
-  const { retrievedDate, sourceUrl } = row;
+  const { retrievedDate, source, sourceUrl, updatedAt } = row;
   return {
     region: 'EU',
     origin: 'label',
@@ -22,7 +23,9 @@ function convertLabelRow(row: EuLabelRow, tableIndication?: TableIndication): Re
       pharmacologicClasses: [],
       retrievedDate,
       sourceUrl,
+      provenance: { source, date: updatedAt ? getUpdateDate(updatedAt) : null },
     })),
+    changes: row.changes,
     otherForms: row.otherForms,
     tableIndication,
   };
@@ -42,6 +45,7 @@ function convertTableIndication(tableIndication: TableIndication, sourceUrl: str
         pharmacologicClasses: [],
         retrievedDate: tableIndication.date,
         sourceUrl,
+        provenance: { source: 'ema', date: null },
       },
     ],
     tableIndication,
@@ -52,18 +56,17 @@ export function matchEuLabels(
   records: EuRecord[],
   snapshots: SnapshotSet,
 ): Map<string, RecordLabel> {
-  const getRecordKey = (row: { productNumber: string }): string =>
-    getEuRecordKey(row.productNumber);
   const table = snapshots.getSnapshot(emaMedicinesSource);
-  const tableRows = keyBy(table?.rows, getRecordKey);
-  const labelRows = keyBy(snapshots.getRows(euLabelsSource), getRecordKey);
+  const tableRows = keyBy(table?.rows, getProductKey);
+  const readRows = snapshots.getRows(euLabelsSource).filter((row) => row.presentations.length > 0);
+  const labelRows = keyBy(refileEuLabels(readRows, table?.rows ?? []), getProductKey);
 
   const labels = new Map<string, RecordLabel>();
-  for (const { key, sourceUrl } of records) {
+  for (const { key, status, sourceUrl } of records) {
     const labelRow = labelRows[key];
     const text = tableRows[key]?.indication;
     const tableIndication = table && text ? { text, date: table.dataDate } : undefined;
-    if (labelRow && labelRow.presentations.length > 0) {
+    if (labelRow && wasEverAuthorised(status)) {
       labels.set(key, convertLabelRow(labelRow, tableIndication));
     } else if (tableIndication) {
       labels.set(key, convertTableIndication(tableIndication, sourceUrl));

@@ -1,20 +1,19 @@
-import compact from 'lodash/compact';
 import orderBy from 'lodash/orderBy';
-import uniq from 'lodash/uniq';
+import pick from 'lodash/pick';
+import uniqBy from 'lodash/uniqBy';
 
 import { getBrandKey } from '@/models/brand';
 import { indexByKeys } from '@/models/key-index';
-import { foldText } from '@/models/text-folding';
 import { getApplicationDigits } from '@/models/us/application-number';
 import { isUnbranded } from '@/models/us/product-name';
 import type { UsRecord } from '@/models/us/us-record';
 
+import { getLabelPageUrl } from '../sources/labels/dailymed';
 import type { UsLabelRow } from '../sources/labels/label-rows';
 import { usLabelsSource } from '../sources/labels/us-labels';
 import type { SnapshotSet } from '../sources/snapshot-set';
+import { createRepackagerTest, isHolderLabel } from './labelers';
 import type { PresentationText, RecordLabel } from './record-label';
-
-const DAILYMED_URL = 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm';
 
 /** How well a label's name fits a record. A higher rank is better. */
 const NAME_RANK = { otherBrand: 0, unbranded: 1, relatedBrand: 2, sameBrand: 3 };
@@ -46,28 +45,29 @@ function rankName(brandName: string, record: UsRecord, siblings: UsRecord[]): nu
   return lacksBrand && siblings.length === 1 ? NAME_RANK.unbranded : NAME_RANK.otherBrand;
 }
 
-function isHolderLabel(row: UsLabelRow, record: UsRecord): boolean {
-  const [companyWord] = foldText(record.company ?? '').split(' ');
-  return foldText(row.labeler ?? '').split(' ')[0] === companyWord;
-}
-
-function selectLabel(
-  rows: UsLabelRow[],
-  record: UsRecord,
-  siblings: UsRecord[],
-): UsLabelRow | undefined {
-  const rankRow = (row: UsLabelRow): number =>
+/** The best label, and those for other dose forms that its labeler keeps as separate sets. */
+function selectLabels(rows: UsLabelRow[], record: UsRecord, siblings: UsRecord[]): UsLabelRow[] {
+  const rankNames = (row: UsLabelRow): number =>
     Math.max(...row.brandNames.map((brandName) => rankName(brandName, record, siblings)));
-  return orderBy(
-    rows.filter((row) => rankRow(row) > NAME_RANK.otherBrand),
-    [
-      (row) => !row.isRepackaged,
-      rankRow,
-      (row) => isHolderLabel(row, record),
-      'effectiveDate',
-      'setId',
-    ],
-  ).at(-1);
+  const criteria = [
+    (row: UsLabelRow) => !row.isRepackaged,
+    (row: UsLabelRow) => !row.isRetired,
+    rankNames,
+    (row: UsLabelRow) => isHolderLabel(row, record.company),
+  ];
+  const candidates = orderBy(
+    rows.filter((row) => rankNames(row) > NAME_RANK.otherBrand),
+    [...criteria, 'effectiveDate', 'setId'],
+  ).reverse();
+  const [bestRow] = candidates;
+  if (!bestRow) return [];
+  const peers = candidates.filter(
+    (row) =>
+      row.labeler === bestRow.labeler &&
+      row.source === bestRow.source &&
+      criteria.every((criterion) => criterion(row) === criterion(bestRow)),
+  );
+  return uniqBy(peers, 'form');
 }
 
 /** An unbranded copy, or the label of one of a record's names, may cover only some of its products. */
@@ -77,41 +77,45 @@ function coversEveryName(rows: UsLabelRow[], { name, otherNames }: UsRecord): bo
 }
 
 function convertLabelRow(row: UsLabelRow): PresentationText {
+  const { source, effectiveDate, labeler, isRepackaged, isRetired } = row;
   return {
-    form: row.form,
-    indicationText: row.indicationText,
-    dosing: row.dosing,
-    mechanismText: row.mechanismText,
-    pharmacologicClasses: row.pharmacologicClasses,
-    retrievedDate: row.retrievedDate,
-    sourceUrl: `${DAILYMED_URL}?${new URLSearchParams({ setid: row.setId })}`,
+    ...pick(row, 'form', 'indicationText', 'dosing', 'boxedWarning'),
+    ...pick(row, 'mechanismText', 'microbiologyText', 'pharmacologicClasses', 'retrievedDate'),
+    sourceUrl: getLabelPageUrl(row.setId),
+    provenance: { source, date: effectiveDate, labeler, isRepackaged, isRetired },
   };
 }
 
-/** Each application of a record gives at most one presentation. */
 export function matchUsLabels(
   records: UsRecord[],
   snapshots: SnapshotSet,
 ): Map<string, RecordLabel> {
-  const rowsByApplication = indexByKeys(snapshots.getRows(usLabelsSource), listApplicationDigits);
+  const labelRows = snapshots.getRows(usLabelsSource).filter((row) => row.indicationText !== '');
+  const rowsByApplication = indexByKeys(labelRows, listApplicationDigits);
   const recordsByApplication = indexByKeys(records, listApplicationDigits);
+  const isRepackager = createRepackagerTest(labelRows);
 
   const labels = new Map<string, RecordLabel>();
   for (const record of records) {
-    const selectedRows = listApplicationDigits(record).map((digits) =>
-      selectLabel(
-        rowsByApplication.get(digits) ?? [],
-        record,
-        recordsByApplication.get(digits) ?? [],
-      ),
-    );
-    const rows = uniq(compact(selectedRows));
+    const selections = listApplicationDigits(record).map((digits) => {
+      const candidates = (rowsByApplication.get(digits) ?? []).map((row) => ({
+        ...row,
+        // A holder's own label has the mark too when a contractor relabels the product.
+        isRepackaged:
+          (row.isRepackaged || isRepackager(row)) && !isHolderLabel(row, record.company),
+      }));
+      return selectLabels(candidates, record, recordsByApplication.get(digits) ?? []);
+    });
+    const rows = uniqBy(selections.flat(), 'setId');
     if (rows.length === 0) continue;
     labels.set(record.key, {
       region: 'US',
       origin: 'label',
-      mayHaveOtherPresentations: selectedRows.includes(undefined) || !coversEveryName(rows, record),
+      mayHaveOtherPresentations:
+        selections.some((selection) => selection.length === 0) || !coversEveryName(rows, record),
       presentations: rows.map(convertLabelRow),
+      // A repackager's new version only catches up with the holder's.
+      changes: rows.flatMap((row) => (row.isRepackaged ? [] : (row.changes ?? []))),
     });
   }
   return labels;

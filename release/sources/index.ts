@@ -9,8 +9,5 @@ export const SOURCES: Source<unknown>[] = [
   ...EU_SOURCES,
   ...US_SOURCES,
   companionDiagnosticsSource,
-  ...LABEL_SOURCES.map((source): Source<unknown> => ({
-    dependsOn: ['drugs-fda', 'purple-book'],
-    ...source,
-  })),
+  ...LABEL_SOURCES,
 ];

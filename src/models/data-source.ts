@@ -63,7 +63,11 @@ export const DATA_SOURCES: Record<SourceId, DataSource> = {
     credit: EMA,
     staleAfterDays: 550,
   },
-  'eu-labels': { title: 'EU product information', credit: EMA, staleAfterDays: 30 },
+  'eu-labels': {
+    title: 'EU product information',
+    credit: `${EMA}; ${COMMISSION}`,
+    staleAfterDays: 30,
+  },
   'drugs-fda': { title: 'Drugs@FDA', credit: OPEN_FDA, staleAfterDays: 14 },
   'purple-book': { title: 'Purple Book', credit: FDA, staleAfterDays: 90 },
   'novel-approvals': { title: 'FDA novel drug approvals', credit: FDA, staleAfterDays: 60 },
@@ -80,7 +84,11 @@ export const DATA_SOURCES: Record<SourceId, DataSource> = {
     staleAfterDays: 270,
   },
   'companion-diagnostics': { title: 'FDA companion diagnostics', credit: FDA, staleAfterDays: 270 },
-  'us-labels': { title: 'US prescribing information', credit: OPEN_FDA, staleAfterDays: 30 },
+  'us-labels': {
+    title: 'US prescribing information',
+    credit: 'DailyMed, US National Library of Medicine',
+    staleAfterDays: 30,
+  },
 };
 
 export function getShortCredit(sourceId: SourceId): string {

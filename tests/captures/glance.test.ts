@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { readPassages } from '@release/labels/indications/read-passages';
-import { readUsLabelResults } from '@dev/captures/label-captures';
+import { readUsLabelResults } from '@dev/captures/labels/us-label-captures';
 import { readProducts } from '@dev/captures/labels/smpc-text';
 
 import { CAPTURES_DIRECTORY } from './support';

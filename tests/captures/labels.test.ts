@@ -1,11 +1,11 @@
-import { readUsLabelResults } from '@dev/captures/label-captures';
+import { readUsLabelResults } from '@dev/captures/labels/us-label-captures';
 import { loadCaptures } from '@dev/captures/load-captures';
 import { buildEuRecords } from '@release/records/eu/build-eu-records';
 import { summariseLabel } from '@release/labels/label-summary';
 import { markDrugDevices } from '@release/labels/mark-drug-devices';
 import { matchLabels } from '@release/labels/match-labels';
 import { usLabelsSource } from '@release/sources/labels/us-labels';
-import { readTableMarkup } from '@release/labels/documents/open-fda/table-markup';
+import { readTableMarkup } from '@dev/captures/labels/open-fda/table-markup';
 import { buildUsRecords } from '@release/records/us/build-us-records';
 
 import { joinDosingText } from '../support/label-builders';

@@ -8,7 +8,7 @@ import type { EuLabelRow, LabelSections, UsLabelRow } from '@release/sources/lab
 const FULL_WIDTH_LINE =
   'This sentence is long enough to reach the right margin of the page, as running text in a label does.';
 
-function buildSections(overrides: Partial<LabelSections> = {}): LabelSections {
+export function buildSections(overrides: Partial<LabelSections> = {}): LabelSections {
   return {
     form: 'Velmora 40 mg film-coated tablets',
     indicationText: 'Velmora is indicated for the treatment of adults with advanced melanoma.',
@@ -21,6 +21,7 @@ function buildSections(overrides: Partial<LabelSections> = {}): LabelSections {
 export function buildEuLabelRow(overrides: Partial<EuLabelRow> = {}): EuLabelRow {
   return {
     productNumber: 'EMEA/H/C/009001',
+    source: 'ema',
     sourceUrl: 'https://www.ema.europa.eu/velmora-epar-product-information_en.pdf',
     retrievedDate: '2026-08-01',
     mayHaveOtherPresentations: false,
@@ -32,6 +33,7 @@ export function buildEuLabelRow(overrides: Partial<EuLabelRow> = {}): EuLabelRow
 export function buildUsLabelRow(overrides: Partial<UsLabelRow> = {}): UsLabelRow {
   return {
     ...buildSections({ form: 'Tablets' }),
+    source: 'dailyMed',
     setId: 'set-1',
     applicationNumbers: ['NDA900001'],
     brandNames: ['VELTRANA'],
@@ -46,7 +48,14 @@ export function buildUsLabelRow(overrides: Partial<UsLabelRow> = {}): UsLabelRow
 
 export function buildPresentation(overrides: Partial<PresentationText> = {}): PresentationText {
   const { retrievedDate, sourceUrl } = buildEuLabelRow();
-  return { ...buildSections(), pharmacologicClasses: [], retrievedDate, sourceUrl, ...overrides };
+  return {
+    ...buildSections(),
+    pharmacologicClasses: [],
+    retrievedDate,
+    sourceUrl,
+    provenance: { source: 'ema', date: null },
+    ...overrides,
+  };
 }
 
 export function buildRecordLabel(overrides: Partial<RecordLabel> = {}): RecordLabel {
@@ -55,6 +64,18 @@ export function buildRecordLabel(overrides: Partial<RecordLabel> = {}): RecordLa
     origin: 'label',
     mayHaveOtherPresentations: false,
     presentations: [buildPresentation()],
+    ...overrides,
+  };
+}
+
+export function buildLabelChange(overrides = {}) {
+  return {
+    section: 'indications',
+    date: '2026-08-01',
+    previousDate: '2026-01-15',
+    retrievedDate: '2026-08-02',
+    sourceUrl: 'https://example.org/label',
+    passages: [{ form: null, heading: null, segments: [{ kind: 'added', text: 'Gout.' }] }],
     ...overrides,
   };
 }
@@ -126,4 +147,18 @@ export function buildSmpcLines({
     ['5.1 Pharmacodynamic properties', '', 'Velmoranib inhibits xanthine oxidase.'],
     ['5.2 Pharmacokinetic properties', '', FULL_WIDTH_LINE],
   ].flatMap((section) => [...section, '']);
+}
+
+/** An entry of EMA's documents index. */
+export function buildDocumentEntry(overrides = {}) {
+  return {
+    id: '1',
+    name: 'Velmora : EPAR - Product Information',
+    type: 'product-information',
+    ema_product_number: 'EMEA/H/C/009001',
+    first_published_date: '2024-04-02T09:00:00Z',
+    last_updated_date: '2026-05-01T09:00:00Z',
+    document_url: 'https://www.ema.europa.eu/velmora-epar-product-information_en.pdf',
+    ...overrides,
+  };
 }

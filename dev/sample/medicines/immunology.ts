@@ -36,12 +36,53 @@ export const IMMUNOLOGY_MEDICINES: SampleMedicine[] = [
     ],
     dosing: ['The recommended dose is 50 mg by subcutaneous injection every other week.'],
     mechanism: 'Corlimumab is a monoclonal antibody that binds to TNF-alpha.',
-    eu: { authorisedDaysAgo: 5600, atcCode: 'L04AB91' },
+    eu: {
+      authorisedDaysAgo: 5600,
+      atcCode: 'L04AB91',
+      revisions: [
+        {
+          section: 'indications',
+          daysAgo: 3,
+          earlierWording: {
+            indications: [
+              'Artivane is indicated in adults for the treatment of:',
+              '• active rheumatoid arthritis, in combination with methotrexate.',
+              '• moderately to severely active Crohn’s disease.',
+            ],
+          },
+        },
+      ],
+    },
     us: {
       applicationType: 'BLA',
       approvedDaysAgo: 5800,
       category: 'novel',
       supplementDaysAgo: [4700, 3900],
+      boxedWarning: [
+        'WARNING: SERIOUS INFECTIONS',
+        'Artivane raises the risk of infections that need hospital care.',
+        'Test for latent tuberculosis before and during treatment.',
+      ],
+      revisions: [
+        {
+          section: 'boxedWarning',
+          daysAgo: 2,
+          earlierWording: {
+            boxedWarning: [
+              'WARNING: SERIOUS INFECTIONS',
+              'Artivane raises the risk of infections that need hospital care.',
+              'Test for latent tuberculosis before treatment.',
+            ],
+          },
+        },
+        {
+          section: 'dosing',
+          daysAgo: 75,
+          earlierWording: {
+            dosing: ['The recommended dose is 25 mg by subcutaneous injection every week.'],
+          },
+        },
+      ],
     },
   },
   {

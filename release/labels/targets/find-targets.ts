@@ -1,10 +1,11 @@
+import map from 'lodash/map';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Target } from '@/models/molecular/molecular-profile';
 
 import type { RecordLabel } from '../record-label';
 import { findActedOnNames } from './acted-on-names';
-import { MECHANISM_SECTIONS, US_CLASS_SECTION } from './label-sections';
+import { MECHANISM_SECTIONS, US_CLASS_SECTION, US_MICROBIOLOGY_SECTION } from './label-sections';
 import { listMechanismSentences, type MedicineNames } from './mechanism-sentences';
 import { listTermAndFamilies } from '../vocabulary/targets';
 
@@ -19,20 +20,33 @@ export function findTargets(label: RecordLabel, medicineNames: MedicineNames): T
   if (IMMUNISING_INGREDIENT.test(medicineNames.ingredient)) return [];
   const antibodyCount = medicineNames.ingredient.match(ANTIBODY_STEM)?.length ?? 0;
 
-  const mechanismNames = label.presentations.flatMap(({ mechanismText }) => {
-    const sentences = listMechanismSentences(mechanismText ?? '', medicineNames);
-    return antibodyCount > 0
-      ? findAntigenNames(sentences, antibodyCount)
-      : sentences.flatMap(findActedOnNames);
-  });
+  const findSectionTargets = (
+    texts: (string | null | undefined)[],
+    sourceSection: string,
+  ): Target[] =>
+    texts.flatMap((text) => {
+      const sentences = listMechanismSentences(text ?? '', medicineNames);
+      const names =
+        antibodyCount > 0
+          ? findAntigenNames(sentences, antibodyCount)
+          : sentences.flatMap(findActedOnNames);
+      return names.map((name) => ({ name, sourceSection }));
+    });
+  const mechanismTargets = [
+    ...findSectionTargets(
+      map(label.presentations, 'mechanismText'),
+      MECHANISM_SECTIONS[label.region],
+    ),
+    ...findSectionTargets(map(label.presentations, 'microbiologyText'), US_MICROBIOLOGY_SECTION),
+  ];
   // An antibody's class may name the partner of its antigen: PD-1 for an antibody to PD-L1.
-  const hasAntigen = antibodyCount > 0 && mechanismNames.length > 0;
+  const hasAntigen = antibodyCount > 0 && mechanismTargets.length > 0;
   const classes = hasAntigen
     ? []
     : label.presentations.flatMap((presentation) => presentation.pharmacologicClasses);
 
   const targets = [
-    ...mechanismNames.map((name) => ({ name, sourceSection: MECHANISM_SECTIONS[label.region] })),
+    ...mechanismTargets,
     ...classes.flatMap(findActedOnNames).map((name) => ({ name, sourceSection: US_CLASS_SECTION })),
   ];
   return removeFamilies(uniqBy(targets, 'name'));

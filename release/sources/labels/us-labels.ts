@@ -1,112 +1,80 @@
-import orderBy from 'lodash/orderBy';
-import partition from 'lodash/partition';
-import uniq from 'lodash/uniq';
+import { addDays, countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 
-import { addDays, type CalendarDate } from '@/models/calendar-date';
-import { isGenericApplication } from '@/models/us/drugs-fda-application';
-
-import { readRows } from '../read-rows';
-import type { SnapshotSet } from '../snapshot-set';
+import { readSpl } from '../../labels/documents/spl/read-spl';
 import type { Snapshot } from '../snapshot';
-import type { FetchContext, Source } from '../source';
-import { drugsFdaSource } from '../us/drugs-fda';
-import { purpleBookSource } from '../us/purple-book';
-import { usLabelRowSchema, type UsLabelRow } from './label-rows';
+import type { DocumentStore, FetchContext, Source } from '../source';
 import {
-  describeLabelResult,
-  parseLabelResult,
-} from '../../labels/documents/open-fda/label-result';
-import { createLabelSearch } from './label-search';
+  listMarketedApplications,
+  RELISTING_INTERVAL_DAYS,
+  selectDueApplications,
+  type MarketedApplication,
+} from './application-queue';
+import { listSets } from './dailymed';
+import { listDocumentHashes } from './label-history';
+import { usLabelRowSchema, type UsLabelRow } from './label-rows';
+import { LabelRun } from './label-run';
+import { updateApplication, updateSet } from './us-label-download';
 
-const NOT_REPACKAGED = 'openfda.is_original_packager:true';
-// A revision reaches openFDA days or weeks after its effective date.
-const CHANGE_LOOKBACK_DAYS = 45;
-// Catches the revisions that were dated further back than the lookback.
-const MAX_LABEL_AGE_DAYS = 90;
+// DailyMed publishes a day's labels in the US evening, which is the next day in UTC.
+const PUBLICATION_LOOKBACK_DAYS = 2;
 
 export const usLabelsSource: Source<UsLabelRow> = {
   id: 'us-labels',
   rowSchema: usLabelRowSchema,
   isCumulative: true,
+  dependsOn: ['drugs-fda', 'purple-book'],
+  rowDocuments: { listHashes: listDocumentHashes, rereadRow },
   fetchSnapshot: fetchUsLabels,
 };
 
+async function rereadRow(row: UsLabelRow, documents: DocumentStore): Promise<UsLabelRow> {
+  const version = row.versions?.at(-1);
+  return version ? { ...row, ...readSpl(await documents.loadDocument(version.documentHash)) } : row;
+}
+
 async function fetchUsLabels(context: FetchContext): Promise<Snapshot<UsLabelRow>> {
-  const { today, snapshots } = context;
-  const previous = snapshots.getSnapshot(usLabelsSource);
-  // Only a complete run advances the date, from which the next one looks for changes.
-  let snapshot: Snapshot<UsLabelRow> = {
-    dataDate: previous?.dataDate ?? today,
-    rows: previous?.rows ?? [],
-    readCount: 0,
-    rejections: [],
-  };
-  const searchLabels = createLabelSearch(context);
-  const downloadLabels = async (numbers: string[], conditions: string[]): Promise<void> => {
-    for await (const results of searchLabels(numbers, conditions)) {
-      snapshot = mergeResults(snapshot, results, today);
-      await context.saveCheckpoint(usLabelsSource, snapshot);
-      context.reportProgress(`US labels: ${snapshot.readCount} downloaded`);
+  const { snapshots, today } = context;
+  const applications = listMarketedApplications(snapshots);
+  const rows = snapshots.getRows(usLabelsSource);
+  const lastRunDate = snapshots.getSnapshot(usLabelsSource)?.dataDate ?? today;
+  const run = new LabelRun(usLabelsSource, new Map(rows.map((row) => [row.setId, row])), context);
+  try {
+    // After a longer pause, every application is due.
+    if (rows.length > 0 && countDaysBetween(lastRunDate, today) < RELISTING_INTERVAL_DAYS) {
+      await updatePublishedSets(lastRunDate, run);
     }
-  };
-
-  const [heldNumbers, missingNumbers] = partitionByLabel(
-    listMarketedApplications(snapshots),
-    snapshot.rows,
-    today,
-  );
-  await downloadLabels(missingNumbers, [NOT_REPACKAGED]);
-  // A popular medicine has dozens of repackagers, so they are asked for only as a last resort.
-  const [, stillMissingNumbers] = partitionByLabel(missingNumbers, snapshot.rows, today);
-  await downloadLabels(stillMissingNumbers, []);
-  await downloadLabels(heldNumbers, [NOT_REPACKAGED, buildChangeCondition(snapshot.dataDate)]);
-  return { ...snapshot, dataDate: today };
-}
-
-/** Newest approval first. A discontinued product has no current label. */
-function listMarketedApplications(snapshots: SnapshotSet): string[] {
-  const applications = [
-    ...snapshots
-      .getRows(drugsFdaSource)
-      .filter((application) => !isGenericApplication(application))
-      .filter(({ products }) => products.some((product) => !product.isDiscontinued)),
-    ...snapshots.getRows(purpleBookSource).filter(({ status }) => status === 'approved'),
-  ];
-  if (applications.length === 0) {
-    throw new Error('Neither Drugs@FDA nor the Purple Book has supplied application numbers');
+    await run.processQueue(
+      selectDueApplications(applications, rows, lastRunDate, today),
+      (application) => application.applicationNumber,
+      (application) => updateApplication(application, run),
+    );
+  } catch (error) {
+    await run.saveCheckpoint();
+    throw error;
   }
-  const newestFirst = orderBy(applications, ({ approvalDate }) => approvalDate ?? '', 'desc');
-  return uniq(newestFirst.map(({ applicationNumber }) => applicationNumber));
+  run.notes.push(describeCoverage(applications, [...run.rows.values()]));
+  return run.createSnapshot();
 }
 
-/** The application numbers that have a recently retrieved label, and the others. */
-function partitionByLabel(
-  applicationNumbers: string[],
-  rows: UsLabelRow[],
-  today: CalendarDate,
-): [string[], string[]] {
-  const earliestDate = addDays(today, -MAX_LABEL_AGE_DAYS);
-  const recentRows = rows.filter((row) => row.retrievedDate >= earliestDate);
-  const heldNumbers = new Set(recentRows.flatMap((row) => row.applicationNumbers));
-  return partition(applicationNumbers, (applicationNumber) => heldNumbers.has(applicationNumber));
+async function updatePublishedSets(
+  lastRunDate: CalendarDate,
+  run: LabelRun<UsLabelRow>,
+): Promise<void> {
+  const sets = await listSets(run.context, {
+    published_date: addDays(lastRunDate, -PUBLICATION_LOOKBACK_DAYS),
+    published_date_comparison: 'gte',
+  });
+  await run.processQueue(
+    sets.filter(({ setId }) => run.rows.has(setId)),
+    (set) => set.title,
+    (set) => updateSet(set, run),
+  );
 }
 
-function buildChangeCondition(lastRunDate: CalendarDate): string {
-  const startDate = addDays(lastRunDate, -CHANGE_LOOKBACK_DAYS).replaceAll('-', '');
-  return `effective_time:[${startDate} TO 29991231]`;
-}
-
-function mergeResults(
-  snapshot: Snapshot<UsLabelRow>,
-  results: unknown[],
-  today: CalendarDate,
-): Snapshot<UsLabelRow> {
-  const page = readRows(results, (result) => parseLabelResult(result, today), describeLabelResult);
-  const rowsBySetId = new Map([...snapshot.rows, ...page.rows].map((row) => [row.setId, row]));
-  return {
-    dataDate: snapshot.dataDate,
-    rows: [...rowsBySetId.values()],
-    readCount: snapshot.readCount + page.readCount,
-    rejections: [...snapshot.rejections, ...page.rejections],
-  };
+function describeCoverage(applications: MarketedApplication[], rows: UsLabelRow[]): string {
+  const numbers = new Set(
+    rows.flatMap((row) => (row.indicationText ? row.applicationNumbers : [])),
+  );
+  const uncovered = applications.filter(({ applicationNumber }) => !numbers.has(applicationNumber));
+  return `${uncovered.length} of ${applications.length} marketed applications have no label`;
 }

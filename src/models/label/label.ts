@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
+import type { LabelProvenance } from './label-source';
 import { passageSchema } from './passage';
 import { regionSchema } from '../region';
 
@@ -23,8 +24,11 @@ export interface Presentation {
   indication: Indication;
   /** Dosing is long and starts folded, so it is loaded separately by this id. */
   dosingId: number | null;
+  /** Null when no boxed warning is held, which does not prove that the label has none. */
+  boxedWarningId: number | null;
   retrievedDate: string;
   sourceUrl: string;
+  provenance: LabelProvenance;
 }
 
 const datedWordingSchema = z.object({ wording: z.string(), date: calendarDateSchema });

@@ -1,19 +1,27 @@
 import { eq, inArray } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
 import { z } from 'zod';
 
+import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
 import { listConditions, type ConditionsOfUse } from '@/models/label/conditions-of-use';
-import {
-  dosingBlockSchema,
-  indicationSchema,
-  labelSummarySchema,
-  type DosingBlock,
-  type Label,
-} from '@/models/label/label';
+import { dosingBlockSchema, type DosingBlock } from '@/models/label/dosing';
+import { indicationSchema, labelSummarySchema, type Label } from '@/models/label/label';
+import { labelChangeSchema, type LabelChange } from '@/models/label/label-change';
+import { labelProvenanceSchema } from '@/models/label/label-source';
 import { parsePublishedValue } from '@/models/published-value';
+import { getSourceReport } from '@/models/release';
 
 import type { Database } from '../database';
-import { dosings, indications, labels, presentations } from './schema/labels';
+import { getReleaseMetadata } from './metadata-repository';
+import {
+  boxedWarnings,
+  dosings,
+  indications,
+  labelChanges,
+  labels,
+  presentations,
+} from './schema/labels';
 
 export async function findLabel(database: Database, recordKey: string): Promise<Label | null> {
   const labelsByRecordKey = await listLabels(database, [recordKey]);
@@ -23,6 +31,28 @@ export async function findLabel(database: Database, recordKey: string): Promise<
 export async function findDosing(database: Database, dosingId: number): Promise<DosingBlock[]> {
   const [row] = await database.select().from(dosings).where(eq(dosings.id, dosingId));
   return parsePublishedValue(z.array(dosingBlockSchema), row?.blocks ?? []);
+}
+
+/** The title of the box is the first line. */
+export async function findBoxedWarning(database: Database, id: number): Promise<string | null> {
+  const [row] = await database.select().from(boxedWarnings).where(eq(boxedWarnings.id, id));
+  return row?.text ?? null;
+}
+
+/** The changes of the last year, newest first. */
+export async function listLabelChanges(
+  database: Database,
+  recordKey: string,
+): Promise<LabelChange[]> {
+  const rows = await database
+    .select()
+    .from(labelChanges)
+    .where(eq(labelChanges.recordKey, recordKey));
+  const changes = parsePublishedValue(
+    z.array(labelChangeSchema),
+    rows.map((row) => row.change),
+  );
+  return orderBy(changes, ['date', 'section'], ['desc', 'asc']);
 }
 
 /** A record that has no label is absent from the result. */
@@ -51,6 +81,8 @@ async function listLabels(database: Database, recordKeys: string[]): Promise<Map
     .where(inArray(presentations.recordKey, recordKeys))
     .orderBy(presentations.position);
   const rowsByRecordKey = groupBy(presentationRows, (row) => row.presentations.recordKey);
+  const hasTableText = presentationRows.some((row) => row.presentations.retrievedDate === null);
+  const tableDate = hasTableText ? await getEmaTableDate(database) : null;
 
   return new Map(
     labelRows.map(({ recordKey, summary }) => [
@@ -61,10 +93,16 @@ async function listLabels(database: Database, recordKeys: string[]): Promise<Map
           form: row.presentations.form,
           indication: parsePublishedValue(indicationSchema, row.indications.indication),
           dosingId: row.presentations.dosingId,
-          retrievedDate: row.presentations.retrievedDate,
+          boxedWarningId: row.presentations.boxedWarningId,
+          retrievedDate: calendarDateSchema.parse(row.presentations.retrievedDate ?? tableDate),
           sourceUrl: row.presentations.sourceUrl,
+          provenance: parsePublishedValue(labelProvenanceSchema, row.presentations.provenance),
         })),
       },
     ]),
   );
+}
+
+async function getEmaTableDate(database: Database): Promise<CalendarDate | null> {
+  return getSourceReport(await getReleaseMetadata(database), 'ema-medicines').dataDate;
 }

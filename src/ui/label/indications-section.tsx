@@ -13,6 +13,7 @@ import { ExternalLink } from '../components/external-link';
 import { Section } from '../components/section';
 import { Column } from '../components/stacks';
 import { joinDetails } from '../formatting';
+import { describeProvenance } from './label-provenance';
 import { PassageList } from './passage-list';
 
 const MAX_UNFOLDED_PRESENTATIONS = 2;
@@ -104,9 +105,14 @@ function PresentationCard({ label, presentation, isFolded }: PresentationCardPro
 }
 
 export function describeTextOrigin({ origin, region }: Label, presentation: Presentation): string {
-  const section = region === 'EU' ? 'Section 4.1' : 'Section 1';
+  if (origin === 'label') {
+    return joinDetails(
+      region === 'EU' ? 'Section 4.1' : 'Section 1',
+      describeProvenance(presentation),
+    );
+  }
   return joinDetails(
-    origin === 'table' ? 'Text of EMA’s table, not the label' : section,
+    'Text of EMA’s table, not the label',
     `retrieved ${formatDate(presentation.retrievedDate)}`,
   );
 }

@@ -2,8 +2,9 @@ import { zipSync } from 'fflate';
 
 import { renderRegisterList } from '@dev/stand-in/union-register-router';
 
+import { buildListing } from '../../support/dailymed-stand-in';
 import { buildRegisterEntry } from '../../support/eu-builders';
-import { buildLabelResult, buildPdf, buildSmpcLines } from '../../support/label-builders';
+import { buildPdf, buildSmpcLines } from '../../support/label-builders';
 import {
   buildEmaWorkbook,
   buildHtmlTable,
@@ -12,11 +13,14 @@ import {
   COMPILATION_HEADERS,
   EMA_ROW,
 } from '../../support/provider-files';
+import { buildRegisterProduct, getAnnexUrl } from '../../support/register-annexes';
+import { buildSpl, SET_ID } from '../../support/spl-builders';
 import { buildOpenFdaApplication } from '../../support/us-builders';
 import { buildWorkbook } from '../../support/workbook';
 
 const EMA = 'https://www.ema.europa.eu/en/documents';
 const REGISTER = 'https://ec.europa.eu/health/documents/community-register/html';
+const DAILYMED = 'https://dailymed.nlm.nih.gov/dailymed/services/v2';
 const FDA = 'https://www.fda.gov';
 const EU_LABEL_URL = `${EMA}/product-information/velmora-epar-product-information_en.pdf`;
 const DRUGS_FDA_URL =
@@ -64,6 +68,9 @@ async function buildEuReplies() {
       data: [EU_LABEL_DOCUMENT],
     }),
     [EU_LABEL_URL]: await buildPdf([buildSmpcLines()]),
+    'https://ec.europa.eu/health/documents/community-register/ods/ods_products.json':
+      JSON.stringify({ data: [buildRegisterProduct()] }),
+    [getAnnexUrl()]: await buildPdf([buildSmpcLines()]),
     [`${REGISTER}/reg_hum_act.htm`]: renderRegisterList({
       date: '2026-07-05',
       entries: [buildRegisterEntry()],
@@ -80,7 +87,8 @@ async function buildUsReplies() {
     [DRUGS_FDA_URL]: zipSync({
       'drugsfda.json': new Uint8Array(Buffer.from(buildOpenFdaReply(buildOpenFdaApplication()))),
     }),
-    'https://api.fda.gov/drug/label.json': buildOpenFdaReply(buildLabelResult()),
+    [`${DAILYMED}/spls.json`]: JSON.stringify(buildListing([{}])),
+    [`${DAILYMED}/spls/${SET_ID}.xml`]: buildSpl(),
     'https://www.accessdata.fda.gov/drugsatfda_docs/PurpleBook/2026/purplebook-search-june-data-download.csv':
       buildPurpleBookCsv({}),
     [`${FDA}/drugs/novel-drug-approvals-fda/novel-drug-approvals-2025`]: buildNovelPage(

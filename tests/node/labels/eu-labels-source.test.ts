@@ -1,165 +1,191 @@
-import { RequestError } from '@/services/request-error';
+import { getRegisterPageUrl } from '@/models/eu/register-list';
+import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
+import { DOCUMENTS_INDEX_URL } from '@release/sources/labels/documents-index';
 import { euLabelsSource } from '@release/sources/labels/eu-labels';
-import { DOCUMENTS_INDEX_URL, readDocumentsIndex } from '@release/sources/labels/documents-index';
-import { SnapshotSet } from '@release/sources/snapshot-set';
+import { REGISTER_PRODUCTS_URL } from '@release/sources/labels/register-annexes';
 
-import { buildEuFetchContext } from '../../support/eu-builders';
-import { buildPdf, buildSmpcLines } from '../../support/label-builders';
+import { buildEmaMedicine, setRows } from '../../support/eu-builders';
+import {
+  buildDocumentEntry,
+  buildEuLabelRow,
+  buildPdf,
+  buildSmpcLines,
+} from '../../support/label-builders';
+import { buildRegisterProduct, getAnnexUrl } from '../../support/register-annexes';
+import { sendRateLimit, setUpLabelFetch } from './label-fetch-harness';
 
-const RATE_LIMIT = new RequestError('rateLimited', 'Too many requests.', { status: 429, body: '' });
-const NOT_FOUND = new RequestError('httpStatus', 'Error 404.', { status: 404, body: '' });
-const ERROR_PAGE = Buffer.from('<html>Error 429</html>');
-const TRUNCATED_PDF = Buffer.from('%PDF-1.7 truncated');
+const PRODUCTS = ['Velmora', 'Orbexa', 'Nuvexa'].map((name, index) => ({
+  name,
+  serialNumber: 9001 + index,
+  productNumber: `EMEA/H/C/00${9001 + index}`,
+}));
+const ANNEX_DATE = '2026-03-02';
+const ANNEX_URLS = PRODUCTS.map(({ serialNumber }) => getAnnexUrl(ANNEX_DATE, serialNumber));
+const EMA_URLS = PRODUCTS.map(({ name }) => `https://www.ema.europa.eu/${name}.pdf`);
+const TRUNCATED_PDF = '%PDF-1.7 truncated';
 
-/** A higher `serialNumber` is a newer medicine. */
-function buildEntry(serialNumber: number, overrides = {}) {
-  return {
-    id: String(serialNumber),
-    name: 'Velmora : EPAR - Product Information',
-    type: 'product-information',
-    ema_product_number: `EMEA/H/C/00900${serialNumber}`,
-    first_published_date: `202${serialNumber}-01-01T09:00:00Z`,
-    last_updated_date: '2026-05-01T09:00:00Z',
-    document_url: `https://www.ema.europa.eu/${serialNumber}.pdf`,
-    ...overrides,
+const harness = setUpLabelFetch(euLabelsSource);
+const listSources = () => harness.getRows().map(({ source }) => source);
+function setMedicines(firstStatus = 'authorised') {
+  const medicines = PRODUCTS.map(buildEmaMedicine);
+  medicines[0].status = firstStatus;
+  setRows(harness.snapshots, emaMedicinesSource, medicines);
+}
+beforeEach(() => setMedicines());
+
+/** Resolves to the URLs of the PDFs requested. */
+async function fetchLabels({
+  annexDate = ANNEX_DATE,
+  emaDate = '2026-02-01',
+  indications = undefined,
+  routes = {},
+  ...overrides
+} = {}) {
+  const pdf = await buildPdf([buildSmpcLines({ indications })]);
+  const annexUrls = PRODUCTS.map(({ serialNumber }) => getAnnexUrl(annexDate, serialNumber));
+  const products = PRODUCTS.map((product) => buildRegisterProduct({ ...product, date: annexDate }));
+  const entries = PRODUCTS.map(({ productNumber }, index) =>
+    buildDocumentEntry({
+      ema_product_number: productNumber,
+      document_url: EMA_URLS[index],
+      last_updated_date: `${emaDate}T09:00:00Z`,
+    }),
+  );
+  const allRoutes = {
+    ...Object.fromEntries([...annexUrls, ...EMA_URLS].map((url) => [url, pdf])),
+    [REGISTER_PRODUCTS_URL]: JSON.stringify({ data: products }),
+    [DOCUMENTS_INDEX_URL]: JSON.stringify({ data: entries }),
+    ...routes,
   };
+  const urls = await harness.runFetch(allRoutes, { labelBudget: 1, ...overrides });
+  return [...new Set(urls.filter((url) => url.endsWith('.pdf')))];
 }
 
-const encodeIndex = (data: object[]) => Buffer.from(JSON.stringify({ data }));
-
-describe('documents index', () => {
-  test.each([
-    ['a veterinary product', { ema_product_number: 'EMEA/V/C/009002' }],
-    ['a draft', { name: 'Velmora - Product Information pending endorsement' }],
-    ['a spreadsheet', { document_url: 'https://www.ema.europa.eu/2.xls' }],
-    ['another type of document', { type: 'assessment-report' }],
-    ['a link to another host', { document_url: 'https://example.org/2.pdf' }],
-  ])('leaves out %s', (_, overrides) => {
-    const { documents } = readDocumentsIndex(
-      encodeIndex([buildEntry(1), buildEntry(2, overrides)]),
-    );
-    expect(documents.map(({ recordKey }) => recordKey)).toEqual(['eu-009001']);
+describe('queue', () => {
+  test('fills every label from the annexes, whatever the budget', async () => {
+    expect(await fetchLabels()).toEqual(ANNEX_URLS);
   });
 
-  test('takes the latest of two documents of one product', () => {
-    const url = 'https://www.ema.europa.eu/1.pdf-0';
-    const laterEntry = buildEntry(1, {
-      last_updated_date: '2026-06-01T09:00:00Z',
-      document_url: url,
-    });
-    expect(readDocumentsIndex(encodeIndex([buildEntry(1), laterEntry])).documents).toMatchObject([
-      { url },
-    ]);
+  test('downloads nothing with a budget of 0', async () => {
+    expect(await fetchLabels({ labelBudget: 0 })).toEqual([]);
   });
 
-  test('rejects an error page', () => {
-    expect(() => readDocumentsIndex(ERROR_PAGE)).toThrow('is an error page');
+  test('downloads nothing twice', async () => {
+    await fetchLabels();
+    expect(await fetchLabels()).toEqual([]);
   });
 
-  test('names a renamed field', () => {
-    const bytes = encodeIndex([buildEntry(1, { document_url: undefined })]);
-    expect(() => readDocumentsIndex(bytes)).toThrow(/unknown layout.*document_url/);
+  test("replaces annexes with EMA's newer PDFs within the budget, and reports the rest", async () => {
+    await fetchLabels({ emaDate: '2026-05-01' });
+    expect(listSources()).toEqual(['ema', 'unionRegister', 'unionRegister']);
+    expect(harness.getSnapshot().notes).toContain('backlog of EMA PDFs: 2');
+  });
+
+  test("replaces EMA's PDF with a newer annex", async () => {
+    await fetchLabels({ emaDate: '2026-05-01' });
+    await fetchLabels({ emaDate: '2026-05-01', annexDate: '2026-08-01' });
+    expect(listSources()[0]).toBe('unionRegister');
+  });
+
+  test('spends the budget on authorised medicines first', async () => {
+    setMedicines('withdrawn');
+    expect((await fetchLabels({ emaDate: '2026-05-01' })).at(-1)).toBe(EMA_URLS[1]);
+  });
+
+  test('downloads nothing for a refused medicine', async () => {
+    setMedicines('refused');
+    expect(await fetchLabels()).toEqual(ANNEX_URLS.slice(1));
   });
 });
 
-describe('fetching', () => {
-  let snapshots: SnapshotSet;
-  beforeEach(() => {
-    snapshots = new SnapshotSet();
-  });
-
-  /** Resolves to the serial numbers of the PDFs requested. Only checkpoints reach `snapshots`. */
-  async function runFetch({
-    entries = [buildEntry(1), buildEntry(2), buildEntry(3)],
-    replies = {} as Record<number, Uint8Array | Error>,
-    ...overrides
-  } = {}) {
-    const serialNumbers: number[] = [];
-    const downloadBytes = async (url: string) => {
-      if (url === DOCUMENTS_INDEX_URL) return encodeIndex(entries);
-      const serialNumber = Number(url.match(/\d/));
-      serialNumbers.push(serialNumber);
-      const reply = replies[serialNumber] ?? (await buildPdf([buildSmpcLines()]));
-      if (reply instanceof Error) throw reply;
-      return reply;
+describe('failures', () => {
+  test('steps back from an annex without an SmPC', async () => {
+    const procedures = [
+      ['9001', ANNEX_DATE, 'en'],
+      ['8002', '2026-02-20', 'fr'],
+      ['8001', '2026-02-10', 'en'],
+    ].map(([id, date, code]) => ({ id, decision: { date }, files_anx: [{ code }] }));
+    const routes = {
+      [ANNEX_URLS[0]]: await buildPdf([['ANNEX II', 'Conditions of supply']]),
+      [getRegisterPageUrl('9001')]: `var dataSet_proc = ${JSON.stringify(procedures)};\n`,
+      [getAnnexUrl('2026-02-10', 8001)]: await buildPdf([buildSmpcLines()]),
     };
-    await euLabelsSource.fetchSnapshot(
-      buildEuFetchContext({
-        snapshots,
-        downloadBytes,
-        labelBudget: 10,
-        saveCheckpoint: async (source, snapshot) => snapshots.setSnapshot(source, snapshot),
-        ...overrides,
-      }),
-    );
-    return serialNumbers;
-  }
-
-  const countLabels = () =>
-    snapshots.getRows(euLabelsSource).filter((row) => row.presentations.length > 0).length;
-
-  test('spends the budget on the newest medicines', async () => {
-    expect(await runFetch({ labelBudget: 2 })).toEqual([3, 2]);
+    await fetchLabels({ routes });
+    expect(harness.getRows()[0]).toMatchObject({
+      source: 'unionRegister',
+      updatedAt: '2026-02-10',
+    });
   });
 
-  test('resumes where the last run stopped', async () => {
-    await runFetch({ labelBudget: 2 });
-    expect(await runFetch()).toEqual([1]);
+  test("uses EMA's PDFs while the Register is down", async () => {
+    expect(await fetchLabels({ routes: { [REGISTER_PRODUCTS_URL]: '<html/>' } })).toEqual([
+      EMA_URLS[0],
+    ]);
   });
 
-  test('downloads again only what changed', async () => {
-    await runFetch();
-    const entries = [buildEntry(1), buildEntry(2, { last_updated_date: '2026-09-01T09:00:00Z' })];
-    expect(await runFetch({ entries })).toEqual([2]);
-  });
-
-  test('waits 20 seconds before each PDF', async () => {
-    const sleep = jest.fn();
-    await runFetch({ sleep });
-    expect(sleep.mock.calls).toEqual([[20_000], [20_000], [20_000]]);
-  });
-
-  test.each([
-    ['a 429', RATE_LIMIT],
-    ['an error page sent as a PDF', ERROR_PAGE],
-  ])('ends the run at %s and keeps what it got', async (_, reply) => {
-    expect(await runFetch({ replies: { 2: reply } })).toEqual([3, 2]);
-    expect(countLabels()).toBe(1);
+  test('stops asking a host that throttles, and keeps what it got', async () => {
+    await fetchLabels({
+      emaDate: '2026-05-01',
+      labelBudget: 3,
+      routes: { [EMA_URLS[1]]: sendRateLimit },
+    });
+    expect(listSources()).toEqual(['ema', 'unionRegister', 'unionRegister']);
   });
 
   test('fails when it is throttled before any download', async () => {
-    await expect(runFetch({ replies: { 3: RATE_LIMIT } })).rejects.toBe(RATE_LIMIT);
+    await fetchLabels();
+    const run = fetchLabels({ emaDate: '2026-05-01', routes: { [EMA_URLS[0]]: sendRateLimit } });
+    await expect(run).rejects.toMatchObject({ failure: 'rateLimited' });
   });
 
-  test.each([
-    ['a missing PDF', NOT_FOUND],
-    ['an unreadable PDF', TRUNCATED_PDF],
-  ])('reports %s and goes on', async (_, reply) => {
-    await runFetch({ replies: { 3: reply } });
-    expect(countLabels()).toBe(2);
-    expect(snapshots.getSnapshot(euLabelsSource).rejections).toEqual([
-      expect.stringContaining('3.pdf'),
-    ]);
-  });
+  test.each([TRUNCATED_PDF, '<html>Error</html>'])(
+    'keeps the earlier text and reports the reply %s',
+    async (reply) => {
+      await fetchLabels({ today: '2026-08-01' });
+      await fetchLabels({ emaDate: '2026-08-20', routes: { [EMA_URLS[0]]: reply } });
+      expect(harness.getRows()[0]).toMatchObject({
+        retrievedDate: '2026-08-01',
+        presentations: [{}],
+      });
+      expect(harness.getSnapshot().rejections).toEqual([expect.stringContaining(EMA_URLS[0])]);
+    },
+  );
 
   test('doubles the delay before each retry of an unreadable PDF', async () => {
-    const runOn = (today: string) =>
-      runFetch({ today, labelBudget: 1, replies: { 3: TRUNCATED_PDF } });
-    expect(await runOn('2026-09-01')).toEqual([3]);
-    expect(await runOn('2026-09-02')).toEqual([3]);
-    expect(await runOn('2026-09-03')).toEqual([2]);
-    expect(await runOn('2026-09-04')).toEqual([3]);
+    const fetchOn = async (today: string) =>
+      (
+        await fetchLabels({
+          today,
+          emaDate: '2026-05-01',
+          routes: { [EMA_URLS[0]]: TRUNCATED_PDF },
+        })
+      ).at(-1);
+    expect(await fetchOn('2026-09-01')).toBe(EMA_URLS[0]);
+    expect(await fetchOn('2026-09-02')).toBe(EMA_URLS[0]);
+    expect(await fetchOn('2026-09-03')).toBe(EMA_URLS[1]);
+    expect(await fetchOn('2026-09-04')).toBe(EMA_URLS[0]);
+  });
+});
+
+test('records what a new PDF changed', async () => {
+  await fetchLabels({ today: '2026-08-01' });
+  await fetchLabels({ emaDate: '2026-08-20', indications: ['Treatment of gout in children.'] });
+  expect(harness.getRows()[0].changes).toMatchObject([
+    { section: 'indications', date: '2026-08-20', previousDate: ANNEX_DATE },
+  ]);
+});
+
+describe('a stored text whose PDF was not kept', () => {
+  const row = buildEuLabelRow({ updatedAt: '2026-05-01T09:00:00Z', sourceUrl: EMA_URLS[0] });
+  beforeEach(() => setRows(harness.snapshots, euLabelsSource, [row]));
+
+  test('is not replaced by an older annex', async () => {
+    await fetchLabels();
+    expect(harness.getRows()[0]).toEqual(row);
   });
 
-  test('keeps the earlier text and its date when a new version is unreadable', async () => {
-    await runFetch({ today: '2026-08-01', entries: [buildEntry(1)] });
-    const entries = [buildEntry(1, { last_updated_date: '2026-09-01T09:00:00Z' })];
-    await runFetch({ entries, replies: { 1: TRUNCATED_PDF } });
-    expect(snapshots.getRows(euLabelsSource)).toMatchObject([
-      {
-        retrievedDate: '2026-08-01',
-        presentations: [{ indicationText: 'Treatment of gout in adults.' }],
-      },
-    ]);
+  test('is replaced by its PDF without a change', async () => {
+    await fetchLabels({ emaDate: '2026-05-01' });
+    expect(harness.getRows()[0]).toMatchObject({ retrievedDate: '2026-09-01', changes: [] });
   });
 });

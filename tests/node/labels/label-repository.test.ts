@@ -1,9 +1,19 @@
-import { findDosing, findLabel, listConditionsOfUse } from '@/storage/release/label-repository';
+import {
+  findBoxedWarning,
+  findDosing,
+  findLabel,
+  listConditionsOfUse,
+  listLabelChanges,
+} from '@/storage/release/label-repository';
 import { dosings, indications } from '@/storage/release/schema/labels';
 import type { RecordLabel } from '@release/labels/record-label';
 import { writeLabels } from '@release/labels/write-labels';
 
-import { buildPresentation, buildRecordLabel } from '../../support/label-builders';
+import {
+  buildLabelChange,
+  buildPresentation,
+  buildRecordLabel,
+} from '../../support/label-builders';
 import { createReleaseDatabase } from '../../support/release-database';
 
 async function createLabelDatabase(labels: Record<string, RecordLabel>) {
@@ -69,4 +79,16 @@ test('lists a weight limit as a condition of use', async () => {
   const database = await createLabelDatabase(buildLabels({ indicationText }));
   const conditionsOfUse = await listConditionsOfUse(database, ['eu-1']);
   expect(conditionsOfUse.get('eu-1').conditions).toEqual(['Gout', '≥12 kg']);
+});
+
+test('finds the boxed warning of a presentation by its id', async () => {
+  const database = await createLabelDatabase(buildLabels({ boxedWarning: 'WARNING: RASH' }));
+  const [{ boxedWarningId }] = (await findLabel(database, 'eu-1')).presentations;
+  expect(await findBoxedWarning(database, boxedWarningId)).toBe('WARNING: RASH');
+});
+
+test("lists a record's changes, newest first", async () => {
+  const changes = [buildLabelChange({ date: '2026-03-01' }), buildLabelChange()];
+  const database = await createLabelDatabase({ 'eu-1': buildRecordLabel({ changes }) });
+  expect(await listLabelChanges(database, 'eu-1')).toEqual([changes[1], changes[0]]);
 });

@@ -8,6 +8,7 @@ import { usLabelsSource } from '@release/sources/labels/us-labels';
 import { buildEmaMedicine, buildEuInput, buildEuRecord, setRows } from '../../support/eu-builders';
 import {
   buildEuLabelRow,
+  buildLabelChange,
   buildPresentation,
   buildRecordLabel,
   buildUsLabelRow,
@@ -40,6 +41,29 @@ describe('EU', () => {
     });
   });
 
+  test('keeps a change for a year', () => {
+    const changes = ['2025-08-31', '2025-09-01'].map((date) => buildLabelChange({ date }));
+    expect(matchRows([buildEuLabelRow({ changes })]).changes).toEqual([changes[1]]);
+  });
+
+  test('gives no label to a record that was never authorised', () => {
+    const input = buildEuInput();
+    setRows(input.snapshots, euLabelsSource, [buildEuLabelRow()]);
+    expect(matchLabels([], [buildEuRecord({ status: 'refused' })], input).size).toBe(0);
+  });
+
+  test('moves a stored label from a refused application to its authorised namesake', () => {
+    const productNumber = 'EMEA/H/C/000700';
+    const refused = buildEmaMedicine({ productNumber, status: 'refused' });
+    const input = buildEuInput({ medicines: [refused, buildEmaMedicine()] });
+    setRows(input.snapshots, euLabelsSource, [
+      buildEuLabelRow({ productNumber, updatedAt: '2026-05-01T09:00:00Z' }),
+    ]);
+    expect(matchLabels([], [buildEuRecord()], input).get('eu-009001').presentations).toMatchObject([
+      { provenance: { source: 'ema', date: '2026-05-01' } },
+    ]);
+  });
+
   test('gives no label when the table has no text either', () => {
     expect(matchRows([], buildEmaMedicine({ indication: null }))).toBeUndefined();
   });
@@ -47,6 +71,7 @@ describe('EU', () => {
 
 describe('US', () => {
   const VELTRANA = buildUsRecord();
+  const REPACKAGED = { isRepackaged: true, labeler: 'Harbor Repack' };
   const SECOND_BRAND = buildUsRecord({ key: 'us-900001-orvexa', name: 'Orvexa' });
 
   function matchRows(rows: Partial<UsLabelRow>[], records: UsRecord[] = [VELTRANA]) {
@@ -61,13 +86,52 @@ describe('US', () => {
     );
 
   test.each([
-    ["a repackager's", { isRepackaged: true }],
+    ["a repackager's", REPACKAGED],
     ["a distributor's", { labeler: 'Harbor Supply' }],
     ['an unbranded', { brandNames: ['Veltranib'] }],
   ])("prefers the holder's branded label to %s newer one", (_, overrides) => {
     expect(listSetIds([{}, { setId: 'set-2', effectiveDate: '2026-07-01', ...overrides }])).toEqual(
       ['set-1'],
     );
+  });
+
+  test("marks a repackager's label, and publishes none of its changes", () => {
+    expect(matchRows([{ ...REPACKAGED, changes: [buildLabelChange()] }])).toMatchObject({
+      presentations: [{ provenance: REPACKAGED }],
+      changes: [],
+    });
+  });
+
+  test("marks an unmarked label by its labeler's other labels", () => {
+    const otherLabel = { ...REPACKAGED, applicationNumbers: ['NDA900009'] };
+    const label = matchRows([{ ...REPACKAGED, isRepackaged: false }, otherLabel, otherLabel]);
+    expect(label.presentations[0].provenance.isRepackaged).toBe(true);
+  });
+
+  test("does not mark the holder's own relabelled product", () => {
+    expect(matchRows([{ isRepackaged: true }]).presentations[0].provenance.isRepackaged).toBe(
+      false,
+    );
+  });
+
+  test('knows the holder behind a trading name', () => {
+    const tradingName = { labeler: 'Dexa Products', registrant: 'Norvane and Company' };
+    const distributor = { setId: 'set-2', labeler: 'Harbor Supply', effectiveDate: '2026-07-01' };
+    expect(listSetIds([tradingName, distributor])).toEqual(['set-1']);
+  });
+
+  test("prefers a new owner's label to the retired one", () => {
+    expect(listSetIds([{ isRetired: true }, { setId: 'set-2', labeler: 'Aldane' }])).toEqual([
+      'set-2',
+    ]);
+  });
+
+  test("shows the holder's label of each dose form", () => {
+    expect(listSetIds([{}, { setId: 'set-2', form: 'Injection' }])).toEqual(['set-2', 'set-1']);
+  });
+
+  test('ignores a document without prescribing text', () => {
+    expect(matchRows([{ indicationText: '' }])).toBeUndefined();
   });
 
   test('takes the newer of two equal labels', () => {

@@ -1,4 +1,5 @@
-import { parseLabelResult } from '@release/labels/documents/open-fda/label-result';
+import { readBoxedWarning } from '@dev/captures/labels/open-fda/boxed-warning';
+import { parseLabelResult } from '@dev/captures/labels/open-fda/label-result';
 
 import { buildLabelResult } from '../../support/label-builders';
 
@@ -130,4 +131,18 @@ describe('other fields', () => {
     });
     expect(mechanismText).toBe('Veltranib inhibits URAT1.');
   });
+});
+
+describe('boxed warning', () => {
+  const BOX = 'WARNING: SERIOUS RASH Stop at the first sign of a rash.';
+  const HIGHLIGHTS = 'WARNING: SERIOUS RASH See full prescribing information. Rash occurs. ( 5.1 )';
+
+  test.each([`${BOX} ${HIGHLIGHTS}`, `${HIGHLIGHTS} ${BOX}`])(
+    'drops the Highlights of "%s"',
+    (text) => {
+      expect(readBoxedWarning([text])).toBe(
+        'WARNING: SERIOUS RASH\nStop at the first sign of a rash.',
+      );
+    },
+  );
 });

@@ -13,13 +13,16 @@ export const presentations = sqliteTable(
     form: text('form'),
     indicationId: integer('indication_id').notNull(),
     dosingId: integer('dosing_id'),
-    retrievedDate: text('retrieved_date').notNull(),
+    boxedWarningId: integer('boxed_warning_id'),
+    /** Null for the text of EMA's table, whose date would change the row every day. */
+    retrievedDate: text('retrieved_date'),
     sourceUrl: text('source_url').notNull(),
+    provenance: text('provenance', { mode: 'json' }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.recordKey, table.position] })],
 );
 
-// Presentations that have the same text share one row of `indications` or `dosings`.
+// Presentations that have the same text share one row in the next three tables.
 
 export const indications = sqliteTable('indications', {
   id: integer('id').primaryKey(),
@@ -30,3 +33,19 @@ export const dosings = sqliteTable('dosings', {
   id: integer('id').primaryKey(),
   blocks: text('blocks', { mode: 'json' }).notNull(),
 });
+
+export const boxedWarnings = sqliteTable('boxed_warnings', {
+  id: integer('id').primaryKey(),
+  text: text('text').notNull(),
+});
+
+export const labelChanges = sqliteTable(
+  'label_changes',
+  {
+    recordKey: text('record_key').notNull(),
+    /** A hash of the change, so it is the same in every release. */
+    id: integer('id').notNull(),
+    change: text('change', { mode: 'json' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.recordKey, table.id] })],
+);

@@ -1,7 +1,7 @@
 import { collapseWhitespace } from '@/models/text-folding';
 
-import { breakLinesAt, separateRunInHeadings } from '../sentence-boundaries';
-import { formatExponents } from '../superscripts';
+import { breakLinesAt, separateRunInHeadings } from '@release/labels/documents/sentence-boundaries';
+import { formatExponents } from '@release/labels/documents/superscripts';
 import { removeIndicationHighlights } from './highlights';
 import { MINOR_WORD, splitSubsections } from './subsections';
 

@@ -3,7 +3,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import type { Span } from '@/models/label/passage';
 import { getMatchSpan } from '@/models/label/spans';
 
-import { endsInConnective } from '../sentence-boundaries';
+import { endsInConnective } from '@release/labels/documents/sentence-boundaries';
 import {
   listDoseAmounts,
   listNumbers,

@@ -4,7 +4,8 @@ import { z } from 'zod';
 
 import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
 
-import { usLabelRowSchema, type UsLabelRow } from '../../../sources/labels/label-rows';
+import { usLabelRowSchema, type UsLabelRow } from '@release/sources/labels/label-rows';
+import { readBoxedWarning } from './boxed-warning';
 import { readUsDosing } from './dosing';
 import { cleanText, joinEntries, readIndications } from './section-text';
 
@@ -13,6 +14,7 @@ const textsSchema = z.array(z.string()).default([]);
 const labelResultSchema = z.object({
   set_id: z.string(),
   effective_time: z.string(),
+  boxed_warning: textsSchema,
   indications_and_usage: textsSchema,
   dosage_and_administration: textsSchema,
   dosage_and_administration_table: textsSchema,
@@ -60,6 +62,7 @@ export function parseLabelResult(result: unknown, retrievedDate: CalendarDate): 
     effectiveDate: parseCalendarDate(label.effective_time, 'YYYYMMDD'),
     retrievedDate,
     form: readForm(joinEntries(label.dosage_forms_and_strengths)),
+    boxedWarning: readBoxedWarning(label.boxed_warning),
     indicationText,
     dosing: readUsDosing(
       joinEntries(label.dosage_and_administration),

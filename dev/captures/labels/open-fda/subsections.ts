@@ -1,6 +1,6 @@
 import { buildAlternation } from '@/models/glance/patterns';
 
-import { endsInConnective, isOpeningWord } from '../sentence-boundaries';
+import { endsInConnective, isOpeningWord } from '@release/labels/documents/sentence-boundaries';
 
 /** Labels skip a number now and then, where a protected indication was carved out. */
 const MAX_NUMBER_STEP = 3;
