@@ -9,6 +9,7 @@ import { drugsFdaSource } from '@release/sources/us/drugs-fda';
 
 import { inspectRelease, runNpmScript } from '../../support/child-processes';
 import { buildEmaOpinion, buildEuInput, setRows } from '../../support/eu-builders';
+import { buildHtmlTable } from '../../support/provider-files';
 import { setUpTemporaryDirectories } from '../../support/temporary-directory';
 import { buildActionDate, buildApplication } from '../../support/us-builders';
 
@@ -70,6 +71,19 @@ describe('release', () => {
     const row = 'Orbexa,,Norvane,gout,first approval,2027-03-18,https://example.org,2024-01-15,';
     runRelease('--action-dates', writeActionDates(ACTION_DATES_HEADER, row));
     expect(listPublishedNames()).toEqual(['Velmora', 'Veltrana', 'Orbexa']);
+  });
+
+  test('reads --source-file although it fetches nothing', () => {
+    const file = path.join(createDirectory(), 'products.html');
+    writeFileSync(
+      file,
+      buildHtmlTable(
+        ['Product &amp; Trade Name', 'Manufacturer'],
+        ['DERMAVEX (aldastemcel)', 'Aldane'],
+      ),
+    );
+    runRelease('--source-file', `cell-gene-products=${file}`);
+    expect(listPublishedNames()).toContain('Dermavex');
   });
 
   test('reports a malformed --action-dates file and publishes its last good copy', () => {

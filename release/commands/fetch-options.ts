@@ -1,0 +1,95 @@
+import { InvalidArgumentError, type Command } from 'commander';
+import { z } from 'zod';
+
+import { getUtcDate } from '@/models/calendar-date';
+import { sourceIdSchema } from '@/models/data-source';
+
+import type { DownloadBytes } from '../sources/http/download-client';
+import { SAVED_FILE_RULES } from '../sources/http/saved-files';
+import type { FetchEnvironment } from '../sources/source';
+import { parseCountOption, parseFileOption, printProgress } from './command-line';
+import type { SourceFilePaths } from './import-source-files';
+
+const DEFAULT_ACTION_DATES_FILE = 'release/action-dates.csv';
+const SOURCE_FILE_ARGUMENT = /^([^=]+)=(.+)$/;
+const WEB_ARCHIVE_FILE_NAME = /\.(?:mht|mhtml|webarchive)$/i;
+const PRINTABLE_ASCII = /^[ -~]+$/;
+
+const contactSchema = z
+  .string()
+  .trim()
+  .regex(PRINTABLE_ASCII)
+  .regex(/\S@\S+\.\S|https?:\/\/\S/);
+
+export interface FetchOptions {
+  contact?: string;
+  sourceFile?: SourceFilePaths;
+  actionDates?: string;
+  labelBudget: number;
+  registerPageBudget: number;
+}
+
+export function addFetchOptions(command: Command): Command {
+  return command
+    .option(
+      '--contact <address>',
+      'your e-mail address or URL, sent to the providers in the User-Agent',
+      parseContactOption,
+    )
+    .option(
+      '--source-file <id=path>',
+      'reads a source from a file saved in a browser, instead of downloading it (repeatable)',
+      parseSourceFileOption,
+    )
+    .option(
+      '--action-dates <file>',
+      `CSV of company-reported US action dates (default: ${DEFAULT_ACTION_DATES_FILE})`,
+      parseFileOption,
+    )
+    .option(
+      '--label-budget <count>',
+      'maximum number of EU label PDFs to download',
+      parseCountOption,
+      8,
+    )
+    .option(
+      '--register-page-budget <count>',
+      'maximum number of Union Register pages to download',
+      parseCountOption,
+      25,
+    );
+}
+
+export function createFetchEnvironment(
+  options: FetchOptions,
+  downloadBytes: DownloadBytes,
+): FetchEnvironment {
+  return {
+    today: getUtcDate(new Date()),
+    actionDatesFile: options.actionDates ?? DEFAULT_ACTION_DATES_FILE,
+    labelBudget: options.labelBudget,
+    registerPageBudget: options.registerPageBudget,
+    downloadBytes,
+    sleep: async () => {},
+    reportProgress: printProgress,
+  };
+}
+
+function parseContactOption(value: string): string {
+  const contact = contactSchema.safeParse(value).data;
+  if (!contact) throw new InvalidArgumentError('Expected an e-mail address or URL, in ASCII.');
+  return contact;
+}
+
+function parseSourceFileOption(value: string, previous: SourceFilePaths = {}): SourceFilePaths {
+  const [, id, filePath] = SOURCE_FILE_ARGUMENT.exec(value) ?? [];
+  const sourceId = sourceIdSchema.safeParse(id).data;
+  if (!sourceId || !filePath || !SAVED_FILE_RULES[sourceId]) {
+    const sourceIds = Object.keys(SAVED_FILE_RULES).join(', ');
+    throw new InvalidArgumentError(`Expected ID=PATH, where ID is one of: ${sourceIds}.`);
+  }
+  if (WEB_ARCHIVE_FILE_NAME.test(filePath)) {
+    throw new InvalidArgumentError('A web archive cannot be read. Save the page as HTML.');
+  }
+  return { ...previous, [sourceId]: [...(previous[sourceId] ?? []), parseFileOption(filePath)] };
+}
