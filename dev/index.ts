@@ -2,11 +2,12 @@ import '@expo/metro-runtime';
 
 import Constants from 'expo-constants';
 
-import type { AppServices } from '@/services/app-services';
 import { createDeviceDependencies } from '@/services/device-dependencies';
 import { startApp } from '@/start-app';
-import { findInstalledRelease } from '@/storage/release/release-file';
 
+import { installServedRelease } from './install-served-release';
+import { getLiveEndpoints } from './live/live-endpoints';
+import { startLiveApp } from './live/start-live-app';
 import { getStandInEndpoints } from './stand-in/stand-in-endpoints';
 
 function getStandInUrl(): string {
@@ -17,17 +18,12 @@ function getStandInUrl(): string {
   return `http://${hostname}:${port}`;
 }
 
-/** Otherwise the 24-hour limit would keep showing the release of an earlier `npm run dev`. */
-async function installServedRelease(
-  { releaseStore, refreshService }: AppServices,
-  servedSha256: string,
-): Promise<void> {
-  const installedRelease = await releaseStore.runExclusive(findInstalledRelease).catch(() => null);
-  if (!installedRelease || installedRelease.sha256 === servedSha256) return;
-  await refreshService.clearCache();
-  await refreshService.refreshIfDue();
+if (process.env.EXPO_PUBLIC_IS_LIVE) {
+  void startLiveApp(
+    getLiveEndpoints(getStandInUrl(), process.env.EXPO_PUBLIC_PROVIDER_STAND_IN_URL),
+  );
+} else {
+  const services = startApp(createDeviceDependencies(getStandInEndpoints(getStandInUrl())));
+  const servedSha256 = process.env.EXPO_PUBLIC_STAND_IN_SHA256;
+  if (servedSha256) void installServedRelease(services, servedSha256);
 }
-
-const services = startApp(createDeviceDependencies(getStandInEndpoints(getStandInUrl())));
-const servedSha256 = process.env.EXPO_PUBLIC_STAND_IN_SHA256;
-if (servedSha256) void installServedRelease(services, servedSha256);

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
+import cors from 'cors';
 import express, { type RequestHandler } from 'express';
 
-import { getStandInProviderUrl } from '@dev/stand-in/provider-url';
+import { getStandInDownloadSettings } from '@dev/stand-in/provider-url';
 import { createDownloadClient, type DownloadSettings } from '@release/sources/http/download-client';
 
 /**
@@ -23,6 +24,7 @@ export const redirectToApology: RequestHandler = (_request, response) =>
 export async function startProviderStandIn(routes: ProviderRoutes) {
   const requests: { url: string; userAgent: string }[] = [];
   const app = express()
+    .use(cors())
     .get(APOLOGY_PATH, (_request, response) => {
       response.status(404).send('<html><title>FDA</title></html>');
     })
@@ -44,8 +46,7 @@ export async function startProviderStandIn(routes: ProviderRoutes) {
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const downloadSettings: DownloadSettings = {
     contact: 'publisher@example.org',
-    resolveUrl: (providerUrl) => getStandInProviderUrl(url, providerUrl),
-    pauseFactor: 0,
+    ...getStandInDownloadSettings(url),
     reportProgress: () => {},
   };
   return {
