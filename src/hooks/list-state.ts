@@ -10,6 +10,11 @@ export interface ListState<Item> {
   loadMore?: () => void;
 }
 
+export interface CountedListState<Item> extends ListState<Item> {
+  /** The number of items on all pages. */
+  matchCount: number | undefined;
+}
+
 export function getListState<Item>(
   query: UseQueryResult<unknown>,
   items: Item[] | undefined,

@@ -6,13 +6,15 @@ import {
   type RecordQuery,
 } from '@/storage/release/record-list-repository';
 
-import { getListState, type ListState } from './list-state';
+import { getListState, type CountedListState, type ListState } from './list-state';
 import { queryKeys } from './query-keys';
 import { useReleasePages, useReleaseQuery } from './use-release-query';
 
-export function useRecordPages(query: RecordQuery): ListState<ListedRecord> {
-  return useReleasePages(queryKeys.release.recordPages(query), (database, page) =>
-    listRecords(database, query, page),
+export function useRecordPages(query: RecordQuery): CountedListState<ListedRecord> {
+  return useReleasePages(
+    queryKeys.release.recordPages(query),
+    (database, page) => listRecords(database, query, page),
+    (database) => countRecords(database, query),
   );
 }
 

@@ -10,14 +10,13 @@ import { getFingerprintsJson, type RecordQuery } from '@/storage/release/record-
 import { buildEuListQuery, buildUsListQuery } from '@/storage/release/record-queries';
 import { swapViewedFingerprints } from '@/storage/cache/viewed-list-repository';
 
-import type { ListState } from './list-state';
+import type { CountedListState } from './list-state';
 import { queryKeys } from './query-keys';
-import { useRecordCount, useRecordPages } from './use-records';
+import { useRecordPages } from './use-records';
 import { useReleaseQuery } from './use-release-query';
 import { useToday } from './use-today';
 
-export interface RegionalList extends ListState<ListedRecord> {
-  matchCount: number | undefined;
+export interface RegionalList extends CountedListState<ListedRecord> {
   totalCount: number | undefined;
   viewedFingerprints: Fingerprints | null;
 }
@@ -41,8 +40,7 @@ export function useEuList(filters: Filters['eu']): RegionalList {
 function useRegionalList(query: RecordQuery, unfilteredQuery: RecordQuery): RegionalList {
   return {
     ...useRecordPages(query),
-    matchCount: useRecordCount(query),
-    totalCount: useRecordCount(unfilteredQuery),
+    totalCount: useRecordPages(unfilteredQuery).matchCount,
     viewedFingerprints: useViewedFingerprints(query.region),
   };
 }

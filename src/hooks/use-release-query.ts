@@ -13,7 +13,7 @@ import type { Database, Page } from '@/storage/database';
 import { findInstalledRelease } from '@/storage/release/release-file';
 import type { DatabaseOperation } from '@/storage/sqlite-store';
 
-import { getPagedListState, type ListState } from './list-state';
+import { getPagedListState, type CountedListState } from './list-state';
 import { queryKeys } from './query-keys';
 
 const PAGE_SIZE = 30;
@@ -42,23 +42,32 @@ export function useReleaseQuery<Result>(
   });
 }
 
+/** `countItems` is read with the first page, so that the count and the rows change in one frame. */
 export function useReleasePages<Item>(
   queryKey: QueryKey,
   readPage: (database: Database, page: Page) => Promise<Item[]>,
-): ListState<Item> {
+  countItems?: DatabaseOperation<number>,
+): CountedListState<Item> {
   const { releaseStore } = useServices();
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) =>
-      releaseStore.runQuery((database) =>
-        readPage(database, { limit: PAGE_SIZE, offset: pageParam }),
-      ),
+    queryFn: ({ pageParam: offset }) =>
+      releaseStore.runQuery(async (database) => {
+        const [items, matchCount] = await Promise.all([
+          readPage(database, { limit: PAGE_SIZE, offset }),
+          offset === 0 ? countItems?.(database) : undefined,
+        ]);
+        return { items, matchCount };
+      }),
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) =>
-      lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
+      lastPage.items.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
     enabled: Boolean(useInstalledRelease()),
     placeholderData: keepPreviousData,
+    // Another filter's rows have nothing in common with the previous ones to compare field by field.
+    structuralSharing: false,
   });
-  const items = useMemo(() => query.data?.pages.flat(), [query.data]);
-  return getPagedListState(query, items);
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  return { ...getPagedListState(query, items), matchCount: pages?.[0]?.matchCount };
 }

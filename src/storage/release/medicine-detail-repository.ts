@@ -1,5 +1,8 @@
-import { getRegionalRecord } from '@/models/medicine';
+import compact from 'lodash/compact';
+
+import { getRegionalRecord, type Medicine } from '@/models/medicine';
 import type { MedicineDetail, RegionalDetail } from '@/models/medicine-detail';
+import type { Region } from '@/models/region';
 
 import type { Database } from '../database';
 import { isCriticalMedicine } from './critical-repository';
@@ -13,15 +16,24 @@ export async function findMedicineDetail(
 ): Promise<MedicineDetail | null> {
   const medicine = await findMedicine(database, alias);
   if (!medicine) return null;
-  const regions: RegionalDetail[] = [];
-  for (const region of ['EU', 'US'] as const) {
-    const record = getRegionalRecord(medicine, region);
-    if (!record) continue;
-    const [label, profile] = await Promise.all([
-      findLabel(database, record.key),
-      findMolecularProfile(database, record.key),
-    ]);
-    regions.push({ region, record, label, profile });
-  }
-  return { medicine, regions, isCritical: await isCriticalMedicine(database, medicine.id) };
+  const [isCritical, ...regions] = await Promise.all([
+    isCriticalMedicine(database, medicine.id),
+    findRegionalDetail(database, medicine, 'EU'),
+    findRegionalDetail(database, medicine, 'US'),
+  ]);
+  return { medicine, regions: compact(regions), isCritical };
+}
+
+async function findRegionalDetail(
+  database: Database,
+  medicine: Medicine,
+  region: Region,
+): Promise<RegionalDetail | null> {
+  const record = getRegionalRecord(medicine, region);
+  if (!record) return null;
+  const [label, profile] = await Promise.all([
+    findLabel(database, record.key),
+    findMolecularProfile(database, record.key),
+  ]);
+  return { region, record, label, profile };
 }

@@ -1,7 +1,8 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { useColors } from '../theme';
+import { createStyleHook } from '../theme';
 import { typography, type ColorName, type TextVariant } from '../tokens';
 
 interface AppTextProps extends TextProps {
@@ -15,12 +16,8 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  return (
-    <Text
-      {...textProps}
-      style={[variantStyles[variant], styles.text, { color: useColors()[color] }, style]}
-    />
-  );
+  const colorStyles = useColorStyles();
+  return <Text {...textProps} style={[variantStyles[variant], colorStyles[color], style]} />;
 }
 
 export function Caption(props: AppTextProps): ReactNode {
@@ -31,6 +28,8 @@ export function Heading(props: AppTextProps): ReactNode {
   return <AppText role="heading" variant="headline" {...props} />;
 }
 
-const variantStyles = StyleSheet.create(typography);
 // Text wraps instead of pushing its row off the screen.
-const styles = StyleSheet.create({ text: { flexShrink: 1, maxWidth: '100%' } });
+const variantStyles = StyleSheet.create(
+  mapValues(typography, (font): TextStyle => ({ ...font, flexShrink: 1, maxWidth: '100%' })),
+);
+const useColorStyles = createStyleHook((colors) => mapValues(colors, (color) => ({ color })));

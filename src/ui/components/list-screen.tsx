@@ -1,18 +1,22 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { ListState } from '@/hooks/list-state';
 import { describeFailure } from '@/services/failure-description';
 
-import { createStyleHook } from '../theme';
-import { radii, spacing } from '../tokens';
-import { Caption, Heading } from './app-text';
+import { spacing } from '../tokens';
+import { Caption } from './app-text';
 import { Banner } from './banner';
+import { CardRow } from './card-row';
 import { EmptyState, FailedState, LoadingState, type EmptyStateProps } from './empty-state';
 import { ListCell } from './list-cell';
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './screen';
 import { Column } from './stacks';
+
+// FlashList otherwise fills the first screen two rows at a time, with a layout pass for each pair.
+const MAX_VISIBLE_ROW_COUNT = 16;
+const SCROLLING_DRAW_DISTANCE = 250;
 
 export interface ListScreenProps<Item> extends ScreenFrameProps {
   /** One line between the controls and the rows. */
@@ -22,6 +26,8 @@ export interface ListScreenProps<Item> extends ScreenFrameProps {
   renderItem: (item: Item) => ReactNode;
   /** Consecutive items with the same title share a card under that heading. */
   getSectionTitle?: (item: Item) => string;
+  /** Groups items into cards instead of their titles, where those are absent or can repeat. */
+  getSectionKey?: (item: Item) => string;
   /** Drawn under a section's title, from the section's first item. */
   renderSectionDetail?: (item: Item) => ReactNode;
   /** Drawn after the last row. */
@@ -37,6 +43,7 @@ export function ListScreen<Item>({
   getKey,
   renderItem,
   getSectionTitle,
+  getSectionKey,
   renderSectionDetail,
   listFooter,
   emptyState,
@@ -45,9 +52,11 @@ export function ListScreen<Item>({
   children,
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
-  const styles = useStyles();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const contentPadding = useContentPadding();
+  const refreshProps = usePullToRefresh(onRefresh);
   const items = list.items ?? [];
-  const sectionTitles = items.map((item) => getSectionTitle?.(item) ?? '');
+  const sectionKeys = items.map((item) => (getSectionKey ?? getSectionTitle)?.(item) ?? '');
 
   return (
     <ScreenFrame {...frameProps}>
@@ -56,12 +65,12 @@ export function ListScreen<Item>({
         keyExtractor={getKey}
         renderItem={({ item, index }) => (
           <CardRow
-            sectionTitle={sectionTitles[index]}
+            sectionTitle={getSectionTitle?.(item)}
             sectionDetail={
-              sectionTitles[index] !== sectionTitles[index - 1] && renderSectionDetail?.(item)
+              sectionKeys[index] !== sectionKeys[index - 1] && renderSectionDetail?.(item)
             }
-            isFirst={sectionTitles[index] !== sectionTitles[index - 1]}
-            isLast={sectionTitles[index] !== sectionTitles[index + 1]}
+            isFirst={sectionKeys[index] !== sectionKeys[index - 1]}
+            isLast={sectionKeys[index] !== sectionKeys[index + 1]}
           >
             {renderItem(item)}
           </CardRow>
@@ -87,13 +96,17 @@ export function ListScreen<Item>({
         }
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
+        overrideProps={{ initialDrawBatchSize: MAX_VISIBLE_ROW_COUNT }}
+        // At the top, where the filters are, a tap redraws the visible rows only.
+        drawDistance={isScrolled ? SCROLLING_DRAW_DISTANCE : 0}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         CellRendererComponent={ListCell}
         // A new search must start at the top, not follow a row to its new position.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={useContentPadding()}
-        {...usePullToRefresh(onRefresh)}
+        contentContainerStyle={contentPadding}
+        {...refreshProps}
       />
     </ScreenFrame>
   );
@@ -124,55 +137,4 @@ function ListStatus({
   return items.length === 0 && emptyState ? <EmptyState {...emptyState} /> : null;
 }
 
-interface CardRowProps {
-  sectionTitle: string | undefined;
-  sectionDetail: ReactNode;
-  isFirst: boolean;
-  isLast: boolean;
-  children: ReactNode;
-}
-
-function CardRow({
-  sectionTitle,
-  sectionDetail,
-  isFirst,
-  isLast,
-  children,
-}: CardRowProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <>
-      {isFirst && sectionTitle ? (
-        <View style={styles.sectionTitle}>
-          <Heading>{sectionTitle}</Heading>
-          {sectionDetail}
-        </View>
-      ) : null}
-      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-        {children}
-      </View>
-    </>
-  );
-}
-
-const useStyles = createStyleHook((colors) => ({
-  header: { paddingBottom: spacing.sm },
-  sectionTitle: { paddingBottom: spacing.sm },
-  row: {
-    overflow: 'hidden',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderBottomWidth: 0,
-  },
-  firstRow: {
-    borderTopLeftRadius: radii.lg,
-    borderTopRightRadius: radii.lg,
-  },
-  lastRow: {
-    marginBottom: spacing.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomLeftRadius: radii.lg,
-    borderBottomRightRadius: radii.lg,
-  },
-}));
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -10,7 +11,7 @@ export interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', fill, style, ...viewProps }: StackProps): ReactNode {
-  return <View {...viewProps} style={[{ gap: spacing[gap] }, fill && styles.fill, style]} />;
+  return <View {...viewProps} style={[gapStyles[gap], fill && styles.fill, style]} />;
 }
 
 export function Row({
@@ -22,6 +23,7 @@ export function Row({
   return <Column {...stackProps} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,8 +1,9 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useColors } from '../theme';
-import { radii, spacing, tones, type Tone } from '../tokens';
+import { createStyleHook } from '../theme';
+import { radii, sizes, spacing, tones, type Tone } from '../tokens';
 import { AppText } from './app-text';
 import { Row } from './stacks';
 
@@ -16,12 +17,12 @@ export function Tag({
   tone = 'neutral',
   isLarge,
 }: TagProps & { isLarge?: boolean }): ReactNode {
-  const { foreground, background } = tones[tone];
+  const toneStyles = useToneStyles();
   return (
     <AppText
       variant={isLarge ? 'strongCaption' : 'tag'}
-      color={foreground}
-      style={[styles.tag, isLarge && styles.largeTag, { backgroundColor: useColors()[background] }]}
+      color={tones[tone].foreground}
+      style={[styles.tag, isLarge && styles.largeTag, toneStyles[tone]]}
     >
       {label}
     </AppText>
@@ -39,12 +40,24 @@ export function TagList({ tags }: { tags: TagProps[] }): ReactNode {
   );
 }
 
+const useToneStyles = createStyleHook((colors) =>
+  mapValues(tones, ({ foreground, background }, tone) => ({
+    backgroundColor: colors[background],
+    borderColor: colors[tone === 'outline' ? foreground : background],
+  })),
+);
+
 const styles = StyleSheet.create({
   tag: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
+    paddingHorizontal: spacing.sm - sizes.border,
+    paddingVertical: spacing.xxs - sizes.border,
     borderRadius: radii.sm,
+    borderWidth: sizes.border,
     overflow: 'hidden',
   },
-  largeTag: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.md },
+  largeTag: {
+    paddingHorizontal: spacing.md - sizes.border,
+    paddingVertical: spacing.sm - sizes.border,
+    borderRadius: radii.lg,
+  },
 });

@@ -6,6 +6,7 @@ import { useInstalledRelease } from '@/hooks/use-release-query';
 import type { CalendarDate } from '@/models/calendar-date';
 import type { Medicine } from '@/models/medicine';
 
+import { Deferred } from '../components/deferred';
 import { ListScreen } from '../components/list-screen';
 import { ScreenTitle } from '../components/screen';
 import { SearchField } from '../components/search-field';
@@ -15,6 +16,7 @@ import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
 import { ReleaseStatus } from '../release/release-status';
 import { AreaTiles } from './area-tiles';
+import { ListPreloader } from './list-preloader';
 import { WeekSummary } from './week-summary';
 
 interface HomeContentProps {
@@ -46,6 +48,11 @@ export function HomeContent({
         onChange={onSearchChange}
       />
       <DataAgeBanner />
+      {release && (
+        <Deferred>
+          <ListPreloader />
+        </Deferred>
+      )}
       {!isSearching && (
         <Column>
           {release === null && <NoReleaseState />}

@@ -13,6 +13,7 @@ import { getMedicineTarget } from '@/models/user/watch-item';
 
 import { Caption } from '../components/app-text';
 import { Button, IconButton } from '../components/button';
+import { Deferred } from '../components/deferred';
 import { QueryContent } from '../components/query-content';
 import { LongTitle, ScrollScreen } from '../components/screen';
 import { Section } from '../components/section';
@@ -68,7 +69,6 @@ function MedicineActions({
   return (
     <>
       <IconButton
-        isRaised
         label="Compare EU and US"
         icon="compare"
         onPress={() => openComparison([medicine.id])}
@@ -86,6 +86,13 @@ function MedicineSections({
   titleRegion?: Region;
 }): ReactNode {
   const { medicine, regions } = detail;
+  const [firstIndications, ...otherIndications] = regions.map((regional) => (
+    <IndicationsSection
+      key={regional.region}
+      regional={regional}
+      isAuthorised={isCounterpartIn(medicine, regional.region)}
+    />
+  ));
   return (
     <>
       <LongTitle title={getPrimaryRecord(medicine, titleRegion).name} />
@@ -99,28 +106,25 @@ function MedicineSections({
       ))}
       <HistoryTimeline medicine={medicine} />
       <WatchNotes target={getMedicineTarget(medicine)} />
-      {regions.map((regional) => (
-        <IndicationsSection
-          key={regional.region}
-          regional={regional}
-          isAuthorised={isCounterpartIn(medicine, regional.region)}
-        />
-      ))}
-      <BiomarkerSection regions={regions} />
-      <TargetSection regions={regions} />
-      <DosingSection regions={regions} />
-      <Section title="Compare">
-        <Button
-          tone="brand"
-          label="EU label against US label"
-          onPress={() => openComparison([medicine.id])}
-        />
-        <Button
-          tone="brand"
-          label="With other medicines"
-          onPress={() => openMedicinePicker(medicine)}
-        />
-      </Section>
+      {firstIndications}
+      <Deferred>
+        {otherIndications}
+        <BiomarkerSection regions={regions} />
+        <TargetSection regions={regions} />
+        <DosingSection regions={regions} />
+        <Section title="Compare">
+          <Button
+            tone="brand"
+            label="EU label against US label"
+            onPress={() => openComparison([medicine.id])}
+          />
+          <Button
+            tone="brand"
+            label="With other medicines"
+            onPress={() => openMedicinePicker(medicine)}
+          />
+        </Section>
+      </Deferred>
     </>
   );
 }

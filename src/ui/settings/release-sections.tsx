@@ -10,6 +10,7 @@ import { REGISTER_MISMATCH_QUERY } from '@/storage/release/record-queries';
 
 import { Caption } from '../components/app-text';
 import { Card } from '../components/card';
+import { Deferred } from '../components/deferred';
 import { Fact } from '../components/fact';
 import { Section } from '../components/section';
 import { formatCount, formatTimestamp, joinDetails } from '../formatting';
@@ -37,17 +38,19 @@ export function ReleaseSections({ release }: { release: InstalledRelease }): Rea
           />
         </Card>
       </Section>
-      <Section title="Sources">
-        <Card>
-          {release.sources.map((report) => (
-            <SourceFact key={report.id} report={report} today={today} />
-          ))}
-          <Caption>
-            Devices and recalls come live from openFDA, and trials from ClinicalTrials.gov. Each of
-            those lists shows its own date.
-          </Caption>
-        </Card>
-      </Section>
+      <Deferred>
+        <Section title="Sources">
+          <Card>
+            {release.sources.map((report) => (
+              <SourceFact key={report.id} report={report} today={today} />
+            ))}
+            <Caption>
+              Devices and recalls come live from openFDA, and trials from ClinicalTrials.gov. Each
+              of those lists shows its own date.
+            </Caption>
+          </Card>
+        </Section>
+      </Deferred>
     </>
   );
 }

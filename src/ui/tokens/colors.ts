@@ -50,6 +50,7 @@ export const darkColors: Colors = {
 /** Pairs of colours that keep a text contrast of 4.5 in both schemes. */
 export const tones = {
   neutral: { foreground: 'secondary', background: 'subtle' },
+  outline: { foreground: 'secondary', background: 'surface' },
   brand: { foreground: 'brandStrong', background: 'brandTint' },
   selected: { foreground: 'onBrand', background: 'brand' },
   US: { foreground: 'us', background: 'usTint' },

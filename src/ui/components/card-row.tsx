@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createStyleHook } from '../theme';
+import { radii, spacing } from '../tokens';
+import { Heading } from './app-text';
+
+interface CardRowProps {
+  /** Drawn above the card, with `sectionDetail`, if this is its first row. */
+  sectionTitle: string | undefined;
+  sectionDetail: ReactNode;
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row's part of a card, since a virtualised list has no element around a section. */
+export function CardRow({
+  sectionTitle,
+  sectionDetail,
+  isFirst,
+  isLast,
+  children,
+}: CardRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      {isFirst && sectionTitle ? (
+        <View style={styles.sectionTitle}>
+          <Heading>{sectionTitle}</Heading>
+          {sectionDetail}
+        </View>
+      ) : null}
+      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+        {children}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  sectionTitle: { paddingBottom: spacing.sm },
+  row: {
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
+  },
+  firstRow: {
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  lastRow: {
+    marginBottom: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomLeftRadius: radii.lg,
+    borderBottomRightRadius: radii.lg,
+  },
+}));
