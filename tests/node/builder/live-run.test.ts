@@ -39,7 +39,7 @@ test('the lists reach the app while a label is pending, and the label follows', 
   events.emit('labelAvailable');
   await completion;
   expect(await installAndFindEuLabel()).toMatchObject({
-    sourceUrl: expect.stringMatching(/\.pdf$/),
+    presentations: [{ indication: { text: 'Treatment of gout in adults.' } }],
   });
 });
 
