@@ -1,6 +1,7 @@
 import { getLocalDate } from '@/models/calendar-date';
 import { buildRelease } from '@release/build-release';
-import { createManifest, type PublishedRelease } from '@release/publish/release-directory';
+import { packageRelease } from '@release/publish/package-release';
+import type { PublishedRelease } from '@release/publish/release-directory';
 
 import { createSampleSnapshots } from './sample/sample-snapshots';
 
@@ -13,5 +14,5 @@ export async function buildSampleRelease(publishedAt: Date): Promise<PublishedRe
     publishedAt,
     version: `sample-${today.replaceAll('-', '.')}`,
   });
-  return { manifest: createManifest(release), bytes: release.bytes };
+  return packageRelease(release);
 }

@@ -1,32 +1,50 @@
+import range from 'lodash/range';
+
 import type { ReleaseMetadata } from '@/models/release';
-import { openSqlJsConnection } from '@release/publish/sql-js-driver';
-import { computeSha256, type PublishedRelease } from '@release/publish/release-directory';
+import { insertRows } from '@/storage/insert-rows';
+import { getReleaseMetadata } from '@/storage/release/metadata-repository';
+import type { ReleaseTable } from '@/storage/release/release-tables';
+import { dosings } from '@/storage/release/schema/labels';
+import { releaseMetadata } from '@/storage/release/schema/tracking';
+import type { DatabaseOperation } from '@/storage/sqlite-store';
+import { assembleRelease, packageRelease } from '@release/publish/package-release';
+import { queryRelease } from '@release/publish/query-release';
+import type { PublishedRelease } from '@release/publish/release-directory';
 
-type MetadataChanges = Partial<Pick<ReleaseMetadata, 'version' | 'publishedAt'>>;
+const PADDING_ROW_BYTE_COUNT = 100_000;
 
-/** `release` with other bytes, and a manifest that matches them. */
-export function replaceReleaseBytes(
+/** The release after `release`, with the rows that `editRows` leaves in `tables`. */
+export function editRelease(
   release: PublishedRelease,
-  bytes: Uint8Array,
-): PublishedRelease {
-  return {
-    manifest: { ...release.manifest, sha256: computeSha256(bytes), bytes: bytes.length },
-    bytes,
-  };
+  editRows: DatabaseOperation<unknown>,
+  tables?: ReleaseTable[],
+): Promise<PublishedRelease> {
+  return queryRelease(release, async (database, connection) => {
+    await editRows(database);
+    const metadata = await getReleaseMetadata(database);
+    return packageRelease({ metadata, bytes: connection.export() }, release, tables);
+  });
 }
 
-/** The same records as another release, enlarged by `paddingByteCount`. */
-export async function reviseRelease(
+/** The same records as the next release, whose change files grow by `paddingByteCount`. */
+export function reviseRelease(
   release: PublishedRelease,
-  changes: MetadataChanges,
+  changes: Partial<ReleaseMetadata>,
   paddingByteCount = 0,
 ): Promise<PublishedRelease> {
-  const connection = await openSqlJsConnection(release.bytes);
-  connection.run('UPDATE release_metadata SET metadata = json_patch(metadata, ?)', [
-    JSON.stringify(changes),
-  ]);
-  connection.run(`CREATE TABLE IF NOT EXISTS padding AS SELECT zeroblob(${paddingByteCount})`);
-  const bytes = connection.export();
-  connection.close();
-  return replaceReleaseBytes({ bytes, manifest: { ...release.manifest, ...changes } }, bytes);
+  return editRelease(release, async (database) => {
+    const metadata = { ...(await getReleaseMetadata(database)), ...changes };
+    await database.update(releaseMetadata).set({ metadata });
+    const blocks = [{ kind: 'text', text: ' '.repeat(PADDING_ROW_BYTE_COUNT) }];
+    const paddingRows = range(paddingByteCount / PADDING_ROW_BYTE_COUNT).map((id) => ({
+      id,
+      blocks,
+    }));
+    await insertRows(database, dosings, paddingRows);
+  });
+}
+
+/** A phone has to download the parts of the result. */
+export function removeChangeFiles({ index, files }: PublishedRelease): PublishedRelease {
+  return assembleRelease({ ...index, changes: [] }, files);
 }

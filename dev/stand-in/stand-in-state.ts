@@ -3,7 +3,10 @@ import { z } from 'zod';
 import type { CalendarDate } from '@/models/calendar-date';
 import type { RegisterList } from '@/models/eu/register-list';
 import { getSourceReport } from '@/models/release';
-import { readReleaseContents, type PublishedRelease } from '@release/publish/release-directory';
+import { listLinkedMedicines } from '@/storage/release/medicine-repository';
+import { getReleaseMetadata } from '@/storage/release/metadata-repository';
+import { queryRelease } from '@release/publish/query-release';
+import type { PublishedRelease } from '@release/publish/release-directory';
 
 import { createSampleClearanceRecords, createSamplePmaRecords } from '../sample/devices';
 import { createSampleRecallRecords } from '../sample/recalls';
@@ -12,7 +15,15 @@ import type { OpenFdaData } from './open-fda/open-fda-router';
 import type { TrialRegistryData } from './trial-registry/trial-registry-router';
 import { buildRegisterFromRecords } from './union-register-router';
 
-export const faultSchema = z.enum(['none', 'slow', 'unreachable', 'rate-limited', 'altered-hash']);
+export const faultSchema = z.enum([
+  'none',
+  'slow',
+  'unreachable',
+  'rate-limited',
+  'altered-hash',
+  'unavailable',
+  'error-page',
+]);
 
 /** What the stand-in serves. Tests change it directly, and developers through `/control`. */
 export interface StandInState {
@@ -30,7 +41,10 @@ export async function createStandInState(
   release: PublishedRelease,
   today: CalendarDate,
 ): Promise<StandInState> {
-  const { metadata, medicines } = await readReleaseContents(release.bytes);
+  const { metadata, medicines } = await queryRelease(release, async (database) => ({
+    metadata: await getReleaseMetadata(database),
+    medicines: await listLinkedMedicines(database),
+  }));
   const euRecords = medicines.flatMap((medicine) => medicine.eu ?? []);
   return {
     release,

@@ -1,9 +1,11 @@
+import sumBy from 'lodash/sumBy';
+
 import { getUtcDate } from '@/models/calendar-date';
 
 import { loadHistory, saveHistory } from '../archive/history-store';
 import type { ReleaseDirectories } from '../archive/with-archive';
 import { buildRelease } from '../build-release';
-import { publishRelease } from '../publish/release-directory';
+import { publishRelease } from '../publish/publish-release';
 import { printSourceReport } from './source-report';
 import type { SnapshotSet } from '../sources/snapshot-set';
 import { printProgress } from './command-line';
@@ -22,9 +24,13 @@ export async function buildAndPublish(
       reportProgress: printProgress,
     });
     await saveHistory(archiveDirectory, release.history);
-    const manifest = await publishRelease(outputDirectory, release);
+    const { manifest, index } = await publishRelease(release, {
+      archiveDirectory,
+      outputDirectory,
+      reportProgress: printProgress,
+    });
     printProgress(
-      `Published ${manifest.version} (${manifest.file}, ${manifest.bytes} bytes) in ${outputDirectory}`,
+      `Published ${manifest.version} (${manifest.file}, ${sumBy(index.parts, 'bytes')} bytes) in ${outputDirectory}`,
     );
   } finally {
     // The report also explains a build that had nothing to publish.

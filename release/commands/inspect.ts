@@ -1,21 +1,20 @@
 import { Command } from 'commander';
 
-import { createDatabase } from '@/storage/database';
 import { listLinkedMedicines } from '@/storage/release/medicine-repository';
 import { getReleaseMetadata } from '@/storage/release/metadata-repository';
 
-import { createSqlJsDriver, openSqlJsConnection } from '../publish/sql-js-driver';
-import { summariseMedicine } from './medicine-summary';
+import { queryRelease } from '../publish/query-release';
 import { readPublishedRelease } from '../publish/release-directory';
 import { runCommand } from './command-line';
+import { summariseMedicine } from './medicine-summary';
 
 async function printMedicines(directory: string): Promise<void> {
-  const { bytes } = await readPublishedRelease(directory);
-  const database = createDatabase(createSqlJsDriver(await openSqlJsConnection(bytes)));
-  const metadata = await getReleaseMetadata(database);
-  for (const medicine of await listLinkedMedicines(database)) {
-    console.log(JSON.stringify(await summariseMedicine(database, medicine, metadata)));
-  }
+  await queryRelease(await readPublishedRelease(directory), async (database) => {
+    const metadata = await getReleaseMetadata(database);
+    for (const medicine of await listLinkedMedicines(database)) {
+      console.log(JSON.stringify(await summariseMedicine(database, medicine, metadata)));
+    }
+  });
 }
 
 runCommand(

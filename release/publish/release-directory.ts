@@ -2,106 +2,89 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { constants, gzip } from 'node:zlib';
 
-import { DrizzleQueryError } from 'drizzle-orm';
 import writeFileAtomic from 'write-file-atomic';
 
 import { describeError } from '@/models/error-description';
-import { MANIFEST_FILE_NAME, manifestSchema, type Manifest } from '@/models/release';
-import { createDatabase } from '@/storage/database';
-import { listLinkedMedicines } from '@/storage/release/medicine-repository';
-import { getReleaseMetadata } from '@/storage/release/metadata-repository';
+import {
+  MANIFEST_FILE_NAME,
+  manifestSchema,
+  RELEASE_FORMAT_VERSION,
+  releaseIndexSchema,
+  type FileEntry,
+  type Manifest,
+  type ReleaseIndex,
+} from '@/models/release';
 
-import type { PreviousRelease } from '../build-input';
-import type { BuiltRelease } from '../build-release';
-import { createSqlJsDriver, openSqlJsConnection } from './sql-js-driver';
-
-const DATA_FILE_PATTERN = /^release-[0-9a-f]{12}\.db/;
+const DATA_DIRECTORIES = ['.', 'parts', 'changes'];
+// Also matches the start of a gzip copy, a temporary file and a format 1 database.
+const DATA_FILE_PATTERN =
+  /^((index-|parts\/|changes\/)[0-9a-f]{16}\.json|release-[0-9a-f]{12}\.db)/;
 
 export interface PublishedRelease {
   manifest: Manifest;
-  bytes: Uint8Array;
-}
-
-export function createManifest({ metadata, bytes }: BuiltRelease): Manifest {
-  const { version, publishedAt, formatVersion } = metadata;
-  const sha256 = computeSha256(bytes);
-  return {
-    version,
-    publishedAt,
-    sha256,
-    file: `release-${sha256.slice(0, 12)}.db`,
-    bytes: bytes.length,
-    formatVersion,
-  };
-}
-
-/** The manifest is replaced last and atomically, so an interrupted run leaves the old release whole. */
-export async function publishRelease(directory: string, release: BuiltRelease): Promise<Manifest> {
-  const manifest = createManifest(release);
-  const previousManifest = hasRelease(directory) ? await readManifest(directory) : null;
-  await mkdir(directory, { recursive: true });
-  await writeFileAtomic(path.join(directory, manifest.file), Buffer.from(release.bytes));
-  await writeFileAtomic(path.join(directory, `${manifest.file}.gz`), gzipSync(release.bytes));
-  await writeFileAtomic(
-    path.join(directory, MANIFEST_FILE_NAME),
-    `${JSON.stringify(manifest, null, 2)}\n`,
-  );
-  // A phone that has just read the previous manifest still needs its file.
-  await removeDataFilesExcept(directory, [manifest.file, previousManifest?.file]);
-  return manifest;
-}
-
-/** Null for a directory without a release. A damaged release is an error, since it holds the ids. */
-export async function readPreviousRelease(directory: string): Promise<PreviousRelease | null> {
-  const fileNames = existsSync(directory) ? await readdir(directory) : [];
-  const hasDataFile = fileNames.some((fileName) => DATA_FILE_PATTERN.test(fileName));
-  if (!hasRelease(directory) && !hasDataFile) return null;
-  try {
-    return await readReleaseContents((await readPublishedRelease(directory)).bytes);
-  } catch (error) {
-    throw new Error(
-      `Cannot read the previous release: ${describeError(error)}. Restore it from the published copy, or build into an empty directory, which resets ids and history.`,
-    );
-  }
-}
-
-function hasRelease(directory: string): boolean {
-  return existsSync(path.join(directory, MANIFEST_FILE_NAME));
-}
-
-export async function readPublishedRelease(directory: string): Promise<PublishedRelease> {
-  const manifest = await readManifest(directory);
-  const filePath = path.join(directory, manifest.file);
-  if (!existsSync(filePath)) {
-    throw new Error(`${filePath} is missing, although ${MANIFEST_FILE_NAME} names it`);
-  }
-  const bytes = await readFile(filePath);
-  if (computeSha256(bytes) !== manifest.sha256) {
-    throw new Error(`${filePath} does not have the SHA-256 that ${MANIFEST_FILE_NAME} gives`);
-  }
-  return { manifest, bytes };
-}
-
-export async function readReleaseContents(bytes: Uint8Array): Promise<PreviousRelease> {
-  const connection = await openSqlJsConnection(bytes);
-  try {
-    const database = createDatabase(createSqlJsDriver(connection));
-    return {
-      metadata: await getReleaseMetadata(database),
-      medicines: await listLinkedMedicines(database),
-    };
-  } catch (error) {
-    // Drizzle's message is the SQL text; the cause is SQLite's own error.
-    throw error instanceof DrizzleQueryError ? error.cause : error;
-  } finally {
-    connection.close();
-  }
+  index: ReleaseIndex;
+  /** The index, the parts and the change files, by path. */
+  files: Map<string, Buffer>;
 }
 
 export function computeSha256(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
+}
+
+function listDataFiles({ parts, changes }: ReleaseIndex): FileEntry[] {
+  return [...parts, ...changes.flatMap((changeSet) => changeSet.files)];
+}
+
+export function getFileBytes({ files }: PublishedRelease, { file }: FileEntry): Buffer {
+  const bytes = files.get(file);
+  if (!bytes) throw new Error(`The release has no file "${file}"`);
+  return bytes;
+}
+
+export function hasRelease(directory: string): boolean {
+  return existsSync(path.join(directory, MANIFEST_FILE_NAME));
+}
+
+/** Rejects unless every file has its published hash. */
+export async function readPublishedRelease(directory: string): Promise<PublishedRelease> {
+  const manifest = await readManifest(directory);
+  const index = await readIndex(directory, manifest);
+  const files = new Map<string, Buffer>();
+  for (const entry of [manifest, ...listDataFiles(index)]) {
+    files.set(entry.file, await readVerifiedFile(directory, entry));
+  }
+  return { manifest, index, files };
+}
+
+/** The manifest is replaced last and atomically, so an interrupted run leaves the old release whole. */
+export async function writeRelease(
+  directory: string,
+  { manifest, files }: Omit<PublishedRelease, 'index'>,
+): Promise<void> {
+  const previousFiles = await listPublishedFiles(directory).catch((): string[] => []);
+  for (const name of DATA_DIRECTORIES) await mkdir(path.join(directory, name), { recursive: true });
+  for (const [file, bytes] of files) await writeChangedFile(path.join(directory, file), bytes);
+  await writeChangedFile(
+    path.join(directory, MANIFEST_FILE_NAME),
+    Buffer.from(`${JSON.stringify(manifest, null, 2)}\n`),
+  );
+  // A phone that has just read the previous manifest still needs its files.
+  if (!previousFiles.includes(manifest.file))
+    await removeDataFilesExcept(directory, new Set([...files.keys(), ...previousFiles]));
+}
+
+/** `release` with a `.gz` beside each file, for a host to serve with `Content-Encoding`. */
+export async function addGzipCopies(release: PublishedRelease): Promise<PublishedRelease> {
+  const gzipCopies = await Promise.all(
+    Array.from(release.files, async ([file, bytes]): Promise<[string, Buffer]> => [
+      `${file}.gz`,
+      await promisify(gzip)(bytes, { level: constants.Z_BEST_COMPRESSION }),
+    ]),
+  );
+  return { ...release, files: new Map([...release.files, ...gzipCopies]) };
 }
 
 async function readManifest(directory: string): Promise<Manifest> {
@@ -115,12 +98,42 @@ async function readManifest(directory: string): Promise<Manifest> {
   }
 }
 
-async function removeDataFilesExcept(
-  directory: string,
-  keptFiles: (string | undefined)[],
-): Promise<void> {
-  for (const fileName of await readdir(directory)) {
-    const dataFile = DATA_FILE_PATTERN.exec(fileName)?.[0];
-    if (dataFile && !keptFiles.includes(dataFile)) await rm(path.join(directory, fileName));
+async function readIndex(directory: string, manifest: Manifest): Promise<ReleaseIndex> {
+  if (manifest.formatVersion !== RELEASE_FORMAT_VERSION) {
+    throw new Error(
+      `${directory} holds a release of format ${manifest.formatVersion}, not ${RELEASE_FORMAT_VERSION}: build it again`,
+    );
+  }
+  return releaseIndexSchema.parse(JSON.parse(String(await readVerifiedFile(directory, manifest))));
+}
+
+async function readVerifiedFile(directory: string, entry: FileEntry): Promise<Buffer> {
+  const filePath = path.join(directory, entry.file);
+  if (!existsSync(filePath))
+    throw new Error(`${filePath} is missing, although the release lists it`);
+  const bytes = await readFile(filePath);
+  if (computeSha256(bytes) !== entry.sha256)
+    throw new Error(`${filePath} does not have the SHA-256 that the release lists`);
+  return bytes;
+}
+
+async function listPublishedFiles(directory: string): Promise<string[]> {
+  const manifest = await readManifest(directory);
+  const index = await readIndex(directory, manifest);
+  return [manifest, ...listDataFiles(index)].map((entry) => entry.file);
+}
+
+/** An unchanged file keeps its modification time, so an upload by rsync skips it. */
+async function writeChangedFile(filePath: string, bytes: Buffer): Promise<void> {
+  if (existsSync(filePath) && bytes.equals(await readFile(filePath))) return;
+  await writeFileAtomic(filePath, bytes);
+}
+
+async function removeDataFilesExcept(directory: string, keptFiles: Set<string>): Promise<void> {
+  for (const name of DATA_DIRECTORIES) {
+    for (const fileName of await readdir(path.join(directory, name))) {
+      const dataFile = DATA_FILE_PATTERN.exec(path.posix.join(name, fileName))?.[0];
+      if (dataFile && !keptFiles.has(dataFile)) await rm(path.join(directory, name, fileName));
+    }
   }
 }

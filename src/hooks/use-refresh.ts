@@ -2,10 +2,10 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/providers/services-context';
 import type { RefreshProgress } from '@/services/refresh/refresh-state';
-import { getCheckTimes, type CheckTimes } from '@/storage/user/confirmation-repository';
+import { getCheckTimes, type CheckTimes } from '@/storage/release/confirmation-repository';
 
 import { queryKeys } from './query-keys';
-import { useUserQuery } from './use-user-data';
+import { useReleaseQuery } from './use-release-query';
 
 export function useRefreshProgress(): RefreshProgress | null {
   return useStore(useServices().refreshService.store, (state) => state.progress);
@@ -18,5 +18,5 @@ export function useManualRefresh(): () => Promise<boolean> {
 }
 
 export function useCheckTimes(): CheckTimes {
-  return useUserQuery(queryKeys.user.checkTimes, getCheckTimes).data ?? {};
+  return useReleaseQuery(queryKeys.release.checkTimes, getCheckTimes).data ?? {};
 }

@@ -2,21 +2,57 @@ import { z } from 'zod';
 
 import { sourceReportSchema, type SourceId, type SourceReport } from './data-source';
 
-/** Increment when a released app can no longer read the release's tables. */
-export const RELEASE_FORMAT_VERSION = 1;
+/** Increment when a released app could misread a release. What it can skip needs no increment. */
+export const RELEASE_FORMAT_VERSION = 2;
 
 export const MANIFEST_FILE_NAME = 'manifest.json';
 
-export const manifestSchema = z.object({
+/** Bounds what a phone holds in memory, and how long it hashes without a pause. */
+export const MAX_FILE_BYTES = 2_000_000;
+
+const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+
+const fileEntrySchema = z.object({
+  /** A relative path, so that a release cannot point the app at another host or directory. */
+  file: z.string().regex(/^(\w+\/)?\w[\w.-]*$/),
+  sha256: sha256Schema,
+  bytes: z.int().positive(),
+});
+export type FileEntry = z.infer<typeof fileEntrySchema>;
+
+/** Its file is the index. */
+export const manifestSchema = fileEntrySchema.extend({
   version: z.string().min(1),
   publishedAt: z.iso.datetime(),
-  sha256: z.string().regex(/^[0-9a-f]{64}$/),
-  /** A plain file name, so that a manifest cannot point the app at another host. */
-  file: z.string().regex(/^\w[\w.-]*$/),
-  bytes: z.int().positive(),
   formatVersion: z.int().positive(),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
+
+const releaseIdentitySchema = manifestSchema.pick({
+  version: true,
+  publishedAt: true,
+  formatVersion: true,
+});
+
+/** The column names of each table. */
+const releaseLayoutSchema = z.record(z.string(), z.array(z.string()));
+export type ReleaseLayout = z.infer<typeof releaseLayoutSchema>;
+
+/** The files that turn the release with `baseSha256` into the one published after it. */
+const changeSetSchema = z.object({
+  baseSha256: sha256Schema,
+  publishedAt: z.iso.datetime(),
+  files: z.array(fileEntrySchema),
+});
+export type ChangeSet = z.infer<typeof changeSetSchema>;
+
+export const releaseIndexSchema = releaseIdentitySchema.extend({
+  layout: releaseLayoutSchema,
+  parts: z.array(fileEntrySchema),
+  /** Consecutive, oldest first; the last one leads to this release. */
+  changes: z.array(changeSetSchema),
+});
+export type ReleaseIndex = z.infer<typeof releaseIndexSchema>;
 
 /** Days from a positive opinion to the EC decision, over the release's last three years. */
 const decisionWindowSchema = z.object({
@@ -27,13 +63,11 @@ const decisionWindowSchema = z.object({
 });
 export type DecisionWindow = z.infer<typeof decisionWindowSchema>;
 
-/** Stored inside the release file, so that it changes atomically with the data. */
-export const releaseMetadataSchema = manifestSchema
-  .pick({ version: true, publishedAt: true, formatVersion: true })
-  .extend({
-    sources: z.array(sourceReportSchema),
-    decisionWindow: decisionWindowSchema.nullable(),
-  });
+/** A row of the release, so that it changes atomically with the data. */
+export const releaseMetadataSchema = releaseIdentitySchema.extend({
+  sources: z.array(sourceReportSchema),
+  decisionWindow: decisionWindowSchema.nullable(),
+});
 export type ReleaseMetadata = z.infer<typeof releaseMetadataSchema>;
 
 export interface InstalledRelease extends ReleaseMetadata {

@@ -1,4 +1,5 @@
 import {
+  addExpirationListener,
   BackgroundTaskResult,
   BackgroundTaskStatus,
   getStatusAsync,
@@ -15,11 +16,13 @@ const WAKE_INTERVAL_MINUTES = 6 * 60;
 
 /** Must run while the entry module loads, since a background launch mounts no view. */
 export function defineRefreshTask(refreshService: RefreshService): void {
-  defineTask(TASK_NAME, async () =>
-    (await refreshService.refreshIfDue())
-      ? BackgroundTaskResult.Success
-      : BackgroundTaskResult.Failed,
-  );
+  defineTask(TASK_NAME, async () => {
+    const controller = new AbortController();
+    const subscription = addExpirationListener(() => controller.abort());
+    const hasSucceeded = await refreshService.refreshIfDue(controller.signal);
+    subscription.remove();
+    return hasSucceeded ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
+  });
 }
 
 export async function setBackgroundRefresh(isEnabled: boolean): Promise<void> {

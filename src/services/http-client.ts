@@ -7,7 +7,6 @@ const TOO_MANY_REQUESTS = 429;
 
 interface DownloadOptions {
   maxByteCount?: number;
-  onProgress?: (receivedByteCount: number) => void;
 }
 
 /** The app's request policy: a 15 s timeout, and backoff on HTTP 429. Rejects with `RequestError`. */
@@ -112,7 +111,7 @@ function parseJsonBody(url: string, body: string): unknown {
 async function readBytes(
   response: Response,
   restartTimeout: () => void,
-  { maxByteCount = Infinity, onProgress }: DownloadOptions,
+  { maxByteCount = Infinity }: DownloadOptions,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const reader = response.body?.getReader();
   const chunks: Uint8Array[] = [];
@@ -130,7 +129,6 @@ async function readBytes(
       );
     }
     chunks.push(value);
-    onProgress?.(byteCount);
   }
   return concatenateChunks(chunks, byteCount);
 }

@@ -4,12 +4,14 @@ import {
   MANIFEST_FILE_NAME,
   manifestSchema,
   RELEASE_FORMAT_VERSION,
+  type FileEntry,
   type Manifest,
 } from '@/models/release';
 
 import type { HttpClient } from './http-client';
 import { ReleaseRefusal } from './release-refusal';
 import { RequestError } from './request-error';
+import { UserFacingError } from './user-facing-error';
 
 const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 
@@ -20,10 +22,7 @@ const secureUrlSchema = z.union([
 
 export interface ReleaseSource {
   fetchManifest(): Promise<Manifest>;
-  downloadFile(
-    manifest: Manifest,
-    onProgress: (receivedByteCount: number) => void,
-  ): Promise<Uint8Array<ArrayBuffer>>;
+  downloadFile(entry: FileEntry): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 /** `getBaseUrl` runs for each request, so a missing address fails a refresh and not the start. */
@@ -35,11 +34,10 @@ export function createReleaseSource(
     async fetchManifest() {
       return parseManifest(await httpClient.getJson(`${getBaseUrl()}/${MANIFEST_FILE_NAME}`));
     },
-    async downloadFile(manifest, onProgress) {
+    async downloadFile({ file, bytes }) {
       try {
-        return await httpClient.getBytes(`${getBaseUrl()}/${manifest.file}`, {
-          maxByteCount: manifest.bytes,
-          onProgress,
+        return await httpClient.getBytes(`${getBaseUrl()}/${file}`, {
+          maxByteCount: bytes,
         });
       } catch (error) {
         const isLongerThanPublished = error instanceof RequestError && error.failure === 'tooLarge';
@@ -52,12 +50,12 @@ export function createReleaseSource(
 /** The manifest carries the hash, so it must come over TLS. Returns the URL of its directory. */
 export function parseReleaseUrl(url: string | undefined): string {
   if (!url?.trim()) {
-    throw new Error(
+    throw new UserFacingError(
       'This build has no release address. Set EXPO_PUBLIC_RELEASE_URL and build it again.',
     );
   }
   if (!secureUrlSchema.safeParse(url).success) {
-    throw new Error(`The release address must start with https://, but it is "${url}".`);
+    throw new UserFacingError(`The release address must start with https://, but it is "${url}".`);
   }
   return url.trim().replace(/\/+(manifest\.json)?$/, '');
 }
@@ -70,5 +68,6 @@ function parseManifest(json: unknown): Manifest {
     throw new ReleaseRefusal('newerFormat');
   const manifest = manifestSchema.safeParse(json);
   if (!manifest.success) throw new ReleaseRefusal('invalidManifest');
+  if (manifest.data.formatVersion < RELEASE_FORMAT_VERSION) throw new ReleaseRefusal('olderFormat');
   return manifest.data;
 }

@@ -1,11 +1,5 @@
 import { Mutex } from 'async-mutex';
-import {
-  backupDatabaseAsync,
-  deleteDatabaseAsync,
-  deserializeDatabaseAsync,
-  openDatabaseAsync,
-  type SQLiteDatabase,
-} from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import noop from 'lodash/noop';
 
 import type { SqlDriver, SqlValue } from './database';
@@ -21,15 +15,6 @@ export async function openExpoSqliteFile(fileName: string): Promise<SqliteFile> 
 
   return {
     ...createDriver(() => connection),
-    async stageReplacement(bytes) {
-      const staged = await deserializeDatabaseAsync(bytes);
-      return {
-        ...createDriver(() => staged),
-        replaceFile: () =>
-          backupDatabaseAsync({ sourceDatabase: staged, destDatabase: connection }),
-        close: () => staged.closeAsync(),
-      };
-    },
     async erase() {
       await connection.closeAsync();
       try {

@@ -6,9 +6,11 @@ import type { SqliteFile } from './sqlite-file';
 
 export type DatabaseOperation<Result> = (database: Database) => Promise<Result>;
 
+type TransactionOperation<Result> = (database: Database, driver: SqlDriver) => Promise<Result>;
+
 /**
  * One database file, opened on first use. Operations run one at a time, because a connection
- * allows neither overlapping transactions nor a file swap during a read.
+ * allows neither overlapping transactions nor erasing the file during a read.
  */
 export class SqliteStore {
   private readonly mutex = new Mutex();
@@ -27,18 +29,18 @@ export class SqliteStore {
     return this.runExclusive((file) => operation(createDatabase(file)));
   }
 
-  runTransaction<Result>(operation: DatabaseOperation<Result>): Promise<Result> {
+  runTransaction<Result>(operation: TransactionOperation<Result>): Promise<Result> {
     return this.runExclusive((file) => runTransaction(file, operation));
   }
 }
 
 export async function runTransaction<Result>(
   driver: SqlDriver,
-  operation: DatabaseOperation<Result>,
+  operation: TransactionOperation<Result>,
 ): Promise<Result> {
   await driver.executeScript('BEGIN');
   try {
-    const result = await operation(createDatabase(driver));
+    const result = await operation(createDatabase(driver), driver);
     await driver.executeScript('COMMIT');
     return result;
   } catch (error) {

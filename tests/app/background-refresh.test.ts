@@ -7,12 +7,14 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+  addExpirationListener: jest.fn(() => ({ remove: jest.fn() })),
   getStatusAsync: jest.fn(),
   registerTaskAsync: jest.fn(),
   unregisterTaskAsync: jest.fn(),
 }));
 
 const {
+  addExpirationListener,
   BackgroundTaskResult,
   BackgroundTaskStatus,
   getStatusAsync,
@@ -32,6 +34,17 @@ test.each([
   defineRefreshTask({ refreshIfDue: async () => hasSucceeded });
   const [, runTask] = jest.mocked(defineTask).mock.lastCall!;
   expect(await runTask()).toBe(expectedResult);
+});
+
+test('the refresh is aborted when the system ends the run', async () => {
+  const refreshIfDue = jest.fn(async () => true);
+  defineRefreshTask({ refreshIfDue });
+  const [, runTask] = jest.mocked(defineTask).mock.lastCall!;
+  const result = runTask();
+  const [expireRun] = addExpirationListener.mock.lastCall!;
+  expireRun();
+  await result;
+  expect(refreshIfDue.mock.lastCall[0].aborted).toBe(true);
 });
 
 test('turning the setting on registers the task', async () => {

@@ -41,7 +41,7 @@ export async function renderApp({
     ...(release && {
       releaseSource: {
         fetchManifest: async () => release.manifest,
-        downloadFile: async () => release.bytes,
+        downloadFile: async ({ file }) => release.files.get(file),
       },
     }),
     openSqliteFile: openSqlJsFile,

@@ -6,7 +6,9 @@ import difference from 'lodash/difference';
 import filter from 'lodash/filter';
 
 import { listEmaTableFiles } from '@dev/captures/eu-captures';
-import { readPreviousRelease } from '@release/publish/release-directory';
+import { listLinkedMedicines } from '@/storage/release/medicine-repository';
+import { queryRelease } from '@release/publish/query-release';
+import { readPublishedRelease } from '@release/publish/release-directory';
 import { readEmaMedicines } from '@release/sources/eu/ema-medicines';
 
 import { inspectRelease, runNpmScript } from '../support/child-processes';
@@ -132,7 +134,9 @@ test('every medicine has the date of a source', () => {
 
 describe('across the three releases', () => {
   test.each([OLDEST_TABLE, MIDDLE_TABLE])('every id of %s still resolves', async (tableDate) => {
-    const { medicines } = await readPreviousRelease(outputDirectory);
+    const medicines = await queryRelease(await readPublishedRelease(outputDirectory), (database) =>
+      listLinkedMedicines(database),
+    );
     const ids = builds[tableDate].medicines.map(({ id }) => id);
     expect(
       difference(

@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -11,12 +11,11 @@ export function setUpTemporaryDirectories() {
   return () => mkdtempSync(rootDirectory + path.sep);
 }
 
-/** The SHA-256 of each file in `directory`, by file name. */
+/** The SHA-256 of each file under `directory`, by relative path. */
 export function hashFiles(directory: string) {
   return Object.fromEntries(
-    readdirSync(directory).map((fileName) => [
-      fileName,
-      computeSha256(readFileSync(path.join(directory, fileName))),
-    ]),
+    readdirSync(directory, { recursive: true })
+      .filter((fileName) => statSync(path.join(directory, fileName)).isFile())
+      .map((fileName) => [fileName, computeSha256(readFileSync(path.join(directory, fileName)))]),
   );
 }

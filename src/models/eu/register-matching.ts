@@ -19,14 +19,14 @@ export type RegisterCandidate = Pick<
  * The Register entry of each product, by product number. The list has no EMA number, so names
  * are compared; an entry goes to one product at most, and a former name is the last resort.
  */
-export function matchRegisterEntries(
+export function matchRegisterEntries<Entry extends RegisterEntry>(
   products: RegisterCandidate[],
-  entries: RegisterEntry[],
-): Map<string, RegisterEntry> {
+  entries: Entry[],
+): Map<string, Entry> {
   const productsByName = indexByName(products, (name) => [getCurrentName(name)]);
   const productsByFormerName = indexByName(products, getFormerNames);
-  const matches = new Map<string, RegisterEntry>();
-  const formerNameMatches = new Map<string, RegisterEntry>();
+  const matches = new Map<string, Entry>();
+  const formerNameMatches = new Map<string, Entry>();
   for (const entry of sortBy(entries, 'euNumber')) {
     const nameKey = getNameKey(entry.name);
     const namesakes = productsByName.get(nameKey);

@@ -1,10 +1,16 @@
+import min from 'lodash/min';
+import { z } from 'zod';
+
+import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
 import { applyRegisterFinding, checkRegister } from '@/models/eu/register-check';
 import {
   parseRegisterList,
   REGISTER_LIST_PATH,
+  registerEntrySchema,
   registerListSchema,
   type RegisterList,
 } from '@/models/eu/register-list';
+import { matchRegisterEntries } from '@/models/eu/register-matching';
 import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import { hasLostTooManyRows } from '@/models/row-loss';
 import type { Database } from '@/storage/database';
@@ -13,9 +19,16 @@ import { getReleaseMetadata } from '@/storage/release/metadata-repository';
 import { listCheckedProducts } from '@/storage/release/register-check-repository';
 
 import type { HttpClient } from '../http-client';
+import { createInvalidBodyError, RequestError } from '../request-error';
 import type { Confirmation } from './confirmation';
 
 const SOURCE_ID = 'union-register';
+
+const payloadSchema = registerListSchema.extend({
+  /** Each with the date of the first list in which this phone saw it. */
+  entries: z.array(registerEntrySchema.extend({ firstSeenDate: calendarDateSchema })),
+});
+type Payload = z.infer<typeof payloadSchema>;
 
 export function createUnionRegisterConfirmation(
   httpClient: HttpClient,
@@ -23,25 +36,55 @@ export function createUnionRegisterConfirmation(
 ): Confirmation {
   return {
     sourceId: SOURCE_ID,
-    fetchPayload: async (metadata) =>
-      readPayload(await httpClient.getText(registerUrl + REGISTER_LIST_PATH), metadata),
+    async fetchPayload(metadata, today, storedPayload) {
+      const register = readRegisterList(await httpClient.getText(registerUrl + REGISTER_LIST_PATH));
+      checkCompleteness(register, metadata);
+      return buildPayload(register, payloadSchema.safeParse(storedPayload).data, today);
+    },
     applyPayload: async (database, payload) =>
-      applyRegisterList(database, registerListSchema.parse(payload)),
+      applyRegisterList(database, payloadSchema.parse(payload)),
   };
 }
 
-function readPayload(html: string, metadata: ReleaseMetadata): RegisterList {
-  const { date, entries } = parseRegisterList(html);
-  const expectedCount = getSourceReport(metadata, SOURCE_ID).keptCount;
-  if (hasLostTooManyRows(expectedCount, entries.length)) {
-    throw new Error(
-      `The Union Register's list is incomplete: it has ${entries.length} products, and had ${expectedCount}.`,
-    );
+function readRegisterList(html: string): RegisterList {
+  try {
+    return parseRegisterList(html);
+  } catch {
+    throw createInvalidBodyError('The Union Register');
   }
-  return { date, entries };
 }
 
-async function applyRegisterList(database: Database, register: RegisterList): Promise<void> {
+function checkCompleteness({ entries }: RegisterList, metadata: ReleaseMetadata): void {
+  const expectedCount = getSourceReport(metadata, SOURCE_ID).keptCount;
+  if (hasLostTooManyRows(expectedCount, entries.length)) {
+    throw new RequestError(
+      'invalidBody',
+      `The Union Register's list is incomplete: it has ${entries.length} products, and had ${expectedCount}. Try again later.`,
+    );
+  }
+}
+
+function buildPayload(
+  { date, entries }: RegisterList,
+  storedPayload: Payload | undefined,
+  today: CalendarDate,
+): Payload {
+  // An older list would turn an authorisation back into an opinion.
+  if (storedPayload && date < storedPayload.date && storedPayload.date <= today)
+    return storedPayload;
+  const firstSeenDates = new Map(
+    storedPayload?.entries.map((entry) => [entry.euNumber, entry.firstSeenDate]),
+  );
+  return {
+    date,
+    entries: entries.map((entry) => ({
+      ...entry,
+      firstSeenDate: min([firstSeenDates.get(entry.euNumber), date]) ?? date,
+    })),
+  };
+}
+
+async function applyRegisterList(database: Database, register: Payload): Promise<void> {
   const releaseListDate = getSourceReport(await getReleaseMetadata(database), SOURCE_ID).dataDate;
   // An older list would tag every product that was authorised since.
   if (releaseListDate && register.date < releaseListDate) return;
@@ -50,6 +93,7 @@ async function applyRegisterList(database: Database, register: RegisterList): Pr
   const findings = checkRegister(products, register.entries);
   if (findings.size === 0) return;
 
+  const entriesByProduct = matchRegisterEntries(products, register.entries);
   const changedIds = products
     .filter((product) => findings.has(product.productNumber))
     .map((product) => product.medicineId);
@@ -58,7 +102,13 @@ async function applyRegisterList(database: Database, register: RegisterList): Pr
     database,
     medicines.map(({ eu, ...medicine }) => ({
       ...medicine,
-      eu: eu && applyRegisterFinding(eu, findings.get(eu.productNumber), register.date),
+      eu:
+        eu &&
+        applyRegisterFinding(
+          eu,
+          findings.get(eu.productNumber),
+          entriesByProduct.get(eu.productNumber)?.firstSeenDate ?? register.date,
+        ),
     })),
   );
 }

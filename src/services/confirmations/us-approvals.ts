@@ -17,7 +17,7 @@ import { listMergeCandidateIds, listStoredKeys } from '@/storage/release/us-appr
 
 import type { HttpClient } from '../http-client';
 import { queryOpenFda } from '../open-fda';
-import { RequestError } from '../request-error';
+import { createInvalidBodyError } from '../request-error';
 import type { Confirmation } from './confirmation';
 
 /** An approval can reach Drugs@FDA some weeks after its date. */
@@ -112,7 +112,7 @@ async function fetchResults(
 function parseResults(results: unknown[]): DrugsFdaApplication[] {
   const outcomes = results.map((result) => attempt(parseDrugsFdaApplication, result));
   if (outcomes.length > 0 && outcomes.every(isError)) {
-    throw new RequestError('invalidBody', 'openFDA sent approvals in an unknown format.');
+    throw createInvalidBodyError('openFDA');
   }
   return outcomes.flatMap((outcome) => (outcome === null || isError(outcome) ? [] : outcome));
 }

@@ -1,11 +1,19 @@
 import { Mutex } from 'async-mutex';
+import identity from 'lodash/identity';
 import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
 
 import { isRefreshDue } from '@/models/refresh-schedule';
-import type { SqliteFile } from '@/storage/sqlite-file';
-import { checkFileStructure, findInstalledRelease } from '@/storage/release/release-file';
-import { cachedConfirmations } from '@/storage/user/schema';
+import type { Settings } from '@/models/user/settings';
+import { isFileCorrupt } from '@/storage/corruption';
+import {
+  findInstallation,
+  needsReinstall,
+  requestReinstall,
+} from '@/storage/release/install/installation';
+import { findInstalledRelease } from '@/storage/release/release-file';
+import { getStorageFailure } from '@/storage/storage-failure';
 import { getSettings, updateSettings } from '@/storage/user/settings-repository';
 
 import type { DataContext } from '../app-dependencies';
@@ -33,32 +41,26 @@ export class RefreshService {
   /** Resolves to whether every step succeeded. A failure becomes a notice. */
   refreshNow(): Promise<boolean> {
     return this.runReported(async () => {
-      await this.eraseCorruptRelease();
+      await this.checkForDamage();
       await this.runSteps();
     });
   }
 
   /** As `refreshNow`, but at most once in 24 hours while a release is installed. */
-  refreshIfDue(): Promise<boolean> {
+  refreshIfDue(signal?: AbortSignal): Promise<boolean> {
     return this.runReported(async () => {
-      const { lastAttemptAt, isRefreshUnfinished } =
-        await this.context.userStore.runQuery(getSettings);
-      const release = await this.context.releaseStore
-        .runExclusive(findInstalledRelease)
-        .catch(() => null);
-      if (release && !isRefreshUnfinished && !isRefreshDue(lastAttemptAt, new Date())) return;
-      if (isRefreshUnfinished) this.postNotice(INTERRUPTED_MESSAGE);
-      await this.eraseCorruptRelease();
-      await this.runSteps();
+      const settings = await this.context.userStore.runQuery(getSettings);
+      if (signal?.aborted || !(await this.isDue(settings).catch(() => true))) return;
+      if (settings.isRefreshUnfinished) this.postNotice(INTERRUPTED_MESSAGE);
+      await this.checkForDamage();
+      await this.runSteps(signal);
     });
   }
 
-  /** After a failed read, downloads a corrupt release again: once, since storage may be faulty. */
+  /** After a failed read, downloads a damaged release again: once, since storage may be faulty. */
   repairRelease(readError: unknown): Promise<boolean> {
-    // SQLite's structure check cannot see damage inside a JSON value.
-    const isKnownCorrupt = readError instanceof SyntaxError;
     return this.runReported(async () => {
-      if (this.hasRepairedRelease || !(await this.eraseCorruptRelease(isKnownCorrupt))) return;
+      if (this.hasRepairedRelease || !(await this.checkForDamage(readError))) return;
       this.hasRepairedRelease = true;
       await this.runSteps();
     });
@@ -73,15 +75,14 @@ export class RefreshService {
           // The files go first, because a full disk needs their space before it can save a setting.
           await cacheStore.erase();
           await releaseStore.runExclusive((file) => file.erase());
-          await userStore.runTransaction(async (database) => {
-            await database.delete(cachedConfirmations);
-            await updateSettings(database, {
+          await userStore.runTransaction((database) =>
+            updateSettings(database, {
               lastRefreshAt: null,
               lastAttemptAt: null,
               releaseRefusal: null,
               refreshFailure: null,
-            });
-          });
+            }),
+          );
           this.clearFailureNotice();
         } finally {
           this.reportDataChange();
@@ -108,18 +109,40 @@ export class RefreshService {
     });
   }
 
-  private runSteps(): Promise<void> {
+  private runSteps(signal?: AbortSignal): Promise<void> {
     this.clearFailureNotice();
     return runRefresh(this.context, {
+      signal,
       reportProgress: (progress) => this.reportProgress(progress),
       reportDataChange: () => this.reportDataChange(),
     }).finally(() => this.reportDataChange());
   }
 
-  private async eraseCorruptRelease(isKnownCorrupt = false): Promise<boolean> {
+  private isDue({
+    lastAttemptAt,
+    isRefreshUnfinished,
+    refreshFailure,
+  }: Settings): Promise<boolean> {
+    return this.context.releaseStore.runExclusive(async (file) => {
+      const installation = await findInstallation(file);
+      if (!installation || !(await findInstalledRelease(file))) return true;
+      // A reinstall starts at once, but after a failure it waits like any other refresh.
+      if (needsReinstall(installation) && refreshFailure === null) return true;
+      return isRefreshUnfinished || isRefreshDue(lastAttemptAt, new Date());
+    });
+  }
+
+  /** Erases the release only when SQLite reports corruption. Resolves to whether it is damaged. */
+  private async checkForDamage(readError?: unknown): Promise<boolean> {
+    const { releaseStore } = this.context;
     this.reportProgress({ step: 'checking' });
-    if (!isKnownCorrupt && (await this.context.releaseStore.runExclusive(isReadable))) return false;
-    await this.context.releaseStore.runExclusive((file) => file.erase());
+    const error =
+      readError ?? (await releaseStore.runExclusive(findInstalledRelease).then(noop, identity));
+    if (getStorageFailure(error) === 'corrupt' || (await releaseStore.runExclusive(isFileCorrupt)))
+      await releaseStore.runExclusive((file) => file.erase());
+    // SQLite cannot see damage inside a JSON value. The other rows stay readable meanwhile.
+    else if (error instanceof SyntaxError) await releaseStore.runExclusive(requestReinstall);
+    else return false;
     this.postNotice(CORRUPT_RELEASE_MESSAGE);
     this.reportDataChange();
     return true;
@@ -139,15 +162,5 @@ export class RefreshService {
 
   private clearFailureNotice(): void {
     if (this.store.getState().notice?.retry) this.store.setState({ notice: null });
-  }
-}
-
-async function isReadable(file: SqliteFile): Promise<boolean> {
-  try {
-    await checkFileStructure(file);
-    await findInstalledRelease(file);
-    return true;
-  } catch {
-    return false;
   }
 }

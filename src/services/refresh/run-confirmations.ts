@@ -1,53 +1,65 @@
-import noop from 'lodash/noop';
-
 import { getUtcDate } from '@/models/calendar-date';
-import { getSourceReport, type ReleaseMetadata } from '@/models/release';
-import type { SqlDriver } from '@/storage/database';
-import { runTransaction } from '@/storage/sqlite-store';
-import { findCachedConfirmation, saveConfirmation } from '@/storage/user/confirmation-repository';
+import { isMalformedValueError } from '@/models/published-value';
+import type { ReleaseMetadata } from '@/models/release';
+import { createDatabase, type SqlDriver } from '@/storage/database';
+import {
+  deleteConfirmations,
+  findConfirmationPayload,
+  saveConfirmation,
+} from '@/storage/release/confirmation-repository';
+import { restorePublishedRows, runWithUndoLog } from '@/storage/release/install/undo-log';
 
 import type { DataContext } from '../app-dependencies';
 import type { Confirmation } from '../confirmations/confirmation';
+import { runUntilAborted } from './abort';
 
 export async function runConfirmation(
-  context: DataContext,
+  { releaseStore, confirmations }: DataContext,
   confirmation: Confirmation,
   metadata: ReleaseMetadata,
+  signal?: AbortSignal,
 ): Promise<void> {
+  const { sourceId } = confirmation;
   const now = new Date();
-  const payload = await confirmation.fetchPayload(metadata, getUtcDate(now));
-  await context.releaseStore.runTransaction((database) =>
-    confirmation.applyPayload(database, payload),
+  const storedPayload = await releaseStore.runQuery((database) =>
+    findConfirmationPayload(database, sourceId),
   );
-  await context.userStore.runTransaction((database) =>
-    saveConfirmation(database, {
-      sourceId: confirmation.sourceId,
-      checkedAt: now.toISOString(),
-      payload,
-    }),
+  const payload = await runUntilAborted(signal, () =>
+    confirmation.fetchPayload(metadata, getUtcDate(now), storedPayload),
   );
+  await releaseStore.runTransaction(async (database, driver) => {
+    await saveConfirmation(database, { sourceId, checkedAt: now.toISOString(), payload });
+    await applyConfirmations(driver, confirmations);
+  });
 }
 
-/** Runs before the swap, so that a new release never turns "approved" back into "announced". */
-export async function applyCachedConfirmations(
-  context: DataContext,
-  staged: SqlDriver,
-  metadata: ReleaseMetadata,
+/**
+ * Derives the rows from the published ones and the stored payloads alone, so that they do not depend
+ * on earlier releases. The caller holds the transaction.
+ */
+async function applyConfirmations(driver: SqlDriver, confirmations: Confirmation[]): Promise<void> {
+  const database = createDatabase(driver);
+  await restorePublishedRows(driver);
+  await runWithUndoLog(driver, async () => {
+    for (const confirmation of confirmations) {
+      const payload = await findConfirmationPayload(database, confirmation.sourceId);
+      if (payload !== undefined) await confirmation.applyPayload(database, payload);
+    }
+  });
+}
+
+/** Runs in an install's transaction, so that "approved" never turns back into "announced". */
+export async function reapplyConfirmations(
+  driver: SqlDriver,
+  confirmations: Confirmation[],
 ): Promise<void> {
-  for (const confirmation of context.confirmations) {
-    const cached = await context.userStore.runQuery((database) =>
-      findCachedConfirmation(database, confirmation.sourceId),
-    );
-    if (!cached) continue;
-    const checkDate = getUtcDate(new Date(cached.checkedAt));
-    const { dataDate } = getSourceReport(metadata, confirmation.sourceId);
-    // A release published after the check can still hold an older copy of the source.
-    const isNewerThanRelease =
-      cached.checkedAt > metadata.publishedAt || dataDate === null || checkDate > dataDate;
-    if (!isNewerThanRelease) continue;
-    // An invalid cached payload must not block the install; this refresh fetches a new one.
-    await runTransaction(staged, (database) =>
-      confirmation.applyPayload(database, cached.payload),
-    ).catch(noop);
+  await driver.executeScript('SAVEPOINT confirmations');
+  try {
+    await applyConfirmations(driver, confirmations);
+  } catch (error) {
+    if (!isMalformedValueError(error)) throw error;
+    // A payload of an earlier app version must not block the install; this refresh fetches new ones.
+    await driver.executeScript('ROLLBACK TO confirmations');
+    await deleteConfirmations(createDatabase(driver));
   }
 }

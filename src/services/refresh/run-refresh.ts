@@ -1,63 +1,74 @@
 import uniq from 'lodash/uniq';
 
-import { liveListSchema } from '@/models/live/live-query';
 import { isRefreshDue } from '@/models/refresh-schedule';
 import type { Settings } from '@/models/user/settings';
+import { getCheckTimes } from '@/storage/release/confirmation-repository';
 import { findInstalledRelease } from '@/storage/release/release-file';
-import { getCheckTimes } from '@/storage/user/confirmation-repository';
 import { updateSettings } from '@/storage/user/settings-repository';
 
 import type { DataContext } from '../app-dependencies';
-import { searchAndCache } from '../cached-live-search';
+import { prefetchLiveLists } from '../cached-live-search';
 import { describeFailure } from '../failure-description';
 import { ReleaseRefusal } from '../release-refusal';
 import { RequestError } from '../request-error';
-import type { RefreshProgress } from './refresh-state';
+import { UserFacingError } from '../user-facing-error';
+import { runUntilAborted } from './abort';
 import { runConfirmation } from './run-confirmations';
 import { syncWatchlist } from './sync-watchlist';
-import { updateRelease } from './update-release';
+import { updateRelease, type UpdateOptions } from './update-release';
 
-interface RefreshObserver {
-  reportProgress(progress: RefreshProgress): void;
+interface RefreshOptions extends UpdateOptions {
   reportDataChange(): void;
 }
 
 type StepResult = PromiseSettledResult<unknown>;
 
-/** Runs every step even if one fails, then rejects with the causes of those that did. */
-export async function runRefresh(context: DataContext, observer: RefreshObserver): Promise<void> {
+/**
+ * Runs every step even if one fails, then rejects with the causes of those that did. An aborted
+ * refresh is no failure: it stays due, and the next one continues it.
+ */
+export async function runRefresh(context: DataContext, options: RefreshOptions): Promise<void> {
+  const { reportProgress, reportDataChange, signal } = options;
   await saveSettings(context, { isRefreshUnfinished: true });
 
-  const [releaseResult] = await Promise.allSettled([
-    updateRelease(context, observer.reportProgress),
-  ]);
+  const [releaseResult] = await Promise.allSettled([updateRelease(context, options)]);
   await saveSettings(context, getReleaseOutcome(releaseResult));
-  observer.reportDataChange();
+  reportDataChange();
 
-  observer.reportProgress({ step: 'confirming' });
-  // A refresh that loses the release host does not use up the day's attempt, so it may be repeated
-  // often. The providers are then still asked only once a day.
-  const hasReachedHost = !isConnectionFailure(releaseResult);
-  const shouldAskProviders = hasReachedHost || (await isProviderCheckDue(context));
-  const results = [releaseResult, ...(shouldAskProviders ? await runProviderSteps(context) : [])];
-  const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
+  reportProgress({ step: 'confirming' });
+  const countsAsAttempt = !isHostFailure(releaseResult);
+  const providerResults = await runProviderSteps(context, countsAsAttempt, signal).catch(
+    (reason: unknown): StepResult[] => [{ status: 'rejected', reason }],
+  );
+  if (signal?.aborted)
+    return saveSettings(context, { isRefreshUnfinished: false, lastAttemptAt: null });
+
+  const errors = [releaseResult, ...providerResults].flatMap((result) =>
+    result.status === 'rejected' ? [result.reason] : [],
+  );
   const refreshFailure = uniq(errors.map(describeFailure)).join(' ') || null;
   await saveSettings(context, {
     refreshFailure,
     isRefreshUnfinished: false,
-    ...(hasReachedHost && { lastAttemptAt: new Date().toISOString() }),
+    ...(countsAsAttempt && { lastAttemptAt: new Date().toISOString() }),
   });
-  if (refreshFailure) throw new Error(refreshFailure);
+  if (refreshFailure) throw new UserFacingError(refreshFailure);
 }
 
-async function runProviderSteps(context: DataContext): Promise<StepResult[]> {
+async function runProviderSteps(
+  context: DataContext,
+  countsAsAttempt: boolean,
+  signal: AbortSignal | undefined,
+): Promise<StepResult[]> {
   const release = await context.releaseStore.runExclusive(findInstalledRelease);
-  if (!release) return [];
+  // A refresh that does not count may be repeated often. The providers are still asked once a day.
+  if (!release || !(countsAsAttempt || (await isProviderCheckDue(context)))) return [];
   const results = await Promise.allSettled([
-    ...context.confirmations.map((confirmation) => runConfirmation(context, confirmation, release)),
-    // The first page of each list is then readable offline without an earlier visit.
-    ...liveListSchema.options.map((list) =>
-      searchAndCache(context, { list, term: '', status: null }, null),
+    ...context.confirmations.map((confirmation) =>
+      runConfirmation(context, confirmation, release, signal),
+    ),
+    ...(signal?.aborted ? [] : prefetchLiveLists(context)).map((page) =>
+      runUntilAborted(signal, () => page),
     ),
   ]);
   await syncWatchlist(context);
@@ -71,13 +82,14 @@ function getReleaseOutcome(result: StepResult): Partial<Settings> {
 }
 
 async function isProviderCheckDue(context: DataContext): Promise<boolean> {
-  const checkTimes = await context.userStore.runQuery(getCheckTimes);
-  return isRefreshDue(checkTimes['union-register'] ?? null, new Date());
+  const checkTimes = await context.releaseStore.runQuery(getCheckTimes);
+  return Object.values(checkTimes).every((checkedAt) => isRefreshDue(checkedAt, new Date()));
 }
 
-function isConnectionFailure(result: StepResult): boolean {
+/** The host was not reached, or sent something else in place of a file. */
+function isHostFailure(result: StepResult): boolean {
   const error: unknown = result.status === 'rejected' && result.reason;
-  return error instanceof RequestError && ['timeout', 'unreachable'].includes(error.failure);
+  return error instanceof RequestError || (error instanceof ReleaseRefusal && error.isTransient);
 }
 
 function saveSettings(context: DataContext, changes: Partial<Settings>): Promise<void> {

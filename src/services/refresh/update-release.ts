@@ -1,85 +1,103 @@
-import type { InstalledRelease, Manifest, ReleaseMetadata } from '@/models/release';
-import { createDatabase, type SqlDriver } from '@/storage/database';
-import { getReleaseMetadata } from '@/storage/release/metadata-repository';
+import noop from 'lodash/noop';
+
+import { isMalformedValueError } from '@/models/published-value';
+import type { FileEntry, Manifest } from '@/models/release';
+import { isMalformedFileError } from '@/storage/release/install/import-data-file';
 import {
-  checkFileStructure,
-  findInstalledRelease,
-  recordVerifiedHash,
-} from '@/storage/release/release-file';
+  findInstallation,
+  needsReinstall,
+  prepareReleaseFile,
+  recordInstallation,
+} from '@/storage/release/install/installation';
+import {
+  applyStagedFiles,
+  stageFile,
+  startStaging,
+  type Download,
+} from '@/storage/release/install/staging';
+import { getReleaseMetadata } from '@/storage/release/metadata-repository';
+import { hasUnknownStatus } from '@/storage/release/record-list-repository';
+import { shrinkReleaseFile } from '@/storage/release/release-file';
 
 import type { DataContext } from '../app-dependencies';
-import { STORAGE_FULL_MESSAGE } from '../failure-description';
 import { ReleaseRefusal } from '../release-refusal';
-import { applyCachedConfirmations } from './run-confirmations';
+import { runUntilAborted } from './abort';
+import { checkManifest, planDownload } from './plan-download';
 import type { RefreshProgress } from './refresh-state';
+import { reapplyConfirmations } from './run-confirmations';
 
-const MAX_RELEASE_BYTES = 200_000_000;
+export interface UpdateOptions {
+  reportProgress(progress: RefreshProgress): void;
+  /** Aborted when the system ends a background run. */
+  signal?: AbortSignal;
+}
 
-/** Installs the published release unless it is installed. On any failure the old one stays. */
+/**
+ * Installs the published release unless it is installed. On any failure the old one stays, and the
+ * next call continues after the last verified file.
+ */
 export async function updateRelease(
   context: DataContext,
-  reportProgress: (progress: RefreshProgress) => void,
+  { reportProgress, signal }: UpdateOptions,
 ): Promise<void> {
-  const manifest = await context.releaseSource.fetchManifest();
-  const installedRelease = await context.releaseStore.runExclusive(findInstalledRelease);
-  if (installedRelease?.sha256 === manifest.sha256) return;
-  checkManifest(manifest, installedRelease);
+  const { releaseSource, releaseStore } = context;
+  const downloadFile = (entry: FileEntry): Promise<Uint8Array> =>
+    runUntilAborted(signal, () => downloadVerifiedFile(context, entry));
 
-  const bytes = await context.releaseSource.downloadFile(manifest, (receivedByteCount) =>
+  const manifest = await runUntilAborted(signal, () => releaseSource.fetchManifest());
+  const installation = await releaseStore.runExclusive(findInstallation);
+  if (installation?.sha256 === manifest.sha256 && !needsReinstall(installation)) return;
+  checkManifest(manifest, installation);
+  const { files, ...download } = planDownload(manifest, await downloadFile(manifest), installation);
+
+  await releaseStore.runExclusive(prepareReleaseFile);
+  let stagedCount = await releaseStore.runTransaction((_database, driver) =>
+    startStaging(driver, download),
+  );
+  for (const entry of files.slice(stagedCount)) {
     reportProgress({
       step: 'downloading',
-      percent: Math.floor((100 * receivedByteCount) / manifest.bytes),
-    }),
-  );
+      percent: Math.floor((100 * stagedCount) / files.length),
+    });
+    const bytes = await downloadFile(entry);
+    await releaseStore
+      .runTransaction((_database, driver) => stageFile(driver, download, bytes))
+      .catch(refuseMalformedData);
+    stagedCount += 1;
+  }
+
   reportProgress({ step: 'installing' });
-  if (bytes.length < manifest.bytes) throw new ReleaseRefusal('truncated');
-  if ((await context.computeSha256(bytes)) !== manifest.sha256)
+  await installDownload(context, download, manifest).catch(refuseMalformedData);
+  // Free pages are reused, so a failure here costs only storage.
+  await shrinkReleaseFile(releaseStore).catch(noop);
+}
+
+async function downloadVerifiedFile(context: DataContext, entry: FileEntry): Promise<Uint8Array> {
+  const bytes = await context.releaseSource.downloadFile(entry);
+  if (bytes.length < entry.bytes) throw new ReleaseRefusal('truncated');
+  if ((await context.computeSha256(bytes)) !== entry.sha256)
     throw new ReleaseRefusal('hashMismatch');
-  await installRelease(context, manifest, bytes);
+  return bytes;
 }
 
-function checkManifest(manifest: Manifest, installedRelease: InstalledRelease | null): void {
-  if (manifest.bytes > MAX_RELEASE_BYTES) throw new ReleaseRefusal('tooLarge');
-  if (
-    installedRelease &&
-    Date.parse(manifest.publishedAt) < Date.parse(installedRelease.publishedAt)
-  ) {
-    throw new ReleaseRefusal('olderRelease');
-  }
-}
-
-async function installRelease(
+function installDownload(
   context: DataContext,
+  download: Download,
   manifest: Manifest,
-  bytes: Uint8Array,
 ): Promise<void> {
-  const { releaseStore } = context;
-  const staged = await releaseStore.runExclusive((file) => file.stageReplacement(bytes));
-  try {
-    // These steps run outside the store's lock, so the lists stay readable.
-    const metadata = await validateStagedRelease(staged, manifest);
-    await applyCachedConfirmations(context, staged, metadata);
-    await recordVerifiedHash(staged, manifest.sha256);
-    await releaseStore.runExclusive(staged.replaceFile);
-  } finally {
-    await staged.close();
-  }
-  // expo-sqlite ignores the result of sqlite3_backup_step, so a full disk can fail silently.
-  const installedRelease = await releaseStore.runExclusive(findInstalledRelease);
-  if (installedRelease?.sha256 !== manifest.sha256) throw new Error(STORAGE_FULL_MESSAGE);
+  return context.releaseStore.runTransaction(async (database, driver) => {
+    await applyStagedFiles(driver, download);
+    const metadata = await getReleaseMetadata(database);
+    if (metadata.version !== manifest.version) throw new ReleaseRefusal('notARelease');
+    // Skipping such a record would make its medicine read as not authorised.
+    if (await hasUnknownStatus(database)) throw new ReleaseRefusal('newerFormat');
+    await reapplyConfirmations(driver, context.confirmations);
+    await recordInstallation(driver, manifest);
+  });
 }
 
-async function validateStagedRelease(
-  staged: SqlDriver,
-  manifest: Manifest,
-): Promise<ReleaseMetadata> {
-  const metadata = await checkFileStructure(staged)
-    .then(() => getReleaseMetadata(createDatabase(staged)))
-    .catch(() => null);
-  const matchesManifest =
-    metadata?.version === manifest.version &&
-    metadata.formatVersion === manifest.formatVersion &&
-    metadata.publishedAt === manifest.publishedAt;
-  if (!matchesManifest) throw new ReleaseRefusal('notARelease');
-  return metadata;
+function refuseMalformedData(error: unknown): never {
+  throw isMalformedValueError(error) || isMalformedFileError(error)
+    ? new ReleaseRefusal('notARelease')
+    : error;
 }

@@ -1,4 +1,15 @@
-import { and, between, count, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  count,
+  desc,
+  eq,
+  inArray,
+  isNull,
+  notInArray,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import orderBy from 'lodash/orderBy';
 
 import type { DateRange } from '@/models/date-range';
@@ -60,6 +71,20 @@ export async function countRecords(database: Database, query: RecordQuery): Prom
     .from(TABLES[query.region])
     .where(buildCondition(query));
   return row?.recordCount ?? 0;
+}
+
+export async function hasUnknownStatus(database: Database): Promise<boolean> {
+  const unknownCounts = [
+    await database.$count(
+      usRecords,
+      notInArray(usRecords.status, usRecordSchema.shape.status.options),
+    ),
+    await database.$count(
+      euRecords,
+      notInArray(euRecords.status, euRecordSchema.shape.status.options),
+    ),
+  ];
+  return unknownCounts.some((unknownCount) => unknownCount > 0);
 }
 
 /** `Fingerprints` as JSON text, which crosses from SQLite as one value instead of thousands of rows. */

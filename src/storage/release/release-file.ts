@@ -1,27 +1,30 @@
-import { z } from 'zod';
-
 import type { InstalledRelease } from '@/models/release';
 
 import { createDatabase, queryValue, type SqlDriver } from '../database';
+import type { SqliteStore } from '../sqlite-store';
+import { findInstallation } from './install/installation';
 import { getReleaseMetadata } from './metadata-repository';
-import { releaseMetadata } from './schema/tracking';
+import { coversAppSchema } from './release-tables';
 
-/** Null for an empty file. Rejects when the file is corrupt or of another format. */
+const PAGES_PER_VACUUM_STEP = 128;
+
+/** Null without a release, or with one that lacks a table or column of this app version. */
 export async function findInstalledRelease(file: SqlDriver): Promise<InstalledRelease | null> {
-  if ((await queryValue(file, 'SELECT count(*) FROM sqlite_schema')) === 0) return null;
-  const database = createDatabase(file);
-  const [row] = await database.select({ sha256: releaseMetadata.sha256 }).from(releaseMetadata);
-  return { ...(await getReleaseMetadata(database)), sha256: z.string().parse(row?.sha256) };
+  const installation = await findInstallation(file);
+  if (!installation || !coversAppSchema(installation.layout)) return null;
+  return { ...(await getReleaseMetadata(createDatabase(file))), sha256: installation.sha256 };
 }
 
-export async function recordVerifiedHash(file: SqlDriver, sha256: string): Promise<void> {
-  await createDatabase(file).update(releaseMetadata).set({ sha256 });
-}
-
-/** Reads every page, so it is too slow for the start-up path. */
-export async function checkFileStructure(file: SqlDriver): Promise<void> {
-  const result = await queryValue(file, 'PRAGMA quick_check(1)');
-  if (result !== 'ok') throw new Error(`PRAGMA quick_check returned "${String(result)}"`);
+/** Returns the pages of replaced tables to the system, in steps between which screens can read. */
+export async function shrinkReleaseFile(store: SqliteStore): Promise<void> {
+  const freePageCount = Number(
+    await store.runExclusive((file) => queryValue(file, 'PRAGMA freelist_count')),
+  );
+  for (let pageCount = 0; pageCount < freePageCount; pageCount += PAGES_PER_VACUUM_STEP) {
+    await store.runExclusive((file) =>
+      file.executeScript(`PRAGMA incremental_vacuum(${PAGES_PER_VACUUM_STEP})`),
+    );
+  }
 }
 
 export async function getFileByteCount(file: SqlDriver): Promise<number> {

@@ -12,7 +12,7 @@ import { regionSchema, type Region } from '@/models/region';
 import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import { isDecisionPending } from '@/models/upcoming-dates';
 import { coversThisWeek } from '@/models/week-coverage';
-import type { CheckTimes } from '@/storage/user/confirmation-repository';
+import type { CheckTimes } from '@/storage/release/confirmation-repository';
 
 import { AppText, Caption } from '../components/app-text';
 import { Divider } from '../components/card';

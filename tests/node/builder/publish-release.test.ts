@@ -2,108 +2,146 @@ import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import {
-  publishRelease,
-  readPreviousRelease,
-  readPublishedRelease,
-} from '@release/publish/release-directory';
+import union from 'lodash/union';
+
+import { publishRelease } from '@release/publish/publish-release';
+import { readPublishedRelease } from '@release/publish/release-directory';
 
 import { runTypeScriptFile } from '../../support/child-processes';
 import { setUpTemporaryDirectories } from '../../support/temporary-directory';
-import { buildTextRelease } from './built-release';
+import { buildMinimalRelease } from './built-release';
 
 const createDirectory = setUpTemporaryDirectories();
-let directory;
-let firstManifest;
+let archiveDirectory;
+let outputDirectory;
+let firstRelease;
 
-const getPath = (fileName) => path.join(directory, fileName);
-const publishVersion = (version) => publishRelease(directory, buildTextRelease(version));
-const readPublishedText = async () => String((await readPublishedRelease(directory)).bytes);
+const getPath = (file) => path.join(outputDirectory, file);
+const readPublishedVersion = async () =>
+  (await readPublishedRelease(outputDirectory)).manifest.version;
+const listOutputFiles = () => readdirSync(outputDirectory, { recursive: true }).sort();
+
+async function publishVersion(version, reportProgress?) {
+  return publishRelease(await buildMinimalRelease(version), {
+    archiveDirectory,
+    outputDirectory,
+    reportProgress,
+  });
+}
 
 function publishWithFault(fault, functionName, callNumber) {
   return runTypeScriptFile(require.resolve('./publish-with-fault'), [
-    directory,
+    archiveDirectory,
+    outputDirectory,
     fault,
     functionName,
     String(callNumber),
   ]);
 }
 
-function listExpectedFiles(...manifests) {
-  return ['manifest.json', ...manifests.flatMap(({ file }) => [file, `${file}.gz`])].sort();
+function listExpectedFiles(...releases) {
+  const files = union(...releases.map((release) => [...release.files.keys()]));
+  return [
+    'manifest.json',
+    'parts',
+    'changes',
+    ...files.flatMap((file) => [file, `${file}.gz`]),
+  ].sort();
 }
 
 beforeEach(async () => {
-  directory = path.join(createDirectory(), 'release');
-  firstManifest = await publishVersion('first');
+  archiveDirectory = createDirectory();
+  outputDirectory = path.join(createDirectory(), 'release');
+  firstRelease = await publishVersion('first');
 });
 
 test('a new release replaces the published one', async () => {
   await publishVersion('second');
-  expect(await readPublishedText()).toBe('second');
+  expect(await readPublishedVersion()).toBe('second');
 });
 
-test('the gzip copy holds the same bytes', () => {
-  expect(String(gunzipSync(readFileSync(getPath(`${firstManifest.file}.gz`))))).toBe('first');
+test('a gzip copy holds the same bytes', () => {
+  const [{ file }] = firstRelease.index.parts;
+  expect(gunzipSync(readFileSync(getPath(`${file}.gz`)))).toEqual(readFileSync(getPath(file)));
 });
 
-// Calls 1, 2 and 3 are for the data file, its gzip copy and the manifest.
+test('deleting the output directory loses no change file', async () => {
+  const secondRelease = await publishVersion('second');
+  rmSync(outputDirectory, { recursive: true });
+  await publishVersion('third');
+  const { index } = await readPublishedRelease(outputDirectory);
+  expect(index.changes.map((changeSet) => changeSet.baseSha256)).toEqual(
+    [firstRelease, secondRelease].map((release) => release.manifest.sha256),
+  );
+});
+
+test('a damaged file in the output directory is written again', async () => {
+  writeFileSync(getPath(firstRelease.index.parts[0].file), '[]');
+  await publishVersion('first');
+  expect(await readPublishedVersion()).toBe('first');
+});
+
+test('a damaged copy in the archive is reported, and costs only the change files', async () => {
+  rmSync(path.join(archiveDirectory, 'published', 'parts'), { recursive: true });
+  const reportProgress = jest.fn();
+  const { index } = await publishVersion('second', reportProgress);
+  expect(index.changes).toEqual([]);
+  expect(reportProgress).toHaveBeenCalledWith(expect.stringMatching(/is missing.*no change files/));
+});
+
+// Calls 1 to 4 write the archive's copy, 5 to 10 the output's files, and 11 its manifest.
 describe.each([
   ['write', 1],
-  ['write', 2],
-  ['write', 3],
-  ['rename', 1],
-  ['rename', 2],
-  ['rename', 3],
+  ['rename', 4],
+  ['write', 5],
+  ['write', 11],
+  ['rename', 11],
 ])('at %s %i, the published release survives', (functionName, callNumber) => {
   test('a killed builder', async () => {
     expect(publishWithFault('SIGKILL', functionName, callNumber).signal).toBe('SIGKILL');
-    expect(await readPublishedText()).toBe('first');
+    expect(await readPublishedVersion()).toBe('first');
   });
 
   test('a full disk', async () => {
     expect(publishWithFault('ENOSPC', functionName, callNumber).stderr).toContain('Error: ENOSPC');
-    expect(await readPublishedText()).toBe('first');
+    expect(await readPublishedVersion()).toBe('first');
   });
 });
 
 describe('pruning', () => {
   test('keeps the files of the new and the previous release only', async () => {
-    const manifests = [await publishVersion('second'), await publishVersion('third')];
-    expect(readdirSync(directory).sort()).toEqual(listExpectedFiles(...manifests));
+    const releases = [await publishVersion('second'), await publishVersion('third')];
+    expect(listOutputFiles()).toEqual(listExpectedFiles(...releases));
   });
 
   test('removes the data files that a killed builder left', async () => {
-    publishWithFault('SIGKILL', 'rename', 2);
-    const manifest = await publishVersion('third');
-    expect(readdirSync(directory).sort()).toEqual(listExpectedFiles(firstManifest, manifest));
+    publishWithFault('SIGKILL', 'rename', 7);
+    const release = await publishVersion('third');
+    expect(listOutputFiles()).toEqual(listExpectedFiles(firstRelease, release));
+  });
+
+  test('removes the database of format 1', async () => {
+    writeFileSync(getPath('release-0123456789ab.db'), '');
+    await publishVersion('second');
+    expect(listOutputFiles()).not.toContain('release-0123456789ab.db');
   });
 
   test("leaves the publisher's own files", async () => {
-    writeFileSync(getPath('release-notes.db'), '');
+    writeFileSync(getPath('index-notes.json'), '');
     await publishVersion('second');
-    expect(readdirSync(directory)).toContain('release-notes.db');
+    expect(listOutputFiles()).toContain('index-notes.json');
   });
 });
 
-describe('readPreviousRelease', () => {
-  test('returns null for a directory that does not exist', async () => {
-    expect(await readPreviousRelease(getPath('new'))).toBeNull();
-  });
-
-  test.each([
-    ['manifest.json is missing', () => rmSync(getPath('manifest.json'))],
-    ['manifest.json is not a release manifest', () => writeFileSync(getPath('manifest.json'), '{')],
-    ['.db is missing', () => rmSync(getPath(firstManifest.file))],
-    ['.db does not have the SHA-256', () => writeFileSync(getPath(firstManifest.file), 'fir')],
-  ])('throws when %s', async (cause, corruptRelease) => {
-    corruptRelease();
-    await expect(readPreviousRelease(directory)).rejects.toThrow(cause);
-  });
-
-  test('throws when the file is not a database', async () => {
-    await expect(readPreviousRelease(directory)).rejects.toThrow(
-      /previous release: .*not a database/s,
-    );
-  });
+test.each([
+  ['manifest.json is missing', () => rmSync(getPath('manifest.json'))],
+  ['manifest.json is not a release manifest', () => writeFileSync(getPath('manifest.json'), '{')],
+  ['.json is missing, although', () => rmSync(getPath(firstRelease.manifest.file))],
+  [
+    '.json does not have the SHA-256',
+    () => writeFileSync(getPath(firstRelease.index.parts[0].file), '[]'),
+  ],
+])('reading a release throws when %s', async (cause, corruptRelease) => {
+  corruptRelease();
+  await expect(readPublishedRelease(outputDirectory)).rejects.toThrow(cause);
 });

@@ -1,11 +1,12 @@
 // Run as a child process: publishes the release "second", and interrupts one file system call.
 import fs from 'node:fs';
 
-import { publishRelease } from '@release/publish/release-directory';
+import { publishRelease } from '@release/publish/publish-release';
 
-import { buildTextRelease } from './built-release';
+import { buildMinimalRelease } from './built-release';
 
-const [directory, fault, functionName, faultyCallNumber] = process.argv.slice(2);
+const [archiveDirectory, outputDirectory, fault, functionName, faultyCallNumber] =
+  process.argv.slice(2);
 const originalFunction = fs[functionName];
 let callCount = 0;
 
@@ -16,4 +17,6 @@ fs[functionName] = (...args) => {
   throw new Error(fault);
 };
 
-void publishRelease(directory, buildTextRelease('second'));
+void buildMinimalRelease('second').then((release) =>
+  publishRelease(release, { archiveDirectory, outputDirectory }),
+);

@@ -4,9 +4,8 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 // JSON columns are untyped on purpose: repositories parse them with the models' zod schemas.
 
 export const releaseMetadata = sqliteTable('release_metadata', {
+  id: integer('id').primaryKey(),
   metadata: text('metadata', { mode: 'json' }).notNull(),
-  /** Null as published. The app records the verified hash here before it swaps the file in. */
-  sha256: text('sha256'),
 });
 
 export const medicines = sqliteTable(

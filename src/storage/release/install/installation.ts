@@ -1,0 +1,68 @@
+import { sql } from 'drizzle-orm';
+
+import type { Manifest } from '@/models/release';
+
+import { createDatabase, queryValue, type SqlDriver } from '../../database';
+import type { SqliteFile } from '../../sqlite-file';
+import { runTransaction } from '../../sqlite-store';
+import { buildCreateScript, describeTable, getLayout, RELEASE_TABLES } from '../release-tables';
+import * as localSchema from './local-schema';
+
+const { installation } = localSchema;
+
+const LOCAL_SCHEMA_VERSION = 1;
+
+/** Differs between app versions that would import the same release differently. */
+export const SCHEMA_SIGNATURE = JSON.stringify([
+  buildCreateScript(RELEASE_TABLES),
+  RELEASE_TABLES.flatMap((table) => table.columns.flatMap((column) => column.enumValues ?? [])),
+]);
+
+export type Installation = typeof installation.$inferSelect;
+
+/** Creates the app's own tables. A file without them holds nothing that this version can read. */
+export async function prepareReleaseFile(file: SqliteFile): Promise<void> {
+  if (await hasLocalTables(file)) return;
+  await file.erase();
+  // Label text fills large pages better than SQLite's default of 4,096 bytes.
+  await file.executeScript('PRAGMA page_size = 16384; PRAGMA auto_vacuum = INCREMENTAL');
+  const createScript = buildCreateScript(Object.values(localSchema).map(describeTable));
+  await runTransaction(file, () =>
+    file.executeScript(`${createScript}; PRAGMA user_version = ${LOCAL_SCHEMA_VERSION}`),
+  );
+}
+
+export async function findInstallation(driver: SqlDriver): Promise<Installation | null> {
+  if (!(await hasLocalTables(driver))) return null;
+  const [row] = await createDatabase(driver)
+    .select()
+    .from(installation)
+    .where(sql`json_valid(${installation.layout})`);
+  return row ?? null;
+}
+
+export async function recordInstallation(driver: SqlDriver, manifest: Manifest): Promise<void> {
+  const database = createDatabase(driver);
+  await database.delete(installation);
+  await database.insert(installation).values({
+    sha256: manifest.sha256,
+    publishedAt: manifest.publishedAt,
+    installedAt: new Date().toISOString(),
+    layout: getLayout(RELEASE_TABLES),
+    schemaSignature: SCHEMA_SIGNATURE,
+  });
+}
+
+/** True when change files would not give the rows that this app version imports from the parts. */
+export function needsReinstall({ schemaSignature }: Installation): boolean {
+  return schemaSignature !== SCHEMA_SIGNATURE;
+}
+
+/** Makes the next refresh download the parts. The installed rows stay until then. */
+export async function requestReinstall(driver: SqlDriver): Promise<void> {
+  await createDatabase(driver).update(installation).set({ schemaSignature: null });
+}
+
+async function hasLocalTables(driver: SqlDriver): Promise<boolean> {
+  return (await queryValue(driver, 'PRAGMA user_version')) === LOCAL_SCHEMA_VERSION;
+}

@@ -1,0 +1,94 @@
+import { eq, getTableName } from 'drizzle-orm';
+
+import { createDatabase, queryValue, type SqlDriver } from '../../database';
+import { buildCreateScript, RELEASE_TABLES } from '../release-tables';
+import { importDataFile } from './import-data-file';
+import { stagedFiles, undoLog } from './local-schema';
+import { restorePublishedRows } from './undo-log';
+
+const STAGING_PREFIX = 'staging_';
+const STAGED_FILES = getTableName(stagedFiles);
+const STAGING_TABLES = RELEASE_TABLES.map((table) => ({
+  ...table,
+  name: STAGING_PREFIX + table.name,
+}));
+
+// The caller of each function holds a transaction.
+
+export interface Download {
+  /** Equal for downloads of the same files by the same app schema. */
+  id: string;
+  kind: 'parts' | 'changes';
+}
+
+/** Resolves to the number of files that are staged already. Those of another download are removed. */
+export async function startStaging(driver: SqlDriver, download: Download): Promise<number> {
+  const database = createDatabase(driver);
+  const stagedCount = await database.$count(stagedFiles, eq(stagedFiles.downloadId, download.id));
+  if (stagedCount > 0) return stagedCount;
+
+  await database.delete(stagedFiles);
+  await dropTables(driver, `name GLOB '${STAGING_PREFIX}*'`);
+  if (download.kind === 'parts') {
+    // An index cannot be renamed, so its name must differ from that of the installed one.
+    const indexNameSuffix = `_${String(await queryValue(driver, 'PRAGMA schema_version'))}`;
+    await driver.executeScript(buildCreateScript(STAGING_TABLES, indexNameSuffix));
+  }
+  return 0;
+}
+
+/** Stores the next verified file of `download` where no screen reads it. */
+export async function stageFile(
+  driver: SqlDriver,
+  download: Download,
+  bytes: Uint8Array,
+): Promise<void> {
+  if (download.kind === 'parts') await importDataFile(driver, bytes, STAGING_PREFIX);
+  // Drizzle's blob column needs Node's Buffer, so `content` is written and read in plain SQL.
+  await driver.queryRows(`INSERT INTO ${STAGED_FILES} (download_id, content) VALUES (?, ?)`, [
+    download.id,
+    download.kind === 'changes' ? bytes : null,
+  ]);
+}
+
+/** Leaves exactly the published rows of the downloaded release in the release tables. */
+export async function applyStagedFiles(driver: SqlDriver, download: Download): Promise<void> {
+  if (download.kind === 'parts') await replaceTables(driver);
+  else await importChangeFiles(driver);
+  await createDatabase(driver).delete(stagedFiles);
+}
+
+async function replaceTables(driver: SqlDriver): Promise<void> {
+  await createDatabase(driver).delete(undoLog);
+  await dropTables(
+    driver,
+    `name NOT GLOB '${STAGING_PREFIX}*' AND name NOT GLOB 'local_*' AND name NOT GLOB 'sqlite_*'`,
+  );
+  for (const { name } of RELEASE_TABLES) {
+    await driver.executeScript(`ALTER TABLE "${STAGING_PREFIX}${name}" RENAME TO "${name}"`);
+  }
+}
+
+async function importChangeFiles(driver: SqlDriver): Promise<void> {
+  await restorePublishedRows(driver);
+  const { position } = stagedFiles;
+  const rows = await createDatabase(driver)
+    .select({ position })
+    .from(stagedFiles)
+    .orderBy(position);
+  for (const row of rows) {
+    const content = await queryValue(
+      driver,
+      `SELECT content FROM ${STAGED_FILES} WHERE position = ${row.position}`,
+    );
+    await importDataFile(driver, content as Uint8Array);
+  }
+}
+
+async function dropTables(driver: SqlDriver, nameCondition: string): Promise<void> {
+  const rows = await driver.queryRows(
+    `SELECT name FROM sqlite_schema WHERE type = 'table' AND ${nameCondition}`,
+    [],
+  );
+  for (const [name] of rows) await driver.executeScript(`DROP TABLE "${String(name)}"`);
+}

@@ -1,0 +1,121 @@
+import { listPublishedRows, listReleaseRows } from '../../support/release-rows';
+import { startRefreshHarness, type RefreshHarness } from './refresh-harness';
+
+let harness: RefreshHarness;
+
+beforeEach(async () => {
+  harness = await startRefreshHarness();
+});
+afterEach(() => harness.close());
+
+const executeScript = (sql) => harness.releaseStore.runExclusive((file) => file.executeScript(sql));
+
+/** The host is unreachable, so erased data stays erased. */
+async function refreshWithQuickCheck(runQuickCheck) {
+  await harness.releaseStore.runExclusive(async (file) => {
+    const { queryRows } = file;
+    file.queryRows = (sql, parameters) =>
+      sql.includes('quick_check') ? runQuickCheck() : queryRows(sql, parameters);
+  });
+  harness.state.fault = 'unreachable';
+  await harness.refreshService.refreshNow();
+}
+
+describe('the daily check', () => {
+  test.each(['database is locked', 'disk I/O error', 'memory access out of bounds'])(
+    'keeps the data after the error "%s"',
+    async (message) => {
+      await refreshWithQuickCheck(() => Promise.reject(new Error(message)));
+      expect(await harness.getRelease()).not.toBeNull();
+    },
+  );
+
+  test('keeps the data when a page could not be read', async () => {
+    await refreshWithQuickCheck(async () => [['Page 7: unable to get the page. error code=266']]);
+    expect(await harness.getRelease()).not.toBeNull();
+  });
+
+  test.each([
+    ['an error', () => Promise.reject(new Error('database disk image is malformed'))],
+    ['a row', async () => [['Tree 4 page 4: btreeInitPage() returns error code 11']]],
+  ])(
+    'erases the data when SQLite reports corruption in %s',
+    async (_description, runQuickCheck) => {
+      await refreshWithQuickCheck(runQuickCheck);
+      expect(await harness.getRelease()).toBeNull();
+    },
+  );
+});
+
+describe('after a failed read', () => {
+  test('an intact release is not downloaded again', async () => {
+    await harness.refreshService.repairRelease(new Error('database is locked'));
+    expect(harness.state.requestUrls).toEqual([]);
+  });
+
+  test('a release with a malformed value is downloaded again, but only once', async () => {
+    await harness.refreshService.repairRelease(new SyntaxError('Unexpected token'));
+    await harness.refreshService.repairRelease(new SyntaxError('Unexpected token'));
+    expect(harness.countRequests(/parts/)).toBe(harness.state.release.index.parts.length);
+  });
+
+  test('a release with a malformed value is kept until it can be replaced', async () => {
+    harness.state.fault = 'unreachable';
+    await harness.refreshService.repairRelease(new SyntaxError('Unexpected token'));
+    expect(await harness.findMedicine('Quorvex')).toBeDefined();
+  });
+});
+
+describe.each([
+  ['whose metadata is malformed', "UPDATE release_metadata SET metadata = '{'"],
+  [
+    'that an app without one table installed',
+    `DROP TABLE critical_entries;
+     UPDATE local_installation SET schema_signature = 'older', layout = json_remove(layout, '$.critical_entries')`,
+  ],
+  [
+    'that an app without one column installed',
+    `ALTER TABLE critical_entries DROP COLUMN inclusion_date;
+     UPDATE local_installation SET schema_signature = 'older', layout = replace(layout, ',"inclusion_date"', '')`,
+  ],
+  [
+    'that an app without one enum value installed',
+    `DELETE FROM molecular_matches WHERE kind = 'biomarker';
+     UPDATE local_installation SET schema_signature = replace(schema_signature, ',"biomarker"', '')`,
+  ],
+])('a release %s', (_description, script) => {
+  test('is replaced at the next start, despite its unchanged hash', async () => {
+    await executeScript(script);
+    await harness.refreshService.refreshIfDue();
+    expect(await harness.releaseStore.runQuery(listReleaseRows)).toEqual(
+      await listPublishedRows(harness.state.release),
+    );
+  });
+});
+
+test('a confirmation that the app can no longer read does not block an install', async () => {
+  await executeScript(
+    "UPDATE local_confirmations SET payload = '7'; UPDATE local_installation SET schema_signature = 'older'",
+  );
+  expect(await harness.refreshService.refreshNow()).toBe(true);
+});
+
+describe('a release.db of format 1', () => {
+  beforeEach(async () => {
+    await harness.releaseStore.runExclusive((file) => file.erase());
+    await executeScript(`
+      CREATE TABLE release_metadata (metadata text NOT NULL, sha256 text);
+      INSERT INTO release_metadata VALUES ('{"formatVersion":1}', 'f');
+      CREATE TABLE medicines (id text PRIMARY KEY)`);
+  });
+
+  test('reads as no release, and not as damage', async () => {
+    expect(await harness.getRelease()).toBeNull();
+  });
+
+  test('is replaced at the next start without a notice', async () => {
+    await harness.refreshService.refreshIfDue();
+    expect((await harness.getRelease()).sha256).toBe(harness.state.release.manifest.sha256);
+    expect(harness.refreshService.store.getState().notice).toBeNull();
+  });
+});

@@ -1,0 +1,45 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { buildCreateScript, describeTable, RELEASE_TABLES } from '@/storage/release/release-tables';
+import { editRelease } from '@dev/stand-in/release-variants';
+
+const UNKNOWN_TABLE = describeTable(sqliteTable('shortages', { shortage: text().primaryKey() }));
+const EVENT = { date: '2026-01-01', detail: null, sourceId: 'drugs-fda', sourceUrl: '' };
+
+const appendItem = (table, column, path, item) =>
+  `UPDATE ${table} SET ${column} = json_insert(${column}, '${path}[#]', json('${JSON.stringify(item)}'))`;
+
+const STATEMENTS = [
+  buildCreateScript([UNKNOWN_TABLE]),
+  "INSERT INTO shortages VALUES ('Quorvex')",
+  ...RELEASE_TABLES.map(({ name }) => `ALTER TABLE ${name} ADD COLUMN shortage DEFAULT 'none'`),
+  appendItem('release_metadata', 'metadata', '$.sources', { id: 'shortage-list' }),
+  ...['us_records', 'eu_records'].flatMap((table) => [
+    appendItem(table, 'record', '$.events', { ...EVENT, kind: 'shortage' }),
+    appendItem(table, 'record', '$.events', {
+      ...EVENT,
+      kind: 'applicationWithdrawn',
+      sourceId: 'shortage-list',
+    }),
+  ]),
+  appendItem('dosings', 'blocks', '$', { kind: 'diagram' }),
+  appendItem('indications', 'indication', '$.passages[#-1].badges', {
+    start: 0,
+    end: 1,
+    label: 'Hospital',
+    category: 'careSite',
+  }),
+  "INSERT INTO molecular_matches (label, kind, medicine_id) VALUES ('KRAS', 'pathway', 'eu-009101')",
+];
+
+/** `release` as a later builder might publish it, with additions that this app does not know. */
+export function addUnknownContent(release) {
+  const widenedTables = RELEASE_TABLES.map((table) => ({
+    ...table,
+    columns: [...UNKNOWN_TABLE.columns, ...table.columns],
+  }));
+  return editRelease(release, (database) => database.run(STATEMENTS.join(';')), [
+    UNKNOWN_TABLE,
+    ...widenedTables,
+  ]);
+}

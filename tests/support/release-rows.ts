@@ -1,0 +1,16 @@
+import { joinColumns, RELEASE_TABLES } from '@/storage/release/release-tables';
+import { queryRelease } from '@release/publish/query-release';
+
+/** Every row of every release table, in key order. */
+export async function listReleaseRows(database) {
+  const rowsByTable = {};
+  for (const { name, keyColumns } of RELEASE_TABLES) {
+    const rows = await database.values(
+      `SELECT * FROM "${name}" ORDER BY ${joinColumns(keyColumns)}`,
+    );
+    rowsByTable[name] = rows.map((row) => JSON.stringify(row));
+  }
+  return rowsByTable;
+}
+
+export const listPublishedRows = (release) => queryRelease(release, listReleaseRows);
