@@ -6,6 +6,10 @@ import { DevicesContent } from '@/ui/live/devices-content';
 
 export default function DevicesRoute(): ReactNode {
   const { filters, updateFilters } = useFilters('devices');
-  const list = useLiveList({ list: filters.list, term: filters.search, status: null });
+  const list = useLiveList({
+    list: filters.list,
+    term: filters.search,
+    recallClass: filters.list === 'recalls' ? filters.recallClass : null,
+  });
   return <DevicesContent list={list} filters={filters} updateFilters={updateFilters} />;
 }

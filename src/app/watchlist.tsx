@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useRemovedEntries } from '@/hooks/use-removed-entries';
 import { useSavedFilters } from '@/hooks/use-saved-filters';
 import { useWatchlist } from '@/hooks/use-watchlist';
 import { WatchlistContent } from '@/ui/watchlist/watchlist-content';
@@ -7,5 +8,12 @@ import { WatchlistContent } from '@/ui/watchlist/watchlist-content';
 export default function WatchlistRoute(): ReactNode {
   const watchlist = useWatchlist();
   const savedFilters = useSavedFilters();
-  return <WatchlistContent watchlist={watchlist} savedFilters={savedFilters} />;
+  const removedCount = useRemovedEntries().items?.length ?? 0;
+  return (
+    <WatchlistContent
+      watchlist={watchlist}
+      savedFilters={savedFilters}
+      removedCount={removedCount}
+    />
+  );
 }

@@ -27,10 +27,12 @@ export function getPagedListState<Item>(
   items: Item[] | undefined,
 ): ListState<Item> {
   const fetchNextPage = (): void => void query.fetchNextPage({ cancelRefetch: false });
+  // A query that has data keeps its error during a retry, which must read as loading.
+  const error = query.isFetching ? null : query.error;
   return {
     items,
-    error: query.error,
+    error,
     retry: query.isFetchNextPageError ? fetchNextPage : () => void query.refetch(),
-    loadMore: query.hasNextPage && !query.error ? fetchNextPage : undefined,
+    loadMore: query.hasNextPage && !error ? fetchNextPage : undefined,
   };
 }

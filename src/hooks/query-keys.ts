@@ -1,4 +1,4 @@
-import type { LiveQuery } from '@/models/live/live-query';
+import type { LiveList, LiveQuery } from '@/models/live/live-query';
 import type { Region } from '@/models/region';
 import type { RecordQuery } from '@/storage/release/record-list-repository';
 
@@ -29,6 +29,7 @@ export const queryKeys = {
     removedEntries: ['user', 'records', 'removed-entries'],
     cacheSize: ['user', 'cache-size'],
     liveCache: (query: LiveQuery) => ['user', 'live-cache', query],
+    newestCopy: (list: LiveList) => ['user', 'newest-copy', list],
   },
   live: {
     root: ['live'],

@@ -14,6 +14,7 @@ import { fetchAndCacheRecord, findStoredCopy } from '@/services/cached-live-sear
 import { queryKeys } from './query-keys';
 
 export interface LiveRecordState {
+  type: LiveRecord['type'];
   query: UseQueryResult<RecordCopy | null>;
   /** Asks the provider. Its data is null when the provider no longer lists the record. */
   update: UseMutationResult<RecordCopy | null, Error, void>;
@@ -39,5 +40,5 @@ export function useLiveRecord(type: LiveRecord['type'], id: string): LiveRecordS
       await queryClient.invalidateQueries({ queryKey: queryKeys.user.watchItems });
     },
   });
-  return { query, update };
+  return { type, query, update };
 }

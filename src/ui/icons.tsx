@@ -24,6 +24,7 @@ const GLYPHS = {
   offline: 'cloud-offline-outline',
   pending: 'time-outline',
   refresh: 'refresh',
+  removed: 'archive-outline',
   savedFilter: 'bookmark-outline',
   search: 'search-outline',
   selected: 'checkmark',

@@ -42,17 +42,30 @@ const DECISION_DESCRIPTIONS = new Map([
   ['DENY', 'Denied'],
   ['WTDR', 'Withdrawn'],
   ['DENG', 'De Novo granted'],
-  ['SESE', 'Substantially equivalent'],
-  ['SESD', 'Substantially equivalent, with a drug'],
-  ['SESK', 'Substantially equivalent kit'],
-  ['SEKD', 'Substantially equivalent kit, with drugs'],
-  ['SESP', 'Substantially equivalent, with postmarket surveillance'],
-  ['SESU', 'Substantially equivalent, with limitations'],
   ['SESR', 'Potential recall'],
+  ['SE', 'Substantially equivalent'],
+  ['SD', 'Substantially equivalent, with a drug'],
+  ['SK', 'Substantially equivalent kit'],
+  ['KD', 'Substantially equivalent kit, with drugs'],
+  ['SP', 'Substantially equivalent, with postmarket surveillance'],
+  ['SU', 'Substantially equivalent, with limitations'],
   ['SN', 'Substantially equivalent for some indications'],
   ['ST', 'Substantially equivalent, subject to tracking'],
+  ['PT', 'Substantially equivalent, with tracking and surveillance'],
+  ['SA', 'Substantially equivalent, awaiting device approval'],
+  ['SW', 'Substantially equivalent, awaiting drug approval'],
+  ['SF', 'Substantially equivalent, awaiting future policies'],
+  ['SI', 'Substantially equivalent, to market after inspection'],
+  ['PR', 'Substantially equivalent, rescission proposed'],
+  ['RN', 'Substantially equivalent, earlier refusal rescinded'],
+  ['NE', 'Not substantially equivalent'],
+  ['RE', 'Substantial equivalence rescinded'],
 ]);
 
 export function describeDecision(decisionCode: string): string {
-  return DECISION_DESCRIPTIONS.get(decisionCode) ?? `FDA decision code ${decisionCode}`;
+  // FDA writes a two-letter 510(k) code with or without the prefix SE.
+  const description =
+    DECISION_DESCRIPTIONS.get(decisionCode) ??
+    DECISION_DESCRIPTIONS.get(decisionCode.replace(/^SE/, ''));
+  return description ? `${description} (${decisionCode})` : `FDA decision code ${decisionCode}`;
 }

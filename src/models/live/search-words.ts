@@ -39,3 +39,7 @@ export function spellGreekLetters(text: string, maxNameLength = Infinity): strin
     return GREEK_LETTER_NAMES[index]?.slice(0, maxNameLength) ?? letter;
   });
 }
+
+export function hasGreekLetter(term: string): boolean {
+  return splitQueryWords(term).some((word) => spellGreekLetters(word) !== word);
+}

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useIsOffline } from '@/hooks/use-connection';
 import type { LiveRecordState } from '@/hooks/use-live-record';
-import { formatDate } from '@/models/calendar-date';
 import { getProviderName } from '@/models/live/live-query';
 import { getLiveList } from '@/models/live/live-record';
-import { getCopyDate, type RecordCopy } from '@/models/live/record-copy';
+import type { RecordCopy } from '@/models/live/record-copy';
 import { describeFailure } from '@/services/failure-description';
 
 import { Caption } from '../components/app-text';
@@ -13,6 +12,7 @@ import { Banner } from '../components/banner';
 import { TextButton } from '../components/button';
 import { Column, Row } from '../components/stacks';
 import { formatTimestamp, joinDetails } from '../formatting';
+import { describeCopyDate } from './live-facts';
 
 interface CopyStatusProps {
   copy: RecordCopy;
@@ -50,9 +50,4 @@ export function CopyStatus({ copy, update }: CopyStatusProps): ReactNode {
       )}
     </>
   );
-}
-
-export function describeCopyDate(copy: RecordCopy): string {
-  const date = getCopyDate(copy);
-  return date ? `As of ${formatDate(date)}` : 'Undated copy';
 }

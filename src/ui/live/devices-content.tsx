@@ -3,44 +3,38 @@ import type { ReactNode } from 'react';
 import type { FilterState } from '@/hooks/filter-store';
 import type { LiveListState } from '@/hooks/use-live-list';
 import { deviceListSchema } from '@/models/list-filters';
-import { DEVICE_KIND_LABELS } from '@/models/live/device';
+import { formatRecallClass, recallClassSchema } from '@/models/live/recall';
+import { getListForNumber } from '@/models/live/search-term';
+import { hasGreekLetter } from '@/models/live/search-words';
 
-import { Segments } from '../components/chip';
+import { Caption } from '../components/app-text';
+import { Chip, ChipRow, Segments } from '../components/chip';
 import { SearchField } from '../components/search-field';
 import { SavedFiltersButton } from '../watchlist/filter-buttons';
+import { LIST_DESCRIPTIONS } from './list-descriptions';
 import { LiveListScreen } from './live-list-screen';
 
-const SEGMENT_LABELS = { ...DEVICE_KIND_LABELS, recalls: 'Recalls' };
 const SEGMENT_OPTIONS = deviceListSchema.options.map((list) => ({
-  label: SEGMENT_LABELS[list],
+  label: LIST_DESCRIPTIONS[list].label,
   value: list,
 }));
-const COVERAGE = {
-  pma: 'original PMA approvals',
-  '510k': '510(k) clearances',
-  deNovo: 'De Novo grants',
-  recalls: 'device recalls',
-};
 
 export function DevicesContent({
   list,
   filters,
   updateFilters,
 }: FilterState<'devices'> & { list: LiveListState }): ReactNode {
-  const coverage = COVERAGE[filters.list];
+  function changeSearch(search: string): void {
+    const numberList = deviceListSchema.safeParse(getListForNumber(search)).data;
+    updateFilters(numberList ? { search, list: numberList, recallClass: null } : { search });
+  }
+
   return (
-    <LiveListScreen
-      title="Devices"
-      subtitle={`US ${coverage}`}
-      provider="openFDA"
-      actions={<SavedFiltersButton screen="devices" />}
-      list={list}
-      emptyState={{ icon: 'devices', message: `No ${coverage} match this search.` }}
-    >
+    <LiveListScreen title="Devices" actions={<SavedFiltersButton screen="devices" />} list={list}>
       <SearchField
-        label="Device, company or number"
+        label="US device, company, code or number"
         value={filters.search}
-        onChange={(search) => updateFilters({ search })}
+        onChange={changeSearch}
         onSubmit={list.submitSearch}
       />
       <Segments
@@ -49,6 +43,28 @@ export function DevicesContent({
         value={filters.list}
         onChange={(deviceList) => updateFilters({ list: deviceList })}
       />
+      {filters.list === 'recalls' && (
+        <ChipRow role="group" aria-label="Recall class">
+          {recallClassSchema.options.map((recallClass) => (
+            <Chip
+              key={recallClass}
+              label={formatRecallClass(recallClass)}
+              isChecked={filters.recallClass === recallClass}
+              onPress={() =>
+                updateFilters({
+                  recallClass: filters.recallClass === recallClass ? null : recallClass,
+                })
+              }
+            />
+          ))}
+        </ChipRow>
+      )}
+      {hasGreekLetter(filters.search) && (
+        <Caption>
+          openFDA cannot search for Greek letters, so they are spelled out. Leave them out to find
+          every spelling.
+        </Caption>
+      )}
     </LiveListScreen>
   );
 }

@@ -1,68 +1,78 @@
-import min from 'lodash/min';
+import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '@/hooks/use-connection';
 import type { LiveListState } from '@/hooks/use-live-list';
-import { formatDate } from '@/models/calendar-date';
+import { getProviderName } from '@/models/live/live-query';
 import type { LiveRecord } from '@/models/live/live-record';
-import { sortByRecallEvent } from '@/models/live/record-copy';
+import { getCopyDate, type RecordCopy } from '@/models/live/record-copy';
 
 import { Banner } from '../components/banner';
+import type { EmptyStateProps } from '../components/empty-state';
 import { ListScreen, type ListScreenProps } from '../components/list-screen';
-import { formatCount, joinDetails, joinLines } from '../formatting';
+import { LiveListFooter } from './live-list-footer';
+import { LiveProvenance } from './live-provenance';
 import { LiveRow } from './live-row';
+import { getNoMatchState } from './no-match-state';
 
 interface LiveListScreenProps extends Pick<
-  ListScreenProps<LiveRecord>,
-  'title' | 'subtitle' | 'actions' | 'emptyState' | 'children'
+  ListScreenProps<RecordCopy>,
+  'title' | 'actions' | 'children'
 > {
-  provider: string;
   list: LiveListState;
 }
 
-export function LiveListScreen({
-  provider,
-  list,
-  subtitle,
-  emptyState,
-  children,
-  ...screenProps
-}: LiveListScreenProps): ReactNode {
+export function LiveListScreen({ list, children, ...screenProps }: LiveListScreenProps): ReactNode {
   const isOffline = useIsOffline();
-  const { totalCount, origin } = list;
-  const dataDate = min(list.items?.map((copy) => copy.dataDate));
-  const resultCount =
-    totalCount !== null && formatCount(totalCount, origin === 'cache' ? 'cached result' : 'result');
+  const copyDates = uniq(list.items?.map(getCopyDate));
+  const rows = list.items?.map((copy, index, copies) => ({
+    copy,
+    reason: getNewReason(copy.record, copies[index - 1]?.record),
+  }));
   return (
     <ListScreen
       {...screenProps}
-      subtitle={joinLines(
-        joinDetails(subtitle, list.items && resultCount),
-        dataDate ? `${provider} data of ${formatDate(dataDate)}` : provider,
-      )}
-      list={{
-        ...list,
-        items: list.items && sortByRecallEvent(list.items).map((copy) => copy.record),
-      }}
-      getKey={(record) => record.id}
-      getSectionTitle={getEventTitle}
-      renderItem={(record) => <LiveRow record={record} />}
-      emptyState={
-        isOffline
-          ? {
-              icon: 'offline',
-              message: `Nothing cached on this phone matches. Connect to search ${provider}.`,
-            }
-          : emptyState
-      }
+      // The footer shows a failed next page, where the user is looking.
+      list={{ ...list, items: rows, error: list.hasNextPageFailed ? null : list.error }}
+      getKey={({ copy }) => copy.record.id}
+      getSectionKey={({ copy }) => getEventKey(copy.record)}
+      renderItem={(row) => <LiveRow {...row} showsCopyDate={copyDates.length > 1} />}
+      listFooter={<LiveListFooter list={list} />}
+      emptyState={getUnsearchedState(list, isOffline) ?? getNoMatchState(list.query)}
       onRefresh={list.reload}
     >
       {isOffline && <Banner icon="offline" message="Offline — showing cached results" />}
       {children}
+      {list.unsendableReason === null && <LiveProvenance list={list} copyDates={copyDates} />}
     </ListScreen>
   );
 }
 
-function getEventTitle(record: LiveRecord): string {
-  return record.type === 'recall' ? `Recall event ${record.eventId ?? record.id}` : '';
+/** The empty state of a search that did not reach the provider. */
+function getUnsearchedState(
+  { query, unsendableReason }: LiveListState,
+  isOffline: boolean,
+): EmptyStateProps | null {
+  if (unsendableReason)
+    return { icon: 'warning', title: 'This search was not sent', message: unsendableReason };
+  if (!isOffline) return null;
+  return {
+    icon: 'offline',
+    message: `Nothing cached on this phone matches. Connect to search ${getProviderName(query.list)}.`,
+  };
+}
+
+/** Empty for a device or a trial. */
+function getEventKey(record: LiveRecord): string {
+  return record.type === 'recall' ? (record.eventId ?? record.id) : '';
+}
+
+/** The reason for a recall, unless the previous product of its event has given it. */
+function getNewReason(record: LiveRecord, previousRecord: LiveRecord | undefined): string | null {
+  if (record.type !== 'recall') return null;
+  const isRepeated =
+    previousRecord?.type === 'recall' &&
+    getEventKey(previousRecord) === getEventKey(record) &&
+    previousRecord.reason === record.reason;
+  return isRepeated ? null : record.reason;
 }

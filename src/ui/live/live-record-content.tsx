@@ -5,30 +5,41 @@ import { getLiveSourceUrl, getLiveTitle } from '@/models/live/live-record';
 import type { RecordCopy } from '@/models/live/record-copy';
 import { getLiveTarget } from '@/models/user/watch-item';
 
+import { AppText, Caption } from '../components/app-text';
 import { Card } from '../components/card';
 import { EmptyState } from '../components/empty-state';
 import { ExternalLink } from '../components/external-link';
 import { Fact } from '../components/fact';
 import { QueryContent } from '../components/query-content';
-import { ScreenTitle, ScrollScreen } from '../components/screen';
+import { ScrollScreen } from '../components/screen';
+import { Row } from '../components/stacks';
 import { TagList } from '../components/tag';
+import { Touchable } from '../components/touchable';
 import { shortenTitle } from '../formatting';
+import { Icon } from '../icons';
+import { sizes } from '../tokens';
 import { WatchActions, WatchNotes } from '../watchlist/watch-controls';
 import { CopyStatus } from './copy-status';
-import { getLiveFacts } from './live-facts';
-import { listLiveTags } from './live-row';
+import { getLiveFacts, listLiveTags, type SearchLink } from './live-facts';
+import { openLiveSearch } from './open-search';
 
-const OVERLINES = { device: 'US device', recall: 'US device recall', trial: 'Late-stage trial' };
+const TITLES = { device: 'US device', recall: 'Device recall', trial: 'Trial' };
 
-export function LiveRecordContent({ query, update }: LiveRecordState): ReactNode {
+export function LiveRecordContent({ type, query, update }: LiveRecordState): ReactNode {
   return (
-    <ScrollScreen actions={query.data && <WatchActions target={getLiveTarget(query.data)} />}>
+    <ScrollScreen
+      title={TITLES[type]}
+      actions={query.data && <WatchActions target={getLiveTarget(query.data)} />}
+    >
       <QueryContent query={query}>
         {(copy) =>
           copy ? (
             <LiveRecordSections copy={copy} update={update} />
           ) : (
-            <EmptyState icon="search" message="No record that Twindocket covers has this number." />
+            <EmptyState
+              icon="search"
+              message="No record that Twindocket covers has this number. Check it, or search by name."
+            />
           )
         }
       </QueryContent>
@@ -48,14 +59,20 @@ function LiveRecordSections({
   const title = shortenTitle(fullTitle);
   return (
     <>
-      <ScreenTitle overline={OVERLINES[record.type]} title={title} />
+      <AppText selectable variant="title">
+        {title}
+      </AppText>
       <TagList tags={listLiveTags(record)} />
       <CopyStatus copy={copy} update={update} />
       <WatchNotes target={getLiveTarget(copy)} />
       <Card>
-        {Object.entries(getLiveFacts(record)).map(([name, value]) => (
-          <Fact key={name} name={name} value={value} />
-        ))}
+        {Object.entries(getLiveFacts(record)).map(([name, value]) =>
+          value === null || typeof value === 'string' ? (
+            <Fact key={name} name={name} value={value} />
+          ) : (
+            <SearchFact key={name} name={name} {...value} />
+          ),
+        )}
         {title !== fullTitle && <Fact name="Full name" value={fullTitle} />}
         <ExternalLink
           label={record.type === 'trial' ? 'Open on ClinicalTrials.gov' : 'Open FDA’s page'}
@@ -63,5 +80,17 @@ function LiveRecordSections({
         />
       </Card>
     </>
+  );
+}
+
+function SearchFact({ name, label, query }: SearchLink & { name: string }): ReactNode {
+  return (
+    <Touchable accessibilityHint="Searches for it" onPress={() => openLiveSearch(query)}>
+      <Caption>{name}</Caption>
+      <Row gap="xs">
+        <AppText color="brand">{label}</AppText>
+        <Icon name="search" color="brand" size={sizes.smallIcon} />
+      </Row>
+    </Touchable>
   );
 }

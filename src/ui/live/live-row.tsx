@@ -1,54 +1,53 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { describeDecision } from '@/models/live/device';
-import { getLiveSortDate, getLiveTitle, type LiveRecord } from '@/models/live/live-record';
-import { formatRecallClass } from '@/models/live/recall';
-import { formatTrialPhase, TRIAL_STATUS_LABELS } from '@/models/live/trial';
+import { formatDate } from '@/models/calendar-date';
+import { getLiveNumber, getLiveTitle, type LiveRecord } from '@/models/live/live-record';
+import type { RecordCopy } from '@/models/live/record-copy';
 
-import { ListRow } from '../components/list-row';
-import type { TagProps } from '../components/tag';
-import { joinDetails, joinLines, shortenTitle } from '../formatting';
+import { Caption } from '../components/app-text';
+import { ListRow, type RowDate } from '../components/list-row';
+import { joinDetails, shortenTitle } from '../formatting';
 import { openLiveRecord } from '../navigation';
+import { useIsLargeText } from '../theme';
+import { describeCopyDate, listLiveTags } from './live-facts';
 
-const DATE_CAPTIONS = { device: 'decision', recall: 'reported', trial: 'updated' };
+interface LiveRowProps {
+  copy: RecordCopy;
+  /** The reason for a recall. */
+  reason: string | null;
+  showsCopyDate: boolean;
+}
 
-export const LiveRow = memo(function LiveRow({ record }: { record: LiveRecord }): ReactNode {
+export function LiveRow({ copy, reason, showsCopyDate }: LiveRowProps): ReactNode {
+  const { record } = copy;
+  const detailLineCount = useIsLargeText() ? undefined : 1;
   return (
     <ListRow
       title={shortenTitle(getLiveTitle(record))}
-      subtitle={joinLines(getOrganisation(record), record.id)}
-      date={{ value: getLiveSortDate(record), caption: DATE_CAPTIONS[record.type] }}
       tags={listLiveTags(record)}
+      date={getRowDate(record)}
+      subtitle={reason ?? ''}
       onPress={() => openLiveRecord(record)}
-    />
+    >
+      <Caption numberOfLines={detailLineCount}>{describeRecord(record)}</Caption>
+      {showsCopyDate && <Caption>{describeCopyDate(copy)}</Caption>}
+    </ListRow>
   );
-});
-
-export function listLiveTags(record: LiveRecord): TagProps[] {
-  switch (record.type) {
-    case 'device':
-      return [
-        {
-          label: joinDetails(record.decisionCode, describeDecision(record.decisionCode)),
-          tone: 'US',
-        },
-      ];
-    case 'recall':
-      return [
-        {
-          label: formatRecallClass(record.recallClass),
-          tone: record.recallClass === 'I' ? 'danger' : 'notice',
-        },
-      ];
-    case 'trial':
-      return [
-        { label: formatTrialPhase(record.phase), tone: 'brand' },
-        { label: TRIAL_STATUS_LABELS[record.status] },
-      ];
-  }
 }
 
-function getOrganisation(record: LiveRecord): string | null {
-  if (record.type === 'device') return record.applicant;
-  return record.type === 'recall' ? record.firm : record.sponsor;
+/** A trial has none, because a date beside its status would read as the date of that status. */
+function getRowDate(record: LiveRecord): RowDate | undefined {
+  if (record.type === 'trial') return undefined;
+  return { value: record.type === 'device' ? record.decisionDate : record.reportDate };
+}
+
+function describeRecord(record: LiveRecord): string {
+  if (record.type === 'device') return joinDetails(record.id, record.applicant);
+  if (record.type === 'recall')
+    return joinDetails(getLiveNumber(record) ?? 'No recall number', record.firm);
+  return joinDetails(
+    record.id,
+    record.lastUpdateDate && `updated ${formatDate(record.lastUpdateDate)}`,
+    record.sponsor,
+  );
 }

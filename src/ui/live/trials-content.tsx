@@ -4,9 +4,9 @@ import type { FilterState } from '@/hooks/filter-store';
 import type { LiveListState } from '@/hooks/use-live-list';
 import { TRIAL_STATUS_LABELS, trialStatusSchema } from '@/models/live/trial';
 
+import { ChipRow } from '../components/chip';
 import { Picker } from '../components/picker';
 import { SearchField } from '../components/search-field';
-import { Row } from '../components/stacks';
 import { SavedFiltersButton } from '../watchlist/filter-buttons';
 import { LiveListScreen } from './live-list-screen';
 
@@ -26,11 +26,8 @@ export function TrialsContent({
   return (
     <LiveListScreen
       title="Late-stage trials"
-      subtitle="Phase 3 and 4"
-      provider="ClinicalTrials.gov"
       actions={<SavedFiltersButton screen="trials" />}
       list={list}
-      emptyState={{ icon: 'trials', message: 'No phase 3 or 4 trials match this search.' }}
     >
       <SearchField
         label="Condition, drug, sponsor or ID"
@@ -38,14 +35,14 @@ export function TrialsContent({
         onChange={(search) => updateFilters({ search })}
         onSubmit={list.submitSearch}
       />
-      <Row>
+      <ChipRow>
         <Picker
           label="Status"
           options={STATUS_OPTIONS}
           value={filters.status}
           onChange={(status) => updateFilters({ status })}
         />
-      </Row>
+      </ChipRow>
     </LiveListScreen>
   );
 }

@@ -15,7 +15,7 @@ export function StorageErrorScreen({ error }: { error: unknown }): ReactNode {
   const cause = describeFailure(error);
   const isLocked = getStorageFailure(error) === 'locked';
   return (
-    <ScrollScreen hasTopBar={false}>
+    <ScrollScreen>
       <EmptyState
         icon="warning"
         title={
@@ -42,7 +42,7 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
 
   return (
     <ThemeProvider>
-      <ScrollScreen hasTopBar={false}>
+      <ScrollScreen>
         <EmptyState
           icon="warning"
           title="This screen could not be shown"

@@ -6,9 +6,13 @@ import { AppText } from '../components/app-text';
 import { IconButton } from '../components/button';
 import { ListRow, type ListRowProps } from '../components/list-row';
 import { Column } from '../components/stacks';
+import { playHaptic } from '../haptics';
 import { Icon } from '../icons';
 import { createStyleHook } from '../theme';
 import { spacing } from '../tokens';
+
+// Wider than any screen, so that a right swipe stays the system's back gesture.
+const RIGHT_SWIPE_THRESHOLD = 10_000;
 
 interface DeletableRowProps extends ListRowProps {
   onPress: () => void;
@@ -16,7 +20,7 @@ interface DeletableRowProps extends ListRowProps {
   trailing?: ReactNode;
 }
 
-/** Deleted by a swipe, or by its button for users who cannot swipe. */
+/** Deleted by a left swipe, or by its button for users who cannot swipe. */
 export function DeletableRow({
   onPress,
   onDelete,
@@ -31,11 +35,17 @@ export function DeletableRow({
     if (!isSwiping.current) onPress();
   }
 
+  function deleteRow(): void {
+    playHaptic('warning');
+    onDelete();
+  }
+
   return (
     <ReanimatedSwipeable
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableOpen={onDelete}
+      onSwipeableOpen={deleteRow}
+      dragOffsetFromLeftEdge={RIGHT_SWIPE_THRESHOLD}
       overshootRight={false}
       childrenContainerStyle={styles.content}
       renderRightActions={() => (
@@ -54,7 +64,7 @@ export function DeletableRow({
         label={`Delete ${rowProps.title}`}
         icon="delete"
         color="secondary"
-        onPress={onDelete}
+        onPress={deleteRow}
       />
       {trailing}
     </ReanimatedSwipeable>

@@ -23,12 +23,7 @@ export function SavedFiltersButton({ screen }: { screen: FilterScreen }): ReactN
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton
-        isRaised
-        label="Saved filters"
-        icon="savedFilter"
-        onPress={() => setIsOpen(true)}
-      />
+      <IconButton label="Saved filters" icon="savedFilter" onPress={() => setIsOpen(true)} />
       {isOpen && <SavedFiltersSheet screen={screen} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -23,16 +23,14 @@ export function WatchActions({ target }: { target: WatchTarget }): ReactNode {
   return (
     <>
       <IconButton
-        isRaised
         label={item?.note ? 'Edit note' : 'Add a note'}
         icon="edit"
         onPress={() => openNote(item ?? { ...removedEntry?.content, ...target })}
       />
       <IconButton
-        isRaised
         label={item ? 'Remove from watchlist' : 'Add to watchlist'}
         icon={item ? 'starred' : 'star'}
-        color={item ? 'brand' : 'text'}
+        haptic="selection"
         onPress={() => (item ? removeItems(targetItems) : addTarget(target))}
       />
     </>

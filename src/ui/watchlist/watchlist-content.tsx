@@ -13,7 +13,8 @@ import { AREAS } from '../areas';
 import { Caption } from '../components/app-text';
 import { IconButton, TextButton } from '../components/button';
 import { ListScreen } from '../components/list-screen';
-import { shortenTitle } from '../formatting';
+import { formatCount, joinDetails, shortenTitle } from '../formatting';
+import { describeCopyDate, listLiveTags } from '../live/live-facts';
 import { openLiveRecord, openMedicine } from '../navigation';
 import { DeletableRow } from './deletable-row';
 import { NotePreview } from './note-preview';
@@ -23,16 +24,30 @@ const SECTION_TITLES = { medicine: 'Medicines', device: 'Devices and recalls', t
 interface WatchlistContentProps {
   watchlist: Watchlist;
   savedFilters: SavedFilters;
+  removedCount: number;
 }
 
-export function WatchlistContent({ watchlist, savedFilters }: WatchlistContentProps): ReactNode {
+export function WatchlistContent({
+  watchlist,
+  savedFilters,
+  removedCount,
+}: WatchlistContentProps): ReactNode {
   const entries = watchlist.items &&
     savedFilters.items && [...sortBySection(watchlist.items), ...savedFilters.items];
   return (
     <ListScreen
       title="Watchlist"
       subtitle="Stars, notes and saved filters, kept only on this phone"
-      actions={<TextButton label="Recently removed" onPress={() => router.push('/removed')} />}
+      actions={<IconButton label="Recently removed" icon="removed" onPress={openRemovedEntries} />}
+      listFooter={
+        removedCount > 0 && (
+          <TextButton
+            label={`${formatCount(removedCount, 'item')} recently removed`}
+            icon="next"
+            onPress={openRemovedEntries}
+          />
+        )
+      }
       list={{ ...(savedFilters.error ? savedFilters : watchlist), items: entries }}
       getKey={(entry) => entry.id}
       getSectionTitle={(entry) =>
@@ -63,10 +78,12 @@ export function WatchlistContent({ watchlist, savedFilters }: WatchlistContentPr
 
 function WatchItemRow({ item, onDelete }: { item: WatchItem; onDelete: () => void }): ReactNode {
   const title = shortenTitle(item.name);
+  const copy = getStarredCopy(item);
   return (
     <DeletableRow
       title={title}
-      subtitle={item.description}
+      tags={copy ? listLiveTags(copy.record) : undefined}
+      subtitle={joinDetails(item.description, copy && describeCopyDate(copy))}
       accessibilityHint="Edits the note"
       onPress={() => openNote(item)}
       onDelete={onDelete}
@@ -95,4 +112,8 @@ function openWatchItem(item: WatchItem): void {
 function openSavedFilter({ screen, params }: SavedFilter): void {
   replaceFilters(screen, params);
   router.push(`/${screen}`);
+}
+
+function openRemovedEntries(): void {
+  router.push('/removed');
 }

@@ -23,9 +23,9 @@ const buildRecall = (fields = {}) => recallWireSchema.parse(buildWireRecall(fiel
 const buildTrial = (modules = {}) => trialWireSchema.parse(buildWireStudy(modules))!;
 
 test.each([
-  ['SESE', 'Substantially equivalent'],
-  ['DENG', 'De Novo granted'],
-  ['APWD', 'Approved, later withdrawn'],
+  ['SESE', 'Substantially equivalent (SESE)'],
+  ['DENG', 'De Novo granted (DENG)'],
+  ['APWD', 'Approved, later withdrawn (APWD)'],
   ['ZZZZ', 'FDA decision code ZZZZ'],
 ])('the decision code %s reads "%s"', (code, expected) => {
   expect(describeDecision(code)).toBe(expected);

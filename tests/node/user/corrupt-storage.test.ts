@@ -12,10 +12,10 @@ import { createSqlJsDriver, openSqlJsConnection } from '@release/publish/sql-js-
 
 import formatOneSql from '../../fixtures/user-format-1.sql';
 import formatTwoSql from '../../fixtures/user-format-2.sql';
+import { buildDatabaseBytes } from '../../support/database-bytes';
 import { openSqlJsFile } from '../../support/sql-js-file';
 import { buildTrialCopy, buildWatchItem } from '../../support/user-builders';
 
-const PAGE_BYTE_COUNT = 4096;
 const FIXTURE_ITEM_COUNT = 4;
 
 const COPY = buildTrialCopy({
@@ -37,19 +37,8 @@ async function openSqlJsBytes(bytes: Uint8Array) {
   return file;
 }
 
-/** With `corruptObjectName`, the root page of that table or index is overwritten. */
-async function createFile(contentsSql: string, corruptObjectName?: string) {
-  const connection = await openSqlJsConnection();
-  connection.exec(contentsSql);
-  const rootPage = await queryValue(
-    createSqlJsDriver(connection),
-    `SELECT rootpage FROM sqlite_schema WHERE name = '${corruptObjectName}'`,
-  );
-  const bytes = connection.export();
-  if (corruptObjectName)
-    bytes.fill(0xab, (rootPage - 1) * PAGE_BYTE_COUNT, rootPage * PAGE_BYTE_COUNT);
-  return openSqlJsBytes(bytes);
-}
+const createFile = async (contentsSql: string, corruptObjectName?: string) =>
+  openSqlJsBytes(await buildDatabaseBytes(contentsSql, corruptObjectName));
 
 async function openUserFile(file: SqliteFile) {
   const cacheStore = new CacheStore(() => openSqlJsFile());
@@ -132,7 +121,7 @@ test.each([
     () =>
       createFile(`${cacheBundle.migrations.m0000} PRAGMA user_version = 1`, 'cached_live_records'),
   ],
-  ['no SQLite header', () => openSqlJsBytes(new Uint8Array(PAGE_BYTE_COUNT).fill(0xab))],
+  ['no SQLite header', () => openSqlJsBytes(new Uint8Array(4096).fill(0xab))],
 ])('a cache.db with %s is replaced by a working one', async (_description, openFile) => {
   const cacheStore = new CacheStore(openFile);
   await cacheStore.runTransaction((database) =>

@@ -1,0 +1,145 @@
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { dismissToast } from '@/hooks/toast-store';
+import { getLiveTarget } from '@/models/user/watch-item';
+import { insertSavedFilter } from '@/storage/user/saved-filter-repository';
+import { saveWatchItems } from '@/storage/user/watchlist-repository';
+
+import { buildSavedFilter, buildTrialCopy, buildWatchItem } from '../support/user-builders';
+import { renderApp } from './render-app';
+import { tapAt } from './tap-events';
+
+const FULL_DISK_TEXT =
+  'Not saved. This phone has too little free storage. Free some and try again.';
+
+const pressButton = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+function renderWithUserData(initialUrl = '/watchlist') {
+  return renderApp({
+    initialUrl,
+    prepare: ({ userStore }) =>
+      userStore.runTransaction(async (database) => {
+        await saveWatchItems(database, [
+          buildWatchItem({ id: 'a', region: 'US', note: 'Pricing review' }),
+          buildWatchItem({
+            id: 'b',
+            ...getLiveTarget(buildTrialCopy({ title: 'Vestra study' })),
+            note: 'Readout in May',
+          }),
+        ]);
+        await insertSavedFilter(database, buildSavedFilter());
+        await insertSavedFilter(database, buildSavedFilter({ id: 'filter-2', name: 'Generics' }));
+      }),
+  });
+}
+
+beforeEach(dismissToast);
+
+describe('the watchlist', () => {
+  test.each([
+    ['Zerolyn', 'Vestra study'],
+    ['Orphans', 'Generics'],
+  ])(
+    'a double tap that deletes %s spares %s, and Undo restores the first',
+    async (firstName, secondName) => {
+      await renderWithUserData();
+      tapAt(await screen.findByLabelText(`Delete ${firstName}`));
+      await screen.findByText('Undo');
+      tapAt(screen.getByLabelText(`Delete ${secondName}`), { delayMilliseconds: 150 });
+      await pressButton('Undo');
+      expect(await screen.findByText(firstName)).toBeOnTheScreen();
+      expect(screen.getByText(secondName)).toBeOnTheScreen();
+    },
+  );
+
+  test('clips a note to two lines', async () => {
+    await renderWithUserData();
+    expect(await screen.findByText('Pricing review')).toHaveProp('numberOfLines', 2);
+  });
+
+  test('opens a medicine under the brand that was starred', async () => {
+    await renderWithUserData();
+    await pressButton('Open Zerolyn');
+    expect(screen).toHavePathnameWithParams('/medicine/eu-009101?region=US');
+  });
+
+  test('offers Undo for an emptied note', async () => {
+    await renderWithUserData();
+    fireEvent.press(await screen.findByText('Pricing review'));
+    fireEvent.changeText(await screen.findByDisplayValue('Pricing review'), '');
+    await pressButton('Save note');
+    await screen.findByText('Add a note');
+    await pressButton('Undo');
+    expect(await screen.findByText('Pricing review')).toBeOnTheScreen();
+  });
+
+  test('repeats a failed deletion on Retry', async () => {
+    const { userStore } = await renderWithUserData();
+    await screen.findByText('Zerolyn');
+    jest
+      .spyOn(userStore, 'runTransaction')
+      .mockRejectedValueOnce(new Error('database or disk is full'));
+    await pressButton('Delete Zerolyn');
+    await screen.findByText(FULL_DISK_TEXT);
+    await pressButton('Retry');
+    expect(await screen.findByText('1 item recently removed')).toBeOnTheScreen();
+  });
+});
+
+describe('after a record is unstarred', () => {
+  beforeEach(async () => {
+    await renderWithUserData('/trial/NCT1');
+    await pressButton('Remove from watchlist');
+    await screen.findByText('Undo');
+  });
+
+  test('starring it again brings the note back and withdraws Undo', async () => {
+    await pressButton('Add to watchlist');
+    expect(await screen.findByText('Readout in May')).toBeOnTheScreen();
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  test('the note editor starts from the removed note', async () => {
+    await pressButton('Add a note');
+    expect(await screen.findByDisplayValue('Readout in May')).toBeOnTheScreen();
+  });
+});
+
+describe('Recently removed', () => {
+  beforeEach(async () => {
+    await renderWithUserData();
+    await pressButton('Delete Zerolyn');
+    await pressButton('1 item recently removed');
+  });
+
+  test('restores an item', async () => {
+    fireEvent.press(await screen.findByText('Pricing review'));
+    await pressButton('Restore');
+    expect(await screen.findByText('Restored to your watchlist.')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Nothing to restore/)).toBeOnTheScreen();
+  });
+
+  test('erases everything only after a confirmation', async () => {
+    await pressButton('Erase all');
+    expect(screen.getByText('Pricing review')).toBeOnTheScreen();
+    await pressButton('Erase for good');
+    await waitFor(() => expect(screen.queryByText('Pricing review')).toBeNull());
+  });
+});
+
+test('settings that can be neither read nor saved do not hide the notes', async () => {
+  await renderApp({
+    initialUrl: '/watchlist',
+    async prepare({ userStore }) {
+      await userStore.runTransaction((database) =>
+        saveWatchItems(database, [buildWatchItem({ note: 'Pricing review' })]),
+      );
+      await userStore.runExclusive((file) =>
+        file.executeScript(`UPDATE settings SET value = '{"cut'; PRAGMA query_only = ON`),
+      );
+    },
+  });
+  await pressButton('I understand');
+  expect(await screen.findByText('Pricing review')).toBeOnTheScreen();
+});
