@@ -1,4 +1,4 @@
-import { strFromU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 import isDate from 'lodash/isDate';
 import { readSheet } from 'read-excel-file/node';
 
@@ -6,7 +6,7 @@ import { getUtcDate, parseCalendarDate, type CalendarDate } from '@/models/calen
 import { describeError } from '@/models/error-description';
 import { collapseWhitespace } from '@/models/text-folding';
 
-import { checkSheetSize } from './sheet-size';
+import { cropSheet } from './crop-sheet';
 import { MAX_UNZIPPED_WORKBOOK_BYTE_COUNT } from './size-limits';
 import { unzipFiles } from './zip';
 
@@ -21,7 +21,7 @@ export async function readWorkbookText(
   try {
     const files = unzipFiles(bytes, MAX_UNZIPPED_WORKBOOK_BYTE_COUNT);
     for (const [filePath, content] of Object.entries(files)) {
-      if (SHEET_PATH.test(filePath)) checkSheetSize(strFromU8(content));
+      if (SHEET_PATH.test(filePath)) files[filePath] = strToU8(cropSheet(strFromU8(content)));
     }
     // The reader gets exactly the files that were checked, and does not inflate them again.
     const rows = await readSheet(Buffer.from(zipSync(files, { level: 0 })));
