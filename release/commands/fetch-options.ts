@@ -48,9 +48,9 @@ export function addFetchOptions(command: Command): Command {
     )
     .option(
       '--label-budget <count>',
-      'maximum number of EU label PDFs to download',
+      "maximum number of label PDFs to download from EMA; 0 also skips the Union Register's annexes",
       parseCountOption,
-      8,
+      40,
     )
     .option(
       '--register-page-budget <count>',
