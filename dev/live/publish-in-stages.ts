@@ -40,11 +40,11 @@ export function publishInStages(run: StagedRun): Promise<void> {
       await importSourceFiles(archiveDirectory, run.sourceFilePaths, environment),
       ({ id }) => FIRST_SOURCE_IDS.includes(id),
     );
-    environment.reportProgress('Step 1 of 2: the US and EU lists');
+    environment.reportProgress('First the US and EU lists');
     await fetchSources(archiveDirectory, firstSources, environment);
     await publishArchive();
 
-    environment.reportProgress('Step 2 of 2: the other lists and the labels, while the app runs');
+    environment.reportProgress('Now the other lists and the labels, while the app runs');
     const laterFetch = fetchSources(archiveDirectory, laterSources, environment).then(() => true);
     let isFetchComplete = false;
     while (!isFetchComplete) {
