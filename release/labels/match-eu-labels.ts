@@ -4,6 +4,7 @@ import type { EuRecord } from '@/models/eu/eu-record';
 import { wasEverAuthorised } from '@/models/eu/eu-status';
 
 import { emaMedicinesSource } from '../sources/eu/ema-medicines';
+import { getEmaRowKey } from '../sources/eu/ema-row-retention';
 import { euLabelsSource } from '../sources/labels/eu-labels';
 import { getUpdateDate, type EuLabelRow } from '../sources/labels/label-rows';
 import type { SnapshotSet } from '../sources/snapshot-set';
@@ -57,7 +58,7 @@ export function matchEuLabels(
   snapshots: SnapshotSet,
 ): Map<string, RecordLabel> {
   const table = snapshots.getSnapshot(emaMedicinesSource);
-  const tableRows = keyBy(table?.rows, getProductKey);
+  const tableRows = keyBy(table?.rows, getEmaRowKey);
   const readRows = snapshots.getRows(euLabelsSource).filter((row) => row.presentations.length > 0);
   const labelRows = keyBy(refileEuLabels(readRows, table?.rows ?? []), getProductKey);
 

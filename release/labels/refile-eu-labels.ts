@@ -2,7 +2,7 @@ import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
 
 import { getCompactBrandKey } from '@/models/brand';
-import { getEuRecordKey, type EmaMedicine } from '@/models/eu/ema-medicine';
+import { findEuRecordKey, type EmaMedicine } from '@/models/eu/ema-medicine';
 import { isOpinionStatus, wasEverAuthorised } from '@/models/eu/eu-status';
 import { getCurrentName, getFormerNames } from '@/models/eu/product-names';
 import { indexByKeys } from '@/models/key-index';
@@ -13,12 +13,14 @@ type FiledLabel = Pick<EuLabelRow, 'productNumber' | 'sourceUrl' | 'updatedAt'>;
 
 const FILE_NAME_BRAND = /\/([^/]+?)-(?:epar|product-information)[^/]*$/;
 
+/** The record key. A row of EMA's table may have no product number, and then matches no label. */
 export function getProductKey({ productNumber }: { productNumber: string }): string {
-  return getEuRecordKey(productNumber);
+  return findEuRecordKey(productNumber) ?? '';
 }
 
 /** EMA's table may still say "opinion" when the label of a new authorisation appears. */
-export function mayHaveLabel({ status }: EmaMedicine): boolean {
+export function mayHaveLabel({ productNumber, status }: EmaMedicine): boolean {
+  if (!findEuRecordKey(productNumber)) return false;
   return wasEverAuthorised(status) || isOpinionStatus(status);
 }
 

@@ -92,6 +92,11 @@ describe('queue', () => {
     expect((await fetchLabels({ emaDate: '2026-05-01' })).at(-1)).toBe(EMA_URLS[1]);
   });
 
+  test('skips a medicine without a product number', async () => {
+    harness.snapshots.getRows(emaMedicinesSource)[0].productNumber = 'R/0023';
+    expect(await fetchLabels()).toEqual(ANNEX_URLS.slice(1));
+  });
+
   test('downloads nothing for a refused medicine', async () => {
     setMedicines('refused');
     expect(await fetchLabels()).toEqual(ANNEX_URLS.slice(1));
