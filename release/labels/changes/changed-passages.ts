@@ -1,4 +1,5 @@
 import { diffArrays } from 'diff';
+import compact from 'lodash/compact';
 
 import type { ChangedPassage } from '@/models/label/label-change';
 
@@ -30,13 +31,12 @@ export function findChangedPassages(
   const passages: ChangedPassage[] = [];
   let heading: string | null = null;
   for (const hunk of diffTexts(oldText, newText, SENTENCE_START)) {
-    const newLines = hunk.newText.split('\n');
     if (hunk.isChanged) {
-      const hasOwnHeading = [...hunk.oldText.split('\n'), ...newLines].some(isHeading);
+      const [firstLine = ''] = (hunk.newText || hunk.oldText).split('\n');
       const segments = buildSegments(hunk.oldText.trim(), hunk.newText.trim());
-      passages.push({ form: null, heading: hasOwnHeading ? null : heading, segments });
+      passages.push({ form: null, heading: isHeading(firstLine) ? null : heading, segments });
     }
-    heading = newLines.findLast(isHeading) ?? heading;
+    heading = hunk.newText.split('\n').findLast(isHeading) ?? heading;
   }
   return passages;
 }
@@ -65,7 +65,8 @@ function buildSegments(oldText: string, newText: string): Segment[] {
 
 /** Changed and unchanged hunks alternate. `boundary` splits the texts into the compared tokens. */
 function diffTexts(oldText: string, newText: string, boundary: RegExp): Hunk[] {
-  const [oldTokens, newTokens] = [oldText.split(boundary), newText.split(boundary)];
+  const oldTokens = compact(oldText.split(boundary));
+  const newTokens = compact(newText.split(boundary));
   const edits = diffArrays(oldTokens.map(getWordingKey), newTokens.map(getWordingKey), {
     maxEditLength: MAX_EDIT_COUNT,
   });

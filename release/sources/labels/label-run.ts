@@ -27,6 +27,8 @@ export function isHostFailure(error: unknown): boolean {
 export class LabelRun<Row> {
   readonly rejections: string[] = [];
   readonly notes: string[] = [];
+  /** The rows whose download this run has tried. */
+  readonly attemptedKeys = new Set<string>();
   downloadCount = 0;
   private hasStartedItem = false;
   private lastCheckpointTime = performance.now();

@@ -71,6 +71,8 @@ export async function updateSet(set: ListedSet, run: UsLabelRun): Promise<void> 
     run.rows.set(set.setId, { ...row, isRetired: undefined });
     return;
   }
+  if (run.attemptedKeys.has(set.setId)) return;
+  run.attemptedKeys.add(set.setId);
   try {
     run.rows.set(set.setId, await downloadRow(set, run));
     run.downloadCount++;

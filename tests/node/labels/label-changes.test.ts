@@ -25,7 +25,7 @@ describe('wording', () => {
     ['Give 2.5 mg.', 'Give 25 mg.', 'Give [-2.5 -]{+25 +}mg.'],
     ['From 6 to 11 years.', 'From 1 to 5 years.', 'From [-6 to 11 -]{+1 to 5 +}years.'],
     ['For gout. For severe acne.', 'FOR GOUT. For acne.', 'For [-severe -]acne.'],
-    ['For gout.', 'For gout.\nFor acne.', '{+For acne.+}'],
+    ['For gout.', 'For gout.\n• For acne.', '{+• For acne.+}'],
   ])('%j to %j gives the passage %j', (oldText, newText, expected) => {
     expect(compareTexts(oldText, newText).map(formatPassage)).toEqual([expected]);
   });

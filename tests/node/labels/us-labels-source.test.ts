@@ -129,7 +129,7 @@ describe('later runs', () => {
     ['has no indications', buildSpl({ versionNumber: 2, sections: '' }), 'no indications'],
     ['is still the old one', buildSpl(), 'is version 1'],
   ])('keep the earlier version when the new one %s', async (_, xml, message) => {
-    await fetchLabels([SECOND_VERSION], '2026-09-01', { [getXmlUrl(1)]: xml });
+    await fetchLabels([SECOND_VERSION], '2026-09-08', { [getXmlUrl(1)]: xml });
     expect(harness.getSnapshot()).toMatchObject({
       rows: [{ versionNumber: 1 }],
       rejections: [expect.stringContaining(message)],

@@ -1,18 +1,22 @@
 import { cleanText, joinEntries, restoreLineBreaks } from './section-text';
 
-const TITLE_START = / (?=WARNINGS? ?:)/;
-const HIGHLIGHTS_NOTICE = /^.{0,400}?See (?:the )?full prescribing information/i;
-/** The title is in capitals, apart from an "and" or "including". */
-const TITLE = /^WARNINGS? ?:(?: (?:[^a-z •]+|and|including)(?= ))+ (?=[A-Z][a-z])/;
+const HIGHLIGHTS_START =
+  / (WARNINGS? ?:(?:(?!WARNING).){1,400}?) See (?:the )?[Ff]ull [Pp]rescribing [Ii]nformation/;
 
-/** openFDA joins the box and its Highlights in either order, each under the same title. */
+/**
+ * openFDA repeats the title above the box's Highlights. They follow the full text, unless that is
+ * in subsections: then their end is unknown, and they stay.
+ */
 export function readBoxedWarning(entries: string[]): string | undefined {
-  const parts = cleanText(joinEntries(entries)).split(TITLE_START);
-  const fullParts = parts.filter((part) => !HIGHLIGHTS_NOTICE.test(part));
-  const shownParts = fullParts.some((part) => part.includes('.')) ? fullParts : parts;
-  return (
-    restoreLineBreaks(
-      shownParts.map((part) => part.replace(TITLE, (title) => `${title.trim()}\n`)),
-    ) || undefined
-  );
+  const text = cleanText(joinEntries(entries));
+  const match = HIGHLIGHTS_START.exec(text);
+  const title = match?.[1];
+  if (!title || !text.toLowerCase().startsWith(title.toLowerCase())) {
+    return restoreLineBreaks([text]) || undefined;
+  }
+  const fullText = text.slice(title.length, match.index).trim();
+  const textAfterTitle = text.slice(match.index + title.length + 1).trim();
+  // Only the full text has cross-references in square brackets.
+  const hasSubsections = !fullText || /\[see /i.test(textAfterTitle);
+  return restoreLineBreaks([title, fullText, hasSubsections ? textAfterTitle : '']);
 }
