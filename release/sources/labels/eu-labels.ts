@@ -42,6 +42,7 @@ export const euLabelsSource: Source<EuLabelRow> = {
   rowSchema: euLabelRowSchema,
   isCumulative: true,
   dependsOn: ['ema-medicines'],
+  readerVersion: 1,
   rowDocuments: { listHashes: listDocumentHashes, rereadRow },
   fetchSnapshot: fetchEuLabels,
 };

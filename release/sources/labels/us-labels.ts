@@ -23,6 +23,7 @@ export const usLabelsSource: Source<UsLabelRow> = {
   rowSchema: usLabelRowSchema,
   isCumulative: true,
   dependsOn: ['drugs-fda', 'purple-book'],
+  readerVersion: 1,
   rowDocuments: { listHashes: listDocumentHashes, rereadRow },
   fetchSnapshot: fetchUsLabels,
 };
