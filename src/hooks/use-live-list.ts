@@ -68,7 +68,9 @@ export function useLiveList(typedQuery: LiveQuery): LiveListState {
   const listState = canSend
     ? getPagedListState(providerQuery, pages?.flatMap((page) => page.copies) ?? interimCopies)
     : getListState(cacheQuery, unsendableReason ? [] : cacheQuery.data);
-  useFailureToast(listState);
+  const hasNextPageFailed = listState.error !== null && providerQuery.isFetchNextPageError;
+  // A toast would cover the list's footer, which reports a failed next page.
+  useFailureToast(hasNextPageFailed ? null : listState.error, listState.retry);
 
   function reload(): Promise<unknown> {
     const queryKey = queryKeys.live.pages(query);
@@ -88,7 +90,7 @@ export function useLiveList(typedQuery: LiveQuery): LiveListState {
     totalCount: (pages ? pages[0]?.totalCount : listState.items?.length) ?? null,
     isSearching:
       query.term !== typedTerm || (providerQuery.isFetching && !providerQuery.isFetchingNextPage),
-    hasNextPageFailed: listState.error !== null && providerQuery.isFetchNextPageError,
+    hasNextPageFailed,
     isAtPagingLimit: pages?.at(-1)?.isAtPagingLimit ?? false,
     unsendableReason,
     staleFeedDate: useStaleFeedDate(query.list),
@@ -138,7 +140,7 @@ function useStaleFeedDate(list: LiveList): CalendarDate | null {
   return newestCopy ? getStaleFeedDate(newestCopy) : null;
 }
 
-function useFailureToast({ error, retry }: ListState<RecordCopy>): void {
+function useFailureToast(error: Error | null, retry: () => void): void {
   const showFailure = useEffectEvent((message: string) =>
     showToast({ source: 'liveSearch', message, action: { label: 'Retry', onPress: retry } }),
   );

@@ -57,9 +57,8 @@ function useViewedFingerprints(region: Region): Fingerprints | null {
     if (currentJson === undefined) return;
     cacheStore
       .runTransaction((database) => swapViewedFingerprints(database, region, currentJson))
-      .then((previousJson) =>
-        setViewedFingerprints((viewed) => viewed ?? JSON.parse(previousJson ?? currentJson)),
-      )
+      .then((previousJson): Fingerprints => JSON.parse(previousJson ?? currentJson))
+      .then((previous) => setViewedFingerprints((viewed) => viewed ?? previous))
       // On a full disk the list works without marks, and the next visit shows them.
       .catch(noop);
   }, [cacheStore, region, currentJson]);

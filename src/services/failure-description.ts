@@ -1,4 +1,3 @@
-import { describeError } from '@/models/error-description';
 import { getStorageFailure, type StorageFailure } from '@/storage/storage-failure';
 
 import { UserFacingError } from './user-facing-error';
@@ -12,9 +11,12 @@ const STORAGE_MESSAGES: Record<StorageFailure, string> = {
   locked: 'Twindocket is open in another tab. Close that tab, then reload this one.',
 };
 
-/** The cause of a failure and what to do, in words for the user. */
+const UNEXPECTED_FAILURE_MESSAGE =
+  'Twindocket met data that it cannot handle. Try again, and update the app if it keeps happening.';
+
+/** The cause of a failure and what to do, in words for the user. Never a technical message. */
 export function describeFailure(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
   const storageFailure = getStorageFailure(error);
-  return storageFailure ? STORAGE_MESSAGES[storageFailure] : describeError(error);
+  return storageFailure ? STORAGE_MESSAGES[storageFailure] : UNEXPECTED_FAILURE_MESSAGE;
 }

@@ -1,4 +1,4 @@
-import { RequestError } from './request-error';
+import { createInvalidBodyError, RequestError } from './request-error';
 import { startRequestTimeout, type RequestTimeout } from './request-timeout';
 
 const TIMEOUT_MILLISECONDS = 15_000;
@@ -50,10 +50,13 @@ export function createHttpClient(fetchResponse: Fetch): HttpClient {
     } catch (error) {
       if (error instanceof RequestError) throw error;
       throw timeout.signal.aborted
-        ? new RequestError('timeout', `${hostname} did not answer within 15 seconds.`)
+        ? new RequestError(
+            'timeout',
+            `${hostname} did not answer within 15 seconds. Check your connection and try again.`,
+          )
         : new RequestError(
             'unreachable',
-            `${hostname} could not be reached, or the connection was cut off.`,
+            `${hostname} could not be reached. Check your connection and try again.`,
           );
     } finally {
       timeout.cancel();
@@ -91,20 +94,21 @@ function createStatusError(hostname: string, status: number, body: string): Requ
         status,
         body,
       })
-    : new RequestError('httpStatus', `${hostname} answered with error ${status}.`, {
-        status,
-        body,
-      });
+    : new RequestError(
+        'httpStatus',
+        `${hostname} answered with error ${status}. Try again later.`,
+        {
+          status,
+          body,
+        },
+      );
 }
 
 function parseJsonBody(url: string, body: string): unknown {
   try {
     return JSON.parse(body);
   } catch {
-    throw new RequestError(
-      'invalidBody',
-      `${new URL(url).hostname} sent a reply that is not JSON.`,
-    );
+    throw createInvalidBodyError(new URL(url).hostname);
   }
 }
 

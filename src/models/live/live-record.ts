@@ -45,6 +45,16 @@ export function getLiveSortDate(record: LiveRecord): CalendarDate | null {
   return record.type === 'recall' ? record.reportDate : record.lastUpdateDate;
 }
 
+/** Whether both are products of one recall event that differ in nothing that a row states. */
+export function haveSameRecallDetails(
+  record: LiveRecord,
+  otherRecord: LiveRecord | undefined,
+): boolean {
+  if (record.type !== 'recall' || otherRecord?.type !== 'recall' || !record.eventId) return false;
+  const fields = ['eventId', 'recallClass', 'reportDate', 'firm', 'reason'] as const;
+  return fields.every((field) => record[field] === otherRecord[field]);
+}
+
 /** The folded text that an offline search matches. */
 export function getLiveSearchText(record: LiveRecord): string {
   const fields = [getLiveNumber(record), getLiveTitle(record), ...listSearchedDetails(record)];

@@ -9,7 +9,7 @@ import { createDatabase, type SqlDriver } from '../database';
 import { insertRows } from '../insert-rows';
 import { lenientJson } from '../json-column';
 import type { SqliteStore } from '../sqlite-store';
-import { resetTableIfCorrupt } from './table-repair';
+import { unlinkTable } from './unlink-table';
 
 const CACHE_TABLE_NAMES = ['cached_confirmations', 'cached_live_records', 'viewed_lists'];
 
@@ -24,18 +24,22 @@ const format1ViewedLists = sqliteTable('viewed_lists', {
 });
 
 /**
- * Copies the intact caches of a format 1 user.db to `cacheStore`, and empties the corrupt ones so
- * that the next migration can drop them. Resolves to the live records that were readable.
+ * Moves the readable caches of a format 1 user.db to `cacheStore`, and discards the rest. Resolves
+ * to the live records that were readable.
  */
-export async function exportFormat1Caches(
+export async function moveFormat1Caches(
   driver: SqlDriver,
   cacheStore: SqliteStore,
 ): Promise<RecordCopy[]> {
-  for (const tableName of CACHE_TABLE_NAMES) await resetTableIfCorrupt(driver, tableName);
-
   const userDatabase = createDatabase(driver);
-  const viewedListRows = await userDatabase.select().from(format1ViewedLists);
-  const liveRows = await userDatabase.select().from(format1LiveRecords);
+  const viewedListRows = await userDatabase
+    .select()
+    .from(format1ViewedLists)
+    .catch(() => []);
+  const liveRows = await userDatabase
+    .select()
+    .from(format1LiveRecords)
+    .catch(() => []);
   const copies = liveRows.flatMap((row) => parseRecordCopy({ ...row, retrievedAt: null }) ?? []);
   await cacheStore
     .runTransaction(async (cacheDatabase) => {
@@ -44,5 +48,9 @@ export async function exportFormat1Caches(
     })
     // A cache that cannot be written must not keep the user from their notes.
     .catch(noop);
+
+  for (const tableName of CACHE_TABLE_NAMES) await unlinkTable(driver, tableName);
+  // Rebuilds the file without those pages and its free ones, if the disk has room for a copy.
+  await driver.executeScript('VACUUM').catch(noop);
   return copies;
 }

@@ -50,9 +50,3 @@ export const removedEntries = sqliteTable('removed_entries', {
   content: lenientJson('content').notNull(),
   removedAt: text('removed_at').notNull(),
 });
-
-export const cachedConfirmations = sqliteTable('cached_confirmations', {
-  sourceId: text('source_id').primaryKey(),
-  checkedAt: text('checked_at').notNull(),
-  payload: text('payload', { mode: 'json' }).notNull(),
-});

@@ -1,18 +1,14 @@
 import { settingsSchema, type Settings } from '@/models/user/settings';
 
 import type { Database } from '../database';
-import { getStorageFailure } from '../storage-failure';
 import { settings } from './schema';
 
-/** Corrupt settings read as the defaults, because the app cannot start without any. */
+/** Unreadable settings give the defaults, because the app cannot start without any. */
 export async function getSettings(database: Database): Promise<Settings> {
   const rows = await database
     .select()
     .from(settings)
-    .catch((error: unknown) => {
-      if (getStorageFailure(error) === 'corrupt') return [];
-      throw error;
-    });
+    .catch(() => []);
   return settingsSchema.parse(Object.fromEntries(rows.map((row) => [row.name, row.value])));
 }
 

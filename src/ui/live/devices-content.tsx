@@ -32,7 +32,7 @@ export function DevicesContent({
   return (
     <LiveListScreen title="Devices" actions={<SavedFiltersButton screen="devices" />} list={list}>
       <SearchField
-        label="US device, company, code or number"
+        label="Device, company or number"
         value={filters.search}
         onChange={changeSearch}
         onSubmit={list.submitSearch}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useIsOffline } from '@/hooks/use-connection';
 import type { LiveListState } from '@/hooks/use-live-list';
 import { getProviderName } from '@/models/live/live-query';
-import type { LiveRecord } from '@/models/live/live-record';
+import { haveSameRecallDetails, type LiveRecord } from '@/models/live/live-record';
 import { getCopyDate, type RecordCopy } from '@/models/live/record-copy';
 
 import { Banner } from '../components/banner';
@@ -27,7 +27,7 @@ export function LiveListScreen({ list, children, ...screenProps }: LiveListScree
   const copyDates = uniq(list.items?.map(getCopyDate));
   const rows = list.items?.map((copy, index, copies) => ({
     copy,
-    reason: getNewReason(copy.record, copies[index - 1]?.record),
+    isNameOnly: haveSameRecallDetails(copy.record, copies[index - 1]?.record),
   }));
   return (
     <ListScreen
@@ -65,14 +65,4 @@ function getUnsearchedState(
 /** Empty for a device or a trial. */
 function getEventKey(record: LiveRecord): string {
   return record.type === 'recall' ? (record.eventId ?? record.id) : '';
-}
-
-/** The reason for a recall, unless the previous product of its event has given it. */
-function getNewReason(record: LiveRecord, previousRecord: LiveRecord | undefined): string | null {
-  if (record.type !== 'recall') return null;
-  const isRepeated =
-    previousRecord?.type === 'recall' &&
-    getEventKey(previousRecord) === getEventKey(record) &&
-    previousRecord.reason === record.reason;
-  return isRepeated ? null : record.reason;
 }

@@ -39,7 +39,7 @@ export function LiveProvenance({ list, copyDates }: LiveProvenanceProps): ReactN
       <Column fill>
         <ProvenanceLine
           summary={joinDetails(resultCount, isSearching ? 'Searching…' : source)}
-          warning={staleFeedDate && `Nothing new since ${formatShortDate(staleFeedDate, today)}`}
+          warning={staleFeedDate && 'Source may be late'}
         >
           {staleFeedDate !== null && (
             <Banner

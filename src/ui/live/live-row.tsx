@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '@/models/calendar-date';
-import { getLiveNumber, getLiveTitle, type LiveRecord } from '@/models/live/live-record';
+import { getLiveTitle, type LiveRecord } from '@/models/live/live-record';
 import type { RecordCopy } from '@/models/live/record-copy';
 
 import { Caption } from '../components/app-text';
-import { ListRow, type RowDate } from '../components/list-row';
+import { ListRow } from '../components/list-row';
+import { Row } from '../components/stacks';
+import { Tag } from '../components/tag';
 import { joinDetails, shortenTitle } from '../formatting';
 import { openLiveRecord } from '../navigation';
 import { useIsLargeText } from '../theme';
@@ -13,41 +16,63 @@ import { describeCopyDate, listLiveTags } from './live-facts';
 
 interface LiveRowProps {
   copy: RecordCopy;
-  /** The reason for a recall. */
-  reason: string | null;
+  /** True for a recalled product whose class, date, firm and reason the row above has given. */
+  isNameOnly: boolean;
   showsCopyDate: boolean;
 }
 
-export function LiveRow({ copy, reason, showsCopyDate }: LiveRowProps): ReactNode {
+/** Names are long here, so the title has the row's whole width and the tags stand below it. */
+export function LiveRow({ copy, isNameOnly, showsCopyDate }: LiveRowProps): ReactNode {
   const { record } = copy;
-  const detailLineCount = useIsLargeText() ? undefined : 1;
   return (
     <ListRow
       title={shortenTitle(getLiveTitle(record))}
-      tags={listLiveTags(record)}
-      date={getRowDate(record)}
-      subtitle={reason ?? ''}
+      subtitle=""
       onPress={() => openLiveRecord(record)}
     >
-      <Caption numberOfLines={detailLineCount}>{describeRecord(record)}</Caption>
+      {!isNameOnly && <RecordDetails record={record} />}
       {showsCopyDate && <Caption>{describeCopyDate(copy)}</Caption>}
     </ListRow>
   );
 }
 
-/** A trial has none, because a date beside its status would read as the date of that status. */
-function getRowDate(record: LiveRecord): RowDate | undefined {
-  if (record.type === 'trial') return undefined;
-  return { value: record.type === 'device' ? record.decisionDate : record.reportDate };
+function RecordDetails({ record }: { record: LiveRecord }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const isRecall = record.type === 'recall';
+  const limitLines = (lineCount: number): number | undefined =>
+    isLargeText ? undefined : lineCount;
+  return (
+    <>
+      <Row gap="xs" wrap={isLargeText || !isRecall}>
+        {listLiveTags(record).map((tag) => (
+          <View key={tag.label} style={styles.tag}>
+            <Tag {...tag} />
+          </View>
+        ))}
+        <Caption numberOfLines={limitLines(1)}>
+          {joinDetails(describeDate(record), isRecall && record.firm)}
+        </Caption>
+      </Row>
+      <Caption numberOfLines={limitLines(isRecall ? 2 : 1)}>{describeRecord(record)}</Caption>
+    </>
+  );
+}
+
+/** None for a trial, because a date beside its status would read as the date of that status. */
+function describeDate(record: LiveRecord): string | null {
+  if (record.type === 'trial') return null;
+  return formatDate(record.type === 'device' ? record.decisionDate : record.reportDate);
 }
 
 function describeRecord(record: LiveRecord): string {
+  if (record.type === 'recall') return record.reason ?? 'Reason not stated';
   if (record.type === 'device') return joinDetails(record.id, record.applicant);
-  if (record.type === 'recall')
-    return joinDetails(getLiveNumber(record) ?? 'No recall number', record.firm);
   return joinDetails(
     record.id,
-    record.lastUpdateDate && `updated ${formatDate(record.lastUpdateDate)}`,
     record.sponsor,
+    record.lastUpdateDate && `updated ${formatDate(record.lastUpdateDate)}`,
   );
 }
+
+// The text beside a tag is shortened, never the tag.
+const styles = StyleSheet.create({ tag: { flexShrink: 0, maxWidth: '100%' } });

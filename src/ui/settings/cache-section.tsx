@@ -36,7 +36,7 @@ export function CacheSection(): ReactNode {
             The lists will be empty until the next refresh. Your watchlist, notes and saved filters
             are kept.
           </AppText>
-          <Button tone="danger" label="Clear it" onPress={confirmClear} />
+          <Button tone="danger" label="Clear it" haptic="warning" onPress={confirmClear} />
         </Sheet>
       )}
     </Section>

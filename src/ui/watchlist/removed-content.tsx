@@ -6,7 +6,7 @@ import { getExpiryDate, RETENTION_DAYS, type RemovedEntry } from '@/models/user/
 
 import { AREAS } from '../areas';
 import { AppText, Caption } from '../components/app-text';
-import { Button, TextButton } from '../components/button';
+import { Button, IconButton } from '../components/button';
 import { ListRow } from '../components/list-row';
 import { ListScreen } from '../components/list-screen';
 import { Sheet } from '../components/sheet';
@@ -24,7 +24,12 @@ export function RemovedContent({ removedEntries }: { removedEntries: RemovedEntr
         subtitle={`Kept for ${RETENTION_DAYS} days. Tap one to restore or erase it.`}
         actions={
           items.length > 0 && (
-            <TextButton label="Erase all" color="danger" onPress={() => setEntriesToErase(items)} />
+            <IconButton
+              label="Erase all"
+              icon="delete"
+              color="danger"
+              onPress={() => setEntriesToErase(items)}
+            />
           )
         }
         list={removedEntries}

@@ -37,7 +37,7 @@ export function WatchlistContent({
   return (
     <ListScreen
       title="Watchlist"
-      subtitle="Stars, notes and saved filters, kept only on this phone"
+      subtitle="Kept only on this phone"
       actions={<IconButton label="Recently removed" icon="removed" onPress={openRemovedEntries} />}
       listFooter={
         removedCount > 0 && (

@@ -71,7 +71,7 @@ test('HTTP 429 is retried after 2, 4 and 8 s, and then fails', async () => {
 test('another HTTP error is not retried', async () => {
   const client = createHttpClient(async () => new Response('', { status: 500 }));
   expect(await settleRequest(client.getJson(REQUEST_URL))).toMatchObject({
-    result: { message: 'provider.example answered with error 500.' },
+    result: { message: 'provider.example answered with error 500. Try again later.' },
     elapsedMilliseconds: 0,
   });
 });
@@ -79,7 +79,7 @@ test('another HTTP error is not retried', async () => {
 test('a sign-in page sent in place of JSON is named as the cause', async () => {
   const client = createHttpClient(async () => new Response('<html>Wi-Fi sign-in</html>'));
   await expect(client.getJson(REQUEST_URL)).rejects.toThrow(
-    'provider.example sent a reply that is not JSON.',
+    'provider.example sent a reply in an unknown format. Try again later.',
   );
 });
 

@@ -143,4 +143,8 @@ describe('the description of a failure', () => {
     const item = buildWatchItem({ note: '💊'.repeat(1000) });
     expect(await saveNote(database, item).catch(describeFailure)).toBe(STORAGE_FULL_MESSAGE);
   });
+
+  test('never repeats a technical message', () => {
+    expect(describeFailure(new Error('no "dataSet"'))).toMatch(/^Twindocket .* Try again/);
+  });
 });

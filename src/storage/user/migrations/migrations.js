@@ -2,7 +2,7 @@
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
-import m0001 from './0001_separate_caches.sql';
+import m0001 from './0001_format_2.sql';
 
   export default {
     journal,

@@ -5,8 +5,9 @@ CREATE TABLE `removed_entries` (
 	`removed_at` text NOT NULL
 );
 --> statement-breakpoint
-DROP TABLE `cached_live_records`;--> statement-breakpoint
-DROP TABLE `viewed_lists`;--> statement-breakpoint
+DROP TABLE IF EXISTS `cached_confirmations`;--> statement-breakpoint
+DROP TABLE IF EXISTS `cached_live_records`;--> statement-breakpoint
+DROP TABLE IF EXISTS `viewed_lists`;--> statement-breakpoint
 ALTER TABLE `watch_items` ADD `region` text;--> statement-breakpoint
 ALTER TABLE `watch_items` ADD `live_data_date` text;--> statement-breakpoint
 ALTER TABLE `watch_items` ADD `live_retrieved_at` text;
