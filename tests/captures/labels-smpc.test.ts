@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
 
 import countBy from 'lodash/countBy';
 import uniq from 'lodash/uniq';
@@ -7,6 +8,7 @@ import uniq from 'lodash/uniq';
 import { findLabel } from '@/storage/release/label-repository';
 import { convertExtractedText } from '@dev/captures/labels/extracted-text';
 import { convertProduct, readEarlierSmpcs, readProducts } from '@dev/captures/labels/smpc-text';
+import { readTextDosing } from '@dev/captures/labels/text-dosing';
 import { writeLabels } from '@release/labels/write-labels';
 import { readDocumentsIndex } from '@release/sources/labels/documents-index';
 import { readPresentation } from '@release/labels/documents/pdf/presentation';
@@ -32,7 +34,7 @@ beforeAll(async () => {
   }
   for (const [fileName, smpcs] of await readEarlierSmpcs(CAPTURES_DIRECTORY)) {
     textLabels[fileName.replace(FILE_SUFFIX, '')] = smpcs.map((smpc) =>
-      readPresentation((section) => convertExtractedText(smpc[section])),
+      readPresentation((section) => convertExtractedText(smpc[section]), readTextDosing),
     );
   }
 }, 600_000);
@@ -78,7 +80,14 @@ describe('the 25 PDFs', () => {
     ['ozempic', 0],
   ])('%s has %i dosing tables', (name, tableCount) => {
     const [{ dosing }] = pdfLabels[name];
-    expect(dosing.filter(({ kind }) => kind === 'omittedTable')).toHaveLength(tableCount);
+    expect(dosing.filter(({ kind }) => kind === 'table')).toHaveLength(tableCount);
+  });
+
+  test('leave no table undrawn', () => {
+    const blocks = Object.values(pdfLabels)
+      .flat()
+      .flatMap(({ dosing }) => dosing);
+    expect(blocks.filter(({ kind }) => kind === 'omittedTable')).toEqual([]);
   });
 
   test('keep the exponent of a cell dose', () => {
@@ -117,6 +126,44 @@ describe('the 1,262 products of the 2023 text', () => {
       .map(({ indicationText }) => indicationText);
     // Page 1 is the cover, so a lone 1 is a footnote mark.
     expect(texts.filter((text) => /^(?!1$)\d+$|[\f\ue000-\uf8ff\ufffd]/m.test(text))).toEqual([]);
+  });
+});
+
+test.each(['afstyla_anx_152550', 'ervebo_anx_154536'])('reads the annex %s', async (name) => {
+  const bytes = gunzipSync(readCapture(`../labels/eu/annex/${name}_en.pdf.gz`));
+  const [{ form, dosing }] = await readProductInformation(bytes);
+  expect(form.toLowerCase()).toContain(name.split('_')[0]);
+  expect(dosing).toContainEqual({
+    kind: 'text',
+    text: 'Method of administration',
+    role: 'heading',
+  });
+});
+
+describe('the 2026 text', () => {
+  let countMatches: (name: string, pattern: RegExp) => number;
+  beforeAll(async () => {
+    const products = await readProducts(CAPTURES_DIRECTORY);
+    const earlierSmpcs = await readEarlierSmpcs(CAPTURES_DIRECTORY);
+    countMatches = (name, pattern) => {
+      const product = products.find((candidate) => candidate.name === name);
+      const row = convertProduct(product, earlierSmpcs.get(path.basename(product.url)) ?? []);
+      return joinDosingText(row.presentations[0].dosing).match(pattern)?.length ?? 0;
+    };
+  });
+
+  test("keeps all of Revlimid's starting doses", () => {
+    expect(countMatches('Revlimid', /recommended starting dose/g)).toBe(9);
+  });
+
+  test.each([
+    ['Blenrep', 2],
+    ['Calquence', 3],
+    ['Enhertu', 2],
+    ['Gazyvaro', 6],
+    ['Venclyxto', 5],
+  ])("keeps %s's %i mentions of a missed dose", (name, expectedCount) => {
+    expect(countMatches(name, /\bmisse[ds]\b/gi)).toBe(expectedCount);
   });
 });
 

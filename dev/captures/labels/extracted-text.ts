@@ -1,5 +1,5 @@
 import { buildAlternation } from '@/models/glance/patterns';
-import { appendWrappedLine } from '@release/labels/documents/pdf/paragraphs';
+import { joinWrappedLines } from '@release/labels/documents/pdf/paragraphs';
 import { decodeSymbolFont } from '@release/labels/documents/pdf/symbol-font';
 import type { TextLine } from '@release/labels/documents/pdf/text-line';
 import {
@@ -40,9 +40,8 @@ const STANDARD_HEADING = buildAlternation(
 const JOINED_HEADING = new RegExp(`^(${STANDARD_HEADING}) (?!Patients$)(?=[A-Z])`, 'gm');
 
 function splitJoinedLines(text: string): string[] {
-  return breakLinesAt(separateRunInHeadings(text), JOINED_CAPTION)
-    .split(SPACE_AFTER_HYPHEN)
-    .reduce(appendWrappedLine)
+  const parts = breakLinesAt(separateRunInHeadings(text), JOINED_CAPTION).split(SPACE_AFTER_HYPHEN);
+  return joinWrappedLines(parts)
     .replace(JOINED_HEADING, '$1\n')
     .replace(JOINED_BULLET, '\n$1 ')
     .replace(JOINED_DASH_BULLET, '$1\n$2')
@@ -70,8 +69,9 @@ export function convertExtractedText(
   rawLines.forEach((rawLine, rawIndex) => {
     if (rawLine.trim() === '') return;
     const followsBlankLine = rawLines[rawIndex - 1]?.trim() === '';
-    const separator = getSeparator(followsBlankLine, lines.at(-1));
     const layout = inferLayout(rawLine, followsBlankLine, earlierLayouts);
+    const endsTable = layout === 'body' && lines.at(-1)?.layout === 'columns';
+    const separator = getSeparator(followsBlankLine || endsTable, lines.at(-1));
     const texts = layout === 'columns' ? [rawLine.trim()] : splitJoinedLines(rawLine.trim());
     texts.forEach((text, index) => {
       const isFull = index === texts.length - 1 && text.length >= FULL_LINE_LENGTH;

@@ -11,6 +11,7 @@ import { breakLinesAt, endsInConnective } from '@release/labels/documents/senten
 import { convertExtractedText } from './extracted-text';
 import { readGzippedJsonLines } from './json-lines';
 import { readEarlierLayouts } from './table-evidence';
+import { readTextDosing } from './text-dosing';
 
 // The first day of the capture, which took nine.
 const TEXT_RETRIEVED_DATE = '2026-07-04';
@@ -97,8 +98,10 @@ export function convertProduct(
     retrievedDate: TEXT_RETRIEVED_DATE,
     mayHaveOtherPresentations: true,
     presentations: [
-      readPresentation((section) =>
-        convertExtractedText(sections[section], section === '4.2' ? earlierLayouts : undefined),
+      readPresentation(
+        (section) =>
+          convertExtractedText(sections[section], section === '4.2' ? earlierLayouts : undefined),
+        readTextDosing,
       ),
     ],
     otherForms: earlierSmpcs

@@ -20,10 +20,15 @@ const OPENING_LENGTH = 24;
 const MID_PHRASE_CAPITAL = /(?<=[a-z] )[A-Z]/g;
 
 const FINITE_VERB = /\b(?:is|are|was|were|has|have|should|must|may|can|will)\b/;
-const CELL_CONDITION = /^(?:Grade|If|Upon|Once)\b/;
-const MIN_BODY_LENGTH = 60;
+/** In a cell, a condition is followed by an order. In prose, by what "should be" done. */
+const CELL_CONDITION =
+  /^(?:Grade\b|(?:If|Upon|Once)\b(?!.*\b(?:should|must|may|can|recommended)\b.*\.))/;
+const SENTENCE_END = /[a-z\d)][.:](?: |$)/;
+const MIN_BODY_LENGTH = 45;
+/** No cell beside another holds a line this long. */
+const MIN_FULL_WIDTH_LENGTH = 80;
 
-/** The layout of each line of a section that lay in a table, by the line's first characters. */
+/** The layout of each line of a section that lay in a table or ran across the page, by the line's first characters. */
 export type EarlierLayouts = Map<string, TextLine['layout']>;
 
 function getOpening(line: string): string {
@@ -39,14 +44,18 @@ function hasColumns(line: string): boolean {
 
 export function readEarlierLayouts(earlierSection: string): EarlierLayouts {
   const layouts: EarlierLayouts = new Map();
-  const bodyOpenings: string[] = [];
+  const marginLines: string[] = [];
   for (const line of decodeSymbolFont(earlierSection).split(/[\n\f]/)) {
     if (hasColumns(line) || line.startsWith(CERTAIN_CELL_INDENT))
       layouts.set(getOpening(line), 'columns');
     else if (line.startsWith(POSSIBLE_CELL_INDENT)) layouts.set(getOpening(line), 'unknown');
-    else bodyOpenings.push(getOpening(line));
+    else marginLines.push(line.trim());
   }
-  for (const opening of bodyOpenings) layouts.delete(opening);
+  for (const line of marginLines) {
+    const opening = getOpening(line);
+    if (line.length >= MIN_FULL_WIDTH_LENGTH) layouts.set(opening, 'body');
+    else if (layouts.get(opening) !== 'body') layouts.delete(opening);
+  }
   return layouts;
 }
 
@@ -55,6 +64,7 @@ function readsAsBodyText(line: string): boolean {
     line.length >= MIN_BODY_LENGTH &&
     /^[A-Z]/.test(line) &&
     FINITE_VERB.test(line) &&
+    (SENTENCE_END.test(line) || line.length >= MIN_FULL_WIDTH_LENGTH) &&
     !CELL_INSTRUCTION.test(line) &&
     !CELL_CONDITION.test(line)
   );
@@ -83,7 +93,8 @@ export function inferLayout(
 ): TextLine['layout'] {
   if (hasColumns(line) || LOST_EXPONENT.test(line)) return 'columns';
   const earlierLayout = findEarlierLayout(line, earlierLayouts);
-  if (earlierLayout) return earlierLayout;
+  // A title row also runs across the page.
+  if (earlierLayout && (earlierLayout !== 'body' || SENTENCE_END.test(line))) return earlierLayout;
   if (joinsEarlierCells(line, earlierLayouts)) return 'columns';
   return followsBlankLine && readsAsBodyText(line) ? 'body' : 'unknown';
 }

@@ -7,6 +7,7 @@ import type { TableCell } from '@/models/label/dosing';
 export interface PlacedCell {
   text: string;
   isHeader: boolean;
+  isUnruled?: boolean;
   rowIndex: number;
   columnIndex: number;
   rowSpan: number;
@@ -35,8 +36,9 @@ export function buildTableRows(cells: PlacedCell[]): TableCell[][] | null {
       row.flatMap((cell, columnIndex): TableCell[] => {
         if (!cell) return [EMPTY_CELL];
         if (cell.columnIndex !== columnIndex) return [];
-        const { text, columnSpan, isHeader } = cell;
-        const continuation = cell.rowIndex < rowIndex && { continuesRowSpan: true };
+        const { text, columnSpan, isHeader, isUnruled } = cell;
+        const continuation =
+          cell.rowIndex < rowIndex ? { continuesRowSpan: true } : isUnruled && { isUnruled };
         return [{ text, columnSpan, isHeader, ...continuation }];
       }),
     )

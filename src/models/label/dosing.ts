@@ -7,6 +7,8 @@ const tableCellSchema = z.object({
   isHeader: z.boolean(),
   /** Set on a row-spanning cell in each of its rows after the first. */
   continuesRowSpan: z.boolean().optional(),
+  /** Set where the label starts the row by alignment alone, with no line above the cell. */
+  isUnruled: z.boolean().optional(),
 });
 export type TableCell = z.infer<typeof tableCellSchema>;
 

@@ -2,7 +2,7 @@ import { restoreExponents } from '@dev/captures/labels/exponents';
 import { convertExtractedText } from '@dev/captures/labels/extracted-text';
 import { convertProduct } from '@dev/captures/labels/smpc-text';
 import { readEarlierLayouts } from '@dev/captures/labels/table-evidence';
-import { readDosing } from '@release/labels/documents/pdf/dosing';
+import { readTextDosing } from '@dev/captures/labels/text-dosing';
 import { unwrapLines } from '@release/labels/documents/pdf/paragraphs';
 
 const ROWS = ' Weight          Dose\n Under 30 kg     20 mg';
@@ -65,15 +65,33 @@ test.each([
 });
 
 test('ends a table at a full sentence', () => {
-  expect(readDosing(convertExtractedText(`${ROWS}\n\n${SENTENCE}`))).toEqual([
+  expect(readTextDosing(convertExtractedText(`${ROWS}\n\n${SENTENCE}`))).toEqual([
     { kind: 'omittedTable', caption: null },
     { kind: 'text', text: SENTENCE },
   ]);
 });
 
+test.each([
+  ['a dose', 'The usual first dose for kidney stones is 15 mg each morning.'],
+  ['missed-dose advice', 'If a tablet is missed at night, the patient should wait until morning.'],
+])('keeps %s between two tables', (_, text) => {
+  expect(readTextDosing(convertExtractedText(`${ROWS}\n\n${text}\n\n${ROWS}`))).toEqual([
+    { kind: 'omittedTable', caption: null },
+    { kind: 'text', text },
+    { kind: 'omittedTable', caption: null },
+  ]);
+});
+
+test('keeps an order after a table that the earlier text shows across the page', () => {
+  const text =
+    'Monitor the urate level two weeks after the first tablet and then every three months.';
+  const lines = convertExtractedText(`${ROWS}\n\n${text}`, readEarlierLayouts(text));
+  expect(readTextDosing(lines)).toContainEqual({ kind: 'text', text });
+});
+
 test('omits a sentence that the earlier text shows inside a cell', () => {
   const earlierLayouts = readEarlierLayouts(`${ROWS}\n\n${' '.repeat(20)}${SENTENCE}`);
-  expect(readDosing(convertExtractedText(`${ROWS}\n\n${SENTENCE}`, earlierLayouts))).toEqual([
+  expect(readTextDosing(convertExtractedText(`${ROWS}\n\n${SENTENCE}`, earlierLayouts))).toEqual([
     { kind: 'omittedTable', caption: null },
   ]);
 });
@@ -81,7 +99,7 @@ test('omits a sentence that the earlier text shows inside a cell', () => {
 test('omits header cells that were joined into one line', () => {
   const earlierLayouts = readEarlierLayouts(`${' '.repeat(40)}Number of tablets each day`);
   const text = `Weight at the first visit Number of tablets each day\n\n${ROWS}`;
-  expect(readDosing(convertExtractedText(text, earlierLayouts))).toEqual([
+  expect(readTextDosing(convertExtractedText(text, earlierLayouts))).toEqual([
     { kind: 'omittedTable', caption: null },
   ]);
 });

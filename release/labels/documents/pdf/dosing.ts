@@ -1,91 +1,141 @@
-import dropRightWhile from 'lodash/dropRightWhile';
-import findLastIndex from 'lodash/findLastIndex';
+import type { DosingBlock } from '@/models/label/dosing';
 
-import type { DosingBlock } from '@/models/label/label';
-
+import { checkCoverage } from './coverage';
+import { groupConsecutive } from './grouping';
+import { isRegion, splitPage, type PagePart, type Region } from './page-parts';
+import type { PageContent } from './page/page-content';
+import type { WordLine } from './page/words';
+import type { Margins } from './pdf-lines';
+import { readParagraphs, type Paragraph } from './prose';
 import {
-  groupLines,
-  listLinesAboveRows,
-  readCaption,
-  TEMPLATE_HEADING,
-  type LineGroup,
-} from './line-groups';
-import { unwrapLines } from './paragraphs';
-import { LIST_MARKER, type TextLine } from './text-line';
+  appendContinuation,
+  findRepeatedHeader,
+  joinCellTexts,
+  listRows,
+} from './tables/continued-tables';
+import { buildRegionBlocks } from './tables/table-blocks';
+import { CAPTION_NUMBER, type TextLine } from './text-line';
 
-/** "Refer to Table 5" introduces no table that lacks a caption, and may stand in a cell. */
-const TABLE_INTRODUCTION = /\b(?:table(?! ?\d)|below|as follows|following|formula)\b/i;
-const SENTENCE_END = /[.:](?: |$)/;
-const MAX_BODY_GROUPS_IN_TABLE = 3;
-
-/** Whether the rows after `groups` may belong to the table before them, as after a tall cell. */
-function mayLieInsideTable(groups: LineGroup[]): boolean {
-  const bodyGroups = groups.filter((group) => group.kind === 'body');
-  const startsNewSubject = bodyGroups
-    .flatMap((group) => group.lines)
-    .some(({ text }) => TEMPLATE_HEADING.test(text) || TABLE_INTRODUCTION.test(text));
-  return bodyGroups.length <= MAX_BODY_GROUPS_IN_TABLE && !startsNewSubject;
+/** Prose, and then a table or figure with its caption. The last passage has only prose. */
+interface Passage {
+  paragraphs: Paragraph[];
+  caption: string | null;
+  region: Region | null;
+  /** The captions and header rows that the table repeats on later pages. */
+  repeatedTexts: string[];
 }
 
-/** The number of `groups`, which follow a table's last row, that may be its cells or footnotes. */
-function countTrailingGroups(groups: LineGroup[]): number {
-  const bodyIndex = groups.findIndex((group) => group.kind === 'body');
-  const groupsBeforeBody = bodyIndex === -1 ? groups : groups.slice(0, bodyIndex);
-  return findLastIndex(groupsBeforeBody, (group) => group.kind !== 'heading') + 1;
+/** A caption may take several short lines. */
+const MAX_CAPTION_PARAGRAPH_COUNT = 2;
+
+function createPassage(paragraphs: Paragraph[], region: Region | null): Passage {
+  const captionIndex = paragraphs.findLastIndex(({ role }) => role !== 'heading');
+  const hasCaption =
+    region !== null &&
+    paragraphs[captionIndex]?.role === 'caption' &&
+    paragraphs.length - captionIndex <= MAX_CAPTION_PARAGRAPH_COUNT;
+  if (!hasCaption) return { paragraphs, caption: null, region, repeatedTexts: [] };
+  const caption = paragraphs
+    .slice(captionIndex)
+    .map(({ text }) => text)
+    .join(' ');
+  // The labels around a picture may be set in a table.
+  const figureFields = caption.startsWith('Figure') && { isFigure: true, cells: null };
+  return {
+    paragraphs: paragraphs.slice(0, captionIndex),
+    caption,
+    region: { ...region, ...figureFields },
+    repeatedTexts: [],
+  };
 }
 
-/** The number of `groups` that belong to a table, whose first group precedes them. */
-function countTableGroups(groups: LineGroup[], caption: string | null): number {
-  let groupCount = 0;
-  let pendingGroups: LineGroup[] = [];
-  for (const group of groups) {
-    if (group.kind !== 'caption' && group.kind !== 'columns') {
-      pendingGroups.push(group);
-      continue;
-    }
-    // A long table repeats its caption on each page.
-    const isOtherTable = group.kind === 'caption' && readCaption(group) !== caption;
-    if (isOtherTable || !mayLieInsideTable(pendingGroups)) break;
-    groupCount += pendingGroups.length + 1;
-    pendingGroups = [];
-  }
-  return groupCount + countTrailingGroups(pendingGroups);
+function listPassages(parts: PagePart[], margins: Margins): Passage[] {
+  return groupConsecutive(parts, (_, previousPart) => isRegion(previousPart)).map(
+    (group, index) => {
+      const lines = group.filter((part): part is WordLine => !isRegion(part));
+      return createPassage(readParagraphs(lines, margins, index > 0), group.find(isRegion) ?? null);
+    },
+  );
 }
 
-/** No heading, sentence or list item. Above a table it is a header cell or a flow chart's box. */
-function isFragment({ kind, text }: LineGroup): boolean {
-  return kind === 'unknown' && !SENTENCE_END.test(text) && !LIST_MARKER.test(text);
+/** The caption may be the table's first row. */
+function getCaptionNumber({ caption, region }: Passage): string | undefined {
+  const text = caption ?? region?.firstLineText;
+  return text?.match(CAPTION_NUMBER)?.[0].match(/\d+[a-zA-Z]?/)?.[0];
 }
 
-/** Without a caption, a table may start above its first certain row, or inside that row's group. */
-function listLinesAboveTable(textGroups: LineGroup[], firstTableGroup: LineGroup): TextLine[] {
-  if (firstTableGroup.kind === 'caption') return textGroups.flatMap((group) => group.lines);
-  return [
-    ...dropRightWhile(textGroups, isFragment).flatMap((group) => group.lines),
-    ...dropRightWhile(listLinesAboveRows(firstTableGroup), (line) => !/[.:]$/.test(line.text)),
-  ];
+/** `passage` with the region of `next` as a part of its own, or null when `next` starts another. */
+function joinPassages(passage: Passage, next: Passage, isOnNextPage: boolean): Passage | null {
+  const [region, nextRegion] = [passage.region, next.region];
+  const hasOwnCaption = ![undefined, getCaptionNumber(passage)].includes(getCaptionNumber(next));
+  if (!region || !nextRegion || next.paragraphs.length > 0 || hasOwnCaption) return null;
+  // Figures side by side share a link, and only a page break splits a table.
+  if (region.isFigure !== nextRegion.isFigure || region.isFigure === isOnNextPage) return null;
+  const words = [...region.words, ...nextRegion.words];
+  const repeatedTexts = [...passage.repeatedTexts, next.caption ?? ''];
+  if (!region.cells || !nextRegion.cells)
+    return { ...passage, repeatedTexts, region: { ...region, words, cells: null } };
+  const cells = appendContinuation(region.cells, nextRegion.cells);
+  const repeatedHeader = findRepeatedHeader(region.cells, nextRegion.cells);
+  // Rows in other columns can be drawn only under a header of their own.
+  if (
+    !cells &&
+    (repeatedHeader.length > 0 ||
+      listRows(nextRegion.cells)[0]?.every((cell) => cell.isHeader && !cell.hasInferredSide))
+  )
+    return null;
+  repeatedTexts.push(joinCellTexts(repeatedHeader));
+  return { ...passage, repeatedTexts, region: { ...region, words, cells } };
 }
 
-/** Section 4.2 with each table, and all that may be a part of it, replaced by an `omittedTable`. */
-export function readDosing(lines: TextLine[]): DosingBlock[] {
-  const groups = groupLines(lines);
-  const blocks: DosingBlock[] = [];
-  let textGroups: LineGroup[] = [];
-  let lastTableIndex = -1;
-  groups.forEach((group, index) => {
-    if (index <= lastTableIndex) return;
-    if (group.kind !== 'caption' && group.kind !== 'columns') {
-      textGroups.push(group);
-      return;
-    }
-    const caption = readCaption(group);
-    blocks.push(
-      { kind: 'text', text: unwrapLines(listLinesAboveTable(textGroups, group)) },
-      { kind: 'omittedTable', caption },
-    );
-    textGroups = [];
-    lastTableIndex = index + countTableGroups(groups.slice(index + 1), caption);
+function joinContinuedRegions(passages: Passage[]): Passage[] {
+  const joinedPassages: Passage[] = [];
+  passages.forEach((passage, index) => {
+    const previousPassage = joinedPassages.at(-1);
+    const isOnNextPage = passage.region?.pageIndex !== passages[index - 1]?.region?.pageIndex;
+    const joinedPassage = previousPassage && joinPassages(previousPassage, passage, isOnNextPage);
+    if (joinedPassage) joinedPassages.pop();
+    joinedPassages.push(joinedPassage ?? passage);
   });
-  blocks.push({ kind: 'text', text: unwrapLines(textGroups.flatMap((group) => group.lines)) });
-  return blocks.filter((block) => block.kind !== 'text' || block.text !== '');
+  return joinedPassages;
+}
+
+function buildTextBlocks(paragraphs: Paragraph[]): DosingBlock[] {
+  return groupConsecutive(paragraphs, ({ role }, previous) => role !== previous.role).map(
+    (group) => {
+      const role = group[0].role === 'caption' ? 'heading' : group[0].role;
+      return {
+        kind: 'text',
+        text: group.map(({ text }) => text).join('\n'),
+        ...(role && { role }),
+      };
+    },
+  );
+}
+
+/**
+ * Section 4.2 as prose, tables and links. Throws when those do not account for all of `textLayer`,
+ * the section's lines as PDF.js extracts them.
+ */
+export function readDosing(
+  pages: PageContent[],
+  textLayer: TextLine[],
+  margins: Margins,
+): DosingBlock[] {
+  const parts = pages.flatMap((page) => splitPage(page, margins));
+  const unshownTexts: string[] = [];
+  const blocks = joinContinuedRegions(listPassages(parts, margins)).flatMap(
+    ({ paragraphs, caption, region, repeatedTexts }) => {
+      const regionBlocks = region ? buildRegionBlocks(region, caption) : [];
+      const linkedWords = regionBlocks[0]?.kind === 'omittedTable' ? (region?.words ?? []) : [];
+      unshownTexts.push(...repeatedTexts, linkedWords.map(({ text }) => text).join(' '));
+      return [...buildTextBlocks(paragraphs), ...regionBlocks];
+    },
+  );
+  checkCoverage(
+    textLayer.map(({ text }) => text),
+    blocks,
+    unshownTexts,
+  );
+  return blocks;
 }

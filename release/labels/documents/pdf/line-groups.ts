@@ -1,5 +1,6 @@
+import { groupConsecutive } from './grouping';
 import { unwrapLines } from './paragraphs';
-import { CAPTION_NUMBER, type TextLine } from './text-line';
+import { CAPTION_NUMBER, startsCaption, type TextLine } from './text-line';
 
 /** Lines that no gap separates. */
 export interface LineGroup {
@@ -22,31 +23,22 @@ const MAX_CAPTION_LENGTH = 200;
 export const CELL_INSTRUCTION =
   /^(?:Withhold|Resume|Restart|Reduce|Interrupt|Permanently|Discontinue|Continue|Stop|Hold|Consider|Administer|Initiate|Monitor)\b/;
 /** Headings of the SmPC template, which no table continues past. */
-export const TEMPLATE_HEADING =
-  /^(?:Special populations|Paediatric population|Method of administration)/;
-
-function startsGroup(line: TextLine, previousLine: TextLine): boolean {
-  // A sentence that wraps before its last words, "... is given in\nTable 1. The ...", is no caption.
-  const isWrapped = previousLine.isFull && /[a-z(]$/.test(previousLine.text);
-  return line.separator !== 'none' || (CAPTION_NUMBER.test(line.text) && !isWrapped);
-}
+const TEMPLATE_HEADING = /^(?:Special populations|Paediatric population|Method of administration)/;
 
 function classifyGroup(lines: TextLine[], text: string): LineGroup['kind'] {
   if (CAPTION_NUMBER.test(text)) return 'caption';
   if (FRACTION.test(text) || lines.some((line) => line.layout === 'columns')) return 'columns';
-  if (FOOTNOTE.test(text)) return 'unknown';
   if (TEMPLATE_HEADING.test(text) || lines.some((line) => line.layout === 'body')) return 'body';
+  if (FOOTNOTE.test(text)) return 'unknown';
   const isHeading = HEADING.test(text) && !QUANTITY.test(text) && !CELL_INSTRUCTION.test(text);
   return isHeading ? 'heading' : 'unknown';
 }
 
 export function groupLines(sectionLines: TextLine[]): LineGroup[] {
-  const groups: TextLine[][] = [];
-  sectionLines.forEach((line, index) => {
-    const previousLine = sectionLines[index - 1];
-    if (!previousLine || startsGroup(line, previousLine)) groups.push([]);
-    groups.at(-1)?.push(line);
-  });
+  const groups = groupConsecutive(
+    sectionLines,
+    (line, previousLine) => line.separator !== 'none' || startsCaption(line, previousLine),
+  );
   return groups.map((lines) => {
     const text = lines.map((line) => line.text).join(' ');
     return { lines, text, kind: classifyGroup(lines, text) };

@@ -1,11 +1,12 @@
 import { collapseWhitespace } from '@/models/text-folding';
 
 import { endsInConnective, startsSentence } from '../sentence-boundaries';
+import { groupConsecutive } from './grouping';
 import { LIST_MARKER, type TextLine } from './text-line';
 
 const SENTENCE_END = /[.:]$/;
 const LOWER_CASE_WORD = /^[a-z]+\b/;
-const CAPITALISED_WORD = /^[A-Z][a-z]/;
+export const CAPITALISED_WORD = /^[A-Z][a-z]/;
 const ATTACHED_JOINER = /\S[-‑‐–/]$/;
 /** As in "low- and high-risk", where the space after the hyphen belongs to the text. */
 const AFTER_SUSPENDED_HYPHEN = /^(?:and|or|to|and\/or|nor|versus|vs) /;
@@ -15,7 +16,7 @@ const JOINT_CONTEXT_LENGTH = 12;
 /** A wrapped range such as "10\n- 20 mg" starts with what looks like a bullet. */
 const RANGE_END = /^[-–] \d/;
 
-function continuesParagraph(previousLine: TextLine, line: TextLine): boolean {
+export function continuesParagraph(previousLine: TextLine, line: TextLine): boolean {
   if (LIST_MARKER.test(line.text)) {
     return previousLine.isFull && /\d$/.test(previousLine.text) && RANGE_END.test(line.text);
   }
@@ -29,22 +30,26 @@ function continuesParagraph(previousLine: TextLine, line: TextLine): boolean {
 }
 
 /** SmPCs are not hyphenated automatically, so a hyphen at a line's end belongs to the word. */
-export function appendWrappedLine(paragraph: string, text: string): string {
-  const lineEnd = paragraph.slice(-JOINT_CONTEXT_LENGTH);
-  const isOneWord =
+function splitsWord(previousText: string, text: string): boolean {
+  const lineEnd = previousText.slice(-JOINT_CONTEXT_LENGTH);
+  return (
     ATTACHED_JOINER.test(lineEnd) &&
     !AFTER_SUSPENDED_HYPHEN.test(text) &&
-    !NEGATIVE_MARKER.test(`${lineEnd} ${text.slice(0, JOINT_CONTEXT_LENGTH)}`);
-  return isOneWord ? paragraph + text : `${paragraph} ${text}`;
+    !NEGATIVE_MARKER.test(`${lineEnd} ${text.slice(0, JOINT_CONTEXT_LENGTH)}`)
+  );
+}
+
+export function joinWrappedLines(texts: string[]): string {
+  return texts
+    .map((text, index) =>
+      index === 0 || splitsWord(texts[index - 1] ?? '', text) ? text : ` ${text}`,
+    )
+    .join('');
 }
 
 /** Removes line wraps: the result has one line for each paragraph, heading and list item. */
 export function unwrapLines(lines: TextLine[]): string {
-  const paragraphs: string[] = [];
-  lines.forEach((line, index) => {
-    const previousLine = lines[index - 1];
-    const isWrapped = previousLine !== undefined && continuesParagraph(previousLine, line);
-    paragraphs.push(isWrapped ? appendWrappedLine(paragraphs.pop() ?? '', line.text) : line.text);
-  });
-  return paragraphs.map(collapseWhitespace).join('\n');
+  return groupConsecutive(lines, (line, previousLine) => !continuesParagraph(previousLine, line))
+    .map((paragraph) => collapseWhitespace(joinWrappedLines(paragraph.map((line) => line.text))))
+    .join('\n');
 }

@@ -1,7 +1,8 @@
 import truncate from 'lodash/truncate';
 
+import type { DosingBlock } from '@/models/label/dosing';
+
 import type { LabelSections } from '../../../sources/labels/label-rows';
-import { readDosing } from './dosing';
 import { readEuIndications } from './indications';
 import { unwrapLines } from './paragraphs';
 import type { TextLine } from './text-line';
@@ -35,7 +36,10 @@ export function readForm(lines: TextLine[]): string | null {
 }
 
 /** Throws when section 4.1 is damaged. A damaged section 4.2 is left out. */
-export function readPresentation(getLines: (section: SectionNumber) => TextLine[]): LabelSections {
+export function readPresentation(
+  getLines: (section: SectionNumber) => TextLine[],
+  readDosing: (lines: TextLine[]) => DosingBlock[],
+): LabelSections {
   const dosingLines = getLines('4.2');
   const mechanismText = truncate(unwrapLines(getLines('5.1')), {
     length: MAX_MECHANISM_LENGTH,

@@ -3,7 +3,7 @@ const PRIVATE_USE_OFFSET = 0xf000;
 const PRIVATE_USE_CHARACTER = /[\ue000-\uf8ff]/g;
 /** A PDF holds one only where it prints a hyphen, but a phone would not show it. */
 const SOFT_HYPHEN = '\u00ad';
-const REPLACEMENT_CHARACTER = '\ufffd';
+export const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** The Symbol font has these at their ASCII codes. */
 const ASCII_SYMBOL = /[ !#%&()*+,./\d:;<=>?[\]_{|}~]/;

@@ -1,3 +1,5 @@
+import { endsInConnective } from '../sentence-boundaries';
+
 /** One printed line of an SmPC, with what its position on the page says about it. */
 export interface TextLine {
   text: string;
@@ -15,5 +17,19 @@ const ITEM_NUMBER = String.raw`(?:\d{1,2}[.)]|\(?(?:[a-h]|[iv]{1,4})[.)])(?=\s)`
 
 export const LIST_MARKER = new RegExp(`^(?:${BULLET}|${DASH_BULLET}|${ITEM_NUMBER})`);
 
+export const OPEN_BRACKET = /\([^)]*$/;
+
 export const CAPTION_NUMBER =
   /^(?:Table|TABLE|Figure) ?\d{1,2}[a-zA-Z]?(?: ?[:.–-]| +(?=[A-Z])| *$)/;
+
+export function startsInMidSentence(text: string): boolean {
+  return /^(?:[a-z]{2}|[(/])/.test(text);
+}
+
+/** A sentence that wraps before its last words, "... is given in\nTable 1. The ...", is no caption. */
+export function startsCaption(line: TextLine, previousLine: TextLine): boolean {
+  const isWrapped =
+    endsInConnective(previousLine.text) ||
+    (previousLine.isFull && /[a-z(]$/.test(previousLine.text));
+  return CAPTION_NUMBER.test(line.text) && !isWrapped;
+}

@@ -1,0 +1,83 @@
+import takeRightWhile from 'lodash/takeRightWhile';
+
+import type { DosingBlock } from '@/models/label/dosing';
+
+import { buildTableRows, type PlacedCell } from '../../table-rows';
+import { clusterCoordinates } from '../grouping';
+import type { Region } from '../page-parts';
+import { unwrapLines } from '../paragraphs';
+import { NOTE_MARK } from '../note-marks';
+import { startsFootnote } from '../prose';
+import { CAPTION_NUMBER } from '../text-line';
+import { joinCellTexts, listRows } from './continued-tables';
+import type { Cell } from './table-cells';
+import sortedIndex from 'lodash/sortedIndex';
+
+const SAME_EDGE_POINTS = 3;
+
+/** Only an edge at which a cell starts counts, so that empty rows and columns go. */
+function placeCells(cells: Cell[]): PlacedCell[] {
+  const columnStarts = clusterCoordinates(
+    cells.map(({ left }) => left),
+    SAME_EDGE_POINTS,
+  );
+  const rowStarts = clusterCoordinates(
+    cells.map(({ top }) => -top),
+    SAME_EDGE_POINTS,
+  );
+  const getColumnIndex = (x: number): number => sortedIndex(columnStarts, x - SAME_EDGE_POINTS);
+  const getRowIndex = (y: number): number => sortedIndex(rowStarts, -y - SAME_EDGE_POINTS);
+  return cells.map(({ lines, isHeader, isUnruled, left, right, top, bottom }) => ({
+    text: unwrapLines(lines),
+    isHeader,
+    isUnruled,
+    rowIndex: getRowIndex(top),
+    columnIndex: getColumnIndex(left),
+    rowSpan: getRowIndex(bottom) - getRowIndex(top),
+    columnSpan: getColumnIndex(right) - getColumnIndex(left),
+  }));
+}
+
+/** The last one-cell rows, from the first that starts like a footnote. */
+function findFootnoteCells(rows: Cell[][]): Cell[] {
+  const lastCells = takeRightWhile(
+    rows,
+    (row) => row.length === 1 && row[0]?.left === rows[0]?.[0]?.left,
+  ).flat();
+  const startIndex = lastCells.findIndex((cell) => startsFootnote(joinCellTexts([cell])));
+  return startIndex === -1 ? [] : lastCells.slice(startIndex);
+}
+
+function readFootnotes({ lines }: Cell): string {
+  return unwrapLines(
+    lines.map((line) => (NOTE_MARK.test(line.text) ? { ...line, separator: 'gap' } : line)),
+  );
+}
+
+/** A table with the footnotes inside its frame, or the link that stands for `region`. */
+export function buildRegionBlocks(
+  { cells, isFigure, pageIndex }: Region,
+  outerCaption: string | null,
+): DosingBlock[] {
+  const page = pageIndex + 1;
+  const cellRows = listRows(cells ?? []);
+  const firstRow = cellRows[0] ?? [];
+  const hasCaptionRow =
+    outerCaption === null && firstRow.length === 1 && CAPTION_NUMBER.test(joinCellTexts(firstRow));
+  const caption = hasCaptionRow ? joinCellTexts(firstRow) : outerCaption;
+  const footnoteCells = findFootnoteCells(cellRows);
+  const bodyCells = cellRows
+    .slice(hasCaptionRow ? 1 : 0)
+    .flat()
+    .filter((cell) => !footnoteCells.includes(cell));
+  const rows = buildTableRows(placeCells(bodyCells));
+  if (!rows) return [{ kind: 'omittedTable', caption, page, ...(isFigure && { isFigure }) }];
+  return [
+    { kind: 'table', caption, page, rows },
+    ...footnoteCells.map((cell): DosingBlock => ({
+      kind: 'text',
+      text: readFootnotes(cell),
+      role: 'footnote',
+    })),
+  ];
+}
