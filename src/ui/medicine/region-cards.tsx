@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatDate, type CalendarDate } from '@/models/calendar-date';
+import { DATA_SOURCES } from '@/models/data-source';
+import type { Delisting } from '@/models/delisting';
 import type { EuRecord } from '@/models/eu/eu-record';
 import { getRegionalRecord, type Medicine } from '@/models/medicine';
 import { regionSchema, type Region } from '@/models/region';
@@ -22,6 +24,7 @@ import {
   getEuDate,
   getRegionalTone,
 } from '../tracking/record-facts';
+import { EU_STATUS_LABELS, US_STATUS_LABELS } from '../tracking/status-labels';
 import { describeEventDate, describeTypeChange } from './history-entries';
 
 const FDA_URL_PATTERN = /^https?:\/\/[\w.]+\.fda\.gov\//;
@@ -83,6 +86,7 @@ function getLinkLabel(sourceUrl: string, region: Region): string {
 
 function listUsLines(record: UsRecord): string[] {
   return compact([
+    record.delisting && describeDelisting(record.delisting, US_STATUS_LABELS[record.status]),
     US_DATASET_STATUSES.includes(record.status) && describeDate('Approved', record.approvalDate),
     record.status === 'announced' &&
       !record.isNewUse &&
@@ -99,6 +103,7 @@ function listEuLines(record: EuRecord): string[] {
   const { value, caption } = getEuDate(record);
   const typeChanges = record.events.filter((event) => event.kind === 'typeChange');
   return compact([
+    record.delisting && describeDelisting(record.delisting, EU_STATUS_LABELS[record.status]),
     record.status !== 'authorised' &&
       record.authorisationDate &&
       describeDate('Authorised', record.authorisationDate),
@@ -106,6 +111,11 @@ function listEuLines(record: EuRecord): string[] {
     ...typeChanges.map((event) => `${describeTypeChange(event)}, ${describeEventDate(event)}`),
     record.productNumber,
   ]);
+}
+
+function describeDelisting({ sourceId, lastListedDate }: Delisting, statusLabel: string): string {
+  const source = sourceId ? `The source (${DATA_SOURCES[sourceId].title})` : 'The source';
+  return `${source} no longer lists it. Last readable entry: ${statusLabel}, as of ${formatDate(lastListedDate)}`;
 }
 
 function describeDate(caption: string, date: CalendarDate | null): string {

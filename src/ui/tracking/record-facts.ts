@@ -21,6 +21,8 @@ import {
   US_STATUS_TONES,
 } from './status-labels';
 
+const DELISTED_TAG: TagProps = { label: 'No longer listed', tone: 'neutral' };
+
 /** For a row that shows `getStatusTag`: the caption is omitted where that tag already says it. */
 export function getRecordDate(listed: ListedRecord): RowDate {
   const date = listed.region === 'US' ? getUsDate(listed.record) : getEuDate(listed.record);
@@ -58,16 +60,29 @@ export function getEuDate(record: EuRecord): Required<RowDate> {
 }
 
 export function getStatusTag({ region, record }: ListedRecord): TagProps {
-  if (region === 'EU')
-    return { label: EU_STATUS_LABELS[record.status], tone: EU_STATUS_TONES[record.status] };
-  if (record.isNewUse) return { label: 'New use', tone: 'US' };
-  return { label: US_STATUS_LABELS[record.status], tone: US_STATUS_TONES[record.status] };
+  if (region === 'EU') return getEuStatusTag(record);
+  return record.isNewUse ? { label: 'New use', tone: 'US' } : getUsStatusTag(record);
+}
+
+function getEuStatusTag({ status, delisting }: EuRecord): TagProps {
+  return delisting
+    ? DELISTED_TAG
+    : { label: EU_STATUS_LABELS[status], tone: EU_STATUS_TONES[status] };
+}
+
+function getUsStatusTag({ status, delisting }: UsRecord): TagProps {
+  return delisting
+    ? DELISTED_TAG
+    : { label: US_STATUS_LABELS[status], tone: US_STATUS_TONES[status] };
+}
+
+function getRegionalTag({ us, eu }: Medicine, region: Region): TagProps | null {
+  return region === 'US' ? us && getUsStatusTag(us) : eu && getEuStatusTag(eu);
 }
 
 /** Neutral where the medicine has no record in `region`. */
-export function getRegionalTone({ us, eu }: Medicine, region: Region): Tone {
-  if (region === 'US') return us ? US_STATUS_TONES[us.status] : 'neutral';
-  return eu ? EU_STATUS_TONES[eu.status] : 'neutral';
+export function getRegionalTone(medicine: Medicine, region: Region): Tone {
+  return getRegionalTag(medicine, region)?.tone ?? 'neutral';
 }
 
 export function listUsTags(record: UsRecord): TagProps[] {
@@ -97,11 +112,8 @@ export function listEuTags(record: EuRecord): TagProps[] {
 }
 
 /** Such as "US · Approved"; the region alone where the medicine has no record. */
-export function describeRegionalStatus({ us, eu }: Medicine, region: Region): string {
-  return joinDetails(
-    region,
-    region === 'US' ? us && US_STATUS_LABELS[us.status] : eu && EU_STATUS_LABELS[eu.status],
-  );
+export function describeRegionalStatus(medicine: Medicine, region: Region): string {
+  return joinDetails(region, getRegionalTag(medicine, region)?.label);
 }
 
 export function formatApplicationNumbers(
