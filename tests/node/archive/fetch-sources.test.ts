@@ -63,6 +63,28 @@ test('a failed source does not stop the next one', async () => {
   expect(snapshots.getRows(nextSource)).toEqual([7]);
 });
 
+test('a source waits for its dependency, and for no other', async () => {
+  let resolveDependency;
+  const dependencyDownload = new Promise((resolve) => (resolveDependency = resolve));
+  const dependency = { ...SOURCE, id: 'drugs-fda', fetchSnapshot: () => dependencyDownload };
+  const dependent = {
+    ...SOURCE,
+    id: 'us-labels',
+    dependsOn: ['drugs-fda'],
+    fetchSnapshot: async ({ snapshots }) => snapshots.getSnapshot(dependency),
+  };
+  const independent = {
+    ...SOURCE,
+    async fetchSnapshot() {
+      resolveDependency(createSnapshot([7], NEXT_DATE));
+      return LAST_GOOD_COPY;
+    },
+  };
+  const sources = [dependency, dependent, independent];
+  const snapshots = await fetchSources(directory, sources, buildEuFetchContext({}));
+  expect(snapshots.getRows(dependent)).toEqual([7]);
+});
+
 describe('a cumulative source', () => {
   test.each([
     [
