@@ -4,8 +4,10 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getUtcDate, type CalendarDate } from '@/models/calendar-date';
+import type { SourceReport } from '@/models/data-source';
 import { MANIFEST_FILE_NAME } from '@/models/release';
 import { loadSnapshots } from '@release/archive/snapshot-store';
+import { checkDownload } from '@release/archive/source-checks';
 import { SOURCES } from '@release/sources';
 import type { SnapshotSet } from '@release/sources/snapshot-set';
 
@@ -13,24 +15,45 @@ import { archiveSnapshots } from '../archive-snapshots';
 
 const HISTORY_CACHE_DIRECTORY = '.cache/captures';
 
-/**
- * Archives the captures as the downloads of `today`, and returns the archive's last good copies.
- * Only EMA's table was captured on several days, so on an earlier `today` any other real capture
- * counts as downloaded on its own date.
- */
+interface CaptureDay {
+  today: CalendarDate;
+  emaTable?: string;
+}
+
+/** Archives the captures as one day's downloads, and returns the archive's last good copies. */
 export async function archiveCaptures(
   archiveDirectory: string,
   captures: SnapshotSet,
-  { today, emaTable }: { today: CalendarDate; emaTable?: string },
+  day: CaptureDay,
 ): Promise<SnapshotSet> {
   for (const source of SOURCES) {
-    const dataDate = captures.getReport(source.id).dataDate ?? today;
-    const isLaterCapture = dataDate > today && dataDate <= getUtcDate(new Date());
-    const isChosenTable = source.id === 'ema-medicines' && emaTable !== undefined;
-    const downloadDate = isLaterCapture && !isChosenTable ? dataDate : today;
+    const downloadDate = getDownloadDate(captures.getReport(source.id), day);
     await archiveSnapshots(archiveDirectory, captures, downloadDate, [source]);
   }
   return loadSnapshots(archiveDirectory, SOURCES);
+}
+
+/** Throws for a capture that the archive would refuse, since no last good copy can replace it. */
+export function checkCaptures(captures: SnapshotSet, day: CaptureDay): SnapshotSet {
+  const snapshots = new SnapshotSet();
+  for (const source of SOURCES) {
+    const capture = captures.getSnapshot(source);
+    const downloadDate = getDownloadDate(captures.getReport(source.id), day);
+    if (capture) snapshots.setSnapshot(source, checkDownload(source, capture, null, downloadDate));
+  }
+  return snapshots;
+}
+
+/**
+ * Only EMA's table was captured on several days, so on an earlier `today` any other real capture
+ * counts as downloaded on its own date.
+ */
+function getDownloadDate(
+  { id, dataDate }: SourceReport,
+  { today, emaTable }: CaptureDay,
+): CalendarDate {
+  if (dataDate === null || (id === 'ema-medicines' && emaTable)) return today;
+  return dataDate > today && dataDate <= getUtcDate(new Date()) ? dataDate : today;
 }
 
 /** Without `--sources`, ids and history last as long as the release in `outputDirectory`. */

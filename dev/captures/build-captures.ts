@@ -32,7 +32,7 @@ async function buildCaptures(options: CapturesCommandOptions): Promise<void> {
   await withArchive(directories, async () => {
     const snapshots = options.sources
       ? await archiveCaptures(archiveDirectory, captures, options)
-      : captures;
+      : checkCaptures(captures, options);
     await buildAndPublish(snapshots, directories, new Date(options.today));
   });
 }

@@ -6,6 +6,5 @@ export const OFFLINE_ENVIRONMENT: Omit<FetchEnvironment, 'today'> = {
   labelBudget: 0,
   registerPageBudget: 0,
   downloadBytes: (url) => Promise.reject(new Error(`Cannot download ${url} offline`)),
-  sleep: async () => {},
   reportProgress: () => {},
 };

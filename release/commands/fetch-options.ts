@@ -70,7 +70,6 @@ export function createFetchEnvironment(
     labelBudget: options.labelBudget,
     registerPageBudget: options.registerPageBudget,
     downloadBytes,
-    sleep: async () => {},
     reportProgress: printProgress,
   };
 }

@@ -20,7 +20,6 @@ export interface FetchEnvironment {
   registerPageBudget: number;
   /** Rejects with a `RequestError`. */
   downloadBytes(url: string, options?: { maxByteCount?: number }): Promise<Uint8Array>;
-  sleep(milliseconds: number): Promise<void>;
   reportProgress(message: string): void;
 }
 

@@ -128,7 +128,6 @@ export function buildEuFetchContext(overrides: Partial<FetchContext>): FetchCont
     labelBudget: 0,
     registerPageBudget: 10,
     downloadBytes: (url) => Promise.reject(new Error(`Unexpected download of ${url}`)),
-    sleep: async () => {},
     reportProgress: () => {},
     documents: createMemoryDocumentStore(),
     saveCheckpoint: async () => {},

@@ -1,6 +1,7 @@
 import kebabCase from 'lodash/kebabCase';
 
 import { findEuRecordKey, type EmaMedicine } from '@/models/eu/ema-medicine';
+import { isOpinionStatus } from '@/models/eu/eu-status';
 
 import type { Source } from '../source';
 
@@ -25,7 +26,9 @@ function fillGaps(row: EmaMedicine, lastGoodRow: EmaMedicine): EmaMedicine {
   const { productNumber } = findEuRecordKey(row.productNumber) ? row : lastGoodRow;
   if (row.status !== lastGoodRow.status) return { ...row, productNumber };
   const opinionDate = row.opinionDate ?? lastGoodRow.opinionDate;
-  const knownOutcome = opinionDate === lastGoodRow.opinionDate ? lastGoodRow.opinionOutcome : null;
+  // EMA clears the outcome on purpose some time after the decision.
+  const isOpenOpinion = isOpinionStatus(row.status) && opinionDate === lastGoodRow.opinionDate;
+  const knownOutcome = isOpenOpinion ? lastGoodRow.opinionOutcome : null;
   return {
     ...row,
     productNumber,

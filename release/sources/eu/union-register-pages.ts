@@ -15,8 +15,6 @@ import { emaMedicinesSource } from './ema-medicines';
 import { listPageRequests, type PageRequest } from './register-page-queue';
 import { unionRegisterSource } from './union-register';
 
-const REQUEST_INTERVAL_MILLISECONDS = 1_000;
-
 const AUTHORISATION_TYPE = /^Centralised - Authorisation$/i;
 const SWITCH_TYPE = /Switch to non-conditio/i;
 
@@ -79,7 +77,6 @@ async function downloadPages(
   for (const [index, { serialNumber, wasConditional }] of requests.entries()) {
     const url = getRegisterPageUrl(serialNumber);
     context.reportProgress(`Union Register page ${index + 1} of ${requests.length}`);
-    await context.sleep(REQUEST_INTERVAL_MILLISECONDS);
     try {
       const bytes = await context.downloadBytes(url);
       newPages.push({
