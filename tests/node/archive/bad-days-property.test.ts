@@ -85,8 +85,5 @@ test('no sequence of bad days loses an id or an event', async () => {
       }
     },
   );
-  await fc.assert(property, {
-    seed: Number(process.env.SEED ?? 20260701),
-    numRuns: Number(process.env.RUNS ?? 30),
-  });
+  await fc.assert(property, { seed: 20260701, numRuns: 30 });
 });

@@ -21,7 +21,9 @@ function createEmptyDirectories() {
 async function publishAndDescribe(directories) {
   await publishSample(directories);
   return {
-    manifest: readFileSync(path.join(directories.outputDirectory, 'manifest.json'), 'utf8'),
+    manifest: JSON.parse(
+      readFileSync(path.join(directories.outputDirectory, 'manifest.json'), 'utf8'),
+    ),
     history: readFileSync(path.join(directories.archiveDirectory, 'history.json'), 'utf8'),
     archiveFileNames: readdirSync(directories.archiveDirectory),
   };
