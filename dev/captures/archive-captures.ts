@@ -9,7 +9,7 @@ import { MANIFEST_FILE_NAME } from '@/models/release';
 import { loadSnapshots } from '@release/archive/snapshot-store';
 import { checkDownload } from '@release/archive/source-checks';
 import { SOURCES } from '@release/sources';
-import type { SnapshotSet } from '@release/sources/snapshot-set';
+import { SnapshotSet } from '@release/sources/snapshot-set';
 
 import { archiveSnapshots } from '../archive-snapshots';
 

@@ -10,7 +10,7 @@ import {
   runCommand,
 } from '@release/commands/command-line';
 
-import { archiveCaptures, prepareHistoryCache } from './archive-captures';
+import { archiveCaptures, checkCaptures, prepareHistoryCache } from './archive-captures';
 import { loadCaptures } from './load-captures';
 
 interface CapturesCommandOptions {

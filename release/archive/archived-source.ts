@@ -27,9 +27,10 @@ const sourceStateSchema = z.object({
   /** The latest fetch, if it failed: a corrected reader may accept its documents. */
   refusedRecording: recordingSchema.nullable(),
 });
+type SourceState = z.infer<typeof sourceStateSchema>;
 
 /** The content of `<source id>.json`. */
-export interface ArchivedSource<Row> extends z.infer<typeof sourceStateSchema> {
+export interface ArchivedSource<Row> extends SourceState {
   /** The latest accepted download. */
   snapshot: Snapshot<Row> | null;
   missingRows: MissingRow<Row>[];

@@ -137,6 +137,7 @@ function readTableDate(sheet: string[][]): CalendarDate {
 
 function parseMedicine(row: TableRow): EmaMedicine {
   if (row.category !== 'Human') throw new Error(`unknown category "${row.category}"`);
+  if (row.name === '') throw new Error('the name is blank');
   const statusMapping = STATUSES.get(row.status);
   if (!statusMapping) throw new Error(`unknown status "${row.status}"`);
   const { status, endDateColumn } = statusMapping;

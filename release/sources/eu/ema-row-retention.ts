@@ -23,15 +23,19 @@ export const EMA_ROW_RETENTION: Source<EmaMedicine>['retention'] = {
 
 /** A change of status may clear or reuse a date cell; under one status, a blank is a gap. */
 function fillGaps(row: EmaMedicine, lastGoodRow: EmaMedicine): EmaMedicine {
-  const { productNumber } = findEuRecordKey(row.productNumber) ? row : lastGoodRow;
-  if (row.status !== lastGoodRow.status) return { ...row, productNumber };
+  const identifiedRow = {
+    ...row,
+    productNumber: (findEuRecordKey(row.productNumber) ? row : lastGoodRow).productNumber,
+    ingredient: row.ingredient || lastGoodRow.ingredient,
+    company: row.company ?? lastGoodRow.company,
+  };
+  if (row.status !== lastGoodRow.status) return identifiedRow;
   const opinionDate = row.opinionDate ?? lastGoodRow.opinionDate;
   // EMA clears the outcome on purpose some time after the decision.
   const isOpenOpinion = isOpinionStatus(row.status) && opinionDate === lastGoodRow.opinionDate;
   const knownOutcome = isOpenOpinion ? lastGoodRow.opinionOutcome : null;
   return {
-    ...row,
-    productNumber,
+    ...identifiedRow,
     opinionDate,
     opinionOutcome: row.opinionOutcome ?? knownOutcome,
     authorisationDate: row.authorisationDate ?? lastGoodRow.authorisationDate,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import compact from 'lodash/compact';
 
 import { EMA_ROW } from '../../support/provider-files';

@@ -25,6 +25,17 @@ beforeEach(() => {
 
 describe.each([
   ['a blank flag', BLANK_FLAG, 'Velmora (EMEA/H/C/009001)'],
+  ['a blank name', { emaRows: buildEmaRows({ 'Name of medicine': null }) }, 'Velmora'],
+  [
+    'a blank ingredient',
+    {
+      emaRows: buildEmaRows({
+        'International non-proprietary name (INN) / common name': null,
+        'Active substance': null,
+      }),
+    },
+    'Velmora',
+  ],
   ['a shorter table', SHORTER_TABLE, 'Velmora (EMEA/H/C/009001)'],
   ['a blank date', { emaRows: buildEmaRows({ 'Marketing authorisation date': null }) }, 'Velmora'],
   [

@@ -26,7 +26,7 @@ const ACTION_DATES_HEADER =
   'Product,Other names,Company,Use,Kind,Action date,Source link,As of,Outcome';
 
 /** Each is authorised in both regions. One row is less than a tenth of its source. */
-export const NAMES =
+const NAMES =
   'Velmora Quorzel Tembrio Nuvexa Orbexa Dalvira Kestrin Lumavo Pravex Sorbina Wexolo Zandrix'.split(
     ' ',
   );
