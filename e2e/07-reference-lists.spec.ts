@@ -16,7 +16,7 @@ test('a cell and gene record carries its reference, age limit and conditions, an
 }) => {
   await app.pressButton('Cell & gene therapy');
   await expect(app.getButton('Quorvex')).toContainText(
-    /Age ≥12 years.*Ornithine transcarbamylase deficiency.*EMEA\/H\/C\/009301/,
+    /EMEA\/H\/C\/009301.*Ornithine transcarbamylase deficiency · ≥12 years/,
   );
   await app.pressButton('Quorvex');
   await expect(app.getGroup('EU status')).toContainText('EU · Authorised');

@@ -1,22 +1,31 @@
 import max from 'lodash/max';
 
-import { readPassages } from './indications/read-passages';
+import { readStatements } from './indications/read-passages';
 import { formatAgeLimit } from './ages/age-limit';
 import { findAgeMismatch } from './ages/age-mismatch';
 import type { Indication, LabelSummary } from '@/models/label/label';
+import type { StatedIndication } from '@/models/label/stated-indication';
 import { combineAges, listDistinctAges, readAges, type TextAges } from './ages/text-ages';
 
 import type { RecordLabel } from './record-label';
+import { describeIndication } from './stated-indications';
 
 interface TextReading {
   indication: Indication;
+  /** One entry for each passage. */
+  statedIndications: (StatedIndication | null)[];
   ages: TextAges;
 }
 
 export function readIndicationText(text: string): TextReading {
-  const passages = readPassages(text);
-  const ages = readAges(text, passages);
-  return { indication: { text, passages, ageLimit: formatAgeLimit(ages) }, ages };
+  const readings = readStatements(text);
+  const passages = readings.map(({ passage }) => passage);
+  const ages = readAges(text, readings);
+  return {
+    indication: { text, passages, ageLimit: formatAgeLimit(ages) },
+    statedIndications: readings.map((reading) => describeIndication(text, reading)),
+    ages,
+  };
 }
 
 function describeAgeMismatch(
@@ -28,6 +37,7 @@ function describeAgeMismatch(
   const labelDate = max(label.presentations.map(({ retrievedDate }) => retrievedDate));
   if (!mismatch || !labelDate || !label.tableIndication) return null;
   return {
+    condition: mismatch.condition,
     table: { wording: mismatch.tableWording, date: label.tableIndication.date },
     label: { wording: mismatch.labelWording, date: labelDate },
   };

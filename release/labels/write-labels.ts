@@ -15,6 +15,7 @@ import * as tables from '@/storage/release/schema/labels';
 
 import { readIndicationText, summariseLabel } from './label-summary';
 import type { RecordLabel } from './record-label';
+import { writeIndications } from './write-indications';
 
 const dosingSchema = z.array(dosingBlockSchema);
 
@@ -86,4 +87,5 @@ export async function writeLabels(
   await insertRows(database, tables.dosings, dosingRows);
   await insertRows(database, tables.boxedWarnings, boxedWarningRows);
   await insertRows(database, tables.labelChanges, changeRows);
+  await writeIndications(database, labels, (text) => readText(text).statedIndications);
 }

@@ -1,11 +1,11 @@
 import type { CriticalEntry } from '@/models/critical-entry';
 import { wasEverAuthorised } from '@/models/eu/eu-status';
-import type { ConditionsOfUse } from '@/models/label/conditions-of-use';
+import type { StatedIndication } from '@/models/label/stated-indication';
 import type { Filters } from '@/models/list-filters';
 import type { ListedRecord } from '@/models/medicine';
 import { matchesSearch } from '@/models/search-text';
 import { listCriticalEntries } from '@/storage/release/critical-repository';
-import { listConditionsOfUse } from '@/storage/release/label-repository';
+import { listIndications } from '@/storage/release/indication-repository';
 import { listRecordsAcrossRegions } from '@/storage/release/record-list-repository';
 import { buildCellGeneQueries } from '@/storage/release/record-queries';
 
@@ -13,7 +13,7 @@ import { getListState, type ListState } from './list-state';
 import { queryKeys } from './query-keys';
 import { useReleaseQuery } from './use-release-query';
 
-export type CellGeneRecord = ListedRecord & { conditionsOfUse: ConditionsOfUse | null };
+export type CellGeneRecord = ListedRecord & { indications: StatedIndication[] };
 
 export function useCriticalEntries(
   search: string,
@@ -36,13 +36,13 @@ export function useCellGeneRecords(filters: Filters['cell-gene']): ListState<Cel
     const authorisedRecords = records.filter(
       ({ region, record }) => region === 'US' || wasEverAuthorised(record.status),
     );
-    const conditionsByKey = await listConditionsOfUse(
+    const indicationsByKey = await listIndications(
       database,
       authorisedRecords.map(({ record }) => record.key),
     );
     return records.map((listed) => ({
       ...listed,
-      conditionsOfUse: conditionsByKey.get(listed.record.key) ?? null,
+      indications: indicationsByKey.get(listed.record.key) ?? [],
     }));
   });
   return getListState(query, query.data);

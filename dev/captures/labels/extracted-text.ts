@@ -1,4 +1,4 @@
-import { buildAlternation } from '@/models/glance/patterns';
+import { buildAlternation } from '@release/labels/text/patterns';
 import { joinWrappedLines } from '@release/labels/documents/pdf/paragraphs';
 import { decodeSymbolFont } from '@release/labels/documents/pdf/symbol-font';
 import type { TextLine } from '@release/labels/documents/pdf/text-line';

@@ -1,11 +1,6 @@
-import { ADULT_AGE_DAYS, formatAgeRange } from '@/models/age/age-range';
-import type { Span } from '@/models/label/passage';
-import { mergeSpans } from '@/models/label/spans';
-import { getEndDays, listDistinctAges, type PatientAge, type TextAges } from './text-ages';
-
-function getDayRange(age: PatientAge): Span {
-  return { start: age.minimumDays ?? 0, end: getEndDays(age) };
-}
+import { ADULT_AGE_DAYS, formatAgeRange, getDayRange } from './age-range';
+import { mergeSpans } from '../text/spans';
+import { listDistinctAges, type PatientAge, type TextAges } from './text-ages';
 
 /** "Adults" and "from birth" are exact. Where "children" or "adolescents" start is a convention. */
 function isStartStated(ages: PatientAge[], startDays: number): boolean {

@@ -1,8 +1,15 @@
+import intersection from 'lodash/intersection';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 
-import { ADULT_AGE_DAYS, DAYS_PER_UNIT } from '@/models/age/age-range';
-import { getEndDays, listDistinctAges, type PatientAge, type TextAges } from './text-ages';
+import { ADULT_AGE_DAYS, DAYS_PER_UNIT } from './age-range';
+import {
+  getEndDays,
+  listDistinctAges,
+  selectConditionAges,
+  type PatientAge,
+  type TextAges,
+} from './text-ages';
 
 /** "Children" start at an unstated age before adolescence. */
 const LATEST_CHILDHOOD_START_DAYS = 12 * DAYS_PER_UNIT.year;
@@ -12,6 +19,8 @@ const TOLERANCE_DAYS = 3;
 interface AgeMismatch {
   tableWording: string;
   labelWording: string;
+  /** The condition whose ages differ, where both texts name it. */
+  condition?: string;
 }
 
 /** The wording of the text that reaches further, and then that of the other text. */
@@ -44,11 +53,8 @@ function findOlderAge(ages: TextAges, otherAges: TextAges): Wordings {
   return isOlder ? [oldest.wording, otherOldest.wording] : null;
 }
 
-/**
- * Compares the ages in EMA's table with those of all held presentations together. The narrower
- * text must be complete, since an indication without an age may cover the other text's patients.
- */
-export function findAgeMismatch(
+/** The narrower text must be complete: an indication without an age may cover the other's patients. */
+function compareAges(
   tableAges: TextAges,
   labelAges: TextAges,
   mayHaveOtherPresentations: boolean,
@@ -61,4 +67,26 @@ export function findAgeMismatch(
   if (mayHaveOtherPresentations) return null;
   const widerTable = findYoungerAge(tableAges, labelAges) ?? findOlderAge(tableAges, labelAges);
   return widerTable && { tableWording: widerTable[0], labelWording: widerTable[1] };
+}
+
+/** Compares EMA's table with all held presentations: for each shared condition, and then as a whole. */
+export function findAgeMismatch(
+  tableAges: TextAges,
+  labelAges: TextAges,
+  mayHaveOtherPresentations: boolean,
+): AgeMismatch | null {
+  const sharedConditions = intersection(
+    ...[tableAges, labelAges].map(({ indications }) =>
+      indications.flatMap(({ conditions }) => conditions),
+    ),
+  );
+  const [conditionMismatch = null] = sharedConditions.flatMap((condition) => {
+    const mismatch = compareAges(
+      selectConditionAges(tableAges, condition),
+      selectConditionAges(labelAges, condition),
+      mayHaveOtherPresentations,
+    );
+    return mismatch ? { ...mismatch, condition } : [];
+  });
+  return conditionMismatch ?? compareAges(tableAges, labelAges, mayHaveOtherPresentations);
 }

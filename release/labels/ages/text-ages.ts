@@ -1,9 +1,10 @@
 import uniq from 'lodash/uniq';
 
-import { findAgeMentions, type AgeMention } from '@/models/age/age-mentions';
-import { ADULT_AGE_DAYS } from '@/models/age/age-range';
-import type { Passage } from '@/models/label/passage';
-import { mergeSpans, overlapsAny, selectSpansWithin } from '@/models/label/spans';
+import { findAgeMentions, type AgeMention } from './age-mentions';
+import { ADULT_AGE_DAYS } from './age-range';
+import type { PassageReading } from '../indications/read-passages';
+import { isNarrower } from '../vocabulary/conditions/hierarchy';
+import { mergeSpans, overlapsAny } from '../text/spans';
 import { collapseWhitespace } from '@/models/text-folding';
 
 export interface PatientAge extends AgeMention {
@@ -13,6 +14,7 @@ export interface PatientAge extends AgeMention {
 
 /** What an indication text says about the age of its patients. */
 export interface TextAges {
+  indications: { conditions: string[]; ages: PatientAge[] }[];
   /** The ages that an indication is for. */
   indicatedAges: PatientAge[];
   /** Also those in remarks, such as "may be continued in adults". Never excluded ones. */
@@ -21,8 +23,6 @@ export interface TextAges {
   isComplete: boolean;
 }
 
-/** As in "aged 65 years or ineligible for chemotherapy", which admits younger adults. */
-const ALTERNATIVE_CRITERION = /^,? or (?:who|with|ineligible|unsuitable|unfit)\b/;
 /** As in "indicated in adults for the following indications:", which limits all that follow. */
 const COMMON_STEM_END = /^ for the following indications:/;
 const UNCLOSED_BRACKET = /\([^)]*$/;
@@ -32,39 +32,54 @@ function addWording(text: string, mention: AgeMention): PatientAge {
   return { ...mention, wording: UNCLOSED_BRACKET.test(wording) ? `${wording})` : wording };
 }
 
-function statesIndication({ multiIndication, badges }: Passage): boolean {
-  return multiIndication || badges.some((badge) => badge.category === 'condition');
+/** Under the notice, the ages that a statement names are still those of its indications. */
+function selectPassageAges(
+  { statement, restoreSpan }: PassageReading,
+  ages: PatientAge[],
+): PatientAge[] {
+  const isSeveral = statement?.comprehension === 'severalIndications';
+  const criteria = (isSeveral ? statement.mentions : statement?.criteria) ?? [];
+  const words = criteria.flatMap(({ kind, members }) => (kind === 'age' ? members : []));
+  const spans = mergeSpans(words.map(restoreSpan));
+  return ages.filter((age) => overlapsAny(age, spans));
 }
 
-/** Badges leave out remarks, and include what a list item inherits from its stem. */
-function selectPassageAges(passage: Passage, ages: PatientAge[]): PatientAge[] {
-  if (passage.multiIndication) return selectSpansWithin(passage, ages);
-  const badgeSpans = mergeSpans(passage.badges.filter((badge) => badge.category === 'population'));
-  return ages.filter((age) => overlapsAny(age, badgeSpans));
-}
-
-export function readAges(text: string, passages: Passage[]): TextAges {
-  const ruledOutSpans = passages.flatMap((passage) => passage.ruledOut);
+export function readAges(text: string, readings: PassageReading[]): TextAges {
+  const ruledOutSpans = readings.flatMap(({ passage }) => passage.ruledOut);
   const mentionedAges = findAgeMentions(text)
     .filter((mention) => !mention.isRiskFactor && !overlapsAny(mention, ruledOutSpans))
-    .filter((mention) => !ALTERNATIVE_CRITERION.test(text.slice(mention.end)))
     .map((mention) => addWording(text, mention));
-  const selectAges = (passage: Passage): PatientAge[] => selectPassageAges(passage, mentionedAges);
-  const indicatedAges = uniq(passages.flatMap(selectAges));
-  const commonAge = indicatedAges.find((age) => COMMON_STEM_END.test(text.slice(age.end)));
-  const hasAge = (passage: Passage): boolean =>
-    selectAges(passage).length > 0 || passage.start > (commonAge?.end ?? Infinity);
-  const isComplete = indicatedAges.length > 0 && passages.filter(statesIndication).every(hasAge);
-  return { indicatedAges, mentionedAges, isComplete };
+  const commonAge = mentionedAges.find((age) => COMMON_STEM_END.test(text.slice(age.end)));
+  const indications = readings.flatMap((reading) => {
+    const ages = selectPassageAges(reading, mentionedAges);
+    if (ages.length === 0 && commonAge && reading.passage.end > commonAge.end) ages.push(commonAge);
+    const conditions = reading.statement?.criteria.filter(({ kind }) => kind === 'condition');
+    return conditions ? { conditions: conditions.map(({ label }) => label), ages } : [];
+  });
+  return collectAges(indications, mentionedAges);
+}
+
+function collectAges(indications: TextAges['indications'], mentionedAges?: PatientAge[]): TextAges {
+  const indicatedAges = uniq(indications.flatMap(({ ages }) => ages));
+  const isComplete = indications.length > 0 && indications.every(({ ages }) => ages.length > 0);
+  return { indications, indicatedAges, mentionedAges: mentionedAges ?? indicatedAges, isComplete };
+}
+
+/** The ages of the indications that may be for `condition`, under this or a related name. */
+export function selectConditionAges({ indications }: TextAges, condition: string): TextAges {
+  const isRelated = (name: string): boolean =>
+    name === condition || isNarrower(name, condition) || isNarrower(condition, name);
+  return collectAges(
+    indications.filter(({ conditions }) => conditions.length === 0 || conditions.some(isRelated)),
+  );
 }
 
 /** The ages of several presentations together. */
 export function combineAges(texts: TextAges[]): TextAges {
-  return {
-    indicatedAges: texts.flatMap((text) => text.indicatedAges),
-    mentionedAges: texts.flatMap((text) => text.mentionedAges),
-    isComplete: texts.every((text) => text.isComplete),
-  };
+  return collectAges(
+    texts.flatMap((text) => text.indications),
+    texts.flatMap((text) => text.mentionedAges),
+  );
 }
 
 /** Beside "children from 2 years", a heading or remark on "children" means those same children. */

@@ -1,7 +1,7 @@
 import type { Span } from '@/models/label/passage';
-import { buildAlternation, compilePattern, HYPHEN, matchEvery } from '@/models/glance/patterns';
-import { getMatchSpan } from '@/models/label/spans';
-import { COMPARATOR_PREFIX, COMPARATOR_SUFFIX, parseComparator } from '@/models/age/comparators';
+import { buildAlternation, compilePattern, HYPHEN, matchEvery } from '../text/patterns';
+import { getMatchSpan } from '../text/spans';
+import { COMPARATOR_PREFIX, COMPARATOR_SUFFIX, parseComparator } from './comparators';
 
 interface WeightMention extends Span {
   label: string;
@@ -9,7 +9,7 @@ interface WeightMention extends Span {
 
 type WeightParts = Partial<Record<'prefix' | 'from' | 'connector' | 'count' | 'suffix', string>>;
 
-const NUMBER = '\\d{1,3}(?:\\.\\d)?';
+const NUMBER = '\\d{1,3}(?:[.,]\\d)?';
 const CONNECTOR = `${buildAlternation('to', 'and', HYPHEN)} ?(?:${COMPARATOR_PREFIX} ?)?`;
 // "kg/m²" is a body mass index.
 const KILOGRAMS = '(?:kg|kilograms)\\b(?! ?/)';

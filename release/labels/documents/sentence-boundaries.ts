@@ -1,4 +1,4 @@
-import { buildAlternation } from '@/models/glance/patterns';
+import { buildAlternation } from '../text/patterns';
 
 const CONNECTIVE = buildAlternation(
   'a|an|the|and|or|is|are|be|also|than|that|when|who',

@@ -1,148 +1,117 @@
-import flatMap from 'lodash/flatMap';
-import flatten from 'lodash/flatten';
-import partition from 'lodash/partition';
+import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { findPartialChoices } from './choices';
-import { findKeywords } from './keywords/keywords';
-import type { Badge, BadgeCategory, Span } from '@/models/label/passage';
-import { findBackgroundSpans, findIrrelevantSpans } from './scopes/context';
-import { getCoveringSpan, mergeSpans, overlapsAny, selectSpansWithin } from '@/models/label/spans';
-import type { OutlineNode } from './structure/outline';
-import { statesUse } from './structure/roles';
-import { PREVIOUSLY_TREATED_TERM } from '../vocabulary/lines';
-import { EITHER_REGIMEN_TERM } from '../vocabulary/regimens';
+import {
+  badgeCategorySchema,
+  type Badge,
+  type BadgeCategory,
+  type Span,
+} from '@/models/label/passage';
+import { formatCondition } from '@/models/label/stated-indication';
 
-interface SegmentKeywords {
-  foreground: Badge[];
-  /** From the patient's history. Only a passage that names no other condition uses these. */
-  background: Badge[];
+import { isNarrower } from '../vocabulary/conditions/hierarchy';
+import { EFFECT, TREATMENT } from '../vocabulary/purposes';
+import type { Keyword } from './keywords/keyword';
+import { MAX_EVIDENCE_LENGTH } from './statement/coordination';
+import { isExample, type Criterion } from './statement/criteria';
+import type { ParsedPhrase } from './statement/phrase-roles';
+import type { Statement } from './statement/read-statement';
+
+const CATEGORY_BY_KIND: Partial<Record<Criterion['kind'], BadgeCategory>> = {
+  biomarker: 'biomarker',
+  population: 'population',
+  weight: 'population',
+  stage: 'stage',
+  severity: 'stage',
+  line: 'line',
+  history: 'line',
+  regimen: 'regimen',
+};
+
+export function createBadge(category: BadgeCategory, { start, end }: Span, label: string): Badge {
+  return { start, end: Math.min(end, start + MAX_EVIDENCE_LENGTH), label, category };
 }
 
-type KeywordsByNode = Map<OutlineNode, SegmentKeywords>;
+/** The purpose of a condition, unless it is plain treatment. */
+export function getPurpose({ phrases: [phrase] }: Criterion): Keyword | undefined {
+  return [TREATMENT, EFFECT].includes(phrase?.purpose?.label ?? '') ? undefined : phrase?.purpose;
+}
 
-const CATEGORY_ORDER: BadgeCategory[] = [
-  'condition',
-  'biomarker',
-  'population',
-  'stage',
-  'line',
-  'regimen',
-  'purpose',
-];
+function isIllustration({ members, phrases }: Criterion): boolean {
+  return members[0]?.isBracketed === true || isExample(phrases[0]);
+}
 
-/** Age, biomarkers and the fact of an earlier treatment hold wherever the sentence names them. */
-function describesPatient({ category, label }: Badge): boolean {
-  return (
-    category === 'population' || category === 'biomarker' || label === PREVIOUSLY_TREATED_TERM.label
+/** "Pain, including migraine" and "pain or migraine" are for all pain. "Pain: migraine" is not. */
+function isCaseOf(exact: Criterion, broad: Criterion): boolean {
+  const [exactPhrase, broadPhrase] = [exact.phrases[0], broad.phrases[0]];
+  if (!isNarrower(exact.label, broad.label) || isIllustration(broad)) return false;
+  const areListed =
+    exactPhrase !== broadPhrase && (exactPhrase?.conjunction || exactPhrase?.governor?.conjunction);
+  return isIllustration(exact) || (!!areListed && broadPhrase?.words[0]?.kind === 'condition');
+}
+
+/** No broad name stands beside an exact one. The evidence of a broad one covers its cases. */
+export function selectBadgedConditions({ criteria }: Statement): Criterion[] {
+  const all = criteria.filter(({ kind }) => kind === 'condition');
+  const conditions = all.filter((each) => !all.some((other) => isCaseOf(each, other)));
+  const exactConditions = conditions.filter(
+    ({ label }) => !conditions.some((other) => isNarrower(other.label, label)),
   );
+  return uniqBy(exactConditions, 'label').map((condition) => {
+    const limit =
+      criteria.find(({ kind, start }) => kind !== 'condition' && start > condition.start)?.start ??
+      Infinity;
+    const lastCase = all.findLast(
+      (each) =>
+        isCaseOf(each, condition) &&
+        each.end <= Math.min(limit, condition.start + MAX_EVIDENCE_LENGTH),
+    );
+    return { ...condition, end: Math.max(condition.end, lastCase?.end ?? 0) };
+  });
 }
 
-/** A heading that runs into a stem may name biomarkers that only some of its items require. */
-function removeHeadingBiomarkers(node: OutlineNode, keywords: Badge[]): Badge[] {
-  if (!node.isStem) return keywords;
-  const verbStart = node.start + node.text.indexOf('indicated');
-  return keywords.filter(({ category, start }) => category !== 'biomarker' || start > verbStart);
-}
-
-function selectDistinct(node: OutlineNode, keywords: Badge[]): Badge[] {
-  return uniqBy(
-    removeHeadingBiomarkers(node, selectSpansWithin(node, keywords)),
-    ({ label }) => label,
-  );
-}
-
-/** The keywords of each segment that survive the exclusions of `text`. */
-export function findBadgeCandidates(
-  text: string,
-  groups: OutlineNode[][],
-  ruledOutSpans: Span[],
-): KeywordsByNode {
-  const badgedNodes = flatten(groups).filter((node) => statesUse(node) || node.role === 'heading');
-  const useNodes = badgedNodes.filter(statesUse);
-  const blockedSpans = mergeSpans([...ruledOutSpans, ...findIrrelevantSpans(useNodes)]);
-  const backgroundSpans = findBackgroundSpans(useNodes);
-  const [current, background] = partition(
-    findKeywords(text.slice(0, getCoveringSpan(badgedNodes).end)).filter(
-      (keyword) => !overlapsAny(keyword, blockedSpans),
-    ),
-    (keyword) => describesPatient(keyword) || !overlapsAny(keyword, backgroundSpans),
-  );
-  const partialChoices = new Set(
-    flatMap(groups, (group) => {
-      const statement = getCoveringSpan(group.filter(statesUse));
-      return findPartialChoices(text, statement, selectSpansWithin(statement, current));
+/** One purpose gets a badge of its own. Different purposes are named beside their conditions. */
+function listConditionBadges(conditions: Criterion[]): Badge[] {
+  const purposes = uniqBy(conditions.map(getPurpose), 'label');
+  const shared = purposes.length === 1 ? compact(purposes) : [];
+  return [
+    ...conditions.map((condition) => {
+      const purpose = shared.length > 0 ? null : (getPurpose(condition)?.label ?? null);
+      return createBadge(
+        'condition',
+        condition,
+        formatCondition({ name: condition.label, purpose }),
+      );
     }),
-  );
-  const foreground = current.filter((keyword) => !partialChoices.has(keyword));
-  return new Map(
-    badgedNodes.map((node) => [
-      node,
-      {
-        foreground: selectDistinct(node, foreground),
-        background: selectDistinct(node, background),
-      },
-    ]),
-  );
+    ...shared.map((purpose) => createBadge('purpose', purpose, purpose.label)),
+  ];
 }
 
-function collectKeywords(
-  nodes: OutlineNode[],
-  candidates: KeywordsByNode,
-  kind: keyof SegmentKeywords,
-): Badge[] {
-  return flatMap(nodes, (node) => candidates.get(node)?.[kind] ?? []);
+function findPrefix(phrase: ParsedPhrase | undefined): string {
+  const { opener, governor } = phrase ?? {};
+  if (opener?.kind === 'setting') return opener.label;
+  if (opener?.kind === 'example' || opener?.label === 'of') return findPrefix(governor);
+  if (opener?.label === 'on') return 'On';
+  return opener?.label === 'with' && governor?.head === 'condition' ? 'With' : 'In';
 }
 
-/** The badges of `category` from the first of `alternatives` that has any. */
-function selectFirstNamed(category: BadgeCategory, alternatives: Badge[][]): Badge[] {
-  return (
-    alternatives
-      .map((badges) => badges.filter((badge) => badge.category === category))
-      .find((badges) => badges.length > 0) ?? []
-  );
+function formatContext({ label, isPartial, phrases }: Criterion): string {
+  return `${findPrefix(phrases[0])} ${label}${isPartial ? ', among others' : ''}`;
 }
 
-export function listConditions(node: OutlineNode, candidates: KeywordsByNode): Badge[] {
-  const keywords = candidates.get(node)?.foreground ?? [];
-  return keywords.filter(({ category }) => category === 'condition');
-}
-
-/** An item that names its regimen overrides the "alone or in combination" of its stem. */
-function narrowRegimen(item: OutlineNode, keywords: Badge[]): Badge[] {
-  const namesRegimen =
-    item.stems.length > 0 &&
-    keywords.some(({ category, start }) => category === 'regimen' && start >= item.start);
-  if (!namesRegimen) return keywords;
-  return keywords.filter(
-    ({ label, start }) => label !== EITHER_REGIMEN_TERM.label || start >= item.start,
-  );
-}
-
-/** `sources` are the segments that state one indication, with the stems that they complete. */
-export function selectBadges(
-  sources: OutlineNode[],
-  headings: OutlineNode[],
-  candidates: KeywordsByNode,
-): Badge[] {
-  const item = sources.at(-1);
-  if (!item) return [];
-  const own = narrowRegimen(item, collectKeywords(sources, candidates, 'foreground'));
-  // A heading may cover several indications, so it only supplies what the passage leaves unsaid.
-  const fromHeadings = collectKeywords(headings, candidates, 'foreground');
-  const fromHistory = collectKeywords(
-    sources.filter(({ role }) => role !== 'supplement'),
-    candidates,
-    'background',
-  );
-  const fallbacks: Partial<Record<BadgeCategory, Badge[][]>> = {
-    condition: [fromHeadings, fromHistory],
-    population: [fromHeadings],
-  };
-  return uniqBy(
-    flatMap(CATEGORY_ORDER, (category) =>
-      selectFirstNamed(category, [own, ...(fallbacks[category] ?? [])]),
-    ),
-    ({ label }) => label,
+/** The badges of a statement, in the order of their categories. */
+export function listBadges(statement: Statement): Badge[] {
+  const { criteria, age } = statement;
+  const badges = criteria.flatMap((criterion) => {
+    if (criterion.kind === 'context')
+      return createBadge('context', criterion, formatContext(criterion));
+    if (criterion.kind === 'age' && age) return createBadge('age', criterion, age.label);
+    const category = CATEGORY_BY_KIND[criterion.kind];
+    return category ? createBadge(category, criterion, criterion.label) : [];
+  });
+  const conditions = listConditionBadges(selectBadgedConditions(statement));
+  return sortBy(uniqBy([...conditions, ...badges], 'label'), ({ category }) =>
+    badgeCategorySchema.options.indexOf(category),
   );
 }

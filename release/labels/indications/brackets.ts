@@ -1,9 +1,9 @@
 import type { Span } from '@/models/label/passage';
-import { matchEvery } from '@/models/glance/patterns';
-import { mergeSpans } from '@/models/label/spans';
+import { matchEvery } from '../text/patterns';
+import { mergeSpans } from '../text/spans';
 
 // Labels have unclosed brackets. The limit keeps one from pairing with a much later one.
-const MAX_BRACKET_LENGTH = 400;
+const MAX_BRACKET_LENGTH = 700;
 
 /** The outermost bracket pairs of `text`, brackets included. */
 export function findBrackets(text: string): Span[] {

@@ -1,53 +1,59 @@
-import uniq from 'lodash/uniq';
+import memoize from 'lodash/memoize';
 
-import { findBadgeCandidates, listConditions, selectBadges } from './badges';
-import { joinsIndications } from './multi-indication';
-import type { Passage } from '@/models/label/passage';
+import type { Passage, Span } from '@/models/label/passage';
+
+import { getCoveringSpan, selectSpansWithin } from '../text/spans';
+import { findAcceleratedUses } from './accelerated-approval';
+import { createBadge, listBadges } from './badges';
+import { joinBrokenWords } from './broken-words';
 import { findRuledOut } from './ruled-out';
-import { getCoveringSpan, selectSpansWithin } from '@/models/label/spans';
+import { readPassageStatement } from './statement/passage-statement';
+import type { Statement } from './statement/read-statement';
+import { createWordReader } from './statement/segment-words';
 import { groupPassages } from './structure/group-passages';
-import { buildOutline, type OutlineNode } from './structure/outline';
-import { statesUse } from './structure/roles';
+import { buildOutline } from './structure/outline';
+import { findUses } from './structure/uses';
 
-/** The segments whose words may become the badges of `group`, inherited stems included. */
-function selectSources(group: OutlineNode[], excludedNodes: Set<OutlineNode>): OutlineNode[] {
-  const ownSources = group.filter(
-    (node) =>
-      statesUse(node) &&
-      !excludedNodes.has(node) &&
-      (node.role === 'statement' || node.stems.every(statesUse)),
-  );
-  return uniq(ownSources.flatMap((node) => [...node.stems.filter(statesUse), node]));
+export interface PassageReading {
+  passage: Passage;
+  /** Null when the passage states no use. */
+  statement: Statement | null;
+  isAccelerated: boolean;
+  /** Turns offsets of `statement` into offsets of the text. */
+  restoreSpan: <T extends Span>(span: T) => T;
 }
 
-/** A lone "It can be given alone" may follow a run-in heading, which the outline does not see. */
-function selectHeadings(group: OutlineNode[], sources: OutlineNode[]): OutlineNode[] {
-  return group[0]?.role === 'supplement' ? [] : (sources.at(-1)?.headings ?? []);
-}
-
-/** Cuts an indication text into passages, in order, and gives each its badges or the notice. */
-export function readPassages(text: string): Passage[] {
+/** Cuts an indication text into passages, in order, and reads the statement of each. */
+export function readStatements(source: string): PassageReading[] {
+  const { text, restoreSpan } = joinBrokenWords(source);
   const nodes = buildOutline(text);
-  const { spans: ruledOutSpans, excludedNodes } = findRuledOut(text, nodes);
-  const groups = groupPassages(nodes, excludedNodes);
-  const candidates = findBadgeCandidates(text, groups, ruledOutSpans);
-  const multiIndicationNodes = new Set(
-    nodes
-      .filter(statesUse)
-      .filter((node) => joinsIndications(node, listConditions(node, candidates), ruledOutSpans)),
+  const { spans: ruledOut, excludedNodes } = findRuledOut(text, nodes);
+  const uses = findUses(nodes, excludedNodes);
+  const readWords = memoize(
+    createWordReader(text.slice(0, getCoveringSpan([...uses]).end), ruledOut),
   );
+  const acceleratedUses = findAcceleratedUses(nodes, uses);
 
-  return groups.map((group) => {
+  return groupPassages(nodes, excludedNodes).map((group) => {
     const span = getCoveringSpan(group);
-    const sources = selectSources(group, excludedNodes);
-    const multiIndication = sources.some((node) => multiIndicationNodes.has(node));
-    return {
-      ...span,
+    const ownUses = group.filter((node) => uses.has(node));
+    const statement = readPassageStatement(text, ownUses, readWords);
+    const multiIndication = statement?.comprehension === 'severalIndications';
+    const badges = statement && !multiIndication ? listBadges(statement) : [];
+    const [approval] = ownUses.flatMap((node) => acceleratedUses.get(node) ?? []);
+    if (approval && statement && !multiIndication)
+      badges.push(createBadge('approval', approval, 'Accelerated approval'));
+    const passage = {
+      ...restoreSpan(span),
       multiIndication,
-      badges: multiIndication
-        ? []
-        : selectBadges(sources, selectHeadings(group, sources), candidates),
-      ruledOut: selectSpansWithin(span, ruledOutSpans),
+      badges: badges.map(restoreSpan),
+      ruledOut: selectSpansWithin(span, ruledOut).map(restoreSpan),
     };
+    return { passage, statement, isAccelerated: approval !== undefined, restoreSpan };
   });
+}
+
+/** The passages of `text`, each with its badges or the notice. */
+export function readPassages(text: string): Passage[] {
+  return readStatements(text).map(({ passage }) => passage);
 }

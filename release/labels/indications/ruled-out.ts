@@ -1,9 +1,10 @@
-import { CROSS_REFERENCE } from '@/models/glance/grammar';
+import { CROSS_REFERENCE } from '../text/grammar';
 import type { Span } from '@/models/label/passage';
-import { compilePattern, matchBefore, matchFrom } from '@/models/glance/patterns';
+import { compilePattern, matchBefore, matchFrom } from '../text/patterns';
 import { findExcludedNodes } from './scopes/excluded-nodes';
 import { findExclusions } from './scopes/exclusions';
-import { mergeSpans, shiftSpan } from '@/models/label/spans';
+import { mergeSpans } from '../text/spans';
+import { shiftSpan } from '@/models/label/spans';
 import type { OutlineNode } from './structure/outline';
 
 interface RuledOut {

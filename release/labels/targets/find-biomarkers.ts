@@ -1,13 +1,9 @@
 import uniqBy from 'lodash/uniqBy';
 
-import { findBiomarkerMentions } from '../indications/biomarker-mentions';
+import { findBiomarkerMentions } from '../indications/keywords/biomarker-mentions';
+import { readStatements } from '../indications/read-passages';
 import type { Span } from '@/models/label/passage';
-import { matchBefore, matchFrom } from '@/models/glance/patterns';
-import { findRuledOut } from '../indications/ruled-out';
-import { findIrrelevantSpans } from '../indications/scopes/context';
-import { mergeSpans, overlapsAny } from '@/models/label/spans';
-import { buildOutline } from '../indications/structure/outline';
-import { statesUse } from '../indications/structure/roles';
+import { matchBefore, matchFrom } from '../text/patterns';
 import type { Biomarker } from '@/models/molecular/molecular-profile';
 import { collapseWhitespace } from '@/models/text-folding';
 
@@ -37,25 +33,18 @@ export function findBiomarkers(label: RecordLabel): FoundBiomarker[] {
 }
 
 function findInText(text: string, sourceSection: string): FoundBiomarker[] {
-  const mentions = findBiomarkerMentions(text);
-  if (mentions.length === 0) return [];
-  // Headings and remarks ("patients with X should first…") state no requirement.
-  const nodes = buildOutline(text);
-  const useNodes = nodes.filter(statesUse);
-  const blockedSpans = mergeSpans([
-    ...findRuledOut(text, nodes).spans,
-    ...findIrrelevantSpans(useNodes),
-  ]);
-
-  return mentions.flatMap((mention) => {
-    const { sign, label: name, name: baseName } = mention;
-    const isRequired =
-      overlapsAny(mention, useNodes) &&
-      !overlapsAny(mention, blockedSpans) &&
-      !matchFrom(SUBGROUP_RESTRICTION, text, mention.end);
-    if (sign === null || !isRequired) return [];
-    return { name, baseName, wording: quoteWording(text, mention), sign, sourceSection };
-  });
+  if (findBiomarkerMentions(text).length === 0) return [];
+  return readStatements(text).flatMap(({ statement, restoreSpan }) =>
+    (statement?.mentions ?? [])
+      .flatMap(({ members }) => members)
+      .flatMap(({ biomarker }) => {
+        if (!biomarker?.sign) return [];
+        const { sign, label: name, name: baseName } = biomarker;
+        const span = restoreSpan(biomarker);
+        if (matchFrom(SUBGROUP_RESTRICTION, text, span.end)) return [];
+        return { name, baseName, wording: quoteWording(text, span), sign, sourceSection };
+      }),
+  );
 }
 
 function quoteWording(text: string, { start, end }: Span): string {

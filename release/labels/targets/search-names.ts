@@ -1,7 +1,7 @@
 import union from 'lodash/union';
 
 import { BIOMARKER_NAME_TERMS, BIOMARKER_RESULT_TERMS } from '../vocabulary/biomarkers';
-import type { Term } from '@/models/glance/vocabulary/term';
+import type { Term } from '../vocabulary/term';
 
 import type { FoundBiomarker } from './find-biomarkers';
 import { listTermAndFamilies } from '../vocabulary/targets';

@@ -1,4 +1,4 @@
-import { createTermMatcher, type TermMatch } from '@/models/glance/term-matcher';
+import { createTermMatcher, type TermMatch } from '../text/term-matcher';
 import { spellGreekLetters } from '@/models/molecular/molecular-search';
 import { collapseWhitespace } from '@/models/text-folding';
 

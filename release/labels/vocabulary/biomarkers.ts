@@ -1,4 +1,4 @@
-import type { Term } from '@/models/glance/vocabulary/term';
+import type { Term } from './term';
 
 /**
  * Genes, proteins and antigens. A name alone may be a drug's target ("CD20-directed"), so it is a

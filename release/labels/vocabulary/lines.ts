@@ -1,51 +1,19 @@
 import type { QualifierTerm } from './qualifier-term';
+import { defineTerm } from './term';
 
 /** The one badge that the description of an earlier treatment gives. */
-export const PREVIOUSLY_TREATED_TERM: QualifierTerm = {
-  label: 'Previously treated',
-  synonyms: [
-    'pretreated',
-    'pre-treated',
-    'treatment-experienced',
-    'previously received',
-    'previously been treated',
-    'received prior',
-    'received a prior',
-    'received previous',
-    'after prior',
-    'following prior',
-    'after previous',
-    'one prior',
-    'two prior',
-    'three prior',
-    'four prior',
-    '1 prior',
-    '2 prior',
-    '3 prior',
-    '4 prior',
-    'more prior',
-    'prior therapy',
-    'prior systemic therapy',
-    'prior chemotherapy',
-    'more lines of',
-    'least one line of',
-    'least two lines of',
-    'after failure of',
-    'have failed',
-    'has failed',
-    'progressed on',
-    'progressed after',
-    'progressed following',
-    'progressing on',
-    'progressing after',
-    'progression on',
-    'progression after',
-    'progression following',
-    'inadequate response',
-    'responded inadequately',
-    'insufficient response',
-  ],
-};
+export const PREVIOUSLY_TREATED_TERM = defineTerm(
+  'Previously treated',
+  `previously received, previously been treated, received prior, received a prior,
+   received previous, after prior, following prior, after previous, one prior, two prior,
+   three prior, four prior, 1 prior, 2 prior, 3 prior, 4 prior, or more prior, prior therapy,
+   prior treatment, prior line, prior systemic therapy, prior chemotherapy, or more lines of,
+   at least one line of, at least two lines of, after failure of, have failed, has failed,
+   progressed on, progressed after, progressed during, progressed following, progressing on,
+   progressing after, progression on, progression after, progression during, progression following,
+   inadequate response, responded inadequately, insufficient response, lost response,
+   loss of response, refractory to, intolerant to, intolerant of, intolerance to`,
+);
 
 export const LINE_TERMS: QualifierTerm[] = [
   { label: 'First line', synonyms: ['1st line', 'front-line', 'frontline'] },
@@ -56,11 +24,16 @@ export const LINE_TERMS: QualifierTerm[] = [
   {
     label: 'Initial therapy',
     labelFollowedBy: '(?<=as initial therapy)',
-    synonyms: ['as initial treatment', 'as initial endocrine'],
   },
   { label: 'Newly diagnosed' },
   { label: 'Previously untreated', synonyms: ['treatment-naive'] },
-  PREVIOUSLY_TREATED_TERM,
+  // As an adjective, it opens no description of the earlier treatment.
+  {
+    label: 'Previously treated',
+    labelFollowedBy:
+      '(?<=(?:with|of|in|for|and|or) previously.{1,3}treated)(?! (?:with|for|by)\\b)',
+    synonyms: ['pretreated', 'pre-treated', 'treatment-experienced'],
+  },
   { label: 'Neoadjuvant', synonyms: ['neo-adjuvant'] },
   { label: 'Adjuvant' },
   {
@@ -73,5 +46,4 @@ export const LINE_TERMS: QualifierTerm[] = [
     label: 'Maintenance',
     labelFollowedBy: ',? (?!dialysis)(?:\\w+ )?(?:treatment|therapy|monotherapy|of remission)',
   },
-  { label: 'Conditioning' },
 ];

@@ -1,10 +1,9 @@
-import type { Term } from '@/models/glance/vocabulary/term';
+import type { Term } from './term';
 
 /** Phrases that contain a population, line, stage or regimen term without meaning it. */
 export const NON_QUALIFIER_TERMS: Term[] = [
   { label: 'Adult height' },
   { label: 'Paediatric use information' },
-  { label: 'Men and women', synonyms: ['women and men', 'men or women', 'women or men'] },
   {
     label: 'Pre- and postmenopausal',
     synonyms: ['pre- or postmenopausal', 'pre- and post-menopausal'],
@@ -23,7 +22,15 @@ export const NON_QUALIFIER_TERMS: Term[] = [
   },
   { label: 'Refractory anaemia' },
   { label: 'No more than two prior', synonyms: ['no more than 2 prior'] },
-  { label: 'Moderate to advanced' },
+  {
+    label: 'Moderate to advanced',
+    synonyms: [
+      'moderate to high',
+      'intermediate to high',
+      'low to moderate',
+      'low to intermediate',
+    ],
+  },
   { label: 'Severe bleeding phenotype' },
   { label: 'Preventing the initiation' },
   { label: 'In combination with safer sex' },

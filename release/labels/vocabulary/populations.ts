@@ -4,6 +4,8 @@ import type { QualifierTerm } from './qualifier-term';
 export const POPULATION_TERMS: QualifierTerm[] = [
   { label: 'Postmenopausal', synonyms: ['post-menopausal'] },
   { label: 'Premenopausal', synonyms: ['pre-menopausal'] },
+  { label: 'Postmenopausal women', synonyms: ['post-menopausal women'] },
+  { label: 'Premenopausal women', synonyms: ['pre-menopausal women'] },
   { label: 'Women' },
   { label: 'Men' },
   { label: 'Pregnant women', synonyms: ['pregnant individuals'] },

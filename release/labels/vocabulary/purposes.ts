@@ -1,77 +1,42 @@
-import type { QualifierTerm } from './qualifier-term';
+import { defineTerm, type Term } from './term';
 
-export const PURPOSE_TERMS: QualifierTerm[] = [
-  {
-    label: 'Treatment',
-    labelFollowedBy:
-      '(?<!during treatment)(?: \\([^()]{1,60}\\))?(?: (?:of|in|for)\\b| ?:|(?: and| or|,) (?:\\w+ )?(?:prevention|prophylaxis|control))',
-    synonyms: [
-      'to treat',
-      'or treat',
-      'and treat',
-      'or correct',
-      'for treating',
-      'management of',
-      'relief of',
-    ],
-  },
-  {
-    label: 'Prevention',
-    synonyms: [
-      'prophylaxis',
-      'prophylactic',
-      'prophylactic treatment',
-      'preventive',
-      'preventive treatment',
-      'prevent',
-      'preventing',
-    ],
-  },
-  {
-    label: 'Risk reduction',
-    synonyms: [
-      'reduce the risk',
-      'reducing the risk',
-      'reduction in the risk',
-      'reduction of the risk',
-      'reduction in risk',
-      'reduction of risk',
-      'reduce the incidence',
-      'decrease the incidence',
-    ],
-  },
-  {
-    label: 'Immunisation',
-    synonyms: [
-      'active immunisation',
-      'vaccination against',
-      'booster vaccination',
-      'booster immunisation',
-    ],
-  },
-  {
-    label: 'Diagnosis',
-    labelFollowedBy: '(?<=(?:the|for|in) diagnosis) (?:of|and)\\b',
-    synonyms: [
-      'diagnostic use',
-      'diagnostic agent',
-      'diagnostic aid',
-      'diagnostic assessment',
-      'for detection of',
-      'for the detection of',
-      'to detect',
-      'visualisation of',
-      'to visualise',
-    ],
-  },
-  {
-    label: 'Imaging',
-    labelFollowedBy: '(?: \\(\\w+\\))? (?:of|in|for|to)\\b',
-    synonyms: ['scintigraphy', 'positron emission tomography'],
-  },
-  {
-    label: 'Replacement therapy',
-    labelFollowedBy: '(?<!renal replacement therapy) (?:in|for|of|to|\\()',
-    synonyms: ['enzyme replacement therapy'],
-  },
+/** The usual purpose, which needs no badge. */
+export const TREATMENT = 'Treatment';
+/** A change that the medicine brings about. It keeps the purpose before it: "prophylaxis to reduce". */
+export const EFFECT = 'Effect';
+
+export const PURPOSE_TERMS: Term[] = [
+  defineTerm(
+    TREATMENT,
+    `treat, treating, management, manage, managing, relief, relieve, relieves, relieving, palliation,
+     alleviation, alleviate, amelioration, correction, correct, healing, eradication, eradicate, cures`,
+  ),
+  defineTerm(
+    EFFECT,
+    `reduce, reduces, reducing, reduction, decrease, decreasing, lowering, improve, improving,
+     improvement, control, controlling, slow, slowing, suppression, suppress, inhibiting, maintain,
+     maintaining, provide, produce, production, facilitate, shorten`,
+  ),
+  defineTerm(
+    'Prevention',
+    `prophylaxis, chemoprophylaxis, thromboprophylaxis, prophylactic, prophylactically,
+     prophylactic treatment, prophylactic management, preventive, preventive treatment,
+     preventative treatment, prevent, prevents, preventing, protection, protect, avoid,
+     delay the onset`,
+  ),
+  defineTerm(
+    'Risk reduction',
+    `reduce the risk, reduce risk, reduces the risk, reducing the risk, lower the risk,
+     decrease the risk, reduction in the risk, reduction of the risk, reduction in risk,
+     reduction of risk, reduce the combined risk, reduce the incidence, reducing the incidence,
+     decrease the incidence, reduction in the incidence, reduction of the incidence, reduce the rate,
+     decrease the rate, the risk`,
+  ),
+  defineTerm('Immunisation', 'vaccination, revaccination'),
+  defineTerm(
+    'Diagnosis',
+    `diagnose, diagnosing, diagnostic, detection, detect, detecting, visualisation, visualise,
+     evaluation, evaluate, evaluating, assessment, assess, localisation, staging, screening, testing,
+     identification, identify, imaging`,
+  ),
 ];

@@ -1,4 +1,4 @@
-import type { Term } from '@/models/glance/vocabulary/term';
+import type { Term } from './term';
 
 export interface QualifierTerm extends Term {
   /**

@@ -12,7 +12,12 @@ export const EITHER_REGIMEN_TERM: QualifierTerm = {
 };
 
 export const REGIMEN_TERMS: QualifierTerm[] = [
-  { label: 'Monotherapy', synonyms: ['mono-therapy', 'single agent', 'or alone', 'or used alone'] },
+  { label: 'Monotherapy', synonyms: ['mono-therapy', 'single agent'] },
+  {
+    label: 'alone',
+    meaning: 'Monotherapy',
+    labelFollowedBy: '(?<=(?:or|used|given|indicated|,) alone)',
+  },
   EITHER_REGIMEN_TERM,
   {
     label: 'In combination',
@@ -21,12 +26,14 @@ export const REGIMEN_TERMS: QualifierTerm[] = [
       'in combination therapy',
       'in established combination therapy',
       'combination regimen',
-      'co-administered with',
-      'coadministered with',
-      'concomitantly with',
+      'in conjunction',
+      'co-administered',
+      'coadministered',
+      'concomitantly',
     ],
   },
-  { label: 'Add-on', synonyms: ['adjunct', 'adjunctive', 'in addition to other'] },
+  { label: 'Add-on', synonyms: ['adjunct', 'adjunctive'] },
+  { label: 'in addition', meaning: 'Add-on', labelFollowedBy: ' to\\b' },
   {
     label: 'Adjunct to diet',
     synonyms: [

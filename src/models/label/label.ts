@@ -42,7 +42,13 @@ export const labelSummarySchema = z.object({
   ageLimit: z.string().nullable(),
   /** The same for the text of EMA's medicines table; null for a US label. */
   tableAgeLimit: z.string().nullable(),
-  ageMismatch: z.object({ table: datedWordingSchema, label: datedWordingSchema }).nullable(),
+  ageMismatch: z
+    .object({
+      condition: z.string().optional(),
+      table: datedWordingSchema,
+      label: datedWordingSchema,
+    })
+    .nullable(),
 });
 export type LabelSummary = z.infer<typeof labelSummarySchema>;
 

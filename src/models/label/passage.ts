@@ -4,14 +4,18 @@ import { z } from 'zod';
 const spanSchema = z.object({ start: z.int(), end: z.int() });
 export type Span = z.infer<typeof spanSchema>;
 
-const badgeCategorySchema = z.enum([
+/** In the order of display. A `context` is a condition that only describes the patients. */
+export const badgeCategorySchema = z.enum([
   'condition',
-  'biomarker',
-  'population',
   'purpose',
-  'line',
+  'context',
+  'biomarker',
+  'age',
+  'population',
   'stage',
+  'line',
   'regimen',
+  'approval',
 ]);
 export type BadgeCategory = z.infer<typeof badgeCategorySchema>;
 

@@ -1,10 +1,8 @@
-import { eq, inArray } from 'drizzle-orm';
-import groupBy from 'lodash/groupBy';
+import { eq } from 'drizzle-orm';
 import orderBy from 'lodash/orderBy';
 import { z } from 'zod';
 
 import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
-import { listConditions, type ConditionsOfUse } from '@/models/label/conditions-of-use';
 import { dosingBlockSchema, type DosingBlock } from '@/models/label/dosing';
 import { indicationSchema, labelSummarySchema, type Label } from '@/models/label/label';
 import { labelChangeSchema, type LabelChange } from '@/models/label/label-change';
@@ -24,8 +22,29 @@ import {
 } from './schema/labels';
 
 export async function findLabel(database: Database, recordKey: string): Promise<Label | null> {
-  const labelsByRecordKey = await listLabels(database, [recordKey]);
-  return labelsByRecordKey.get(recordKey) ?? null;
+  const [label] = await database.select().from(labels).where(eq(labels.recordKey, recordKey));
+  if (!label) return null;
+  const rows = await database
+    .select()
+    .from(presentations)
+    .innerJoin(indications, eq(indications.id, presentations.indicationId))
+    .where(eq(presentations.recordKey, recordKey))
+    .orderBy(presentations.position);
+  const hasTableText = rows.some((row) => row.presentations.retrievedDate === null);
+  const tableDate = hasTableText ? await getEmaTableDate(database) : null;
+
+  return {
+    ...parsePublishedValue(labelSummarySchema, label.summary),
+    presentations: rows.map((row) => ({
+      form: row.presentations.form,
+      indication: parsePublishedValue(indicationSchema, row.indications.indication),
+      dosingId: row.presentations.dosingId,
+      boxedWarningId: row.presentations.boxedWarningId,
+      retrievedDate: calendarDateSchema.parse(row.presentations.retrievedDate ?? tableDate),
+      sourceUrl: row.presentations.sourceUrl,
+      provenance: parsePublishedValue(labelProvenanceSchema, row.presentations.provenance),
+    })),
+  };
 }
 
 export async function findDosing(database: Database, dosingId: number): Promise<DosingBlock[]> {
@@ -53,54 +72,6 @@ export async function listLabelChanges(
     rows.map((row) => row.change),
   );
   return orderBy(changes, ['date', 'section'], ['desc', 'asc']);
-}
-
-/** A record that has no label is absent from the result. */
-export async function listConditionsOfUse(
-  database: Database,
-  recordKeys: string[],
-): Promise<Map<string, ConditionsOfUse>> {
-  const labelsByRecordKey = await listLabels(database, recordKeys);
-  return new Map(
-    Array.from(labelsByRecordKey, ([recordKey, label]) => [
-      recordKey,
-      { ageLimit: label.ageLimit, conditions: listConditions(label) },
-    ]),
-  );
-}
-
-async function listLabels(database: Database, recordKeys: string[]): Promise<Map<string, Label>> {
-  const labelRows = await database
-    .select()
-    .from(labels)
-    .where(inArray(labels.recordKey, recordKeys));
-  const presentationRows = await database
-    .select()
-    .from(presentations)
-    .innerJoin(indications, eq(indications.id, presentations.indicationId))
-    .where(inArray(presentations.recordKey, recordKeys))
-    .orderBy(presentations.position);
-  const rowsByRecordKey = groupBy(presentationRows, (row) => row.presentations.recordKey);
-  const hasTableText = presentationRows.some((row) => row.presentations.retrievedDate === null);
-  const tableDate = hasTableText ? await getEmaTableDate(database) : null;
-
-  return new Map(
-    labelRows.map(({ recordKey, summary }) => [
-      recordKey,
-      {
-        ...parsePublishedValue(labelSummarySchema, summary),
-        presentations: (rowsByRecordKey[recordKey] ?? []).map((row) => ({
-          form: row.presentations.form,
-          indication: parsePublishedValue(indicationSchema, row.indications.indication),
-          dosingId: row.presentations.dosingId,
-          boxedWarningId: row.presentations.boxedWarningId,
-          retrievedDate: calendarDateSchema.parse(row.presentations.retrievedDate ?? tableDate),
-          sourceUrl: row.presentations.sourceUrl,
-          provenance: parsePublishedValue(labelProvenanceSchema, row.presentations.provenance),
-        })),
-      },
-    ]),
-  );
 }
 
 async function getEmaTableDate(database: Database): Promise<CalendarDate | null> {

@@ -12,8 +12,8 @@ import { Disclosure } from '../components/disclosure';
 import { ExternalLink } from '../components/external-link';
 import { Section } from '../components/section';
 import { Column } from '../components/stacks';
-import { joinDetails } from '../formatting';
 import { describeProvenance } from './label-provenance';
+import { joinDetails, joinLines } from '../formatting';
 import { PassageList } from './passage-list';
 
 const MAX_UNFOLDED_PRESENTATIONS = 2;
@@ -117,11 +117,19 @@ export function describeTextOrigin({ origin, region }: Label, presentation: Pres
   );
 }
 
-function AgeMismatchBanner({ table, label }: NonNullable<Label['ageMismatch']>): ReactNode {
+function AgeMismatchBanner({
+  condition,
+  table,
+  label,
+}: NonNullable<Label['ageMismatch']>): ReactNode {
   return (
     <Banner
       title="EMA’s table and the label give different age limits"
-      message={`Table of ${formatDate(table.date)}: “${table.wording}”\nLabel retrieved ${formatDate(label.date)}: “${label.wording}”`}
+      message={joinLines(
+        condition,
+        `Table of ${formatDate(table.date)}: “${table.wording}”`,
+        `Label retrieved ${formatDate(label.date)}: “${label.wording}”`,
+      )}
     />
   );
 }

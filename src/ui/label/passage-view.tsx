@@ -9,7 +9,8 @@ import { Banner } from '../components/banner';
 import { Column } from '../components/stacks';
 import { Tag } from '../components/tag';
 import { Touchable } from '../components/touchable';
-import { spacing, type Tone } from '../tokens';
+import { spacing } from '../tokens';
+import { getBadgeTone } from './badge-tone';
 import { MarkedText, type Mark } from './marked-text';
 
 interface PassageViewProps {
@@ -31,7 +32,7 @@ export const PassageView = memo(function PassageView({
   const isEvidenceInherited =
     selectedBadge !== null &&
     passage.badges.includes(selectedBadge) &&
-    selectedBadge.start < passage.start;
+    (selectedBadge.start < passage.start || selectedBadge.start >= passage.end);
 
   return (
     <Column role="article" gap="sm">
@@ -56,7 +57,7 @@ export const PassageView = memo(function PassageView({
             ))}
           </View>
           {isEvidenceInherited && (
-            <Caption>{`From the lead-in above: “${text.slice(selectedBadge.start, selectedBadge.end)}”`}</Caption>
+            <Caption>{`From the ${selectedBadge.start < passage.start ? 'lead-in above' : 'note below'}: “${text.slice(selectedBadge.start, selectedBadge.end)}”`}</Caption>
           )}
         </View>
       )}
@@ -71,8 +72,6 @@ interface BadgeButtonProps {
 }
 
 function BadgeButton({ badge, isSelected, onSelect }: BadgeButtonProps): ReactNode {
-  const categoryTone: Tone =
-    badge.category === 'condition' || badge.category === 'biomarker' ? 'brand' : 'neutral';
   return (
     <Touchable
       accessibilityHint="Highlights its words in the text"
@@ -80,7 +79,11 @@ function BadgeButton({ badge, isSelected, onSelect }: BadgeButtonProps): ReactNo
       onPress={() => onSelect(isSelected ? null : badge)}
       style={styles.badge}
     >
-      <Tag label={badge.label} tone={isSelected ? 'selected' : categoryTone} isLarge />
+      <Tag
+        label={badge.label}
+        tone={isSelected ? 'selected' : getBadgeTone(badge.category)}
+        isLarge
+      />
     </Touchable>
   );
 }

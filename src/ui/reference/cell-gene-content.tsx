@@ -16,6 +16,7 @@ import { ReleaseListScreen } from '../release/release-list-screen';
 import { formatApplicationNumbers, getRecordDate, getStatusTag } from '../tracking/record-facts';
 import { getRecordKey } from '../tracking/record-row';
 import { SavedFiltersButton } from '../watchlist/filter-buttons';
+import { ConditionsOfUse } from './conditions-of-use';
 
 const REGION_OPTIONS = [
   { label: 'Both regions', value: null },
@@ -55,25 +56,22 @@ export function CellGeneContent({
 }
 
 function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
-  const { region, record, conditionsOfUse } = listed;
+  const { region, record, indications } = listed;
   const reference =
     region === 'US' ? formatApplicationNumbers(record.applicationNumbers) : record.productNumber;
   return (
     <ListRow
       title={record.name}
-      use={conditionsOfUse && joinDetails(...conditionsOfUse.conditions)}
       subtitle={joinDetails(
         reference,
-        !conditionsOfUse && 'label not available here',
+        indications.length === 0 && 'conditions of use not available here',
         record.ingredient,
       )}
       date={getRecordDate(listed)}
-      tags={compact<TagProps>([
-        { label: region, tone: region },
-        getStatusTag(listed),
-        conditionsOfUse?.ageLimit ? { label: `Age ${conditionsOfUse.ageLimit}` } : null,
-      ])}
+      tags={compact<TagProps>([{ label: region, tone: region }, getStatusTag(listed)])}
       onPress={() => openMedicine(listed.medicineId, region)}
-    />
+    >
+      <ConditionsOfUse indications={indications} />
+    </ListRow>
   );
 }

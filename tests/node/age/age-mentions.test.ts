@@ -1,5 +1,5 @@
-import { findAgeMentions } from '@/models/age/age-mentions';
-import { formatAgeRange } from '@/models/age/age-range';
+import { findAgeMentions } from '@release/labels/ages/age-mentions';
+import { formatAgeRange } from '@release/labels/ages/age-range';
 
 test.each([
   ['patients aged 12 years and older', ['≥12 years']],

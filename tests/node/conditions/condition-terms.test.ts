@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
-import { createTermMatcher } from '@/models/glance/term-matcher';
+import { createTermMatcher } from '@release/labels/text/term-matcher';
 import { CONDITION_TERMS } from '@release/labels/vocabulary/conditions';
 import { NON_CONDITION_TERMS } from '@release/labels/vocabulary/conditions/non-conditions';
 

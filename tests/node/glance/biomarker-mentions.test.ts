@@ -1,4 +1,4 @@
-import { findBiomarkerMentions } from '@release/labels/indications/biomarker-mentions';
+import { findBiomarkerMentions } from '@release/labels/indications/keywords/biomarker-mentions';
 
 test.each([
   ['a KRAS G12C mutation', ['KRAS G12C']],

@@ -44,12 +44,12 @@ test.each([
   [
     'keeps a choice whose members all have a badge',
     'persistent, recurrent or metastatic melanoma.',
-    ['Melanoma', 'Persistent', 'Recurrent', 'Metastatic'],
+    ['Melanoma', 'Persistent, recurrent or metastatic'],
   ],
   [
     'keeps a choice between a line and a stage',
     'newly diagnosed or relapsed melanoma.',
-    ['Melanoma', 'Relapsed', 'Newly diagnosed'],
+    ['Melanoma', 'Newly diagnosed or relapsed'],
   ],
   [
     'drops half a choice in brackets, but not the stage before it',
@@ -95,7 +95,7 @@ test.each([
   [
     'completes stages that share their last word',
     'accelerated or blast phase leukaemia.',
-    ['Leukaemia', 'Accelerated phase', 'Blast phase'],
+    ['Leukaemia', 'Accelerated phase or blast phase'],
   ],
   ['completes no list under an exclusion', 'pain without breast or pancreatic cancer.', ['Pain']],
   [

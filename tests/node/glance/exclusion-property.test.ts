@@ -14,8 +14,11 @@ import { EXCLUSION_FRAMES, PLACEHOLDER } from './exclusion-frames';
 const SEED = 41;
 const TERMS_PER_LIST = 6;
 
+const BADGED_KINDS = 'condition age population purpose line history stage severity regimen'.split(
+  ' ',
+);
 const TERMS = [
-  ...VOCABULARY.filter(({ category }) => category !== null),
+  ...VOCABULARY.filter(({ kind }) => BADGED_KINDS.includes(kind)),
   ...BIOMARKER_RESULT_TERMS,
   ...BIOMARKER_NAME_TERMS.map(({ label }) => ({ label: `${label} mutations` })),
   { label: 'patients aged 12 years and older', synonyms: ['a weight of at least 40 kg'] },
@@ -53,11 +56,7 @@ describe.each(EXCLUSION_FRAMES)('under %j', (frame) => {
   });
 
   test('the indication keeps its badges', () => {
-    expect(readBadgeLabels(frame.replace(PLACEHOLDER, 'asthma'))[0]).toEqual([
-      'Gout',
-      'Adults',
-      'Treatment',
-    ]);
+    expect(readBadgeLabels(frame.replace(PLACEHOLDER, 'asthma'))[0]).toEqual(['Gout', 'Adults']);
   });
 });
 
@@ -77,7 +76,7 @@ test('no wording gives a badge under an exclusion, however it is listed and wrap
 });
 
 test('every condition gives its badge when nothing excludes it', () => {
-  const unbadgedLabels = VOCABULARY.filter(({ category }) => category === 'condition')
+  const unbadgedLabels = VOCABULARY.filter(({ kind }) => kind === 'condition')
     .map(({ label }) => label)
     .filter((label) => !readBadgeLabels(`Zorvex is indicated in ${label}.`)[0].includes(label));
   expect(unbadgedLabels).toEqual([]);

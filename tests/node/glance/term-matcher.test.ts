@@ -1,4 +1,4 @@
-import { createTermMatcher } from '@/models/glance/term-matcher';
+import { createTermMatcher } from '@release/labels/text/term-matcher';
 
 const matchTerms = createTermMatcher([
   { label: 'Leukaemia' },

@@ -125,8 +125,19 @@ describe('mismatch notice', () => {
 
   const AGELESS_INDICATION = 'Velmora is indicated for the treatment of gout.';
 
-  test('does not show when an indication in the table names no age', () => {
+  test('shows for one condition, though another in the table names no age', () => {
     const tableText = `${AGELESS_INDICATION} ${buildIndicationText('adults')}`;
+    expect(
+      summariseTexts([buildIndicationText('patients ≥2 years')], tableText).ageMismatch,
+    ).toMatchObject({
+      condition: 'Asthma',
+      table: { wording: 'adults' },
+      label: { wording: '≥2 years' },
+    });
+  });
+
+  test('does not show when the table also has the condition without an age', () => {
+    const tableText = `${buildIndicationText('smokers')} ${buildIndicationText('adults')}`;
     expect(
       summariseTexts([buildIndicationText('patients ≥2 years')], tableText).ageMismatch,
     ).toBeNull();

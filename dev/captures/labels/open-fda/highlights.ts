@@ -1,7 +1,7 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 
 import type { Span } from '@/models/label/passage';
-import { getMatchSpan } from '@/models/label/spans';
+import { getMatchSpan } from '@release/labels/text/spans';
 
 import { endsInConnective } from '@release/labels/documents/sentence-boundaries';
 import {

@@ -1,4 +1,4 @@
-import { buildAlternation } from '@/models/glance/patterns';
+import { buildAlternation } from '@release/labels/text/patterns';
 
 import { endsInConnective, isOpeningWord } from '@release/labels/documents/sentence-boundaries';
 

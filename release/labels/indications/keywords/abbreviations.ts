@@ -1,7 +1,7 @@
-import { matchEvery, matchFrom } from '@/models/glance/patterns';
-import { getMatchSpan, overlapsAny, sortSpans } from '@/models/label/spans';
-import type { TermMatch } from '@/models/glance/term-matcher';
-import { splitTokens } from '@/models/glance/tokens';
+import { matchEvery, matchFrom } from '../../text/patterns';
+import { getMatchSpan, overlapsAny, sortSpans } from '../../text/spans';
+import type { TermMatch } from '../../text/term-matcher';
+import { splitTokens } from '../../text/tokens';
 import type { VocabularyTerm } from '../../vocabulary';
 
 type Match = TermMatch<VocabularyTerm>;
@@ -42,7 +42,7 @@ function isDefinedOtherwise(text: string, { term, start, end }: Match): boolean 
 function findDefinitions(text: string, matches: Match[]): Map<string, VocabularyTerm> {
   const definitions = new Map<string, VocabularyTerm>();
   for (const { term, start, end, isAbbreviation } of matches) {
-    if (isAbbreviation || term.category !== 'condition') continue;
+    if (isAbbreviation || term.kind !== 'condition') continue;
     const abbreviation = matchFrom(DEFINITION_PATTERN, text, end)?.[1];
     if (abbreviation?.toLowerCase().includes(text.charAt(start).toLowerCase())) {
       definitions.set(abbreviation, term);

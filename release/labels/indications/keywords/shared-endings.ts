@@ -1,5 +1,5 @@
-import { compilePattern, HYPHEN, matchBefore, matchFrom } from '@/models/glance/patterns';
-import type { TermMatch } from '@/models/glance/term-matcher';
+import { compilePattern, HYPHEN, matchBefore, matchFrom } from '../../text/patterns';
+import type { TermMatch } from '../../text/term-matcher';
 import type { VocabularyTerm } from '../../vocabulary';
 
 type Match = TermMatch<VocabularyTerm>;
@@ -28,7 +28,7 @@ function completeMember(
       const match = matchTerms(wording).find(
         (candidate) => candidate.start === 0 && candidate.end === wording.length,
       );
-      if (match?.term.category === lastMember.term.category) {
+      if (match?.term.kind === lastMember.term.kind) {
         return { ...match, start: end - member.length, end };
       }
     }

@@ -1,32 +1,31 @@
-import flatMap from 'lodash/flatMap';
 import memoize from 'lodash/memoize';
+import partition from 'lodash/partition';
 
 import { foldText } from '@/models/text-folding';
-import { NON_PREFIX } from '@/models/glance/grammar';
-import type { Badge } from '@/models/label/passage';
+
+import { NON_PREFIX } from '../../text/grammar';
 import {
   buildAlternation,
   compilePattern,
   HYPHEN,
   matchBefore,
   matchFrom,
-} from '@/models/glance/patterns';
-import { createTermMatcher, type TermMatch } from '@/models/glance/term-matcher';
-import type { Token } from '@/models/glance/tokens';
+} from '../../text/patterns';
+import { createTermMatcher, type TermMatch } from '../../text/term-matcher';
+import type { Token } from '../../text/tokens';
 import { VOCABULARY, type VocabularyTerm } from '../../vocabulary';
-import { SEVERITY_TERMS } from '../../vocabulary/stages';
 import { resolveAbbreviations } from './abbreviations';
+import type { Keyword } from './keyword';
 import { addListedTerms } from './shared-endings';
 
 type Match = TermMatch<VocabularyTerm>;
 
 const matchVocabulary = createTermMatcher(VOCABULARY);
 
-const SEVERITY_LABELS = new Set(SEVERITY_TERMS.map(({ label }) => label));
-const ADJECTIVES_PATTERN = compilePattern(
-  '^,?(?: (?!(?:of|in|with|to|due|for|risk)\\b)\\S+){0,4} $',
-);
-
+const MEDICAL_KINDS = new Set(['condition', 'age', 'population', 'line', 'stage', 'severity']);
+// "WHO" is not "who", and the "of" in "end-of-dose" opens no phrase.
+const NON_CONNECTIVE_PATTERN =
+  /(?:WHO|WAS|AS|A|(?<=\w-)(?:of|to|on|in|and|or|a|the))\b|(?:on|in|at|as)-/y;
 const ALTERING_PREFIX_PATTERN = compilePattern(
   `\\b(?:${NON_PREFIX}|(?:anti|pre|post|re)${HYPHEN}\\n?)$`,
 );
@@ -56,25 +55,16 @@ function hasRequiredContext(text: string, { term, start, end }: Match): boolean 
   return !isLabel || matchFrom(compileContext(term.labelFollowedBy), text, end) !== null;
 }
 
-function qualifiesCondition(text: string, match: Match, following: Match[]): boolean {
-  const condition = following.find(({ term }) => term.category === 'condition');
-  return condition !== undefined && ADJECTIVES_PATTERN.test(text.slice(match.end, condition.start));
-}
-
-export function findTermKeywords(text: string, tokens: Token[]): Badge[] {
-  const isUsable = (match: Match): boolean =>
-    !isAltered(text, match) && hasRequiredContext(text, match);
-  const wordings = addListedTerms(text, matchVocabulary(text, tokens), matchVocabulary);
-  const matches = resolveAbbreviations(text, wordings.filter(isUsable));
-  return flatMap(matches, (match, index) => {
-    const { label, category } = match.term;
-    if (category === null || (match.isAbbreviation && isAltered(text, match))) return [];
-    if (
-      SEVERITY_LABELS.has(label) &&
-      !qualifiesCondition(text, match, matches.slice(index + 1, index + 4))
-    ) {
-      return [];
-    }
-    return [{ start: match.start, end: match.end, label, category }];
+export function findTermKeywords(text: string, tokens: Token[]): Keyword[] {
+  const [medicalTerms, otherTerms] = partition(
+    matchVocabulary(text, tokens).filter((match) => hasRequiredContext(text, match)),
+    ({ term }) => MEDICAL_KINDS.has(term.kind),
+  );
+  const wordings = resolveAbbreviations(text, addListedTerms(text, medicalTerms, matchVocabulary));
+  return [
+    ...wordings.filter((match) => !isAltered(text, match)),
+    ...otherTerms.filter(({ start }) => !matchFrom(NON_CONNECTIVE_PATTERN, text, start)),
+  ].map(({ start, end, term: { kind, label, meaning, isGeneral } }) => {
+    return { start, end, kind, label: meaning ?? label, isGeneral };
   });
 }

@@ -1,13 +1,7 @@
-import {
-  AUXILIARY,
-  LEAD_IN,
-  PERSON,
-  RELATIVE_PRONOUN,
-  SUBORDINATOR,
-} from '@/models/glance/grammar';
+import { AUXILIARY, LEAD_IN, PERSON, RELATIVE_PRONOUN, SUBORDINATOR } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
-import { buildAlternation, compilePattern, matchBefore, matchFrom } from '@/models/glance/patterns';
-import { getMatchSpan } from '@/models/label/spans';
+import { buildAlternation, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
+import { getMatchSpan } from '../../text/spans';
 
 /** Returns the offset at which the scope of `cue` ends. Brackets in `clause` are masked. */
 type FindScopeEnd = (clause: string, cue: Span) => number;

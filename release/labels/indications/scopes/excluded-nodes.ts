@@ -1,6 +1,6 @@
-import { FUNCTION_WORD } from '@/models/glance/grammar';
+import { FUNCTION_WORD } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
-import { buildAlternation, compilePattern } from '@/models/glance/patterns';
+import { buildAlternation, compilePattern } from '../../text/patterns';
 import type { OutlineNode } from '../structure/outline';
 
 // "Without any of the following:" awaits its object; "ineligible for transplant:" has one.
@@ -10,10 +10,13 @@ const AWAITS_OBJECT_PATTERN = compilePattern(
     `\\b${buildAlternation(FUNCTION_WORD, '\\w+(?:ed|ing)|known|if|when|where|unless|lacks?|patients|those')}(?: either| any| both)?[\\s(_):,]{0,60}$`,
     '^(?:exc|with the|other than|but not|unless)',
     '^\\S+(?: \\S+)? ?:$',
+    '\\n[A-Z]',
   ),
   '',
 );
 const DENIAL_OPENING_PATTERN = /^(?:not?|do not|avoid|contraindicated)\b/i;
+const NEGATIVE_ANSWER_PATTERN =
+  /^(?:not?|none|nil|never|negative|absent|excluded|unknown)\b(?! ?-?\w+ \w)/i;
 const RESTRICTION_PATTERN = /\b(?:only|solely)\b/i;
 const SUBSECTION_REFERENCE_PATTERN = /\(\s?1\.(\d{1,2})\b/;
 
@@ -25,7 +28,8 @@ function excludesItems(stem: OutlineNode, exclusions: Span[]): boolean {
 }
 
 function isDenial(node: OutlineNode | undefined): boolean {
-  return node?.role === 'remark' && DENIAL_OPENING_PATTERN.test(node.clause);
+  const pattern = node?.role === 'remark' ? DENIAL_OPENING_PATTERN : NEGATIVE_ANSWER_PATTERN;
+  return pattern.test(node?.clause ?? '');
 }
 
 /** The N of the first "( 1.N )" in `node`, or 0. */

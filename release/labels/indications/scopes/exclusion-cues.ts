@@ -1,5 +1,5 @@
-import { AUXILIARY } from '@/models/glance/grammar';
-import { buildAlternation, compilePattern, HYPHEN } from '@/models/glance/patterns';
+import { AUXILIARY } from '../../text/grammar';
+import { buildAlternation, compilePattern, HYPHEN } from '../../text/patterns';
 
 const ADVERBS = '(?:(?:\\w+ly|yet|be|been|being|well|otherwise|considered|deemed|to) ){0,3}';
 const CONTRAINDICATED = `contra${HYPHEN}? ?indicated`;
@@ -59,7 +59,7 @@ export const PREDICATE_CUE = buildAlternation(
   `(?:${AUXILIARY}|being|tests?) ${ADVERBS}(?:\\w+,? (?:\\w+,? )?or (?:is |are )?${ADVERBS})?` +
     buildAlternation(
       UNSUITABLE,
-      'excluded|excepted|ruled out|eliminated|ineffective|absent|unknown|undetectable|lacking|unproven|untested|avoided|discouraged',
+      'excluded|excepted|ruled out|eliminated|ineffective|absent|unknown|undetectable|lacking|unproven|untested|avoided|discouraged|outside|beyond|off.label',
       'yet to be \\w+|negative(?! for)|a contraindication',
       'not (?:suitable|appropriate|possible|feasible|available)',
     ),

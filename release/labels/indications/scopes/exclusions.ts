@@ -1,5 +1,5 @@
 import { findBrackets, maskBrackets } from '../brackets';
-import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '@/models/glance/grammar';
+import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
 import {
   buildAlternation,
@@ -8,8 +8,9 @@ import {
   matchEvery,
   matchFrom,
   WORD_START,
-} from '@/models/glance/patterns';
-import { findSpans, getMatchSpan, shiftSpan } from '@/models/label/spans';
+} from '../../text/patterns';
+import { findSpans, getMatchSpan } from '../../text/spans';
+import { shiftSpan } from '@/models/label/spans';
 import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
 import {
   ABSENCE_CUE,

@@ -1,9 +1,9 @@
 import sortedUniq from 'lodash/sortedUniq';
 
 import { findBrackets } from '../brackets';
-import { FUNCTION_WORD, SECTION_REFERENCE } from '@/models/glance/grammar';
-import { buildAlternation, compilePattern } from '@/models/glance/patterns';
-import { findSpans, overlapsAny } from '@/models/label/spans';
+import { FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
+import { buildAlternation, compilePattern } from '../../text/patterns';
+import { findSpans, overlapsAny } from '../../text/spans';
 import {
   BULLET_CHARACTER,
   BULLET_GLYPH,
@@ -70,13 +70,11 @@ const HEADING_PATTERNS = [SECTION_TITLE, NUMBERED_HEADING, LIMITATIONS_HEADING].
 
 /** Offsets at which a heading, sentence or list item starts, in order. */
 export function findBoundaries(text: string): number[] {
+  const headings = HEADING_PATTERNS.flatMap((pattern) => findSpans(pattern, text));
   const offsets = [
     ...findSpans(BOUNDARY_AFTER_PATTERN, text).map(({ end }) => end),
     ...findSpans(BOUNDARY_BEFORE_PATTERN, text).map(({ start }) => start),
-    ...HEADING_PATTERNS.flatMap((pattern) => findSpans(pattern, text)).flatMap(({ start, end }) => [
-      start,
-      end,
-    ]),
+    ...headings.flatMap(({ start, end }) => [start, end]),
     ...findParagraphStarts(text),
   ];
   const brackets = findBrackets(text);

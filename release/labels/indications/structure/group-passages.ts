@@ -1,4 +1,4 @@
-import { compilePattern, matchBefore } from '@/models/glance/patterns';
+import { compilePattern, matchBefore } from '../../text/patterns';
 import type { OutlineNode } from './outline';
 import { statesUse } from './roles';
 
@@ -59,7 +59,7 @@ export function groupPassages(
     if (excludedNodes.has(previous)) return false;
     if (isCriterion(node, group) || node.stems.some(({ role }) => role === 'remark')) return true;
     if (node.bullet || node.role === 'fragment') return false;
-    if (node.role === 'supplement') return !node.startsLine;
+    if (node.role === 'supplement') return !node.startsLine || groups.length === 1;
     if (previous.role === 'remark' && !groupStatesUse) return true;
     return !node.startsLine && areRemarksShort(nodes, index);
   }

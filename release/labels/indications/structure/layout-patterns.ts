@@ -1,4 +1,4 @@
-import { buildAlternation } from '@/models/glance/patterns';
+import { buildAlternation } from '../../text/patterns';
 
 // The private-use characters are bullets from the Symbol and Wingdings fonts of a PDF.
 export const BULLET_GLYPH = '[•●▪■◦○‣·˗₋\uf0a7\uf0b7\uf09f\uf02d\uf0d8]';

@@ -1,7 +1,7 @@
 import findLastIndex from 'lodash/findLastIndex';
 
-import { FUNCTION_WORD, SECTION_REFERENCE } from '@/models/glance/grammar';
-import { compilePattern } from '@/models/glance/patterns';
+import { FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
+import { compilePattern } from '../../text/patterns';
 import { findExclusions } from '../scopes/exclusions';
 import { classifySegments, isTitleCase, type ClassifiedSegment } from './roles';
 import { splitSegments } from './segments';
@@ -26,7 +26,9 @@ const SENTENCE_END_PATTERN = compilePattern(`(?:\\.|${SECTION_REFERENCE})$`);
 const REFERENCE_END_PATTERN = compilePattern(`${SECTION_REFERENCE} ?\\.?$`);
 const UNFINISHED_PATTERN = compilePattern(`\\b${FUNCTION_WORD}$`, '');
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
-const LIST_ANNOUNCEMENT_PATTERN = compilePattern('\\b(?:the following|as follows|listed below)\\b');
+export const LIST_ANNOUNCEMENT_PATTERN = compilePattern(
+  '\\b(?:the following|as follows|listed below)\\b',
+);
 
 /** True for words that close a list item's line, and so cannot open a list of their own. */
 function continuesItem({ role, startsLine, text }: ClassifiedSegment): boolean {
@@ -41,6 +43,12 @@ function introducesList(
 ): boolean {
   if (!next || segment.role === 'heading' || segment.role === 'limitationsHeading') return false;
   if (COLON_END_PATTERN.test(segment.clause)) return true;
+  // A list may have lost both its colon and its bullets.
+  if (!next.bullet && next.startsLine && segment.role !== 'fragment' && !segment.bullet) {
+    const isAnnounced =
+      LIST_ANNOUNCEMENT_PATTERN.test(segment.clause) || !SENTENCE_END_PATTERN.test(segment.text);
+    return isAnnounced && (next.role === 'fragment' || next.role === 'heading');
+  }
   if (!next.bullet || next.bullet === segment.bullet) return false;
   if (LIST_ANNOUNCEMENT_PATTERN.test(segment.clause)) return true;
   const isPartOfItem = segment.bullet !== '' || continuesItem(segment);

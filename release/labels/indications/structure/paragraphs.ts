@@ -1,9 +1,9 @@
-import { AUXILIARY, FUNCTION_WORD } from '@/models/glance/grammar';
+import { AUXILIARY, FUNCTION_WORD } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
-import { compilePattern, matchBefore, matchFrom } from '@/models/glance/patterns';
+import { compilePattern, matchBefore, matchFrom } from '../../text/patterns';
 import { hasExclusionCue } from '../scopes/exclusion-cues';
 import { findExclusions } from '../scopes/exclusions';
-import { findSpans } from '@/models/label/spans';
+import { findSpans } from '../../text/spans';
 import { BULLET_CHARACTER, BULLET_GLYPH, LIST_NUMBER } from './layout-patterns';
 
 interface LineBreak {
@@ -13,8 +13,6 @@ interface LineBreak {
 }
 
 const MAX_INSPECTED_LENGTH = 600;
-// No printed line of a label is this long, so a text that has such a line was unwrapped.
-const MIN_UNWRAPPED_LINE_LENGTH = 130;
 
 const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\S`, 'y');
 // "as dual therapy with" on a line of its own, above its bullets.
@@ -25,8 +23,10 @@ const REGIMEN_STEM_PATTERN = compilePattern(
 const UNFINISHED_LINE_PATTERN = compilePattern(`(?:\\b${FUNCTION_WORD}|[-,/])$`, '');
 const VERB_PATTERN = compilePattern(`\\b(?:${AUXILIARY}|indicated)\\b`, '');
 const SHORT_FIRST_LINE_PATTERN = /(?:^|[.:\n]\s{0,9}\n)[^\n]{1,80}$/;
-const LINE_WRAP_PATTERN = /\w\n[a-z]{2}/;
-const CAPITALISED_WORD_PATTERN = /^[A-Z][a-z]+\s/;
+// A full printed line, after which the sentence goes on.
+const LINE_WRAP_PATTERN = /^.{60,130}\w\n[a-z]{2}/m;
+const OPEN_LIST_PATTERN = /(?:\b(?:and|or|an?|the|Limitations?\s+of)|[-,/])$/;
+const CAPITALISED_WORD_PATTERN = /^[A-Z][a-z]+\b(?!['’])/;
 
 /** A page break leaves a blank line inside a sentence, which must not end an exclusion. */
 function continuesExclusion({ lastLine, nextSentence }: LineBreak): boolean {
@@ -57,9 +57,11 @@ function endsUnwrappedLine({ lastLine, nextSentence }: LineBreak): boolean {
 
 function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boolean): boolean {
   if (matchFrom(NUMBERED_ITEM_PATTERN, text, end)) return true;
-  if (!/[A-Z]/.test(text.charAt(end)) && !matchFrom(REGIMEN_STEM_PATTERN, text, end)) return false;
   const textBefore = text.slice(Math.max(0, start - MAX_INSPECTED_LENGTH), start).trimEnd();
-  if (matchBefore(UNFINISHED_LINE_PATTERN, textBefore, textBefore.length)) return false;
+  if (isUnwrapped && /(?:\w\w\.|(?:is|are) indicated)$/.test(textBefore.slice(-20))) return true;
+  if (!/[A-Z]/.test(text.charAt(end)) && !matchFrom(REGIMEN_STEM_PATTERN, text, end)) return false;
+  const unfinishedPattern = isUnwrapped ? OPEN_LIST_PATTERN : UNFINISHED_LINE_PATTERN;
+  if (matchBefore(unfinishedPattern, textBefore, textBefore.length)) return false;
 
   const [nextSentence = ''] = text
     .slice(end, end + MAX_INSPECTED_LENGTH)
@@ -73,9 +75,7 @@ function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boole
 
 /** Offsets after the line breaks that end a paragraph or heading, as opposed to line wraps. */
 export function findParagraphStarts(text: string): number[] {
-  const isUnwrapped =
-    !LINE_WRAP_PATTERN.test(text) &&
-    text.split('\n').some((line) => line.length >= MIN_UNWRAPPED_LINE_LENGTH);
+  const isUnwrapped = !LINE_WRAP_PATTERN.test(text);
   return findSpans(/\n\s*/g, text)
     .filter((whitespace) => isParagraphBreak(text, whitespace, isUnwrapped))
     .map(({ end }) => end);

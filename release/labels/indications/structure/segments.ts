@@ -1,6 +1,6 @@
 import { maskBrackets } from '../brackets';
 import type { Span } from '@/models/label/passage';
-import { buildAlternation, compilePattern, matchBefore } from '@/models/glance/patterns';
+import { buildAlternation, compilePattern, matchBefore } from '../../text/patterns';
 import { findBoundaries } from './boundaries';
 import { BULLET_CHARACTER, BULLET_GLYPH, LIST_NUMBER } from './layout-patterns';
 

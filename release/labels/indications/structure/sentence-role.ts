@@ -1,12 +1,15 @@
-import { AUXILIARY, LEAD_IN, RELATIVE_PRONOUN, SUBORDINATOR } from '@/models/glance/grammar';
 import {
-  buildAlternation,
-  compilePattern,
-  matchBefore,
-  matchEvery,
-} from '@/models/glance/patterns';
+  AUXILIARY,
+  FUNCTION_WORD,
+  LEAD_IN,
+  PERSON,
+  RELATIVE_PRONOUN,
+  SUBORDINATOR,
+} from '../../text/grammar';
+import { buildAlternation, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
 import { hasNegativeMainVerb } from '../scopes/exclusions';
-import { getMatchSpan } from '@/models/label/spans';
+import type { Span } from '@/models/label/passage';
+import { findSpans, getMatchSpan } from '../../text/spans';
 import { LIMITATIONS_HEADING, SECTION_TITLE, SUBSECTION_NUMBER } from './layout-patterns';
 import type { Segment } from './segments';
 
@@ -36,20 +39,25 @@ const NOT_A_STATEMENT_PATTERN = compilePattern(
     `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$`,
   ),
 );
+// Older labels state a use in these words.
+const PROSE_VERB_PATTERN = compilePattern(
+  buildAlternation(
+    '\\b(?:is|are) (?:also |only )?(?:intended|(?:approved|recommended|used)(?= (?:for|as|in the))|(?=for))',
+    '(?:^|\\b(?:is|are|was|be|been|found|proved|proven) (?:also )?(?:an? )?)(?:effective|useful|valuable|beneficial|of value)(?= (?:in|for|as|alone|adjunct))',
+    '\\b(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|(?=for (?:the|use)))',
+    // An announcement.
+    '\\b(?:approves|(?:today|FDA|Administration)(?: \\(_+\\))?(?: has)? (?:approved|granted \\w+ approval))',
+    '^(?:\\w+ )?indications (?:for(?: \\S+){1,5} )?(?:are|include)',
+  ),
+);
 const PERMISSION_PATTERN = compilePattern(
-  `\\b${buildAlternation(
-    '(?:can|may) (?:also )?be (?:also )?(?:used|given|administered|initiated|useful)',
-    '(?:is|are) (?:also )?(?:to be )?(?:used|intended|for|approved for|effective (?:in|for)|useful)',
-    'is (?:to be initiated in|appropriate for use in|only recommended for)',
-    'includes patients with',
-    '(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|for (?:the|use))',
-  )}\\b`,
+  '\\b(?:(?:can|may) (?:also )?be|(?:is|are)(?: to be)?) (?:also )?(?:used|given|administered|initiated)\\b',
 );
 const PURPOSE_PATTERN = compilePattern(
-  `\\b(?:${LEAD_IN}|management of|to (?:treat|prevent|reduce))\\b`,
+  `\\b(?:${LEAD_IN}|(?:management|relief|control|reduction) of|to (?:treat|prevent|reduce)|used to)\\b`,
 );
 const SUBORDINATE_CLAUSE_PATTERN = compilePattern(
-  `(?:^(?=[a-z])|\\s)${buildAlternation(RELATIVE_PRONOUN, SUBORDINATOR, 'after|once|until|provided|as (?:long as|may)')}\\b`,
+  `(?:^(?=[a-z])|\\s)${buildAlternation(RELATIVE_PRONOUN, SUBORDINATOR, 'after|once|until|provided|the time|as (?:long as|soon as|may)')}\\b`,
   '',
 );
 // A verb that opens an item, or follows "and", continues a relative clause.
@@ -59,7 +67,7 @@ const MAIN_VERB_PATTERN = compilePattern(
     AUXILIARY,
     'includes?|included|contains|provides|reduces|increases|improves|replaces|indicates|requires',
     'showed|shows|suggests?|supports|needs|depends|consists|occurs|remains|appears|represents|applies',
-    'helps|refers|begins|implies|consisted|occur|require|reduced the|significantly \\w+ed the|(?<=s )(?:increase|lower|cause)',
+    'helps|refers|begins|implies|consisted|occur|occurred|require|reduced the|significantly \\w+ed the|(?<=s )(?:increase|lower|cause)',
   )}\\b`,
   '',
 );
@@ -68,6 +76,8 @@ const DELAYED_VERB_PATTERN = compilePattern(
   buildAlternation(
     `^(?:In|When|If|Because|Since|Although)\\b[^,]{1,300}, (?:(?!${RELATIVE_PRONOUN}|${SUBORDINATOR}|and |or )[\\w-]+ ){1,12}${AUXILIARY}\\b`,
     `^\\S{1,40}, when [^,]{1,200}, ${AUXILIARY}\\b`,
+    // Any other verb shows by its ending and its object: "Overdose provokes seizures".
+    `^(?!(?:In|For|To|As) )[A-Z]\\S+(?: (?!${FUNCTION_WORD}\\b)\\w+){0,2} (?!${PERSON})[a-z]+[^\\Waius]s (?!${FUNCTION_WORD}\\b|\\w+(?:ed|ing|ly| to| as)\\b)[a-z].*\\.$`,
   ),
   '',
 );
@@ -83,24 +93,36 @@ const REMARK_OPENING_PATTERN = compilePattern(
   ),
   'is',
 );
-const NEGATION_PATTERN = /\b(?:not|no|never|whether)\b/i;
+const NEGATION_PATTERN = /\b(?:not|no|none|never|neither|whether|less|other)\b/i;
+const EVIDENCE_PATTERN = /\b(?:trials?|study|studies|placebo|in vitro|caution)\b/i;
+const OPTION_PATTERN = compilePattern(
+  '(?:can|may) (?:\\w+ ){1,3}?(?:used|given|administered|initiated)|(?:is|are) (?:also )?(?:to be|given|administered|initiated|used (?!for|as|in the))',
+  'y',
+);
 
 const LIMITATIONS_HEADING_PATTERN = compilePattern(`^.{0,9}${LIMITATIONS_HEADING}`, 's');
 const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION_TITLE}:?$`, '');
 
-export function namesPurpose(clause: string): boolean {
-  return PURPOSE_PATTERN.test(clause);
-}
-
-function statesIndication(clause: string): boolean {
-  return matchEvery(INDICATED_PATTERN, clause).some(
-    ({ index }) => !matchBefore(NOT_A_STATEMENT_PATTERN, clause, index, MAX_SUBJECT_LENGTH),
+/** True for words that state a use without a verb: "Treatment of gout", "For relief of pain". */
+export function namesUse(clause: string): boolean {
+  return (
+    /^(?:For|To|As|Useful)\s|\btherapy\W{1,12}(?:_+\) )?for\b/.test(clause) ||
+    PURPOSE_PATTERN.test(clause)
   );
 }
 
-function permitsUse(mainClause: string): boolean {
-  const permission = PERMISSION_PATTERN.exec(mainClause);
-  return !!permission && !NEGATION_PATTERN.test(mainClause.slice(0, getMatchSpan(permission).end));
+/** The verb with which `clause` says what the medicine is for. */
+export function findUseVerb(clause: string): Span | undefined {
+  const indicated = findSpans(INDICATED_PATTERN, clause).find(
+    ({ start }) => !matchBefore(NOT_A_STATEMENT_PATTERN, clause, start, MAX_SUBJECT_LENGTH),
+  );
+  if (indicated || REMARK_OPENING_PATTERN.test(clause)) return indicated;
+  const [mainClause = ''] = clause.split(SUBORDINATE_CLAUSE_PATTERN, 1);
+  const verb = PROSE_VERB_PATTERN.exec(mainClause) ?? PERMISSION_PATTERN.exec(mainClause);
+  if (!verb || OBLIGATION_PATTERN.test(clause) || EVIDENCE_PATTERN.test(mainClause))
+    return undefined;
+  const span = getMatchSpan(verb);
+  return NEGATION_PATTERN.test(clause.slice(0, span.end)) ? undefined : span;
 }
 
 function hasMainVerb({ clause, bullet }: Segment, mainClause: string): boolean {
@@ -115,15 +137,16 @@ function hasMainVerb({ clause, bullet }: Segment, mainClause: string): boolean {
 export function classifySentence(segment: Segment): Role {
   const { clause, bullet } = segment;
   if (LIMITATIONS_HEADING_PATTERN.test(`${clause}\n`)) return 'limitationsHeading';
-  if (statesIndication(clause)) return 'statement';
+  const verb = findUseVerb(clause);
+  if (verb) {
+    const isOption = matchFrom(OPTION_PATTERN, clause, verb.start) && !PURPOSE_PATTERN.test(clause);
+    return isOption && !clause.endsWith(':') ? 'supplement' : 'statement';
+  }
   if (NUMBERED_HEADING_PATTERN.test(clause) && !clause.endsWith('.')) return 'heading';
   if (REMARK_OPENING_PATTERN.test(clause)) return 'remark';
   if (RELATIVE_CONTINUATION_PATTERN.test(clause)) return 'fragment';
 
   const [mainClause = ''] = clause.split(SUBORDINATE_CLAUSE_PATTERN, 1);
-  if (OBLIGATION_PATTERN.test(bullet ? mainClause : clause)) return 'remark';
-  if (permitsUse(mainClause)) {
-    return namesPurpose(mainClause) || clause.endsWith(':') ? 'statement' : 'supplement';
-  }
-  return hasMainVerb(segment, mainClause) ? 'remark' : 'fragment';
+  const isObligation = OBLIGATION_PATTERN.test(bullet ? mainClause : clause);
+  return isObligation || hasMainVerb(segment, mainClause) ? 'remark' : 'fragment';
 }

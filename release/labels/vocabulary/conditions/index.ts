@@ -1,4 +1,4 @@
-import type { Term } from '@/models/glance/vocabulary/term';
+import type { ConditionTerm } from './condition-term';
 import { BACTERIAL_INFECTION_TERMS } from './bacterial-infections';
 import { BLOOD_CANCER_TERMS } from './blood-cancers';
 import { BLOOD_DISORDER_TERMS } from './blood-disorders';
@@ -20,6 +20,7 @@ import { REPRODUCTIVE_TERMS } from './reproductive';
 import { RESPIRATORY_TERMS } from './respiratory';
 import { SKIN_TERMS } from './skin';
 import { SOLID_TUMOUR_TERMS } from './solid-tumours';
+import { SYMPTOM_TERMS } from './symptoms';
 import { VIRAL_INFECTION_TERMS } from './viral-infections';
 
 /**
@@ -29,7 +30,7 @@ import { VIRAL_INFECTION_TERMS } from './viral-infections';
  * of its own ("diabetes insipidus", "ocular hypertension"). An abbreviation is left out when it is
  * also a word (ALL, CAPS), a gene (DMD, PAH, VHL) or a second condition (UC, MCL, CAD).
  */
-export const CONDITION_TERMS: Term[] = [
+export const CONDITION_TERMS: ConditionTerm[] = [
   ...BACTERIAL_INFECTION_TERMS,
   ...BLOOD_CANCER_TERMS,
   ...BLOOD_DISORDER_TERMS,
@@ -51,5 +52,6 @@ export const CONDITION_TERMS: Term[] = [
   ...RESPIRATORY_TERMS,
   ...SKIN_TERMS,
   ...SOLID_TUMOUR_TERMS,
+  ...SYMPTOM_TERMS,
   ...VIRAL_INFECTION_TERMS,
 ];

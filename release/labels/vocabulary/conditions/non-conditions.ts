@@ -1,4 +1,4 @@
-import type { Term } from '@/models/glance/vocabulary/term';
+import type { Term } from '../term';
 
 /**
  * Phrases that contain a condition's name but denote a protein, gene, organism, scale or side

@@ -1,11 +1,12 @@
-import type { Term } from '@/models/glance/vocabulary/term';
+import type { ConditionTerm } from './condition-term';
 
-export const RARE_INHERITED_TERMS: Term[] = [
+export const RARE_INHERITED_TERMS: ConditionTerm[] = [
   { label: 'Amyloidosis' },
-  { label: 'Light chain amyloidosis', synonyms: ['AL amyloidosis'] },
+  { label: 'Light chain amyloidosis', parents: ['Amyloidosis'], synonyms: ['AL amyloidosis'] },
+  // "Wild-type or hereditary" covers both forms.
   {
     label: 'Transthyretin amyloidosis',
-    // "Wild-type or hereditary" covers both forms.
+    parents: ['Amyloidosis'],
     synonyms: [
       'transthyretin-mediated amyloidosis',
       'ATTR amyloidosis',
@@ -15,11 +16,16 @@ export const RARE_INHERITED_TERMS: Term[] = [
   },
   {
     label: 'Hereditary transthyretin amyloidosis',
+    parents: ['Transthyretin amyloidosis'],
     synonyms: ['hereditary transthyretin-mediated amyloidosis', 'hATTR amyloidosis'],
     abbreviations: ['hATTR', 'ATTRv'],
   },
-  { label: 'Transthyretin amyloid cardiomyopathy', abbreviations: ['ATTR-CM'] },
-  { label: 'Hereditary angioedema', abbreviations: ['HAE'] },
+  {
+    label: 'Transthyretin amyloid cardiomyopathy',
+    parents: ['Cardiomyopathy', 'Transthyretin amyloidosis'],
+    abbreviations: ['ATTR-CM'],
+  },
+  { label: 'Hereditary angioedema', parents: ['Angioedema'], abbreviations: ['HAE'] },
   { label: 'C1 esterase inhibitor deficiency', synonyms: ['C1 inhibitor deficiency'] },
   {
     label: 'Alpha-1 antitrypsin deficiency',
@@ -28,7 +34,7 @@ export const RARE_INHERITED_TERMS: Term[] = [
   { label: 'Achondroplasia' },
   { label: 'Osteogenesis imperfecta' },
   { label: 'Fibrodysplasia ossificans progressiva' },
-  { label: 'X-linked hypophosphataemia', abbreviations: ['XLH'] },
+  { label: 'X-linked hypophosphataemia', parents: ['Hypophosphataemia'], abbreviations: ['XLH'] },
   { label: 'Osteopetrosis' },
   { label: 'Hutchinson-Gilford progeria syndrome', abbreviations: ['HGPS'] },
   { label: 'Progeroid laminopathies', synonyms: ['progeroid laminopathy'] },

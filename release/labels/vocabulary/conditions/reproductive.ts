@@ -1,13 +1,17 @@
-import type { Term } from '@/models/glance/vocabulary/term';
+import type { ConditionTerm } from './condition-term';
 
-export const REPRODUCTIVE_TERMS: Term[] = [
+export const REPRODUCTIVE_TERMS: ConditionTerm[] = [
   {
     label: 'Contraception',
     synonyms: ['prevention of pregnancy', 'prevent pregnancy', 'pregnancy prevention'],
   },
-  { label: 'Emergency contraception', synonyms: ['emergency contraceptive'] },
-  { label: 'Infertility' },
-  { label: 'Anovulation' },
+  {
+    label: 'Emergency contraception',
+    parents: ['Contraception'],
+    synonyms: ['emergency contraceptive'],
+  },
+  { label: 'Infertility', synonyms: ['infertile'] },
+  { label: 'Anovulation', synonyms: ['ovulatory dysfunction'] },
   { label: 'Ovulation induction', synonyms: ['induction of ovulation'] },
   { label: 'Stimulation of follicular development' },
   { label: 'Luteal support', synonyms: ['luteal phase support'] },
@@ -33,14 +37,24 @@ export const REPRODUCTIVE_TERMS: Term[] = [
   { label: 'Endometrial hyperplasia' },
   { label: 'Abnormal uterine bleeding' },
   { label: 'Uterine fibroids', synonyms: ['uterine leiomyoma'] },
-  { label: 'Heavy menstrual bleeding', synonyms: ['menorrhagia'] },
+  {
+    label: 'Heavy menstrual bleeding',
+    parents: ['Abnormal uterine bleeding'],
+    synonyms: ['menorrhagia'],
+  },
   { label: 'Dysmenorrhoea' },
   { label: 'Amenorrhoea' },
   { label: 'Vasomotor symptoms', synonyms: ['hot flushes', 'hot flashes'], abbreviations: ['VMS'] },
   { label: 'Oestrogen deficiency', synonyms: ['hypoestrogenism'] },
   {
     label: 'Vulvovaginal atrophy',
-    synonyms: ['vulvar and vaginal atrophy'],
+    synonyms: [
+      'vulvar and vaginal atrophy',
+      'atrophic vaginitis',
+      'vaginal atrophy',
+      'vulval and vaginal atrophy',
+      'kraurosis vulvae',
+    ],
     abbreviations: ['VVA'],
   },
   { label: 'Dyspareunia' },
@@ -48,9 +62,25 @@ export const REPRODUCTIVE_TERMS: Term[] = [
   { label: 'Induction of labour', synonyms: ['labour induction'] },
   { label: 'Cervical ripening' },
   { label: 'Termination of pregnancy', synonyms: ['termination of intrauterine pregnancy'] },
-  { label: 'Postpartum haemorrhage' },
+  { label: 'Postpartum haemorrhage', parents: ['Bleeding'], synonyms: ['postpartum bleeding'] },
   { label: 'Pre-eclampsia', synonyms: ['preeclampsia'] },
   { label: 'Erectile dysfunction' },
   { label: 'Premature ejaculation' },
   { label: "Peyronie's disease" },
+  { label: 'Menopause' },
+  { label: 'Eclampsia' },
+  { label: 'Premenstrual syndrome' },
+  { label: 'Preterm labour', synonyms: ['premature labour'] },
+  { label: 'Uterine atony' },
+  {
+    label: 'Miscarriage',
+    synonyms: ['incomplete abortion', 'missed abortion', 'inevitable abortion'],
+  },
+  { label: 'Fibrocystic breast disease' },
+  { label: 'Cryptorchidism' },
+  { label: 'Orchitis' },
+  { label: 'Epididymitis' },
+  { label: 'Vaginitis' },
+  { label: 'Priapism' },
+  { label: 'Ectopic pregnancy' },
 ];

@@ -1,4 +1,4 @@
-import type { Term } from '@/models/glance/vocabulary/term';
+import type { Term } from '../term';
 
 export interface TargetTerm extends Term {
   /** The label of a broader term. A search for the family finds its members. */

@@ -2,6 +2,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import * as counterparts from './counterparts';
 import * as critical from './critical';
+import * as indications from './indications';
 import * as labels from './labels';
 import * as molecular from './molecular';
 import * as tracking from './tracking';
@@ -10,6 +11,7 @@ import * as tracking from './tracking';
 export const RELEASE_SCHEMA: SQLiteTable[] = Object.values({
   ...tracking,
   ...labels,
+  ...indications,
   ...molecular,
   ...counterparts,
   ...critical,

@@ -1,12 +1,12 @@
 import { collapseWhitespace } from '@/models/text-folding';
-import { NON_PREFIX } from '@/models/glance/grammar';
+import { NON_PREFIX } from '../../text/grammar';
 import {
   buildAlternation,
   compilePattern,
   HYPHEN,
   matchBefore,
   matchFrom,
-} from '@/models/glance/patterns';
+} from '../../text/patterns';
 
 export type BiomarkerSign = 'positive' | 'negative' | null;
 
@@ -55,10 +55,19 @@ const STATUSES: (BiomarkerStatus & { source: string })[] = [
     suffix: ' rearrangement',
     sign: 'positive',
   },
+  {
+    source: `over${HYPHEN}? ?express\\w+(?: ?/ ?| or )amplifi\\w+`,
+    suffix: ' overexpression or amplification',
+    sign: 'positive',
+  },
   { source: 'amplifi(?:cations?|ed)', suffix: ' amplification', sign: 'positive' },
   { source: 'alterations?|altered|aberrations?', suffix: ' alteration', sign: 'positive' },
   { source: 'deficient', suffix: '-deficient', sign: 'positive' },
-  { source: `over${HYPHEN}? ?express(?:ion|ing|es)?`, suffix: ' overexpression', sign: 'positive' },
+  {
+    source: `over${HYPHEN}? ?express(?:ion|ing|e[sd])?`,
+    suffix: ' overexpression',
+    sign: 'positive',
+  },
   { source: 'express(?:ion|ing|es)?', suffix: ' expression', sign: 'positive' },
   { source: '(?:sero)?positive|allele|\\+', suffix: '-positive', sign: 'positive' },
 ];

@@ -1,5 +1,5 @@
-import { createTermMatcher } from '../glance/term-matcher';
-import { AGE_GROUP_TERMS } from '../glance/vocabulary/age-groups';
+import { createTermMatcher } from '../text/term-matcher';
+import { AGE_GROUP_TERMS } from '../vocabulary/age-groups';
 import type { AgeWording } from './age-limits';
 
 const matchAgeGroups = createTermMatcher(AGE_GROUP_TERMS);

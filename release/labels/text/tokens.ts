@@ -1,7 +1,7 @@
 import deburr from 'lodash/deburr';
 
-import { foldRegionalSpelling } from '../regional-spelling';
-import type { Span } from '../label/passage';
+import { foldRegionalSpelling } from '@/models/regional-spelling';
+import type { Span } from '@/models/label/passage';
 
 interface TokenKeys {
   /** Compared for phrases: free of case, accents, plural ending and regional spelling. */

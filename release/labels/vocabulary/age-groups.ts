@@ -1,4 +1,4 @@
-import { ADULT_AGE_DAYS, DAYS_PER_UNIT, type AgeRange } from '../../age/age-range';
+import { ADULT_AGE_DAYS, DAYS_PER_UNIT, type AgeRange } from '../ages/age-range';
 import type { Term } from './term';
 
 const YEAR = DAYS_PER_UNIT.year;
@@ -34,9 +34,9 @@ export const AGE_GROUP_TERMS: (Term & AgeRange)[] = [
   },
   { label: 'Infants', minimumDays: null, maximumDays: 2 * YEAR },
   { label: 'Toddlers', minimumDays: YEAR, maximumDays: 3 * YEAR },
-  { label: 'Children', minimumDays: null, maximumDays: ADULT_AGE_DAYS },
-  { label: 'Paediatric', minimumDays: null, maximumDays: ADULT_AGE_DAYS },
+  { label: 'Children', synonyms: ['paediatric'], minimumDays: null, maximumDays: ADULT_AGE_DAYS },
   { label: 'Adolescents', minimumDays: 12 * YEAR, maximumDays: ADULT_AGE_DAYS },
+  { label: 'Young adults', minimumDays: ADULT_AGE_DAYS, maximumDays: 26 * YEAR },
   { label: 'Adults', minimumDays: ADULT_AGE_DAYS, maximumDays: null },
   { label: 'Elderly', synonyms: ['geriatric'], minimumDays: 65 * YEAR, maximumDays: null },
 ];

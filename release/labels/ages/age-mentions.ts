@@ -1,5 +1,5 @@
-import { buildAlternation, compilePattern, matchBefore } from '../glance/patterns';
-import { overlapsAny, sortSpans } from '../label/spans';
+import { buildAlternation, compilePattern, matchBefore } from '../text/patterns';
+import { overlapsAny, sortSpans } from '../text/spans';
 import { findAgeGroups } from './age-groups';
 import { findAgeLimits, followsPersonNoun, type AgeWording } from './age-limits';
 

@@ -1,6 +1,6 @@
-import type { Span } from '../label/passage';
+import type { Span } from '@/models/label/passage';
 import { splitTokens, type Token } from './tokens';
-import type { Term } from './vocabulary/term';
+import type { Term } from '../vocabulary/term';
 
 export interface TermMatch<T extends Term> extends Span {
   term: T;

@@ -1,4 +1,4 @@
-import { buildAlternation, compilePattern } from '../glance/patterns';
+import { buildAlternation, compilePattern } from '../text/patterns';
 
 export type Comparator = '≥' | '>' | '≤' | '<';
 

@@ -1,3 +1,5 @@
+import type { Span } from '@/models/label/passage';
+
 export const DAYS_PER_UNIT = { year: 365.25, month: 365.25 / 12, week: 7, day: 1 };
 export type AgeUnit = keyof typeof DAYS_PER_UNIT;
 
@@ -26,4 +28,8 @@ export function formatAgeRange({ minimumDays, maximumDays }: AgeRange): string {
   if (maximumDays === null) return minimumDays ? `≥${formatDays(minimumDays)}` : 'All ages';
   const maximum = `<${formatDays(maximumDays)}`;
   return minimumDays ? `${formatDays(minimumDays)} to ${maximum}` : maximum;
+}
+
+export function getDayRange({ minimumDays, maximumDays }: AgeRange): Span {
+  return { start: minimumDays ?? 0, end: maximumDays ?? Infinity };
 }

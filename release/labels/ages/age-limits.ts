@@ -1,5 +1,7 @@
-import { PERSON } from '../glance/grammar';
-import type { Span } from '../label/passage';
+import sumBy from 'lodash/sumBy';
+
+import { PERSON } from '../text/grammar';
+import type { Span } from '@/models/label/passage';
 import {
   buildAlternation,
   compilePattern,
@@ -7,8 +9,9 @@ import {
   matchBefore,
   matchEvery,
   matchFrom,
-} from '../glance/patterns';
-import { findSpans, getMatchSpan, mergeSpans, shiftSpan } from '../label/spans';
+} from '../text/patterns';
+import { findSpans, getMatchSpan, mergeSpans } from '../text/spans';
+import { shiftSpan } from '@/models/label/spans';
 import { ADULT_AGE_DAYS, DAYS_PER_UNIT, formatAge, type AgeRange, type AgeUnit } from './age-range';
 import { COMPARATOR_PREFIX, COMPARATOR_SUFFIX, parseComparator } from './comparators';
 
@@ -30,10 +33,17 @@ type LimitParts = Partial<
 
 const NUMBER_WORDS = (
   'birth one two three four five six seven eight nine ten eleven twelve thirteen fourteen ' +
-  'fifteen sixteen seventeen eighteen'
+  'fifteen sixteen seventeen eighteen nineteen'
 ).split(' ');
+const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
-const NUMBER = buildAlternation('\\d{1,2}(?:\\.\\d)?', ...NUMBER_WORDS);
+const PLAIN_NUMBER = buildAlternation(
+  '\\d{1,2}(?:[.,]\\d| ?½| 1/2)?',
+  `${buildAlternation(...TENS_WORDS)}(?:(?:${HYPHEN}| )${buildAlternation(...NUMBER_WORDS.slice(1, 10))})?`,
+  ...NUMBER_WORDS,
+);
+// In "2 years 6 months", all that precedes the last unit is its number.
+const NUMBER = `(?:${PLAIN_NUMBER} years?,? (?:and )?(?=\\w+ months?))?${PLAIN_NUMBER}`;
 const UNIT = buildAlternation(...Object.keys(DAYS_PER_UNIT));
 const UNIT_PATTERN = compilePattern(UNIT, 'gi');
 /** How far the wording of a limit reaches on each side of its unit. */
@@ -45,9 +55,9 @@ const CONNECTOR = buildAlternation(
   ` ?${buildAlternation('up to(?: and including)?', 'to', 'through', 'and', HYPHEN)} ?(?:(?:<|≤|less than|under|below|younger than) ?)?`,
   '(?<=(?<![.\\d])\\d{1,2})[\\s?\u00ad](?=\\d)',
 );
-const RANGE_START = `(?:(?<from>${NUMBER}|newborn)(?: ?(?<fromUnit>${UNIT})s?${OF_AGE})?(?<connector>${CONNECTOR}))?`;
+const RANGE_START = `(?:(?<from>${NUMBER}|newborn)(?: ?(?<fromUnit>${UNIT})s?${OF_AGE})?(?:(?<=birth) \\([^()\\d]{1,40}\\))?(?<connector>${CONNECTOR}))?`;
 const LIMIT_PATTERN = compilePattern(
-  `(?<![\\w.])${PREFIX}${RANGE_START}(?<count>${NUMBER}) ?${HYPHEN}?(?<unit>${UNIT})s?\\b` +
+  `(?<![\\w.]|\\d[,/])${PREFIX}${RANGE_START}(?<count>${NUMBER}) ?${HYPHEN}?(?<unit>${UNIT})s?\\b` +
     `${OF_AGE}(?:,? (?<suffix>${COMPARATOR_SUFFIX})${OF_AGE})?`,
   'gi',
 );
@@ -72,11 +82,19 @@ function isPatientAge(text: string, { start, end }: Span): boolean {
   return followsPersonNoun(text, start) && !matchFrom(OTHER_AGE_AFTER_PATTERN, text, end);
 }
 
+function parseNumber(wording: string): number {
+  const [years = '', months] = wording.split(/\s+years?,?\s+(?:and\s+)?/);
+  if (months) return parseNumber(years) * 12 + parseNumber(months);
+  if (/^\d/.test(wording)) return Number(wording.replace(',', '.').replace(/\s*(?:½|1\/2)/, '.5'));
+  return sumBy(wording.split(/[^a-z]+/), (word) =>
+    TENS_WORDS.includes(word)
+      ? (TENS_WORDS.indexOf(word) + 2) * 10
+      : Math.max(0, NUMBER_WORDS.indexOf(word)),
+  );
+}
+
 function parseAge(count = '', unit = ''): Age {
-  return {
-    count: Number(count) || Math.max(0, NUMBER_WORDS.indexOf(count.toLowerCase())),
-    unit: unit.toLowerCase() as AgeUnit,
-  };
+  return { count: parseNumber(count.toLowerCase()), unit: unit.toLowerCase() as AgeUnit };
 }
 
 function toDays({ count, unit }: Age): number {

@@ -7,15 +7,15 @@ import {
   type BiomarkerStatus,
 } from './biomarker-status';
 import type { Span } from '@/models/label/passage';
-import { compilePattern, HYPHEN, matchBefore, matchFrom } from '@/models/glance/patterns';
-import { createTermMatcher, type TermMatch } from '@/models/glance/term-matcher';
-import type { Token } from '@/models/glance/tokens';
+import { compilePattern, HYPHEN, matchBefore, matchFrom } from '../../text/patterns';
+import { createTermMatcher, type TermMatch } from '../../text/term-matcher';
+import type { Token } from '../../text/tokens';
 import {
   BIOMARKER_NAME_TERMS,
   BIOMARKER_RESULT_TERMS,
   type BiomarkerResultTerm,
-} from '../vocabulary/biomarkers';
-import type { Term } from '@/models/glance/vocabulary/term';
+} from '../../vocabulary/biomarkers';
+import type { Term } from '../../vocabulary/term';
 
 /** The span covers the label's wording, status included. */
 export interface BiomarkerMention extends Span {

@@ -1,0 +1,132 @@
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+
+import type { IndicationAge } from '@/models/label/stated-indication';
+
+import { mergeSpans } from '../text/spans';
+import { AGE_GROUP_TERMS } from '../vocabulary/age-groups';
+import { toRunningText } from '../vocabulary/running-text';
+import {
+  ADULT_AGE_DAYS,
+  DAYS_PER_UNIT,
+  formatAgeRange,
+  getDayRange,
+  type AgeRange,
+} from './age-range';
+
+/** An age group by its label, or an age in numbers. */
+interface AgeWord {
+  label: string;
+  ageLimit?: AgeRange;
+}
+
+const GROUPS_BY_LABEL = new Map(AGE_GROUP_TERMS.map((term) => [term.label, term]));
+/** A limit that ends before this age is about the young, even where it reaches past 18 years. */
+const YOUTH_END_DAYS = 30 * DAYS_PER_UNIT.year;
+const LIST_FORMAT = new Intl.ListFormat('en-GB');
+
+function isLimit({ label }: { label: string }): boolean {
+  return /\d|birth/.test(label);
+}
+
+function overlaps(first: AgeRange, second: AgeRange): boolean {
+  const [one, other] = [getDayRange(first), getDayRange(second)];
+  return one.start < other.end && other.start < one.end;
+}
+
+function contains(outer: AgeRange, inner: AgeRange): boolean {
+  const [one, other] = [getDayRange(outer), getDayRange(inner)];
+  return one.start <= other.start && other.end <= one.end;
+}
+
+function getCoveringRange(ages: AgeRange[]): AgeRange {
+  const end = Math.max(...ages.map((age) => getDayRange(age).end));
+  const [youngest] = sortBy(ages, ({ minimumDays }) => minimumDays ?? Number.MIN_VALUE);
+  return { minimumDays: youngest?.minimumDays ?? null, maximumDays: end === Infinity ? null : end };
+}
+
+/** "Children from 6 years" ends at adulthood, and "adults under 65 years" starts there. */
+function boundLimit(limit: IndicationAge, groups: IndicationAge[]): IndicationAge {
+  if (groups.length === 0) return limit;
+  const { minimumDays, maximumDays } = getCoveringRange(groups);
+  const boundingGroup = groups.find((group) =>
+    limit.maximumDays === null
+      ? maximumDays !== null &&
+        group.maximumDays === maximumDays &&
+        overlaps(group, { ...limit, maximumDays: (limit.minimumDays ?? 0) + 1 })
+      : limit.minimumDays === null && !!minimumDays && group.minimumDays === minimumDays,
+  );
+  const name =
+    boundingGroup?.label ?? (limit.maximumDays === null && maximumDays !== null && 'Children');
+  return {
+    label: name ? `${name} ${toRunningText(limit.label)}` : limit.label,
+    minimumDays: limit.minimumDays ?? minimumDays,
+    maximumDays: limit.maximumDays ?? maximumDays,
+  };
+}
+
+/** The ages of one list, such as "adults and children from 6 years". Null when its limits clash. */
+function uniteAges(words: AgeWord[]): IndicationAge | null {
+  const ages = uniqBy(words, 'label').flatMap(({ label, ageLimit }): IndicationAge[] => {
+    const range = ageLimit ?? GROUPS_BY_LABEL.get(label);
+    return range ? [{ label, minimumDays: range.minimumDays, maximumDays: range.maximumDays }] : [];
+  });
+  const [allLimits, groups] = partition(ages, isLimit);
+  const youngLimits = allLimits.filter(({ label }) => label !== '≥18 years');
+  const isQualified = (group: AgeRange, limit: AgeRange): boolean =>
+    overlaps(group, limit) &&
+    (groups.length === 1 || group.maximumDays !== null || getDayRange(limit).end > YOUTH_END_DAYS);
+  const limits = allLimits
+    .filter(
+      (limit) =>
+        youngLimits.includes(limit) || !youngLimits.some((other) => contains(other, limit)),
+    )
+    .map((limit) =>
+      boundLimit(
+        limit,
+        groups.filter((group) => isQualified(group, limit)),
+      ),
+    );
+  if (limits.some((limit) => limits.some((other) => other !== limit && overlaps(limit, other))))
+    return null;
+
+  const freeGroups = groups.filter(
+    (group) => !allLimits.some((limit) => isQualified(group, limit)),
+  );
+  const parts = [...freeGroups, ...limits].filter(
+    (age, _, others) =>
+      !others.some((other) => other !== age && contains(other, age) && !contains(age, other)),
+  );
+  const range = getCoveringRange(parts);
+  const isOneRange =
+    parts.length > 1 &&
+    mergeSpans(parts.map(getDayRange)).length === 1 &&
+    limits.some(({ minimumDays }) => minimumDays !== null && minimumDays === range.minimumDays);
+  const names = parts.map(({ label }, index) => (index > 0 ? toRunningText(label) : label));
+  return { label: isOneRange ? formatAgeRange(range) : LIST_FORMAT.format(names), ...range };
+}
+
+/**
+ * The one age of an indication that names ages in several places. A later list must narrow the
+ * earlier ones: "children with gout who are over 6 years". Otherwise the age is not understood.
+ */
+export function summariseAges(lists: AgeWord[][]): IndicationAge | null {
+  const countLists = (test: (word: AgeWord) => boolean): number =>
+    lists.filter((words) => words.some(test)).length;
+  const isOneList =
+    lists.length > 0 && countLists(isLimit) <= 1 && countLists((word) => !isLimit(word)) <= 1;
+  // Two limits in two places belong to two groups of patients, even where one holds the other.
+  if (countLists(isLimit) > 1 && uniqBy(lists.flat().filter(isLimit), 'label').length > 1)
+    return null;
+  const ages = (isOneList ? [lists.flat()] : lists).map(uniteAges);
+  return (
+    ages.findLast((age) => ages.every((other) => age && other && contains(other, age))) ?? null
+  );
+}
+
+/** "Under 65 years" states no start, and so does not say that children are included. */
+export function includesChildren({ minimumDays, maximumDays }: AgeRange): boolean {
+  if (minimumDays !== null) return minimumDays < ADULT_AGE_DAYS;
+  return maximumDays === null || maximumDays <= YOUTH_END_DAYS;
+}

@@ -1,0 +1,112 @@
+// The words that give a statement its shape. A synonym behaves exactly as its label does.
+import { defineMeanings, defineTerm, type Term } from './term';
+
+export const CONJUNCTION_TERMS: Term[] = [
+  defineTerm('and', 'as well as'),
+  defineTerm('or', 'and/or'),
+  defineTerm('but', 'however, although, though, whereas'),
+  { label: ';' },
+  { label: ',' },
+];
+
+export const PREPOSITION_TERMS: Term[] = [
+  defineTerm('of', 'against'),
+  defineTerm('in', 'among'),
+  defineTerm('on', 'under'),
+  defineTerm(
+    'with',
+    `having, harbouring, carrying, experiencing, exhibiting, suffering from, diagnosed with,
+     infected with, infected by, living with, presenting with, with a diagnosis of,
+     with a confirmed diagnosis of, with confirmed diagnosis of, following resection of,
+     following complete resection of, after resection of, after complete resection of`,
+  ),
+  { label: 'for' },
+  { label: 'to' },
+  { label: 'as' },
+];
+
+/** Open a clause about the patients or their disease. */
+export const CLAUSE_TERMS: Term[] = [
+  defineTerm('who', 'whose'),
+  defineTerm('that', 'which'),
+  defineTerm('have', 'has, had, is, are, was, were'),
+];
+
+export const EXAMPLE_TERMS: Term[] = [
+  {
+    label: 'including',
+    synonyms: [
+      'including but not limited to',
+      'to include',
+      'such as',
+      'e.g.',
+      'eg',
+      'i.e.',
+      'for example',
+      'namely',
+      'also known as',
+    ],
+  },
+];
+
+/** Open a cause or a setting. The key starts the badge of a condition that follows. */
+export const SETTING_TERMS: Term[] = defineMeanings({
+  In: `associated with, when associated with, secondary to, related to, resulting from,
+       attributable to, as a result of, induced by, accompanying, complicating, in the setting of,
+       in the presence of, during, undergoing, receiving`,
+  After: 'after, following, history of, with a history of, undergone, survived',
+  Before: 'before, prior to, scheduled to undergo, in preparation for',
+  'In suspected': 'with suspected, suspected of having, with suspicion of',
+  'In known or suspected':
+    'with known or suspected, with suspected or known, with suspected or established',
+});
+
+/** As a setting, but a disease that is caused by an infection is that infection. */
+export const CAUSE_TERMS: Term[] = [defineTerm('caused by', 'due to, when caused by, when due to')];
+
+/** Open words about another treatment or a test, in which only ages and biomarkers count. */
+export const ASIDE_TERMS: Term[] = [
+  defineTerm('indicated', 'is indicated, are indicated, is also indicated, are also indicated'),
+  defineTerm(
+    'when',
+    `whenever, where, if, whom, for whom, in whom, for which, in which, because, since, while, until,
+     at, by, from, via, through, within, into, up to, once, provided,
+     despite, in case of, in the event of`,
+  ),
+  defineTerm(
+    'received',
+    `treated with, completed, taking, requiring, require, requires, need, prior, previous,
+     previously, failed, failing, failure of, failure to, resistant to, resistance to, response to,
+     responsive to, unresponsive to, controlled on, controlled by, controlled with, stabilised on, suppressed on,
+     eligible for, candidates for,
+     based on, according to, as detected by, as determined by, as confirmed by, as measured by,
+     then, and then, and continued, and subsequently, followed by`,
+  ),
+];
+
+/** Open words that say nothing of whom the use is for: risks, outcomes, options, definitions. */
+export const DIGRESSION_TERMS: Term[] = [
+  defineTerm(
+    'risk factor',
+    `risk of, risk for, comorbidity, co-morbidity, comorbid, co-morbid, family history of,
+     with or without, with and without, in the presence or absence of, particularly, especially,
+     usually, may, can, could, might, should, must, will, would, lead to, leading to, result in,
+     resulting in, progression to, arising from, exposure to, exposed to, contact with, born to,
+     characterised by, manifested by, as manifested by, as evidenced by, as indicated by, defined as,
+     defined by, as defined by, corresponding to, equivalent to, compared with, compared to, than,
+     versus, alternative to, is a, is an, see, up to the time of`,
+  ),
+];
+
+/** Mark the phrase that the items of a list complete. */
+export const ANNOUNCEMENT_TERMS: Term[] = [defineTerm('the following', 'listed below, as follows')];
+
+export const FILLER_TERMS: Term[] = [
+  defineTerm(
+    'the',
+    `a, an, both, either, also, only, their, its, at least, or more, or greater, or higher, or less,
+     or later, or equal to, more than, less than, greater than, of age, aged, weighing,
+     with a body weight of, with a body weight, with body weight, and weighing, and weigh`,
+  ),
+  { label: '.', synonyms: [':', '•', '+', '(', ')', '[', ']'] },
+];

@@ -1,0 +1,16 @@
+/** Names that keep their capital inside a sentence. A possessive ("Crohn's") needs no entry. */
+const PROPER_NAMES = new Set(
+  `African Alagille Alexander Allan Alport Angelman Bardet Barth Becker Burkitt Campylobacter Chagas
+   Clostridioides Demodex Diamond Dravet Duchenne Ebola Erdheim Fabry Fanconi Gaucher Gram Guillain
+   Haemophilus Helicobacter Hodgkin Hurler Hutchinson Japanese Kawasaki Krabbe Lambert Langerhans
+   Lassa Lennox Lyme Menkes Merkel Muckle Mycobacterium Neisseria Niemann Noonan Philadelphia Pompe
+   Pneumocystis Prader Rett Rocky Sézary Smith Stargardt Stevens Takayasu Turner Wiskott Wolff
+   Zellweger Zika Zollinger`.split(/\s+/),
+);
+
+/** `label` as it is written after another word: "in chronic hepatitis C", "in Fabry disease". */
+export function toRunningText(label: string): string {
+  return label.replace(/^\p{Lu}\p{Ll}+(?![\p{L}'])/u, (word) =>
+    PROPER_NAMES.has(word) ? word : word.toLowerCase(),
+  );
+}

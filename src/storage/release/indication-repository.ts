@@ -1,0 +1,56 @@
+import { inArray } from 'drizzle-orm';
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+
+import { recordIndicationSchema, type RecordIndication } from '@/models/label/stated-indication';
+import { parsePublishedValue } from '@/models/published-value';
+
+import type { Database } from '../database';
+import { indicationConditions, statedIndications } from './schema/indications';
+
+/** The indications of each record, in the label's order. A record without any is absent. */
+export async function listIndications(
+  database: Database,
+  recordKeys: string[],
+): Promise<Map<string, RecordIndication[]>> {
+  const rows = await database
+    .select()
+    .from(statedIndications)
+    .where(inArray(statedIndications.recordKey, recordKeys))
+    .orderBy(statedIndications.position);
+  const conditionRows = await database
+    .select()
+    .from(indicationConditions)
+    .where(inArray(indicationConditions.recordKey, recordKeys))
+    .orderBy(indicationConditions.position);
+  const conditionRowsByIndication = groupBy(
+    conditionRows,
+    (row) => `${row.recordKey} ${row.indicationPosition}`,
+  );
+
+  return new Map(
+    Object.entries(groupBy(rows, 'recordKey')).map(([recordKey, recordRows]) => [
+      recordKey,
+      recordRows.map((row) =>
+        parseIndication(row, conditionRowsByIndication[`${recordKey} ${row.position}`] ?? []),
+      ),
+    ]),
+  );
+}
+
+function parseIndication(
+  row: typeof statedIndications.$inferSelect,
+  conditionRows: (typeof indicationConditions.$inferSelect)[],
+): RecordIndication {
+  const [contexts, conditions] = partition(conditionRows, 'isContext');
+  return parsePublishedValue(recordIndicationSchema, {
+    ...row,
+    conditions: conditions.map(({ condition, purpose }) => ({ name: condition, purpose })),
+    contexts: contexts.map(({ condition }) => condition),
+    age: row.ageLabel && {
+      label: row.ageLabel,
+      minimumDays: row.minimumAgeDays,
+      maximumDays: row.maximumAgeDays,
+    },
+  });
+}
