@@ -39,15 +39,32 @@ export class AppPage {
 
   /** A separate tap: near the previous one, it waits so that the app sees no double tap. */
   async tapControl(control: Locator) {
-    await control.hover();
-    const { x = 0, y = 0, width = 0, height = 0 } = (await control.boundingBox()) ?? {};
-    const centre = { x: x + width / 2, y: y + height / 2 };
+    const centre = await findCentre(control);
     const { previousTap } = this;
     if (Math.hypot(centre.x - previousTap.x, centre.y - previousTap.y) < NEARBY_TAP_DISTANCE)
       await this.page.waitForTimeout(
         Math.max(0, previousTap.time + DOUBLE_TAP_MILLISECONDS - Date.now()),
       );
     await control.click();
+    this.previousTap = { ...centre, time: Date.now() };
+  }
+
+  /** The events carry their own times, as a finger's do, so a slow render cannot separate them. */
+  async doubleTapControl(control: Locator) {
+    const centre = await findCentre(control);
+    const session = await this.page.context().newCDPSession(this.page);
+    await this.page.waitForTimeout(DOUBLE_TAP_MILLISECONDS);
+    const startSeconds = Date.now() / 1_000;
+    for (const timestamp of [startSeconds, startSeconds + 0.15]) {
+      for (const type of ['mousePressed', 'mouseReleased'] as const)
+        await session.send('Input.dispatchMouseEvent', {
+          type,
+          ...centre,
+          timestamp,
+          button: 'left',
+          clickCount: 1,
+        });
+    }
     this.previousTap = { ...centre, time: Date.now() };
   }
 
@@ -108,4 +125,11 @@ export class AppPage {
     await app.page.goto(path);
     return app;
   }
+}
+
+/** Scrolls `control` into view and waits until it is still. */
+async function findCentre(control: Locator) {
+  await control.hover();
+  const { x = 0, y = 0, width = 0, height = 0 } = (await control.boundingBox()) ?? {};
+  return { x: x + width / 2, y: y + height / 2 };
 }

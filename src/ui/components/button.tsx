@@ -51,14 +51,12 @@ export function TextButton({
 interface IconButtonProps extends ButtonProps {
   icon: IconName;
   color?: ColorName;
-  isRaised?: boolean;
 }
 
 export function IconButton({
   label,
   icon,
   color = 'brand',
-  isRaised,
   ...touchableProps
 }: IconButtonProps): ReactNode {
   return (

@@ -24,7 +24,6 @@ interface HeaderProps {
 }
 
 export interface ScreenFrameProps extends HeaderProps {
-  hasTopBar?: boolean;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
   children?: ReactNode;

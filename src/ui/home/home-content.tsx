@@ -12,11 +12,11 @@ import { ScreenTitle } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Column } from '../components/stacks';
 import { MedicineRow, NO_MEDICINE_FOUND } from '../medicine/medicine-row';
+import { ListPreloader } from '../preloaders';
 import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
 import { ReleaseStatus } from '../release/release-status';
 import { AreaTiles } from './area-tiles';
-import { ListPreloader } from './list-preloader';
 import { WeekSummary } from './week-summary';
 
 interface HomeContentProps {

@@ -16,7 +16,7 @@ import type { CheckTimes } from '@/storage/release/confirmation-repository';
 
 import { AppText, Caption } from '../components/app-text';
 import { Divider } from '../components/card';
-import { FailedState } from '../components/empty-state';
+import { FailedState, LoadingState } from '../components/empty-state';
 import { ListRow } from '../components/list-row';
 import { Column } from '../components/stacks';
 import { Touchable } from '../components/touchable';
@@ -38,7 +38,7 @@ export function WeekSummary({ release }: { release: ReleaseMetadata }): ReactNod
   const nextDate = useUpcomingDates().items?.find(
     ({ date }) => !isDecisionPending(date, today),
   )?.date;
-  if (!records) return error && <FailedState error={error} onRetry={retry} />;
+  if (!records) return error ? <FailedState error={error} onRetry={retry} /> : <LoadingState />;
 
   const gaps = regionSchema.options.flatMap(
     (region) => describeGap(release, region, checkTimes, today) ?? [],

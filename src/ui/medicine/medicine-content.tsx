@@ -21,6 +21,7 @@ import { TagList, type TagProps } from '../components/tag';
 import { DosingSection } from '../label/dosing-section';
 import { IndicationsSection } from '../label/indications-section';
 import { openComparison } from '../navigation';
+import { ComparisonPreloader } from '../preloaders';
 import { DataAgeBanner } from '../release/release-banners';
 import { listEuTags, listUsTags } from '../tracking/record-facts';
 import { WatchActions, WatchNotes } from '../watchlist/watch-controls';
@@ -108,6 +109,7 @@ function MedicineSections({
       <WatchNotes target={getMedicineTarget(medicine)} />
       {firstIndications}
       <Deferred>
+        <ComparisonPreloader ids={[medicine.id]} />
         {otherIndications}
         <BiomarkerSection regions={regions} />
         <TargetSection regions={regions} />

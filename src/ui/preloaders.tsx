@@ -1,5 +1,7 @@
+import { useComparison } from '@/hooks/use-comparison';
 import { useRecordCount, useRecordPages } from '@/hooks/use-records';
 import { useCellGeneRecords, useCriticalEntries } from '@/hooks/use-reference-lists';
+import { useSavedFilters } from '@/hooks/use-saved-filters';
 import { useToday } from '@/hooks/use-today';
 import { useWatchlist } from '@/hooks/use-watchlist';
 import { DEFAULT_FILTERS } from '@/models/list-filters';
@@ -9,14 +11,22 @@ import {
   REGISTER_MISMATCH_QUERY,
 } from '@/storage/release/record-queries';
 
-/** Keeps what each tile opens in the query cache, so that its screen's first frame has content. */
+// A preloader holds the next screens' queries in the cache, so that their first frame has content.
+// It reads this phone's databases only. Mount it inside `Deferred`.
+
 export function ListPreloader(): null {
   const today = useToday();
   useRecordPages(buildUsListQuery(DEFAULT_FILTERS.us, today));
   useRecordPages(buildEuListQuery(DEFAULT_FILTERS.eu, today));
   useRecordCount(REGISTER_MISMATCH_QUERY);
   useWatchlist();
+  useSavedFilters();
   useCriticalEntries(DEFAULT_FILTERS.critical.search);
   useCellGeneRecords(DEFAULT_FILTERS['cell-gene']);
+  return null;
+}
+
+export function ComparisonPreloader({ ids }: { ids: string[] }): null {
+  useComparison(ids, 'EU');
   return null;
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { addEventListener } from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { buildSampleRelease } from '@dev/build-sample-release';
 import type { PublishedRelease } from '@release/publish/release-directory';
@@ -40,6 +41,51 @@ test.each([
   expect(listBareStrings()).toEqual([]);
 });
 
+describe.each([
+  ['/', '8 authorised this week'],
+  ['/this-week', 'In the US'],
+  ['/us', 'Lumavex'],
+  ['/eu', 'Quorvex'],
+  ['/upcoming', 'Decision pending'],
+  ['/medicine/eu-009101', 'EU indications'],
+  ['/compare/eu-009301', 'Not authorised in this region'],
+  ['/compare', /^Search for the medicines/],
+  ['/targets', /^Type at least 2 characters/],
+  ['/critical', 'Dorvaparin'],
+  ['/cell-gene', 'Dermavoq'],
+])('%s', (initialUrl, expectedText) => {
+  test('shows a spinner while its query runs', async () => {
+    const prepare = ({ releaseStore }) =>
+      jest.spyOn(releaseStore, 'runQuery').mockReturnValue(new Promise(() => {}));
+    await renderApp({ initialUrl, release, prepare });
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  test('recovers from a failed query with Try again', async () => {
+    const prepare = ({ releaseStore }) =>
+      jest.spyOn(releaseStore, 'runQuery').mockRejectedValue(new Error('Query failed'));
+    const { releaseStore } = await renderApp({ initialUrl, release, prepare });
+    const retryButton = await screen.findByText('Try again');
+    releaseStore.runQuery.mockRestore();
+    fireEvent.press(retryButton);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('offers the download when the phone has no data', async () => {
+    await renderApp({ initialUrl });
+    expect(await screen.findByText('Download data')).toBeOnTheScreen();
+  });
+
+  test('gives the age of its data offline', async () => {
+    await renderApp({ initialUrl, release });
+    await screen.findByText(expectedText);
+    const [reportConnection] = jest.mocked(addEventListener).mock.lastCall;
+    act(() => reportConnection({ isConnected: false }));
+    expect(screen.getByText(/^Offline — data of/)).toBeOnTheScreen();
+    act(() => reportConnection({ isConnected: true }));
+  });
+});
+
 test.each(['/us', '/eu'])('pulling %s down runs a refresh', async (initialUrl) => {
   const { releaseSource } = await renderApp({ initialUrl, release });
   await screen.findAllByText(/^(Lumavex|Quorvex)$/);
@@ -61,6 +107,12 @@ test('a render error shows a way back to Home', async () => {
   };
   await renderApp({ release, overrides: { upcoming: renderBrokenScreen } });
   fireEvent.press(await screen.findByText('Upcoming dates'));
+  fireEvent.press(await screen.findByText('Go to Home'));
+  expect(screen).toHavePathname('/');
+});
+
+test('an unknown link leads back to Home', async () => {
+  await renderApp({ initialUrl: '/no-such-page', release });
   fireEvent.press(await screen.findByText('Go to Home'));
   expect(screen).toHavePathname('/');
 });
