@@ -1,8 +1,12 @@
 import { startTransition, useEffect, useState } from 'react';
 
 /** Returns `batchSize` more of `items` on each frame, so a long label never blocks a tap. */
-export function useIncrementalItems<Item>(items: Item[], batchSize: number): Item[] {
-  const [itemCount, setItemCount] = useState(batchSize);
+export function useIncrementalItems<Item>(
+  items: Item[],
+  batchSize: number,
+  initialCount = batchSize,
+): Item[] {
+  const [itemCount, setItemCount] = useState(initialCount);
   useEffect(() => {
     if (itemCount >= items.length) return;
     const frameId = requestAnimationFrame(() =>

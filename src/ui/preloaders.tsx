@@ -1,4 +1,6 @@
 import { useComparison } from '@/hooks/use-comparison';
+import { useCacheSearch } from '@/hooks/use-live-list';
+import { useMedicineDetail } from '@/hooks/use-medicine';
 import { useRecordCount, useRecordPages } from '@/hooks/use-records';
 import { useCellGeneRecords, useCriticalEntries } from '@/hooks/use-reference-lists';
 import { useSavedFilters } from '@/hooks/use-saved-filters';
@@ -23,6 +25,13 @@ export function ListPreloader(): null {
   useSavedFilters();
   useCriticalEntries(DEFAULT_FILTERS.critical.search);
   useCellGeneRecords(DEFAULT_FILTERS['cell-gene']);
+  useCacheSearch({ list: DEFAULT_FILTERS.devices.list, term: '', recallClass: null });
+  useCacheSearch({ list: 'trials', term: '', status: null });
+  return null;
+}
+
+export function MedicinePreloader({ id }: { id: string }): null {
+  useMedicineDetail(id);
   return null;
 }
 

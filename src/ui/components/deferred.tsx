@@ -4,6 +4,6 @@ import { useIncrementalItems } from '@/hooks/use-incremental-items';
 
 /** Mounts `children` after the screen's first frame. For content that starts below the visible area. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  const [, mountedChildren] = useIncrementalItems([null, children], 1);
+  const [mountedChildren] = useIncrementalItems([children], 1, 0);
   return mountedChildren;
 }

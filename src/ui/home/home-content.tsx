@@ -12,12 +12,15 @@ import { ScreenTitle } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Column } from '../components/stacks';
 import { MedicineRow, NO_MEDICINE_FOUND } from '../medicine/medicine-row';
-import { ListPreloader } from '../preloaders';
+import { ListPreloader, MedicinePreloader } from '../preloaders';
 import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
 import { ReleaseStatus } from '../release/release-status';
 import { AreaTiles } from './area-tiles';
 import { WeekSummary } from './week-summary';
+
+// A search this narrow has probably found what the user will open.
+const MAX_PRELOADING_RESULT_COUNT = 3;
 
 interface HomeContentProps {
   today: CalendarDate;
@@ -34,6 +37,8 @@ export function HomeContent({
 }: HomeContentProps): ReactNode {
   const release = useInstalledRelease();
   const isSearching = search.trim() !== '' && release !== null;
+  const likelyMedicine =
+    results.items && results.items.length <= MAX_PRELOADING_RESULT_COUNT && results.items[0];
   return (
     <ListScreen
       list={isSearching ? results : { items: [], error: null, retry: results.retry }}
@@ -51,6 +56,7 @@ export function HomeContent({
       {release && (
         <Deferred>
           <ListPreloader />
+          {likelyMedicine && <MedicinePreloader id={likelyMedicine.id} />}
         </Deferred>
       )}
       {!isSearching && (

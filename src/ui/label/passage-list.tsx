@@ -13,6 +13,7 @@ import { Picker } from '../components/picker';
 import { Column, Row } from '../components/stacks';
 import { PassageView } from './passage-view';
 
+const INITIAL_PASSAGE_COUNT = 1;
 const PASSAGE_BATCH_SIZE = 3;
 // A text with more passages than this starts folded and can be narrowed to one condition.
 const MAX_UNFOLDED_PASSAGES = 6;
@@ -28,6 +29,7 @@ export function PassageList({ text, passages }: Indication): ReactNode {
   const shownPassages = useIncrementalItems(
     isFolded ? passages.slice(0, PASSAGE_BATCH_SIZE) : matchingPassages,
     PASSAGE_BATCH_SIZE,
+    INITIAL_PASSAGE_COUNT,
   );
 
   return (
