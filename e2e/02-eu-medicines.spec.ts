@@ -49,7 +49,7 @@ test('an opinion that enters the Union Register becomes authorised', async ({ ap
   standIn.state.register.entries.push({ name: 'Ostrelia', euNumber: `EU/1/${year}/9900` });
   await app.refreshData();
   await app.pressButton('EU medicines');
-  await expect(app.getButton('Ostrelia')).toContainText(/Authorised.*first seen in Register/);
+  await expect(app.getButton('Ostrelia')).toContainText(/Authorised.*first seen in Register/s);
 });
 
 test('a change of type shows with its date and source', async ({ app, page }) => {

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   row: {
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md - spacing.xxs,
+    paddingVertical: spacing.sm,
   },
   rowWithLeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },

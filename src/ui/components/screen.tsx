@@ -128,7 +128,7 @@ export function LongTitle({ title }: { title: string }): ReactNode {
 /** The padding of scrolling content, which keeps its end clear of the home indicator. */
 export function useContentPadding(): ViewStyle {
   return {
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.xxl + useSafeAreaInsets().bottom,
   };
