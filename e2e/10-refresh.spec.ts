@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { reviseRelease } from '@dev/stand-in/release-variants';
+import { removeChangeFiles, reviseRelease } from '@dev/stand-in/release-variants';
 import { expect, test } from './support/fixtures';
 
 test('check 8: an altered hash fails the refresh and keeps the old data', async ({
@@ -25,6 +25,28 @@ test('opening the app a day later installs the new release', async ({
   const restartedApp = await app.restartApp();
   await expect(restartedApp.getDataStatus()).toContainText('Release next · verified');
 });
+
+for (const [files, prepareRelease] of [
+  ['change files', (release) => release],
+  ['parts', removeChangeFiles],
+]) {
+  test(`a confirmed approval outlasts an install from ${files}`, async ({
+    app,
+    page,
+    request,
+    standIn,
+    sampleRelease,
+  }) => {
+    await request.post('/control/approve-announced');
+    await app.refreshData();
+    await page.route('**/open-fda/**', (route) => route.abort());
+    standIn.state.release = prepareRelease(await reviseRelease(sampleRelease, { version: 'next' }));
+    await app.refreshData();
+    await expect(app.getDataStatus()).toContainText('Release next · verified');
+    await app.pressButton('US drugs');
+    await expect(app.getButton('Lumavex')).not.toContainText('Announced');
+  });
+}
 
 test('offline, the lists stay readable under a banner with the data’s age', async ({
   app,

@@ -1,3 +1,4 @@
+import { lt } from 'drizzle-orm';
 import range from 'lodash/range';
 
 import type { ReleaseMetadata } from '@/models/release';
@@ -35,11 +36,12 @@ export function reviseRelease(
   return editRelease(release, async (database) => {
     const metadata = { ...(await getReleaseMetadata(database)), ...changes };
     await database.update(releaseMetadata).set({ metadata });
-    const blocks = [{ kind: 'text', text: ' '.repeat(PADDING_ROW_BYTE_COUNT) }];
+    const blocks = [{ kind: 'text', text: metadata.version.padEnd(PADDING_ROW_BYTE_COUNT) }];
     const paddingRows = range(paddingByteCount / PADDING_ROW_BYTE_COUNT).map((id) => ({
       id,
       blocks,
     }));
+    await database.delete(dosings).where(lt(dosings.id, paddingRows.length));
     await insertRows(database, dosings, paddingRows);
   });
 }

@@ -78,7 +78,7 @@ function addChangeSets(
 }
 
 /** A file is named after its content, so a host may cache it for ever. */
-function addFile(files: ReleaseFiles, pathPrefix: string, bytes: Buffer): FileEntry {
+export function addFile(files: ReleaseFiles, pathPrefix: string, bytes: Buffer): FileEntry {
   const sha256 = computeSha256(bytes);
   const file = `${pathPrefix}${sha256.slice(0, FILE_NAME_HASH_LENGTH)}.json`;
   files.set(file, bytes);

@@ -13,17 +13,18 @@ export const MAX_FILE_BYTES = 2_000_000;
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
 const fileEntrySchema = z.object({
+  sha256: sha256Schema,
   /** A relative path, so that a release cannot point the app at another host or directory. */
   file: z.string().regex(/^(\w+\/)?\w[\w.-]*$/),
-  sha256: sha256Schema,
   bytes: z.int().positive(),
 });
 export type FileEntry = z.infer<typeof fileEntrySchema>;
 
 /** Its file is the index. */
-export const manifestSchema = fileEntrySchema.extend({
+export const manifestSchema = z.object({
   version: z.string().min(1),
   publishedAt: z.iso.datetime(),
+  ...fileEntrySchema.shape,
   formatVersion: z.int().positive(),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

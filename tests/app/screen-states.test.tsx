@@ -4,12 +4,15 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { buildSampleRelease } from '@dev/build-sample-release';
 import type { PublishedRelease } from '@release/publish/release-directory';
 
+import { addUnknownContent } from '../support/newer-release';
 import { renderApp } from './render-app';
 
 let release: PublishedRelease;
+let newerRelease: PublishedRelease;
 
 beforeAll(async () => {
   release = await buildSampleRelease(new Date());
+  newerRelease = await addUnknownContent(release);
 });
 
 /** React Native throws on text outside a Text element, which a browser draws without complaint. */
@@ -19,7 +22,7 @@ function listBareStrings(node = screen.toJSON(), isInsideText = false): string[]
   return listBareStrings(node.children ?? [], node.type === 'Text');
 }
 
-test.each([
+const SCREENS = [
   ['/', '8 authorised this week'],
   ['/this-week', 'In the US'],
   ['/us', 'Lumavex'],
@@ -35,10 +38,14 @@ test.each([
   ['/trials', 'This could not be loaded'],
   ['/watchlist', 'Nothing saved yet — tap the star on any record.'],
   ['/settings', /1 mismatch$/],
-])('%s renders with native components', async (initialUrl, expectedText) => {
-  await renderApp({ initialUrl, release });
-  await screen.findByText(expectedText);
-  expect(listBareStrings()).toEqual([]);
+];
+
+describe('with an unknown table, column, source and event kind in the release', () => {
+  test.each(SCREENS)('%s renders with native components', async (initialUrl, expectedText) => {
+    await renderApp({ initialUrl, release: newerRelease });
+    await screen.findByText(expectedText);
+    expect(listBareStrings()).toEqual([]);
+  });
 });
 
 describe.each([

@@ -13,7 +13,7 @@ export function NoReleaseState(): ReactNode {
   const progress = useRefreshProgress();
   const refreshNow = useManualRefresh();
   const isOffline = useIsOffline();
-  const refreshFailure = useSettings().data?.refreshFailure;
+  const { refreshFailure, lastRefreshAt } = useSettings().data ?? {};
 
   if (progress) {
     return (
@@ -26,6 +26,10 @@ export function NoReleaseState(): ReactNode {
   return (
     <Card gap="sm">
       <Heading>No medicines data on this phone</Heading>
+      {/* An app update or a damaged file, not the user, removed the earlier data. */}
+      {Boolean(lastRefreshAt) && (
+        <Caption>Twindocket needs to download it again. Your watchlist and notes are safe.</Caption>
+      )}
       <Caption>
         {isOffline
           ? 'You are offline. It will download when you connect.'

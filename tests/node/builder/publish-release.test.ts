@@ -8,7 +8,7 @@ import { publishRelease } from '@release/publish/publish-release';
 import { readPublishedRelease } from '@release/publish/release-directory';
 
 import { runTypeScriptFile } from '../../support/child-processes';
-import { setUpTemporaryDirectories } from '../../support/temporary-directory';
+import { hashFiles, setUpTemporaryDirectories } from '../../support/temporary-directory';
 import { buildMinimalRelease } from './built-release';
 
 const createDirectory = setUpTemporaryDirectories();
@@ -58,6 +58,12 @@ beforeEach(async () => {
 test('a new release replaces the published one', async () => {
   await publishVersion('second');
   expect(await readPublishedVersion()).toBe('second');
+});
+
+test('publishing the same release again changes no file', async () => {
+  const expectedHashes = hashFiles(outputDirectory);
+  await publishVersion('first');
+  expect(hashFiles(outputDirectory)).toEqual(expectedHashes);
 });
 
 test('a gzip copy holds the same bytes', () => {

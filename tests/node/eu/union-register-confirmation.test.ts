@@ -26,6 +26,7 @@ import {
 import { createReleaseDatabase } from '../../support/release-database';
 
 const CHECK_DATE = '2026-09-03';
+const TODAY = '2026-09-10';
 const AUTHORISED_MEDICINES = range(10, 30).map((index) =>
   buildEmaMedicine({ productNumber: `EMEA/H/C/0080${index}`, name: `Product ${index}` }),
 );
@@ -39,6 +40,7 @@ const RELEASE = buildEuRelease(buildEuInput({ medicines: MEDICINES, entries: ENT
 let server;
 let servedRegister;
 let database;
+let storedPayload;
 
 beforeAll(async () => {
   server = express()
@@ -49,10 +51,15 @@ beforeAll(async () => {
 
 afterAll(() => once(server.close(), 'close'));
 
-beforeEach(async () => {
+async function installPublishedRows() {
   database = await createReleaseDatabase();
   await insertReleaseMetadata(database, RELEASE.metadata);
   await insertMedicines(database, RELEASE.medicines);
+}
+
+beforeEach(async () => {
+  storedPayload = undefined;
+  await installPublishedRows();
 });
 
 async function runConfirmation(entries, date = CHECK_DATE) {
@@ -61,10 +68,9 @@ async function runConfirmation(entries, date = CHECK_DATE) {
     createHttpClient(fetch),
     `http://127.0.0.1:${server.address().port}`,
   );
-  const cachedPayload = JSON.stringify(
-    await confirmation.fetchPayload(RELEASE.metadata, CHECK_DATE),
-  );
-  await confirmation.applyPayload(database, JSON.parse(cachedPayload));
+  const payload = await confirmation.fetchPayload(RELEASE.metadata, TODAY, storedPayload);
+  storedPayload = JSON.parse(JSON.stringify(payload));
+  await confirmation.applyPayload(database, storedPayload);
 }
 
 test('authorises an opinion that the Register now lists', async () => {
@@ -91,7 +97,22 @@ test('gives the same records as the builder', async () => {
 
 test('keeps the first-seen date at a later check', async () => {
   await runConfirmation([...ENTRIES, buildRegisterEntry()]);
-  await runConfirmation([...ENTRIES, buildRegisterEntry()], '2026-09-10');
+  await installPublishedRows();
+  await runConfirmation([...ENTRIES, buildRegisterEntry()], TODAY);
+  expect((await findMedicine(database, 'eu-009001')).eu.statusDate).toBe(CHECK_DATE);
+});
+
+test('ignores a list that is older than the one checked before', async () => {
+  await runConfirmation([...ENTRIES, buildRegisterEntry()], TODAY);
+  await installPublishedRows();
+  await runConfirmation(ENTRIES);
+  expect((await findMedicine(database, 'eu-009001')).eu.status).toBe('authorised');
+});
+
+test('a list dated in the future does not outlast the next check', async () => {
+  await runConfirmation([...ENTRIES, buildRegisterEntry()], '2036-09-03');
+  await installPublishedRows();
+  await runConfirmation([...ENTRIES, buildRegisterEntry()]);
   expect((await findMedicine(database, 'eu-009001')).eu.statusDate).toBe(CHECK_DATE);
 });
 

@@ -1,3 +1,4 @@
+import { installFormat1Release } from '../../support/format-1-release-file';
 import { listPublishedRows, listReleaseRows } from '../../support/release-rows';
 import { startRefreshHarness, type RefreshHarness } from './refresh-harness';
 
@@ -101,13 +102,7 @@ test('a confirmation that the app can no longer read does not block an install',
 });
 
 describe('a release.db of format 1', () => {
-  beforeEach(async () => {
-    await harness.releaseStore.runExclusive((file) => file.erase());
-    await executeScript(`
-      CREATE TABLE release_metadata (metadata text NOT NULL, sha256 text);
-      INSERT INTO release_metadata VALUES ('{"formatVersion":1}', 'f');
-      CREATE TABLE medicines (id text PRIMARY KEY)`);
-  });
+  beforeEach(() => installFormat1Release(harness.releaseStore));
 
   test('reads as no release, and not as damage', async () => {
     expect(await harness.getRelease()).toBeNull();

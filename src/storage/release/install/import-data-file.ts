@@ -1,10 +1,8 @@
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 
-import type { SqlDriver, SqlValue } from '../../database';
+import type { SqlDriver } from '../../database';
 import { isJsonColumn, joinColumns, RELEASE_TABLES, type ReleaseTable } from '../release-tables';
-
-const ROW_SOURCE = 'json_each(CAST(? AS TEXT), ?)';
 
 const sectionHeaderSchema = z.object({
   table: z.string(),
@@ -16,8 +14,8 @@ const sectionHeaderSchema = z.object({
 export type SectionHeader = z.infer<typeof sectionHeaderSchema>;
 
 interface Section extends SectionHeader {
-  /** The parameters of `ROW_SOURCE`. */
-  rowSource: SqlValue[];
+  /** A WITH clause that defines `file_rows`, whose `value` is one row. */
+  rowsClause: string;
 }
 
 /**
@@ -29,12 +27,12 @@ export async function importDataFile(
   bytes: Uint8Array,
   tablePrefix = '',
 ): Promise<void> {
-  for (const section of await listSections(driver, bytes)) {
+  for (const section of await loadSections(driver, bytes)) {
     const table = RELEASE_TABLES.find(({ name }) => name === section.table);
     if (!table) continue;
     const targetTable = { ...table, name: tablePrefix + table.name };
     if (section.action === 'write') await writeRows(driver, targetTable, section);
-    else await driver.queryRows(buildDeleteStatement(targetTable, section), section.rowSource);
+    else await driver.executeScript(buildDeleteStatement(targetTable, section));
   }
 }
 
@@ -43,28 +41,38 @@ export function isMalformedFileError(error: unknown): boolean {
   return /malformed JSON|constraint failed|datatype mismatch/.test(String(error));
 }
 
-async function listSections(driver: SqlDriver, bytes: Uint8Array): Promise<Section[]> {
-  const rows = await driver.queryRows(
-    `SELECT fullkey, json_remove(value, '$.rows') FROM ${ROW_SOURCE}`,
-    [bytes, '$'],
+/** Copies `bytes` to SQLite once, however many statements read them. */
+async function loadSections(driver: SqlDriver, bytes: Uint8Array): Promise<Section[]> {
+  // On web, expo-sqlite has no room for a temporary file.
+  await driver.executeScript(`
+    PRAGMA temp_store = MEMORY;
+    CREATE TEMP TABLE IF NOT EXISTS file_sections (section BLOB);
+    DELETE FROM file_sections`);
+  await driver.queryRows(
+    'INSERT INTO file_sections SELECT jsonb(value) FROM json_each(CAST(? AS TEXT))',
+    [bytes],
   );
-  return rows.map(([path, header]) => ({
+  const rows = await driver.queryRows(
+    `SELECT rowid, json_remove(section, '$.rows') FROM file_sections ORDER BY rowid`,
+    [],
+  );
+  return rows.map(([rowId, header]) => ({
     ...sectionHeaderSchema.parse(JSON.parse(String(header))),
-    rowSource: [bytes, `${String(path)}.rows`],
+    // Materialized as JSONB, a row is parsed once and not once for each column.
+    rowsClause: `WITH file_rows (value) AS MATERIALIZED (
+      SELECT jsonb(value) FROM file_sections, json_each(section, '$.rows')
+      WHERE file_sections.rowid = ${Number(rowId)})`,
   }));
 }
 
 async function writeRows(driver: SqlDriver, table: ReleaseTable, section: Section): Promise<void> {
-  await driver.queryRows(
-    `INSERT OR REPLACE INTO "${table.name}" (${joinColumns(table.columns)})
-     SELECT ${selectValues(table.columns, section)} FROM ${ROW_SOURCE}`,
-    section.rowSource,
-  );
+  await driver.executeScript(`${section.rowsClause}
+    INSERT OR REPLACE INTO "${table.name}" (${joinColumns(table.columns)})
+    SELECT ${selectValues(table.columns, section)} FROM file_rows`);
   // A row with an unknown enum value is written and then deleted, which also removes its old version.
   for (const column of table.columns.filter(({ enumValues }) => enumValues?.length)) {
     const condition = `${selectValues([column], section)} NOT IN (SELECT value FROM json_each(?))`;
     await driver.queryRows(buildDeleteStatement(table, section, condition), [
-      ...section.rowSource,
       JSON.stringify(column.enumValues),
     ]);
   }
@@ -75,8 +83,8 @@ function buildDeleteStatement(
   section: Section,
   condition = 'true',
 ): string {
-  return `DELETE FROM "${name}" WHERE (${joinColumns(keyColumns)}) IN
-    (SELECT ${selectValues(keyColumns, section)} FROM ${ROW_SOURCE} WHERE ${condition})`;
+  return `${section.rowsClause} DELETE FROM "${name}" WHERE (${joinColumns(keyColumns)}) IN
+    (SELECT ${selectValues(keyColumns, section)} FROM file_rows WHERE ${condition})`;
 }
 
 function selectValues(columns: SQLiteColumn[], section: Section): string {
