@@ -27,7 +27,6 @@ function fillGaps(row: EmaMedicine, lastGoodRow: EmaMedicine): EmaMedicine {
     ...row,
     productNumber: (findEuRecordKey(row.productNumber) ? row : lastGoodRow).productNumber,
     ingredient: row.ingredient || lastGoodRow.ingredient,
-    company: row.company ?? lastGoodRow.company,
   };
   if (row.status !== lastGoodRow.status) return identifiedRow;
   const opinionDate = row.opinionDate ?? lastGoodRow.opinionDate;
