@@ -10,7 +10,9 @@ test('check 3: both presentations show indications and dosing with a retrieval d
     );
     await app.pressButton(`EU dosing · ${form}`);
     await expect(app.getGroup('Dosing')).toContainText(
-      new RegExp(`${form}Section 4.2 · retrieved \\d+ \\w+ \\d{4}[^·]*recommended dose`),
+      new RegExp(
+        `${form}Section 4.2 · EMA label of [^·]+· retrieved \\d+ \\w+ \\d{4}[^·]*recommended dose`,
+      ),
     );
   }
 });

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { DosingBlock } from '@/models/label/label';
+import type { DosingBlock } from '@/models/label/dosing';
 import type { Medicine } from '@/models/medicine';
 import type { MedicineDetail } from '@/models/medicine-detail';
 import { findDosing } from '@/storage/release/label-repository';

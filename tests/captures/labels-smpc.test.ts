@@ -87,7 +87,7 @@ describe('the 25 PDFs', () => {
     const blocks = Object.values(pdfLabels)
       .flat()
       .flatMap(({ dosing }) => dosing);
-    expect(blocks.filter(({ kind }) => kind === 'omittedTable')).toEqual([]);
+    expect(blocks.filter((block) => block.kind === 'omittedTable' && !block.isFigure)).toEqual([]);
   });
 
   test('keep the exponent of a cell dose', () => {

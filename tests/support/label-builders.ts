@@ -1,6 +1,6 @@
 import { degrees, PDFDocument, StandardFonts } from 'pdf-lib';
 
-import type { DosingBlock } from '@/models/label/label';
+import type { DosingBlock } from '@/models/label/dosing';
 import type { PresentationText, RecordLabel } from '@release/labels/record-label';
 import type { EuLabelRow, LabelSections, UsLabelRow } from '@release/sources/labels/label-rows';
 

@@ -1,7 +1,8 @@
 import uniq from 'lodash/uniq';
 
 import type { ComparisonColumn } from '@/models/compare/comparison';
-import { OMITTED_TABLE_TEXT, type DosingBlock, type Presentation } from '@/models/label/label';
+import type { DosingBlock } from '@/models/label/dosing';
+import { OMITTED_TABLE_TEXT, type Presentation } from '@/models/label/label';
 import type { RegionalDetail } from '@/models/medicine-detail';
 import { mergePresentations } from '@/models/presentation-groups';
 

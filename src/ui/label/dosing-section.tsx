@@ -1,24 +1,21 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import { useDosings } from '@/hooks/use-medicine';
-import { formatDate } from '@/models/calendar-date';
-import type { DosingBlock, Presentation } from '@/models/label/label';
+import type { Presentation } from '@/models/label/label';
 import type { RegionalDetail } from '@/models/medicine-detail';
 import { mergePresentations } from '@/models/presentation-groups';
 import type { Region } from '@/models/region';
 
-import { AppText } from '../components/app-text';
-import { Card } from '../components/card';
 import { Disclosure } from '../components/disclosure';
 import { ExternalLink } from '../components/external-link';
 import { QueryContent } from '../components/query-content';
 import { Section } from '../components/section';
 import { joinDetails } from '../formatting';
-import { DosingTable } from './dosing-table';
-import { MarkedText } from './marked-text';
+import { DosingBlockView } from './dosing-block-view';
+import { describeProvenance } from './label-provenance';
 
-const BLOCK_BATCH_SIZE = 2;
+const BLOCK_BATCH_SIZE = 4;
 const SECTION_NAMES = { EU: 'Section 4.2', US: 'Section 2' };
 
 export function DosingSection({ regions }: { regions: RegionalDetail[] }): ReactNode {
@@ -42,11 +39,11 @@ function DosingDisclosure({
   region: Region;
   presentation: Presentation;
 }): ReactNode {
-  const { dosingId, form, retrievedDate, sourceUrl } = presentation;
+  const { dosingId, form, sourceUrl } = presentation;
   return (
     <Disclosure
       title={joinDetails(`${region} dosing`, form)}
-      caption={joinDetails(SECTION_NAMES[region], `retrieved ${formatDate(retrievedDate)}`)}
+      caption={joinDetails(SECTION_NAMES[region], describeProvenance(presentation))}
     >
       {dosingId === null ? (
         <ExternalLink label="This section could not be read. Open the label" url={sourceUrl} />
@@ -70,30 +67,3 @@ function Dosing({ dosingId, labelUrl }: { dosingId: number; labelUrl: string }):
     </QueryContent>
   );
 }
-
-const DosingBlockView = memo(function DosingBlockView({
-  block,
-  labelUrl,
-}: {
-  block: DosingBlock;
-  labelUrl: string;
-}): ReactNode {
-  if (block.kind === 'text') return <MarkedText text={block.text} />;
-  const caption = block.caption !== null && (
-    <AppText variant="smallQuotation">{block.caption}</AppText>
-  );
-  if (block.kind === 'table') {
-    return (
-      <>
-        {caption}
-        <DosingTable rows={block.rows} />
-      </>
-    );
-  }
-  return (
-    <Card tone="neutral" gap="xxs">
-      {caption}
-      <ExternalLink label="Read this table in the label" url={labelUrl} />
-    </Card>
-  );
-});

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import type { DosingBlock } from '@/models/label/label';
+import type { DosingBlock } from '@/models/label/dosing';
 
 import { isDosingHighlights } from './highlights';
 import { maskCrossReferences } from './repetition';
