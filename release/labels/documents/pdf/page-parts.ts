@@ -1,6 +1,7 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
-import { containsCenter, type Box } from './page/boxes';
+import { containsCenter, mergeBoxes, type Box } from './page/boxes';
 import { markDrawnSigns } from './page/drawn-signs';
 import type { PageContent } from './page/page-content';
 import {
@@ -43,8 +44,13 @@ function isOneColumn(cells: Cell[]): boolean {
 export function splitPage(content: PageContent, margins: Margins): PagePart[] {
   const page = findRulings(markDrawnSigns(content));
   const { pageIndex, words } = page;
-  const tableAreas = findTableAreas(page, margins).filter((area) => !isFormula(area, page));
-  const figureAreas = findFigureAreas(page, tableAreas, margins);
+  const [formulaAreas, tableAreas] = partition(findTableAreas(page, margins), (area) =>
+    isFormula(area, page),
+  );
+  const figureAreas = mergeBoxes(
+    [...formulaAreas, ...findFigureAreas(page, tableAreas, margins)],
+    0,
+  );
   const isOutsideFigures = (area: Box): boolean =>
     !figureAreas.some((figureArea) => containsCenter(figureArea, area));
   const pictures = findPictures(page).filter(isOutsideFigures);

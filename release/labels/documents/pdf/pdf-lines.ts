@@ -28,7 +28,7 @@ const SAME_BASELINE_DISTANCE = 0.2;
 const SCRIPT_DISTANCE = 0.65;
 const WORD_GAP = 0.15;
 const COLUMN_GAP = 0.9;
-const MAX_HANGING_GAP = 4;
+const MAX_BULLET_GAP = 4;
 const MIN_LINE_SPACING = 0.85;
 const PARAGRAPH_SPACING = 1.5;
 
@@ -76,7 +76,9 @@ function groupRunsByLine<Run extends TextRun>(runs: Run[]): { mainRun: Run; runs
 }
 
 /** A tab after a bullet, a footnote's mark or a table's number opens no column. */
-function isHangingLabel(text: string): boolean {
+function isHangingLabel(text: string, gap: number): boolean {
+  // A dash far from the next word stands for an empty cell.
+  if (gap > MAX_BULLET_GAP && /^[-–—]$/.test(text)) return false;
   return [LIST_MARKER, NOTE_MARK, CAPTION_NUMBER].some(
     (label) => `${text} `.replace(label, '').trim() === '',
   );
@@ -91,10 +93,7 @@ function joinRuns<Run extends TextRun>(mainRun: Run, runs: Run[], pageIndex: num
   let segmentStart = 0;
   for (const run of sortBy(runs, 'left')) {
     const gap = (run.left - right) / fontSize;
-    if (
-      gap > COLUMN_GAP &&
-      (gap > MAX_HANGING_GAP || !isHangingLabel(collapseWhitespace(text.slice(segmentStart))))
-    ) {
+    if (gap > COLUMN_GAP && !isHangingLabel(collapseWhitespace(text.slice(segmentStart)), gap)) {
       segments.push([]);
       segmentStart = text.length;
     }

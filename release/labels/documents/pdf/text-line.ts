@@ -23,7 +23,7 @@ export const CAPTION_NUMBER =
   /^(?:Table|TABLE|Figure) ?\d{1,2}[a-zA-Z]?(?: ?[:.–-]| +(?=[A-Z])| *$)/;
 
 export function startsInMidSentence(text: string): boolean {
-  return /^(?:[a-z]{2}|[(/])/.test(text);
+  return /^(?:[a-z][a-z ]|[(/])/.test(text);
 }
 
 /** A sentence that wraps before its last words, "... is given in\nTable 1. The ...", is no caption. */

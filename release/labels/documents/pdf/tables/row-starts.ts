@@ -103,7 +103,7 @@ function startsRuledRow(level: Start[], starts: Start[], alignedStarts: Start[])
   if (blockStarts.length === 0)
     return pairsValueLists(level, starts) || (condition.evidence === 'lineBreak' && isPadded);
   const areMostAligned = intersection(blockStarts, alignedStarts).length > blockStarts.length / 2;
-  return areMostAligned && (isPadded || condition.evidence === 'gap');
+  return areMostAligned && isPadded;
 }
 
 function startsUnruledRow(level: Start[], starts: Start[]): boolean {
@@ -135,7 +135,15 @@ export function findAlignedRowStarts(cells: GridCell[]): Start[][] {
         ? startsUnruledRow(level, starts)
         : level.length > 1 && startsRuledRow(level, starts, alignedStarts),
     )
-    .map((level) => addAlignedStarts(level, lines.filter(followsShortLine)))
+    .map((level) =>
+      addAlignedStarts(
+        level,
+        lines.filter(
+          (start) =>
+            followsShortLine(start) && level.some(({ cell }) => cell.left < start.cell.left),
+        ),
+      ),
+    )
     .filter((level) => level.length > 1);
 }
 

@@ -1,3 +1,4 @@
+import sortedIndex from 'lodash/sortedIndex';
 import takeRightWhile from 'lodash/takeRightWhile';
 
 import type { DosingBlock } from '@/models/label/dosing';
@@ -5,13 +6,13 @@ import type { DosingBlock } from '@/models/label/dosing';
 import { buildTableRows, type PlacedCell } from '../../table-rows';
 import { clusterCoordinates } from '../grouping';
 import type { Region } from '../page-parts';
+import { getBoundingBox, getWidth } from '../page/boxes';
 import { unwrapLines } from '../paragraphs';
 import { NOTE_MARK } from '../note-marks';
 import { startsFootnote } from '../prose';
 import { CAPTION_NUMBER } from '../text-line';
 import { joinCellTexts, listRows } from './continued-tables';
 import type { Cell } from './table-cells';
-import sortedIndex from 'lodash/sortedIndex';
 
 const SAME_EDGE_POINTS = 3;
 
@@ -40,9 +41,10 @@ function placeCells(cells: Cell[]): PlacedCell[] {
 
 /** The last one-cell rows, from the first that starts like a footnote. */
 function findFootnoteCells(rows: Cell[][]): Cell[] {
+  const tableWidth = getWidth(getBoundingBox(rows.flat()));
   const lastCells = takeRightWhile(
     rows,
-    (row) => row.length === 1 && row[0]?.left === rows[0]?.[0]?.left,
+    (row) => row.length === 1 && getWidth(getBoundingBox(row)) > tableWidth - SAME_EDGE_POINTS,
   ).flat();
   const startIndex = lastCells.findIndex((cell) => startsFootnote(joinCellTexts([cell])));
   return startIndex === -1 ? [] : lastCells.slice(startIndex);

@@ -89,6 +89,8 @@ function splitRows(
 
 /** `cells` cut at the rows that have no ruling. Null when it is uncertain which row a value is in. */
 export function splitUnruledRows(cells: GridCell[]): GridCell[] | null {
-  const taggedCells = splitRows(cells, findTaggedRowStarts);
-  return taggedCells && splitRows(taggedCells, findAlignedRowStarts);
+  // A row that alignment shows may itself hold aligned lists of values.
+  return [findTaggedRowStarts, findAlignedRowStarts, findAlignedRowStarts].reduce<
+    GridCell[] | null
+  >((splitCells, findRowStarts) => splitCells && splitRows(splitCells, findRowStarts), cells);
 }
