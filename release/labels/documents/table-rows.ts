@@ -25,6 +25,7 @@ export function buildTableRows(cells: PlacedCell[]): TableCell[][] | null {
   const columnCount = max(cells.map((cell) => cell.columnIndex + cell.columnSpan)) ?? 0;
   const grid = range(rowCount).map(() => Array<PlacedCell | null>(columnCount).fill(null));
   for (const cell of cells) {
+    if (cell.rowSpan < 1 || cell.columnSpan < 1) return null;
     const endColumnIndex = cell.columnIndex + cell.columnSpan;
     for (const row of grid.slice(cell.rowIndex, cell.rowIndex + cell.rowSpan)) {
       if (row.slice(cell.columnIndex, endColumnIndex).some(Boolean)) return null;

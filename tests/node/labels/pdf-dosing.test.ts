@@ -99,6 +99,13 @@ describe('a ruled table', () => {
     ]);
   });
 
+  test('has no column for an uneven border', async () => {
+    expect(await readGrid([...HEADER, '| Under 30 kg   | 20 mg   |', BORDER])).toEqual([
+      'Weight | Dose',
+      'Under 30 kg | 20 mg',
+    ]);
+  });
+
   test('gives a row to each pair that is aligned inside a ruled row', async () => {
     expect(
       await readGrid([
@@ -145,6 +152,13 @@ describe('a table that continues on the next page', () => {
     ]);
   });
 
+  test('joins a sentence that goes on with a number beside a new row', async () => {
+    const firstPage = [...HEADER, '| Under 30 kg | Wait some |', BORDER];
+    expect(await readGrid(firstPage, [BORDER, '| From 30 kg  | 28 days.  |', BORDER])).toContain(
+      'Under 30 kg | Wait some 28 days.',
+    );
+  });
+
   test('ends at another caption', async () => {
     expect(
       await readDosing(['Table 1: Gout', ...TABLE], ['Table 2: Stones', ...TABLE]),
@@ -177,6 +191,13 @@ describe('a table without a grid', () => {
     expect(await readGrid(['{morning}  {two}', '{evening}  {one}'])).toEqual([
       'morning | two',
       'evening | one',
+    ]);
+  });
+
+  test('keeps apart values that start in lower case', async () => {
+    expect(await readGrid(['Women:   one tablet', 'Men:     two tablets'])).toEqual([
+      'Women: | one tablet',
+      'Men: | two tablets',
     ]);
   });
 

@@ -66,6 +66,7 @@ function continuesSentence(upperText: string, lowerText: string): boolean {
   return (
     endsInConnective(upperText) ||
     OPEN_BRACKET.test(upperText) ||
+    (/^[A-Z].*[a-z]$/.test(upperText) && /^[\d<>≤≥].*\.$/.test(lowerText)) ||
     (startsInMidSentence(lowerText) && !startsInMidSentence(upperText))
   );
 }

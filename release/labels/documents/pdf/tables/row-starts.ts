@@ -43,9 +43,11 @@ function findEvidence(start: Omit<Start, 'evidence'>): Start['evidence'] {
   if (endsInConnective(previousLine.text)) return 'none';
   if (!startsInMidSentence(line.text)) return 'wording';
   // Lower case says nothing in a column whose other values start that way too.
-  const earlierText = startsTaggedRow(start) ? cell.lines[0]?.text : previousLine.text;
-  const mayStart = startsTaggedRow(start) || !previousLine.isFull;
-  return mayStart && startsInMidSentence(earlierText ?? '') ? 'wording' : 'none';
+  const mayStartValue =
+    ((startsTaggedRow(start) || cell.hasInferredSide) &&
+      startsInMidSentence(cell.lines[0]?.text ?? '')) ||
+    (!previousLine.isFull && !startsTaggedRow(start) && startsInMidSentence(previousLine.text));
+  return mayStartValue ? 'wording' : 'none';
 }
 
 function listStarts(cell: GridCell): Start[] {
@@ -89,6 +91,15 @@ function pairsValueLists(level: Start[], starts: Start[]): boolean {
 function startsRuledRow(level: Start[], starts: Start[], alignedStarts: Start[]): boolean {
   const [condition, ...values] = sortBy(level, 'cell.left');
   if (!condition?.previousLine) return false;
+  // A phrase after a blank line, such as "every 3 weeks", completes the text beside it.
+  const isCompleted = values.some(
+    ({ evidence, line }) =>
+      evidence === 'gap' && startsInMidSentence(line.text) && !CONJUNCTION.test(line.text),
+  );
+  const previousText = condition.previousLine.text;
+  const isIntroduced =
+    previousText.endsWith(':') || (endsInConnective(previousText) && previousText !== 'or');
+  if (isCompleted && condition.evidence === 'gap' && !isIntroduced) return true;
   const blockStarts = starts.filter(
     ({ cell, evidence }) => cell === condition.cell && evidence === 'gap',
   );

@@ -60,7 +60,7 @@ function classifyBand(band: Box, words: Word[]): 'columns' | 'spanningRow' | 'pr
 }
 
 /** Rows between horizontal rulings of one width, in a table without vertical ones. */
-function findBands({ horizontals, words }: RuledPage): Box[] {
+function findBands(horizontals: Box[], words: Word[]): Box[] {
   const stacks = groupConnected(
     horizontals.filter((ruling) => getWidth(ruling) > MIN_TABLE_WIDTH_POINTS),
     (first, second) =>
@@ -148,8 +148,13 @@ function includeCutRow(area: Box, words: Word[]): Box {
 
 /** Where rulings, tags or aligned columns show a table or a box. */
 export function findTableAreas(page: RuledPage, margins: Margins): Box[] {
+  const ruledAreas = findRuledAreas(page);
   const areas = mergeBoxes(
-    [...findRuledAreas(page), ...findBands(page), ...findTaggedAreas(page)],
+    [
+      ...ruledAreas,
+      ...findBands(page.horizontals, listWordsOutside(ruledAreas, page.words)),
+      ...findTaggedAreas(page),
+    ],
     0,
   );
   return mergeBoxes([...areas, ...findAlignedAreas(page, areas, margins)], 0).map((area) =>

@@ -1,3 +1,4 @@
+import min from 'lodash/min';
 import sortedIndex from 'lodash/sortedIndex';
 import takeRightWhile from 'lodash/takeRightWhile';
 
@@ -15,18 +16,22 @@ import { joinCellTexts, listRows } from './continued-tables';
 import type { Cell } from './table-cells';
 
 const SAME_EDGE_POINTS = 3;
+const MAX_BORDER_OFFSET_POINTS = 18;
 
 /** Only an edge at which a cell starts counts, so that empty rows and columns go. */
 function placeCells(cells: Cell[]): PlacedCell[] {
+  // An uneven border must not open a column, which would put a value under two headers.
+  const narrowestWidth = min(cells.map(getWidth)) ?? 0;
+  const columnTolerance = Math.min(MAX_BORDER_OFFSET_POINTS, narrowestWidth / 2);
   const columnStarts = clusterCoordinates(
     cells.map(({ left }) => left),
-    SAME_EDGE_POINTS,
+    columnTolerance,
   );
   const rowStarts = clusterCoordinates(
     cells.map(({ top }) => -top),
     SAME_EDGE_POINTS,
   );
-  const getColumnIndex = (x: number): number => sortedIndex(columnStarts, x - SAME_EDGE_POINTS);
+  const getColumnIndex = (x: number): number => sortedIndex(columnStarts, x - columnTolerance);
   const getRowIndex = (y: number): number => sortedIndex(rowStarts, -y - SAME_EDGE_POINTS);
   return cells.map(({ lines, isHeader, isUnruled, left, right, top, bottom }) => ({
     text: unwrapLines(lines),
