@@ -10,6 +10,7 @@ import { convertExtractedText } from '@dev/captures/labels/extracted-text';
 import { convertProduct, readEarlierSmpcs, readProducts } from '@dev/captures/labels/smpc-text';
 import { readTextDosing } from '@dev/captures/labels/text-dosing';
 import { writeLabels } from '@release/labels/write-labels';
+import { getProductKey } from '@release/labels/refile-eu-labels';
 import { readDocumentsIndex } from '@release/sources/labels/documents-index';
 import { readPresentation } from '@release/labels/documents/pdf/presentation';
 import { isPdf, readProductInformation } from '@release/labels/documents/pdf/product-information';
@@ -177,8 +178,9 @@ test('the documents index gives only the adopted labels of human medicines', () 
     readCapture(
       'ema-documents/sample-2026-10-01/documents-output-epar_documents_json-report_en.json',
     ),
+    [],
   );
-  expect(documents.map(({ recordKey }) => recordKey)).toEqual([
+  expect(documents.map(getProductKey)).toEqual([
     'eu-005675',
     'eu-002633',
     'eu-004006',

@@ -5,6 +5,7 @@ import {
   PDFOperatorNames,
   StandardFonts,
   type PDFPage,
+  type PDFRef,
 } from 'pdf-lib';
 
 const LEFT_MARGIN = 71;
@@ -41,11 +42,11 @@ function drawRuling(
 function addStructureTree(document: PDFDocument, tables: number[][][]) {
   const { context } = document;
   const root = context.nextRef();
-  const parentTree = [];
+  const parentTree: (number | PDFRef[])[] = [];
   const tableElements = tables.map((rows, pageIndex) => {
     const page = document.getPage(pageIndex);
     const table = context.nextRef();
-    const pageCells = [];
+    const pageCells: PDFRef[] = [];
     const rowElements = rows.map((contentIds) => {
       const row = context.nextRef();
       const cells = contentIds.map((K) =>

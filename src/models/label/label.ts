@@ -8,8 +8,6 @@ import { regionSchema } from '../region';
 /** Stands for a table inside running text. */
 export const OMITTED_TABLE_TEXT = '[Table: open the label]';
 
-export { dosingBlockSchema, type DosingBlock } from './dosing';
-
 export const indicationSchema = z.object({
   text: z.string(),
   passages: z.array(passageSchema),
