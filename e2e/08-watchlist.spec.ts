@@ -73,12 +73,13 @@ test.describe('with a note on a medicine', () => {
   });
 
   test('a double tap on a bin deletes one row, and Undo restores it', async ({ app }) => {
-    await app.pressButton('EU medicines', 'Zerolyn', 'Add a note');
+    await app.pressButton('US drugs', 'Lumavex', 'Add a note');
     await app.saveNote('Launch plan');
     await app.pressButton('Back', 'Back', 'Watchlist');
-    await doubleTapButton(app, 'Delete Zerolyn');
+    await doubleTapButton(app, 'Delete Lumavex');
     await app.pressButton('Undo');
-    await expect(app.getRows()).toHaveText([/Launch plan/, /Pricing review/]);
+    await expect(app.getButton('Lumavex')).toContainText('Launch plan');
+    await expect(app.getButton('Quorvex')).toContainText('Pricing review');
   });
 
   test('starring again brings the note back', async ({ app }) => {
@@ -170,7 +171,7 @@ test.describe('with a saved filter', () => {
 
 test('the background refresh setting survives a restart', async ({ app, page }) => {
   await app.pressButton('Settings');
-  await page.getByRole('switch').click();
+  await app.tapControl(app.getText('Daily background refresh'));
   await expect(page.getByRole('switch')).not.toBeChecked();
   const restartedApp = await app.restartApp('/settings');
   await expect(restartedApp.page.getByRole('switch')).not.toBeChecked();

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 const VISIBLE_MILLISECONDS = 10_000;
 
-type ToastSource = 'refresh' | 'userWrite' | 'liveSearch';
+type ToastSource = 'refresh' | 'backgroundRefresh' | 'userWrite' | 'liveSearch';
 
 interface Toast {
   message: string;

@@ -62,8 +62,10 @@ function showNotice(notice: RefreshState['notice']): void {
 }
 
 function applyBackgroundRefresh(isEnabled: boolean): void {
+  dismissToastFrom('backgroundRefresh');
   setBackgroundRefresh(isEnabled).catch(() =>
     showToast({
+      source: 'backgroundRefresh',
       message:
         'This phone refused to change background refresh. Check its settings for Twindocket, then try again.',
       action: { label: 'Retry', onPress: () => applyBackgroundRefresh(isEnabled) },

@@ -22,9 +22,9 @@ import type { RefreshProgress, RefreshState } from './refresh-state';
 import { runRefresh } from './run-refresh';
 
 const CORRUPT_RELEASE_MESSAGE =
-  'The medicines data on this phone was damaged and must be downloaded again. Your watchlist is safe.';
+  'The medicines data on this phone was damaged, so a new download was started. Your watchlist is safe.';
 const INTERRUPTED_MESSAGE =
-  'The last refresh was interrupted, so it is running again. Your watchlist is safe.';
+  'The last refresh was interrupted, so it was started again. Your watchlist is safe.';
 
 /** Runs refreshes and cache changes one at a time, and publishes their state. */
 export class RefreshService {

@@ -10,6 +10,7 @@ import { hasGreekLetter } from '@/models/live/search-words';
 import { Caption } from '../components/app-text';
 import { Chip, ChipRow, Segments } from '../components/chip';
 import { SearchField } from '../components/search-field';
+import { Column } from '../components/stacks';
 import { SavedFiltersButton } from '../watchlist/filter-buttons';
 import { LIST_DESCRIPTIONS } from './list-descriptions';
 import { LiveListScreen } from './live-list-screen';
@@ -37,28 +38,30 @@ export function DevicesContent({
         onChange={changeSearch}
         onSubmit={list.submitSearch}
       />
-      <Segments
-        label="List"
-        options={SEGMENT_OPTIONS}
-        value={filters.list}
-        onChange={(deviceList) => updateFilters({ list: deviceList })}
-      />
-      {filters.list === 'recalls' && (
-        <ChipRow role="group" aria-label="Recall class">
-          {recallClassSchema.options.map((recallClass) => (
-            <Chip
-              key={recallClass}
-              label={formatRecallClass(recallClass)}
-              isChecked={filters.recallClass === recallClass}
-              onPress={() =>
-                updateFilters({
-                  recallClass: filters.recallClass === recallClass ? null : recallClass,
-                })
-              }
-            />
-          ))}
-        </ChipRow>
-      )}
+      <Column gap="xs">
+        <Segments
+          label="List"
+          options={SEGMENT_OPTIONS}
+          value={filters.list}
+          onChange={(deviceList) => updateFilters({ list: deviceList })}
+        />
+        {filters.list === 'recalls' && (
+          <ChipRow role="group" aria-label="Recall class">
+            {recallClassSchema.options.map((recallClass) => (
+              <Chip
+                key={recallClass}
+                label={formatRecallClass(recallClass)}
+                isChecked={filters.recallClass === recallClass}
+                onPress={() =>
+                  updateFilters({
+                    recallClass: filters.recallClass === recallClass ? null : recallClass,
+                  })
+                }
+              />
+            ))}
+          </ChipRow>
+        )}
+      </Column>
       {hasGreekLetter(filters.search) && (
         <Caption>
           openFDA cannot search for Greek letters, so they are spelled out. Leave them out to find

@@ -39,8 +39,7 @@ export function LiveRow({ copy, isNameOnly, showsCopyDate }: LiveRowProps): Reac
 function RecordDetails({ record }: { record: LiveRecord }): ReactNode {
   const isLargeText = useIsLargeText();
   const isRecall = record.type === 'recall';
-  const limitLines = (lineCount: number): number | undefined =>
-    isLargeText ? undefined : lineCount;
+  const lineCount = isLargeText ? undefined : 1;
   return (
     <>
       <Row gap="xs" wrap={isLargeText || !isRecall}>
@@ -49,11 +48,11 @@ function RecordDetails({ record }: { record: LiveRecord }): ReactNode {
             <Tag {...tag} />
           </View>
         ))}
-        <Caption numberOfLines={limitLines(1)}>
+        <Caption numberOfLines={lineCount}>
           {joinDetails(describeDate(record), isRecall && record.firm)}
         </Caption>
       </Row>
-      <Caption numberOfLines={limitLines(isRecall ? 2 : 1)}>{describeRecord(record)}</Caption>
+      <Caption numberOfLines={lineCount}>{describeRecord(record)}</Caption>
     </>
   );
 }
