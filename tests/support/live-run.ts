@@ -37,12 +37,13 @@ export async function startLiveRun(routes: ProviderRoutes, today: string, create
 
   return {
     standIn,
+    runQuery,
     fetchAndPublish: (overrides = {}) =>
       publishInStages({
         directories,
         environment: {
           ...createFetchEnvironment(
-            { labelBudget: 8, registerPageBudget: 25 },
+            { labelBudget: 8, registerPageBudget: Infinity },
             createDownloadClient(standIn.downloadSettings),
           ),
           today,

@@ -7,7 +7,7 @@ import {
   MAX_COMPARED_MEDICINES,
   type ComparisonColumn,
 } from '@/models/compare/comparison';
-import { MAIN_SOURCE_IDS } from '@/models/data-source';
+import type { SourceId } from '@/models/data-source';
 import { regionSchema, type Region } from '@/models/region';
 import { getSourceReport } from '@/models/release';
 
@@ -15,6 +15,12 @@ import type { Database } from '../database';
 import { findCounterparts } from './counterpart-repository';
 import { findMedicineDetail } from './medicine-detail-repository';
 import { getReleaseMetadata } from './metadata-repository';
+
+/** Drugs@FDA has no vaccines or cell and gene therapies, so alone it cannot rule one out. */
+const AUTHORISATION_SOURCE_IDS: Record<Region, SourceId[]> = {
+  US: ['drugs-fda', 'purple-book'],
+  EU: ['ema-medicines'],
+};
 
 /** One medicine gives a column for each region; several give a column each. */
 export async function listComparisonColumns(
@@ -31,8 +37,8 @@ export async function listComparisonColumns(
     return details.map((detail) => buildMedicineColumn(detail, preferredRegion));
 
   const metadata = await getReleaseMetadata(database);
-  const coveredRegions = regionSchema.options.filter(
-    (region) => getSourceReport(metadata, MAIN_SOURCE_IDS[region]).dataDate !== null,
+  const coveredRegions = regionSchema.options.filter((region) =>
+    AUTHORISATION_SOURCE_IDS[region].every((id) => getSourceReport(metadata, id).dataDate !== null),
   );
   return buildRegionColumns(
     firstDetail,

@@ -1,5 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 
+import { listComparisonColumns } from '@/storage/release/comparison-repository';
+
 import { startLiveRun } from '../../support/live-run';
 import { redirectToApology } from '../../support/provider-stand-in';
 import { setUpTemporaryDirectories } from '../../support/temporary-directory';
@@ -63,6 +65,17 @@ test("FDA's apology page reaches the app as a refusal, with the last good copy",
     keptCount: 1,
     fetchError: expect.stringContaining('refused the request with its apology page'),
   });
+});
+
+test('without the Purple Book, no medicine reads as not authorised in the US', async () => {
+  replaceRoutes(/PurpleBook/, () => redirectToApology);
+  await run.fetchAndPublish();
+  await run.installRelease();
+  const { id } = await run.findMedicine('Velmora');
+  const [, usColumn] = await run.runQuery((database) =>
+    listComparisonColumns(database, [id], 'EU'),
+  );
+  expect(usColumn.absence.kind).toBe('noMatch');
 });
 
 test("a first run ends without a release when EMA's table stays throttled", async () => {
