@@ -1,7 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
 import { sleep } from '@/services/http-client';
-import { createDownloadClient } from '@release/sources/http/download-client';
 import { createRequestSender } from '@release/sources/http/send-request';
 
 import { redirectToApology, startProviderStandIn } from '../../support/provider-stand-in';
