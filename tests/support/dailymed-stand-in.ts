@@ -28,7 +28,7 @@ const querySchema = z.strictObject({
 });
 
 /** One page of `spls.json`. */
-export function buildListing(labels: Label[], page = 1) {
+function buildListing(labels: Label[], page: number) {
   const pageCount = Math.ceil(labels.length / PAGE_SIZE);
   const data = labels.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE).map((overrides) => {
     const label = { ...DEFAULT_LABEL, ...overrides };

@@ -32,10 +32,10 @@ export function compareLabels(
   );
   // A presentation that comes or goes changes only the sentences that no other one has.
   const addedPassages = difference(newLabel, [...predecessors.keys()]).flatMap((presentation) =>
-    findOwnPassages(presentation, oldLabel, section, 'added'),
+    findOwnPassages(presentation, [...oldLabel, ...predecessors.keys()], section, 'added'),
   );
   const removedPassages = difference(oldLabel, [...predecessors.values()]).flatMap((presentation) =>
-    findOwnPassages(presentation, newLabel, section, 'removed'),
+    findOwnPassages(presentation, [...newLabel, ...predecessors.values()], section, 'removed'),
   );
   return mergeEqualPassages([...pairedPassages, ...addedPassages, ...removedPassages], newLabel);
 }

@@ -1,15 +1,12 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-
 import mapValues from 'lodash/mapValues';
 
-import { createHttpClient } from '@/services/http-client';
 import { buildAndPublish } from '@release/commands/build-and-publish';
 import { fetchSources } from '@release/archive/fetch-sources';
 import { loadHistory } from '@release/archive/history-store';
 import { SOURCES } from '@release/sources';
 
 import { inspectRelease } from '../../support/child-processes';
+import { startProviderStandIn } from '../../support/provider-stand-in';
 import { setUpTemporaryDirectories } from '../../support/temporary-directory';
 import { buildProviderReplies } from './provider-replies';
 
@@ -18,17 +15,9 @@ const TODAY = '2026-07-06';
 const createDirectory = setUpTemporaryDirectories();
 const sourcesDirectory = createDirectory();
 const outputDirectory = createDirectory();
-const httpClient = createHttpClient(fetch);
-let replies;
+let standIn;
 let firstRelease;
 let printedMedicines;
-
-// The request path is the provider's URL, percent-encoded.
-const server = createServer((request, response) => {
-  const [providerUrl] = decodeURIComponent(request.url.slice(1)).split('?');
-  const reply = replies[providerUrl];
-  response.writeHead(reply ? 200 : 404, { Connection: 'close' }).end(reply);
-});
 
 async function fetchAndPublish() {
   const snapshots = await fetchSources(sourcesDirectory, SOURCES, {
@@ -36,8 +25,7 @@ async function fetchAndPublish() {
     actionDatesFile: 'release/action-dates.csv',
     labelBudget: 8,
     registerPageBudget: 25,
-    downloadBytes: (url) =>
-      httpClient.getBytes(`http://127.0.0.1:${server.address().port}/${encodeURIComponent(url)}`),
+    downloadBytes: standIn.downloadBytes,
     sleep: async () => {},
     reportProgress: () => {},
   });
@@ -57,13 +45,12 @@ const DOWNLOADED_SOURCE_IDS = SOURCES.map(({ id }) => id).filter((id) => id !== 
 
 beforeAll(async () => {
   for (const method of ['log', 'error', 'table']) jest.spyOn(console, method).mockImplementation();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  replies = await buildProviderReplies();
+  standIn = await startProviderStandIn(await buildProviderReplies());
   firstRelease = await fetchAndPublish();
   printedMedicines = inspectRelease(outputDirectory);
 });
 
-afterAll(() => once(server.close(), 'close'));
+afterAll(() => standIn.close());
 
 test.each(DOWNLOADED_SOURCE_IDS)('%s is downloaded and read', (sourceId) => {
   const report = findReport(firstRelease, sourceId);
@@ -96,7 +83,12 @@ describe('when every provider then sends an error page with status 200', () => {
   let secondRelease;
 
   beforeAll(async () => {
-    replies = mapValues(replies, () => '<html><body>Service unavailable</body></html>');
+    const sendErrorPage = (_request, response) =>
+      response.send('<html><body>Service unavailable</body></html>');
+    Object.assign(
+      standIn.routes,
+      mapValues(standIn.routes, () => sendErrorPage),
+    );
     secondRelease = await fetchAndPublish();
   });
 

@@ -2,7 +2,7 @@ import { zipSync } from 'fflate';
 
 import { renderRegisterList } from '@dev/stand-in/union-register-router';
 
-import { buildListing } from '../../support/dailymed-stand-in';
+import { buildDailyMedRoutes } from '../../support/dailymed-stand-in';
 import { buildRegisterEntry } from '../../support/eu-builders';
 import { buildPdf, buildSmpcLines } from '../../support/label-builders';
 import {
@@ -14,13 +14,11 @@ import {
   EMA_ROW,
 } from '../../support/provider-files';
 import { buildRegisterProduct, getAnnexUrl } from '../../support/register-annexes';
-import { buildSpl, SET_ID } from '../../support/spl-builders';
 import { buildOpenFdaApplication } from '../../support/us-builders';
 import { buildWorkbook } from '../../support/workbook';
 
 const EMA = 'https://www.ema.europa.eu/en/documents';
 const REGISTER = 'https://ec.europa.eu/health/documents/community-register/html';
-const DAILYMED = 'https://dailymed.nlm.nih.gov/dailymed/services/v2';
 const FDA = 'https://www.fda.gov';
 const EU_LABEL_URL = `${EMA}/product-information/velmora-epar-product-information_en.pdf`;
 const DRUGS_FDA_URL =
@@ -87,8 +85,7 @@ async function buildUsReplies() {
     [DRUGS_FDA_URL]: zipSync({
       'drugsfda.json': new Uint8Array(Buffer.from(buildOpenFdaReply(buildOpenFdaApplication()))),
     }),
-    [`${DAILYMED}/spls.json`]: JSON.stringify(buildListing([{}])),
-    [`${DAILYMED}/spls/${SET_ID}.xml`]: buildSpl(),
+    ...buildDailyMedRoutes([{}]),
     'https://www.accessdata.fda.gov/drugsatfda_docs/PurpleBook/2026/purplebook-search-june-data-download.csv':
       buildPurpleBookCsv({}),
     [`${FDA}/drugs/novel-drug-approvals-fda/novel-drug-approvals-2025`]: buildNovelPage(
@@ -99,7 +96,7 @@ async function buildUsReplies() {
       '7/1/2026',
       'Nuvexa',
     ),
-    [`${FDA}/media/177921/download`]: await buildWorkbook([
+    [`${FDA}/media/177921/download?attachment`]: await buildWorkbook([
       COMPILATION_HEADERS,
       ['Veltrana', 'veltranib', 'Norvane', 'NDA', 900001, null, null, '3/14/2024'],
     ]),
@@ -131,7 +128,7 @@ async function buildUsReplies() {
   };
 }
 
-/** Every provider's files on 6 July 2026, by URL without its query. */
-export async function buildProviderReplies(): Promise<Record<string, string | Uint8Array>> {
+/** Every provider's files on 6 July 2026. */
+export async function buildProviderReplies() {
   return { ...(await buildEuReplies()), ...(await buildUsReplies()) };
 }

@@ -59,6 +59,11 @@ describe('presentations', () => {
     expect(compareLabels(LABEL, newLabel, 'indications')).toEqual([]);
   });
 
+  test("do not repeat in a new one another one's change", () => {
+    const newLabel = buildLabel('For gout. For acne.', 'For acute gout.', 'For acute gout.');
+    expect(compareLabels(LABEL, newLabel, 'indications')).toHaveLength(1);
+  });
+
   test('name the one that changed', () => {
     const newLabel = buildLabel('For gout. For acne.', 'For gout. For acne.');
     expect(compareLabels(LABEL, newLabel, 'indications')).toMatchObject([{ form: 'Form 1' }]);

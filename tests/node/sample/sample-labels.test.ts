@@ -1,5 +1,5 @@
 import { getPrimaryRecord } from '@/models/medicine';
-import { findDosing, findLabel } from '@/storage/release/label-repository';
+import { findDosing, findLabel, listLabelChanges } from '@/storage/release/label-repository';
 import { findMolecularProfile, searchMolecularNames } from '@/storage/release/molecular-repository';
 
 import { buildSampleRelease, type SampleRelease } from './sample-release';
@@ -89,4 +89,16 @@ describe('the sample labels', () => {
     const profile = await findMolecularProfile(sample.database, getRecordKey('Zerolyn', 'us'));
     expect(profile.diagnostics).toMatchObject([{ name: 'Veriquill KRAS G12C PCR Kit' }]);
   });
+});
+
+test('Artivane has a change of each section', async () => {
+  const { eu, us } = sample.getMedicine('Artivane');
+  const changes = await Promise.all(
+    [eu, us].map(({ key }) => listLabelChanges(sample.database, key)),
+  );
+  expect(changes.flat().map(({ section }) => section)).toEqual([
+    'indications',
+    'boxedWarning',
+    'dosing',
+  ]);
 });
