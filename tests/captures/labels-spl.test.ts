@@ -23,10 +23,10 @@ function extractSection($, titlePattern: RegExp) {
   const section = $('structuredBody > component > section').filter((_, element) =>
     titlePattern.test($(element).children('title').text()),
   );
-  section.find('list[listType="ordered"] > item:not(:has(> caption))').each((_, item) => {
-    $(item).prepend(`${$(item).index() + 1}.`);
-  });
-  section.children('title').add(section.find('excerpt, item > caption, observationMedia')).remove();
+  const bullets = section
+    .find('item > caption')
+    .filter((_, caption) => !/\d/.test($(caption).text()));
+  section.children('title').add(bullets).add(section.find('excerpt, observationMedia')).remove();
   return section.text();
 }
 
