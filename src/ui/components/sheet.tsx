@@ -44,8 +44,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
     .activeOffsetY(spacing.sm)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => {
+      'worklet';
+      offset.set(Math.max(0, translationY));
+    })
     .onEnd(({ translationY, velocityY }, isCompleted) => {
+      'worklet';
       offset.set(withTiming(0, SLIDE_TIMING));
       if (isCompleted && (translationY > CLOSING_DISTANCE || velocityY > CLOSING_VELOCITY))
         scheduleOnRN(onClose);
