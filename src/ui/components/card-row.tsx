@@ -39,7 +39,7 @@ export function CardRow({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  sectionTitle: { paddingBottom: spacing.sm },
+  sectionTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   row: {
     overflow: 'hidden',
     backgroundColor: colors.surface,
@@ -52,7 +52,7 @@ const useStyles = createStyleHook((colors) => ({
     borderTopRightRadius: radii.lg,
   },
   lastRow: {
-    marginBottom: spacing.md,
+    marginBottom: spacing.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomLeftRadius: radii.lg,
     borderBottomRightRadius: radii.lg,
