@@ -4,7 +4,7 @@ import * as ReactNative from 'react-native';
 import { clearSelection } from '@/hooks/compare-store';
 import { replaceFilters } from '@/hooks/filter-store';
 import { DEFAULT_FILTERS } from '@/models/list-filters';
-import { updateSettings } from '@/storage/user/settings-repository';
+import { getSettings, updateSettings } from '@/storage/user/settings-repository';
 import { darkColors, lightColors } from '@/ui/tokens';
 import { buildSampleRelease } from '@dev/build-sample-release';
 
@@ -230,8 +230,10 @@ describe('Settings', () => {
   });
 
   test('turns the background refresh off', async () => {
-    await openScreen('/settings');
+    const { userStore } = await openScreen('/settings');
     await pressText('Daily background refresh');
-    await waitFor(() => expect(screen.getByRole('switch')).not.toBeChecked());
+    await waitFor(async () =>
+      expect(await userStore.runQuery(getSettings)).toMatchObject({ backgroundRefresh: false }),
+    );
   });
 });

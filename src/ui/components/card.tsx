@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createStyleHook, useColors } from '../theme';
-import { radii, shadows, spacing, tones, type Tone } from '../tokens';
+import { radii, spacing, tones, type Tone } from '../tokens';
 import { Column, type StackProps } from './stacks';
 
 export function Card({ tone, style, ...stackProps }: StackProps & { tone?: Tone }): ReactNode {
@@ -18,6 +18,10 @@ export function Divider(): ReactNode {
 
 const useStyles = createStyleHook((colors) => ({
   card: { padding: spacing.lg, borderRadius: radii.lg },
-  plain: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  plain: {
+    backgroundColor: colors.surface,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
 }));

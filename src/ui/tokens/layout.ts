@@ -29,6 +29,5 @@ export const sizes = {
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
 export const shadows = {
-  card: '0 4px 14px rgba(31, 42, 44, 0.07)',
   floating: '0 8px 20px rgba(31, 42, 44, 0.2)',
 } as const;
