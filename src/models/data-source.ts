@@ -32,69 +32,64 @@ export const SUPPORTING_SOURCE_IDS: Record<Region, SourceId[]> = {
 interface DataSource {
   title: string;
   credit: string;
+  /** Stands for `credit` in a list's provenance line. */
+  shortCredit: string;
   /** Data older than this has missed several of the provider's usual updates. */
   staleAfterDays: number;
 }
 
-const EMA = 'European Medicines Agency';
-const COMMISSION = 'European Commission (CC BY 4.0)';
-const FDA = 'US Food and Drug Administration';
-const OPEN_FDA = `${FDA}, through openFDA`;
-const COMPANIES = 'Company announcements';
-
-const SHORT_CREDITS: Record<string, string> = {
-  [EMA]: 'EMA',
-  [COMMISSION]: 'EC',
-  [FDA]: 'FDA',
-  [OPEN_FDA]: 'FDA',
-  [COMPANIES]: 'Companies',
-};
+const EMA = { credit: 'European Medicines Agency', shortCredit: 'EMA' };
+const COMMISSION = { credit: 'European Commission (CC BY 4.0)', shortCredit: 'EC' };
+const FDA = { credit: 'US Food and Drug Administration', shortCredit: 'FDA' };
+const OPEN_FDA = { ...FDA, credit: `${FDA.credit}, through openFDA` };
 
 export const DATA_SOURCES: Record<SourceId, DataSource> = {
-  'ema-medicines': { title: 'EMA medicines table', credit: EMA, staleAfterDays: 7 },
-  'union-register': { title: 'Union Register', credit: COMMISSION, staleAfterDays: 14 },
+  'ema-medicines': { title: 'EMA medicines table', ...EMA, staleAfterDays: 7 },
+  'union-register': { title: 'Union Register', ...COMMISSION, staleAfterDays: 14 },
   'union-register-pages': {
     title: 'Union Register product pages',
-    credit: COMMISSION,
+    ...COMMISSION,
     staleAfterDays: 30,
   },
   'critical-medicines': {
     title: 'Union list of critical medicines',
-    credit: EMA,
+    ...EMA,
     staleAfterDays: 550,
   },
   'eu-labels': {
     title: 'EU product information',
-    credit: `${EMA}; ${COMMISSION}`,
+    credit: `${EMA.credit}; ${COMMISSION.credit}`,
+    shortCredit: 'EU labels',
     staleAfterDays: 30,
   },
-  'drugs-fda': { title: 'Drugs@FDA', credit: OPEN_FDA, staleAfterDays: 14 },
-  'purple-book': { title: 'Purple Book', credit: FDA, staleAfterDays: 90 },
-  'novel-approvals': { title: 'FDA novel drug approvals', credit: FDA, staleAfterDays: 60 },
+  'drugs-fda': { title: 'Drugs@FDA', ...OPEN_FDA, staleAfterDays: 14 },
+  'purple-book': { title: 'Purple Book', ...FDA, staleAfterDays: 90 },
+  'novel-approvals': { title: 'FDA novel drug approvals', ...FDA, staleAfterDays: 60 },
   'novel-compilation': {
     title: 'FDA compilation of novel drugs',
-    credit: FDA,
+    ...FDA,
     staleAfterDays: 730,
   },
-  'press-releases': { title: 'FDA press releases', credit: FDA, staleAfterDays: 30 },
-  'action-dates': { title: 'US action dates', credit: COMPANIES, staleAfterDays: 45 },
+  'press-releases': { title: 'FDA press releases', ...FDA, staleAfterDays: 30 },
+  'action-dates': {
+    title: 'US action dates',
+    credit: 'Company announcements',
+    shortCredit: 'Companies',
+    staleAfterDays: 45,
+  },
   'cell-gene-products': {
     title: 'FDA cellular and gene therapy products',
-    credit: FDA,
+    ...FDA,
     staleAfterDays: 270,
   },
-  'companion-diagnostics': { title: 'FDA companion diagnostics', credit: FDA, staleAfterDays: 270 },
+  'companion-diagnostics': { title: 'FDA companion diagnostics', ...FDA, staleAfterDays: 270 },
   'us-labels': {
     title: 'US prescribing information',
     credit: 'DailyMed, US National Library of Medicine',
+    shortCredit: 'US labels',
     staleAfterDays: 30,
   },
 };
-
-export function getShortCredit(sourceId: SourceId): string {
-  const { credit } = DATA_SOURCES[sourceId];
-  return SHORT_CREDITS[credit] ?? credit;
-}
 
 export const sourceReportSchema = z.object({
   id: sourceIdSchema,

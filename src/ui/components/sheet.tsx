@@ -10,7 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { createStyleHook } from '../theme';
+import { createStyleHook, useIsLargeText } from '../theme';
 import { radii, sizes, spacing } from '../tokens';
 import { Heading } from './app-text';
 import { IconButton } from './button';
@@ -26,7 +26,7 @@ interface SheetProps {
   title: string;
   /** Called by a drag, the backdrop, Close and Android's back. The caller may keep the sheet open. */
   onClose: () => void;
-  /** Stays above the keyboard while `children` scroll. */
+  /** Stays above the keyboard while `children` scroll, unless large text needs the room. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -35,6 +35,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isMotionReduced = useReducedMotion();
   const offset = useSharedValue(isMotionReduced ? 0 : CLOSING_DISTANCE);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -79,7 +80,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
               <View collapsable={false} style={styles.topBar}>
                 <View style={styles.grabber} />
                 <Row style={styles.titleRow}>
-                  <Heading variant="title" numberOfLines={2}>
+                  <Heading variant={isLargeText ? 'headline' : 'title'} numberOfLines={2}>
                     {title}
                   </Heading>
                   <IconButton label="Close" icon="close" color="secondary" onPress={onClose} />
@@ -92,8 +93,9 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
               contentContainerStyle={styles.content}
             >
               {children}
+              {isLargeText && footer}
             </ScrollView>
-            {footer ? (
+            {footer && !isLargeText ? (
               <Column gap="sm" style={styles.footer}>
                 {footer}
               </Column>

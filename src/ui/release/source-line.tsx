@@ -6,7 +6,6 @@ import { useToday } from '@/hooks/use-today';
 import type { CalendarDate } from '@/models/calendar-date';
 import {
   DATA_SOURCES,
-  getShortCredit,
   getSourceState,
   type SourceId,
   type SourceReport,
@@ -82,7 +81,7 @@ export function SourceFact({
 }
 
 function describeCredit({ id, dataDate }: SourceReport, today: CalendarDate): string {
-  return `${getShortCredit(id)}, ${dataDate ? formatShortDate(dataDate, today) : 'no data'}`;
+  return `${DATA_SOURCES[id].shortCredit}, ${dataDate ? formatShortDate(dataDate, today) : 'no data'}`;
 }
 
 function describeOutdatedSources(reports: SourceReport[]): string | null {
