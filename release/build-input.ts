@@ -17,6 +17,8 @@ export interface PreviousRelease {
   medicines: LinkedMedicine[];
   /** By record key. */
   absences?: Record<string, Absence>;
+  /** By source id. */
+  readerVersions?: Record<string, string>;
 }
 
 /** Everything that a build step may read. Equal input gives a byte-identical release. */

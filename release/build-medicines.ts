@@ -6,6 +6,7 @@ import { markDrugDevices } from './labels/mark-drug-devices';
 import { matchLabels } from './labels/match-labels';
 import { buildRecords } from './records/build-records';
 import { followRenumberedProducts } from './records/eu/renumbered-products';
+import { buildEvents } from './records/events/build-events';
 import { linkMedicines } from './records/linking/link-medicines';
 
 interface BuiltMedicines {
@@ -20,5 +21,5 @@ export function buildMedicines(archiveInput: BuildInput): BuiltMedicines {
   const { usRecords, euRecords, absences } = buildRecords(input);
   const labels = matchLabels(usRecords, euRecords, input);
   const medicines = linkMedicines(usRecords, markDrugDevices(euRecords, labels), input);
-  return { medicines, labels, absences };
+  return { medicines: buildEvents(medicines, labels, input), labels, absences };
 }

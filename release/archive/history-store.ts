@@ -36,6 +36,7 @@ export const historySchema = z.object({
       }),
     )
     .optional(),
+  readerVersions: z.record(z.string(), z.string()).optional(),
 });
 
 /** Every medicine that was ever built, with its id, aliases and events. Null before the first build. */

@@ -4,9 +4,10 @@ import uniq from 'lodash/uniq';
 
 import type { CalendarDate } from '@/models/calendar-date';
 import type { SourceId } from '@/models/data-source';
-import type { AuthorisationType, EuRecord } from '@/models/eu/eu-record';
+import type { AuthorisationType } from '@/models/eu/authorisation-type';
+import type { EuRecord } from '@/models/eu/eu-record';
 import { wasEverAuthorised } from '@/models/eu/eu-status';
-import { getPrimaryRecord, type Medicine } from '@/models/medicine';
+import { getPrimaryRecord, type LinkedMedicine } from '@/models/medicine';
 import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import type { Database } from '@/storage/database';
 import { isCriticalMedicine } from '@/storage/release/critical-repository';
@@ -28,7 +29,7 @@ const STATUS_PRECEDENCE = [
 /** The flat view of a medicine that `release:inspect` prints. */
 export async function summariseMedicine(
   database: Database,
-  medicine: Medicine,
+  medicine: LinkedMedicine,
   metadata: ReleaseMetadata,
 ): Promise<Record<string, unknown>> {
   const { us, eu } = medicine;
@@ -75,7 +76,10 @@ export async function summariseMedicine(
 }
 
 /** The date of the newest source that says something of the medicine. */
-function getLatestSourceDate({ us, eu }: Medicine, metadata: ReleaseMetadata): CalendarDate | null {
+function getLatestSourceDate(
+  { us, eu }: LinkedMedicine,
+  metadata: ReleaseMetadata,
+): CalendarDate | null {
   const sourceIds = compact<SourceId>([
     ...[...(us?.events ?? []), ...(eu?.events ?? [])].map((event) => event.sourceId),
     us && us.actionDates.length > 0 && 'action-dates',
@@ -92,11 +96,11 @@ function listAuthorisationTypes(
   if (!initialType || !wasEverAuthorised(record.status)) return [];
   return [
     { type: initialType, date: record.authorisationDate },
-    ...changes.map((change) => ({ type: change.toType, date: change.date })),
+    ...changes.flatMap(({ toType, date }) => (toType ? { type: toType, date } : [])),
   ];
 }
 
-async function listTargetNames(database: Database, { us, eu }: Medicine): Promise<string[]> {
+async function listTargetNames(database: Database, { us, eu }: LinkedMedicine): Promise<string[]> {
   const records = [us, eu].filter((record) => record !== null);
   const profiles = await Promise.all(
     records.map((record) => findMolecularProfile(database, record.key)),

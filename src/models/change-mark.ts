@@ -1,6 +1,6 @@
-import type { EuRecord } from './eu/eu-record';
+import type { StoredEuRecord } from './eu/eu-record';
 import type { ListedRecord } from './medicine';
-import type { UsRecord } from './us/us-record';
+import type { StoredUsRecord } from './us/us-record';
 
 export type ChangeMark = 'New' | 'Changed';
 
@@ -8,7 +8,7 @@ export type ChangeMark = 'New' | 'Changed';
 export type Fingerprints = Record<string, string>;
 
 /** Covers the regulatory state only, so a corrected spelling marks nothing. */
-export function getFingerprint(record: EuRecord | UsRecord): string {
+export function getFingerprint(record: StoredEuRecord | StoredUsRecord): string {
   const authorisationType = 'authorisationType' in record ? record.authorisationType : null;
   return [record.status, record.statusDate, authorisationType].filter(Boolean).join(' ');
 }

@@ -1,13 +1,14 @@
-import type { EuRecord } from './eu/eu-record';
+import type { StoredEuRecord } from './eu/eu-record';
+import type { MedicineEvent } from './events/event';
 import type { Label } from './label/label';
 import type { Medicine } from './medicine';
 import type { MolecularProfile } from './molecular/molecular-profile';
 import type { Region } from './region';
-import type { UsRecord } from './us/us-record';
+import type { StoredUsRecord } from './us/us-record';
 
 export interface RegionalDetail {
   region: Region;
-  record: EuRecord | UsRecord;
+  record: StoredEuRecord | StoredUsRecord;
   label: Label | null;
   profile: MolecularProfile;
 }
@@ -16,5 +17,7 @@ export interface MedicineDetail {
   medicine: Medicine;
   /** One entry for each region that has a record, the EU first. */
   regions: RegionalDetail[];
+  /** Of both regions, oldest first. */
+  events: MedicineEvent[];
   isCritical: boolean;
 }

@@ -1,26 +1,31 @@
-import type { EuRecord } from './eu/eu-record';
+import type { EuRecord, StoredEuRecord } from './eu/eu-record';
 import { regionSchema, type Region } from './region';
 import { foldText } from './text-folding';
-import type { UsRecord } from './us/us-record';
+import type { StoredUsRecord, UsRecord } from './us/us-record';
 
 /** At most one record of each region, and at least one in all, under an id that never changes. */
 export interface Medicine {
   id: string;
-  us: UsRecord | null;
-  eu: EuRecord | null;
+  us: StoredUsRecord | null;
+  eu: StoredEuRecord | null;
 }
 
-/** A medicine with every id and record key that resolves to it, its own id included. */
+/** A medicine with its events, and every id and record key that resolves to it, its own id included. */
 export interface LinkedMedicine extends Medicine {
+  us: UsRecord | null;
+  eu: EuRecord | null;
   aliases: string[];
 }
 
 /** A regional record as a list shows it. */
 export type ListedRecord =
-  | { region: 'US'; medicineId: string; record: UsRecord }
-  | { region: 'EU'; medicineId: string; record: EuRecord };
+  | { region: 'US'; medicineId: string; record: StoredUsRecord }
+  | { region: 'EU'; medicineId: string; record: StoredEuRecord };
 
-export function getRegionalRecord(medicine: Medicine, region: Region): EuRecord | UsRecord | null {
+export function getRegionalRecord(
+  medicine: Medicine,
+  region: Region,
+): StoredEuRecord | StoredUsRecord | null {
   return region === 'US' ? medicine.us : medicine.eu;
 }
 
@@ -28,7 +33,7 @@ export function getRegionalRecord(medicine: Medicine, region: Region): EuRecord 
 export function getPrimaryRecord(
   medicine: Medicine,
   preferredRegion = getDefaultRegion(medicine),
-): EuRecord | UsRecord {
+): StoredEuRecord | StoredUsRecord {
   const record = getRegionalRecord(medicine, preferredRegion) ?? medicine.eu ?? medicine.us;
   if (!record) throw new Error(`Medicine ${medicine.id} has no regional record`);
   return record;

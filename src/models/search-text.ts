@@ -1,13 +1,13 @@
 import uniq from 'lodash/uniq';
 
-import type { EuRecord } from './eu/eu-record';
+import type { StoredEuRecord } from './eu/eu-record';
 import { foldText } from './text-folding';
-import type { UsRecord } from './us/us-record';
+import type { StoredUsRecord } from './us/us-record';
 
 export const MAX_SEARCH_LENGTH = 100;
 
 /** The distinct folded words of the brands, ingredients, companies and numbers of `records`. */
-export function buildSearchText(records: (EuRecord | UsRecord | null)[]): string {
+export function buildSearchText(records: (StoredEuRecord | StoredUsRecord | null)[]): string {
   const fields = records
     .filter((record) => record !== null)
     .flatMap((record) => [

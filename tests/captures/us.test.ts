@@ -45,7 +45,7 @@ test.each([
         {
           date: '2021-03-26',
           sourceId: 'cell-gene-products',
-          detail: 'BLA125736. The Purple Book gives 3 Mar 2021',
+          detail: 'The Purple Book gives 3 Mar 2021',
         },
       ],
     },

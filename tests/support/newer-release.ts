@@ -4,24 +4,20 @@ import { buildCreateScript, describeTable, RELEASE_TABLES } from '@/storage/rele
 import { editRelease } from '@dev/stand-in/release-variants';
 
 const UNKNOWN_TABLE = describeTable(sqliteTable('shortages', { shortage: text().primaryKey() }));
-const EVENT = { date: '2026-01-01', detail: null, sourceId: 'drugs-fda', sourceUrl: '' };
 
 const appendItem = (table, column, path, item) =>
   `UPDATE ${table} SET ${column} = json_insert(${column}, '${path}[#]', json('${JSON.stringify(item)}'))`;
+
+const insertEvent = (kind, sourceId) =>
+  `INSERT INTO events (medicine_id, id, region, kind, source_id, source_url) VALUES ('eu-009101', '${kind}', 'US', '${kind}', '${sourceId}', '')`;
 
 const STATEMENTS = [
   buildCreateScript([UNKNOWN_TABLE]),
   "INSERT INTO shortages VALUES ('Quorvex')",
   ...RELEASE_TABLES.map(({ name }) => `ALTER TABLE ${name} ADD COLUMN shortage DEFAULT 'none'`),
   appendItem('release_metadata', 'metadata', '$.sources', { id: 'shortage-list' }),
-  ...['us_records', 'eu_records'].flatMap((table) => [
-    appendItem(table, 'record', '$.events', { ...EVENT, kind: 'shortage' }),
-    appendItem(table, 'record', '$.events', {
-      ...EVENT,
-      kind: 'applicationWithdrawn',
-      sourceId: 'shortage-list',
-    }),
-  ]),
+  insertEvent('shortage', 'drugs-fda'),
+  insertEvent('applicationWithdrawn', 'shortage-list'),
   appendItem('dosings', 'blocks', '$', { kind: 'diagram' }),
   appendItem('indications', 'indication', '$.passages[#-1].badges', {
     start: 0,

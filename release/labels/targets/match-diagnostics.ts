@@ -5,7 +5,7 @@ import { getBrandKey } from '@/models/brand';
 import { getIngredientKey } from '@/models/ingredient';
 import type { Diagnostic } from '@/models/molecular/molecular-profile';
 import { foldText } from '@/models/text-folding';
-import type { UsRecord } from '@/models/us/us-record';
+import type { StoredUsRecord } from '@/models/us/us-record';
 
 import type { CompanionDiagnosticRow } from '../../sources/companion-diagnostics';
 
@@ -15,7 +15,7 @@ import type { CompanionDiagnosticRow } from '../../sources/companion-diagnostics
  */
 export function createDiagnosticMatcher(
   rows: CompanionDiagnosticRow[],
-): (record: UsRecord) => Diagnostic[] {
+): (record: StoredUsRecord) => Diagnostic[] {
   const entries = rows.flatMap((row) =>
     [...row.applicationNumbers, getLeadingBrandKey(row)].map((joinKey) => ({ joinKey, row })),
   );
@@ -35,7 +35,7 @@ function getLeadingBrandKey(row: CompanionDiagnosticRow): string {
   return getBrandKey(row.drugNames.replace(/\(.*/, ''));
 }
 
-function namesRecord(row: CompanionDiagnosticRow, record: UsRecord): boolean {
+function namesRecord(row: CompanionDiagnosticRow, record: StoredUsRecord): boolean {
   const drugWords = foldText(row.drugNames).split(' ');
   const nameKeys = [getBrandKey(record.name), getIngredientKey(record.ingredient)];
   return nameKeys.some((nameKey) => drugWords.includes(nameKey.replace(/[ +].*/, '')));

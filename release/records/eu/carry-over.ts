@@ -1,8 +1,11 @@
 import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
-import { addEvents, isOpinionEvent, removeEvents } from '@/models/eu/eu-events';
-import type { EuEvent, EuRecord } from '@/models/eu/eu-record';
+import { addEvents, removeEvents } from '@/models/eu/eu-events';
+import type { EuRecord } from '@/models/eu/eu-record';
 import { isOpinionStatus } from '@/models/eu/eu-status';
 import { markFirstSeen } from '@/models/eu/register-check';
+import type { RecordEvent } from '@/models/events/event';
+import { isOpinionEvent } from '@/models/events/event-order';
+
 import { applySwitch, setAuthorisationDate } from './register-page';
 
 /** The days of the EMA tables behind the previous release and this one. */
@@ -11,7 +14,7 @@ interface TableDates {
   currentDate: CalendarDate;
 }
 
-const DECISION_KINDS: EuEvent['kind'][] = ['authorised', 'refused'];
+const DECISION_KINDS: RecordEvent['kind'][] = ['authorised', 'refused'];
 
 // EMA's committee meets once a month.
 const MIN_DAYS_BETWEEN_OPINIONS = 14;
@@ -61,7 +64,7 @@ function isDecidedInTable(record: EuRecord): boolean {
 }
 
 /** EMA changes the addresses of its pages. */
-function relinkEvent(event: EuEvent, record: EuRecord): EuEvent {
+function relinkEvent(event: RecordEvent, record: EuRecord): RecordEvent {
   return event.sourceId === 'ema-medicines' ? { ...event, sourceUrl: record.sourceUrl } : event;
 }
 
@@ -82,7 +85,7 @@ function carryOverRegisterAuthorisation(record: EuRecord, previous: EuRecord): E
     : record;
 }
 
-function isFromRegisterPage(event: EuEvent): boolean {
+function isFromRegisterPage(event: RecordEvent): boolean {
   return event.sourceId === 'union-register-pages';
 }
 
@@ -105,7 +108,11 @@ function carryOverTypeChanges(
   ]);
 }
 
-function findFlagChange(record: EuRecord, previous: EuRecord, tableDates: TableDates): EuEvent[] {
+function findFlagChange(
+  record: EuRecord,
+  previous: EuRecord,
+  tableDates: TableDates,
+): RecordEvent[] {
   const fromType = previous.authorisationType;
   const toType = record.authorisationType;
   if (fromType === null || toType === null || toType === fromType) return [];

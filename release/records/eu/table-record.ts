@@ -1,11 +1,13 @@
 import pick from 'lodash/pick';
 
 import { addDays, countDaysBetween, type CalendarDate } from '@/models/calendar-date';
+import type { AuthorisationType } from '@/models/eu/authorisation-type';
 import { EC_DECISION_DAYS } from '@/models/eu/decision-window';
 import type { EmaMedicine } from '@/models/eu/ema-medicine';
 import { addEvents } from '@/models/eu/eu-events';
-import type { AuthorisationType, EuEvent, EuRecord, EuStatus } from '@/models/eu/eu-record';
+import type { EuRecord, EuStatus } from '@/models/eu/eu-record';
 import { isOpinionStatus, wasEverAuthorised } from '@/models/eu/eu-status';
+import type { RecordEvent } from '@/models/events/event';
 
 import { getEmaRowKey } from '../../sources/eu/ema-row-retention';
 
@@ -90,7 +92,7 @@ function getAuthorisationType(medicine: EmaMedicine): AuthorisationType | null {
   return medicine.status === 'authorised' ? 'standard' : null;
 }
 
-function listEvents(medicine: EmaMedicine, status: EuStatus): EuEvent[] {
+function listEvents(medicine: EmaMedicine, status: EuStatus): RecordEvent[] {
   const datesByKind = new Map<EuStatus, CalendarDate | null>();
   if (medicine.opinionDate) datesByKind.set(getOpinionStatus(medicine), medicine.opinionDate);
   if (wasEverAuthorised(status)) datesByKind.set('authorised', medicine.authorisationDate);

@@ -3,9 +3,9 @@ import sortBy from 'lodash/sortBy';
 
 import { isOpinionStatus } from '@/models/eu/eu-status';
 import { indexByKeys } from '@/models/key-index';
-import type { LinkedMedicine, Medicine } from '@/models/medicine';
+import type { LinkedMedicine } from '@/models/medicine';
 
-type RecordGroup = Omit<Medicine, 'id'>;
+type RecordGroup = Pick<LinkedMedicine, 'us' | 'eu'>;
 
 /** Maps each alias to the first record key of the group that it resolves to. */
 type OwnerIndex = Map<string, string>;

@@ -1,24 +1,14 @@
-import sortBy from 'lodash/sortBy';
+import type { RecordEvent } from '../events/event';
+import { sortEvents } from '../events/event-order';
+import type { EuRecord } from './eu-record';
 
-import type { EuEvent, EuRecord } from './eu-record';
-
-const OPINION_KINDS: EuEvent['kind'][] = ['positiveOpinion', 'negativeOpinion', 'opinion'];
-
-export function isOpinionEvent(event: EuEvent): boolean {
-  return OPINION_KINDS.includes(event.kind);
+export function addEvents(record: EuRecord, events: RecordEvent[]): EuRecord {
+  return { ...record, events: sortEvents([...record.events, ...events]) };
 }
 
-/** Oldest first. An undated authorisation follows the opinion, and any other undated event is last. */
-export function addEvents(record: EuRecord, events: EuEvent[]): EuRecord {
-  const sortedEvents = sortBy(
-    [...record.events, ...events],
-    (event) => event.date ?? (event.kind === 'authorised' ? (record.opinionDate ?? '') : null),
-    (event) => !isOpinionEvent(event),
-    (event) => event.kind,
-  );
-  return { ...record, events: sortedEvents };
-}
-
-export function removeEvents(record: EuRecord, predicate: (event: EuEvent) => boolean): EuRecord {
+export function removeEvents(
+  record: EuRecord,
+  predicate: (event: RecordEvent) => boolean,
+): EuRecord {
   return { ...record, events: record.events.filter((event) => !predicate(event)) };
 }

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
 import { delistingSchema } from '../delisting';
-import { historyEventBaseSchema } from '../history-event';
+import { recordEventSchema } from '../events/event';
+import { authorisationTypeSchema } from './authorisation-type';
 
 export const euStatusSchema = z.enum([
   'authorised',
@@ -21,23 +22,6 @@ export const euStatusSchema = z.enum([
   'revoked',
 ]);
 export type EuStatus = z.infer<typeof euStatusSchema>;
-
-const authorisationTypeSchema = z.enum(['standard', 'conditional', 'exceptional']);
-export type AuthorisationType = z.infer<typeof authorisationTypeSchema>;
-
-const euEventSchema = z.discriminatedUnion('kind', [
-  historyEventBaseSchema.extend({
-    kind: z.enum([...euStatusSchema.options, 'firstSeenInRegister']),
-  }),
-  historyEventBaseSchema.extend({
-    kind: z.literal('typeChange'),
-    fromType: authorisationTypeSchema,
-    toType: authorisationTypeSchema,
-    /** Set when the exact day is unknown: EMA's table changed between this day and `date`. */
-    earliestDate: calendarDateSchema.nullable(),
-  }),
-]);
-export type EuEvent = z.infer<typeof euEventSchema>;
 
 /** What EMA and the Union Register say of one EMA product number. */
 export const euRecordSchema = z.object({
@@ -67,7 +51,11 @@ export const euRecordSchema = z.object({
   isDrugDevice: z.boolean().nullable(),
   atcCodes: z.array(z.string()),
   sourceUrl: z.string(),
-  events: z.array(euEventSchema),
+  events: z.array(recordEventSchema),
   delisting: delistingSchema.optional(),
 });
 export type EuRecord = z.infer<typeof euRecordSchema>;
+
+/** The release stores a record's events in the event table. */
+export const storedEuRecordSchema = euRecordSchema.omit({ events: true });
+export type StoredEuRecord = z.infer<typeof storedEuRecordSchema>;

@@ -1,6 +1,8 @@
 import { countDaysBetween, formatDate, type CalendarDate } from '../calendar-date';
+import type { RecordEvent } from '../events/event';
+import { isLabelEvent } from '../events/label-event-kinds';
 import type { ActionDate } from './action-date';
-import type { UsEvent, UsRecord, UsStatus } from './us-record';
+import type { UsRecord, UsStatus } from './us-record';
 
 /** FDA sets an action date at most ten months ahead: an earlier approval is of another application. */
 const LONGEST_REVIEW_DAYS = 310;
@@ -22,14 +24,17 @@ function isFirstApprovalResolved(actionDate: ActionDate, record: UsRecord): bool
   const isApprovedOnUnknownDate = record.status === 'approved' && record.approvalDate === null;
   return (
     isApprovedOnUnknownDate ||
-    record.events.some((event) => isAfterReviewStart(event.date, actionDate))
+    record.events.some(
+      (event) => !isLabelEvent(event) && isAfterReviewStart(event.date, actionDate),
+    )
   );
 }
 
 function isNewUseResolved(actionDate: ActionDate, record: UsRecord): boolean {
-  return record.events.some(({ kind, date }) => {
+  return record.events.some((event) => {
+    const { kind, date } = event;
     const isFirstApproval = kind === 'announced' || date === record.approvalDate;
-    if (date === null || isFirstApproval) return false;
+    if (date === null || isFirstApproval || isLabelEvent(event)) return false;
     return (
       date >= actionDate.asOfDate && countDaysBetween(date, actionDate.date) <= NEW_USE_LEAD_DAYS
     );
@@ -53,7 +58,7 @@ export function getActionDateStatus(actionDates: ActionDate[]): UsStatus {
 }
 
 /** Undated: the table holds the day that FDA was due to act, not the day that it did. */
-export function listOutcomeEvents(actionDates: ActionDate[]): UsEvent[] {
+export function listOutcomeEvents(actionDates: ActionDate[]): RecordEvent[] {
   return actionDates.flatMap(({ outcome, kind, use, asOfDate, sourceUrl }) => {
     if (outcome === null) return [];
     const isNewUseApproval = outcome === 'approved' && kind === 'newUse';

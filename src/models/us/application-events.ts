@@ -3,6 +3,7 @@ import min from 'lodash/min';
 
 import { formatDate, type CalendarDate } from '../calendar-date';
 import { DATA_SOURCES, type SourceId } from '../data-source';
+import type { RecordEvent } from '../events/event';
 import {
   isSameBrand,
   listNamesAtApproval,
@@ -10,7 +11,6 @@ import {
   type ApplicationSources,
 } from './application-brands';
 import { getApplicationDigits, isLegacyLicence } from './application-number';
-import type { UsEvent } from './us-record';
 
 const DRUGS_FDA_PAGE_URL =
   'https://www.accessdata.fda.gov/scripts/cder/daf/index.cfm?event=overview.process&ApplNo=';
@@ -88,7 +88,7 @@ export function createApprovalEvent(
   brand: ApplicationBrand,
   isOriginalBrand: boolean,
   sources: ApplicationSources,
-): UsEvent {
+): RecordEvent {
   const { applicationNumber } = brand;
   const candidates = listDateCandidates(brand, isOriginalBrand, sources).filter(({ date }) =>
     isApprovalDate(date, applicationNumber),
@@ -104,7 +104,6 @@ export function createApprovalEvent(
     sourceId === 'purple-book' &&
     isLegacyLicence(applicationNumber);
   const detail = compact([
-    applicationNumber,
     isOriginalBrand && describeRenaming(brand, sources),
     conflict?.date &&
       `The ${DATA_SOURCES[conflict.sourceId].title} gives ${formatDate(conflict.date)}`,
@@ -113,7 +112,8 @@ export function createApprovalEvent(
   return {
     kind: 'approved',
     date,
-    detail,
+    applicationNumber,
+    detail: detail || null,
     sourceId,
     sourceUrl: sourceUrl ?? getSourceUrl(sourceId, applicationNumber),
   };
@@ -124,14 +124,14 @@ export function createSupplementEvent(
   date: CalendarDate,
   brand: ApplicationBrand,
   brands: ApplicationBrand[],
-): UsEvent {
+): RecordEvent {
   const otherNames = brands.filter((other) => other !== brand).map((other) => other.name);
-  const remark =
-    otherNames.length > 0 ? `, an application shared with ${otherNames.join(', ')}` : '';
   return {
     kind: 'efficacySupplement',
     date,
-    detail: brand.applicationNumber + remark,
+    applicationNumber: brand.applicationNumber,
+    detail:
+      otherNames.length > 0 ? `The application is shared with ${otherNames.join(', ')}` : null,
     sourceId: 'drugs-fda',
     sourceUrl: getSourceUrl('drugs-fda', brand.applicationNumber),
   };

@@ -9,6 +9,7 @@ import without from 'lodash/without';
 
 import { getBrandKey } from '../brand';
 import { addDays } from '../calendar-date';
+import type { RecordEvent } from '../events/event';
 import {
   getActionDateStatus,
   listOpenActionDates,
@@ -16,7 +17,7 @@ import {
 } from './action-date-resolution';
 import { isUnbranded } from './product-name';
 import { getRecordOrigin, RECORD_ORIGINS } from './record-origin';
-import { listRecordKeys, type UsEvent, type UsRecord, type UsStatus } from './us-record';
+import { listRecordKeys, type UsRecord, type UsStatus } from './us-record';
 
 /** FDA's announcement of an approval and its date in a dataset are at most this far apart. */
 export const ANNOUNCEMENT_TOLERANCE_DAYS = 7;
@@ -65,9 +66,9 @@ function listOtherNames(name: string, records: UsRecord[]): string[] {
 
 /** Marks each announcement that follows the first decision by over a week as a new use. */
 function classifyAnnouncements(
-  events: UsEvent[],
+  events: RecordEvent[],
   approvalDate: UsRecord['approvalDate'],
-): UsEvent[] {
+): RecordEvent[] {
   const firstDecisionDate = approvalDate ?? min(events.map((event) => event.date));
   return events.map((event) => {
     const isAnnouncement = event.kind === 'announced' || event.kind === 'newUseAnnounced';
@@ -78,10 +79,10 @@ function classifyAnnouncements(
 }
 
 function getListDate(
-  events: UsEvent[],
+  events: RecordEvent[],
   approvalDate: UsRecord['approvalDate'],
 ): Pick<UsRecord, 'statusDate' | 'isNewUse'> {
-  const listDates = (kind: UsEvent['kind']): UsEvent['date'][] =>
+  const listDates = (kind: RecordEvent['kind']): RecordEvent['date'][] =>
     events.filter((event) => event.kind === kind).map((event) => event.date);
   const newUseDate = max(listDates('newUseAnnounced'));
   return {
@@ -131,7 +132,9 @@ export function mergeUsRecords(unsortedRecords: UsRecord[]): UsRecord {
     isCellGeneTherapy: records.some((record) => record.isCellGeneTherapy),
     actionDates,
     events: sortBy(
-      uniqBy(events, (event) => [event.kind, event.date, event.detail, event.sourceUrl].join()),
+      uniqBy(events, (event) =>
+        [event.kind, event.date, event.applicationNumber, event.detail, event.sourceUrl].join(),
+      ),
       'date',
     ),
   };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
 import { delistingSchema } from '../delisting';
-import { historyEventBaseSchema } from '../history-event';
+import { recordEventSchema } from '../events/event';
 import { actionDateSchema } from './action-date';
 
 const usStatusSchema = z.enum([
@@ -15,18 +15,6 @@ const usStatusSchema = z.enum([
   'revoked',
 ]);
 export type UsStatus = z.infer<typeof usStatusSchema>;
-
-const usEventSchema = historyEventBaseSchema.extend({
-  kind: z.enum([
-    'announced',
-    'approved',
-    'newUseAnnounced',
-    'efficacySupplement',
-    'completeResponse',
-    'applicationWithdrawn',
-  ]),
-});
-export type UsEvent = z.infer<typeof usEventSchema>;
 
 /** What FDA says of one brand, with all of its applications. */
 export const usRecordSchema = z.object({
@@ -61,10 +49,14 @@ export const usRecordSchema = z.object({
   /** Action dates that no approval or outcome has resolved. */
   openActionDates: z.array(actionDateSchema),
   sourceUrl: z.string(),
-  events: z.array(usEventSchema),
+  events: z.array(recordEventSchema),
   delisting: delistingSchema.optional(),
 });
 export type UsRecord = z.infer<typeof usRecordSchema>;
+
+/** The release stores a record's events in the event table. */
+export const storedUsRecordSchema = usRecordSchema.omit({ events: true });
+export type StoredUsRecord = z.infer<typeof storedUsRecordSchema>;
 
 export function createUsRecord(
   fields: Pick<UsRecord, 'key' | 'name' | 'ingredient' | 'status' | 'sourceUrl'> &
@@ -90,6 +82,6 @@ export function createUsRecord(
   };
 }
 
-export function listRecordKeys(record: UsRecord): string[] {
+export function listRecordKeys(record: StoredUsRecord): string[] {
   return [record.key, ...record.aliasKeys];
 }

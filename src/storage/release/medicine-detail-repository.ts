@@ -1,11 +1,13 @@
 import compact from 'lodash/compact';
 
+import { sortEvents } from '@/models/events/event-order';
 import { getRegionalRecord, type Medicine } from '@/models/medicine';
 import type { MedicineDetail, RegionalDetail } from '@/models/medicine-detail';
 import type { Region } from '@/models/region';
 
 import type { Database } from '../database';
 import { isCriticalMedicine } from './critical-repository';
+import { listEvents } from './event-repository';
 import { findLabel } from './label-repository';
 import { findMedicine } from './medicine-repository';
 import { findMolecularProfile } from './molecular-repository';
@@ -16,12 +18,13 @@ export async function findMedicineDetail(
 ): Promise<MedicineDetail | null> {
   const medicine = await findMedicine(database, alias);
   if (!medicine) return null;
-  const [isCritical, ...regions] = await Promise.all([
+  const [events, isCritical, ...regions] = await Promise.all([
+    listEvents(database, { medicineIds: [medicine.id] }),
     isCriticalMedicine(database, medicine.id),
     findRegionalDetail(database, medicine, 'EU'),
     findRegionalDetail(database, medicine, 'US'),
   ]);
-  return { medicine, regions: compact(regions), isCritical };
+  return { medicine, regions: compact(regions), events: sortEvents(events), isCritical };
 }
 
 async function findRegionalDetail(

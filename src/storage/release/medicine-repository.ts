@@ -3,25 +3,30 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
 
-import { euRecordSchema } from '@/models/eu/eu-record';
+import { storedEuRecordSchema } from '@/models/eu/eu-record';
+import { identifyEvents, listMedicineEvents } from '@/models/events/event-identity';
+import { sortEvents } from '@/models/events/event-order';
 import type { LinkedMedicine, Medicine } from '@/models/medicine';
 import { parsePublishedValue } from '@/models/published-value';
 import { foldText } from '@/models/text-folding';
-import { usRecordSchema } from '@/models/us/us-record';
+import { storedUsRecordSchema } from '@/models/us/us-record';
 
 import type { Database, Page } from '../database';
 import { insertRows } from '../insert-rows';
 import { buildSearchCondition } from '../search-condition';
+import { buildValueList } from '../value-list';
+import { insertEvents, listEvents } from './event-repository';
 import { buildEuRow, buildMedicineRow, buildUsRow } from './medicine-rows';
+import { events } from './schema/events';
 import { aliases, euRecords, medicines, usRecords } from './schema/tracking';
 
 /** Validates and inserts medicines that the database does not hold yet. */
 export async function insertMedicines(database: Database, items: LinkedMedicine[]): Promise<void> {
   const usRows = items.flatMap((item) =>
-    item.us ? [buildUsRow(item, usRecordSchema.parse(item.us))] : [],
+    item.us ? [buildUsRow(item, storedUsRecordSchema.parse(item.us))] : [],
   );
   const euRows = items.flatMap((item) =>
-    item.eu ? [buildEuRow(item, euRecordSchema.parse(item.eu))] : [],
+    item.eu ? [buildEuRow(item, storedEuRecordSchema.parse(item.eu))] : [],
   );
   const aliasRows = items.flatMap((item) =>
     uniq([item.id, ...item.aliases]).map((alias) => ({ alias, medicineId: item.id })),
@@ -30,16 +35,24 @@ export async function insertMedicines(database: Database, items: LinkedMedicine[
   await insertRows(database, usRecords, usRows);
   await insertRows(database, euRecords, euRows);
   await insertRows(database, aliases, aliasRows);
+  await insertEvents(database, items.flatMap(listMedicineEvents));
 }
 
-/** Inserts or replaces. A stored medicine whose id is an alias of a saved one is merged away. */
+/**
+ * Inserts or replaces. A stored medicine whose id is an alias of a saved one is merged away. Stored
+ * events keep their ids, and a new one counts as reported on its own day.
+ */
 export async function saveMedicines(database: Database, items: LinkedMedicine[]): Promise<void> {
-  const replacedIds = buildValueList(items.flatMap((item) => [item.id, ...item.aliases]));
-  await database.delete(medicines).where(inArray(medicines.id, replacedIds));
-  for (const table of [usRecords, euRecords, aliases]) {
-    await database.delete(table).where(inArray(table.medicineId, replacedIds));
+  const replacedIds = items.flatMap((item) => [item.id, ...item.aliases]);
+  const storedItems = await listLinkedMedicines(database, replacedIds);
+  await database.delete(medicines).where(inArray(medicines.id, buildValueList(replacedIds)));
+  for (const table of [usRecords, euRecords, aliases, events]) {
+    await database.delete(table).where(inArray(table.medicineId, buildValueList(replacedIds)));
   }
-  await insertMedicines(database, items);
+  await insertMedicines(
+    database,
+    identifyEvents(items, storedItems, (event) => event.date),
+  );
 }
 
 /** `alias` is any id or record key that the medicine has ever had. */
@@ -74,9 +87,15 @@ export async function listLinkedMedicines(
     .where(idList && inArray(aliases.medicineId, idList))
     .orderBy(aliases.alias);
   const aliasRowsById = groupBy(aliasRows, 'medicineId');
-  return items.map((item) => ({
-    ...item,
-    aliases: (aliasRowsById[item.id] ?? []).map((row) => row.alias),
+  const eventsByRecord = groupBy(
+    await listEvents(database, { medicineIds: ids }),
+    ({ medicineId, region }) => `${region} ${medicineId}`,
+  );
+  return items.map(({ id, us, eu }) => ({
+    id,
+    us: us && { ...us, events: sortEvents(eventsByRecord[`US ${id}`] ?? []) },
+    eu: eu && { ...eu, events: sortEvents(eventsByRecord[`EU ${id}`] ?? []) },
+    aliases: (aliasRowsById[id] ?? []).map((row) => row.alias),
   }));
 }
 
@@ -117,12 +136,7 @@ async function selectMedicines(
     .orderBy(medicines.id);
   return rows.map(({ id, us, eu }) => ({
     id,
-    us: us === null ? null : parsePublishedValue(usRecordSchema, us),
-    eu: eu === null ? null : parsePublishedValue(euRecordSchema, eu),
+    us: us === null ? null : parsePublishedValue(storedUsRecordSchema, us),
+    eu: eu === null ? null : parsePublishedValue(storedEuRecordSchema, eu),
   }));
-}
-
-/** One JSON parameter, so that the length of `values` is not bound by SQLite's parameter limit. */
-function buildValueList(values: string[]): SQL {
-  return sql`(select value from json_each(${JSON.stringify(values)}))`;
 }

@@ -1,9 +1,9 @@
 import { getFingerprint } from '@/models/change-mark';
-import type { EuRecord } from '@/models/eu/eu-record';
+import type { StoredEuRecord } from '@/models/eu/eu-record';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
 import { buildSearchText } from '@/models/search-text';
 import { foldText } from '@/models/text-folding';
-import type { UsRecord } from '@/models/us/us-record';
+import type { StoredUsRecord } from '@/models/us/us-record';
 
 import type { euRecords, medicines, usRecords } from './schema/tracking';
 
@@ -18,7 +18,7 @@ export function buildMedicineRow(medicine: Medicine): typeof medicines.$inferIns
   };
 }
 
-export function buildUsRow(medicine: Medicine, record: UsRecord): UsRow {
+export function buildUsRow(medicine: Medicine, record: StoredUsRecord): UsRow {
   return {
     ...buildSharedColumns(medicine, record),
     isNovel: record.isNovel,
@@ -28,7 +28,7 @@ export function buildUsRow(medicine: Medicine, record: UsRecord): UsRow {
   };
 }
 
-export function buildEuRow(medicine: Medicine, record: EuRecord): EuRow {
+export function buildEuRow(medicine: Medicine, record: StoredEuRecord): EuRow {
   return {
     ...buildSharedColumns(medicine, record),
     isOrphan: record.isOrphan,
@@ -42,7 +42,7 @@ export function buildEuRow(medicine: Medicine, record: EuRecord): EuRow {
 
 function buildSharedColumns(
   medicine: Medicine,
-  record: EuRecord | UsRecord,
+  record: StoredEuRecord | StoredUsRecord,
 ): Pick<UsRow, keyof UsRow & keyof EuRow> {
   return {
     key: record.key,

@@ -13,12 +13,12 @@ import {
 import orderBy from 'lodash/orderBy';
 
 import type { DateRange } from '@/models/date-range';
-import { euRecordSchema, type EuStatus } from '@/models/eu/eu-record';
+import { storedEuRecordSchema, type EuStatus } from '@/models/eu/eu-record';
 import type { EuFlag } from '@/models/list-filters';
 import type { ListedRecord } from '@/models/medicine';
 import { parsePublishedValue } from '@/models/published-value';
 import type { Region } from '@/models/region';
-import { usRecordSchema, type UsStatus } from '@/models/us/us-record';
+import { storedUsRecordSchema, type UsStatus } from '@/models/us/us-record';
 
 import type { Database, Page } from '../database';
 import { buildSearchCondition } from '../search-condition';
@@ -52,8 +52,8 @@ export async function listRecords(
   const rows = await (page ? selection.limit(page.limit).offset(page.offset) : selection);
   return rows.map(({ medicineId, record }) =>
     query.region === 'US'
-      ? { region: 'US', medicineId, record: parsePublishedValue(usRecordSchema, record) }
-      : { region: 'EU', medicineId, record: parsePublishedValue(euRecordSchema, record) },
+      ? { region: 'US', medicineId, record: parsePublishedValue(storedUsRecordSchema, record) }
+      : { region: 'EU', medicineId, record: parsePublishedValue(storedEuRecordSchema, record) },
   );
 }
 
@@ -77,11 +77,11 @@ export async function hasUnknownStatus(database: Database): Promise<boolean> {
   const unknownCounts = [
     await database.$count(
       usRecords,
-      notInArray(usRecords.status, usRecordSchema.shape.status.options),
+      notInArray(usRecords.status, storedUsRecordSchema.shape.status.options),
     ),
     await database.$count(
       euRecords,
-      notInArray(euRecords.status, euRecordSchema.shape.status.options),
+      notInArray(euRecords.status, storedEuRecordSchema.shape.status.options),
     ),
   ];
   return unknownCounts.some((unknownCount) => unknownCount > 0);

@@ -4,7 +4,7 @@ import { useInstalledRelease } from '@/hooks/use-release-query';
 import { useToday } from '@/hooks/use-today';
 import { addDays, formatDate, type CalendarDate } from '@/models/calendar-date';
 import { EC_DECISION_DAYS } from '@/models/eu/decision-window';
-import type { EuRecord } from '@/models/eu/eu-record';
+import type { StoredEuRecord } from '@/models/eu/eu-record';
 import type { DecisionWindow } from '@/models/release';
 import { isDecisionPending } from '@/models/upcoming-dates';
 import type { ActionDate } from '@/models/us/action-date';
@@ -18,7 +18,7 @@ import { DecisionProgress } from '../tracking/decision-progress';
 
 const PENDING_TAG: TagProps = { label: 'Decision pending', tone: 'notice' };
 
-export function EstimatedDecision({ record }: { record: EuRecord }): ReactNode {
+export function EstimatedDecision({ record }: { record: StoredEuRecord }): ReactNode {
   const today = useToday();
   const decisionWindow = useInstalledRelease()?.decisionWindow;
   const { estimatedDecisionDate, opinionDate } = record;

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import { DATA_SOURCES } from '@/models/data-source';
-import type { Medicine } from '@/models/medicine';
+import type { MedicineEvent } from '@/models/events/event';
+import type { MedicineDetail } from '@/models/medicine-detail';
 
 import { AppText, Caption } from '../components/app-text';
 import { Disclosure } from '../components/disclosure';
@@ -13,12 +14,13 @@ import { Icon } from '../icons';
 import { openWebPage } from '../navigation';
 import { createStyleHook, useColors } from '../theme';
 import { radii, sizes, spacing, tones } from '../tokens';
-import { describeEventDate, listHistoryEntries, type HistoryEntry } from './history-entries';
+import { describeEventDate, getEventTitle, getEventTone } from '../tracking/event-facts';
+import { formatApplicationNumbers } from '../tracking/record-facts';
 
 const ENTRY_BATCH_SIZE = 12;
 
-export function HistoryTimeline({ medicine }: { medicine: Medicine }): ReactNode {
-  const entries = listHistoryEntries(medicine);
+export function HistoryTimeline({ detail }: { detail: MedicineDetail }): ReactNode {
+  const entries = [...detail.events].reverse();
   if (entries.length === 0) return null;
   return (
     <Disclosure
@@ -29,26 +31,35 @@ export function HistoryTimeline({ medicine }: { medicine: Medicine }): ReactNode
   );
 }
 
-function TimelineEntries({ entries }: { entries: HistoryEntry[] }): ReactNode {
+function TimelineEntries({ entries }: { entries: MedicineEvent[] }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
     <View>
-      {useIncrementalItems(entries, ENTRY_BATCH_SIZE).map(({ region, title, event }, index) => (
+      {useIncrementalItems(entries, ENTRY_BATCH_SIZE).map((event, index) => (
         <Touchable
-          key={index}
+          key={event.id}
           role="link"
           onPress={() => openWebPage(event.sourceUrl)}
           style={styles.entry}
         >
           <View style={styles.rail}>
-            <View style={[styles.dot, { backgroundColor: colors[tones[region].foreground] }]} />
+            <View
+              style={[
+                styles.dot,
+                { backgroundColor: colors[tones[getEventTone(event)].foreground] },
+              ]}
+            />
             {index < entries.length - 1 && <View style={styles.line} />}
           </View>
           <View style={styles.text}>
-            <AppText variant="control">{joinDetails(region, title)}</AppText>
+            <AppText variant="control">{joinDetails(event.region, getEventTitle(event))}</AppText>
             <Caption>
-              {joinDetails(describeEventDate(event), DATA_SOURCES[event.sourceId].title)}
+              {joinDetails(
+                describeEventDate(event),
+                event.applicationNumber && formatApplicationNumbers([event.applicationNumber]),
+                DATA_SOURCES[event.sourceId].title,
+              )}
             </Caption>
             {event.detail ? <Caption>{event.detail}</Caption> : null}
           </View>

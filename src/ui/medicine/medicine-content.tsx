@@ -100,12 +100,12 @@ function MedicineSections({
       <Caption selectable>{describeMedicine(medicine, titleRegion)}</Caption>
       <DataAgeBanner />
       <TagList tags={listMedicineTags(detail)} />
-      <RegionCards medicine={medicine} />
+      <RegionCards detail={detail} />
       {medicine.eu && <EstimatedDecision record={medicine.eu} />}
       {medicine.us?.openActionDates.map((actionDate, index) => (
         <ActionDateCard key={index} actionDate={actionDate} />
       ))}
-      <HistoryTimeline medicine={medicine} />
+      <HistoryTimeline detail={detail} />
       <WatchNotes target={getMedicineTarget(medicine)} />
       {firstIndications}
       <Deferred>

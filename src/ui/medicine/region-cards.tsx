@@ -6,10 +6,12 @@ import { StyleSheet } from 'react-native';
 import { formatDate, type CalendarDate } from '@/models/calendar-date';
 import { DATA_SOURCES } from '@/models/data-source';
 import type { Delisting } from '@/models/delisting';
-import type { EuRecord } from '@/models/eu/eu-record';
-import { getRegionalRecord, type Medicine } from '@/models/medicine';
+import type { StoredEuRecord } from '@/models/eu/eu-record';
+import type { MedicineEvent } from '@/models/events/event';
+import { getRegionalRecord } from '@/models/medicine';
+import type { MedicineDetail } from '@/models/medicine-detail';
 import { regionSchema, type Region } from '@/models/region';
-import type { UsRecord } from '@/models/us/us-record';
+import type { StoredUsRecord } from '@/models/us/us-record';
 import { US_DATASET_STATUSES } from '@/models/us/us-status';
 
 import { AppText, Caption } from '../components/app-text';
@@ -18,6 +20,7 @@ import { ExternalLink } from '../components/external-link';
 import { Column, Row } from '../components/stacks';
 import { useTextScaledSize } from '../theme';
 import { sizes, spacing, tones } from '../tokens';
+import { describeEventDate, getEventTitle } from '../tracking/event-facts';
 import {
   describeRegionalStatus,
   formatApplicationNumbers,
@@ -25,28 +28,28 @@ import {
   getRegionalTone,
 } from '../tracking/record-facts';
 import { EU_STATUS_LABELS, US_STATUS_LABELS } from '../tracking/status-labels';
-import { describeEventDate, describeTypeChange } from './history-entries';
 
 const FDA_URL_PATTERN = /^https?:\/\/[\w.]+\.fda\.gov\//;
 const MAX_SHOWN_APPLICATIONS = 6;
 
-export function RegionCards({ medicine }: { medicine: Medicine }): ReactNode {
+export function RegionCards({ detail }: { detail: MedicineDetail }): ReactNode {
   return (
     <Row wrap>
       {regionSchema.options.map((region) => (
-        <RegionCard key={region} medicine={medicine} region={region} />
+        <RegionCard key={region} detail={detail} region={region} />
       ))}
     </Row>
   );
 }
 
-function RegionCard({ medicine, region }: { medicine: Medicine; region: Region }): ReactNode {
+function RegionCard({ detail, region }: { detail: MedicineDetail; region: Region }): ReactNode {
+  const { medicine, events } = detail;
   const flexBasis = useTextScaledSize(sizes.minRegionCardWidth);
   const record = getRegionalRecord(medicine, region);
   const lines =
     region === 'US'
       ? medicine.us && listUsLines(medicine.us)
-      : medicine.eu && listEuLines(medicine.eu);
+      : medicine.eu && listEuLines(medicine.eu, events);
   const tone = getRegionalTone(medicine, region);
   const color = tones[tone].foreground;
   return (
@@ -84,7 +87,7 @@ function getLinkLabel(sourceUrl: string, region: Region): string {
   return FDA_URL_PATTERN.test(sourceUrl) ? 'FDA page' : 'Source';
 }
 
-function listUsLines(record: UsRecord): string[] {
+function listUsLines(record: StoredUsRecord): string[] {
   return compact([
     record.delisting && describeDelisting(record.delisting, US_STATUS_LABELS[record.status]),
     US_DATASET_STATUSES.includes(record.status) && describeDate('Approved', record.approvalDate),
@@ -99,16 +102,16 @@ function listUsLines(record: UsRecord): string[] {
   ]);
 }
 
-function listEuLines(record: EuRecord): string[] {
+function listEuLines(record: StoredEuRecord, events: MedicineEvent[]): string[] {
   const { value, caption } = getEuDate(record);
-  const typeChanges = record.events.filter((event) => event.kind === 'typeChange');
+  const typeChanges = events.filter((event) => event.kind === 'typeChange');
   return compact([
     record.delisting && describeDelisting(record.delisting, EU_STATUS_LABELS[record.status]),
     record.status !== 'authorised' &&
       record.authorisationDate &&
       describeDate('Authorised', record.authorisationDate),
     describeDate(upperFirst(caption), value),
-    ...typeChanges.map((event) => `${describeTypeChange(event)}, ${describeEventDate(event)}`),
+    ...typeChanges.map((event) => `${getEventTitle(event)}, ${describeEventDate(event)}`),
     record.productNumber,
   ]);
 }

@@ -1,12 +1,12 @@
 import compact from 'lodash/compact';
 
 import { formatDate } from '@/models/calendar-date';
-import type { EuRecord } from '@/models/eu/eu-record';
+import type { StoredEuRecord } from '@/models/eu/eu-record';
 import { isOpinionStatus } from '@/models/eu/eu-status';
 import { euFlagSchema } from '@/models/list-filters';
 import type { ListedRecord, Medicine } from '@/models/medicine';
 import type { Region } from '@/models/region';
-import type { UsRecord } from '@/models/us/us-record';
+import type { StoredUsRecord } from '@/models/us/us-record';
 
 import type { RowDate } from '../components/list-row';
 import type { TagProps } from '../components/tag';
@@ -31,14 +31,14 @@ export function getRecordDate(listed: ListedRecord): RowDate {
 }
 
 /** The estimated decision of an opinion, or the opinion that preceded a decision. */
-export function describeRelatedDate(record: EuRecord): string | null {
+export function describeRelatedDate(record: StoredEuRecord): string | null {
   const { estimatedDecisionDate, opinionDate } = record;
   if (estimatedDecisionDate) return `decision estimated ${formatDate(estimatedDecisionDate)}`;
   if (!opinionDate || opinionDate === getEuDate(record).value) return null;
   return `opinion ${formatDate(opinionDate)}`;
 }
 
-function getUsDate(record: UsRecord): Required<RowDate> {
+function getUsDate(record: StoredUsRecord): Required<RowDate> {
   if (record.isNewUse) return { value: record.statusDate, caption: 'new use announced' };
   return {
     value: record.statusDate,
@@ -46,7 +46,7 @@ function getUsDate(record: UsRecord): Required<RowDate> {
   };
 }
 
-export function getEuDate(record: EuRecord): Required<RowDate> {
+export function getEuDate(record: StoredEuRecord): Required<RowDate> {
   const { status, statusDate } = record;
   if (isOpinionStatus(status)) return { value: record.opinionDate, caption: 'opinion' };
   if (status === 'authorised' && !record.authorisationDate && record.firstSeenInRegisterDate) {
@@ -64,13 +64,13 @@ export function getStatusTag({ region, record }: ListedRecord): TagProps {
   return record.isNewUse ? { label: 'New use', tone: 'US' } : getUsStatusTag(record);
 }
 
-function getEuStatusTag({ status, delisting }: EuRecord): TagProps {
+function getEuStatusTag({ status, delisting }: StoredEuRecord): TagProps {
   return delisting
     ? DELISTED_TAG
     : { label: EU_STATUS_LABELS[status], tone: EU_STATUS_TONES[status] };
 }
 
-function getUsStatusTag({ status, delisting }: UsRecord): TagProps {
+function getUsStatusTag({ status, delisting }: StoredUsRecord): TagProps {
   return delisting
     ? DELISTED_TAG
     : { label: US_STATUS_LABELS[status], tone: US_STATUS_TONES[status] };
@@ -85,7 +85,7 @@ export function getRegionalTone(medicine: Medicine, region: Region): Tone {
   return getRegionalTag(medicine, region)?.tone ?? 'neutral';
 }
 
-export function listUsTags(record: UsRecord): TagProps[] {
+export function listUsTags(record: StoredUsRecord): TagProps[] {
   // Beside the date of a new use, a bare "Novel" would read as a new molecule.
   const novelLabel = record.isNewUse ? 'Novel when first approved' : 'Novel';
   return compact<TagProps>([
@@ -94,7 +94,7 @@ export function listUsTags(record: UsRecord): TagProps[] {
   ]);
 }
 
-export function listEuTags(record: EuRecord): TagProps[] {
+export function listEuTags(record: StoredEuRecord): TagProps[] {
   const { authorisationType } = record;
   return compact<TagProps>([
     record.isConfirmedInRegister === false && {

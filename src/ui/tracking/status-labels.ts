@@ -1,4 +1,5 @@
-import type { AuthorisationType, EuStatus } from '@/models/eu/eu-record';
+import type { AuthorisationType } from '@/models/eu/authorisation-type';
+import type { EuStatus } from '@/models/eu/eu-record';
 import type { EuFlag } from '@/models/list-filters';
 import type { UsStatus } from '@/models/us/us-record';
 

@@ -23,6 +23,7 @@ import {
   buildEuRelease,
   buildRegisterEntry,
 } from '../../support/eu-builders';
+import { addEventIds } from '../../support/event-builders';
 import { createReleaseDatabase } from '../../support/release-database';
 
 const CHECK_DATE = '2026-09-03';
@@ -92,7 +93,7 @@ test('gives the same records as the builder', async () => {
   const expected = buildEuRelease(
     buildEuInput({ date: CHECK_DATE, medicines: MEDICINES, entries }),
   );
-  expect(await listLinkedMedicines(database)).toEqual(expected.medicines);
+  expect(await listLinkedMedicines(database)).toMatchObject(addEventIds(expected.medicines));
 });
 
 test('keeps the first-seen date at a later check', async () => {
@@ -129,7 +130,7 @@ test('writes nothing when the Register agrees with the release', async () => {
 
 test('ignores a list that is older than the one in the release', async () => {
   await runConfirmation(ENTRIES.slice(1), '2026-08-01');
-  expect(await listLinkedMedicines(database)).toEqual(RELEASE.medicines);
+  expect(await listLinkedMedicines(database)).toMatchObject(addEventIds(RELEASE.medicines));
 });
 
 test('refuses a list that has lost a tenth of its rows', async () => {

@@ -61,7 +61,6 @@ describe.each(['2027-01-01', '2027-12-31', '2028-02-29'])('the sample records on
         fromType: 'conditional',
         toType: 'standard',
         date: sample.getDate(-120),
-        earliestDate: null,
       }),
     );
   });

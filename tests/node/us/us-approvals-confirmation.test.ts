@@ -1,6 +1,7 @@
 import type { LinkedMedicine } from '@/models/medicine';
 import { createUsApprovalsConfirmation } from '@/services/confirmations/us-approvals';
 import { createHttpClient } from '@/services/http-client';
+import { listEvents } from '@/storage/release/event-repository';
 import {
   findMedicine,
   insertMedicines,
@@ -9,6 +10,7 @@ import {
 
 import { buildEuRecord } from '../../support/eu-builders';
 import { setUpProviders } from '../../support/live-builders';
+import { addEventIds } from '../../support/event-builders';
 import { createReleaseDatabase } from '../../support/release-database';
 import {
   buildActionDate,
@@ -135,22 +137,30 @@ describe('applyPayload', () => {
   });
 
   test('adds an approval that the release lacks', async () => {
-    expect(await listLinkedMedicines(await applyPayload([]))).toEqual(
-      buildMedicines({ applications: [buildApplication()] }),
+    expect(await listLinkedMedicines(await applyPayload([]))).toMatchObject(
+      addEventIds(buildMedicines({ applications: [buildApplication()] })),
     );
+  });
+
+  test('reports the event of a new approval on its own day', async () => {
+    expect(await listEvents(await applyPayload([]), {})).toMatchObject([
+      { id: 'US:approval', applicationNumber: 'NDA900001', reportedDate: '2024-03-14' },
+    ]);
   });
 
   test('turns an announced record into the one that the builder would make, under the same id', async () => {
     const novel = [buildAnnouncement()];
     const [expectedRecord] = buildRecords({ novel, applications: [buildApplication()] });
-    expect(await listLinkedMedicines(await applyPayload(buildMedicines({ novel })))).toEqual([
-      {
-        id: 'us-name-veltrana',
-        us: expectedRecord,
-        eu: null,
-        aliases: ['us-900001', 'us-name-veltrana'],
-      },
-    ]);
+    expect(await listLinkedMedicines(await applyPayload(buildMedicines({ novel })))).toMatchObject(
+      addEventIds([
+        {
+          id: 'us-name-veltrana',
+          us: expectedRecord,
+          eu: null,
+          aliases: ['us-900001', 'us-name-veltrana'],
+        },
+      ]),
+    );
   });
 
   test('keeps the EU record of the medicine', async () => {
@@ -178,7 +188,7 @@ describe('applyPayload', () => {
     const database = await applyPayload(medicines, [
       buildApplication({ products: [buildProduct('VELTRANIB')] }),
     ]);
-    expect(await listLinkedMedicines(database)).toEqual(medicines);
+    expect(await listLinkedMedicines(database)).toMatchObject(addEventIds(medicines));
   });
 
   test('resolves the id of a medicine that was merged away', async () => {

@@ -1,0 +1,26 @@
+import max from 'lodash/max';
+import sortBy from 'lodash/sortBy';
+
+import type { RecordEvent } from './event';
+import { EVENT_KINDS } from './event-kinds';
+
+const BEFORE_ALL_DATES = '0000';
+const AFTER_ALL_DATES = '9999';
+
+export function isOpinionEvent({ kind }: RecordEvent): boolean {
+  return EVENT_KINDS[kind].topic === 'opinion';
+}
+
+/**
+ * Oldest first. An undated US approval comes first, and an undated EU authorisation follows its
+ * opinion. Any other undated event gives the present state, so it is last.
+ */
+export function sortEvents<Event extends RecordEvent>(events: Event[]): Event[] {
+  const getSortDate = ({ kind, date }: Event): string => {
+    if (date !== null) return date;
+    if (kind === 'approved') return BEFORE_ALL_DATES;
+    if (kind !== 'authorised') return AFTER_ALL_DATES;
+    return max(events.filter(isOpinionEvent).map((opinion) => opinion.date)) ?? BEFORE_ALL_DATES;
+  };
+  return sortBy(events, getSortDate, (event) => !isOpinionEvent(event), 'kind');
+}
