@@ -1,7 +1,11 @@
+import memoize from 'lodash/memoize';
+
 import type { LinkedMedicine } from '@/models/medicine';
 
 import { checkBuildInput } from './archive/source-checks';
 import type { Absence, BuildInput } from './build-input';
+import { addUses } from './labels/add-uses';
+import { readIndicationText } from './labels/label-summary';
 import { markDrugDevices } from './labels/mark-drug-devices';
 import { matchLabels } from './labels/match-labels';
 import { buildRecords } from './records/build-records';
@@ -13,6 +17,8 @@ interface BuiltMedicines {
   medicines: LinkedMedicine[];
   labels: ReturnType<typeof matchLabels>;
   absences: Record<string, Absence>;
+  /** Memoised, so that a build reads each text once. */
+  readText: typeof readIndicationText;
 }
 
 export function buildMedicines(archiveInput: BuildInput): BuiltMedicines {
@@ -21,5 +27,11 @@ export function buildMedicines(archiveInput: BuildInput): BuiltMedicines {
   const { usRecords, euRecords, absences } = buildRecords(input);
   const labels = matchLabels(usRecords, euRecords, input);
   const medicines = linkMedicines(usRecords, markDrugDevices(euRecords, labels), input);
-  return { medicines: buildEvents(medicines, labels, input), labels, absences };
+  const readText = memoize(readIndicationText);
+  return {
+    medicines: addUses(buildEvents(medicines, labels, input), labels, readText),
+    labels,
+    absences,
+    readText,
+  };
 }

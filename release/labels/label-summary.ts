@@ -8,12 +8,13 @@ import type { StatedIndication } from '@/models/label/stated-indication';
 import { combineAges, listDistinctAges, readAges, type TextAges } from './ages/text-ages';
 
 import type { RecordLabel } from './record-label';
-import { describeIndication } from './stated-indications';
+import { describeIndication, listUses } from './stated-indications';
 
-interface TextReading {
+export interface TextReading {
   indication: Indication;
   /** One entry for each passage. */
   statedIndications: (StatedIndication | null)[];
+  uses: string[];
   ages: TextAges;
 }
 
@@ -24,6 +25,7 @@ export function readIndicationText(text: string): TextReading {
   return {
     indication: { text, passages, ageLimit: formatAgeLimit(ages) },
     statedIndications: readings.map((reading) => describeIndication(text, reading)),
+    uses: listUses(text),
     ages,
   };
 }

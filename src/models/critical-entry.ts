@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from './calendar-date';
+import type { UseSummary } from './use-summary';
 
 export const CRITICAL_LIST_URL =
   'https://www.ema.europa.eu/en/documents/other/union-list-critical-medicines-en.xlsx';
@@ -18,5 +19,5 @@ export type CriticalSubstance = z.infer<typeof criticalSubstanceSchema>;
 
 export interface CriticalEntry extends CriticalSubstance {
   /** Centrally authorised products only, so most entries have none. */
-  products: { medicineId: string; name: string; company: string | null }[];
+  products: { medicineId: string; name: string; company: string | null; useSummary?: UseSummary }[];
 }

@@ -8,7 +8,18 @@ import { regionSchema } from './region';
 
 export const DAY_COUNTS = [7, 30, 90] as const;
 
-export const euFlagSchema = z.enum(['isOrphan', 'isPrime', 'isAtmp', 'isGeneric', 'isDrugDevice']);
+export const usFlagSchema = z.enum(['isAccelerated', 'isBiosimilar']);
+export type UsFlag = z.infer<typeof usFlagSchema>;
+
+export const euFlagSchema = z.enum([
+  'isOrphan',
+  'isPrime',
+  'isAtmp',
+  'isConditional',
+  'isBiosimilar',
+  'isGeneric',
+  'isDrugDevice',
+]);
 export type EuFlag = z.infer<typeof euFlagSchema>;
 
 export const deviceListSchema = liveListSchema.exclude(['trials']);
@@ -19,7 +30,11 @@ const dayCountSchema = z.literal(DAY_COUNTS).nullable().default(null);
 // Saved filters store these fields, so a new field needs a default and none may be renamed.
 const filtersSchema = z.object({
   us: searchSchema
-    .extend({ isNovelOnly: z.boolean().default(false), dayCount: dayCountSchema })
+    .extend({
+      isNovelOnly: z.boolean().default(false),
+      flags: z.array(usFlagSchema).default([]),
+      dayCount: dayCountSchema,
+    })
     .prefault({}),
   eu: searchSchema
     .extend({

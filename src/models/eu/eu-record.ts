@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../calendar-date';
 import { delistingSchema } from '../delisting';
 import { recordEventSchema } from '../events/event';
+import { useSummarySchema } from '../use-summary';
 import { authorisationTypeSchema } from './authorisation-type';
 
 export const euStatusSchema = z.enum([
@@ -31,6 +32,7 @@ export const euRecordSchema = z.object({
   name: z.string(),
   ingredient: z.string(),
   company: z.string().nullable(),
+  useSummary: useSummarySchema.optional(),
   status: euStatusSchema,
   /** The day the record reached `status`. Lists sort and filter by it. */
   statusDate: calendarDateSchema.nullable(),

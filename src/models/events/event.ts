@@ -15,6 +15,7 @@ export const recordEventSchema = z.object({
   /** What the event is for, in the words of badges. Absent when no source states it. */
   use: z.string().nullish(),
   applicationNumber: z.string().nullish(),
+  isAccelerated: z.boolean().optional(),
   /** A user-facing remark, such as another source's date. */
   detail: z.string().nullable().default(null),
   sourceId: sourceIdSchema,

@@ -124,12 +124,15 @@ export function mergeUsRecords(unsortedRecords: UsRecord[]): UsRecord {
     otherNames: listOtherNames(name, isCompanyReported ? records : fdaRecords),
     ingredient: ingredient || (records.find((record) => record.ingredient)?.ingredient ?? ''),
     company: [statusRecord, ...records].find((record) => record.company)?.company ?? null,
+    useSummary: records.find((record) => record.useSummary)?.useSummary,
     applicationNumbers: uniq(records.flatMap((record) => record.applicationNumbers)),
     status: isCompanyReported ? getActionDateStatus(actionDates) : statusRecord.status,
     hasMarketingStatus: statusRecord.hasMarketingStatus,
     isNovel: records.some((record) => record.isNovel),
     isBiosimilar: records.some((record) => record.isBiosimilar),
     isCellGeneTherapy: records.some((record) => record.isCellGeneTherapy),
+    isAccelerated: records.some((record) => record.isAccelerated) || undefined,
+    acceleratedDate: max(records.map((record) => record.acceleratedDate)),
     actionDates,
     events: sortBy(
       uniqBy(events, (event) =>

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../calendar-date';
 import { delistingSchema } from '../delisting';
 import { recordEventSchema } from '../events/event';
+import { useSummarySchema } from '../use-summary';
 import { actionDateSchema } from './action-date';
 
 const usStatusSchema = z.enum([
@@ -28,6 +29,7 @@ export const usRecordSchema = z.object({
   /** Empty for a pending record: the table of action dates does not say which name it is. */
   ingredient: z.string(),
   company: z.string().nullable(),
+  useSummary: useSummarySchema.optional(),
   /** Such as `NDA220848`; the first approved application comes first. */
   applicationNumbers: z.array(z.string()),
   /** The six digits that an announcement links to, until a dataset confirms the approval. */
@@ -44,6 +46,10 @@ export const usRecordSchema = z.object({
   isNovel: z.boolean(),
   isBiosimilar: z.boolean(),
   isCellGeneTherapy: z.boolean(),
+  /** True when the label puts a use under accelerated approval, or when `acceleratedDate` is set. */
+  isAccelerated: z.boolean().optional(),
+  /** Only without a label: the day of an accelerated approval with no known conversion. */
+  acceleratedDate: calendarDateSchema.optional(),
   /** Every row of the publisher's table that belongs to this record. */
   actionDates: z.array(actionDateSchema),
   /** Action dates that no approval or outcome has resolved. */

@@ -8,7 +8,7 @@ import type { Database } from '../database';
 import { criticalEntries, criticalProducts } from './schema/critical';
 import { euRecords } from './schema/tracking';
 
-const productSchema = euRecordSchema.pick({ name: true, company: true });
+const productSchema = euRecordSchema.pick({ name: true, company: true, useSummary: true });
 
 /** In the order of the Union list, each with its products by name. */
 export async function listCriticalEntries(database: Database): Promise<CriticalEntry[]> {

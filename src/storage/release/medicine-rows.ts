@@ -24,6 +24,7 @@ export function buildUsRow(medicine: Medicine, record: StoredUsRecord): UsRow {
     isNovel: record.isNovel,
     isNewUse: record.isNewUse,
     isCellGeneTherapy: record.isCellGeneTherapy,
+    isAccelerated: record.isAccelerated ?? false,
     hasOpenActionDate: record.openActionDates.length > 0,
   };
 }
@@ -35,6 +36,7 @@ export function buildEuRow(medicine: Medicine, record: StoredEuRecord): EuRow {
     isPrime: record.isPrime,
     isAtmp: record.isAtmp,
     isGeneric: record.isGeneric,
+    isConditional: record.authorisationType === 'conditional',
     isDrugDevice: record.isDrugDevice,
     isConfirmedInRegister: record.isConfirmedInRegister,
   };
@@ -52,6 +54,7 @@ function buildSharedColumns(
     sortName: foldText(record.name),
     searchText: buildSearchText([record]),
     fingerprint: getFingerprint(record),
+    isBiosimilar: record.isBiosimilar,
     record,
   };
 }

@@ -26,7 +26,13 @@ import { euRecords, usRecords } from './schema/tracking';
 
 const TABLES = { US: usRecords, EU: euRecords };
 
-type UsFlag = 'isNovel' | 'isNewUse' | 'isCellGeneTherapy' | 'hasOpenActionDate';
+type UsFlag =
+  | 'isNovel'
+  | 'isNewUse'
+  | 'isCellGeneTherapy'
+  | 'isBiosimilar'
+  | 'isAccelerated'
+  | 'hasOpenActionDate';
 
 /** A flag that is absent or undefined is not tested; null selects records where it is unknown. */
 type FlagValues<Flag extends string> = Partial<Record<Flag, boolean | null>>;

@@ -28,7 +28,7 @@ export function buildUsListQuery(filters: Filters['us'], today: CalendarDate): R
     search: filters.search,
     // Applications that FDA has not approved belong to Upcoming dates.
     statuses: [...US_DATASET_STATUSES, 'announced'],
-    flags: filters.isNovelOnly ? novelFlags : {},
+    flags: { ...requireFlags(filters.flags), ...(filters.isNovelOnly && novelFlags) },
     dateRange: filters.dayCount && getRecentRange(today, filters.dayCount),
   };
 }
@@ -38,9 +38,13 @@ export function buildEuListQuery(filters: Filters['eu'], today: CalendarDate): R
     region: 'EU',
     search: filters.search,
     statuses: filters.status ? [filters.status] : undefined,
-    flags: Object.fromEntries(filters.flags.map((flag) => [flag, true])),
+    flags: requireFlags(filters.flags),
     dateRange: filters.dayCount && getRecentRange(today, filters.dayCount),
   };
+}
+
+function requireFlags(flags: string[]): Record<string, boolean> {
+  return Object.fromEntries(flags.map((flag) => [flag, true]));
 }
 
 /** First authorisations only: an opinion or a new use is not one. */

@@ -7,11 +7,13 @@ import {
   type Medicine,
 } from '@/models/medicine';
 import { regionSchema, type Region } from '@/models/region';
+import { describeUses } from '@/models/use-summary';
 
 import type { EmptyStateProps } from '../components/empty-state';
 import { ListRow, type ListRowProps } from '../components/list-row';
 import { joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
+import { describeProduct } from '../tracking/product-line';
 import { describeRegionalStatus, getRegionalTone } from '../tracking/record-facts';
 
 export const NO_MEDICINE_FOUND: EmptyStateProps = {
@@ -24,11 +26,13 @@ export const MedicineRow = memo(function MedicineRow({
   medicine,
   ...rowProps
 }: Partial<ListRowProps> & { medicine: Medicine }): ReactNode {
+  const record = getPrimaryRecord(medicine);
   const regions = regionSchema.options.filter((region) => getRegionalRecord(medicine, region));
   return (
     <ListRow
-      title={getPrimaryRecord(medicine).name}
-      subtitle={describeMedicine(medicine)}
+      title={record.name}
+      use={describeMedicineUses(medicine)}
+      subtitle={joinDetails(...listOtherBrands(medicine, record.name), describeProduct(record))}
       tags={regions.map((region) => ({
         label: describeRegionalStatus(medicine, region),
         tone: getRegionalTone(medicine, region),
@@ -38,6 +42,19 @@ export const MedicineRow = memo(function MedicineRow({
     />
   );
 });
+
+/** The uses of the record that names the medicine, or else those of the other, with its region. */
+export function describeMedicineUses(
+  medicine: Medicine,
+  titleRegion?: Region,
+  nameCount?: number,
+): string | null {
+  const { useSummary } = getPrimaryRecord(medicine, titleRegion);
+  if (useSummary) return describeUses(useSummary, nameCount);
+  const otherRegion = medicine.us?.useSummary ? 'US' : 'EU';
+  const otherUses = describeUses(getRegionalRecord(medicine, otherRegion)?.useSummary, nameCount);
+  return otherUses && `${otherUses} (${otherRegion})`;
+}
 
 /** The other region's brand where it differs, the ingredient and the company. */
 export function describeMedicine(medicine: Medicine, titleRegion?: Region): string {

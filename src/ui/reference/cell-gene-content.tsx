@@ -5,6 +5,7 @@ import type { FilterState } from '@/hooks/filter-store';
 import type { ListState } from '@/hooks/list-state';
 import type { CellGeneRecord } from '@/hooks/use-reference-lists';
 import { regionSchema } from '@/models/region';
+import { describeUses } from '@/models/use-summary';
 
 import { Segments } from '../components/chip';
 import { ListRow } from '../components/list-row';
@@ -13,6 +14,7 @@ import type { TagProps } from '../components/tag';
 import { joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
 import { ReleaseListScreen } from '../release/release-list-screen';
+import { describeProduct } from '../tracking/product-line';
 import { formatApplicationNumbers, getRecordDate, getStatusTag } from '../tracking/record-facts';
 import { getRecordKey } from '../tracking/record-row';
 import { SavedFiltersButton } from '../watchlist/filter-buttons';
@@ -62,10 +64,11 @@ function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
   return (
     <ListRow
       title={record.name}
+      use={indications.length === 0 ? describeUses(record.useSummary) : null}
       subtitle={joinDetails(
         reference,
+        describeProduct(record),
         indications.length === 0 && 'conditions of use not available here',
-        record.ingredient,
       )}
       date={getRecordDate(listed)}
       tags={compact<TagProps>([{ label: region, tone: region }, getStatusTag(listed)])}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import type { FilterState } from '@/hooks/filter-store';
 import type { ListState } from '@/hooks/list-state';
 import { CRITICAL_LIST_URL, type CriticalEntry } from '@/models/critical-entry';
+import { describeUses } from '@/models/use-summary';
 
 import { ExternalLink } from '../components/external-link';
 import { ListRow } from '../components/list-row';
@@ -77,10 +78,11 @@ function ProductsSheet({
   return (
     <Sheet title={entry.substance} onClose={onClose}>
       <Column gap="xxs">
-        {entry.products.map(({ medicineId, name, company }) => (
+        {entry.products.map(({ medicineId, name, company, useSummary }) => (
           <ListRow
             key={medicineId}
             title={name}
+            use={describeUses(useSummary)}
             subtitle={company ?? ''}
             onPress={() => openProduct(medicineId)}
           />

@@ -90,6 +90,11 @@ export function listUsTags(record: StoredUsRecord): TagProps[] {
   const novelLabel = record.isNewUse ? 'Novel when first approved' : 'Novel';
   return compact<TagProps>([
     record.isNovel && { label: novelLabel, tone: 'US' },
+    record.isAccelerated && {
+      label: record.acceleratedDate
+        ? `Accelerated ${record.acceleratedDate.slice(0, 4)}`
+        : 'Accelerated use',
+    },
     record.isBiosimilar && { label: 'Biosimilar' },
   ]);
 }
@@ -106,8 +111,9 @@ export function listEuTags(record: StoredEuRecord): TagProps[] {
         label: AUTHORISATION_TYPE_LABELS[authorisationType],
         tone: 'EU',
       },
-    ...euFlagSchema.options.map((flag) => record[flag] && { label: EU_FLAG_LABELS[flag] }),
-    record.isBiosimilar && { label: 'Biosimilar' },
+    ...euFlagSchema.options.map(
+      (flag) => flag !== 'isConditional' && record[flag] && { label: EU_FLAG_LABELS[flag] },
+    ),
   ]);
 }
 

@@ -1,14 +1,15 @@
 import compact from 'lodash/compact';
-import truncate from 'lodash/truncate';
 import { memo, type ReactNode } from 'react';
 
 import type { ChangeMark } from '@/models/change-mark';
 import type { ListedRecord } from '@/models/medicine';
+import { describeUses } from '@/models/use-summary';
 
 import { ListRow } from '../components/list-row';
 import type { TagProps } from '../components/tag';
 import { joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
+import { describeProduct } from './product-line';
 import {
   describeRelatedDate,
   formatApplicationNumbers,
@@ -17,9 +18,6 @@ import {
   listEuTags,
   listUsTags,
 } from './record-facts';
-
-// A vaccine's ingredients would otherwise push the number or date out of the detail line.
-const MAX_INGREDIENT_LENGTH = 48;
 
 interface RecordRowProps {
   listed: ListedRecord;
@@ -39,6 +37,7 @@ export const RecordRow = memo(function RecordRow({
   return (
     <ListRow
       title={record.name}
+      use={describeUses(record.useSummary)}
       subtitle={getSubtitle(listed)}
       date={getRecordDate(listed)}
       tags={tags}
@@ -53,7 +52,7 @@ export function getRecordKey({ record }: ListedRecord): string {
 
 function getSubtitle({ region, record }: ListedRecord): string {
   return joinDetails(
-    truncate(record.ingredient, { length: MAX_INGREDIENT_LENGTH, separator: ' ', omission: '…' }),
+    describeProduct(record),
     region === 'US'
       ? formatApplicationNumbers(record.applicationNumbers, 1)
       : describeRelatedDate(record),

@@ -1,6 +1,6 @@
 import type { AuthorisationType } from '@/models/eu/authorisation-type';
 import type { EuStatus } from '@/models/eu/eu-record';
-import type { EuFlag } from '@/models/list-filters';
+import type { EuFlag, UsFlag } from '@/models/list-filters';
 import type { UsStatus } from '@/models/us/us-record';
 
 import type { Tone } from '../tokens';
@@ -64,10 +64,17 @@ export const AUTHORISATION_TYPE_LABELS: Record<AuthorisationType, string> = {
   exceptional: 'Exceptional circumstances',
 };
 
+export const US_FLAG_LABELS: Record<UsFlag, string> = {
+  isAccelerated: 'Accelerated',
+  isBiosimilar: 'Biosimilar',
+};
+
 export const EU_FLAG_LABELS: Record<EuFlag, string> = {
   isOrphan: 'Orphan',
   isPrime: 'PRIME',
   isAtmp: 'ATMP',
+  isConditional: 'Conditional',
+  isBiosimilar: 'Biosimilar',
   isGeneric: 'Generic',
   isDrugDevice: 'Drug+Device',
 };

@@ -1,10 +1,13 @@
+import xor from 'lodash/xor';
 import type { ReactNode } from 'react';
 
 import type { FilterState } from '@/hooks/filter-store';
 import type { RegionalList } from '@/hooks/use-regional-list';
 import { getChangeMark } from '@/models/change-mark';
 import { SUPPORTING_SOURCE_IDS } from '@/models/data-source';
+import { usFlagSchema } from '@/models/list-filters';
 
+import { Banner } from '../components/banner';
 import { Chip, ChipRow } from '../components/chip';
 import { SearchField } from '../components/search-field';
 import { formatMatchCount } from '../formatting';
@@ -12,6 +15,7 @@ import { ReleaseListScreen } from '../release/release-list-screen';
 import { ClearFiltersButton, SavedFiltersButton } from '../watchlist/filter-buttons';
 import { DateRangePicker } from './date-range-picker';
 import { getRecordKey, RecordRow } from './record-row';
+import { US_FLAG_LABELS } from './status-labels';
 
 export function UsListContent({
   list,
@@ -52,7 +56,22 @@ export function UsListContent({
           isChecked={filters.isNovelOnly}
           onPress={() => updateFilters({ isNovelOnly: !filters.isNovelOnly })}
         />
+        {usFlagSchema.options.map((flag) => (
+          <Chip
+            key={flag}
+            label={US_FLAG_LABELS[flag]}
+            isChecked={filters.flags.includes(flag)}
+            onPress={() => updateFilters({ flags: xor(filters.flags, [flag]) })}
+          />
+        ))}
       </ChipRow>
+      {filters.flags.includes('isAccelerated') && (
+        <Banner
+          tone="neutral"
+          icon="info"
+          message="The label puts at least one use under accelerated approval. Without a label, FDA’s approval says so, and a later conversion may be missing."
+        />
+      )}
     </ReleaseListScreen>
   );
 }

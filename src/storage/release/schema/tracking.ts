@@ -35,6 +35,7 @@ const recordColumns = {
   sortName: text('sort_name').notNull(),
   searchText: text('search_text').notNull(),
   fingerprint: text('fingerprint').notNull(),
+  isBiosimilar: integer('is_biosimilar', { mode: 'boolean' }).notNull(),
 };
 
 export const usRecords = sqliteTable(
@@ -44,6 +45,7 @@ export const usRecords = sqliteTable(
     isNovel: integer('is_novel', { mode: 'boolean' }).notNull(),
     isNewUse: integer('is_new_use', { mode: 'boolean' }).notNull(),
     isCellGeneTherapy: integer('is_cell_gene_therapy', { mode: 'boolean' }).notNull(),
+    isAccelerated: integer('is_accelerated', { mode: 'boolean' }).notNull(),
     hasOpenActionDate: integer('has_open_action_date', { mode: 'boolean' }).notNull(),
     record: text('record', { mode: 'json' }).notNull(),
   },
@@ -57,6 +59,8 @@ export const usRecords = sqliteTable(
       table.isNovel,
       table.isNewUse,
       table.isCellGeneTherapy,
+      table.isBiosimilar,
+      table.isAccelerated,
       table.searchText,
     ),
     index('us_records_medicine').on(table.medicineId, table.fingerprint),
@@ -72,6 +76,7 @@ export const euRecords = sqliteTable(
     isPrime: integer('is_prime', { mode: 'boolean' }).notNull(),
     isAtmp: integer('is_atmp', { mode: 'boolean' }).notNull(),
     isGeneric: integer('is_generic', { mode: 'boolean' }).notNull(),
+    isConditional: integer('is_conditional', { mode: 'boolean' }).notNull(),
     isDrugDevice: integer('is_drug_device', { mode: 'boolean' }),
     isConfirmedInRegister: integer('is_confirmed_in_register', { mode: 'boolean' }),
     record: text('record', { mode: 'json' }).notNull(),
@@ -87,6 +92,8 @@ export const euRecords = sqliteTable(
       table.isPrime,
       table.isAtmp,
       table.isGeneric,
+      table.isBiosimilar,
+      table.isConditional,
       table.isDrugDevice,
       table.isConfirmedInRegister,
       table.searchText,
