@@ -56,6 +56,7 @@ test('the app survives the page ending at 20 moments of a refresh', async ({
     await expect(currentApp.getButton('8 authorised this week')).toBeVisible();
     await expectWatchlistIntact(currentApp);
   }
+  await expect(currentApp.getDataStatus()).toContainText(`revision-${INTERRUPTION_COUNT - 1}`);
 });
 
 test('an interrupted refresh is reported and completed at the next start', async ({

@@ -15,9 +15,6 @@ import { writeLabels } from './labels/write-labels';
 import { writeCounterparts } from './records/linking/write-counterparts';
 import { writeMolecularData } from './labels/targets/write-molecular-data';
 
-// Label text fills large pages better than SQLite's default of 4,096 bytes.
-const PAGE_SIZE_BYTES = 16_384;
-
 export interface BuildOptions extends Omit<BuildInput, 'today'> {
   /** The build's only clock. */
   publishedAt: Date;
@@ -53,7 +50,7 @@ export async function buildRelease(
   try {
     const driver = createSqlJsDriver(connection);
     const database = createDatabase(driver);
-    await driver.executeScript(`PRAGMA page_size = ${PAGE_SIZE_BYTES}; BEGIN`);
+    await driver.executeScript('BEGIN');
     await createReleaseTables(driver);
     await insertReleaseMetadata(database, metadata);
     await insertMedicines(database, medicines);
@@ -61,7 +58,7 @@ export async function buildRelease(
     await writeMolecularData(database, medicines, labels, input);
     await writeCounterparts(database, medicines, input);
     await writeCriticalEntries(database, medicines, input);
-    await driver.executeScript('COMMIT; VACUUM');
+    await driver.executeScript('COMMIT');
     return { metadata, bytes: connection.export(), history: { metadata, medicines, absences } };
   } finally {
     connection.close();

@@ -43,9 +43,7 @@ export function isMalformedFileError(error: unknown): boolean {
 
 /** Copies `bytes` to SQLite once, however many statements read them. */
 async function loadSections(driver: SqlDriver, bytes: Uint8Array): Promise<Section[]> {
-  // On web, expo-sqlite has no room for a temporary file.
   await driver.executeScript(`
-    PRAGMA temp_store = MEMORY;
     CREATE TEMP TABLE IF NOT EXISTS file_sections (section BLOB);
     DELETE FROM file_sections`);
   await driver.queryRows(

@@ -20,9 +20,15 @@ export const SCHEMA_SIGNATURE = JSON.stringify([
 
 export type Installation = typeof installation.$inferSelect;
 
-/** Creates the app's own tables. A file without them holds nothing that this version can read. */
+/** Call it before an install, outside any transaction. */
 export async function prepareReleaseFile(file: SqliteFile): Promise<void> {
-  if (await hasLocalTables(file)) return;
+  if (!(await hasLocalTables(file))) await createLocalTables(file);
+  // On web, expo-sqlite has no room for a temporary file.
+  await file.executeScript('PRAGMA temp_store = MEMORY');
+}
+
+/** A file without the local tables holds nothing that this app version can read. */
+async function createLocalTables(file: SqliteFile): Promise<void> {
   await file.erase();
   // Label text fills large pages better than SQLite's default of 4,096 bytes.
   await file.executeScript('PRAGMA page_size = 16384; PRAGMA auto_vacuum = INCREMENTAL');
