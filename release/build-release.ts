@@ -11,6 +11,7 @@ import { buildMedicines } from './build-medicines';
 import { createReleaseTables } from './publish/create-tables';
 import { createSqlJsDriver, openSqlJsConnection } from './publish/sql-js-driver';
 import { writeCriticalEntries } from './records/eu/write-critical-entries';
+import { READER_VERSIONS } from './records/events/backfill';
 import { writeLabels } from './labels/write-labels';
 import { writeCounterparts } from './records/linking/write-counterparts';
 import { writeMolecularData } from './labels/targets/write-molecular-data';
@@ -59,7 +60,8 @@ export async function buildRelease(
     await writeCounterparts(database, medicines, input);
     await writeCriticalEntries(database, medicines, input);
     await driver.executeScript('COMMIT');
-    return { metadata, bytes: connection.export(), history: { metadata, medicines, absences } };
+    const history = { metadata, medicines, absences, readerVersions: READER_VERSIONS };
+    return { metadata, bytes: connection.export(), history };
   } finally {
     connection.close();
   }

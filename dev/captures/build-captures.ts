@@ -44,7 +44,7 @@ runCommand(
     .requiredOption('--out <dir>', 'receives the release')
     .option(
       '--ema-table <file>',
-      'an EMA workbook to use instead of the newest captured one',
+      'EMA’s table, as xlsx or JSON, to use instead of the newest captured one',
       parseFileOption,
     )
     .option('--today <date>', 'the day of the release', parseDateOption, getUtcDate(new Date()))

@@ -18,7 +18,7 @@ import { createReleaseDatabase } from '../support/release-database';
 import { CAPTURES_DIRECTORY } from './support';
 
 const OLDEST_TABLE = '2025-07-15';
-const NEWEST_TABLE = '2026-07-06';
+const NEWEST_TABLE = '2026-10-04';
 
 /** By table date. Each release is built on the one before it. */
 const builds = {};
@@ -48,7 +48,9 @@ function listRecords(properties, tableDate = NEWEST_TABLE) {
 test.each([
   [OLDEST_TABLE, 2576],
   ['2026-01-29', 2650],
-  [NEWEST_TABLE, 2712],
+  ['2026-07-06', 2712],
+  ['2026-09-04', 2732],
+  [NEWEST_TABLE, 2746],
 ])('of the table of %s, none of the %i rows is rejected', (tableDate, readCount) => {
   expect(builds[tableDate].input.snapshots.getReport('ema-medicines')).toMatchObject({
     readCount,
@@ -82,8 +84,8 @@ describe('the Union Register', () => {
     ]);
   });
 
-  test('lacks 76 authorised records of the newest table', () => {
-    expect(listRecords({ isConfirmedInRegister: false })).toHaveLength(76);
+  test('lacks 94 authorised records of the newest table', () => {
+    expect(listRecords({ isConfirmedInRegister: false })).toHaveLength(94);
   });
 
   test.each([

@@ -17,7 +17,7 @@ import { CAPTURES_DIRECTORY } from './support';
 
 const OLDEST_TABLE = '2025-07-15';
 const MIDDLE_TABLE = '2026-01-29';
-const NEWEST_TABLE = '2026-07-06';
+const NEWEST_TABLE = '2026-10-04';
 const THREE_BUILDS_TIMEOUT_MILLISECONDS = 600_000;
 
 const createDirectory = setUpTemporaryDirectories();
@@ -43,6 +43,7 @@ function listMedicines(properties, tableDate = NEWEST_TABLE) {
 beforeAll(async () => {
   for (const tableFile of await listEmaTableFiles(CAPTURES_DIRECTORY)) {
     const tableDate = path.basename(path.dirname(tableFile));
+    if (![OLDEST_TABLE, MIDDLE_TABLE, NEWEST_TABLE].includes(tableDate)) continue;
     const { status, stderr } = runCapturesBuild('--ema-table', tableFile, '--today', tableDate);
     if (status !== 0) throw new Error(stderr);
     builds[tableDate] = { tableFile, medicines: inspectRelease(outputDirectory) };
@@ -57,7 +58,7 @@ test.each([
   ['Zolgensma', { usStatus: 'approved', usApprovalDate: '2019-05-24', cgt: true }],
   ['Viagra', { usStatus: 'approved', usApprovalDate: '1998-03-27' }],
   ['Kesimpta', { usApprovalDate: '2020-08-20', novel: false }],
-  ['Daybu', { euStatus: 'opinion', estEcDecisionDate: '2026-08-31' }],
+  ['Nylaspeg', { euStatus: 'opinion', estEcDecisionDate: '2026-08-31' }],
   // Lumakras in the US.
   ['Lumykras', { usAppNos: ['NDA214665'] }],
   ['Kadcyla', { usAppNos: ['BLA125427'], euProductNo: 'EMEA/H/C/002389' }],
@@ -66,8 +67,6 @@ test.each([
     'Tagrisso',
     { authHistory: [{ type: 'conditional' }, { type: 'standard', date: '2017-04-24' }] },
   ],
-  // The table has a date of 2026 for this authorisation of 2021.
-  ['Xevudy', { euStatus: 'withdrawn', euDecisionDate: null }],
   // The table dates the opinion ten years before the authorisation.
   ['Cresemba', { opinionDate: null, euDecisionDate: '2015-10-15' }],
 ])('%s is one medicine with %j', (name, expected) => {
@@ -90,7 +89,7 @@ test('the press feed adds only human medicines to the novel approvals', () => {
 test.each([
   [OLDEST_TABLE, 2210],
   [MIDDLE_TABLE, 2271],
-  [NEWEST_TABLE, 2321],
+  [NEWEST_TABLE, 2351],
 ])('the release from the table of %s holds its %i human records', (tableDate, expectedCount) => {
   expect(listMedicines('euProductNo', tableDate)).toHaveLength(expectedCount);
 });
@@ -99,12 +98,12 @@ test('no product number is veterinary', () => {
   expect(listMedicines(({ euProductNo }) => euProductNo?.includes('/V/'))).toEqual([]);
 });
 
-test('exactly the 15 positive opinions have an estimate', () => {
-  expect(countBy(listMedicines('estEcDecisionDate'), 'euStatus')).toEqual({ opinion: 15 });
+test('exactly the 19 dated positive opinions have an estimate', () => {
+  expect(countBy(listMedicines('estEcDecisionDate'), 'euStatus')).toEqual({ opinion: 19 });
 });
 
-test('5 negative opinions have no estimate', () => {
-  expect(listMedicines({ euStatus: 'negativeOpinion', estEcDecisionDate: null })).toHaveLength(5);
+test('4 negative opinions have no estimate', () => {
+  expect(listMedicines({ euStatus: 'negativeOpinion', estEcDecisionDate: null })).toHaveLength(4);
 });
 
 test('17 authorised medicines are orphan and ATMP', () => {
@@ -148,7 +147,7 @@ describe('across the three releases', () => {
 
   test('Vijoice keeps its id when a new EU application replaces the withdrawn one', () => {
     const [{ id }] = listMedicines({ usAppNo: 'NDA215039' }, OLDEST_TABLE);
-    expect(listMedicines({ id })).toMatchObject([{ usAppNo: 'NDA215039', euStatus: 'opinion' }]);
+    expect(listMedicines({ id })).toMatchObject([{ usAppNo: 'NDA215039', euStatus: 'authorised' }]);
   });
 
   test('a repeated build is byte-identical', () => {
@@ -173,7 +172,7 @@ test.each([
   [
     'an older table',
     () => readFileSync(builds[MIDDLE_TABLE].tableFile),
-    "of 2026-01-29 is older than the previous release's, of 2026-07-06",
+    "of 2026-01-29 is older than the previous release's, of 2026-10-04",
   ],
 ])('%s as --ema-table is refused, and --out is unchanged', (_, readTable, cause) => {
   const tableFile = path.join(createDirectory(), 'table.xlsx');

@@ -39,6 +39,11 @@ export function buildEmaWorkbook(
   return buildWorkbook([titleRow, [], Object.keys(rows[0]), ...rows.map(Object.values)]);
 }
 
+export function buildEmaReport(rows: object[], date = '2026-07-06') {
+  const meta = { total_records: rows.length, timestamp: `${date}T06:00:00Z` };
+  return Buffer.from(JSON.stringify({ meta, data: rows }));
+}
+
 export function buildHtmlTable(...rows: string[][]) {
   return `<table>${rows.map((cells) => `<tr><td>${cells.join('</td><td>')}</td></tr>`).join('')}</table>`;
 }

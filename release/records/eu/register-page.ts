@@ -15,6 +15,8 @@ export const registerPageSchema = z.object({
   authorisationDate: calendarDateSchema.nullable(),
   /** The decision that turned a conditional authorisation into a standard one. */
   switchDate: calendarDateSchema.nullable(),
+  /** The days of all of the Commission's decisions, oldest first. */
+  decisionDates: z.array(calendarDateSchema).optional(),
   readDate: calendarDateSchema,
   /** True if EMA's table called the product conditional at this or an earlier read. */
   wasConditional: z.boolean(),

@@ -40,7 +40,7 @@ export const criticalMedicinesSource: Source<CriticalSubstance> = {
     readCriticalMedicines(await context.downloadBytes(CRITICAL_LIST_URL), context.today),
 };
 
-async function readCriticalMedicines(
+export async function readCriticalMedicines(
   bytes: Uint8Array,
   today: CalendarDate,
 ): Promise<Snapshot<CriticalSubstance>> {

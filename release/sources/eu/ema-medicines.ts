@@ -1,56 +1,22 @@
 import he from 'he';
 import uniq from 'lodash/uniq';
-import zipObject from 'lodash/zipObject';
 
-import { countDaysBetween, parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
+import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 import { DATA_SOURCES } from '@/models/data-source';
 import { emaMedicineSchema, type EmaMedicine } from '@/models/eu/ema-medicine';
 import { getCurrentName } from '@/models/eu/product-names';
 import { collapseWhitespace } from '@/models/text-folding';
 
-import { readRows, requireColumns, requireRows } from '../read-rows';
+import { readRows, requireRows } from '../read-rows';
 import type { Snapshot } from '../snapshot';
 import type { Source } from '../source';
-import { parseDateCell, readWorkbookText } from '../workbook';
+import { parseDateCell } from '../workbook';
 import { EMA_ROW_RETENTION, getEmaRowKey } from './ema-row-retention';
+import { readEmaTable, type Column, type TableRow } from './ema-table-layout';
 
 const TABLE_URL =
   'https://www.ema.europa.eu/en/documents/report/medicines-output-medicines-report_en.xlsx';
 const TITLE = DATA_SOURCES['ema-medicines'].title;
-
-const COLUMNS = {
-  category: 'Category',
-  name: 'Name of medicine',
-  productNumber: 'EMA product number',
-  status: 'Medicine status',
-  opinionOutcome: 'Opinion status',
-  commonName: 'International non-proprietary name (INN) / common name',
-  activeSubstance: 'Active substance',
-  atcCodes: 'ATC code (human)',
-  indication: 'Therapeutic indication',
-  isAtmp: 'Advanced therapy',
-  isBiosimilar: 'Biosimilar',
-  isConditional: 'Conditional approval',
-  isExceptional: 'Exceptional circumstances',
-  isGeneric: 'Generic',
-  isOrphan: 'Orphan medicine',
-  isPrime: 'PRIME: priority medicine',
-  company: 'Marketing authorisation developer / applicant / holder',
-  opinionDate: 'Opinion adopted date',
-  applicationWithdrawalDate: 'Withdrawal of application date',
-  // Not "European Commission decision date", which is the latest decision of any kind.
-  authorisationDate: 'Marketing authorisation date',
-  refusalDate: 'Refusal of marketing authorisation date',
-  withdrawalDate: 'Withdrawal / expiry / revocation / lapse of marketing authorisation date',
-  suspensionDate: 'Suspension of marketing authorisation date',
-  firstPublishedDate: 'First published date',
-  lastUpdatedDate: 'Last updated date',
-  url: 'Medicine URL',
-};
-type Column = keyof typeof COLUMNS;
-type TableRow = Record<Column, string>;
-
-const FORMER_GENERIC_HEADER = 'Generic or hybrid';
 
 const STATUSES = new Map<string, { status: EmaMedicine['status']; endDateColumn?: Column }>([
   ['Authorised', { status: 'authorised' }],
@@ -82,6 +48,7 @@ export const emaMedicinesSource: Source<EmaMedicine> = {
   id: 'ema-medicines',
   rowSchema: emaMedicineSchema,
   isCumulative: true,
+  readerVersion: 2,
   retention: EMA_ROW_RETENTION,
   usuallyFilledFields: ['ingredient', 'authorisationDate'],
   // A withdrawal or an expiry can be published before it takes effect.
@@ -90,7 +57,7 @@ export const emaMedicinesSource: Source<EmaMedicine> = {
 };
 
 export async function readEmaMedicines(bytes: Uint8Array): Promise<Snapshot<EmaMedicine>> {
-  const sheet = await readWorkbookText(bytes, TITLE);
+  const { dataDate, rows } = await readEmaTable(bytes);
   const seenKeys = new Set<string>();
   const seenNumbers = new Set<string>();
   const parseHumanRow = (row: TableRow): EmaMedicine | null => {
@@ -104,35 +71,9 @@ export async function readEmaMedicines(bytes: Uint8Array): Promise<Snapshot<EmaM
     seenNumbers.add(medicine.productNumber);
     return medicine;
   };
-  const result = readRows(
-    readTableRows(sheet),
-    parseHumanRow,
-    (row) => `${row.name} (${row.productNumber})`,
-  );
+  const result = readRows(rows, parseHumanRow, (row) => `${row.name} (${row.productNumber})`);
   requireRows(result, TITLE);
-  return { dataDate: readTableDate(sheet), ...result };
-}
-
-function readTableRows(sheet: string[][]): TableRow[] {
-  const headerIndex = sheet.findIndex((cells) => cells.includes(COLUMNS.name));
-  const headers = (sheet[headerIndex] ?? []).map((header) =>
-    header === FORMER_GENERIC_HEADER ? COLUMNS.isGeneric : header,
-  );
-  requireColumns(headers, Object.values(COLUMNS), TITLE);
-  const columnIndexes = Object.values(COLUMNS).map((header) => headers.indexOf(header));
-  return sheet
-    .slice(headerIndex + 1)
-    .filter((cells) => cells.some(Boolean))
-    .map((cells) => columnIndexes.map((columnIndex) => cells[columnIndex] ?? ''))
-    .map((values) => zipObject(Object.keys(COLUMNS), values) as TableRow);
-}
-
-/** The first row holds the build time, such as `06/07/2026 - 06:00`. */
-function readTableDate(sheet: string[][]): CalendarDate {
-  const dateText = /\d{2}\/\d{2}\/\d{4}/.exec(sheet[0]?.join(' ') ?? '')?.[0] ?? '';
-  const date = parseCalendarDate(dateText, 'DD/MM/YYYY');
-  if (date === null) throw new Error(`${TITLE} has an unknown layout: no date in the first row`);
-  return date;
+  return { dataDate, ...result };
 }
 
 function parseMedicine(row: TableRow): EmaMedicine {
@@ -151,6 +92,7 @@ function parseMedicine(row: TableRow): EmaMedicine {
     opinionDate: parseDateCell(row.opinionDate),
     authorisationDate: readAuthorisationDate(row),
     endDate: endDateColumn ? parseDateCell(row[endDateColumn]) : null,
+    latestDecisionDate: parseDateCell(row.latestDecisionDate),
     lastUpdatedDate: parseDateCell(row.lastUpdatedDate),
     isConditional: parseFlag(row.isConditional),
     isExceptional: parseFlag(row.isExceptional),

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import min from 'lodash/min';
+import uniq from 'lodash/uniq';
 import { z } from 'zod';
 
 import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
@@ -18,18 +19,22 @@ import { unionRegisterSource } from './union-register';
 const AUTHORISATION_TYPE = /^Centralised - Authorisation$/i;
 const SWITCH_TYPE = /Switch to non-conditio/i;
 
-const procedureSchema = z.object({
+export const procedureSchema = z.object({
   type: z.string().trim(),
   ema_number: z.string().nullable(),
   decision: z.object({ date: calendarDateSchema.nullable() }),
 });
 type Procedure = z.infer<typeof procedureSchema>;
-type ProcedureSummary = Pick<RegisterPage, 'recordKey' | 'authorisationDate' | 'switchDate'>;
+type ProcedureSummary = Pick<
+  RegisterPage,
+  'recordKey' | 'authorisationDate' | 'switchDate' | 'decisionDates'
+>;
 
 export const unionRegisterPagesSource: Source<RegisterPage> = {
   id: 'union-register-pages',
   rowSchema: registerPageSchema,
   isCumulative: true,
+  readerVersion: 2,
   dependsOn: ['ema-medicines', 'union-register'],
   rowDocuments: {
     listHashes: (page) => compact([page.documentHash]),
@@ -111,6 +116,7 @@ export function summariseProcedures(procedures: Procedure[]): ProcedureSummary {
     recordKey: recordKeys.find(Boolean) ?? null,
     authorisationDate: findFirstDecisionDate(authorisations),
     switchDate: findFirstDecisionDate(switches),
+    decisionDates: uniq(compact(procedures.map(({ decision }) => decision.date))).sort(),
   };
 }
 

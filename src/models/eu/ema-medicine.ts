@@ -24,6 +24,8 @@ export const emaMedicineSchema = euRecordSchema
     opinionOutcome: z.enum(['positive', 'negative']).nullable(),
     /** The day of the refusal, withdrawal, suspension or expiry that `status` names. */
     endDate: calendarDateSchema.nullable(),
+    /** The Commission's latest decision of any kind. */
+    latestDecisionDate: calendarDateSchema.nullish(),
     lastUpdatedDate: calendarDateSchema.nullable(),
     isConditional: z.boolean(),
     isExceptional: z.boolean(),

@@ -1,8 +1,9 @@
+import mapKeys from 'lodash/mapKeys';
 import omit from 'lodash/omit';
 
 import { readEmaMedicines } from '@release/sources/eu/ema-medicines';
 
-import { buildEmaWorkbook, EMA_ROW } from '../../support/provider-files';
+import { buildEmaReport, buildEmaWorkbook, EMA_ROW } from '../../support/provider-files';
 
 async function readTable(rows, titleRow?) {
   return readEmaMedicines(await buildEmaWorkbook(rows, titleRow));
@@ -14,6 +15,17 @@ async function readRow(overrides) {
 
 test('dates the snapshot by the first row of the workbook', async () => {
   expect((await readTable([EMA_ROW])).dataDate).toBe('2026-07-06');
+});
+
+test('reads the same snapshot from the JSON edition', async () => {
+  const jsonRow = mapKeys(EMA_ROW, (_value, header) =>
+    header.replace(' (INN)', '').toLowerCase().match(/\w+/g).join('_'),
+  );
+  expect(await readEmaMedicines(buildEmaReport([jsonRow]))).toEqual(await readTable([EMA_ROW]));
+});
+
+test('refuses a JSON edition that is cut off', async () => {
+  await expect(readEmaMedicines(buildEmaReport([{}]).subarray(0, 40))).rejects.toThrow('damaged');
 });
 
 test('takes the authorisation date, not the latest Commission decision', async () => {

@@ -59,6 +59,7 @@ test('reads the first authorisation and the switch from the procedure list', () 
     recordKey: 'eu-009001',
     authorisationDate: '2024-03-21',
     switchDate: '2026-04-24',
+    decisionDates: ['2024-03-21', '2025-05-05', '2026-04-24'],
   });
 });
 
