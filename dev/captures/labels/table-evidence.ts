@@ -23,6 +23,8 @@ const FINITE_VERB = /\b(?:is|are|was|were|has|have|should|must|may|can|will)\b/;
 /** In a cell, a condition is followed by an order. In prose, by what "should be" done. */
 const CELL_CONDITION =
   /^(?:Grade\b|(?:If|Upon|Once)\b(?!.*\b(?:should|must|may|can|recommended)\b.*\.))/;
+/** Heads a row that runs across a table of adverse reactions. */
+const GRADE_LABEL = /\bFor Grade \d:/;
 const SENTENCE_END = /[a-z\d)][.:](?: |$)/;
 const MIN_BODY_LENGTH = 45;
 /** No cell beside another holds a line this long. */
@@ -92,6 +94,7 @@ export function inferLayout(
   earlierLayouts?: EarlierLayouts,
 ): TextLine['layout'] {
   if (hasColumns(line) || LOST_EXPONENT.test(line)) return 'columns';
+  if (GRADE_LABEL.test(line)) return 'unknown';
   const earlierLayout = findEarlierLayout(line, earlierLayouts);
   // A title row also runs across the page.
   if (earlierLayout && (earlierLayout !== 'body' || SENTENCE_END.test(line))) return earlierLayout;

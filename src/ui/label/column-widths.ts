@@ -17,9 +17,14 @@ interface TableSpace {
   cellInset: number;
 }
 
+/** In average characters. */
+function estimateWidth(text: string): number {
+  return text.length + (text.match(/[A-Zmw]/g)?.length ?? 0) / 2;
+}
+
 function getLineLength(text: string): number {
-  if (text.length <= MAX_VALUE_LENGTH) return text.length;
-  const longestWordLength = Math.max(...text.split(/[\s-]/).map((word) => word.length));
+  if (text.length <= MAX_VALUE_LENGTH) return estimateWidth(text);
+  const longestWordLength = Math.max(...text.split(/[\s-]/).map(estimateWidth));
   return clamp(
     LINE_LENGTH_FACTOR * Math.sqrt(text.length),
     Math.min(longestWordLength, MAX_LINE_LENGTH),

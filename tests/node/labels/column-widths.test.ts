@@ -12,7 +12,7 @@ test('narrow columns fill the available width', () => {
 
 test('columns exceed the available width to keep words whole', () => {
   const row = buildRow('Thrombocytopenia', 'Thrombocytopenia', '2.5 mg');
-  expect(computeColumnWidths([row], SPACE)).toEqual([170, 170, 70]);
+  expect(computeColumnWidths([row], SPACE)).toEqual([180, 180, 75]);
 });
 
 test('a cell is as wide as the columns that it spans', () => {

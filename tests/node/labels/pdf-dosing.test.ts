@@ -159,6 +159,12 @@ describe('a table that continues on the next page', () => {
     );
   });
 
+  test('leaves a blank beside a new row title blank', async () => {
+    expect(await readGrid(TABLE, [BORDER, '| Infants     |           |', BORDER])).toContain(
+      'Infants | ',
+    );
+  });
+
   test('ends at another caption', async () => {
     expect(
       await readDosing(['Table 1: Gout', ...TABLE], ['Table 2: Stones', ...TABLE]),

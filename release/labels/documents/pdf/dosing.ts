@@ -7,12 +7,7 @@ import type { PageContent } from './page/page-content';
 import type { WordLine } from './page/words';
 import type { Margins } from './pdf-lines';
 import { readParagraphs, type Paragraph } from './prose';
-import {
-  appendContinuation,
-  findRepeatedHeader,
-  joinCellTexts,
-  listRows,
-} from './tables/continued-tables';
+import { joinTableParts, UNCERTAIN_TABLE } from './tables/continued-tables';
 import { buildRegionBlocks } from './tables/table-blocks';
 import { CAPTION_NUMBER, type TextLine } from './text-line';
 
@@ -71,21 +66,17 @@ function joinPassages(passage: Passage, next: Passage, isOnNextPage: boolean): P
   if (!region || !nextRegion || next.paragraphs.length > 0 || hasOwnCaption) return null;
   // Figures side by side share a link, and only a page break splits a table.
   if (region.isFigure !== nextRegion.isFigure || region.isFigure === isOnNextPage) return null;
-  const words = [...region.words, ...nextRegion.words];
-  const repeatedTexts = [...passage.repeatedTexts, next.caption ?? ''];
-  if (!region.cells || !nextRegion.cells)
-    return { ...passage, repeatedTexts, region: { ...region, words, cells: null } };
-  const cells = appendContinuation(region.cells, nextRegion.cells);
-  const repeatedHeader = findRepeatedHeader(region.cells, nextRegion.cells);
-  // Rows in other columns can be drawn only under a header of their own.
-  if (
-    !cells &&
-    (repeatedHeader.length > 0 ||
-      listRows(nextRegion.cells)[0]?.every((cell) => cell.isHeader && !cell.hasInferredSide))
-  )
-    return null;
-  repeatedTexts.push(joinCellTexts(repeatedHeader));
-  return { ...passage, repeatedTexts, region: { ...region, words, cells } };
+  const table =
+    region.cells && nextRegion.cells
+      ? joinTableParts(region.cells, nextRegion.cells)
+      : UNCERTAIN_TABLE;
+  return (
+    table && {
+      ...passage,
+      region: { ...region, words: region.words.concat(nextRegion.words), cells: table.cells },
+      repeatedTexts: [...passage.repeatedTexts, next.caption ?? '', table.repeatedText],
+    }
+  );
 }
 
 function joinContinuedRegions(passages: Passage[]): Passage[] {

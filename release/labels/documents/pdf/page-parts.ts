@@ -14,7 +14,7 @@ import {
 import { isBodyLine, type Margins } from './pdf-lines';
 import { findFigureAreas, findPictures, isFormula } from './tables/figure-areas';
 import { hasText } from './tables/grid';
-import { findRulings } from './tables/rulings';
+import { findRulings, type RuledPage } from './tables/rulings';
 import { findTableAreas } from './tables/table-areas';
 import { readCells, type Cell } from './tables/table-cells';
 
@@ -40,6 +40,21 @@ function isOneColumn(cells: Cell[]): boolean {
   return cells.every((cell) => cells.every((other) => other.left < cell.right));
 }
 
+/** Null when the words in `area` are prose. */
+function readTable(area: Box, page: RuledPage, pictures: Box[]): (Region & Box) | null {
+  const cells = readCells(area, page);
+  if (cells && isOneColumn(cells.filter(hasText))) {
+    // At the top of a page, text beside blank cells may be the end of a row from the page before.
+    const startsPage = page.words.every((word) => word.bottom < area.top);
+    const hasBlankColumn =
+      !isOneColumn(cells) && !pictures.some((picture) => containsCenter(area, picture));
+    if (!(startsPage && hasBlankColumn && cells.some(hasText))) return null;
+  }
+  const words = listWordsIn(area, page.words);
+  const firstLineText = assembleWordLines(words)[0]?.text;
+  return { ...area, pageIndex: page.pageIndex, isFigure: false, words, firstLineText, cells };
+}
+
 /** A page's lines of prose, tables and figures, from top to bottom. Each word is in exactly one. */
 export function splitPage(content: PageContent, margins: Margins): PagePart[] {
   const page = findRulings(markDrawnSigns(content));
@@ -54,21 +69,10 @@ export function splitPage(content: PageContent, margins: Margins): PagePart[] {
   const isOutsideFigures = (area: Box): boolean =>
     !figureAreas.some((figureArea) => containsCenter(figureArea, area));
   const pictures = findPictures(page).filter(isOutsideFigures);
-  const startsPage = (area: Box): boolean => words.every((word) => word.bottom < area.top);
-
-  const tables = tableAreas.filter(isOutsideFigures).flatMap((area) => {
-    const cells = readCells(area, page);
-    // At the top of a page, one column may be the end of a row from the page before.
-    const mayContinueRow =
-      startsPage(area) &&
-      cells?.some(hasText) &&
-      !isOneColumn(cells) &&
-      !pictures.some((picture) => containsCenter(area, picture));
-    if (cells && isOneColumn(cells.filter(hasText)) && !mayContinueRow) return [];
-    const areaWords = listWordsIn(area, words);
-    const firstLineText = assembleWordLines(areaWords)[0]?.text;
-    return { ...area, pageIndex, isFigure: false, words: areaWords, firstLineText, cells };
-  });
+  const tables = tableAreas
+    .filter(isOutsideFigures)
+    .flatMap((area) => readTable(area, page, pictures) ?? []);
+  // A figure takes no line of running text, other than an equation.
   const lines = assembleWordLines(listWordsOutside(tables, words));
   const looseWords = lines
     .filter((line) => !isBodyLine(line, margins) || line.text.includes('='))

@@ -33,3 +33,8 @@ export function startsCaption(line: TextLine, previousLine: TextLine): boolean {
     (previousLine.isFull && /[a-z(]$/.test(previousLine.text));
   return CAPTION_NUMBER.test(line.text) && !isWrapped;
 }
+
+/** Also after words that a quantity must follow, as in "once every" and "at least". */
+export function endsInMidPhrase(text: string): boolean {
+  return endsInConnective(text) || /(?:\b(?:[Ee]very|over|least|within)| \/)$/.test(text);
+}

@@ -1,13 +1,23 @@
+import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import takeWhile from 'lodash/takeWhile';
 
-import { endsInConnective } from '../../sentence-boundaries';
 import { clusterCoordinates, groupConsecutive } from '../grouping';
 import { getBoundingBox, getOverlap } from '../page/boxes';
-import { OPEN_BRACKET, startsInMidSentence } from '../text-line';
+import { endsInMidPhrase, OPEN_BRACKET, startsInMidSentence } from '../text-line';
 import { EDGE_TOLERANCE_POINTS, hasText } from './grid';
 import type { Cell } from './table-cells';
+
+interface JoinedTable {
+  cells: Cell[] | null;
+  /** The header that the second part repeats. */
+  repeatedText: string;
+}
+
+export const UNCERTAIN_TABLE: JoinedTable = { cells: null, repeatedText: '' };
+const PAGE_HEIGHT_POINTS = 842;
 
 /** The cells with text that start in each row, from the top left. */
 export function listRows(cells: Cell[]): [Cell, ...Cell[]][] {
@@ -22,7 +32,7 @@ export function joinCellTexts(cells: Cell[] = []): string {
 }
 
 /** The first cells of `continuation`, as far as they repeat the first rows of `cells`. */
-export function findRepeatedHeader(cells: Cell[], continuation: Cell[]): Cell[] {
+function findRepeatedHeader(cells: Cell[], continuation: Cell[]): Cell[] {
   const rows = listRows(cells);
   return takeWhile(
     listRows(continuation),
@@ -64,7 +74,7 @@ function alignColumns(cells: Cell[], continuation: Cell[]): Cell[] | null {
 /** Whether the page break falls inside a sentence of one cell. */
 function continuesSentence(upperText: string, lowerText: string): boolean {
   return (
-    endsInConnective(upperText) ||
+    endsInMidPhrase(upperText) ||
     OPEN_BRACKET.test(upperText) ||
     (/^[A-Z].*[a-z]$/.test(upperText) && /^[\d<>≤≥].*\.$/.test(lowerText)) ||
     (startsInMidSentence(lowerText) && !startsInMidSentence(upperText))
@@ -72,7 +82,7 @@ function continuesSentence(upperText: string, lowerText: string): boolean {
 }
 
 /** One table of `cells` and their `continuation` on the next page. Null when the columns differ. */
-export function appendContinuation(cells: Cell[], continuation: Cell[]): Cell[] | null {
+function appendContinuation(cells: Cell[], continuation: Cell[]): Cell[] | null {
   const alignedCells = alignColumns(cells, continuation);
   if (!alignedCells) return null;
   const header = findRepeatedHeader(cells, alignedCells);
@@ -90,6 +100,17 @@ export function appendContinuation(cells: Cell[], continuation: Cell[]): Cell[] 
   const otherBlanks = [...cells, ...lowerCells].filter(
     (cell) => !hasText(cell) && cell.top !== tableTop && cell.top !== breakY,
   );
+  const titleCell = minBy(firstRow, 'left');
+  const startsNewRow =
+    !!titleCell && hasText(titleCell) && !startsInMidSentence(joinCellTexts([titleCell]));
+  // A cell that spans the page break is blank after it, which says so only in a column without blanks.
+  const mayContinueAsBlank = (cell: Cell): boolean => {
+    const spansRows = cells.some(({ top }) => top < cell.top);
+    return (
+      (spansRows || !startsNewRow) &&
+      !otherBlanks.some((blank) => getOverlap(blank, cell) > EDGE_TOLERANCE_POINTS)
+    );
+  };
   const upperCells = cells.map((cell) => {
     const cellBelow = firstRow.find(
       ({ left, right }) =>
@@ -97,13 +118,31 @@ export function appendContinuation(cells: Cell[], continuation: Cell[]): Cell[] 
     );
     if (!cellBelow || cell.bottom !== breakY || cell.top === tableTop || !hasText(cell))
       return cell;
-    // A cell that spans the page break is blank after it, which says so only in a column without blanks.
     const isSameCell = hasText(cellBelow)
       ? continuesSentence(joinCellTexts([cell]), joinCellTexts([cellBelow]))
-      : !otherBlanks.some((blank) => getOverlap(blank, cell) > EDGE_TOLERANCE_POINTS);
+      : mayContinueAsBlank(cell);
     if (!isSameCell) return cell;
     lowerCells.delete(cellBelow);
     return { ...cell, bottom: cellBelow.bottom, lines: [...cell.lines, ...cellBelow.lines] };
   });
   return [...upperCells, ...lowerCells];
+}
+
+/** Null when `continuation`, at the top of the next page, is a table of its own. */
+export function joinTableParts(cells: Cell[], continuation: Cell[]): JoinedTable | null {
+  const top = maxBy(cells, (cell) => cell.top)?.top ?? 0;
+  const bottom = minBy(cells, (cell) => cell.bottom)?.bottom ?? 0;
+  // Only the first and the last page matter, so a long table is not sorted again for each page.
+  const [innerCells, endCells] = partition(
+    cells,
+    (cell) => Math.min(top - cell.top, cell.bottom - bottom) > PAGE_HEIGHT_POINTS,
+  );
+  const repeatedText = joinCellTexts(findRepeatedHeader(endCells, continuation));
+  const joinedCells = appendContinuation(endCells, continuation);
+  if (joinedCells) return { cells: innerCells.concat(joinedCells), repeatedText };
+  // Rows in other columns can be drawn only under a header of their own.
+  const hasBoldHeader = listRows(continuation)[0]?.every(
+    (cell) => cell.isHeader && !cell.hasInferredSide,
+  );
+  return repeatedText !== '' || hasBoldHeader ? null : UNCERTAIN_TABLE;
 }

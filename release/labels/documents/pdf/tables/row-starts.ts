@@ -3,10 +3,9 @@ import intersection from 'lodash/intersection';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
-import { endsInConnective } from '../../sentence-boundaries';
 import { groupConsecutive } from '../grouping';
 import { CAPITALISED_WORD, continuesParagraph } from '../paragraphs';
-import { LIST_MARKER, OPEN_BRACKET, startsInMidSentence } from '../text-line';
+import { endsInMidPhrase, LIST_MARKER, OPEN_BRACKET, startsInMidSentence } from '../text-line';
 import { describeCellLines, isBoldLine, type CellLine } from './cell-lines';
 import type { GridCell } from './grid';
 
@@ -40,7 +39,7 @@ function findEvidence(start: Omit<Start, 'evidence'>): Start['evidence'] {
   if (line.text.startsWith('(') || OPEN_BRACKET.test(previousLine.text)) return 'none';
   if (line.separator === 'gap') return 'gap';
   if (!continuesParagraph(previousLine, line)) return 'lineBreak';
-  if (endsInConnective(previousLine.text)) return 'none';
+  if (endsInMidPhrase(previousLine.text)) return 'none';
   if (!startsInMidSentence(line.text)) return 'wording';
   // Lower case says nothing in a column whose other values start that way too.
   const mayStartValue =
@@ -66,7 +65,7 @@ function followsShortLine({ line, previousLine }: Start): boolean {
   return (
     !!previousLine &&
     !previousLine.isFull &&
-    !endsInConnective(previousLine.text) &&
+    !endsInMidPhrase(previousLine.text) &&
     !line.text.startsWith('(')
   );
 }
@@ -75,7 +74,7 @@ function followsShortLine({ line, previousLine }: Start): boolean {
 function pairsValueLists(level: Start[], starts: Start[]): boolean {
   const cells = level.filter(({ previousLine }) => previousLine).map(({ cell }) => cell);
   const valueList = cells.find(({ lines }) =>
-    lines.every(({ text }) => LEADING_VALUE.test(text) && !endsInConnective(text)),
+    lines.every(({ text }) => LEADING_VALUE.test(text) && !endsInMidPhrase(text)),
   );
   return (
     cells.length > 1 &&
@@ -98,7 +97,7 @@ function startsRuledRow(level: Start[], starts: Start[], alignedStarts: Start[])
   );
   const previousText = condition.previousLine.text;
   const isIntroduced =
-    previousText.endsWith(':') || (endsInConnective(previousText) && previousText !== 'or');
+    previousText.endsWith(':') || (endsInMidPhrase(previousText) && previousText !== 'or');
   if (isCompleted && condition.evidence === 'gap' && !isIntroduced) return true;
   const blockStarts = starts.filter(
     ({ cell, evidence }) => cell === condition.cell && evidence === 'gap',
