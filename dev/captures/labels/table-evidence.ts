@@ -61,6 +61,11 @@ export function readEarlierLayouts(earlierSection: string): EarlierLayouts {
   return layouts;
 }
 
+/** Whether `line` opens a cell that runs across the page, whose later lines look like prose. */
+export function opensWideCell({ text, layout }: TextLine): boolean {
+  return GRADE_LABEL.test(text) || (layout !== 'body' && CELL_CONDITION.test(text));
+}
+
 function readsAsBodyText(line: string): boolean {
   return (
     line.length >= MIN_BODY_LENGTH &&
@@ -94,7 +99,6 @@ export function inferLayout(
   earlierLayouts?: EarlierLayouts,
 ): TextLine['layout'] {
   if (hasColumns(line) || LOST_EXPONENT.test(line)) return 'columns';
-  if (GRADE_LABEL.test(line)) return 'unknown';
   const earlierLayout = findEarlierLayout(line, earlierLayouts);
   // A title row also runs across the page.
   if (earlierLayout && (earlierLayout !== 'body' || SENTENCE_END.test(line))) return earlierLayout;

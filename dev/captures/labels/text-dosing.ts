@@ -11,10 +11,13 @@ import {
 import { unwrapLines } from '@release/labels/documents/pdf/paragraphs';
 import { LIST_MARKER, type TextLine } from '@release/labels/documents/pdf/text-line';
 
+import { opensWideCell } from './table-evidence';
+
 const SENTENCE_END = /[.:](?: |$)/;
 
-function startsWithProse({ kind, lines }: LineGroup): boolean {
-  return kind === 'body' || (kind === 'columns' && lines[0]?.layout === 'body');
+function startsWithProse({ kind, lines: [firstLine] }: LineGroup): boolean {
+  if (!firstLine || opensWideCell(firstLine)) return false;
+  return kind === 'body' || (kind === 'columns' && firstLine.layout === 'body');
 }
 
 /**

@@ -123,7 +123,12 @@ function appendContinuation(cells: Cell[], continuation: Cell[]): Cell[] | null 
       : mayContinueAsBlank(cell);
     if (!isSameCell) return cell;
     lowerCells.delete(cellBelow);
-    return { ...cell, bottom: cellBelow.bottom, lines: [...cell.lines, ...cellBelow.lines] };
+    // The line before the break counts as full, so that the sentence stays one paragraph.
+    const lines = cell.lines.map((line) => ({
+      ...line,
+      isFull: line.isFull || line === cell.lines.at(-1),
+    }));
+    return { ...cell, bottom: cellBelow.bottom, lines: [...lines, ...cellBelow.lines] };
   });
   return [...upperCells, ...lowerCells];
 }

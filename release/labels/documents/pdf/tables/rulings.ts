@@ -14,7 +14,7 @@ import {
 import type { PageContent } from '../page/page-content';
 import { applyUnderlines, findUnderlinedWords } from '../page/words';
 
-export interface Ruling extends Box {
+interface Ruling extends Box {
   /** Word paints a border cell by cell, so the pieces end where the columns do. */
   pieces: Box[];
 }
