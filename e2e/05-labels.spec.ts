@@ -45,7 +45,7 @@ test('check 5: a multi-indication passage shows the notice and no badges', async
 test('check 6: differing age limits show the notice with both wordings', async ({ app }) => {
   await app.openMedicine('Pediavon');
   await expect(app.getText('EMA’s table and the label give different age limits')).toBeVisible();
-  await expect(app.getText(/^Table of/)).toHaveText(
+  await expect(app.getText(/Table of \d/)).toHaveText(
     /12 years.*Label retrieved.*(adults|18 years)/s,
   );
 });
