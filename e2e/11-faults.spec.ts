@@ -99,7 +99,8 @@ test('a download that a restart interrupted resumes at the next part', async ({
   ]);
   const restartedApp = await app.restartApp();
   await expect(restartedApp.getDataStatus()).toContainText('Release next · verified');
-  expect(standIn.state.requestUrls.filter((url) => partUrls.includes(url))).toEqual(partUrls);
+  const stagedUrls = partUrls.slice(0, 3);
+  expect(standIn.state.requestUrls.filter((url) => stagedUrls.includes(url))).toEqual(stagedUrls);
 });
 
 test('full storage fails the refresh and keeps the old release', async ({

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import memoize from 'lodash/memoize';
 
 import { addDays, getUtcDate } from '@/models/calendar-date';
