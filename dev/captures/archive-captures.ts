@@ -12,6 +12,7 @@ import { SOURCES } from '@release/sources';
 import { SnapshotSet } from '@release/sources/snapshot-set';
 
 import { archiveSnapshots } from '../archive-snapshots';
+import { SUPPLEMENTS_CAPTURE_DATE } from './us/efficacy-supplements';
 
 const HISTORY_CACHE_DIRECTORY = '.cache/captures';
 
@@ -53,7 +54,9 @@ function getDownloadDate(
   { today, emaTable }: CaptureDay,
 ): CalendarDate {
   if (dataDate === null || (id === 'ema-medicines' && emaTable)) return today;
-  return dataDate > today && dataDate <= getUtcDate(new Date()) ? dataDate : today;
+  const captureDate =
+    id === 'drugs-fda' && dataDate < SUPPLEMENTS_CAPTURE_DATE ? SUPPLEMENTS_CAPTURE_DATE : dataDate;
+  return captureDate > today && captureDate <= getUtcDate(new Date()) ? captureDate : today;
 }
 
 /** Without `--sources`, ids and history last as long as the release in `outputDirectory`. */

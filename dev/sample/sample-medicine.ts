@@ -1,6 +1,7 @@
 import type { EmaMedicine } from '@/models/eu/ema-medicine';
 import type { LabelChange } from '@/models/label/label-change';
 import type { Diagnostic } from '@/models/molecular/molecular-profile';
+import type { Announcement } from '@/models/us/source-rows';
 
 /** Without `rows` it is a table whose cells are unknown. The first row is the header. */
 interface SampleTable {
@@ -51,6 +52,14 @@ export interface SampleEuProduct {
   otherPresentations?: SamplePresentation[];
 }
 
+interface SampleAnnouncement extends Pick<Announcement, 'pathway'> {
+  daysAgo: number;
+  /** Completes "FDA approves <name> ...". */
+  use: string;
+  /** Defaults to the press releases. */
+  sourceId?: 'oncology-notifications' | 'drug-bulletins';
+}
+
 export interface SampleUsProduct extends Partial<SamplePresentation> {
   /** The US brand, where it differs. */
   name?: string;
@@ -62,9 +71,14 @@ export interface SampleUsProduct extends Partial<SamplePresentation> {
   /** Vaccines and cell and gene therapies are in the Purple Book only. */
   category?: 'novel' | 'biosimilar' | 'vaccine' | 'cellGene';
   endStatus?: 'discontinued' | 'revoked';
+  /** A biosimilar's. */
+  referenceProduct?: string;
+  /** The approval of an earlier BLA of this brand, since revoked. */
+  revokedLicenceDaysAgo?: number;
+  /** A brand that a supplement has added to the BLA. */
+  secondBrand?: { name: string; approvedDaysAgo: number };
   supplementDaysAgo?: number[];
-  /** `use` completes "FDA approves <name> ...". */
-  announcement?: { daysAgo: number; use: string };
+  announcements?: SampleAnnouncement[];
   pharmacologicClass?: string;
   diagnostics?: Diagnostic[];
   isLabelMissing?: boolean;

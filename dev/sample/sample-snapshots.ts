@@ -10,9 +10,11 @@ import { SnapshotSet } from '@release/sources/snapshot-set';
 import type { Source } from '@release/sources/source';
 import { actionDatesSource } from '@release/sources/us/action-dates';
 import { cellGeneProductsSource } from '@release/sources/us/cell-gene-products';
+import { drugBulletinsSource } from '@release/sources/us/drug-bulletins';
 import { drugsFdaSource } from '@release/sources/us/drugs-fda';
 import { novelApprovalsSource } from '@release/sources/us/novel-approvals';
 import { novelCompilationSource } from '@release/sources/us/novel-compilation';
+import { oncologyNotificationsSource } from '@release/sources/us/oncology-notifications';
 import { pressReleasesSource } from '@release/sources/us/press-releases';
 import { purpleBookSource } from '@release/sources/us/purple-book';
 
@@ -21,11 +23,11 @@ import { createCriticalSubstances } from './rows/critical-substances';
 import { createEmaMedicines, createRegisterEntries, createRegisterPages } from './rows/eu-rows';
 import { createCompanionDiagnostics, createEuLabels, createUsLabels } from './rows/label-rows';
 import {
+  createAnnouncements,
   createCellGeneProducts,
   createCompilationRows,
   createDrugsFdaApplications,
   createNovelApprovals,
-  createPressReleases,
   createPurpleBookRows,
 } from './rows/us-rows';
 
@@ -52,7 +54,9 @@ export function createSampleSnapshots(today: CalendarDate): SnapshotSet {
   setRows(purpleBookSource, createPurpleBookRows(today));
   setRows(novelApprovalsSource, createNovelApprovals(today));
   setRows(novelCompilationSource, createCompilationRows(today));
-  setRows(pressReleasesSource, createPressReleases(today));
+  for (const source of [pressReleasesSource, oncologyNotificationsSource, drugBulletinsSource]) {
+    setRows(source, createAnnouncements(source.id, today));
+  }
   setRows(actionDatesSource, createActionDates(today));
   setRows(cellGeneProductsSource, createCellGeneProducts());
   setRows(companionDiagnosticsSource, createCompanionDiagnostics());

@@ -77,14 +77,16 @@ export function readDiagnosticsPage(
   return readDiagnosticRows([...cellRows, ...groupRows], table.pageDate ?? today);
 }
 
-/** Returns rows in the main table's layout. One cell names both the biomarker and the medicines. */
 function readGroupTable(html: string): string[][] {
-  return readHtmlTable(html, GROUP_HEADERS, SOURCE_TITLE).rows.map((cells) => {
-    const [device = '', indication = '', submission = '', groupText = ''] = cells.map(
-      (cell) => cell.text,
-    );
-    return [device, indication, groupText, 'Group labelling', groupText, submission];
-  });
+  return readHtmlTable(html, GROUP_HEADERS, SOURCE_TITLE).rows.map((cells) =>
+    convertGroupRow(cells.map((cell) => cell.text)),
+  );
+}
+
+/** Returns `cells` in the main table's layout. One cell names both the biomarker and the medicines. */
+export function convertGroupRow(cells: string[]): string[] {
+  const [device = '', indication = '', submission = '', groupText = ''] = cells;
+  return [device, indication, groupText, 'Group labelling', groupText, submission];
 }
 
 export function readDiagnosticRows(

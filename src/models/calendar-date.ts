@@ -38,3 +38,7 @@ export function formatDate(date: CalendarDate): string {
 export function formatMonth(date: CalendarDate): string {
   return moment.utc(date, ISO_FORMAT).format('MMMM YYYY');
 }
+
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}

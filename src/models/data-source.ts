@@ -14,6 +14,8 @@ export const sourceIdSchema = z.enum([
   'novel-approvals',
   'novel-compilation',
   'press-releases',
+  'oncology-notifications',
+  'drug-bulletins',
   'action-dates',
   'cell-gene-products',
   'companion-diagnostics',
@@ -25,7 +27,13 @@ export const MAIN_SOURCE_IDS: Record<Region, SourceId> = { US: 'drugs-fda', EU: 
 
 /** The other sources through which a region's list learns of a decision. */
 export const SUPPORTING_SOURCE_IDS: Record<Region, SourceId[]> = {
-  US: ['purple-book', 'novel-approvals', 'press-releases'],
+  US: [
+    'purple-book',
+    'novel-approvals',
+    'press-releases',
+    'oncology-notifications',
+    'drug-bulletins',
+  ],
   EU: ['union-register'],
 };
 
@@ -71,6 +79,8 @@ export const DATA_SOURCES: Record<SourceId, DataSource> = {
     staleAfterDays: 730,
   },
   'press-releases': { title: 'FDA press releases', ...FDA, staleAfterDays: 30 },
+  'oncology-notifications': { title: 'FDA oncology notifications', ...FDA, staleAfterDays: 45 },
+  'drug-bulletins': { title: 'FDA drug information bulletins', ...FDA, staleAfterDays: 30 },
   'action-dates': {
     title: 'US action dates',
     credit: 'Company announcements',

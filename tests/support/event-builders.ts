@@ -1,5 +1,3 @@
-import omit from 'lodash/omit';
-
 import type { RecordEvent } from '@/models/events/event';
 import { identifyEvents } from '@/models/events/event-identity';
 
@@ -16,11 +14,6 @@ export function buildEvent(kind, date, overrides: Partial<RecordEvent> = {}): Re
 
 /** `medicines` with their events sorted and identified, for `toMatchObject` against stored ones. */
 export function addEventIds(medicines) {
-  const omitReportedDates = (record) =>
-    record && { ...record, events: record.events.map((event) => omit(event, 'reportedDate')) };
-  return identifyEvents(medicines, [], () => null).map(({ us, eu, ...medicine }) => ({
-    ...medicine,
-    us: omitReportedDates(us),
-    eu: omitReportedDates(eu),
-  }));
+  // Storage drops the fields that are undefined.
+  return JSON.parse(JSON.stringify(identifyEvents(medicines, [], () => null)));
 }

@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { z } from 'zod';
 
 import { cleanBrandName, getBrandKey } from '@/models/brand';
 import { actionDateSchema, type ActionDate } from '@/models/us/action-date';
@@ -6,25 +7,31 @@ import type { DrugsFdaApplication } from '@/models/us/drugs-fda-application';
 import { splitBrandNames } from '@/models/us/product-name';
 import {
   announcementSchema,
-  cellGeneProductSchema,
   type Announcement,
   type CellGeneProduct,
 } from '@/models/us/source-rows';
 import type { Snapshot } from '@release/sources/snapshot';
+import { addStoredRows } from '@release/sources/us/announcement-feed';
+import { readCellGeneRows } from '@release/sources/us/cell-gene-products';
 import { getNovelApprovalsUrl } from '@release/sources/us/novel-approvals-page';
+import { readNotificationRows } from '@release/sources/us/oncology-notifications';
 
 import { createSnapshot } from '../../create-snapshot';
 
 // These captures are not in a provider's format, and state no date of their own.
 const NOVEL_ROWS_DATE = '2026-10-24';
 const ACTION_DATES_DATE = '2026-11-03';
-/** The capture holds only the products approved up to this day. */
-const CELL_GENE_PRODUCTS_DATE = '2024-12-31';
+const CELL_GENE_PRODUCTS_DATE = '2026-08-23';
+const NOTIFICATIONS_DATE = '2026-12-22';
+
+const cellGeneCaptureSchema = z.array(
+  z.object({ product_name: z.string(), manufacturer: z.string(), source_url: z.string() }),
+);
 
 const NAME_IN_PARENTHESES = /\((.+)\)/;
 
-function parseTable(text: string, delimiter: string): Record<string, string>[] {
-  return parse<Record<string, string>>(text, { columns: true, delimiter });
+function parseTsv(text: string): Record<string, string>[] {
+  return parse<Record<string, string>>(text, { columns: true, delimiter: '\t' });
 }
 
 export function appendNovelRows(
@@ -32,7 +39,7 @@ export function appendNovelRows(
   tsv: string,
   year: number,
 ): Snapshot<Announcement> {
-  const rows = parseTable(tsv, '\t').map(({ brand, ingredient, date, use }) =>
+  const rows = parseTsv(tsv).map(({ brand, ingredient, date, use }) =>
     announcementSchema.parse({
       name: brand,
       ingredient,
@@ -49,18 +56,19 @@ export function appendNovelRows(
   };
 }
 
-export function convertCellGeneProducts(csv: string): Snapshot<CellGeneProduct> {
-  const rows = parseTable(csv, ',')
-    .filter((row) => row.regulatory_center === 'CBER')
-    .map((row) =>
-      cellGeneProductSchema.parse({
-        name: row.drug_name,
-        ingredient: row.active_ingredient,
-        company: row.sponsor,
-        sourceUrl: row.drugs_at_fda_url,
-      }),
-    );
-  return createSnapshot(rows, CELL_GENE_PRODUCTS_DATE);
+export function convertCellGeneProducts(json: string): Snapshot<CellGeneProduct> {
+  const cellRows = cellGeneCaptureSchema.parse(JSON.parse(json)).map((product) => [
+    { text: product.product_name, href: product.source_url },
+    { text: product.manufacturer, href: null },
+  ]);
+  return readCellGeneRows(cellRows, CELL_GENE_PRODUCTS_DATE);
+}
+
+export function convertOncologyNotifications(tsv: string): Snapshot<Announcement> {
+  const cellRows = parseTsv(tsv).map(({ title = '', desc = '' }) =>
+    [title, desc].map((text) => ({ text, href: null })),
+  );
+  return addStoredRows(readNotificationRows(cellRows, NOTIFICATIONS_DATE), []);
 }
 
 /** The capture has no "Kind" column: a date for a brand that is in Drugs@FDA is for a new use. */
@@ -73,7 +81,7 @@ export function convertActionDates(
       .flatMap(({ products }) => products.flatMap(({ name }) => splitBrandNames(name)))
       .map(getBrandKey),
   );
-  const rows = parseTable(tsv, '\t').map(({ product = '', ...row }) =>
+  const rows = parseTsv(tsv).map(({ product = '', ...row }) =>
     actionDateSchema.parse({
       product: cleanBrandName(product),
       otherNames: NAME_IN_PARENTHESES.exec(product)?.slice(1) ?? [],

@@ -58,6 +58,7 @@ export const IMMUNOLOGY_MEDICINES: SampleMedicine[] = [
       approvedDaysAgo: 5800,
       category: 'novel',
       supplementDaysAgo: [4700, 3900],
+      secondBrand: { name: 'Cutavane', approvedDaysAgo: 4300 },
       boxedWarning: [
         'WARNING: SERIOUS INFECTIONS',
         'Artivane raises the risk of infections that need hospital care.',
@@ -103,6 +104,7 @@ export const IMMUNOLOGY_MEDICINES: SampleMedicine[] = [
       applicationType: 'BLA',
       approvedDaysAgo: 19,
       category: 'biosimilar',
+      referenceProduct: 'Artivane',
       ingredient: 'corlimumab-tdvx',
     },
   },

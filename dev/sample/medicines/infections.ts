@@ -67,7 +67,12 @@ export const INFECTION_MEDICINES: SampleMedicine[] = [
     ],
     dosing: ['A single dose of 0.5 mL is injected into the deltoid muscle.'],
     eu: { authorisedDaysAgo: 85 },
-    us: { applicationType: 'BLA', approvedDaysAgo: 170, category: 'vaccine' },
+    us: {
+      applicationType: 'BLA',
+      approvedDaysAgo: 170,
+      category: 'vaccine',
+      revokedLicenceDaysAgo: 2300,
+    },
   },
   {
     serialNumber: 704,

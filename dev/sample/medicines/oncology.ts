@@ -13,10 +13,12 @@ export const ONCOLOGY_MEDICINES: SampleMedicine[] = [
       applicationType: null,
       approvedDaysAgo: 1,
       category: 'novel',
-      announcement: {
-        daysAgo: 1,
-        use: 'to treat adults with ROS1-positive metastatic non-small cell lung cancer',
-      },
+      announcements: [
+        {
+          daysAgo: 1,
+          use: 'to treat adults with ROS1-positive metastatic non-small cell lung cancer',
+        },
+      ],
     },
   },
   {
@@ -43,7 +45,22 @@ export const ONCOLOGY_MEDICINES: SampleMedicine[] = [
       approvedDaysAgo: 2600,
       category: 'novel',
       ingredient: 'sarvolimab-qxtr',
-      supplementDaysAgo: [1900, 1100, 210],
+      supplementDaysAgo: [1900, 1100, 210, 10],
+      announcements: [
+        {
+          daysAgo: 1100,
+          use: 'for microsatellite instability-high endometrial cancer',
+          pathway: 'accelerated',
+          sourceId: 'oncology-notifications',
+        },
+        { daysAgo: 209, use: 'for non-small cell lung cancer', sourceId: 'drug-bulletins' },
+        {
+          daysAgo: 10,
+          use: 'for microsatellite instability-high endometrial cancer',
+          pathway: 'traditional',
+          sourceId: 'oncology-notifications',
+        },
+      ],
       indications: [
         'TEMVARRO is indicated for the treatment of:',
         '• adults with unresectable or metastatic melanoma.',
@@ -87,7 +104,7 @@ export const ONCOLOGY_MEDICINES: SampleMedicine[] = [
       applicationType: 'NDA',
       approvedDaysAgo: 1850,
       category: 'novel',
-      announcement: { daysAgo: 2, use: 'for the adjuvant treatment of early breast cancer' },
+      announcements: [{ daysAgo: 2, use: 'for the adjuvant treatment of early breast cancer' }],
     },
   },
   // One medicine under two brands.

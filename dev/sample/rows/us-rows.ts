@@ -1,6 +1,8 @@
+import compact from 'lodash/compact';
 import moment from 'moment';
 
 import { addDays, type CalendarDate } from '@/models/calendar-date';
+import type { SourceId } from '@/models/data-source';
 import type { DrugsFdaApplication } from '@/models/us/drugs-fda-application';
 import type {
   Announcement,
@@ -9,8 +11,10 @@ import type {
   PurpleBookRow,
 } from '@/models/us/source-rows';
 
-import { getSampleUrl } from './identifiers';
+import { getApplicationNumber, getSampleUrl } from './identifiers';
 import { US_APPLICATIONS, US_PRODUCTS, type UsProduct } from './regional-products';
+
+const REVOKED_LICENCE_SERIAL_NUMBER = 100;
 
 export function createDrugsFdaApplications(today: CalendarDate): DrugsFdaApplication[] {
   return US_APPLICATIONS.filter(
@@ -33,17 +37,36 @@ export function createDrugsFdaApplications(today: CalendarDate): DrugsFdaApplica
 }
 
 export function createPurpleBookRows(today: CalendarDate): PurpleBookRow[] {
-  return US_APPLICATIONS.filter(({ applicationType }) => applicationType === 'BLA').map(
-    (product) => ({
-      applicationNumber: product.applicationNumber,
-      name: product.name,
-      ingredient: product.ingredient,
-      company: product.company,
-      approvalDate: getApprovalDate(product, today),
-      isOriginal: true,
-      isBiosimilar: product.category === 'biosimilar',
-      status: product.endStatus ?? 'approved',
-    }),
+  return US_APPLICATIONS.filter(({ applicationType }) => applicationType === 'BLA').flatMap(
+    (product) => {
+      const { referenceProduct, revokedLicenceDaysAgo, secondBrand } = product;
+      const row: PurpleBookRow = {
+        applicationNumber: product.applicationNumber,
+        name: product.name,
+        ingredient: product.ingredient,
+        company: product.company,
+        approvalDate: getApprovalDate(product, today),
+        isOriginal: true,
+        isBiosimilar: product.category === 'biosimilar',
+        ...(referenceProduct && { referenceProduct, isInterchangeable: true }),
+        status: product.endStatus ?? 'approved',
+      };
+      return compact<PurpleBookRow>([
+        row,
+        revokedLicenceDaysAgo !== undefined && {
+          ...row,
+          applicationNumber: getApplicationNumber('BLA', REVOKED_LICENCE_SERIAL_NUMBER),
+          approvalDate: addDays(today, -revokedLicenceDaysAgo),
+          status: 'revoked',
+        },
+        secondBrand && {
+          ...row,
+          name: secondBrand.name,
+          approvalDate: addDays(today, -secondBrand.approvedDaysAgo),
+          isOriginal: false,
+        },
+      ]);
+    },
   );
 }
 
@@ -68,20 +91,24 @@ export function createCompilationRows(today: CalendarDate): CompilationRow[] {
     ingredient: product.ingredient,
     company: product.company,
     approvalDate: getApprovalDate(product, today),
+    indication: product.indications.slice(0, 2).join('\n'),
   }));
 }
 
-export function createPressReleases(today: CalendarDate): Announcement[] {
-  return US_PRODUCTS.flatMap(({ name, ingredient, announcement }) => {
-    if (!announcement) return [];
-    return {
-      name,
-      ingredient,
-      date: addDays(today, -announcement.daysAgo),
-      summary: `FDA approves ${name} ${announcement.use}`,
-      sourceUrl: getSampleUrl('press-releases', name),
-    };
-  });
+export function createAnnouncements(sourceId: SourceId, today: CalendarDate): Announcement[] {
+  return US_PRODUCTS.flatMap(({ name, ingredient, announcements = [] }) =>
+    announcements
+      .filter((announcement) => (announcement.sourceId ?? 'press-releases') === sourceId)
+      .map(({ daysAgo, use, pathway }) => ({
+        name,
+        ingredient,
+        date: addDays(today, -daysAgo),
+        summary: `FDA approves ${name} ${use}`,
+        indication: use,
+        pathway,
+        sourceUrl: getSampleUrl(sourceId, name),
+      })),
+  );
 }
 
 export function createCellGeneProducts(): CellGeneProduct[] {

@@ -13,27 +13,41 @@ import {
   createCellGeneRecord,
 } from './provisional-records';
 import { reconcileUsRecords } from '@/models/us/reconcile-records';
-import type { PurpleBookRow } from '@/models/us/source-rows';
+import { createRecordIndex } from '@/models/us/record-index';
+import type { Announcement, PurpleBookRow } from '@/models/us/source-rows';
 import type { UsRecord } from '@/models/us/us-record';
 
 import type { BuildInput } from '../../build-input';
 import type { SnapshotSet } from '../../sources/snapshot-set';
 import { actionDatesSource } from '../../sources/us/action-dates';
 import { cellGeneProductsSource } from '../../sources/us/cell-gene-products';
+import { drugBulletinsSource } from '../../sources/us/drug-bulletins';
 import { drugsFdaSource } from '../../sources/us/drugs-fda';
 import { novelApprovalsSource } from '../../sources/us/novel-approvals';
 import { novelCompilationSource } from '../../sources/us/novel-compilation';
+import { oncologyNotificationsSource } from '../../sources/us/oncology-notifications';
 import { pressReleasesSource } from '../../sources/us/press-releases';
 import { purpleBookSource } from '../../sources/us/purple-book';
 import { inheritKeys } from './inherit-keys';
+import { reassignSharedSupplements } from './shared-supplements';
+import { readCompiledUse } from './stated-uses';
+
+const ANNOUNCEMENT_SOURCES = [
+  novelApprovalsSource,
+  pressReleasesSource,
+  oncologyNotificationsSource,
+  drugBulletinsSource,
+];
 
 export function buildUsRecords({ snapshots, previousRelease }: BuildInput): UsRecord[] {
+  const previousRecords = previousRelease?.medicines.flatMap((medicine) => medicine.us ?? []) ?? [];
+  const applicationRecords = listApplicationRecords(snapshots, previousRecords);
   const records = reconcileUsRecords([
-    ...listApplicationRecords(snapshots),
+    ...applicationRecords,
+    ...listAnnouncedRecords(snapshots, applicationRecords),
     ...listProvisionalRecords(snapshots),
   ]);
-  const previousRecords = previousRelease?.medicines.flatMap((medicine) => medicine.us ?? []) ?? [];
-  return inheritKeys(records, previousRecords);
+  return inheritKeys(reassignSharedSupplements(records), previousRecords);
 }
 
 function groupByDigits<Row extends { applicationNumber: string }>(
@@ -42,17 +56,29 @@ function groupByDigits<Row extends { applicationNumber: string }>(
   return groupBy(rows, (row) => getApplicationDigits(row.applicationNumber));
 }
 
-function listApplicationRecords(snapshots: SnapshotSet): UsRecord[] {
+function listApplicationRecords(snapshots: SnapshotSet, previousRecords: UsRecord[]): UsRecord[] {
   const applications = groupByDigits(
     snapshots.getRows(drugsFdaSource).filter((application) => !isGenericApplication(application)),
   );
   const purpleBookRows = groupByDigits(listPurpleBookRows(snapshots));
   const compilationRows = groupByDigits(
-    snapshots
-      .getRows(novelCompilationSource)
-      .flatMap((row) =>
-        row.applicationNumbers.map((applicationNumber) => ({ ...row, applicationNumber })),
+    snapshots.getRows(novelCompilationSource).flatMap((row) => {
+      const use = readCompiledUse(row);
+      return row.applicationNumbers.map((applicationNumber) => ({
+        ...row,
+        applicationNumber,
+        use,
+      }));
+    }),
+  );
+  const previouslyDatedBrands = groupByDigits(
+    previousRecords.flatMap(({ name, events }) =>
+      events.flatMap(({ kind, date, sourceId, applicationNumber }) =>
+        kind === 'approved' && date && sourceId === 'drugs-fda' && applicationNumber
+          ? { name, applicationNumber }
+          : [],
       ),
+    ),
   );
   const allDigits = uniq([applications, purpleBookRows, compilationRows].flatMap(Object.keys));
   return allDigits.flatMap((digits) =>
@@ -61,6 +87,7 @@ function listApplicationRecords(snapshots: SnapshotSet): UsRecord[] {
       application: minBy(applications[digits], 'applicationNumber'),
       purpleBookRows: purpleBookRows[digits],
       compilationRow: minBy(compilationRows[digits], (row) => row.approvalDate + row.name),
+      brandsAtApproval: previouslyDatedBrands[digits]?.map(({ name }) => name),
     }),
   );
 }
@@ -76,14 +103,20 @@ function listPurpleBookRows(snapshots: SnapshotSet): PurpleBookRow[] {
   return [...listedRows, ...omittedRows.map(updateStatus)];
 }
 
+function listAnnouncedRecords(snapshots: SnapshotSet, applicationRecords: UsRecord[]): UsRecord[] {
+  const { findByBrand } = createRecordIndex(applicationRecords);
+  const hasOwnApproval = ({ name, date }: Announcement): boolean =>
+    findByBrand(name).some(({ events }) => events.some((event) => event.date === date));
+  return ANNOUNCEMENT_SOURCES.flatMap((source) =>
+    snapshots
+      .getRows(source)
+      .filter((row) => !row.isCombinationPartner || hasOwnApproval(row))
+      .map((row) => createAnnouncedRecord(row, source.id)),
+  );
+}
+
 function listProvisionalRecords(snapshots: SnapshotSet): UsRecord[] {
   return [
-    ...snapshots
-      .getRows(novelApprovalsSource)
-      .map((row) => createAnnouncedRecord(row, 'novel-approvals')),
-    ...snapshots
-      .getRows(pressReleasesSource)
-      .map((row) => createAnnouncedRecord(row, 'press-releases')),
     // An unbranded row cannot be tied to one licence; cord blood is recognised by its proper name.
     ...snapshots
       .getRows(cellGeneProductsSource)

@@ -49,6 +49,8 @@ export const SAVED_FILE_RULES: Partial<Record<SourceId, SavedFileRule>> = {
   },
   'novel-compilation': {},
   'press-releases': {},
+  'oncology-notifications': {},
+  'drug-bulletins': {},
   'cell-gene-products': {},
   'companion-diagnostics': {},
 };

@@ -1,9 +1,11 @@
+import type { CalendarDate } from '@/models/calendar-date';
 import { DATA_SOURCES } from '@/models/data-source';
 import { cellGeneProductSchema, type CellGeneProduct } from '@/models/us/source-rows';
 
 import { downloadText } from '../download-text';
 import { readHtmlTable, type HtmlCell } from '../html-table';
 import { readRows } from '../read-rows';
+import type { Snapshot } from '../snapshot';
 import type { Source } from '../source';
 
 const LIST_URL =
@@ -30,12 +32,16 @@ export const cellGeneProductsSource: Source<CellGeneProduct> = {
   async fetchSnapshot(context) {
     const { title } = DATA_SOURCES['cell-gene-products'];
     const table = readHtmlTable(await downloadText(context, LIST_URL), HEADERS, title);
-    return {
-      dataDate: table.pageDate ?? context.today,
-      ...readRows(table.rows, parseRow, (_, index) => `Row ${index + 1}`),
-    };
+    return readCellGeneRows(table.rows, table.pageDate ?? context.today);
   },
 };
+
+export function readCellGeneRows(
+  cellRows: HtmlCell[][],
+  dataDate: CalendarDate,
+): Snapshot<CellGeneProduct> {
+  return { dataDate, ...readRows(cellRows, parseRow, (_, index) => `Row ${index + 1}`) };
+}
 
 function parseRow([product, manufacturer]: HtmlCell[]): CellGeneProduct {
   return {

@@ -2,7 +2,7 @@ import { strFromU8 } from 'fflate';
 import difference from 'lodash/difference';
 import { z } from 'zod';
 
-import { calendarDateSchema, countDaysBetween } from '@/models/calendar-date';
+import { addDays, calendarDateSchema, countDaysBetween } from '@/models/calendar-date';
 import { describeError } from '@/models/error-description';
 import {
   drugsFdaApplicationSchema,
@@ -20,6 +20,8 @@ const DOWNLOAD_INDEX_URL = `${OPEN_FDA_URL}/download.json`;
 
 // A supplement that moves by up to a month has had its date corrected.
 const MAX_CORRECTION_DAYS = 31;
+// An older application without any supplement probably has an incomplete history.
+const MAX_UNAMENDED_DAYS = 365;
 
 const downloadIndexSchema = z.object({
   results: z.object({
@@ -35,6 +37,7 @@ const partitionSchema = z.object({
 export const drugsFdaSource: Source<DrugsFdaApplication> = {
   id: 'drugs-fda',
   rowSchema: drugsFdaApplicationSchema,
+  readerVersion: 2,
   isCumulative: true,
   retention: {
     describeRow: ({ products, applicationNumber }) => `${products[0]?.name} (${applicationNumber})`,
@@ -57,11 +60,19 @@ export const drugsFdaSource: Source<DrugsFdaApplication> = {
 export function readDrugsFda(zipFiles: Uint8Array[]): Snapshot<DrugsFdaApplication> {
   const partitions = zipFiles.map(readPartition);
   if (!partitions[0]) throw new Error("openFDA's download index lists no Drugs@FDA file");
+  const dataDate = partitions[0].meta.last_updated;
+  const completeHistoryDate = addDays(dataDate, -MAX_UNAMENDED_DAYS);
+  const parseResult = (result: unknown): DrugsFdaApplication | null => {
+    const row = parseDrugsFdaApplication(result);
+    return row?.approvalDate && row.approvalDate < completeHistoryDate
+      ? { ...row, isUnamended: undefined }
+      : row;
+  };
   return {
-    dataDate: partitions[0].meta.last_updated,
+    dataDate,
     ...readRows(
       partitions.flatMap((partition) => partition.results),
-      parseDrugsFdaApplication,
+      parseResult,
       (result) => `Application ${result.application_number}`,
     ),
   };

@@ -1,9 +1,11 @@
 import type { Source } from '../source';
 import { actionDatesSource } from './action-dates';
 import { cellGeneProductsSource } from './cell-gene-products';
+import { drugBulletinsSource } from './drug-bulletins';
 import { drugsFdaSource } from './drugs-fda';
 import { novelApprovalsSource } from './novel-approvals';
 import { novelCompilationSource } from './novel-compilation';
+import { oncologyNotificationsSource } from './oncology-notifications';
 import { pressReleasesSource } from './press-releases';
 import { purpleBookSource } from './purple-book';
 
@@ -13,6 +15,8 @@ export const US_SOURCES: Source<unknown>[] = [
   novelApprovalsSource,
   novelCompilationSource,
   pressReleasesSource,
+  oncologyNotificationsSource,
+  drugBulletinsSource,
   cellGeneProductsSource,
   actionDatesSource,
 ];

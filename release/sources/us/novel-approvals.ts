@@ -1,7 +1,7 @@
 import max from 'lodash/max';
 import sumBy from 'lodash/sumBy';
 
-import type { CalendarDate } from '@/models/calendar-date';
+import { getYear } from '@/models/calendar-date';
 import { describeError } from '@/models/error-description';
 import { hasLostTooManyRows } from '@/models/row-loss';
 import { announcementSchema, type Announcement } from '@/models/us/source-rows';
@@ -96,8 +96,4 @@ async function fetchYear(
     );
   }
   return page;
-}
-
-function getYear(date: CalendarDate): number {
-  return Number(date.slice(0, 4));
 }

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import max from 'lodash/max';
 import { z } from 'zod';
 
@@ -17,8 +18,10 @@ const WORKBOOK_URL = 'https://www.fda.gov/media/177921/download?attachment';
 const TITLE = DATA_SOURCES['novel-compilation'].title;
 /** "[drug marketed without a proprietary name]" */
 const NO_BRAND_REMARK = /^\[.*\]$/;
+/** Starts each of several uses, as "[A]" does. */
+const USE_LETTER = / ?\[[A-Z]\] ?/;
 
-const cellsSchema = z.object({
+const requiredCellsSchema = z.object({
   'Proprietary Name': z.string(),
   'Active Ingredient/Moiety': z.string(),
   Applicant: z.string(),
@@ -28,10 +31,16 @@ const cellsSchema = z.object({
   'Application Number(3)': z.string(),
   'FDA Approval Date': z.string(),
 });
+const cellsSchema = requiredCellsSchema.extend({
+  'Abbreviated Indication(s)': z.string().default(''),
+  'Approved Use(s)': z.string().default(''),
+  'Accelerated Approval': z.string().default(''),
+});
 
 export const novelCompilationSource: Source<CompilationRow> = {
   id: 'novel-compilation',
   rowSchema: compilationRowSchema,
+  readerVersion: 2,
   isCumulative: true,
   retention: {
     describeRow: ({ name, applicationNumbers }) => `${name} (${applicationNumbers.join(', ')})`,
@@ -58,7 +67,7 @@ export function readNovelCompilation(
 ): Snapshot<CompilationRow> {
   const tableRows = sheetRows.map((cells) => cells.map(collapseWhitespace));
   const result = readRows(
-    mapRowsToColumns(tableRows, Object.keys(cellsSchema.shape), TITLE),
+    mapRowsToColumns(tableRows, Object.keys(requiredCellsSchema.shape), TITLE),
     (cells) => parseRow(cellsSchema.parse(cells)),
     (cells) => `${cells['Proprietary Name']}`,
   );
@@ -79,6 +88,7 @@ function parseRow(cells: z.infer<typeof cellsSchema>): CompilationRow {
     ...US_DATE_FORMATS,
   ]);
   if (!approvalDate) throw new Error(`approval date "${cells['FDA Approval Date']}" is not a date`);
+  const uses = cells['Approved Use(s)'] || cells['Abbreviated Indication(s)'];
   return compilationRowSchema.parse({
     applicationNumbers: numberCells
       .filter(Boolean)
@@ -87,5 +97,13 @@ function parseRow(cells: z.infer<typeof cellsSchema>): CompilationRow {
     ingredient,
     company: cells.Applicant,
     approvalDate,
+    indication: compact(uses.split(USE_LETTER)).join('\n') || undefined,
+    acceleratedUses: parseAcceleratedUses(cells['Accelerated Approval']),
   });
+}
+
+/** `text` is "Yes", "No", "N/A", or reads like "Yes (indication [B] only)". */
+function parseAcceleratedUses(text: string): CompilationRow['acceleratedUses'] {
+  if (!text.startsWith('Yes')) return undefined;
+  return text === 'Yes' ? 'all' : 'some';
 }

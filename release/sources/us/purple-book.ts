@@ -18,7 +18,7 @@ const DIRECTORY_URL = 'https://www.accessdata.fda.gov/drugsatfda_docs/PurpleBook
 const MONTHS_SEARCHED = 4;
 const HEADER_LINE = /^N\/R\/U,/gm;
 
-const cellsSchema = z.object({
+const requiredCellsSchema = z.object({
   Applicant: z.string(),
   'BLA Number': z.string(),
   'Proprietary Name': z.string(),
@@ -29,11 +29,15 @@ const cellsSchema = z.object({
   'Approval Date': z.string(),
   'Submission Type': z.enum(['Original', 'Supplement', '']),
 });
+const cellsSchema = requiredCellsSchema.extend({
+  'Ref. Product Proprietary Name': z.string().default(''),
+});
 type Cells = z.infer<typeof cellsSchema>;
 
 export const purpleBookSource: Source<PurpleBookRow> = {
   id: 'purple-book',
   rowSchema: purpleBookRowSchema,
+  readerVersion: 2,
   isCumulative: true,
   retention: {
     describeRow: ({ name, ingredient, applicationNumber }) =>
@@ -77,8 +81,15 @@ function listEditions(today: CalendarDate): { url: string; dataDate: CalendarDat
   });
 }
 
-/** The file holds the month's changes, and then the full list under a second header. */
 export function readPurpleBook(csv: string, dataDate: CalendarDate): Snapshot<PurpleBookRow> {
+  return readPurpleBookRows(readFullList(csv), dataDate);
+}
+
+/** The file holds the month's changes, and then the full list under a second header. */
+export function readFullList(
+  csv: string,
+  expectedColumns = Object.keys(requiredCellsSchema.shape),
+): Record<string, string>[] {
   const [, secondHeader] = csv.matchAll(HEADER_LINE);
   if (!secondHeader) {
     throw new Error(`${TITLE} is an error page or has an unknown layout: no second "N/R/U" header`);
@@ -88,8 +99,15 @@ export function readPurpleBook(csv: string, dataDate: CalendarDate): Snapshot<Pu
   const tableRows = parse(fullList, { relax_column_count: true }).map((cells) =>
     cells.map(collapseWhitespace),
   );
+  return mapRowsToColumns(tableRows, expectedColumns, TITLE);
+}
+
+export function readPurpleBookRows(
+  cellRows: Record<string, string>[],
+  dataDate: CalendarDate,
+): Snapshot<PurpleBookRow> {
   const result = readRows(
-    mapRowsToColumns(tableRows, Object.keys(cellsSchema.shape), TITLE),
+    cellRows,
     (cells) => parseRow(cellsSchema.parse(cells), dataDate),
     (cells) => `BLA ${cells['BLA Number']}`,
   );
@@ -99,10 +117,10 @@ export function readPurpleBook(csv: string, dataDate: CalendarDate): Snapshot<Pu
 function parseRow(cells: Cells, dataDate: CalendarDate): PurpleBookRow {
   const applicationNumber = normaliseApplicationNumber(`BLA${cells['BLA Number']}`);
   const isOriginal = cells['Submission Type'] !== 'Supplement';
-  const name = cells['Proprietary Name'];
+  const isBiosimilar = cells['License Type'].startsWith('351(k)');
   return purpleBookRowSchema.parse({
     applicationNumber,
-    name: name === '' || name === 'N/A' ? null : name,
+    name: parseBrandName(cells['Proprietary Name']),
     ingredient: cells['Proper Name'],
     company: cells.Applicant,
     approvalDate: parsePurpleBookDate(
@@ -111,9 +129,17 @@ function parseRow(cells: Cells, dataDate: CalendarDate): PurpleBookRow {
       dataDate,
     ),
     isOriginal,
-    isBiosimilar: cells['License Type'].startsWith('351(k)'),
+    isBiosimilar,
+    ...(isBiosimilar && {
+      referenceProduct: parseBrandName(cells['Ref. Product Proprietary Name']) ?? undefined,
+      isInterchangeable: cells['License Type'].includes('Interchangeable'),
+    }),
     status: getStatus(cells),
   });
+}
+
+function parseBrandName(text: string): string | null {
+  return text === '' || text === 'N/A' ? null : text;
 }
 
 function getStatus(cells: Cells): PurpleBookRow['status'] {

@@ -6,7 +6,6 @@ import { indexByKeys } from '../key-index';
 import type { LinkedMedicine } from '../medicine';
 import type { Region } from '../region';
 import { getApplicationDigits } from '../us/application-number';
-import { markDuplicateAnnouncements } from '../us/duplicate-announcements';
 import { listRecordKeys } from '../us/us-record';
 import { getEventTopic, type MedicineEvent, type RecordEvent } from './event';
 import { APPROVAL_TOPIC } from './event-kinds';
@@ -37,7 +36,7 @@ export function identifyEvents(
     ...medicine,
     us: us && {
       ...us,
-      events: identify('US', markDuplicateAnnouncements(us.events), listRecordKeys(us)),
+      events: identify('US', us.events, listRecordKeys(us)),
     },
     eu: eu && { ...eu, events: identify('EU', eu.events, [eu.key]) },
   }));

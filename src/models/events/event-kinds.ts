@@ -43,6 +43,7 @@ export const EVENT_KINDS = {
     APPROVAL_TOPIC,
   ),
   typeChange: defineKind('Type of authorisation changed', 'region', 'conversions', 'conversion'),
+  traditionalApproval: defineKind('Traditional approval', 'region', 'conversions', 'use'),
 
   positiveOpinion: defineKind('Positive opinion', 'brand', 'recommended', 'opinion'),
   negativeOpinion: defineKind('Negative opinion', 'danger', NEGATIVE, 'opinion'),
@@ -64,8 +65,11 @@ export const EVENT_KINDS = {
   expired: defineKind('Expired', 'neutral', NEGATIVE, 'end'),
   lapsed: defineKind('Lapsed', 'neutral', NEGATIVE, 'end'),
   revoked: defineKind('Revoked', 'danger', NEGATIVE, 'end'),
+  discontinued: defineKind('Discontinued', 'neutral', null, 'discontinuation'),
 
   efficacySupplement: defineKind('Efficacy supplement', 'region', 'newUses', 'use'),
+  sharedSupplement: defineKind('Efficacy supplement, shared application', 'region', null, 'use'),
+  newUseApproved: defineKind('New use approved', 'region', 'newUses', 'use'),
   newUseAnnounced: defineKind('New use announced', 'region', 'newUses', 'use'),
   newUseAuthorised: defineKind('New use authorised', 'region', 'newUses', 'use'),
   newUseRecommended: defineKind('New use recommended', 'brand', 'recommended', 'useOpinion'),

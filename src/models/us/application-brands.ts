@@ -14,7 +14,9 @@ import type { CompilationRow, PurpleBookRow } from './source-rows';
 export interface ApplicationSources {
   application?: DrugsFdaApplication;
   purpleBookRows?: PurpleBookRow[];
-  compilationRow?: CompilationRow & { applicationNumber: string };
+  compilationRow?: CompilationRow & { applicationNumber: string; use?: string };
+  /** The brands that an earlier release dated with the application. */
+  brandsAtApproval?: string[];
 }
 
 interface Product {
@@ -48,7 +50,7 @@ function listProducts({
       name,
       ingredient,
       company: application.company,
-      isMarketed: !isDiscontinued,
+      isMarketed: isDiscontinued === null ? null : !isDiscontinued,
     })) ?? [];
   const sortedRows = sortBy(purpleBookRows, [
     (row) => !row.isOriginal,
@@ -134,7 +136,8 @@ function getUnbrandedName(group: ProductGroup): string {
 }
 
 function createBrand(group: ProductGroup, name: string, productNames: string[]): ApplicationBrand {
-  const [{ applicationNumber, ingredient, company, isMarketed }] = group;
+  const [{ applicationNumber, ingredient, company }] = group;
+  const statuses = group.flatMap((product) => product.isMarketed ?? []);
   return {
     applicationNumber,
     name,
@@ -142,7 +145,7 @@ function createBrand(group: ProductGroup, name: string, productNames: string[]):
     ingredient,
     company,
     // Drugs@FDA and the Purple Book lag each other, so "discontinued" needs both to agree.
-    isMarketed: isMarketed === null ? null : group.some((product) => product.isMarketed),
+    isMarketed: statuses.length === 0 ? null : statuses.includes(true),
     purpleBookRows: group.flatMap((product) => product.purpleBookRow ?? []),
   };
 }

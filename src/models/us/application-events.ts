@@ -58,7 +58,7 @@ function isApprovalDate(date: CalendarDate | null, applicationNumber: string): b
   return date !== null && date > PLACEHOLDER_DATE && !isTransition;
 }
 
-/** In order of precedence. Only the Purple Book dates a brand that was added to an application. */
+/** In order of precedence. Only the Purple Book dates a brand that a supplement has added. */
 function listDateCandidates(
   brand: ApplicationBrand,
   isOriginalBrand: boolean,
@@ -69,10 +69,18 @@ function listDateCandidates(
     sourceId: 'purple-book',
     date: min(rows.map((row) => row.approvalDate)) ?? null,
   };
-  if (!isOriginalBrand) return [purpleBookDate];
+  const applicationDate: SourcedDate = {
+    sourceId: 'drugs-fda',
+    date: sources.application?.approvalDate ?? null,
+  };
+  if (!isOriginalBrand) {
+    const isApprovedWithApplication =
+      sources.application?.isUnamended || sources.brandsAtApproval?.includes(brand.name);
+    return [!purpleBookDate.date && isApprovedWithApplication ? applicationDate : purpleBookDate];
+  }
   return compact<SourcedDate>([
     APPROVAL_LETTERS[brand.applicationNumber],
-    { sourceId: 'drugs-fda', date: sources.application?.approvalDate ?? null },
+    applicationDate,
     { sourceId: 'novel-compilation', date: sources.compilationRow?.approvalDate ?? null },
     purpleBookDate,
   ]);
@@ -103,8 +111,10 @@ export function createApprovalEvent(
     date !== null &&
     sourceId === 'purple-book' &&
     isLegacyLicence(applicationNumber);
+  const compilationRow = isOriginalBrand ? sources.compilationRow : undefined;
   const detail = compact([
     isOriginalBrand && describeRenaming(brand, sources),
+    compilationRow?.acceleratedUses === 'some' && 'Accelerated for only some of its uses',
     conflict?.date &&
       `The ${DATA_SOURCES[conflict.sourceId].title} gives ${formatDate(conflict.date)}`,
     mayBeReissue && 'For a licence this old, the date may be that of a reissue',
@@ -112,6 +122,8 @@ export function createApprovalEvent(
   return {
     kind: 'approved',
     date,
+    use: compilationRow?.use,
+    isAccelerated: compilationRow?.acceleratedUses && true,
     applicationNumber,
     detail: detail || null,
     sourceId,
@@ -119,15 +131,37 @@ export function createApprovalEvent(
   };
 }
 
-/** FDA files a supplement under the application, and does not say which brand it concerns. */
+/** No source dates the end of a licence or of marketing. */
+export function createEndEvent(
+  kind: 'revoked' | 'discontinued',
+  { applicationNumber }: ApplicationBrand,
+  sources: ApplicationSources,
+): RecordEvent {
+  const sourceId = kind === 'revoked' ? 'purple-book' : getMainSourceId(sources);
+  return {
+    kind,
+    date: null,
+    applicationNumber: kind === 'revoked' ? applicationNumber : undefined,
+    detail: null,
+    sourceId,
+    sourceUrl: getSourceUrl(sourceId, applicationNumber),
+  };
+}
+
+/**
+ * FDA files a supplement under the application, and does not say which of `brands` it concerns. It
+ * counts once, for the first of `approvedBrands` that is still marketed.
+ */
 export function createSupplementEvent(
   date: CalendarDate,
   brand: ApplicationBrand,
   brands: ApplicationBrand[],
+  approvedBrands: ApplicationBrand[],
 ): RecordEvent {
+  const countedBrand = approvedBrands.find(({ isMarketed }) => isMarketed) ?? approvedBrands[0];
   const otherNames = brands.filter((other) => other !== brand).map((other) => other.name);
   return {
-    kind: 'efficacySupplement',
+    kind: brand === countedBrand ? 'efficacySupplement' : 'sharedSupplement',
     date,
     applicationNumber: brand.applicationNumber,
     detail:

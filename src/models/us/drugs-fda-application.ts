@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy';
-import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { z } from 'zod';
@@ -15,9 +14,16 @@ export const drugsFdaApplicationSchema = z.object({
   /** Null when FDA lists no original submission. */
   approvalDate: calendarDateSchema.nullable(),
   efficacySupplementDates: z.array(calendarDateSchema),
+  /** True when there are several products and no supplement, so the original had them all. */
+  isUnamended: z.boolean().optional(),
   /** One for each name and ingredient, in FDA's product order: the original product is first. */
   products: z.array(
-    z.object({ name: z.string(), ingredient: z.string(), isDiscontinued: z.boolean() }),
+    z.object({
+      name: z.string(),
+      ingredient: z.string(),
+      /** Null when the marketing status is not given. */
+      isDiscontinued: z.boolean().nullable(),
+    }),
   ),
 });
 export type DrugsFdaApplication = z.infer<typeof drugsFdaApplicationSchema>;
@@ -65,7 +71,9 @@ function summariseProducts(products: Product[]): DrugsFdaApplication['products']
       return {
         name: collapseWhitespace(product.brand_name ?? '') || ingredient,
         ingredient,
-        isDiscontinued: product.marketing_status === 'Discontinued',
+        isDiscontinued: product.marketing_status
+          ? product.marketing_status === 'Discontinued'
+          : null,
       };
     })
     .filter((product) => product.name !== '');
@@ -84,15 +92,24 @@ export function parseDrugsFdaApplication(openFdaResult: unknown): DrugsFdaApplic
   const products = summariseProducts(result.products);
   if ((originals.length > 0 && !isApproved) || products.length === 0) return null;
 
+  const [approvalDate = null] = listApprovalDates(originals);
+  // FDA files some new uses as a second original.
   const efficacySupplements = result.submissions.filter(
-    ({ submission_type, submission_class_code }) =>
-      submission_type === 'SUPPL' && submission_class_code === 'EFFICACY',
+    (submission) =>
+      submission.submission_class_code === 'EFFICACY' &&
+      (submission.submission_type === 'SUPPL' ||
+        listApprovalDates([submission])[0] !== approvalDate),
   );
+  const isUnamended =
+    products.length > 1 &&
+    approvalDate !== null &&
+    listApprovalDates(result.submissions).length === 1;
   return drugsFdaApplicationSchema.parse({
     applicationNumber: normaliseApplicationNumber(result.application_number),
     company: collapseWhitespace(result.sponsor_name),
-    approvalDate: min(listApprovalDates(originals)) ?? null,
+    approvalDate,
     efficacySupplementDates: listApprovalDates(efficacySupplements),
+    isUnamended: isUnamended || undefined,
     products,
   });
 }

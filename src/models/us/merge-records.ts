@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import max from 'lodash/max';
 import min from 'lodash/min';
@@ -8,19 +9,10 @@ import uniqWith from 'lodash/uniqWith';
 import without from 'lodash/without';
 
 import { getBrandKey } from '../brand';
-import { addDays } from '../calendar-date';
-import type { RecordEvent } from '../events/event';
-import {
-  getActionDateStatus,
-  listOpenActionDates,
-  listOutcomeEvents,
-} from './action-date-resolution';
+import { getActionDateStatus, listOutcomeEvents } from './action-date-resolution';
 import { isUnbranded } from './product-name';
 import { getRecordOrigin, RECORD_ORIGINS } from './record-origin';
 import { listRecordKeys, type UsRecord, type UsStatus } from './us-record';
-
-/** FDA's announcement of an approval and its date in a dataset are at most this far apart. */
-export const ANNOUNCEMENT_TOLERANCE_DAYS = 7;
 
 /** Among records of one origin. A brand is marketed while any of its applications is. */
 const STATUS_PRECEDENCE: UsStatus[] = ['announced', 'approved', 'discontinued', 'revoked'];
@@ -64,34 +56,20 @@ function listOtherNames(name: string, records: UsRecord[]): string[] {
   return uniqBy([name, ...names], getBrandKey).slice(1);
 }
 
-/** Marks each announcement that follows the first decision by over a week as a new use. */
-function classifyAnnouncements(
-  events: RecordEvent[],
-  approvalDate: UsRecord['approvalDate'],
-): RecordEvent[] {
-  const firstDecisionDate = approvalDate ?? min(events.map((event) => event.date));
-  return events.map((event) => {
-    const isAnnouncement = event.kind === 'announced' || event.kind === 'newUseAnnounced';
-    if (!isAnnouncement || !event.date || !firstDecisionDate) return event;
-    const isNewUse = event.date > addDays(firstDecisionDate, ANNOUNCEMENT_TOLERANCE_DAYS);
-    return { ...event, kind: isNewUse ? 'newUseAnnounced' : 'announced' };
-  });
+/** Interchangeability is decided for each presentation. */
+export function mergeInterchangeability(
+  values: UsRecord['interchangeability'][],
+): UsRecord['interchangeability'] {
+  const knownValues = uniq(compact(values));
+  return knownValues.length > 1 ? 'some' : knownValues[0];
 }
 
-function getListDate(
-  events: RecordEvent[],
-  approvalDate: UsRecord['approvalDate'],
-): Pick<UsRecord, 'statusDate' | 'isNewUse'> {
-  const listDates = (kind: RecordEvent['kind']): RecordEvent['date'][] =>
-    events.filter((event) => event.kind === kind).map((event) => event.date);
-  const newUseDate = max(listDates('newUseAnnounced'));
-  return {
-    statusDate: newUseDate ?? approvalDate ?? min(listDates('announced')) ?? null,
-    isNewUse: Boolean(newUseDate),
-  };
+function mergeLists(lists: (string[] | undefined)[]): string[] | undefined {
+  const items = uniq(compact(lists.flat()));
+  return items.length > 0 ? items : undefined;
 }
 
-/** Merges records of one medicine and derives the fields that depend on all of them. */
+/** Merges records of one medicine. `completeHistory` derives what depends on their events. */
 export function mergeUsRecords(unsortedRecords: UsRecord[]): UsRecord {
   const records = sortByPrecedence(unsortedRecords);
   const [first] = records;
@@ -111,14 +89,10 @@ export function mergeUsRecords(unsortedRecords: UsRecord[]): UsRecord {
   const fdaEvents = records
     .flatMap((record) => record.events)
     .filter((event) => event.sourceId !== 'action-dates');
-  const events = [
-    ...classifyAnnouncements(fdaEvents, first.approvalDate),
-    ...listOutcomeEvents(actionDates),
-  ];
+  const events = [...fdaEvents, ...listOutcomeEvents(actionDates)];
 
-  const merged: UsRecord = {
+  return {
     ...first,
-    ...getListDate(events, first.approvalDate),
     aliasKeys: without(uniq(records.flatMap(listRecordKeys)), first.key).sort(),
     name,
     otherNames: listOtherNames(name, isCompanyReported ? records : fdaRecords),
@@ -126,10 +100,16 @@ export function mergeUsRecords(unsortedRecords: UsRecord[]): UsRecord {
     company: [statusRecord, ...records].find((record) => record.company)?.company ?? null,
     useSummary: records.find((record) => record.useSummary)?.useSummary,
     applicationNumbers: uniq(records.flatMap((record) => record.applicationNumbers)),
+    revokedApplicationNumbers: mergeLists(
+      records.map((record) => record.revokedApplicationNumbers),
+    ),
     status: isCompanyReported ? getActionDateStatus(actionDates) : statusRecord.status,
     hasMarketingStatus: statusRecord.hasMarketingStatus,
     isNovel: records.some((record) => record.isNovel),
+    novelDate: min(records.map((record) => record.novelDate)),
     isBiosimilar: records.some((record) => record.isBiosimilar),
+    referenceProducts: mergeLists(records.map((record) => record.referenceProducts)),
+    interchangeability: mergeInterchangeability(records.map((record) => record.interchangeability)),
     isCellGeneTherapy: records.some((record) => record.isCellGeneTherapy),
     isAccelerated: records.some((record) => record.isAccelerated) || undefined,
     acceleratedDate: max(records.map((record) => record.acceleratedDate)),
@@ -141,5 +121,4 @@ export function mergeUsRecords(unsortedRecords: UsRecord[]): UsRecord {
       'date',
     ),
   };
-  return { ...merged, openActionDates: listOpenActionDates(merged) };
 }

@@ -22,19 +22,55 @@ const BRAND_SPELLINGS = createSpellingMap(`
 
 const COMPANY_SPELLINGS = createSpellingMap(`
   ${CONNECTING_WORDS} ${ROMAN_NUMERALS}
-  AB AG AS ASA EU GmbH Ltd NA NY Pvt SA SAS UK US USA Dr Hlth Ctr
-  AAA ADC ALK ANI AOP ARS EMD GE HRA IBSA ICU NCI NIH OSI OWP UCB UCLA UCSF
+  AB AG AS ASA EU GmbH Ltd NA NY Pvt SA SAS UK US USA Dr DAC SpA
+  AAA ADC AFT ALK AMAG ANI AOP ARS BDSI BPI CPPI ECI EKR EMD GE HRA IBSA ICU LEO MGI NCI NIH
+  OSI OWP PAI QOL SIGA TAP UIHC USWM UCB UCLA UCSF
   AbbVie AstraZeneca BeiGene BeOne BioCryst BioMarin GlaxoSmithKline McNeil SmithKline ViiV
 `);
 
 /** Drugs@FDA shortens these words to fit its sponsor field. */
-const COMPANY_EXPANSIONS = new Map([
-  ['hlthcare', 'Healthcare'],
-  ['pharms', 'Pharmaceuticals'],
-  ['prods', 'Products'],
-  ['therap', 'Therapeutics'],
-  ['theraps', 'Therapeutics'],
-]);
+const COMPANY_EXPANSIONS = new Map(
+  Object.entries({
+    assoc: 'Associates',
+    biolgs: 'Biologics',
+    biopharms: 'Biopharmaceuticals',
+    biosci: 'Biosciences',
+    biotheraps: 'Biotherapeutics',
+    ctr: 'Center',
+    grp: 'Group',
+    hlc: 'Healthcare',
+    hlth: 'Health',
+    hlthcare: 'Healthcare',
+    hosp: 'Hospital',
+    inds: 'Industries',
+    intl: 'International',
+    medcl: 'Medical',
+    mfg: 'Manufacturing',
+    oncol: 'Oncology',
+    pharm: 'Pharma',
+    pharms: 'Pharmaceuticals',
+    prods: 'Products',
+    radiopharms: 'Radiopharmaceuticals',
+    res: 'Research',
+    spclt: 'Specialty',
+    speclt: 'Specialty',
+    speclts: 'Specialties',
+    therap: 'Therapeutics',
+    theraps: 'Therapeutics',
+    univ: 'University',
+  }),
+);
+
+/** Sponsors that Drugs@FDA lists under part of their name, or under a holding company. */
+const SPONSOR_NAMES = new Map(
+  Object.entries({
+    LILLY: 'Eli Lilly',
+    'MERCK SHARP DOHME': 'Merck Sharp & Dohme',
+    'MSD SUB MERCK': 'Merck Sharp & Dohme',
+    NOVO: 'Novo Nordisk',
+    'PF PRISM CV': 'Pfizer (PF Prism)',
+  }),
+);
 
 const INGREDIENT_SPELLINGS = createSpellingMap(`
   ${ROMAN_NUMERALS} Cr Cu Ga Kr Lu Ra Rb Sm Sr Tc Tl Xe Yb
@@ -58,6 +94,8 @@ export function formatBrandName(name: string): string {
 
 export function formatCompanyName(company: string): string {
   if (company !== company.toUpperCase()) return company;
+  const sponsorName = SPONSOR_NAMES.get(company);
+  if (sponsorName) return sponsorName;
   const formatted = company.replace(
     WORD,
     (word) => COMPANY_EXPANSIONS.get(word.toLowerCase()) ?? formatNameWord(word, COMPANY_SPELLINGS),

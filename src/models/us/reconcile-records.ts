@@ -7,6 +7,7 @@ import { getIngredientKey } from '../ingredient';
 import { foldText } from '../text-folding';
 import { mergeUsRecords } from './merge-records';
 import { areIngredientsRelated, isUnbranded } from './product-name';
+import { completeHistory } from './record-history';
 import { createRecordIndex } from './record-index';
 import { matchProvisionalRecord } from './record-matching';
 import { getRecordOrigin } from './record-origin';
@@ -71,5 +72,6 @@ export function reconcileUsRecords(records: UsRecord[]): UsRecord[] {
     applicationRecords,
     recordsByOrigin.announcement ?? [],
   );
-  return sortBy(mergeProvisionalRecords(fdaRecords, recordsByOrigin.actionDate ?? []), 'key');
+  const mergedRecords = mergeProvisionalRecords(fdaRecords, recordsByOrigin.actionDate ?? []);
+  return sortBy(mergedRecords, 'key').map(completeHistory);
 }

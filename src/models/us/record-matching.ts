@@ -5,7 +5,7 @@ import { getBiologicSuffix } from '../ingredient';
 import { foldText } from '../text-folding';
 import type { ActionDate } from './action-date';
 import { isAfterReviewStart } from './action-date-resolution';
-import { ANNOUNCEMENT_TOLERANCE_DAYS } from './merge-records';
+import { ANNOUNCEMENT_TOLERANCE_DAYS } from './announcement-matching';
 import { areIngredientsRelated } from './product-name';
 import type { RecordIndex } from './record-index';
 import { getRecordOrigin } from './record-origin';

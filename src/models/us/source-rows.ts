@@ -15,17 +15,30 @@ export const purpleBookRowSchema = z.object({
   /** False when a supplement added the presentation. */
   isOriginal: z.boolean(),
   isBiosimilar: z.boolean(),
+  /** The brand of a biosimilar's reference product. */
+  referenceProduct: z.string().optional(),
+  /** Set only for a biosimilar. */
+  isInterchangeable: z.boolean().optional(),
   status: z.enum(['approved', 'discontinued', 'revoked']),
 });
 export type PurpleBookRow = z.infer<typeof purpleBookRowSchema>;
 
-/** A row of a yearly novel-approvals table, or a press release that names an approved medicine. */
+/** A row of a yearly novel-approvals table, or a medicine that FDA announces as approved. */
 export const announcementSchema = z.object({
   name: z.string().min(1),
   ingredient: z.string(),
   date: calendarDateSchema,
-  /** The approved use, or the press release's title. */
+  /** The approved use, or the announcement's title. */
   summary: z.string(),
+  company: z.string().optional(),
+  /** What follows "approved Brand" in the announcement, such as "for adults with gout". */
+  indication: z.string().optional(),
+  /** Absent when the announcement names none. */
+  pathway: z.enum(['accelerated', 'traditional']).optional(),
+  /** True when an earlier accelerated approval is converted on the day of this new use. */
+  convertsEarlierUse: z.boolean().optional(),
+  /** True for B in "approved A with B", which may have had no approval of its own. */
+  isCombinationPartner: z.boolean().optional(),
   /** Present where the table links the name to its application or label. */
   applicationDigits: z.string().optional(),
   sourceUrl: z.string(),
@@ -39,6 +52,10 @@ export const compilationRowSchema = z.object({
   ingredient: z.string().min(1),
   company: z.string(),
   approvalDate: calendarDateSchema,
+  /** The wording of the first uses. */
+  indication: z.string().optional(),
+  /** How many of those uses had accelerated approval. Absent for none. */
+  acceleratedUses: z.enum(['all', 'some']).optional(),
 });
 export type CompilationRow = z.infer<typeof compilationRowSchema>;
 

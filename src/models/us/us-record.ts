@@ -32,19 +32,29 @@ export const usRecordSchema = z.object({
   useSummary: useSummarySchema.optional(),
   /** Such as `NDA220848`; the first approved application comes first. */
   applicationNumbers: z.array(z.string()),
+  /** Those of `applicationNumbers` whose licence is revoked. */
+  revokedApplicationNumbers: z.array(z.string()).optional(),
   /** The six digits that an announcement links to, until a dataset confirms the approval. */
   announcedApplicationDigits: z.string().nullable(),
   status: usStatusSchema,
   /** False when no source says whether the medicine is still marketed. */
   hasMarketingStatus: z.boolean(),
-  /** The day that the list shows, sorts and filters by. */
+  /** The latest original approval or announced new use. The list shows, sorts and filters by it. */
   statusDate: calendarDateSchema.nullable(),
   /** The first approval; a new use never changes it. */
   approvalDate: calendarDateSchema.nullable(),
-  /** True when `statusDate` is the announcement of a new use. */
+  /** True when `statusDate` is that of a new use. */
   isNewUse: z.boolean(),
+  /** True when `statusDate` is the approval of a later application. */
+  isNewApplication: z.boolean().optional(),
   isNovel: z.boolean(),
+  /** The approval at which the medicine was novel. */
+  novelDate: calendarDateSchema.optional(),
   isBiosimilar: z.boolean(),
+  /** The brands to which a biosimilar is similar. */
+  referenceProducts: z.array(z.string()).optional(),
+  /** How many of a biosimilar's presentations are interchangeable. Absent when unknown. */
+  interchangeability: z.enum(['all', 'some', 'none']).optional(),
   isCellGeneTherapy: z.boolean(),
   /** True when the label puts a use under accelerated approval, or when `acceleratedDate` is set. */
   isAccelerated: z.boolean().optional(),

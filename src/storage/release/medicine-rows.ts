@@ -22,6 +22,7 @@ export function buildUsRow(medicine: Medicine, record: StoredUsRecord): UsRow {
   return {
     ...buildSharedColumns(medicine, record),
     isNovel: record.isNovel,
+    novelDate: record.novelDate ?? null,
     isNewUse: record.isNewUse,
     isCellGeneTherapy: record.isCellGeneTherapy,
     isAccelerated: record.isAccelerated ?? false,

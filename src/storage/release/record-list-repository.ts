@@ -115,9 +115,11 @@ function buildCondition({
     const column = region === 'US' ? usRecords[flag as UsFlag] : euRecords[flag as EuFlag];
     return value === null ? isNull(column) : eq(column, value);
   });
+  // A new use dates an old novel drug into the period, but is no novel approval of that period.
+  const dateColumn = 'isNovel' in flags && flags.isNovel ? usRecords.novelDate : table.statusDate;
   return and(
     statuses && inArray(table.status, statuses),
-    dateRange ? between(table.statusDate, dateRange.startDate, dateRange.endDate) : undefined,
+    dateRange ? between(dateColumn, dateRange.startDate, dateRange.endDate) : undefined,
     ...flagConditions,
     buildSearchCondition(table.searchText, search),
   );

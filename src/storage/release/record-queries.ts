@@ -21,14 +21,12 @@ export const UPCOMING_QUERIES: RegionalQueries = [
 ];
 
 export function buildUsListQuery(filters: Filters['us'], today: CalendarDate): RecordQuery {
-  // A new use dates an old novel drug into the period, but is no novel approval of that period.
-  const novelFlags = filters.dayCount ? { isNovel: true, isNewUse: false } : { isNovel: true };
   return {
     region: 'US',
     search: filters.search,
     // Applications that FDA has not approved belong to Upcoming dates.
     statuses: [...US_DATASET_STATUSES, 'announced'],
-    flags: { ...requireFlags(filters.flags), ...(filters.isNovelOnly && novelFlags) },
+    flags: { ...requireFlags(filters.flags), ...(filters.isNovelOnly && { isNovel: true }) },
     dateRange: filters.dayCount && getRecentRange(today, filters.dayCount),
   };
 }

@@ -12,7 +12,7 @@ import { getRegionalRecord } from '@/models/medicine';
 import type { MedicineDetail } from '@/models/medicine-detail';
 import { regionSchema, type Region } from '@/models/region';
 import type { StoredUsRecord } from '@/models/us/us-record';
-import { US_DATASET_STATUSES } from '@/models/us/us-status';
+import { isMarketingUnknown, US_DATASET_STATUSES } from '@/models/us/us-status';
 
 import { AppText, Caption } from '../components/app-text';
 import { Card } from '../components/card';
@@ -31,6 +31,11 @@ import { EU_STATUS_LABELS, US_STATUS_LABELS } from '../tracking/status-labels';
 
 const FDA_URL_PATTERN = /^https?:\/\/[\w.]+\.fda\.gov\//;
 const MAX_SHOWN_APPLICATIONS = 6;
+const INTERCHANGEABILITY_LABELS = {
+  all: 'interchangeable',
+  some: 'interchangeable in some presentations',
+  none: 'not listed as interchangeable',
+};
 
 export function RegionCards({ detail }: { detail: MedicineDetail }): ReactNode {
   return (
@@ -94,12 +99,26 @@ function listUsLines(record: StoredUsRecord): string[] {
     record.status === 'announced' &&
       !record.isNewUse &&
       describeDate('Announced', record.statusDate),
-    record.isNewUse && describeDate('New use announced', record.statusDate),
+    record.isNewUse && describeDate('New use', record.statusDate),
+    record.isNewApplication && describeDate('Latest application approved', record.statusDate),
     record.status === 'announced' && 'Not yet in FDA’s datasets',
     record.status === 'discontinued' && 'FDA lists no marketed product',
-    record.status === 'approved' && !record.hasMarketingStatus && 'Marketing status unknown',
+    isMarketingUnknown(record) && 'It may have been withdrawn since',
+    describeBiosimilarity(record),
     formatApplicationNumbers(record.applicationNumbers, MAX_SHOWN_APPLICATIONS),
+    record.status !== 'revoked' &&
+      record.revokedApplicationNumbers &&
+      `Licence revoked: ${formatApplicationNumbers(record.revokedApplicationNumbers)}`,
   ]);
+}
+
+function describeBiosimilarity({
+  referenceProducts = [],
+  interchangeability,
+}: StoredUsRecord): string | null {
+  if (!interchangeability) return null;
+  const reference = referenceProducts.length > 0 ? ` to ${referenceProducts.join(' and ')}` : '';
+  return `Biosimilar${reference}, ${INTERCHANGEABILITY_LABELS[interchangeability]}`;
 }
 
 function listEuLines(record: StoredEuRecord, events: MedicineEvent[]): string[] {

@@ -5,7 +5,8 @@ import { EVENT_KINDS } from '@/models/events/event-kinds';
 import type { Tone } from '../tokens';
 import { AUTHORISATION_TYPE_LABELS } from './status-labels';
 
-export function getEventTitle({ kind, fromType, toType }: RecordEvent): string {
+export function getEventTitle({ kind, fromType, toType, isAccelerated }: RecordEvent): string {
+  if (isAccelerated) return `${EVENT_KINDS[kind].title} (accelerated)`;
   return fromType && toType
     ? `${AUTHORISATION_TYPE_LABELS[fromType]} → ${AUTHORISATION_TYPE_LABELS[toType].toLowerCase()}`
     : EVENT_KINDS[kind].title;

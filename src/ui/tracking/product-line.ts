@@ -1,5 +1,6 @@
 import truncate from 'lodash/truncate';
 
+import { shortenCompanyName } from '@/models/company-name';
 import type { ListedRecord } from '@/models/medicine';
 
 import { joinDetails } from '../formatting';
@@ -12,7 +13,7 @@ const MAX_COMPANY_LENGTH = 28;
 export function describeProduct({ ingredient, company }: ListedRecord['record']): string {
   return joinDetails(
     shortenName(ingredient, MAX_INGREDIENT_LENGTH),
-    company && shortenName(company, MAX_COMPANY_LENGTH),
+    company && shortenName(shortenCompanyName(company), MAX_COMPANY_LENGTH),
   );
 }
 

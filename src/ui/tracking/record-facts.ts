@@ -1,12 +1,13 @@
 import compact from 'lodash/compact';
 
-import { formatDate } from '@/models/calendar-date';
+import { formatDate, getYear } from '@/models/calendar-date';
 import type { StoredEuRecord } from '@/models/eu/eu-record';
 import { isOpinionStatus } from '@/models/eu/eu-status';
 import { euFlagSchema } from '@/models/list-filters';
 import type { ListedRecord, Medicine } from '@/models/medicine';
 import type { Region } from '@/models/region';
 import type { StoredUsRecord } from '@/models/us/us-record';
+import { isMarketingUnknown } from '@/models/us/us-status';
 
 import type { RowDate } from '../components/list-row';
 import type { TagProps } from '../components/tag';
@@ -39,7 +40,8 @@ export function describeRelatedDate(record: StoredEuRecord): string | null {
 }
 
 function getUsDate(record: StoredUsRecord): Required<RowDate> {
-  if (record.isNewUse) return { value: record.statusDate, caption: 'new use announced' };
+  if (record.isNewUse) return { value: record.statusDate, caption: 'new use' };
+  if (record.isNewApplication) return { value: record.statusDate, caption: 'latest approval' };
   return {
     value: record.statusDate,
     caption: record.status === 'announced' ? 'announced' : 'approved',
@@ -61,7 +63,8 @@ export function getEuDate(record: StoredEuRecord): Required<RowDate> {
 
 export function getStatusTag({ region, record }: ListedRecord): TagProps {
   if (region === 'EU') return getEuStatusTag(record);
-  return record.isNewUse ? { label: 'New use', tone: 'US' } : getUsStatusTag(record);
+  const tag = getUsStatusTag(record);
+  return record.isNewUse && tag.tone === 'US' ? { ...tag, label: 'New use' } : tag;
 }
 
 function getEuStatusTag({ status, delisting }: StoredEuRecord): TagProps {
@@ -70,10 +73,10 @@ function getEuStatusTag({ status, delisting }: StoredEuRecord): TagProps {
     : { label: EU_STATUS_LABELS[status], tone: EU_STATUS_TONES[status] };
 }
 
-function getUsStatusTag({ status, delisting }: StoredUsRecord): TagProps {
-  return delisting
-    ? DELISTED_TAG
-    : { label: US_STATUS_LABELS[status], tone: US_STATUS_TONES[status] };
+function getUsStatusTag(record: StoredUsRecord): TagProps {
+  if (record.delisting) return DELISTED_TAG;
+  if (isMarketingUnknown(record)) return { label: 'Marketing status unknown', tone: 'neutral' };
+  return { label: US_STATUS_LABELS[record.status], tone: US_STATUS_TONES[record.status] };
 }
 
 function getRegionalTag({ us, eu }: Medicine, region: Region): TagProps | null {
@@ -86,16 +89,20 @@ export function getRegionalTone(medicine: Medicine, region: Region): Tone {
 }
 
 export function listUsTags(record: StoredUsRecord): TagProps[] {
-  // Beside the date of a new use, a bare "Novel" would read as a new molecule.
-  const novelLabel = record.isNewUse ? 'Novel when first approved' : 'Novel';
+  // A bare "Novel" would read as a new molecule, decades later too.
+  const novelLabel = record.novelDate
+    ? `Novel ${getYear(record.novelDate)}`
+    : 'Novel when first approved';
   return compact<TagProps>([
     record.isNovel && { label: novelLabel, tone: 'US' },
     record.isAccelerated && {
       label: record.acceleratedDate
-        ? `Accelerated ${record.acceleratedDate.slice(0, 4)}`
+        ? `Accelerated ${getYear(record.acceleratedDate)}`
         : 'Accelerated use',
     },
-    record.isBiosimilar && { label: 'Biosimilar' },
+    record.isBiosimilar && {
+      label: record.interchangeability === 'all' ? 'Interchangeable biosimilar' : 'Biosimilar',
+    },
   ]);
 }
 

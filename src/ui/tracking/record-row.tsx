@@ -54,7 +54,12 @@ function getSubtitle({ region, record }: ListedRecord): string {
   return joinDetails(
     describeProduct(record),
     region === 'US'
-      ? formatApplicationNumbers(record.applicationNumbers, 1)
+      ? formatApplicationNumbers(
+          record.isNewApplication
+            ? [...record.applicationNumbers].reverse()
+            : record.applicationNumbers,
+          1,
+        )
       : describeRelatedDate(record),
   );
 }

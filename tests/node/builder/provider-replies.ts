@@ -4,6 +4,12 @@ import { renderRegisterList } from '@dev/stand-in/union-register-router';
 
 import { buildDailyMedRoutes } from '../../support/dailymed-stand-in';
 import { buildRegisterEntry } from '../../support/eu-builders';
+import {
+  buildBulletinFeed,
+  buildOncologyPage,
+  BULLETIN_FEED_URL,
+  ONCOLOGY_PAGE_URL,
+} from '../../support/fda-announcements';
 import { buildPdf, buildSmpcLines } from '../../support/label-builders';
 import {
   buildEmaWorkbook,
@@ -101,6 +107,8 @@ async function buildUsReplies() {
       ['Veltrana', 'veltranib', 'Norvane', 'NDA', 900001, null, null, '3/14/2024'],
     ]),
     [`${FDA}/about-fda/contact-fda/stay-informed/rss-feeds/press-releases/rss.xml`]: PRESS_FEED,
+    [ONCOLOGY_PAGE_URL]: buildOncologyPage({}),
+    [BULLETIN_FEED_URL]: buildBulletinFeed({}),
     [`${FDA}/vaccines-blood-biologics/cellular-gene-therapy-products/approved-cellular-and-gene-therapy-products`]:
       buildHtmlTable(
         ['Product &amp; Trade Name', 'Manufacturer'],

@@ -67,9 +67,12 @@ test('an approval takes over the id of its announcement, which stays as an unrep
   const announcement = buildEvent('announced', '2026-08-03');
   const [[{ id }], second] = identifyTwice(
     [buildMedicine([announcement], { key: 'us-name-veltrana' })],
-    buildMedicine([announcement, buildEvent('approved', '2026-08-02', NDA)], {
-      aliasKeys: ['us-name-veltrana'],
-    }),
+    buildMedicine(
+      [{ ...announcement, isDuplicate: true }, buildEvent('approved', '2026-08-02', NDA)],
+      {
+        aliasKeys: ['us-name-veltrana'],
+      },
+    ),
   );
   expect(second).toMatchObject([
     { kind: 'approved', id, reportedDate: '2026-09-01' },

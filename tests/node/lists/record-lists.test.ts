@@ -17,8 +17,14 @@ const TODAY = '2027-01-08';
 const RECORDS: Partial<UsRecord>[] = [
   { name: 'Undated', statusDate: null },
   { name: 'EightDays', statusDate: '2027-01-01', company: 'Société Véral' },
-  { name: 'SevenDays', statusDate: '2027-01-02', isNovel: true },
-  { name: 'NewUse', statusDate: '2027-01-05', isNovel: true, isNewUse: true },
+  { name: 'SevenDays', statusDate: '2027-01-02', isNovel: true, novelDate: '2027-01-02' },
+  {
+    name: 'NewUse',
+    statusDate: '2027-01-05',
+    isNovel: true,
+    novelDate: '2019-05-06',
+    isNewUse: true,
+  },
   { name: 'Announced', statusDate: TODAY, status: 'announced' },
   { name: 'Pending', statusDate: null, status: 'pending' },
 ];

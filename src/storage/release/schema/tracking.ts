@@ -43,6 +43,7 @@ export const usRecords = sqliteTable(
   {
     ...recordColumns,
     isNovel: integer('is_novel', { mode: 'boolean' }).notNull(),
+    novelDate: text('novel_date'),
     isNewUse: integer('is_new_use', { mode: 'boolean' }).notNull(),
     isCellGeneTherapy: integer('is_cell_gene_therapy', { mode: 'boolean' }).notNull(),
     isAccelerated: integer('is_accelerated', { mode: 'boolean' }).notNull(),
@@ -57,6 +58,7 @@ export const usRecords = sqliteTable(
       table.key,
       table.status,
       table.isNovel,
+      table.novelDate,
       table.isNewUse,
       table.isCellGeneTherapy,
       table.isBiosimilar,
