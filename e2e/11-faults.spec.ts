@@ -53,7 +53,7 @@ test('the app survives the page ending at 20 moments of a refresh', async ({
     await currentApp.page.waitForTimeout((refreshMilliseconds * index) / INTERRUPTION_COUNT);
     currentApp = await currentApp.restartApp();
     await expect(currentApp.getDataStatus()).toContainText(/verified · refreshed/);
-    await expect(currentApp.getButton('8 authorised this week')).toBeVisible();
+    await expect(currentApp.getButton('7 authorised this week')).toBeVisible();
     await expectWatchlistIntact(currentApp);
   }
   await expect(currentApp.getDataStatus()).toContainText(`revision-${INTERRUPTION_COUNT - 1}`);
@@ -127,7 +127,7 @@ test('full storage fails the refresh and keeps the old release', async ({
   await expect(restartedApp.getDataStatus()).toContainText(
     /Release sample-.*too little free storage/,
   );
-  await expect(restartedApp.getButton('8 authorised this week')).toBeVisible();
+  await expect(restartedApp.getButton('7 authorised this week')).toBeVisible();
   await expectWatchlistIntact(restartedApp);
 });
 
@@ -144,7 +144,7 @@ for (const [part, startOffset] of [
     await corruptReleaseFile(context, startOffset);
     const restartedApp = await app.restartApp();
     await expect(restartedApp.getAlert()).toContainText('was damaged');
-    await expect(restartedApp.getButton('8 authorised this week')).toBeVisible();
+    await expect(restartedApp.getButton('7 authorised this week')).toBeVisible();
     await expectWatchlistIntact(restartedApp);
   });
 }

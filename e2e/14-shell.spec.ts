@@ -25,7 +25,7 @@ async function expectDenseList(app: AppPage, listName: string) {
 test.describe('the first row starts within 260 points and six rows fit', () => {
   test('in the lists that Home opens', async ({ app }) => {
     for (const name of [
-      '8 authorised this week',
+      '7 authorised this week',
       'US drugs',
       'EU medicines',
       'Upcoming dates',

@@ -36,7 +36,7 @@ export async function buildRelease(
   const input: BuildInput = { snapshots, previousRelease, today: getUtcDate(publishedAt) };
 
   reportProgress?.('Reconciling records');
-  const { medicines, labels, absences } = buildMedicines(input);
+  const { medicines, labels, absences, readText } = buildMedicines(input);
   const euRecords = medicines.flatMap(({ eu }) => eu ?? []);
   const metadata: ReleaseMetadata = {
     version: options.version ?? input.today.replaceAll('-', '.'),
@@ -55,7 +55,7 @@ export async function buildRelease(
     await createReleaseTables(driver);
     await insertReleaseMetadata(database, metadata);
     await insertMedicines(database, medicines);
-    await writeLabels(database, labels);
+    await writeLabels(database, labels, readText);
     await writeMolecularData(database, medicines, labels, input);
     await writeCounterparts(database, medicines, input);
     await writeCriticalEntries(database, medicines, input);

@@ -12,7 +12,7 @@ const createPressStep =
 
 const STEPS: Step[] = [
   ['Home', createPressStep('I understand')],
-  ['This week', createPressStep('8 authorised this week')],
+  ['This week', createPressStep('7 authorised this week')],
   ['US drugs', createPressStep('Back', 'US drugs')],
   ['Picker', createPressStep('Date:')],
   [

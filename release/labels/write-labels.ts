@@ -36,8 +36,8 @@ function assignId(idsByText: Map<string, number>, text: string): number {
 export async function writeLabels(
   database: Database,
   labels: Map<string, RecordLabel>,
+  readText: typeof readIndicationText = memoize(readIndicationText),
 ): Promise<void> {
-  const readText = memoize(readIndicationText);
   const indicationIds = new Map<string, number>();
   const dosingIds = new Map<string, number>();
   const boxedWarningIds = new Map<string, number>();

@@ -1,9 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useThisWeek } from '@/hooks/use-dated-records';
-import { ThisWeekContent } from '@/ui/tracking/this-week-content';
+import { useBrief } from '@/hooks/use-brief';
+import { calendarDateSchema } from '@/models/calendar-date';
+import { BriefContent } from '@/ui/brief/brief-content';
 
 export default function ThisWeekRoute(): ReactNode {
-  const list = useThisWeek();
-  return <ThisWeekContent list={list} />;
+  const { date } = useLocalSearchParams<{ date?: string }>();
+  const brief = useBrief(calendarDateSchema.safeParse(date).data);
+  return <BriefContent brief={brief} />;
 }

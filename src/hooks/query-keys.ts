@@ -1,5 +1,7 @@
+import type { Week } from '@/models/brief/week';
 import type { LiveList, LiveQuery } from '@/models/live/live-query';
 import type { Region } from '@/models/region';
+import type { BriefScope } from '@/storage/release/brief-repository';
 import type { RecordQuery } from '@/storage/release/record-list-repository';
 
 /** The first element says which event invalidates a query: a refresh, or a write by the user. */
@@ -13,6 +15,9 @@ export const queryKeys = {
     fingerprints: (region: Region) => ['release', 'fingerprints', region],
     medicineSearch: (search: string) => ['release', 'medicine-search', search],
     medicine: (id: string) => ['release', 'medicine', id],
+    medicines: (ids: string[]) => ['release', 'medicines', ids],
+    briefEntries: (week: Week) => ['release', 'brief-entries', week],
+    earlierNews: (week: Week, scope: BriefScope) => ['release', 'earlier-news', week, scope],
     dosings: (dosingIds: number[]) => ['release', 'dosings', dosingIds],
     comparison: (ids: string[], region: Region) => ['release', 'comparison', ids, region],
     targetSearch: (search: string) => ['release', 'target-search', search],
@@ -27,6 +32,7 @@ export const queryKeys = {
     watchItems: ['user', 'records', 'watch-items'],
     savedFilters: ['user', 'records', 'saved-filters'],
     removedEntries: ['user', 'records', 'removed-entries'],
+    unseenEvents: ['user', 'unseen-events'],
     cacheSize: ['user', 'cache-size'],
     liveCache: (query: LiveQuery) => ['user', 'live-cache', query],
     newestCopy: (list: LiveList) => ['user', 'newest-copy', list],

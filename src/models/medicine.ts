@@ -29,6 +29,11 @@ export function getRegionalRecord(
   return region === 'US' ? medicine.us : medicine.eu;
 }
 
+export function getListedRecord({ id, us, eu }: Medicine, region: Region): ListedRecord | null {
+  if (region === 'US') return us && { region, medicineId: id, record: us };
+  return eu && { region, medicineId: id, record: eu };
+}
+
 /** The record that names the medicine. By default the EU's, unless only the US product is active. */
 export function getPrimaryRecord(
   medicine: Medicine,

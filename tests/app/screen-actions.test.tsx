@@ -66,7 +66,7 @@ test('the first launch opens Home once the disclaimer is accepted', async () => 
     userStore.runTransaction((database) => updateSettings(database, { disclaimerAccepted: false }));
   await renderApp({ release, prepare });
   await pressText('I understand');
-  await expectText('8 authorised this week');
+  await expectText('7 authorised this week');
 });
 
 describe('Home', () => {
@@ -79,7 +79,7 @@ describe('Home', () => {
 
   test('opens This week from its card', async () => {
     await openScreen('/');
-    await pressText('8 authorised this week');
+    await pressText('7 authorised this week');
     expect(screen).toHavePathname('/this-week');
   });
 });

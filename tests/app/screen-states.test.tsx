@@ -23,8 +23,8 @@ function listBareStrings(node = screen.toJSON(), isInsideText = false): string[]
 }
 
 const SCREENS = [
-  ['/', '8 authorised this week'],
-  ['/this-week', 'In the US'],
+  ['/', '7 authorised this week'],
+  ['/this-week', 'Authorised · 7'],
   ['/us', 'Lumavex'],
   ['/eu', 'Quorvex'],
   ['/upcoming', 'Decision pending'],
@@ -49,8 +49,8 @@ describe('with an unknown table, column, source and event kind in the release', 
 });
 
 describe.each([
-  ['/', '8 authorised this week'],
-  ['/this-week', 'In the US'],
+  ['/', '7 authorised this week'],
+  ['/this-week', 'Authorised · 7'],
   ['/us', 'Lumavex'],
   ['/eu', 'Quorvex'],
   ['/upcoming', 'Decision pending'],

@@ -94,6 +94,10 @@ export function getStarredCopy(target: WatchTarget): RecordCopy | null {
   });
 }
 
+export function listStarredMedicineIds(items: WatchItem[]): string[] {
+  return items.filter(({ targetType }) => targetType === 'medicine').map((item) => item.targetId);
+}
+
 export function hasSameTarget(first: WatchTarget, second: WatchTarget): boolean {
   return getTargetKey(first) === getTargetKey(second);
 }

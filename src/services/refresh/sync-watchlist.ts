@@ -11,6 +11,7 @@ import {
 import { listWatchItems, saveWatchItems } from '@/storage/user/watchlist-repository';
 
 import type { DataContext } from '../app-dependencies';
+import { syncSeenMarks } from '../unseen-events';
 
 /** Points each starred medicine at its current id and name. One that left the release is kept. */
 export function syncWatchlist(context: DataContext): Promise<void> {
@@ -22,6 +23,7 @@ export function syncWatchlist(context: DataContext): Promise<void> {
       resolvedItems.filter((item, index) => !isEqual(item, items[index])),
     );
     await syncRemovedEntries(context, userDatabase);
+    await syncSeenMarks(userDatabase, context.releaseStore);
   });
 }
 

@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
 
+import { getUtcDate } from '@/models/calendar-date';
 import { storedEuRecordSchema } from '@/models/eu/eu-record';
 import { identifyEvents, listMedicineEvents } from '@/models/events/event-identity';
 import { sortEvents } from '@/models/events/event-order';
@@ -40,7 +41,7 @@ export async function insertMedicines(database: Database, items: LinkedMedicine[
 
 /**
  * Inserts or replaces. A stored medicine whose id is an alias of a saved one is merged away. Stored
- * events keep their ids, and a new one counts as reported on its own day.
+ * events keep their ids, and a new one counts as reported today.
  */
 export async function saveMedicines(database: Database, items: LinkedMedicine[]): Promise<void> {
   const replacedIds = items.flatMap((item) => [item.id, ...item.aliases]);
@@ -51,7 +52,7 @@ export async function saveMedicines(database: Database, items: LinkedMedicine[])
   }
   await insertMedicines(
     database,
-    identifyEvents(items, storedItems, (event) => event.date),
+    identifyEvents(items, storedItems, () => getUtcDate(new Date())),
   );
 }
 

@@ -23,7 +23,6 @@ export function buildUsRow(medicine: Medicine, record: StoredUsRecord): UsRow {
     ...buildSharedColumns(medicine, record),
     isNovel: record.isNovel,
     novelDate: record.novelDate ?? null,
-    isNewUse: record.isNewUse,
     isCellGeneTherapy: record.isCellGeneTherapy,
     isAccelerated: record.isAccelerated ?? false,
     hasOpenActionDate: record.openActionDates.length > 0,

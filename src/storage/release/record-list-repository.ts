@@ -14,7 +14,7 @@ import orderBy from 'lodash/orderBy';
 
 import type { DateRange } from '@/models/date-range';
 import { storedEuRecordSchema, type EuStatus } from '@/models/eu/eu-record';
-import type { EuFlag } from '@/models/list-filters';
+import type { EuFlag, UsFlag } from '@/models/list-filters';
 import type { ListedRecord } from '@/models/medicine';
 import { parsePublishedValue } from '@/models/published-value';
 import type { Region } from '@/models/region';
@@ -26,20 +26,14 @@ import { euRecords, usRecords } from './schema/tracking';
 
 const TABLES = { US: usRecords, EU: euRecords };
 
-type UsFlag =
-  | 'isNovel'
-  | 'isNewUse'
-  | 'isCellGeneTherapy'
-  | 'isBiosimilar'
-  | 'isAccelerated'
-  | 'hasOpenActionDate';
+type UsFlagColumn = 'isNovel' | 'isCellGeneTherapy' | UsFlag | 'hasOpenActionDate';
 
 /** A flag that is absent or undefined is not tested; null selects records where it is unknown. */
 type FlagValues<Flag extends string> = Partial<Record<Flag, boolean | null>>;
 
 /** All conditions combine with AND. */
 export type RecordQuery = { search?: string; dateRange?: DateRange | null } & (
-  | { region: 'US'; statuses?: UsStatus[]; flags?: FlagValues<UsFlag> }
+  | { region: 'US'; statuses?: UsStatus[]; flags?: FlagValues<UsFlagColumn> }
   | { region: 'EU'; statuses?: EuStatus[]; flags?: FlagValues<EuFlag | 'isConfirmedInRegister'> }
 );
 
@@ -112,7 +106,7 @@ function buildCondition({
   const table = TABLES[region];
   const flagConditions = Object.entries(flags).map(([flag, value]) => {
     if (value === undefined) return undefined;
-    const column = region === 'US' ? usRecords[flag as UsFlag] : euRecords[flag as EuFlag];
+    const column = region === 'US' ? usRecords[flag as UsFlagColumn] : euRecords[flag as EuFlag];
     return value === null ? isNull(column) : eq(column, value);
   });
   // A new use dates an old novel drug into the period, but is no novel approval of that period.

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/models/calendar-date';
-import { DAYS_PER_WEEK, getRecentRange } from '@/models/date-range';
+import { getRecentRange } from '@/models/date-range';
 import type { Filters } from '@/models/list-filters';
-import { US_APPROVED_STATUSES, US_DATASET_STATUSES } from '@/models/us/us-status';
+import { US_DATASET_STATUSES } from '@/models/us/us-status';
 
 import type { RecordQuery } from './record-list-repository';
 
@@ -43,15 +43,6 @@ export function buildEuListQuery(filters: Filters['eu'], today: CalendarDate): R
 
 function requireFlags(flags: string[]): Record<string, boolean> {
   return Object.fromEntries(flags.map((flag) => [flag, true]));
-}
-
-/** First authorisations only: an opinion or a new use is not one. */
-export function buildThisWeekQueries(today: CalendarDate): RegionalQueries {
-  const dateRange = getRecentRange(today, DAYS_PER_WEEK);
-  return [
-    { region: 'US', statuses: US_APPROVED_STATUSES, flags: { isNewUse: false }, dateRange },
-    { region: 'EU', statuses: ['authorised'], dateRange },
-  ];
 }
 
 export function buildCellGeneQueries({ search, region }: Filters['cell-gene']): RecordQuery[] {

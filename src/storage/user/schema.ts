@@ -29,6 +29,13 @@ export const watchItems = sqliteTable('watch_items', {
   updatedAt: text('updated_at').notNull(),
 });
 
+/** Kept apart from `watchItems`, which can hold several items of one medicine. */
+export const seenMarks = sqliteTable('seen_marks', {
+  medicineId: text('medicine_id').primaryKey(),
+  releaseDate: text('release_date').notNull(),
+  eventIds: text('event_ids', { mode: 'json' }).$type<string[]>().notNull(),
+});
+
 export const savedFilters = sqliteTable(
   'saved_filters',
   {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate, type CalendarDate } from '@/models/calendar-date';
 
-import { joinLines } from '../formatting';
+import { formatShortDate, joinLines } from '../formatting';
 import { useIsLargeText } from '../theme';
 import { spacing } from '../tokens';
 import { AppText, Caption } from './app-text';
@@ -23,6 +23,8 @@ interface RowTextProps {
   /** Drawn after the title, on its line. */
   tags?: TagProps[];
   date?: RowDate;
+  /** When given, a date of the same year is shown without it. */
+  today?: CalendarDate;
   /** What the product is for. */
   use?: string | null;
   /** The detail line. */
@@ -38,6 +40,7 @@ export function ListRow({
   title,
   tags,
   date,
+  today,
   use,
   subtitle,
   leading,
@@ -46,7 +49,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const lines = (
     <>
-      <RowText title={title} tags={tags} date={date} use={use} subtitle={subtitle} />
+      <RowText title={title} tags={tags} date={date} today={today} use={use} subtitle={subtitle} />
       {children}
     </>
   );
@@ -71,7 +74,7 @@ export function ListRow({
 }
 
 /** With large text, every part takes its own line and none is shortened. */
-function RowText({ title, tags, date, use, subtitle }: RowTextProps): ReactNode {
+function RowText({ title, tags, date, today, use, subtitle }: RowTextProps): ReactNode {
   const isCompact = !useIsLargeText();
   const lineCount = isCompact ? MAX_LINE_COUNT : undefined;
   const detail = subtitle ? <Caption numberOfLines={lineCount}>{subtitle}</Caption> : null;
@@ -100,7 +103,7 @@ function RowText({ title, tags, date, use, subtitle }: RowTextProps): ReactNode 
         )}
         {date && (
           <Caption style={isCompact && styles.date}>
-            {joinLines(date.value ? formatDate(date.value) : 'Date unknown', date.caption)}
+            {joinLines(formatRowDate(date, today), date.caption)}
           </Caption>
         )}
       </View>
@@ -108,6 +111,11 @@ function RowText({ title, tags, date, use, subtitle }: RowTextProps): ReactNode 
       {use ? detail : null}
     </>
   );
+}
+
+function formatRowDate({ value }: RowDate, today: CalendarDate | undefined): string {
+  if (value === null) return 'Date unknown';
+  return today ? formatShortDate(value, today) : formatDate(value);
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -16,6 +17,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   ref?: Ref<View>;
   /** Played with each accepted press. */
   haptic?: Haptic;
+  /** Every tap acts, as on a stepper. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -23,19 +26,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 /** The base of every control: a 44-point target that shows a press, and acts once on a double tap. */
 export function Touchable({
   haptic,
+  isRepeatable,
   onPress,
   style,
   ...pressableProps
 }: TouchableProps): ReactNode {
-  const handlePress = useSingleTap((event) => {
+  function handlePress(event: GestureResponderEvent): void {
     if (haptic) playHaptic(haptic);
     onPress?.(event);
-  });
+  }
+  const handleSingleTap = useSingleTap(handlePress);
   return (
     <Pressable
       role="button"
       {...pressableProps}
-      onPress={handlePress}
+      onPress={isRepeatable ? handlePress : handleSingleTap}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -6,6 +6,7 @@ import { useInstalledRelease } from '@/hooks/use-release-query';
 import type { CalendarDate } from '@/models/calendar-date';
 import type { Medicine } from '@/models/medicine';
 
+import { WeekCard } from '../brief/week-card';
 import { Deferred } from '../components/deferred';
 import { ListScreen } from '../components/list-screen';
 import { ScreenTitle } from '../components/screen';
@@ -16,8 +17,8 @@ import { ListPreloader, MedicinePreloader } from '../preloaders';
 import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
 import { ReleaseStatus } from '../release/release-status';
+import { WatchlistChanges } from '../watchlist/watchlist-changes';
 import { AreaTiles } from './area-tiles';
-import { WeekSummary } from './week-summary';
 
 // A search this narrow has probably found what the user will open.
 const MAX_PRELOADING_RESULT_COUNT = 3;
@@ -62,7 +63,8 @@ export function HomeContent({
       {!isSearching && (
         <Column>
           {release === null && <NoReleaseState />}
-          {release && <WeekSummary release={release} />}
+          {release && <WeekCard release={release} />}
+          {release && <WatchlistChanges />}
           <AreaTiles />
           <ReleaseStatus />
         </Column>

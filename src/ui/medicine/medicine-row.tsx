@@ -26,22 +26,31 @@ export const MedicineRow = memo(function MedicineRow({
   medicine,
   ...rowProps
 }: Partial<ListRowProps> & { medicine: Medicine }): ReactNode {
-  const record = getPrimaryRecord(medicine);
-  const regions = regionSchema.options.filter((region) => getRegionalRecord(medicine, region));
   return (
     <ListRow
-      title={record.name}
-      use={describeMedicineUses(medicine)}
-      subtitle={joinDetails(...listOtherBrands(medicine, record.name), describeProduct(record))}
-      tags={regions.map((region) => ({
-        label: describeRegionalStatus(medicine, region),
-        tone: getRegionalTone(medicine, region),
-      }))}
+      {...getMedicineRowText(medicine)}
       onPress={() => openMedicine(medicine.id)}
       {...rowProps}
     />
   );
 });
+
+export function getMedicineRowText(
+  medicine: Medicine,
+  titleRegion?: Region,
+): Pick<ListRowProps, 'title' | 'tags' | 'use' | 'subtitle'> {
+  const record = getPrimaryRecord(medicine, titleRegion);
+  const regions = regionSchema.options.filter((region) => getRegionalRecord(medicine, region));
+  return {
+    title: record.name,
+    tags: regions.map((region) => ({
+      label: describeRegionalStatus(medicine, region),
+      tone: getRegionalTone(medicine, region),
+    })),
+    use: describeMedicineUses(medicine, titleRegion),
+    subtitle: joinDetails(...listOtherBrands(medicine, record.name), describeProduct(record)),
+  };
+}
 
 /** The uses of the record that names the medicine, or else those of the other, with its region. */
 export function describeMedicineUses(

@@ -57,16 +57,18 @@ export function DeletableRow({
         </View>
       )}
     >
-      <Column fill>
+      <Column fill style={styles.text}>
         <ListRow {...rowProps} onPress={handlePress} />
       </Column>
-      <IconButton
-        label={`Delete ${rowProps.title}`}
-        icon="delete"
-        color="secondary"
-        onPress={deleteRow}
-      />
-      {trailing}
+      <View>
+        {trailing}
+        <IconButton
+          label={`Delete ${rowProps.title}`}
+          icon="delete"
+          color="secondary"
+          onPress={deleteRow}
+        />
+      </View>
     </ReanimatedSwipeable>
   );
 }
@@ -78,6 +80,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingRight: spacing.xs,
     backgroundColor: colors.surface,
   },
+  // The buttons' targets leave enough space beside the text.
+  text: { marginRight: -spacing.lg },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { openNote } from '@/hooks/note-store';
 import { useRemovedEntries } from '@/hooks/use-removed-entries';
+import { useMarkSeenOnce } from '@/hooks/use-watched-medicines';
 import { useWatchlist } from '@/hooks/use-watchlist';
 import { findRemovedItems } from '@/models/user/removed-entry';
 import { hasSameTarget, type WatchTarget } from '@/models/user/watch-item';
@@ -11,13 +12,14 @@ import { IconButton } from '../components/button';
 import { Card } from '../components/card';
 import { Touchable } from '../components/touchable';
 
-/** The note and star buttons of a record's top bar. */
+/** The note and star buttons of a record's top bar. A starred medicine's events count as seen here. */
 export function WatchActions({ target }: { target: WatchTarget }): ReactNode {
   const { items, addTarget, removeItems } = useWatchlist();
   const removedEntries = useRemovedEntries().items ?? [];
-  if (!items) return null;
-  const targetItems = items.filter((candidate) => hasSameTarget(candidate, target));
+  const targetItems = items?.filter((candidate) => hasSameTarget(candidate, target)) ?? [];
   const [item] = targetItems;
+  useMarkSeenOnce(item?.targetType === 'medicine' ? item.targetId : null);
+  if (!items) return null;
   // Saving a note stars the record again, so the editor starts from the note that would return.
   const [removedEntry] = findRemovedItems(removedEntries, target);
   return (

@@ -1,39 +1,86 @@
 import { router } from 'expo-router';
-import sortBy from 'lodash/sortBy';
+import groupBy from 'lodash/groupBy';
 import type { ReactNode } from 'react';
 
 import { replaceFilters } from '@/hooks/filter-store';
-import { openNote } from '@/hooks/note-store';
+import type { ListState } from '@/hooks/list-state';
+import { useUpcomingDates } from '@/hooks/use-dated-records';
 import type { SavedFilters } from '@/hooks/use-saved-filters';
+import { useToday } from '@/hooks/use-today';
+import { attemptWrite } from '@/hooks/use-user-data';
+import { useSeenWrite, type WatchedMedicine } from '@/hooks/use-watched-medicines';
 import type { Watchlist } from '@/hooks/use-watchlist';
 import type { SavedFilter } from '@/models/user/saved-filter';
-import { getStarredCopy, type WatchItem } from '@/models/user/watch-item';
+import type { WatchItem } from '@/models/user/watch-item';
 
 import { AREAS } from '../areas';
-import { Caption } from '../components/app-text';
+import { EVENT_SOURCES } from '../brief/event-sources';
 import { IconButton, TextButton } from '../components/button';
 import { ListScreen } from '../components/list-screen';
-import { formatCount, joinDetails, shortenTitle } from '../formatting';
-import { describeCopyDate, listLiveTags } from '../live/live-facts';
-import { openLiveRecord, openMedicine } from '../navigation';
+import { formatCount } from '../formatting';
+import { SourceLine } from '../release/source-line';
 import { DeletableRow } from './deletable-row';
-import { NotePreview } from './note-preview';
+import { WatchItemRow } from './watch-item-row';
+import { WatchedMedicineRow } from './watched-medicine-row';
 
-const SECTION_TITLES = { medicine: 'Medicines', device: 'Devices and recalls', trial: 'Trials' };
+type Entry = WatchedMedicine | WatchItem | SavedFilter;
 
 interface WatchlistContentProps {
   watchlist: Watchlist;
+  medicines: ListState<WatchedMedicine>;
   savedFilters: SavedFilters;
   removedCount: number;
 }
 
 export function WatchlistContent({
   watchlist,
+  medicines,
   savedFilters,
   removedCount,
 }: WatchlistContentProps): ReactNode {
-  const entries = watchlist.items &&
-    savedFilters.items && [...sortBySection(watchlist.items), ...savedFilters.items];
+  const today = useToday();
+  const markSeen = useSeenWrite();
+  const upcomingDates = useUpcomingDates();
+  const upcomingDatesById = groupBy(upcomingDates.items, 'medicineId');
+  const { device = [], trial = [] } = groupBy(watchlist.items, 'targetType');
+  const entries = medicines.items &&
+    savedFilters.items && [...medicines.items, ...device, ...trial, ...savedFilters.items];
+  const failedList = [savedFilters, watchlist, medicines, upcomingDates].find(({ error }) => error);
+
+  function markAllSeen(): void {
+    const changedIds = (medicines.items ?? []).filter(isChanged).map(({ item }) => item.targetId);
+    attemptWrite(() => markSeen(changedIds));
+  }
+
+  // The keys stop a recycled row from keeping the swipe position of a deleted one.
+  function renderEntry(entry: Entry): ReactNode {
+    if ('screen' in entry) {
+      return (
+        <DeletableRow
+          key={entry.id}
+          title={entry.name}
+          subtitle={AREAS[entry.screen].title}
+          onPress={() => openSavedFilter(entry)}
+          onDelete={() => savedFilters.removeFilter(entry)}
+        />
+      );
+    }
+    if ('item' in entry) {
+      return (
+        <WatchedMedicineRow
+          key={entry.item.id}
+          watched={entry}
+          upcomingDates={upcomingDatesById[entry.item.targetId] ?? []}
+          today={today}
+          onDelete={() => watchlist.removeItems([entry.item])}
+        />
+      );
+    }
+    return (
+      <WatchItemRow key={entry.id} item={entry} onDelete={() => watchlist.removeItems([entry])} />
+    );
+  }
+
   return (
     <ListScreen
       title="Watchlist"
@@ -48,65 +95,40 @@ export function WatchlistContent({
           />
         )
       }
-      list={{ ...(savedFilters.error ? savedFilters : watchlist), items: entries }}
-      getKey={(entry) => entry.id}
-      getSectionTitle={(entry) =>
-        'screen' in entry ? 'Saved filters' : SECTION_TITLES[entry.targetType]
-      }
-      // The keys stop a recycled row from keeping the swipe position of a deleted one.
-      renderItem={(entry) =>
-        'screen' in entry ? (
-          <DeletableRow
-            key={entry.id}
-            title={entry.name}
-            subtitle={AREAS[entry.screen].title}
-            onPress={() => openSavedFilter(entry)}
-            onDelete={() => savedFilters.removeFilter(entry)}
-          />
-        ) : (
-          <WatchItemRow
-            key={entry.id}
-            item={entry}
-            onDelete={() => watchlist.removeItems([entry])}
+      list={{ ...(failedList ?? watchlist), items: entries }}
+      getKey={(entry) => ('item' in entry ? entry.item.id : entry.id)}
+      getSectionTitle={getSectionTitle}
+      renderSectionDetail={(entry) =>
+        isChanged(entry) && (
+          <TextButton
+            label="Mark all as seen"
+            icon="selected"
+            haptic="selection"
+            onPress={markAllSeen}
           />
         )
       }
+      renderItem={renderEntry}
       emptyState={{ icon: 'star', message: 'Nothing saved yet — tap the star on any record.' }}
-    />
-  );
-}
-
-function WatchItemRow({ item, onDelete }: { item: WatchItem; onDelete: () => void }): ReactNode {
-  const title = shortenTitle(item.name);
-  const copy = getStarredCopy(item);
-  return (
-    <DeletableRow
-      title={title}
-      tags={copy ? listLiveTags(copy.record) : undefined}
-      subtitle={joinDetails(item.description, copy && describeCopyDate(copy))}
-      accessibilityHint="Edits the note"
-      onPress={() => openNote(item)}
-      onDelete={onDelete}
-      trailing={
-        <IconButton label={`Open ${title}`} icon="next" onPress={() => openWatchItem(item)} />
-      }
     >
-      {item.note === '' ? (
-        <Caption color="brand">Add a note</Caption>
-      ) : (
-        <NotePreview note={item.note} />
+      {Boolean(medicines.items?.length) && (
+        <SourceLine
+          {...EVENT_SOURCES}
+          coverage="A change stays marked until you open its medicine, or mark it as seen."
+        />
       )}
-    </DeletableRow>
+    </ListScreen>
   );
 }
 
-function sortBySection(items: WatchItem[]): WatchItem[] {
-  return sortBy(items, (item) => Object.keys(SECTION_TITLES).indexOf(item.targetType));
+function isChanged(entry: Entry): boolean {
+  return 'item' in entry && entry.unseenEvents.length > 0;
 }
 
-function openWatchItem(item: WatchItem): void {
-  if (item.targetType === 'medicine') openMedicine(item.targetId, item.region ?? undefined);
-  else openLiveRecord(getStarredCopy(item)?.record ?? { type: item.targetType, id: item.targetId });
+function getSectionTitle(entry: Entry): string {
+  if ('screen' in entry) return 'Saved filters';
+  if ('item' in entry) return isChanged(entry) ? 'Changed since you looked' : 'Medicines';
+  return entry.targetType === 'trial' ? 'Trials' : 'Devices and recalls';
 }
 
 function openSavedFilter({ screen, params }: SavedFilter): void {

@@ -6,6 +6,7 @@ import { swapViewedFingerprints } from '@/storage/cache/viewed-list-repository';
 import { createDatabase, queryValue } from '@/storage/database';
 import type { SqliteFile } from '@/storage/sqlite-file';
 import { prepareUserDatabase } from '@/storage/user/prepare-user-database';
+import { listSeenMarks } from '@/storage/user/seen-mark-repository';
 import { getSettings, updateSettings } from '@/storage/user/settings-repository';
 import { findWatchItems, listWatchItems, saveNote } from '@/storage/user/watchlist-repository';
 import { createSqlJsDriver, openSqlJsConnection } from '@release/publish/sql-js-driver';
@@ -106,6 +107,12 @@ describe('corrupt settings', () => {
       expect(await getSettings(database)).toMatchObject({ disclaimerAccepted: true });
     },
   );
+});
+
+test('a corrupt table of seen marks is replaced, and the notes are kept', async () => {
+  const { database } = await openUserFile(await createFile(formatTwoSql, 'seen_marks'));
+  expect(await listSeenMarks(database)).toEqual([]);
+  expect(await listWatchItems(database)).toHaveLength(FIXTURE_ITEM_COUNT);
 });
 
 test('a malformed record copy does not hide its note', async () => {

@@ -5,6 +5,7 @@ import { getStarredCopy } from '@/models/user/watch-item';
 import type { Database } from '@/storage/database';
 import { restoreEntries } from '@/storage/user/restore-entries';
 import { listSavedFilters } from '@/storage/user/saved-filter-repository';
+import { listSeenMarks } from '@/storage/user/seen-mark-repository';
 import { getSettings } from '@/storage/user/settings-repository';
 import { listWatchItems } from '@/storage/user/watchlist-repository';
 
@@ -85,6 +86,16 @@ describe('format version 2', () => {
       { liveDataDate: '2027-01-02', liveRetrievedAt: '2027-01-03T08:59:00.000Z' },
       { liveDataDate: null, liveRetrievedAt: null },
       { liveDataDate: '2027-01-08' },
+    ]);
+  });
+
+  test('keeps its seen marks', async () => {
+    expect(await listSeenMarks(await createUserDatabase(formatTwoSql))).toEqual([
+      {
+        medicineId: 'eu-009101',
+        releaseDate: '2027-01-07',
+        eventIds: ['EU:approval', 'US:approval'],
+      },
     ]);
   });
 

@@ -2,7 +2,7 @@
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
-import m0001 from './0001_format_2.sql';
+import m0001 from './0001_removals_and_marks.sql';
 
   export default {
     journal,

@@ -5,6 +5,12 @@ CREATE TABLE `removed_entries` (
 	`removed_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `seen_marks` (
+	`medicine_id` text PRIMARY KEY NOT NULL,
+	`release_date` text NOT NULL,
+	`event_ids` text NOT NULL
+);
+--> statement-breakpoint
 DROP TABLE IF EXISTS `cached_confirmations`;--> statement-breakpoint
 DROP TABLE IF EXISTS `cached_live_records`;--> statement-breakpoint
 DROP TABLE IF EXISTS `viewed_lists`;--> statement-breakpoint

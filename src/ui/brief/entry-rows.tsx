@@ -1,0 +1,52 @@
+import { memo, type ReactNode } from 'react';
+
+import { useToday } from '@/hooks/use-today';
+import type { BriefEntry, ListedEvent } from '@/models/brief/brief-entry';
+
+import { ListRow } from '../components/list-row';
+import { joinDetails } from '../formatting';
+import { openMedicine } from '../navigation';
+import { getEventTitle } from '../tracking/event-facts';
+import {
+  describeEntry,
+  describeEntryUse,
+  findEventUse,
+  getEventRowDate,
+  listEntryTags,
+} from './entry-facts';
+
+/** For the brief, where a section's heading says what happened. */
+export const EntryRow = memo(function EntryRow({ entry }: { entry: BriefEntry }): ReactNode {
+  const today = useToday();
+  return (
+    <ListRow
+      title={entry.record.name}
+      tags={listEntryTags(entry)}
+      date={getEventRowDate(entry.event)}
+      today={today}
+      use={describeEntryUse(entry)}
+      subtitle={describeEntry(entry, today)}
+      onPress={() => openMedicine(entry.medicineId, entry.region)}
+    />
+  );
+});
+
+/** For Home, where the row itself says what happened. */
+export function HeadlineRow({ listed }: { listed: ListedEvent }): ReactNode {
+  const { event, region, record } = listed;
+  const today = useToday();
+  return (
+    <ListRow
+      title={record.name}
+      tags={[{ label: region, tone: region }]}
+      date={getEventRowDate(event)}
+      today={today}
+      subtitle={joinDetails(getEventTitle(event), findEventUse(listed), record.company)}
+      onPress={() => openMedicine(listed.medicineId, region)}
+    />
+  );
+}
+
+export function getEventKey({ event }: ListedEvent): string {
+  return `${event.medicineId} ${event.id}`;
+}

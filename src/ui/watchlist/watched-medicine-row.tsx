@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useMedicineBatch, type WatchedMedicine } from '@/hooks/use-watched-medicines';
+import { formatDate, type CalendarDate } from '@/models/calendar-date';
+import type { MedicineEvent } from '@/models/events/event';
+import { isDecisionPending, type UpcomingDate } from '@/models/upcoming-dates';
+
+import { Caption } from '../components/app-text';
+import { joinDetails } from '../formatting';
+import { getMedicineRowText } from '../medicine/medicine-row';
+import { createStyleHook } from '../theme';
+import { radii, spacing, tones } from '../tokens';
+import { describeEventDate, getEventTitle } from '../tracking/event-facts';
+import { WatchItemRow } from './watch-item-row';
+
+const MAX_EVENT_COUNT = 3;
+
+interface WatchedMedicineRowProps {
+  watched: WatchedMedicine;
+  /** The medicine's own, earliest first. */
+  upcomingDates: UpcomingDate[];
+  today: CalendarDate;
+  onDelete: () => void;
+}
+
+export function WatchedMedicineRow({
+  watched: { item, unseenEvents, batchIds },
+  upcomingDates,
+  today,
+  onDelete,
+}: WatchedMedicineRowProps): ReactNode {
+  const medicine = useMedicineBatch(batchIds)[item.targetId];
+  const nextDate =
+    upcomingDates.find(({ date }) => !isDecisionPending(date, today)) ?? upcomingDates.at(-1);
+  return (
+    <WatchItemRow
+      item={item}
+      onDelete={onDelete}
+      {...(medicine && getMedicineRowText(medicine, item.region ?? undefined))}
+    >
+      {nextDate && <Caption color="text">{describeNextDate(nextDate, today)}</Caption>}
+      {unseenEvents.length > 0 && <UnseenEventList events={unseenEvents} />}
+    </WatchItemRow>
+  );
+}
+
+function UnseenEventList({ events }: { events: MedicineEvent[] }): ReactNode {
+  const hiddenCount = events.length - MAX_EVENT_COUNT;
+  return (
+    <View style={useStyles().events}>
+      {events.slice(0, MAX_EVENT_COUNT).map((event) => (
+        <Caption key={event.id} color="notice">
+          <Caption variant="strongCaption" color="notice">
+            {getEventTitle(event)}
+          </Caption>
+          {` · ${joinDetails(event.use, event.region, describeEventDate(event))}`}
+        </Caption>
+      ))}
+      {hiddenCount > 0 && (
+        <Caption color="notice">{`and ${hiddenCount} more in its history`}</Caption>
+      )}
+    </View>
+  );
+}
+
+function describeNextDate({ region, date }: UpcomingDate, today: CalendarDate): string {
+  return joinDetails(
+    region === 'US'
+      ? `US action date ${formatDate(date)}, company-reported`
+      : `EC decision estimated ${formatDate(date)}`,
+    isDecisionPending(date, today) && 'decision pending',
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  events: {
+    gap: spacing.xxs,
+    marginVertical: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors[tones.notice.background],
+  },
+}));
