@@ -11,7 +11,7 @@ import { readStatements, type PassageReading } from './indications/read-passages
 import type { Criterion } from './indications/statement/criteria';
 
 function describeCondition(condition: Criterion): StatedIndication['conditions'][number] {
-  return { name: condition.label, purpose: getPurpose(condition)?.label ?? null };
+  return { name: condition.label, purpose: getPurpose(condition) };
 }
 
 /** The row of one passage of `text`. Under the notice it still has the passage's conditions. */
@@ -53,8 +53,7 @@ export function describeIndication(text: string, reading: PassageReading): State
  * What a label, or a phrase such as "To treat …", says that a medicine is for, in the words of its
  * badges: `Gout`, `Stroke (risk reduction)`. Where nothing treated has a term, its contexts.
  */
-export function listUses(text: string): string[] {
-  const readings = readStatements(text);
+export function listUses(text: string, readings = readStatements(text)): string[] {
   const conditions = compact(readings.map(({ statement }) => statement))
     .flatMap(selectBadgedConditions)
     .map(describeCondition);

@@ -18,11 +18,12 @@ beforeAll(async () => {
   readings = [...euTexts, ...usTexts].map((text) => ({ text, passages: readPassages(text) }));
 });
 
-test('95% of the labels show a condition badge or the notice', () => {
+test('95% of the labels show a condition, a context or the notice', () => {
   const covered = readings.filter(({ passages }) =>
     passages.some(
       ({ multiIndication, badges }) =>
-        multiIndication || badges.some(({ category }) => category === 'condition'),
+        multiIndication ||
+        badges.some(({ category }) => category === 'condition' || category === 'context'),
     ),
   );
   expect(readings).toHaveLength(2265);

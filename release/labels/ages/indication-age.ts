@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
@@ -111,11 +112,10 @@ function uniteAges(words: AgeWord[]): IndicationAge | null {
  * The one age of an indication that names ages in several places. A later list must narrow the
  * earlier ones: "children with gout who are over 6 years". Otherwise the age is not understood.
  */
-export function summariseAges(lists: AgeWord[][]): IndicationAge | null {
+function findNarrowestAge(lists: AgeWord[][]): IndicationAge | null {
   const countLists = (test: (word: AgeWord) => boolean): number =>
     lists.filter((words) => words.some(test)).length;
-  const isOneList =
-    lists.length > 0 && countLists(isLimit) <= 1 && countLists((word) => !isLimit(word)) <= 1;
+  const isOneList = countLists(isLimit) <= 1 && countLists((word) => !isLimit(word)) <= 1;
   // Two limits in two places belong to two groups of patients, even where one holds the other.
   if (countLists(isLimit) > 1 && uniqBy(lists.flat().filter(isLimit), 'label').length > 1)
     return null;
@@ -124,6 +124,11 @@ export function summariseAges(lists: AgeWord[][]): IndicationAge | null {
     ages.findLast((age) => ages.every((other) => age && other && contains(other, age))) ?? null
   );
 }
+
+/** Labels repeat a few dozen ages, and an age's label decides its range. */
+export const summariseAges = memoize(findNarrowestAge, (lists) =>
+  lists.map((words) => words.map(({ label }) => label)).join(';'),
+);
 
 /** "Under 65 years" states no start, and so does not say that children are included. */
 export function includesChildren({ minimumDays, maximumDays }: AgeRange): boolean {

@@ -32,13 +32,13 @@ function addWording(text: string, mention: AgeMention): PatientAge {
   return { ...mention, wording: UNCLOSED_BRACKET.test(wording) ? `${wording})` : wording };
 }
 
-/** Under the notice, the ages that a statement names are still those of its indications. */
+/** Without an age badge, the ages that a statement names are still those of its indications. */
 function selectPassageAges(
   { statement, restoreSpan }: PassageReading,
   ages: PatientAge[],
 ): PatientAge[] {
-  const isSeveral = statement?.comprehension === 'severalIndications';
-  const criteria = (isSeveral ? statement.mentions : statement?.criteria) ?? [];
+  const isWhole = statement?.comprehension === 'whole';
+  const criteria = (isWhole ? statement.criteria : statement?.mentions) ?? [];
   const words = criteria.flatMap(({ kind, members }) => (kind === 'age' ? members : []));
   const spans = mergeSpans(words.map(restoreSpan));
   return ages.filter((age) => overlapsAny(age, spans));

@@ -1,117 +1,117 @@
-import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
+import takeWhile from 'lodash/takeWhile';
 import uniqBy from 'lodash/uniqBy';
 
-import {
-  badgeCategorySchema,
-  type Badge,
-  type BadgeCategory,
-  type Span,
-} from '@/models/label/passage';
+import { badgeCategorySchema, type Badge, type Span } from '@/models/label/passage';
 import { formatCondition } from '@/models/label/stated-indication';
 
 import { isNarrower } from '../vocabulary/conditions/hierarchy';
-import { EFFECT, TREATMENT } from '../vocabulary/purposes';
-import type { Keyword } from './keywords/keyword';
-import { MAX_EVIDENCE_LENGTH } from './statement/coordination';
-import { isExample, type Criterion } from './statement/criteria';
-import type { ParsedPhrase } from './statement/phrase-roles';
-import type { Statement } from './statement/read-statement';
+import { isTreatment } from '../vocabulary/purposes';
+import { MAX_EVIDENCE_LENGTH, selectKind, type Criterion } from './statement/criteria';
+import type { Phrase } from './statement/phrases';
+import type { Statement } from './statement/read-sentence';
 
-const CATEGORY_BY_KIND: Partial<Record<Criterion['kind'], BadgeCategory>> = {
-  biomarker: 'biomarker',
-  population: 'population',
+const CATEGORIES = badgeCategorySchema.options;
+const CATEGORY_BY_KIND: Record<string, string> = {
   weight: 'population',
-  stage: 'stage',
   severity: 'stage',
-  line: 'line',
   history: 'line',
-  regimen: 'regimen',
 };
 
-export function createBadge(category: BadgeCategory, { start, end }: Span, label: string): Badge {
+export function createBadge(
+  category: Badge['category'],
+  { start, end }: Span,
+  label: string,
+): Badge {
   return { start, end: Math.min(end, start + MAX_EVIDENCE_LENGTH), label, category };
 }
 
-/** The purpose of a condition, unless it is plain treatment. */
-export function getPurpose({ phrases: [phrase] }: Criterion): Keyword | undefined {
-  return [TREATMENT, EFFECT].includes(phrase?.purpose?.label ?? '') ? undefined : phrase?.purpose;
-}
-
-function isIllustration({ members, phrases }: Criterion): boolean {
-  return members[0]?.isBracketed === true || isExample(phrases[0]);
+/** The purpose of a condition, or null for plain treatment. */
+export function getPurpose({ phrases: [{ purpose }] }: Criterion): string | null {
+  return purpose && !isTreatment(purpose) ? purpose.label : null;
 }
 
 /** "Pain, including migraine" and "pain or migraine" are for all pain. "Pain: migraine" is not. */
-function isCaseOf(exact: Criterion, broad: Criterion): boolean {
-  const [exactPhrase, broadPhrase] = [exact.phrases[0], broad.phrases[0]];
-  if (!isNarrower(exact.label, broad.label) || isIllustration(broad)) return false;
-  const areListed =
-    exactPhrase !== broadPhrase && (exactPhrase?.conjunction || exactPhrase?.governor?.conjunction);
-  return isIllustration(exact) || (!!areListed && broadPhrase?.words[0]?.kind === 'condition');
+function isCaseOf(
+  { label, isPartial, start, phrases: [phrase] }: Criterion,
+  broad: Criterion,
+): boolean {
+  if (broad.isPartial || !isNarrower(label, broad.label)) return false;
+  const isListed = [phrase, phrase.governor].some(
+    (each) => each.conjunction && each.governor === broad.phrases[0].governor,
+  );
+  return isPartial || (isListed && broad.start < start);
 }
 
-/** No broad name stands beside an exact one. The evidence of a broad one covers its cases. */
-export function selectBadgedConditions({ criteria }: Statement): Criterion[] {
-  const all = criteria.filter(({ kind }) => kind === 'condition');
-  const conditions = all.filter((each) => !all.some((other) => isCaseOf(each, other)));
-  const exactConditions = conditions.filter(
-    ({ label }) => !conditions.some((other) => isNarrower(other.label, label)),
+/** "Migraine and other pain" names two uses, and neither replaces the other. */
+function isReplacedBy(
+  { label, start, isPartial, phrases: [phrase] }: Criterion,
+  exact: Criterion,
+): boolean {
+  const isOwnUse =
+    start > exact.start && !isPartial && (phrase.conjunction || phrase.governor.conjunction);
+  return isNarrower(exact.label, label) && !isOwnUse;
+}
+
+/** No broad name stands beside an exact one. A name's evidence covers the next names that it replaces. */
+export function selectBadgedConditions({ criteria, mentions }: Statement): Criterion[] {
+  // "The following infections" only announces the names after it.
+  const all = selectKind(criteria, 'condition').filter(
+    ({ phrases }, index, { length }) => index === length - 1 || !phrases[0].holds('announcement'),
   );
-  return uniqBy(exactConditions, 'label').map((condition) => {
-    const limit =
-      criteria.find(({ kind, start }) => kind !== 'condition' && start > condition.start)?.start ??
-      Infinity;
-    const lastCase = all.findLast(
-      (each) =>
-        isCaseOf(each, condition) &&
-        each.end <= Math.min(limit, condition.start + MAX_EVIDENCE_LENGTH),
-    );
-    return { ...condition, end: Math.max(condition.end, lastCase?.end ?? 0) };
+  if (all.length < 2) return all;
+  const general = all.filter((each) => !all.some((other) => isCaseOf(each, other)));
+  const shown = uniqBy(
+    general.filter((each) => !general.some((other) => isReplacedBy(each, other))),
+    'label',
+  );
+  return shown.map((condition) => {
+    // A badge that covered "non-Q-wave infarction" would seem to drop its sign.
+    const replaced = takeWhile(
+      mentions.slice(mentions.indexOf(condition) + 1),
+      (next) =>
+        next.kind === 'condition' && !shown.includes(next) && !next.label.startsWith('Non-'),
+    ).findLast(({ end }) => end <= condition.start + MAX_EVIDENCE_LENGTH);
+    return replaced ? { ...condition, end: replaced.end } : condition;
   });
+}
+
+function findContextPrefix({ opener, governor }: Phrase): string {
+  if (opener.kind === 'setting') return opener.label;
+  if (opener.kind === 'example' || opener.label === 'of') return findContextPrefix(governor);
+  return opener.label === 'with' && governor.head === 'condition' ? 'With' : 'In';
+}
+
+function formatQualifier(
+  { kind, label, isPartial, phrases }: Criterion,
+  { age }: Statement,
+): string {
+  if (kind === 'context')
+    return `${findContextPrefix(phrases[0])} ${label}${isPartial ? ', among others' : ''}`;
+  return kind === 'age' && age ? age.label : label;
 }
 
 /** One purpose gets a badge of its own. Different purposes are named beside their conditions. */
-function listConditionBadges(conditions: Criterion[]): Badge[] {
-  const purposes = uniqBy(conditions.map(getPurpose), 'label');
-  const shared = purposes.length === 1 ? compact(purposes) : [];
-  return [
-    ...conditions.map((condition) => {
-      const purpose = shared.length > 0 ? null : (getPurpose(condition)?.label ?? null);
-      return createBadge(
-        'condition',
-        condition,
-        formatCondition({ name: condition.label, purpose }),
-      );
-    }),
-    ...shared.map((purpose) => createBadge('purpose', purpose, purpose.label)),
-  ];
-}
-
-function findPrefix(phrase: ParsedPhrase | undefined): string {
-  const { opener, governor } = phrase ?? {};
-  if (opener?.kind === 'setting') return opener.label;
-  if (opener?.kind === 'example' || opener?.label === 'of') return findPrefix(governor);
-  if (opener?.label === 'on') return 'On';
-  return opener?.label === 'with' && governor?.head === 'condition' ? 'With' : 'In';
-}
-
-function formatContext({ label, isPartial, phrases }: Criterion): string {
-  return `${findPrefix(phrases[0])} ${label}${isPartial ? ', among others' : ''}`;
-}
-
-/** The badges of a statement, in the order of their categories. */
 export function listBadges(statement: Statement): Badge[] {
-  const { criteria, age } = statement;
-  const badges = criteria.flatMap((criterion) => {
-    if (criterion.kind === 'context')
-      return createBadge('context', criterion, formatContext(criterion));
-    if (criterion.kind === 'age' && age) return createBadge('age', criterion, age.label);
-    const category = CATEGORY_BY_KIND[criterion.kind];
-    return category ? createBadge(category, criterion, criterion.label) : [];
+  const conditions = selectBadgedConditions(statement);
+  const isOnePurpose = uniqBy(conditions, getPurpose).length === 1;
+  const badges = conditions.flatMap((condition) => {
+    const [name, purpose] = [condition.label, getPurpose(condition)];
+    if (!purpose || !isOnePurpose)
+      return createBadge('condition', condition, formatCondition({ name, purpose }));
+    return [
+      createBadge('condition', condition, name),
+      createBadge('purpose', condition.phrases[0].purpose ?? condition, purpose),
+    ];
   });
-  const conditions = listConditionBadges(selectBadgedConditions(statement));
-  return sortBy(uniqBy([...conditions, ...badges], 'label'), ({ category }) =>
-    badgeCategorySchema.options.indexOf(category),
-  );
+  for (const criterion of statement.criteria) {
+    const { kind, members } = criterion;
+    const category = CATEGORIES.find((each) => each === (CATEGORY_BY_KIND[kind] ?? kind));
+    const isShown =
+      kind === 'condition' ||
+      conditions.some(({ label }) => members.every((member) => member.label === label));
+    if (category && !isShown)
+      badges.push(createBadge(category, criterion, formatQualifier(criterion, statement)));
+  }
+  return sortBy(uniqBy(badges, 'label'), ({ category }) => CATEGORIES.indexOf(category));
 }

@@ -12,26 +12,20 @@ const KNOWN_WORDS = new Set(
 );
 // An invisible character in a word, or a hyphen that may be left from the end of a line.
 const BREAK_PATTERN =
-  /[\u00ad\u200b-\u200d\u2060](?<=[a-z].)\s*(?=[a-z])|[-‐](?<=([a-z]{2,20}).)\s+(?=([a-z]+))/gi;
+  /[\u00ad\u200b-\u200d\u2060](?<=[a-z].)\s{0,9}(?=[a-z])|[-‐](?<=([a-z]{2,20}).)\s{1,40}(?=([a-z]+))/gi;
 
-/** Joins "exclud- ing". `restoreSpan` turns offsets of the joined text into those of `source`. */
-export function joinBrokenWords(source: string): {
-  text: string;
-  restoreSpan: <T extends Span>(span: T) => T;
-} {
+/** Joins "exclud- ing". The function turns offsets of the joined text into those of `source`. */
+export function joinBrokenWords(source: string): [string, <T extends Span>(span: T) => T] {
   const removals: number[] = [];
-  const text = source.replace(
-    BREAK_PATTERN,
-    (gap: string, first: string, second: string, offset: number) => {
-      if (first && !KNOWN_WORDS.has((first + second).toLowerCase())) return gap;
-      const index = offset - removals.length;
-      for (const _ of gap) removals.push(index);
-      return '';
-    },
-  );
+  const text = source.replace(BREAK_PATTERN, (gap, first, second, offset: number) => {
+    if (first && !KNOWN_WORDS.has(`${first}${second}`.toLowerCase())) return gap;
+    removals.push(...Array<number>(gap.length).fill(offset - removals.length));
+    return '';
+  });
   const restore = (offset: number): number => offset + sortedIndex(removals, offset);
-  return {
+  return [
     text,
-    restoreSpan: (span) => ({ ...span, start: restore(span.start), end: restore(span.end) }),
-  };
+    (span) =>
+      text === source ? span : { ...span, start: restore(span.start), end: restore(span.end) },
+  ];
 }

@@ -1,18 +1,16 @@
-import memoize from 'lodash/memoize';
+import flatMap from 'lodash/flatMap';
 
 import type { Passage, Span } from '@/models/label/passage';
 
-import { getCoveringSpan, selectSpansWithin } from '../text/spans';
 import { findAcceleratedUses } from './accelerated-approval';
 import { createBadge, listBadges } from './badges';
 import { joinBrokenWords } from './broken-words';
-import { findRuledOut } from './ruled-out';
-import { readPassageStatement } from './statement/passage-statement';
-import type { Statement } from './statement/read-statement';
-import { createWordReader } from './statement/segment-words';
+import { markRuledOut } from './scopes/ruled-out';
+import type { Statement } from './statement/read-sentence';
+import { readStatement } from './statement/read-statement';
+import { assignWords } from './statement/segment-words';
 import { groupPassages } from './structure/group-passages';
 import { buildOutline } from './structure/outline';
-import { findUses } from './structure/uses';
 
 export interface PassageReading {
   passage: Passage;
@@ -25,30 +23,27 @@ export interface PassageReading {
 
 /** Cuts an indication text into passages, in order, and reads the statement of each. */
 export function readStatements(source: string): PassageReading[] {
-  const { text, restoreSpan } = joinBrokenWords(source);
-  const nodes = buildOutline(text);
-  const { spans: ruledOut, excludedNodes } = findRuledOut(text, nodes);
-  const uses = findUses(nodes, excludedNodes);
-  const readWords = memoize(
-    createWordReader(text.slice(0, getCoveringSpan([...uses]).end), ruledOut),
-  );
-  const acceleratedUses = findAcceleratedUses(nodes, uses);
+  const [text, restoreSpan] = joinBrokenWords(source);
+  const segments = buildOutline(text);
+  markRuledOut(text, segments);
+  const groups = groupPassages(segments);
+  assignWords(text, segments);
+  const acceleratedUses = findAcceleratedUses(segments);
 
-  return groupPassages(nodes, excludedNodes).map((group) => {
-    const span = getCoveringSpan(group);
-    const ownUses = group.filter((node) => uses.has(node));
-    const statement = readPassageStatement(text, ownUses, readWords);
+  return groups.map((group) => {
+    const statement = readStatement(text, group);
     const multiIndication = statement?.comprehension === 'severalIndications';
     const badges = statement && !multiIndication ? listBadges(statement) : [];
-    const [approval] = ownUses.flatMap((node) => acceleratedUses.get(node) ?? []);
-    if (approval && statement && !multiIndication)
+    const approval = group.map((segment) => acceleratedUses.get(segment)).find(Boolean);
+    if (approval && badges.length > 0)
       badges.push(createBadge('approval', approval, 'Accelerated approval'));
-    const passage = {
-      ...restoreSpan(span),
+    const passage = restoreSpan({
+      start: group[0]?.start ?? 0,
+      end: group.at(-1)?.end ?? 0,
       multiIndication,
       badges: badges.map(restoreSpan),
-      ruledOut: selectSpansWithin(span, ruledOut).map(restoreSpan),
-    };
+      ruledOut: flatMap(group, ({ ruledOut }) => ruledOut.map(restoreSpan)),
+    });
     return { passage, statement, isAccelerated: approval !== undefined, restoreSpan };
   });
 }

@@ -12,10 +12,6 @@ export function findSpans(pattern: RegExp, text: string): Span[] {
   return matchEvery(pattern, text).map(getMatchSpan);
 }
 
-export function getCoveringSpan(sortedSpans: Span[]): Span {
-  return { start: sortedSpans[0]?.start ?? 0, end: sortedSpans.at(-1)?.end ?? 0 };
-}
-
 export function sortSpans<T extends Span>(spans: T[]): T[] {
   return [...spans].sort((first, second) => first.start - second.start);
 }
@@ -56,4 +52,38 @@ export function selectSpansWithin<T extends Span>(container: Span, sortedSpans: 
       countSpansBefore(container.end, sortedSpans),
     )
     .filter(({ end }) => end <= container.end);
+}
+
+// Labels have unclosed brackets. The limit keeps one from pairing with a much later one.
+const MAX_BRACKET_LENGTH = 450;
+
+/** The outermost bracket pairs of `text`, brackets included. */
+export function findBrackets(text: string): Span[] {
+  const openIndexes: number[] = [];
+  const contents: Span[] = [];
+  for (const { 0: bracket, index } of matchEvery(/[()[\]]/g, text)) {
+    if (bracket === '(' || bracket === '[') {
+      openIndexes.push(index);
+      continue;
+    }
+    const openIndex = openIndexes.pop();
+    if (
+      openIndex !== undefined &&
+      index - openIndex <= MAX_BRACKET_LENGTH &&
+      !/\n.* indicated for /.test(text.slice(openIndex, index))
+    ) {
+      contents.push({ start: openIndex + 1, end: index });
+    }
+  }
+  if (contents.length === 0) return [];
+  return mergeSpans(contents).map(({ start, end }) => ({ start: start - 1, end: end + 1 }));
+}
+
+/** Replaces bracketed text with `(___)` of the same length, so that patterns see one clause level. */
+export function maskBrackets(text: string, brackets = findBrackets(text)): string {
+  let masked = '';
+  for (const { start, end } of brackets) {
+    masked += `${text.slice(masked.length, start)}(${'_'.repeat(end - start - 2)})`;
+  }
+  return masked + text.slice(masked.length);
 }

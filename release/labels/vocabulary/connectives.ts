@@ -11,8 +11,8 @@ export const CONJUNCTION_TERMS: Term[] = [
 
 export const PREPOSITION_TERMS: Term[] = [
   defineTerm('of', 'against'),
-  defineTerm('in', 'among'),
-  defineTerm('on', 'under'),
+  defineTerm('in', 'among, for use by'),
+  { label: 'on' },
   defineTerm(
     'with',
     `having, harbouring, carrying, experiencing, exhibiting, suffering from, diagnosed with,
@@ -22,7 +22,7 @@ export const PREPOSITION_TERMS: Term[] = [
   ),
   { label: 'for' },
   { label: 'to' },
-  { label: 'as' },
+  defineTerm('as', 'then, and then, and continued, and subsequently, followed by'),
 ];
 
 /** Open a clause about the patients or their disease. */
@@ -44,21 +44,26 @@ export const EXAMPLE_TERMS: Term[] = [
       'i.e.',
       'for example',
       'namely',
+      'specifically',
       'also known as',
+      'formerly known as',
+      'formerly referred to as',
     ],
   },
 ];
 
 /** Open a cause or a setting. The key starts the badge of a condition that follows. */
 export const SETTING_TERMS: Term[] = defineMeanings({
-  In: `associated with, when associated with, secondary to, related to, resulting from,
+  In: `associated with, in association with, when associated with, secondary to, related to, resulting from,
        attributable to, as a result of, induced by, accompanying, complicating, in the setting of,
        in the presence of, during, undergoing, receiving`,
   After: 'after, following, history of, with a history of, undergone, survived',
   Before: 'before, prior to, scheduled to undergo, in preparation for',
-  'In suspected': 'with suspected, suspected of having, with suspicion of',
+  'With or without': 'with or without, with and without',
+  'In suspected':
+    'with suspected, suspected of having, with suspicion of, evaluated for, being evaluated for',
   'In known or suspected':
-    'with known or suspected, with suspected or known, with suspected or established',
+    'with known or suspected, with suspected or known, with suspected or established, with suspected or existing',
 });
 
 /** As a setting, but a disease that is caused by an infection is that infection. */
@@ -70,17 +75,16 @@ export const ASIDE_TERMS: Term[] = [
   defineTerm(
     'when',
     `whenever, where, if, whom, for whom, in whom, for which, in which, because, since, while, until,
-     at, by, from, via, through, within, into, up to, once, provided,
+     at, by, from, under, upon, via, through, within, into, up to, once, provided,
      despite, in case of, in the event of`,
   ),
   defineTerm(
     'received',
-    `treated with, completed, taking, requiring, require, requires, need, prior, previous,
+    `treated with, completed, taking, requiring, require, requires, prior, previous,
      previously, failed, failing, failure of, failure to, resistant to, resistance to, response to,
      responsive to, unresponsive to, controlled on, controlled by, controlled with, stabilised on, suppressed on,
      eligible for, candidates for,
-     based on, according to, as detected by, as determined by, as confirmed by, as measured by,
-     then, and then, and continued, and subsequently, followed by`,
+     based on, according to, as detected by, as determined by, as confirmed by, as measured by`,
   ),
 ];
 
@@ -89,12 +93,12 @@ export const DIGRESSION_TERMS: Term[] = [
   defineTerm(
     'risk factor',
     `risk of, risk for, comorbidity, co-morbidity, comorbid, co-morbid, family history of,
-     with or without, with and without, in the presence or absence of, particularly, especially,
+     in the presence or absence of, particularly, especially,
      usually, may, can, could, might, should, must, will, would, lead to, leading to, result in,
      resulting in, progression to, arising from, exposure to, exposed to, contact with, born to,
      characterised by, manifested by, as manifested by, as evidenced by, as indicated by, defined as,
      defined by, as defined by, corresponding to, equivalent to, compared with, compared to, than,
-     versus, alternative to, is a, is an, see, up to the time of`,
+     producing, causing, versus, alternative to, is a, is an, see, up to the time of`,
   ),
 ];
 
@@ -106,7 +110,7 @@ export const FILLER_TERMS: Term[] = [
     'the',
     `a, an, both, either, also, only, their, its, at least, or more, or greater, or higher, or less,
      or later, or equal to, more than, less than, greater than, of age, aged, weighing,
-     with a body weight of, with a body weight, with body weight, and weighing, and weigh`,
+     with a body weight of, with a body weight, with body weight, with a weight of, and weighing, and weigh`,
   ),
   { label: '.', synonyms: [':', '•', '+', '(', ')', '[', ']'] },
 ];

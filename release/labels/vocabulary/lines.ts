@@ -1,5 +1,4 @@
-import type { QualifierTerm } from './qualifier-term';
-import { defineTerm } from './term';
+import { defineTerm, type Term } from './term';
 
 /** The one badge that the description of an earlier treatment gives. */
 export const PREVIOUSLY_TREATED_TERM = defineTerm(
@@ -15,7 +14,7 @@ export const PREVIOUSLY_TREATED_TERM = defineTerm(
    loss of response, refractory to, intolerant to, intolerant of, intolerance to`,
 );
 
-export const LINE_TERMS: QualifierTerm[] = [
+export const LINE_TERMS: Term[] = [
   { label: 'First line', synonyms: ['1st line', 'front-line', 'frontline'] },
   { label: 'Second line', synonyms: ['2nd line'] },
   { label: 'Third line', synonyms: ['3rd line'] },
@@ -23,27 +22,27 @@ export const LINE_TERMS: QualifierTerm[] = [
   { label: 'Second or third line', synonyms: ['second and third line'] },
   {
     label: 'Initial therapy',
-    labelFollowedBy: '(?<=as initial therapy)',
+    requiredContext: '(?<=as initial therapy)',
   },
   { label: 'Newly diagnosed' },
   { label: 'Previously untreated', synonyms: ['treatment-naive'] },
   // As an adjective, it opens no description of the earlier treatment.
   {
     label: 'Previously treated',
-    labelFollowedBy:
-      '(?<=(?:with|of|in|for|and|or) previously.{1,3}treated)(?! (?:with|for|by)\\b)',
+    requiredContext:
+      '(?<!previously.{1,3}treated)|(?<=(?:with|of|in|for|and|or) previously.{1,3}treated)(?! (?:with|for|by)\\b)',
     synonyms: ['pretreated', 'pre-treated', 'treatment-experienced'],
   },
   { label: 'Neoadjuvant', synonyms: ['neo-adjuvant'] },
   { label: 'Adjuvant' },
   {
     label: 'Induction',
-    labelFollowedBy:
+    requiredContext:
       ' (?:treatment|therapy|chemotherapy|of remission|and (?:remission )?(?:maintenance|consolidation))',
   },
   { label: 'Consolidation' },
   {
     label: 'Maintenance',
-    labelFollowedBy: ',? (?!dialysis)(?:\\w+ )?(?:treatment|therapy|monotherapy|of remission)',
+    requiredContext: ',? (?!dialysis)(?:\\w+ )?(?:treatment|therapy|monotherapy|of remission)',
   },
 ];

@@ -15,13 +15,14 @@ export const GENERIC_TERMS: Term[] = [
     `signs, signs and symptoms, manifestations, episodes, attacks, exacerbations, flares, relapses,
      recurrence, remission, progression, forms, cases, types, stages, phase, severity, frequency,
      duration, rate, incidence, occurrence, onset, clinical response, physical function,
-     structural damage, disease activity, inflammatory lesions, papules, pustules`,
+     structural damage, disease activity, inflammatory lesions, papules, pustules, discomfort,
+     development, precipitation, number, grades, symptom complex, subtype, volume, evidence, appearance, source, elevation, levels`,
   ),
   defineTerm('disease', 'disorders, conditions, tumours, illness'),
   defineTerm(
     'therapy',
     `use, administration, application, regimen, agent, aid, part, component, option, alternative,
-     substitution therapy, replacement, supplement, indications, situations`,
+     substitution therapy, replacement, supplement, indications, situations, programme`,
   ),
 ];
 
@@ -34,6 +35,7 @@ export const MEASURE_TERMS: Term[] = defineMeanings({
   Dyslipidaemia:
     'cholesterol, LDL-C, total-C, triglycerides, TG, lipid levels, low-density lipoprotein',
   'Weight management': 'excess body weight, weight reduction, weight loss',
+  'Chronic obstructive pulmonary disease': 'airflow obstruction',
   Hypertension: 'blood pressure, arterial pressure',
   Phenylketonuria: 'phenylalanine, Phe',
   'Excessive daytime sleepiness': 'wakefulness, alertness',

@@ -1,7 +1,7 @@
-import type { QualifierTerm } from './qualifier-term';
+import type { Term } from './term';
 
 /** Populations that are not defined by age. */
-export const POPULATION_TERMS: QualifierTerm[] = [
+export const POPULATION_TERMS: Term[] = [
   { label: 'Postmenopausal', synonyms: ['post-menopausal'] },
   { label: 'Premenopausal', synonyms: ['pre-menopausal'] },
   { label: 'Postmenopausal women', synonyms: ['post-menopausal women'] },

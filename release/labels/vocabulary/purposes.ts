@@ -1,37 +1,53 @@
-import { defineTerm, type Term } from './term';
+import { defineMeanings, defineTerm, type Term } from './term';
 
 /** The usual purpose, which needs no badge. */
-export const TREATMENT = 'Treatment';
+const TREATMENT = 'Treatment';
 /** A change that the medicine brings about. It keeps the purpose before it: "prophylaxis to reduce". */
 export const EFFECT = 'Effect';
+
+export function isTreatment(purpose?: { label: string }): boolean {
+  return !purpose || purpose.label === TREATMENT || purpose.label === EFFECT;
+}
 
 export const PURPOSE_TERMS: Term[] = [
   defineTerm(
     TREATMENT,
     `treat, treating, management, manage, managing, relief, relieve, relieves, relieving, palliation,
-     alleviation, alleviate, amelioration, correction, correct, healing, eradication, eradicate, cures`,
+     alleviation, alleviate, alleviating, amelioration, correction, correct, healing, eradication, eradicate,
+     cures, resolution, control, controlling`,
   ),
   defineTerm(
     EFFECT,
     `reduce, reduces, reducing, reduction, decrease, decreasing, lowering, improve, improving,
-     improvement, control, controlling, slow, slowing, suppression, suppress, inhibiting, maintain,
-     maintaining, provide, produce, production, facilitate, shorten`,
+     improvement, slow, slowing, suppression, suppress, inhibiting, maintain,
+     maintaining, provide, produce, production, facilitate, shorten, induction, maintenance,
+     inhibition, mitigation, repair, close, closure, dissolution, delay, enhance, increase, ameliorate`,
   ),
   defineTerm(
     'Prevention',
     `prophylaxis, chemoprophylaxis, thromboprophylaxis, prophylactic, prophylactically,
      prophylactic treatment, prophylactic management, preventive, preventive treatment,
      preventative treatment, prevent, prevents, preventing, protection, protect, avoid,
-     delay the onset`,
+     delay the onset, pretreatment`,
   ),
   defineTerm(
     'Risk reduction',
-    `reduce the risk, reduce risk, reduces the risk, reducing the risk, lower the risk,
+    `reduce the risk, reduce risk, reduces the risk, reducing the risk, reducing risk, lower the risk,
      decrease the risk, reduction in the risk, reduction of the risk, reduction in risk,
      reduction of risk, reduce the combined risk, reduce the incidence, reducing the incidence,
      decrease the incidence, reduction in the incidence, reduction of the incidence, reduce the rate,
-     decrease the rate, the risk`,
+     decrease the rate`,
   ),
+  {
+    label: 'the risk',
+    meaning: 'Risk reduction',
+    requiredContext: '(?<=reduce[^.]{1,80} and the risk)',
+  },
+  // After an adjective: "acute and preventive treatment".
+  ...defineMeanings({
+    'Treatment and prevention': 'and prophylactic treatment, and preventive treatment',
+    'Treatment or prevention': 'or prophylactic treatment, or preventive treatment',
+  }),
   defineTerm('Immunisation', 'vaccination, revaccination'),
   defineTerm(
     'Diagnosis',

@@ -1,7 +1,9 @@
-import type { QualifierTerm } from './qualifier-term';
+import type { Term } from './term';
 
-export const EITHER_REGIMEN_TERM: QualifierTerm = {
-  label: 'Alone or in combination',
+export const EITHER_REGIMEN = 'Alone or in combination';
+
+const EITHER_REGIMEN_TERM: Term = {
+  label: EITHER_REGIMEN,
   synonyms: [
     'alone, or in combination',
     'monotherapy or in combination',
@@ -11,12 +13,12 @@ export const EITHER_REGIMEN_TERM: QualifierTerm = {
   ],
 };
 
-export const REGIMEN_TERMS: QualifierTerm[] = [
+export const REGIMEN_TERMS: Term[] = [
   { label: 'Monotherapy', synonyms: ['mono-therapy', 'single agent'] },
   {
     label: 'alone',
     meaning: 'Monotherapy',
-    labelFollowedBy: '(?<=(?:or|used|given|indicated|,) alone)',
+    requiredContext: '(?<=(?:or|used|given|indicated|,) alone)',
   },
   EITHER_REGIMEN_TERM,
   {
@@ -26,14 +28,13 @@ export const REGIMEN_TERMS: QualifierTerm[] = [
       'in combination therapy',
       'in established combination therapy',
       'combination regimen',
-      'in conjunction',
       'co-administered',
       'coadministered',
       'concomitantly',
     ],
   },
   { label: 'Add-on', synonyms: ['adjunct', 'adjunctive'] },
-  { label: 'in addition', meaning: 'Add-on', labelFollowedBy: ' to\\b' },
+  { label: 'in addition', meaning: 'Add-on', requiredContext: ' to\\b' },
   {
     label: 'Adjunct to diet',
     synonyms: [

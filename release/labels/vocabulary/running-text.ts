@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 /** Names that keep their capital inside a sentence. A possessive ("Crohn's") needs no entry. */
 const PROPER_NAMES = new Set(
   `African Alagille Alexander Allan Alport Angelman Bardet Barth Becker Burkitt Campylobacter Chagas
@@ -9,8 +11,14 @@ const PROPER_NAMES = new Set(
 );
 
 /** `label` as it is written after another word: "in chronic hepatitis C", "in Fabry disease". */
-export function toRunningText(label: string): string {
-  return label.replace(/^\p{Lu}\p{Ll}+(?![\p{L}'])/u, (word) =>
+export const toRunningText = memoize((label: string): string =>
+  label.replace(/^\p{Lu}\p{Ll}+(?![\p{L}'])/u, (word) =>
     PROPER_NAMES.has(word) ? word : word.toLowerCase(),
-  );
+  ),
+);
+
+/** "Unresectable" and "Metastatic" give "Unresectable or metastatic". */
+export function joinLabels(first: string, separator: string, second: string): string {
+  if (first === second) return first;
+  return `${first}${separator.replace(/^\w/, ' $&')} ${toRunningText(second)}`;
 }

@@ -1,13 +1,13 @@
-import type { QualifierTerm } from './qualifier-term';
+import type { Term } from './term';
 
 /** Extent, course and severity of the condition. */
-export const STAGE_TERMS: QualifierTerm[] = [
+export const STAGE_TERMS: Term[] = [
   {
     label: 'Early',
-    labelFollowedBy: ' (?:invasive |symptomatic )?(?:breast|Alzheimer|Parkinson)',
+    requiredContext: '(?<=stage)| (?:invasive |symptomatic )?(?:breast|Alzheimer|Parkinson)',
     synonyms: ['early-stage'],
   },
-  { label: 'Localised', labelFollowedBy: ' (?:and|or) (?:locally|advanced|metastatic)' },
+  { label: 'Localised', requiredContext: ' (?:and|or) (?:locally|advanced|metastatic)' },
   { label: 'Locally advanced', synonyms: ['locally or regionally advanced'] },
   { label: 'Advanced' },
   { label: 'Metastatic' },
@@ -19,17 +19,17 @@ export const STAGE_TERMS: QualifierTerm[] = [
   { label: 'Node-positive', synonyms: ['involvement of lymph nodes'] },
   { label: 'Node-negative' },
   { label: 'Non-squamous', synonyms: ['nonsquamous'] },
-  { label: 'Squamous', labelFollowedBy: ',? (?:non|NSCLC)' },
-  { label: 'Persistent', labelFollowedBy: '(?:,| or| ?/) ?recurrent' },
+  { label: 'Squamous', requiredContext: ',? (?:non|NSCLC)' },
+  { label: 'Persistent', requiredContext: '(?:,| or| ?/) ?recurrent' },
   // The recurrence that a medicine prevents is not the patient's stage.
-  { label: 'Recurrent', labelFollowedBy: '(?<!(?:risk|prevention|prophylaxis) of recurrent)' },
+  { label: 'Recurrent', requiredContext: '(?<!(?:risk|prevention|prophylaxis) of recurrent)' },
   {
     label: 'Relapsed or refractory',
     synonyms: ['relapsed/refractory', 'refractory or relapsed', 'r/r'],
   },
   { label: 'Relapsed and refractory' },
   { label: 'Relapsed' },
-  { label: 'Refractory', labelFollowedBy: '(?! to\\b)' },
+  { label: 'Refractory', requiredContext: '(?! to\\b)' },
   { label: 'Chronic phase' },
   { label: 'Accelerated phase' },
   { label: 'Blast phase', synonyms: ['blast crisis'] },
@@ -42,7 +42,7 @@ export const STAGE_TERMS: QualifierTerm[] = [
 ];
 
 /** These words also qualify symptoms and risks, so they count only just before a condition. */
-export const SEVERITY_TERMS: QualifierTerm[] = [
+export const SEVERITY_TERMS: Term[] = [
   { label: 'Mild' },
   { label: 'Mild to moderate', synonyms: ['mild or moderate', 'mildly to moderately'] },
   { label: 'Mild to moderately severe' },

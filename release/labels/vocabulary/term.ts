@@ -11,6 +11,8 @@ export interface Term {
   abbreviations?: string[];
   /** What the reader takes the term for, where that is not one of its wordings. */
   meaning?: string;
+  /** For a term that is also an everyday word: a pattern that must match at its end. */
+  requiredContext?: string;
 }
 
 /** A term with many plain synonyms, which `synonymList` separates by commas. */

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 
 import { createTermMatcher } from '@release/labels/text/term-matcher';
 import { CONDITION_TERMS } from '@release/labels/vocabulary/conditions';
+import { listAncestors } from '@release/labels/vocabulary/conditions/hierarchy';
 import { NON_CONDITION_TERMS } from '@release/labels/vocabulary/conditions/non-conditions';
 
 const matchConditions = createTermMatcher(CONDITION_TERMS);
@@ -16,6 +17,25 @@ describe('the vocabulary of conditions', () => {
       (terms) => terms.length > 1,
     );
     expect(duplicates).toEqual([]);
+  });
+
+  test('names only conditions as parents', () => {
+    const labels = CONDITION_TERMS.map(({ label }) => label);
+    expect(
+      CONDITION_TERMS.flatMap(({ parents = [] }) => parents).filter(
+        (parent) => !labels.includes(parent),
+      ),
+    ).toEqual([]);
+  });
+
+  test('lists the parents of parents as ancestors', () => {
+    expect(listAncestors('Gastric or gastro-oesophageal junction adenocarcinoma')).toEqual(
+      expect.arrayContaining(['Gastric cancer', 'Gastro-oesophageal junction cancer', 'Cancer']),
+    );
+  });
+
+  test('takes no parent from a shared word', () => {
+    expect(listAncestors('Pulmonary arterial hypertension')).toEqual(['Pulmonary hypertension']);
   });
 
   test('maps each wording to its own term and no other', () => {

@@ -17,6 +17,11 @@ describe('one alternative alone gives no badge', () => {
     ['a stage before its noun', 'gout with advanced (or diffuse) disease or large tophi.'],
     ['a biomarker', 'gout with a BRCA mutation and/or a family tendency.'],
     ['a biomarker in a second clause', 'gout in patients who are frail or who have a RET fusion.'],
+    [
+      'an earlier treatment beside a biomarker',
+      'gout in patients who have a KRAS mutation or who have received one prior therapy.',
+    ],
+    ['a stage before a list of phrases', 'gout that is refractory, in relapse or in crisis.'],
     ['an age limit', 'gout in patients 70 years or older, or who are frail.'],
     ['a regimen', 'gout, as an alternative or adjunct to surgery.'],
     [
@@ -81,6 +86,11 @@ test.each([
     'drops the first of two cut-offs',
     'melanoma with PD-L1 expression ≥ 25% TC or ≥ 5% IC.',
     ['Melanoma', 'PD-L1 expression'],
+  ],
+  [
+    'keeps both kinds of result around a slash',
+    'HER2-overexpressed/amplified glioma.',
+    ['Glioma', 'HER2 overexpression or amplification'],
   ],
   [
     'keeps both kinds of gene change',

@@ -70,6 +70,9 @@ const INLINE_ENDINGS = [
   '; efficacy in @ has not been established.',
   '; patients with @ are excluded.',
   ', although there are no data in @.',
+  ', exclu\u00adding @.',
+  ', exclud-\ning @.',
+  ', but @ is outside the indication.',
 ];
 
 const BRACKETED_ENDINGS = [
@@ -127,5 +130,6 @@ export const EXCLUSION_FRAMES = [
   ...SENTENCES.map((sentence) => `${STEM}. ${sentence}`),
   ...LIST_STEMS.flatMap((stem) => LIST_LAYOUTS.map((layout) => stem + layout)),
   `${STEM}. It is not indicated for: fever. @.`,
+  `${STEM}.\nIt is not effective in\nFever\nCough\nOld @`,
   'In adults without @, Zorvex is indicated for the treatment of gout.',
 ];

@@ -135,8 +135,6 @@ describe('the multi-indication notice', () => {
     'Treatment of gout; prevention of asthma.',
     'ZORVEX is indicated for melanoma: in combination with A in untreated patients as monotherapy in relapsed patients.',
     'Treatment of gout with colchicine for patients with tophi, or as monotherapy in children.',
-    'Zorvex is indicated in adults with gout, and in paediatric patients with acne.',
-    'Zorvex is indicated for mild gout in men, or severe acne in women.',
     'ZORVEX is indicated for anaemia in adults: who refuse oral iron who have gout',
   ])('replaces the badges of %j', (text) => {
     expect(readPassages(text)).toMatchObject([{ multiIndication: true, badges: [] }]);
@@ -174,6 +172,11 @@ test.each([
     'ZORVEX is indicated for: Chronic gout Severe asthma Plaque psoriasis.',
     ['Gout', 'Asthma', 'Plaque psoriasis'],
   ],
+  [
+    'Zorvex is indicated in adults with gout, and in paediatric patients with acne.',
+    ['Gout', 'Acne'],
+  ],
+  ['Zorvex is indicated for mild gout in men, or severe acne in women.', ['Gout', 'Acne']],
 ])('only the conditions are shown for %j', (text, labels) => {
   expect(readBadgeLabels(text)).toEqual([labels]);
 });

@@ -81,6 +81,10 @@ export const SUFFIX_CUE = buildAlternation(
   `${HYPHEN} ?free`,
 );
 
+/** Rules out the criterion before it: "EGFR mutation: none". */
+export const ANSWER_CUE =
+  ': (?:no|none|nil|never|absent|negative|not (?:present|detected))(?=[,.;)\\n]|$| •)';
+
 const ANY_CUE_PATTERN = compilePattern(`\\b${buildAlternation(EXCEPTION_CUE, ABSENCE_CUE)}\\b`);
 
 export function hasExclusionCue(text: string): boolean {

@@ -1,4 +1,3 @@
-import { findBrackets, maskBrackets } from '../brackets';
 import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
 import {
@@ -9,11 +8,12 @@ import {
   matchFrom,
   WORD_START,
 } from '../../text/patterns';
-import { findSpans, getMatchSpan } from '../../text/spans';
+import { findBrackets, findSpans, getMatchSpan, maskBrackets } from '../../text/spans';
 import { shiftSpan } from '@/models/label/spans';
 import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
 import {
   ABSENCE_CUE,
+  ANSWER_CUE,
   EXCEPTION_CUE,
   NEGATIVE_REMARK_CUE,
   PREDICATE_CUE,
@@ -24,6 +24,7 @@ const EXCEPTION_PATTERN = compilePattern(`${WORD_START}${EXCEPTION_CUE}\\b`, 'gi
 const ABSENCE_PATTERN = compilePattern(`${WORD_START}${ABSENCE_CUE}\\b`, 'gi');
 const PREDICATE_PATTERN = compilePattern(`${WORD_START}${PREDICATE_CUE}\\b`, 'gi');
 const SUFFIX_PATTERN = compilePattern(`${SUFFIX_CUE}\\b`, 'gi');
+const ANSWER_PATTERN = compilePattern(ANSWER_CUE, 'gi');
 const NEGATIVE_REMARK_PATTERN = compilePattern(`(?:^|\\b)${NEGATIVE_REMARK_CUE}\\b`);
 const ABBREVIATION_OR_REFERENCE_PATTERN = compilePattern(
   buildAlternation('\\([A-Z]\\w*\\)', SECTION_REFERENCE, '\\(see sections? [\\d.]+\\)', '\\[see '),
@@ -69,9 +70,9 @@ function findSubjectStart(clause: string, cue: Span): number {
   return windowStart + (opener ? getMatchSpan(opener).end : 0);
 }
 
-function includePreviousWord(clause: string, cue: Span): Span {
-  const word = matchBefore(/\w*$/, clause, cue.start, 40)?.[0] ?? '';
-  return { start: cue.start - word.length, end: cue.end };
+function extendBack(clause: string, cue: Span, pattern: RegExp): Span {
+  const words = matchBefore(pattern, clause, cue.start)?.[0] ?? '';
+  return { start: cue.start - words.length, end: cue.end };
 }
 
 function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
@@ -83,7 +84,8 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
     ...predicates.map((cue) => ({ start: findSubjectStart(clause, cue), end: cue.end })),
     ...findScopes(clause, EXCEPTION_PATTERN, findExceptionEnd),
     ...findScopes(clause, ABSENCE_PATTERN, findAttributeEnd),
-    ...findSpans(SUFFIX_PATTERN, clause).map((cue) => includePreviousWord(clause, cue)),
+    ...findSpans(SUFFIX_PATTERN, clause).map((cue) => extendBack(clause, cue, /\w*$/)),
+    ...findSpans(ANSWER_PATTERN, clause).map((cue) => extendBack(clause, cue, /[^,;:\n]*$/)),
   ];
 }
 

@@ -1,97 +1,115 @@
-import compact from 'lodash/compact';
-import partition from 'lodash/partition';
-
 import type { Span } from '@/models/label/passage';
 
-import { toRunningText } from '../../vocabulary/running-text';
-import { isKind, type Keyword } from '../keywords/keyword';
-import type { ParsedPhrase } from './phrase-roles';
+import { isNarrower } from '../../vocabulary/conditions/hierarchy';
+import { joinLabels, toRunningText } from '../../vocabulary/running-text';
+import { isKind, type Keyword, type Kind } from '../keywords/keywords';
+import type { Phrase } from './phrases';
 
-/** One thing that a statement says. Any of its members may hold; all of its criteria do. */
+/** One thing that a statement says. All of its criteria hold, and any of a criterion's members. */
 export interface Criterion extends Span {
-  kind: Keyword['kind'] | 'context';
+  kind: Kind | 'context';
   label: string;
   members: Keyword[];
   /** The phrases that hold the members. */
-  phrases: ParsedPhrase[];
-  /** True when the text has further alternatives, which have no term. */
-  isPartial?: boolean;
+  phrases: [Phrase, ...Phrase[]];
+  /** True for an example, and for a list whose other members have no term. */
+  isPartial: boolean;
 }
 
-function createCriterion(word: Keyword, phrase: ParsedPhrase): Criterion {
-  const { start, end, kind, label, alternatives } = word;
-  return { start, end, kind, label, members: alternatives ?? [word], phrases: [phrase] };
+/** A longer highlight would no longer point at the badge's words. */
+export const MAX_EVIDENCE_LENGTH = 120;
+
+export function selectKind(criteria: Criterion[], kind: Criterion['kind']): Criterion[] {
+  return criteria.filter((criterion) => criterion.kind === kind);
 }
 
-/** The stage of a context is part of its name: "in severe haemophilia A". */
-export function createContext(condition: Keyword, phrase: ParsedPhrase): Criterion {
-  const previous = phrase.words[phrase.words.indexOf(condition) - 1];
-  const names =
-    previous && isKind(previous, 'stage', 'severity') && !phrase.isBare
-      ? [previous, condition]
-      : [condition];
+function isExample({ role, isLeadIn, opener, governor, index }: Phrase): boolean {
+  if (index < 0 || role === 'patients' || isLeadIn) return false;
+  return opener.kind === 'example' || isExample(governor);
+}
+
+function createCriterion(kind: Criterion['kind'], word: Keyword, phrase: Phrase): Criterion {
+  const { start, end, alternatives: members = [word] } = word;
+  // The stage of a context is part of its name: "in severe haemophilia A".
+  const previous = phrase.words[phrase.words.indexOf(word) - 1];
+  const stage = !phrase.isBare && isKind(previous, 'stage', 'severity') ? previous?.label : '';
+  const label =
+    kind === 'context'
+      ? toRunningText(stage ? joinLabels(stage, '', word.label) : word.label)
+      : word.label;
+  const isPartial = word.isBracketed ?? isExample(phrase);
+  return { start, end, kind, label, members, phrases: [phrase], isPartial };
+}
+
+export function mergeCriteria(first: Criterion, second: Criterion, separator: string): Criterion {
+  const last = first.phrases.at(-1);
+  const isNear = [last, last?.next, last?.next?.opener.label === 'of' && last.next.next].includes(
+    second.phrases[0],
+  );
   return {
-    ...createCriterion(condition, phrase),
-    kind: 'context',
-    label: names.map(({ label }) => toRunningText(label)).join(' '),
-    isPartial: isExample(phrase),
+    ...first,
+    end: isNear && second.end - first.start <= MAX_EVIDENCE_LENGTH ? second.end : first.end,
+    label: joinLabels(first.label, separator, second.label),
+    members: [...first.members, ...second.members],
+    phrases: [...first.phrases, ...second.phrases],
+    isPartial: first.isPartial || second.isPartial,
   };
 }
 
-export function isExample(phrase: ParsedPhrase | undefined): boolean {
-  if (!phrase || phrase.role === 'patients' || phrase.isLeadIn) return false;
-  return isKind(phrase.opener, 'example') || isExample(phrase.governor);
-}
-
-function readConditions(phrase: ParsedPhrase): Criterion[] {
-  const conditions = phrase.words.filter(({ kind }) => kind === 'condition');
-  const head = conditions.findLast(({ isBracketed }) => !isBracketed);
-  if (phrase.role === 'object') {
-    // In "HIV-associated lipodystrophy", only the last condition is treated.
-    return conditions.map((word) =>
-      word === head || word.isBracketed
-        ? createCriterion(word, phrase)
-        : createContext(word, phrase),
-    );
-  }
-  if (!['patients', 'attribute', 'setting'].includes(phrase.role)) return [];
-  return (head ? [head] : []).map((word) => createContext(word, phrase));
-}
-
-function isQualifier(word: Keyword, phrase: ParsedPhrase): boolean {
+/** A qualifier counts only in a phrase whose role can carry it. */
+function isQualifier({ kind }: Keyword, phrase: Phrase): boolean {
   const { role, head, opener, words, governor } = phrase;
-  if (isKind(word, 'age', 'weight', 'biomarker'))
-    return role !== 'partner' || word.kind === 'biomarker';
-  if (word.kind === 'exclusion') return true;
-  if (word.kind === 'history')
-    return (head !== 'condition' && head !== 'generic') || words.at(-1)?.label === 'therapy';
-  if (word.kind === 'population') return role === 'patients' || role === 'object';
-  if (word.kind === 'severity') return role === 'object' && head === 'condition';
-  if (word.kind === 'regimen') return role === 'manner' || role === 'object';
-  if (!isKind(word, 'stage', 'line')) return false;
+  const isOptional = [phrase, governor].some((each) => each.opensWith('With or without'));
+  if (isOptional && role === 'setting') return false;
+  if (kind === 'biomarker' || kind === 'exclusion') return true;
+  if (kind === 'age' || kind === 'weight') return role !== 'partner';
+  if (kind === 'history') return head !== 'condition' && words.at(-1)?.label !== 'symptoms';
+  if (kind === 'population') return role === 'patients' || role === 'object';
+  if (kind === 'severity') return role === 'object' && head === 'condition';
+  if (kind === 'regimen') return role === 'manner' || role === 'object';
+  if (kind !== 'stage' && kind !== 'line') return false;
   if (role !== 'attribute') return role === 'object' || role === 'patients' || role === 'manner';
   // After an unknown verb, it may describe an earlier treatment: "who finished adjuvant therapy".
-  const clause = isKind(opener, 'clause') ? phrase : governor;
+  const clause = [phrase, governor].find((each) => each.opener.kind === 'clause');
   return (
     head !== 'condition' &&
-    (head !== 'word' || isKind(opener, 'clause')) &&
-    !(isKind(clause?.opener, 'clause') && isKind(clause?.words[0], 'word'))
+    (head !== 'word' || opener.kind === 'clause') &&
+    clause?.words[0]?.kind !== 'word'
   );
 }
 
-/** What `phrase` says, before its conjunctions are taken into account. */
-export function readCriteria(phrase: ParsedPhrase): Criterion[] {
-  if (phrase.role === 'digression') return [];
-  const { opener, words, isBare } = phrase;
-  const qualifiers = (opener && !isBare ? [opener, ...words] : words)
-    .filter((word) => isQualifier(word, phrase) && !isExample(phrase))
-    .map((word) => createCriterion(word, phrase));
-  // "Children aged 2 years and older" is one age.
-  const [[age, ...laterAges], others] = partition(qualifiers, { kind: 'age' });
-  if (age)
-    Object.assign(age, {
-      end: (laterAges.at(-1) ?? age).end,
-      members: [age, ...laterAges].flatMap(({ members }) => members),
-    });
-  return [...readConditions(phrase), ...compact([age]), ...others];
+function readCondition(word: Keyword, phrase: Phrase): Criterion | null {
+  // In "HIV-associated lipodystrophy", only the last condition is treated.
+  const isMain = word === phrase.words.find(({ label }) => label === phrase.condition);
+  const isObject = phrase.role === 'object';
+  if (isObject && (word.label === phrase.condition || word.isBracketed))
+    return createCriterion('condition', word, phrase);
+  const isSetting =
+    isMain && phrase.hasRole('attribute', 'patients', 'setting') && !phrase.opensWith('to');
+  // "Other causes of X" ends a list of settings, and X is none of them.
+  const isInMember = !phrase.isBare && phrase.opensWith('of') && phrase.governor.parallel;
+  if (phrase.role === 'setting' && isInMember) return null;
+  const isContext = (isObject || isSetting) && !isNarrower(word.label, 'Diagnostic imaging');
+  return isContext ? createCriterion('context', word, phrase) : null;
+}
+
+/** What `phrases` say, before their conjunctions are taken into account. */
+export function listMentions(phrases: Phrase[]): Criterion[] {
+  const mentions: Criterion[] = [];
+  for (const phrase of phrases.filter(({ role }) => role !== 'digression')) {
+    let age: Criterion | undefined;
+    for (const word of phrase.isBare ? phrase.words : [phrase.opener, ...phrase.words]) {
+      const isQualifying = isQualifier(word, phrase) && !isExample(phrase);
+      const mention =
+        word.kind === 'condition'
+          ? readCondition(word, phrase)
+          : isQualifying && createCriterion(word.kind, word, phrase);
+      if (!mention) continue;
+      // "Children aged 2 years and older" is one age.
+      if (age && mention.kind === 'age') Object.assign(age, mergeCriteria(age, mention, ''));
+      else mentions.push(mention);
+      if (mention.kind === 'age') age ??= mention;
+    }
+  }
+  return mentions;
 }

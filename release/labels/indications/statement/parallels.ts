@@ -1,112 +1,81 @@
-import { isKind } from '../keywords/keyword';
-import type { ParsedPhrase } from './phrase-roles';
-import { holdsKind, type Phrase } from './phrases';
+import { isKind } from '../keywords/keywords';
+import { statesPurpose } from './lead-ins';
+import type { Phrase } from './phrases';
 
-function isCriterion({ opener, role, governor }: ParsedPhrase): boolean {
-  if (opener?.label === 'with') return role === 'attribute' || role === 'object';
-  const opensCriterion = isKind(
-    opener,
-    'clause',
-    'setting',
-    'cause',
-    'history',
-    'aside',
-    'exclusion',
+function isCriterion({ opener, role, governor, isBare }: Phrase): boolean {
+  if (opener.label === 'with') return !isBare && (role === 'attribute' || role === 'object');
+  return (
+    !isBare &&
+    governor.role !== 'aside' &&
+    isKind(opener, 'clause', 'setting', 'cause', 'history', 'aside')
   );
-  return opensCriterion && governor?.role !== 'aside';
-}
-
-function findByOpener(
-  phrase: Phrase,
-  earlier: ParsedPhrase[],
-  next?: Phrase,
-): ParsedPhrase | undefined {
-  const { opener, head } = phrase;
-  if (isKind(opener, 'regimen') || (!head && isKind(next?.opener, 'regimen'))) {
-    return earlier.findLast(({ role, opener }) => role === 'manner' || isKind(opener, 'regimen'));
-  }
-  if (isKind(opener, 'history', 'aside') && earlier.at(-1)?.role === 'aside') return earlier.at(-1);
-  const twin = earlier.findLast(
-    (other) =>
-      other.opener?.kind === opener?.kind && other.opener?.label === opener?.label && !other.isBare,
-  );
-  if (isKind(opener, 'preposition') && opener?.label !== 'with') return twin;
-  return twin ?? earlier.findLast((other) => !other.isBare && isCriterion(other));
 }
 
 /** "A due to X and B due to Y" lists A and B, but "A due to X or B" lists X and B. */
-function findEarlierCondition(
-  phrase: Phrase,
-  earlier: ParsedPhrase[],
-  next?: Phrase,
-): ParsedPhrase | undefined {
-  const previous = earlier.at(-1);
-  const object = earlier.findLast(({ role, head }) => role === 'object' && head);
-  if (!previous || !object || previous === object) return previous;
-  if (phrase.conjunction === ';') return previous.role === 'digression' ? previous : object;
-  const repeatsOpener = earlier
-    .slice(object.index + 1)
-    .some(
-      ({ opener, head, governor }) =>
-        governor === object &&
-        opener?.label === next?.opener?.label &&
-        (head === 'person') === (next?.head === 'person') &&
-        !next?.conjunction,
-    );
-  const followsPatients = previous.role === 'patients' && !holdsKind(previous, 'condition');
+function continuesObjects(phrase: Phrase, previous: Phrase, object: Phrase): boolean {
+  const { head, conjunction, next } = phrase;
+  if (conjunction === ';') return previous.role !== 'digression';
+  const repeatsShape =
+    !!next &&
+    !next.conjunction &&
+    object.next?.opener.label === next.opener.label &&
+    (object.next.head === 'person') === (next.head === 'person');
+  const followsPatients = previous.role === 'patients' && !previous.condition;
   const closesOuterList =
-    phrase.followsPunctuation && phrase.conjunction !== ',' && previous.conjunction !== ',';
-  const leavesClause =
-    closesOuterList &&
-    phrase.conjunction === 'or' &&
-    previous.opener?.label === 'have' &&
-    previous.role === 'aside';
-  if (phrase.head !== 'condition')
-    return (repeatsOpener && followsPatients) || leavesClause ? object : previous;
-  return followsPatients || repeatsOpener || closesOuterList ? object : previous;
-}
-
-/** The earlier phrase that the conjunction of `phrase` joins it to, if there is one of its shape. */
-export function findParallel(
-  phrase: Phrase,
-  earlier: ParsedPhrase[],
-  next?: Phrase,
-): ParsedPhrase | undefined {
-  const previous = earlier.at(-1);
-  if (phrase.conjunction === 'but' && !isKind(phrase.opener, 'clause', 'exclusion'))
-    return undefined;
-  if (
-    statesPurpose(phrase, next) &&
-    (phrase.opener ||
-      previous?.role !== 'object' ||
-      previous.head === 'condition' ||
-      previous.opener?.label === 'of')
-  ) {
-    const leadIn = earlier.findLast(
-      ({ role, opener }) => role === 'object' && opener?.label !== 'of',
+    phrase.followsPunctuation && conjunction !== ',' && previous.conjunction !== ',';
+  const leavesAside = previous.role === 'aside' && previous.head !== 'condition';
+  if (head !== 'condition')
+    return (
+      (repeatsShape && followsPatients) ||
+      (closesOuterList && leavesAside && isKind(previous.opener, 'clause', 'exclusion'))
     );
-    if (leadIn) return earlier.findLast(({ isLeadIn }) => isLeadIn) ?? leadIn;
-  }
-  if (phrase.head === 'person' && (!phrase.opener || phrase.opener.kind === 'preposition')) {
-    const isModifier =
-      !phrase.opener && previous?.opener?.label === 'in' && previous.head !== 'condition';
-    const patients = earlier.findLast(({ role }) => role === 'patients');
-    if (patients && !isModifier && previous?.head !== 'person') return patients;
-    if (previous?.head === 'person') return previous;
-  }
-  return phrase.opener
-    ? findByOpener(phrase, earlier, next)
-    : findEarlierCondition(phrase, earlier, next);
+  return (
+    followsPatients ||
+    repeatsShape ||
+    closesOuterList ||
+    (leavesAside && conjunction === ',' && object.conjunction !== '' && !previous.conjunction)
+  );
 }
 
-/** True for "treatment of X" and "to treat X", and false for "radiation treatment". */
-export function statesPurpose(phrase: Phrase, next?: Phrase): boolean {
-  if (!holdsKind(phrase, 'purpose')) return false;
-  if (phrase.opener && !isKind(phrase.opener, 'preposition', 'useVerb', 'regimen')) return false;
-  const isNoun = phrase.head === 'purpose';
-  return (
-    (!isNoun && (!!phrase.opener || isKind(phrase.words[0], 'purpose'))) ||
-    next?.opener?.label === 'of' ||
-    /^(?:for|to|as)$/.test(phrase.opener?.label ?? '')
+/** The earlier phrase that the conjunction of `phrase` joins it to, if one has its shape. */
+export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
+  const { opener, isBare, head, next } = phrase;
+  const previous = earlier.at(-1);
+  const object = earlier.findLast(
+    (other) => (other.role === 'object' && other.head) || other.startsItem,
   );
+  if (!previous || (phrase.conjunction === 'but' && opener.kind !== 'clause')) return undefined;
+  // In "acute and maintenance treatment", the left side is only an adjective of the right.
+  const followsAdjective =
+    isBare &&
+    previous.head !== 'condition' &&
+    !previous.holds('person', 'age') &&
+    /^(?:in|for)$/.test(previous.opener.label);
+  const isOutcome =
+    isBare &&
+    (previous.opener.label === 'to' || previous.role === 'digression') &&
+    previous.role !== 'object' &&
+    !phrase.hasLeadInNoun;
+  if (statesPurpose(phrase) && object && !followsAdjective && !isOutcome) {
+    return earlier.findLast(({ isLeadIn }) => isLeadIn) ?? object;
+  }
+  if (head === 'person' && (isBare || opener.kind === 'preposition')) {
+    const patients = earlier.findLast(
+      (other) => other.role === 'patients' || (other === previous && other.head === head),
+    );
+    if (patients && !followsAdjective) return patients;
+  }
+  // "Due to A, B of the liver, and C" goes on with the list that holds B.
+  const member = earlier.findLast((other) => other.head === 'condition');
+  const continuesList = member?.conjunction === ',' && member.isBare && phrase.followsPunctuation;
+  if (isBare && head === 'condition' && continuesList && previous.opensWith('of')) return member;
+  if (isBare) return object && continuesObjects(phrase, previous, object) ? object : previous;
+  if (opener.kind === 'regimen' || (!head && next?.opener.kind === 'regimen')) {
+    return earlier.findLast((other) => other.role === 'manner' || other.opener.kind === 'regimen');
+  }
+  if (opener.label === 'with' && previous.opener.kind === 'exclusion') return previous;
+  if (isKind(opener, 'history', 'aside') && previous.role === 'aside') return previous;
+  const twin = earlier.findLast((other) => !other.isBare && other.opener.label === opener.label);
+  const opensCriterion = opener.kind !== 'preposition' || opener.label === 'with';
+  return twin ?? (opensCriterion ? earlier.findLast(isCriterion) : undefined);
 }

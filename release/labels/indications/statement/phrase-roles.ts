@@ -1,231 +1,158 @@
-import { isNarrower } from '../../vocabulary/conditions/hierarchy';
-import { EFFECT, TREATMENT } from '../../vocabulary/purposes';
-import { isKind, type Keyword } from '../keywords/keyword';
-import { joinLabels } from './alternatives';
-import { findParallel, statesPurpose } from './parallels';
-import { holdsKind, type Phrase } from './phrases';
+import { isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
+import { isTreatment } from '../../vocabulary/purposes';
+import { isKind } from '../keywords/keywords';
+import { findGovernor } from './governors';
+import { findPurpose, isLeadIn } from './lead-ins';
+import { findParallel } from './parallels';
+import type { Phrase, Role } from './phrases';
 
-type Role =
-  | 'object' // What is treated, prevented or diagnosed.
-  | 'patients'
-  | 'attribute' // What the patients have or are.
-  | 'setting' // A cause, or what goes on around the use.
-  | 'manner' // "As first-line therapy", "in combination".
-  | 'partner' // What the medicine is combined with.
-  | 'aside' // Another treatment, or a test.
-  | 'digression';
-
-export interface ParsedPhrase extends Phrase {
-  index: number;
-  role: Role;
-  /** The phrase that this one depends on. Phrases that a conjunction joins share it. */
-  governor?: ParsedPhrase;
-  parallel?: ParsedPhrase;
-  /** True when `opener` is that of the parallel phrase. */
-  isBare: boolean;
-  isLeadIn: boolean;
-  /** True until a phrase has named what the medicine is for, whether or not it has a term. */
-  awaitsObject: boolean;
-  purpose?: Keyword;
+function isDigression(phrase: Phrase): boolean {
+  const { opener, governor, parallel, next, head } = phrase;
+  if (opener.kind === 'digression' || (phrase.conjunction === 'but' && !parallel)) return true;
+  // "Treatment of gout to reduce pain" adds only an outcome.
+  const isOutcome = opener.label === 'to' && phrase.isLeadIn && isTreatment(phrase.purpose);
+  if (isOutcome && head !== 'person' && !phrase.startsItem && governor.findObjectCondition())
+    return true;
+  if (!phrase.isBare || !parallel) return false;
+  // In "…, and melanoma is …" the conjunction opens a new clause.
+  if (phrase.followsPunctuation && next?.opener.label === 'have' && !next.conjunction) return true;
+  // In "imaging of the head, and gout" it is unclear which list goes on.
+  const followsNoun = parallel.role === 'attribute' && parallel.head === 'word';
+  const isAmbiguous =
+    parallel.role === 'digression' ||
+    (followsNoun && opener.kind === 'preposition' && governor.role !== 'patients');
+  return head === 'condition' && isAmbiguous;
 }
 
-const ROLE_BY_OPENER: Partial<Record<Keyword['kind'], Role>> = {
-  clause: 'attribute',
-  setting: 'setting',
-  cause: 'setting',
-  regimen: 'manner',
-  history: 'aside',
-  aside: 'aside',
-  exclusion: 'aside',
-};
-
-function isSubordinate(
-  phrase?: ParsedPhrase,
-): phrase is ParsedPhrase & { role: 'aside' | 'digression' } {
-  return phrase?.role === 'aside' || phrase?.role === 'digression';
-}
-
-function isLeadIn(phrase: ParsedPhrase, next?: Phrase): boolean {
-  const { governor, opener } = phrase;
-  if (!holdsKind(phrase, 'purpose') || /^(?:with|on)$/.test(opener?.label ?? '')) return false;
-  if (!governor || governor.role === 'object')
-    return !opener || isKind(opener, 'preposition', 'useVerb', 'regimen');
-  if (opener?.label === 'of' && governor.role !== 'manner') return false;
-  if (governor.role === 'manner' && opener?.label === 'to' && !isKind(phrase.words[0], 'purpose'))
-    return false;
-  const isNested = isSubordinate(governor) || governor.role === 'setting';
+/** True when `phrase` returns from an aside or a digression to the patients. */
+function resumesStatement({ opener, governor, head, isBare, followsPunctuation }: Phrase): boolean {
+  if (opener.kind === 'clause') return opener.label === 'who';
+  const namesDisease = opener.label === 'with' && head === 'condition' && governor.awaitsObject;
   return (
-    statesPurpose(phrase, next) &&
-    (!isNested ||
-      governor.awaitsObject ||
-      phrase.followsPunctuation ||
-      phrase.startsItem ||
-      !!phrase.conjunction)
+    (followsPunctuation && !isBare) ||
+    (namesDisease && (governor.role === 'aside' || governor.head === 'generic'))
   );
 }
 
-function findPrepositionRole({ opener, governor, words }: ParsedPhrase): Role {
-  const { role = 'object', awaitsObject = true } = governor ?? {};
-  const word = opener?.label ?? 'for';
-  if (word === 'as') return 'manner';
-  if (role === 'manner' && /with|to/.test(word) && isKind(governor?.opener, 'regimen'))
-    return 'partner';
-  if (role === 'partner' && !/in|for/.test(word)) return 'partner';
-  if (role === 'setting' || word === 'on') return 'setting';
-  // An unknown verb may as well cause its object as treat it.
-  if (word === 'to' && isKind(words[0], 'word')) return 'setting';
-  const describesPatients = role === 'attribute' || (role === 'patients' && word !== 'for');
-  return awaitsObject && word !== 'with' && !describesPatients ? 'object' : 'attribute';
+/** An example shares the role of its list. A subgroup ("including patients with") has none. */
+function findExampleRole({ governor, head, words }: Phrase): Role {
+  const isOfPatients = !head || head === 'person' || words[0]?.label === 'symptoms';
+  const isSubgroup =
+    governor.head === 'person' || (governor.condition && governor.role !== 'object');
+  return isOfPatients || isSubgroup ? 'digression' : governor.role;
 }
 
-function findRole(phrase: ParsedPhrase): Role {
-  const { opener, governor, head, conjunction } = phrase;
-  const word = opener?.label ?? 'for';
-  if (phrase.isLeadIn || (phrase.isBare && phrase.parallel?.isLeadIn && head !== 'person'))
-    return 'object';
-  if (isKind(opener, 'digression') || (conjunction === 'but' && !phrase.parallel))
-    return 'digression';
-  if (isKind(opener, 'useVerb')) return 'object';
-  if (head === 'person' && /^(?:in|for)$/.test(word)) return 'patients';
-  const resumes =
-    word === 'who' ||
-    (!phrase.isBare &&
-      (phrase.followsPunctuation || phrase.startsItem) &&
-      !isKind(opener, 'example', 'clause'));
-  const namesDisease = word === 'with' && head === 'condition' && governor?.awaitsObject;
-  if (isSubordinate(governor) && !resumes && !namesDisease) return governor.role;
-  if (
-    governor?.role === 'setting' &&
-    !governor.awaitsObject &&
-    governor.head !== 'condition' &&
-    !resumes &&
-    (word === 'as' || isKind(opener, 'regimen'))
-  )
-    return 'aside';
-  if (head === 'person' && /^(?:of|to)$/.test(word)) return 'patients';
-  if (isKind(opener, 'example')) {
-    const isOpen =
-      governor?.role === 'object' ||
-      (governor?.head !== 'person' && governor?.head !== 'condition');
-    return governor && isOpen && head !== 'person' ? governor.role : 'digression';
+function findPrepositionRole(phrase: Phrase): Role {
+  const { role, awaitsObject, opener } = phrase.governor;
+  const { label } = phrase.opener;
+  if (label === 'as' || (label === 'of' && role === 'manner')) return 'manner';
+  const isPartner = role === 'partner' || (opener.kind === 'regimen' && label !== 'of');
+  if (isPartner && !phrase.opensWith('in', 'for')) return 'partner';
+  // An unknown verb after "to" may as well cause its object as treat it.
+  const hasUnknownVerb = label === 'to' && phrase.words[0]?.kind === 'word';
+  if (role === 'setting' || label === 'on' || hasUnknownVerb) return 'setting';
+  // "Who are screened for X" need not have X.
+  if (label === 'for' && opener.kind === 'clause') return 'aside';
+  const describesPatients =
+    role === 'attribute' || (role === 'patients' && !phrase.opensWith('for', 'to'));
+  return awaitsObject && label !== 'with' && !describesPatients ? 'object' : 'attribute';
+}
+
+function findRole(phrase: Phrase): Role {
+  const { opener, governor, head, isBare, parallel } = phrase;
+  if (isDigression(phrase)) return 'digression';
+  if (phrase.isLeadIn) return 'object';
+  if (head === 'person' && phrase.opensWith('in', 'for')) return 'patients';
+  if (isBare ? parallel?.isLeadIn : opener.kind === 'useVerb') return 'object';
+  if (!resumesStatement(phrase)) {
+    if (governor.hasRole('aside', 'digression')) return governor.role;
+    // "After oral therapy as monotherapy" goes on about that therapy.
+    const isTherapy =
+      governor.role === 'setting' && governor.head !== 'condition' && !governor.awaitsObject;
+    if (isTherapy && (opener.label === 'as' || isKind(opener, 'regimen', 'setting')))
+      return 'aside';
   }
-  return (opener && ROLE_BY_OPENER[opener.kind]) ?? findPrepositionRole(phrase);
+  if (head === 'person' && phrase.opensWith('of', 'to')) return 'patients';
+  if (opener.kind === 'example') return findExampleRole(phrase);
+  if (opener.kind === 'clause') return 'attribute';
+  if (opener.kind === 'regimen') return 'manner';
+  if (isKind(opener, 'history', 'aside', 'exclusion')) return 'aside';
+  if (!isKind(opener, 'setting', 'cause')) return findPrepositionRole(phrase);
+  return governor.hasRole('manner', 'partner') ? 'partner' : 'setting';
 }
 
 /** "Treatment of patients with X", "symptoms due to X" and "disease caused by a virus" are for X. */
-function namesObject({ role, opener, governor, purpose, words }: ParsedPhrase): boolean {
-  const condition = words.find(({ kind }) => kind === 'condition');
-  if (!condition || (role !== 'attribute' && role !== 'patients' && role !== 'setting'))
-    return false;
-  const isTreated = !purpose || purpose.label === TREATMENT || purpose.label === EFFECT;
-  const isPathogen = isKind(opener, 'cause') && isNarrower(condition.label, 'Infections');
-  if (isPathogen && (!isTreated || governor?.head !== 'condition')) return true;
-  if (governor?.awaitsObject === false) return false;
-  if (role !== 'setting') return isTreated;
+function findConditionRole(phrase: Phrase): Role {
+  const { role, opener, governor, purpose } = phrase;
+  if (!phrase.hasRole('attribute', 'patients', 'setting')) return role;
+  if (opener.kind === 'cause' && isInfection(phrase.condition)) {
+    if (!isTreatment(purpose) || governor.head === 'generic' || phrase.head === 'word')
+      return 'object';
+    if (isInfection(governor.findObjectCondition())) return 'digression';
+  }
+  const hasSymptoms =
+    governor.words.at(-1)?.label === 'symptoms' && phrase.opensWith('In', 'caused by');
+  // "Treatment after surgery for X".
+  const isOfTreatment = phrase.opensWith('for') && governor.opensWith('After') && !!purpose;
+  const isObject = role !== 'setting' || isOfTreatment ? isTreatment(purpose) : hasSymptoms;
+  return isObject && governor.awaitsObject ? 'object' : role;
+}
+
+/** True when `phrase` says what the medicine is for, with a term or in unknown words. */
+function namesObject(phrase: Phrase): boolean {
+  const { role, head, words, next, parallel } = phrase;
+  const isDisease = role === 'attribute' && phrase.opensWith('with') && !next?.opensWith('with');
+  const isAction = role === 'setting' && phrase.opensWith('to');
+  if (role !== 'object' && !isDisease && !isAction) return false;
+  if (head === 'word' || phrase.holds('condition', 'measure')) return true;
+  // "Psychotic symptoms" names an object, and "psychotic symptoms of" still awaits one.
+  const isSpecified = words.at(-2)?.kind === 'word' || parallel?.head === 'condition';
   return (
-    governor?.words.at(-1)?.label === 'symptoms' &&
-    (opener?.label === 'In' || isKind(opener, 'cause'))
+    head === 'generic' && isSpecified && words.at(-1)?.label !== 'therapy' && !next?.opensWith('of')
   );
 }
 
-/** False once `phrase` or one above it has named the object, with a term or with unknown words. */
-function awaitsObject(phrase: ParsedPhrase, next?: Phrase): boolean {
-  const { role, head, opener, governor, words } = phrase;
-  if (!phrase.isLeadIn && !isKind(opener, 'useVerb') && governor?.awaitsObject === false)
-    return false;
-  // "Gout and its symptoms in patients with …".
-  if (role === 'patients') return governor?.parallel?.head !== 'condition' || governor.isLeadIn;
-  const word = opener?.label;
-  if (
-    role !== 'object' &&
-    !(role === 'attribute' && word === 'with') &&
-    !(role === 'setting' && word === 'to')
-  )
-    return true;
-  // "Psychotic symptoms" names an object, and "psychotic symptoms of" still awaits one.
-  const isSpecified =
-    head === 'generic' &&
-    isKind(words.at(-2), 'word') &&
-    words.at(-1)?.label !== 'therapy' &&
-    next?.opener?.label !== 'of';
-  return !(isSpecified || head === 'word' || holdsKind(phrase, 'condition', 'measure'));
-}
-
-/** "Treatment and prevention of" has both purposes; "prophylaxis to reduce" keeps the first. */
-function findPurpose({
-  words,
-  parallel,
-  governor,
-  conjunction,
-  index,
-}: ParsedPhrase): Keyword | undefined {
-  const purposes = words.filter(({ kind }) => kind === 'purpose');
-  const own = purposes.find(({ label }) => label !== TREATMENT && label !== EFFECT) ?? purposes[0];
-  const shared = parallel?.head === 'purpose' && parallel.index === index - 1 && parallel.purpose;
-  if (own?.label === EFFECT) return shared || (governor?.awaitsObject && governor.purpose) || own;
-  if (!own || !shared || shared.label === EFFECT || shared.label === own.label) return own;
-  return { ...own, start: shared.start, label: joinLabels(shared.label, conjunction, own.label) };
-}
-
-/** A bare list item continues the phrase that announces it, and is otherwise a new object. */
-function attachItem(phrase: ParsedPhrase, earlier: ParsedPhrase[]): void {
-  const announcer = earlier.findLast((other) => holdsKind(other, 'announcement'));
-  const object = earlier.findLast(({ role }) => role === 'object');
-  if (
-    announcer &&
-    announcer.role !== 'object' &&
-    !/^(?:in|for)$/.test(announcer.opener?.label ?? '')
-  ) {
-    Object.assign(phrase, { opener: announcer.opener, governor: announcer.governor });
-  } else if (
-    (phrase.head !== 'person' ||
-      (announcer?.role === 'object' && announcer.head !== 'condition')) &&
-    phrase.governor?.role !== 'digression'
-  ) {
-    phrase.governor = object && { ...object, awaitsObject: true };
+/** The role of the patients' condition depends on the object, which may stand after it. */
+function revisePatientConditions(phrases: Phrase[]): void {
+  const objects = phrases.filter(({ role, purpose }) => role === 'object' && purpose);
+  for (const phrase of phrases) {
+    const { condition, governor, role } = phrase;
+    const isOfPatients =
+      governor.role === 'patients' || phrase.head === 'person' || role === 'attribute';
+    if (!condition || !isOfPatients || phrase.hasRole('aside', 'digression')) continue;
+    // "In patients with X, to prevent Y".
+    const isProvisional = role === 'object' && !phrase.purpose && !phrase.opensWith('for');
+    if (isProvisional && objects.some(({ awaitsObject }) => !awaitsObject))
+      phrase.role = 'attribute';
+    // "To lower cholesterol in patients with hyperlipidaemia" treats the hyperlipidaemia.
+    const isTreated = objects.some(({ words, purpose }) =>
+      words.some(({ kind, label }) => {
+        const isFamily = kind === 'measure' || (kind === 'condition' && isTreatment(purpose));
+        return isFamily && (condition === label || isNarrower(condition, label));
+      }),
+    );
+    if (isTreated && phrase.role !== 'object')
+      Object.assign(phrase, { role: 'object', purpose: undefined });
   }
 }
 
 /** Gives each phrase its role, from its connective and the phrase that it depends on. */
-export function parsePhrases(phrases: Phrase[]): ParsedPhrase[] {
-  const parsed: ParsedPhrase[] = [];
-  phrases.forEach((source, index) => {
-    const next = phrases[index + 1];
-    const isBare = !source.opener;
-    const parallel = source.conjunction ? findParallel(source, parsed, next) : undefined;
-    // A comma before a connective is mostly no list: "melanoma, in adults, in combination".
-    const isListed =
-      parallel &&
-      (isBare ||
-        source.conjunction !== ',' ||
-        (source.opener?.label === 'have' && parallel.opener?.label === 'have'));
-    const phrase: ParsedPhrase = {
-      ...source,
-      index,
-      isBare,
-      parallel,
-      opener: source.opener ?? parallel?.opener,
-      governor: isListed ? parallel.governor : parsed.at(-1),
-      role: 'digression',
-      isLeadIn: false,
-      awaitsObject: true,
-    };
-    if (source.startsItem && isBare) attachItem(phrase, parsed);
-    phrase.isLeadIn = isLeadIn(phrase, next);
-    phrase.purpose = phrase.isLeadIn
-      ? findPurpose(phrase)
-      : (isBare && parallel ? parallel : phrase.governor)?.purpose;
-    // In "…, and melanoma is …", the conjunction opens a new clause.
-    const isSubject =
-      isBare &&
-      parallel &&
-      source.followsPunctuation &&
-      next?.opener?.label === 'have' &&
-      !next.conjunction;
-    phrase.role = isSubject ? 'digression' : findRole(phrase);
-    if (namesObject(phrase)) phrase.role = 'object';
-    phrase.awaitsObject = awaitsObject(phrase, next);
-    parsed.push(phrase);
-  });
-  return parsed;
+export function assignRoles(phrases: Phrase[]): void {
+  const earlier: Phrase[] = [];
+  let itemIndex = 0;
+  for (const phrase of phrases) {
+    if (phrase.startsItem) itemIndex = phrase.index;
+    if (phrase.conjunction) phrase.parallel = findParallel(phrase, earlier.slice(itemIndex));
+    if (phrase.parallel && phrase.isBare) phrase.opener = phrase.parallel.opener;
+    phrase.governor = findGovernor(phrase, earlier);
+    phrase.isLeadIn = isLeadIn(phrase);
+    phrase.purpose = findPurpose(phrase, earlier);
+    phrase.role = findRole(phrase);
+    if (phrase.condition) phrase.role = findConditionRole(phrase);
+    const opensObject = phrase.governor.awaitsObject || phrase.opener.kind === 'useVerb';
+    phrase.isLeadIn &&= phrase.role === 'object';
+    phrase.awaitsObject = (opensObject || phrase.isLeadIn) && !namesObject(phrase);
+    earlier.push(phrase);
+  }
+  revisePatientConditions(phrases);
 }

@@ -1,101 +1,99 @@
-import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 
-import type { IndicationAge } from '@/models/label/stated-indication';
+import { EITHER_REGIMEN } from '../../vocabulary/regimens';
+import { createKeyword, isKind, type Keyword } from '../keywords/keywords';
+import type { Segment } from '../structure/segments';
+import { selectKind, type Criterion } from './criteria';
+import type { Phrase } from './phrases';
+import { readSentence, type Statement } from './read-sentence';
 
-import { summariseAges } from '../../ages/indication-age';
-import { isNarrower } from '../../vocabulary/conditions/hierarchy';
-import { EITHER_REGIMEN_TERM } from '../../vocabulary/regimens';
-import type { Keyword } from '../keywords/keyword';
-import { applyConjunctions, type Comprehension } from './coordination';
-import { readCriteria, type Criterion } from './criteria';
-import { parsePhrases, type ParsedPhrase } from './phrase-roles';
-import { splitPhrases } from './phrases';
-
-export interface Statement {
-  comprehension: Comprehension;
-  /** All of these hold. Only conditions are left unless the whole statement was understood. */
-  criteria: Criterion[];
-  /** What the statement names outside exclusions and digressions, whether or not it always holds. */
-  mentions: Criterion[];
-  age: IndicationAge | null;
-  /** True when it says what the medicine is for, with or without a term. */
-  namesObject: boolean;
+/** Joins stems and items to one sentence. Items without a conjunction take that of their list. */
+function joinSegments(segments: Segment[]): Keyword[] {
+  const endings = segments.map(({ words }) => /^(?:and|or)$/.exec(words.at(-1)?.label ?? '')?.[0]);
+  const conjunction = endings.findLast(Boolean) ?? ';';
+  return segments.reduce<Keyword[]>((words, segment, index) => {
+    const kind = segments[index - 1]?.isStem ? 'item' : 'conjunction';
+    if (index > 0 && !endings[index - 1]) words.push(createKeyword(kind, segment, conjunction));
+    for (const word of segment.words) words.push(word);
+    return words;
+  }, []);
 }
 
-// Reading time grows with the square of the phrases. The longest real statement has about 100.
-const MAX_PHRASE_COUNT = 200;
+/** Words without a known verb must open with their use, and have no main verb of another kind. */
+function isVerblessUse(phrases: Phrase[]): boolean {
+  const hasMainVerb = phrases.some(({ opener, governor, conjunction }) => {
+    const isInClause = isKind(governor.opener, 'clause', 'setting') || governor.role === 'aside';
+    return opener.label === 'have' && !isInClause && !/\w/.test(conjunction);
+  });
+  if (phrases[0]?.opensWith('in') && !phrases.some(({ isLeadIn }) => isLeadIn)) return false;
+  const first = phrases.find(
+    (each) => each.head && each.head !== 'word' && !each.hasRole('patients', 'manner'),
+  );
+  if (hasMainVerb || !first) return !hasMainVerb && phrases[0]?.role !== 'object';
+  return first.role === 'object' || first.opensWith('In') || phrases[0]?.opener.label === 'to';
+}
 
-/** Two roles depend on the statement's object, which may come later. */
-function reviseRoles(phrases: ParsedPhrase[]): void {
-  const measures = phrases.flatMap(({ role, words }) =>
-    role === 'object' ? words.filter(({ kind }) => kind === 'measure') : [],
+function mentionsKind({ mentions }: Statement, kind: Criterion['kind']): boolean {
+  return mentions.some((mention) => mention.kind === kind);
+}
+
+/** Gives `statement` what `other` says of `kind`, in place of what it says itself. */
+function replaceCriteria(statement: Statement, kind: Criterion['kind'], other?: Statement): void {
+  const replacements = selectKind(other?.criteria ?? [], kind);
+  statement.criteria = statement.criteria.filter((each) => each.kind !== kind).concat(replacements);
+  statement.mentions = statement.mentions.concat(replacements);
+  if (kind === 'age') statement.age = other?.age ?? null;
+}
+
+/** A heading may cover several indications, so it supplies only what `statement` leaves unsaid. */
+function applyHeading(statement: Statement, heading: Statement, isNearest: boolean): void {
+  const { phrases, comprehension } = statement;
+  const lacksObject =
+    phrases.every(({ awaitsObject }) => awaitsObject) &&
+    phrases.some((phrase) => phrase.hasRole('object', 'patients'));
+  if (lacksObject && isNearest && !mentionsKind(statement, 'condition'))
+    replaceCriteria(statement, 'condition', heading);
+  if (comprehension === 'whole' && !mentionsKind(statement, 'age'))
+    replaceCriteria(statement, 'age', heading);
+}
+
+/** "It can also be given alone" is an option, so neither it nor the regimen before it is required. */
+function applySupplement(statement: Statement, supplement: Statement, isOption: boolean): void {
+  const isComplete = supplement.criteria.some(
+    ({ label }) => label === EITHER_REGIMEN || label === 'All ages',
   );
-  const lastObject = phrases.findLast(
-    ({ role, awaitsObject, purpose }) => role === 'object' && !awaitsObject && purpose,
-  );
-  for (const phrase of phrases) {
-    const name = phrase.words.findLast(({ kind }) => kind === 'condition')?.label;
-    if (!name) continue;
-    // "In patients with X, to prevent Y".
-    const describesPatients = phrase.opener?.label === 'with' || phrase.head === 'person';
-    if (phrase.role === 'object' && !phrase.purpose && lastObject && describesPatients)
-      phrase.role = 'attribute';
-    const isMeasured = measures.some(({ label }) => name === label || isNarrower(name, label));
-    if (isMeasured && (phrase.role === 'attribute' || phrase.role === 'patients'))
-      phrase.role = 'object';
+  for (const kind of ['age', 'regimen'] as const) {
+    if (!mentionsKind(supplement, kind)) continue;
+    const isBinding = isComplete || (!isOption && !mentionsKind(statement, kind));
+    replaceCriteria(statement, kind, isBinding ? supplement : undefined);
   }
 }
 
-/** An item narrows the "alone or in combination" of its stem. Other pairs are steps of one course. */
-function findOverruledRegimens(regimens: Criterion[]): Criterion[] {
-  const labels = uniq(
-    regimens.map(({ label }) => label).filter((label) => /combination|monotherapy/i.test(label)),
+/** Reads the indication that the segments of `passage` state, with their stems and headings. */
+export function readStatement(text: string, passage: Segment[]): Statement | null {
+  const uses = passage.filter(({ isUse }) => isUse);
+  const parts = uses.filter(({ role }) => role !== 'supplement');
+  const chain = uniq([...(parts[0]?.stems ?? []), ...parts]);
+  // What stands before a whole sentence is its heading: "Asthma: X is indicated …".
+  const sentenceIndex = chain.findLastIndex(
+    ({ role }, index) => role === 'statement' || index === 0,
   );
-  if (labels.length < 2) return [];
-  return labels[0] === EITHER_REGIMEN_TERM.label && labels.length === 2
-    ? regimens.slice(0, 1)
-    : regimens;
-}
+  const [first, last] = [chain[sentenceIndex], chain.at(-1)];
+  if (!first || !last) return null;
+  const statement = readSentence(text, joinSegments(chain.slice(sentenceIndex)));
+  if (!first.verb && !isVerblessUse(statement.phrases)) return null;
 
-export function readStatement(text: string, words: Keyword[]): Statement {
-  const split = splitPhrases(text, words);
-  const phrases = split.length > MAX_PHRASE_COUNT ? [] : parsePhrases(split);
-  reviseRoles(phrases);
-  const mentions = phrases
-    .flatMap(readCriteria)
-    .filter(
-      ({ kind, members: [member] }, _, others) =>
-        kind !== 'context' ||
-        !others.some(
-          (other) =>
-            member &&
-            ((other.kind === 'condition' && other.label === member.label) ||
-              (!other.phrases[0]?.conjunction &&
-                !other.isPartial &&
-                isNarrower(other.members[0]?.label ?? '', member.label))),
-        ),
-    );
-  const { criteria, ...reading } = applyConjunctions(phrases, mentions);
-  const select = (kind: Criterion['kind']): Criterion[] =>
-    criteria.filter((each) => each.kind === kind);
-  const age = summariseAges(select('age').map(({ members }) => members));
-  // Two ages, weights or severities without a conjunction are two list items that ran together.
-  const isContradictory =
-    (!age && select('age').length > 0) ||
-    (['weight', 'severity'] as const).some(
-      (kind) => uniq(select(kind).map(({ label }) => label)).length > 1,
-    );
-  const comprehension =
-    isContradictory && reading.comprehension === 'whole' ? 'conditionsOnly' : reading.comprehension;
-  const isWhole = comprehension === 'whole';
-  return {
-    comprehension,
-    criteria: isWhole
-      ? difference(criteria, findOverruledRegimens(select('regimen')))
-      : select('condition'),
-    mentions,
-    age: isWhole ? age : null,
-    namesObject: phrases.some(({ awaitsObject }) => !awaitsObject),
-  };
+  for (const heading of [...first.headings, ...chain.slice(0, sentenceIndex)].reverse()) {
+    // In run-on text, a nearer heading may have been missed.
+    const isNearest = first.startsLine || passage.includes(heading) || chain.includes(heading);
+    const maySupply =
+      !mentionsKind(statement, 'condition') || heading.words.some(({ kind }) => kind === 'age');
+    if (maySupply) applyHeading(statement, readSentence(text, heading.words), isNearest);
+  }
+  for (const { role, words, clause } of uses) {
+    if (role !== 'supplement' || statement.comprehension !== 'whole') continue;
+    applySupplement(statement, readSentence(text, words), /\b(?:can|may|also)\b/.test(clause));
+  }
+  const hasCondition = mentionsKind(statement, 'condition') || mentionsKind(statement, 'context');
+  return hasCondition || (statement.age && (last.verb || last.bullet)) ? statement : null;
 }

@@ -1,9 +1,9 @@
 import sortedUniq from 'lodash/sortedUniq';
 
-import { findBrackets } from '../brackets';
 import { FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
 import { buildAlternation, compilePattern } from '../../text/patterns';
-import { findSpans, overlapsAny } from '../../text/spans';
+import { findBrackets, findSpans, overlapsAny } from '../../text/spans';
+import { ANSWER_CUE } from '../scopes/exclusion-cues';
 import {
   BULLET_CHARACTER,
   BULLET_GLYPH,
@@ -18,7 +18,7 @@ const ABBREVIATED_WORD = buildAlternation(
 );
 const TRAILING_REFERENCE = `(?: ?${SECTION_REFERENCE}(?: ?\\.)?){0,3}`;
 const SENTENCE_END = buildAlternation(
-  `\\.(?<!\\b${ABBREVIATED_WORD}\\.)${TRAILING_REFERENCE} (?![a-z(\\s])`,
+  `\\.(?<!\\b${ABBREVIATED_WORD}\\.)["”)]?${TRAILING_REFERENCE} (?![a-z(\\s])`,
   // US text has lost many bullets, so a list item may follow a full stop in lower case.
   `\\.(?<!\\b(?:${ABBREVIATED_WORD}|etc|spp?|\\w)\\.)${TRAILING_REFERENCE} (?=[a-z])`,
   // EMA's table joins paragraphs without a space.
@@ -29,7 +29,9 @@ const HIGHLIGHT_END = buildAlternation(
   `${SECTION_REFERENCE}(?: ?\\])? (?=[A-Z])`,
   `(?=\\( ?1\\.)${SECTION_REFERENCE} (?!${CONTINUATION})(?=[a-z])`,
 );
-const COLON = `:${TRAILING_REFERENCE} `;
+const COLON = `(?!${ANSWER_CUE}):${TRAILING_REFERENCE} `;
+// Three or more uses in one sentence are a list.
+const LIST_SEMICOLON = '; (?=(?:for|to|as) )(?:(?=[^.;]{1,300};)|(?<=;[^.;]{1,300}; ))';
 
 const HEADING_WORD = buildAlternation('(?:[^a-z\\s]|[a-z][A-Z])\\S{0,40}', FUNCTION_WORD, 'due');
 const NEXT_BLOCK = buildAlternation(BULLET_GLYPH, SUBSECTION_NUMBER);
@@ -50,7 +52,7 @@ const CAPITALISED_OPENING = buildAlternation(
 );
 
 const BOUNDARY_AFTER_PATTERN = compilePattern(
-  buildAlternation(SENTENCE_END, HIGHLIGHT_END, COLON),
+  buildAlternation(SENTENCE_END, HIGHLIGHT_END, COLON, LIST_SEMICOLON),
   'g',
 );
 const BOUNDARY_BEFORE_PATTERN = compilePattern(

@@ -1,6 +1,6 @@
 import { compilePattern, matchBefore } from '../../text/patterns';
-import type { OutlineNode } from './outline';
-import { statesUse } from './roles';
+import type { Segment } from './segments';
+import { namesUse } from './sentence-role';
 
 /** Remarks longer than this would push the badges far below the words that they come from. */
 const MAX_ATTACHED_REMARK_LENGTH = 400;
@@ -14,12 +14,31 @@ const FIRST_CRITERION_PATTERN = /^who\b.*\band$/s;
 const ATTRIBUTES_STEM_PATTERN = compilePattern('\\bwith ?:?$');
 const FIRST_ATTRIBUTE_PATTERN = compilePattern('[^,;\\s] and$');
 
-function endsWith(pattern: RegExp, { clause }: OutlineNode): boolean {
+function statesUse({ role }: Segment): boolean {
+  return role === 'statement' || role === 'fragment' || role === 'supplement';
+}
+
+/** Words without a verb state a use only if they complete one, name a purpose or start a line. */
+function isUse(segment: Segment, previous?: Segment): boolean {
+  const { verb, stems, startsLine, isStem, bullet, clause } = segment;
+  if (!statesUse(segment) || segment.isExcluded) return false;
+  // A line after an excluded item may be the rest of it.
+  const followsExclusion = previous?.role === 'fragment' && previous.isExcluded;
+  const isAnchored =
+    stems.length > 0 ||
+    (startsLine && !followsExclusion) ||
+    isStem ||
+    !!bullet ||
+    previous?.role === 'heading';
+  return !!verb || (stems.every((stem) => stem.isUse) && (isAnchored || namesUse(clause)));
+}
+
+function endsWith(pattern: RegExp, { clause }: Segment): boolean {
   return matchBefore(pattern, clause, clause.length) !== null;
 }
 
-function isCriterion(node: OutlineNode, group: OutlineNode[]): boolean {
-  const stem = node.stems.at(-1);
+function isCriterion(segment: Segment, group: Segment[]): boolean {
+  const stem = segment.stems.at(-1);
   if (!stem) return false;
   if (endsWith(CRITERIA_STEM_PATTERN, stem)) return true;
   const firstItem = group[group.indexOf(stem) + 1];
@@ -31,47 +50,46 @@ function isCriterion(node: OutlineNode, group: OutlineNode[]): boolean {
 }
 
 /** Measures the remarks from `startIndex` to the end of their paragraph. */
-function areRemarksShort(nodes: OutlineNode[], startIndex: number): boolean {
+function areRemarksShort(segments: Segment[], startIndex: number): boolean {
   let length = 0;
   for (let index = startIndex; length <= MAX_ATTACHED_REMARK_LENGTH; index += 1) {
-    const node = nodes[index];
-    if (node?.role !== 'remark' || node.startsLine) return true;
-    length += node.text.length;
+    const segment = segments[index];
+    if (segment?.role !== 'remark' || segment.startsLine) return true;
+    length += segment.text.length;
   }
   return false;
 }
 
-/** Groups `nodes` so that each group holds one indication with its heading, stem and remarks. */
-export function groupPassages(
-  nodes: OutlineNode[],
-  excludedNodes: Set<OutlineNode>,
-): OutlineNode[][] {
-  const groups: OutlineNode[][] = [];
+/** Groups `segments` so that each group holds one indication with its heading, stem and remarks. */
+export function groupPassages(segments: Segment[]): Segment[][] {
+  const groups: Segment[][] = [];
   let groupStatesUse = false;
 
-  function continuesGroup(group: OutlineNode[], node: OutlineNode, index: number): boolean {
+  function continuesGroup(group: Segment[], segment: Segment, index: number): boolean {
     const previous = group.at(-1);
     if (!previous) return true;
     if (previous.role === 'heading' || previous.role === 'limitationsHeading') return true;
-    if (node.role === 'limitationsHeading') return false;
-    if (previous.isStem || excludedNodes.has(node)) return true;
-    if (node.role === 'heading' || node.role === 'statement') return false;
-    if (excludedNodes.has(previous)) return false;
-    if (isCriterion(node, group) || node.stems.some(({ role }) => role === 'remark')) return true;
-    if (node.bullet || node.role === 'fragment') return false;
-    if (node.role === 'supplement') return !node.startsLine || groups.length === 1;
+    if (segment.role === 'limitationsHeading') return false;
+    if (previous.isStem || segment.isExcluded) return true;
+    if (segment.role === 'heading' || segment.role === 'statement') return false;
+    if (previous.isExcluded) return false;
+    if (isCriterion(segment, group) || segment.stems.some(({ role }) => role === 'remark'))
+      return true;
+    if (segment.bullet || segment.role === 'fragment') return false;
+    if (segment.role === 'supplement') return !segment.startsLine || groups.length === 1;
     if (previous.role === 'remark' && !groupStatesUse) return true;
-    return !node.startsLine && areRemarksShort(nodes, index);
+    return !segment.startsLine && areRemarksShort(segments, index);
   }
 
-  nodes.forEach((node, index) => {
+  segments.forEach((segment, index) => {
+    segment.isUse = isUse(segment, segments[index - 1]);
     const group = groups.at(-1);
-    if (group && continuesGroup(group, node, index)) {
-      group.push(node);
-      groupStatesUse ||= statesUse(node);
+    if (group && continuesGroup(group, segment, index)) {
+      group.push(segment);
+      groupStatesUse ||= statesUse(segment);
     } else {
-      groups.push([node]);
-      groupStatesUse = statesUse(node);
+      groups.push([segment]);
+      groupStatesUse = statesUse(segment);
     }
   });
   return groups;

@@ -1,23 +1,11 @@
-import findLastIndex from 'lodash/findLastIndex';
-
 import { FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
 import { compilePattern } from '../../text/patterns';
 import { findExclusions } from '../scopes/exclusions';
-import { classifySegments, isTitleCase, type ClassifiedSegment } from './roles';
-import { splitSegments } from './segments';
-
-export interface OutlineNode extends ClassifiedSegment {
-  /** True when the segment introduces a list: "X is indicated for:". */
-  isStem: boolean;
-  /** The stems that this list item completes, outermost first. */
-  stems: OutlineNode[];
-  /** The closest run of headings above the segment. */
-  headings: OutlineNode[];
-}
+import { isTitleCase, splitSegments, type Segment } from './segments';
 
 interface OpenList {
-  stem: OutlineNode;
-  lastItem: OutlineNode | null;
+  stem: Segment;
+  lastItem: Segment | null;
 }
 
 const MAX_DEPTH = 6;
@@ -26,21 +14,17 @@ const SENTENCE_END_PATTERN = compilePattern(`(?:\\.|${SECTION_REFERENCE})$`);
 const REFERENCE_END_PATTERN = compilePattern(`${SECTION_REFERENCE} ?\\.?$`);
 const UNFINISHED_PATTERN = compilePattern(`\\b${FUNCTION_WORD}$`, '');
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
-export const LIST_ANNOUNCEMENT_PATTERN = compilePattern(
-  '\\b(?:the following|as follows|listed below)\\b',
+const LIST_ANNOUNCEMENT_PATTERN = compilePattern(
+  '\\b(?:the following|as follows|listed below)\\b(?!.*\\n.*,\\n)',
 );
 
 /** True for words that close a list item's line, and so cannot open a list of their own. */
-function continuesItem({ role, startsLine, text }: ClassifiedSegment): boolean {
+function continuesItem({ role, startsLine, text }: Segment): boolean {
   if (startsLine || role === 'statement') return false;
   return role !== 'fragment' || SENTENCE_END_PATTERN.test(text);
 }
 
-function introducesList(
-  segment: ClassifiedSegment,
-  next: ClassifiedSegment | undefined,
-  lists: OpenList[],
-): boolean {
+function introducesList(segment: Segment, next: Segment | undefined, lists: OpenList[]): boolean {
   if (!next || segment.role === 'heading' || segment.role === 'limitationsHeading') return false;
   if (COLON_END_PATTERN.test(segment.clause)) return true;
   // A list may have lost both its colon and its bullets.
@@ -51,7 +35,10 @@ function introducesList(
   }
   if (!next.bullet || next.bullet === segment.bullet) return false;
   if (LIST_ANNOUNCEMENT_PATTERN.test(segment.clause)) return true;
-  const isPartOfItem = segment.bullet !== '' || continuesItem(segment);
+  const isPartOfItem =
+    segment.bullet !== '' ||
+    continuesItem(segment) ||
+    (!segment.startsLine && !lists.at(-1)?.lastItem);
   if (isPartOfItem && lists.some(({ lastItem }) => lastItem?.bullet === next.bullet)) {
     return UNFINISHED_PATTERN.test(segment.clause);
   }
@@ -60,63 +47,63 @@ function introducesList(
   return !SENTENCE_END_PATTERN.test(segment.text) || (!segment.bullet && isTitleCase(segment));
 }
 
-function getFirstWord({ clause }: OutlineNode): string | undefined {
+function getFirstWord({ clause }: Segment): string | undefined {
   return clause.split(/\s/, 1)[0];
 }
 
 /** Where both levels use one bullet, or none, only the wording shows that the inner list is over. */
-function leavesInnerList({ stem, lastItem }: OpenList, node: OutlineNode): boolean {
-  if (!lastItem || stem.bullet !== node.bullet) return false;
-  if (stem.role === 'statement' && !stem.bullet) return node.startsLine && !lastItem.startsLine;
-  if (node.isStem) return true;
-  if (getFirstWord(node) === getFirstWord(lastItem)) return false;
+function leavesInnerList({ stem, lastItem }: OpenList, segment: Segment): boolean {
+  if (!lastItem || stem.bullet !== segment.bullet) return false;
+  if (stem.role === 'statement' && !stem.bullet) return segment.startsLine && !lastItem.startsLine;
+  if (segment.isStem) return true;
+  if (getFirstWord(segment) === getFirstWord(lastItem)) return false;
   // Leaving too early would badge an item that the stem excludes, so that takes a stronger sign.
   const mayExclude = findExclusions(stem.text.slice(-MAX_INSPECTED_LENGTH), false).length > 0;
   if (stem.role === 'remark') return !mayExclude && REFERENCE_END_PATTERN.test(lastItem.text);
   return (mayExclude ? REFERENCE_END_PATTERN : SENTENCE_END_PATTERN).test(lastItem.text);
 }
 
-function isItemOf(list: OpenList, node: OutlineNode): boolean {
+function isItemOf(list: OpenList, segment: Segment): boolean {
   if (!list.lastItem) return true;
-  if (!node.bullet && node.role !== 'fragment') return false;
-  return list.lastItem.bullet === node.bullet && !leavesInnerList(list, node);
+  if (!segment.bullet && segment.role !== 'fragment') return false;
+  return list.lastItem.bullet === segment.bullet && !leavesInnerList(list, segment);
 }
 
-/** The open lists that contain `node`, outermost first. */
-function selectParentLists(lists: OpenList[], node: OutlineNode): OpenList[] {
-  const index = findLastIndex(lists, (list) => isItemOf(list, node));
+/** The open lists that contain `segment`, outermost first. */
+function selectParentLists(lists: OpenList[], segment: Segment): OpenList[] {
+  const index = lists.findLastIndex((list) => isItemOf(list, segment));
   // PDF extraction changes the bullet character within one list.
   const hasUnknownBullet =
-    node.bullet && lists.every((list) => list.lastItem?.bullet !== node.bullet);
+    segment.bullet && lists.every((list) => list.lastItem?.bullet !== segment.bullet);
   return index === -1 && hasUnknownBullet ? lists : lists.slice(0, index + 1);
 }
 
 /** Splits `text` into segments and ties each to its stems and headings. */
-export function buildOutline(text: string): OutlineNode[] {
-  const segments = classifySegments(splitSegments(text));
+export function buildOutline(text: string): Segment[] {
+  const segments = splitSegments(text);
   let lists: OpenList[] = [];
-  let headings: OutlineNode[] = [];
+  let headings: Segment[] = [];
 
   return segments.map((segment, index) => {
-    const isStem = introducesList(segment, segments[index + 1], lists);
-    const node: OutlineNode = { ...segment, isStem, stems: [], headings };
-    if (node.role === 'limitationsHeading') return node;
-    if (node.role === 'heading') {
+    segment.isStem = introducesList(segment, segments[index + 1], lists);
+    segment.headings = headings;
+    if (segment.role === 'limitationsHeading') return segment;
+    if (segment.role === 'heading') {
       const continuesRun = segments[index - 1]?.role === 'heading';
-      headings = continuesRun ? [...headings, node].slice(-MAX_DEPTH) : [node];
+      headings = continuesRun ? [...headings, segment].slice(-MAX_DEPTH) : [segment];
       lists = lists.filter((list) => !list.lastItem);
-      node.stems = lists.map((list) => list.stem);
-      return node;
+      segment.stems = lists.map((list) => list.stem);
+      return segment;
     }
 
-    const parents = selectParentLists(lists, node);
+    const parents = selectParentLists(lists, segment);
     const parent = parents.at(-1);
-    if (parent) parent.lastItem = node;
-    node.stems = parents.map((list) => list.stem);
+    if (parent) parent.lastItem = segment;
+    segment.stems = parents.map((list) => list.stem);
     // A remark between two items leaves their list open.
-    const interruptsList = !parent && (node.role === 'remark' || node.role === 'supplement');
+    const interruptsList = !parent && (segment.role === 'remark' || segment.role === 'supplement');
     if (!interruptsList) lists = parents;
-    if (isStem) lists = [...lists.slice(0, MAX_DEPTH), { stem: node, lastItem: null }];
-    return node;
+    if (segment.isStem) lists = [...lists.slice(0, MAX_DEPTH), { stem: segment, lastItem: null }];
+    return segment;
   });
 }

@@ -11,7 +11,6 @@ import { hasNegativeMainVerb } from '../scopes/exclusions';
 import type { Span } from '@/models/label/passage';
 import { findSpans, getMatchSpan } from '../../text/spans';
 import { LIMITATIONS_HEADING, SECTION_TITLE, SUBSECTION_NUMBER } from './layout-patterns';
-import type { Segment } from './segments';
 
 export type Role =
   | 'heading'
@@ -28,36 +27,37 @@ export type Role =
 const MAX_SUBJECT_LENGTH = 120;
 
 const INDICATED_PATTERN = compilePattern(
-  '\\bindicated\\b(?! ?[.;]| (?:that|by|above|below)\\b)',
+  '\\bindicated\\b(?! ?[.;]|(?<=^\\w+) (?!for|in|as|to)| (?:that|by|above|below)\\b)',
   'gi',
 );
 const NOT_A_STATEMENT_PATTERN = compilePattern(
   buildAlternation(
     '\\b(?:not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
     "n['’]t $",
-    '\\b(?:as|if|clinically) $|\\bcontra-? ?$',
+    '\\b(?:as|if|clinically|who are) $|\\bcontra-? ?$',
     `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$`,
   ),
 );
 // Older labels state a use in these words.
 const PROSE_VERB_PATTERN = compilePattern(
   buildAlternation(
-    '\\b(?:is|are) (?:also |only )?(?:intended|(?:approved|recommended|used)(?= (?:for|as|in the))|(?=for))',
+    '\\b(?:is|are) (?:also |only )?(?:intended|(?:approved|recommended|used)(?: by the(?: \\w+){1,4}?)?(?= (?:for|as|in the))|(?=for))',
     '(?:^|\\b(?:is|are|was|be|been|found|proved|proven) (?:also )?(?:an? )?)(?:effective|useful|valuable|beneficial|of value)(?= (?:in|for|as|alone|adjunct))',
     '\\b(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|(?=for (?:the|use)))',
+    '\\b(?:(?:can|may) (?:also )?be|(?:is|are)(?: to be)?) (?:also )?(?:used|given|administered|initiated)\\b',
+    '\\b(?:effectiveness|beneficial results) ha(?:s|ve) (?:also )?been (?:documented|reported)(?= in)',
+    '\\bhas (?:also )?(?:demonstrated effectiveness|been recommended|been used successfully)(?= (?:in|for))|(?:category|indication) includes',
+    '(?<=\\w )(?=(?:relieves|treats|cures|prevents|controls|protects against) )',
     // An announcement.
     '\\b(?:approves|(?:today|FDA|Administration)(?: \\(_+\\))?(?: has)? (?:approved|granted \\w+ approval))',
-    '^(?:\\w+ )?indications (?:for(?: \\S+){1,5} )?(?:are|include)',
+    '^(?:\\w+ )?indications (?:for(?: \\S+){1,5} )?(?:are(?! approved| granted)|include)',
   ),
-);
-const PERMISSION_PATTERN = compilePattern(
-  '\\b(?:(?:can|may) (?:also )?be|(?:is|are)(?: to be)?) (?:also )?(?:used|given|administered|initiated)\\b',
 );
 const PURPOSE_PATTERN = compilePattern(
   `\\b(?:${LEAD_IN}|(?:management|relief|control|reduction) of|to (?:treat|prevent|reduce)|used to)\\b`,
 );
 const SUBORDINATE_CLAUSE_PATTERN = compilePattern(
-  `(?:^(?=[a-z])|\\s)${buildAlternation(RELATIVE_PRONOUN, SUBORDINATOR, 'after|once|until|provided|the time|as (?:long as|soon as|may)')}\\b`,
+  `(?:^(?=[a-z])|\\s)${buildAlternation(RELATIVE_PRONOUN, SUBORDINATOR, 'after|once|until|provided|since(?= it)|the time|as (?:long as|soon as|may)')}\\b`,
   '',
 );
 // A verb that opens an item, or follows "and", continues a relative clause.
@@ -67,7 +67,7 @@ const MAIN_VERB_PATTERN = compilePattern(
     AUXILIARY,
     'includes?|included|contains|provides|reduces|increases|improves|replaces|indicates|requires',
     'showed|shows|suggests?|supports|needs|depends|consists|occurs|remains|appears|represents|applies',
-    'helps|refers|begins|implies|consisted|occur|occurred|require|reduced the|significantly \\w+ed the|(?<=s )(?:increase|lower|cause)',
+    'helps|refers|begins|implies|consisted|occur|occurred|appear|comprises?|require|reduced the|significantly \\w+ed the|(?<=s )(?:increase|lower|cause)',
   )}\\b`,
   '',
 );
@@ -87,13 +87,14 @@ const REMARK_OPENING_PATTERN = compilePattern(
     '^(?:please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated)\\b',
     '^(?:the )?(?:efficacy|safety|effectiveness|results|data|studies)\\b',
     // A table or a footnote.
-    '^(?:table \\d|[*†]\\w|\\w+(?= =)|\\d[^\\S\\n][a-z]+,)',
+    '\\| |^(?:table \\d|[*†]\\w|\\w+(?= =)|\\d[^\\S\\n][a-z]+,)',
+    '^(?:for|in) [^.]{1,300}, (?:it|an?|the) (?:[\\w-]+ ){0,6}(?:may|can) be\\b',
     '^not (?:\\w+ly )?(?:indicated|recommended|for|studied|intended|approved|shown|proven|evaluated|an?)\\b',
     '^(?:for|with respect to)\\b.{0,400}\\b(?:see|refer to)\\b',
   ),
   'is',
 );
-const NEGATION_PATTERN = /\b(?:not|no|none|never|neither|whether|less|other)\b/i;
+const NEGATION_PATTERN = /\b(?:not|no|none|never|neither|whether|less|information)\b|^other/i;
 const EVIDENCE_PATTERN = /\b(?:trials?|study|studies|placebo|in vitro|caution)\b/i;
 const OPTION_PATTERN = compilePattern(
   '(?:can|may) (?:\\w+ ){1,3}?(?:used|given|administered|initiated)|(?:is|are) (?:also )?(?:to be|given|administered|initiated|used (?!for|as|in the))',
@@ -106,8 +107,9 @@ const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION
 /** True for words that state a use without a verb: "Treatment of gout", "For relief of pain". */
 export function namesUse(clause: string): boolean {
   return (
-    /^(?:For|To|As|Useful)\s|\btherapy\W{1,12}(?:_+\) )?for\b/.test(clause) ||
-    PURPOSE_PATTERN.test(clause)
+    /^(?:[Ff]or|[Tt]o|[Aa]s|Reduce|Treat|Prevent)\s|\btherapy\W{1,12}(?:_+\) )?for\b/.test(
+      clause,
+    ) || PURPOSE_PATTERN.test(clause)
   );
 }
 
@@ -116,28 +118,20 @@ export function findUseVerb(clause: string): Span | undefined {
   const indicated = findSpans(INDICATED_PATTERN, clause).find(
     ({ start }) => !matchBefore(NOT_A_STATEMENT_PATTERN, clause, start, MAX_SUBJECT_LENGTH),
   );
-  if (indicated || REMARK_OPENING_PATTERN.test(clause)) return indicated;
-  const [mainClause = ''] = clause.split(SUBORDINATE_CLAUSE_PATTERN, 1);
-  const verb = PROSE_VERB_PATTERN.exec(mainClause) ?? PERMISSION_PATTERN.exec(mainClause);
-  if (!verb || OBLIGATION_PATTERN.test(clause) || EVIDENCE_PATTERN.test(mainClause))
+  if (indicated) return indicated;
+  const verb = PROSE_VERB_PATTERN.exec(clause);
+  if (!verb || REMARK_OPENING_PATTERN.test(clause) || OBLIGATION_PATTERN.test(clause))
     return undefined;
   const span = getMatchSpan(verb);
-  return NEGATION_PATTERN.test(clause.slice(0, span.end)) ? undefined : span;
-}
-
-function hasMainVerb({ clause, bullet }: Segment, mainClause: string): boolean {
-  return (
-    MAIN_VERB_PATTERN.test(mainClause) ||
-    (!bullet && DELAYED_VERB_PATTERN.test(clause)) ||
-    (/^[A-Z]/.test(clause) && hasNegativeMainVerb(clause))
+  const isQualified = [NEGATION_PATTERN, SUBORDINATE_CLAUSE_PATTERN].some((pattern) =>
+    pattern.test(clause.slice(0, span.end)),
   );
+  return isQualified || EVIDENCE_PATTERN.test(clause.slice(span.end)) ? undefined : span;
 }
 
-/** The role that the words of `segment` give it, whatever stands around it. */
-export function classifySentence(segment: Segment): Role {
-  const { clause, bullet } = segment;
+/** The role that the words of `clause` give it, whatever stands around it. */
+export function classifySentence(clause: string, hasBullet: boolean, verb?: Span): Role {
   if (LIMITATIONS_HEADING_PATTERN.test(`${clause}\n`)) return 'limitationsHeading';
-  const verb = findUseVerb(clause);
   if (verb) {
     const isOption = matchFrom(OPTION_PATTERN, clause, verb.start) && !PURPOSE_PATTERN.test(clause);
     return isOption && !clause.endsWith(':') ? 'supplement' : 'statement';
@@ -147,6 +141,10 @@ export function classifySentence(segment: Segment): Role {
   if (RELATIVE_CONTINUATION_PATTERN.test(clause)) return 'fragment';
 
   const [mainClause = ''] = clause.split(SUBORDINATE_CLAUSE_PATTERN, 1);
-  const isObligation = OBLIGATION_PATTERN.test(bullet ? mainClause : clause);
-  return isObligation || hasMainVerb(segment, mainClause) ? 'remark' : 'fragment';
+  const hasMainVerb =
+    OBLIGATION_PATTERN.test(hasBullet ? mainClause : clause) ||
+    MAIN_VERB_PATTERN.test(mainClause) ||
+    (!hasBullet && DELAYED_VERB_PATTERN.test(clause)) ||
+    (/^[A-Z]/.test(clause) && hasNegativeMainVerb(clause));
+  return hasMainVerb ? 'remark' : 'fragment';
 }

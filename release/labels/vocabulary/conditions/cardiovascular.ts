@@ -119,7 +119,7 @@ export const CARDIOVASCULAR_TERMS: ConditionTerm[] = [
     synonyms: ['atherosclerotic vascular disease'],
     abbreviations: ['ASCVD'],
   },
-  { label: 'Atherosclerosis' },
+  { label: 'Atherosclerosis', synonyms: ['arteriosclerosis'] },
   { label: 'Cardiovascular events', synonyms: ['CV events'] },
   { label: 'Cardiovascular morbidity' },
   {
@@ -232,4 +232,8 @@ export const CARDIOVASCULAR_TERMS: ConditionTerm[] = [
   { label: 'Myocarditis' },
   { label: 'Rheumatic carditis' },
   { label: 'Fluid overload', synonyms: ['volume overload'] },
+  {
+    label: 'Hospitalisation for angina',
+    synonyms: ['hospitalisation due to angina', 'hospitalisation for unstable angina'],
+  },
 ];

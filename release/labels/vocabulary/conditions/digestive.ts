@@ -29,7 +29,7 @@ export const DIGESTIVE_TERMS: ConditionTerm[] = [
   { label: 'Duodenal ulcer', parents: ['Peptic ulcer'] },
   { label: 'Gastric ulcer', parents: ['Peptic ulcer'], synonyms: ['stomach ulcer'] },
   { label: 'Zollinger-Ellison syndrome' },
-  { label: 'Gastroparesis', synonyms: ['gastric stasis'] },
+  { label: 'Gastroparesis', synonyms: ['gastric stasis', 'delayed gastric emptying'] },
   { label: 'Dyspepsia', synonyms: ['indigestion'] },
   { label: 'Gastritis' },
   { label: 'Coeliac disease' },
@@ -78,7 +78,7 @@ export const DIGESTIVE_TERMS: ConditionTerm[] = [
   {
     label: 'Postoperative nausea and vomiting',
     parents: ['Nausea and vomiting'],
-    synonyms: ['post-operative nausea and vomiting'],
+    synonyms: ['post-operative nausea and vomiting', 'postoperative nausea and/or vomiting'],
     abbreviations: ['PONV'],
   },
   { label: 'Motion sickness', synonyms: ['vomiting induced by motion'] },
@@ -169,4 +169,10 @@ export const DIGESTIVE_TERMS: ConditionTerm[] = [
   { label: 'Cholangitis' },
   { label: 'Stress ulcer' },
   { label: 'Hyperacidity', synonyms: ['acid indigestion', 'sour stomach'] },
+  { label: 'Oesophageal ulcer' },
+  {
+    label: 'Diabetic gastroparesis',
+    parents: ['Gastroparesis'],
+    synonyms: ['diabetic gastric stasis'],
+  },
 ];

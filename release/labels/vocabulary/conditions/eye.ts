@@ -34,7 +34,12 @@ export const EYE_TERMS: ConditionTerm[] = [
   { label: 'Ocular hypertension', synonyms: ['intraocular hypertension'] },
   {
     label: 'Elevated intraocular pressure',
-    synonyms: ['elevated IOP', 'elevation in IOP', 'elevation in intraocular pressure'],
+    synonyms: [
+      'elevated IOP',
+      'elevation in IOP',
+      'elevation in intraocular pressure',
+      'intraocular pressure',
+    ],
   },
   { label: 'Uveitis' },
   {
@@ -114,4 +119,5 @@ export const EYE_TERMS: ConditionTerm[] = [
   { label: 'Amblyopia' },
   { label: 'Blepharoconjunctivitis' },
   { label: 'Corneal injury', synonyms: ['corneal abrasion'] },
+  { label: 'Herpes zoster keratitis', parents: ['Keratitis'] },
 ];

@@ -3,14 +3,22 @@ import uniq from 'lodash/uniq';
 
 import { CONDITION_TERMS } from '.';
 
-const PARENTS_BY_CONDITION = new Map(CONDITION_TERMS.map(({ label, parents }) => [label, parents]));
+const TERMS_BY_LABEL = new Map(CONDITION_TERMS.map((term) => [term.label, term]));
 
 /** The labels of all conditions that are broader than `condition`. */
 export const listAncestors = memoize((condition: string): string[] => {
-  const parents = PARENTS_BY_CONDITION.get(condition) ?? [];
+  const parents = TERMS_BY_LABEL.get(condition)?.parents ?? [];
   return uniq([...parents, ...parents.flatMap((parent) => listAncestors(parent))]);
 });
 
 export function isNarrower(condition: string, broaderCondition: string): boolean {
   return listAncestors(condition).includes(broaderCondition);
+}
+
+export function isGeneral(condition: string): boolean {
+  return TERMS_BY_LABEL.get(condition)?.isGeneral ?? false;
+}
+
+export function isInfection(condition: string): boolean {
+  return isNarrower(condition, 'Infections');
 }

@@ -158,7 +158,7 @@ export const IMMUNE_TERMS: ConditionTerm[] = [
   },
   {
     label: 'Transplant rejection',
-    synonyms: ['organ rejection', 'graft rejection', 'allograft rejection'],
+    synonyms: ['organ rejection', 'graft rejection', 'allograft rejection', 'rejection'],
   },
   { label: 'Immunodeficiency', isGeneral: true },
   { label: 'Common variable immunodeficiency', parents: ['Primary humoral immunodeficiency'] },

@@ -83,7 +83,7 @@ export const KIDNEY_AND_URINARY_TERMS: ConditionTerm[] = [
   { label: 'Overactive bladder', synonyms: ['bladder instability'], abbreviations: ['OAB'] },
   {
     label: 'Neurogenic detrusor overactivity',
-    parents: ['Neurogenic bladder'],
+    parents: ['Neurogenic bladder', 'Detrusor overactivity'],
     abbreviations: ['NDO'],
   },
   { label: 'Urinary incontinence' },
@@ -112,11 +112,12 @@ export const KIDNEY_AND_URINARY_TERMS: ConditionTerm[] = [
     synonyms: ['renal dysfunction', 'renal insufficiency', 'impaired renal function'],
   },
   { label: 'Renal tubular acidosis' },
-  { label: 'Neurogenic bladder' },
+  { label: 'Neurogenic bladder', synonyms: ['neurogenic atony of the urinary bladder'] },
   { label: 'Proteinuria' },
   { label: 'Dysuria' },
   { label: 'Renal colic' },
   { label: 'Hypercalciuria' },
   { label: 'Hypocitraturia' },
   { label: 'Oliguria' },
+  { label: 'Detrusor overactivity' },
 ];

@@ -83,10 +83,6 @@ export const MUSCULOSKELETAL_TERMS: ConditionTerm[] = [
   { label: 'Reactive arthritis', parents: ['Arthritis'] },
   { label: 'Fractures' },
   { label: 'Synovitis' },
-  {
-    label: 'Musculoskeletal conditions',
-    synonyms: ['musculo-skeletal conditions', 'musculoskeletal disorders'],
-  },
   { label: 'Sprains' },
   { label: 'Contusions' },
   { label: 'Metabolic bone disease' },

@@ -27,6 +27,8 @@ export const NON_CONDITION_TERMS: Term[] = [
   { label: 'Central nervous system depression', synonyms: ['CNS depression'] },
   { label: 'ST-segment depression', synonyms: ['ST depression'] },
   { label: 'Bone marrow depression' },
+  { label: 'Opioid depression', synonyms: ['narcotic depression'] },
+  { label: 'Myocardial depression', synonyms: ['circulatory depression'] },
   { label: 'Bleeding risk' },
   { label: 'Myelodysplasia-related' },
   { label: 'Wound sepsis' },

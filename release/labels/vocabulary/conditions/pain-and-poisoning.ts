@@ -66,7 +66,13 @@ export const PAIN_AND_POISONING_TERMS: ConditionTerm[] = [
   {
     label: 'Musculoskeletal pain',
     parents: ['Pain'],
-    synonyms: ['muscle pain', 'myalgia', 'muscular aches'],
+    synonyms: [
+      'muscle pain',
+      'myalgia',
+      'muscular aches',
+      'painful musculoskeletal conditions',
+      'painful musculo-skeletal conditions',
+    ],
   },
   { label: 'Joint pain', parents: ['Pain'], synonyms: ['arthralgia'] },
   { label: 'Sore throat', parents: ['Pain'] },

@@ -10,7 +10,14 @@ export const PSYCHIATRIC_AND_SLEEP_TERMS: ConditionTerm[] = [
   },
   { label: 'Bipolar I disorder', parents: ['Bipolar disorder'] },
   { label: 'Bipolar II disorder', parents: ['Bipolar disorder'] },
-  { label: 'Bipolar depression', parents: ['Bipolar disorder', 'Depression'] },
+  {
+    label: 'Bipolar depression',
+    parents: ['Bipolar disorder', 'Depression'],
+    synonyms: [
+      'depressive episodes associated with bipolar disorder',
+      'depressive episodes associated with bipolar I disorder',
+    ],
+  },
   {
     label: 'Manic episodes',
     synonyms: ['mania', 'manic or mixed episodes', 'manic and mixed episodes'],
@@ -39,7 +46,7 @@ export const PSYCHIATRIC_AND_SLEEP_TERMS: ConditionTerm[] = [
   },
   { label: 'Seasonal affective disorder', parents: ['Depression'] },
   { label: 'Premenstrual dysphoric disorder', abbreviations: ['PMDD'] },
-  { label: 'Anxiety', synonyms: ['anxiety and tension'] },
+  { label: 'Anxiety', synonyms: ['anxiety and tension', 'anxiety disorders'] },
   { label: 'Generalised anxiety disorder', parents: ['Anxiety'] },
   { label: 'Social anxiety disorder', parents: ['Anxiety'], synonyms: ['social phobia'] },
   { label: 'Panic disorder', parents: ['Anxiety'] },
@@ -98,4 +105,5 @@ export const PSYCHIATRIC_AND_SLEEP_TERMS: ConditionTerm[] = [
   { label: 'Neurosis', synonyms: ['psychoneurosis'] },
   { label: 'Dysthymia' },
   { label: 'Personality disorder' },
+  { label: 'Hyperactivity' },
 ];

@@ -81,7 +81,11 @@ export const RESPIRATORY_TERMS: ConditionTerm[] = [
   { label: 'Otitis externa' },
   { label: 'Hearing loss' },
   { label: 'Ototoxicity' },
-  { label: 'Acute bronchitis', parents: ['Bronchitis'] },
+  {
+    label: 'Acute bronchitis',
+    parents: ['Bronchitis'],
+    synonyms: ['secondary bacterial infections of acute bronchitis'],
+  },
   { label: 'Bronchiolitis' },
   { label: 'Aspiration pneumonitis' },
   { label: "Löffler's syndrome", synonyms: ["Loeffler's syndrome"] },
@@ -93,4 +97,10 @@ export const RESPIRATORY_TERMS: ConditionTerm[] = [
   { label: 'Pulmonary alveolar proteinosis' },
   { label: 'Meconium aspiration syndrome' },
   { label: 'Sneezing' },
+  {
+    label: 'Acute exacerbation of chronic bronchitis',
+    parents: ['Chronic bronchitis'],
+    synonyms: ['acute bacterial exacerbation of chronic bronchitis'],
+  },
+  { label: 'Obstructive airway disease' },
 ];

@@ -159,7 +159,11 @@ export const SOLID_TUMOUR_TERMS: ConditionTerm[] = [
     synonyms: ['renal cell cancer'],
     abbreviations: ['RCC', 'ccRCC'],
   },
-  { label: 'Kidney cancer', parents: ['Solid tumours'], synonyms: ['renal cancer'] },
+  {
+    label: 'Kidney cancer',
+    parents: ['Solid tumours'],
+    synonyms: ['renal cancer', 'renal carcinoma'],
+  },
   {
     label: 'Urothelial carcinoma',
     parents: ['Solid tumours'],
@@ -405,11 +409,7 @@ export const SOLID_TUMOUR_TERMS: ConditionTerm[] = [
   { label: 'Liver metastases', synonyms: ['liver metastasis', 'hepatic metastases'] },
   { label: 'Malignant ascites' },
   { label: 'Malignant pleural effusion', parents: ['Pleural effusion'] },
-  {
-    label: 'Cancer',
-    synonyms: ['malignancy', 'malignant disease', 'neoplastic disease'],
-    isGeneral: true,
-  },
+  { label: 'Cancer', synonyms: ['malignancy', 'malignant disease'], isGeneral: true },
   { label: 'Liver cancer', parents: ['Solid tumours'] },
   { label: 'Vulvar cancer', parents: ['Solid tumours'] },
   { label: 'Vaginal cancer', parents: ['Solid tumours'] },
@@ -423,4 +423,10 @@ export const SOLID_TUMOUR_TERMS: ConditionTerm[] = [
   { label: 'Angiosarcoma', parents: ['Soft tissue sarcoma'] },
   { label: 'Chondrosarcoma', parents: ['Bone sarcoma'] },
   { label: 'Multiple endocrine neoplasia', synonyms: ['multiple endocrine adenomas'] },
+  { label: 'Hydatidiform mole', parents: ['Gestational trophoblastic neoplasia'] },
+  {
+    label: 'Invasive mole',
+    parents: ['Gestational trophoblastic neoplasia'],
+    synonyms: ['chorioadenoma destruens'],
+  },
 ];

@@ -1,0 +1,32 @@
+import { readBadgeLabels } from '../../support/glance-readers';
+
+test.each([
+  ['adults and adolescents aged 12 years and older', '≥12 years'],
+  ['adults and children aged 6 to 17 years', '≥6 years'],
+  ['adults, adolescents and children', 'Adults and children'],
+  ['adults and children aged 2 to 5 years', 'Adults and 2 to 5 years'],
+  ['children from 4 years of age', 'Children ≥4 years'],
+  ['adults under 65 years of age', 'Adults <65 years'],
+  ['paediatric and young adult patients up to 25 years of age', '≤25 years'],
+  ['children, from birth (at term) up to 18 years of age', 'Birth to 18 years'],
+  ['patients aged 2 years 6 months and older', '≥30 months'],
+  ['patients from 2 years and 6 months of age', '≥30 months'],
+  ['patients aged twenty-one years and older', '≥21 years'],
+  ['patients aged 2,5 years and older', '≥2.5 years'],
+])('%j has the one age badge %j', (patients, label) => {
+  expect(readBadgeLabels(`Treatment of gout in ${patients}.`)).toEqual([['Gout', label]]);
+});
+
+test('two conditions with their own ages show no age', () => {
+  expect(
+    readBadgeLabels('Treatment of gout in adults and acne in children aged 9 years and older.'),
+  ).toEqual([['Gout', 'Acne']]);
+});
+
+test('two age limits without a conjunction show no age', () => {
+  expect(
+    readBadgeLabels(
+      'Treatment of gout in patients under 6 months of age, with tophi under 2 years of age.',
+    ),
+  ).toEqual([['Gout']]);
+});

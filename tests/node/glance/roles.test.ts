@@ -1,0 +1,144 @@
+import { readPassages } from '@release/labels/indications/read-passages';
+
+import { readBadgeLabels } from '../../support/glance-readers';
+
+const STEM = 'Zorvex is indicated for';
+
+test('a setting has the category context', () => {
+  expect(
+    readPassages(`${STEM} anaemia in patients with chronic hepatitis B.`)[0].badges,
+  ).toMatchObject([
+    { label: 'Anaemia', category: 'condition' },
+    { label: 'In chronic hepatitis B', category: 'context' },
+  ]);
+});
+
+test.each([
+  ['treats what the patients have', 'the treatment of patients with gout.', ['Gout']],
+  ['treats the condition behind its symptoms', 'relief of symptoms due to gout.', ['Gout']],
+  [
+    'treats the condition behind its measure',
+    'use to improve glycaemic control in patients with type 1 diabetes.',
+    ['Type 1 diabetes'],
+  ],
+  [
+    'does not promote the context of a use without a term',
+    'yawning associated with autism.',
+    ['In autism spectrum disorder'],
+  ],
+  [
+    'does not promote the context of specified symptoms',
+    'psychotic symptoms in patients with dementia.',
+    ['In dementia'],
+  ],
+  [
+    'does not prevent what the patients have',
+    'prophylaxis in patients with haemophilia A.',
+    ['In haemophilia A'],
+  ],
+  ['gives an example of a cause no badge', 'pain such as that due to burns or stroke.', ['Pain']],
+  [
+    'reads a modifier as context',
+    'HIV-associated lipodystrophy.',
+    ['Lipodystrophy', 'In HIV infection'],
+  ],
+  [
+    'keeps the severity with its context',
+    'bleeding in patients with severe haemophilia B.',
+    ['Bleeding', 'In severe haemophilia B'],
+  ],
+  [
+    'keeps the capital of a name',
+    'pain in patients with Fabry disease.',
+    ['Pain', 'In Fabry disease'],
+  ],
+  [
+    'says that a past event is past',
+    'pain following cataract surgery.',
+    ['Pain', 'After cataract surgery'],
+  ],
+  [
+    'joins a choice of contexts',
+    'oedema due to cirrhosis or heart failure.',
+    ['Oedema', 'In cirrhosis or heart failure'],
+  ],
+  [
+    'says that a list of contexts has other members',
+    'oedema due to cirrhosis or long flights.',
+    ['Oedema', 'In cirrhosis, among others'],
+  ],
+  [
+    'prevents the infection that causes a disease',
+    'the prevention of pneumonia caused by measles.',
+    ['Pneumonia', 'Measles', 'Prevention'],
+  ],
+  [
+    'names different purposes beside their conditions',
+    'the treatment of osteoporosis to reduce the risk of hip fractures.',
+    ['Osteoporosis', 'Hip fractures (risk reduction)'],
+  ],
+  ['gives an outcome no badge', 'the treatment of gout to reduce pain.', ['Gout']],
+  [
+    'keeps both purposes of one condition',
+    'use to prevent or correct hypokalaemia.',
+    ['Hypokalaemia', 'Prevention or treatment'],
+  ],
+  [
+    'shows the exact name and not the broad one',
+    'psoriasis:\n• plaque psoriasis',
+    ['Plaque psoriasis'],
+  ],
+  [
+    'shows the broad name when the exact one is a case of it',
+    'pain, including neuropathic pain.',
+    ['Pain'],
+  ],
+  [
+    'reads an unrelated item under a condition as its setting',
+    'oedema in these settings:\n• cirrhosis',
+    ['Oedema', 'In cirrhosis'],
+  ],
+])('%s', (_, ending, labels) => {
+  expect(readBadgeLabels(`${STEM} ${ending}`)).toEqual([labels]);
+});
+
+test('the patients may stand before what is prevented', () => {
+  expect(readBadgeLabels('Zorvex is indicated in patients with gout to prevent stroke.')).toEqual([
+    ['Stroke', 'Prevention', 'In gout'],
+  ]);
+});
+
+test.each([
+  ['a side effect with a known verb', 'Rapid injection may cause severe depression.'],
+  ['a side effect with an unknown verb', 'Overdose provokes seizures.'],
+  ['a caution on a line of its own', '\nIn some patients with asthma, wheezing rapidly worsened.'],
+  ['a row of a table', '\nHypertension | 12 | 14'],
+])('%s gives no badge', (_, sentence) => {
+  expect(readBadgeLabels(`${STEM} gout. ${sentence}`).flat()).toEqual(['Gout']);
+});
+
+test('a list without a colon or bullets gives each item its badges', () => {
+  expect(readBadgeLabels(`${STEM} the prevention of\nGout\nAsthma\nAcne`)).toEqual([
+    ['Gout', 'Prevention'],
+    ['Asthma', 'Prevention'],
+    ['Acne', 'Prevention'],
+  ]);
+});
+
+test.each([
+  ' with these criteria:\n• KRAS mutation: none\n• RET fusion: no',
+  ', KRAS mutation: none, RET fusion: no.',
+  ' (KRAS mutation: absent).',
+])('a criterion that is answered in the negative gives no badge in %j', (criteria) => {
+  expect(readBadgeLabels(`${STEM} melanoma${criteria}`).flat()).toEqual(['Melanoma']);
+});
+
+test('offsets after a broken word index the text as given', () => {
+  const text = `${STEM} mela\u00adnoma, exclud-\ning gout, in adults.`;
+  const [{ badges, ruledOut }] = readPassages(text);
+  expect([...badges, ...ruledOut].map(({ start, end }) => text.slice(start, end))).toEqual([
+    'mela\u00adnoma',
+    'adults',
+    'exclud-\ning gout',
+  ]);
+});
