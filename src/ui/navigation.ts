@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { showToast } from '@/hooks/toast-store';
+import type { MedicineEvent } from '@/models/events/event';
+import { getChangedSection } from '@/models/label/changed-section';
 import type { LiveRecord } from '@/models/live/live-record';
 import type { Region } from '@/models/region';
 
@@ -12,9 +14,19 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** With `region`, the detail is titled by that region's brand. */
+/** With `region`, the page is titled by that region's brand and starts on its label. */
 export function openMedicine(id: string, region?: Region): void {
   router.push({ pathname: '/medicine/[id]', params: { id, region } });
+}
+
+/** Opens the event's medicine, at the changed passages if the event is a change of its label. */
+export function openEvent(event: MedicineEvent): void {
+  const { medicineId: id, region, date } = event;
+  const section = getChangedSection(event);
+  router.push({
+    pathname: '/medicine/[id]',
+    params: { id, region, ...(section && date && { section, changeDate: date }) },
+  });
 }
 
 /** One id compares the EU with the US; several compare the medicines with each other. */
