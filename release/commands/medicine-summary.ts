@@ -53,6 +53,7 @@ export async function summariseMedicine(
       drugDevice: eu?.isDrugDevice ?? null,
     },
     novel: us?.isNovel ?? false,
+    novelDate: us?.novelDate ?? null,
     authType: eu?.authorisationType ?? null,
     authHistory: eu ? listAuthorisationTypes(eu) : [],
     usApprovalDate: us?.approvalDate ?? null,
@@ -65,6 +66,7 @@ export async function summariseMedicine(
       euStatus ??
       usStatus,
     usStatus,
+    usMarketingStatusKnown: us?.hasMarketingStatus ?? null,
     euStatus,
     unionRegisterConfirmed: eu?.isConfirmedInRegister ?? null,
     targets: await listTargetNames(database, medicine),

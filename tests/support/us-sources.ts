@@ -16,9 +16,11 @@ import type { Snapshot } from '@release/sources/snapshot';
 import type { Source } from '@release/sources/source';
 import { actionDatesSource } from '@release/sources/us/action-dates';
 import { cellGeneProductsSource } from '@release/sources/us/cell-gene-products';
+import { drugBulletinsSource } from '@release/sources/us/drug-bulletins';
 import { drugsFdaSource } from '@release/sources/us/drugs-fda';
 import { novelApprovalsSource } from '@release/sources/us/novel-approvals';
 import { novelCompilationSource } from '@release/sources/us/novel-compilation';
+import { oncologyNotificationsSource } from '@release/sources/us/oncology-notifications';
 import { pressReleasesSource } from '@release/sources/us/press-releases';
 import { purpleBookSource } from '@release/sources/us/purple-book';
 import { buildUsRecords } from '@release/records/us/build-us-records';
@@ -31,6 +33,8 @@ export interface UsRows {
   compilation?: CompilationRow[];
   novel?: Announcement[];
   press?: Announcement[];
+  oncology?: Announcement[];
+  bulletins?: Announcement[];
   cellGene?: CellGeneProduct[];
   actionDates?: ActionDate[];
 }
@@ -62,6 +66,8 @@ export function buildRecords(rows: UsRows, previousRecords: UsRecord[] = []): Us
   snapshots.setSnapshot(novelCompilationSource, buildUsSnapshot(rows.compilation));
   snapshots.setSnapshot(novelApprovalsSource, buildUsSnapshot(rows.novel));
   snapshots.setSnapshot(pressReleasesSource, buildUsSnapshot(rows.press));
+  snapshots.setSnapshot(oncologyNotificationsSource, buildUsSnapshot(rows.oncology));
+  snapshots.setSnapshot(drugBulletinsSource, buildUsSnapshot(rows.bulletins));
   snapshots.setSnapshot(cellGeneProductsSource, buildUsSnapshot(rows.cellGene));
   snapshots.setSnapshot(actionDatesSource, buildUsSnapshot(rows.actionDates));
   const previousRelease = {

@@ -8,9 +8,9 @@ export interface ApprovedMedicine extends Omit<Announcement, 'date' | 'summary' 
   date?: CalendarDate;
 }
 
-const APPROVAL_TITLE = /\b(?:approves|approval|licenses|expands)\b/i;
+const APPROVAL_TITLE = /\b(?:approves|approval|licenses|expands .*indications?)\b/i;
 const OTHER_DECISION =
-  /\b(?:withdraws?|withdrawal of|revok\w+|rescind\w*|suspends?|tentative\w*|conditional(?:ly)? approv\w+|emergency use|generics?)\b/i;
+  /\b(?:withdraws?|withdrawal of|revok\w+|rescind\w*|suspends?|tentative\w*|conditional(?:ly)? approv\w+|emergency use|generics?|labeling|warnings?)\b/i;
 
 export const SUBJECT = String.raw`(?:FDA\)?|Administration),? (?:today,? |has )*`;
 const APPROVAL_KIND = '(?:an? |the )?(?:accelerated |traditional |full |regular )?approval';

@@ -29,17 +29,17 @@ export function completeHistory(record: UsRecord): UsRecord {
   );
   const completed = {
     ...record,
-    ...getListDate(events, record.approvalDate),
+    ...describeLatestDecision(events, record),
     novelDate: record.novelDate ?? findNovelListDate(events, record.approvalDate),
     events,
   };
   return { ...completed, openActionDates: listOpenActionDates(completed) };
 }
 
-function getListDate(
+function describeLatestDecision(
   events: RecordEvent[],
-  approvalDate: UsRecord['approvalDate'],
-): Pick<UsRecord, 'statusDate' | 'isNewUse' | 'isNewApplication'> {
+  { approvalDate, applicationNumbers }: UsRecord,
+): Pick<UsRecord, 'statusDate' | 'isNewUse' | 'isNewApplication' | 'applicationNumbers'> {
   const decisions = events.filter(
     (event) => LISTED_KINDS.includes(event.kind) && !event.isDuplicate,
   );
@@ -48,10 +48,15 @@ function getListDate(
     'date',
     isOriginalApproval,
   ).at(-1);
+  const isNewApplication = latest?.kind === 'approved' && latest.date !== approvalDate;
   return {
     statusDate: latest?.date ?? null,
     isNewUse: latest !== undefined && !isOriginalApproval(latest),
-    isNewApplication: (latest?.kind === 'approved' && latest.date !== approvalDate) || undefined,
+    isNewApplication: isNewApplication || undefined,
+    applicationNumbers: sortBy(
+      applicationNumbers,
+      (number) => isNewApplication && number === latest.applicationNumber,
+    ),
   };
 }
 

@@ -1,4 +1,4 @@
-import { inArray, notInArray, or, sql } from 'drizzle-orm';
+import { inArray, isNotNull, notInArray, or, sql } from 'drizzle-orm';
 
 import { US_DATASET_STATUSES } from '@/models/us/us-status';
 
@@ -27,4 +27,13 @@ export async function listMergeCandidateIds(
     .from(usRecords)
     .where(inArray(usRecords.key, keys));
   return rows.map((row) => row.id);
+}
+
+/** The years in which the release has a novel approval. */
+export async function listNovelYears(database: Database): Promise<number[]> {
+  const rows = await database
+    .selectDistinct({ year: sql`substr(${usRecords.novelDate}, 1, 4)`.mapWith(Number) })
+    .from(usRecords)
+    .where(isNotNull(usRecords.novelDate));
+  return rows.map(({ year }) => year);
 }

@@ -14,6 +14,7 @@ import { formatMatchCount } from '../formatting';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { ClearFiltersButton, SavedFiltersButton } from '../watchlist/filter-buttons';
 import { DateRangePicker } from './date-range-picker';
+import { NovelCoverageBanner } from './novel-coverage-banner';
 import { getRecordKey, RecordRow } from './record-row';
 import { US_FLAG_LABELS } from './status-labels';
 
@@ -65,6 +66,7 @@ export function UsListContent({
           />
         ))}
       </ChipRow>
+      <NovelCoverageBanner />
       {filters.flags.includes('isAccelerated') && (
         <Banner
           tone="neutral"
