@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
 import type { Announcement, CompilationRow } from '@/models/us/source-rows';
+import { joinUses } from '@/models/us/use-names';
 
 import { selectBadgedConditions } from '../../labels/indications/badges';
 import { readStatements } from '../../labels/indications/read-passages';
@@ -26,7 +27,7 @@ export function readAnnouncedUse({ indication, summary }: Announcement): string 
 }
 
 function readUse(text: string): string | undefined {
-  return listUses(text).join(', ') || undefined;
+  return joinUses(listUses(text));
 }
 
 function hasTreatedCondition(text: string): boolean {

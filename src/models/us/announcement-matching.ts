@@ -1,9 +1,9 @@
-import intersection from 'lodash/intersection';
 import minBy from 'lodash/minBy';
 
 import { countDaysBetween, type CalendarDate } from '../calendar-date';
 import type { RecordEvent } from '../events/event';
 import { APPROVAL_TOPIC, EVENT_KINDS } from '../events/event-kinds';
+import { areUsesDistinct } from './use-names';
 
 /** FDA's announcement of an approval and its date in a dataset are usually at most this far apart. */
 export const ANNOUNCEMENT_TOLERANCE_DAYS = 7;
@@ -48,7 +48,7 @@ function canReport(announcement: DatedEvent, { event, announcements }: Decision)
   if (delayDays === 0) return true;
   if (announcements.some((other) => stateDifferentDays(announcement, other))) return false;
 
-  const hasOtherUse = announcements.some((other) => stateDifferentUses(announcement, other));
+  const hasOtherUse = announcements.some((other) => areUsesDistinct(announcement.use, other.use));
   if (!isOriginalApproval(event)) {
     return !hasOtherUse && isDelayWithin(MAX_SUPPLEMENT_LEAD_DAYS, MAX_SUPPLEMENT_DELAY_DAYS);
   }
@@ -64,12 +64,4 @@ function stateDifferentDays(first: DatedEvent, second: DatedEvent): boolean {
     [first, second].every(({ sourceId }) => sourceId === 'oncology-notifications') &&
     first.date !== second.date
   );
-}
-
-function stateDifferentUses(
-  { use: firstUse }: DatedEvent,
-  { use: secondUse }: DatedEvent,
-): boolean {
-  if (!firstUse || !secondUse) return false;
-  return intersection(firstUse.split(', '), secondUse.split(', ')).length === 0;
 }

@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
@@ -12,6 +11,7 @@ import {
   type DatedEvent,
   type Decision,
 } from './announcement-matching';
+import { joinUses, splitUses } from './use-names';
 
 /** The source that words a use most exactly comes first. */
 const ANNOUNCEMENT_SOURCE_IDS: SourceId[] = [
@@ -95,6 +95,6 @@ function getAnnouncedUse(announcements: DatedEvent[]): string | undefined {
   );
   const uses = statingAnnouncements
     .filter(({ sourceId }) => sourceId === statingAnnouncements[0]?.sourceId)
-    .flatMap(({ use }) => use?.split(', '));
-  return uniq(compact(uses)).join(', ') || undefined;
+    .flatMap(({ use }) => splitUses(use));
+  return joinUses(uniq(uses));
 }

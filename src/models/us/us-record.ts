@@ -58,7 +58,7 @@ export const usRecordSchema = z.object({
   isCellGeneTherapy: z.boolean(),
   /** True when the label puts a use under accelerated approval, or when `acceleratedDate` is set. */
   isAccelerated: z.boolean().optional(),
-  /** Only without a label: the day of an accelerated approval with no known conversion. */
+  /** The day of an accelerated approval that has no known conversion and no later label. */
   acceleratedDate: calendarDateSchema.optional(),
   /** Every row of the publisher's table that belongs to this record. */
   actionDates: z.array(actionDateSchema),

@@ -4,8 +4,11 @@ import { shortenCompanyName } from '@/models/company-name';
 import { parseDrugsFdaApplication } from '@/models/us/drugs-fda-application';
 import { formatCompanyName } from '@/models/us/readable-case';
 import { getRecordDate, getStatusTag, listUsTags } from '@/ui/tracking/record-facts';
+import { addUses } from '@release/labels/add-uses';
+import { readIndicationText } from '@release/labels/label-summary';
 import { readDrugsFda } from '@release/sources/us/drugs-fda';
 
+import { buildEvent } from '../../support/event-builders';
 import {
   buildAnnouncement,
   buildApplication,
@@ -15,8 +18,9 @@ import {
   buildProduct,
   buildPurpleBookRow,
   buildSubmission,
+  buildUsRecord,
 } from '../../support/us-builders';
-import { buildRecords } from '../../support/us-sources';
+import { buildRecords, buildUsMedicine } from '../../support/us-sources';
 
 const LATER_APPLICATION = buildApplication({
   applicationNumber: 'NDA900005',
@@ -177,4 +181,32 @@ test.each([
   ['Laboratoires A Norvane', 'Laboratoires A Norvane'],
 ])('the company "%s" reads "%s" in a row', (company, expectedName) => {
   expect(shortenCompanyName(formatCompanyName(company))).toBe(expectedName);
+});
+
+describe('an accelerated approval', () => {
+  const approval = buildEvent('approved', '2024-03-14', { use: 'Gout', isAccelerated: true });
+
+  function isFlagged(events, labelDate?) {
+    const us = buildUsRecord({ events });
+    const presentations = labelDate ? [{ indicationText: '', retrievedDate: labelDate }] : [];
+    const labels = new Map([[us.key, { presentations }]]);
+    const [medicine] = addUses([buildUsMedicine(us)], labels, readIndicationText);
+    return medicine.us.isAccelerated === true;
+  }
+
+  test.each([
+    ['Gout', false],
+    ['Melanoma', true],
+  ])('after a conversion for %s, is flagged: %s', (use, expectedFlag) => {
+    expect(isFlagged([approval, buildEvent('traditionalApproval', '2026-01-05', { use })])).toBe(
+      expectedFlag,
+    );
+  });
+
+  test.each([
+    ['2024-01-08', true],
+    ['2026-01-05', false],
+  ])('that a label of %s lacks, is flagged: %s', (labelDate, expectedFlag) => {
+    expect(isFlagged([approval], labelDate)).toBe(expectedFlag);
+  });
 });
