@@ -89,7 +89,7 @@ describe('profiles', () => {
 
   it("lists Tagrisso's companion diagnostics", async () => {
     const { diagnostics } = await findProfile('us', 'Tagrisso');
-    expect(diagnostics).toHaveLength(9);
+    expect(diagnostics).toHaveLength(15);
     expect(diagnostics).toContainEqual(
       expect.objectContaining({ biomarker: 'EGFR (HER1)', details: 'T790M' }),
     );

@@ -23,6 +23,10 @@ import { CAPTURES_DIRECTORY } from './support';
 
 /** Before it, the bulk capture lacks applications that the compilation supplies. */
 const COMPLETE_SINCE_DATE = '2021-01-01';
+/** Only the compilation has Pepaxto, which was withdrawn. */
+const PEPAXTO_APPROVAL = '2021-02-26 214383';
+/** The Purple Book misdates Abecma. */
+const CORRECTIONS = { '2021-03-03 125736': '2021-03-26 125736' };
 
 const readCapture = (file) => readFileSync(path.join(CAPTURES_DIRECTORY, file));
 const formatDecision = (date, number) => `${date} ${number.replace(/\D/g, '').padStart(6, '0')}`;
@@ -69,7 +73,7 @@ function listSupplements() {
     .split('\n')
     .map((line) => JSON.parse(line))
     .map((row) => formatDecision(row.decision_date, row.application_number));
-  return uniq([...earlierSupplements, ...laterSupplements]);
+  return uniq([...difference(earlierSupplements, originals), ...laterSupplements]);
 }
 
 /** Each licence's brands, other than the first brand of a licence that Drugs@FDA has. */
@@ -94,7 +98,9 @@ function listPurpleBookApprovals() {
   return [
     ...uniqBy(sortedRows, 'digits').filter(({ digits }) => !bulkDigits.has(digits)),
     ...difference(brands, uniqBy(brands, 'digits')),
-  ].map(({ date, digits }) => formatDecision(date, digits));
+  ]
+    .map(({ date, digits }) => formatDecision(date, digits))
+    .map((decision) => CORRECTIONS[decision] ?? decision);
 }
 
 let records;
@@ -128,7 +134,7 @@ test("each week's approvals equal the count from Drugs@FDA and the Purple Book",
   const countRecent = (decisions) =>
     countByWeek(decisions.filter((decision) => decision >= COMPLETE_SINCE_DATE));
   expect(countRecent(listCountedDecisions('authorised'))).toEqual(
-    countRecent([...originals, ...listPurpleBookApprovals()]),
+    countRecent([...originals, ...listPurpleBookApprovals(), PEPAXTO_APPROVAL]),
   );
 });
 

@@ -89,7 +89,16 @@ export function parseDrugsFdaApplication(openFdaResult: unknown): DrugsFdaApplic
   const result = openFdaResultSchema.parse(openFdaResult);
   const originals = result.submissions.filter(({ submission_type }) => submission_type === 'ORIG');
   const isApproved = originals.some(({ submission_status }) => submission_status === 'AP');
-  const products = summariseProducts(result.products);
+  // A court can vacate an approval, which leaves an approved original with only tentative products.
+  const isVacated =
+    isApproved &&
+    !result.application_number.startsWith('ANDA') &&
+    result.products.every((product) => product.marketing_status === TENTATIVE_MARKETING_STATUS);
+  const products = summariseProducts(
+    result.products.map((product) =>
+      isVacated ? { ...product, marketing_status: null } : product,
+    ),
+  );
   if ((originals.length > 0 && !isApproved) || products.length === 0) return null;
 
   const [approvalDate = null] = listApprovalDates(originals);
