@@ -12,6 +12,7 @@ import { buildRecords } from './records/build-records';
 import { followRenumberedProducts } from './records/eu/renumbered-products';
 import { buildEvents } from './records/events/build-events';
 import { linkMedicines } from './records/linking/link-medicines';
+import { createConditionComparer } from './records/linking/pair-conditions';
 
 interface BuiltMedicines {
   medicines: LinkedMedicine[];
@@ -26,8 +27,13 @@ export function buildMedicines(archiveInput: BuildInput): BuiltMedicines {
   const input = followRenumberedProducts(archiveInput);
   const { usRecords, euRecords, absences } = buildRecords(input);
   const labels = matchLabels(usRecords, euRecords, input);
-  const medicines = linkMedicines(usRecords, markDrugDevices(euRecords, labels), input);
   const readText = memoize(readIndicationText);
+  const medicines = linkMedicines(
+    usRecords,
+    markDrugDevices(euRecords, labels),
+    input,
+    createConditionComparer(labels, readText),
+  );
   return {
     medicines: addUses(buildEvents(medicines, labels, input), labels, readText),
     labels,

@@ -1,46 +1,60 @@
 import min from 'lodash/min';
-import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
 
 import { getBrandKey } from '@/models/brand';
-import { countDaysBetween } from '@/models/calendar-date';
 import type { EuRecord } from '@/models/eu/eu-record';
 import { indexByKeys } from '@/models/key-index';
 import { getSubstanceKey } from '@/models/substances/substance-key';
-import { isUnbranded } from '@/models/us/product-name';
 import type { UsRecord } from '@/models/us/us-record';
 
-import { isExcludedPair } from './pair-exceptions';
+import { areDatesWithin, hasSameCompany, hasSameFormSuffix } from './pair-evidence';
 import {
-  getEuStatusRank,
+  findFirstEuProduct,
+  getBrandFamily,
+  isFailedApplication,
   listUnpairedRecords,
+  sortEuRecords,
+  type PairingContext,
   type RecordPair,
-  type RegionalRecords,
 } from './record-pair';
 
-const MAX_DAYS_APART = 10 * 365.25;
+const MAX_YEARS_APART = 10;
+const MAX_YEARS_APART_WITH_RIVALS = 4;
 
-/** Pairs different brands of the same ingredients where there is no other reading. */
-export function pairByIngredient(records: RegionalRecords, brandPairs: RecordPair[]): RecordPair[] {
-  const unpaired = listUnpairedRecords(records, brandPairs);
+/** Pairs a substance's first US product with the EU product that can only be the same. */
+export function pairByIngredient({
+  records,
+  pairs,
+  compareConditions,
+}: PairingContext): RecordPair[] {
+  const unpaired = listUnpairedRecords(records, pairs);
   const allUsRecords = indexBySubstance(records.us);
   const usCandidates = indexBySubstance(unpaired.us.filter((record) => !record.isBiosimilar));
   const euCandidates = indexBySubstance(
     unpaired.eu.filter((record) => !record.isGeneric && !record.isBiosimilar),
   );
-  const pairedBrands = new Set(brandPairs.map(({ eu }) => getBrandKey(eu.name)));
+  const pairedBrands = new Set(pairs.map(({ eu }) => getBrandKey(eu.name)));
 
   return [...euCandidates].flatMap(([substanceKey, euRecords]) => {
-    const us = findOnlyProduct(
-      sortBy(usCandidates.get(substanceKey), ['approvalDate', 'name', 'key']),
-    );
-    const eu = findOnlyProduct(sortEuRecords(euRecords));
-    if (!us || !eu || pairedBrands.has(getBrandKey(eu.name))) return [];
+    const usRecords = sortBy(usCandidates.get(substanceKey), ['approvalDate', 'name', 'key']);
+    const [us] = usRecords;
     const firstUsDate = min(allUsRecords.get(substanceKey)?.map((record) => record.approvalDate));
+    if (!us || us.approvalDate !== firstUsDate) return [];
+
+    const onlyEuProduct = findOnlyEuProduct(euRecords);
+    const eu =
+      onlyEuProduct ??
+      findFirstEuProduct(euRecords.filter((record) => !isFailedApplication(record)));
+    if (!eu || pairedBrands.has(getBrandKey(eu.name))) return [];
+
     const pair = { us, eu };
-    return us.approvalDate === firstUsDate && areDatesClose(pair) && !isExcludedPair(pair)
-      ? pair
-      : [];
+    const hasRivals = !onlyEuProduct || !isOneBrandFamily(usRecords);
+    const isCertain = hasRivals
+      ? isOneBrandFamily(usRecords.filter((record) => record.approvalDate === firstUsDate)) &&
+        areDatesWithin(pair, MAX_YEARS_APART_WITH_RIVALS) &&
+        compareConditions(pair) === 'shared'
+      : areDatesWithin(pair, MAX_YEARS_APART) && compareConditions(pair) !== 'disjoint';
+    return isCertain && hasSameFormSuffix(pair) ? pair : [];
   });
 }
 
@@ -48,28 +62,19 @@ function indexBySubstance<Item extends EuRecord | UsRecord>(records: Item[]): Ma
   return indexByKeys(records, (record) => [getSubstanceKey(record.ingredient)]);
 }
 
-function sortEuRecords(records: EuRecord[]): EuRecord[] {
-  return orderBy(
-    records,
-    [(record) => getEuStatusRank(record.status), 'authorisationDate', 'key'],
-    ['asc', 'asc', 'desc'],
-  );
+/** A holder's ended duplicates of its authorised product are no rivals. */
+function findOnlyEuProduct(records: EuRecord[]): EuRecord | undefined {
+  const [first, ...others] = sortEuRecords(records);
+  if (!first) return undefined;
+  const isEndedDuplicate = (other: EuRecord): boolean =>
+    first.status === 'authorised' &&
+    other.status !== 'authorised' &&
+    other.authorisationDate === first.authorisationDate &&
+    hasSameCompany(first, other);
+  const rivals = others.filter((other) => !isEndedDuplicate(other));
+  return isOneBrandFamily([first, ...rivals]) ? first : undefined;
 }
 
-/** The first of `candidates` if all are one brand family, such as Alpha and Alpha XR. */
-function findOnlyProduct<Item extends EuRecord | UsRecord>(candidates: Item[]): Item | undefined {
-  return new Set(candidates.map(getBrandFamily)).size === 1 ? candidates[0] : undefined;
-}
-
-/** The brand's first word, unless that is the ingredient, which many companies' names begin with. */
-function getBrandFamily(record: EuRecord | UsRecord): string {
-  const brandKey = getBrandKey(record.name);
-  const [firstWord = ''] = brandKey.split(' ');
-  return isUnbranded(record) ? brandKey : firstWord;
-}
-
-function areDatesClose({ us, eu }: RecordPair): boolean {
-  const euDate = eu.authorisationDate ?? eu.statusDate ?? eu.opinionDate;
-  if (us.approvalDate === null || euDate === null) return false;
-  return Math.abs(countDaysBetween(us.approvalDate, euDate)) <= MAX_DAYS_APART;
+function isOneBrandFamily(records: (EuRecord | UsRecord)[]): boolean {
+  return new Set(records.map(getBrandFamily)).size === 1;
 }

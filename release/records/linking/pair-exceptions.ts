@@ -6,9 +6,8 @@ type PairException = [euBrand: string, usBrand: string, reason: string];
 
 /** Different products that the rules would pair, since the lists state no dose form, strain or use. */
 const EXCLUDED_PAIRS: PairException[] = [
-  ['Aerinaze', 'Clarinex D 24 Hour', 'A 12-hour tablet against a 24-hour tablet'],
   ['Arepanrix', 'Arepanrix', 'An H1N1 vaccine against an H5 vaccine'],
-  ['Komboglyze', 'Kombiglyze XR', 'Immediate release against extended release'],
+  ['Pedea', 'Neoprofen', 'Two formulations and strengths that came to one company'],
   ['Zynquista', 'Inpefa', 'A product for type 1 diabetes against one for heart failure'],
 ];
 
@@ -19,24 +18,13 @@ const RIVAL_PRODUCT = "The originator's product in both regions, beside rivals o
 const ADDED_PAIRS: PairException[] = [
   ['Adynovi', 'Adynovate', DESCRIBED_SUBSTANCE],
   ['Altuvoct', 'Altuviiio', DESCRIBED_SUBSTANCE],
-  ['Cevenfacta', 'Sevenfact', DESCRIBED_SUBSTANCE],
-  ['Elocta', 'Eloctate', DESCRIBED_SUBSTANCE],
-  ['Enrylaze', 'Rylaze', DESCRIBED_SUBSTANCE],
   ['Imvanex', 'Jynneos', DESCRIBED_SUBSTANCE],
-  ['Ondexxya', 'Andexxa', DESCRIBED_SUBSTANCE],
   ['Optison', 'Optison', "EMA names the microspheres' gas, and FDA their shell"],
-  ['Prevenar 13', 'Prevnar 13', DESCRIBED_SUBSTANCE],
-  ['Prevenar 20', 'Prevnar 20', DESCRIBED_SUBSTANCE],
+  ['Qtrilmet', 'Qternmet XR', 'Both are modified-release, though only one name says so'],
   ['Surfaxin', 'Surfaxin', DESCRIBED_SUBSTANCE],
   ['Veyvondi', 'Vonvendi', DESCRIBED_SUBSTANCE],
-  ['Brilique', 'Brilinta', RIVAL_PRODUCT],
-  ['Champix', 'Chantix', RIVAL_PRODUCT],
-  ['Forsteo', 'Forteo', RIVAL_PRODUCT],
-  ['Forxiga', 'Farxiga', RIVAL_PRODUCT],
-  ['Glivec', 'Gleevec', RIVAL_PRODUCT],
   ['MabThera', 'Rituxan', RIVAL_PRODUCT],
   ['NovoRapid', 'Novolog', RIVAL_PRODUCT],
-  ['Temodal', 'Temodar', RIVAL_PRODUCT],
 ];
 
 const excludedUsBrands = indexUsBrands(EXCLUDED_PAIRS);

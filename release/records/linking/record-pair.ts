@@ -1,5 +1,14 @@
+import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
+
+import { getBrandKey } from '@/models/brand';
 import type { EuRecord, EuStatus } from '@/models/eu/eu-record';
 import { isOpinionStatus, wasEverAuthorised } from '@/models/eu/eu-status';
+import { indexByKeys } from '@/models/key-index';
+import { listCounterpartKeys } from '@/models/substances/counterpart-keys';
+import { isUnbranded } from '@/models/us/product-name';
 import type { UsRecord } from '@/models/us/us-record';
 
 export interface RecordPair {
@@ -12,6 +21,16 @@ export interface RegionalRecords {
   eu: EuRecord[];
 }
 
+/** `unknown` when a label is not held or not understood, or the two share only a context. */
+export type CompareConditions = (pair: RecordPair) => 'shared' | 'disjoint' | 'unknown';
+
+export interface PairingContext {
+  records: RegionalRecords;
+  /** The pairs of the earlier rules. */
+  pairs: RecordPair[];
+  compareConditions: CompareConditions;
+}
+
 export function listUnpairedRecords(
   records: RegionalRecords,
   pairs: RecordPair[],
@@ -21,6 +40,47 @@ export function listUnpairedRecords(
     us: records.us.filter((record) => !pairedKeys.has(record.key)),
     eu: records.eu.filter((record) => !pairedKeys.has(record.key)),
   };
+}
+
+/** Unpaired counterparts, without EU generics. One record stands for all EU namesakes. */
+export function listCandidatePairs({ records, pairs }: PairingContext): RecordPair[] {
+  const unpaired = listUnpairedRecords(records, pairs);
+  const pairedBrands = new Set(pairs.map(({ eu }) => getBrandKey(eu.name)));
+  const usRecordsByKey = indexByKeys(unpaired.us, listCounterpartKeys);
+  return uniqBy(sortEuRecords(unpaired.eu), (eu) => getBrandKey(eu.name))
+    .filter((eu) => !eu.isGeneric && !pairedBrands.has(getBrandKey(eu.name)))
+    .flatMap((eu) => {
+      const usRecords = listCounterpartKeys(eu).flatMap((key) => usRecordsByKey.get(key) ?? []);
+      return uniq(usRecords).map((us) => ({ us, eu }));
+    });
+}
+
+/** The brand's first word, unless that is the ingredient, which many companies' names begin with. */
+export function getBrandFamily(record: EuRecord | UsRecord): string {
+  const brandKey = getBrandKey(record.name);
+  const [firstWord = ''] = brandKey.split(' ');
+  return isUnbranded(record) ? brandKey : firstWord;
+}
+
+export function sortEuRecords(records: EuRecord[]): EuRecord[] {
+  return orderBy(
+    records,
+    [(record) => getEuStatusRank(record.status), 'authorisationDate', 'key'],
+    ['asc', 'asc', 'desc'],
+  );
+}
+
+/** The earliest of `records`. Undefined when it is tied, or has ended while another has not. */
+export function findFirstEuProduct(records: EuRecord[]): EuRecord | undefined {
+  const sortedRecords = sortEuRecords(records);
+  const [first, second] = sortBy(sortedRecords, 'authorisationDate');
+  const isTied =
+    first?.authorisationDate === second?.authorisationDate && first?.status === second?.status;
+  return first === sortedRecords[0] && !isTied ? first : undefined;
+}
+
+export function isFailedApplication({ status }: EuRecord): boolean {
+  return !wasEverAuthorised(status) && !isOpinionStatus(status);
 }
 
 /** Among namesakes, the record with the lowest rank stands for the product today. */
