@@ -1,17 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { ComparisonColumn } from '@/models/compare/comparison';
+import type { Comparison } from '@/models/compare/comparison';
 import type { Region } from '@/models/region';
-import { listComparisonColumns } from '@/storage/release/comparison-repository';
+import { findComparison } from '@/storage/release/comparison-repository';
 
 import { queryKeys } from './query-keys';
 import { useReleaseQuery } from './use-release-query';
+import { useToday } from './use-today';
 
-export function useComparison(
-  ids: string[],
-  preferredRegion: Region,
-): UseQueryResult<ComparisonColumn[]> {
-  return useReleaseQuery(queryKeys.release.comparison(ids, preferredRegion), (database) =>
-    listComparisonColumns(database, ids, preferredRegion),
+export function useComparison(ids: string[], preferredRegion: Region): UseQueryResult<Comparison> {
+  const today = useToday();
+  return useReleaseQuery(queryKeys.release.comparison(ids, preferredRegion, today), (database) =>
+    findComparison(database, ids, preferredRegion, today),
   );
 }

@@ -1,10 +1,16 @@
+import type { CalendarDate } from './calendar-date';
 import type { Medicine } from './medicine';
-import { regionSchema, type Region } from './region';
+import type { Region } from './region';
 import { US_APPROVED_STATUSES } from './us/us-status';
 
+/** Substances that are older may hold national EU authorisations, which no source covers. */
+const CENTRAL_PROCEDURE_START_DATE = '2006-01-01';
+
 export interface Counterparts {
-  /** Products with the same ingredients in a region where the medicine is not authorised. */
+  /** The region's other products with the same ingredients, in any status; authorised ones first. */
   medicines: Medicine[];
+  /** For a combination, the region's authorised products of one of its ingredients. */
+  parts: Medicine[];
   /** True when FDA has approved a generic (ANDA) of those ingredients. Generics have no record. */
   hasUsGenerics: boolean;
 }
@@ -14,13 +20,13 @@ export function isAuthorisedIn(medicine: Medicine, region: Region): boolean {
   return medicine.us !== null && US_APPROVED_STATUSES.includes(medicine.us.status);
 }
 
-export function listUnauthorisedRegions(medicine: Medicine): Region[] {
-  return regionSchema.options.filter((region) => !isAuthorisedIn(medicine, region));
-}
-
 /** A discontinued US product usually keeps its approval, so it rules out "not authorised" too. */
 export function isCounterpartIn(medicine: Medicine, region: Region): boolean {
   return (
     isAuthorisedIn(medicine, region) || (region === 'US' && medicine.us?.status === 'discontinued')
   );
+}
+
+export function isEstablishedApproval(approvalDate: CalendarDate | null): boolean {
+  return approvalDate === null || approvalDate < CENTRAL_PROCEDURE_START_DATE;
 }

@@ -1,63 +1,70 @@
-import { isCounterpartIn, type Counterparts } from '../counterparts';
-import { getPrimaryRecord, type Medicine } from '../medicine';
+import sortBy from 'lodash/sortBy';
+
+import { isAuthorisedIn } from '../counterparts';
+import { wasEverAuthorised } from '../eu/eu-status';
+import type { RecordIndication } from '../label/stated-indication';
+import type { Medicine } from '../medicine';
 import type { MedicineDetail, RegionalDetail } from '../medicine-detail';
 import type { Region } from '../region';
+import { US_DATASET_STATUSES } from '../us/us-status';
+import type { RegionalAbsence } from './absence';
+import type { ConditionRow } from './condition-rows';
+import { combineVerdicts, type Verdict } from './verdict';
 
 export const MAX_COMPARED_MEDICINES = 3;
-
-/** Why a column shows no label. */
-type Absence =
-  | { kind: 'labelMissing' }
-  | { kind: 'notAuthorised' }
-  // Something in the region has the same ingredients, or the data cannot rule that out.
-  | { kind: 'noMatch'; counterparts: Counterparts };
 
 export interface ComparisonColumn {
   medicine: Medicine;
   region: Region;
   regional: RegionalDetail | null;
-  absence: Absence | null;
+  /** Why the column shows no label. */
+  absence: RegionalAbsence | { kind: 'labelMissing' } | null;
+  /** Empty when the column shows no label. */
+  indications: RecordIndication[];
 }
 
-/** `coveredRegions` are those for which the release has data. */
-export function buildRegionColumns(
-  { medicine, regions }: MedicineDetail,
-  counterparts: Counterparts,
-  coveredRegions: Region[],
-): ComparisonColumn[] {
-  return (['EU', 'US'] as const).map((region) => {
-    const regional = regions.find((candidate) => candidate.region === region) ?? null;
-    if (isCounterpartIn(medicine, region)) return buildLabelColumn(medicine, region, regional);
-
-    const medicines = counterparts.medicines.filter((counterpart) =>
-      isCounterpartIn(counterpart, region),
-    );
-    const hasUsGenerics = region === 'US' && counterparts.hasUsGenerics;
-    const wasSearched =
-      coveredRegions.includes(region) && getPrimaryRecord(medicine).ingredient !== '';
-    const absence: Absence =
-      wasSearched && medicines.length === 0 && !hasUsGenerics
-        ? { kind: 'notAuthorised' }
-        : { kind: 'noMatch', counterparts: { medicines, hasUsGenerics } };
-    return { medicine, region, regional, absence };
-  });
+export interface Comparison {
+  columns: ComparisonColumn[];
+  /** Each has one cell for each of `listLabelledColumns(columns)`. */
+  conditionRows: ConditionRow[];
 }
 
-/** Uses the label of `preferredRegion`, or the other region's where only that is held. */
-export function buildMedicineColumn(
+export function listLabelledColumns(columns: ComparisonColumn[]): ComparisonColumn[] {
+  return columns.filter(({ absence }) => absence === null);
+}
+
+/** A current authorisation outranks a past one, then a held label, then `preferredRegion`. */
+export function chooseRegion(
   { medicine, regions }: MedicineDetail,
   preferredRegion: Region,
-): ComparisonColumn {
-  const labelled = regions.filter((regional) => regional.label !== null);
-  const regional =
-    labelled.find(({ region }) => region === preferredRegion) ?? labelled[0] ?? regions[0] ?? null;
-  return buildLabelColumn(medicine, regional?.region ?? preferredRegion, regional);
+): Region {
+  const [chosen] = sortBy(regions, [
+    ({ region }) => !isAuthorisedIn(medicine, region),
+    ({ region }) => !wasAuthorisedIn(medicine, region),
+    ({ label }) => label === null,
+    ({ region }) => region !== preferredRegion,
+  ]);
+  return chosen?.region ?? preferredRegion;
 }
 
-function buildLabelColumn(
-  medicine: Medicine,
-  region: Region,
-  regional: RegionalDetail | null,
-): ComparisonColumn {
-  return { medicine, region, regional, absence: regional?.label ? null : { kind: 'labelMissing' } };
+function wasAuthorisedIn({ us, eu }: Medicine, region: Region): boolean {
+  if (region === 'EU') return eu !== null && wasEverAuthorised(eu.status);
+  return us !== null && US_DATASET_STATUSES.includes(us.status);
+}
+
+/** `same` only when every label gives every condition the same ages. */
+export function getAgeVerdict({ columns, conditionRows }: Comparison): Verdict {
+  const verdict = combineVerdicts(conditionRows.map(({ ageVerdict }) => ageVerdict));
+  const isDoubtful = columns.some(
+    ({ absence, regional }) => absence ?? regional?.label?.ageMismatch,
+  );
+  return verdict === 'same' && isDoubtful ? 'unknown' : verdict;
+}
+
+/** False when a label may require a biomarker that was not read. */
+export function areIndicationsUnderstood(columns: ComparisonColumn[]): boolean {
+  return listLabelledColumns(columns).every(
+    ({ indications }) =>
+      indications.length > 0 && indications.every(({ isUnderstood }) => isUnderstood),
+  );
 }

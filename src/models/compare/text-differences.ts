@@ -1,56 +1,94 @@
+import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
+import min from 'lodash/min';
+import range from 'lodash/range';
 
+import { OMITTED_TABLE_TEXT } from '../label/label';
 import type { Span } from '../label/passage';
-import { joinKeys, splitSentences, type Sentence } from './comparison-tokens';
+import { joinKeys, splitSentences, type Sentence, type Token } from './comparison-tokens';
+import { combineVerdicts, type Verdict } from './verdict';
 
 // Comparing runs of words catches a "not" or a dose that the other text has only elsewhere. It
 // takes linear time, which a sequence diff does not.
 const RUN_LENGTH = 3;
 
+/** Line breaks may split a sentence into this many parts in one text only. */
+const MAX_JOINED_SENTENCE_COUNT = 4;
+
 export interface TextComparison {
-  isSame: boolean;
+  verdict: Verdict;
   /** For each text, the wording that at least one of the others lacks. */
   differences: Span[][];
 }
 
 /**
- * Ignores case, spacing, punctuation, regional spelling and the order of sentences. A null text
- * takes no part. Each sentence that another text lacks gets at least one span.
+ * Ignores case, spacing, punctuation, regional spelling, numerals, section numbers, `ignoredNames`
+ * and the order of sentences. A null text takes no part. Each sentence that another text lacks gets
+ * at least one span.
  */
-export function compareTexts(texts: (string | null)[]): TextComparison {
-  const sentenceLists = texts.map((text) => splitSentences(text ?? ''));
+export function compareTexts(
+  texts: (string | null)[],
+  ignoredNames: string[] = [],
+): TextComparison {
+  const sentenceLists = texts.map((text) => splitSentences(text ?? '', ignoredNames));
   const comparedLists = sentenceLists.filter((sentences) => sentences.length > 0);
   const sharedRuns = findSharedKeys(comparedLists.map((sentences) => sentences.flatMap(listRuns)));
-  // Whole texts are searched, because a line break may split a sentence in one text only.
-  const textKeys = comparedLists.map((sentences) => ` ${joinKeys(sentences)} `);
+  const sharedSentences = findSharedSentences(comparedLists);
+  const differences = sentenceLists.map((sentences) =>
+    sentences.flatMap((sentence) =>
+      sharedSentences.has(sentence) ? [] : findUnsharedSpans(sentence, sharedRuns),
+    ),
+  );
 
-  function findDifferences(sentence: Sentence): Span[] {
-    if (textKeys.every((textKey) => textKey.includes(` ${sentence.key} `))) return [];
-    const spans = findUnsharedSpans(sentence, sharedRuns);
-    // Shared wording in a new arrangement, such as two doses swapped, marks the whole sentence.
-    return spans.length > 0 ? spans : [sentence];
-  }
-
-  return buildComparison(sentenceLists.map((sentences) => sentences.flatMap(findDifferences)));
+  if (differences.some((spans) => spans.length > 0)) return { verdict: 'differs', differences };
+  const isWhole =
+    comparedLists.length === texts.length &&
+    !texts.some((text) => text?.includes(OMITTED_TABLE_TEXT));
+  return { verdict: isWhole ? 'same' : 'unknown', differences };
 }
 
-/** As `compareTexts`, for texts of one name a line. A name differs as a whole, and from ''. */
+/**
+ * For texts of one name a line. A name that one text lacks may just not have been found, so two
+ * texts differ only when each has a name that the other lacks.
+ */
 export function compareLines(texts: (string | null)[]): TextComparison {
   const lineLists = texts.map((text) => splitSentences(text ?? ''));
-  const comparedLists = lineLists.filter((_, index) => texts[index] !== null);
-  const sharedKeys = findSharedKeys(comparedLists.map((lines) => lines.map(({ key }) => key)));
-  return buildComparison(lineLists.map((lines) => lines.filter(({ key }) => !sharedKeys.has(key))));
+  const keyLists = lineLists.map((lines) => lines.map(({ key }) => key));
+  const sharedKeys = findSharedKeys(keyLists.filter((keys) => keys.length > 0));
+  return {
+    verdict: combineVerdicts(
+      keyLists.flatMap((keys, index) =>
+        keyLists.slice(index + 1).map((other) => compareKeys(keys, other)),
+      ),
+    ),
+    differences: lineLists.map((lines) => lines.filter(({ key }) => !sharedKeys.has(key))),
+  };
 }
 
-function buildComparison(spanLists: Span[][]): TextComparison {
-  return {
-    isSame: spanLists.every((spans) => spans.length === 0),
-    differences: spanLists.map((spans) => spans.map(({ start, end }) => ({ start, end }))),
-  };
+function compareKeys(first: string[], second: string[]): Verdict {
+  const extraKeyLists = [difference(first, second), difference(second, first)];
+  if (extraKeyLists.every((keys) => keys.length > 0)) return 'differs';
+  return first.length > 0 && extraKeyLists.flat().length === 0 ? 'same' : 'unknown';
 }
 
 function findSharedKeys(keyLists: string[][]): Set<string> {
   return new Set(intersection(...keyLists));
+}
+
+/** The sentences that every text has, alone or joined to their neighbours. */
+function findSharedSentences(sentenceLists: Sentence[][]): Set<Sentence> {
+  const groupLists = sentenceLists.map((sentences) =>
+    sentences.flatMap((_, index) =>
+      range(1, MAX_JOINED_SENTENCE_COUNT + 1).map((count) => {
+        const members = sentences.slice(index, index + count);
+        return { key: joinKeys(members), members };
+      }),
+    ),
+  );
+  const sharedKeys = findSharedKeys(groupLists.map((groups) => groups.map(({ key }) => key)));
+  return new Set(
+    groupLists.flat().flatMap(({ key, members }) => (sharedKeys.has(key) ? members : [])),
+  );
 }
 
 /** Run `i` ends at token `i`. The runs at both ends are shorter, so every token lies in three. */
@@ -60,15 +98,25 @@ function listRuns({ tokens }: Sentence): string[] {
   );
 }
 
-/** Joins neighbouring tokens that lie in no shared run. */
+/**
+ * The tokens that lie in the fewest shared runs: new words; failing those, the words around an
+ * omission; and the whole sentence when shared wording is only rearranged, as by swapping two doses.
+ */
 function findUnsharedSpans(sentence: Sentence, sharedRuns: Set<string>): Span[] {
   const sharedFlags = listRuns(sentence).map((run) => sharedRuns.has(run));
+  const sharedRunCounts = sentence.tokens.map(
+    (_, index) => sharedFlags.slice(index, index + RUN_LENGTH).filter(Boolean).length,
+  );
+  const lowestCount = min(sharedRunCounts);
+  return joinTokens(sentence.tokens, (index) => sharedRunCounts[index] === lowestCount);
+}
+
+function joinTokens(tokens: Token[], isMarked: (index: number) => boolean): Span[] {
   const spans: Span[] = [];
-  sentence.tokens.forEach(({ start, end }, index) => {
-    if (sharedFlags.slice(index, index + RUN_LENGTH).includes(true)) return;
+  tokens.forEach(({ start, end, followsIgnoredText }, index) => {
+    if (!isMarked(index)) return;
     const previousSpan = spans.at(-1);
-    if (previousSpan && previousSpan.end === sentence.tokens[index - 1]?.end)
-      previousSpan.end = end;
+    if (previousSpan && isMarked(index - 1) && !followsIgnoredText) previousSpan.end = end;
     else spans.push({ start, end });
   });
   return spans;

@@ -41,6 +41,11 @@ export function listCounterpartKeys(product: Product): string[] {
   return uniq(compact(keys));
 }
 
+/** One counterpart key for each part of a combination, or for the only ingredient. */
+export function listMoietyKeys({ ingredient }: { ingredient: string }): string[] {
+  return compact(getSubstanceKey(ingredient.replace(OPTIONAL_PART, ' ')).split('+'));
+}
+
 /** Where no ingredient is given, a name may be one, or begin with one. */
 function listWordings({ name, ingredient, otherNames = [] }: Product): string[] {
   const [firstWord = ''] = name.split(' ');

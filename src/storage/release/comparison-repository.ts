@@ -1,48 +1,101 @@
+import { and, inArray, ne } from 'drizzle-orm';
 import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
+import type { CalendarDate } from '@/models/calendar-date';
+import { classifyAbsence } from '@/models/compare/absence';
 import {
-  buildMedicineColumn,
-  buildRegionColumns,
+  chooseRegion,
+  listLabelledColumns,
   MAX_COMPARED_MEDICINES,
+  type Comparison,
   type ComparisonColumn,
 } from '@/models/compare/comparison';
-import type { SourceId } from '@/models/data-source';
-import { regionSchema, type Region } from '@/models/region';
-import { getSourceReport } from '@/models/release';
+import { buildConditionRows, type IsNarrower } from '@/models/compare/condition-rows';
+import { isCounterpartIn } from '@/models/counterparts';
+import { indexByKeys } from '@/models/key-index';
+import type { RecordIndication } from '@/models/label/stated-indication';
+import type { MedicineDetail } from '@/models/medicine-detail';
+import type { Region } from '@/models/region';
 
 import type { Database } from '../database';
-import { findCounterparts } from './counterpart-repository';
+import { findCounterparts, isEstablishedSubstance } from './counterpart-repository';
+import { listIndications } from './indication-repository';
 import { findMedicineDetail } from './medicine-detail-repository';
 import { getReleaseMetadata } from './metadata-repository';
+import { conditionAncestors } from './schema/indications';
 
-/** Drugs@FDA has no vaccines or cell and gene therapies, so alone it cannot rule one out. */
-const AUTHORISATION_SOURCE_IDS: Record<Region, SourceId[]> = {
-  US: ['drugs-fda', 'purple-book'],
-  EU: ['ema-medicines'],
-};
+const COLUMN_REGIONS: Region[] = ['EU', 'US'];
 
 /** One medicine gives a column for each region; several give a column each. */
-export async function listComparisonColumns(
+export async function findComparison(
   database: Database,
   ids: string[],
   preferredRegion: Region,
-): Promise<ComparisonColumn[]> {
+  today: CalendarDate,
+): Promise<Comparison> {
   const foundDetails = await Promise.all(
     ids.slice(0, MAX_COMPARED_MEDICINES).map((id) => findMedicineDetail(database, id)),
   );
   const details = uniqBy(compact(foundDetails), 'medicine.id');
-  const [firstDetail] = details;
-  if (!firstDetail || details.length > 1)
-    return details.map((detail) => buildMedicineColumn(detail, preferredRegion));
+  const columns = await Promise.all(
+    details.flatMap((detail) =>
+      details.length === 1
+        ? COLUMN_REGIONS.map((region) => readRegionColumn(database, detail, region, today))
+        : readLabelColumn(database, detail, chooseRegion(detail, preferredRegion)),
+    ),
+  );
+  const labels = listLabelledColumns(columns).map(({ indications }) => indications);
+  const isNarrower = await readHierarchy(database, labels.flat());
+  return { columns, conditionRows: buildConditionRows(labels, isNarrower) };
+}
 
-  const metadata = await getReleaseMetadata(database);
-  const coveredRegions = regionSchema.options.filter((region) =>
-    AUTHORISATION_SOURCE_IDS[region].every((id) => getSourceReport(metadata, id).dataDate !== null),
-  );
-  return buildRegionColumns(
-    firstDetail,
-    await findCounterparts(database, firstDetail.medicine.id),
-    coveredRegions,
-  );
+async function readRegionColumn(
+  database: Database,
+  detail: MedicineDetail,
+  region: Region,
+  today: CalendarDate,
+): Promise<ComparisonColumn> {
+  const { medicine } = detail;
+  const column = await readLabelColumn(database, detail, region);
+  if (isCounterpartIn(medicine, region)) return column;
+  const absence = classifyAbsence(medicine, region, {
+    counterparts: await findCounterparts(database, medicine, region),
+    isEstablishedSubstance: await isEstablishedSubstance(database, medicine),
+    metadata: await getReleaseMetadata(database),
+    today,
+  });
+  return { ...column, absence, indications: [] };
+}
+
+async function readLabelColumn(
+  database: Database,
+  { medicine, regions }: MedicineDetail,
+  region: Region,
+): Promise<ComparisonColumn> {
+  const regional = regions.find((candidate) => candidate.region === region) ?? null;
+  const column = { medicine, region, regional };
+  if (!regional?.label) return { ...column, absence: { kind: 'labelMissing' }, indications: [] };
+  const { key } = regional.record;
+  const indicationsByKey = await listIndications(database, [key]);
+  return { ...column, absence: null, indications: indicationsByKey.get(key) ?? [] };
+}
+
+async function readHierarchy(
+  database: Database,
+  indications: RecordIndication[],
+): Promise<IsNarrower> {
+  const names = indications.flatMap(({ conditions, contexts }) => [
+    ...conditions.map(({ name }) => name),
+    ...contexts,
+  ]);
+  const { ancestor, condition } = conditionAncestors;
+  const rows = await database
+    .select()
+    .from(conditionAncestors)
+    .where(and(inArray(ancestor, uniq(names)), ne(ancestor, condition)));
+  const rowsByCondition = indexByKeys(rows, (row) => [row.condition]);
+  return (name, otherName) =>
+    rowsByCondition.get(name)?.some((row) => row.ancestor === otherName) ?? false;
 }

@@ -1,47 +1,89 @@
 import { eq, inArray, notInArray } from 'drizzle-orm';
 import compact from 'lodash/compact';
+import differenceBy from 'lodash/differenceBy';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
+import uniqBy from 'lodash/uniqBy';
+import zip from 'lodash/zip';
 
-import {
-  isAuthorisedIn,
-  isCounterpartIn,
-  listUnauthorisedRegions,
-  type Counterparts,
-} from '@/models/counterparts';
-import { getPrimaryRecord } from '@/models/medicine';
+import { isAuthorisedIn, type Counterparts } from '@/models/counterparts';
+import { getPrimaryRecord, getRegionalRecord, type Medicine } from '@/models/medicine';
 import { parsePublishedValue } from '@/models/published-value';
-import { listCounterpartKeys } from '@/models/substances/counterpart-keys';
+import type { Region } from '@/models/region';
+import { listCounterpartKeys, listMoietyKeys } from '@/models/substances/counterpart-keys';
 import { foldText } from '@/models/text-folding';
 import { usRecordSchema } from '@/models/us/us-record';
 
 import type { Database } from '../database';
-import { findMedicine, listMedicines } from './medicine-repository';
-import { recordSubstances, usGenericSubstances } from './schema/counterparts';
+import { listMedicines } from './medicine-repository';
+import {
+  recordSubstances,
+  usEstablishedMoieties,
+  usGenericSubstances,
+} from './schema/counterparts';
 import { aliases, usRecords } from './schema/tracking';
 
-/** What has the medicine's ingredients in each region where the medicine itself is not authorised. */
+/** What else has the ingredients of `medicine` in `region`. */
 export async function findCounterparts(
   database: Database,
-  medicineId: string,
+  medicine: Medicine,
+  region: Region,
 ): Promise<Counterparts> {
-  const medicine = await findMedicine(database, medicineId);
-  const regions = medicine ? listUnauthorisedRegions(medicine) : [];
-  if (!medicine || regions.length === 0) return { medicines: [], hasUsGenerics: false };
-
   const keys = compact([medicine.us, medicine.eu]).flatMap(listCounterpartKeys);
-  const ids = union(await listIndexedIds(database, keys), await listUnindexedIds(database, keys));
-  const counterparts = (await listMedicines(database, ids)).filter(
-    (candidate) =>
-      candidate.id !== medicine.id && regions.some((region) => isCounterpartIn(candidate, region)),
-  );
+  const medicines = await listMedicinesByKeys(database, keys, region);
+  const parts = await listAuthorisedParts(database, medicine, region);
   return {
-    medicines: sortBy(counterparts, [
-      (counterpart) => !regions.some((region) => isAuthorisedIn(counterpart, region)),
-      (counterpart) => foldText(getPrimaryRecord(counterpart).name),
-    ]),
-    hasUsGenerics: regions.includes('US') && (await hasUsGenerics(database, keys)),
+    medicines: differenceBy(medicines, [medicine], 'id'),
+    parts: differenceBy(parts, medicines, 'id'),
+    hasUsGenerics: region === 'US' && (await hasUsGenerics(database, keys)),
   };
+}
+
+/** Whether the US approved every ingredient before 2006 or on an unknown day. */
+export async function isEstablishedSubstance(
+  database: Database,
+  medicine: Medicine,
+): Promise<boolean> {
+  const moietyKeys = listMoietyKeys(getPrimaryRecord(medicine, 'US'));
+  const establishedCount = await database.$count(
+    usEstablishedMoieties,
+    inArray(usEstablishedMoieties.moietyKey, moietyKeys),
+  );
+  return establishedCount === moietyKeys.length;
+}
+
+/** Alternates between the ingredients, so that a shortened list has a product of each. */
+async function listAuthorisedParts(
+  database: Database,
+  medicine: Medicine,
+  region: Region,
+): Promise<Medicine[]> {
+  const moietyKeys = listMoietyKeys(getPrimaryRecord(medicine));
+  if (moietyKeys.length < 2) return [];
+  const productLists = await Promise.all(
+    moietyKeys.map(async (key) => {
+      const products = await listMedicinesByKeys(database, [key], region);
+      return products.filter((product) => isAuthorisedIn(product, region));
+    }),
+  );
+  return uniqBy(compact(zip(...productLists).flat()), 'id');
+}
+
+async function listMedicinesByKeys(
+  database: Database,
+  keys: string[],
+  region: Region,
+): Promise<Medicine[]> {
+  const unindexedIds = region === 'US' ? await listUnindexedIds(database, keys) : [];
+  const ids = union(await listIndexedIds(database, keys), unindexedIds);
+  const medicines = await listMedicines(database, ids);
+  return sortBy(
+    medicines.filter((medicine) => getRegionalRecord(medicine, region)),
+    [
+      (medicine) => !isAuthorisedIn(medicine, region),
+      (medicine) => foldText(getPrimaryRecord(medicine, region).name),
+    ],
+  );
 }
 
 async function listIndexedIds(database: Database, keys: string[]): Promise<string[]> {

@@ -1,12 +1,45 @@
 import uniq from 'lodash/uniq';
 
+import { cleanBrandName, getBrandKey } from '@/models/brand';
 import type { ComparisonColumn } from '@/models/compare/comparison';
 import type { DosingBlock } from '@/models/label/dosing';
 import { OMITTED_TABLE_TEXT, type Presentation } from '@/models/label/label';
+import { getPrimaryRecord } from '@/models/medicine';
 import type { RegionalDetail } from '@/models/medicine-detail';
 import { mergePresentations } from '@/models/presentation-groups';
+import { isUnbranded } from '@/models/us/product-name';
 
-import { joinLines } from '../formatting';
+import { joinDetails, joinLines } from '../formatting';
+
+export function getColumnBrand({ medicine, region }: ComparisonColumn): string {
+  return cleanBrandName(getPrimaryRecord(medicine, region).name);
+}
+
+/** The accessible name of a column's header. */
+export function describeColumn(column: ComparisonColumn): string {
+  return `${column.region} column: ${getColumnBrand(column)}`;
+}
+
+export function hasOneBrand(columns: ComparisonColumn[]): boolean {
+  return uniq(columns.map((column) => getBrandKey(getColumnBrand(column)))).length === 1;
+}
+
+/** The region, and the brand too where the columns' brands differ. */
+export function listColumnTitles(columns: ComparisonColumn[]): string[] {
+  return columns.map((column) =>
+    joinDetails(column.region, !hasOneBrand(columns) && getColumnBrand(column)),
+  );
+}
+
+/** The names by which the labels call their own products. A label may use the first word alone. */
+export function listBrandNames(columns: ComparisonColumn[]): string[] {
+  const names = columns.flatMap(({ medicine, region }) => {
+    const record = getPrimaryRecord(medicine, region);
+    const brands = [record.name, ...(medicine.us?.otherNames ?? [])].map(cleanBrandName);
+    return isUnbranded(record) ? brands : [...brands, ...record.name.split(' ', 1)];
+  });
+  return uniq(names);
+}
 
 /** One text for each column; null for a column without a label, or whose value is unknown. */
 export function listColumnTexts(

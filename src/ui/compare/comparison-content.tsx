@@ -2,8 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useInstalledRelease } from '@/hooks/use-release-query';
-import type { ComparisonColumn } from '@/models/compare/comparison';
+import { cleanBrandName } from '@/models/brand';
+import type { Comparison } from '@/models/compare/comparison';
 import { MAIN_SOURCE_IDS, SUPPORTING_SOURCE_IDS } from '@/models/data-source';
+import { getPrimaryRecord } from '@/models/medicine';
 import type { Region } from '@/models/region';
 
 import { Caption } from '../components/app-text';
@@ -14,7 +16,8 @@ import { ScrollScreen } from '../components/screen';
 import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
 import { SourceLine } from '../release/source-line';
-import { ComparisonTable } from './comparison-table';
+import { ColumnCards } from './column-cards';
+import { ComparisonSections } from './comparison-sections';
 
 const REGION_OPTIONS = (['EU', 'US'] as const).map((region) => ({
   label: `${region} labels`,
@@ -22,7 +25,7 @@ const REGION_OPTIONS = (['EU', 'US'] as const).map((region) => ({
 }));
 
 interface ComparisonContentProps {
-  query: UseQueryResult<ComparisonColumn[]>;
+  query: UseQueryResult<Comparison>;
   isSingleMedicine: boolean;
   preferredRegion: Region;
   onRegionChange: (region: Region) => void;
@@ -35,18 +38,13 @@ export function ComparisonContent({
   onRegionChange,
 }: ComparisonContentProps): ReactNode {
   const release = useInstalledRelease();
-  const unauthorisedColumns =
-    query.data?.filter(({ absence }) => absence?.kind === 'notAuthorised') ?? [];
+  const medicine = query.data?.columns[0]?.medicine;
+  const regionsTitle = medicine
+    ? `${cleanBrandName(getPrimaryRecord(medicine).name)}: EU against US`
+    : 'EU against US';
   return (
-    <ScrollScreen title={isSingleMedicine ? 'EU against US' : 'Labels compared'}>
-      <Caption>Highlighted wording is missing from at least one other column.</Caption>
+    <ScrollScreen title={isSingleMedicine ? regionsTitle : 'Labels compared'}>
       <DataAgeBanner />
-      <SourceLine
-        sourceIds={unauthorisedColumns.map(({ region }) => MAIN_SOURCE_IDS[region])}
-        supportingSourceIds={unauthorisedColumns.flatMap(
-          ({ region }) => SUPPORTING_SOURCE_IDS[region],
-        )}
-      />
       {!isSingleMedicine && (
         <Segments
           label="Preferred region"
@@ -58,13 +56,14 @@ export function ComparisonContent({
       {release === null ? (
         <NoReleaseState />
       ) : (
-        <QueryContent query={query}>{renderColumns}</QueryContent>
+        <QueryContent query={query}>{renderComparison}</QueryContent>
       )}
     </ScrollScreen>
   );
 }
 
-function renderColumns(columns: ComparisonColumn[]): ReactNode {
+function renderComparison(comparison: Comparison): ReactNode {
+  const { columns } = comparison;
   if (columns.length === 0)
     return (
       <EmptyState
@@ -72,5 +71,17 @@ function renderColumns(columns: ComparisonColumn[]): ReactNode {
         message="None of these medicines is listed. Search for them by name in Compare."
       />
     );
-  return <ComparisonTable columns={columns} />;
+  const searchedRegions = columns.flatMap(({ absence, region }) =>
+    absence && absence.kind !== 'labelMissing' ? region : [],
+  );
+  return (
+    <>
+      {columns.some(({ absence }) => absence) && <ColumnCards columns={columns} />}
+      <SourceLine
+        sourceIds={searchedRegions.map((region) => MAIN_SOURCE_IDS[region])}
+        supportingSourceIds={searchedRegions.flatMap((region) => SUPPORTING_SOURCE_IDS[region])}
+      />
+      {columns.some(({ absence }) => !absence) && <ComparisonSections comparison={comparison} />}
+    </>
+  );
 }

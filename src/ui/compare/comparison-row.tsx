@@ -1,29 +1,44 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import type { ComparisonColumn } from '@/models/compare/comparison';
 import type { TextComparison } from '@/models/compare/text-differences';
 import type { Span } from '@/models/label/passage';
-import { OMITTED_TABLE_TEXT } from '@/models/label/label';
 
-import { Caption, Heading } from '../components/app-text';
+import { Caption } from '../components/app-text';
 import { TextButton } from '../components/button';
-import { Column, Row } from '../components/stacks';
-import { Tag } from '../components/tag';
+import { Column } from '../components/stacks';
 import { joinDetails } from '../formatting';
 import { MarkedText, type Mark } from '../label/marked-text';
-import { createStyleHook } from '../theme';
+import { createStyleHook, useColumnWidth } from '../theme';
 import { radii, sizes, spacing, tones, type TextVariant } from '../tokens';
+import { listBrandNames } from './column-texts';
+import { VerdictSection } from './verdict-section';
 
 const FOLDED_CHARACTER_COUNT = 420;
 
-interface ComparisonRowProps {
+interface LabelTextRowProps {
   title: string;
-  caption?: string;
-  /** One for each column; null where there is nothing to compare. Keep the array stable. */
-  texts: (string | null)[];
   columns: ComparisonColumn[];
-  compare: (texts: (string | null)[]) => TextComparison;
+  /** One for each column; null where there is nothing to compare. */
+  texts: (string | null)[];
+}
+
+/** A section of each label, side by side. */
+export function LabelTextRow({ title, columns, texts }: LabelTextRowProps): ReactNode {
+  return (
+    <ComparisonRow
+      {...compareTexts(texts, listBrandNames(columns))}
+      title={title}
+      columns={columns}
+      texts={texts}
+      variant="smallQuotation"
+      emptyText="Not available here: open the label"
+    />
+  );
+}
+
+interface ComparisonRowProps extends LabelTextRowProps, TextComparison {
   variant: TextVariant;
   /** Shown for a label that has no such text. */
   emptyText: string;
@@ -31,57 +46,54 @@ interface ComparisonRowProps {
 
 export function ComparisonRow({
   title,
-  caption,
   texts,
   columns,
-  compare,
+  verdict,
+  differences,
   variant,
   emptyText,
 }: ComparisonRowProps): ReactNode {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { isSame, differences } = useMemo(() => compare(texts), [compare, texts]);
-  const isFullyCompared = texts.every((text) => text && !text.includes(OMITTED_TABLE_TEXT));
+  const width = useColumnWidth(columns.length, sizes.screenMargin) * columns.length;
   const isLong = texts.some((text) => text !== null && getFoldOffset(text) < text.length);
 
   return (
-    <Column role="group" aria-label={title} gap="sm">
-      <Row style={styles.heading}>
-        <Heading>{title}</Heading>
-        {(isFullyCompared || !isSame) && (
-          <Tag label={isSame ? 'Same' : 'Differs'} tone={isSame ? 'neutral' : 'notice'} />
-        )}
-      </Row>
-      {caption !== undefined && <Caption style={styles.heading}>{caption}</Caption>}
-      <View style={styles.cells}>
-        {columns.map(({ region, regional, absence }, index) => (
-          <View key={index} style={[styles.cell, index > 0 && styles.laterCell]}>
-            <Caption variant="tag" color={tones[region].foreground}>
-              {joinDetails(region, regional?.record.name)}
-            </Caption>
-            {texts[index] ? (
-              <CellText
-                text={texts[index]}
-                differences={differences[index] ?? []}
-                isExpanded={isExpanded}
-                variant={variant}
-              />
-            ) : (
-              <Caption>{absence ? '—' : emptyText}</Caption>
-            )}
-          </View>
-        ))}
-      </View>
-      {isLong && (
-        <View style={styles.heading}>
-          <TextButton
-            label={isExpanded ? 'Show less' : `Show all of the ${title.toLowerCase()}`}
-            icon={isExpanded ? 'collapse' : 'expand'}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
+    <VerdictSection title={title} verdict={verdict}>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
+        <View style={[styles.cells, { width }]}>
+          {columns.map(({ region, regional, absence }, index) => (
+            <View key={index} style={[styles.cell, index > 0 && styles.laterCell]}>
+              <Caption variant="tag" color={tones[region].foreground}>
+                {joinDetails(region, regional?.record.name)}
+              </Caption>
+              {texts[index] ? (
+                <CellText
+                  text={texts[index]}
+                  differences={differences[index] ?? []}
+                  isExpanded={isExpanded}
+                  variant={variant}
+                />
+              ) : (
+                <Caption>{absence ? '—' : emptyText}</Caption>
+              )}
+            </View>
+          ))}
         </View>
+      </ScrollView>
+      {isLong && (
+        <TextButton
+          label={isExpanded ? 'Show less' : `Show all of the ${title.toLowerCase()}`}
+          icon={isExpanded ? 'collapse' : 'expand'}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
       )}
-    </Column>
+    </VerdictSection>
   );
 }
 
@@ -110,7 +122,8 @@ function getFoldOffset(text: string): number {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  heading: { paddingHorizontal: spacing.md },
+  scroller: { marginHorizontal: -sizes.screenMargin },
+  content: { paddingHorizontal: sizes.screenMargin },
   cells: {
     flexDirection: 'row',
     borderRadius: radii.md,

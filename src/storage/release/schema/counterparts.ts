@@ -16,3 +16,8 @@ export const recordSubstances = sqliteTable(
 export const usGenericSubstances = sqliteTable('us_generic_substances', {
   counterpartKey: text('counterpart_key').primaryKey(),
 });
+
+/** The active moieties of US products, generics included, that are undated or predate 2006. */
+export const usEstablishedMoieties = sqliteTable('us_established_moieties', {
+  moietyKey: text('moiety_key').primaryKey(),
+});

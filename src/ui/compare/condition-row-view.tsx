@@ -1,0 +1,102 @@
+import compact from 'lodash/compact';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ComparisonColumn } from '@/models/compare/comparison';
+import type { ConditionRow } from '@/models/compare/condition-rows';
+import { listPassageTexts } from '@/models/compare/passage-texts';
+
+import { AppText, Caption } from '../components/app-text';
+import { Divider } from '../components/card';
+import { Column } from '../components/stacks';
+import { Touchable } from '../components/touchable';
+import { createStyleHook, useIsLargeText } from '../theme';
+import { spacing } from '../tokens';
+import { describeCell } from './cell-texts';
+import { listColumnTitles } from './column-texts';
+import { StackedPassages } from './stacked-passages';
+import { TableLine } from './table-line';
+
+interface ConditionRowViewProps {
+  row: ConditionRow;
+  /** One for each cell. */
+  columns: ComparisonColumn[];
+}
+
+/** A condition's ages in each label. Pressing it opens the passages. */
+export function ConditionRowView({ row, columns }: ConditionRowViewProps): ReactNode {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const columnTitles = listColumnTitles(columns);
+  const cells = row.cells.map((cell, index): CellProps => ({
+    ...describeCell(cell),
+    columnTitle: columnTitles[index] ?? '',
+    isHighlighted: cell.hasDifferentAge || cell.kind === 'notFound',
+  }));
+  const spokenParts = [
+    row.title,
+    ...cells.map(
+      ({ columnTitle, lines, note }) => `${columnTitle}: ${compact([...lines, note]).join(', ')}.`,
+    ),
+    row.ageVerdict === 'differs' && 'The ages differ.',
+  ];
+  return (
+    <View role="group" aria-label={row.title}>
+      <Divider />
+      <Touchable
+        aria-label={compact(spokenParts).join(' ')}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      >
+        <TableLine
+          title={<AppText variant="control">{row.title}</AppText>}
+          cells={cells.map((cell, index) => (
+            <Cell key={index} {...cell} />
+          ))}
+        />
+      </Touchable>
+      {isOpen && (
+        <View style={styles.passages}>
+          <StackedPassages
+            columns={columns}
+            passageLists={row.cells.map(({ indications }, index) => {
+              const label = columns[index]?.regional?.label;
+              return label ? listPassageTexts(label, indications) : [];
+            })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface CellProps extends ReturnType<typeof describeCell> {
+  columnTitle: string;
+  isHighlighted: boolean;
+}
+
+function Cell({ columnTitle, lines, note, isHighlighted }: CellProps): ReactNode {
+  const styles = useStyles();
+  const isStacked = useIsLargeText();
+  return (
+    <Column gap="xxs">
+      {isStacked && <Caption variant="tag">{columnTitle}</Caption>}
+      {lines.map((line) => (
+        <Caption key={line}>
+          <Caption
+            color={isHighlighted ? 'notice' : 'text'}
+            style={isHighlighted && styles.highlight}
+          >
+            {line}
+          </Caption>
+        </Caption>
+      ))}
+      {note !== null && <Caption>{note}</Caption>}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  passages: { padding: spacing.md, backgroundColor: colors.background },
+  highlight: { backgroundColor: colors.noticeTint, textDecorationLine: 'underline' },
+}));
