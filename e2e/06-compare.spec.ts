@@ -38,8 +38,10 @@ test('Compare opened from Home lets the user pick, and says which rows differ', 
   await app.pressButton('Compare');
   await app.enterSearch('Zerolyn');
   await app.toggleCheckbox('Zerolyn');
-  await app.pressButton('Compare EU and US', 'Compare dosing');
+  await app.pressButton('Compare EU and US', 'Full texts side by side');
   await expect(app.getGroup('Indications')).toContainText('Differs');
+  await app.selectOption('Targets');
   await expect(app.getGroup('Targets')).toContainText('Same');
+  await app.selectOption('Dosing');
   await expect(app.getGroup('Dosing')).toContainText('Differs');
 });

@@ -42,7 +42,8 @@ const STEPS: Step[] = [
   ['Settings', createPressStep('Close', 'Back', 'Back', 'Settings')],
   ['Compare picker', createPressStep('Back', 'Compare')],
   ['Targets', selectThreeTargets],
-  ['Comparison', createPressStep('Compare 3 medicines', 'Compare dosing')],
+  ['Comparison', createPressStep('Compare 3 medicines', 'Non-small cell lung cancer')],
+  ['Dosing comparison', (app) => app.selectOption('Dosing')],
   [
     'Search results',
     (app) => app.pressButton('Back', 'Back').then(() => app.enterSearch('Zerolyn')),

@@ -217,7 +217,7 @@ test('Compare sets the labels of one selected medicine side by side', async () =
 
 test('a comparison adds the dosing on request', async () => {
   await openScreen('/compare/eu-009101');
-  await pressText('Compare dosing');
+  await pressText('Dosing');
   expect(await screen.findByLabelText('Dosing')).toHaveTextContent(/recommended dose/);
 });
 

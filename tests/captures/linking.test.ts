@@ -34,6 +34,12 @@ test.each([
   ['Advate', 'advate'],
   ['Fampyra', 'ampyra'],
   ['MabThera', 'rituxan'],
+  ['Revolade', 'promacta'],
+  ['Metalyse', 'tnkase'],
+  ['Amgevita', 'amjevita'],
+  ['Glivec', 'gleevec'],
+  ['Brilique', 'brilinta'],
+  ['Prevenar 13', 'prevnar 13'],
 ])('%s pairs with %s', (euName, expectedUsBrand) => {
   expect(getBrandKey(findEuMedicine(euName).us.name)).toBe(expectedUsBrand);
 });
@@ -42,20 +48,28 @@ test.each([
   ['Blenrep', 'expired'],
   ['Arepanrix', 'withdrawn'],
   ['Aerinaze', 'authorised'],
+  ['Komboglyze', 'authorised'],
+  ['Xigduo', 'authorised'],
+  ['NovoMix', 'authorised'],
+  ['Zyprexa Velotab', 'authorised'],
+  ['Rekambys', 'authorised'],
+  ['Dectova', 'authorised'],
+  ['Fendrix', 'authorised'],
   ['Imatinib Accord', 'authorised'],
 ])('%s (%s) has no pair', (name, status) => {
   expect(findEuMedicine(name, status).us).toBeNull();
 });
 
 test('nothing in the US has the ingredient of Valdoxan', async () => {
-  expect(await findCounterparts(database, findEuMedicine('Valdoxan').id)).toEqual({
+  expect(await findCounterparts(database, findEuMedicine('Valdoxan'), 'US')).toEqual({
     medicines: [],
+    parts: [],
     hasUsGenerics: false,
   });
 });
 
 test('US generics of glyburide count for glibenclamide', async () => {
-  expect((await findCounterparts(database, findEuMedicine('Amglidia').id)).hasUsGenerics).toBe(
+  expect((await findCounterparts(database, findEuMedicine('Amglidia'), 'US')).hasUsGenerics).toBe(
     true,
   );
 });
@@ -66,12 +80,16 @@ test.each([
   ['HBVaxPro', 'engerix b'],
   ['Agilus', 'ryanodex'],
 ])('the counterparts of %s include %s', async (euName, expectedUsBrand) => {
-  const { medicines } = await findCounterparts(database, findEuMedicine(euName).id);
+  const { medicines } = await findCounterparts(database, findEuMedicine(euName), 'US');
   expect(medicines.map(({ us }) => getBrandKey(us.name))).toContain(expectedUsBrand);
 });
 
 test('the counterparts of the withdrawn Enzepi, pancreas powder, include Zenpep', async () => {
-  const { medicines } = await findCounterparts(database, findEuMedicine('Enzepi', 'withdrawn').id);
+  const { medicines } = await findCounterparts(
+    database,
+    findEuMedicine('Enzepi', 'withdrawn'),
+    'US',
+  );
   expect(medicines.map(({ us }) => us.name)).toContain('Zenpep');
 });
 

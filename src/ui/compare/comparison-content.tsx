@@ -8,7 +8,6 @@ import { MAIN_SOURCE_IDS, SUPPORTING_SOURCE_IDS } from '@/models/data-source';
 import { getPrimaryRecord } from '@/models/medicine';
 import type { Region } from '@/models/region';
 
-import { Caption } from '../components/app-text';
 import { Segments } from '../components/chip';
 import { EmptyState } from '../components/empty-state';
 import { QueryContent } from '../components/query-content';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { ComparisonColumn } from '@/models/compare/comparison';
-import type { TextComparison } from '@/models/compare/text-differences';
+import { compareTexts, type TextComparison } from '@/models/compare/text-differences';
 import type { Span } from '@/models/label/passage';
 
 import { Caption } from '../components/app-text';

@@ -11,7 +11,7 @@ import { Card } from '../components/card';
 import { Column } from '../components/stacks';
 import { Tag } from '../components/tag';
 import { spacing } from '../tokens';
-import { getRegionalTag } from '../tracking/record-facts';
+import { describeRegionalStatus, getRegionalTone } from '../tracking/record-facts';
 import { describeColumn, getColumnBrand, hasOneBrand } from './column-texts';
 import { ConditionRowView } from './condition-row-view';
 import { MAX_CELLS_BESIDE_TITLE, TableLine } from './table-line';
@@ -60,7 +60,6 @@ function ColumnHeader({
   showsBrand: boolean;
 }): ReactNode {
   const { medicine, region, regional } = column;
-  const statusTag = isAuthorisedIn(medicine, region) ? null : getRegionalTag(medicine, region);
   return (
     <>
       <Tag
@@ -68,7 +67,12 @@ function ColumnHeader({
         tone={region}
       />
       {showsBrand && <AppText variant="control">{getColumnBrand(column)}</AppText>}
-      {statusTag && <Tag {...statusTag} />}
+      {!isAuthorisedIn(medicine, region) && (
+        <Tag
+          label={describeRegionalStatus(medicine, region)}
+          tone={getRegionalTone(medicine, region)}
+        />
+      )}
     </>
   );
 }

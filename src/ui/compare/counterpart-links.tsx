@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 
 import { useCounterparts } from '@/hooks/use-counterparts';
+import { cleanBrandName } from '@/models/brand';
 import { isAuthorisedIn, type Counterparts } from '@/models/counterparts';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
 import type { Region } from '@/models/region';
 
 import { Caption } from '../components/app-text';
 import { TextButton } from '../components/button';
-import { joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
-import { getRegionalTag } from '../tracking/record-facts';
+import { describeRegionalStatus } from '../tracking/record-facts';
 
 /** The content of a region's card where `medicine` has no record in `region`. */
 export function CounterpartLinks({
@@ -74,10 +74,7 @@ function MedicineLinks({ title, medicines, region, foldedCount }: MedicineLinksP
       {(isFolded ? medicines.slice(0, foldedCount) : medicines).map((medicine) => (
         <TextButton
           key={medicine.id}
-          label={joinDetails(
-            getPrimaryRecord(medicine, region).name,
-            !isAuthorisedIn(medicine, region) && getRegionalTag(medicine, region)?.label,
-          )}
+          label={describeMedicine(medicine, region)}
           icon="next"
           onPress={() => openMedicine(medicine.id, region)}
         />
@@ -91,4 +88,11 @@ function MedicineLinks({ title, medicines, region, foldedCount }: MedicineLinksP
       )}
     </>
   );
+}
+
+function describeMedicine(medicine: Medicine, region: Region): string {
+  const name = cleanBrandName(getPrimaryRecord(medicine, region).name);
+  return isAuthorisedIn(medicine, region)
+    ? name
+    : `${name} (${describeRegionalStatus(medicine, region)})`;
 }

@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 
-import { listComparisonColumns } from '@/storage/release/comparison-repository';
+import { getUtcDate } from '@/models/calendar-date';
+import { findComparison } from '@/storage/release/comparison-repository';
 
 import { startLiveRun } from '../../support/live-run';
 import { redirectToApology } from '../../support/provider-stand-in';
@@ -72,10 +73,10 @@ test('without the Purple Book, no medicine reads as not authorised in the US', a
   await run.fetchAndPublish();
   await run.installRelease();
   const { id } = await run.findMedicine('Velmora');
-  const [, usColumn] = await run.runQuery((database) =>
-    listComparisonColumns(database, [id], 'EU'),
+  const { columns } = await run.runQuery((database) =>
+    findComparison(database, [id], 'EU', getUtcDate(new Date())),
   );
-  expect(usColumn.absence.kind).toBe('noMatch');
+  expect(columns[1].absence.doubtfulSources.map(({ id }) => id)).toContain('purple-book');
 });
 
 test("a first run ends without a release when EMA's table stays throttled", async () => {

@@ -15,9 +15,16 @@ test.each([
     'pediatric tumor with edema after immunization',
   ],
   ['doubled consonants', 'as labelled in the programme', 'as labeled in the program'],
+  ['numerals', 'after three or twenty-four doses', 'after 3 or 24 doses'],
+  ['heading numbers', '1.1 Asthma\nFor adults', 'Asthma\nFor adults'],
+  [
+    'references',
+    'For adults (see sections 4.4 and 5.1).',
+    'For adults [see Clinical Studies (14.1)]. (1.1)',
+  ],
   ['thousands separators', 'up to 1 200 mg a day', 'up to 1,200 mg a day'],
 ])('a difference of %s is not highlighted', (_description, first, second) => {
-  expect(compareTexts([first, second])).toEqual({ isSame: true, differences: [[], []] });
+  expect(compareTexts([first, second])).toEqual({ verdict: 'same', differences: [[], []] });
 });
 
 test.each([
@@ -33,6 +40,7 @@ test.each([
     'The dose is 25 mg once daily',
     [['2.5'], ['25']],
   ],
+  ['dose at the start of a line', '1.5 IU for each kg', '2.5 IU for each kg', [['1.5'], ['2.5']]],
   [
     'sign',
     'for patients aged ≥ 12 years only',
@@ -43,7 +51,7 @@ test.each([
     'negation',
     'It is not indicated in children',
     'It is indicated in children',
-    [['not'], ['It is indicated in children']],
+    [['not'], ['is indicated']],
   ],
 ])('a different %s is highlighted', (_description, first, second, expectedDifferences) => {
   expect(listDifferences([first, second])).toEqual(expectedDifferences);
@@ -75,10 +83,39 @@ test('names are compared whole and in any order', () => {
   ]);
 });
 
-test('a name differs from a label that has none', () => {
-  expect(listDifferences(['KRAS G12C', 'KRAS G12C', ''], compareLines)).toEqual([
-    ['KRAS G12C'],
-    ['KRAS G12C'],
-    [],
-  ]);
+test('brand names are not highlighted', () => {
+  const texts = ['Olbrexa is indicated in adults.', 'IBTRAVA XR is indicated in adults.'];
+  expect(compareTexts(texts, ['Olbrexa', 'Ibtrava', 'Ibtrava XR']).verdict).toBe('same');
+});
+
+test('a highlight does not run across a brand name', () => {
+  expect(
+    listDifferences(['Never give Olbrexa twice', 'Swallow whole'], (texts) =>
+      compareTexts(texts, ['Olbrexa']),
+    )[0],
+  ).toEqual(['Never give', 'twice']);
+});
+
+test.each([
+  [['Give 10 mg', null]],
+  [['Give 10 mg', '']],
+  [['Give 10 mg\n[Table: open the label]', 'Give 10 mg']],
+])('the verdict on the texts %j is unknown', (texts) => {
+  expect(compareTexts(texts).verdict).toBe('unknown');
+});
+
+test.each([
+  [['EGFR', 'EGFR'], 'same'],
+  [['EGFR', 'ALK'], 'differs'],
+  [['EGFR', 'ALK', ''], 'differs'],
+  [['EGFR', 'EGFR', ''], 'unknown'],
+  [['EGFR', 'EGFR\nALK'], 'unknown'],
+  [['EGFR', null], 'unknown'],
+  [['', ''], 'unknown'],
+])('the verdict on the names %j is %s', (texts, expectedVerdict) => {
+  expect(compareLines(texts).verdict).toBe(expectedVerdict);
+});
+
+test('a label in which no name was found highlights none in the others', () => {
+  expect(listDifferences(['KRAS G12C', ''], compareLines)).toEqual([[], []]);
 });
