@@ -45,3 +45,17 @@ test('Compare opened from Home lets the user pick, and says which rows differ', 
   await app.selectOption('Dosing');
   await expect(app.getGroup('Dosing')).toContainText('Differs');
 });
+
+test('a condition shows its age in each label, and opens the passages', async ({ app }) => {
+  await app.openMedicine('Eosivant');
+  await app.pressButton('Compare EU and US');
+  await expect(app.getButton('Asthma')).toHaveAccessibleName(
+    'Asthma EU: ≥6 years. US: ≥12 years. The ages differ.',
+  );
+  await app.pressButton('Asthma');
+  await expect(app.getGroup('Asthma')).toContainText(/aged 6 years.*aged 12 years/);
+  await app.pressButton('Other wording in these labels');
+  await expect(app.getText(/relief of acute bronchospasm/)).toBeVisible();
+  await app.selectOption('Ages');
+  await expect(app.getGroup('Age limits')).toContainText('Differs');
+});

@@ -1,7 +1,7 @@
 import type { CalendarDate } from './calendar-date';
 import type { Medicine } from './medicine';
 import type { Region } from './region';
-import { US_APPROVED_STATUSES } from './us/us-status';
+import { isMarketingUnknown, US_APPROVED_STATUSES } from './us/us-status';
 
 /** Substances that are older may hold national EU authorisations, which no source covers. */
 const CENTRAL_PROCEDURE_START_DATE = '2006-01-01';
@@ -17,13 +17,18 @@ export interface Counterparts {
 
 export function isAuthorisedIn(medicine: Medicine, region: Region): boolean {
   if (region === 'EU') return medicine.eu?.status === 'authorised';
-  return medicine.us !== null && US_APPROVED_STATUSES.includes(medicine.us.status);
+  return (
+    medicine.us !== null &&
+    US_APPROVED_STATUSES.includes(medicine.us.status) &&
+    !isMarketingUnknown(medicine.us)
+  );
 }
 
-/** A discontinued US product usually keeps its approval, so it rules out "not authorised" too. */
+/** An unmarketed US product usually keeps its approval, so it rules out "not authorised" too. */
 export function isCounterpartIn(medicine: Medicine, region: Region): boolean {
+  if (region === 'EU') return isAuthorisedIn(medicine, region);
   return (
-    isAuthorisedIn(medicine, region) || (region === 'US' && medicine.us?.status === 'discontinued')
+    medicine.us !== null && [...US_APPROVED_STATUSES, 'discontinued'].includes(medicine.us.status)
   );
 }
 

@@ -33,16 +33,19 @@ export function listOtherPassageTexts(label: Label, indications: RecordIndicatio
   return uniq(texts);
 }
 
-/** With the lines from which a list item inherits its age or other limits. */
-function getPassageText(text: string, passage: Passage): string {
-  const inheritedLines = passage.badges.flatMap((badge): Span[] => {
+/** The lines from which a list item inherits its age or other limits. */
+export function listInheritedLines(text: string, passage: Passage): Span[] {
+  return passage.badges.flatMap((badge): Span[] => {
     if (badge.start >= passage.start && badge.start < passage.end) return [];
     const { start, end } = findLine(text, badge);
     return badge.start < passage.start
       ? [{ start, end: Math.min(end, passage.start) }]
       : [{ start: Math.max(start, passage.end), end }];
   });
-  return sortBy(uniqBy([passage, ...inheritedLines], 'start'), 'start')
+}
+
+function getPassageText(text: string, passage: Passage): string {
+  return sortBy(uniqBy([passage, ...listInheritedLines(text, passage)], 'start'), 'start')
     .map(({ start, end }) => text.slice(start, end).trim())
     .join('\n');
 }

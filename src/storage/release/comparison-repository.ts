@@ -1,6 +1,4 @@
-import { and, inArray, ne } from 'drizzle-orm';
 import compact from 'lodash/compact';
-import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import type { CalendarDate } from '@/models/calendar-date';
@@ -12,19 +10,16 @@ import {
   type Comparison,
   type ComparisonColumn,
 } from '@/models/compare/comparison';
-import { buildConditionRows, type IsNarrower } from '@/models/compare/condition-rows';
+import { buildConditionRows } from '@/models/compare/condition-rows';
 import { isCounterpartIn } from '@/models/counterparts';
-import { indexByKeys } from '@/models/key-index';
-import type { RecordIndication } from '@/models/label/stated-indication';
 import type { MedicineDetail } from '@/models/medicine-detail';
 import type { Region } from '@/models/region';
 
 import type { Database } from '../database';
 import { findCounterparts, isEstablishedSubstance } from './counterpart-repository';
-import { listIndications } from './indication-repository';
+import { listIndications, readHierarchy } from './indication-repository';
 import { findMedicineDetail } from './medicine-detail-repository';
 import { getReleaseMetadata } from './metadata-repository';
-import { conditionAncestors } from './schema/indications';
 
 const COLUMN_REGIONS: Region[] = ['EU', 'US'];
 
@@ -80,22 +75,4 @@ async function readLabelColumn(
   const { key } = regional.record;
   const indicationsByKey = await listIndications(database, [key]);
   return { ...column, absence: null, indications: indicationsByKey.get(key) ?? [] };
-}
-
-async function readHierarchy(
-  database: Database,
-  indications: RecordIndication[],
-): Promise<IsNarrower> {
-  const names = indications.flatMap(({ conditions, contexts }) => [
-    ...conditions.map(({ name }) => name),
-    ...contexts,
-  ]);
-  const { ancestor, condition } = conditionAncestors;
-  const rows = await database
-    .select()
-    .from(conditionAncestors)
-    .where(and(inArray(ancestor, uniq(names)), ne(ancestor, condition)));
-  const rowsByCondition = indexByKeys(rows, (row) => [row.condition]);
-  return (name, otherName) =>
-    rowsByCondition.get(name)?.some((row) => row.ancestor === otherName) ?? false;
 }

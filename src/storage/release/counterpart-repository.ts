@@ -12,7 +12,7 @@ import { parsePublishedValue } from '@/models/published-value';
 import type { Region } from '@/models/region';
 import { listCounterpartKeys, listMoietyKeys } from '@/models/substances/counterpart-keys';
 import { foldText } from '@/models/text-folding';
-import { usRecordSchema } from '@/models/us/us-record';
+import { storedUsRecordSchema } from '@/models/us/us-record';
 
 import type { Database } from '../database';
 import { listMedicines } from './medicine-repository';
@@ -104,7 +104,7 @@ async function listUnindexedIds(database: Database, keys: string[]): Promise<str
     .where(notInArray(usRecords.key, indexedKeys));
   return rows
     .filter((row) =>
-      listCounterpartKeys(parsePublishedValue(usRecordSchema, row.record)).some((key) =>
+      listCounterpartKeys(parsePublishedValue(storedUsRecordSchema, row.record)).some((key) =>
         keys.includes(key),
       ),
     )

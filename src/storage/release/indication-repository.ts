@@ -1,12 +1,15 @@
-import { inArray } from 'drizzle-orm';
+import { and, inArray, ne } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
+import uniq from 'lodash/uniq';
 
+import type { IsNarrower } from '@/models/compare/condition-rows';
+import { indexByKeys } from '@/models/key-index';
 import { recordIndicationSchema, type RecordIndication } from '@/models/label/stated-indication';
 import { parsePublishedValue } from '@/models/published-value';
 
 import type { Database } from '../database';
-import { indicationConditions, statedIndications } from './schema/indications';
+import { conditionAncestors, indicationConditions, statedIndications } from './schema/indications';
 
 /** The indications of each record, in the label's order. A record without any is absent. */
 export async function listIndications(
@@ -53,4 +56,23 @@ function parseIndication(
       maximumDays: row.maximumAgeDays,
     },
   });
+}
+
+/** The hierarchy among the conditions and contexts of `indications`. */
+export async function readHierarchy(
+  database: Database,
+  indications: RecordIndication[],
+): Promise<IsNarrower> {
+  const names = indications.flatMap(({ conditions, contexts }) => [
+    ...conditions.map(({ name }) => name),
+    ...contexts,
+  ]);
+  const { ancestor, condition } = conditionAncestors;
+  const rows = await database
+    .select()
+    .from(conditionAncestors)
+    .where(and(inArray(ancestor, uniq(names)), ne(ancestor, condition)));
+  const rowsByCondition = indexByKeys(rows, (row) => [row.condition]);
+  return (name, otherName) =>
+    rowsByCondition.get(name)?.some((row) => row.ancestor === otherName) ?? false;
 }

@@ -2,6 +2,7 @@ import { findCounterparts } from '@/storage/release/counterpart-repository';
 import { findMedicine, saveMedicines } from '@/storage/release/medicine-repository';
 
 import { buildEuMedicine, buildUsMedicine, writeRelease } from '../../support/counterpart-release';
+import { buildEuRecord } from '../../support/eu-builders';
 
 async function searchOtherRegion(database, medicineId) {
   const region = medicineId.startsWith('eu-') ? 'US' : 'EU';

@@ -92,6 +92,8 @@ describe('different brands', () => {
   test.each([
     ['a conjugate', { ingredient: 'velmorumab vedotin' }, { ingredient: 'velmorumab' }],
     ['a combination', { ingredient: 'velmoranib; tessaprine' }, {}],
+    ['a similar brand of another substance', { name: 'Velmira', ingredient: 'tessaprine' }, {}],
+    ['a release form in one name', { name: 'Quandrex XR' }, {}],
     ['an EU generic', {}, { isGeneric: true }],
     ['an EU biosimilar', {}, { isBiosimilar: true }],
     ['a US biosimilar', { isBiosimilar: true }, {}],
@@ -156,7 +158,6 @@ describe('similar brands beside a rival', () => {
   });
 
   test.each([
-    ['another substance', { name: 'Velmira', ingredient: 'tessaprine' }, {}],
     ['a release form', { name: 'Velmira XR' }, {}],
     ['another number', { name: 'Velmora 15' }, { name: 'Velmora 13' }],
     [
