@@ -1,4 +1,6 @@
+import difference from 'lodash/difference';
 import flatMap from 'lodash/flatMap';
+import sortBy from 'lodash/sortBy';
 
 import type { Passage, Span } from '@/models/label/passage';
 
@@ -11,6 +13,7 @@ import { readStatement } from './statement/read-statement';
 import { assignWords } from './statement/segment-words';
 import { groupPassages } from './structure/group-passages';
 import { buildOutline } from './structure/outline';
+import type { Segment } from './structure/segments';
 
 export interface PassageReading {
   passage: Passage;
@@ -19,6 +22,13 @@ export interface PassageReading {
   isAccelerated: boolean;
   /** Turns offsets of `statement` into offsets of the text. */
   restoreSpan: <T extends Span>(span: T) => T;
+}
+
+/** The headings and stems that govern `group` from earlier passages. */
+function listLeadIns(group: Segment[]): Span[] {
+  const first = group.find(({ role }) => role !== 'heading' && role !== 'limitationsHeading');
+  const leadIns = first ? difference([...first.headings, ...first.stems], group) : [];
+  return sortBy(leadIns, 'start').map(({ start, end }) => ({ start, end }));
 }
 
 /** Cuts an indication text into passages, in order, and reads the statement of each. */
@@ -37,12 +47,14 @@ export function readStatements(source: string): PassageReading[] {
     const approval = group.map((segment) => acceleratedUses.get(segment)).find(Boolean);
     if (approval && badges.length > 0)
       badges.push(createBadge('approval', approval, 'Accelerated approval'));
+    const leadIns = listLeadIns(group).map(restoreSpan);
     const passage = restoreSpan({
       start: group[0]?.start ?? 0,
       end: group.at(-1)?.end ?? 0,
       multiIndication,
       badges: badges.map(restoreSpan),
       ruledOut: flatMap(group, ({ ruledOut }) => ruledOut.map(restoreSpan)),
+      ...(leadIns.length > 0 && { leadIns }),
     });
     return { passage, statement, isAccelerated: approval !== undefined, restoreSpan };
   });

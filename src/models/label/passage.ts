@@ -28,5 +28,7 @@ export const passageSchema = spanSchema.extend({
   badges: z.array(badgeSchema),
   /** Phrases inside this passage that exclude something and therefore give no badge. */
   ruledOut: z.array(spanSchema),
+  /** The headings and list stems that govern this passage from earlier ones. Absent when none do. */
+  leadIns: z.array(spanSchema).optional(),
 });
 export type Passage = z.infer<typeof passageSchema>;
