@@ -9,6 +9,7 @@ import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
 import { getRegisterSerialNumber, readRegisterDate } from '@/models/eu/register-list';
+import { procedureSchema, readRegisterPage, summariseProcedures } from '@/models/eu/register-procedures';
 import type { RegisterPage } from '@release/records/eu/register-page';
 import {
   criticalMedicinesSource,
@@ -17,9 +18,6 @@ import {
 import { emaMedicinesSource, readEmaMedicines } from '@release/sources/eu/ema-medicines';
 import { readUnionRegister, unionRegisterSource } from '@release/sources/eu/union-register';
 import {
-  procedureSchema,
-  readRegisterPage,
-  summariseProcedures,
   unionRegisterPagesSource,
 } from '@release/sources/eu/union-register-pages';
 import type { SnapshotSet } from '@release/sources/snapshot-set';

@@ -12,10 +12,29 @@ import {
 
 const FIRST_SERIAL_NUMBER = 9001;
 
-export function createUnionRegisterRouter(getRegister: () => RegisterList): Router {
-  return Router().get(REGISTER_LIST_PATH, (_request, response) => {
-    response.type('html').send(renderRegisterList(getRegister()));
-  });
+interface ServedRegister extends RegisterList {
+  /** By serial number. The page of any other entry lists no procedure yet. */
+  authorisationDates?: Record<string, CalendarDate>;
+}
+
+export function createUnionRegisterRouter(getRegister: () => ServedRegister): Router {
+  return Router()
+    .get(REGISTER_LIST_PATH, (_request, response) => {
+      response.type('html').send(renderRegisterList(getRegister()));
+    })
+    .get('/html/h:serialNumber.htm', ({ params: { serialNumber } }, response, next) => {
+      const { entries, authorisationDates } = getRegister();
+      if (entries.some(({ euNumber }) => getRegisterSerialNumber(euNumber) === serialNumber)) {
+        response.type('html').send(renderProductPage(authorisationDates?.[serialNumber]));
+      } else next();
+    });
+}
+
+function renderProductPage(date: CalendarDate | undefined): string {
+  const procedures = date
+    ? [{ type: 'Centralised - Authorisation', ema_number: null, decision: { date } }]
+    : [];
+  return `<script>var dataSet_proc = ${JSON.stringify(procedures)};</script>`;
 }
 
 /** The active list that leaves `euRecords` as they are. Its EU numbers are invented. */

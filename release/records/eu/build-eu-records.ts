@@ -3,9 +3,11 @@ import sortBy from 'lodash/sortBy';
 import type { CalendarDate } from '@/models/calendar-date';
 import { carryOverHistory } from './carry-over';
 import type { EuRecord } from '@/models/eu/eu-record';
+import { isOpinionStatus } from '@/models/eu/eu-status';
 import { applyRegisterFinding, checkRegister } from '@/models/eu/register-check';
 import { getRegisterSerialNumber } from '@/models/eu/register-list';
 import { matchRegisterEntries } from '@/models/eu/register-matching';
+import { linkNamesakes } from './namesakes';
 import { applyRegisterPage } from './register-page';
 import { buildTableRecord } from './table-record';
 import { getSourceReport } from '@/models/release';
@@ -21,7 +23,8 @@ export function buildEuRecords({ snapshots, previousRelease }: BuildInput): EuRe
   if (!table) return [];
   const tableRecords = sortBy(table.rows.map(buildTableRecord), 'key');
   const recordsWithHistory = addPreviousHistory(tableRecords, previousRelease, table.dataDate);
-  return addRegisterPages(addRegisterCheck(recordsWithHistory, snapshots), snapshots);
+  const checkedRecords = addRegisterCheck(recordsWithHistory, snapshots, previousRelease);
+  return linkNamesakes(addRegisterPages(checkedRecords, snapshots));
 }
 
 function addPreviousHistory(
@@ -45,12 +48,25 @@ function addPreviousHistory(
   });
 }
 
-function addRegisterCheck(records: EuRecord[], snapshots: SnapshotSet): EuRecord[] {
+function addRegisterCheck(
+  records: EuRecord[],
+  snapshots: SnapshotSet,
+  previousRelease: PreviousRelease | null,
+): EuRecord[] {
   const register = snapshots.getSnapshot(unionRegisterSource);
   if (!register) return records;
   const findings = checkRegister(records, register.rows);
+  const previousListDate =
+    previousRelease && getSourceReport(previousRelease.metadata, 'union-register').dataDate;
+  // The previous list is only known to have lacked the names that were looked up in it.
+  const absentNames = (previousRelease?.medicines ?? []).flatMap(({ eu }) =>
+    eu && isOpinionStatus(eu.status) ? eu.name : [],
+  );
   return records.map((record) =>
-    applyRegisterFinding(record, findings.get(record.productNumber), register.dataDate),
+    applyRegisterFinding(record, findings.get(record.productNumber), {
+      date: register.dataDate,
+      earliestDate: absentNames.includes(record.name) ? previousListDate : null,
+    }),
   );
 }
 

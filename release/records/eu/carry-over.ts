@@ -2,17 +2,12 @@ import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 import { addEvents, removeEvents } from '@/models/eu/eu-events';
 import type { EuRecord } from '@/models/eu/eu-record';
 import { isOpinionStatus } from '@/models/eu/eu-status';
-import { markFirstSeen } from '@/models/eu/register-check';
+import { markFirstSeen, setAuthorisationDate } from '@/models/eu/register-check';
 import type { RecordEvent } from '@/models/events/event';
 import { isOpinionEvent } from '@/models/events/event-order';
 
-import { applySwitch, setAuthorisationDate } from './register-page';
-
-/** The days of the EMA tables behind the previous release and this one. */
-interface TableDates {
-  previousDate: CalendarDate;
-  currentDate: CalendarDate;
-}
+import { boundUndatedStatus, carryOverPastStatuses, type TableDates } from './carry-over-statuses';
+import { applySwitch } from './register-page';
 
 const DECISION_KINDS: RecordEvent['kind'][] = ['authorised', 'refused'];
 
@@ -26,7 +21,8 @@ export function carryOverHistory(
   tableDates: TableDates,
 ): EuRecord {
   const withOpinions = carryOverEarlierOpinions(carryOverOutcome(record, previous), previous);
-  const withAuthorisation = carryOverRegisterAuthorisation(withOpinions, previous);
+  const withStatuses = carryOverPastStatuses(boundUndatedStatus(withOpinions, previous, tableDates), previous);
+  const withAuthorisation = carryOverRegisterAuthorisation(withStatuses, previous);
   return carryOverTypeChanges(withAuthorisation, previous, tableDates);
 }
 
@@ -75,8 +71,8 @@ function carryOverRegisterAuthorisation(record: EuRecord, previous: EuRecord): E
       ? record.authorisationDate === null
       : isOpinionStatus(record.status);
   if (!isUndated) return record;
-  const firstSeenDate = previous.firstSeenInRegisterDate;
-  if (firstSeenDate) return markFirstSeen(record, firstSeenDate);
+  const { date, earliestDate } = previous.events.find(({ kind }) => kind === 'firstSeenInRegister') ?? {};
+  if (date) return markFirstSeen(record, { date, earliestDate });
   const pageEvent = previous.events.find(
     (event) => event.kind === 'authorised' && isFromRegisterPage(event),
   );

@@ -1,12 +1,8 @@
 import compact from 'lodash/compact';
-import min from 'lodash/min';
-import uniq from 'lodash/uniq';
-import { z } from 'zod';
 
-import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
 import { describeError } from '@/models/error-description';
-import { findEuRecordKey } from '@/models/eu/ema-medicine';
-import { getRegisterPageUrl, readRegisterArray } from '@/models/eu/register-list';
+import { getRegisterPageUrl } from '@/models/eu/register-list';
+import { readRegisterPage } from '@/models/eu/register-procedures';
 import { registerPageSchema, type RegisterPage } from '../../records/eu/register-page';
 import { RequestError } from '@/services/request-error';
 
@@ -16,19 +12,7 @@ import { emaMedicinesSource } from './ema-medicines';
 import { listPageRequests, type PageRequest } from './register-page-queue';
 import { unionRegisterSource } from './union-register';
 
-const AUTHORISATION_TYPE = /^Centralised - Authorisation$/i;
-const SWITCH_TYPE = /Switch to non-conditio/i;
 
-export const procedureSchema = z.object({
-  type: z.string().trim(),
-  ema_number: z.string().nullable(),
-  decision: z.object({ date: calendarDateSchema.nullable() }),
-});
-type Procedure = z.infer<typeof procedureSchema>;
-type ProcedureSummary = Pick<
-  RegisterPage,
-  'recordKey' | 'authorisationDate' | 'switchDate' | 'decisionDates'
->;
 
 export const unionRegisterPagesSource: Source<RegisterPage> = {
   id: 'union-register-pages',
@@ -100,26 +84,3 @@ async function downloadPages(
   return { newPages, rejections };
 }
 
-export function readRegisterPage(html: string): ProcedureSummary {
-  return summariseProcedures(
-    z.array(procedureSchema).parse(readRegisterArray(html, 'dataSet_proc')),
-  );
-}
-
-export function summariseProcedures(procedures: Procedure[]): ProcedureSummary {
-  const authorisations = procedures.filter(({ type }) => AUTHORISATION_TYPE.test(type));
-  const switches = procedures.filter(({ type }) => SWITCH_TYPE.test(type));
-  const recordKeys = [...authorisations, ...switches].map((procedure) =>
-    findEuRecordKey(procedure.ema_number ?? ''),
-  );
-  return {
-    recordKey: recordKeys.find(Boolean) ?? null,
-    authorisationDate: findFirstDecisionDate(authorisations),
-    switchDate: findFirstDecisionDate(switches),
-    decisionDates: uniq(compact(procedures.map(({ decision }) => decision.date))).sort(),
-  };
-}
-
-function findFirstDecisionDate(procedures: Procedure[]): CalendarDate | null {
-  return min(procedures.map((procedure) => procedure.decision.date)) ?? null;
-}

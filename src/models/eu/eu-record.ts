@@ -24,6 +24,14 @@ export const euStatusSchema = z.enum([
 ]);
 export type EuStatus = z.infer<typeof euStatusSchema>;
 
+const euNamesakeSchema = z.object({
+  key: z.string(),
+  productNumber: z.string(),
+  status: euStatusSchema,
+  statusDate: calendarDateSchema.nullable(),
+});
+export type EuNamesake = z.infer<typeof euNamesakeSchema>;
+
 /** What EMA and the Union Register say of one EMA product number. */
 export const euRecordSchema = z.object({
   /** URL-safe, prefixed `eu-`. */
@@ -52,6 +60,8 @@ export const euRecordSchema = z.object({
   /** Null when the dose form is unknown. */
   isDrugDevice: z.boolean().nullable(),
   atcCodes: z.array(z.string()),
+  /** The same medicine under other product numbers. */
+  namesakes: z.array(euNamesakeSchema).optional(),
   sourceUrl: z.string(),
   events: z.array(recordEventSchema),
   delisting: delistingSchema.optional(),

@@ -10,6 +10,13 @@ type CheckedProduct = RegisterCandidate & Pick<EuRecord, 'isConfirmedInRegister'
 /** `authorised` is an opinion whose product the Register already lists. */
 type RegisterFinding = 'confirmed' | 'missing' | 'authorised';
 
+/** The first list that had a product. */
+interface Sighting {
+  date: CalendarDate;
+  /** The date of the last list that is known to have lacked it. */
+  earliestDate?: CalendarDate | null;
+}
+
 /**
  * The Union Register check, in both directions, for the builder and the app. The result holds
  * only the products whose record has to change, by product number.
@@ -33,34 +40,57 @@ export function checkRegister(
 export function applyRegisterFinding(
   record: EuRecord,
   finding: RegisterFinding | undefined,
-  registerDate: CalendarDate,
+  sighting: Sighting,
 ): EuRecord {
   if (finding === undefined) return record;
   const checkedRecord = { ...record, isConfirmedInRegister: finding !== 'missing' };
-  return finding === 'authorised' ? markFirstSeen(checkedRecord, registerDate) : checkedRecord;
+  return finding === 'authorised' ? markFirstSeen(checkedRecord, sighting) : checkedRecord;
 }
 
 /** Makes the record authorised, with the day it was first seen in place of the unknown date. */
-export function markFirstSeen(record: EuRecord, firstSeenDate: CalendarDate): EuRecord {
+export function markFirstSeen(record: EuRecord, { date, earliestDate }: Sighting): EuRecord {
   // An undated re-examination or authorisation would read as later than the sighting.
   const datedEvents = record.events.filter((event) => event.date !== null);
   return addEvents(
     {
       ...record,
       status: 'authorised',
-      statusDate: firstSeenDate,
-      firstSeenInRegisterDate: firstSeenDate,
+      statusDate: date,
+      firstSeenInRegisterDate: date,
       estimatedDecisionDate: null,
       events: datedEvents,
     },
     [
       {
         kind: 'firstSeenInRegister',
-        date: firstSeenDate,
+        date,
+        earliestDate: earliestDate && earliestDate <= date ? earliestDate : undefined,
         detail: null,
         sourceId: 'union-register',
         sourceUrl: REGISTER_URL + REGISTER_LIST_PATH,
       },
     ],
+  );
+}
+
+/** The Commission's decision date replaces the first-seen date and the undated events before it. */
+export function setAuthorisationDate(
+  record: EuRecord,
+  date: CalendarDate,
+  pageUrl: string,
+): EuRecord {
+  return addEvents(
+    {
+      ...removeEvents(
+        record,
+        (event) => event.date === null || event.kind === 'firstSeenInRegister',
+      ),
+      status: 'authorised',
+      statusDate: date,
+      authorisationDate: date,
+      firstSeenInRegisterDate: null,
+      estimatedDecisionDate: null,
+    },
+    [{ kind: 'authorised', date, detail: null, sourceId: 'union-register-pages', sourceUrl: pageUrl }],
   );
 }

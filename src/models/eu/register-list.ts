@@ -85,6 +85,6 @@ export function getRegisterSerialNumber(euNumber: string): string {
   return euNumber.slice(euNumber.lastIndexOf('/') + 1);
 }
 
-export function getRegisterPageUrl(serialNumber: string): string {
-  return `${REGISTER_URL}/html/h${serialNumber}.htm`;
+export function getRegisterPageUrl(serialNumber: string, registerUrl = REGISTER_URL): string {
+  return `${registerUrl}/html/h${serialNumber}.htm`;
 }

@@ -9,7 +9,8 @@ export interface Confirmation {
   fetchPayload(
     metadata: ReleaseMetadata,
     today: CalendarDate,
-    storedPayload?: unknown,
+    storedPayload: unknown,
+    queryRelease: <Result>(operation: (database: Database) => Promise<Result>) => Promise<Result>,
   ): Promise<unknown>;
   /**
    * Validates `payload` and writes to any release table. The caller undoes those writes before each

@@ -1,34 +1,25 @@
-import min from 'lodash/min';
-import { z } from 'zod';
+import max from 'lodash/max';
 
-import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
-import { applyRegisterFinding, checkRegister } from '@/models/eu/register-check';
-import {
-  parseRegisterList,
-  REGISTER_LIST_PATH,
-  registerEntrySchema,
-  registerListSchema,
-  type RegisterList,
-} from '@/models/eu/register-list';
+import { isOpinionStatus } from '@/models/eu/eu-status';
+import type { EuRecord } from '@/models/eu/eu-record';
+import { applyRegisterFinding, checkRegister, setAuthorisationDate } from '@/models/eu/register-check';
+import { getRegisterPageUrl, getRegisterSerialNumber, parseRegisterList, REGISTER_LIST_PATH, type RegisterList } from '@/models/eu/register-list';
 import { matchRegisterEntries } from '@/models/eu/register-matching';
+import { isNamesakePage, readRegisterPage } from '@/models/eu/register-procedures';
 import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import { hasLostTooManyRows } from '@/models/row-loss';
 import type { Database } from '@/storage/database';
 import { listLinkedMedicines, saveMedicines } from '@/storage/release/medicine-repository';
 import { getReleaseMetadata } from '@/storage/release/metadata-repository';
-import { listCheckedProducts } from '@/storage/release/register-check-repository';
+import { listCheckedProducts, type CheckedProduct } from '@/storage/release/register-check-repository';
 
 import type { HttpClient } from '../http-client';
 import { createInvalidBodyError, RequestError } from '../request-error';
 import type { Confirmation } from './confirmation';
+import { buildRegisterPayload, registerPayloadSchema, type CheckedEntry, type RegisterPayload } from './register-payload';
 
 const SOURCE_ID = 'union-register';
-
-const payloadSchema = registerListSchema.extend({
-  /** Each with the date of the first list in which this phone saw it. */
-  entries: z.array(registerEntrySchema.extend({ firstSeenDate: calendarDateSchema })),
-});
-type Payload = z.infer<typeof payloadSchema>;
+const MAX_PAGES_PER_REFRESH = 10;
 
 export function createUnionRegisterConfirmation(
   httpClient: HttpClient,
@@ -36,13 +27,16 @@ export function createUnionRegisterConfirmation(
 ): Confirmation {
   return {
     sourceId: SOURCE_ID,
-    async fetchPayload(metadata, today, storedPayload) {
+    async fetchPayload(metadata, today, storedPayload, queryRelease) {
       const register = readRegisterList(await httpClient.getText(registerUrl + REGISTER_LIST_PATH));
       checkCompleteness(register, metadata);
-      return buildPayload(register, payloadSchema.safeParse(storedPayload).data, today);
+      const payload = buildRegisterPayload(register, registerPayloadSchema.safeParse(storedPayload).data, today);
+      return addProductPages(payload, await queryRelease(listCheckedProducts), (serialNumber) =>
+        httpClient.getText(getRegisterPageUrl(serialNumber, registerUrl)),
+      );
     },
     applyPayload: async (database, payload) =>
-      applyRegisterList(database, payloadSchema.parse(payload)),
+      applyRegisterList(database, registerPayloadSchema.parse(payload)),
   };
 }
 
@@ -64,51 +58,67 @@ function checkCompleteness({ entries }: RegisterList, metadata: ReleaseMetadata)
   }
 }
 
-function buildPayload(
-  { date, entries }: RegisterList,
-  storedPayload: Payload | undefined,
-  today: CalendarDate,
-): Payload {
-  // An older list would turn an authorisation back into an opinion.
-  if (storedPayload && date < storedPayload.date && storedPayload.date <= today)
-    return storedPayload;
-  const firstSeenDates = new Map(
-    storedPayload?.entries.map((entry) => [entry.euNumber, entry.firstSeenDate]),
-  );
-  return {
-    date,
-    entries: entries.map((entry) => ({
-      ...entry,
-      firstSeenDate: min([firstSeenDates.get(entry.euNumber), date]) ?? date,
-    })),
-  };
+function lacksAuthorisationDate({ status, firstSeenInRegisterDate }: Pick<EuRecord, 'status' | 'firstSeenInRegisterDate'>): boolean {
+  return isOpinionStatus(status) || firstSeenInRegisterDate !== null;
 }
 
-async function applyRegisterList(database: Database, register: Payload): Promise<void> {
+/** The list has no dates. A page that cannot be read leaves its product "first seen" until a later refresh. */
+async function addProductPages(
+  payload: RegisterPayload,
+  products: CheckedProduct[],
+  downloadPage: (serialNumber: string) => Promise<string>,
+): Promise<RegisterPayload> {
+  const entriesByProduct = matchRegisterEntries(products, payload.entries);
+  const undatedEntries = products
+    .filter(lacksAuthorisationDate)
+    .flatMap(({ productNumber }) => entriesByProduct.get(productNumber) ?? [])
+    .filter(({ page }) => !page);
+  const datedEntries = new Map<CheckedEntry, CheckedEntry>();
+  for (const entry of undatedEntries.slice(0, MAX_PAGES_PER_REFRESH)) {
+    const page = await downloadPage(getRegisterSerialNumber(entry.euNumber))
+      .then(readRegisterPage)
+      .catch(() => null);
+    if (!page) break;
+    if (page.authorisationDate) datedEntries.set(entry, { ...entry, page });
+  }
+  return { ...payload, entries: payload.entries.map((entry) => datedEntries.get(entry) ?? entry) };
+}
+
+function applyProductPage(record: EuRecord, { euNumber, page }: CheckedEntry): EuRecord {
+  if (!page?.authorisationDate || !lacksAuthorisationDate(record) || isNamesakePage(page, record.key)) return record;
+  const pageUrl = getRegisterPageUrl(getRegisterSerialNumber(euNumber));
+  return setAuthorisationDate(record, page.authorisationDate, pageUrl);
+}
+
+async function applyRegisterList(database: Database, register: RegisterPayload): Promise<void> {
   const releaseListDate = getSourceReport(await getReleaseMetadata(database), SOURCE_ID).dataDate;
   // An older list would tag every product that was authorised since.
   if (releaseListDate && register.date < releaseListDate) return;
 
   const products = await listCheckedProducts(database);
   const findings = checkRegister(products, register.entries);
-  if (findings.size === 0) return;
-
   const entriesByProduct = matchRegisterEntries(products, register.entries);
   const changedIds = products
-    .filter((product) => findings.has(product.productNumber))
+    .filter(
+      (product) =>
+        findings.has(product.productNumber) ||
+        (lacksAuthorisationDate(product) && entriesByProduct.get(product.productNumber)?.page),
+    )
     .map((product) => product.medicineId);
+  if (changedIds.length === 0) return;
+
+  const applyFinding = (record: EuRecord): EuRecord => {
+    const entry = entriesByProduct.get(record.productNumber);
+    const date = entry?.firstSeenDate ?? register.date;
+    // The release's own list lacked every product that it still calls an opinion.
+    const absentDates = [entry?.lastAbsentDate, releaseListDate];
+    const earliestDate = max(absentDates.filter((absentDate) => absentDate && absentDate <= date));
+    const checkedRecord = applyRegisterFinding(record, findings.get(record.productNumber), { date, earliestDate });
+    return entry ? applyProductPage(checkedRecord, entry) : checkedRecord;
+  };
   const medicines = await listLinkedMedicines(database, changedIds);
   await saveMedicines(
     database,
-    medicines.map(({ eu, ...medicine }) => ({
-      ...medicine,
-      eu:
-        eu &&
-        applyRegisterFinding(
-          eu,
-          findings.get(eu.productNumber),
-          entriesByProduct.get(eu.productNumber)?.firstSeenDate ?? register.date,
-        ),
-    })),
+    medicines.map(({ eu, ...medicine }) => ({ ...medicine, eu: eu && applyFinding(eu) })),
   );
 }

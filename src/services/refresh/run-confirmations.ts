@@ -25,7 +25,9 @@ export async function runConfirmation(
     findConfirmationPayload(database, sourceId),
   );
   const payload = await runUntilAborted(signal, () =>
-    confirmation.fetchPayload(metadata, getUtcDate(now), storedPayload),
+    confirmation.fetchPayload(metadata, getUtcDate(now), storedPayload, (operation) =>
+      releaseStore.runQuery(operation),
+    ),
   );
   await releaseStore.runTransaction(async (database, driver) => {
     await saveConfirmation(database, { sourceId, checkedAt: now.toISOString(), payload });

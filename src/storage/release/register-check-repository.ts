@@ -12,14 +12,16 @@ const checkedProductSchema = euRecordSchema
     name: true,
     status: true,
     authorisationDate: true,
+    firstSeenInRegisterDate: true,
     isConfirmedInRegister: true,
   })
   .extend({ medicineId: z.string() });
+export type CheckedProduct = z.infer<typeof checkedProductSchema>;
 
 /** The few fields that the Union Register check compares, so that a refresh parses no whole record. */
 export async function listCheckedProducts(
   database: Database,
-): Promise<z.infer<typeof checkedProductSchema>[]> {
+): Promise<CheckedProduct[]> {
   const rows = await database
     .select({
       medicineId: euRecords.medicineId,
@@ -28,6 +30,7 @@ export async function listCheckedProducts(
       productNumber: sql`json_extract(${euRecords.record}, '$.productNumber')`,
       name: sql`json_extract(${euRecords.record}, '$.name')`,
       authorisationDate: sql`json_extract(${euRecords.record}, '$.authorisationDate')`,
+      firstSeenInRegisterDate: sql`json_extract(${euRecords.record}, '$.firstSeenInRegisterDate')`,
     })
     .from(euRecords);
   return z.array(checkedProductSchema).parse(rows);

@@ -16,18 +16,26 @@ import { createStyleHook, useColors } from '../theme';
 import { radii, sizes, spacing, tones } from '../tokens';
 import { describeEventDate, getEventTitle, getEventTone } from '../tracking/event-facts';
 import { formatApplicationNumbers } from '../tracking/record-facts';
+import { NamesakeLinks } from './namesake-links';
 
 const ENTRY_BATCH_SIZE = 12;
 
 export function HistoryTimeline({ detail }: { detail: MedicineDetail }): ReactNode {
   const entries = [...detail.events].reverse();
-  if (entries.length === 0) return null;
   return (
-    <Disclosure
-      title={joinDetails('Authorisation history', formatCount(entries.length, 'entry', 'entries'))}
-    >
-      <TimelineEntries entries={entries} />
-    </Disclosure>
+    <>
+      {entries.length > 0 && (
+        <Disclosure
+          title={joinDetails(
+            'Authorisation history',
+            formatCount(entries.length, 'entry', 'entries'),
+          )}
+        >
+          <TimelineEntries entries={entries} />
+        </Disclosure>
+      )}
+      {detail.medicine.eu && <NamesakeLinks record={detail.medicine.eu} />}
+    </>
   );
 }
 

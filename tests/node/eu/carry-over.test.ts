@@ -142,3 +142,56 @@ test('an opinion stays when the table overwrites its date with that of a later p
     date: '2024-01-25',
   });
 });
+
+describe('the lower bound of a first sighting', () => {
+  const UNLISTED_OPINION = { ...LISTED_OPINION, entries: [] };
+
+  test('is the date of the previous list, in later releases too', () => {
+    expect(buildReleases(UNLISTED_OPINION, LISTED_OPINION, LISTED_OPINION).events[1]).toMatchObject(
+      {
+        earliestDate: RELEASE_DATES[0],
+        date: RELEASE_DATES[1],
+      },
+    );
+  });
+
+  test.each([
+    ['had no Register list', { medicines: [buildEmaOpinion()] }],
+    [
+      'looked up another name',
+      { medicines: [buildEmaOpinion({ name: 'Orbexa' })], entries: ENTRIES },
+    ],
+  ])('is unknown when the previous release %s', (_description, previousSources) => {
+    expect(buildReleases(previousSources, LISTED_OPINION).events[1]).toMatchObject({
+      kind: 'firstSeenInRegister',
+      earliestDate: undefined,
+    });
+  });
+});
+
+describe('an undated suspension', () => {
+  const SUSPENDED = { medicines: [buildEmaMedicine({ status: 'suspended' })] };
+
+  test('is bounded by the tables between which it appeared, in later releases too', () => {
+    expect(buildReleases(STANDARD, SUSPENDED, SUSPENDED).events.at(-1)).toMatchObject({
+      kind: 'suspended',
+      earliestDate: RELEASE_DATES[0],
+      date: RELEASE_DATES[1],
+    });
+  });
+
+  test('stays undated when the first table already had it', () => {
+    expect(buildReleases(SUSPENDED, SUSPENDED).events.at(-1)).toMatchObject({
+      kind: 'suspended',
+      date: null,
+    });
+  });
+
+  test('stays in the history after a revocation', () => {
+    const revoked = { medicines: [buildEmaMedicine({ status: 'revoked', endDate: '2026-10-20' })] };
+    expect(buildReleases(STANDARD, SUSPENDED, revoked).events.slice(-2)).toMatchObject([
+      { kind: 'suspended' },
+      { kind: 'revoked' },
+    ]);
+  });
+});

@@ -1,6 +1,6 @@
 import { RequestError } from '@/services/request-error';
+import { readRegisterPage } from '@/models/eu/register-procedures';
 import {
-  readRegisterPage,
   unionRegisterPagesSource,
 } from '@release/sources/eu/union-register-pages';
 

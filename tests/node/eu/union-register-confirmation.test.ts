@@ -5,6 +5,7 @@ import range from 'lodash/range';
 
 import { createUnionRegisterConfirmation } from '@/services/confirmations/union-register';
 import { createHttpClient } from '@/services/http-client';
+import { listEvents } from '@/storage/release/event-repository';
 import {
   findMedicine,
   insertMedicines,
@@ -63,13 +64,18 @@ beforeEach(async () => {
   await installPublishedRows();
 });
 
-async function runConfirmation(entries, date = CHECK_DATE) {
-  servedRegister = { date, entries };
+async function runConfirmation(entries, date = CHECK_DATE, authorisationDates = {}) {
+  servedRegister = { date, entries, authorisationDates };
   const confirmation = createUnionRegisterConfirmation(
     createHttpClient(fetch),
     `http://127.0.0.1:${server.address().port}`,
   );
-  const payload = await confirmation.fetchPayload(RELEASE.metadata, TODAY, storedPayload);
+  const payload = await confirmation.fetchPayload(
+    RELEASE.metadata,
+    TODAY,
+    storedPayload,
+    (operation) => operation(database),
+  );
   storedPayload = JSON.parse(JSON.stringify(payload));
   await confirmation.applyPayload(database, storedPayload);
 }
@@ -82,6 +88,36 @@ test('authorises an opinion that the Register now lists', async () => {
   });
 });
 
+test("bounds a first sighting by the release's list", async () => {
+  await runConfirmation([...ENTRIES, buildRegisterEntry()]);
+  expect(await listEvents(database, { kinds: ['firstSeenInRegister'] })).toMatchObject([
+    { id: 'EU:approval', earliestDate: '2026-09-01', date: CHECK_DATE },
+  ]);
+});
+
+test("bounds a first sighting by the phone's own last check", async () => {
+  await runConfirmation(ENTRIES);
+  await runConfirmation([...ENTRIES, buildRegisterEntry()], TODAY);
+  expect(await listEvents(database, { kinds: ['firstSeenInRegister'] })).toMatchObject([
+    { earliestDate: CHECK_DATE, date: TODAY },
+  ]);
+});
+
+test("takes the date of a newly listed product from the product's page", async () => {
+  await runConfirmation([...ENTRIES, buildRegisterEntry()], CHECK_DATE, { 9001: '2026-08-20' });
+  expect((await findMedicine(database, 'eu-009001')).eu).toMatchObject({
+    authorisationDate: '2026-08-20',
+    firstSeenInRegisterDate: null,
+  });
+});
+
+test('keeps the date of a page at a later check', async () => {
+  await runConfirmation([...ENTRIES, buildRegisterEntry()], CHECK_DATE, { 9001: '2026-08-20' });
+  await installPublishedRows();
+  await runConfirmation([...ENTRIES, buildRegisterEntry()], TODAY);
+  expect((await findMedicine(database, 'eu-009001')).eu.authorisationDate).toBe('2026-08-20');
+});
+
 test('tags a product that the Register no longer lists', async () => {
   await runConfirmation(ENTRIES.slice(1));
   expect((await findMedicine(database, 'eu-008010')).eu.isConfirmedInRegister).toBe(false);
@@ -91,7 +127,7 @@ test('gives the same records as the builder', async () => {
   const entries = [...ENTRIES.slice(1), buildRegisterEntry()];
   await runConfirmation(entries);
   const expected = buildEuRelease(
-    buildEuInput({ date: CHECK_DATE, medicines: MEDICINES, entries }),
+    buildEuInput({ date: CHECK_DATE, medicines: MEDICINES, entries, previousRelease: RELEASE }),
   );
   expect(await listLinkedMedicines(database)).toMatchObject(addEventIds(expected.medicines));
 });
