@@ -9,7 +9,11 @@ import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
 import { getRegisterSerialNumber, readRegisterDate } from '@/models/eu/register-list';
-import { procedureSchema, readRegisterPage, summariseProcedures } from '@/models/eu/register-procedures';
+import {
+  procedureSchema,
+  readRegisterPage,
+  summariseProcedures,
+} from '@/models/eu/register-procedures';
 import type { RegisterPage } from '@release/records/eu/register-page';
 import {
   criticalMedicinesSource,
@@ -17,13 +21,12 @@ import {
 } from '@release/sources/eu/critical-medicines';
 import { emaMedicinesSource, readEmaMedicines } from '@release/sources/eu/ema-medicines';
 import { readUnionRegister, unionRegisterSource } from '@release/sources/eu/union-register';
-import {
-  unionRegisterPagesSource,
-} from '@release/sources/eu/union-register-pages';
+import { unionRegisterPagesSource } from '@release/sources/eu/union-register-pages';
 import type { SnapshotSet } from '@release/sources/snapshot-set';
 
 import { createSnapshot } from '../create-snapshot';
 import type { CaptureOptions } from './capture-options';
+import { loadVariationCaptures } from './eu-variation-captures';
 import { readGzippedJsonLines } from './labels/json-lines';
 
 const CRITICAL_LIST_DOWNLOAD_DATE = '2026-09-14';
@@ -67,6 +70,8 @@ export async function loadEuCaptures(
   const pages = await readNewestPages(options.capturesDirectory);
   const pagesDate = max(pages.map(({ readDate }) => readDate)) ?? register.dataDate;
   snapshots.setSnapshot(unionRegisterPagesSource, createSnapshot(pages, pagesDate));
+
+  await loadVariationCaptures(snapshots, options.capturesDirectory);
 
   const criticalList = await readFile(
     path.join(options.capturesDirectory, 'formats/union-list-critical-medicines-en.xlsx'),

@@ -2,6 +2,8 @@ import { addDays, type CalendarDate } from '@/models/calendar-date';
 import { companionDiagnosticsSource } from '@release/sources/companion-diagnostics';
 import { criticalMedicinesSource } from '@release/sources/eu/critical-medicines';
 import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
+import { opinionPagesSource } from '@release/sources/eu/opinion-pages';
+import { postAuthorisationSource } from '@release/sources/eu/post-authorisation';
 import { unionRegisterSource } from '@release/sources/eu/union-register';
 import { unionRegisterPagesSource } from '@release/sources/eu/union-register-pages';
 import { euLabelsSource } from '@release/sources/labels/eu-labels';
@@ -21,6 +23,7 @@ import { purpleBookSource } from '@release/sources/us/purple-book';
 import { createActionDates } from './rows/action-dates';
 import { createCriticalSubstances } from './rows/critical-substances';
 import { createEmaMedicines, createRegisterEntries, createRegisterPages } from './rows/eu-rows';
+import { createOpinionPages, createVariations } from './rows/eu-variations';
 import { createCompanionDiagnostics, createEuLabels, createUsLabels } from './rows/label-rows';
 import {
   createAnnouncements,
@@ -49,6 +52,8 @@ export function createSampleSnapshots(today: CalendarDate): SnapshotSet {
   setRows(emaMedicinesSource, createEmaMedicines(today));
   setRows(unionRegisterSource, createRegisterEntries(today));
   setRows(unionRegisterPagesSource, createRegisterPages(today));
+  setRows(postAuthorisationSource, createVariations(today));
+  setRows(opinionPagesSource, createOpinionPages(today));
   setRows(criticalMedicinesSource, createCriticalSubstances(today));
   setRows(drugsFdaSource, createDrugsFdaApplications(today), addDays(today, -DRUGS_FDA_DELAY_DAYS));
   setRows(purpleBookSource, createPurpleBookRows(today));

@@ -21,7 +21,8 @@ async function printMedicines(database: Database): Promise<void> {
 
 async function printEvents(database: Database): Promise<void> {
   for (const medicine of await listLinkedMedicines(database)) {
-    for (const event of sortEvents(listMedicineEvents(medicine))) {
+    const events = listMedicineEvents(medicine).filter(({ isDuplicate }) => !isDuplicate);
+    for (const event of sortEvents(events)) {
       const { medicineId, region, kind, date, use = null, applicationNumber = null } = event;
       const { name } = getPrimaryRecord(medicine, region);
       console.log(JSON.stringify({ medicineId, name, region, kind, date, use, applicationNumber }));

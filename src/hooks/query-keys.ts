@@ -10,7 +10,7 @@ export const queryKeys = {
   release: {
     root: ['release'],
     recordPages: (query: RecordQuery) => ['release', 'record-pages', query],
-    records: (queries: RecordQuery[]) => ['release', 'records', queries],
+    upcomingDates: (today: string) => ['release', 'upcoming-dates', today],
     recordCount: (query: RecordQuery) => ['release', 'record-count', query],
     fingerprints: (region: Region) => ['release', 'fingerprints', region],
     medicineSearch: (search: string) => ['release', 'medicine-search', search],

@@ -1,10 +1,15 @@
-import { listUpcomingDates, type UpcomingDate } from '@/models/upcoming-dates';
-import { UPCOMING_QUERIES } from '@/storage/release/record-queries';
+import type { UpcomingDate } from '@/models/upcoming-dates';
+import { findUpcomingDates } from '@/storage/release/upcoming-repository';
 
-import type { ListState } from './list-state';
-import { useRecords } from './use-records';
+import { getListState, type ListState } from './list-state';
+import { queryKeys } from './query-keys';
+import { useReleaseQuery } from './use-release-query';
+import { useToday } from './use-today';
 
 export function useUpcomingDates(): ListState<UpcomingDate> {
-  const records = useRecords(UPCOMING_QUERIES);
-  return { ...records, items: records.items && listUpcomingDates(records.items) };
+  const today = useToday();
+  const query = useReleaseQuery(queryKeys.release.upcomingDates(today), (database) =>
+    findUpcomingDates(database, today),
+  );
+  return getListState(query, query.data);
 }

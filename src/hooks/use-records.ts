@@ -2,11 +2,10 @@ import type { ListedRecord } from '@/models/medicine';
 import {
   countRecords,
   listRecords,
-  listRecordsAcrossRegions,
   type RecordQuery,
 } from '@/storage/release/record-list-repository';
 
-import { getListState, type CountedListState, type ListState } from './list-state';
+import type { CountedListState } from './list-state';
 import { queryKeys } from './query-keys';
 import { useReleasePages, useReleaseQuery } from './use-release-query';
 
@@ -16,14 +15,6 @@ export function useRecordPages(query: RecordQuery): CountedListState<ListedRecor
     (database, page) => listRecords(database, query, page),
     (database) => countRecords(database, query),
   );
-}
-
-/** Unpaged, for queries that match few records. */
-export function useRecords(queries: RecordQuery[]): ListState<ListedRecord> {
-  const query = useReleaseQuery(queryKeys.release.records(queries), (database) =>
-    listRecordsAcrossRegions(database, queries),
-  );
-  return getListState(query, query.data);
 }
 
 export function useRecordCount(query: RecordQuery): number | undefined {

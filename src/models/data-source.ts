@@ -7,6 +7,8 @@ export const sourceIdSchema = z.enum([
   'ema-medicines',
   'union-register',
   'union-register-pages',
+  'ema-post-authorisation',
+  'ema-opinion-pages',
   'critical-medicines',
   'eu-labels',
   'drugs-fda',
@@ -34,7 +36,7 @@ export const SUPPORTING_SOURCE_IDS: Record<Region, SourceId[]> = {
     'oncology-notifications',
     'drug-bulletins',
   ],
-  EU: ['union-register'],
+  EU: ['union-register', 'ema-post-authorisation'],
 };
 
 interface DataSource {
@@ -59,6 +61,8 @@ export const DATA_SOURCES: Record<SourceId, DataSource> = {
     ...COMMISSION,
     staleAfterDays: 30,
   },
+  'ema-post-authorisation': { title: 'EMA post-authorisation report', ...EMA, staleAfterDays: 7 },
+  'ema-opinion-pages': { title: 'EMA opinion pages', ...EMA, staleAfterDays: 30 },
   'critical-medicines': {
     title: 'Union list of critical medicines',
     ...EMA,

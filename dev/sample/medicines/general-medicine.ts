@@ -42,7 +42,17 @@ export const GENERAL_MEDICINES: SampleMedicine[] = [
     ],
     dosing: ['The recommended dose is 10 mg once daily.'],
     mechanism: 'Velaroxaban is a direct inhibitor of factor Xa.',
-    eu: { authorisedDaysAgo: 4900, atcCode: 'B01AF91' },
+    eu: {
+      authorisedDaysAgo: 4900,
+      atcCode: 'B01AF91',
+      revisions: [
+        {
+          section: 'dosing',
+          daysAgo: 20,
+          earlierWording: { dosing: ['The recommended dose is 5 mg twice daily.'] },
+        },
+      ],
+    },
     us: { applicationType: 'NDA', approvedDaysAgo: 4700, category: 'novel' },
   },
   {

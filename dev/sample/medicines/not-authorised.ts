@@ -39,7 +39,7 @@ export const NOT_AUTHORISED_MEDICINES: SampleMedicine[] = [
     ingredient: 'obrelifexor',
     company: 'Corvale Pharma',
     indications: ['Treatment of metabolic dysfunction-associated steatohepatitis in adults.'],
-    eu: { status: 'applicationWithdrawn', endedDaysAgo: 45 },
+    eu: { status: 'applicationWithdrawn', opinionDaysAgo: 112, endedDaysAgo: 45 },
   },
   {
     serialNumber: 806,
@@ -91,5 +91,29 @@ export const NOT_AUTHORISED_MEDICINES: SampleMedicine[] = [
       endStatus: 'revoked',
       isLabelMissing: true,
     },
+  },
+  {
+    serialNumber: 810,
+    name: 'Renquilo',
+    ingredient: 'davrosentan',
+    company: 'Tarnwick Medicines',
+    indications: ['Renquilo is indicated for the treatment of pulmonary arterial hypertension.'],
+    eu: { status: 'lapsed', authorisedDaysAgo: 4600, endedDaysAgo: 3500 },
+  },
+  {
+    serialNumber: 811,
+    name: 'Renquilo',
+    ingredient: 'davrosentan',
+    company: 'Tarnwick Medicines',
+    indications: ['Renquilo is indicated for the treatment of pulmonary arterial hypertension.'],
+    eu: { status: 'revoked', authorisedDaysAgo: 2700 },
+  },
+  {
+    serialNumber: 812,
+    name: 'Virantel',
+    ingredient: 'lomtegravimab',
+    company: 'Dunmarrow Biotech',
+    indications: ['Treatment of influenza in adults.'],
+    eu: { status: 'rollingReviewWithdrawn', endedDaysAgo: 1700 },
   },
 ];

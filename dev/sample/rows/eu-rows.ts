@@ -5,6 +5,7 @@ import { getEuRecordKey, type EmaMedicine } from '@/models/eu/ema-medicine';
 import type { RegisterEntry } from '@/models/eu/register-list';
 import type { RegisterPage } from '@release/records/eu/register-page';
 
+import { listDecisionDates } from './eu-variations';
 import { getProductNumber, getSampleUrl } from './identifiers';
 import { EU_PRODUCTS, type EuProduct } from './regional-products';
 
@@ -23,7 +24,9 @@ export function createEmaMedicines(today: CalendarDate): EmaMedicine[] {
       ingredient: product.ingredient,
       company: product.company,
       status: getTableStatus(product),
-      opinionOutcome: opinionDate ? opinionOutcome : null,
+      // EMA clears the outcome of a withdrawn application's opinion.
+      opinionOutcome:
+        opinionDate && product.status !== 'applicationWithdrawn' ? opinionOutcome : null,
       opinionDate,
       authorisationDate: getPastDate(today, product.authorisedDaysAgo),
       endDate: getPastDate(today, product.endedDaysAgo),
@@ -57,6 +60,7 @@ export function createRegisterPages(today: CalendarDate): RegisterPage[] {
       recordKey: getEuRecordKey(getProductNumber(product.serialNumber)),
       authorisationDate: getPastDate(today, product.authorisedDaysAgo),
       switchDate: getPastDate(today, product.switchedDaysAgo),
+      decisionDates: listDecisionDates(product.serialNumber, today),
       readDate: today,
       wasConditional: wasConditional(product),
     }));

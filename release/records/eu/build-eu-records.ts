@@ -80,6 +80,7 @@ function addRegisterPages(records: EuRecord[], snapshots: SnapshotSet): EuRecord
     const page = entry
       ? pagesBySerialNumber.get(getRegisterSerialNumber(entry.euNumber))
       : pagesByRecordKey.get(record.key);
-    return page ? applyRegisterPage(record, page) : record;
+    const numberedRecord = entry ? { ...record, euNumber: entry.euNumber } : record;
+    return page ? applyRegisterPage(numberedRecord, page) : numberedRecord;
   });
 }

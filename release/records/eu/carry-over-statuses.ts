@@ -11,7 +11,11 @@ export interface TableDates {
 }
 
 /** A status that the table does not date is bounded by the two tables between which it appeared. */
-export function boundUndatedStatus(record: EuRecord, previous: EuRecord, tableDates: TableDates): EuRecord {
+export function boundUndatedStatus(
+  record: EuRecord,
+  previous: EuRecord,
+  tableDates: TableDates,
+): EuRecord {
   const event = record.events.find(({ kind, date }) => kind === record.status && date === null);
   if (!event || event.kind === 'authorised' || isOpinionEvent(event)) return record;
   // The Register, and not the table, made the previous record authorised.

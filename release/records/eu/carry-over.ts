@@ -1,4 +1,5 @@
-import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
+import { countDaysBetween } from '@/models/calendar-date';
+import { MIN_DAYS_BETWEEN_OPINIONS } from '@/models/eu/decision-window';
 import { addEvents, removeEvents } from '@/models/eu/eu-events';
 import type { EuRecord } from '@/models/eu/eu-record';
 import { isOpinionStatus } from '@/models/eu/eu-status';
@@ -11,9 +12,6 @@ import { applySwitch } from './register-page';
 
 const DECISION_KINDS: RecordEvent['kind'][] = ['authorised', 'refused'];
 
-// EMA's committee meets once a month.
-const MIN_DAYS_BETWEEN_OPINIONS = 14;
-
 /** EMA's table holds only the present, so history comes from the previous release's record. */
 export function carryOverHistory(
   record: EuRecord,
@@ -21,9 +19,15 @@ export function carryOverHistory(
   tableDates: TableDates,
 ): EuRecord {
   const withOpinions = carryOverEarlierOpinions(carryOverOutcome(record, previous), previous);
-  const withStatuses = carryOverPastStatuses(boundUndatedStatus(withOpinions, previous, tableDates), previous);
+  const withStatuses = carryOverPastStatuses(
+    boundUndatedStatus(withOpinions, previous, tableDates),
+    previous,
+  );
   const withAuthorisation = carryOverRegisterAuthorisation(withStatuses, previous);
-  return carryOverTypeChanges(withAuthorisation, previous, tableDates);
+  return {
+    ...carryOverTypeChanges(withAuthorisation, previous, tableDates),
+    euNumber: previous.euNumber,
+  };
 }
 
 /** The table clears an opinion's outcome once the Commission has decided. */
@@ -71,7 +75,8 @@ function carryOverRegisterAuthorisation(record: EuRecord, previous: EuRecord): E
       ? record.authorisationDate === null
       : isOpinionStatus(record.status);
   if (!isUndated) return record;
-  const { date, earliestDate } = previous.events.find(({ kind }) => kind === 'firstSeenInRegister') ?? {};
+  const { date, earliestDate } =
+    previous.events.find(({ kind }) => kind === 'firstSeenInRegister') ?? {};
   if (date) return markFirstSeen(record, { date, earliestDate });
   const pageEvent = previous.events.find(
     (event) => event.kind === 'authorised' && isFromRegisterPage(event),

@@ -19,7 +19,6 @@ export const registerPageSchema = procedureSummarySchema.extend({
 });
 export type RegisterPage = z.infer<typeof registerPageSchema>;
 
-
 export function applyRegisterPage(record: EuRecord, page: RegisterPage): EuRecord {
   if (isNamesakePage(page, record.key) || !wasEverAuthorised(record.status)) return record;
   const pageUrl = getRegisterPageUrl(page.serialNumber);
@@ -40,7 +39,6 @@ function applyAuthorisationDate(record: EuRecord, date: CalendarDate, pageUrl: s
   );
   return { ...record, events };
 }
-
 
 /** A dated switch to a standard authorisation outranks EMA's flag, and any range inferred from it. */
 export function applySwitch(record: EuRecord, date: CalendarDate, pageUrl: string): EuRecord {

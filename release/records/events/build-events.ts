@@ -1,9 +1,11 @@
+import type { EuRecord } from '@/models/eu/eu-record';
 import { identifyEvents, indexRecordEvents } from '@/models/events/event-identity';
 import type { LinkedMedicine } from '@/models/medicine';
 import { listRecordKeys } from '@/models/us/us-record';
 
 import type { BuildInput } from '../../build-input';
 import type { RecordLabel } from '../../labels/record-label';
+import { createVariationEventBuilder } from '../eu/variations/variation-events';
 import { isBackfill } from './backfill';
 import { addLabelEvents } from './label-events';
 
@@ -11,14 +13,21 @@ import { addLabelEvents } from './label-events';
 export function buildEvents(
   medicines: LinkedMedicine[],
   labels: Map<string, RecordLabel>,
-  { previousRelease, today }: BuildInput,
+  input: BuildInput,
 ): LinkedMedicine[] {
+  const { previousRelease, today } = input;
   const previousMedicines = previousRelease?.medicines ?? [];
   const listPreviousEvents = indexRecordEvents(previousMedicines);
+  const addVariationEvents = createVariationEventBuilder(input);
+  const addEuEvents = (record: EuRecord): EuRecord => {
+    const label = labels.get(record.key);
+    const previousEvents = listPreviousEvents([record.key]);
+    return addLabelEvents(addVariationEvents(record, label, previousEvents), label, previousEvents);
+  };
   const completeMedicines = medicines.map(({ us, eu, ...medicine }) => ({
     ...medicine,
     us: us && addLabelEvents(us, labels.get(us.key), listPreviousEvents(listRecordKeys(us))),
-    eu: eu && addLabelEvents(eu, labels.get(eu.key), listPreviousEvents([eu.key])),
+    eu: eu && addEuEvents(eu),
   }));
   return identifyEvents(completeMedicines, previousMedicines, (event) =>
     isBackfill(event, previousRelease) ? null : today,

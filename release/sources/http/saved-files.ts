@@ -19,6 +19,7 @@ interface SavedFileRule {
 /** The sources that can be read from saved files. */
 export const SAVED_FILE_RULES: Partial<Record<SourceId, SavedFileRule>> = {
   'ema-medicines': {},
+  'ema-post-authorisation': {},
   'union-register': {},
   'critical-medicines': {},
   'drugs-fda': {

@@ -7,6 +7,9 @@ import type { EuRecord } from './eu-record';
 /** The Commission is due to decide within this many days of a positive opinion. */
 export const EC_DECISION_DAYS = 67;
 
+/** EMA's committee meets once a month, so two closer dates name one opinion. */
+export const MIN_DAYS_BETWEEN_OPINIONS = 14;
+
 const LOOKBACK_DAYS = 3 * 365;
 const MIN_SAMPLE_COUNT = 10;
 const PERCENTILES = { start: 10, median: 50, end: 90 };

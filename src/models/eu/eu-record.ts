@@ -37,6 +37,8 @@ export const euRecordSchema = z.object({
   /** URL-safe, prefixed `eu-`. */
   key: z.string(),
   productNumber: z.string(),
+  /** The Union Register's number, such as `EU/1/16/1086`. */
+  euNumber: z.string().optional(),
   name: z.string(),
   ingredient: z.string(),
   company: z.string().nullable(),

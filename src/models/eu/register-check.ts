@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../calendar-date';
-import { addEvents } from './eu-events';
+import { addEvents, removeEvents } from './eu-events';
 import type { EuRecord } from './eu-record';
 import { isOpinionStatus } from './eu-status';
 import { REGISTER_LIST_PATH, REGISTER_URL, type RegisterEntry } from './register-list';
@@ -91,6 +91,14 @@ export function setAuthorisationDate(
       firstSeenInRegisterDate: null,
       estimatedDecisionDate: null,
     },
-    [{ kind: 'authorised', date, detail: null, sourceId: 'union-register-pages', sourceUrl: pageUrl }],
+    [
+      {
+        kind: 'authorised',
+        date,
+        detail: null,
+        sourceId: 'union-register-pages',
+        sourceUrl: pageUrl,
+      },
+    ],
   );
 }

@@ -53,7 +53,6 @@ function findFirstDecisionDate(procedures: Procedure[]): CalendarDate | null {
   return min(procedures.map((procedure) => procedure.decision.date)) ?? null;
 }
 
-
 export function isNamesakePage(page: ProcedureSummary, recordKey: string): boolean {
   return page.recordKey !== null && page.recordKey !== recordKey;
 }

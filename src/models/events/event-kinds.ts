@@ -73,20 +73,14 @@ export const EVENT_KINDS = {
   newUseAnnounced: defineKind('New use announced', 'region', 'newUses', 'use'),
   newUseAuthorised: defineKind('New use authorised', 'region', 'newUses', 'use'),
   newUseRecommended: defineKind('New use recommended', 'brand', 'recommended', 'useOpinion'),
-  newUseNegativeOpinion: defineKind(
-    'Negative opinion on a new use',
-    'danger',
-    NEGATIVE,
-    'useOpinion',
-  ),
-  newUseOpinion: defineKind(
-    'Opinion on a new use, outcome not stated',
-    'notice',
-    null,
-    'useOpinion',
-  ),
-  newUseWithdrawn: defineKind(
-    'Application for a new use withdrawn',
+
+  // A variation changes an EU authorisation. It is called a new use only when EMA's page says so.
+  variationAuthorised: defineKind('Changed indication authorised', 'region', 'newUses', 'use'),
+  variationRecommended: defineKind('Change recommended', 'brand', 'recommended', 'useOpinion'),
+  variationNegativeOpinion: defineKind('Change not recommended', 'danger', NEGATIVE, 'useOpinion'),
+  variationOpinion: defineKind('Opinion on a change', 'notice', null, 'useOpinion'),
+  variationWithdrawn: defineKind(
+    'Extension application withdrawn',
     'neutral',
     NEGATIVE,
     'useWithdrawal',

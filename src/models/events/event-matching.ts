@@ -61,7 +61,7 @@ function canSucceed(event: RecordEvent, previous: RecordEvent): boolean {
 }
 
 /** Zero when the events' bounds overlap, and null when either is undated. */
-function countGapDays(first: RecordEvent, second: RecordEvent): number | null {
+export function countGapDays(first: RecordEvent, second: RecordEvent): number | null {
   if (first.date === null || second.date === null) return null;
   return Math.max(
     0,

@@ -18,8 +18,9 @@ export function isOpinionEvent({ kind }: RecordEvent): boolean {
  * undated event gives the present state, so it is last.
  */
 export function sortEvents<Event extends RecordEvent>(events: Event[]): Event[] {
-  const getSortDate = ({ kind, date, applicationNumber }: Event): string => {
+  const getSortDate = ({ kind, date, sortDate, applicationNumber }: Event): string => {
     if (date !== null) return date;
+    if (sortDate) return sortDate;
     if (kind === 'approved') return BEFORE_ALL_DATES;
     if (kind === 'revoked' && hasUnrevokedApplication(events)) {
       const licenceEvents = events.filter((event) => event.applicationNumber === applicationNumber);

@@ -2,15 +2,18 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
 
+/** In reading order, with their own white space. Without `removed` they are the new wording. */
+export const wordingParagraphSchema = z.array(
+  z.object({ kind: z.enum(['unchanged', 'added', 'removed']), text: z.string() }),
+);
+export type WordingParagraph = z.infer<typeof wordingParagraphSchema>;
+
 const changedPassageSchema = z.object({
   /** The presentation's dose form, when the change is not common to all of them. */
   form: z.string().nullable(),
   /** The heading above the passage; null when there is none or the passage has its own. */
   heading: z.string().nullable(),
-  /** In reading order, with their own white space. Without `removed` they are the new wording. */
-  segments: z.array(
-    z.object({ kind: z.enum(['unchanged', 'added', 'removed']), text: z.string() }),
-  ),
+  segments: wordingParagraphSchema,
 });
 export type ChangedPassage = z.infer<typeof changedPassageSchema>;
 

@@ -3,7 +3,11 @@ import min from 'lodash/min';
 import { z } from 'zod';
 
 import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
-import { registerEntrySchema, registerListSchema, type RegisterList } from '@/models/eu/register-list';
+import {
+  registerEntrySchema,
+  registerListSchema,
+  type RegisterList,
+} from '@/models/eu/register-list';
 import { procedureSummarySchema } from '@/models/eu/register-procedures';
 
 const checkedEntrySchema = registerEntrySchema.extend({
@@ -16,7 +20,9 @@ const checkedEntrySchema = registerEntrySchema.extend({
 });
 export type CheckedEntry = z.infer<typeof checkedEntrySchema>;
 
-export const registerPayloadSchema = registerListSchema.extend({ entries: z.array(checkedEntrySchema) });
+export const registerPayloadSchema = registerListSchema.extend({
+  entries: z.array(checkedEntrySchema),
+});
 export type RegisterPayload = z.infer<typeof registerPayloadSchema>;
 
 export function buildRegisterPayload(

@@ -2,8 +2,18 @@ import max from 'lodash/max';
 
 import { isOpinionStatus } from '@/models/eu/eu-status';
 import type { EuRecord } from '@/models/eu/eu-record';
-import { applyRegisterFinding, checkRegister, setAuthorisationDate } from '@/models/eu/register-check';
-import { getRegisterPageUrl, getRegisterSerialNumber, parseRegisterList, REGISTER_LIST_PATH, type RegisterList } from '@/models/eu/register-list';
+import {
+  applyRegisterFinding,
+  checkRegister,
+  setAuthorisationDate,
+} from '@/models/eu/register-check';
+import {
+  getRegisterPageUrl,
+  getRegisterSerialNumber,
+  parseRegisterList,
+  REGISTER_LIST_PATH,
+  type RegisterList,
+} from '@/models/eu/register-list';
 import { matchRegisterEntries } from '@/models/eu/register-matching';
 import { isNamesakePage, readRegisterPage } from '@/models/eu/register-procedures';
 import { getSourceReport, type ReleaseMetadata } from '@/models/release';
@@ -11,12 +21,20 @@ import { hasLostTooManyRows } from '@/models/row-loss';
 import type { Database } from '@/storage/database';
 import { listLinkedMedicines, saveMedicines } from '@/storage/release/medicine-repository';
 import { getReleaseMetadata } from '@/storage/release/metadata-repository';
-import { listCheckedProducts, type CheckedProduct } from '@/storage/release/register-check-repository';
+import {
+  listCheckedProducts,
+  type CheckedProduct,
+} from '@/storage/release/register-check-repository';
 
 import type { HttpClient } from '../http-client';
 import { createInvalidBodyError, RequestError } from '../request-error';
 import type { Confirmation } from './confirmation';
-import { buildRegisterPayload, registerPayloadSchema, type CheckedEntry, type RegisterPayload } from './register-payload';
+import {
+  buildRegisterPayload,
+  registerPayloadSchema,
+  type CheckedEntry,
+  type RegisterPayload,
+} from './register-payload';
 
 const SOURCE_ID = 'union-register';
 const MAX_PAGES_PER_REFRESH = 10;
@@ -30,7 +48,11 @@ export function createUnionRegisterConfirmation(
     async fetchPayload(metadata, today, storedPayload, queryRelease) {
       const register = readRegisterList(await httpClient.getText(registerUrl + REGISTER_LIST_PATH));
       checkCompleteness(register, metadata);
-      const payload = buildRegisterPayload(register, registerPayloadSchema.safeParse(storedPayload).data, today);
+      const payload = buildRegisterPayload(
+        register,
+        registerPayloadSchema.safeParse(storedPayload).data,
+        today,
+      );
       return addProductPages(payload, await queryRelease(listCheckedProducts), (serialNumber) =>
         httpClient.getText(getRegisterPageUrl(serialNumber, registerUrl)),
       );
@@ -58,7 +80,10 @@ function checkCompleteness({ entries }: RegisterList, metadata: ReleaseMetadata)
   }
 }
 
-function lacksAuthorisationDate({ status, firstSeenInRegisterDate }: Pick<EuRecord, 'status' | 'firstSeenInRegisterDate'>): boolean {
+function lacksAuthorisationDate({
+  status,
+  firstSeenInRegisterDate,
+}: Pick<EuRecord, 'status' | 'firstSeenInRegisterDate'>): boolean {
   return isOpinionStatus(status) || firstSeenInRegisterDate !== null;
 }
 
@@ -85,7 +110,12 @@ async function addProductPages(
 }
 
 function applyProductPage(record: EuRecord, { euNumber, page }: CheckedEntry): EuRecord {
-  if (!page?.authorisationDate || !lacksAuthorisationDate(record) || isNamesakePage(page, record.key)) return record;
+  if (
+    !page?.authorisationDate ||
+    !lacksAuthorisationDate(record) ||
+    isNamesakePage(page, record.key)
+  )
+    return record;
   const pageUrl = getRegisterPageUrl(getRegisterSerialNumber(euNumber));
   return setAuthorisationDate(record, page.authorisationDate, pageUrl);
 }
@@ -113,8 +143,13 @@ async function applyRegisterList(database: Database, register: RegisterPayload):
     // The release's own list lacked every product that it still calls an opinion.
     const absentDates = [entry?.lastAbsentDate, releaseListDate];
     const earliestDate = max(absentDates.filter((absentDate) => absentDate && absentDate <= date));
-    const checkedRecord = applyRegisterFinding(record, findings.get(record.productNumber), { date, earliestDate });
-    return entry ? applyProductPage(checkedRecord, entry) : checkedRecord;
+    const checkedRecord = applyRegisterFinding(record, findings.get(record.productNumber), {
+      date,
+      earliestDate,
+    });
+    return entry
+      ? applyProductPage({ ...checkedRecord, euNumber: entry.euNumber }, entry)
+      : checkedRecord;
   };
   const medicines = await listLinkedMedicines(database, changedIds);
   await saveMedicines(

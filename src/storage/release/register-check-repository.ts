@@ -19,9 +19,7 @@ const checkedProductSchema = euRecordSchema
 export type CheckedProduct = z.infer<typeof checkedProductSchema>;
 
 /** The few fields that the Union Register check compares, so that a refresh parses no whole record. */
-export async function listCheckedProducts(
-  database: Database,
-): Promise<CheckedProduct[]> {
+export async function listCheckedProducts(database: Database): Promise<CheckedProduct[]> {
   const rows = await database
     .select({
       medicineId: euRecords.medicineId,

@@ -19,20 +19,38 @@ import { DecisionProgress } from '../tracking/decision-progress';
 const PENDING_TAG: TagProps = { label: 'Decision pending', tone: 'notice' };
 
 export function EstimatedDecision({ record }: { record: StoredEuRecord }): ReactNode {
-  const today = useToday();
   const decisionWindow = useInstalledRelease()?.decisionWindow;
   const { estimatedDecisionDate, opinionDate } = record;
   if (estimatedDecisionDate === null || opinionDate === null) return null;
   return (
+    <EstimateCard opinionDate={opinionDate} estimatedDate={estimatedDecisionDate}>
+      {decisionWindow && <Caption>{describeWindow(opinionDate, decisionWindow)}</Caption>}
+    </EstimateCard>
+  );
+}
+
+interface EstimateCardProps {
+  opinionDate: CalendarDate;
+  estimatedDate: CalendarDate;
+  children: ReactNode;
+}
+
+export function EstimateCard({
+  opinionDate,
+  estimatedDate,
+  children,
+}: EstimateCardProps): ReactNode {
+  const today = useToday();
+  return (
     <Card gap="sm">
-      <Heading>{`EC decision estimated by ${formatDate(estimatedDecisionDate)}`}</Heading>
-      {isDecisionPending(estimatedDecisionDate, today) ? (
+      <Heading>{`EC decision estimated by ${formatDate(estimatedDate)}`}</Heading>
+      {isDecisionPending(estimatedDate, today) ? (
         <TagList tags={[PENDING_TAG]} />
       ) : (
         <DecisionProgress opinionDate={opinionDate} today={today} />
       )}
       <Caption>{`The estimate is the opinion plus ${EC_DECISION_DAYS} days.`}</Caption>
-      {decisionWindow && <Caption>{describeWindow(opinionDate, decisionWindow)}</Caption>}
+      {children}
     </Card>
   );
 }

@@ -30,6 +30,7 @@ import { HistoryTimeline } from './history-timeline';
 import { describeMedicine } from './medicine-row';
 import { MissingMedicine } from './missing-medicine';
 import { BiomarkerSection, TargetSection } from './molecular-sections';
+import { PendingVariations } from './pending-variations';
 import { RegionCards } from './region-cards';
 
 interface MedicineContentProps {
@@ -102,6 +103,7 @@ function MedicineSections({
       <TagList tags={listMedicineTags(detail)} />
       <RegionCards detail={detail} />
       {medicine.eu && <EstimatedDecision record={medicine.eu} />}
+      <PendingVariations events={detail.events} />
       {medicine.us?.openActionDates.map((actionDate, index) => (
         <ActionDateCard key={index} actionDate={actionDate} />
       ))}

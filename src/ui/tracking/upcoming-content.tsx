@@ -19,9 +19,9 @@ export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNod
   return (
     <ReleaseListScreen
       title="Upcoming dates"
-      coverage="Estimated EC decisions, and the US action dates that companies have reported."
+      coverage="Estimated EC decisions on new medicines and new uses, and the US action dates that companies have reported."
       sourceIds={['ema-medicines', 'action-dates']}
-      supportingSourceIds={['union-register', 'drugs-fda']}
+      supportingSourceIds={['union-register', 'ema-post-authorisation', 'drugs-fda']}
       list={list}
       getKey={getUpcomingKey}
       getSectionTitle={({ date }) =>

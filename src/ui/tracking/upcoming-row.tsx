@@ -12,8 +12,8 @@ import { openMedicine } from '../navigation';
 import { DecisionProgress } from './decision-progress';
 import { describeProduct } from './product-line';
 
-export function getUpcomingKey({ record, date, actionDate }: UpcomingDate): string {
-  return joinDetails(record.key, date, actionDate?.use);
+export function getUpcomingKey({ record, date, actionDate, variation }: UpcomingDate): string {
+  return joinDetails(record.key, date, actionDate?.use, variation?.id);
 }
 
 export function UpcomingRow({
@@ -23,7 +23,7 @@ export function UpcomingRow({
   item: UpcomingDate;
   today: CalendarDate;
 }): ReactNode {
-  const { region, record, date, actionDate } = item;
+  const { region, record, date, actionDate, variation } = item;
   const isPending = isDecisionPending(date, today);
   const tags = compact<TagProps>([
     { label: region, tone: region },
@@ -33,21 +33,30 @@ export function UpcomingRow({
     },
     actionDate && { label: 'Company-reported' },
     actionDate?.kind === 'newUse' && { label: 'New use' },
+    variation && { label: variation.kind === 'newUseRecommended' ? 'New use' : 'Change' },
   ]);
   return (
     <ListRow
       title={record.name}
-      use={
-        actionDate?.use ?? (actionDate?.kind === 'newUse' ? null : describeUses(record.useSummary))
-      }
+      use={getUse(item)}
       subtitle={describeProduct(record)}
       date={{ value: date, caption: actionDate ? 'action date' : 'estimated' }}
       tags={tags}
       onPress={() => openMedicine(item.medicineId, region)}
     >
       {region === 'EU' && !isPending && (
-        <DecisionProgress opinionDate={record.opinionDate} today={today} />
+        <DecisionProgress
+          opinionDate={variation ? variation.date : record.opinionDate}
+          today={today}
+        />
       )}
     </ListRow>
   );
+}
+
+/** What a medicine is already for says nothing of a new use. */
+function getUse({ record, actionDate, variation }: UpcomingDate): string | null | undefined {
+  if (variation) return variation.use;
+  if (actionDate?.kind === 'newUse') return actionDate.use;
+  return actionDate?.use ?? describeUses(record.useSummary);
 }

@@ -92,8 +92,8 @@ describe('when every provider then sends an error page with status 200', () => {
     secondRelease = await fetchAndPublish();
   });
 
-  // The product page is stored, and is not requested again.
-  test.each(DOWNLOADED_SOURCE_IDS.filter((id) => id !== 'union-register-pages'))(
+  // The pages are stored, and are not requested again.
+  test.each(DOWNLOADED_SOURCE_IDS.filter((id) => !id.endsWith('-pages')))(
     '%s keeps its last good copy and names the cause',
     (sourceId) => {
       expect(findReport(secondRelease, sourceId)).toEqual({

@@ -12,6 +12,7 @@ import {
 } from '../../support/fda-announcements';
 import { buildPdf, buildSmpcLines } from '../../support/label-builders';
 import {
+  buildEmaReport,
   buildEmaWorkbook,
   buildHtmlTable,
   buildNovelPage,
@@ -21,6 +22,11 @@ import {
 } from '../../support/provider-files';
 import { buildRegisterProduct, getAnnexUrl } from '../../support/register-annexes';
 import { buildOpenFdaApplication } from '../../support/us-builders';
+import {
+  buildOpinionPage,
+  VARIATION_REPORT_URL,
+  VARIATION_ROW,
+} from '../../support/variation-builders';
 import { buildWorkbook } from '../../support/workbook';
 
 const EMA = 'https://www.ema.europa.eu/en/documents';
@@ -64,6 +70,8 @@ function buildOpenFdaReply(result: object) {
 async function buildEuReplies() {
   return {
     [`${EMA}/report/medicines-output-medicines-report_en.xlsx`]: await buildEmaWorkbook([EMA_ROW]),
+    [VARIATION_REPORT_URL]: buildEmaReport([VARIATION_ROW]),
+    [VARIATION_ROW.medicine_url]: buildOpinionPage(),
     [`${EMA}/other/union-list-critical-medicines-en.xlsx`]: await buildWorkbook([
       ['ATC level 5', 'ATC description', 'Route of administration', 'Date of inclusion'],
       ['L01EX99', 'Velmoranib', 'oral use', '01/12/2023'],

@@ -1,8 +1,6 @@
 import { RequestError } from '@/services/request-error';
 import { readRegisterPage } from '@/models/eu/register-procedures';
-import {
-  unionRegisterPagesSource,
-} from '@release/sources/eu/union-register-pages';
+import { unionRegisterPagesSource } from '@release/sources/eu/union-register-pages';
 
 import {
   buildEmaMedicine,
