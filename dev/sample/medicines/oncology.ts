@@ -138,7 +138,7 @@ export const ONCOLOGY_MEDICINES: SampleMedicine[] = [
     company: 'Dunmarrow Biotech',
     form: 'Injection: 40 mg/mL in a single-dose vial',
     indications: [
-      'BIMARQO is indicated for the treatment of adults with relapsed or refractory multiple myeloma after three or more lines of therapy.',
+      'BIMARQO is indicated for the treatment of adults with relapsed or refractory multiple myeloma after three or more lines of therapy. This indication is approved under accelerated approval, on the basis of response rate.',
     ],
     dosing: ['After two step-up doses, inject 60 mg subcutaneously once weekly.'],
     mechanism: 'Velsotamab is a bispecific antibody that binds to BCMA and CD3.',
