@@ -17,22 +17,29 @@ async function findSeriousViolations(page: Page) {
 }
 
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`axe finds nothing serious in the ${colorScheme} scheme`, async ({ page }) => {
+  test(`axe finds nothing serious in the ${colorScheme} scheme`, async ({ page, standIn }) => {
     await page.addInitScript({ path: require.resolve('axe-core') });
     await page.emulateMedia({ colorScheme });
-    expect(await inspectEveryScreen(new AppPage(page), () => findSeriousViolations(page))).toEqual(
-      [],
-    );
+    expect(
+      await inspectEveryScreen(new AppPage(page), standIn, () => findSeriousViolations(page)),
+    ).toEqual([]);
   });
 }
 
 for (const fontScale of [1, 2]) {
-  test(`no text is clipped at 320 points with text at ${fontScale * 100}%`, async ({ page }) => {
+  test(`no text is clipped at 320 points with text at ${fontScale * 100}%`, async ({
+    page,
+    standIn,
+  }) => {
     await emulateFontScale(page, fontScale);
-    expect(await inspectEveryScreen(new AppPage(page), () => findClippedText(page))).toEqual([]);
+    expect(
+      await inspectEveryScreen(new AppPage(page), standIn, () => findClippedText(page)),
+    ).toEqual([]);
   });
 }
 
-test('every control has a 44-point target', async ({ page }) => {
-  expect(await inspectEveryScreen(new AppPage(page), () => findSmallTargets(page))).toEqual([]);
+test('every control has a 44-point target', async ({ page, standIn }) => {
+  expect(
+    await inspectEveryScreen(new AppPage(page), standIn, () => findSmallTargets(page)),
+  ).toEqual([]);
 });

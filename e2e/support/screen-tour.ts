@@ -1,6 +1,9 @@
+import type { StandIn } from '@dev/stand-in/stand-in-server';
+
+import { addLateEvents } from '../../tests/support/watched-sample';
 import type { AppPage } from './app-page';
 
-type Step = [screenName: string, openScreen: (app: AppPage) => Promise<unknown>];
+type Step = [screenName: string, openScreen: (app: AppPage, standIn: StandIn) => Promise<unknown>];
 
 // Lets a screen's queries and incremental rendering finish before it is inspected.
 const RENDER_DELAY_MILLISECONDS = 300;
@@ -13,6 +16,9 @@ const createPressStep =
 const STEPS: Step[] = [
   ['Home', createPressStep('I understand')],
   ['This week', createPressStep('7 authorised this week')],
+  ['Expanded section', (app) => app.tapControl(app.getButton('Show all').first())],
+  ['Earlier week', createPressStep('Earlier week', 'Earlier week')],
+  ['Week without entries', (app) => app.toggleCheckbox('Starred')],
   ['US drugs', createPressStep('Back', 'US drugs')],
   ['Picker', createPressStep('Date:')],
   [
@@ -32,10 +38,14 @@ const STEPS: Step[] = [
   ['Trial detail', (app) => app.tapControl(app.page.getByRole('button', { name: 'NCT99000011' }))],
   ['Critical medicines', createPressStep('Back', 'Back', 'Critical medicines')],
   ['Cell & gene therapy', createPressStep('Back', 'Cell & gene therapy')],
-  ['Watchlist', createPressStep('Back', 'Watchlist')],
+  ['Home with unseen events', receiveUnseenEvents],
+  ['Watchlist', createPressStep('Watchlist')],
   [
     'Toast',
-    (app) => app.pressButton('Delete Aurevalve').then(() => app.getButton('Undo').waitFor()),
+    (app) =>
+      app
+        .pressButton('Mark all as seen', 'Delete Aurevalve')
+        .then(() => app.getButton('Undo').waitFor()),
   ],
   ['Recently removed', createPressStep('Dismiss message', 'Recently removed')],
   ['Removed item', createPressStep('Aurevalve')],
@@ -60,6 +70,13 @@ const STEPS: Step[] = [
   ],
 ];
 
+async function receiveUnseenEvents(app: AppPage, { state }: StandIn) {
+  await app.pressButton('Quorvex', 'Add to watchlist', 'Back', 'Back');
+  state.release = await addLateEvents(state.release);
+  await app.refreshData();
+  await app.getGroup('Changed on your watchlist').waitFor();
+}
+
 async function selectThreeTargets(app: AppPage) {
   await app.pressButton('Back', 'Targets & biomarkers');
   await app.enterSearch('KRAS');
@@ -67,12 +84,16 @@ async function selectThreeTargets(app: AppPage) {
 }
 
 /** Visits every screen from first launch on, and returns the violations found, by screen name. */
-export async function inspectEveryScreen(app: AppPage, findViolations: () => Promise<string[]>) {
+export async function inspectEveryScreen(
+  app: AppPage,
+  standIn: StandIn,
+  findViolations: () => Promise<string[]>,
+) {
   await app.page.goto('/');
   await app.getButton('I understand').waitFor();
   const violations = (await findViolations()).map((violation) => `First launch: ${violation}`);
   for (const [screenName, openScreen] of STEPS) {
-    await openScreen(app);
+    await openScreen(app, standIn);
     await app.page.getByRole('heading').first().waitFor();
     await app.page.waitForTimeout(RENDER_DELAY_MILLISECONDS);
     violations.push(...(await findViolations()).map((violation) => `${screenName}: ${violation}`));

@@ -25,7 +25,7 @@ export function readIndicationText(text: string): TextReading {
   return {
     indication: { text, passages, ageLimit: formatAgeLimit(ages) },
     statedIndications: readings.map((reading) => describeIndication(text, reading)),
-    uses: listUses(text),
+    uses: listUses(text, readings),
     ages,
   };
 }

@@ -72,6 +72,16 @@ export async function markEventsSeen(
   await saveSeenMarks(userDatabase, changedMarks);
 }
 
+/** Call it before an install, so that what the next release adds is unseen for every star. */
+export async function markNewStars({ userStore, releaseStore }: DataContext): Promise<void> {
+  if (!(await releaseStore.runExclusive(findInstalledRelease))) return;
+  await userStore.runTransaction(async (database) => {
+    const starredIds = listStarredMedicineIds(await listWatchItems(database));
+    const markedIds = Object.keys(JSON.parse(await getSeenDatesJson(database)));
+    await markEventsSeen(database, releaseStore, difference(starredIds, markedIds));
+  });
+}
+
 /**
  * Call it once the stars have their current ids. A star without a mark starts from the installed
  * release, and so does a removed one, so that neither an upgrade nor Restore makes old events new.

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import uniq from 'lodash/uniq';
 
 import { isRefreshDue } from '@/models/refresh-schedule';
@@ -11,6 +12,7 @@ import { prefetchLiveLists } from '../cached-live-search';
 import { describeFailure } from '../failure-description';
 import { ReleaseRefusal } from '../release-refusal';
 import { RequestError } from '../request-error';
+import { markNewStars } from '../unseen-events';
 import { UserFacingError } from '../user-facing-error';
 import { runUntilAborted } from './abort';
 import { runConfirmation } from './run-confirmations';
@@ -30,6 +32,8 @@ type StepResult = PromiseSettledResult<unknown>;
 export async function runRefresh(context: DataContext, options: RefreshOptions): Promise<void> {
   const { reportProgress, reportDataChange, signal } = options;
   await saveSettings(context, { isRefreshUnfinished: true });
+  // An unreadable release must not block its own replacement.
+  await markNewStars(context).catch(noop);
 
   const [releaseResult] = await Promise.allSettled([updateRelease(context, options)]);
   await saveSettings(context, getReleaseOutcome(releaseResult));

@@ -2,10 +2,11 @@ import { memo, type ReactNode } from 'react';
 
 import { useToday } from '@/hooks/use-today';
 import type { BriefEntry, ListedEvent } from '@/models/brief/brief-entry';
+import { shortenCompanyName } from '@/models/company-name';
 
 import { ListRow } from '../components/list-row';
 import { joinDetails } from '../formatting';
-import { openMedicine } from '../navigation';
+import { openEvent } from '../navigation';
 import { getEventTitle } from '../tracking/event-facts';
 import {
   describeEntry,
@@ -26,7 +27,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: BriefEntry })
       today={today}
       use={describeEntryUse(entry)}
       subtitle={describeEntry(entry, today)}
-      onPress={() => openMedicine(entry.medicineId, entry.region)}
+      onPress={() => openEvent(entry.event)}
     />
   );
 });
@@ -41,8 +42,12 @@ export function HeadlineRow({ listed }: { listed: ListedEvent }): ReactNode {
       tags={[{ label: region, tone: region }]}
       date={getEventRowDate(event)}
       today={today}
-      subtitle={joinDetails(getEventTitle(event), findEventUse(listed), record.company)}
-      onPress={() => openMedicine(listed.medicineId, region)}
+      subtitle={joinDetails(
+        getEventTitle(event),
+        findEventUse(listed),
+        record.company && shortenCompanyName(record.company),
+      )}
+      onPress={() => openEvent(event)}
     />
   );
 }

@@ -13,6 +13,7 @@ import type { ReleaseMetadata } from '@/models/release';
 
 import { AppText, Caption } from '../components/app-text';
 import { FailedState, LoadingState } from '../components/empty-state';
+import { RowCard } from '../components/row-card';
 import { Column } from '../components/stacks';
 import { Touchable } from '../components/touchable';
 import { formatCount, joinDetails } from '../formatting';
@@ -22,7 +23,6 @@ import { spacing, tones } from '../tokens';
 import { describeGap, describeUncoveredWeek, formatWeek } from './brief-wording';
 import { getEventKey, HeadlineRow } from './entry-rows';
 import { LinkRow } from './link-row';
-import { RowCard } from './row-card';
 
 const MAX_ROW_COUNT = 3;
 

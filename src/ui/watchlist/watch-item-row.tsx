@@ -16,11 +16,18 @@ interface WatchItemRowProps extends Partial<
   Pick<ListRowProps, 'tags' | 'use' | 'subtitle' | 'children'>
 > {
   item: WatchItem;
+  /** Defaults to opening the starred record. */
+  onOpen?: () => void;
   onDelete: () => void;
 }
 
 /** Shows what the star itself holds, unless `rowProps` has more. `children` precede the note. */
-export function WatchItemRow({ item, children, ...rowProps }: WatchItemRowProps): ReactNode {
+export function WatchItemRow({
+  item,
+  onOpen,
+  children,
+  ...rowProps
+}: WatchItemRowProps): ReactNode {
   const title = shortenTitle(item.name);
   const copy = getStarredCopy(item);
   return (
@@ -31,7 +38,11 @@ export function WatchItemRow({ item, children, ...rowProps }: WatchItemRowProps)
       accessibilityHint="Edits the note"
       onPress={() => openNote(item)}
       trailing={
-        <IconButton label={`Open ${title}`} icon="next" onPress={() => openWatchItem(item)} />
+        <IconButton
+          label={`Open ${title}`}
+          icon="next"
+          onPress={onOpen ?? (() => openWatchItem(item))}
+        />
       }
       {...rowProps}
     >

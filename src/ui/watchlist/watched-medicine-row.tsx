@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { useMedicineBatch, type WatchedMedicine } from '@/hooks/use-watched-medicines';
 import { formatDate, type CalendarDate } from '@/models/calendar-date';
 import type { MedicineEvent } from '@/models/events/event';
+import { isLabelEvent } from '@/models/events/label-event-kinds';
 import { isDecisionPending, type UpcomingDate } from '@/models/upcoming-dates';
 
 import { Caption } from '../components/app-text';
 import { joinDetails } from '../formatting';
 import { getMedicineRowText } from '../medicine/medicine-row';
+import { openEvent } from '../navigation';
 import { createStyleHook } from '../theme';
 import { radii, spacing, tones } from '../tokens';
 import { describeEventDate, getEventTitle } from '../tracking/event-facts';
@@ -33,9 +35,11 @@ export function WatchedMedicineRow({
   const medicine = useMedicineBatch(batchIds)[item.targetId];
   const nextDate =
     upcomingDates.find(({ date }) => !isDecisionPending(date, today)) ?? upcomingDates.at(-1);
+  const labelEvent = unseenEvents.find(isLabelEvent);
   return (
     <WatchItemRow
       item={item}
+      onOpen={labelEvent && (() => openEvent(labelEvent))}
       onDelete={onDelete}
       {...(medicine && getMedicineRowText(medicine, item.region ?? undefined))}
     >
@@ -69,7 +73,7 @@ function describeNextDate({ region, date }: UpcomingDate, today: CalendarDate): 
     region === 'US'
       ? `US action date ${formatDate(date)}, company-reported`
       : `EC decision estimated ${formatDate(date)}`,
-    isDecisionPending(date, today) && 'decision pending',
+    isDecisionPending(date, today) && 'pending',
   );
 }
 

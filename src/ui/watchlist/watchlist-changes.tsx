@@ -8,7 +8,7 @@ import { getListedRecord } from '@/models/medicine';
 
 import { getEventKey, HeadlineRow } from '../brief/entry-rows';
 import { LinkRow } from '../brief/link-row';
-import { RowCard } from '../brief/row-card';
+import { RowCard } from '../components/row-card';
 import { Section } from '../components/section';
 import { Tag } from '../components/tag';
 import { formatCount, formatNumber } from '../formatting';

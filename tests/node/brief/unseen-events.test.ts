@@ -14,6 +14,7 @@ import { buildEuRecord } from '../../support/eu-builders';
 import { buildEvent } from '../../support/event-builders';
 import { buildUsRecord } from '../../support/us-builders';
 import { buildWatchItem } from '../../support/user-builders';
+import { addLateEvents, QUORVEX_ID } from '../../support/watched-sample';
 import { startRefreshHarness, type RefreshHarness } from '../refresh/refresh-harness';
 
 const US_ID = buildUsRecord().key;
@@ -171,6 +172,15 @@ test('a star without a mark, as after an upgrade, starts from its first release'
   expect(await listUnseenKinds()).toEqual([]);
   await installRelease('2026-06-01', [{ us: [APPROVAL, SUPPLEMENT] }]);
   expect(await listUnseenKinds()).toEqual(['efficacySupplement']);
+});
+
+test('a star whose page closed before it was marked gets the events of the next refresh', async () => {
+  await harness.refreshService.clearCache();
+  await harness.refreshService.refreshNow();
+  await writeUserData((database) => starTarget(database, buildStar(QUORVEX_ID)));
+  harness.state.release = await addLateEvents(harness.state.release);
+  await harness.refreshService.refreshNow();
+  expect(await listUnseenKinds()).toEqual(['dosingChanged', 'newUseRecommended']);
 });
 
 describe('a merge of two records', () => {

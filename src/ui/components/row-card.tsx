@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Divider } from '../components/card';
+import { Card, Divider } from './card';
 
 /** A few rows in one card, outside a virtualised list. */
 export function RowCard({ children }: { children: ReactNode }): ReactNode {
