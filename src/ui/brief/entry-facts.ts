@@ -23,8 +23,10 @@ const SECTION_TAG_LABELS: Partial<Record<EventKind, string | null>> = {
   newUseApproved: null,
   newUseAuthorised: null,
   newUseAnnounced: 'Announced',
+  variationAuthorised: 'Changed indication',
   positiveOpinion: null,
   newUseRecommended: 'New use',
+  variationRecommended: 'Change',
 };
 
 /** An event about one use never borrows the medicine's uses, which would be a guess. */
@@ -47,7 +49,9 @@ export function getEventRowDate({ kind, date, earliestDate }: MedicineEvent): Ro
 
 export function describeEntry({ event, region, record }: BriefEntry, today: CalendarDate): string {
   const estimatedDate =
-    region === 'EU' && event.kind === 'positiveOpinion' && record.estimatedDecisionDate;
+    region === 'EU' && event.kind === 'positiveOpinion'
+      ? record.estimatedDecisionDate
+      : event.estimatedDecisionDate;
   return joinDetails(
     describeProduct(record),
     event.applicationNumber && formatApplicationNumbers([event.applicationNumber]),

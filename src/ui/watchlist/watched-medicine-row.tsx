@@ -68,12 +68,16 @@ function UnseenEventList({ events }: { events: MedicineEvent[] }): ReactNode {
   );
 }
 
-function describeNextDate({ region, date }: UpcomingDate, today: CalendarDate): string {
+function describeNextDate(
+  { region, date, actionDate, variation }: UpcomingDate,
+  today: CalendarDate,
+): string {
   return joinDetails(
     region === 'US'
       ? `US action date ${formatDate(date)}, company-reported`
       : `EC decision estimated ${formatDate(date)}`,
     isDecisionPending(date, today) && 'pending',
+    actionDate?.kind === 'newUse' ? actionDate.use : variation?.use,
   );
 }
 
