@@ -24,6 +24,7 @@ async function overwriteFile(
       await navigator.storage.getDirectory()
     ).getDirectoryHandle('expo-sqlite');
     for await (const handle of directory.values()) {
+      if (handle.kind !== 'file') continue;
       const file = await handle.getFile();
       if (!(await file.slice(0, headerByteCount).text()).includes(`${fileName}\0`)) continue;
       const position = headerByteCount + startOffset;
