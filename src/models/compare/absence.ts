@@ -44,8 +44,13 @@ export function classifyAbsence(
   )
     return { kind: 'noMatch', ...details };
   if (doubtfulSources.length > 0) return { kind: 'noneFound', ...details };
-  const mayBeNational = region === 'EU' && isEstablishedSubstance;
+  const mayBeNational =
+    region === 'EU' && (isEstablishedSubstance || !hasDatedUsApproval(medicine));
   return { kind: mayBeNational ? 'noCentralAuthorisation' : 'notAuthorised', ...details };
+}
+
+function hasDatedUsApproval({ us }: Medicine): boolean {
+  return us !== null && (us.approvalDate !== null || us.status === 'announced');
 }
 
 function listSearchedSourceIds(

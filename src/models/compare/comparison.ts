@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { isAuthorisedIn } from '../counterparts';
+import { isAuthorisedIn, isCounterpartIn } from '../counterparts';
 import { wasEverAuthorised } from '../eu/eu-status';
 import type { RecordIndication } from '../label/stated-indication';
 import type { Medicine } from '../medicine';
@@ -40,6 +40,7 @@ export function chooseRegion(
 ): Region {
   const [chosen] = sortBy(regions, [
     ({ region }) => !isAuthorisedIn(medicine, region),
+    ({ region }) => !isCounterpartIn(medicine, region),
     ({ region }) => !wasAuthorisedIn(medicine, region),
     ({ label }) => label === null,
     ({ region }) => region !== preferredRegion,

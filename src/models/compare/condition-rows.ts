@@ -87,7 +87,7 @@ export function buildConditionRows(
   });
 }
 
-export function listEntries(indications: RecordIndication[]): Entry[] {
+function listEntries(indications: RecordIndication[]): Entry[] {
   const indicationsByTitle = indexByKeys(indications, ({ conditions }) =>
     conditions.map(formatCondition),
   );

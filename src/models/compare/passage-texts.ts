@@ -1,9 +1,7 @@
-import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
 
 import type { Label } from '../label/label';
-import type { Passage, Span } from '../label/passage';
+import type { Passage } from '../label/passage';
 import type { RecordIndication } from '../label/stated-indication';
 
 /** The distinct passages of `label` that state `indications`. */
@@ -33,27 +31,9 @@ export function listOtherPassageTexts(label: Label, indications: RecordIndicatio
   return uniq(texts);
 }
 
-/** The lines from which a list item inherits its age or other limits. */
-export function listInheritedLines(text: string, passage: Passage): Span[] {
-  return passage.badges.flatMap((badge): Span[] => {
-    if (badge.start >= passage.start && badge.start < passage.end) return [];
-    const { start, end } = findLine(text, badge);
-    return badge.start < passage.start
-      ? [{ start, end: Math.min(end, passage.start) }]
-      : [{ start: Math.max(start, passage.end), end }];
-  });
-}
-
+/** With the headings and stems from which a list item inherits its age or other limits. */
 function getPassageText(text: string, passage: Passage): string {
-  return sortBy(uniqBy([passage, ...listInheritedLines(text, passage)], 'start'), 'start')
+  return [...(passage.leadIns ?? []), passage]
     .map(({ start, end }) => text.slice(start, end).trim())
     .join('\n');
-}
-
-function findLine(text: string, { start, end }: Span): Span {
-  const breakIndex = text.indexOf('\n', end);
-  return {
-    start: text.lastIndexOf('\n', start) + 1,
-    end: breakIndex === -1 ? text.length : breakIndex,
-  };
 }

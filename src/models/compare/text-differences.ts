@@ -108,15 +108,21 @@ function findUnsharedSpans(sentence: Sentence, sharedRuns: Set<string>): Span[] 
     (_, index) => sharedFlags.slice(index, index + RUN_LENGTH).filter(Boolean).length,
   );
   const lowestCount = min(sharedRunCounts);
-  return joinTokens(sentence.tokens, (index) => sharedRunCounts[index] === lowestCount);
+  // A number is marked with its unit: "at least 6 years" against "at least 6 months".
+  const markedFlags = sentence.tokens.map(
+    ({ key }, index) =>
+      sharedRunCounts[index] === lowestCount ||
+      (/^\d/.test(key) && sharedRunCounts[index + 1] === lowestCount),
+  );
+  return joinTokens(sentence.tokens, markedFlags);
 }
 
-function joinTokens(tokens: Token[], isMarked: (index: number) => boolean): Span[] {
+function joinTokens(tokens: Token[], markedFlags: boolean[]): Span[] {
   const spans: Span[] = [];
   tokens.forEach(({ start, end, followsIgnoredText }, index) => {
-    if (!isMarked(index)) return;
+    if (!markedFlags[index]) return;
     const previousSpan = spans.at(-1);
-    if (previousSpan && isMarked(index - 1) && !followsIgnoredText) previousSpan.end = end;
+    if (previousSpan && markedFlags[index - 1] && !followsIgnoredText) previousSpan.end = end;
     else spans.push({ start, end });
   });
   return spans;

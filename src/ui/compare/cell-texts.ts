@@ -13,14 +13,11 @@ const CELL_TEXTS: Record<Exclude<ConditionCell['kind'], 'named'>, string> = {
 
 /** `note` holds the label's own name for the condition. */
 export function describeCell(cell: ConditionCell): { lines: string[]; note: string | null } {
-  const { kind, ages, indications, otherTitles } = cell;
-  const missingAgeText = indications.every(({ isUnderstood }) => isUnderstood)
-    ? 'No age stated'
-    : 'Age: read the text';
+  const { kind, ages, otherTitles } = cell;
   const hiddenCount = otherTitles.length - MAX_LISTED_TITLE_COUNT;
   const titles = otherTitles.slice(0, MAX_LISTED_TITLE_COUNT).join(', ');
   return {
-    lines: kind === 'named' ? ages.map((age) => age?.label ?? missingAgeText) : [CELL_TEXTS[kind]],
+    lines: kind === 'named' ? ages.map((age) => age?.label ?? 'Age not found') : [CELL_TEXTS[kind]],
     note: titles ? `as ${titles}${hiddenCount > 0 ? ` and ${hiddenCount} more` : ''}` : null,
   };
 }

@@ -15,7 +15,7 @@ import { spacing } from '../tokens';
 import { describeCell } from './cell-texts';
 import { listColumnTitles } from './column-texts';
 import { StackedPassages } from './stacked-passages';
-import { TableLine } from './table-line';
+import { MAX_CELLS_BESIDE_TITLE, TableLine } from './table-line';
 
 interface ConditionRowViewProps {
   row: ConditionRow;
@@ -27,10 +27,13 @@ interface ConditionRowViewProps {
 export function ConditionRowView({ row, columns }: ConditionRowViewProps): ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  // Stacked cells have no header above them, and three columns are too many to remember.
+  const areCellsTitled = useIsLargeText() || columns.length > MAX_CELLS_BESIDE_TITLE;
   const columnTitles = listColumnTitles(columns);
   const cells = row.cells.map((cell, index): CellProps => ({
     ...describeCell(cell),
     columnTitle: columnTitles[index] ?? '',
+    isTitled: areCellsTitled,
     isHighlighted: cell.hasDifferentAge || cell.kind === 'notFound',
   }));
   const spokenParts = [
@@ -72,15 +75,15 @@ export function ConditionRowView({ row, columns }: ConditionRowViewProps): React
 
 interface CellProps extends ReturnType<typeof describeCell> {
   columnTitle: string;
+  isTitled: boolean;
   isHighlighted: boolean;
 }
 
-function Cell({ columnTitle, lines, note, isHighlighted }: CellProps): ReactNode {
+function Cell({ columnTitle, lines, note, isTitled, isHighlighted }: CellProps): ReactNode {
   const styles = useStyles();
-  const isStacked = useIsLargeText();
   return (
     <Column gap="xxs">
-      {isStacked && <Caption variant="tag">{columnTitle}</Caption>}
+      {isTitled && <Caption variant="tag">{columnTitle}</Caption>}
       {lines.map((line) => (
         <Caption key={line}>
           <Caption

@@ -1,7 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
+import sortedIndex from 'lodash/sortedIndex';
 import uniq from 'lodash/uniq';
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import { useIncrementalItems } from '@/hooks/use-incremental-items';
@@ -27,29 +28,44 @@ interface MarkedTextProps {
 }
 
 /** A label's own words, one paragraph a line. */
-export function MarkedText({
-  text,
-  marks = [],
-  variant = 'quotation',
-}: MarkedTextProps): ReactNode {
-  const lines = useIncrementalItems([...text.matchAll(/.+/g)], PARAGRAPH_BATCH_SIZE);
+export function MarkedText({ text, marks, variant = 'quotation' }: MarkedTextProps): ReactNode {
+  const allParagraphs = useMemo(() => splitParagraphs(text, marks), [text, marks]);
+  const paragraphs = useIncrementalItems(allParagraphs, PARAGRAPH_BATCH_SIZE);
   return (
     <Column gap="sm">
-      {lines.map(({ 0: line, index: offset }) => {
-        const lineMarks = marks.filter(
-          (mark) => mark.start < offset + line.length && mark.end > offset,
-        );
-        return (
-          <Paragraph
-            key={offset}
-            text={line}
-            marks={lineMarks.map((mark) => shiftSpan(mark, -offset))}
-            variant={variant}
-          />
-        );
-      })}
+      {paragraphs.map((paragraph) => (
+        <Paragraph
+          key={paragraph.start}
+          text={paragraph.text}
+          marks={paragraph.marks}
+          variant={variant}
+        />
+      ))}
     </Column>
   );
+}
+
+/** Each line with the marks that reach into it, shifted to the line's own offsets. */
+function splitParagraphs(
+  text: string,
+  marks: Mark[] = [],
+): (Span & { text: string; marks: Mark[] })[] {
+  const paragraphs = Array.from(text.matchAll(/.+/g), ({ 0: line, index: start }) => ({
+    start,
+    end: start + line.length,
+    text: line,
+    marks: [] as Mark[],
+  }));
+  const starts = paragraphs.map(({ start }) => start);
+  const ends = paragraphs.map(({ end }) => end);
+  for (const mark of marks) {
+    for (const paragraph of paragraphs.slice(
+      sortedIndex(ends, mark.start + 1),
+      sortedIndex(starts, mark.end),
+    ))
+      paragraph.marks.push(shiftSpan(mark, -paragraph.start));
+  }
+  return paragraphs;
 }
 
 const Paragraph = memo(function Paragraph({

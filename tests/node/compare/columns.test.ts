@@ -95,6 +95,12 @@ describe('the EU column of a US medicine', () => {
   });
 });
 
+test('an ended EU authorisation without a US approval leaves national ones open', async () => {
+  const database = await createDatabase([buildEuMedicine('eu-1', { status: 'withdrawn' })]);
+  const { columns } = await findComparison(database, ['eu-1'], 'EU', TODAY);
+  expect(columns[0].absence.kind).toBe('noCentralAuthorisation');
+});
+
 describe.each([
   ['drugs-fda', [EU_ONLY]],
   ['purple-book', [EU_ONLY]],

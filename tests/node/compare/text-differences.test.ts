@@ -41,6 +41,7 @@ test.each([
     [['2.5'], ['25']],
   ],
   ['dose at the start of a line', '1.5 IU for each kg', '2.5 IU for each kg', [['1.5'], ['2.5']]],
+  ['unit', 'aged at least 6 years', 'aged at least 6 months', [['6 years'], ['6 months']]],
   [
     'sign',
     'for patients aged ≥ 12 years only',
