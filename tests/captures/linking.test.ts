@@ -76,7 +76,7 @@ test('US generics of glyburide count for glibenclamide', async () => {
 
 test.each([
   ['Imatinib Accord', 'gleevec'],
-  ['Refixia', 'rebinyn'],
+  ['Refixia', 'benefix'],
   ['HBVaxPro', 'engerix b'],
   ['Agilus', 'ryanodex'],
 ])('the counterparts of %s include %s', async (euName, expectedUsBrand) => {
