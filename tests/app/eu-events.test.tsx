@@ -18,7 +18,7 @@ async function openHistory(medicineId) {
 test('Upcoming lists a recommended new use, and not what the medicine is already for', async () => {
   await renderApp({ initialUrl: '/upcoming', release });
   expect(await screen.findByRole('button', { name: /Eosivant/ })).toHaveTextContent(
-    /Asthma: ≥2 years.*New use.*Day 30 of 67/,
+    /New use.*Asthma: ≥2 years.*Day 30 of 67/s,
   );
 });
 

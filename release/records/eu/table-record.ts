@@ -28,6 +28,7 @@ const COPIED_FIELDS = [
 
 // A longer gap is a mistyped year, or an opinion that a later one replaced.
 const MAX_DAYS_FROM_OPINION = 365;
+const VACCINE_ATC_CODE = 'J07';
 
 /** The record that EMA's table alone supports. */
 export function buildTableRecord(row: EmaMedicine): EuRecord {
@@ -58,17 +59,19 @@ function clearUnreliableDates(medicine: EmaMedicine): EmaMedicine {
   if (authorisationDate === null) return medicine;
   return {
     ...medicine,
-    opinionDate: isPlausibleOpinionDate(opinionDate, authorisationDate) ? opinionDate : null,
+    opinionDate: isPlausibleOpinionDate(medicine, authorisationDate) ? opinionDate : null,
     endDate: endDate !== null && endDate > authorisationDate ? endDate : null,
   };
 }
 
 function isPlausibleOpinionDate(
-  opinionDate: CalendarDate | null,
+  { opinionDate, atcCodes }: EmaMedicine,
   authorisationDate: CalendarDate,
 ): boolean {
   if (opinionDate === null) return false;
   const dayCount = countDaysBetween(opinionDate, authorisationDate);
+  // In a pandemic, the Commission has authorised vaccines on the day of the opinion.
+  if (dayCount === 0) return atcCodes.some((code) => code.startsWith(VACCINE_ATC_CODE));
   return dayCount > 0 && dayCount <= MAX_DAYS_FROM_OPINION;
 }
 

@@ -6,6 +6,7 @@ import { listRecordKeys } from '@/models/us/us-record';
 import type { BuildInput } from '../../build-input';
 import type { RecordLabel } from '../../labels/record-label';
 import { createVariationEventBuilder } from '../eu/variations/variation-events';
+import { addApplicationUse } from './application-uses';
 import { isBackfill } from './backfill';
 import { addLabelEvents } from './label-events';
 
@@ -22,7 +23,12 @@ export function buildEvents(
   const addEuEvents = (record: EuRecord): EuRecord => {
     const label = labels.get(record.key);
     const previousEvents = listPreviousEvents([record.key]);
-    return addLabelEvents(addVariationEvents(record, label, previousEvents), label, previousEvents);
+    const withUse = addApplicationUse(record, label, previousEvents, today);
+    return addLabelEvents(
+      addVariationEvents(withUse, label, previousEvents),
+      label,
+      previousEvents,
+    );
   };
   const completeMedicines = medicines.map(({ us, eu, ...medicine }) => ({
     ...medicine,

@@ -25,7 +25,8 @@ export function computeDecisionWindow(
       const { opinionDate, authorisationDate } = record;
       if (opinionDate === null || authorisationDate === null) return [];
       const isRecent = authorisationDate >= earliestDate && authorisationDate <= today;
-      return isRecent && hasPositiveOpinion(record)
+      const isEmergency = authorisationDate === opinionDate;
+      return isRecent && !isEmergency && hasPositiveOpinion(record)
         ? countDaysBetween(opinionDate, authorisationDate)
         : [];
     }),

@@ -1,25 +1,17 @@
+import mapValues from 'lodash/mapValues';
+
 import type { AuthorisationType } from '@/models/eu/authorisation-type';
-import type { EuStatus } from '@/models/eu/eu-record';
+import { euStatusSchema } from '@/models/eu/eu-record';
+import { EVENT_KINDS } from '@/models/events/event-kinds';
 import type { EuFlag, UsFlag } from '@/models/list-filters';
 import type { UsStatus } from '@/models/us/us-record';
 
 import type { Tone } from '../tokens';
 
-export const EU_STATUS_LABELS: Record<EuStatus, string> = {
-  authorised: 'Authorised',
-  positiveOpinion: 'Positive opinion',
-  negativeOpinion: 'Negative opinion',
-  opinion: 'Opinion, outcome not stated',
-  reexamination: 'Under re-examination',
-  refused: 'Refused',
-  applicationWithdrawn: 'Application withdrawn',
-  rollingReviewWithdrawn: 'Withdrawn from rolling review',
-  withdrawn: 'Withdrawn',
-  suspended: 'Suspended',
-  expired: 'Expired',
-  lapsed: 'Lapsed',
-  revoked: 'Revoked',
-};
+export const EU_STATUS_LABELS = mapValues(
+  euStatusSchema.enum,
+  (status) => EVENT_KINDS[status].title,
+);
 
 export const US_STATUS_LABELS: Record<UsStatus, string> = {
   approved: 'Approved',
@@ -31,22 +23,10 @@ export const US_STATUS_LABELS: Record<UsStatus, string> = {
   revoked: 'Licence revoked',
 };
 
-/** A region's colour means "may be marketed there", so no other status takes it. */
-export const EU_STATUS_TONES: Record<EuStatus, Tone> = {
-  authorised: 'EU',
-  positiveOpinion: 'brand',
-  negativeOpinion: 'danger',
-  opinion: 'notice',
-  reexamination: 'notice',
-  refused: 'danger',
-  applicationWithdrawn: 'neutral',
-  rollingReviewWithdrawn: 'neutral',
-  withdrawn: 'neutral',
-  suspended: 'danger',
-  expired: 'neutral',
-  lapsed: 'neutral',
-  revoked: 'danger',
-};
+export const EU_STATUS_TONES = mapValues(euStatusSchema.enum, (status): Tone => {
+  const { tone } = EVENT_KINDS[status];
+  return tone === 'region' ? 'EU' : tone;
+});
 
 export const US_STATUS_TONES: Record<UsStatus, Tone> = {
   approved: 'US',

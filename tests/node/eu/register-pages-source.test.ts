@@ -1,5 +1,6 @@
 import { RequestError } from '@/services/request-error';
 import { readRegisterPage } from '@/models/eu/register-procedures';
+import { listPageRequests } from '@release/sources/eu/register-page-queue';
 import { unionRegisterPagesSource } from '@release/sources/eu/union-register-pages';
 
 import {
@@ -132,3 +133,19 @@ test('fails when no page could be read', async () => {
   const downloadBytes = jest.fn().mockRejectedValue(new RequestError('timeout', 'No answer'));
   await expect(fetchPages(THREE_PRODUCTS, { downloadBytes })).rejects.toThrow('No answer');
 });
+
+test.each([
+  ['lacks a later decision', ['2026-05-04'], 1],
+  ['has a later decision', ['2026-07-27'], 0],
+])(
+  'after a positive opinion on a change, the request count for a page that %s',
+  (_description, decisionDates, expectedCount) => {
+    const input = {
+      medicines: [buildEmaMedicine()],
+      entries: [buildRegisterEntry()],
+      variations: [{ recordKey: 'eu-009001', outcome: 'positive', date: '2026-06-25' }],
+      pages: [buildRegisterPage({ decisionDates })],
+    };
+    expect(listPageRequests(input, '2026-08-03')).toHaveLength(expectedCount);
+  },
+);
