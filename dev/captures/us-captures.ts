@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { secFilingsSource } from '@release/sources/sec/sec-filings';
 import type { SnapshotSet } from '@release/sources/snapshot-set';
 import { actionDatesSource } from '@release/sources/us/action-dates';
 import { cellGeneProductsSource } from '@release/sources/us/cell-gene-products';
@@ -26,6 +27,7 @@ import {
   convertOncologyNotifications,
 } from './us/converted-captures';
 import { addEfficacySupplements } from './us/efficacy-supplements';
+import { convertFilings } from './us/filing-captures';
 import { convertPurpleBook } from './us/purple-book-capture';
 
 const COMPILATION_DATE = '2025-12-31';
@@ -95,6 +97,17 @@ export async function loadUsCaptures(
 
   const cellGeneJson = await readText('formats/cell-gene-products.cells.json');
   snapshots.setSnapshot(cellGeneProductsSource, convertCellGeneProducts(cellGeneJson));
+
+  const passagesGzip = await readBytes(
+    'events/us/pdufa/filing-passages_2016-2026.converted.jsonl.gz',
+  );
+  const sentencesJsonLines = await readText(
+    'events/us/pdufa/filing-sentences_2025-2026.converted.jsonl',
+  );
+  snapshots.setSnapshot(
+    secFilingsSource,
+    convertFilings(gunzipSync(passagesGzip).toString(), sentencesJsonLines),
+  );
 
   const actionDatesTsv = await readText('us/pdufa/pdufa-dates_as-of-2026-11-03.facts.tsv');
   snapshots.setSnapshot(

@@ -8,6 +8,7 @@ import { unionRegisterSource } from '@release/sources/eu/union-register';
 import { unionRegisterPagesSource } from '@release/sources/eu/union-register-pages';
 import { euLabelsSource } from '@release/sources/labels/eu-labels';
 import { usLabelsSource } from '@release/sources/labels/us-labels';
+import { secFilingsSource } from '@release/sources/sec/sec-filings';
 import { SnapshotSet } from '@release/sources/snapshot-set';
 import type { Source } from '@release/sources/source';
 import { actionDatesSource } from '@release/sources/us/action-dates';
@@ -24,6 +25,7 @@ import { createActionDates } from './rows/action-dates';
 import { createCriticalSubstances } from './rows/critical-substances';
 import { createEmaMedicines, createRegisterEntries, createRegisterPages } from './rows/eu-rows';
 import { createOpinionPages, createVariations } from './rows/eu-variations';
+import { createFilings } from './rows/filings';
 import { createCompanionDiagnostics, createEuLabels, createUsLabels } from './rows/label-rows';
 import {
   createAnnouncements,
@@ -62,6 +64,7 @@ export function createSampleSnapshots(today: CalendarDate): SnapshotSet {
   for (const source of [pressReleasesSource, oncologyNotificationsSource, drugBulletinsSource]) {
     setRows(source, createAnnouncements(source.id, today));
   }
+  setRows(secFilingsSource, createFilings(today));
   setRows(actionDatesSource, createActionDates(today));
   setRows(cellGeneProductsSource, createCellGeneProducts());
   setRows(companionDiagnosticsSource, createCompanionDiagnostics());

@@ -58,6 +58,13 @@ async function fetchSource(
   const mergeSnapshot = (snapshot: Snapshot<unknown>): ArchivedSource<unknown> =>
     mergeDownload(source, archived, snapshot, { today });
 
+  const skipReason = source.getSkipReason?.(environment);
+  if (skipReason) {
+    if (archived.fetchError) await commitSource({ ...archived, fetchError: null });
+    reportProgress(`Skipped ${title}: ${skipReason}`);
+    return;
+  }
+
   reportProgress(`Fetching ${title}`);
   try {
     const download = await source.fetchSnapshot({

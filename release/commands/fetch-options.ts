@@ -7,10 +7,10 @@ import { sourceIdSchema } from '@/models/data-source';
 import type { DownloadBytes } from '../sources/http/download-client';
 import { SAVED_FILE_RULES } from '../sources/http/saved-files';
 import type { FetchEnvironment } from '../sources/source';
+import { DEFAULT_ACTION_DATES_FILE } from '../sources/us/action-dates';
 import { parseCountOption, parseFileOption, printProgress } from './command-line';
 import type { SourceFilePaths } from './import-source-files';
 
-const DEFAULT_ACTION_DATES_FILE = 'release/action-dates.csv';
 const SOURCE_FILE_ARGUMENT = /^([^=]+)=(.+)$/;
 const WEB_ARCHIVE_FILE_NAME = /\.(?:mht|mhtml|webarchive)$/i;
 const PRINTABLE_ASCII = /^[ -~]+$/;
@@ -33,7 +33,7 @@ export function addFetchOptions(command: Command): Command {
   return command
     .option(
       '--contact <address>',
-      'your e-mail address or URL, sent to the providers in the User-Agent',
+      'your e-mail address or URL, sent to the providers in the User-Agent; SEC filings are skipped without it',
       parseContactOption,
     )
     .option(
@@ -43,7 +43,7 @@ export function addFetchOptions(command: Command): Command {
     )
     .option(
       '--action-dates <file>',
-      `CSV of company-reported US action dates (default: ${DEFAULT_ACTION_DATES_FILE})`,
+      `CSV that adds, overrides or hides US action dates (default: ${DEFAULT_ACTION_DATES_FILE}, or the stored rows while that has none)`,
       parseFileOption,
     )
     .option(
@@ -66,7 +66,8 @@ export function createFetchEnvironment(
 ): FetchEnvironment {
   return {
     today: getUtcDate(new Date()),
-    actionDatesFile: options.actionDates ?? DEFAULT_ACTION_DATES_FILE,
+    actionDatesFile: options.actionDates,
+    contact: options.contact,
     labelBudget: options.labelBudget,
     registerPageBudget: options.registerPageBudget,
     downloadBytes,

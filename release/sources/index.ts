@@ -1,6 +1,7 @@
 import { companionDiagnosticsSource } from './companion-diagnostics';
 import { EU_SOURCES } from './eu';
 import { LABEL_SOURCES } from './labels';
+import { secFilingsSource } from './sec/sec-filings';
 import type { Source } from './source';
 import { US_SOURCES } from './us';
 
@@ -8,6 +9,7 @@ import { US_SOURCES } from './us';
 export const SOURCES: Source<unknown>[] = [
   ...EU_SOURCES,
   ...US_SOURCES,
+  secFilingsSource,
   companionDiagnosticsSource,
   ...LABEL_SOURCES,
 ];

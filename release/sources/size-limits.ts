@@ -6,6 +6,7 @@ export const MAX_UNZIPPED_WORKBOOK_BYTE_COUNT = 50 * MEGABYTE;
 export const MAX_SHEET_COLUMN_COUNT = 256;
 /** Rows times columns, up to the last filled row and column of a sheet. */
 export const MAX_SHEET_CELL_COUNT = 2_000_000;
+export const MAX_FILING_BYTE_COUNT = 25 * MEGABYTE;
 export const MAX_PDF_BYTE_COUNT = 30 * MEGABYTE;
 export const MAX_PDF_PAGE_COUNT = 2_000;
 

@@ -13,7 +13,10 @@ export interface DocumentStore {
 /** What a command supplies to every source. */
 export interface FetchEnvironment {
   today: CalendarDate;
-  actionDatesFile: string;
+  /** Absent unless the publisher names one. */
+  actionDatesFile?: string;
+  /** The publisher's e-mail address or URL. */
+  contact?: string;
   /** Maximum number of EU label PDFs to download in one run. */
   labelBudget: number;
   /** Maximum number of Union Register product pages to download in one run. */
@@ -70,6 +73,8 @@ export interface Source<Row> extends SourceDefinition<Row> {
   usuallyFilledFields?: string[];
   /** The row's dates that cannot lie in the future. */
   listPastDates?(row: Row): (CalendarDate | null)[];
+  /** Why this run does not fetch the source and how to turn it on, or null to fetch it. */
+  getSkipReason?(environment: FetchEnvironment): string | null;
   /** Rejects on an unknown layout or an error page, which keeps the last good copy. */
   fetchSnapshot(context: FetchContext): Promise<Snapshot<Row>>;
 }

@@ -18,6 +18,7 @@ export const sourceIdSchema = z.enum([
   'press-releases',
   'oncology-notifications',
   'drug-bulletins',
+  'sec-filings',
   'action-dates',
   'cell-gene-products',
   'companion-diagnostics',
@@ -46,6 +47,8 @@ interface DataSource {
   shortCredit: string;
   /** Data older than this has missed several of the provider's usual updates. */
   staleAfterDays: number;
+  /** The publisher has to turn it on. */
+  isOptional?: boolean;
 }
 
 const EMA = { credit: 'European Medicines Agency', shortCredit: 'EMA' };
@@ -85,6 +88,13 @@ export const DATA_SOURCES: Record<SourceId, DataSource> = {
   'press-releases': { title: 'FDA press releases', ...FDA, staleAfterDays: 30 },
   'oncology-notifications': { title: 'FDA oncology notifications', ...FDA, staleAfterDays: 45 },
   'drug-bulletins': { title: 'FDA drug information bulletins', ...FDA, staleAfterDays: 30 },
+  'sec-filings': {
+    title: 'SEC filings',
+    credit: 'Company filings, through SEC EDGAR',
+    shortCredit: 'SEC',
+    staleAfterDays: 7,
+    isOptional: true,
+  },
   'action-dates': {
     title: 'US action dates',
     credit: 'Company announcements',
@@ -117,10 +127,12 @@ export const sourceReportSchema = z.object({
 });
 export type SourceReport = z.infer<typeof sourceReportSchema>;
 
-export type SourceState = 'current' | 'stale' | 'failed' | 'missing';
+export type SourceState = 'current' | 'stale' | 'failed' | 'missing' | 'off';
 
 export function getSourceState(report: SourceReport, today: CalendarDate): SourceState {
-  if (report.dataDate === null) return 'missing';
+  if (report.dataDate === null) {
+    return DATA_SOURCES[report.id].isOptional && report.fetchError === null ? 'off' : 'missing';
+  }
   if (report.fetchError !== null) return 'failed';
   const ageInDays = countDaysBetween(report.dataDate, today);
   return ageInDays > DATA_SOURCES[report.id].staleAfterDays ? 'stale' : 'current';

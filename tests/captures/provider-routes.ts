@@ -4,6 +4,7 @@ import path from 'node:path';
 import { escape } from 'he';
 import mapValues from 'lodash/mapValues';
 
+import { buildEdgarRoutes, getDocumentUrl } from '../support/edgar-routes';
 import { buildHtmlTable } from '../support/provider-files';
 import type { ProviderRoutes } from '../support/provider-stand-in';
 import { CAPTURES_DIRECTORY } from './support';
@@ -60,10 +61,26 @@ function renderCellGenePage() {
   );
 }
 
+/** The real search hits. Of their documents, only single sentences were captured. */
+function listEdgarDocuments() {
+  const { hits } = JSON.parse(String(readCapture('events/us/edgar/efts-pdufa-8k_2026-09-24.json')));
+  const sentences = String(
+    readCapture('events/us/pdufa/filing-sentences_2025-2026.converted.jsonl'),
+  )
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  return hits.hits.map((hit) => {
+    const sentence = sentences.find(({ secUrl }) => secUrl === getDocumentUrl(hit));
+    return { hit, html: `<p>${escape(sentence?.evidenceQuote ?? 'PDUFA')}</p>` };
+  });
+}
+
 /** The captures at the URLs that the builder requests on 9 January 2027. */
 export function buildCaptureRoutes(): ProviderRoutes {
   return {
     ...mapValues(FILES_BY_URL, readCapture),
+    ...buildEdgarRoutes(listEdgarDocuments()),
     'https://api.fda.gov/download.json': JSON.stringify({
       results: { drug: { drugsfda: { partitions: [{ file: DRUGS_FDA_URL }] } } },
     }),

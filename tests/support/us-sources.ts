@@ -1,4 +1,3 @@
-import type { ActionDate } from '@/models/us/action-date';
 import type { DrugsFdaApplication } from '@/models/us/drugs-fda-application';
 import type {
   Announcement,
@@ -11,10 +10,12 @@ import type { LinkedMedicine } from '@/models/medicine';
 import type { ReleaseMetadata } from '@/models/release';
 import { createSnapshot } from '@dev/create-snapshot';
 import { createResponseError } from '@release/sources/http/response-errors';
+import type { Filing } from '@release/sources/sec/filing';
+import { secFilingsSource } from '@release/sources/sec/sec-filings';
 import { SnapshotSet } from '@release/sources/snapshot-set';
 import type { Snapshot } from '@release/sources/snapshot';
 import type { Source } from '@release/sources/source';
-import { actionDatesSource } from '@release/sources/us/action-dates';
+import { actionDatesSource, type ActionDateRow } from '@release/sources/us/action-dates';
 import { cellGeneProductsSource } from '@release/sources/us/cell-gene-products';
 import { drugBulletinsSource } from '@release/sources/us/drug-bulletins';
 import { drugsFdaSource } from '@release/sources/us/drugs-fda';
@@ -36,7 +37,9 @@ export interface UsRows {
   oncology?: Announcement[];
   bulletins?: Announcement[];
   cellGene?: CellGeneProduct[];
-  actionDates?: ActionDate[];
+  actionDates?: ActionDateRow[];
+  filings?: Filing[];
+  today?: string;
 }
 
 export function buildUsMetadata(drugsFdaDate: string | null): ReleaseMetadata {
@@ -70,11 +73,12 @@ export function buildRecords(rows: UsRows, previousRecords: UsRecord[] = []): Us
   snapshots.setSnapshot(drugBulletinsSource, buildUsSnapshot(rows.bulletins));
   snapshots.setSnapshot(cellGeneProductsSource, buildUsSnapshot(rows.cellGene));
   snapshots.setSnapshot(actionDatesSource, buildUsSnapshot(rows.actionDates));
+  snapshots.setSnapshot(secFilingsSource, buildUsSnapshot(rows.filings));
   const previousRelease = {
     metadata: buildUsMetadata(null),
     medicines: previousRecords.map(buildUsMedicine),
   };
-  return buildUsRecords({ snapshots, previousRelease, today: '2026-09-01' });
+  return buildUsRecords({ snapshots, previousRelease, today: rows.today ?? '2024-03-20' });
 }
 
 export function createNotFoundError(body = 'Page not found') {

@@ -7,11 +7,6 @@ import uniq from 'lodash/uniq';
 import { getApplicationDigits } from '@/models/us/application-number';
 import { createApplicationRecords } from '@/models/us/application-records';
 import { isGenericApplication } from '@/models/us/drugs-fda-application';
-import {
-  createActionDateRecord,
-  createAnnouncedRecord,
-  createCellGeneRecord,
-} from './provisional-records';
 import { reconcileUsRecords } from '@/models/us/reconcile-records';
 import { createRecordIndex } from '@/models/us/record-index';
 import type { Announcement, PurpleBookRow } from '@/models/us/source-rows';
@@ -19,7 +14,6 @@ import type { UsRecord } from '@/models/us/us-record';
 
 import type { BuildInput } from '../../build-input';
 import type { SnapshotSet } from '../../sources/snapshot-set';
-import { actionDatesSource } from '../../sources/us/action-dates';
 import { cellGeneProductsSource } from '../../sources/us/cell-gene-products';
 import { drugBulletinsSource } from '../../sources/us/drug-bulletins';
 import { drugsFdaSource } from '../../sources/us/drugs-fda';
@@ -28,7 +22,9 @@ import { novelCompilationSource } from '../../sources/us/novel-compilation';
 import { oncologyNotificationsSource } from '../../sources/us/oncology-notifications';
 import { pressReleasesSource } from '../../sources/us/press-releases';
 import { purpleBookSource } from '../../sources/us/purple-book';
+import { expireActionDates, listActionDateRecords } from './action-date-records';
 import { inheritKeys } from './inherit-keys';
+import { createAnnouncedRecord, createCellGeneRecord } from './provisional-records';
 import { reassignSharedSupplements } from './shared-supplements';
 import { readCompiledUse } from './stated-uses';
 
@@ -39,15 +35,19 @@ const ANNOUNCEMENT_SOURCES = [
   drugBulletinsSource,
 ];
 
-export function buildUsRecords({ snapshots, previousRelease }: BuildInput): UsRecord[] {
+export function buildUsRecords({ snapshots, previousRelease, today }: BuildInput): UsRecord[] {
   const previousRecords = previousRelease?.medicines.flatMap((medicine) => medicine.us ?? []) ?? [];
   const applicationRecords = listApplicationRecords(snapshots, previousRecords);
   const records = reconcileUsRecords([
     ...applicationRecords,
     ...listAnnouncedRecords(snapshots, applicationRecords),
-    ...listProvisionalRecords(snapshots),
+    ...listCellGeneRecords(snapshots),
+    ...listActionDateRecords(snapshots, applicationRecords),
   ]);
-  return inheritKeys(reassignSharedSupplements(records), previousRecords);
+  return inheritKeys(
+    reassignSharedSupplements(records).map((record) => expireActionDates(record, today)),
+    previousRecords,
+  );
 }
 
 function groupByDigits<Row extends { applicationNumber: string }>(
@@ -115,12 +115,9 @@ function listAnnouncedRecords(snapshots: SnapshotSet, applicationRecords: UsReco
   );
 }
 
-function listProvisionalRecords(snapshots: SnapshotSet): UsRecord[] {
-  return [
-    // An unbranded row cannot be tied to one licence; cord blood is recognised by its proper name.
-    ...snapshots
-      .getRows(cellGeneProductsSource)
-      .flatMap(({ name, ...row }) => (name ? createCellGeneRecord({ ...row, name }) : [])),
-    ...snapshots.getRows(actionDatesSource).map(createActionDateRecord),
-  ];
+/** An unbranded row cannot be tied to one licence; cord blood is recognised by its proper name. */
+function listCellGeneRecords(snapshots: SnapshotSet): UsRecord[] {
+  return snapshots
+    .getRows(cellGeneProductsSource)
+    .flatMap(({ name, ...row }) => (name ? createCellGeneRecord({ ...row, name }) : []));
 }

@@ -1,13 +1,11 @@
 import compact from 'lodash/compact';
-import upperFirst from 'lodash/upperFirst';
 
 import { cleanBrandName } from '@/models/brand';
 import type { SourceId } from '@/models/data-source';
 import type { RecordEvent } from '@/models/events/event';
-import type { ActionDate } from '@/models/us/action-date';
 import { isCellGeneTherapyName } from '@/models/us/cell-gene-therapy';
 import { formatBrandName, formatIngredient } from '@/models/us/readable-case';
-import { createActionDateKey, createNameKey } from '@/models/us/record-key';
+import { createNameKey } from '@/models/us/record-key';
 import type { Announcement, CellGeneProduct } from '@/models/us/source-rows';
 import { createUsRecord, type UsRecord } from '@/models/us/us-record';
 
@@ -62,18 +60,5 @@ export function createCellGeneRecord(product: CellGeneProduct & { name: string }
     status: 'approved',
     isCellGeneTherapy: true,
     sourceUrl: product.sourceUrl,
-  });
-}
-
-export function createActionDateRecord(actionDate: ActionDate): UsRecord {
-  return createUsRecord({
-    key: createActionDateKey(actionDate.company, actionDate.product),
-    name: upperFirst(actionDate.product),
-    otherNames: actionDate.otherNames,
-    ingredient: '',
-    company: actionDate.company,
-    status: 'pending',
-    actionDates: [actionDate],
-    sourceUrl: actionDate.sourceUrl,
   });
 }

@@ -2,12 +2,13 @@ import { readFile } from 'node:fs/promises';
 
 import attempt from 'lodash/attempt';
 import differenceBy from 'lodash/differenceBy';
+import inRange from 'lodash/inRange';
 import isError from 'lodash/isError';
 import max from 'lodash/max';
 import uniq from 'lodash/uniq';
 import { z } from 'zod';
 
-import type { CalendarDate } from '@/models/calendar-date';
+import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 import { collapseWhitespace, foldText } from '@/models/text-folding';
 import { actionDateSchema, type ActionDate } from '@/models/us/action-date';
 
@@ -15,8 +16,8 @@ import { isFutureDate } from '../future-date';
 import { readRows } from '../read-rows';
 import type { Snapshot } from '../snapshot';
 import type { Source } from '../source';
-import { readTypedTable } from './typed-table';
-import { parseTypedDate } from './typed-date';
+import { readTypedTable, type TypedRow } from './typed-table';
+import { createTypedDateParser, type ParseTypedDate } from './typed-date';
 
 const COLUMNS = [
   'Product',
@@ -36,19 +37,38 @@ const KINDS = new Map<string, ActionDate['kind']>([
   ['new use', 'newUse'],
 ]);
 
+const HIDDEN = 'hidden';
 const OUTCOMES = new Map<string, ActionDate['outcome']>([
   ['complete response', 'completeResponse'],
   ['withdrawn', 'withdrawn'],
   ['approved', 'approved'],
+  [HIDDEN, null],
 ]);
 
-export const actionDatesSource: Source<ActionDate> = {
+export const DEFAULT_ACTION_DATES_FILE = 'release/action-dates.csv';
+
+/** A review lasts a year at most, and an extension three months. */
+const MAX_DAYS_AFTER_AS_OF_DATE = 550;
+const MAX_DAYS_BEFORE_AS_OF_DATE = 3650;
+
+const actionDateRowSchema = actionDateSchema.extend({
+  /** The row is no entry, and hides what the filings say of this product and date. */
+  isHidden: z.boolean().optional(),
+});
+export type ActionDateRow = z.infer<typeof actionDateRowSchema>;
+
+export const actionDatesSource: Source<ActionDateRow> = {
   id: 'action-dates',
-  rowSchema: actionDateSchema,
+  rowSchema: actionDateRowSchema,
   isCumulative: false,
   async fetchSnapshot({ actionDatesFile, today, snapshots }) {
-    const storedRows = snapshots.getRows(actionDatesSource);
-    return readActionDates(await readFile(actionDatesFile), today, storedRows);
+    const stored = snapshots.getSnapshot(actionDatesSource);
+    const csv = await readFile(actionDatesFile ?? DEFAULT_ACTION_DATES_FILE);
+    const snapshot = readActionDates(csv, today, stored?.rows);
+    // Only a file that the publisher names can empty the table.
+    return !actionDatesFile && snapshot.rows.length === 0 && stored?.rows.length
+      ? { ...stored, notes: ['no --action-dates given, stored rows kept'] }
+      : snapshot;
   },
 };
 
@@ -56,13 +76,17 @@ export const actionDatesSource: Source<ActionDate> = {
 export function readActionDates(
   csv: Buffer,
   today: CalendarDate,
-  storedRows: ActionDate[] = [],
-): Snapshot<ActionDate> {
+  storedRows: ActionDateRow[] = [],
+): Snapshot<ActionDateRow> {
   const lines = readTypedTable(csv, COLUMNS, 'The table of action dates');
+  const parseDate = createTypedDateParser(
+    lines.flatMap(({ cells }) => [cells['Action date'], cells['As of']]),
+  );
+  const parseLine = (line: TypedRow<Column>): ActionDateRow => parseRow(line, parseDate, today);
   const result = readRows(
     lines,
-    ({ cells }) => parseRow(cells, today),
-    ({ lineNumber, cells }) => `Line ${lineNumber} (${cells.Product})`,
+    parseLine,
+    ({ lineNumber, cells }) => `Line ${lineNumber} (${collapseWhitespace(cells.Product)})`,
   );
   if (result.rows.length === 0 && result.rejections.length > 0) {
     throw new Error(`The table of action dates has no valid row. ${result.rejections[0]}`);
@@ -72,7 +96,7 @@ export function readActionDates(
   );
   const keptRows = uniq(
     lines
-      .filter(({ cells }) => isError(attempt(parseRow, cells, today)))
+      .filter((line) => isError(attempt(parseLine, line)))
       .flatMap(({ cells }) => findLastGoodRow(cells, absentRows) ?? []),
   );
   const rows = [...result.rows, ...keptRows];
@@ -86,8 +110,8 @@ export function readActionDates(
 
 function findLastGoodRow(
   cells: Record<Column, string>,
-  rows: ActionDate[],
-): ActionDate | undefined {
+  rows: ActionDateRow[],
+): ActionDateRow | undefined {
   const productRows = rows.filter(({ product }) => foldText(product) === foldText(cells.Product));
   return (
     productRows.find(({ use }) => use === cells.Use) ??
@@ -96,21 +120,41 @@ function findLastGoodRow(
   );
 }
 
-function parseRow(cells: Record<Column, string>, today: CalendarDate): ActionDate {
-  const asOfDate = parseTypedDate(cells['As of'], 'As of');
+function parseRow(
+  { cells, displacedValues }: TypedRow<Column>,
+  parseDate: ParseTypedDate,
+  today: CalendarDate,
+): ActionDateRow {
+  if (displacedValues.length > 0) {
+    throw new Error(
+      `The row has more cells than the header, which displaces "${displacedValues[0]}"; remove the extra delimiter, or quote its cell`,
+    );
+  }
+  const asOfDate = parseDate(cells['As of'], 'As of');
   if (isFutureDate(asOfDate, today)) throw new Error(`As of "${cells['As of']}" is in the future`);
+  const date = parseDate(cells['Action date'], 'Action date');
+  const dayCount = countDaysBetween(asOfDate, date);
+  if (!inRange(dayCount, -MAX_DAYS_BEFORE_AS_OF_DATE, MAX_DAYS_AFTER_AS_OF_DATE)) {
+    throw new Error(
+      `Action date "${cells['Action date']}" is too far from As of "${cells['As of']}"; check both years`,
+    );
+  }
+  const [product = '', ...furtherNames] = requireName(cells, 'Product').split('\n');
   return {
-    product: requireName(cells, 'Product'),
-    otherNames: cells['Other names'].split(/[;,]/).map(collapseWhitespace).filter(Boolean),
-    company: requireName(cells, 'Company'),
-    use: cells.Use,
+    product,
+    otherNames: [...furtherNames, ...cells['Other names'].split(/[;,\n]/)]
+      .map(collapseWhitespace)
+      .filter(Boolean),
+    company: requireName(cells, 'Company').replaceAll('\n', ' / '),
+    use: collapseWhitespace(cells.Use),
     kind: parseChoice(cells, 'Kind', KINDS),
-    date: parseTypedDate(cells['Action date'], 'Action date'),
+    date,
     sourceUrl: z
       .httpUrl(`Source link "${cells['Source link']}" is not an http or https URL`)
       .parse(cells['Source link']),
     asOfDate,
     outcome: cells.Outcome === '' ? null : parseChoice(cells, 'Outcome', OUTCOMES),
+    isHidden: foldText(cells.Outcome) === HIDDEN || undefined,
   };
 }
 

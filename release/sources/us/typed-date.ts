@@ -8,11 +8,10 @@ const ORDINAL_SUFFIX = /(?<=\d)(?:st|nd|rd|th)\b/i;
 const SEPARATORS = /[\s,./-]+/g;
 const SINGLE_DIGIT = /\b\d\b/g;
 
-const FORMATS = [
+const NUMERIC_FORMATS = ['DD MM YYYY', 'MM DD YYYY'];
+const UNAMBIGUOUS_FORMATS = [
   'YYYY MM DD',
   'YYYYMMDD',
-  'DD MM YYYY',
-  'MM DD YYYY',
   'DD MMM YYYY',
   'DD MMMM YYYY',
   'MMM DD YYYY',
@@ -21,20 +20,32 @@ const FORMATS = [
 ];
 
 /** Reads a date as a person or a spreadsheet writes it, and throws unless it has one meaning. */
-export function parseTypedDate(text: string, columnName: string): CalendarDate {
+export type ParseTypedDate = (text: string, columnName: string) => CalendarDate;
+
+/** `fileDates` settle the order of day and month, if all of those that allow only one agree on it. */
+export function createTypedDateParser(fileDates: string[]): ParseTypedDate {
+  const provenFormats = uniq(
+    uniq(fileDates).flatMap((text) => {
+      const formats = NUMERIC_FORMATS.filter((format) => listDates(text, [format]).length > 0);
+      return formats.length === 1 ? formats : [];
+    }),
+  );
+  const numericFormats = provenFormats.length === 1 ? provenFormats : NUMERIC_FORMATS;
+
+  return (text, columnName) => {
+    const [date, otherDate] = listDates(text, [...UNAMBIGUOUS_FORMATS, ...numericFormats]);
+    if (date && !otherDate) return date;
+    const cause = date ? `could be ${date} or ${otherDate}` : 'is not a full date';
+    throw new Error(`${columnName} "${text}" ${cause}; write it as YYYY-MM-DD`);
+  };
+}
+
+function listDates(text: string, formats: string[]): CalendarDate[] {
   const normalisedText = text
     .replace(MIDNIGHT, '')
     .replace(ORDINAL_SUFFIX, '')
     .replace(/\bSept\b/i, 'Sep')
     .replace(SEPARATORS, ' ')
     .replace(SINGLE_DIGIT, '0$&');
-  const [date, otherDate] = uniq(
-    FORMATS.flatMap((format) => parseCalendarDate(normalisedText, format) ?? []),
-  );
-  if (!date) throw new Error(`${columnName} "${text}" is not a full date; write it as YYYY-MM-DD`);
-  if (otherDate)
-    throw new Error(
-      `${columnName} "${text}" could be ${date} or ${otherDate}; write it as YYYY-MM-DD`,
-    );
-  return date;
+  return uniq(formats.flatMap((format) => parseCalendarDate(normalisedText, format) ?? []));
 }

@@ -6,9 +6,12 @@ import { collapseWhitespace, foldText } from '@/models/text-folding';
 
 import { requireColumns } from '../read-rows';
 
-interface TypedRow<Column extends string> {
+export interface TypedRow<Column extends string> {
   lineNumber: number;
+  /** The lines of a cell are joined by `\n`. */
   cells: Record<Column, string>;
+  /** Values that an extra delimiter has pushed out of `cells`. */
+  displacedValues: string[];
 }
 
 interface Line {
@@ -22,6 +25,7 @@ const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_BYTE_COUNT = 5_000_000;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const CONTROL_CHARACTER = /\p{Cc}/gu;
+const LINE_BREAK = /[\n\r\v\u2028]/;
 const EMPTY_VALUE = /^(?:n\/?a|none|null|[-–—])$/i;
 
 /** Reads a CSV file that a person keeps: any usual delimiter, title lines, columns in any order. */
@@ -47,7 +51,14 @@ export function readTypedTable<Column extends string>(
   const columnIndexes = columns.map((column) => findColumnIndex(header, column));
   return lines.map(({ lineNumber, values }) => {
     const cells = columnIndexes.map((index) => (values[index] ?? '').replace(EMPTY_VALUE, ''));
-    return { lineNumber, cells: zipObject(columns, cells) as Record<Column, string> };
+    const isDisplaced = (index: number): boolean =>
+      index > Math.max(...columnIndexes) &&
+      (values.length > header.values.length || !header.values[index]);
+    return {
+      lineNumber,
+      cells: zipObject(columns, cells) as Record<Column, string>,
+      displacedValues: values.filter((value, index) => value && isDisplaced(index)),
+    };
   });
 }
 
@@ -69,6 +80,15 @@ function findColumnIndex(header: Line, column: string): number {
   return header.values.map(foldHeader).indexOf(foldHeader(column));
 }
 
+function cleanValue(value: string): string {
+  return value
+    .normalize()
+    .split(LINE_BREAK)
+    .map((line) => collapseWhitespace(line.replace(CONTROL_CHARACTER, ' ')))
+    .filter(Boolean)
+    .join('\n');
+}
+
 function parseLines(
   csv: Buffer,
   delimiter: string,
@@ -87,9 +107,7 @@ function parseLines(
       lines.push({
         lineNumber,
         delimiter,
-        values: values.map((value) =>
-          collapseWhitespace(value.normalize().replace(CONTROL_CHARACTER, ' ')),
-        ),
+        values: values.map(cleanValue),
       });
       return null;
     },

@@ -60,6 +60,9 @@ export const EVENT_KINDS = {
     'withdrawal',
   ),
 
+  actionDateMoved: defineKind('Action date moved', 'notice', null, 'actionDate'),
+  outcomeUnknown: defineKind('Outcome unknown', 'neutral', null, 'unknownOutcome'),
+
   suspended: defineKind('Suspended', 'danger', NEGATIVE, 'suspension'),
   withdrawn: defineKind('Withdrawn', 'neutral', NEGATIVE, 'end'),
   expired: defineKind('Expired', 'neutral', NEGATIVE, 'end'),

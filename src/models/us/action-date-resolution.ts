@@ -1,43 +1,58 @@
-import { countDaysBetween, formatDate, type CalendarDate } from '../calendar-date';
+import { addDays, countDaysBetween, formatDate, type CalendarDate } from '../calendar-date';
+import type { SourceId } from '../data-source';
 import type { RecordEvent } from '../events/event';
 import { isLabelEvent } from '../events/label-event-kinds';
 import type { ActionDate } from './action-date';
 import type { UsRecord, UsStatus } from './us-record';
+import { areUsesDistinct } from './use-names';
 
 /** FDA sets an action date at most ten months ahead: an earlier approval is of another application. */
 const LONGEST_REVIEW_DAYS = 310;
 /** FDA's data does not name a new use, so only a decision close to the action date is taken for it. */
 const NEW_USE_LEAD_DAYS = 30;
+/** An entry without news for this long after its date is no longer due. */
+export const UNKNOWN_OUTCOME_DAYS = 90;
+
+const COMPANY_SOURCE_IDS: SourceId[] = ['action-dates', 'sec-filings'];
 
 const STATUS_BY_OUTCOME = {
   completeResponse: 'completeResponse',
   withdrawn: 'applicationWithdrawn',
   // Only FDA's own data makes a record "approved".
   approved: 'announced',
+  unknown: 'outcomeUnknown',
 } as const;
 
-export function isAfterReviewStart(date: CalendarDate | null, actionDate: ActionDate): boolean {
+export function isAfterReviewStart(
+  date: CalendarDate | null,
+  actionDate: Pick<ActionDate, 'date'>,
+): boolean {
   return date !== null && countDaysBetween(date, actionDate.date) <= LONGEST_REVIEW_DAYS;
+}
+
+function listFdaDecisions(record: UsRecord): RecordEvent[] {
+  return record.events.filter(
+    (event) => !isLabelEvent(event) && !COMPANY_SOURCE_IDS.includes(event.sourceId),
+  );
 }
 
 function isFirstApprovalResolved(actionDate: ActionDate, record: UsRecord): boolean {
   const isApprovedOnUnknownDate = record.status === 'approved' && record.approvalDate === null;
   return (
     isApprovedOnUnknownDate ||
-    record.events.some(
-      (event) => !isLabelEvent(event) && isAfterReviewStart(event.date, actionDate),
-    )
+    listFdaDecisions(record).some((event) => isAfterReviewStart(event.date, actionDate))
   );
 }
 
 function isNewUseResolved(actionDate: ActionDate, record: UsRecord): boolean {
-  return record.events.some((event) => {
-    const { kind, date } = event;
+  return listFdaDecisions(record).some(({ kind, date, use, isDuplicate }) => {
     const isFirstApproval = kind === 'announced' || date === record.approvalDate;
-    if (date === null || isFirstApproval || isLabelEvent(event)) return false;
-    return (
-      date >= actionDate.asOfDate && countDaysBetween(date, actionDate.date) <= NEW_USE_LEAD_DAYS
-    );
+    if (date === null || isFirstApproval || isDuplicate || date < actionDate.asOfDate) return false;
+    if (countDaysBetween(date, actionDate.date) <= NEW_USE_LEAD_DAYS) return true;
+    // Nobody enters the outcome of a filing's entry, and a filing that repeats its date reopens it.
+    if (!actionDate.filing || kind === 'sharedSupplement') return false;
+    if (use && actionDate.use) return !areUsesDistinct(use, actionDate.use);
+    return !record.actionDates.some((other) => other.date >= date && other.date < actionDate.date);
   });
 }
 
@@ -57,17 +72,31 @@ export function getActionDateStatus(actionDates: ActionDate[]): UsStatus {
   return !latestOutcome || outcomes.includes(null) ? 'pending' : STATUS_BY_OUTCOME[latestOutcome];
 }
 
-/** Undated: the table holds the day that FDA was due to act, not the day that it did. */
+/** A filing's complete response is not among them: the builder makes a dated event of it. */
 export function listOutcomeEvents(actionDates: ActionDate[]): RecordEvent[] {
-  return actionDates.flatMap(({ outcome, kind, use, asOfDate, sourceUrl }) => {
-    if (outcome === null) return [];
+  return actionDates.flatMap((actionDate) => {
+    const { outcome, kind, use, asOfDate, sourceUrl, filing } = actionDate;
+    if (outcome === 'unknown') return createUnknownOutcomeEvent(actionDate);
+    if (outcome === null || filing) return [];
     const isNewUseApproval = outcome === 'approved' && kind === 'newUse';
     return {
       kind: isNewUseApproval ? 'newUseAnnounced' : STATUS_BY_OUTCOME[outcome],
+      // The table holds the day that FDA was due to act, not the day that it did.
       date: null,
       detail: [`Company-reported, as of ${formatDate(asOfDate)}`, use].filter(Boolean).join(': '),
       sourceId: 'action-dates',
       sourceUrl,
     };
   });
+}
+
+function createUnknownOutcomeEvent({ date, use, sourceUrl }: ActionDate): RecordEvent {
+  return {
+    kind: 'outcomeUnknown',
+    date: addDays(date, UNKNOWN_OUTCOME_DAYS),
+    use: use || undefined,
+    detail: `No decision was found in the ${UNKNOWN_OUTCOME_DAYS} days after the company-reported action date, ${formatDate(date)}`,
+    sourceId: 'action-dates',
+    sourceUrl,
+  };
 }

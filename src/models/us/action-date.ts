@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar-date';
 
-/** One row of the publisher's table of company-reported action (PDUFA) dates. */
+/** One review's company-reported action (PDUFA) date, from an SEC filing or the publisher's table. */
 export const actionDateSchema = z.object({
   product: z.string(),
   otherNames: z.array(z.string()),
@@ -12,6 +12,8 @@ export const actionDateSchema = z.object({
   date: calendarDateSchema,
   sourceUrl: z.string(),
   asOfDate: calendarDateSchema,
-  outcome: z.enum(['completeResponse', 'withdrawn', 'approved']).nullable(),
+  outcome: z.enum(['completeResponse', 'withdrawn', 'approved', 'unknown']).nullable(),
+  /** The filing at `sourceUrl`, filed on `asOfDate`. Absent for a row of the publisher's table. */
+  filing: z.object({ form: z.string(), quote: z.string() }).optional(),
 });
 export type ActionDate = z.infer<typeof actionDateSchema>;

@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy';
-import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
 import { getBrandKey } from '../brand';
 import { getIngredientKey } from '../ingredient';
+import { groupLinkedItems } from '../linked-groups';
 import { foldText } from '../text-folding';
 import { mergeUsRecords } from './merge-records';
 import { areIngredientsRelated, isUnbranded } from './product-name';
@@ -26,14 +26,9 @@ function getProductIdentity(record: UsRecord): string {
 
 /** A brand that was reused for another medicine gives two groups. */
 function groupByRelatedIngredient(records: UsRecord[]): UsRecord[][] {
-  let groups: UsRecord[][] = [];
-  for (const record of records) {
-    const [relatedGroups, otherGroups] = partition(groups, (group) =>
-      group.some((member) => areIngredientsRelated(member.ingredient, record.ingredient)),
-    );
-    groups = [...otherGroups, [...relatedGroups.flat(), record]];
-  }
-  return groups;
+  return groupLinkedItems(records, (first, second) =>
+    areIngredientsRelated(first.ingredient, second.ingredient),
+  );
 }
 
 function mergeApplicationRecords(records: UsRecord[]): UsRecord[] {

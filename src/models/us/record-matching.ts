@@ -1,8 +1,8 @@
 import uniq from 'lodash/uniq';
 
 import { countDaysBetween } from '../calendar-date';
+import { getCompanyKey } from '../company';
 import { getBiologicSuffix } from '../ingredient';
-import { foldText } from '../text-folding';
 import type { ActionDate } from './action-date';
 import { isAfterReviewStart } from './action-date-resolution';
 import { ANNOUNCEMENT_TOLERANCE_DAYS } from './announcement-matching';
@@ -60,14 +60,10 @@ function matchAnnouncement(announced: UsRecord, index: RecordIndex): UsRecord | 
   return getSoleRecord(ingredientMatches.filter(isNear));
 }
 
-function getCompanyKey(company: string | null): string | undefined {
-  return foldText(company ?? '').split(' ')[0];
-}
-
 /** Where several medicines hold the ingredient, only the company tells which one is meant. */
 function listIngredientMatches(actionDate: ActionDate, index: RecordIndex): UsRecord[] {
   const candidates = uniq(
-    listNames(actionDate).flatMap((name) =>
+    listActionDateNames(actionDate).flatMap((name) =>
       index
         .findByIngredient(name)
         .filter((candidate) => !haveDifferentSuffixes(candidate.ingredient, name)),
@@ -89,14 +85,14 @@ function listIngredientMatches(actionDate: ActionDate, index: RecordIndex): UsRe
     );
 }
 
-function listNames(actionDate: ActionDate): string[] {
+export function listActionDateNames(actionDate: ActionDate): string[] {
   return [actionDate.product, ...actionDate.otherNames];
 }
 
 function matchActionDates(actionDates: ActionDate[], index: RecordIndex): UsRecord | undefined {
   return (
     getSoleRecord(actionDates.flatMap((actionDate) => index.findByBrand(actionDate.product))) ??
-    getSoleRecord(actionDates.flatMap(listNames).flatMap(index.findByBrand)) ??
+    getSoleRecord(actionDates.flatMap(listActionDateNames).flatMap(index.findByBrand)) ??
     getSoleRecord(actionDates.flatMap((actionDate) => listIngredientMatches(actionDate, index)))
   );
 }

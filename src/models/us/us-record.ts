@@ -12,6 +12,7 @@ const usStatusSchema = z.enum([
   'pending',
   'completeResponse',
   'applicationWithdrawn',
+  'outcomeUnknown',
   'discontinued',
   'revoked',
 ]);
@@ -60,7 +61,7 @@ export const usRecordSchema = z.object({
   isAccelerated: z.boolean().optional(),
   /** The day of an accelerated approval that has no known conversion and no later label. */
   acceleratedDate: calendarDateSchema.optional(),
-  /** Every row of the publisher's table that belongs to this record. */
+  /** One entry for each review, from the filings and the publisher's table. */
   actionDates: z.array(actionDateSchema),
   /** Action dates that no approval or outcome has resolved. */
   openActionDates: z.array(actionDateSchema),

@@ -9,7 +9,7 @@ import type { DecisionWindow } from '@/models/release';
 import { isDecisionPending } from '@/models/upcoming-dates';
 import type { ActionDate } from '@/models/us/action-date';
 
-import { Caption, Heading } from '../components/app-text';
+import { AppText, Caption, Heading } from '../components/app-text';
 import { Card } from '../components/card';
 import { ExternalLink } from '../components/external-link';
 import { TagList, type TagProps } from '../components/tag';
@@ -57,6 +57,7 @@ export function EstimateCard({
 
 export function ActionDateCard({ actionDate }: { actionDate: ActionDate }): ReactNode {
   const isPending = isDecisionPending(actionDate.date, useToday());
+  const { company, filing, asOfDate } = actionDate;
   return (
     <Card gap="sm">
       <Heading>{`US action date ${formatDate(actionDate.date)}`}</Heading>
@@ -66,8 +67,9 @@ export function ActionDateCard({ actionDate }: { actionDate: ActionDate }): Reac
       <Caption>
         {joinDetails(actionDate.kind === 'newUse' ? 'New use' : 'First approval', actionDate.use)}
       </Caption>
+      {filing && <AppText variant="smallQuotation" selectable>{`“${filing.quote}”`}</AppText>}
       <ExternalLink
-        label={`${actionDate.company}, as of ${formatDate(actionDate.asOfDate)}`}
+        label={`${company}, ${filing ? `${filing.form} filed` : 'as of'} ${formatDate(asOfDate)}`}
         url={actionDate.sourceUrl}
       />
     </Card>

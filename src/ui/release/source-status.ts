@@ -10,13 +10,16 @@ import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 const STATE_SUFFIXES: Record<SourceState, string> = {
   current: '',
   missing: '',
+  off: '',
   stale: ', no update since',
   failed: ', its last update failed',
 };
 
 export function describeSourceStatus(report: SourceReport, today: CalendarDate): string {
+  const state = getSourceState(report, today);
+  if (state === 'off') return 'not used by this publisher';
   if (report.dataDate === null) return 'no data supplied';
-  return `data of ${formatDate(report.dataDate)}${STATE_SUFFIXES[getSourceState(report, today)]}`;
+  return `data of ${formatDate(report.dataDate)}${STATE_SUFFIXES[state]}`;
 }
 
 export function listOutdatedSources(
@@ -26,5 +29,5 @@ export function listOutdatedSources(
 ): SourceReport[] {
   return sourceIds
     .map((sourceId) => getSourceReport(release, sourceId))
-    .filter((report) => getSourceState(report, today) !== 'current');
+    .filter((report) => !['current', 'off'].includes(getSourceState(report, today)));
 }

@@ -19,6 +19,7 @@ export const US_STATUS_LABELS: Record<UsStatus, string> = {
   pending: 'Pending',
   completeResponse: 'Complete response',
   applicationWithdrawn: 'Application withdrawn',
+  outcomeUnknown: 'Outcome unknown',
   discontinued: 'Discontinued',
   revoked: 'Licence revoked',
 };
@@ -34,6 +35,7 @@ export const US_STATUS_TONES: Record<UsStatus, Tone> = {
   pending: 'notice',
   completeResponse: 'danger',
   applicationWithdrawn: 'neutral',
+  outcomeUnknown: 'neutral',
   discontinued: 'neutral',
   revoked: 'danger',
 };

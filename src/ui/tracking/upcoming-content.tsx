@@ -21,7 +21,7 @@ export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNod
       title="Upcoming dates"
       coverage="Estimated EC decisions on new medicines and new uses, and the US action dates that companies have reported."
       sourceIds={['ema-medicines', 'action-dates']}
-      supportingSourceIds={['union-register', 'ema-post-authorisation', 'drugs-fda']}
+      supportingSourceIds={['union-register', 'ema-post-authorisation', 'drugs-fda', 'sec-filings']}
       list={list}
       getKey={getUpcomingKey}
       getSectionTitle={({ date }) =>

@@ -23,6 +23,7 @@ async function fetchAndPublish() {
   const snapshots = await fetchSources(sourcesDirectory, SOURCES, {
     today: TODAY,
     actionDatesFile: 'release/action-dates.csv',
+    contact: standIn.downloadSettings.contact,
     labelBudget: 8,
     registerPageBudget: 25,
     downloadBytes: standIn.downloadBytes,

@@ -2,6 +2,7 @@ import { zipSync } from 'fflate';
 
 import { renderRegisterList } from '@dev/stand-in/union-register-router';
 
+import { buildEdgarDocument, buildEdgarRoutes } from '../../support/edgar-routes';
 import { buildDailyMedRoutes } from '../../support/dailymed-stand-in';
 import { buildRegisterEntry } from '../../support/eu-builders';
 import {
@@ -146,5 +147,9 @@ async function buildUsReplies() {
 
 /** Every provider's files on 6 July 2026. */
 export async function buildProviderReplies() {
-  return { ...(await buildEuReplies()), ...(await buildUsReplies()) };
+  return {
+    ...(await buildEuReplies()),
+    ...(await buildUsReplies()),
+    ...buildEdgarRoutes([buildEdgarDocument()]),
+  };
 }

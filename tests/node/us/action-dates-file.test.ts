@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { readActionDates } from '@release/sources/us/action-dates';
+import { SnapshotSet } from '@release/sources/snapshot-set';
+import { actionDatesSource, readActionDates } from '@release/sources/us/action-dates';
 
+import { buildEuFetchContext } from '../../support/eu-builders';
 import { buildActionDate } from '../../support/us-builders';
 
 const HEADER = 'Product,Other names,Company,Use,Kind,Action date,Source link,As of,Outcome';
@@ -34,6 +36,7 @@ test.each([
   ],
   ['reordered columns', [HEADER, ROW].map(reverseCells).join('\n')],
   ['"n/a" for an empty cell', `${HEADER}\n${ROW}n/a`],
+  ['trailing empty cells', `${HEADER}\n${ROW},,`],
   ['a control character', CSV.replace('gout', 'gout\0')],
 ])('reads %s', (_, csv) => {
   expect(readCsv(csv).rows).toEqual([buildActionDate()]);
@@ -64,6 +67,10 @@ test.each([
   ['2024-03-20', '2024-02-30', 'Action date "2024-02-30" is not a full date'],
   ['2024-03-20', '20/03/24', 'Action date "20/03/24" is not a full date'],
   ['2024-01-15', '2042-01-15', 'As of "2042-01-15" is in the future'],
+  ['2024-03-20', '0224-03-20', 'Action date "0224-03-20" is too far from As of "2024-01-15"'],
+  ['2024-03-20', '2204-03-20', 'Action date "2204-03-20" is too far from As of "2024-01-15"'],
+  ['2024-01-15', '0224-01-15', 'Action date "2024-03-20" is too far from As of "0224-01-15"'],
+  ['2024-01-15,', '2024-01-15,,withdrawn', 'The row has more cells than the header'],
   ['first approval', 'sNDA', 'Kind "sNDA" is not one of: first approval, new use'],
   ['2024-01-15,', '2024-01-15,delayed', 'Outcome "delayed" is not one of'],
   ['https://example.org/filing', 'see the filing', 'Source link "see the filing" is not an http'],
@@ -87,4 +94,39 @@ test.each([
 
 test('refuses an encoding that would corrupt names', () => {
   expect(() => readCsv(CSV.replace('Norvane', 'Société'), 'latin1')).toThrow('not UTF-8 on line 2');
+});
+
+test('reads the lines of a cell as separate names', () => {
+  const csv = CSV.replace('Veltrana,,', '"Veltrana\nVeltra","veltranib\r\nNV-204",');
+  expect(readCsv(csv).rows).toMatchObject([
+    { product: 'Veltrana', otherNames: ['Veltra', 'veltranib', 'NV-204'] },
+  ]);
+});
+
+test('rejects an outcome under a header cell that has no name', () => {
+  expect(() => readCsv(`${HEADER},\n${ROW},withdrawn`)).toThrow('displaces "withdrawn"');
+});
+
+test('reads "hidden" as a row that hides an entry', () => {
+  expect(readCsv(`${HEADER}\n${ROW}Hidden`).rows).toMatchObject([{ isHidden: true }]);
+});
+
+test.each([
+  ['day first', ['27/11/2024'], ['2024-11-27', '2024-12-01']],
+  ['month first', ['11/27/2024'], ['2024-11-27', '2024-01-12']],
+  ['neither, when they disagree', ['27/11/2024', '11/28/2024'], ['2024-11-27', '2024-11-28']],
+])("the file's other dates settle 01/12/2024 as %s", (_, otherDates, expectedDates) => {
+  const lines = [...otherDates, '01/12/2024'].map((date) => ROW.replace('2024-03-20', date));
+  const { rows } = readCsv([HEADER, ...lines].join('\n'));
+  expect(rows.map((row) => row.date)).toEqual(expectedDates);
+});
+
+test.each([
+  ['without --action-dates keeps', undefined, [buildActionDate()]],
+  ['with an empty --action-dates file removes', 'release/action-dates.csv', []],
+])('a run %s the stored rows', async (_, actionDatesFile, expectedRows) => {
+  const snapshots = new SnapshotSet();
+  snapshots.setSnapshot(actionDatesSource, readCsv(CSV));
+  const context = buildEuFetchContext({ snapshots, actionDatesFile });
+  expect((await actionDatesSource.fetchSnapshot(context)).rows).toEqual(expectedRows);
 });

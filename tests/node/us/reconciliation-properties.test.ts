@@ -2,10 +2,8 @@ import * as fc from 'fast-check';
 
 import { addDays } from '@/models/calendar-date';
 import { createApplicationRecords } from '@/models/us/application-records';
-import {
-  createActionDateRecord,
-  createAnnouncedRecord,
-} from '@release/records/us/provisional-records';
+import { createActionDateRecord } from '@release/records/us/action-date-records';
+import { createAnnouncedRecord } from '@release/records/us/provisional-records';
 import { reconcileUsRecords } from '@/models/us/reconcile-records';
 import { listRecordKeys, type UsRecord } from '@/models/us/us-record';
 

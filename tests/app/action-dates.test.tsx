@@ -1,0 +1,47 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { createSampleSnapshots } from '@dev/sample/sample-snapshots';
+import { buildRelease } from '@release/build-release';
+import { packageRelease } from '@release/publish/package-release';
+import { SOURCES } from '@release/sources';
+import { SnapshotSet } from '@release/sources/snapshot-set';
+import { getLocalDate } from '@/models/calendar-date';
+
+import { renderApp } from './render-app';
+
+const MOVED_ENTRY_URL = '/medicine/us-action-wexcombe-therapeutics-wx-310';
+
+test("a filing's entry is company-reported, quotes its sentence and links to the filing", async () => {
+  await renderApp({ initialUrl: MOVED_ENTRY_URL });
+  expect(await screen.findByText(/^“The FDA has extended the PDUFA .*”$/)).toBeOnTheScreen();
+  expect(screen.getByText('Company-reported')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText(/^Wexcombe Therapeutics, 8-K filed/));
+  expect(openBrowserAsync).toHaveBeenCalledWith(
+    'https://example.org/filings/wexcombe-therapeutics-inc-4',
+  );
+});
+
+test.each([
+  [MOVED_ENTRY_URL, /Action date moved/],
+  ['/medicine/us-action-fennick-bay-pharma-dorvelimab', /No decision was found in the 90 days/],
+])('the history of %s reads %s', async (initialUrl, expectedText) => {
+  await renderApp({ initialUrl });
+  fireEvent.press(await screen.findByText(/history/i));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('without filings, Upcoming says that it is incomplete, and calls no source late', async () => {
+  const sample = createSampleSnapshots(getLocalDate(new Date()));
+  const snapshots = new SnapshotSet();
+  for (const source of SOURCES) {
+    const snapshot = sample.getSnapshot(source);
+    if (snapshot && source.id !== 'sec-filings') snapshots.setSnapshot(source, snapshot);
+  }
+  const release = await packageRelease(
+    await buildRelease({ snapshots, previousRelease: null, publishedAt: new Date() }),
+  );
+  await renderApp({ initialUrl: '/upcoming', release });
+  expect(await screen.findByText(/which is not all of them/)).toBeOnTheScreen();
+  expect(screen.queryByText(/sources? (?:is|are) (?:late|missing)/)).toBeNull();
+});
