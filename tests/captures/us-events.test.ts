@@ -62,8 +62,14 @@ const originals = applications.flatMap((application) =>
 );
 
 function listSupplements() {
-  const earlierSupplements = applications.flatMap((application) =>
-    listSubmissions(application, (submission) => submission.submission_class_code === 'EFFICACY'),
+  const [earlierSupplements, efficacyOriginals] = ['SUPPL', 'ORIG'].map((type) =>
+    applications.flatMap((application) =>
+      listSubmissions(
+        application,
+        (submission) =>
+          submission.submission_type === type && submission.submission_class_code === 'EFFICACY',
+      ),
+    ),
   );
   const laterSupplements = gunzipSync(
     readCapture('events/us/efficacy/efficacy-supplements_2019-2026.converted.jsonl.gz'),
@@ -73,7 +79,11 @@ function listSupplements() {
     .split('\n')
     .map((line) => JSON.parse(line))
     .map((row) => formatDecision(row.decision_date, row.application_number));
-  return uniq([...difference(earlierSupplements, originals), ...laterSupplements]);
+  return uniq([
+    ...earlierSupplements,
+    ...difference(efficacyOriginals, originals),
+    ...laterSupplements,
+  ]);
 }
 
 /** Each licence's brands, other than the first brand of a licence that Drugs@FDA has. */
