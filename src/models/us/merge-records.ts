@@ -114,6 +114,7 @@ export function mergeUsRecords(unsortedRecords: UsRecord[]): UsRecord {
     isAccelerated: records.some((record) => record.isAccelerated) || undefined,
     acceleratedDate: max(records.map((record) => record.acceleratedDate)),
     actionDates,
+    sourceUrl: (first.status === 'revoked' ? statusRecord : first).sourceUrl,
     events: sortBy(
       uniqBy(events, (event) =>
         [event.kind, event.date, event.applicationNumber, event.detail, event.sourceUrl].join(),

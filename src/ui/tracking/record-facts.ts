@@ -100,9 +100,8 @@ export function listUsTags(record: StoredUsRecord): TagProps[] {
         ? `Accelerated ${getYear(record.acceleratedDate)}`
         : 'Accelerated use',
     },
-    record.isBiosimilar && {
-      label: record.interchangeability === 'all' ? 'Interchangeable biosimilar' : 'Biosimilar',
-    },
+    record.isBiosimilar && { label: 'Biosimilar' },
+    record.interchangeability === 'all' && { label: 'Interchangeable', tone: 'US' },
   ]);
 }
 

@@ -114,6 +114,19 @@ describe('a revoked licence', () => {
     ]);
   });
 
+  test("is not the record's link", () => {
+    const applications = [
+      buildApplication({
+        applicationNumber: 'BLA900007',
+        approvalDate: '2025-10-23',
+        products: [buildProduct('QUORZEL', 'QUORZELIMAB')],
+      }),
+    ];
+    expect(buildRecords({ applications, purpleBook: [revokedRow] })[0].sourceUrl).toContain(
+      '900007',
+    );
+  });
+
   test('is named by the approved record', () => {
     expect(buildRecords({ purpleBook: [revokedRow, laterRow] })).toMatchObject([
       { status: 'approved', revokedApplicationNumbers: ['BLA900002'] },
