@@ -33,7 +33,7 @@ export const REGIMEN_TERMS: Term[] = [
       'concomitantly',
     ],
   },
-  { label: 'Add-on', synonyms: ['adjunct', 'adjunctive'] },
+  { label: 'Add-on', synonyms: ['adjunct', 'adjunctive'], requiredContext: '(?<!with adjunctive)' },
   { label: 'in addition', meaning: 'Add-on', requiredContext: ' to\\b' },
   {
     label: 'Adjunct to diet',

@@ -1,6 +1,7 @@
 import type { Span } from '@/models/label/passage';
 
-import { isNarrower } from '../../vocabulary/conditions/hierarchy';
+import { isNarrower, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
+import { EFFECT } from '../../vocabulary/purposes';
 import { joinLabels, toRunningText } from '../../vocabulary/running-text';
 import { isKind, type Keyword, type Kind } from '../keywords/keywords';
 import type { Phrase } from './phrases';
@@ -82,13 +83,20 @@ function readCondition(word: Keyword, phrase: Phrase): Criterion | null {
   // In "HIV-associated lipodystrophy", only the last condition is treated.
   const isMain = word === phrase.words.find(({ label }) => label === phrase.condition);
   const isObject = phrase.role === 'object';
-  if (isObject && (word.label === phrase.condition || word.isBracketed))
+  if (
+    isObject &&
+    !isSettingOnly(word.label) &&
+    (word.label === phrase.condition || word.isBracketed)
+  )
     return createCriterion('condition', word, phrase);
   const isSetting =
     isMain && phrase.hasRole('attribute', 'patients', 'setting') && !phrase.opensWith('to');
   // "Other causes of X" ends a list of settings, and X is none of them.
   const isInMember = !phrase.isBare && phrase.opensWith('of') && phrase.governor.parallel;
   if (phrase.role === 'setting' && isInMember) return null;
+  // "…, and a reduction in X" is an outcome.
+  if (!isObject && !phrase.governor.isLeadIn && phrase.governor.words.at(-1)?.label === EFFECT)
+    return null;
   const isContext = (isObject || isSetting) && !isNarrower(word.label, 'Diagnostic imaging');
   return isContext ? createCriterion('context', word, phrase) : null;
 }

@@ -74,7 +74,9 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
     return earlier.findLast((other) => other.role === 'manner' || other.opener.kind === 'regimen');
   }
   if (opener.label === 'with' && previous.opener.kind === 'exclusion') return previous;
-  if (isKind(opener, 'history', 'aside') && previous.role === 'aside') return previous;
+  const continuesAside =
+    previous.role === 'aside' && !(phrase.followsPunctuation && opener.kind === 'aside');
+  if (isKind(opener, 'history', 'aside') && continuesAside) return previous;
   const twin = earlier.findLast((other) => !other.isBare && other.opener.label === opener.label);
   const opensCriterion = opener.kind !== 'preposition' || opener.label === 'with';
   return twin ?? (opensCriterion ? earlier.findLast(isCriterion) : undefined);

@@ -6,6 +6,13 @@ import { findPurpose, isLeadIn } from './lead-ins';
 import { findParallel } from './parallels';
 import type { Phrase, Role } from './phrases';
 
+/** True when "and" or "or" closes the list of conditions that goes on from `phrase`. */
+function reachesLastMember({ conjunction, head, next, followsPunctuation }: Phrase): boolean {
+  if (/and|or|;/.test(conjunction) && (head === 'condition' || followsPunctuation)) return true;
+  if (!next) return false;
+  return (conjunction === ',' && /and|or/.test(next.conjunction)) || reachesLastMember(next);
+}
+
 function isDigression(phrase: Phrase): boolean {
   const { opener, governor, parallel, next, head } = phrase;
   if (opener.kind === 'digression' || (phrase.conjunction === 'but' && !parallel)) return true;
@@ -16,6 +23,10 @@ function isDigression(phrase: Phrase): boolean {
   if (!phrase.isBare || !parallel) return false;
   // In "…, and melanoma is …" the conjunction opens a new clause.
   if (phrase.followsPunctuation && next?.opener.label === 'have' && !next.conjunction) return true;
+  // In "diagnosis of A, B, C", a list without a conjunction, B and C may be uses of their own.
+  const takesPurpose = head === 'condition' && !isTreatment(phrase.purpose);
+  const isOpenList = parallel.role === 'object' && !/and|or/.test(parallel.conjunction);
+  if (takesPurpose && isOpenList && !reachesLastMember(phrase)) return true;
   // In "imaging of the head, and gout" it is unclear which list goes on.
   const followsNoun = parallel.role === 'attribute' && parallel.head === 'word';
   const isAmbiguous =
@@ -117,13 +128,19 @@ function revisePatientConditions(phrases: Phrase[]): void {
   const objects = phrases.filter(({ role, purpose }) => role === 'object' && purpose);
   for (const phrase of phrases) {
     const { condition, governor, role } = phrase;
+    const isStemSetting = phrase.opensWith('in') && phrase.next?.startsItem;
     const isOfPatients =
-      governor.role === 'patients' || phrase.head === 'person' || role === 'attribute';
+      governor.role === 'patients' ||
+      phrase.head === 'person' ||
+      role === 'attribute' ||
+      isStemSetting;
     if (!condition || !isOfPatients || phrase.hasRole('aside', 'digression')) continue;
     // "In patients with X, to prevent Y".
     const isProvisional = role === 'object' && !phrase.purpose && !phrase.opensWith('for');
-    if (isProvisional && objects.some(({ awaitsObject }) => !awaitsObject))
-      phrase.role = 'attribute';
+    const hasOtherObject = isStemSetting
+      ? !phrase.next?.condition
+      : objects.some(({ awaitsObject }) => !awaitsObject);
+    if (isProvisional && hasOtherObject) phrase.role = 'attribute';
     // "To lower cholesterol in patients with hyperlipidaemia" treats the hyperlipidaemia.
     const isTreated = objects.some(({ words, purpose }) =>
       words.some(({ kind, label }) => {

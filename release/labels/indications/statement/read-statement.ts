@@ -1,11 +1,15 @@
+import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
 
 import { EITHER_REGIMEN } from '../../vocabulary/regimens';
 import { createKeyword, isKind, type Keyword } from '../keywords/keywords';
 import type { Segment } from '../structure/segments';
+import { namesUse } from '../structure/sentence-role';
 import { selectKind, type Criterion } from './criteria';
 import type { Phrase } from './phrases';
 import { readSentence, type Statement } from './read-sentence';
+
+const MAX_UNKNOWN_COUNT = 3;
 
 /** Joins stems and items to one sentence. Items without a conjunction take that of their list. */
 function joinSegments(segments: Segment[]): Keyword[] {
@@ -17,6 +21,16 @@ function joinSegments(segments: Segment[]): Keyword[] {
     for (const word of segment.words) words.push(word);
     return words;
   }, []);
+}
+
+/** In a sentence with no list and no purpose, one of several unknown words is likely its verb. */
+function mayHideVerb({ clause, bullet, words }: Segment): boolean {
+  // The organisms after "caused by" are unknown words too.
+  const opening = takeWhile(words, (word) => word.kind !== 'cause' && word.label !== 'In');
+  const unknownCount = opening.filter(({ kind }) => kind === 'word').length;
+  return (
+    !bullet && /^[^,;:]*\.$/.test(clause) && !namesUse(clause) && unknownCount > MAX_UNKNOWN_COUNT
+  );
 }
 
 /** Words without a known verb must open with their use, and have no main verb of another kind. */
@@ -81,7 +95,7 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   const [first, last] = [chain[sentenceIndex], chain.at(-1)];
   if (!first || !last) return null;
   const statement = readSentence(text, joinSegments(chain.slice(sentenceIndex)));
-  if (!first.verb && !isVerblessUse(statement.phrases)) return null;
+  if (!first.verb && (mayHideVerb(first) || !isVerblessUse(statement.phrases))) return null;
 
   for (const heading of [...first.headings, ...chain.slice(0, sentenceIndex)].reverse()) {
     // In run-on text, a nearer heading may have been missed.

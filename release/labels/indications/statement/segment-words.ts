@@ -106,7 +106,7 @@ function isNarrowed(previous?: Keyword, next?: Keyword): boolean {
   return (
     isKind(previous, 'word', 'condition', 'announcement') ||
     isKind(next, 'word', 'cause') ||
-    next?.label === 'of'
+    /^(?:of|therapy)$/.test(next?.label ?? '')
   );
 }
 

@@ -24,8 +24,10 @@ function isUse(segment: Segment, previous?: Segment): boolean {
   if (!statesUse(segment) || segment.isExcluded) return false;
   // A line after an excluded item may be the rest of it.
   const followsExclusion = previous?.role === 'fragment' && previous.isExcluded;
+  // A sentence after a remark goes on with the remark, not with the list before it.
+  const isProse = previous?.role === 'remark' && !startsLine && clause.endsWith('.');
   const isAnchored =
-    stems.length > 0 ||
+    (stems.length > 0 && !isProse) ||
     (startsLine && !followsExclusion) ||
     isStem ||
     !!bullet ||

@@ -43,7 +43,7 @@ function introducesList(segment: Segment, next: Segment | undefined, lists: Open
     return UNFINISHED_PATTERN.test(segment.clause);
   }
   // A stem may end in a stray full stop, but its items still continue it in lower case.
-  if (segment.role === 'statement' && !segment.bullet && /^[a-z]/.test(next.clause)) return true;
+  if (segment.role === 'statement' && !segment.bullet && isLowerCase(next)) return true;
   return !SENTENCE_END_PATTERN.test(segment.text) || (!segment.bullet && isTitleCase(segment));
 }
 
@@ -51,12 +51,18 @@ function getFirstWord({ clause }: Segment): string | undefined {
   return clause.split(/\s/, 1)[0];
 }
 
+function isLowerCase({ clause }: Segment): boolean {
+  return /^[a-z]/.test(clause);
+}
+
 /** Where both levels use one bullet, or none, only the wording shows that the inner list is over. */
 function leavesInnerList({ stem, lastItem }: OpenList, segment: Segment): boolean {
-  if (!lastItem || stem.bullet !== segment.bullet) return false;
+  const isInline = !segment.bullet && !segment.startsLine && /^(?:For|To|As) /.test(segment.clause);
+  if (!lastItem || (stem.bullet !== segment.bullet && !isInline)) return false;
   if (stem.role === 'statement' && !stem.bullet) return segment.startsLine && !lastItem.startsLine;
   if (segment.isStem) return true;
   if (getFirstWord(segment) === getFirstWord(lastItem)) return false;
+  if (!isLowerCase(stem) && [lastItem, segment].every(isLowerCase)) return false;
   // Leaving too early would badge an item that the stem excludes, so that takes a stronger sign.
   const mayExclude = findExclusions(stem.text.slice(-MAX_INSPECTED_LENGTH), false).length > 0;
   if (stem.role === 'remark') return !mayExclude && REFERENCE_END_PATTERN.test(lastItem.text);

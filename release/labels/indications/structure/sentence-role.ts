@@ -41,7 +41,7 @@ const NOT_A_STATEMENT_PATTERN = compilePattern(
 // Older labels state a use in these words.
 const PROSE_VERB_PATTERN = compilePattern(
   buildAlternation(
-    '\\b(?:is|are) (?:also |only )?(?:intended|(?:approved|recommended|used)(?: by the(?: \\w+){1,4}?)?(?= (?:for|as|in the))|(?=for))',
+    '\\b(?:is|are) (?:also |only )?(?:intended|(?:approved|recommended(?! for (?!the))|used)(?: by the(?: \\w+){1,4}?)?(?= (?:for|as|in the))|(?=for))',
     '(?:^|\\b(?:is|are|was|be|been|found|proved|proven) (?:also )?(?:an? )?)(?:effective|useful|valuable|beneficial|of value)(?= (?:in|for|as|alone|adjunct))',
     '\\b(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|(?=for (?:the|use)))',
     '\\b(?:(?:can|may) (?:also )?be|(?:is|are)(?: to be)?) (?:also )?(?:used|given|administered|initiated)\\b',
@@ -94,6 +94,8 @@ const REMARK_OPENING_PATTERN = compilePattern(
   ),
   'is',
 );
+// Text extraction may space out the letters of a word: "N o n-small".
+const SPACED_LETTERS_PATTERN = / [a-z] [a-z][ -]/;
 const NEGATION_PATTERN = /\b(?:not|no|none|never|neither|whether|less|information)\b|^other/i;
 const EVIDENCE_PATTERN = /\b(?:trials?|study|studies|placebo|in vitro|caution)\b/i;
 const OPTION_PATTERN = compilePattern(
@@ -132,6 +134,7 @@ export function findUseVerb(clause: string): Span | undefined {
 /** The role that the words of `clause` give it, whatever stands around it. */
 export function classifySentence(clause: string, hasBullet: boolean, verb?: Span): Role {
   if (LIMITATIONS_HEADING_PATTERN.test(`${clause}\n`)) return 'limitationsHeading';
+  if (SPACED_LETTERS_PATTERN.test(clause)) return 'remark';
   if (verb) {
     const isOption = matchFrom(OPTION_PATTERN, clause, verb.start) && !PURPOSE_PATTERN.test(clause);
     return isOption && !clause.endsWith(':') ? 'supplement' : 'statement';

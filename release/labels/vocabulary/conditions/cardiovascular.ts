@@ -178,7 +178,7 @@ export const CARDIOVASCULAR_TERMS: ConditionTerm[] = [
   { label: 'Distributive shock', parents: ['Shock'], synonyms: ['vasodilatory shock'] },
   { label: 'Cardiogenic shock', parents: ['Shock'] },
   { label: 'Oedema' },
-  { label: 'Angioedema' },
+  { label: 'Angioedema', synonyms: ['angioneurotic oedema'] },
   { label: "Raynaud's phenomenon" },
   { label: 'Digital ulcers' },
   { label: 'Varicose veins', synonyms: ['varicosities'] },

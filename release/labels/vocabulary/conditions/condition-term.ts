@@ -5,4 +5,6 @@ export interface ConditionTerm extends Term {
   parents?: string[];
   /** Too broad for a badge when an unknown word narrows it: "vulvovaginal cancer" is not `Cancer`. */
   isGeneral?: boolean;
+  /** True for what no medicine treats, and which is therefore only ever a context. */
+  isSettingOnly?: boolean;
 }

@@ -22,3 +22,7 @@ export function isGeneral(condition: string): boolean {
 export function isInfection(condition: string): boolean {
   return isNarrower(condition, 'Infections');
 }
+
+export function isSettingOnly(condition: string): boolean {
+  return TERMS_BY_LABEL.get(condition)?.isSettingOnly ?? false;
+}

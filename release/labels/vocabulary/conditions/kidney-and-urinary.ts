@@ -7,7 +7,8 @@ export const KIDNEY_AND_URINARY_TERMS: ConditionTerm[] = [
     synonyms: ['chronic renal disease'],
     abbreviations: ['CKD'],
   },
-  { label: 'Kidney disease', synonyms: ['renal disease'] },
+  // The plural is the heading of a list.
+  { label: 'Kidney disease', synonyms: ['renal disease'], requiredContext: '(?<!s)' },
   { label: 'Polycystic kidney disease', parents: ['Kidney disease'] },
   {
     label: 'Chronic renal failure',

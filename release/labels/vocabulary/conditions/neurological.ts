@@ -28,6 +28,7 @@ export const NEUROLOGICAL_TERMS: ConditionTerm[] = [
   { label: 'Neuromyelitis optica spectrum disorder', abbreviations: ['NMOSD'] },
   { label: 'Epilepsy' },
   { label: 'Seizures', synonyms: ['convulsions', 'seizure disorders', 'convulsive disorders'] },
+  { label: 'Secondarily generalised seizures', parents: ['Seizures'] },
   {
     label: 'Focal seizures',
     parents: ['Seizures', 'Epilepsy'],

@@ -147,7 +147,7 @@ export const PROCEDURE_TERMS: ConditionTerm[] = [
     ],
   },
   { label: 'Dialysis' },
-  { label: 'Surgery', synonyms: ['surgical procedures'], isGeneral: true },
+  { label: 'Surgery', synonyms: ['surgical procedures'], isGeneral: true, isSettingOnly: true },
   { label: 'Mechanical ventilation' },
   {
     label: 'Heart valve replacement',

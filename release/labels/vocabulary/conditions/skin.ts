@@ -25,6 +25,7 @@ export const SKIN_TERMS: ConditionTerm[] = [
   { label: 'Hidradenitis suppurativa', synonyms: ['acne inversa'] },
   { label: 'Acne', synonyms: ['acne vulgaris'] },
   { label: 'Rosacea', synonyms: ['acne rosacea'] },
+  { label: 'Ocular rosacea', parents: ['Rosacea'] },
   { label: 'Alopecia areata', parents: ['Alopecia'] },
   { label: 'Androgenetic alopecia', parents: ['Alopecia'], synonyms: ['male pattern hair loss'] },
   { label: 'Hirsutism' },
@@ -93,5 +94,5 @@ export const SKIN_TERMS: ConditionTerm[] = [
   { label: 'Wounds', isGeneral: true },
   { label: 'Hypotrichosis' },
   { label: 'Phototoxicity' },
-  { label: 'Dermatoses', synonyms: ['dermatologic diseases', 'skin diseases'], isGeneral: true },
+  { label: 'Dermatoses', synonyms: ['skin diseases'], isGeneral: true },
 ];

@@ -63,7 +63,11 @@ export const VIRAL_INFECTION_TERMS: ConditionTerm[] = [
     synonyms: ['cold sores', 'fever blisters'],
   },
   { label: 'Varicella', parents: ['Varicella-zoster virus'], synonyms: ['chickenpox'] },
-  { label: 'Varicella-zoster virus', parents: ['Viral infections'] },
+  {
+    label: 'Varicella-zoster virus',
+    parents: ['Viral infections'],
+    synonyms: ['varicella-zoster'],
+  },
   { label: 'Measles', parents: ['Viral infections'] },
   { label: 'Mumps', parents: ['Viral infections'] },
   { label: 'Rubella', parents: ['Viral infections'], synonyms: ['German measles'] },

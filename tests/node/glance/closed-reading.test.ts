@@ -1,0 +1,64 @@
+import { readBadgeLabels } from '../../support/glance-readers';
+
+const USE = 'Zorvex is indicated for gout.';
+
+test.each([
+  ['a sentence with an unknown verb', 'Mean migraine scores stayed stable over twelve blinded weeks.'],
+  ['advice on monitoring', 'A blood test is recommended for all patients who develop anaemia.'],
+  ['a word with spaced letters', 'N o n- small cell lung cancer: in adults'],
+])('%s gives no badge', (_, sentence) => {
+  expect(readBadgeLabels(`${USE}\n${sentence}`).flat()).toEqual(['Gout']);
+});
+
+test.each([
+  [
+    'surgery is a context, and is never treated',
+    'Zorvex is indicated for surgery in adults.',
+    ['In surgery', 'Adults'],
+  ],
+  [
+    'an outcome is no context',
+    'Zorvex is indicated for use in the treatment of gout for a gain in mobility, and reduction in pain.',
+    ['Gout'],
+  ],
+  [
+    'an earlier treatment is not required where it may be no option',
+    'Zorvex is indicated for gout in patients who have had an inadequate response to colchicine, or for whom colchicine is not an option.',
+    ['Gout'],
+  ],
+  [
+    'the heading of an organ system is no condition',
+    'Renal diseases: lupus nephritis.',
+    ['Lupus nephritis'],
+  ],
+  [
+    'a purpose does not spread over a list that no conjunction closes',
+    'Diagnosis of acromegaly, gout, psoriasis.',
+    ['Acromegaly', 'Diagnosis'],
+  ],
+  [
+    'an adjunct of the medicine does not make it an add-on',
+    'Zorvex is indicated for migraine with adjunctive antiemetics.',
+    ['Migraine'],
+  ],
+  [
+    'the setting that a stem names is not treated',
+    'Zorvex is indicated in anaesthesia:\n• to counteract vagal reflexes',
+    ['In anaesthesia'],
+  ],
+])('%s', (_, text, expected) => {
+  expect(readBadgeLabels(text).flat()).toEqual(expected);
+});
+
+test('a sentence after an inline list does not inherit its stem', () => {
+  const text = '1. As adjunctive therapy in: gout; bursitis. For the treatment of psoriasis.';
+
+  expect(readBadgeLabels(text).at(-1)).toEqual(['Psoriasis']);
+});
+
+test('a lower-case item stays in the inner list whose bullets were lost', () => {
+  const text =
+    'Zorvex is indicated in: Adults for prevention of: acute migraine. ( 1 ) cluster headache. ( 1 )';
+
+  expect(readBadgeLabels(text).at(-1)).toEqual(['Cluster headache', 'Prevention', 'Adults']);
+});
