@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq';
 import { findAgeMentions, type AgeMention } from './age-mentions';
 import { ADULT_AGE_DAYS } from './age-range';
 import type { PassageReading } from '../indications/read-passages';
+import type { Criterion } from '../indications/statement/criteria';
 import { isNarrower } from '../vocabulary/conditions/hierarchy';
 import { mergeSpans, overlapsAny } from '../text/spans';
 import { collapseWhitespace } from '@/models/text-folding';
@@ -32,13 +33,18 @@ function addWording(text: string, mention: AgeMention): PatientAge {
   return { ...mention, wording: UNCLOSED_BRACKET.test(wording) ? `${wording})` : wording };
 }
 
+/** False for the age in "aged 65 or ineligible for surgery". */
+function isRequired({ phrases: [{ next }] }: Criterion): boolean {
+  return next?.conjunction !== 'or' || next.holds('age');
+}
+
 /** Without an age badge, the ages that a statement names are still those of its indications. */
 function selectPassageAges(
   { statement, restoreSpan }: PassageReading,
   ages: PatientAge[],
 ): PatientAge[] {
   const isWhole = statement?.comprehension === 'whole';
-  const criteria = (isWhole ? statement.criteria : statement?.mentions) ?? [];
+  const criteria = (isWhole ? statement.criteria : statement?.mentions.filter(isRequired)) ?? [];
   const words = criteria.flatMap(({ kind, members }) => (kind === 'age' ? members : []));
   const spans = mergeSpans(words.map(restoreSpan));
   return ages.filter((age) => overlapsAny(age, spans));

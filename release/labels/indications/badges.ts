@@ -109,7 +109,9 @@ export function listBadges(statement: Statement): Badge[] {
     const category = CATEGORIES.find((each) => each === (CATEGORY_BY_KIND[kind] ?? kind));
     const isShown =
       kind === 'condition' ||
-      conditions.some(({ label }) => members.every((member) => member.label === label));
+      conditions.some(({ label }) =>
+        members.every((member) => label.toLowerCase().endsWith(member.label.toLowerCase())),
+      );
     if (category && !isShown)
       badges.push(createBadge(category, criterion, formatQualifier(criterion, statement)));
   }

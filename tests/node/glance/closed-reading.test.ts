@@ -3,7 +3,10 @@ import { readBadgeLabels } from '../../support/glance-readers';
 const USE = 'Zorvex is indicated for gout.';
 
 test.each([
-  ['a sentence with an unknown verb', 'Mean migraine scores stayed stable over twelve blinded weeks.'],
+  [
+    'a sentence with an unknown verb',
+    'Mean migraine scores stayed stable over twelve blinded weeks.',
+  ],
   ['advice on monitoring', 'A blood test is recommended for all patients who develop anaemia.'],
   ['a word with spaced letters', 'N o n- small cell lung cancer: in adults'],
 ])('%s gives no badge', (_, sentence) => {
@@ -45,6 +48,16 @@ test.each([
     'the setting that a stem names is not treated',
     'Zorvex is indicated in anaesthesia:\n• to counteract vagal reflexes',
     ['In anaesthesia'],
+  ],
+  [
+    'the end of a range of severity is not its only value',
+    'Zorvex is indicated for moderate to moderately severe acne.',
+    ['Acne'],
+  ],
+  [
+    'the weight of the first group of patients does not limit the second',
+    'Zorvex is indicated for gout in children weighing less than 40 kg, and in patients who cannot swallow.',
+    ['Gout'],
   ],
 ])('%s', (_, text, expected) => {
   expect(readBadgeLabels(text).flat()).toEqual(expected);

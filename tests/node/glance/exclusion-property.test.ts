@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk';
 
 import { readPassages } from '@release/labels/indications/read-passages';
 import { VOCABULARY } from '@release/labels/vocabulary';
+import { isSettingOnly } from '@release/labels/vocabulary/conditions/hierarchy';
 import {
   BIOMARKER_NAME_TERMS,
   BIOMARKER_RESULT_TERMS,
@@ -78,6 +79,7 @@ test('no wording gives a badge under an exclusion, however it is listed and wrap
 test('every condition gives its badge when nothing excludes it', () => {
   const unbadgedLabels = VOCABULARY.filter(({ kind }) => kind === 'condition')
     .map(({ label }) => label)
+    .filter((label) => !isSettingOnly(label))
     .filter((label) => !readBadgeLabels(`Zorvex is indicated in ${label}.`)[0].includes(label));
   expect(unbadgedLabels).toEqual([]);
 });

@@ -6,7 +6,7 @@ const CONTRAINDICATED = `contra${HYPHEN}? ?indicated`;
 
 // "Not adequately controlled" and the like describe the patients who are included.
 const INCLUSIVE_AFTER_NOT = buildAlternation(
-  `${ADVERBS}(?:controlled(?! ovarian)|respond\\w*|responsive|stabili[sz]ed|provide adequate)`,
+  `${ADVERBS}(?:controlled(?! ovarian| hypotension)|respond\\w*|responsive|stabili[sz]ed|provide adequate)`,
   '(?:been )?(?:adequately|satisfactorily|sufficiently) treated',
   'only|limited to|otherwise specified',
 );

@@ -126,8 +126,10 @@ function resolveChoice(
   const contrasts = differences.filter(({ isPaired }) => isPaired).map(({ kind }) => kind);
 
   return comparisons.flatMap(({ kind, members, isPaired, differs }) => {
-    if (kind === 'condition' || (kind === 'weight' && !isPaired && sides[0].length === 1))
-      return members;
+    // "Adults and children weighing …" share the weight.
+    const isSharedWeight =
+      kind === 'weight' && sides[0].length === 1 && !left.some((each) => each.kind === kind);
+    if (kind === 'condition' || isSharedWeight) return members;
     const merged = members.reduce((first, second) =>
       mergeCriteria(first, second, phrase.conjunction.replace(';', ',')),
     );
@@ -142,6 +144,8 @@ function resolveChoice(
           ? comparisons.some((other) => other.kind === 'condition' && !other.differs)
           : isAdjacent(phrase);
       if (contrasts.some((other) => other !== kind) || !(isPaired || isListed)) return [];
+      // It is unclear where the list after "with or without" ends.
+      if (phrase.opensWith('With or without')) return [];
       merged.phrases = [...merged.phrases, phrase];
       return { ...merged, isPartial: merged.isPartial || !isPaired };
     }

@@ -1,7 +1,7 @@
 import type { Span } from '@/models/label/passage';
 
 import { isNarrower, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
-import { EFFECT } from '../../vocabulary/purposes';
+import { EFFECT, isTreatment } from '../../vocabulary/purposes';
 import { joinLabels, toRunningText } from '../../vocabulary/running-text';
 import { isKind, type Keyword, type Kind } from '../keywords/keywords';
 import type { Phrase } from './phrases';
@@ -66,7 +66,13 @@ function isQualifier({ kind }: Keyword, phrase: Phrase): boolean {
   if (kind === 'age' || kind === 'weight') return role !== 'partner';
   if (kind === 'history') return head !== 'condition' && words.at(-1)?.label !== 'symptoms';
   if (kind === 'population') return role === 'patients' || role === 'object';
-  if (kind === 'severity') return role === 'object' && head === 'condition';
+  // After "to", a severity ends a range whose start has no term.
+  if (kind === 'severity')
+    return (
+      role === 'object' &&
+      head === 'condition' &&
+      !(phrase.opensWith('to') && words[0]?.kind === kind)
+    );
   if (kind === 'regimen') return role === 'manner' || role === 'object';
   if (kind !== 'stage' && kind !== 'line') return false;
   if (role !== 'attribute') return role === 'object' || role === 'patients' || role === 'manner';
@@ -83,17 +89,19 @@ function readCondition(word: Keyword, phrase: Phrase): Criterion | null {
   // In "HIV-associated lipodystrophy", only the last condition is treated.
   const isMain = word === phrase.words.find(({ label }) => label === phrase.condition);
   const isObject = phrase.role === 'object';
-  if (
-    isObject &&
-    !isSettingOnly(word.label) &&
-    (word.label === phrase.condition || word.isBracketed)
-  )
+  if (isSettingOnly(word.label) && (isObject || phrase.opensWith('for')))
+    return isObject && isTreatment(phrase.purpose)
+      ? createCriterion('context', word, phrase)
+      : null;
+  if (isObject && (word.label === phrase.condition || word.isBracketed))
     return createCriterion('condition', word, phrase);
   const isSetting =
     isMain && phrase.hasRole('attribute', 'patients', 'setting') && !phrase.opensWith('to');
   // "Other causes of X" ends a list of settings, and X is none of them.
   const isInMember = !phrase.isBare && phrase.opensWith('of') && phrase.governor.parallel;
-  if (phrase.role === 'setting' && isInMember) return null;
+  // "To permit lower doses with less X".
+  const isOfUnknownNoun = phrase.opensWith('with') && phrase.governor.head === 'word';
+  if (phrase.role === 'setting' && (isInMember || isOfUnknownNoun)) return null;
   // "…, and a reduction in X" is an outcome.
   if (!isObject && !phrase.governor.isLeadIn && phrase.governor.words.at(-1)?.label === EFFECT)
     return null;

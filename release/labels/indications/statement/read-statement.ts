@@ -29,7 +29,10 @@ function mayHideVerb({ clause, bullet, words }: Segment): boolean {
   const opening = takeWhile(words, (word) => word.kind !== 'cause' && word.label !== 'In');
   const unknownCount = opening.filter(({ kind }) => kind === 'word').length;
   return (
-    !bullet && /^[^,;:]*\.$/.test(clause) && !namesUse(clause) && unknownCount > MAX_UNKNOWN_COUNT
+    !bullet &&
+    /^[^,;:]*\.$/.test(clause) &&
+    !namesUse(clause) &&
+    (unknownCount > MAX_UNKNOWN_COUNT || clause.startsWith('The '))
   );
 }
 

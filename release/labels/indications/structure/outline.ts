@@ -62,7 +62,8 @@ function leavesInnerList({ stem, lastItem }: OpenList, segment: Segment): boolea
   if (stem.role === 'statement' && !stem.bullet) return segment.startsLine && !lastItem.startsLine;
   if (segment.isStem) return true;
   if (getFirstWord(segment) === getFirstWord(lastItem)) return false;
-  if (!isLowerCase(stem) && [lastItem, segment].every(isLowerCase)) return false;
+  if (stem.role === 'fragment' && !isLowerCase(stem) && [lastItem, segment].every(isLowerCase))
+    return false;
   // Leaving too early would badge an item that the stem excludes, so that takes a stronger sign.
   const mayExclude = findExclusions(stem.text.slice(-MAX_INSPECTED_LENGTH), false).length > 0;
   if (stem.role === 'remark') return !mayExclude && REFERENCE_END_PATTERN.test(lastItem.text);

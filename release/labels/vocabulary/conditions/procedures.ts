@@ -164,7 +164,7 @@ export const PROCEDURE_TERMS: ConditionTerm[] = [
   { label: 'Cardiac surgery', parents: ['Surgery'], synonyms: ['heart surgery'] },
   { label: 'Neurosurgery', parents: ['Surgery'] },
   { label: 'Corneal refractive surgery', parents: ['Ophthalmic surgery'] },
-  { label: 'Angiocardiography', parents: ['Angiography'], synonyms: ['ventriculography'] },
+  { label: 'Angiocardiography', parents: ['Angiography'], synonyms: ['left ventriculography'] },
   { label: 'Neuromuscular blockade' },
   {
     label: 'Controlled hypotension',
