@@ -91,6 +91,12 @@ function formatQualifier(
   return kind === 'age' && age ? age.label : label;
 }
 
+/** Without a condition, several contexts or a partial one are a sign that the roles were misread. */
+function isPlainSetting([context, ...others]: Criterion[]): boolean {
+  if (context?.phrases[0].opensWith('with', 'of')) return true;
+  return others.length === 0 && !context?.isPartial && !context?.phrases[0].opensWith('for');
+}
+
 /** One purpose gets a badge of its own. Different purposes are named beside their conditions. */
 export function listBadges(statement: Statement): Badge[] {
   const conditions = selectBadgedConditions(statement);
@@ -104,6 +110,8 @@ export function listBadges(statement: Statement): Badge[] {
       createBadge('purpose', condition.phrases[0].purpose ?? condition, purpose),
     ];
   });
+  if (conditions.length === 0 && !isPlainSetting(selectKind(statement.criteria, 'context')))
+    return [];
   for (const criterion of statement.criteria) {
     const { kind, members } = criterion;
     const category = CATEGORIES.find((each) => each === (CATEGORY_BY_KIND[kind] ?? kind));

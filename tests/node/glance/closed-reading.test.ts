@@ -75,3 +75,28 @@ test('a lower-case item stays in the inner list whose bullets were lost', () => 
 
   expect(readBadgeLabels(text).at(-1)).toEqual(['Cluster headache', 'Prevention', 'Adults']);
 });
+
+test('a line before the next numbered part is no stem of it', () => {
+  const text = '1. Skin\nPemphigus\nEczema\nSevere psoriasis\n2. Allergic States\nSerum sickness.';
+
+  expect(readBadgeLabels(text)).toContainEqual(['Psoriasis', 'Severe']);
+});
+
+test('a stem on its own line ends the item before it', () => {
+  const text = 'Zorvex is indicated for:\nthe relief of:\n• gout\nthe prevention of:\n• migraine';
+
+  expect(readBadgeLabels(text)).toEqual([['Gout'], ['Migraine', 'Prevention']]);
+});
+
+test('a list of side effects with their frequencies gives no badge', () => {
+  const text = `${USE}\nNervous system: headache (12%), tremor (3%).`;
+
+  expect(readBadgeLabels(text).flat()).toEqual(['Gout']);
+});
+
+test('a purpose after the patients makes their condition a context', () => {
+  const text =
+    'Zorvex is indicated in patients with cirrhosis for short-term use to reduce ascites.';
+
+  expect(readBadgeLabels(text).flat()).toEqual(['Ascites', 'In cirrhosis']);
+});

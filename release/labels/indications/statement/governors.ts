@@ -1,4 +1,5 @@
 import { isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
+import { isTreatment } from '../../vocabulary/purposes';
 import { createKeyword } from '../keywords/keywords';
 import { Phrase } from './phrases';
 
@@ -23,7 +24,11 @@ function attachItem(item: Phrase, earlier: Phrase[], last: Phrase): Phrase {
     return announcer.governor;
   }
   const broad = last.findObjectCondition();
-  const narrowsObject = !broad || item.condition === broad || isNarrower(item.condition, broad);
+  // "Control of allergic states: asthma" lists what is treated, whatever the hierarchy says.
+  const listsTreated =
+    !announcer && !!last.purpose && isTreatment(last.purpose) && item.head === 'condition';
+  const narrowsObject =
+    !broad || listsTreated || item.condition === broad || isNarrower(item.condition, broad);
   if (item.head === 'person' ? announcesObjects && !broad : announcesObjects || narrowsObject) {
     return Object.assign(new Phrase(-1), { purpose: last.purpose });
   }

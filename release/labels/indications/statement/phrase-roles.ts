@@ -18,8 +18,9 @@ function isDigression(phrase: Phrase): boolean {
   if (opener.kind === 'digression' || (phrase.conjunction === 'but' && !parallel)) return true;
   // "Treatment of gout to reduce pain" adds only an outcome.
   const isOutcome = opener.label === 'to' && phrase.isLeadIn && isTreatment(phrase.purpose);
-  if (isOutcome && head !== 'person' && !phrase.startsItem && governor.findObjectCondition())
-    return true;
+  const followsObject =
+    governor.words.at(-1)?.label !== 'therapy' && governor.findObjectCondition();
+  if (isOutcome && head !== 'person' && !phrase.startsItem && followsObject) return true;
   if (!phrase.isBare || !parallel) return false;
   // In "…, and melanoma is …" the conjunction opens a new clause.
   if (phrase.followsPunctuation && next?.opener.label === 'have' && !next.conjunction) return true;

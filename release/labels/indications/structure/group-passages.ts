@@ -5,6 +5,11 @@ import { namesUse } from './sentence-role';
 /** Remarks longer than this would push the badges far below the words that they come from. */
 const MAX_ATTACHED_REMARK_LENGTH = 400;
 
+const PROSE_LENGTH = 3;
+// A list of side effects: "pain (29%), rash (3%)".
+const FREQUENCIES_PATTERN = /\d%\),? [a-z ]{3,40}\([\d.]{1,4}%\)/;
+const CAUSE_PATTERN = /\b(?:due to|caused by)\b/;
+
 // The items of such a list are criteria of one indication, not indications.
 const CRITERIA_STEM_PATTERN = compilePattern(
   '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|(?<!other )risk factors?) ?:?$',
@@ -19,9 +24,11 @@ function statesUse({ role }: Segment): boolean {
 }
 
 /** Words without a verb state a use only if they complete one, name a purpose or start a line. */
-function isUse(segment: Segment, previous?: Segment): boolean {
+function isUse(segment: Segment, earlier: Segment[]): boolean {
+  const previous = earlier.at(-1);
   const { verb, stems, startsLine, isStem, bullet, clause } = segment;
   if (!statesUse(segment) || segment.isExcluded) return false;
+  if (!verb && FREQUENCIES_PATTERN.test(segment.text)) return false;
   // A line after an excluded item may be the rest of it.
   const followsExclusion = previous?.role === 'fragment' && previous.isExcluded;
   // A sentence after a remark goes on with the remark, not with the list before it.
@@ -32,7 +39,10 @@ function isUse(segment: Segment, previous?: Segment): boolean {
     isStem ||
     !!bullet ||
     previous?.role === 'heading';
-  return !!verb || (stems.every((stem) => stem.isUse) && (isAnchored || namesUse(clause)));
+  // After a run of remarks, bare names are more often side effects or footnotes than uses.
+  const followsProse = earlier.filter(({ role }) => role === 'remark').length === PROSE_LENGTH;
+  const isListed = isAnchored && (stems.length > 0 || !followsProse || CAUSE_PATTERN.test(clause));
+  return !!verb || (stems.every((stem) => stem.isUse) && (isListed || namesUse(clause)));
 }
 
 function endsWith(pattern: RegExp, { clause }: Segment): boolean {
@@ -84,7 +94,7 @@ export function groupPassages(segments: Segment[]): Segment[][] {
   }
 
   segments.forEach((segment, index) => {
-    segment.isUse = isUse(segment, segments[index - 1]);
+    segment.isUse = isUse(segment, segments.slice(Math.max(0, index - PROSE_LENGTH), index));
     const group = groups.at(-1);
     if (group && continuesGroup(group, segment, index)) {
       group.push(segment);

@@ -13,6 +13,8 @@ const MAX_INSPECTED_LENGTH = 200;
 const SENTENCE_END_PATTERN = compilePattern(`(?:\\.|${SECTION_REFERENCE})$`);
 const REFERENCE_END_PATTERN = compilePattern(`${SECTION_REFERENCE} ?\\.?$`);
 const UNFINISHED_PATTERN = compilePattern(`\\b${FUNCTION_WORD}$`, '');
+// No list starts at "2." or "1.2".
+const LATER_NUMBER_PATTERN = /^(?:1\.(?:[2-9]|1\d)|(?:[2-9]|1\d)[.)])\s/;
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
 const LIST_ANNOUNCEMENT_PATTERN = compilePattern(
   '\\b(?:the following|as follows|listed below)\\b(?!.*\\n.*,\\n)',
@@ -27,6 +29,7 @@ function continuesItem({ role, startsLine, text }: Segment): boolean {
 function introducesList(segment: Segment, next: Segment | undefined, lists: OpenList[]): boolean {
   if (!next || segment.role === 'heading' || segment.role === 'limitationsHeading') return false;
   if (COLON_END_PATTERN.test(segment.clause)) return true;
+  if (LATER_NUMBER_PATTERN.test(next.text)) return false;
   // A list may have lost both its colon and its bullets.
   if (!next.bullet && next.startsLine && segment.role !== 'fragment' && !segment.bullet) {
     const isAnnounced =

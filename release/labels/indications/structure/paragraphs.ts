@@ -4,7 +4,7 @@ import { compilePattern, matchBefore, matchFrom } from '../../text/patterns';
 import { hasExclusionCue } from '../scopes/exclusion-cues';
 import { findExclusions } from '../scopes/exclusions';
 import { findSpans } from '../../text/spans';
-import { BULLET_CHARACTER, BULLET_GLYPH, LIST_NUMBER } from './layout-patterns';
+import { BULLET_CHARACTER, BULLET_GLYPH, LIST_NUMBER, SUBSECTION_NUMBER } from './layout-patterns';
 
 interface LineBreak {
   textBefore: string;
@@ -14,12 +14,13 @@ interface LineBreak {
 
 const MAX_INSPECTED_LENGTH = 600;
 
-const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\S`, 'y');
+const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\S|${SUBSECTION_NUMBER}`, 'y');
 // "as dual therapy with" on a line of its own, above its bullets.
 const REGIMEN_STEM_PATTERN = compilePattern(
   `as (?:\\S+ ){0,2}(?:mono)?therapy[^\\n]{0,40}\\n\\s{0,40}(?:${BULLET_GLYPH}|${BULLET_CHARACTER} )`,
   'y',
 );
+const STEM_LINE_PATTERN = /(?:the|for|to)\b[\w ]{0,60}:|[A-Z][A-Z ]{5,40}:/y;
 const UNFINISHED_LINE_PATTERN = compilePattern(`(?:\\b${FUNCTION_WORD}|[-,/])$`, '');
 const VERB_PATTERN = compilePattern(`\\b(?:${AUXILIARY}|indicated)\\b`, '');
 const SHORT_FIRST_LINE_PATTERN = /(?:^|[.:\n]\s{0,9}\n)[^\n]{1,80}$/;
@@ -59,6 +60,9 @@ function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boole
   if (matchFrom(NUMBERED_ITEM_PATTERN, text, end)) return true;
   const textBefore = text.slice(Math.max(0, start - MAX_INSPECTED_LENGTH), start).trimEnd();
   if (isUnwrapped && /(?:\w\w\.|(?:is|are) indicated)$/.test(textBefore.slice(-20))) return true;
+  const lastLine = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
+  const startsStem = isUnwrapped && matchFrom(STEM_LINE_PATTERN, text, end);
+  if (startsStem && !hasExclusionCue(lastLine) && !VERB_PATTERN.test(lastLine)) return true;
   if (!/[A-Z]/.test(text.charAt(end)) && !matchFrom(REGIMEN_STEM_PATTERN, text, end)) return false;
   const unfinishedPattern = isUnwrapped ? OPEN_LIST_PATTERN : UNFINISHED_LINE_PATTERN;
   if (matchBefore(unfinishedPattern, textBefore, textBefore.length)) return false;
@@ -66,7 +70,6 @@ function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boole
   const [nextSentence = ''] = text
     .slice(end, end + MAX_INSPECTED_LENGTH)
     .split(/(?<=[.:])\s|\n\s*\n/, 1);
-  const lastLine = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
   const lineBreak = { textBefore, lastLine, nextSentence };
   const isBlankLine = text.slice(start + 1, end).includes('\n');
   if (isBlankLine) return !continuesExclusion(lineBreak);

@@ -34,7 +34,7 @@ const NOT_A_STATEMENT_PATTERN = compilePattern(
   buildAlternation(
     '\\b(?:not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
     "n['’]t $",
-    '\\b(?:as|if|clinically|who are) $|\\bcontra-? ?$',
+    '\\b(?:as|if|any|the|clinically|who are) $|\\bcontra-? ?$',
     `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$`,
   ),
 );
@@ -84,8 +84,8 @@ const DELAYED_VERB_PATTERN = compilePattern(
 const OBLIGATION_PATTERN = compilePattern(`(?<!\\b${RELATIVE_PRONOUN} )\\b(?:should|must)\\b`);
 const REMARK_OPENING_PATTERN = compilePattern(
   buildAlternation(
-    '^(?:please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated)\\b',
-    '^(?:the )?(?:efficacy|safety|effectiveness|results|data|studies)\\b',
+    '^(?:although|please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated)\\b',
+    '^(?:the )?(?:efficacy|safety|effectiveness|results|data|studies)\\b|^(?:\\w+ ){0,3}information\\b',
     // A table or a footnote.
     '\\| |^(?:table \\d|[*†]\\w|\\w+(?= =)|\\d[^\\S\\n][a-z]+,)',
     '^(?:for|in) [^.]{1,300}, (?:it|an?|the) (?:[\\w-]+ ){0,6}(?:may|can) be\\b',
@@ -109,7 +109,7 @@ const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION
 /** True for words that state a use without a verb: "Treatment of gout", "For relief of pain". */
 export function namesUse(clause: string): boolean {
   return (
-    /^(?:[Ff]or|[Tt]o|[Aa]s|Reduce|Treat|Prevent)\s|\btherapy\W{1,12}(?:_+\) )?for\b/.test(
+    /^(?:[Ff]or|[Tt]o|[Aa]s|Reduc(?:e|ing)|(?:Treat|Prevent)(?:ing)?)\s|\btherapy\W{1,12}(?:_+\) )?for\b/.test(
       clause,
     ) || PURPOSE_PATTERN.test(clause)
   );

@@ -258,7 +258,7 @@ export const BACTERIAL_INFECTION_TERMS: ConditionTerm[] = [
   {
     label: 'Eye infections',
     parents: ['Infections'],
-    synonyms: ['ocular infections', 'infections of the eye'],
+    synonyms: ['ocular infections', 'ocular bacterial infections', 'infections of the eye'],
   },
   { label: 'Biliary tract infections', parents: ['Infections'] },
   { label: 'Gastrointestinal infections', parents: ['Infections'] },

@@ -160,6 +160,7 @@ export const IMMUNE_TERMS: ConditionTerm[] = [
     label: 'Transplant rejection',
     synonyms: ['organ rejection', 'graft rejection', 'allograft rejection', 'rejection'],
   },
+  { label: 'Allergic bronchopulmonary aspergillosis' },
   { label: 'Immunodeficiency', isGeneral: true },
   { label: 'Common variable immunodeficiency', parents: ['Primary humoral immunodeficiency'] },
   { label: 'Agammaglobulinaemia', parents: ['Primary humoral immunodeficiency'] },

@@ -20,6 +20,7 @@ export const NON_CONDITION_TERMS: Term[] = [
   { label: 'Streptococcus pneumonia' },
   { label: 'Haemophilus influenza' },
   { label: 'Neisseria gonorrhoea' },
+  { label: 'Heart failure visit' },
   { label: 'Stroke scale' },
   { label: 'Stroke volume' },
   { label: 'Agitation-sedation scale' },
