@@ -52,7 +52,7 @@ const OF_AGE = '(?: (?:of age|age|old)\\b)?';
 const PREFIX = `(?<prefix>(?:${buildAlternation('(?:the )?age of', 'age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,3})`;
 // A bare space or "?" between two numbers is a hyphen that EMA's table lost.
 const CONNECTOR = buildAlternation(
-  ` ?${buildAlternation('up to(?: and including)?', 'to', 'through', '(?!(?<=years? )and \\w+ months?)and', `(?<!ty)${HYPHEN}`)} ?(?:(?:<|≤|less than|under|below|younger than) ?)?`,
+  ` ?${buildAlternation('(?:and )?up to(?: and including)?', 'to', 'through', '(?!(?<=years? )and \\w+ months?)and', `(?<!ty)${HYPHEN}`)} ?(?:(?:<|≤|less than|under|below|younger than) ?)?`,
   '(?<=(?<![.\\d])\\d{1,2})[\\s?\u00ad](?=\\d)',
 );
 const RANGE_START = `(?:(?<from>${NUMBER}|newborn)(?: ?(?<fromUnit>${UNIT})s?${OF_AGE})?(?:(?<=birth) \\([^()\\d]{1,40}\\))?(?<connector>${CONNECTOR}))?`;

@@ -28,7 +28,7 @@ export const PURPOSE_TERMS: Term[] = [
     `prophylaxis, chemoprophylaxis, thromboprophylaxis, prophylactic, prophylactically,
      prophylactic treatment, prophylactic management, preventive, preventive treatment,
      preventative treatment, prevent, prevents, preventing, protection, protect, avoid,
-     delay the onset, pretreatment`,
+     delay the onset`,
   ),
   defineTerm(
     'Risk reduction',

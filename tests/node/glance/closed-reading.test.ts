@@ -100,3 +100,9 @@ test('a purpose after the patients makes their condition a context', () => {
 
   expect(readBadgeLabels(text).flat()).toEqual(['Ascites', 'In cirrhosis']);
 });
+
+test('"and up to" keeps the start of an age range', () => {
+  const text = 'Zorvex is indicated for croup in infants 8 weeks and up to 30 weeks of age.';
+
+  expect(readBadgeLabels(text).flat()).toContain('8 to 30 weeks');
+});

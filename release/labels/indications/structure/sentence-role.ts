@@ -84,7 +84,7 @@ const DELAYED_VERB_PATTERN = compilePattern(
 const OBLIGATION_PATTERN = compilePattern(`(?<!\\b${RELATIVE_PRONOUN} )\\b(?:should|must)\\b`);
 const REMARK_OPENING_PATTERN = compilePattern(
   buildAlternation(
-    '^(?:although|please|select|see|refer|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated)\\b',
+    '^(?:although|please|select|see|refer|confirm|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated)\\b',
     '^(?:the )?(?:efficacy|safety|effectiveness|results|data|studies)\\b|^(?:\\w+ ){0,3}information\\b',
     // A table or a footnote.
     '\\| |^(?:table \\d|[*†]\\w|\\w+(?= =)|\\d[^\\S\\n][a-z]+,)',

@@ -21,6 +21,7 @@ export const NON_CONDITION_TERMS: Term[] = [
   { label: 'Haemophilus influenza' },
   { label: 'Neisseria gonorrhoea' },
   { label: 'Heart failure visit' },
+  { label: 'Lactational amenorrhoea method' },
   { label: 'Stroke scale' },
   { label: 'Stroke volume' },
   { label: 'Agitation-sedation scale' },

@@ -73,6 +73,7 @@ export const VIRAL_INFECTION_TERMS: ConditionTerm[] = [
   { label: 'Rubella', parents: ['Viral infections'], synonyms: ['German measles'] },
   { label: 'Poliomyelitis', parents: ['Viral infections'], synonyms: ['polio'] },
   { label: 'Rotavirus', parents: ['Viral infections'] },
+  { label: 'Rotavirus gastroenteritis', parents: ['Rotavirus', 'Gastroenteritis'] },
   { label: 'Human papillomavirus', parents: ['Viral infections'], abbreviations: ['HPV'] },
   {
     label: 'Genital warts',
