@@ -59,6 +59,16 @@ test.each([
     'Zorvex is indicated for gout in children weighing less than 40 kg, and in patients who cannot swallow.',
     ['Gout'],
   ],
+  [
+    'a list of risk factors goes on after an age',
+    'Prevention of stroke in patients with risk factors, such as obesity; age ≥ 70 years; gout; asthma.',
+    ['Stroke', 'Prevention'],
+  ],
+  [
+    'a heading names the disease that a passage only calls active',
+    'Gout\n\nZorvex is indicated for the relief of symptoms in adults with active disease.',
+    ['Gout', 'Adults'],
+  ],
 ])('%s', (_, text, expected) => {
   expect(readBadgeLabels(text).flat()).toEqual(expected);
 });

@@ -93,6 +93,9 @@ function readCondition(word: Keyword, phrase: Phrase): Criterion | null {
     return isObject && isTreatment(phrase.purpose)
       ? createCriterion('context', word, phrase)
       : null;
+  // In "patients with vascular disease (stroke or …)", the brackets hold the patients' past.
+  const isHistory = phrase.opensWith('with') && !phrase.purpose && word.label !== phrase.condition;
+  if (word.isBracketed && isHistory) return null;
   if (isObject && (word.label === phrase.condition || word.isBracketed))
     return createCriterion('condition', word, phrase);
   const isSetting =

@@ -32,7 +32,7 @@ function continuesObjects(phrase: Phrase, previous: Phrase, object: Phrase): boo
   return (
     followsPatients ||
     repeatsShape ||
-    closesOuterList ||
+    (closesOuterList && (previous.role !== 'aside' || leavesAside)) ||
     (leavesAside && conjunction === ',' && object.conjunction !== '' && !previous.conjunction)
   );
 }
@@ -59,6 +59,9 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
   if (statesPurpose(phrase) && object && !followsAdjective && !isOutcome) {
     return earlier.findLast(({ isLeadIn }) => isLeadIn) ?? object;
   }
+  // An age may be one member of a list of risk factors.
+  if (isBare && previous.role === 'digression' && head === 'person' && !phrase.holds('person'))
+    return previous;
   if (head === 'person' && (isBare || opener.kind === 'preposition')) {
     const patients = earlier.findLast(
       (other) => other.role === 'patients' || (other === previous && other.head === head),

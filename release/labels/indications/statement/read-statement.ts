@@ -65,8 +65,12 @@ function replaceCriteria(statement: Statement, kind: Criterion['kind'], other?: 
 /** A heading may cover several indications, so it supplies only what `statement` leaves unsaid. */
 function applyHeading(statement: Statement, heading: Statement, isNearest: boolean): void {
   const { phrases, comprehension } = statement;
+  // Neither "glycaemic control" nor "with active disease" names the condition.
+  const object = phrases.find(({ awaitsObject }) => !awaitsObject);
   const lacksObject =
-    phrases.every(({ awaitsObject }) => awaitsObject) &&
+    (!object ||
+      object.holds('measure') ||
+      (object.opensWith('with') && object.head === 'generic')) &&
     phrases.some((phrase) => phrase.hasRole('object', 'patients'));
   if (lacksObject && isNearest && !mentionsKind(statement, 'condition'))
     replaceCriteria(statement, 'condition', heading);
