@@ -14,10 +14,16 @@ test.each([
 });
 
 test.each([
+  ['surgery is never treated', 'Zorvex is indicated for surgery.', []],
   [
-    'surgery is a context, and is never treated',
-    'Zorvex is indicated for surgery in adults.',
-    ['In surgery', 'Adults'],
+    'a diagnosis that the patients have is not the purpose',
+    'Zorvex is indicated for the treatment of patients with a clinical, molecular, and genetically confirmed diagnosis of Fabry disease.',
+    ['Fabry disease'],
+  ],
+  [
+    'a relapse is not required where refractory disease is its alternative',
+    'Zorvex is indicated for melanoma in patients who relapsed within 6 months from completion of, or are refractory to, chemotherapy.',
+    ['Melanoma'],
   ],
   [
     'an outcome is no context',

@@ -50,7 +50,7 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
     isBare &&
     previous.head !== 'condition' &&
     !previous.holds('person', 'age') &&
-    /^(?:in|for)$/.test(previous.opener.label);
+    (previous.opensWith('in', 'for') || (previous.opensWith('with') && !phrase.hasLeadInNoun));
   const isOutcome =
     isBare &&
     (previous.opener.label === 'to' || previous.role === 'digression') &&
@@ -82,5 +82,9 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
   if (isKind(opener, 'history', 'aside') && continuesAside) return previous;
   const twin = earlier.findLast((other) => !other.isBare && other.opener.label === opener.label);
   const opensCriterion = opener.kind !== 'preposition' || opener.label === 'with';
-  return twin ?? (opensCriterion ? earlier.findLast(isCriterion) : undefined);
+  const clause =
+    opener.kind === 'clause'
+      ? earlier.findLast((other) => !other.isBare && other.opener.kind === 'clause')
+      : undefined;
+  return twin ?? clause ?? (opensCriterion ? earlier.findLast(isCriterion) : undefined);
 }

@@ -31,6 +31,8 @@ function isUse(segment: Segment, earlier: Segment[]): boolean {
   if (!verb && FREQUENCIES_PATTERN.test(segment.text)) return false;
   // A line after an excluded item may be the rest of it.
   const followsExclusion = previous?.role === 'fragment' && previous.isExcluded;
+  if (followsExclusion && !verb && !bullet && /\w$/.test(previous.text) && !namesUse(clause))
+    return false;
   // A sentence after a remark goes on with the remark, not with the list before it.
   const isProse = previous?.role === 'remark' && !startsLine && clause.endsWith('.');
   const isAnchored =
