@@ -63,7 +63,7 @@ describe('EU labels', () => {
 
   test.each([
     ['Baqsimi', true],
-    ['Mounjaro', true],
+    ['Mounjaro', false],
     ['Kalydeco', false],
     ['Intuniv', false],
     ['Emend', false],
