@@ -15,6 +15,7 @@ import { READER_VERSIONS } from './records/events/backfill';
 import { writeLabels } from './labels/write-labels';
 import { writeCounterparts } from './records/linking/write-counterparts';
 import { writeMolecularData } from './labels/targets/write-molecular-data';
+import { writeConditionSearch } from './search/write-condition-search';
 
 export interface BuildOptions extends Omit<BuildInput, 'today'> {
   /** The build's only clock. */
@@ -56,6 +57,7 @@ export async function buildRelease(
     await insertReleaseMetadata(database, metadata);
     await insertMedicines(database, medicines);
     await writeLabels(database, labels, readText);
+    await writeConditionSearch(database, medicines, labels, readText);
     await writeMolecularData(database, medicines, labels, input);
     await writeCounterparts(database, medicines, input);
     await writeCriticalEntries(database, medicines, input);

@@ -3,7 +3,8 @@ import { wasEverAuthorised } from '@/models/eu/eu-status';
 import type { StatedIndication } from '@/models/label/stated-indication';
 import type { Filters } from '@/models/list-filters';
 import type { ListedRecord } from '@/models/medicine';
-import { matchesSearch } from '@/models/search-text';
+import { buildProductText } from '@/models/search/product-text';
+import { matchesReadings, parseSearchQuery } from '@/models/search/search-query';
 import { listCriticalEntries } from '@/storage/release/critical-repository';
 import { listIndications } from '@/storage/release/indication-repository';
 import { listRecordsAcrossRegions } from '@/storage/release/record-list-repository';
@@ -18,13 +19,21 @@ export type CellGeneRecord = ListedRecord & { indications: StatedIndication[] };
 export function useCriticalEntries(
   search: string,
 ): ListState<CriticalEntry> & { totalCount: number | undefined } {
-  const query = useReleaseQuery(queryKeys.release.criticalEntries, listCriticalEntries);
-  const entries = query.data?.filter(({ substance, atcCode, products }) =>
-    matchesSearch(
-      [substance, atcCode, ...products.map((product) => product.name)].join(' '),
-      search,
-    ),
+  const query = useReleaseQuery(queryKeys.release.criticalEntries, async (database) =>
+    (await listCriticalEntries(database)).map((entry) => ({
+      ...entry,
+      searchText: buildProductText({
+        names: entry.products.map((product) => product.name),
+        ingredient: entry.substance,
+        codes: [entry.atcCode],
+      }),
+    })),
   );
+  const { readings } = parseSearchQuery(search);
+  const entries =
+    search.trim() === ''
+      ? query.data
+      : query.data?.filter(({ searchText }) => matchesReadings(searchText, readings));
   return { ...getListState(query, entries), totalCount: query.data?.length };
 }
 

@@ -61,7 +61,7 @@ export function useReleasePages<Item>(
       }),
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) =>
-      lastPage.items.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
+      lastPage.items.length >= PAGE_SIZE ? pages.length * PAGE_SIZE : null,
     enabled: Boolean(useInstalledRelease()),
     placeholderData: keepPreviousData,
     // Another filter's rows have nothing in common with the previous ones to compare field by field.

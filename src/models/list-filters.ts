@@ -51,6 +51,14 @@ const filtersSchema = z.object({
     .prefault({}),
   trials: searchSchema.extend({ status: trialStatusSchema.nullable().default(null) }).prefault({}),
   targets: searchSchema.prefault({}),
+  condition: z
+    .object({
+      name: z.string().default(''),
+      region: regionSchema.nullable().default(null),
+      includesChildren: z.boolean().default(false),
+      biomarker: z.string().nullable().default(null),
+    })
+    .prefault({}),
   critical: searchSchema.prefault({}),
   'cell-gene': searchSchema.extend({ region: regionSchema.nullable().default(null) }).prefault({}),
 });

@@ -1,3 +1,6 @@
+import { parseFilters } from '@/models/list-filters';
+import type { SavedFilter } from '@/models/user/saved-filter';
+
 import type { IconName } from './icons';
 
 /** The areas of the app by the name of their route, in the order of Home's tiles. */
@@ -14,3 +17,8 @@ export const AREAS = {
   watchlist: { title: 'Watchlist', icon: 'star' },
   settings: { title: 'Settings', icon: 'settings' },
 } satisfies Record<string, { title: string; icon: IconName }>;
+
+/** The title of the screen that a saved filter opens. */
+export function describeSavedFilter({ screen, params }: SavedFilter): string {
+  return screen === 'condition' ? parseFilters(screen, params).name : AREAS[screen].title;
+}

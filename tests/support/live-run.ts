@@ -4,8 +4,8 @@ import { createAppServices } from '@/services/app-services';
 import { createHttpClient } from '@/services/http-client';
 import { createProviderClients } from '@/services/provider-clients';
 import { findLabel } from '@/storage/release/label-repository';
-import { searchMedicines } from '@/storage/release/medicine-repository';
 import { getReleaseMetadata } from '@/storage/release/metadata-repository';
+import { searchMedicines } from '@/storage/release/search/search-repository';
 import { getLiveEndpoints } from '@dev/live/live-endpoints';
 import { publishInStages } from '@dev/live/publish-in-stages';
 import { startReleaseHost } from '@dev/live/release-host';
@@ -43,7 +43,11 @@ export async function startLiveRun(routes: ProviderRoutes, today: string, create
         directories,
         environment: {
           ...createFetchEnvironment(
-            { labelBudget: 8, registerPageBudget: Infinity },
+            {
+              labelBudget: 8,
+              registerPageBudget: Infinity,
+              contact: standIn.downloadSettings.contact,
+            },
             createDownloadClient(standIn.downloadSettings),
           ),
           today,
@@ -57,7 +61,8 @@ export async function startLiveRun(routes: ProviderRoutes, today: string, create
     getReport: async (sourceId: string) =>
       (await runQuery(getReleaseMetadata)).sources.find(({ id }) => id === sourceId),
     findMedicine: async (name: string) =>
-      (await runQuery((database) => searchMedicines(database, name, { limit: 1, offset: 0 })))[0],
+      (await runQuery((database) => searchMedicines(database, name, { limit: 1, offset: 0 })))[0]
+        ?.medicine,
     findLabel: (record) => runQuery((database) => findLabel(database, record.key)),
     close() {
       standIn.close();

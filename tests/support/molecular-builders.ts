@@ -13,6 +13,7 @@ export function buildSingleLabel(
     pharmacologicClasses: [],
     retrievedDate: '2026-07-01',
     sourceUrl: 'https://example.org/label',
+    provenance: { source: 'ema', date: null },
     ...sections,
   };
   return {

@@ -1,7 +1,8 @@
 import { joinColumns, RELEASE_TABLES } from '@/storage/release/release-tables';
+import { TERM_INDEX_NAMES } from '@/storage/release/search/term-triggers';
 import { queryRelease } from '@release/publish/query-release';
 
-/** Every row of every release table, in key order. */
+/** Every row of every release table and of the search index, in key order. */
 export async function listReleaseRows(database) {
   const rowsByTable = {};
   for (const { name, keyColumns } of RELEASE_TABLES) {
@@ -10,6 +11,8 @@ export async function listReleaseRows(database) {
     );
     rowsByTable[name] = rows.map((row) => JSON.stringify(row));
   }
+  for (const name of TERM_INDEX_NAMES)
+    rowsByTable[name] = (await database.values(`SELECT * FROM "${name}"`)).map(String);
   return rowsByTable;
 }
 

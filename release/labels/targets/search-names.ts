@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import union from 'lodash/union';
 
 import { BIOMARKER_NAME_TERMS, BIOMARKER_RESULT_TERMS } from '../vocabulary/biomarkers';
@@ -5,6 +6,7 @@ import type { Term } from '../vocabulary/term';
 
 import type { FoundBiomarker } from './find-biomarkers';
 import { listTermAndFamilies } from '../vocabulary/targets';
+import { listGeneSymbols } from '../vocabulary/targets/genes';
 
 const biomarkerTermsByLabel = new Map<string, Term>(
   [...BIOMARKER_NAME_TERMS, ...BIOMARKER_RESULT_TERMS].map((term) => [term.label, term]),
@@ -49,7 +51,13 @@ function listWordings(term: Term): string[] {
 }
 
 export function listTargetSearchNames(targetName: string): string[] {
-  return listTermAndFamilies(targetName).flatMap(listWordings);
+  return [...listTermAndFamilies(targetName).flatMap(listWordings), ...listGeneSymbols(targetName)];
+}
+
+/** The names of the target or biomarker `label` itself, without those of its families. */
+export function listOwnSearchNames(label: string): string[] {
+  const terms = compact([listTermAndFamilies(label)[0], biomarkerTermsByLabel.get(label)]);
+  return [label, ...terms.flatMap(listWordings), ...listGeneSymbols(label)];
 }
 
 export function listBiomarkerSearchNames({ name, baseName }: FoundBiomarker): string[] {

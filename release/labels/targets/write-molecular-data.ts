@@ -17,9 +17,11 @@ import {
   molecularNames,
   molecularProfiles,
 } from '@/storage/release/schema/molecular';
+import { searchTopics } from '@/storage/release/schema/search';
 
 import type { BuildInput } from '../../build-input';
 import type { RecordLabel } from '../record-label';
+import { buildTargetTopics } from '../../search/target-topics';
 import { companionDiagnosticsSource } from '../../sources/companion-diagnostics';
 import { findBiomarkers, type FoundBiomarker } from './find-biomarkers';
 import { findTargets } from './find-targets';
@@ -62,6 +64,7 @@ export async function writeMolecularData(
     molecularMatches,
     removeDuplicateRows(searchableFacts.flatMap(buildMatchRows)),
   );
+  await insertRows(database, searchTopics, buildTargetTopics(searchableFacts));
 }
 
 function removeDuplicateRows<Row>(rows: Row[]): Row[] {
@@ -126,6 +129,10 @@ function buildLabelRows(label: string, searchNames: string[]): NameRow[] {
 function buildMatchRows({ medicineId, targets, biomarkers }: RecordFacts): MatchRow[] {
   return [
     ...targets.map(({ name }): MatchRow => ({ label: name, kind: 'target', medicineId })),
-    ...biomarkers.map(({ name }): MatchRow => ({ label: name, kind: 'biomarker', medicineId })),
+    ...biomarkers.map(({ name, sign }): MatchRow => ({
+      label: name,
+      kind: sign === 'positive' ? 'biomarker' : 'negativeBiomarker',
+      medicineId,
+    })),
   ];
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { useMedicineSearch } from '@/hooks/use-medicine';
+import { useMedicineSearch } from '@/hooks/use-search';
 import { MedicinePickerContent } from '@/ui/compare/medicine-picker-content';
 
 export default function MedicinePickerRoute(): ReactNode {

@@ -1,4 +1,5 @@
-import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
@@ -9,16 +10,16 @@ import { identifyEvents, listMedicineEvents } from '@/models/events/event-identi
 import { sortEvents } from '@/models/events/event-order';
 import type { LinkedMedicine, Medicine } from '@/models/medicine';
 import { parsePublishedValue } from '@/models/published-value';
-import { foldText } from '@/models/text-folding';
+import { buildCompanyTopics } from '@/models/search/topic';
 import { storedUsRecordSchema } from '@/models/us/us-record';
 
-import type { Database, Page } from '../database';
+import type { Database } from '../database';
 import { insertRows } from '../insert-rows';
-import { buildSearchCondition } from '../search-condition';
 import { buildValueList } from '../value-list';
 import { insertEvents, listEvents } from './event-repository';
 import { buildEuRow, buildMedicineRow, buildUsRow } from './medicine-rows';
 import { events } from './schema/events';
+import { searchTopics } from './schema/search';
 import { aliases, euRecords, medicines, usRecords } from './schema/tracking';
 
 /** Validates and inserts medicines that the database does not hold yet. */
@@ -37,6 +38,14 @@ export async function insertMedicines(database: Database, items: LinkedMedicine[
   await insertRows(database, euRecords, euRows);
   await insertRows(database, aliases, aliasRows);
   await insertEvents(database, items.flatMap(listMedicineEvents));
+  await insertNewCompanies(database, items);
+}
+
+async function insertNewCompanies(database: Database, items: Medicine[]): Promise<void> {
+  const spellings = items.flatMap(({ us, eu }) => compact([us?.company, eu?.company]));
+  for (const topic of buildCompanyTopics(spellings)) {
+    await database.insert(searchTopics).values(topic).onConflictDoNothing();
+  }
 }
 
 /**
@@ -68,6 +77,7 @@ export async function findMedicine(database: Database, alias: string): Promise<M
 
 /** In the order of `ids`; unknown ids are left out. */
 export async function listMedicines(database: Database, ids: string[]): Promise<Medicine[]> {
+  if (ids.length === 0) return [];
   const medicinesById = keyBy(
     await selectMedicines(database, inArray(medicines.id, buildValueList(ids))),
     'id',
@@ -98,30 +108,6 @@ export async function listLinkedMedicines(
     eu: eu && { ...eu, events: sortEvents(eventsByRecord[`EU ${id}`] ?? []) },
     aliases: (aliasRowsById[id] ?? []).map((row) => row.alias),
   }));
-}
-
-/** Names that begin with `search` come first. A blank `search` matches nothing. */
-export async function searchMedicines(
-  database: Database,
-  search: string,
-  page: Page,
-): Promise<Medicine[]> {
-  if (search.trim() === '') return [];
-  const rows = await database
-    .select({ id: medicines.id })
-    .from(medicines)
-    .where(buildSearchCondition(medicines.searchText, search))
-    .orderBy(
-      desc(sql`instr(${medicines.sortName}, ${foldText(search)}) = 1`),
-      medicines.sortName,
-      medicines.id,
-    )
-    .limit(page.limit)
-    .offset(page.offset);
-  return listMedicines(
-    database,
-    rows.map((row) => row.id),
-  );
 }
 
 async function selectMedicines(

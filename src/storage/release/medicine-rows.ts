@@ -1,7 +1,11 @@
+import { cleanBrandName } from '@/models/brand';
 import { getFingerprint } from '@/models/change-mark';
+import { getCompanyKey } from '@/models/company';
 import type { StoredEuRecord } from '@/models/eu/eu-record';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
-import { buildSearchText } from '@/models/search-text';
+import { buildRecordText } from '@/models/search/product-text';
+import { getNameKey } from '@/models/search/search-query';
+import { getSubstanceKey } from '@/models/substances/substance-key';
 import { foldText } from '@/models/text-folding';
 import type { StoredUsRecord } from '@/models/us/us-record';
 
@@ -14,7 +18,6 @@ export function buildMedicineRow(medicine: Medicine): typeof medicines.$inferIns
   return {
     id: medicine.id,
     sortName: foldText(getPrimaryRecord(medicine).name),
-    searchText: buildSearchText([medicine.us, medicine.eu]),
   };
 }
 
@@ -52,7 +55,11 @@ function buildSharedColumns(
     status: record.status,
     statusDate: record.statusDate,
     sortName: foldText(record.name),
-    searchText: buildSearchText([record]),
+    nameKey: getNameKey(cleanBrandName(record.name)),
+    substanceKey: getSubstanceKey(record.ingredient),
+    companyKey: getCompanyKey(record.company),
+    // FDA assigns no ATC code, so a US record takes those of its EU record.
+    searchText: buildRecordText(record, medicine.eu?.atcCodes ?? []),
     fingerprint: getFingerprint(record),
     isBiosimilar: record.isBiosimilar,
     record,

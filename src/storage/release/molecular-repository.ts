@@ -1,4 +1,5 @@
-import { and, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 
 import {
@@ -7,6 +8,8 @@ import {
 } from '@/models/molecular/molecular-profile';
 import {
   getMolecularKey,
+  getTargetKey,
+  MATCH_KINDS,
   MINIMUM_MOLECULAR_QUERY_LENGTH,
   type MolecularMatch,
   type MolecularSearchResult,
@@ -17,9 +20,7 @@ import type { Database, Page } from '../database';
 import { listMedicines } from './medicine-repository';
 import { molecularMatches, molecularNames, molecularProfiles } from './schema/molecular';
 import { medicines } from './schema/tracking';
-
-// Sorts after every character that a search key can hold.
-const KEY_UPPER_BOUND = '~';
+import { TERM_UPPER_BOUND } from './search/term-index';
 
 export async function findMolecularProfile(
   database: Database,
@@ -34,59 +35,63 @@ export async function findMolecularProfile(
 }
 
 /**
- * Matches whole names and synonyms, and their beginnings only when no whole name matches. Medicines
- * that target the name come first.
+ * Matches whole names, synonyms and genes, and their beginnings only when no whole name matches.
+ * Results are in the order of their groups.
  */
 export async function searchMolecularNames(
   database: Database,
   query: string,
   page?: Page,
 ): Promise<MolecularSearchResult[]> {
-  const searchKey = getMolecularKey(query);
-  if (searchKey.length < MINIMUM_MOLECULAR_QUERY_LENGTH) return [];
+  if (getMolecularKey(query).length < MINIMUM_MOLECULAR_QUERY_LENGTH) return [];
 
-  const wholeNameLabels = await listLabels(database, eq(molecularNames.searchKey, searchKey));
-  const labels =
-    wholeNameLabels.length > 0
-      ? wholeNameLabels
-      : await listLabels(database, buildPrefixCondition(searchKey));
-  const matchesById = await listMatchesByMedicine(database, labels, page);
-  const matchedMedicines = await listMedicines(database, [...matchesById.keys()]);
-  return matchedMedicines.map((medicine) => ({
-    medicine,
-    matches: sortBy(matchesById.get(medicine.id), (match) => match.kind !== 'target', 'label'),
-  }));
+  const { label, kind, medicineId } = molecularMatches;
+  const isNegative = sql`${kind} = 'negativeBiomarker'`;
+  const selection = database
+    .select({
+      medicineId,
+      matchesJson: sql<string>`json_group_array(json_object('kind', ${kind}, 'label', ${label}))`,
+    })
+    .from(molecularMatches)
+    .innerJoin(medicines, eq(medicines.id, medicineId))
+    .where(await buildMatchCondition(database, query))
+    .groupBy(medicineId, isNegative)
+    .orderBy(isNegative, desc(sql`max(${kind} = 'target')`), medicines.sortName, medicineId);
+  const rows = await (page ? selection.limit(page.limit).offset(page.offset) : selection);
+  const ids = rows.map((row) => row.medicineId);
+  const medicinesById = keyBy(await listMedicines(database, ids), 'id');
+  return rows.flatMap((row) => {
+    const medicine = medicinesById[row.medicineId];
+    const matches = sortBy<MolecularMatch>(
+      JSON.parse(row.matchesJson),
+      (match) => MATCH_KINDS.indexOf(match.kind),
+      'label',
+    );
+    return medicine && matches[0] ? { medicine, group: matches[0].kind, matches } : [];
+  });
 }
 
-function buildPrefixCondition(prefix: string): SQL | undefined {
+async function buildMatchCondition(database: Database, query: string): Promise<SQL | undefined> {
   const { searchKey } = molecularNames;
-  return and(gt(searchKey, prefix), lt(searchKey, prefix + KEY_UPPER_BOUND));
+  const { label, kind } = molecularMatches;
+  const key = getMolecularKey(query);
+  const wholeNameLabels = await listLabels(database, eq(searchKey, key));
+  const targetLabels = await listLabels(database, eq(searchKey, getTargetKey(query)));
+  if (wholeNameLabels.length === 0 && targetLabels.length === 0) {
+    const isPrefix = between(searchKey, key, key + TERM_UPPER_BOUND);
+    return inArray(label, await listLabels(database, isPrefix));
+  }
+  // "KRAS mutation" and "HER2 inhibitor" do not ask for the tumours that lack it.
+  return or(
+    inArray(label, wholeNameLabels),
+    and(inArray(label, targetLabels), ne(kind, 'negativeBiomarker')),
+  );
 }
 
-async function listLabels(database: Database, nameCondition: SQL | undefined): Promise<string[]> {
+async function listLabels(database: Database, nameCondition: SQL): Promise<string[]> {
   const rows = await database
     .selectDistinct({ label: molecularNames.label })
     .from(molecularNames)
     .where(nameCondition);
   return rows.map((row) => row.label);
-}
-
-async function listMatchesByMedicine(
-  database: Database,
-  labels: string[],
-  page?: Page,
-): Promise<Map<string, MolecularMatch[]>> {
-  const { label, kind, medicineId } = molecularMatches;
-  const selection = database
-    .select({
-      medicineId,
-      matchesJson: sql<string>`json_group_array(distinct json_object('kind', ${kind}, 'label', ${label}))`,
-    })
-    .from(molecularMatches)
-    .innerJoin(medicines, eq(medicines.id, medicineId))
-    .where(inArray(label, labels))
-    .groupBy(medicineId)
-    .orderBy(desc(sql`max(${kind} = 'target')`), medicines.sortName, medicineId);
-  const rows = await (page ? selection.limit(page.limit).offset(page.offset) : selection);
-  return new Map(rows.map((row) => [row.medicineId, JSON.parse(row.matchesJson)]));
 }

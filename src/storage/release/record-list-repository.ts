@@ -18,11 +18,13 @@ import type { EuFlag, UsFlag } from '@/models/list-filters';
 import type { ListedRecord } from '@/models/medicine';
 import { parsePublishedValue } from '@/models/published-value';
 import type { Region } from '@/models/region';
+import { parseSearchQuery } from '@/models/search/search-query';
 import { storedUsRecordSchema, type UsStatus } from '@/models/us/us-record';
 
 import type { Database, Page } from '../database';
-import { buildSearchCondition } from '../search-condition';
+import { buildValueList } from '../value-list';
 import { euRecords, usRecords } from './schema/tracking';
+import { buildReadingsCondition } from './search/readings-condition';
 
 const TABLES = { US: usRecords, EU: euRecords };
 
@@ -32,7 +34,7 @@ type UsFlagColumn = 'isNovel' | 'isCellGeneTherapy' | UsFlag | 'hasOpenActionDat
 type FlagValues<Flag extends string> = Partial<Record<Flag, boolean | null>>;
 
 /** All conditions combine with AND. */
-export type RecordQuery = { search?: string; dateRange?: DateRange | null } & (
+export type RecordQuery = { keys?: string[]; search?: string; dateRange?: DateRange | null } & (
   | { region: 'US'; statuses?: UsStatus[]; flags?: FlagValues<UsFlagColumn> }
   | { region: 'EU'; statuses?: EuStatus[]; flags?: FlagValues<EuFlag | 'isConfirmedInRegister'> }
 );
@@ -98,6 +100,7 @@ export async function getFingerprintsJson(database: Database, region: Region): P
 
 function buildCondition({
   region,
+  keys,
   search = '',
   dateRange,
   statuses,
@@ -112,9 +115,12 @@ function buildCondition({
   // A new use dates an old novel drug into the period, but is no novel approval of that period.
   const dateColumn = 'isNovel' in flags && flags.isNovel ? usRecords.novelDate : table.statusDate;
   return and(
+    keys && inArray(table.key, buildValueList(keys)),
     statuses && inArray(table.status, statuses),
     dateRange ? between(dateColumn, dateRange.startDate, dateRange.endDate) : undefined,
     ...flagConditions,
-    buildSearchCondition(table.searchText, search),
+    search.trim() === ''
+      ? undefined
+      : buildReadingsCondition(table.searchText, parseSearchQuery(search).readings),
   );
 }

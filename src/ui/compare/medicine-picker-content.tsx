@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useCompareStore } from '@/hooks/compare-store';
 import type { ListState } from '@/hooks/list-state';
-import type { Medicine } from '@/models/medicine';
+import type { MedicineMatch } from '@/models/search/search-result';
 
 import type { EmptyStateProps } from '../components/empty-state';
 import { SearchField } from '../components/search-field';
@@ -19,7 +19,7 @@ const SEARCH_PROMPT: EmptyStateProps = {
 interface MedicinePickerContentProps {
   search: string;
   onSearchChange: (search: string) => void;
-  results: ListState<Medicine>;
+  results: ListState<MedicineMatch>;
 }
 
 export function MedicinePickerContent({
@@ -33,8 +33,10 @@ export function MedicinePickerContent({
       title="Compare"
       sourceIds={[]}
       list={results}
-      getKey={(medicine) => medicine.id}
-      renderItem={(medicine) => <SelectableMedicineRow medicine={medicine} />}
+      getKey={({ id }) => id}
+      renderItem={({ medicine, titleRegion }) => (
+        <SelectableMedicineRow medicine={medicine} titleRegion={titleRegion} />
+      )}
       emptyState={search.trim() === '' ? SEARCH_PROMPT : NO_MEDICINE_FOUND}
       footer={selection.length > 0 && <SelectionFooter selection={selection} />}
     >

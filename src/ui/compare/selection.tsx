@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { toggleSelection, useCompareStore } from '@/hooks/compare-store';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
+import type { Region } from '@/models/region';
 
 import { Button, IconButton } from '../components/button';
 import { Chip, ChipRow } from '../components/chip';
@@ -13,9 +14,11 @@ import { openComparison, openMedicine } from '../navigation';
 
 export function SelectableMedicineRow({
   medicine,
+  titleRegion,
   ...rowProps
 }: {
   medicine: Medicine;
+  titleRegion?: Region;
   tags?: TagProps[];
 }): ReactNode {
   const isSelected = useCompareStore(({ selection }) =>
@@ -27,6 +30,7 @@ export function SelectableMedicineRow({
         <MedicineRow
           {...rowProps}
           medicine={medicine}
+          titleRegion={titleRegion}
           role="checkbox"
           aria-checked={isSelected}
           leading={
@@ -39,10 +43,10 @@ export function SelectableMedicineRow({
         />
       </Column>
       <IconButton
-        label={`Open ${getPrimaryRecord(medicine).name}`}
+        label={`Open ${getPrimaryRecord(medicine, titleRegion).name}`}
         icon="next"
         color="secondary"
-        onPress={() => openMedicine(medicine.id)}
+        onPress={() => openMedicine(medicine.id, titleRegion)}
       />
     </Row>
   );

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { ListState } from '@/hooks/list-state';
 import { useInstalledRelease } from '@/hooks/use-release-query';
 import type { CalendarDate } from '@/models/calendar-date';
-import type { Medicine } from '@/models/medicine';
+import type { SearchResult } from '@/models/search/search-result';
 
 import { WeekCard } from '../brief/week-card';
 import { Deferred } from '../components/deferred';
@@ -12,11 +12,11 @@ import { ListScreen } from '../components/list-screen';
 import { ScreenTitle } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Column } from '../components/stacks';
-import { MedicineRow, NO_MEDICINE_FOUND } from '../medicine/medicine-row';
 import { ListPreloader, MedicinePreloader } from '../preloaders';
 import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
 import { ReleaseStatus } from '../release/release-status';
+import { NO_RESULT_FOUND, SearchResultRow } from '../search/search-result-row';
 import { WatchlistChanges } from '../watchlist/watchlist-changes';
 import { AreaTiles } from './area-tiles';
 
@@ -27,7 +27,7 @@ interface HomeContentProps {
   today: CalendarDate;
   search: string;
   onSearchChange: (search: string) => void;
-  results: ListState<Medicine>;
+  results: ListState<SearchResult>;
 }
 
 export function HomeContent({
@@ -39,17 +39,19 @@ export function HomeContent({
   const release = useInstalledRelease();
   const isSearching = search.trim() !== '' && release !== null;
   const likelyMedicine =
-    results.items && results.items.length <= MAX_PRELOADING_RESULT_COUNT && results.items[0];
+    results.items &&
+    results.items.length <= MAX_PRELOADING_RESULT_COUNT &&
+    results.items.find(({ type }) => type === 'medicine');
   return (
     <ListScreen
       list={isSearching ? results : { items: [], error: null, retry: results.retry }}
-      getKey={(medicine) => medicine.id}
-      renderItem={(medicine) => <MedicineRow medicine={medicine} />}
-      emptyState={isSearching ? NO_MEDICINE_FOUND : null}
+      getKey={({ type, id, name }) => `${type} ${id} ${name}`}
+      renderItem={(result) => <SearchResultRow result={result} onSearchChange={onSearchChange} />}
+      emptyState={isSearching ? NO_RESULT_FOUND : null}
     >
       <ScreenTitle overline={moment.utc(today).format('dddd D MMMM')} title="Twindocket" />
       <SearchField
-        label="Medicine, ingredient or number"
+        label="Medicine, condition, target or company"
         value={search}
         onChange={onSearchChange}
       />

@@ -24,12 +24,13 @@ export const NO_MEDICINE_FOUND: EmptyStateProps = {
 /** Opens the medicine, unless `rowProps` gives it another action. */
 export const MedicineRow = memo(function MedicineRow({
   medicine,
+  titleRegion,
   ...rowProps
-}: Partial<ListRowProps> & { medicine: Medicine }): ReactNode {
+}: Partial<ListRowProps> & { medicine: Medicine; titleRegion?: Region }): ReactNode {
   return (
     <ListRow
-      {...getMedicineRowText(medicine)}
-      onPress={() => openMedicine(medicine.id)}
+      {...getMedicineRowText(medicine, titleRegion)}
+      onPress={() => openMedicine(medicine.id, titleRegion)}
       {...rowProps}
     />
   );

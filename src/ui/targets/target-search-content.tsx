@@ -1,4 +1,3 @@
-import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 
 import { useCompareStore } from '@/hooks/compare-store';
@@ -16,6 +15,12 @@ import type { TagProps } from '../components/tag';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { SavedFiltersButton } from '../watchlist/filter-buttons';
 
+const GROUP_TITLES: Record<MolecularMatch['kind'], string> = {
+  target: 'Acts on the target',
+  biomarker: 'Positive biomarker',
+  negativeBiomarker: 'Negative biomarker',
+};
+
 export function TargetSearchContent({
   list,
   filters,
@@ -30,7 +35,8 @@ export function TargetSearchContent({
       sourceIds={['eu-labels', 'us-labels']}
       actions={<SavedFiltersButton screen="targets" />}
       list={list}
-      getKey={({ medicine }) => medicine.id}
+      getKey={({ group, medicine }) => `${group} ${medicine.id}`}
+      getSectionTitle={({ group }) => GROUP_TITLES[group]}
       renderItem={({ medicine, matches }) => (
         <SelectableMedicineRow medicine={medicine} tags={matches.map(getMatchTag)} />
       )}
@@ -52,5 +58,7 @@ export function TargetSearchContent({
 }
 
 function getMatchTag({ kind, label }: MolecularMatch): TagProps {
-  return { label: `${upperFirst(kind)}: ${label}`, tone: kind === 'target' ? 'brand' : 'neutral' };
+  return kind === 'target'
+    ? { label: `Target: ${label}`, tone: 'brand' }
+    : { label: `Biomarker: ${label}` };
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { replaceFilters, useFilters } from '@/hooks/filter-store';
 import { showToast } from '@/hooks/toast-store';
 import { useSavedFilters } from '@/hooks/use-saved-filters';
-import type { FilterScreen } from '@/models/list-filters';
+import { parseFilters, type Filters, type FilterScreen } from '@/models/list-filters';
 import {
   createFilterNameSchema,
   MAX_FILTER_NAME_LENGTH,
@@ -19,29 +19,41 @@ export function ClearFiltersButton({ screen }: { screen: FilterScreen }): ReactN
   return <Button tone="brand" label="Clear filters" onPress={() => replaceFilters(screen, {})} />;
 }
 
+/** For a list whose filters are in the filter store. */
 export function SavedFiltersButton({ screen }: { screen: FilterScreen }): ReactNode {
+  const { filters, updateFilters } = useFilters(screen);
+  return <SavedFiltersControl screen={screen} filters={filters} onApply={updateFilters} />;
+}
+
+interface SavedFiltersProps<Screen extends FilterScreen> {
+  screen: Screen;
+  filters: Filters[Screen];
+  onApply: (filters: Filters[Screen]) => void;
+}
+
+export function SavedFiltersControl<Screen extends FilterScreen>(
+  props: SavedFiltersProps<Screen>,
+): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton label="Saved filters" icon="savedFilter" onPress={() => setIsOpen(true)} />
-      {isOpen && <SavedFiltersSheet screen={screen} onClose={() => setIsOpen(false)} />}
+      {isOpen && <SavedFiltersSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
 
-function SavedFiltersSheet({
+function SavedFiltersSheet<Screen extends FilterScreen>({
   screen,
+  filters,
+  onApply,
   onClose,
-}: {
-  screen: FilterScreen;
-  onClose: () => void;
-}): ReactNode {
-  const { filters } = useFilters(screen);
+}: SavedFiltersProps<Screen> & { onClose: () => void }): ReactNode {
   const { items = [], saveFilter } = useSavedFilters();
   const savedFilters = items.filter((savedFilter) => savedFilter.screen === screen);
 
   function applyFilter(savedFilter: SavedFilter): void {
-    replaceFilters(screen, savedFilter.params);
+    onApply(parseFilters(screen, savedFilter.params));
     onClose();
   }
 

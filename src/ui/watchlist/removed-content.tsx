@@ -4,7 +4,7 @@ import type { RemovedEntries } from '@/hooks/use-removed-entries';
 import { formatDate } from '@/models/calendar-date';
 import { getExpiryDate, RETENTION_DAYS, type RemovedEntry } from '@/models/user/removed-entry';
 
-import { AREAS } from '../areas';
+import { describeSavedFilter } from '../areas';
 import { AppText, Caption } from '../components/app-text';
 import { Button, IconButton } from '../components/button';
 import { ListRow } from '../components/list-row';
@@ -119,7 +119,7 @@ function EraseConfirmation({ onConfirm }: { onConfirm: () => void }): ReactNode 
 function describeEntry(entry: RemovedEntry): string {
   const expiry = `kept until ${formatDate(getExpiryDate(entry))}`;
   if (entry.kind === 'savedFilter')
-    return joinDetails('Saved filter', AREAS[entry.content.screen].title, expiry);
+    return joinDetails('Saved filter', describeSavedFilter(entry.content), expiry);
   return joinDetails(entry.kind === 'note' ? 'Earlier note' : 'Star', expiry);
 }
 

@@ -10,15 +10,17 @@ import { useToday } from '@/hooks/use-today';
 import { attemptWrite } from '@/hooks/use-user-data';
 import { useSeenWrite, type WatchedMedicine } from '@/hooks/use-watched-medicines';
 import type { Watchlist } from '@/hooks/use-watchlist';
+import { parseFilters } from '@/models/list-filters';
 import type { SavedFilter } from '@/models/user/saved-filter';
 import type { WatchItem } from '@/models/user/watch-item';
 
-import { AREAS } from '../areas';
+import { describeSavedFilter } from '../areas';
 import { EVENT_SOURCES } from '../brief/event-sources';
 import { IconButton, TextButton } from '../components/button';
 import { ListScreen } from '../components/list-screen';
 import { formatCount } from '../formatting';
 import { SourceLine } from '../release/source-line';
+import { openFilteredCondition } from '../search/links';
 import { DeletableRow } from './deletable-row';
 import { WatchItemRow } from './watch-item-row';
 import { WatchedMedicineRow } from './watched-medicine-row';
@@ -59,7 +61,7 @@ export function WatchlistContent({
         <DeletableRow
           key={entry.id}
           title={entry.name}
-          subtitle={AREAS[entry.screen].title}
+          subtitle={describeSavedFilter(entry)}
           onPress={() => openSavedFilter(entry)}
           onDelete={() => savedFilters.removeFilter(entry)}
         />
@@ -132,6 +134,7 @@ function getSectionTitle(entry: Entry): string {
 }
 
 function openSavedFilter({ screen, params }: SavedFilter): void {
+  if (screen === 'condition') return openFilteredCondition(parseFilters(screen, params));
   replaceFilters(screen, params);
   router.push(`/${screen}`);
 }

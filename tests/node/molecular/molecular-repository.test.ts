@@ -78,7 +78,10 @@ describe('searchMolecularNames', () => {
           { kind: 'biomarker', label: 'KRAS G12C' },
         ],
       },
-      { medicine: { id: 'Alvexa' }, matches: [{ kind: 'biomarker', label: 'RAS wild-type' }] },
+      {
+        medicine: { id: 'Alvexa' },
+        matches: [{ kind: 'negativeBiomarker', label: 'RAS wild-type' }],
+      },
     ]);
   });
 

@@ -6,8 +6,8 @@ import { getLocalDate } from '@/models/calendar-date';
 import { createAppServices } from '@/services/app-services';
 import { createHttpClient } from '@/services/http-client';
 import { createProviderClients } from '@/services/provider-clients';
-import { searchMedicines } from '@/storage/release/medicine-repository';
 import { findInstalledRelease } from '@/storage/release/release-file';
+import { searchMedicines } from '@/storage/release/search/search-repository';
 import { getSettings } from '@/storage/user/settings-repository';
 import { buildSampleRelease } from '@dev/build-sample-release';
 import { getStandInEndpoints } from '@dev/stand-in/stand-in-endpoints';
@@ -43,10 +43,10 @@ export async function startRefreshHarness() {
     countRequests: (pattern: RegExp) =>
       standIn.state.requestUrls.filter((url) => pattern.test(url)).length,
     async findMedicine(name: string) {
-      const [medicine] = await services.releaseStore.runQuery((database) =>
+      const [match] = await services.releaseStore.runQuery((database) =>
         searchMedicines(database, name, { limit: 1, offset: 0 }),
       );
-      return medicine!;
+      return match?.medicine;
     },
   };
 }

@@ -74,7 +74,7 @@ describe('the sample labels', () => {
       ['Kravexa', 'target'],
       ['Sotrelia', 'target'],
       ['Zerolyn', 'target'],
-      ['Panivecta', 'biomarker'],
+      ['Panivecta', 'negativeBiomarker'],
     ]);
   });
 

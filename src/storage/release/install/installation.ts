@@ -6,6 +6,7 @@ import { createDatabase, queryValue, type SqlDriver } from '../../database';
 import type { SqliteFile } from '../../sqlite-file';
 import { runTransaction } from '../../sqlite-store';
 import { buildCreateScript, describeTable, getLayout, RELEASE_TABLES } from '../release-tables';
+import { buildTermIndexScript } from '../search/term-triggers';
 import * as localSchema from './local-schema';
 
 const { installation } = localSchema;
@@ -15,6 +16,7 @@ const LOCAL_SCHEMA_VERSION = 1;
 /** Differs between app versions that would import the same release differently. */
 export const SCHEMA_SIGNATURE = JSON.stringify([
   buildCreateScript(RELEASE_TABLES),
+  buildTermIndexScript(),
   RELEASE_TABLES.flatMap((table) => table.columns.flatMap((column) => column.enumValues ?? [])),
 ]);
 

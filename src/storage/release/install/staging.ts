@@ -2,6 +2,7 @@ import { eq, getTableName } from 'drizzle-orm';
 
 import { createDatabase, queryValue, type SqlDriver } from '../../database';
 import { buildCreateScript, RELEASE_TABLES } from '../release-tables';
+import { buildTermIndexScript, TERM_INDEX_NAMES } from '../search/term-triggers';
 import { importDataFile } from './import-data-file';
 import { stagedFiles, undoLog } from './local-schema';
 import { restorePublishedRows } from './undo-log';
@@ -30,9 +31,10 @@ export async function startStaging(driver: SqlDriver, download: Download): Promi
   await database.delete(stagedFiles);
   await dropTables(driver, `name GLOB '${STAGING_PREFIX}*'`);
   if (download.kind === 'parts') {
-    // An index cannot be renamed, so its name must differ from that of the installed one.
-    const indexNameSuffix = `_${String(await queryValue(driver, 'PRAGMA schema_version'))}`;
-    await driver.executeScript(buildCreateScript(STAGING_TABLES, indexNameSuffix));
+    // An index or a trigger cannot be renamed, so its name must differ from the installed one's.
+    const nameSuffix = `_${String(await queryValue(driver, 'PRAGMA schema_version'))}`;
+    await driver.executeScript(buildCreateScript(STAGING_TABLES, nameSuffix));
+    await driver.executeScript(buildTermIndexScript(STAGING_PREFIX, nameSuffix));
   }
   return 0;
 }
@@ -64,13 +66,15 @@ async function replaceTables(driver: SqlDriver): Promise<void> {
     driver,
     `name NOT GLOB '${STAGING_PREFIX}*' AND name NOT GLOB 'local_*' AND name NOT GLOB 'sqlite_*'`,
   );
-  for (const { name } of RELEASE_TABLES) {
+  for (const name of [...RELEASE_TABLES.map((table) => table.name), ...TERM_INDEX_NAMES]) {
     await driver.executeScript(`ALTER TABLE "${STAGING_PREFIX}${name}" RENAME TO "${name}"`);
   }
 }
 
 async function importChangeFiles(driver: SqlDriver): Promise<void> {
   await restorePublishedRows(driver);
+  // Without this, the terms of a record that INSERT OR REPLACE deletes would stay in the index.
+  await driver.executeScript('PRAGMA recursive_triggers = ON');
   const { position } = stagedFiles;
   const rows = await createDatabase(driver)
     .select({ position })

@@ -6,6 +6,7 @@ import * as events from './events';
 import * as indications from './indications';
 import * as labels from './labels';
 import * as molecular from './molecular';
+import * as search from './search';
 import * as tracking from './tracking';
 
 /** The builder publishes, and the app installs, every table that these modules export. */
@@ -17,4 +18,5 @@ export const RELEASE_SCHEMA: SQLiteTable[] = Object.values({
   ...molecular,
   ...counterparts,
   ...critical,
+  ...search,
 });

@@ -1,5 +1,7 @@
 import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { MATCH_KINDS } from '@/models/molecular/molecular-search';
+
 export const molecularProfiles = sqliteTable('molecular_profiles', {
   recordKey: text('record_key').primaryKey(),
   profile: text('profile', { mode: 'json' }).notNull(),
@@ -20,7 +22,7 @@ export const molecularMatches = sqliteTable(
   'molecular_matches',
   {
     label: text('label').notNull(),
-    kind: text('kind', { enum: ['target', 'biomarker'] }).notNull(),
+    kind: text('kind', { enum: MATCH_KINDS }).notNull(),
     medicineId: text('medicine_id').notNull(),
   },
   (table) => [primaryKey({ columns: [table.label, table.kind, table.medicineId] })],

@@ -8,15 +8,10 @@ export const releaseMetadata = sqliteTable('release_metadata', {
   metadata: text('metadata', { mode: 'json' }).notNull(),
 });
 
-export const medicines = sqliteTable(
-  'medicines',
-  {
-    id: text('id').primaryKey(),
-    sortName: text('sort_name').notNull(),
-    searchText: text('search_text').notNull(),
-  },
-  (table) => [index('medicines_search').on(table.sortName, table.id, table.searchText)],
-);
+export const medicines = sqliteTable('medicines', {
+  id: text('id').primaryKey(),
+  sortName: text('sort_name').notNull(),
+});
 
 export const aliases = sqliteTable(
   'aliases',
@@ -33,6 +28,9 @@ const recordColumns = {
   status: text('status').notNull(),
   statusDate: text('status_date'),
   sortName: text('sort_name').notNull(),
+  nameKey: text('name_key').notNull(),
+  substanceKey: text('substance_key').notNull(),
+  companyKey: text('company_key').notNull(),
   searchText: text('search_text').notNull(),
   fingerprint: text('fingerprint').notNull(),
   isBiosimilar: integer('is_biosimilar', { mode: 'boolean' }).notNull(),

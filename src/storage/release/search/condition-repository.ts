@@ -1,0 +1,115 @@
+import { and, eq, getTableColumns, inArray, notInArray } from 'drizzle-orm';
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import { z } from 'zod';
+
+import type { CalendarDate } from '@/models/calendar-date';
+import { parsePublishedValue } from '@/models/published-value';
+import type { ConditionListing } from '@/models/search/condition-listing';
+import { conditionUseSchema } from '@/models/search/condition-use';
+import { US_APPROVED_STATUSES } from '@/models/us/us-status';
+
+import type { Database } from '../../database';
+import { listRecords } from '../record-list-repository';
+import {
+  conditionAncestors,
+  conditions,
+  indicationConditions,
+  statedIndications,
+} from '../schema/indications';
+import { presentations } from '../schema/labels';
+import { derivedUses } from '../schema/search';
+import { euRecords, usRecords } from '../schema/tracking';
+import { findUpcomingDates } from '../upcoming-repository';
+import { listTopicMatches } from './topic-search';
+
+const namesSchema = z.array(z.string());
+
+interface UseRow {
+  source: string;
+  use: unknown;
+}
+
+/** `text` is a condition's name or synonym. Null when nothing in the release names the condition. */
+export async function findConditionListing(
+  database: Database,
+  text: string,
+  today: CalendarDate,
+): Promise<ConditionListing | null> {
+  const topics = await listTopicMatches(database, text, ['condition']);
+  const name = (
+    topics.find((topic) => topic.name === text) ?? topics.find((topic) => topic.isExact)
+  )?.name;
+  if (!name) return null;
+
+  const usesBySource = mapValues(
+    groupBy(
+      [...(await listLabelUses(database, name)), ...(await listDerivedUses(database, name))],
+      'source',
+    ),
+    (rows) => rows.map(({ use }) => parsePublishedValue(conditionUseSchema, use)),
+  );
+  const keys = Object.keys(usesBySource);
+  const records = [
+    ...(await listRecords(database, { region: 'US', keys, statuses: US_APPROVED_STATUSES })),
+    ...(await listRecords(database, { region: 'EU', keys, statuses: ['authorised'] })),
+  ];
+  return {
+    name,
+    broaderNames: await listBroaderNames(database, name),
+    records: records.map((listed) => ({ ...listed, uses: usesBySource[listed.record.key] ?? [] })),
+    upcomingDates: (await findUpcomingDates(database, today)).map((item) => {
+      const pendingChange = item.actionDate ?? item.variation;
+      const source = pendingChange ? pendingChange.use : item.record.key;
+      return { ...item, uses: usesBySource[source ?? ''] ?? [] };
+    }),
+    missingLabelCounts: {
+      US: await countMissingLabels(database, usRecords, US_APPROVED_STATUSES),
+      EU: await countMissingLabels(database, euRecords, ['authorised']),
+    },
+  };
+}
+
+async function listLabelUses(database: Database, name: string): Promise<UseRow[]> {
+  const { recordKey, indicationPosition, condition, purpose, isContext } = indicationConditions;
+  const rows = await database
+    .select({ ...getTableColumns(statedIndications), condition, purpose, isContext })
+    .from(conditionAncestors)
+    .innerJoin(indicationConditions, eq(condition, conditionAncestors.condition))
+    .innerJoin(
+      statedIndications,
+      and(
+        eq(statedIndications.recordKey, recordKey),
+        eq(statedIndications.position, indicationPosition),
+      ),
+    )
+    .where(eq(conditionAncestors.ancestor, name))
+    .orderBy(indicationPosition, indicationConditions.position);
+  return rows.map((use) => ({ source: use.recordKey, use }));
+}
+
+function listDerivedUses(database: Database, name: string): Promise<UseRow[]> {
+  return database
+    .select({ source: derivedUses.source, use: derivedUses.use })
+    .from(derivedUses)
+    .innerJoin(conditionAncestors, eq(conditionAncestors.condition, derivedUses.condition))
+    .where(eq(conditionAncestors.ancestor, name))
+    .orderBy(derivedUses.position);
+}
+
+async function listBroaderNames(database: Database, name: string): Promise<string[]> {
+  const [row] = await database.select().from(conditions).where(eq(conditions.name, name));
+  return parsePublishedValue(namesSchema, row?.parents ?? []);
+}
+
+async function countMissingLabels(
+  database: Database,
+  table: typeof usRecords | typeof euRecords,
+  statuses: string[],
+): Promise<number> {
+  const keysWithText = database.select({ key: presentations.recordKey }).from(presentations);
+  return database.$count(
+    table,
+    and(inArray(table.status, statuses), notInArray(table.key, keysWithText)),
+  );
+}

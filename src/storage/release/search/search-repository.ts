@@ -1,0 +1,28 @@
+import { parseSearchQuery } from '@/models/search/search-query';
+import { mergeMatches, type MedicineMatch, type SearchResult } from '@/models/search/search-result';
+
+import type { Database, Page } from '../../database';
+import { listMedicineMatches } from './medicine-search';
+import { listSuggestions } from './suggestions';
+import { listTopicMatches } from './topic-search';
+
+export function searchMedicines(
+  database: Database,
+  search: string,
+  page: Page,
+): Promise<MedicineMatch[]> {
+  return listMedicineMatches(database, parseSearchQuery(search), page);
+}
+
+/** `page` counts medicines. The first page also holds the topics, or else the suggestions. */
+export async function searchRelease(
+  database: Database,
+  search: string,
+  page: Page,
+): Promise<SearchResult[]> {
+  const query = parseSearchQuery(search);
+  const medicines = await listMedicineMatches(database, query, page);
+  if (page.offset > 0) return medicines;
+  const results = mergeMatches(medicines, await listTopicMatches(database, search), query);
+  return results.length > 0 ? results : listSuggestions(database, query);
+}
