@@ -1,6 +1,9 @@
 import type { StoredEuRecord } from './eu/eu-record';
 import type { MedicineEvent } from './events/event';
+import type { IndexEntry } from './label/condition-index';
 import type { Label } from './label/label';
+import type { LabelChange } from './label/label-change';
+import type { RecordIndication } from './label/stated-indication';
 import type { Medicine } from './medicine';
 import type { MolecularProfile } from './molecular/molecular-profile';
 import type { Region } from './region';
@@ -10,6 +13,10 @@ export interface RegionalDetail {
   region: Region;
   record: StoredEuRecord | StoredUsRecord;
   label: Label | null;
+  indications: RecordIndication[];
+  conditionIndex: IndexEntry[];
+  /** Those of the last year, newest first. */
+  changes: LabelChange[];
   profile: MolecularProfile;
 }
 

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
 import { sortEvents } from '@/models/events/event-order';
+import { buildConditionIndex } from '@/models/label/condition-index';
 import { getRegionalRecord, type Medicine } from '@/models/medicine';
 import type { MedicineDetail, RegionalDetail } from '@/models/medicine-detail';
 import type { Region } from '@/models/region';
@@ -8,7 +9,8 @@ import type { Region } from '@/models/region';
 import type { Database } from '../database';
 import { isCriticalMedicine } from './critical-repository';
 import { listEvents } from './event-repository';
-import { findLabel } from './label-repository';
+import { listIndications, readHierarchy } from './indication-repository';
+import { findLabel, listLabelChanges } from './label-repository';
 import { findMedicine } from './medicine-repository';
 import { findMolecularProfile } from './molecular-repository';
 
@@ -34,9 +36,20 @@ async function findRegionalDetail(
 ): Promise<RegionalDetail | null> {
   const record = getRegionalRecord(medicine, region);
   if (!record) return null;
-  const [label, profile] = await Promise.all([
+  const [label, indexedIndications, changes, profile] = await Promise.all([
     findLabel(database, record.key),
+    readIndexedIndications(database, record.key),
+    listLabelChanges(database, record.key),
     findMolecularProfile(database, record.key),
   ]);
-  return { region, record, label, profile };
+  return { region, record, label, ...indexedIndications, changes, profile };
+}
+
+async function readIndexedIndications(
+  database: Database,
+  recordKey: string,
+): Promise<Pick<RegionalDetail, 'indications' | 'conditionIndex'>> {
+  const indications = (await listIndications(database, [recordKey])).get(recordKey) ?? [];
+  const isNarrower = await readHierarchy(database, indications);
+  return { indications, conditionIndex: buildConditionIndex(indications, isNarrower) };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
-import { use, useLayoutEffect, type ReactNode } from 'react';
+import { use, useLayoutEffect, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -69,12 +69,13 @@ function HeaderOptions({ title = '', actions }: HeaderProps): null {
   return null;
 }
 
-export function ScrollScreen({ children, ...frameProps }: ScreenFrameProps): ReactNode {
+export function ScrollScreen({ scrollRef, children, ...frameProps }: ScreenFrameProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
   const styles = useStyles();
   const contentPadding = useContentPadding();
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        ref={scrollRef}
         tabIndex={0}
         contentContainerStyle={[styles.content, contentPadding]}
         keyboardShouldPersistTaps="handled"

@@ -2,8 +2,9 @@ import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Icon, type IconName } from '../icons';
 import { createStyleHook } from '../theme';
-import { radii, sizes, spacing, tones, type Tone } from '../tokens';
+import { radii, sizes, spacing, tones, typography, type Tone } from '../tokens';
 import { AppText } from './app-text';
 import { Row } from './stacks';
 
@@ -15,8 +16,9 @@ export interface TagProps {
 export function Tag({
   label,
   tone = 'neutral',
+  icon,
   isLarge,
-}: TagProps & { isLarge?: boolean }): ReactNode {
+}: TagProps & { icon?: IconName; isLarge?: boolean }): ReactNode {
   const toneStyles = useToneStyles();
   return (
     <AppText
@@ -25,6 +27,7 @@ export function Tag({
       style={[styles.tag, isLarge && styles.largeTag, toneStyles[tone]]}
     >
       {label}
+      {icon && <Icon name={icon} color={tones[tone].foreground} size={typography.tag.fontSize} />}
     </AppText>
   );
 }

@@ -2,55 +2,36 @@ import type { ReactNode } from 'react';
 
 import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import { useDosings } from '@/hooks/use-medicine';
-import type { Presentation } from '@/models/label/label';
-import type { RegionalDetail } from '@/models/medicine-detail';
-import { mergePresentations } from '@/models/presentation-groups';
-import type { Region } from '@/models/region';
+import type { Label } from '@/models/label/label';
 
-import { Disclosure } from '../components/disclosure';
-import { ExternalLink } from '../components/external-link';
+import { Caption } from '../components/app-text';
 import { QueryContent } from '../components/query-content';
-import { Section } from '../components/section';
-import { joinDetails } from '../formatting';
 import { DosingBlockView } from './dosing-block-view';
-import { describeProvenance } from './label-provenance';
+import { PresentationCards } from './presentation-cards';
 
 const BLOCK_BATCH_SIZE = 4;
-const SECTION_NAMES = { EU: 'Section 4.2', US: 'Section 2' };
 
-export function DosingSection({ regions }: { regions: RegionalDetail[] }): ReactNode {
-  const disclosures = regions.flatMap(({ region, label }) => {
-    const presentations = label?.origin === 'label' ? label.presentations : [];
-    return mergePresentations(presentations, ({ dosingId }) => dosingId).map((presentation) => (
-      <DosingDisclosure
-        key={`${region}-${presentation.dosingId}`}
-        region={region}
-        presentation={presentation}
-      />
-    ));
-  });
-  return disclosures.length > 0 && <Section title="Dosing">{disclosures}</Section>;
-}
-
-function DosingDisclosure({
-  region,
-  presentation,
-}: {
-  region: Region;
-  presentation: Presentation;
-}): ReactNode {
-  const { dosingId, form, sourceUrl } = presentation;
+export function DosingSection({ label }: { label: Label }): ReactNode {
   return (
-    <Disclosure
-      title={joinDetails(`${region} dosing`, form)}
-      caption={joinDetails(SECTION_NAMES[region], describeProvenance(presentation))}
-    >
-      {dosingId === null ? (
-        <ExternalLink label="This section could not be read. Open the label" url={sourceUrl} />
-      ) : (
-        <Dosing dosingId={dosingId} labelUrl={sourceUrl} />
+    <>
+      <PresentationCards
+        label={label}
+        section="dosing"
+        getKey={({ dosingId }) => dosingId}
+        maxUnfoldedCount={1}
+      >
+        {({ dosingId, sourceUrl }) =>
+          dosingId === null ? (
+            <Caption color="text">This section could not be read. Open the label for it.</Caption>
+          ) : (
+            <Dosing key={dosingId} dosingId={dosingId} labelUrl={sourceUrl} />
+          )
+        }
+      </PresentationCards>
+      {label.mayHaveOtherPresentations && (
+        <Caption>The label may have other presentations, with other doses.</Caption>
       )}
-    </Disclosure>
+    </>
   );
 }
 

@@ -1,6 +1,8 @@
 import { formatDate } from '@/models/calendar-date';
-import type { Presentation } from '@/models/label/label';
+import type { LabelSection } from '@/models/label/changed-section';
+import type { Label, Presentation } from '@/models/label/label';
 import type { LabelSource } from '@/models/label/label-source';
+import type { Region } from '@/models/region';
 
 import { joinDetails } from '../formatting';
 
@@ -11,8 +13,27 @@ const SOURCE_NAMES: Record<LabelSource, string> = {
   openFda: 'openFDA label',
 };
 
-/** Such as "DailyMed label of 19 Mar 2026 · retrieved 8 Jan 2027". */
-export function describeProvenance({ provenance, retrievedDate }: Presentation): string {
+const SECTION_NAMES: Record<LabelSection, Partial<Record<Region, string>>> = {
+  indications: { EU: 'Section 4.1', US: 'Section 1' },
+  dosing: { EU: 'Section 4.2', US: 'Section 2' },
+  boxedWarning: {},
+};
+
+/** Such as "Section 1 · DailyMed label of 19 Mar 2026 · retrieved 8 Jan 2027". */
+export function describeTextOrigin(
+  { origin, region }: Label,
+  presentation: Presentation,
+  section: LabelSection = 'indications',
+): string {
+  if (origin === 'label')
+    return joinDetails(SECTION_NAMES[section][region], describeProvenance(presentation));
+  return joinDetails(
+    'Text of EMA’s table, not the label',
+    `retrieved ${formatDate(presentation.retrievedDate)}`,
+  );
+}
+
+function describeProvenance({ provenance, retrievedDate }: Presentation): string {
   const { source, date, labeler, isRepackaged, isRetired } = provenance;
   const sourceName = source ? SOURCE_NAMES[source] : 'Label';
   return joinDetails(

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Badge, Passage } from '@/models/label/passage';
 import { shiftSpan } from '@/models/label/spans';
+import { formatCondition, type StatedIndication } from '@/models/label/stated-indication';
 
 import { Caption } from '../components/app-text';
 import { Banner } from '../components/banner';
 import { Column } from '../components/stacks';
 import { Tag } from '../components/tag';
 import { Touchable } from '../components/touchable';
+import { openCondition } from '../search/links';
 import { spacing } from '../tokens';
 import { getBadgeTone } from './badge-tone';
 import { MarkedText, type Mark } from './marked-text';
@@ -17,6 +19,7 @@ interface PassageViewProps {
   /** The whole indication text, which all spans index. */
   text: string;
   passage: Passage;
+  indications: StatedIndication[];
   selectedBadge: Badge | null;
   onSelectBadge: (badge: Badge | null) => void;
 }
@@ -24,6 +27,7 @@ interface PassageViewProps {
 export const PassageView = memo(function PassageView({
   text,
   passage,
+  indications,
   selectedBadge,
   onSelectBadge,
 }: PassageViewProps): ReactNode {
@@ -51,6 +55,7 @@ export const PassageView = memo(function PassageView({
               <BadgeButton
                 key={badge.label}
                 badge={badge}
+                conditionName={findConditionName(badge, indications)}
                 isSelected={badge === selectedBadge}
                 onSelect={onSelectBadge}
               />
@@ -65,18 +70,39 @@ export const PassageView = memo(function PassageView({
   );
 });
 
+function findConditionName({ category, label }: Badge, indications: StatedIndication[]): string | undefined {
+  if (category !== 'condition') return undefined;
+  return indications
+    .flatMap(({ conditions }) => conditions)
+    .find((condition) => condition.name === label || formatCondition(condition) === label)?.name;
+}
+
 interface BadgeButtonProps {
   badge: Badge;
+  /** The condition whose screen a tap opens. */
+  conditionName: string | undefined;
   isSelected: boolean;
   onSelect: (badge: Badge | null) => void;
 }
 
-function BadgeButton({ badge, isSelected, onSelect }: BadgeButtonProps): ReactNode {
+function BadgeButton({ badge, conditionName, isSelected, onSelect }: BadgeButtonProps): ReactNode {
+  function toggleHighlight(): void {
+    onSelect(isSelected ? null : badge);
+  }
+
+  function handlePress(): void {
+    if (conditionName === undefined) return toggleHighlight();
+    // Without a long press, the words are still there to see after Back.
+    onSelect(badge);
+    openCondition(conditionName);
+  }
+
   return (
     <Touchable
-      accessibilityHint="Highlights its words in the text"
+      accessibilityHint={conditionName ? 'Lists the medicines for this condition' : 'Highlights its words in the text'}
       accessibilityState={{ selected: isSelected }}
-      onPress={() => onSelect(isSelected ? null : badge)}
+      onPress={handlePress}
+      onLongPress={toggleHighlight}
       style={styles.badge}
     >
       <Tag

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import type { RegionalDetail } from '@/models/medicine-detail';
 import type { Diagnostic } from '@/models/molecular/molecular-profile';
 import type { Region } from '@/models/region';
@@ -7,11 +8,16 @@ import type { Region } from '@/models/region';
 import { AppText, Caption } from '../components/app-text';
 import { Card } from '../components/card';
 import { Disclosure } from '../components/disclosure';
+import { NavigationRow } from '../components/navigation-row';
+import { RowCard } from '../components/row-card';
 import { Section } from '../components/section';
 import { Column } from '../components/stacks';
 import { formatCount, joinDetails } from '../formatting';
 import { SourceLine } from '../release/source-line';
+import { openTargetSearch } from '../search/links';
 import type { TextVariant } from '../tokens';
+
+const ITEM_BATCH_SIZE = 10;
 
 interface SourcedText {
   text: string;
@@ -37,12 +43,13 @@ export function BiomarkerSection({ regions }: { regions: RegionalDetail[] }): Re
   const diagnostics = regions.flatMap(({ profile }) => profile.diagnostics);
   return (
     <Section title="Biomarkers and companion diagnostics">
-      <Card>
-        <SourcedTexts items={biomarkers} variant="control" />
-        {biomarkers.length === 0 && (
-          <Caption>No biomarker was found in the label text available here.</Caption>
-        )}
-      </Card>
+      {biomarkers.length === 0 ? (
+        <Caption>No biomarker was found in the label text available here.</Caption>
+      ) : (
+        <Card>
+          <SourcedTexts items={biomarkers} variant="control" />
+        </Card>
+      )}
       {testingStatements.length > 0 && (
         <Disclosure
           title="What the EU label says about testing"
@@ -73,15 +80,15 @@ export function TargetSection({ regions }: { regions: RegionalDetail[] }): React
   }
   return (
     <Section title="Targets">
-      <Card>
-        <SourcedTexts
-          items={Array.from(sourcesByName, ([text, source]) => ({ text, source }))}
-          variant="control"
-        />
-        {sourcesByName.size === 0 && (
-          <Caption>No target was found in the label text available here.</Caption>
-        )}
-      </Card>
+      {sourcesByName.size === 0 ? (
+        <Caption>No target was found in the label text available here.</Caption>
+      ) : (
+        <RowCard>
+          {Array.from(sourcesByName, ([name, source]) => (
+            <NavigationRow key={name} label={name} caption={source} onPress={() => openTargetSearch(name)} />
+          ))}
+        </RowCard>
+      )}
     </Section>
   );
 }
@@ -111,7 +118,7 @@ function SourcedTexts({
   items: SourcedText[];
   variant: TextVariant;
 }): ReactNode {
-  return items.map(({ text, source }, index) => (
+  return useIncrementalItems(items, ITEM_BATCH_SIZE).map(({ text, source }, index) => (
     <Column key={index} gap="xxs">
       <AppText selectable variant={variant}>
         {text}

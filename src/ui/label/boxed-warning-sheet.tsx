@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+
+import { useBoxedWarning } from '@/hooks/use-medicine';
+import type { CalendarDate } from '@/models/calendar-date';
+import type { RegionalDetail } from '@/models/medicine-detail';
+
+import { Caption, Heading } from '../components/app-text';
+import { QueryContent } from '../components/query-content';
+import { Sheet } from '../components/sheet';
+import { LabelChanges } from './label-changes';
+import { MarkedText } from './marked-text';
+import { PresentationCards } from './presentation-cards';
+
+interface BoxedWarningSheetProps {
+  regional: RegionalDetail;
+  linkedDate: CalendarDate | undefined;
+  onClose: () => void;
+}
+
+export function BoxedWarningSheet({
+  regional: { region, label, changes },
+  linkedDate,
+  onClose,
+}: BoxedWarningSheetProps): ReactNode {
+  return (
+    <Sheet title={`${region} boxed warning`} onClose={onClose}>
+      <LabelChanges changes={changes} section="boxedWarning" linkedDate={linkedDate} />
+      {label && (
+        <PresentationCards
+          label={label}
+          section="boxedWarning"
+          getKey={({ boxedWarningId }) => boxedWarningId}
+          maxUnfoldedCount={Infinity}
+        >
+          {({ boxedWarningId }) =>
+            boxedWarningId === null ? (
+              <Caption color="text">No boxed warning is held here. Check the label.</Caption>
+            ) : (
+              <WarningText key={boxedWarningId} id={boxedWarningId} />
+            )
+          }
+        </PresentationCards>
+      )}
+    </Sheet>
+  );
+}
+
+function WarningText({ id }: { id: number }): ReactNode {
+  return (
+    <QueryContent query={useBoxedWarning(id)}>
+      {(text) => {
+        const [firstLine = '', ...otherLines] = text?.split('\n') ?? [];
+        // In a text that has lost its line breaks, the capitalised title runs into the warning.
+        if (firstLine !== firstLine.toUpperCase()) return <MarkedText text={text ?? ''} />;
+        return (
+          <>
+            <Heading selectable color="danger">
+              {firstLine}
+            </Heading>
+            <MarkedText text={otherLines.join('\n')} />
+          </>
+        );
+      }}
+    </QueryContent>
+  );
+}
