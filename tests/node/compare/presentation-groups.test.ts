@@ -35,3 +35,15 @@ test('the strengths of a combination stay as the label writes them', () => {
 test('an unknown form stays unknown', () => {
   expect(mergeForms([null, 'Adults'])).toEqual([null]);
 });
+
+test('different texts with one title are told apart', () => {
+  expect(mergeForms(['Pen', 'Adults'], ['Vial', 'Infants'], ['Pen', 'Children'])).toEqual([
+    'Pen (text 1 of 2 with this title)',
+    'Vial',
+    'Pen (text 2 of 2 with this title)',
+  ]);
+});
+
+test('an unknown form has a title beside another presentation', () => {
+  expect(mergeForms(['Pen', 'Adults'], [null, 'Children'])).toEqual(['Pen', 'Unnamed presentation']);
+});
