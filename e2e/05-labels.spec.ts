@@ -4,15 +4,18 @@ test('check 3: both presentations show indications and dosing with a retrieval d
   app,
 }) => {
   await app.openMedicine('Zerolyn');
-  for (const form of ['120 mg film-coated tablets', '40 mg granules in sachet']) {
+  const forms = ['120 mg film-coated tablets', '40 mg granules in sachet'];
+  const dates = 'EMA label of [^·]+· retrieved \\d+ \\w+ \\d{4}';
+  for (const form of forms) {
     await expect(app.getGroup('EU indications')).toContainText(
-      new RegExp(`${form}Section 4.1 · EMA label of [^·]+· retrieved \\d+ \\w+ \\d{4}Zerolyn`),
+      new RegExp(`${form}Section 4.1 · ${dates}.Zerolyn`),
     );
-    await app.pressButton(`EU dosing · ${form}`);
-    await expect(app.getGroup('Dosing')).toContainText(
-      new RegExp(
-        `${form}Section 4.2 · EMA label of [^·]+· retrieved \\d+ \\w+ \\d{4}[^·]*recommended dose`,
-      ),
+  }
+  await app.selectOption('Dosing');
+  for (const form of forms) {
+    await app.pressButton(form);
+    await expect(app.getGroup('EU dosing')).toContainText(
+      new RegExp(`${form}Section 4.2 · ${dates}[^·]*recommended dose`),
     );
   }
 });
@@ -58,7 +61,8 @@ test('tapping a badge highlights its words', async ({ app }) => {
 
 test('a US dosing table is drawn cell by cell', async ({ app, page }) => {
   await app.openMedicine('Zerolyn');
-  await app.pressButton('US dosing');
+  await app.selectOption('Dosing');
+  await app.selectOption('US label');
   await expect(page.getByRole('row', { name: 'First reduction' }).getByRole('cell')).toHaveText([
     'First reduction',
     '360 mg once daily',
@@ -68,6 +72,26 @@ test('a US dosing table is drawn cell by cell', async ({ app, page }) => {
 
 test('an EU dosing table is replaced by a link to the label', async ({ app, page }) => {
   await app.openMedicine('Zerolyn');
-  await app.pressButton('EU dosing · 120 mg');
+  await app.selectOption('Dosing');
+  await app.pressButton('120 mg');
   await expect(page.getByRole('link', { name: 'Read this table in the label' })).toBeVisible();
+});
+
+test('a medicine opened from the US list starts on its US label', async ({ app }) => {
+  await app.pressButton('US drugs');
+  await app.openMedicine('Zerolyn');
+  await expect(app.getGroup('US indications')).toContainText('ZEROLYN is indicated');
+});
+
+test('the boxed warning opens from its tag', async ({ app, page }) => {
+  await app.openMedicine('Artivane');
+  await app.pressButton('Boxed warning');
+  await expect(page.getByRole('dialog')).toContainText('infections that need hospital care');
+});
+
+test('a change in the history opens its passage on screen', async ({ app }) => {
+  await app.openMedicine('Artivane');
+  await app.selectOption('History');
+  await app.pressButton('US · Dosing changed');
+  await expect(app.getGroup('US dosing').getByText(/^25 ?$/)).toBeInViewport();
 });

@@ -1,11 +1,12 @@
 import { useComparison } from '@/hooks/use-comparison';
 import { useCacheSearch } from '@/hooks/use-live-list';
-import { useMedicineDetail } from '@/hooks/use-medicine';
+import { useDosings, useMedicineDetail } from '@/hooks/use-medicine';
 import { useRecordCount, useRecordPages } from '@/hooks/use-records';
 import { useCellGeneRecords, useCriticalEntries } from '@/hooks/use-reference-lists';
 import { useSavedFilters } from '@/hooks/use-saved-filters';
 import { useToday } from '@/hooks/use-today';
 import { useWatchlist } from '@/hooks/use-watchlist';
+import type { Label } from '@/models/label/label';
 import { DEFAULT_FILTERS } from '@/models/list-filters';
 import {
   buildEuListQuery,
@@ -32,6 +33,11 @@ export function ListPreloader(): null {
 
 export function MedicinePreloader({ id }: { id: string }): null {
   useMedicineDetail(id);
+  return null;
+}
+
+export function DosingPreloader({ label }: { label: Label }): null {
+  useDosings(label.presentations.slice(0, 1).flatMap(({ dosingId }) => dosingId ?? []));
   return null;
 }
 

@@ -33,9 +33,9 @@ beforeAll(async () => {
   const snapshots = createSampleSnapshots(SAMPLE_DATE);
   const editLabel = (brand, fields) =>
     Object.assign(find(snapshots.getRows(usLabelsSource), { brandNames: [brand] }), fields);
-  editLabel('EOSIVANT', { indicationText: LONG_TEXT });
-  editLabel('PSORALTA', { isRepackaged: true, labeler: 'Packwell' });
-  editLabel('CORLIVIA', { isRetired: true });
+  editLabel('Eosivant', { indicationText: LONG_TEXT });
+  editLabel('Psoralta', { isRepackaged: true, labeler: 'Packwell' });
+  editLabel('Corlivia', { isRetired: true });
   release = await packageRelease(
     await buildRelease({ snapshots, previousRelease: null, publishedAt: new Date(SAMPLE_DATE) }),
   );
