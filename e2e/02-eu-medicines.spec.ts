@@ -55,7 +55,7 @@ test('an opinion that enters the Union Register becomes authorised', async ({ ap
 test('a change of type shows with its date and source', async ({ app, page }) => {
   await app.openMedicine('Zerolyn');
   await expect(app.getGroup('EU status')).toContainText(/Conditional → standard, \d+ \w+ \d{4}/);
-  await app.pressButton('Authorisation history');
+  await app.selectOption('History');
   await expect(page.getByRole('link', { name: 'Conditional → standard' })).toContainText(
     'Union Register product pages',
   );

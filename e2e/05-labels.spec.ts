@@ -95,3 +95,10 @@ test('a change in the history opens its passage on screen', async ({ app }) => {
   await app.pressButton('US · Dosing changed');
   await expect(app.getGroup('US dosing').getByText(/^25 ?$/)).toBeInViewport();
 });
+
+test('a long label opens as an index, whose row holds every age group', async ({ app, page }) => {
+  await app.openMedicine('Cefravex');
+  await app.selectOption('US label');
+  await app.pressButton('Complicated urinary tract infections');
+  await expect(page.getByRole('article')).toContainText(['in adults', 'aged 2 to 17 years']);
+});

@@ -58,16 +58,17 @@ const STEPS: Step[] = [
     'Search results',
     (app) => app.pressButton('Back', 'Back').then(() => app.enterSearch('Zerolyn')),
   ],
+  ['Indications', createPressStep('Zerolyn', 'First line')],
   [
-    'Medicine detail',
-    createPressStep(
-      'Zerolyn',
-      'Authorisation history',
-      'First line',
-      '1 FDA companion diagnostic',
-      'US dosing',
-    ),
+    'Biomarkers',
+    (app) =>
+      app.selectOption('Biomarkers').then(() => app.pressButton('1 FDA companion diagnostic')),
   ],
+  ['Dosing', (app) => app.selectOption('Dosing').then(() => app.selectOption('US label'))],
+  ['Changed label', (app) => app.pressButton('Back').then(() => app.openMedicine('Artivane'))],
+  ['Boxed warning', createPressStep('Boxed warning')],
+  ['History', (app) => app.pressButton('Close').then(() => app.selectOption('History'))],
+  ['Condition index', openConditionIndex],
 ];
 
 async function receiveUnseenEvents(app: AppPage, { state }: StandIn) {
@@ -75,6 +76,13 @@ async function receiveUnseenEvents(app: AppPage, { state }: StandIn) {
   state.release = await addLateEvents(state.release);
   await app.refreshData();
   await app.getGroup('Changed on your watchlist').waitFor();
+}
+
+async function openConditionIndex(app: AppPage) {
+  await app.pressButton('Back');
+  await app.openMedicine('Cefravex');
+  await app.selectOption('US label');
+  await app.pressButton('Ventilator-associated pneumonia');
 }
 
 async function selectThreeTargets(app: AppPage) {

@@ -19,6 +19,7 @@ export const queryKeys = {
     briefEntries: (week: Week) => ['release', 'brief-entries', week],
     earlierNews: (week: Week, scope: BriefScope) => ['release', 'earlier-news', week, scope],
     dosings: (dosingIds: number[]) => ['release', 'dosings', dosingIds],
+    boxedWarning: (id: number) => ['release', 'boxed-warning', id],
     comparison: (ids: string[], region: Region, today: string) => [
       'release',
       'comparison',

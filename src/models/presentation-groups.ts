@@ -25,7 +25,10 @@ export function mergePresentations<Item extends Titled>(
       .flatMap((other) => other.presentation.form?.split('\n') ?? []);
     return { ...presentation, form: joinForms(uniq(forms)) || null };
   });
-  return merged.map((presentation) => ({ ...presentation, form: getDistinctForm(presentation, merged) }));
+  return merged.map((presentation) => ({
+    ...presentation,
+    form: getDistinctForm(presentation, merged),
+  }));
 }
 
 /** A label can give two texts one title, when they differ only in a volume that it leaves out. */

@@ -11,8 +11,8 @@ beforeAll(async () => {
 });
 
 async function openHistory(medicineId) {
-  await renderApp({ initialUrl: `/medicine/${medicineId}`, release });
-  fireEvent.press(await screen.findByText(/^Authorisation history/));
+  await renderApp({ initialUrl: `/medicine/${medicineId}?section=history`, release });
+  await screen.findByLabelText('Authorisation history');
 }
 
 test('Upcoming lists a recommended new use, and not what the medicine is already for', async () => {

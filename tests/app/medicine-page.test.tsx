@@ -14,18 +14,7 @@ const ZEROLYN = '/medicine/eu-009101';
 const ARTIVANE = '/medicine/eu-009502';
 const CORLIVIA = '/medicine/eu-009503';
 const PSORALTA = '/medicine/eu-009504';
-const EOSIVANT = '/medicine/eu-009505';
-
-const LONG_TEXT = [
-  '1.1 Asthma',
-  'EOSIVANT is indicated for the treatment of asthma in patients aged 12 years and older.',
-  'EOSIVANT is indicated for the treatment of asthma in children aged 6 to 11 years.',
-  '1.2 Skin Disorders',
-  'EOSIVANT is indicated in adults for the treatment of:',
-  '• atopic dermatitis;',
-  '• plaque psoriasis.',
-  'The effect on survival has not been established. '.repeat(14).trim(),
-].join('\n');
+const CEFRAVEX = '/medicine/eu-009701';
 
 let release;
 
@@ -33,7 +22,6 @@ beforeAll(async () => {
   const snapshots = createSampleSnapshots(SAMPLE_DATE);
   const editLabel = (brand, fields) =>
     Object.assign(find(snapshots.getRows(usLabelsSource), { brandNames: [brand] }), fields);
-  editLabel('Eosivant', { indicationText: LONG_TEXT });
   editLabel('Psoralta', { isRepackaged: true, labeler: 'Packwell' });
   editLabel('Corlivia', { isRetired: true });
   release = await packageRelease(
@@ -117,27 +105,27 @@ describe('the label', () => {
 });
 
 describe('a long label', () => {
-  beforeEach(() => openPage(`${EOSIVANT}?region=US`));
+  beforeEach(() => openPage(`${CEFRAVEX}?region=US`));
 
   test("opens as an index with each condition's ages", async () => {
-    await expectText('6 to 11 years; ≥12 years');
+    await expectText('2 to 17 years; Adults');
     expect(screen.queryAllByText(/is indicated/)).toEqual([]);
   });
 
   test('shows every passage of an opened condition', async () => {
-    await pressText('6 to 11 years; ≥12 years');
-    expect(await screen.findAllByText(/treatment of asthma/)).toHaveLength(2);
+    await pressText('2 to 17 years; Adults');
+    expect(await screen.findAllByText(/treatment of complicated urinary/)).toHaveLength(2);
   });
 
   test('shows a list item below its stem', async () => {
-    await pressText('Plaque psoriasis');
-    await expectText('EOSIVANT is indicated in adults for the treatment of: […]');
+    await pressText('Ventilator-associated pneumonia');
+    await expectText(/^CEFRAVEX is indicated in patients aged 12 .* treatment of: \[…]$/);
   });
 
   test('has its full text in the last row', async () => {
     await pressText('Full text');
-    await expectText('1.1 Asthma');
-    await expectText(/^The effect on survival/);
+    await expectText('1.1 Complicated Urinary Tract Infections');
+    await expectText(/^A specimen for culture/);
   });
 });
 
@@ -161,7 +149,9 @@ describe('a boxed warning', () => {
   test('opens from its tag', async () => {
     await openPage(ARTIVANE);
     await pressText(/^Boxed warning/);
-    expect(await screen.findByRole('heading', { name: 'WARNING: SERIOUS INFECTIONS' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('heading', { name: 'WARNING: SERIOUS INFECTIONS' }),
+    ).toBeOnTheScreen();
   });
 
   test('is not mentioned where none is held', async () => {

@@ -54,7 +54,7 @@ describe.each([
   ['/us', 'Lumavex'],
   ['/eu', 'Quorvex'],
   ['/upcoming', 'Decision pending'],
-  ['/medicine/eu-009101', 'EU indications'],
+  ['/medicine/eu-009101', 'EU label'],
   ['/compare/eu-009301', 'Not authorised in this region'],
   ['/compare', /^Search for the medicines/],
   ['/targets', /^Type at least 2 characters/],

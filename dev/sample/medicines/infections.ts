@@ -23,6 +23,21 @@ export const INFECTION_MEDICINES: SampleMedicine[] = [
       applicationType: 'NDA',
       approvedDaysAgo: 720,
       category: 'novel',
+      indications: [
+        '1.1 Complicated Urinary Tract Infections',
+        'CEFRAVEX is indicated for the treatment of complicated urinary tract infections in adults.',
+        'CEFRAVEX is indicated for the treatment of complicated urinary tract infections in children aged 2 to 17 years.',
+        '1.2 Complicated Intra-abdominal Infections',
+        'CEFRAVEX, in combination with metronidazole, is indicated for the treatment of complicated intra-abdominal infections in adults.',
+        '1.3 Pneumonia',
+        'CEFRAVEX is indicated in patients aged 12 years and older for the treatment of:',
+        '• hospital-acquired pneumonia;',
+        '• ventilator-associated pneumonia.',
+        'Limitations of Use',
+        'CEFRAVEX has not been studied in patients with a lung abscess.',
+        '1.4 Usage',
+        'A specimen for culture should be taken before the first dose. Treatment should be reviewed as soon as the results of susceptibility testing are known.',
+      ],
       dosing: [
         'Infuse each dose over 2 hours.',
         {

@@ -43,7 +43,12 @@ export function buildConditionIndex(
   if (unrecognised.length === 0) return entries;
   return [
     ...entries,
-    { title: null, ages: listAges(unrecognised), indications: unrecognised, narrowerIndications: [] },
+    {
+      title: null,
+      ages: listAges(unrecognised),
+      indications: unrecognised,
+      narrowerIndications: [],
+    },
   ];
 }
 

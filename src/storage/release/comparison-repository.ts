@@ -17,7 +17,7 @@ import type { Region } from '@/models/region';
 
 import type { Database } from '../database';
 import { findCounterparts, isEstablishedSubstance } from './counterpart-repository';
-import { listIndications, readHierarchy } from './indication-repository';
+import { readHierarchy } from './indication-repository';
 import { findMedicineDetail } from './medicine-detail-repository';
 import { getReleaseMetadata } from './metadata-repository';
 
@@ -34,13 +34,13 @@ export async function findComparison(
     ids.slice(0, MAX_COMPARED_MEDICINES).map((id) => findMedicineDetail(database, id)),
   );
   const details = uniqBy(compact(foundDetails), 'medicine.id');
-  const columns = await Promise.all(
-    details.flatMap((detail) =>
-      details.length === 1
-        ? COLUMN_REGIONS.map((region) => readRegionColumn(database, detail, region, today))
-        : readLabelColumn(database, detail, chooseRegion(detail, preferredRegion)),
-    ),
-  );
+  const [firstDetail, ...otherDetails] = details;
+  const columns =
+    firstDetail && otherDetails.length === 0
+      ? await Promise.all(
+          COLUMN_REGIONS.map((region) => readRegionColumn(database, firstDetail, region, today)),
+        )
+      : details.map((detail) => buildLabelColumn(detail, chooseRegion(detail, preferredRegion)));
   const labels = listLabelledColumns(columns).map(({ indications }) => indications);
   const isNarrower = await readHierarchy(database, labels.flat());
   return { columns, conditionRows: buildConditionRows(labels, isNarrower) };
@@ -53,7 +53,7 @@ async function readRegionColumn(
   today: CalendarDate,
 ): Promise<ComparisonColumn> {
   const { medicine } = detail;
-  const column = await readLabelColumn(database, detail, region);
+  const column = buildLabelColumn(detail, region);
   if (isCounterpartIn(medicine, region)) return column;
   const absence = classifyAbsence(medicine, region, {
     counterparts: await findCounterparts(database, medicine, region),
@@ -64,15 +64,9 @@ async function readRegionColumn(
   return { ...column, absence, indications: [] };
 }
 
-async function readLabelColumn(
-  database: Database,
-  { medicine, regions }: MedicineDetail,
-  region: Region,
-): Promise<ComparisonColumn> {
+function buildLabelColumn({ medicine, regions }: MedicineDetail, region: Region): ComparisonColumn {
   const regional = regions.find((candidate) => candidate.region === region) ?? null;
   const column = { medicine, region, regional };
   if (!regional?.label) return { ...column, absence: { kind: 'labelMissing' }, indications: [] };
-  const { key } = regional.record;
-  const indicationsByKey = await listIndications(database, [key]);
-  return { ...column, absence: null, indications: indicationsByKey.get(key) ?? [] };
+  return { ...column, absence: null, indications: regional.indications };
 }

@@ -11,7 +11,7 @@ import { ExternalLink } from '../components/external-link';
 import { ProvenanceLine } from '../components/provenance-line';
 import { Column } from '../components/stacks';
 import { joinDetails } from '../formatting';
-import { describeTextOrigin } from '../label/indications-section';
+import { describeTextOrigin } from '../label/label-provenance';
 import { getColumnBrand } from './column-texts';
 
 /** Says where a held text may not be the whole or the current label. */

@@ -69,7 +69,11 @@ function HeaderOptions({ title = '', actions }: HeaderProps): null {
   return null;
 }
 
-export function ScrollScreen({ scrollRef, children, ...frameProps }: ScreenFrameProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
+export function ScrollScreen({
+  scrollRef,
+  children,
+  ...frameProps
+}: ScreenFrameProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
   const styles = useStyles();
   const contentPadding = useContentPadding();
   return (

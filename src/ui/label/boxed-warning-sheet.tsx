@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useBoxedWarning } from '@/hooks/use-medicine';
+import { useBoxedWarning } from '@/hooks/use-boxed-warning';
 import type { CalendarDate } from '@/models/calendar-date';
 import type { RegionalDetail } from '@/models/medicine-detail';
 

@@ -34,8 +34,17 @@ export function ConditionIndex({
   const presentations = mergePresentations(label.presentations, (each) => each.indication.text);
   const hasSeveralTexts = presentations.length > 1;
   const conditionRows = entries.map((entry) => (
-    <DisclosureRow key={entry.title} title={entry.title ?? 'Other uses'} detail={describeAges(entry)}>
-      <Excerpts label={label} indications={indications} entry={entry} showsForms={hasSeveralTexts} />
+    <DisclosureRow
+      key={entry.title}
+      title={entry.title ?? 'Other uses'}
+      detail={describeAges(entry)}
+    >
+      <Excerpts
+        label={label}
+        indications={indications}
+        entry={entry}
+        showsForms={hasSeveralTexts}
+      />
     </DisclosureRow>
   ));
   const fullTextRows = presentations.map(({ form, indication: { text, passages } }, index) => (
@@ -69,7 +78,10 @@ function Excerpts({
     const parts = [
       { caption: '', passages: excerpt.passages },
       { caption: 'Narrower conditions', passages: excerpt.narrowerPassages },
-      { caption: 'Elsewhere in this section, perhaps about another use', passages: excerpt.otherRemarks },
+      {
+        caption: 'Elsewhere in this section, perhaps about another use',
+        passages: excerpt.otherRemarks,
+      },
     ].filter(({ passages }) => passages.length > 0);
     return (
       <Column key={index} gap="sm">

@@ -70,7 +70,10 @@ export const PassageView = memo(function PassageView({
   );
 });
 
-function findConditionName({ category, label }: Badge, indications: StatedIndication[]): string | undefined {
+function findConditionName(
+  { category, label }: Badge,
+  indications: StatedIndication[],
+): string | undefined {
   if (category !== 'condition') return undefined;
   return indications
     .flatMap(({ conditions }) => conditions)
@@ -99,7 +102,11 @@ function BadgeButton({ badge, conditionName, isSelected, onSelect }: BadgeButton
 
   return (
     <Touchable
-      accessibilityHint={conditionName ? 'Lists the medicines for this condition' : 'Highlights its words in the text'}
+      accessibilityHint={
+        conditionName
+          ? 'Lists the medicines for this condition'
+          : 'Highlights its words in the text'
+      }
       accessibilityState={{ selected: isSelected }}
       onPress={handlePress}
       onLongPress={toggleHighlight}

@@ -49,7 +49,13 @@ export function LabelSectionView({
   );
 }
 
-export function MissingLabelLine({ name, sourceUrl }: { name: string; sourceUrl: string }): ReactNode {
+export function MissingLabelLine({
+  name,
+  sourceUrl,
+}: {
+  name: string;
+  sourceUrl: string;
+}): ReactNode {
   return (
     <Row wrap style={styles.missingLine}>
       <Caption>{`No ${name} is held here.`}</Caption>

@@ -1,59 +1,49 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import uniqBy from 'lodash/uniqBy';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
-import { clearSelection, toggleSelection } from '@/hooks/compare-store';
 import { useInstalledRelease } from '@/hooks/use-release-query';
-import { isCounterpartIn } from '@/models/counterparts';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
 import type { MedicineDetail } from '@/models/medicine-detail';
+import type { PageLink } from '@/models/medicine-page';
 import type { Region } from '@/models/region';
 import { getMedicineTarget } from '@/models/user/watch-item';
 
-import { Caption } from '../components/app-text';
-import { Button, IconButton } from '../components/button';
-import { Deferred } from '../components/deferred';
+import { IconButton } from '../components/button';
 import { QueryContent } from '../components/query-content';
-import { LongTitle, ScrollScreen } from '../components/screen';
-import { Section } from '../components/section';
-import { TagList, type TagProps } from '../components/tag';
-import { DosingSection } from '../label/dosing-section';
-import { IndicationsSection } from '../label/indications-section';
+import { ScrollScreen } from '../components/screen';
 import { openComparison } from '../navigation';
-import { ComparisonPreloader } from '../preloaders';
-import { DataAgeBanner } from '../release/release-banners';
-import { listEuTags, listUsTags } from '../tracking/record-facts';
-import { WatchActions, WatchNotes } from '../watchlist/watch-controls';
-import { ActionDateCard, EstimatedDecision } from './due-dates';
-import { HistoryTimeline } from './history-timeline';
-import { describeMedicine } from './medicine-row';
+import { WatchActions } from '../watchlist/watch-controls';
+import { MedicinePage } from './medicine-page';
 import { MissingMedicine } from './missing-medicine';
-import { BiomarkerSection, TargetSection } from './molecular-sections';
-import { PendingVariations } from './pending-variations';
-import { RegionCards } from './region-cards';
 
 interface MedicineContentProps {
   id: string;
-  titleRegion: Region | undefined;
+  link: PageLink;
   query: UseQueryResult<MedicineDetail | null>;
 }
 
-export function MedicineContent({ id, titleRegion, query }: MedicineContentProps): ReactNode {
+export function MedicineContent({ id, link, query }: MedicineContentProps): ReactNode {
   const release = useInstalledRelease();
+  const scrollRef = useRef<ScrollView>(null);
   if (release === null || query.data === null)
     return <MissingMedicine id={id} hasRelease={release !== null} />;
+  const medicine = query.data?.medicine;
   return (
     <ScrollScreen
-      title={query.data ? getPrimaryRecord(query.data.medicine, titleRegion).name : undefined}
-      actions={
-        query.data && <MedicineActions medicine={query.data.medicine} titleRegion={titleRegion} />
-      }
+      scrollRef={scrollRef}
+      title={medicine && getPrimaryRecord(medicine, link.region).name}
+      actions={medicine && <MedicineActions medicine={medicine} titleRegion={link.region} />}
     >
       <QueryContent query={query}>
         {(detail) =>
           detail && (
-            <MedicineSections key={detail.medicine.id} detail={detail} titleRegion={titleRegion} />
+            <MedicinePage
+              key={JSON.stringify([detail.medicine.id, link])}
+              detail={detail}
+              link={link}
+              onScrollTo={(y) => scrollRef.current?.scrollTo({ y, animated: false })}
+            />
           )
         }
       </QueryContent>
@@ -78,74 +68,4 @@ function MedicineActions({
       <WatchActions target={getMedicineTarget(medicine, titleRegion)} />
     </>
   );
-}
-
-function MedicineSections({
-  detail,
-  titleRegion,
-}: {
-  detail: MedicineDetail;
-  titleRegion?: Region;
-}): ReactNode {
-  const { medicine, regions } = detail;
-  const [firstIndications, ...otherIndications] = regions.map((regional) => (
-    <IndicationsSection
-      key={regional.region}
-      regional={regional}
-      isAuthorised={isCounterpartIn(medicine, regional.region)}
-    />
-  ));
-  return (
-    <>
-      <LongTitle title={getPrimaryRecord(medicine, titleRegion).name} />
-      <Caption selectable>{describeMedicine(medicine, titleRegion)}</Caption>
-      <DataAgeBanner />
-      <TagList tags={listMedicineTags(detail)} />
-      <RegionCards detail={detail} />
-      {medicine.eu && <EstimatedDecision record={medicine.eu} />}
-      <PendingVariations events={detail.events} />
-      {medicine.us?.openActionDates.map((actionDate, index) => (
-        <ActionDateCard key={index} actionDate={actionDate} />
-      ))}
-      <HistoryTimeline detail={detail} />
-      <WatchNotes target={getMedicineTarget(medicine)} />
-      {firstIndications}
-      <Deferred>
-        <ComparisonPreloader ids={[medicine.id]} />
-        {otherIndications}
-        <BiomarkerSection regions={regions} />
-        <TargetSection regions={regions} />
-        <DosingSection regions={regions} />
-        <Section title="Compare">
-          <Button
-            tone="brand"
-            label="EU label against US label"
-            onPress={() => openComparison([medicine.id])}
-          />
-          <Button
-            tone="brand"
-            label="With other medicines"
-            onPress={() => openMedicinePicker(medicine)}
-          />
-        </Section>
-      </Deferred>
-    </>
-  );
-}
-
-function listMedicineTags({ medicine: { us, eu }, isCritical }: MedicineDetail): TagProps[] {
-  return uniqBy(
-    [
-      ...(eu ? listEuTags(eu) : []),
-      ...(us ? listUsTags(us) : []),
-      ...(isCritical ? [{ label: 'Substance on the EU critical list' }] : []),
-    ],
-    'label',
-  );
-}
-
-function openMedicinePicker(medicine: Medicine): void {
-  clearSelection();
-  toggleSelection(medicine);
-  router.push('/compare');
 }

@@ -15,6 +15,7 @@ import { ActionDateCard, EstimatedDecision } from './due-dates';
 import { MedicineSections } from './medicine-sections';
 import { MedicineSummary } from './medicine-summary';
 import { MedicineTags } from './medicine-tags';
+import { NamesakeLinks } from './namesake-links';
 import { PendingVariations } from './pending-variations';
 import { RegionCards } from './region-cards';
 import { RelatedLinks } from './related-links';
@@ -35,7 +36,8 @@ export function MedicinePage({ detail, link, onScrollTo }: MedicinePageProps): R
   const usDetail = regions.find(({ region }) => region === 'US');
 
   function handleSectionsLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (sectionsOffset.current === null && link.changeDate && !startsAtWarning) onScrollTo(layout.y);
+    if (sectionsOffset.current === null && link.changeDate && !startsAtWarning)
+      onScrollTo(layout.y);
     sectionsOffset.current = layout.y;
   }
 
@@ -51,6 +53,7 @@ export function MedicinePage({ detail, link, onScrollTo }: MedicinePageProps): R
       <DataAgeBanner />
       <RegionCards detail={detail} />
       <MedicineTags detail={detail} onOpenWarning={() => setWarningLink({})} />
+      {medicine.eu && <NamesakeLinks record={medicine.eu} />}
       {medicine.eu && <EstimatedDecision record={medicine.eu} />}
       <PendingVariations events={events} />
       {medicine.us?.openActionDates.map((actionDate, index) => (
@@ -58,7 +61,12 @@ export function MedicinePage({ detail, link, onScrollTo }: MedicinePageProps): R
       ))}
       <WatchNotes target={getMedicineTarget(medicine)} />
       <Column gap="sm" onLayout={handleSectionsLayout}>
-        <MedicineSections detail={detail} view={view} onChangeView={setView} onOpenChange={openChange} />
+        <MedicineSections
+          detail={detail}
+          view={view}
+          onChangeView={setView}
+          onOpenChange={openChange}
+        />
       </Column>
       <Deferred>
         <ComparisonPreloader ids={[medicine.id]} />

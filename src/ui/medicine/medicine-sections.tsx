@@ -40,7 +40,7 @@ export function MedicineSections({
   onChangeView,
   onOpenChange,
 }: MedicineSectionsProps): ReactNode {
-  const { medicine, regions } = detail;
+  const { medicine, regions, events } = detail;
   const sections = listPageSections(detail);
   const section = sections.find((candidate) => candidate === view.section) ?? sections[0];
   const regional = chooseRegionalDetail(detail, view.region);
@@ -50,14 +50,21 @@ export function MedicineSections({
     const { region } = event;
     const change = regions
       .find((candidate) => candidate.region === region)
-      ?.changes.find((each) => each.section === getChangedSection(event) && each.date === event.date);
-    return change && (() => onOpenChange({ region, section: change.section, changeDate: change.date }));
+      ?.changes.find(
+        (each) => each.section === getChangedSection(event) && each.date === event.date,
+      );
+    return (
+      change && (() => onOpenChange({ region, section: change.section, changeDate: change.date }))
+    );
   }
 
   return (
     <>
       {!sections.includes('indications') && (
-        <MissingLabelLine name="label" sourceUrl={getPrimaryRecord(medicine, view.region).sourceUrl} />
+        <MissingLabelLine
+          name="label"
+          sourceUrl={getPrimaryRecord(medicine, view.region).sourceUrl}
+        />
       )}
       {sections.length > 1 && (
         <Segments
@@ -90,7 +97,7 @@ export function MedicineSections({
           <BiomarkerSection regions={regions} />
         </>
       )}
-      {section === 'history' && <HistoryTimeline detail={detail} getEventAction={getEventAction} />}
+      {section === 'history' && <HistoryTimeline events={events} getEventAction={getEventAction} />}
       <Deferred>{regional?.label && <DosingPreloader label={regional.label} />}</Deferred>
     </>
   );

@@ -33,7 +33,11 @@ export function MedicineSummary({
   const targets = uniq(regions.flatMap(({ profile }) => profile.targets.map((each) => each.name)));
   const links = compact([
     ingredient && { label: ingredient, noun: 'ingredient', open: () => openIngredient(ingredient) },
-    company && { label: shortenCompanyName(company), noun: 'company', open: () => openCompany(company) },
+    company && {
+      label: shortenCompanyName(company),
+      noun: 'company',
+      open: () => openCompany(company),
+    },
     ...targets
       .slice(0, MAX_TARGET_COUNT)
       .map((target) => ({ label: target, noun: 'target', open: () => openTargetSearch(target) })),

@@ -85,7 +85,12 @@ export function TargetSection({ regions }: { regions: RegionalDetail[] }): React
       ) : (
         <RowCard>
           {Array.from(sourcesByName, ([name, source]) => (
-            <NavigationRow key={name} label={name} caption={source} onPress={() => openTargetSearch(name)} />
+            <NavigationRow
+              key={name}
+              label={name}
+              caption={source}
+              onPress={() => openTargetSearch(name)}
+            />
           ))}
         </RowCard>
       )}

@@ -42,7 +42,12 @@ function RegionCard({ detail, region }: { detail: MedicineDetail; region: Region
     </AppText>
   );
   return (
-    <Card role="group" aria-label={`${region} status`} tone={tone} style={[styles.card, { flexBasis }]}>
+    <Card
+      role="group"
+      aria-label={`${region} status`}
+      tone={tone}
+      style={[styles.card, { flexBasis }]}
+    >
       {record ? (
         <>
           <Touchable

@@ -15,7 +15,11 @@ import { isMarketingUnknown, US_DATASET_STATUSES } from '@/models/us/us-status';
 
 import { formatCount } from '../formatting';
 import { describeEventDate, getEventTitle } from '../tracking/event-facts';
-import { describeRegionalStatus, formatApplicationNumbers, getEuDate } from '../tracking/record-facts';
+import {
+  describeRegionalStatus,
+  formatApplicationNumbers,
+  getEuDate,
+} from '../tracking/record-facts';
 import { EU_STATUS_LABELS, US_STATUS_LABELS } from '../tracking/status-labels';
 
 const DAYS_PER_MONTH = 365.25 / 12;
@@ -42,8 +46,9 @@ export function listRegionLines(detail: MedicineDetail, region: Region): string[
 function listUsLines(record: StoredUsRecord, status: string, gapLine: string | null): string[] {
   return compact([
     record.delisting && describeDelisting(record.delisting, US_STATUS_LABELS[record.status]),
-    US_DATASET_STATUSES.includes(record.status) && describeDate('Approved', record.approvalDate, status),
- gapLine,
+    US_DATASET_STATUSES.includes(record.status) &&
+      describeDate('Approved', record.approvalDate, status),
+    gapLine,
     record.status === 'announced' &&
       !record.isNewUse &&
       describeDate('Announced', record.statusDate, status),
@@ -69,7 +74,12 @@ function describeBiosimilarity({
   return `Biosimilar${reference}, ${INTERCHANGEABILITY_LABELS[interchangeability]}`;
 }
 
-function listEuLines(record: StoredEuRecord, status: string, gapLine: string | null, events: MedicineEvent[]): string[] {
+function listEuLines(
+  record: StoredEuRecord,
+  status: string,
+  gapLine: string | null,
+  events: MedicineEvent[],
+): string[] {
   const { value, caption } = getEuDate(record);
   const typeChanges = events.filter((event) => event.kind === 'typeChange');
   return compact([
@@ -93,7 +103,6 @@ function describeDate(caption: string, date: CalendarDate | null, status = ''): 
   if (!date) return `${caption}, date unknown`;
   return status.endsWith(caption) ? formatDate(date) : `${caption} ${formatDate(date)}`;
 }
-
 
 function describeGap({ laterRegion, dayCount }: AuthorisationGap): string {
   const earlierRegion = laterRegion === 'EU' ? 'US' : 'EU';

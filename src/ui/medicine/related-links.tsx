@@ -13,8 +13,14 @@ import { openComparison } from '../navigation';
 export function RelatedLinks({ medicine }: { medicine: Medicine }): ReactNode {
   return (
     <RowCard>
-      <NavigationRow label="Compare the EU and US labels" onPress={() => openComparison([medicine.id])} />
-      <NavigationRow label="Compare with other medicines" onPress={() => openMedicinePicker(medicine)} />
+      <NavigationRow
+        label="Compare the EU and US labels"
+        onPress={() => openComparison([medicine.id])}
+      />
+      <NavigationRow
+        label="Compare with other medicines"
+        onPress={() => openMedicinePicker(medicine)}
+      />
       <NavigationRow
         label="Late-stage trials"
         onPress={() => openLiveSearch({ list: 'trials', term: getTrialSearchTerm(medicine) })}

@@ -45,5 +45,8 @@ test('different texts with one title are told apart', () => {
 });
 
 test('an unknown form has a title beside another presentation', () => {
-  expect(mergeForms(['Pen', 'Adults'], [null, 'Children'])).toEqual(['Pen', 'Unnamed presentation']);
+  expect(mergeForms(['Pen', 'Adults'], [null, 'Children'])).toEqual([
+    'Pen',
+    'Unnamed presentation',
+  ]);
 });

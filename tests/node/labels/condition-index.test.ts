@@ -8,8 +8,10 @@ import { buildPresentation, buildRecordLabel } from '../../support/label-builder
 import { createReleaseDatabase } from '../../support/release-database';
 
 const GOUT = 'Velmora is indicated for the treatment of gout in adults.';
-const ASTHMA = 'Velmora is indicated for the treatment of asthma in patients aged 12 years and older.';
-const CHILD_ASTHMA = 'Velmora is indicated for the treatment of asthma in children aged 6 to 11 years.';
+const ASTHMA =
+  'Velmora is indicated for the treatment of asthma in patients aged 12 years and older.';
+const CHILD_ASTHMA =
+  'Velmora is indicated for the treatment of asthma in children aged 6 to 11 years.';
 const PSORIASIS = 'Velmora is indicated for the treatment of plaque psoriasis in adults.';
 const LIMITATION = 'Limitations of Use\nVelmora is not indicated for acute bronchospasm.';
 
