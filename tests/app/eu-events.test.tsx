@@ -25,6 +25,7 @@ test('Upcoming lists a recommended new use, and not what the medicine is already
 describe('the page of a medicine with a recommended new use', () => {
   beforeEach(async () => {
     await renderApp({ initialUrl: '/medicine/eu-009505', release });
+    fireEvent.press(await screen.findByText('New use recommended'));
     await screen.findByText(/^EC decision estimated by/);
   });
 

@@ -45,22 +45,21 @@ export function BoxedWarningSheet({
   );
 }
 
+/** A box prints its title and subheadings in capitals, and the title can take several lines. */
 function WarningText({ id }: { id: number }): ReactNode {
   return (
     <QueryContent query={useBoxedWarning(id)}>
-      {(text) => {
-        const [firstLine = '', ...otherLines] = text?.split('\n') ?? [];
-        // In a text that has lost its line breaks, the capitalised title runs into the warning.
-        if (firstLine !== firstLine.toUpperCase()) return <MarkedText text={text ?? ''} />;
-        return (
-          <>
-            <Heading selectable color="danger">
-              {firstLine}
+      {(text) =>
+        text?.match(/.+/g)?.map((line, index) =>
+          line === line.toUpperCase() ? (
+            <Heading key={index} selectable variant="control" color="danger">
+              {line}
             </Heading>
-            <MarkedText text={otherLines.join('\n')} />
-          </>
-        );
-      }}
+          ) : (
+            <MarkedText key={index} text={line} />
+          ),
+        )
+      }
     </QueryContent>
   );
 }

@@ -48,7 +48,8 @@ export function IndicationsSection({
       )}
       {hasBadges && (
         <Caption>
-          Tap a badge to see its words. A condition’s badge lists its medicines, so hold that one.
+          Tap a badge to see its words. A condition’s badge lists the medicines for it; touch and
+          hold it to see the words.
         </Caption>
       )}
     </>

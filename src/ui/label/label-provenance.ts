@@ -37,7 +37,7 @@ function describeProvenance({ provenance, retrievedDate }: Presentation): string
   const { source, date, labeler, isRepackaged, isRetired } = provenance;
   const sourceName = source ? SOURCE_NAMES[source] : 'Label';
   return joinDetails(
-    date ? `${sourceName} of ${formatDate(date)}` : sourceName,
+    date ? `${sourceName} of ${formatDate(date)}` : `${sourceName}, date unknown`,
     `retrieved ${formatDate(retrievedDate)}`,
     isRepackaged ? `repackager’s copy${labeler ? ` (${labeler})` : ''}, may be out of date` : null,
     isRetired ? 'no longer on DailyMed' : null,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import type { WordingParagraph } from '@/models/label/label-change';
@@ -21,9 +21,11 @@ export function WordingText({ segments, variant = 'quotation' }: WordingTextProp
         kind === 'unchanged' ? (
           text
         ) : (
-          <Text key={index} style={styles[kind]}>
-            {text}
-          </Text>
+          // A struck-out space between two numbers would read as a hyphen.
+          <Fragment key={index}>
+            <Text style={styles[kind]}>{text.trimEnd()}</Text>
+            {text.slice(text.trimEnd().length)}
+          </Fragment>
         ),
       )}
     </AppText>

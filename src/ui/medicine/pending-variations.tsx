@@ -5,27 +5,38 @@ import { formatDate } from '@/models/calendar-date';
 import { isVariationPending } from '@/models/eu/pending-variations';
 import type { MedicineEvent } from '@/models/events/event';
 
-import { AppText } from '../components/app-text';
+import { Disclosure } from '../components/disclosure';
 import { ExternalLink } from '../components/external-link';
 import { joinDetails } from '../formatting';
-import { getEventTitle } from '../tracking/event-facts';
+import { getEventTitle, getEventTone } from '../tracking/event-facts';
 import { EstimateCard } from './due-dates';
 import { RecommendedWording } from './recommended-wording';
 
-/** These have no usual window, which is computed from first authorisations. */
+/**
+ * Folded, since a proposed wording can fill the screen above the label in force. These have no
+ * usual window, which is computed from first authorisations.
+ */
 export function PendingVariations({ events }: { events: MedicineEvent[] }): ReactNode {
   const today = useToday();
   return events
     .filter((event) => isVariationPending(event, today))
     .map((event) => (
-      <EstimateCard
+      <Disclosure
         key={event.id}
-        opinionDate={event.date}
-        estimatedDate={event.estimatedDecisionDate}
+        title={getEventTitle(event)}
+        caption={joinDetails(
+          event.use,
+          `EC decision estimated ${formatDate(event.estimatedDecisionDate)}`,
+        )}
+        tone={getEventTone(event)}
       >
-        <AppText variant="control">{joinDetails(getEventTitle(event), event.use)}</AppText>
         <RecommendedWording event={event} />
-        <ExternalLink label={`EMA’s opinion of ${formatDate(event.date)}`} url={event.sourceUrl} />
-      </EstimateCard>
+        <EstimateCard opinionDate={event.date} estimatedDate={event.estimatedDecisionDate}>
+          <ExternalLink
+            label={`EMA’s opinion of ${formatDate(event.date)}`}
+            url={event.sourceUrl}
+          />
+        </EstimateCard>
+      </Disclosure>
     ));
 }
