@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { useComparison } from '@/hooks/use-comparison';
 import { useCacheSearch } from '@/hooks/use-live-list';
 import { useDosings, useMedicineDetail } from '@/hooks/use-medicine';
@@ -8,6 +10,7 @@ import { useToday } from '@/hooks/use-today';
 import { useWatchlist } from '@/hooks/use-watchlist';
 import type { Label } from '@/models/label/label';
 import { DEFAULT_FILTERS } from '@/models/list-filters';
+import type { ListedRecord } from '@/models/medicine';
 import {
   buildEuListQuery,
   buildUsListQuery,
@@ -16,6 +19,8 @@ import {
 
 // A preloader holds the next screens' queries in the cache, so that their first frame has content.
 // It reads this phone's databases only. Mount it inside `Deferred`.
+
+const MAX_PRELOADING_ROW_COUNT = 3;
 
 export function ListPreloader(): null {
   const today = useToday();
@@ -34,6 +39,15 @@ export function ListPreloader(): null {
 export function MedicinePreloader({ id }: { id: string }): null {
   useMedicineDetail(id);
   return null;
+}
+
+/** Preloads the first medicine of a list that has been narrowed to a few. */
+export function FirstRecordPreloader({ records = [] }: { records?: ListedRecord[] }): ReactNode {
+  const [first] = records;
+  return (
+    first &&
+    records.length <= MAX_PRELOADING_ROW_COUNT && <MedicinePreloader id={first.medicineId} />
+  );
 }
 
 export function DosingPreloader({ label }: { label: Label }): null {

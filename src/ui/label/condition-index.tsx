@@ -18,7 +18,8 @@ import { PassageList } from './passage-list';
 import { FormTitle, PresentationHeader } from './presentation-cards';
 
 /** The rows that fit below the page's header. */
-const ROW_BATCH_SIZE = 8;
+const INITIAL_ROW_COUNT = 5;
+const ROW_BATCH_SIZE = 10;
 
 interface LabelProps {
   label: Label;
@@ -62,7 +63,7 @@ export function ConditionIndex({
           presentations={label.presentations}
         />
       </View>
-      {useIncrementalItems([...conditionRows, ...fullTextRows], ROW_BATCH_SIZE)}
+      {useIncrementalItems([...conditionRows, ...fullTextRows], ROW_BATCH_SIZE, INITIAL_ROW_COUNT)}
     </RowCard>
   );
 }

@@ -15,6 +15,7 @@ import { Chip, ChipRow } from '../components/chip';
 import { Picker } from '../components/picker';
 import { SearchField } from '../components/search-field';
 import { formatCount, formatMatchCount } from '../formatting';
+import { FirstRecordPreloader } from '../preloaders';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { ClearFiltersButton, SavedFiltersButton } from '../watchlist/filter-buttons';
 import { DateRangePicker } from './date-range-picker';
@@ -76,6 +77,7 @@ export function EuListContent({
         ))}
       </ChipRow>
       {filters.flags.includes('isDrugDevice') && <DrugDeviceBanner />}
+      <FirstRecordPreloader records={list.items} />
     </ReleaseListScreen>
   );
 }

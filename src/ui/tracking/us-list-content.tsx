@@ -11,6 +11,7 @@ import { Banner } from '../components/banner';
 import { Chip, ChipRow } from '../components/chip';
 import { SearchField } from '../components/search-field';
 import { formatMatchCount } from '../formatting';
+import { FirstRecordPreloader } from '../preloaders';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { ClearFiltersButton, SavedFiltersButton } from '../watchlist/filter-buttons';
 import { DateRangePicker } from './date-range-picker';
@@ -74,6 +75,7 @@ export function UsListContent({
           message="The label puts at least one use under accelerated approval. Without a label, FDA’s approval says so, and a later conversion may be missing."
         />
       )}
+      <FirstRecordPreloader records={list.items} />
     </ReleaseListScreen>
   );
 }
