@@ -93,7 +93,7 @@ test('a change in the history opens its passage on screen', async ({ app }) => {
   await app.openMedicine('Artivane');
   await app.selectOption('History');
   await app.pressButton('US · Dosing changed');
-  await expect(app.getGroup('US dosing').getByText(/^25 ?$/)).toBeInViewport();
+  await expect(app.getGroup('US dosing').getByText('25', { exact: true })).toBeInViewport();
 });
 
 test('a long label opens as an index, whose row holds every age group', async ({ app, page }) => {
@@ -101,4 +101,12 @@ test('a long label opens as an index, whose row holds every age group', async ({
   await app.selectOption('US label');
   await app.pressButton('Complicated urinary tract infections');
   await expect(page.getByRole('article')).toContainText(['in adults', 'aged 2 to 17 years']);
+});
+
+test('a label change in the brief opens the page at that change', async ({ app, page }) => {
+  await app.tapControl(page.getByRole('button', { name: /authorised this week/ }));
+  await app.selectOption('US');
+  await page.mouse.wheel(0, 2_000);
+  await app.tapControl(page.getByRole('button', { name: /Artivane.*Boxed warning changed/ }));
+  await expect(page.getByRole('dialog').getByText('and during', { exact: true })).toBeInViewport();
 });

@@ -38,7 +38,7 @@ const findBadge = async (label) =>
 describe('the top of the page', () => {
   test('says what the medicine is for', async () => {
     await openPage(ARTIVANE);
-    await expectText('Rheumatoid arthritis, Crohn’s disease and 1 more');
+    await expectText("Rheumatoid arthritis, Crohn's disease and 1 more");
   });
 
   test('gives the gap in the card of the later region', async () => {
@@ -53,12 +53,12 @@ describe('the top of the page', () => {
 });
 
 test.each([
-  ['maveltinib', '/ingredient/maveltinib'],
-  ['Northfield Pharma', '/company/Northfield Pharma'],
-  ['KRAS', '/targets'],
+  ['corlimumab', '/ingredient/corlimumab'],
+  ['Dunmarrow Biotech', '/company/Dunmarrow Biotech'],
+  ['TNF', '/targets'],
   ['Compare with other medicines', '/compare'],
 ])('"%s" opens %s', async (text, expectedPath) => {
-  await openPage(ZEROLYN);
+  await openPage(ARTIVANE);
   await pressText(text);
   expect(decodeURI(screen.getPathname())).toBe(expectedPath);
 });

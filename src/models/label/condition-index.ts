@@ -10,7 +10,7 @@ import type { Label } from './label';
 import { formatCondition, type IndicationAge, type RecordIndication } from './stated-indication';
 
 /** About one screen of text with its badges. */
-const MAX_UNINDEXED_TEXT_LENGTH = 900;
+const MAX_UNINDEXED_TEXT_LENGTH = 800;
 const MIN_INDEXED_INDICATION_COUNT = 3;
 
 export interface IndexEntry {

@@ -11,8 +11,9 @@ import {
   type PageSection,
 } from '@/models/medicine-page';
 
-import { Segments } from '../components/chip';
+import { Chip, Segments } from '../components/chip';
 import { Deferred } from '../components/deferred';
+import { Row } from '../components/stacks';
 import { DosingPreloader } from '../preloaders';
 import { HistoryTimeline } from './history-timeline';
 import { LabelSectionView, MissingLabelLine } from './label-section';
@@ -75,12 +76,17 @@ export function MedicineSections({
         />
       )}
       {isLabelSection && regions.length > 1 && (
-        <Segments
-          label="Region"
-          options={regions.map(({ region }) => ({ label: `${region} label`, value: region }))}
-          value={regional?.region}
-          onChange={(region) => onChangeView({ region, section })}
-        />
+        <Row wrap role="radiogroup" aria-label="Region">
+          {regions.map(({ region }) => (
+            <Chip
+              key={region}
+              role="radio"
+              label={`${region} label`}
+              isChecked={region === regional?.region}
+              onPress={() => onChangeView({ region, section })}
+            />
+          ))}
+        </Row>
       )}
       {isLabelSection && regional && (
         <LabelSectionView

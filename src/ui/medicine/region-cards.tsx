@@ -82,7 +82,7 @@ function getLinkLabel(sourceUrl: string, region: Region): string {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, gap: 0, padding: spacing.md },
+  card: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs, padding: spacing.md },
   titleLink: {
     flexDirection: 'row',
     alignItems: 'center',

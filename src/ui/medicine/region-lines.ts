@@ -84,10 +84,13 @@ function listEuLines(
   const typeChanges = events.filter((event) => event.kind === 'typeChange');
   return compact([
     record.delisting && describeDelisting(record.delisting, EU_STATUS_LABELS[record.status]),
-    record.authorisationDate && describeDate('Authorised', record.authorisationDate, status),
+    record.authorisationDate
+      ? describeDate('Authorised', record.authorisationDate, status)
+      : describeDate(upperFirst(caption), value, status),
     gapLine,
-    (record.status !== 'authorised' || !record.authorisationDate) &&
-      describeDate(upperFirst(caption), value, status),
+    record.authorisationDate &&
+      record.status !== 'authorised' &&
+      describeDate(upperFirst(caption), value),
     ...typeChanges.map((event) => `${getEventTitle(event)}, ${describeEventDate(event)}`),
     record.productNumber,
   ]);

@@ -19,7 +19,7 @@ export const sizes = {
   maxContentWidth: 720,
   /** The widths below are multiplied by the user's font scale. */
   minTileWidth: 76,
-  minRegionCardWidth: 140,
+  minRegionCardWidth: 150,
   headerCharacterWidth: 10,
   menuWidth: 264,
   minTwoColumnWidth: 310,
