@@ -7,6 +7,7 @@ import { buildRelease } from '@release/build-release';
 import { packageRelease } from '@release/publish/package-release';
 import { usLabelsSource } from '@release/sources/labels/us-labels';
 
+import { buildLabelChange } from '../support/label-builders';
 import { renderApp } from './render-app';
 
 const SAMPLE_DATE = '2026-09-01';
@@ -24,6 +25,7 @@ beforeAll(async () => {
     Object.assign(find(snapshots.getRows(usLabelsSource), { brandNames: [brand] }), fields);
   editLabel('Psoralta', { isRepackaged: true, labeler: 'Packwell' });
   editLabel('Corlivia', { isRetired: true });
+  editLabel('Cefravex', { changes: [buildLabelChange({ section: 'boxedWarning' })] });
   release = await packageRelease(
     await buildRelease({ snapshots, previousRelease: null, publishedAt: new Date(SAMPLE_DATE) }),
   );
@@ -152,6 +154,12 @@ describe('a boxed warning', () => {
     expect(
       await screen.findByRole('heading', { name: 'WARNING: SERIOUS INFECTIONS' }),
     ).toBeOnTheScreen();
+  });
+
+  test('that has left the label still shows its change', async () => {
+    await openPage(CEFRAVEX);
+    await pressText(/^Boxed warning changed/);
+    await expectText('Changed in the label of 1 Aug 2026');
   });
 
   test('is not mentioned where none is held', async () => {
