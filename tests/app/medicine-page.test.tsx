@@ -99,6 +99,11 @@ describe('the label', () => {
     await expectText(expectedCaption);
   });
 
+  test("has no dosing when only the text of EMA's table is held", async () => {
+    await openPage('/medicine/eu-009611?region=EU&section=dosing');
+    await expectText('No EU label is held here.');
+  });
+
   test('gives way to one line when none is held', async () => {
     await openPage('/medicine/us-action-corvale-pharma-carvenzo');
     await expectText('No label is held here.');
