@@ -55,9 +55,14 @@ const STEPS: Step[] = [
   ['Comparison', createPressStep('Compare 3 medicines', 'Non-small cell lung cancer')],
   ['Dosing comparison', (app) => app.selectOption('Dosing')],
   [
-    'Search results',
-    (app) => app.pressButton('Back', 'Back').then(() => app.enterSearch('Zerolyn')),
+    'Condition',
+    (app) =>
+      app
+        .pressButton('Back')
+        .then(() => openSearchResult(app, 'nsclc', 'Non-small cell lung cancer')),
   ],
+  ['Company', (app) => openSearchResult(app, 'northfield', 'Northfield Pharma')],
+  ['Search results', (app) => app.pressButton('Back').then(() => app.enterSearch('Zerolyn'))],
   ['Indications', createPressStep('Zerolyn', 'First line')],
   [
     'Biomarkers',
@@ -76,6 +81,12 @@ async function receiveUnseenEvents(app: AppPage, { state }: StandIn) {
   state.release = await addLateEvents(state.release);
   await app.refreshData();
   await app.getGroup('Changed on your watchlist').waitFor();
+}
+
+async function openSearchResult(app: AppPage, search: string, name: string) {
+  await app.pressButton('Back');
+  await app.enterSearch(search);
+  await app.pressButton(name);
 }
 
 async function openConditionIndex(app: AppPage) {

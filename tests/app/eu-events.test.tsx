@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { buildSampleRelease } from '@dev/build-sample-release';
 
@@ -12,7 +12,7 @@ beforeAll(async () => {
 
 async function openHistory(medicineId) {
   await renderApp({ initialUrl: `/medicine/${medicineId}?section=history`, release });
-  await screen.findByLabelText('Authorisation history');
+  return within(await screen.findByLabelText('Authorisation history'));
 }
 
 test('Upcoming lists a recommended new use, and not what the medicine is already for', async () => {
@@ -46,8 +46,8 @@ describe('the page of a medicine with a recommended new use', () => {
 });
 
 test('an undated revocation is the newest entry of a history', async () => {
-  await openHistory('eu-009811');
-  expect(screen.getAllByRole('link', { name: /^EU · / })[0]).toHaveTextContent(
+  const history = await openHistory('eu-009811');
+  expect(history.getAllByRole('link', { name: /^EU · / })[0]).toHaveTextContent(
     /Revoked.*date unknown/,
   );
 });

@@ -23,26 +23,22 @@ export function EstimatedDecision({ record }: { record: StoredEuRecord }): React
   const { estimatedDecisionDate, opinionDate } = record;
   if (estimatedDecisionDate === null || opinionDate === null) return null;
   return (
-    <EstimateCard opinionDate={opinionDate} estimatedDate={estimatedDecisionDate}>
+    <Card gap="sm">
+      <Estimate opinionDate={opinionDate} estimatedDate={estimatedDecisionDate} />
       {decisionWindow && <Caption>{describeWindow(opinionDate, decisionWindow)}</Caption>}
-    </EstimateCard>
+    </Card>
   );
 }
 
-interface EstimateCardProps {
+interface EstimateProps {
   opinionDate: CalendarDate;
   estimatedDate: CalendarDate;
-  children: ReactNode;
 }
 
-export function EstimateCard({
-  opinionDate,
-  estimatedDate,
-  children,
-}: EstimateCardProps): ReactNode {
+export function Estimate({ opinionDate, estimatedDate }: EstimateProps): ReactNode {
   const today = useToday();
   return (
-    <Card gap="sm">
+    <>
       <Heading>{`EC decision estimated by ${formatDate(estimatedDate)}`}</Heading>
       {isDecisionPending(estimatedDate, today) ? (
         <TagList tags={[PENDING_TAG]} />
@@ -50,8 +46,7 @@ export function EstimateCard({
         <DecisionProgress opinionDate={opinionDate} today={today} />
       )}
       <Caption>{`The estimate is the opinion plus ${EC_DECISION_DAYS} days.`}</Caption>
-      {children}
-    </Card>
+    </>
   );
 }
 

@@ -65,9 +65,3 @@ export function describeMedicineUses(
   const otherUses = describeUses(getRegionalRecord(medicine, otherRegion)?.useSummary, nameCount);
   return otherUses && `${otherUses} (${otherRegion})`;
 }
-
-/** The other region's brand where it differs, the ingredient and the company. */
-export function describeMedicine(medicine: Medicine, titleRegion?: Region): string {
-  const { name, ingredient, company } = getPrimaryRecord(medicine, titleRegion);
-  return joinDetails(...listOtherBrands(medicine, name), ingredient, company);
-}

@@ -9,7 +9,7 @@ import { Disclosure } from '../components/disclosure';
 import { ExternalLink } from '../components/external-link';
 import { joinDetails } from '../formatting';
 import { getEventTitle, getEventTone } from '../tracking/event-facts';
-import { EstimateCard } from './due-dates';
+import { Estimate } from './due-dates';
 import { RecommendedWording } from './recommended-wording';
 
 /**
@@ -31,12 +31,8 @@ export function PendingVariations({ events }: { events: MedicineEvent[] }): Reac
         tone={getEventTone(event)}
       >
         <RecommendedWording event={event} />
-        <EstimateCard opinionDate={event.date} estimatedDate={event.estimatedDecisionDate}>
-          <ExternalLink
-            label={`EMA’s opinion of ${formatDate(event.date)}`}
-            url={event.sourceUrl}
-          />
-        </EstimateCard>
+        <Estimate opinionDate={event.date} estimatedDate={event.estimatedDecisionDate} />
+        <ExternalLink label={`EMA’s opinion of ${formatDate(event.date)}`} url={event.sourceUrl} />
       </Disclosure>
     ));
 }
