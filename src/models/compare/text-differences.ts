@@ -23,8 +23,7 @@ export interface TextComparison {
 
 /**
  * Ignores case, spacing, punctuation, regional spelling, numerals, section numbers, `ignoredNames`
- * and the order of sentences. A null text takes no part. Each sentence that another text lacks gets
- * at least one span.
+ * and the order of sentences. A null text takes no part.
  */
 export function compareTexts(
   texts: (string | null)[],
@@ -41,10 +40,11 @@ export function compareTexts(
   );
 
   if (differences.some((spans) => spans.length > 0)) return { verdict: 'differs', differences };
-  const isWhole =
+  const isSame =
+    sentenceLists.flat().every((sentence) => sharedSentences.has(sentence)) &&
     comparedLists.length === texts.length &&
     !texts.some((text) => text?.includes(OMITTED_TABLE_TEXT));
-  return { verdict: isWhole ? 'same' : 'unknown', differences };
+  return { verdict: isSame ? 'same' : 'unknown', differences };
 }
 
 /**
@@ -104,6 +104,11 @@ function listRuns({ tokens }: Sentence): string[] {
  */
 function findUnsharedSpans(sentence: Sentence, sharedRuns: Set<string>): Span[] {
   const sharedFlags = listRuns(sentence).map((run) => sharedRuns.has(run));
+  const innerFlags = sharedFlags.slice(RUN_LENGTH - 1, 1 - RUN_LENGTH);
+  const isPartOfLongerSentence =
+    innerFlags.length > 0 && !innerFlags.includes(false) && sharedFlags.includes(false);
+  if (isPartOfLongerSentence) return [];
+
   const sharedRunCounts = sentence.tokens.map(
     (_, index) => sharedFlags.slice(index, index + RUN_LENGTH).filter(Boolean).length,
   );

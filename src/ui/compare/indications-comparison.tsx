@@ -18,6 +18,7 @@ import { StackedPassages } from './stacked-passages';
 
 export function IndicationsComparison({ columns, conditionRows }: Comparison): ReactNode {
   const [areTextsShown, setAreTextsShown] = useState(false);
+  const labelledColumns = listLabelledColumns(columns);
   return (
     <>
       <ConditionTable
@@ -26,7 +27,7 @@ export function IndicationsComparison({ columns, conditionRows }: Comparison): R
         emptyText="No condition was recognised. Read the texts below."
       />
       <LabelCaveats columns={columns} />
-      {conditionRows.length > 0 && <OtherWording columns={listLabelledColumns(columns)} />}
+      {conditionRows.length > 0 && <OtherWording columns={labelledColumns} />}
       {areTextsShown || conditionRows.length === 0 ? (
         <LabelTextRow
           title="Indications"
@@ -36,7 +37,7 @@ export function IndicationsComparison({ columns, conditionRows }: Comparison): R
       ) : (
         <Button
           tone="brand"
-          label="Full texts side by side"
+          label={labelledColumns.length > 1 ? 'Full texts side by side' : 'Full text'}
           onPress={() => setAreTextsShown(true)}
         />
       )}

@@ -84,6 +84,12 @@ test('names are compared whole and in any order', () => {
   ]);
 });
 
+test('a list item that another text has within a sentence is not highlighted', () => {
+  expect(
+    listDifferences(['• severe plaque psoriasis', 'For severe plaque psoriasis only']),
+  ).toEqual([[], ['For', 'only']]);
+});
+
 test('brand names are not highlighted', () => {
   const texts = ['Olbrexa is indicated in adults.', 'IBTRAVA XR is indicated in adults.'];
   expect(compareTexts(texts, ['Olbrexa', 'Ibtrava', 'Ibtrava XR']).verdict).toBe('same');
