@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq';
 import type { CalendarDate } from '@/models/calendar-date';
 import type { EuRecord } from '@/models/eu/eu-record';
 import type { RecordEvent } from '@/models/events/event';
-import { EVENT_KINDS } from '@/models/events/event-kinds';
+import { EVENT_KINDS, type BriefSection } from '@/models/events/event-kinds';
 import type { LinkedMedicine } from '@/models/medicine';
 import type { UsRecord } from '@/models/us/us-record';
 import { areUsesDistinct, splitUses } from '@/models/us/use-names';
@@ -12,6 +12,8 @@ import { summariseUses, type UseSummary } from '@/models/use-summary';
 
 import type { TextReading } from './label-summary';
 import type { RecordLabel } from './record-label';
+
+const APPROVAL_SECTIONS: (BriefSection | null)[] = ['authorised', 'newUses', 'conversions'];
 
 /** Gives each record the use that its rows show, and each US record its accelerated state. */
 export function addUses(
@@ -28,25 +30,34 @@ export function addUses(
     ...medicine,
     us: us && {
       ...us,
-      useSummary: findUseSummary(us, readLabel(us.key)),
+      useSummary: findUsUses(us, readLabel(us.key)),
       ...findAcceleratedState(us, readLabel(us.key), findLabelDate(us.key)),
     },
-    eu: eu && { ...eu, useSummary: findUseSummary(eu, readLabel(eu.key)) },
+    eu: eu && { ...eu, useSummary: findEuUses(eu, readLabel(eu.key)) },
   }));
 }
 
-/** A held text decides alone, since a use that was approved once may have been withdrawn. */
-function findUseSummary(
-  record: UsRecord | EuRecord,
-  readings: TextReading[],
-): UseSummary | undefined {
-  if (readings.length > 0) return summariseUses(uniq(readings.flatMap(({ uses }) => uses)));
-  const approvals = record.events.filter(({ kind }) => EVENT_KINDS[kind].section === 'authorised');
-  // A record that its source no longer lists keeps the summary of the previous release.
-  return (
-    summariseUses(splitUses(approvals.find(({ use, isDuplicate }) => use && !isDuplicate)?.use)) ??
-    record.useSummary
+function summariseReadings(readings: TextReading[]): UseSummary | undefined {
+  return summariseUses(uniq(readings.flatMap(({ uses }) => uses)));
+}
+
+/** A record that its source no longer lists has no text, and keeps its previous summary. */
+function findEuUses(record: EuRecord, readings: TextReading[]): UseSummary | undefined {
+  return readings.length > 0 ? summariseReadings(readings) : record.useSummary;
+}
+
+/** A label decides alone, since a use that was approved once may have been withdrawn. */
+function findUsUses(record: UsRecord, readings: TextReading[]): UseSummary | undefined {
+  const approvals = record.events.filter(
+    ({ kind, use, isDuplicate }) =>
+      use && !isDuplicate && APPROVAL_SECTIONS.includes(EVENT_KINDS[kind].section),
   );
+  const summary =
+    readings.length > 0
+      ? summariseReadings(readings)
+      : summariseUses(uniq(approvals.flatMap(({ use }) => splitUses(use))));
+  const newUse = record.isNewUse && approvals.find(({ date }) => date === record.statusDate)?.use;
+  return summary && newUse ? { ...summary, newUse } : summary;
 }
 
 /** A label decides, except on an accelerated approval that came after `labelDate`. */

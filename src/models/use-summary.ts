@@ -3,7 +3,12 @@ import { z } from 'zod';
 const MAX_NAME_COUNT = 2;
 
 /** What a record is for, in the words of badges: its first uses, and how many it has in all. */
-export const useSummarySchema = z.object({ names: z.array(z.string()), count: z.int() });
+export const useSummarySchema = z.object({
+  names: z.array(z.string()),
+  count: z.int(),
+  /** The use that dates a US record whose `isNewUse` is true, if its source states one. */
+  newUse: z.string().optional(),
+});
 export type UseSummary = z.infer<typeof useSummarySchema>;
 
 export function summariseUses(uses: string[]): UseSummary | undefined {

@@ -53,7 +53,8 @@ export function describeEntry({ event, region, record }: BriefEntry, today: Cale
       ? record.estimatedDecisionDate
       : event.estimatedDecisionDate;
   return joinDetails(
-    describeProduct(record),
+    // A second date takes the ingredient's space.
+    describeProduct(estimatedDate || event.earliestDate ? { ...record, ingredient: '' } : record),
     event.applicationNumber && formatApplicationNumbers([event.applicationNumber]),
     event.earliestDate && describeEventDate(event),
     estimatedDate && `decision estimated ${formatShortDate(estimatedDate, today)}`,

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { createStyleHook } from '../theme';
 import { radii, spacing } from '../tokens';
-import { Heading } from './app-text';
+import { SectionHeading } from './section';
 
 interface CardRowProps {
   /** Drawn above the card, with `sectionDetail`, if this is its first row. */
   sectionTitle: string | undefined;
+  sectionAccessory?: ReactNode;
   sectionDetail: ReactNode;
   isFirst: boolean;
   isLast: boolean;
@@ -17,6 +18,7 @@ interface CardRowProps {
 /** One row's part of a card, since a virtualised list has no element around a section. */
 export function CardRow({
   sectionTitle,
+  sectionAccessory,
   sectionDetail,
   isFirst,
   isLast,
@@ -27,7 +29,7 @@ export function CardRow({
     <>
       {isFirst && sectionTitle ? (
         <View style={styles.sectionTitle}>
-          <Heading>{sectionTitle}</Heading>
+          <SectionHeading title={sectionTitle} accessory={sectionAccessory} />
           {sectionDetail}
         </View>
       ) : null}

@@ -28,6 +28,8 @@ export interface ListScreenProps<Item> extends ScreenFrameProps {
   getSectionTitle?: (item: Item) => string;
   /** Groups items into cards instead of their titles, where those are absent or can repeat. */
   getSectionKey?: (item: Item) => string;
+  /** Drawn at the end of a section's title, from the section's first item. */
+  renderSectionAccessory?: (item: Item) => ReactNode;
   /** Drawn under a section's title, from the section's first item. */
   renderSectionDetail?: (item: Item) => ReactNode;
   /** Drawn after the last row. */
@@ -44,6 +46,7 @@ export function ListScreen<Item>({
   renderItem,
   getSectionTitle,
   getSectionKey,
+  renderSectionAccessory,
   renderSectionDetail,
   listFooter,
   emptyState,
@@ -66,6 +69,7 @@ export function ListScreen<Item>({
         renderItem={({ item, index }) => (
           <CardRow
             sectionTitle={getSectionTitle?.(item)}
+            sectionAccessory={renderSectionAccessory?.(item)}
             sectionDetail={
               sectionKeys[index] !== sectionKeys[index - 1] && renderSectionDetail?.(item)
             }

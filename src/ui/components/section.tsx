@@ -11,10 +11,10 @@ interface SectionHeadingProps {
   accessory?: ReactNode;
 }
 
-function SectionHeading({ title, accessory }: SectionHeadingProps): ReactNode {
+export function SectionHeading({ title, accessory }: SectionHeadingProps): ReactNode {
   if (!accessory) return <Heading>{title}</Heading>;
   return (
-    <Row style={styles.heading}>
+    <Row wrap style={styles.heading}>
       <Heading>{title}</Heading>
       {accessory}
     </Row>
@@ -36,5 +36,5 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.xs },
-  heading: { justifyContent: 'space-between' },
+  heading: { alignItems: 'center', justifyContent: 'space-between', rowGap: 0 },
 });

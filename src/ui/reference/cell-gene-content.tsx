@@ -5,7 +5,6 @@ import type { FilterState } from '@/hooks/filter-store';
 import type { ListState } from '@/hooks/list-state';
 import type { CellGeneRecord } from '@/hooks/use-reference-lists';
 import { regionSchema } from '@/models/region';
-import { describeUses } from '@/models/use-summary';
 
 import { Segments } from '../components/chip';
 import { ListRow } from '../components/list-row';
@@ -16,7 +15,7 @@ import { openMedicine } from '../navigation';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { describeProduct } from '../tracking/product-line';
 import { formatApplicationNumbers, getRecordDate, getStatusTag } from '../tracking/record-facts';
-import { getRecordKey } from '../tracking/record-row';
+import { describeRecordUse, getRecordKey } from '../tracking/record-row';
 import { SavedFiltersButton } from '../watchlist/filter-buttons';
 import { ConditionsOfUse } from './conditions-of-use';
 
@@ -64,7 +63,7 @@ function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
   return (
     <ListRow
       title={record.name}
-      use={indications.length === 0 ? describeUses(record.useSummary) : null}
+      use={indications.length === 0 ? describeRecordUse(listed) : null}
       subtitle={joinDetails(
         reference,
         describeProduct(record),

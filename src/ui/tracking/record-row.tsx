@@ -37,7 +37,7 @@ export const RecordRow = memo(function RecordRow({
   return (
     <ListRow
       title={record.name}
-      use={describeUses(record.useSummary)}
+      use={describeRecordUse(listed)}
       subtitle={getSubtitle(listed)}
       date={getRecordDate(listed)}
       tags={tags}
@@ -48,6 +48,12 @@ export const RecordRow = memo(function RecordRow({
 
 export function getRecordKey({ record }: ListedRecord): string {
   return record.key;
+}
+
+/** Beside the date of a new use, the medicine's first use would read as the new one. */
+export function describeRecordUse({ region, record }: ListedRecord): string | null {
+  if (region === 'US' && record.isNewUse) return record.useSummary?.newUse ?? null;
+  return describeUses(record.useSummary);
 }
 
 function getSubtitle({ region, record }: ListedRecord): string {

@@ -10,8 +10,8 @@ const ASTHMA_TEXT = 'Veltrana is indicated for the treatment of adults with asth
 const GOUT_TEXT = 'Veltrana is indicated for the treatment of gout in adults.';
 const APPROVAL = buildEvent('approved', '2024-03-14', { use: 'Melanoma', isAccelerated: true });
 
-function buildRecord(labelTexts: string[], events = []) {
-  const us = buildUsRecord({ events });
+function buildRecord(labelTexts: string[], events = [], overrides = {}) {
+  const us = buildUsRecord({ events, ...overrides });
   const presentations = labelTexts.map((indicationText) => buildPresentation({ indicationText }));
   const labels = new Map(
     labelTexts.length > 0 ? [[us.key, buildRecordLabel({ presentations })]] : [],
@@ -35,6 +35,15 @@ describe('the use of a row', () => {
   test('is that of the approval only until there is a label', () => {
     expect(describeUses(buildRecord([], [APPROVAL]).useSummary)).toBe('Melanoma');
     expect(describeUses(buildRecord([GOUT_TEXT], [APPROVAL]).useSummary)).toBe('Gout');
+  });
+
+  test('names the new use that dates the row apart from the label’s', () => {
+    const events = [APPROVAL, buildEvent('newUseApproved', '2026-06-24', { use: 'Asthma' })];
+    const { useSummary } = buildRecord([GOUT_TEXT], events, {
+      isNewUse: true,
+      statusDate: '2026-06-24',
+    });
+    expect(useSummary).toEqual({ names: ['Gout'], count: 1, newUse: 'Asthma' });
   });
 
   test('is absent when no source states one', () => {
