@@ -31,14 +31,17 @@ const SECTION_TAG_LABELS: Partial<Record<EventKind, string | null>> = {
 
 /** An event about one use never borrows the medicine's uses, which would be a guess. */
 export function findEventUse({ event, record }: ListedEvent): string | null {
-  const { topic } = EVENT_KINDS[event.kind];
-  const isAboutOneUse = topic.startsWith('use') || event.sourceId === 'action-dates';
-  return event.use ?? (isAboutOneUse ? null : describeUses(record.useSummary));
+  return event.use ?? (isAboutOneUse(event) ? null : describeUses(record.useSummary));
 }
 
 export function describeEntryUse(entry: BriefEntry): string | null {
-  const isSupplement = entry.event.kind === 'efficacySupplement';
-  return findEventUse(entry) ?? (isSupplement ? getEventTitle(entry.event) : null);
+  const { event } = entry;
+  if (event.use || !isAboutOneUse(event)) return findEventUse(entry);
+  return event.kind === 'efficacySupplement' ? getEventTitle(event) : 'Use not stated here';
+}
+
+function isAboutOneUse({ kind, sourceId }: MedicineEvent): boolean {
+  return EVENT_KINDS[kind].topic.startsWith('use') || sourceId === 'action-dates';
 }
 
 /** The caption keeps a sighting from reading as the day of the decision. */

@@ -24,7 +24,8 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: BriefEntry })
       title={entry.record.name}
       tags={listEntryTags(entry)}
       date={getEventRowDate(entry.event)}
-      today={today}
+      // The week's heading gives the year.
+      referenceDate={entry.event.date ?? today}
       use={describeEntryUse(entry)}
       subtitle={describeEntry(entry, today)}
       onPress={() => openEvent(entry.event)}
@@ -41,7 +42,7 @@ export function HeadlineRow({ listed }: { listed: ListedEvent }): ReactNode {
       title={record.name}
       tags={[{ label: region, tone: region }]}
       date={getEventRowDate(event)}
-      today={today}
+      referenceDate={today}
       subtitle={joinDetails(
         getEventTitle(event),
         findEventUse(listed),

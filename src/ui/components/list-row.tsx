@@ -23,8 +23,8 @@ interface RowTextProps {
   /** Drawn after the title, on its line. */
   tags?: TagProps[];
   date?: RowDate;
-  /** When given, a date of the same year is shown without it. */
-  today?: CalendarDate;
+  /** When given, a date in this day's year is shown without the year. */
+  referenceDate?: CalendarDate;
   /** What the product is for. */
   use?: string | null;
   /** The detail line. */
@@ -40,7 +40,7 @@ export function ListRow({
   title,
   tags,
   date,
-  today,
+  referenceDate,
   use,
   subtitle,
   leading,
@@ -49,7 +49,14 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const lines = (
     <>
-      <RowText title={title} tags={tags} date={date} today={today} use={use} subtitle={subtitle} />
+      <RowText
+        title={title}
+        tags={tags}
+        date={date}
+        referenceDate={referenceDate}
+        use={use}
+        subtitle={subtitle}
+      />
       {children}
     </>
   );
@@ -74,7 +81,7 @@ export function ListRow({
 }
 
 /** With large text, every part takes its own line and none is shortened. */
-function RowText({ title, tags, date, today, use, subtitle }: RowTextProps): ReactNode {
+function RowText({ title, tags, date, referenceDate, use, subtitle }: RowTextProps): ReactNode {
   const isCompact = !useIsLargeText();
   const lineCount = isCompact ? MAX_LINE_COUNT : undefined;
   const detail = subtitle ? <Caption numberOfLines={lineCount}>{subtitle}</Caption> : null;
@@ -103,7 +110,7 @@ function RowText({ title, tags, date, today, use, subtitle }: RowTextProps): Rea
         )}
         {date && (
           <Caption style={isCompact && styles.date}>
-            {joinLines(formatRowDate(date, today), date.caption)}
+            {joinLines(formatRowDate(date, referenceDate), date.caption)}
           </Caption>
         )}
       </View>
@@ -113,9 +120,9 @@ function RowText({ title, tags, date, today, use, subtitle }: RowTextProps): Rea
   );
 }
 
-function formatRowDate({ value }: RowDate, today: CalendarDate | undefined): string {
+function formatRowDate({ value }: RowDate, referenceDate: CalendarDate | undefined): string {
   if (value === null) return 'Date unknown';
-  return today ? formatShortDate(value, today) : formatDate(value);
+  return referenceDate ? formatShortDate(value, referenceDate) : formatDate(value);
 }
 
 const styles = StyleSheet.create({
