@@ -62,7 +62,7 @@ function findUsUses(record: UsRecord, readings: TextReading[]): UseSummary | und
 
 /** A label decides, except on an accelerated approval that came after `labelDate`. */
 function findAcceleratedState(
-  { events }: UsRecord,
+  { events, revokedApplicationNumbers = [] }: UsRecord,
   readings: TextReading[],
   labelDate = '',
 ): Pick<UsRecord, 'isAccelerated' | 'acceleratedDate'> {
@@ -70,7 +70,12 @@ function findAcceleratedState(
   if (indications.some((indication) => indication?.isAccelerated)) {
     return { isAccelerated: true, acceleratedDate: undefined };
   }
-  const acceleratedDate = listUnconvertedApprovalDates(events).findLast((date) => date > labelDate);
+  const currentEvents = events.filter(
+    ({ applicationNumber }) => !revokedApplicationNumbers.includes(applicationNumber ?? ''),
+  );
+  const acceleratedDate = listUnconvertedApprovalDates(currentEvents).findLast(
+    (date) => date > labelDate,
+  );
   return { isAccelerated: acceleratedDate ? true : undefined, acceleratedDate };
 }
 

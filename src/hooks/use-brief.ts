@@ -20,7 +20,7 @@ import { useReleaseQuery } from './use-release-query';
 import { useToday } from './use-today';
 import { useWatchlist } from './use-watchlist';
 
-export interface BriefFilters {
+interface BriefFilters {
   weekOffset: number;
   region: Region | undefined;
   isStarredOnly: boolean;

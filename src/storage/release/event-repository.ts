@@ -15,7 +15,7 @@ import { insertRows } from '../insert-rows';
 import { buildValueList } from '../value-list';
 import { events } from './schema/events';
 
-const eventListSchema = z.array(medicineEventSchema);
+export const eventListSchema = z.array(medicineEventSchema);
 
 /** All conditions combine with AND. */
 interface EventQuery {
@@ -51,10 +51,6 @@ export async function listEvents(
       ),
     )
     .orderBy(events.medicineId, events.id);
-  return parseEventRows(rows);
-}
-
-export function parseEventRows(rows: (typeof events.$inferSelect)[]): MedicineEvent[] {
   return parsePublishedValue(
     eventListSchema,
     rows.map(({ otherFields, date, ...columns }) => ({

@@ -1,12 +1,13 @@
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { getUtcDate } from '@/models/calendar-date';
 import type { MedicineEvent } from '@/models/events/event';
+import { parsePublishedValue } from '@/models/published-value';
 import type { SeenMark } from '@/models/user/seen-mark';
 
 import type { Database } from '../database';
 import { buildValueList } from '../value-list';
-import { parseEventRows } from './event-repository';
+import { eventListSchema } from './event-repository';
 import { getReleaseMetadata } from './metadata-repository';
 import { events } from './schema/events';
 import { aliases, medicines } from './schema/tracking';
@@ -41,8 +42,8 @@ export async function listEventsReportedSince(
   database: Database,
   startDatesJson: string,
 ): Promise<MedicineEvent[]> {
-  const rows = await database
-    .select(getTableColumns(events))
+  const [row] = await database
+    .select({ json: sql<string>`json_group_array(${buildEventJson()})` })
     .from(sql`json_each(${startDatesJson}) as start_dates`)
     // A cross join fixes the order, so that each medicine is one search of the covering index.
     .crossJoin(events)
@@ -52,7 +53,14 @@ export async function listEventsReportedSince(
         sql`coalesce(${events.reportedDate}, ${events.date}) >= start_dates.value`,
       ),
     );
-  return parseEventRows(rows);
+  return parsePublishedValue(eventListSchema, JSON.parse(row?.json ?? '[]'));
+}
+
+/** An event without its long `wording`. Thousands then cross from SQLite as one short value. */
+function buildEventJson(): SQL {
+  const { otherFields, ...columns } = getTableColumns(events);
+  const pairs = Object.entries(columns).map(([field, column]) => sql`${field}, ${column}`);
+  return sql`json_patch(json_object(${sql.join(pairs, sql`, `)}), json_remove(coalesce(${otherFields}, '{}'), '$.wording'))`;
 }
 
 /** The current id for each of `formerIds` that the release knows. */

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useEarlierNewsWeek, useWeekEntries } from '@/hooks/use-brief';
+import { useUpcomingDates } from '@/hooks/use-dated-records';
 import { useToday } from '@/hooks/use-today';
 import { getWeek, type Week } from '@/models/brief/week';
 import { listCoverageGaps, type CoverageGap } from '@/models/brief/week-coverage';
@@ -43,6 +44,8 @@ export function WeekCard({ release }: { release: ReleaseMetadata }): ReactNode {
   const colors = useColors();
   const week = getWeek(useToday());
   const { items: entries, error, retry } = useWeekEntries(week);
+  // The brief and the watchlist need these for their first frame.
+  useUpcomingDates();
   const newsWeek = useEarlierNewsWeek(week);
   if (!entries) return error ? <FailedState error={error} onRetry={retry} /> : <LoadingState />;
 

@@ -61,6 +61,13 @@ describe('accelerated approval', () => {
     expect(buildRecord([GOUT_TEXT], [APPROVAL]).isAccelerated).toBeUndefined();
   });
 
+  test('ends with its licence', () => {
+    const events = [{ ...APPROVAL, applicationNumber: 'BLA900002' }];
+    expect(
+      buildRecord([], events, { revokedApplicationNumbers: ['BLA900002'] }).isAccelerated,
+    ).toBeUndefined();
+  });
+
   test('is dated when only the approval states it', () => {
     expect(buildRecord([], [APPROVAL]).acceleratedDate).toBe('2024-03-14');
   });
