@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { replaceFilters } from '@/hooks/filter-store';
 import type { ListState } from '@/hooks/list-state';
 import { useUpcomingDates } from '@/hooks/use-dated-records';
+import { useInstalledRelease } from '@/hooks/use-release-query';
 import type { SavedFilters } from '@/hooks/use-saved-filters';
 import { useToday } from '@/hooks/use-today';
 import { attemptWrite } from '@/hooks/use-user-data';
@@ -25,6 +26,8 @@ import { DeletableRow } from './deletable-row';
 import { WatchItemRow } from './watch-item-row';
 import { WatchedMedicineRow } from './watched-medicine-row';
 
+const PRIVACY_TEXT = 'Kept only on this phone';
+
 type Entry = WatchedMedicine | WatchItem | SavedFilter;
 
 interface WatchlistContentProps {
@@ -41,6 +44,7 @@ export function WatchlistContent({
   removedCount,
 }: WatchlistContentProps): ReactNode {
   const today = useToday();
+  const hasSourceLine = Boolean(useInstalledRelease() && medicines.items?.length);
   const markSeen = useSeenWrite();
   const upcomingDates = useUpcomingDates();
   const upcomingDatesById = groupBy(upcomingDates.items, 'medicineId');
@@ -86,7 +90,7 @@ export function WatchlistContent({
   return (
     <ListScreen
       title="Watchlist"
-      subtitle="Kept only on this phone"
+      subtitle={hasSourceLine ? undefined : PRIVACY_TEXT}
       actions={<IconButton label="Recently removed" icon="removed" onPress={openRemovedEntries} />}
       listFooter={
         removedCount > 0 && (
@@ -100,7 +104,7 @@ export function WatchlistContent({
       list={{ ...(failedList ?? watchlist), items: entries }}
       getKey={(entry) => ('item' in entry ? entry.item.id : entry.id)}
       getSectionTitle={getSectionTitle}
-      renderSectionDetail={(entry) =>
+      renderSectionAccessory={(entry) =>
         isChanged(entry) && (
           <TextButton
             label="Mark all as seen"
@@ -113,9 +117,10 @@ export function WatchlistContent({
       renderItem={renderEntry}
       emptyState={{ icon: 'star', message: 'Nothing saved yet — tap the star on any record.' }}
     >
-      {Boolean(medicines.items?.length) && (
+      {hasSourceLine && (
         <SourceLine
           {...EVENT_SOURCES}
+          countText={PRIVACY_TEXT}
           coverage="A change stays marked until you open its medicine, or mark it as seen."
         />
       )}
