@@ -16,7 +16,6 @@ const createPressStep =
 const STEPS: Step[] = [
   ['Home', createPressStep('I understand')],
   ['This week', createPressStep('7 authorised this week')],
-  ['Expanded section', (app) => app.tapControl(app.getButton('Show all').first())],
   ['Earlier week', createPressStep('Earlier week', 'Earlier week')],
   ['Week without entries', (app) => app.toggleCheckbox('Starred')],
   ['US drugs', createPressStep('Back', 'US drugs')],

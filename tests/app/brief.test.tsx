@@ -40,7 +40,7 @@ describe('the brief', () => {
   test('names the use and the company of an entry', async () => {
     await openBrief();
     await expectText('Ornithine transcarbamylase deficiency');
-    await expectText(/ · Isenbrook/);
+    await expectText(/· Isenbrook/);
   });
 
   test('expands a long section', async () => {

@@ -2,15 +2,15 @@ import compact from 'lodash/compact';
 
 import type { BriefEntry, ListedEvent } from '@/models/brief/brief-entry';
 import type { CalendarDate } from '@/models/calendar-date';
+import type { SourceId } from '@/models/data-source';
 import type { MedicineEvent } from '@/models/events/event';
 import { APPROVAL_TOPIC, EVENT_KINDS, type EventKind } from '@/models/events/event-kinds';
 import { describeUses } from '@/models/use-summary';
 
 import type { RowDate } from '../components/list-row';
 import type { TagProps } from '../components/tag';
-import { formatShortDate, joinDetails } from '../formatting';
-import { describeEventDate, getEventTitle, getEventTone } from '../tracking/event-facts';
-import { describeProduct } from '../tracking/product-line';
+import { formatShortDate } from '../formatting';
+import { getEventTitle, getEventTone } from '../tracking/event-facts';
 import { formatApplicationNumbers } from '../tracking/record-facts';
 
 /** Replaces a kind's title in its own section. Null where the section's heading says it all. */
@@ -40,8 +40,12 @@ export function describeEntryUse(entry: BriefEntry): string | null {
   return event.kind === 'efficacySupplement' ? getEventTitle(event) : 'Use not stated here';
 }
 
+function isCompanyReported(sourceId: SourceId): boolean {
+  return sourceId === 'action-dates' || sourceId === 'sec-filings';
+}
+
 function isAboutOneUse({ kind, sourceId }: MedicineEvent): boolean {
-  return EVENT_KINDS[kind].topic.startsWith('use') || sourceId === 'action-dates';
+  return EVENT_KINDS[kind].topic.startsWith('use') || isCompanyReported(sourceId);
 }
 
 /** The caption keeps a sighting from reading as the day of the decision. */
@@ -50,18 +54,16 @@ export function getEventRowDate({ kind, date, earliestDate }: MedicineEvent): Ro
   return { value: date, caption: isSighting ? 'first seen' : undefined };
 }
 
-export function describeEntry({ event, region, record }: BriefEntry, today: CalendarDate): string {
+export function getDetailSuffix(
+  { event, region, record }: BriefEntry,
+  today: CalendarDate,
+): string {
   const estimatedDate =
     region === 'EU' && event.kind === 'positiveOpinion'
       ? record.estimatedDecisionDate
       : event.estimatedDecisionDate;
-  return joinDetails(
-    // A second date takes the ingredient's space.
-    describeProduct(estimatedDate || event.earliestDate ? { ...record, ingredient: '' } : record),
-    event.applicationNumber && formatApplicationNumbers([event.applicationNumber]),
-    event.earliestDate && describeEventDate(event),
-    estimatedDate && `decision estimated ${formatShortDate(estimatedDate, today)}`,
-  );
+  if (estimatedDate) return `decision estimated ${formatShortDate(estimatedDate, today)}`;
+  return event.applicationNumber ? formatApplicationNumbers([event.applicationNumber]) : '';
 }
 
 export function listEntryTags(entry: BriefEntry): TagProps[] {
@@ -69,6 +71,7 @@ export function listEntryTags(entry: BriefEntry): TagProps[] {
   return compact<TagProps>([
     { label: region, tone: region },
     getKindTag(entry),
+    isCompanyReported(event.sourceId) && { label: 'Company-reported' },
     event.isAccelerated && { label: 'Accelerated' },
     ...listProductLabels(entry).map((label) => ({ label })),
   ]);

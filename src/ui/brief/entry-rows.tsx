@@ -7,11 +7,12 @@ import { shortenCompanyName } from '@/models/company-name';
 import { ListRow } from '../components/list-row';
 import { joinDetails } from '../formatting';
 import { openEvent } from '../navigation';
-import { getEventTitle } from '../tracking/event-facts';
+import { describeEventDate, getEventTitle } from '../tracking/event-facts';
+import { ProductDetail } from '../tracking/product-detail';
 import {
-  describeEntry,
   describeEntryUse,
   findEventUse,
+  getDetailSuffix,
   getEventRowDate,
   listEntryTags,
 } from './entry-facts';
@@ -27,9 +28,11 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: BriefEntry })
       // The week's heading gives the year.
       referenceDate={entry.event.date ?? today}
       use={describeEntryUse(entry)}
-      subtitle={describeEntry(entry, today)}
+      subtitle={entry.event.earliestDate ? describeEventDate(entry.event) : ''}
       onPress={() => openEvent(entry.event)}
-    />
+    >
+      <ProductDetail record={entry.record} suffix={getDetailSuffix(entry, today)} />
+    </ListRow>
   );
 });
 

@@ -10,10 +10,9 @@ import { Segments } from '../components/chip';
 import { ListRow } from '../components/list-row';
 import { SearchField } from '../components/search-field';
 import type { TagProps } from '../components/tag';
-import { joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
 import { ReleaseListScreen } from '../release/release-list-screen';
-import { describeProduct } from '../tracking/product-line';
+import { ProductDetail } from '../tracking/product-detail';
 import { formatApplicationNumbers, getRecordDate, getStatusTag } from '../tracking/record-facts';
 import { describeRecordUse, getRecordKey } from '../tracking/record-row';
 import { SavedFiltersButton } from '../watchlist/filter-buttons';
@@ -64,15 +63,12 @@ function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
     <ListRow
       title={record.name}
       use={indications.length === 0 ? describeRecordUse(listed) : null}
-      subtitle={joinDetails(
-        reference,
-        describeProduct(record),
-        indications.length === 0 && 'conditions of use not available here',
-      )}
+      subtitle={indications.length === 0 ? 'conditions of use not available here' : ''}
       date={getRecordDate(listed)}
       tags={compact<TagProps>([{ label: region, tone: region }, getStatusTag(listed)])}
       onPress={() => openMedicine(listed.medicineId, region)}
     >
+      <ProductDetail record={record} suffix={reference} />
       <ConditionsOfUse indications={indications} />
     </ListRow>
   );

@@ -7,9 +7,8 @@ import { describeUses } from '@/models/use-summary';
 
 import { ListRow } from '../components/list-row';
 import type { TagProps } from '../components/tag';
-import { joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
-import { describeProduct } from './product-line';
+import { ProductDetail } from './product-detail';
 import {
   describeRelatedDate,
   formatApplicationNumbers,
@@ -38,11 +37,13 @@ export const RecordRow = memo(function RecordRow({
     <ListRow
       title={record.name}
       use={describeRecordUse(listed)}
-      subtitle={getSubtitle(listed)}
+      subtitle=""
       date={getRecordDate(listed)}
       tags={tags}
       onPress={() => openMedicine(listed.medicineId, region)}
-    />
+    >
+      <ProductDetail record={record} suffix={getDetailSuffix(listed)} />
+    </ListRow>
   );
 });
 
@@ -56,16 +57,13 @@ export function describeRecordUse({ region, record }: ListedRecord): string | nu
   return describeUses(record.useSummary);
 }
 
-function getSubtitle({ region, record }: ListedRecord): string {
-  return joinDetails(
-    describeProduct(record),
-    region === 'US'
-      ? formatApplicationNumbers(
-          record.isNewApplication
-            ? [...record.applicationNumbers].reverse()
-            : record.applicationNumbers,
-          1,
-        )
-      : describeRelatedDate(record),
-  );
+function getDetailSuffix({ region, record }: ListedRecord): string | null {
+  return region === 'US'
+    ? formatApplicationNumbers(
+        record.isNewApplication
+          ? [...record.applicationNumbers].reverse()
+          : record.applicationNumbers,
+        1,
+      )
+    : describeRelatedDate(record);
 }

@@ -10,7 +10,7 @@ import type { TagProps } from '../components/tag';
 import { formatCount, joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
 import { DecisionProgress } from './decision-progress';
-import { describeProduct } from './product-line';
+import { ProductDetail } from './product-detail';
 
 export function getUpcomingKey({ record, date, actionDate, variation }: UpcomingDate): string {
   return joinDetails(record.key, date, actionDate?.use, variation?.id);
@@ -39,11 +39,12 @@ export function UpcomingRow({
     <ListRow
       title={record.name}
       use={getUse(item)}
-      subtitle={describeProduct(record)}
+      subtitle=""
       date={{ value: date, caption: actionDate ? 'action date' : 'estimated' }}
       tags={tags}
       onPress={() => openMedicine(item.medicineId, region)}
     >
+      <ProductDetail record={record} />
       {region === 'EU' && !isPending && (
         <DecisionProgress
           opinionDate={variation ? variation.date : record.opinionDate}

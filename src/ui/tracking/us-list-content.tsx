@@ -73,7 +73,7 @@ export function UsListContent({
         <Banner
           tone="neutral"
           icon="info"
-          message="The label puts at least one use under accelerated approval. Without a label, FDA’s approval says so, and a later conversion may be missing."
+          message="The label puts at least one use under accelerated approval. Without a newer label, FDA’s approval says so, and a later conversion may be missing."
         />
       )}
       <Deferred>
