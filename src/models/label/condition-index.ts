@@ -16,11 +16,11 @@ const MIN_INDEXED_INDICATION_COUNT = 3;
 export interface IndexEntry {
   /** Null for the uses whose condition was not recognised. */
   title: string | null;
-  /** Distinct and youngest first; null for an indication without a known age. */
+  /** Distinct and youngest first; null where the label may cover other ages too. */
   ages: (IndicationAge | null)[];
   indications: RecordIndication[];
-  /** Those that name only a narrower condition, which has its own entry too. */
-  narrowerIndications: RecordIndication[];
+  /** Those that name only a narrower or broader condition, which has its own entry too. */
+  relatedIndications: RecordIndication[];
 }
 
 /** One entry for each condition of a label, in the label's order. */
@@ -31,14 +31,17 @@ export function buildConditionIndex(
   const indicationsByName = indexByKeys(labelIndications, ({ conditions }) =>
     conditions.map(({ name }) => name),
   );
-  const entries = Array.from(indicationsByName, ([name, indications]): IndexEntry => ({
-    title: formatTitle(name, indications),
-    ages: listAges(indications),
-    indications,
-    narrowerIndications: difference(labelIndications, indications).filter(({ conditions }) =>
-      conditions.some((condition) => isNarrower(condition.name, name)),
-    ),
-  }));
+  const entries = Array.from(indicationsByName, ([name, indications]): IndexEntry => {
+    const relatedIndications = difference(labelIndications, indications).filter(({ conditions }) =>
+      conditions.some((other) => isNarrower(other.name, name) || isNarrower(name, other.name)),
+    );
+    return {
+      title: formatTitle(name, indications),
+      ages: listAges(indications, relatedIndications),
+      indications,
+      relatedIndications,
+    };
+  });
   const unrecognised = labelIndications.filter(({ conditions }) => conditions.length === 0);
   if (unrecognised.length === 0) return entries;
   return [
@@ -47,7 +50,7 @@ export function buildConditionIndex(
       title: null,
       ages: listAges(unrecognised),
       indications: unrecognised,
-      narrowerIndications: [],
+      relatedIndications: [],
     },
   ];
 }
@@ -75,10 +78,19 @@ function formatTitle(name: string, indications: RecordIndication[]): string {
   return formatCondition({ name, purpose: purposes.map((each) => each ?? 'Treatment').join(', ') });
 }
 
-function listAges(indications: RecordIndication[]): IndexEntry['ages'] {
-  const ages = uniqBy(
-    indications.map(({ age }) => age),
-    (age) => age?.label,
+/** "Adults" alone would mislead where a broader condition's indication may cover children. */
+function listAges(
+  indications: RecordIndication[],
+  relatedIndications: RecordIndication[] = [],
+): IndexEntry['ages'] {
+  const ages = indications.map(({ age }) => age);
+  const mayCoverYounger = relatedIndications.some((related) =>
+    ages.every((age) => getMinimumDays(related.age) < getMinimumDays(age)),
   );
-  return sortBy(ages, (age) => (age ? (age.minimumDays ?? 0) : Infinity));
+  const distinctAges = uniqBy(mayCoverYounger ? [...ages, null] : ages, (age) => age?.label);
+  return sortBy(distinctAges, (age) => (age ? getMinimumDays(age) : Infinity));
+}
+
+function getMinimumDays(age: IndicationAge | null): number {
+  return age?.minimumDays ?? 0;
 }

@@ -14,7 +14,7 @@ export interface Excerpt {
   text: string;
   /** Each with the remarks that directly follow it, such as its limitations of use. */
   passages: Passage[];
-  narrowerPassages: Passage[];
+  relatedPassages: Passage[];
   /** Remarks from elsewhere in the text that may concern the condition too. */
   otherRemarks: Passage[];
 }
@@ -40,13 +40,13 @@ export function listExcerpts(
     ];
 
     const passages = selectPassages(entry.indications).flatMap(addFollowingRemarks);
-    const narrowerPassages = selectPassages(entry.narrowerIndications).flatMap(addFollowingRemarks);
-    const shownPassages = [...passages, ...narrowerPassages];
+    const relatedPassages = selectPassages(entry.relatedIndications).flatMap(addFollowingRemarks);
+    const shownPassages = [...passages, ...relatedPassages];
     if (shownPassages.length === 0) return [];
     const otherRemarks = difference(indication.passages, statements, shownPassages).filter(
       (remark) => mayConcernPassages(remark, shownPassages, statements),
     );
-    return [{ form, text: indication.text, passages, narrowerPassages, otherRemarks }];
+    return [{ form, text: indication.text, passages, relatedPassages, otherRemarks }];
   });
   return mergePresentations(excerpts, getWording);
 }
@@ -76,8 +76,8 @@ function listSpans(passage: Passage): Span[] {
   return [...(passage.leadIns ?? []), passage];
 }
 
-function getWording({ text, passages, narrowerPassages, otherRemarks }: Excerpt): string {
-  return [...passages, ...narrowerPassages, ...otherRemarks]
+function getWording({ text, passages, relatedPassages, otherRemarks }: Excerpt): string {
+  return [...passages, ...relatedPassages, ...otherRemarks]
     .flatMap(listSpans)
     .map(({ start, end }) => text.slice(start, end))
     .join('\n');

@@ -78,7 +78,7 @@ function Excerpts({
   return excerpts.map(({ form, text, ...excerpt }, index) => {
     const parts = [
       { caption: '', passages: excerpt.passages },
-      { caption: 'Narrower conditions', passages: excerpt.narrowerPassages },
+      { caption: 'Narrower or broader conditions', passages: excerpt.relatedPassages },
       {
         caption: 'Elsewhere in this section, perhaps about another use',
         passages: excerpt.otherRemarks,
@@ -98,7 +98,7 @@ function Excerpts({
   });
 }
 
-/** The known ages never stand alone for a condition that also has an indication of unknown age. */
+/** The known ages never stand alone where the label may cover others too. */
 function describeAges({ ages }: IndexEntry): string {
   const labels = compact(ages).map(({ label }) => label);
   if (labels.length === 0) return 'Ages: see text';

@@ -55,5 +55,5 @@ function listMedicineTags({ medicine: { us, eu }, isCritical }: MedicineDetail):
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center' },
-  warning: { justifyContent: 'center', marginVertical: -spacing.xs },
+  warning: { justifyContent: 'center', marginVertical: -spacing.xs, paddingVertical: spacing.xs },
 });

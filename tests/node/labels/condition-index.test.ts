@@ -72,7 +72,15 @@ describe('an entry', () => {
       GOUT,
       narrower,
     ]);
-    expect(getTexts('Gastric cancer', 'narrowerPassages')).toEqual([narrower]);
+    expect(getTexts('Gastric cancer', 'relatedPassages')).toEqual([narrower]);
+  });
+
+  test('does not read "Adults" alone when a broader condition covers children', async () => {
+    const { findEntry } = await readIndex([
+      'Velmora is indicated for the treatment of deep vein thrombosis in adults.',
+      'Velmora is indicated for the treatment of venous thromboembolism in children.',
+    ]);
+    expect(findEntry('Deep vein thrombosis').ages).toMatchObject([{ label: 'Adults' }, null]);
   });
 
   test('without a title holds a use whose condition is unknown', async () => {
