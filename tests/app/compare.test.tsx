@@ -60,3 +60,16 @@ test('with stale sources, a column says only that none was found as of their dat
   expect(await screen.findByText(/^No authorisation found as of \d/)).toBeOnTheScreen();
   expect(screen.queryByText('Not authorised in this region')).toBeNull();
 });
+
+describe("a medicine's card for a region without its record", () => {
+  test('opens a product with the same ingredient', async () => {
+    await renderApp({ initialUrl: `/medicine/${VELAROXABAN_TARNWICK}`, release });
+    await pressText('Thrombela');
+    expect(screen).toHavePathname('/medicine/eu-009603');
+  });
+
+  test('reads "No matching record" when no product has the ingredient', async () => {
+    await renderApp({ initialUrl: `/medicine/${QUORVEX}`, release });
+    expect(await screen.findByText('No matching record')).toBeOnTheScreen();
+  });
+});
