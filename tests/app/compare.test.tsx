@@ -44,7 +44,7 @@ test.each([
 test('three medicines have a cell each', async () => {
   await openComparison(EOSIVANT, 'eu-009502', 'eu-009504');
   expect(await screen.findByLabelText('Plaque psoriasis')).toHaveTextContent(
-    /Not found in this labelAdultsAdults/,
+    /EosivantNot found in this label.*ArtivaneAdults.*PsoraltaAdults/,
   );
 });
 
