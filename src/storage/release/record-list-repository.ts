@@ -23,6 +23,7 @@ import { storedUsRecordSchema, type UsStatus } from '@/models/us/us-record';
 
 import type { Database, Page } from '../database';
 import { buildValueList } from '../value-list';
+import { buildFirstSightingCondition } from './first-sighting-condition';
 import { euRecords, usRecords } from './schema/tracking';
 import { buildReadingsCondition } from './search/readings-condition';
 
@@ -118,6 +119,7 @@ function buildCondition({
     keys && inArray(table.key, buildValueList(keys)),
     statuses && inArray(table.status, statuses),
     dateRange ? between(dateColumn, dateRange.startDate, dateRange.endDate) : undefined,
+    dateRange && region === 'EU' ? buildFirstSightingCondition(dateRange) : undefined,
     ...flagConditions,
     search.trim() === ''
       ? undefined

@@ -13,14 +13,16 @@ import { readStatements } from '../../../labels/indications/read-passages';
 import { listUses } from '../../../labels/stated-indications';
 import { hasMarks, joinWithout } from '../../../sources/eu/opinion-wording';
 
+/** Those that most often tell a new use from an old one come first, since a row cuts a long line. */
 const QUALIFIER_CATEGORIES: BadgeCategory[] = [
-  'biomarker',
   'age',
-  'population',
-  'stage',
+  'biomarker',
   'line',
+  'population',
   'regimen',
+  'stage',
 ];
+const DEFAULT_AGE_LABEL = 'Adults';
 const REVISION_REMARK = 'revised wording';
 
 interface PassageUse {
@@ -46,7 +48,12 @@ export function describeNewUse(wording: WordingParagraph[]): string | null {
   const descriptions = differenceBy(newPassages, oldPassages, 'key').map((passage) => {
     const addedUses = difference(passage.uses, oldUses);
     return addedUses.length > 0
-      ? { ...passage, uses: addedUses, isRevision: false }
+      ? {
+          ...passage,
+          uses: addedUses,
+          qualifiers: difference(passage.qualifiers, [DEFAULT_AGE_LABEL]),
+          isRevision: false,
+        }
       : { ...passage, qualifiers: difference(passage.qualifiers, oldQualifiers), isRevision: true };
   });
   const additions = descriptions.filter(
@@ -67,7 +74,9 @@ function readPassageUses(
   return (text ? readStatements(text) : []).flatMap((reading) => {
     const { start, end, badges } = reading.passage;
     const listLabels = (categories: BadgeCategory[]): string[] =>
-      badges.filter(({ category }) => categories.includes(category)).map(({ label }) => label);
+      categories
+        .flatMap((category) => badges.filter((badge) => badge.category === category))
+        .map(({ label }) => label);
     const uses = listUses(text, [reading]);
     if (uses.length === 0) return [];
     return {
