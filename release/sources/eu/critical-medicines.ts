@@ -1,3 +1,5 @@
+import upperFirst from 'lodash/upperFirst';
+
 import { parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
 import {
   CRITICAL_LIST_URL,
@@ -5,6 +7,7 @@ import {
   type CriticalSubstance,
 } from '@/models/critical-entry';
 import { DATA_SOURCES } from '@/models/data-source';
+import { formatIngredient } from '@/models/us/readable-case';
 
 import { readRows, requireColumns, requireRows } from '../read-rows';
 import type { Snapshot } from '../snapshot';
@@ -25,12 +28,16 @@ const HEADER_PREFIXES = [
 const TITLE_DATE = /\d{1,2} [A-Z][a-z]+ \d{4}|\d{2}\/\d{2}\/\d{4}|\d{4}-\d{2}-\d{2}/;
 const TITLE_DATE_FORMATS = ['D MMMM YYYY', 'DD MMMM YYYY', 'DD/MM/YYYY', 'YYYY-MM-DD'];
 
+/** EMA prints a name in capitals, and its remark in brackets in lower case. */
+const UPPER_CASE_NAME = /^[^a-z]*(?=\(|$)/;
+
 type ListRow = Record<keyof CriticalSubstance, string>;
 
 export const criticalMedicinesSource: Source<CriticalSubstance> = {
   id: 'critical-medicines',
   rowSchema: criticalSubstanceSchema,
   isCumulative: true,
+  readerVersion: 2,
   retention: {
     describeRow,
     listKeys: ({ atcCode, substance, route }) => [`${atcCode}|${route}`, atcCode, substance],
@@ -80,6 +87,7 @@ function attachGroupHeadings(bodyRows: string[][]): ListRow[] {
 function parseSubstance(row: ListRow): CriticalSubstance {
   return criticalSubstanceSchema.parse({
     ...row,
+    substance: row.substance.replace(UPPER_CASE_NAME, (name) => upperFirst(formatIngredient(name))),
     route: row.route || null,
     groupHeading: row.groupHeading || null,
     inclusionDate: parseDateCell(row.inclusionDate),

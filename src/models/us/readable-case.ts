@@ -74,7 +74,7 @@ const SPONSOR_NAMES = new Map(
 
 const INGREDIENT_SPELLINGS = createSpellingMap(`
   ${ROMAN_NUMERALS} Cr Cu Ga Kr Lu Ra Rb Sm Sr Tc Tl Xe Yb
-  DNA Ebola Japanese NF rDNA Ringer's USP Willebrand Zaire
+  BCG DNA Ebola Japanese NF rDNA Ringer's USP Willebrand Zaire
 `);
 
 /** A word such as "StrataGraft" or "mRNA", whose capitals its source chose. */
