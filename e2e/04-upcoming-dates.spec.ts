@@ -10,7 +10,7 @@ test('an opinion shows its progress through the 67 days', async ({ app }) => {
 test('US action dates are labelled as company-reported and incomplete', async ({ app }) => {
   await app.pressButton('Upcoming dates');
   await expect(app.getButton('Carvenzo')).toContainText('Company-reported');
-  await expect(app.getText('5 company-reported dates, which is not all of them')).toBeVisible();
+  await expect(app.getText('6 company-reported dates, which is not all of them')).toBeVisible();
 });
 
 test('a date moves to Decision pending by the phone’s clock while offline', async ({

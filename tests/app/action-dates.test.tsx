@@ -1,19 +1,28 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { getLocalDate } from '@/models/calendar-date';
+import { buildSampleRelease } from '@dev/build-sample-release';
 import { createSampleSnapshots } from '@dev/sample/sample-snapshots';
 import { buildRelease } from '@release/build-release';
 import { packageRelease } from '@release/publish/package-release';
 import { SOURCES } from '@release/sources';
 import { SnapshotSet } from '@release/sources/snapshot-set';
-import { getLocalDate } from '@/models/calendar-date';
 
 import { renderApp } from './render-app';
 
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
+
 const MOVED_ENTRY_URL = '/medicine/us-action-wexcombe-therapeutics-wx-310';
 
+let sampleRelease;
+
+beforeAll(async () => {
+  sampleRelease = await buildSampleRelease(new Date());
+});
+
 test("a filing's entry is company-reported, quotes its sentence and links to the filing", async () => {
-  await renderApp({ initialUrl: MOVED_ENTRY_URL });
+  await renderApp({ initialUrl: MOVED_ENTRY_URL, release: sampleRelease });
   expect(await screen.findByText(/^“The FDA has extended the PDUFA .*”$/)).toBeOnTheScreen();
   expect(screen.getByText('Company-reported')).toBeOnTheScreen();
   fireEvent.press(screen.getByText(/^Wexcombe Therapeutics, 8-K filed/));
@@ -26,8 +35,8 @@ test.each([
   [MOVED_ENTRY_URL, /Action date moved/],
   ['/medicine/us-action-fennick-bay-pharma-dorvelimab', /No decision was found in the 90 days/],
 ])('the history of %s reads %s', async (initialUrl, expectedText) => {
-  await renderApp({ initialUrl });
-  fireEvent.press(await screen.findByText(/history/i));
+  await renderApp({ initialUrl, release: sampleRelease });
+  fireEvent.press(await screen.findByText(/^Authorisation history/));
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
