@@ -36,7 +36,6 @@ test.each([
   ['/medicine/us-action-fennick-bay-pharma-dorvelimab', /No decision was found in the 90 days/],
 ])('the history of %s reads %s', async (initialUrl, expectedText) => {
   await renderApp({ initialUrl, release: sampleRelease });
-  fireEvent.press(await screen.findByText(/^Authorisation history/));
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 

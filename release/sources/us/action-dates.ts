@@ -2,13 +2,12 @@ import { readFile } from 'node:fs/promises';
 
 import attempt from 'lodash/attempt';
 import differenceBy from 'lodash/differenceBy';
-import inRange from 'lodash/inRange';
 import isError from 'lodash/isError';
 import max from 'lodash/max';
 import uniq from 'lodash/uniq';
 import { z } from 'zod';
 
-import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
+import type { CalendarDate } from '@/models/calendar-date';
 import { collapseWhitespace, foldText } from '@/models/text-folding';
 import { actionDateSchema, type ActionDate } from '@/models/us/action-date';
 
@@ -47,10 +46,6 @@ const OUTCOMES = new Map<string, ActionDate['outcome']>([
 
 export const DEFAULT_ACTION_DATES_FILE = 'release/action-dates.csv';
 
-/** A review lasts a year at most, and an extension three months. */
-const MAX_DAYS_AFTER_AS_OF_DATE = 550;
-const MAX_DAYS_BEFORE_AS_OF_DATE = 3650;
-
 const actionDateRowSchema = actionDateSchema.extend({
   /** The row is no entry, and hides what the filings say of this product and date. */
   isHidden: z.boolean().optional(),
@@ -81,6 +76,7 @@ export function readActionDates(
   const lines = readTypedTable(csv, COLUMNS, 'The table of action dates');
   const parseDate = createTypedDateParser(
     lines.flatMap(({ cells }) => [cells['Action date'], cells['As of']]),
+    today,
   );
   const parseLine = (line: TypedRow<Column>): ActionDateRow => parseRow(line, parseDate, today);
   const result = readRows(
@@ -133,12 +129,6 @@ function parseRow(
   const asOfDate = parseDate(cells['As of'], 'As of');
   if (isFutureDate(asOfDate, today)) throw new Error(`As of "${cells['As of']}" is in the future`);
   const date = parseDate(cells['Action date'], 'Action date');
-  const dayCount = countDaysBetween(asOfDate, date);
-  if (!inRange(dayCount, -MAX_DAYS_BEFORE_AS_OF_DATE, MAX_DAYS_AFTER_AS_OF_DATE)) {
-    throw new Error(
-      `Action date "${cells['Action date']}" is too far from As of "${cells['As of']}"; check both years`,
-    );
-  }
   const [product = '', ...furtherNames] = requireName(cells, 'Product').split('\n');
   return {
     product,
