@@ -17,7 +17,7 @@ import { useReleasePages, useReleaseQuery } from './use-release-query';
 import { useToday } from './use-today';
 
 export function useReleaseSearch(search: string): ListState<SearchResult> {
-  return useReleasePages([...queryKeys.release.root, 'search', search], (database, page) =>
+  return useReleasePages(queryKeys.release.search(search), (database, page) =>
     searchRelease(database, search, page),
   );
 }
@@ -30,14 +30,14 @@ export function useMedicineSearch(search: string): ListState<MedicineMatch> {
 
 export function useConditionListing(name: string): UseQueryResult<ConditionListing | null> {
   const today = useToday();
-  return useReleaseQuery([...queryKeys.release.root, 'condition', name, today], (database) =>
+  return useReleaseQuery(queryKeys.release.condition(name, today), (database) =>
     findConditionListing(database, name, today),
   );
 }
 
 export function useGroupMembers(group: MedicineGroup): CountedListState<GroupMember> {
   return useReleasePages(
-    [...queryKeys.release.root, 'group-members', group],
+    queryKeys.release.groupMembers(group.field, group.name),
     (database, page) => listGroupMembers(database, group, page),
     (database) => countGroupMembers(database, group),
   );

@@ -14,9 +14,9 @@ export function runTypeScriptFile(file: string, args: string[], environment = {}
   });
 }
 
-/** The medicines that `release:inspect` prints. */
-export function inspectRelease(directory: string) {
-  const { status, stdout, stderr } = runNpmScript('release:inspect', directory);
+/** The lines that `release:inspect` prints. */
+export function inspectRelease(directory: string, ...args: string[]) {
+  const { status, stdout, stderr } = runNpmScript('release:inspect', directory, ...args);
   if (status !== 0) throw new Error(stderr);
   return stdout
     .trimEnd()

@@ -4,7 +4,6 @@ import takeWhile from 'lodash/takeWhile';
 import { cleanBrandName } from '../brand';
 import { getPrimaryRecord, type Medicine } from '../medicine';
 import type { Region } from '../region';
-import { buildRecordText } from './product-text';
 import { foldSearchText, getNameKey, matchesReadings, type SearchQuery } from './search-query';
 import type { Topic } from './topic';
 
@@ -62,16 +61,14 @@ export function mergeMatches(
   ];
 }
 
-/** The region whose brand, or else whose number or company, alone fits `query`. */
+/** The region whose brand fits `query` better than the other's, or else whose number was typed. */
 function findTypedRegion({ us, eu }: Medicine, query: SearchQuery): Region | undefined {
   if (!us || !eu || us.name === eu.name) return undefined;
-  const outcomes = [
-    [isExactName(us.name, query), isExactName(eu.name, query)],
-    [matchesWords(us.name, query), matchesWords(eu.name, query)],
-    [us, eu].map((record) => matchesReadings(buildRecordText(record, eu.atcCodes), query.readings)),
-  ];
-  const outcome = outcomes.find(([fitsUs, fitsEu]) => fitsUs !== fitsEu);
-  return outcome && (outcome[0] ? 'US' : 'EU');
+  for (const matches of [isExactName, matchesWords]) {
+    const matchesUs = matches(us.name, query);
+    if (matchesUs !== matches(eu.name, query)) return matchesUs ? 'US' : 'EU';
+  }
+  return us.applicationNumbers.some((number) => number.includes(query.nameKey)) ? 'US' : undefined;
 }
 
 function isExactName(name: string, query: SearchQuery): boolean {

@@ -1,12 +1,13 @@
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
+import uniq from 'lodash/uniq';
 
 import { getCompanyKey } from '../company';
 import { shortenCompanyName } from '../company-name';
 import { foldRegionalSpelling } from '../regional-spelling';
 import { joinWordings } from './product-text';
-import { foldSearchText } from './search-query';
+import { foldSearchText, getNameKey } from './search-query';
 
 export const TOPIC_TYPES = ['condition', 'target', 'company'] as const;
 
@@ -28,6 +29,8 @@ export interface IndexedTopic extends Topic {
 const POSSESSIVE = /['’]s\b/gi;
 const PLURAL_ENDING = /(...[^isu])s$/;
 const IGNORED_WORDS = new Set(['of', 'the']);
+/** Words that hundreds of companies have after their own name. */
+const GENERIC_COMPANY_WORDS = / (?:bio|euro|health|inter|lab|med|pharm|thera|us)\w*/g;
 
 /** Equal for both spellings, for plurals, and for MeSH's inverted form: "Arthritis, Rheumatoid". */
 export function foldConditionName(name: string): string {
@@ -54,8 +57,15 @@ export function buildCompanyTopics(spellings: string[]): IndexedTopic[] {
         type: 'company',
         id: key,
         name,
-        searchText: joinWordings([name, key, ...companySpellings].map(foldSearchText)),
+        searchText: joinWordings(
+          [name, key, ...uniq(companySpellings)].flatMap(listCompanyWordings),
+        ),
         recordCount: companySpellings.length,
       };
     });
+}
+
+function listCompanyWordings(spelling: string): string[] {
+  const words = foldSearchText(shortenCompanyName(spelling)).replace(GENERIC_COMPANY_WORDS, '');
+  return [getNameKey(spelling), words];
 }

@@ -8,7 +8,12 @@ import { actionDatesSource } from '@release/sources/us/action-dates';
 import { drugsFdaSource } from '@release/sources/us/drugs-fda';
 
 import { inspectRelease, runNpmScript } from '../../support/child-processes';
-import { buildEmaOpinion, buildEuInput, setRows } from '../../support/eu-builders';
+import {
+  buildEmaMedicine,
+  buildEmaOpinion,
+  buildEuInput,
+  setRows,
+} from '../../support/eu-builders';
 import { buildHtmlTable } from '../../support/provider-files';
 import { setUpTemporaryDirectories } from '../../support/temporary-directory';
 import { buildActionDate, buildApplication } from '../../support/us-builders';
@@ -98,6 +103,26 @@ describe('release:inspect', () => {
     expect(runNpmScript('release:inspect', outputDirectory)).toMatchObject(
       describeFailure('holds no release'),
     );
+  });
+
+  test("--search prints Home's results", () => {
+    runRelease();
+    expect(inspectRelease(outputDirectory, '--search', 'tessaprim')).toEqual([
+      { type: 'suggestion', name: 'Tessaprin', id: 'us-action-norvane-tessaprin' },
+    ]);
+  });
+
+  test('--condition prints the medicines for the best-matching condition', async () => {
+    const medicine = buildEmaMedicine({ indication: 'Treatment of multiple myeloma in adults.' });
+    await archiveSnapshots(
+      sourcesDirectory,
+      buildEuInput({ medicines: [medicine] }).snapshots,
+      '2026-09-01',
+    );
+    runRelease();
+    expect(inspectRelease(outputDirectory, '--condition', 'myel')).toEqual([
+      { id: 'eu-009001', name: 'Velmora', regions: ['EU'] },
+    ]);
   });
 
   test('prints null for each unknown value', () => {

@@ -1,5 +1,6 @@
-import { and, between, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { distance } from 'fastest-levenshtein';
+import compact from 'lodash/compact';
 import min from 'lodash/min';
 import uniqBy from 'lodash/uniqBy';
 
@@ -13,10 +14,12 @@ import { listMedicines } from '../medicine-repository';
 import { searchTopics } from '../schema/search';
 import {
   buildFieldCondition,
+  IS_TERM_IN_RANGE,
   IS_TOPIC_OF_TERM,
   searchTerms,
   TERM_UPPER_BOUND,
   topicTerms,
+  type TermRange,
 } from './term-index';
 
 const MIN_KEY_LENGTH = 4;
@@ -26,7 +29,15 @@ const MAX_SUGGESTION_COUNT = 3;
 const TOPIC_PREFIX_LENGTH = 3;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
+type ProductField = 'name' | 'substance';
+
 interface Candidate extends Omit<Suggestion, 'type'> {
+  editCount: number;
+}
+
+interface CloseTerm {
+  field: ProductField;
+  term: string;
   editCount: number;
 }
 
@@ -37,9 +48,12 @@ export async function listSuggestions(
 ): Promise<Suggestion[]> {
   // A number that is one digit away is another product, not a misspelling.
   if (nameKey.length < MIN_KEY_LENGTH || /\d/.test(nameKey)) return [];
+  const closeTerms = await listCloseTerms(database, { name: nameKey, substance: substanceKey });
+  const productCandidates = await Promise.all(
+    closeTerms.slice(0, MAX_SUGGESTION_COUNT).map((term) => findProductCandidate(database, term)),
+  );
   const candidates = [
-    ...(await listProductCandidates(database, 'name', nameKey)),
-    ...(await listProductCandidates(database, 'substance', substanceKey)),
+    ...compact(productCandidates),
     ...(await listTopicCandidates(database, nameKey)),
   ];
   return uniqBy(selectClosest(candidates, nameKey), ({ name }) => getNameKey(name))
@@ -56,55 +70,68 @@ function selectClosest<Item extends { editCount: number }>(items: Item[], key: s
   return items.filter((item) => item.editCount === editCount);
 }
 
-async function listProductCandidates(
+/** Reads the terms with a key's initial, and those that differ from it in the initial alone. */
+async function listCloseTerms(
   database: Database,
-  field: 'name' | 'substance',
-  key: string,
-): Promise<Candidate[]> {
-  if (key.length < MIN_KEY_LENGTH) return [];
-  const { term, recordKey, medicineId } = searchTerms;
-  const isInField = buildFieldCondition(field);
-  const hasSameInitial = and(
-    between(term, key.charAt(0), key.charAt(0) + TERM_UPPER_BOUND),
-    sql`abs(length(${term}) - ${key.length}) <= ${getMaxEditCount(key)}`,
+  keys: Record<ProductField, string>,
+): Promise<CloseTerm[]> {
+  const fields = (['name', 'substance'] as const).filter((field) => keys[field] !== '');
+  const ranges = fields.flatMap((field) =>
+    [true, false].flatMap((isActive) =>
+      ALPHABET.map((letter): TermRange => {
+        const variant = letter + keys[field].slice(1);
+        return variant === keys[field]
+          ? [field, isActive, letter, letter + TERM_UPPER_BOUND]
+          : [field, isActive, variant, variant];
+      }),
+    ),
   );
-  const hasOtherInitial = inArray(
-    term,
-    ALPHABET.map((letter) => letter + key.slice(1)),
-  );
+  const lengths = fields.map((field) => keys[field].length);
+  const maxEditCount = getMaxEditCount(keys.name);
   // The terms cross from SQLite as two values instead of hundreds of rows.
-  const termsJson = sql<string>`json_group_array(${term})`;
-  const termRows = await database
-    .select({ termsJson })
-    .from(searchTerms)
-    .where(and(isInField, hasSameInitial))
-    .unionAll(
-      database.select({ termsJson }).from(searchTerms).where(and(isInField, hasOtherInitial)),
+  const joinTerms = (field: ProductField): SQL<string | null> =>
+    sql`group_concat(${searchTerms.term}) filter (where ${searchTerms.field} = ${field})`;
+  const [row] = await database
+    .select({ name: joinTerms('name'), substance: joinTerms('substance') })
+    .from(sql`json_each(${JSON.stringify(ranges)})`)
+    .crossJoin(searchTerms)
+    .where(
+      and(
+        IS_TERM_IN_RANGE,
+        between(
+          sql`length(${searchTerms.term})`,
+          Math.min(...lengths) - maxEditCount,
+          Math.max(...lengths) + maxEditCount,
+        ),
+      ),
     );
-  const closestTerms = selectClosest(
-    termRows
-      .flatMap((row): string[] => JSON.parse(row.termsJson))
-      .map((text) => ({ text, editCount: distance(key, text) })),
-    key,
+  const terms = fields.flatMap((field) =>
+    (row?.[field]?.split(',') ?? []).map((term) => ({
+      field,
+      term,
+      editCount: distance(keys[field], term),
+    })),
   );
+  return uniqBy(selectClosest(terms, keys.name), 'term');
+}
 
-  const candidates: Candidate[] = [];
-  for (const { text, editCount } of uniqBy(closestTerms, 'text').slice(0, MAX_SUGGESTION_COUNT)) {
-    const [row] = await database
-      .select({ recordKey, medicineId })
-      .from(searchTerms)
-      .where(and(isInField, eq(term, text)))
-      .limit(1);
-    const [medicine] = await listMedicines(database, row ? [row.medicineId] : []);
-    const record = [medicine?.us, medicine?.eu].find((each) => each?.key === row?.recordKey);
-    if (!medicine || !record) continue;
-    const name =
-      field === 'name'
-        ? cleanBrandName(record.name)
-        : getIngredientKey(record.ingredient).replaceAll('+', ', ');
-    candidates.push({ id: medicine.id, name, editCount });
-  }
-  return candidates;
+async function findProductCandidate(
+  database: Database,
+  { field, term, editCount }: CloseTerm,
+): Promise<Candidate | null> {
+  const [row] = await database
+    .select()
+    .from(searchTerms)
+    .where(and(buildFieldCondition(field), eq(searchTerms.term, term)))
+    .limit(1);
+  const [medicine] = await listMedicines(database, row ? [row.medicineId] : []);
+  const record = [medicine?.us, medicine?.eu].find((each) => each?.key === row?.recordKey);
+  if (!medicine || !record) return null;
+  const name =
+    field === 'name'
+      ? cleanBrandName(record.name)
+      : getIngredientKey(record.ingredient).replaceAll('+', ', ');
+  return { id: medicine.id, name, editCount };
 }
 
 /** Compares `key` with each wording and each word, so `myelona` finds Multiple myeloma. */

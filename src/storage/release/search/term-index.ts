@@ -1,4 +1,4 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Reading } from '@/models/search/search-query';
@@ -16,13 +16,19 @@ export const searchTerms = sqliteTable('search_terms', {
   recordKey: text('record_key').notNull(),
   medicineId: text('medicine_id').notNull(),
 });
-export type TermField = typeof searchTerms.$inferSelect.field;
+type TermField = typeof searchTerms.$inferSelect.field;
 
 export const topicTerms = sqliteTable('topic_terms', {
   term: text('term').notNull(),
   type: text('type').notNull(),
   id: text('id').notNull(),
 });
+
+export type TermRange = [field: TermField, isActive: boolean, firstTerm: string, lastTerm: string];
+
+/** Joins `searchTerms` to a `json_each` over a list of `TermRange`. */
+export const IS_TERM_IN_RANGE = sql`${searchTerms.field} = value->>0
+  and ${searchTerms.isActive} = value->>1 and ${searchTerms.term} between value->>2 and value->>3`;
 
 export const IS_TOPIC_OF_TERM = and(
   eq(searchTopics.type, topicTerms.type),
@@ -37,8 +43,8 @@ export function buildFieldCondition(field: TermField): SQL | undefined {
   return and(eq(searchTerms.field, field), inArray(searchTerms.isActive, [true, false]));
 }
 
-/** The first word that an index can hold. People tend to type the distinctive word first. */
+/** The first word that is long enough to be selective. People tend to type the distinctive word first. */
 export function getLookupWord(reading: Reading): string {
   const text = reading.join(' ');
-  return /\S{2,}/.exec(text)?.[0] ?? text;
+  return (/\S{3,}/.exec(text) ?? /\S{2}/.exec(text))?.[0] ?? text;
 }

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 
 import { getMolecularKey, getTargetKey } from '@/models/molecular/molecular-search';
 import { joinWordings } from '@/models/search/product-text';
-import { foldSearchText, splitTerms } from '@/models/search/search-query';
+import { foldSearchText, getNameKey, splitTerms } from '@/models/search/search-query';
 import type { TopicMatch } from '@/models/search/search-result';
 import { foldConditionName, TOPIC_TYPES, type Topic } from '@/models/search/topic';
 
@@ -19,7 +19,7 @@ const MAX_TOPIC_COUNT = 6;
 const FOLDS_BY_TYPE: Record<Topic['type'], ((text: string) => string)[]> = {
   condition: [foldSearchText, foldConditionName],
   target: [getMolecularKey, getTargetKey],
-  company: [foldSearchText],
+  company: [foldSearchText, getNameKey],
 };
 
 /** A whole name first, then a whole synonym, then word beginnings; each by its number of records. */
