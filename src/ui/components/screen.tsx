@@ -119,10 +119,16 @@ export function ScreenTitle({ title, overline, subtitle }: ScreenTitleProps): Re
 const MAX_HEADER_BUTTON_COUNT = 4;
 
 /** Repeats the header's `title` in full where the header may have to shorten it. */
-export function LongTitle({ title }: { title: string }): ReactNode {
+export function LongTitle({
+  title,
+  headerButtonCount = MAX_HEADER_BUTTON_COUNT,
+}: {
+  title: string;
+  headerButtonCount?: number;
+}): ReactNode {
   const { width } = useWindowDimensions();
   const titleWidth = useTextScaledSize(title.length * sizes.headerCharacterWidth);
-  if (titleWidth <= width - MAX_HEADER_BUTTON_COUNT * sizes.control) return null;
+  if (titleWidth <= width - headerButtonCount * sizes.control) return null;
   return (
     <AppText selectable variant="title">
       {title}

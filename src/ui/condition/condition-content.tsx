@@ -93,7 +93,7 @@ export function ConditionContent({
         </Column>
       }
     >
-      <LongTitle title={name} />
+      <LongTitle title={name} headerButtonCount={2} />
       <ConditionChips
         filters={filters}
         biomarkerChoices={view?.biomarkerChoices ?? []}

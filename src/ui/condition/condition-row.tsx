@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCondition } from '@/models/label/stated-indication';
 import type { ConditionMedicine, ConditionRecord } from '@/models/search/condition-listing';
-import type { ConditionUse } from '@/models/search/condition-use';
+import { listBiomarkerChoices, type ConditionUse } from '@/models/search/condition-use';
 import { foldText } from '@/models/text-folding';
 import { describeUses, summariseUses } from '@/models/use-summary';
 
@@ -76,7 +76,17 @@ function listSharedBadges(records: ConditionRecord[]): TagProps[] {
       .filter(({ label }) => !sharedBadges.some((badge) => badge.label === label))
       .map((badge) => ({ ...badge, label: `${region}: ${badge.label}` })),
   );
-  return [...sharedBadges, ...regionalBadges];
+  return [...listGeneBadges(allUses), ...sharedBadges, ...regionalBadges];
+}
+
+/** The gene alone, where the indications require different variants of one gene. */
+function listGeneBadges(uses: ConditionUse[]): TagProps[] {
+  const listBiomarkerBadges = ({ qualifiers }: ConditionUse): TagProps[] =>
+    qualifiers.filter(({ category }) => category === 'biomarker');
+  const genes = uniq(uses.flatMap(listBiomarkerChoices));
+  const isRequired = genes.length === 1 && uses.every((use) => listBiomarkerBadges(use).length > 0);
+  if (!isRequired || intersectBadges(uses, listBiomarkerBadges).length > 0) return [];
+  return genes.map((label) => ({ label, tone: getBadgeTone('biomarker') }));
 }
 
 function intersectBadges(

@@ -55,7 +55,7 @@ export function GroupContent({
       )}
       emptyState={{ icon: 'search', message: TEXTS[field].emptyMessage }}
     >
-      <LongTitle title={title} />
+      <LongTitle title={title} headerButtonCount={2} />
     </ReleaseListScreen>
   );
 }
