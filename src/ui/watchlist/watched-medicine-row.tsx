@@ -5,6 +5,7 @@ import { useMedicineBatch, type WatchedMedicine } from '@/hooks/use-watched-medi
 import { formatDate, type CalendarDate } from '@/models/calendar-date';
 import type { MedicineEvent } from '@/models/events/event';
 import { isLabelEvent } from '@/models/events/label-event-kinds';
+import { getPrimaryRecord, listOtherBrands } from '@/models/medicine';
 import { isDecisionPending, type UpcomingDate } from '@/models/upcoming-dates';
 
 import { Caption } from '../components/app-text';
@@ -14,6 +15,7 @@ import { openEvent } from '../navigation';
 import { createStyleHook } from '../theme';
 import { radii, spacing, tones } from '../tokens';
 import { describeEventDate, getEventTitle } from '../tracking/event-facts';
+import { ProductDetail } from '../tracking/product-detail';
 import { WatchItemRow } from './watch-item-row';
 
 const MAX_EVENT_COUNT = 3;
@@ -33,6 +35,7 @@ export function WatchedMedicineRow({
   onDelete,
 }: WatchedMedicineRowProps): ReactNode {
   const medicine = useMedicineBatch(batchIds)[item.targetId];
+  const region = item.region ?? undefined;
   const nextDate =
     upcomingDates.find(({ date }) => !isDecisionPending(date, today)) ?? upcomingDates.at(-1);
   const labelEvent = unseenEvents.find(isLabelEvent);
@@ -41,8 +44,12 @@ export function WatchedMedicineRow({
       item={item}
       onOpen={labelEvent && (() => openEvent(labelEvent))}
       onDelete={onDelete}
-      {...(medicine && getMedicineRowText(medicine, item.region ?? undefined))}
+      {...(medicine && {
+        ...getMedicineRowText(medicine, region),
+        subtitle: joinDetails(...listOtherBrands(medicine, item.name)),
+      })}
     >
+      {medicine && <ProductDetail record={getPrimaryRecord(medicine, region)} />}
       {nextDate && <Caption color="text">{describeNextDate(nextDate, today)}</Caption>}
       {unseenEvents.length > 0 && <UnseenEventList events={unseenEvents} />}
     </WatchItemRow>
