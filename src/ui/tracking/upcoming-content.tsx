@@ -19,7 +19,7 @@ export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNod
   return (
     <ReleaseListScreen
       title="Upcoming dates"
-      coverage="Estimated EC decisions on new medicines and new uses, and the US action dates that companies have reported."
+      coverage="Estimated EC decisions on new medicines and new uses, and the US action dates that companies have reported. FDA publishes no action dates."
       sourceIds={['ema-medicines', 'action-dates']}
       supportingSourceIds={['union-register', 'ema-post-authorisation', 'drugs-fda', 'sec-filings']}
       list={list}
@@ -34,7 +34,7 @@ export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNod
       }}
     >
       {actionDateCount !== undefined && (
-        <Caption>{`FDA publishes no action dates. This list has ${formatCount(actionDateCount, 'company-reported date')}, which is not all of them.`}</Caption>
+        <Caption>{`US: ${formatCount(actionDateCount, 'company-reported date')}, which is not all of them.`}</Caption>
       )}
     </ReleaseListScreen>
   );
