@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import find from 'lodash/find';
 
+import { getUtcDate } from '@/models/calendar-date';
 import { archiveSnapshots } from '@dev/archive-snapshots';
 import { actionDatesSource } from '@release/sources/us/action-dates';
 import { drugsFdaSource } from '@release/sources/us/drugs-fda';
@@ -20,6 +21,9 @@ import { buildActionDate, buildApplication } from '../../support/us-builders';
 
 const ACTION_DATES_HEADER =
   'Product,Other names,Company,Use,Kind,Action date,Source link,As of,Outcome';
+
+// The command runs on the real clock, and an old action date would no longer be pending.
+const ACTION_DATE = getUtcDate(new Date());
 
 const createDirectory = setUpTemporaryDirectories();
 let sourcesDirectory;
@@ -52,7 +56,12 @@ beforeEach(async () => {
   outputDirectory = createDirectory();
   const { snapshots } = buildEuInput({ medicines: [buildEmaOpinion()] });
   setRows(snapshots, drugsFdaSource, [buildApplication()], '2026-08-28');
-  setRows(snapshots, actionDatesSource, [buildActionDate({ product: 'Tessaprin' })], '2026-08-15');
+  setRows(
+    snapshots,
+    actionDatesSource,
+    [buildActionDate({ product: 'Tessaprin', date: ACTION_DATE })],
+    '2026-08-15',
+  );
   await archiveSnapshots(sourcesDirectory, snapshots, '2026-09-01');
 });
 
@@ -143,7 +152,7 @@ describe('release:inspect', () => {
       opinionDate: null,
       euDecisionDate: null,
       estEcDecisionDate: null,
-      pdufaDate: '2024-03-20',
+      pdufaDate: ACTION_DATE,
       status: 'pending',
       usStatus: 'pending',
       euStatus: null,
