@@ -18,9 +18,9 @@ export function isMissingFile(error: unknown): boolean {
   );
 }
 
-/** Whether the next request may fail too, as it would not after a missing or unreadable file. */
+/** Whether the next request may fail too, as it would not after a missing, oversized or unreadable file. */
 export function isHostFailure(error: unknown): boolean {
-  return error instanceof RequestError && !isMissingFile(error);
+  return error instanceof RequestError && error.failure !== 'tooLarge' && !isMissingFile(error);
 }
 
 /** One run's work on a label source, whose rows accumulate over many runs. */

@@ -3,6 +3,7 @@ import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
 import { DOCUMENTS_INDEX_URL } from '@release/sources/labels/documents-index';
 import { euLabelsSource } from '@release/sources/labels/eu-labels';
 import { REGISTER_PRODUCTS_URL } from '@release/sources/labels/register-annexes';
+import { MAX_PDF_BYTE_COUNT } from '@release/sources/size-limits';
 
 import { buildEmaMedicine, setRows } from '../../support/eu-builders';
 import {
@@ -135,6 +136,17 @@ describe('failures', () => {
       routes: { [EMA_URLS[1]]: sendRateLimit },
     });
     expect(listSources()).toEqual(['ema', 'unionRegister', 'unionRegister']);
+  });
+
+  test('continues after oversized PDFs, and reports each', async () => {
+    const sendOversizedPdf = (_request, response) =>
+      response.set('Content-Length', String(MAX_PDF_BYTE_COUNT + 1)).write('%PDF');
+    await fetchLabels({
+      routes: Object.fromEntries(ANNEX_URLS.map((url) => [url, sendOversizedPdf])),
+    });
+    expect(harness.getSnapshot().rejections).toEqual(
+      ANNEX_URLS.map((url) => expect.stringContaining(url)),
+    );
   });
 
   test('fails when it is throttled before any download', async () => {
