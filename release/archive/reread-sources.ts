@@ -1,3 +1,5 @@
+import max from 'lodash/max';
+
 import { DATA_SOURCES } from '@/models/data-source';
 import { describeError } from '@/models/error-description';
 
@@ -85,7 +87,9 @@ async function replayFetches(
         downloadBytes: replayDownloads(recording, documents),
         saveCheckpoint: async () => {},
       });
-      const snapshot = checkDownload(source, download, archived.snapshot, today);
+      // A feed's download includes the stored rows of later recordings, which are not future-dated.
+      const latestDate = max([today, recordings.at(-1)?.date]) ?? today;
+      const snapshot = checkDownload(source, download, archived.snapshot, latestDate);
       const isRereading = recording !== refusedRecording;
       archived = {
         ...mergeDownload(source, archived, snapshot, { today, isRereading }),

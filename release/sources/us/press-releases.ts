@@ -20,6 +20,7 @@ export const pressReleasesSource: Source<Announcement> = {
   // The feed holds twenty items, of which none may be an approval.
   isCumulative: false,
   maxRecordingCount: FEED_RECORDING_COUNT,
+  listPastDates: (row) => [row.date],
   async fetchSnapshot(context) {
     const storedRows = context.snapshots.getRows(pressReleasesSource);
     return readPressReleases(await downloadText(context, FEED_URL), storedRows);

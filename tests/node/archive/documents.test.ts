@@ -24,9 +24,9 @@ function refuseLayout() {
   throw new Error('unknown layout');
 }
 
-function fetchText(source, text) {
+function fetchText(source, text, today = TODAY) {
   const downloadBytes = async () => Buffer.from(text);
-  return fetchSources(directory, [source], { ...OFFLINE_ENVIRONMENT, today: TODAY, downloadBytes });
+  return fetchSources(directory, [source], { ...OFFLINE_ENVIRONMENT, today, downloadBytes });
 }
 
 async function reread(source) {
@@ -91,6 +91,20 @@ describe('a list', () => {
       await fetchText({ ...createSource(1, () => []), maxRecordingCount: 2 }, text);
     const appendText = (text, storedRows) => [...storedRows, text];
     expect(await reread(createSource(2, appendText))).toMatchObject({ rows: ['b', 'c'] });
+  });
+
+  test('with stored rows from later recordings is re-read from the earlier ones too', async () => {
+    const createFeed = (readerVersion) => ({
+      ...createSource(readerVersion, (date, storedRows) => [
+        ...storedRows.filter((row) => !row.startsWith(date)),
+        `${date} v${readerVersion}`,
+      ]),
+      maxRecordingCount: 3,
+      listPastDates: (row) => [row.split(' ')[0]],
+    });
+    const dates = ['2026-07-01', '2026-08-01', '2026-09-01'];
+    for (const date of dates) await fetchText(createFeed(1), date, date);
+    expect((await reread(createFeed(2))).rows).toEqual(dates.map((date) => `${date} v2`));
   });
 });
 
