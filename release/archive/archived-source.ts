@@ -14,6 +14,13 @@ const recordingSchema = z.object({
 });
 export type Recording = z.infer<typeof recordingSchema>;
 
+export const absenceSchema = z.object({
+  lastListedDate: calendarDateSchema,
+  missingSinceDate: calendarDateSchema,
+  isDelisted: z.boolean(),
+  isRejected: z.boolean().optional(),
+});
+
 const sourceStateSchema = z.object({
   formatVersion: z.literal(ARCHIVE_FORMAT_VERSION),
   fetchError: z.string().nullable(),
@@ -49,14 +56,7 @@ export function createArchivedSourceSchema<Row>(
         notes: z.array(z.string()).optional(),
       })
       .nullable(),
-    missingRows: z.array(
-      z.object({
-        row: rowSchema,
-        lastListedDate: calendarDateSchema,
-        missingSinceDate: calendarDateSchema,
-        isDelisted: z.boolean(),
-      }),
-    ),
+    missingRows: z.array(absenceSchema.extend({ row: rowSchema })),
   });
 }
 

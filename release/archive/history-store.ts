@@ -2,14 +2,13 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { calendarDateSchema } from '@/models/calendar-date';
 import { sourceIdSchema } from '@/models/data-source';
 import { euRecordSchema } from '@/models/eu/eu-record';
 import { releaseMetadataSchema } from '@/models/release';
 import { usRecordSchema } from '@/models/us/us-record';
 
 import type { PreviousRelease } from '../build-input';
-import { ARCHIVE_FORMAT_VERSION } from './archived-source';
+import { absenceSchema, ARCHIVE_FORMAT_VERSION } from './archived-source';
 import { readJsonFile, writeJsonFile } from './json-file';
 
 const HISTORY_FILE_NAME = 'history.json';
@@ -25,17 +24,7 @@ export const historySchema = z.object({
       eu: euRecordSchema.nullable(),
     }),
   ),
-  absences: z
-    .record(
-      z.string(),
-      z.object({
-        sourceId: sourceIdSchema,
-        lastListedDate: calendarDateSchema,
-        missingSinceDate: calendarDateSchema,
-        isDelisted: z.boolean(),
-      }),
-    )
-    .optional(),
+  absences: z.record(z.string(), absenceSchema.extend({ sourceId: sourceIdSchema })).optional(),
   readerVersions: z.record(z.string(), z.string()).optional(),
 });
 

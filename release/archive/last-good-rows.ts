@@ -1,8 +1,12 @@
 import at from 'lodash/at';
+import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
+import partition from 'lodash/partition';
 
 import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 import { indexByKeys } from '@/models/key-index';
+import { foldText } from '@/models/text-folding';
 
 import type { MissingRow, Snapshot } from '../sources/snapshot';
 import type { Source } from '../sources/source';
@@ -51,6 +55,11 @@ export function mergeDownload<Row>(
     return match?.canFillGaps && retention.fillGaps ? retention.fillGaps(row, match.row) : row;
   });
   const matchedCandidates = new Set(matches.values());
+  const rejectionText = ` ${download.rejections.map(foldText).join(' \n ')} `;
+  const isRejected = (row: Row): boolean =>
+    compact(
+      [retention.describeRow(row), ...(retention.listIdentifiers?.(row) ?? [])].map(foldText),
+    ).some((identifier) => rejectionText.includes(` ${identifier} `));
   return {
     ...archived,
     fetchError: null,
@@ -60,7 +69,11 @@ export function mergeDownload<Row>(
     ),
     missingRows: candidates
       .filter((candidate) => !matchedCandidates.has(candidate))
-      .map((candidate) => ({ row: candidate.row, ...updateAbsence(candidate, today) })),
+      .map((candidate) => ({
+        row: candidate.row,
+        ...updateAbsence(candidate, today),
+        isRejected: isRejected(candidate.row) || undefined,
+      })),
   };
 }
 
@@ -96,24 +109,24 @@ export function getLastGoodSnapshot<Row>(
   if (!retention || !snapshot || missingRows.length + filledRowIndexes.length === 0) {
     return snapshot;
   }
-  const keptRows = missingRows.filter(
-    ({ isDelisted }) => retention.keepsDelistedRows || !isDelisted,
+  const [delistedRows, gapRows] = partition(
+    missingRows,
+    ({ isDelisted, isRejected }) => isDelisted && !isRejected,
   );
+  const keptRows = retention.keepsDelistedRows ? missingRows : gapRows;
   const describeRows = (heading: string, rows: Row[]): string[] =>
     rows.length > 0
       ? [`${heading} (${rows.length}): ${rows.map(retention.describeRow).join('; ')}`]
       : [];
-  const listMissingRows = (isDelisted: boolean): Row[] =>
-    missingRows.filter((missingRow) => missingRow.isDelisted === isDelisted).map(({ row }) => row);
   return {
     ...snapshot,
-    rows: [...snapshot.rows, ...keptRows.map(({ row }) => row)],
+    rows: [...snapshot.rows, ...map(keptRows, 'row')],
     missingRows,
     notes: [
       ...(snapshot.notes ?? []),
-      ...describeRows('rejected or missing, last good row kept', listMissingRows(false)),
+      ...describeRows('rejected or missing, last good row kept', map(gapRows, 'row')),
       ...describeRows('incomplete, last good value kept', at(snapshot.rows, filledRowIndexes)),
-      ...describeRows('no longer listed', listMissingRows(true)),
+      ...describeRows('no longer listed', map(delistedRows, 'row')),
     ],
   };
 }

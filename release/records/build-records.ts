@@ -1,3 +1,5 @@
+import pick from 'lodash/pick';
+
 import type { SourceId } from '@/models/data-source';
 import type { EuRecord } from '@/models/eu/eu-record';
 import { getSourceReport } from '@/models/release';
@@ -82,7 +84,7 @@ function markDelisting<RegionalRecord extends EuRecord | UsRecord>(
   absence: Absence | undefined,
 ): RegionalRecord {
   const delisting = absence?.isDelisted
-    ? { sourceId: absence.sourceId, lastListedDate: absence.lastListedDate }
+    ? pick(absence, 'sourceId', 'lastListedDate', 'isRejected')
     : undefined;
   return { ...record, delisting };
 }

@@ -59,6 +59,7 @@ export const companionDiagnosticsSource: Source<CompanionDiagnosticRow> = {
       submission,
       [applicationNumbers, biomarker].join('|'),
     ],
+    listIdentifiers: ({ diagnostic }) => [diagnostic.name],
     keepsDelistedRows: false,
   },
   async fetchSnapshot(context) {

@@ -26,6 +26,8 @@ export interface MissingRow<Row> {
   missingSinceDate: CalendarDate;
   /** True once downloads have lacked the row for 30 days. */
   isDelisted: boolean;
+  /** True when the latest download has the row, but malformed. */
+  isRejected?: boolean;
 }
 
 /** Ties a source id to the type of its rows. */

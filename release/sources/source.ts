@@ -48,6 +48,8 @@ interface RowRetention<Row> {
   describeRow(row: Row): string;
   /** Strictest first. The later keys recognise a row that the provider has edited. */
   listKeys(row: Row): string[];
+  /** The names and numbers by which the reader's rejection of the row would name it. */
+  listIdentifiers?(row: Row): string[];
   /** Restores from `lastGoodRow` the values that a provider never removes on purpose. */
   fillGaps?(row: Row, lastGoodRow: Row): Row;
   /** Whether a row that stays missing is still built, because it holds a record's history. */

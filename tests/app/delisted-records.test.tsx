@@ -5,11 +5,13 @@ import { createSampleSnapshots } from '@dev/sample/sample-snapshots';
 import { buildRelease } from '@release/build-release';
 import { packageRelease } from '@release/publish/package-release';
 import { emaMedicinesSource } from '@release/sources/eu/ema-medicines';
+import { getEmaRowKey } from '@release/sources/eu/ema-row-retention';
 import { actionDatesSource } from '@release/sources/us/action-dates';
 
 import { renderApp } from './render-app';
 
 let release;
+let rejectedKey;
 
 beforeAll(async () => {
   const snapshots = createSampleSnapshots('2026-09-01');
@@ -22,6 +24,18 @@ beforeAll(async () => {
   const complete = await buildDay('2026-09-01');
   remove(snapshots.getRows(emaMedicinesSource), { name: 'Nystrava' });
   remove(snapshots.getRows(actionDatesSource), { product: 'Carvenzo' });
+  const table = snapshots.getSnapshot(emaMedicinesSource);
+  const row = table.rows.find(({ status }) => status === 'authorised');
+  rejectedKey = getEmaRowKey(row);
+  table.missingRows = [
+    {
+      row,
+      lastListedDate: '2026-08-01',
+      missingSinceDate: '2026-08-02',
+      isDelisted: true,
+      isRejected: true,
+    },
+  ];
   release = await packageRelease(
     await buildDay('2026-10-02', await buildDay('2026-09-02', complete)),
   );
@@ -39,4 +53,10 @@ test("a medicine's page says which source no longer lists it, and what it last s
 test('the page of a deleted action date opens, and does not read "Pending"', async () => {
   await renderApp({ initialUrl: '/medicine/us-action-corvale-pharma-carvenzo', release });
   expect(await screen.findByText('US · No longer listed')).toBeOnTheScreen();
+});
+
+test('a medicine whose row stays rejected reads "Status unknown"', async () => {
+  await renderApp({ initialUrl: `/medicine/${rejectedKey}`, release });
+  expect(await screen.findByText('EU · Status unknown')).toBeOnTheScreen();
+  expect(screen.queryByText(/no longer lists/)).toBeNull();
 });

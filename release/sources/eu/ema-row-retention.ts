@@ -17,6 +17,7 @@ export const EMA_ROW_RETENTION: Source<EmaMedicine>['retention'] = {
     `${row.url}|${row.opinionDate}`,
     `${row.name}|${row.opinionDate}`,
   ],
+  listIdentifiers: ({ name, productNumber }) => [name, productNumber],
   fillGaps,
   keepsDelistedRows: true,
 };

@@ -27,6 +27,7 @@ export const cellGeneProductsSource: Source<CellGeneProduct> = {
       sourceUrl,
       `${ingredient}|${company}`,
     ],
+    listIdentifiers: ({ name, ingredient }) => [name ?? ingredient],
     keepsDelistedRows: true,
   },
   async fetchSnapshot(context) {

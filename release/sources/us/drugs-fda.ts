@@ -46,6 +46,7 @@ export const drugsFdaSource: Source<DrugsFdaApplication> = {
       applicationNumber,
       applicationNumber.replace(/^NDA/, 'BLA'),
     ],
+    listIdentifiers: ({ applicationNumber }) => [applicationNumber],
     fillGaps,
     keepsDelistedRows: true,
   },

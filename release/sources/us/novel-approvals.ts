@@ -18,6 +18,7 @@ export const novelApprovalsSource: Source<Announcement> = {
   retention: {
     describeRow: ({ name, date }) => `${name} (${date})`,
     listKeys: ({ name, ingredient, date }) => [`${name}|${date}`, `${ingredient}|${date}`, name],
+    listIdentifiers: ({ name }) => [name],
     keepsDelistedRows: true,
   },
   listPastDates: (row) => [row.date],

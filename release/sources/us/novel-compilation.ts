@@ -49,6 +49,7 @@ export const novelCompilationSource: Source<CompilationRow> = {
       applicationNumbers.join(),
       name,
     ],
+    listIdentifiers: ({ name }) => [name],
     keepsDelistedRows: true,
   },
   listPastDates: (row) => [row.approvalDate],

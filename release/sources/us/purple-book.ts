@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { getUtcDate, type CalendarDate } from '@/models/calendar-date';
 import { collapseWhitespace } from '@/models/text-folding';
-import { normaliseApplicationNumber } from '@/models/us/application-number';
+import { getApplicationDigits, normaliseApplicationNumber } from '@/models/us/application-number';
 import { purpleBookRowSchema, type PurpleBookRow } from '@/models/us/source-rows';
 
 import { mapRowsToColumns, readRows } from '../read-rows';
@@ -47,6 +47,10 @@ export const purpleBookSource: Source<PurpleBookRow> = {
       [applicationNumber, isOriginal, approvalDate].join('|'),
       [applicationNumber, name, isOriginal].join('|'),
     ],
+    listIdentifiers: ({ applicationNumber }) => {
+      const digits = getApplicationDigits(applicationNumber);
+      return [`BLA ${digits}`, `BLA ${Number(digits)}`];
+    },
     fillGaps: (row, { approvalDate }) => ({
       ...row,
       approvalDate: row.approvalDate ?? approvalDate,

@@ -96,9 +96,13 @@ function listEuLines(
   ]);
 }
 
-function describeDelisting({ sourceId, lastListedDate }: Delisting, statusLabel: string): string {
+function describeDelisting(
+  { sourceId, lastListedDate, isRejected }: Delisting,
+  statusLabel: string,
+): string {
   const source = sourceId ? `The source (${DATA_SOURCES[sourceId].title})` : 'The source';
-  return `${source} no longer lists it. Last readable entry: ${statusLabel}, as of ${formatDate(lastListedDate)}`;
+  const finding = isRejected ? 'no longer has a readable entry for it' : 'no longer lists it';
+  return `${source} ${finding}. Last readable entry: ${statusLabel}, as of ${formatDate(lastListedDate)}`;
 }
 
 /** Leaves out a `caption` that the card's `status` already says. */

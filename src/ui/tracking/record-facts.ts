@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
 import { formatDate, getYear } from '@/models/calendar-date';
+import type { Delisting } from '@/models/delisting';
 import type { StoredEuRecord } from '@/models/eu/eu-record';
 import { isOpinionStatus } from '@/models/eu/eu-status';
 import { euFlagSchema } from '@/models/list-filters';
@@ -21,8 +22,6 @@ import {
   US_STATUS_LABELS,
   US_STATUS_TONES,
 } from './status-labels';
-
-const DELISTED_TAG: TagProps = { label: 'No longer listed', tone: 'neutral' };
 
 /** For a row that shows `getStatusTag`: the caption is omitted where that tag already says it. */
 export function getRecordDate(listed: ListedRecord): RowDate {
@@ -67,14 +66,18 @@ export function getStatusTag({ region, record }: ListedRecord): TagProps {
   return record.isNewUse && tag.tone === 'US' ? { ...tag, label: 'New use' } : tag;
 }
 
+function getDelistingTag({ isRejected }: Delisting): TagProps {
+  return { label: isRejected ? 'Status unknown' : 'No longer listed', tone: 'neutral' };
+}
+
 function getEuStatusTag({ status, delisting }: StoredEuRecord): TagProps {
   return delisting
-    ? DELISTED_TAG
+    ? getDelistingTag(delisting)
     : { label: EU_STATUS_LABELS[status], tone: EU_STATUS_TONES[status] };
 }
 
 function getUsStatusTag(record: StoredUsRecord): TagProps {
-  if (record.delisting) return DELISTED_TAG;
+  if (record.delisting) return getDelistingTag(record.delisting);
   if (isMarketingUnknown(record)) return { label: 'Marketing status unknown', tone: 'neutral' };
   return { label: US_STATUS_LABELS[record.status], tone: US_STATUS_TONES[record.status] };
 }

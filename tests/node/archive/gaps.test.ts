@@ -140,6 +140,31 @@ describe.each([
   });
 });
 
+describe.each([
+  ['ema-medicines', 'eu', BLANK_FLAG],
+  ['drugs-fda', 'us', { applications: buildApplications({ sponsor_name: undefined }) }],
+])('a row of %s that has been rejected for 30 days', (sourceId, region, files) => {
+  let result;
+
+  beforeEach(async () => {
+    await runDay(directory, 0);
+    await runDay(directory, 1, files);
+    result = await runDay(directory, 31, files);
+  });
+
+  test('marks its record as rejected', () => {
+    expect(result.findMedicine(VELMORA)[region].delisting).toEqual({
+      sourceId,
+      lastListedDate: getDate(0),
+      isRejected: true,
+    });
+  });
+
+  test('is not reported as no longer listed', () => {
+    expect(result.notes).toEqual([expect.stringContaining('last good row kept')]);
+  });
+});
+
 test('a corrected supplement date replaces the earlier one', async () => {
   await runDay(directory, 0);
   const submissions = [
