@@ -153,6 +153,7 @@ describe('suggestions', () => {
   it.each([
     ['ozarvik', 'Ozarvic'],
     ['xoflan', 'Zoflan'],
+    ['osarvic', 'Ozarvic'],
     ['metfromin', 'metformin'],
     ['myelona', 'Multiple myeloma'],
   ])('"%s" gives only the suggestion %s', async (search, name) => {

@@ -8,13 +8,9 @@ import type { Database, Page } from '../../database';
 import { listMedicines } from '../medicine-repository';
 import { euRecords, usRecords } from '../schema/tracking';
 import { buildReadingsCondition } from './readings-condition';
-import {
-  getLookupWord,
-  IS_TERM_IN_RANGE,
-  searchTerms,
-  TERM_UPPER_BOUND,
-  type TermRange,
-} from './term-index';
+import { getLookupWord, searchTerms, TERM_UPPER_BOUND, type TermField } from './term-index';
+
+type TermRange = [field: TermField, isActive: boolean, firstTerm: string, lastTerm: string];
 
 /** Exact names and substances, then word beginnings; active products before ended ones. */
 export async function listMedicineMatches(
@@ -23,13 +19,20 @@ export async function listMedicineMatches(
   page: Page,
 ): Promise<MedicineMatch[]> {
   if (query.readings.length === 0) return [];
+  const { field, isActive, term, medicineId } = searchTerms;
   // SQLite never reorders a CROSS JOIN, so it reads the ranges in turn and stops when the page is
   // full. An ORDER BY would read every match first.
   const rows = await database
-    .selectDistinct({ medicineId: searchTerms.medicineId })
+    .selectDistinct({ medicineId })
     .from(sql`json_each(${JSON.stringify(listTermRanges(query))})`)
     .crossJoin(searchTerms)
-    .where(and(IS_TERM_IN_RANGE, buildRemainingTermsCondition(query.readings)))
+    .where(
+      and(
+        sql`${field} = value->>0 and ${isActive} = value->>1`,
+        sql`${term} between value->>2 and value->>3`,
+        buildRemainingTermsCondition(query.readings),
+      ),
+    )
     .limit(page.limit)
     .offset(page.offset);
   const medicines = await listMedicines(

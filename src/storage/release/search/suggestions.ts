@@ -2,6 +2,7 @@ import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { distance } from 'fastest-levenshtein';
 import compact from 'lodash/compact';
 import min from 'lodash/min';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import { cleanBrandName } from '@/models/brand';
@@ -14,12 +15,10 @@ import { listMedicines } from '../medicine-repository';
 import { searchTopics } from '../schema/search';
 import {
   buildFieldCondition,
-  IS_TERM_IN_RANGE,
   IS_TOPIC_OF_TERM,
   searchTerms,
   TERM_UPPER_BOUND,
   topicTerms,
-  type TermRange,
 } from './term-index';
 
 const MIN_KEY_LENGTH = 4;
@@ -70,22 +69,29 @@ function selectClosest<Item extends { editCount: number }>(items: Item[], key: s
   return items.filter((item) => item.editCount === editCount);
 }
 
-/** Reads the terms with a key's initial, and those that differ from it in the initial alone. */
+/** How a term can begin when at most one edit of `key` falls in its first two letters. */
+function listClosePrefixes(key: string): string[] {
+  const [first = '', second = '', third = '', fourth = ''] = key;
+  return [
+    first + second,
+    first + third + second,
+    first + third + fourth,
+    ...ALPHABET.flatMap((letter) => [
+      letter + second + third + fourth,
+      first + letter + third + fourth,
+      first + letter + second + third,
+    ]),
+  ];
+}
+
 async function listCloseTerms(
   database: Database,
   keys: Record<ProductField, string>,
 ): Promise<CloseTerm[]> {
-  const fields = (['name', 'substance'] as const).filter((field) => keys[field] !== '');
-  const ranges = fields.flatMap((field) =>
-    [true, false].flatMap((isActive) =>
-      ALPHABET.map((letter): TermRange => {
-        const variant = letter + keys[field].slice(1);
-        return variant === keys[field]
-          ? [field, isActive, letter, letter + TERM_UPPER_BOUND]
-          : [field, isActive, variant, variant];
-      }),
-    ),
+  const fields = (['name', 'substance'] as const).filter(
+    (field) => keys[field].length >= MIN_KEY_LENGTH,
   );
+  const prefixes = uniq(fields.flatMap((field) => listClosePrefixes(keys[field])));
   const lengths = fields.map((field) => keys[field].length);
   const maxEditCount = getMaxEditCount(keys.name);
   // The terms cross from SQLite as two values instead of hundreds of rows.
@@ -93,11 +99,12 @@ async function listCloseTerms(
     sql`group_concat(${searchTerms.term}) filter (where ${searchTerms.field} = ${field})`;
   const [row] = await database
     .select({ name: joinTerms('name'), substance: joinTerms('substance') })
-    .from(sql`json_each(${JSON.stringify(ranges)})`)
+    .from(sql`json_each(${JSON.stringify(prefixes)})`)
     .crossJoin(searchTerms)
     .where(
       and(
-        IS_TERM_IN_RANGE,
+        buildFieldCondition(...fields),
+        sql`${searchTerms.term} between value and value || ${TERM_UPPER_BOUND}`,
         between(
           sql`length(${searchTerms.term})`,
           Math.min(...lengths) - maxEditCount,

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Reading } from '@/models/search/search-query';
@@ -16,19 +16,13 @@ export const searchTerms = sqliteTable('search_terms', {
   recordKey: text('record_key').notNull(),
   medicineId: text('medicine_id').notNull(),
 });
-type TermField = typeof searchTerms.$inferSelect.field;
+export type TermField = typeof searchTerms.$inferSelect.field;
 
 export const topicTerms = sqliteTable('topic_terms', {
   term: text('term').notNull(),
   type: text('type').notNull(),
   id: text('id').notNull(),
 });
-
-export type TermRange = [field: TermField, isActive: boolean, firstTerm: string, lastTerm: string];
-
-/** Joins `searchTerms` to a `json_each` over a list of `TermRange`. */
-export const IS_TERM_IN_RANGE = sql`${searchTerms.field} = value->>0
-  and ${searchTerms.isActive} = value->>1 and ${searchTerms.term} between value->>2 and value->>3`;
 
 export const IS_TOPIC_OF_TERM = and(
   eq(searchTopics.type, topicTerms.type),
@@ -39,8 +33,8 @@ export const IS_TOPIC_OF_TERM = and(
 export const TERM_UPPER_BOUND = '~';
 
 /** Lists both values of `isActive`, so that SQLite can go on to search the primary key by term. */
-export function buildFieldCondition(field: TermField): SQL | undefined {
-  return and(eq(searchTerms.field, field), inArray(searchTerms.isActive, [true, false]));
+export function buildFieldCondition(...fields: TermField[]): SQL | undefined {
+  return and(inArray(searchTerms.field, fields), inArray(searchTerms.isActive, [true, false]));
 }
 
 /** The first word that is long enough to be selective. People tend to type the distinctive word first. */
