@@ -16,6 +16,20 @@ async function expectWatchlistIntact(app: AppPage) {
   await app.pressButton('Back');
 }
 
+/** A notice lasts only as long as its refresh, so the manifest is held until the notice is seen. */
+async function restartExpectingNotice(app: AppPage, message: string) {
+  let releaseManifest = () => {};
+  const manifestRelease = new Promise<void>((resolve) => (releaseManifest = resolve));
+  await app.page.context().route('**/manifest.json', async (route) => {
+    await manifestRelease;
+    await route.fallback();
+  });
+  const restartedApp = await app.restartApp();
+  await expect(restartedApp.getAlert()).toContainText(message);
+  releaseManifest();
+  return restartedApp;
+}
+
 test.beforeEach(async ({ app }) => {
   await app.pressButton('EU medicines', 'Quorvex', 'Add a note');
   await app.saveNote('Pricing review');
@@ -75,8 +89,7 @@ test('an interrupted refresh is reported and completed at the next start', async
   ]);
   await page.close();
   standIn.state.fault = 'none';
-  const restartedApp = await app.restartApp();
-  await expect(restartedApp.getAlert()).toContainText('The last refresh was interrupted');
+  const restartedApp = await restartExpectingNotice(app, 'The last refresh was interrupted');
   await expect(restartedApp.getDataStatus()).toContainText('Release next · verified');
   await expectWatchlistIntact(restartedApp);
 });
@@ -142,8 +155,7 @@ for (const [part, startOffset] of [
   }) => {
     await page.close();
     await corruptReleaseFile(context, startOffset);
-    const restartedApp = await app.restartApp();
-    await expect(restartedApp.getAlert()).toContainText('was damaged');
+    const restartedApp = await restartExpectingNotice(app, 'was damaged');
     await expect(restartedApp.getButton('7 authorised this week')).toBeVisible();
     await expectWatchlistIntact(restartedApp);
   });

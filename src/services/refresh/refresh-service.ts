@@ -83,7 +83,7 @@ export class RefreshService {
               refreshFailure: null,
             }),
           );
-          this.clearFailureNotice();
+          this.clearNotice();
         } finally {
           this.reportDataChange();
         }
@@ -109,13 +109,15 @@ export class RefreshService {
     });
   }
 
-  private runSteps(signal?: AbortSignal): Promise<void> {
-    this.clearFailureNotice();
-    return runRefresh(this.context, {
+  /** A notice without `retry` says why the refresh runs, so it stays until the refresh ends. */
+  private async runSteps(signal?: AbortSignal): Promise<void> {
+    if (this.store.getState().notice?.retry) this.clearNotice();
+    await runRefresh(this.context, {
       signal,
       reportProgress: (progress) => this.reportProgress(progress),
       reportDataChange: () => this.reportDataChange(),
     }).finally(() => this.reportDataChange());
+    this.clearNotice();
   }
 
   private isDue({
@@ -160,7 +162,7 @@ export class RefreshService {
     this.store.setState({ notice: { message, retry } });
   }
 
-  private clearFailureNotice(): void {
-    if (this.store.getState().notice?.retry) this.store.setState({ notice: null });
+  private clearNotice(): void {
+    this.store.setState({ notice: null });
   }
 }

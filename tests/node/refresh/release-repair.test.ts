@@ -1,3 +1,5 @@
+import { updateSettings } from '@/storage/user/settings-repository';
+
 import { installFormat1Release } from '../../support/format-1-release-file';
 import { listPublishedRows, listReleaseRows } from '../../support/release-rows';
 import { startRefreshHarness, type RefreshHarness } from './refresh-harness';
@@ -92,6 +94,26 @@ describe.each([
       await listPublishedRows(harness.state.release),
     );
   });
+});
+
+test.each([
+  ['damaged', () => executeScript("UPDATE release_metadata SET metadata = '{'")],
+  [
+    'interrupted',
+    () =>
+      harness.userStore.runQuery((database) =>
+        updateSettings(database, { isRefreshUnfinished: true }),
+      ),
+  ],
+])('the "%s" notice is withdrawn when the refresh succeeds', async (word, causeFault) => {
+  await causeFault();
+  const { store } = harness.refreshService;
+  const messages: unknown[] = [];
+  store.subscribe(({ notice }, previousState) => {
+    if (notice !== previousState.notice) messages.push(notice?.message ?? null);
+  });
+  await harness.refreshService.refreshIfDue();
+  expect(messages).toEqual([expect.stringContaining(word), null]);
 });
 
 test('a confirmation that the app can no longer read does not block an install', async () => {
