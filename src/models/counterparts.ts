@@ -1,10 +1,10 @@
 import type { CalendarDate } from './calendar-date';
-import type { Medicine } from './medicine';
+import { getListedRecord, type ListedRecord, type Medicine } from './medicine';
 import type { Region } from './region';
 import { isMarketingUnknown, US_APPROVED_STATUSES } from './us/us-status';
 
 /** Substances that are older may hold national EU authorisations, which no source covers. */
-const CENTRAL_PROCEDURE_START_DATE = '2006-01-01';
+const ESTABLISHED_SUBSTANCE_CUTOFF_DATE = '2006-01-01';
 
 export interface Counterparts {
   /** The region's other products with the same ingredients, in any status; authorised ones first. */
@@ -15,23 +15,26 @@ export interface Counterparts {
   hasUsGenerics: boolean;
 }
 
-export function isAuthorisedIn(medicine: Medicine, region: Region): boolean {
-  if (region === 'EU') return medicine.eu?.status === 'authorised';
-  return (
-    medicine.us !== null &&
-    US_APPROVED_STATUSES.includes(medicine.us.status) &&
-    !isMarketingUnknown(medicine.us)
-  );
+/** False also where the present status is unknown, as it is for a delisted record. */
+export function isRecordAuthorised({ region, record }: ListedRecord): boolean {
+  if (record.delisting) return false;
+  if (region === 'EU') return record.status === 'authorised';
+  return US_APPROVED_STATUSES.includes(record.status) && !isMarketingUnknown(record);
 }
 
-/** An unmarketed US product usually keeps its approval, so it rules out "not authorised" too. */
+export function isAuthorisedIn(medicine: Medicine, region: Region): boolean {
+  const listed = getListedRecord(medicine, region);
+  return listed !== null && isRecordAuthorised(listed);
+}
+
+/** A delisted or unmarketed product may keep its authorisation, so it rules out "not authorised" too. */
 export function isCounterpartIn(medicine: Medicine, region: Region): boolean {
-  if (region === 'EU') return isAuthorisedIn(medicine, region);
+  if (region === 'EU') return medicine.eu?.status === 'authorised';
   return (
     medicine.us !== null && [...US_APPROVED_STATUSES, 'discontinued'].includes(medicine.us.status)
   );
 }
 
 export function isEstablishedApproval(approvalDate: CalendarDate | null): boolean {
-  return approvalDate === null || approvalDate < CENTRAL_PROCEDURE_START_DATE;
+  return approvalDate === null || approvalDate < ESTABLISHED_SUBSTANCE_CUTOFF_DATE;
 }

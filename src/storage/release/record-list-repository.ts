@@ -35,7 +35,12 @@ type UsFlagColumn = 'isNovel' | 'isCellGeneTherapy' | UsFlag | 'hasOpenActionDat
 type FlagValues<Flag extends string> = Partial<Record<Flag, boolean | null>>;
 
 /** All conditions combine with AND. */
-export type RecordQuery = { keys?: string[]; search?: string; dateRange?: DateRange | null } & (
+export type RecordQuery = {
+  keys?: string[];
+  search?: string;
+  dateRange?: DateRange | null;
+  excludesDelisted?: boolean;
+} & (
   | { region: 'US'; statuses?: UsStatus[]; flags?: FlagValues<UsFlagColumn> }
   | { region: 'EU'; statuses?: EuStatus[]; flags?: FlagValues<EuFlag | 'isConfirmedInRegister'> }
 );
@@ -105,6 +110,7 @@ function buildCondition({
   search = '',
   dateRange,
   statuses,
+  excludesDelisted,
   flags = {},
 }: RecordQuery): SQL | undefined {
   const table = TABLES[region];
@@ -118,6 +124,7 @@ function buildCondition({
   return and(
     keys && inArray(table.key, buildValueList(keys)),
     statuses && inArray(table.status, statuses),
+    excludesDelisted ? sql`json_extract(${table.record}, '$.delisting') is null` : undefined,
     dateRange ? between(dateColumn, dateRange.startDate, dateRange.endDate) : undefined,
     dateRange && region === 'EU' ? buildFirstSightingCondition(dateRange) : undefined,
     ...flagConditions,

@@ -36,6 +36,8 @@ export function buildEuListQuery(filters: Filters['eu'], today: CalendarDate): R
     region: 'EU',
     search: filters.search,
     statuses: filters.status ? [filters.status] : undefined,
+    // A delisted record holds its last known status, which may have changed since.
+    excludesDelisted: filters.status !== null,
     flags: requireFlags(filters.flags),
     dateRange: filters.dayCount && getRecentRange(today, filters.dayCount),
   };

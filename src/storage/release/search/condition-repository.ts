@@ -4,6 +4,7 @@ import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 
 import type { CalendarDate } from '@/models/calendar-date';
+import { isRecordAuthorised } from '@/models/counterparts';
 import { parsePublishedValue } from '@/models/published-value';
 import type { ConditionListing } from '@/models/search/condition-listing';
 import { conditionUseSchema } from '@/models/search/condition-use';
@@ -53,7 +54,7 @@ export async function findConditionListing(
   const records = [
     ...(await listRecords(database, { region: 'US', keys, statuses: US_APPROVED_STATUSES })),
     ...(await listRecords(database, { region: 'EU', keys, statuses: ['authorised'] })),
-  ];
+  ].filter(isRecordAuthorised);
   return {
     name,
     broaderNames: await listBroaderNames(database, name),
