@@ -59,7 +59,10 @@ export class RefreshService {
 
   /** After a failed read, downloads a damaged release again: once, since storage may be faulty. */
   repairRelease(readError: unknown): Promise<boolean> {
+    const { dataRevision } = this.store.getState();
     return this.runReported(async () => {
+      // `readError` may concern a file that has been replaced since. Each change repeats the read.
+      if (dataRevision !== this.store.getState().dataRevision) return;
       if (this.hasRepairedRelease || !(await this.checkForDamage(readError))) return;
       this.hasRepairedRelease = true;
       await this.runSteps();

@@ -56,6 +56,15 @@ describe('after a failed read', () => {
     expect(harness.state.requestUrls).toEqual([]);
   });
 
+  test('a release that a refresh has replaced meanwhile is not erased', async () => {
+    await executeScript("UPDATE release_metadata SET metadata = '{'");
+    await Promise.all([
+      harness.refreshService.refreshNow(),
+      harness.refreshService.repairRelease(new Error('database disk image is malformed')),
+    ]);
+    expect(harness.countRequests(/parts/)).toBe(harness.state.release.index.parts.length);
+  });
+
   test('a release with a malformed value is downloaded again, but only once', async () => {
     await harness.refreshService.repairRelease(new SyntaxError('Unexpected token'));
     await harness.refreshService.repairRelease(new SyntaxError('Unexpected token'));
