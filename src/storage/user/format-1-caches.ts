@@ -4,7 +4,7 @@ import noop from 'lodash/noop';
 import { parseRecordCopy, type RecordCopy } from '@/models/live/record-copy';
 
 import { buildCacheRow } from '../cache/live-cache-repository';
-import { cachedLiveRecords, viewedLists } from '../cache/schema';
+import { cachedLiveRecords } from '../cache/schema';
 import { createDatabase, type SqlDriver } from '../database';
 import { insertRows } from '../insert-rows';
 import { lenientJson } from '../json-column';
@@ -18,34 +18,23 @@ const format1LiveRecords = sqliteTable('cached_live_records', {
   dataDate: text('data_date'),
 });
 
-const format1ViewedLists = sqliteTable('viewed_lists', {
-  region: text('region').notNull(),
-  fingerprints: text('fingerprints').notNull(),
-});
-
 /**
- * Moves the readable caches of a format 1 user.db to `cacheStore`, and discards the rest. Resolves
- * to the live records that were readable.
+ * Moves the readable live records of a format 1 user.db to `cacheStore`, and resolves to them. The
+ * viewed lists are discarded, because their ids and dates would mark old rows as New or Changed.
  */
 export async function moveFormat1Caches(
   driver: SqlDriver,
   cacheStore: SqliteStore,
 ): Promise<RecordCopy[]> {
-  const userDatabase = createDatabase(driver);
-  const viewedListRows = await userDatabase
-    .select()
-    .from(format1ViewedLists)
-    .catch(() => []);
-  const liveRows = await userDatabase
+  const liveRows = await createDatabase(driver)
     .select()
     .from(format1LiveRecords)
     .catch(() => []);
   const copies = liveRows.flatMap((row) => parseRecordCopy({ ...row, retrievedAt: null }) ?? []);
   await cacheStore
-    .runTransaction(async (cacheDatabase) => {
-      await insertRows(cacheDatabase, viewedLists, viewedListRows);
-      await insertRows(cacheDatabase, cachedLiveRecords, copies.map(buildCacheRow));
-    })
+    .runTransaction((database) =>
+      insertRows(database, cachedLiveRecords, copies.map(buildCacheRow)),
+    )
     // A cache that cannot be written must not keep the user from their notes.
     .catch(noop);
 

@@ -48,17 +48,18 @@ async function openUserFile(file: SqliteFile) {
 }
 
 describe('the migration from format 1', () => {
-  test('moves the caches to cache.db', async () => {
+  test('moves the live records to cache.db', async () => {
     const { cacheStore } = await openUserFile(await createFile(FORMAT_ONE_WITH_CACHES));
     expect(
-      await cacheStore.runQuery(async (database) => [
-        await findCachedCopy(database, 'NCT99000011'),
-        await swapViewedFingerprints(database, 'EU', '{}'),
-      ]),
-    ).toEqual([
-      { record: COPY.record, dataDate: '2027-01-07', retrievedAt: null },
-      '{"eu-009101":"authorised"}',
-    ]);
+      await cacheStore.runQuery((database) => findCachedCopy(database, 'NCT99000011')),
+    ).toEqual({ record: COPY.record, dataDate: '2027-01-07', retrievedAt: null });
+  });
+
+  test('discards the viewed lists, so that the upgrade marks no row', async () => {
+    const { cacheStore } = await openUserFile(await createFile(FORMAT_ONE_WITH_CACHES));
+    expect(
+      await cacheStore.runQuery((database) => swapViewedFingerprints(database, 'EU', '{}')),
+    ).toBeNull();
   });
 
   test('gives a star the newer copy that only the cache held', async () => {
