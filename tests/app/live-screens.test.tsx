@@ -127,6 +127,17 @@ describe('a live list', () => {
     expect(liveSearch.searchRecords).toHaveBeenLastCalledWith(expect.anything(), 'next');
   });
 
+  test('does not blame the provider for the rows that a failed reload withholds', async () => {
+    liveSearch.searchRecords
+      .mockResolvedValueOnce(buildPage([TRIAL_COPY.record], { nextCursor: 'next', totalCount: 2 }))
+      .mockImplementation((_query, cursor) =>
+        cursor ? new Promise(() => {}) : Promise.reject(TIMEOUT),
+      );
+    await renderScreen('/trials');
+    fireEvent(await screen.findByText('Recruiting'), 'refresh');
+    expect(await screen.findByText('1 of 2 shown. More could not be loaded')).toBeOnTheScreen();
+  });
+
   test('says that the paging limit ended it', async () => {
     liveSearch.searchRecords.mockResolvedValue(
       buildPage([CLEARANCE], { isAtPagingLimit: true, totalCount: 40_000 }),

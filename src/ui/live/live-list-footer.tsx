@@ -15,7 +15,8 @@ export function LiveListFooter({ list }: { list: LiveListState }): ReactNode {
   const providerName = getProviderName(list.query.list);
   const shownCount = `${formatNumber(rowCount)} of ${formatNumber(totalCount)} shown`;
 
-  if (list.hasNextPageFailed) {
+  // A failed reload stops the paging too.
+  if (list.hasNextPageFailed || (list.error && rowCount < totalCount)) {
     return (
       <Banner
         tone="danger"
