@@ -1,6 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { insertSavedFilter } from '@/storage/user/saved-filter-repository';
+import { openCompany } from '@/ui/search/links';
 import { buildSampleRelease } from '@dev/build-sample-release';
 
 import { renderApp } from './render-app';
@@ -48,6 +49,12 @@ describe("Home's search", () => {
     await pressButton(/^Did you mean Kravexa/);
     expect(await screen.findByText('Kravexa')).toBeVisible();
   });
+});
+
+it('opens a company whose name holds characters that are reserved in a route', async () => {
+  await enterSearch('/', '');
+  act(() => openCompany('Northfield (Europe) & Co. A/S #1 100%?'));
+  expect(await screen.findByText(/^\d+ medicines, newest first/)).toBeVisible();
 });
 
 it('finds a critical medicine by a salt of its substance', async () => {
