@@ -32,6 +32,7 @@ export const queryKeys = {
     ],
     counterparts: (id: string, region: Region) => ['release', 'counterparts', id, region],
     targetSearch: (search: string) => ['release', 'target-search', search],
+    novelYears: ['release', 'novel-years'],
     checkTimes: ['release', 'check-times'],
     criticalEntries: ['release', 'critical-entries'],
     cellGeneRecords: (queries: RecordQuery[]) => ['release', 'cell-gene-records', queries],
@@ -45,7 +46,7 @@ export const queryKeys = {
     removedEntries: ['user', 'records', 'removed-entries'],
     unseenEvents: ['user', 'unseen-events'],
     cacheSize: ['user', 'cache-size'],
-    liveCache: (query: LiveQuery) => ['user', 'live-cache', query],
+    liveCache: (query: LiveQuery, isOffline: boolean) => ['user', 'live-cache', query, isOffline],
     newestCopy: (list: LiveList) => ['user', 'newest-copy', list],
   },
   live: {

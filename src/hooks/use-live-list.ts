@@ -125,7 +125,7 @@ export function useCacheSearch(query: LiveQuery): UseQueryResult<RecordCopy[]> {
   const { cacheStore } = useServices();
   return useQuery({
     // Going offline changes the key, which reads in what has been fetched since the first read.
-    queryKey: [...queryKeys.user.liveCache(query), useIsOffline()],
+    queryKey: queryKeys.user.liveCache(query, useIsOffline()),
     queryFn: () => cacheStore.runQuery((database) => searchLiveCache(database, query)),
     // A preloaded result is drawn at once and read again, since searches add to the cache.
     staleTime: 0,

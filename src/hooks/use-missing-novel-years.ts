@@ -10,10 +10,7 @@ import { useToday } from './use-today';
 export function useMissingNovelYears(): number[] {
   const release = useInstalledRelease();
   const today = useToday();
-  const listedYears = useReleaseQuery(
-    [...queryKeys.release.root, 'novel-years'],
-    listNovelYears,
-  ).data;
+  const listedYears = useReleaseQuery(queryKeys.release.novelYears, listNovelYears).data;
   if (!release || !listedYears) return [];
   const { dataDate } = getSourceReport(release, 'novel-compilation');
   return listMissingNovelYears(dataDate, listedYears, today);

@@ -40,6 +40,10 @@ export const SUPPORTING_SOURCE_IDS: Record<Region, SourceId[]> = {
   EU: ['union-register', 'ema-post-authorisation'],
 };
 
+export function isCompanyReported(sourceId: SourceId): boolean {
+  return sourceId === 'action-dates' || sourceId === 'sec-filings';
+}
+
 interface DataSource {
   title: string;
   credit: string;

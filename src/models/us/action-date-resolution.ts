@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, formatDate, type CalendarDate } from '../calendar-date';
-import type { SourceId } from '../data-source';
+import { isCompanyReported } from '../data-source';
 import type { RecordEvent } from '../events/event';
 import { isLabelEvent } from '../events/label-event-kinds';
 import type { ActionDate } from './action-date';
@@ -12,8 +12,6 @@ const LONGEST_REVIEW_DAYS = 310;
 const NEW_USE_LEAD_DAYS = 30;
 /** An entry without news for this long after its date is no longer due. */
 export const UNKNOWN_OUTCOME_DAYS = 90;
-
-const COMPANY_SOURCE_IDS: SourceId[] = ['action-dates', 'sec-filings'];
 
 const STATUS_BY_OUTCOME = {
   completeResponse: 'completeResponse',
@@ -32,7 +30,7 @@ export function isAfterReviewStart(
 
 function listFdaDecisions(record: UsRecord): RecordEvent[] {
   return record.events.filter(
-    (event) => !isLabelEvent(event) && !COMPANY_SOURCE_IDS.includes(event.sourceId),
+    (event) => !isLabelEvent(event) && !isCompanyReported(event.sourceId),
   );
 }
 

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 
 import type { BriefEntry, ListedEvent } from '@/models/brief/brief-entry';
 import type { CalendarDate } from '@/models/calendar-date';
-import type { SourceId } from '@/models/data-source';
+import { isCompanyReported } from '@/models/data-source';
 import type { MedicineEvent } from '@/models/events/event';
 import { APPROVAL_TOPIC, EVENT_KINDS, type EventKind } from '@/models/events/event-kinds';
 import { describeUses } from '@/models/use-summary';
@@ -38,10 +38,6 @@ export function describeEntryUse(entry: BriefEntry): string | null {
   const { event } = entry;
   if (event.use || !isAboutOneUse(event)) return findEventUse(entry);
   return event.kind === 'efficacySupplement' ? getEventTitle(event) : 'Use not stated here';
-}
-
-function isCompanyReported(sourceId: SourceId): boolean {
-  return sourceId === 'action-dates' || sourceId === 'sec-filings';
 }
 
 function isAboutOneUse({ kind, sourceId }: MedicineEvent): boolean {

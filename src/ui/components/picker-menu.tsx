@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import noop from 'lodash/noop';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Modal, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { createStyleHook, useTextScaledSize } from '../theme';
 import { radii, shadows, sizes, spacing, typography } from '../tokens';
 import { AppText } from './app-text';
 import { useSingleTap } from './double-tap';
+import { Overlay } from './overlay';
 import { Backdrop, Touchable } from './touchable';
 
 /** The top left corner of the chip, in window coordinates. */
@@ -46,14 +47,7 @@ export function PickerMenu({
   const { listHeight, ...frame } = useMenuFrame(anchor, optionLabels.length);
   const handleTitlePress = useSingleTap(onClose);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay aria-label={title} onRequestClose={onClose}>
       <Backdrop onPress={onClose} />
       <SelectionContext value={{ selectedIndex, onSelect }}>
         <DropDownPicker
@@ -80,7 +74,7 @@ export function PickerMenu({
           renderListItem={PickerOption}
         />
       </SelectionContext>
-    </Modal>
+    </Overlay>
   );
 }
 

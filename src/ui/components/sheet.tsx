@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -14,6 +14,7 @@ import { createStyleHook, useIsLargeText } from '../theme';
 import { radii, sizes, spacing } from '../tokens';
 import { Heading } from './app-text';
 import { IconButton } from './button';
+import { Overlay } from './overlay';
 import { Column, Row } from './stacks';
 import { Backdrop } from './touchable';
 
@@ -57,11 +58,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
     });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+    <Overlay
       aria-label={title}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
@@ -103,7 +100,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 
