@@ -59,7 +59,6 @@ export const companionDiagnosticsSource: Source<CompanionDiagnosticRow> = {
       submission,
       [applicationNumbers, biomarker].join('|'),
     ],
-    listIdentifiers: ({ diagnostic }) => [diagnostic.name],
     keepsDelistedRows: false,
   },
   async fetchSnapshot(context) {
