@@ -13,7 +13,7 @@ const MAX_RETRY_DELAY_DAYS = 64;
 
 /**
  * The documents that would replace a row's text. Authorised medicines come first, then those
- * without a label, then the latest updates.
+ * without a label, then texts whose document was not kept, then the latest updates.
  */
 export function listBacklog(
   documents: LabelDocument[],
@@ -29,10 +29,13 @@ export function listBacklog(
       document,
       isAuthorised: status === 'authorised' || isOpinionStatus(status),
       lacksLabel: !row?.presentations.length,
+      lacksDocument: !row?.versions,
     };
   });
-  const sortKeys = ['isAuthorised', 'lacksLabel', 'document.updatedAt'];
-  return orderBy(entries, sortKeys, ['desc', 'desc', 'desc']).map(({ document }) => document);
+  const sortKeys = ['isAuthorised', 'lacksLabel', 'lacksDocument', 'document.updatedAt'];
+  return orderBy(entries, sortKeys, ['desc', 'desc', 'desc', 'desc']).map(
+    ({ document }) => document,
+  );
 }
 
 /** A text whose document was not kept is downloaded again, so that today's reader reads it. */

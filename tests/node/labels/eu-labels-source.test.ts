@@ -205,4 +205,10 @@ describe('a stored text whose PDF was not kept', () => {
     await fetchLabels({ emaDate: '2026-05-01' });
     expect(harness.getRows()[0]).toMatchObject({ retrievedDate: '2026-09-01', changes: [] });
   });
+
+  test("precedes the replacement of other medicines' annexes", async () => {
+    const lastRow = { ...row, productNumber: PRODUCTS[2].productNumber, sourceUrl: EMA_URLS[2] };
+    setRows(harness.snapshots, euLabelsSource, [lastRow]);
+    expect((await fetchLabels({ emaDate: '2026-05-01' })).at(-1)).toBe(EMA_URLS[2]);
+  });
 });
