@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
@@ -6,12 +5,13 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 
 import writeFileAtomic from 'write-file-atomic';
 
+import { computeSha256 } from '../publish/release-directory';
 import type { DocumentStore } from '../sources/source';
 
 export function createDocumentStore(directory: string): DocumentStore {
   return {
     async saveDocument(bytes) {
-      const hash = createHash('sha256').update(bytes).digest('hex');
+      const hash = computeSha256(bytes);
       const filePath = path.join(directory, getFileName(hash));
       await mkdir(directory, { recursive: true });
       if (!existsSync(filePath)) await writeFileAtomic(filePath, gzipSync(bytes));

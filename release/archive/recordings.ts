@@ -1,8 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 
-import { RequestError } from '@/services/request-error';
-
+import { createNotFoundError } from '../sources/http/response-errors';
 import type { DocumentStore, FetchEnvironment } from '../sources/source';
 import type { Recording } from './archived-source';
 
@@ -26,10 +25,7 @@ export function replayDownloads(recording: Recording, documents: DocumentStore):
   return async (url) => {
     const hash = recording.hashesByUrl[url];
     if (hash) return documents.loadDocument(hash);
-    throw new RequestError('httpStatus', `The archive has no copy of ${url}.`, {
-      status: 404,
-      body: '',
-    });
+    throw createNotFoundError(`The archive has no copy of ${url}.`);
   };
 }
 

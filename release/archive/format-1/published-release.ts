@@ -1,11 +1,11 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import initSqlJs from 'sql.js';
 import { z } from 'zod';
 
+import { computeSha256 } from '../../publish/release-directory';
+import { openSqlJsConnection } from '../../publish/sql-js-driver';
 import { format1ActionDateSchema, format1EuProductSchema } from './source-rows';
 
 // A format 1 `--out`, frozen. Today's history schema parses the output of these schemas.
@@ -111,11 +111,10 @@ export async function readFormat1Release(
   if (manifest?.formatVersion !== 1) return null;
 
   const bytes = await readFile(path.join(directory, manifest.file));
-  if (createHash('sha256').update(bytes).digest('hex') !== manifest.sha256) {
+  if (computeSha256(bytes) !== manifest.sha256) {
     throw new Error(`${manifest.file} does not have the SHA-256 that manifest.json gives`);
   }
-  const { Database } = await initSqlJs();
-  const connection = new Database(bytes);
+  const connection = await openSqlJsConnection(bytes);
   const queryJson = (sql: string): unknown[] =>
     connection.exec(sql).flatMap(({ values }) => values.map(([json]) => JSON.parse(String(json))));
   try {

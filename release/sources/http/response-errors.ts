@@ -54,6 +54,11 @@ export function createResponseError(
   return new ThrottlingError(`${message} ${detail}.`, { status, body }, seconds);
 }
 
+/** For a URL that stored files answer in place of the provider, and have no copy of. */
+export function createNotFoundError(message: string): RequestError {
+  return new RequestError('httpStatus', message, { status: 404, body: '' });
+}
+
 /** The header holds seconds or an HTTP date. Returns 0 for anything else. */
 function parseRetryAfter(header: string): number {
   if (/^\d+$/.test(header)) return Number(header);

@@ -1,7 +1,7 @@
 import type { SourceId } from '@/models/data-source';
-import { RequestError } from '@/services/request-error';
 
 import type { DownloadBytes } from './download-client';
+import { createNotFoundError } from './response-errors';
 
 const DRUGS_FDA_ZIP_URL =
   'https://download.open.fda.gov/drug/drugsfda/drug-drugsfda-0001-of-0001.json.zip';
@@ -36,10 +36,7 @@ export const SAVED_FILE_RULES: Partial<Record<SourceId, SavedFileRule>> = {
     },
     // The source tries the later months first.
     answerOtherUrl: async (url) => {
-      throw new RequestError('httpStatus', `No file was saved from ${url}.`, {
-        status: 404,
-        body: '',
-      });
+      throw createNotFoundError(`No file was saved from ${url}.`);
     },
   },
   'novel-approvals': {
