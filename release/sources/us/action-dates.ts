@@ -15,6 +15,7 @@ import { isFutureDate } from '../future-date';
 import { readRows } from '../read-rows';
 import type { Snapshot } from '../snapshot';
 import type { Source } from '../source';
+import { addDeletedOutcomes } from './deleted-outcomes';
 import { readTypedTable, type TypedRow } from './typed-table';
 import { createTypedDateParser, type ParseTypedDate } from './typed-date';
 
@@ -63,7 +64,7 @@ export const actionDatesSource: Source<ActionDateRow> = {
     // Only a file that the publisher names can empty the table.
     return !actionDatesFile && snapshot.rows.length === 0 && stored?.rows.length
       ? { ...stored, notes: ['no --action-dates given, stored rows kept'] }
-      : snapshot;
+      : addDeletedOutcomes(snapshot, stored?.rows);
   },
 };
 
