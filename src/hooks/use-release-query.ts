@@ -69,5 +69,10 @@ export function useReleasePages<Item>(
   });
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
-  return { ...getPagedListState(query, items), matchCount: pages?.[0]?.matchCount };
+  // The previous key's empty result would read as "no matches" for this one.
+  const isLoading = query.isPlaceholderData && items?.length === 0;
+  return {
+    ...getPagedListState(query, isLoading ? undefined : items),
+    matchCount: pages?.[0]?.matchCount,
+  };
 }

@@ -30,6 +30,14 @@ describe("Home's search", () => {
     ).toBeVisible();
   });
 
+  it('does not say that nothing matches before the search has run', async () => {
+    await enterSearch('/', '');
+    await screen.findByText(/authorised this week/);
+    fireEvent.changeText(screen.getByRole('searchbox'), 'kravexa');
+    expect(screen.queryByText(/^No medicine matches/)).toBeNull();
+    await screen.findByText('Kravexa');
+  });
+
   it('opens a target', async () => {
     await enterSearch('/', 'anti-EGFR');
     await pressButton(/^EGFR/);
