@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Brief } from '@/hooks/use-brief';
-import { regionSchema } from '@/models/region';
 
 import { AppText } from '../components/app-text';
 import { IconButton } from '../components/button';
 import { Chip, ChipRow } from '../components/chip';
+import { RegionChips } from '../components/region-chips';
 import { Row } from '../components/stacks';
 import { spacing } from '../tokens';
 import { formatWeek } from './brief-wording';
@@ -39,17 +39,10 @@ export function BriefControls({
         />
       </Row>
       <ChipRow>
-        <Row role="radiogroup" aria-label="Region">
-          {[undefined, ...regionSchema.options].map((region) => (
-            <Chip
-              key={region ?? 'Both'}
-              role="radio"
-              label={region ?? 'Both'}
-              isChecked={region === filters.region}
-              onPress={() => updateFilters({ region })}
-            />
-          ))}
-        </Row>
+        <RegionChips
+          value={filters.region ?? null}
+          onChange={(region) => updateFilters({ region: region ?? undefined })}
+        />
         <Chip
           label="Starred"
           isChecked={filters.isStarredOnly}

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { regionSchema } from '@/models/region';
 import type { ConditionView } from '@/models/search/condition-listing';
 import type { ConditionFilters } from '@/models/search/condition-use';
 
 import { Chip, ChipRow } from '../components/chip';
-import { Row } from '../components/stacks';
+import { RegionChips } from '../components/region-chips';
 
 interface ConditionChipsProps {
   filters: ConditionFilters;
@@ -21,17 +20,10 @@ export function ConditionChips({
   return (
     <>
       <ChipRow>
-        <Row gap="sm" role="radiogroup" aria-label="Region">
-          {[null, ...regionSchema.options].map((region) => (
-            <Chip
-              key={region}
-              role="radio"
-              label={region ?? 'Both'}
-              isChecked={filters.region === region}
-              onPress={() => onChange({ ...filters, region })}
-            />
-          ))}
-        </Row>
+        <RegionChips
+          value={filters.region}
+          onChange={(region) => onChange({ ...filters, region })}
+        />
         <Chip
           label="Includes children"
           isChecked={filters.includesChildren}
