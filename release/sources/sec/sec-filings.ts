@@ -65,14 +65,17 @@ async function fetchFilings(context: FetchContext): Promise<Snapshot<Filing>> {
       context.reportProgress(`SEC filings: ${readCount} of ${unreadEntries.length} documents`);
       await context.saveCheckpoint(secFilingsSource, snapshot);
     }
+    const addRejection = (error: unknown): void => {
+      rejections.push(`${filing.url}: ${describeError(error)}`);
+    };
     try {
-      rows[index] = await downloadFiling(filing, context);
+      rows[index] = await downloadFiling(filing, context, addRejection);
     } catch (error) {
       if (!isDocumentError(error)) {
         if (readCount > 0) await context.saveCheckpoint(secFilingsSource, snapshot);
         throw error;
       }
-      rejections.push(`${filing.url}: ${describeError(error)}`);
+      addRejection(error);
       // A missing document is requested again in the next run, but an oversized one will not shrink.
       if (error.failure === 'tooLarge') rows[index] = { ...filing, statements: NO_STATEMENTS };
     }
@@ -89,10 +92,20 @@ function isDocumentError(error: unknown): error is RequestError {
   );
 }
 
-async function downloadFiling(filing: Filing, context: FetchContext): Promise<Filing> {
+/** A document that the reader throws on states nothing, and stays archived for a corrected reader. */
+async function downloadFiling(
+  filing: Filing,
+  context: FetchContext,
+  onReadError: (error: unknown) => void,
+): Promise<Filing> {
   const bytes = await context.downloadBytes(filing.url, { maxByteCount: MAX_FILING_BYTE_COUNT });
   const documentHash = await context.documents.saveDocument(bytes);
-  return readDocument({ ...filing, documentHash }, bytes);
+  try {
+    return readDocument({ ...filing, documentHash }, bytes);
+  } catch (error) {
+    onReadError(error);
+    return { ...filing, documentHash, statements: NO_STATEMENTS };
+  }
 }
 
 function readDocument(filing: Filing, bytes: Uint8Array): Filing {

@@ -5,6 +5,7 @@ import { fetchSources } from '@release/archive/fetch-sources';
 import { OFFLINE_ENVIRONMENT } from '@release/archive/offline-environment';
 import { rereadSources } from '@release/archive/reread-sources';
 import { loadSnapshots, loadSource, saveSource } from '@release/archive/snapshot-store';
+import * as filingReader from '@release/filings/read-filing';
 import { secFilingsSource } from '@release/sources/sec/sec-filings';
 
 import {
@@ -131,6 +132,38 @@ test('a huge document is rejected, and the others are read', async () => {
   expect(await fetchFilings()).toMatchObject({
     rejections: [expect.stringContaining('larger than the limit of 25 MB')],
     rows: [{ statements: { dates: [] } }, { statements: { dates: [{ date: '2027-03-18' }] } }],
+  });
+});
+
+describe('a document that makes the reader throw', () => {
+  let firstRun;
+
+  beforeEach(async () => {
+    await serveDocuments(NEWER, OLDER);
+    const readFiling = jest.spyOn(filingReader, 'readFiling').mockImplementationOnce(() => {
+      throw new Error('Reader fault');
+    });
+    firstRun = await fetchFilings();
+    readFiling.mockRestore();
+  });
+
+  test('is rejected, and the others are read', () => {
+    expect(firstRun).toMatchObject({
+      report: { fetchError: null },
+      rejections: [expect.stringContaining('Reader fault')],
+      rows: [{ statements: { dates: [] } }, { statements: { dates: [{ date: '2027-03-18' }] } }],
+    });
+  });
+
+  test('is not downloaded again', async () => {
+    await fetchFilings();
+    expect(listRequestedDocuments()).toEqual([]);
+  });
+
+  test('is read from the archive by a new reader', async () => {
+    await rereadSources(directory, [{ ...secFilingsSource, readerVersion: 999 }], () => {});
+    const snapshots = await loadSnapshots(directory, [secFilingsSource]);
+    expect(snapshots.getRows(secFilingsSource)[0]?.statements?.dates).toHaveLength(1);
   });
 });
 
