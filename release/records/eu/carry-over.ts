@@ -22,6 +22,7 @@ export function carryOverHistory(
   const withStatuses = carryOverPastStatuses(
     boundUndatedStatus(withOpinions, previous, tableDates),
     previous,
+    tableDates,
   );
   const withAuthorisation = carryOverRegisterAuthorisation(withStatuses, previous);
   return {

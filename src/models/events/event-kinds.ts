@@ -64,6 +64,7 @@ export const EVENT_KINDS = {
   outcomeUnknown: defineKind('Outcome unknown', 'neutral', null, 'unknownOutcome'),
 
   suspended: defineKind('Suspended', 'danger', NEGATIVE, 'suspension'),
+  suspensionEnded: defineKind('Listed as authorised again', 'region', null, 'suspensionEnd'),
   withdrawn: defineKind('Withdrawn', 'neutral', NEGATIVE, 'end'),
   expired: defineKind('Expired', 'neutral', NEGATIVE, 'end'),
   lapsed: defineKind('Lapsed', 'neutral', NEGATIVE, 'end'),

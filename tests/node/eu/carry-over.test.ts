@@ -1,3 +1,5 @@
+import { getBriefSection } from '@/models/events/brief-section';
+
 import {
   buildEmaMedicine,
   buildEmaOpinion,
@@ -7,7 +9,7 @@ import {
   buildRegisterPage,
 } from '../../support/eu-builders';
 
-const RELEASE_DATES = ['2026-09-01', '2026-10-01', '2026-11-01'];
+const RELEASE_DATES = ['2026-09-01', '2026-10-01', '2026-11-01', '2026-12-01', '2027-01-01'];
 const ENTRIES = [buildRegisterEntry()];
 const CONDITIONAL = { medicines: [buildEmaMedicine({ isConditional: true })] };
 const STANDARD = { medicines: [buildEmaMedicine()] };
@@ -192,6 +194,54 @@ describe('an undated suspension', () => {
     expect(buildReleases(STANDARD, SUSPENDED, revoked).events.slice(-2)).toMatchObject([
       { kind: 'suspended' },
       { kind: 'revoked' },
+    ]);
+  });
+});
+
+describe('a lifted suspension', () => {
+  const buildSuspension = (endDate = null) => ({
+    medicines: [buildEmaMedicine({ status: 'suspended', endDate })],
+  });
+  const SUSPENDED = buildSuspension();
+  const listSuspensionEvents = (...releaseSources) =>
+    buildReleases(...releaseSources).events.filter(({ kind }) => kind.startsWith('suspen'));
+
+  test('stays in later releases, with the tables between which it ended', () => {
+    expect(listSuspensionEvents(STANDARD, SUSPENDED, STANDARD, STANDARD)).toMatchObject([
+      { kind: 'suspended', date: RELEASE_DATES[1] },
+      { kind: 'suspensionEnded', earliestDate: RELEASE_DATES[1], date: RELEASE_DATES[2] },
+    ]);
+  });
+
+  test('gets no start date when the first table already had it', () => {
+    expect(listSuspensionEvents(SUSPENDED, STANDARD, STANDARD)).toMatchObject([
+      { kind: 'suspended', date: null, detail: expect.stringContaining('listed it as suspended') },
+      { kind: 'suspensionEnded' },
+    ]);
+  });
+
+  test('counts in no section of a week', () => {
+    const week = { startDate: RELEASE_DATES[0], endDate: RELEASE_DATES[1] };
+    const events = buildReleases(SUSPENDED, STANDARD).events.filter(
+      ({ date }) => date >= week.startDate,
+    );
+    expect(events.map((event) => getBriefSection(event, week))).toEqual([null]);
+  });
+
+  test('stays during a second suspension', () => {
+    expect(listSuspensionEvents(STANDARD, SUSPENDED, STANDARD, SUSPENDED, SUSPENDED)).toMatchObject(
+      [
+        { kind: 'suspended', date: RELEASE_DATES[1] },
+        { kind: 'suspensionEnded', date: RELEASE_DATES[2] },
+        { kind: 'suspended', date: RELEASE_DATES[3] },
+      ],
+    );
+  });
+
+  test('was an error when the table returns to the same dated suspension', () => {
+    const dated = buildSuspension('2026-08-03');
+    expect(listSuspensionEvents(dated, STANDARD, dated)).toMatchObject([
+      { kind: 'suspended', date: '2026-08-03' },
     ]);
   });
 });
