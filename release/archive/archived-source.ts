@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '@/models/calendar-date';
 
+import { failedDownloadSchema } from '../sources/download-failures';
 import type { MissingRow, Snapshot } from '../sources/snapshot';
 import type { Source } from '../sources/source';
 
@@ -54,6 +55,7 @@ export function createArchivedSourceSchema<Row>(
         readCount: z.int(),
         rejections: z.array(z.string()),
         notes: z.array(z.string()).optional(),
+        failedDownloads: z.array(failedDownloadSchema).optional(),
       })
       .nullable(),
     missingRows: z.array(absenceSchema.extend({ row: rowSchema })),

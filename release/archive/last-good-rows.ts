@@ -9,7 +9,7 @@ import { indexByKeys } from '@/models/key-index';
 import { foldText } from '@/models/text-folding';
 
 import type { MissingRow, Snapshot } from '../sources/snapshot';
-import type { Source } from '../sources/source';
+import type { RowRetention, Source } from '../sources/source';
 import type { ArchivedSource } from './archived-source';
 
 const DAYS_UNTIL_DELISTING = 30;
@@ -49,7 +49,7 @@ export function mergeDownload<Row>(
     })),
     ...archived.missingRows.map((missingRow) => ({ ...missingRow, canFillGaps: true })),
   ];
-  const matches = matchRows(download.rows, candidates, retention.listKeys);
+  const matches = matchRows(download.rows, candidates, retention);
   const rows = download.rows.map((row, index) => {
     const match = matches.get(index);
     return match?.canFillGaps && retention.fillGaps ? retention.fillGaps(row, match.row) : row;
@@ -81,22 +81,32 @@ export function mergeDownload<Row>(
 function matchRows<Row, Candidate extends { row: Row }>(
   rows: Row[],
   candidates: Candidate[],
-  listKeys: (row: Row) => string[],
+  { listKeys, isCorrection }: RowRetention<Row>,
 ): Map<number, Candidate> {
   const matches = new Map<number, Candidate>();
   const unmatched = new Set(candidates);
+  const matchRemainingRows = (
+    findCandidate: (row: Row, rowIndex: number) => Candidate | undefined,
+  ): void =>
+    rows.forEach((row, rowIndex) => {
+      const candidate = !matches.has(rowIndex) && findCandidate(row, rowIndex);
+      if (!candidate) return;
+      matches.set(rowIndex, candidate);
+      unmatched.delete(candidate);
+    });
   const keyLists = rows.map(listKeys);
   for (const keyIndex of keyLists[0]?.keys() ?? []) {
     const unmatchedByKey = indexByKeys([...unmatched], ({ row }) =>
       listKeys(row).slice(keyIndex, keyIndex + 1),
     );
-    keyLists.forEach((keys, rowIndex) => {
-      if (matches.has(rowIndex)) return;
-      const candidate = unmatchedByKey.get(keys[keyIndex] ?? '')?.shift();
-      if (!candidate) return;
-      matches.set(rowIndex, candidate);
-      unmatched.delete(candidate);
-    });
+    matchRemainingRows((_, rowIndex) =>
+      unmatchedByKey.get(keyLists[rowIndex]?.[keyIndex] ?? '')?.shift(),
+    );
+  }
+  if (isCorrection) {
+    matchRemainingRows((row) =>
+      [...unmatched].find((candidate) => isCorrection(row, candidate.row)),
+    );
   }
   return matches;
 }

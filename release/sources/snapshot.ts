@@ -3,6 +3,8 @@ import type { z } from 'zod';
 import type { CalendarDate } from '@/models/calendar-date';
 import type { SourceId } from '@/models/data-source';
 
+import type { FailedDownload } from './download-failures';
+
 /** The rows that a reader kept from one source. The fetch step stores it as the last good copy. */
 export interface Snapshot<Row> {
   /** The provider's own date for the data, or the day of the download where it gives none. */
@@ -14,6 +16,8 @@ export interface Snapshot<Row> {
   rejections: string[];
   /** Lines for the publisher's report, such as the size of a backlog. */
   notes?: string[];
+  /** The pages that wait for a retry. */
+  failedDownloads?: FailedDownload[];
   /** Set by the archive: the last good rows that the latest download rejected or omitted. */
   missingRows?: MissingRow<Row>[];
 }

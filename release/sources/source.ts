@@ -43,11 +43,13 @@ interface RowDocuments<Row> {
 }
 
 /** How the archive keeps the last good value of a row that a download rejects or omits. */
-interface RowRetention<Row> {
+export interface RowRetention<Row> {
   /** The row's name in the report. */
   describeRow(row: Row): string;
   /** Strictest first. The later keys recognise a row that the provider has edited. */
   listKeys(row: Row): string[];
+  /** Recognises an edit that no key survives. Only rows that no key has matched are compared. */
+  isCorrection?(row: Row, lastGoodRow: Row): boolean;
   /** The names and numbers by which the reader's rejection of the row would name it. */
   listIdentifiers?(row: Row): string[];
   /** Restores from `lastGoodRow` the values that a provider never removes on purpose. */

@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import max from 'lodash/max';
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
@@ -39,21 +38,21 @@ async function fetchPages(context: FetchContext): Promise<Snapshot<OpinionPage>>
   if (variations.length === 0) {
     throw new Error('Opinion pages cannot be selected without the post-authorisation report');
   }
-  const pages = snapshots.getRows(opinionPagesSource);
-  const urls = listUnreadUrls(variations, pages, today);
-  const downloads = urls.slice(0, MAX_PAGES_PER_RUN).map((url) => ({
+  const stored = snapshots.getSnapshot(opinionPagesSource);
+  const downloads = listUnreadUrls(variations, stored?.rows ?? [], today).map((url) => ({
     url,
     readPage: (html: string) => ({ ...readOpinionPage(html), url, readDate: today }),
   }));
-  // EMA reuses an address for a later opinion, which must not replace the earlier one.
-  const snapshot = await downloadPages<OpinionPage>(
-    downloads,
-    pages,
-    ({ url, date }) => `${url} ${date}`,
+  return downloadPages<OpinionPage>(
+    {
+      downloads,
+      maxDownloadCount: MAX_PAGES_PER_RUN,
+      stored,
+      // EMA reuses an address for a later opinion, which must not replace the earlier one.
+      getPageKey: ({ url, date }) => `${url} ${date}`,
+    },
     context,
   );
-  const backlogCount = urls.length - downloads.length;
-  return { ...snapshot, notes: compact([backlogCount && `${backlogCount} left for later runs`]) };
 }
 
 /** Newest first. A page is read again after the day of each update. */

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { calendarDateSchema } from '@/models/calendar-date';
+import { calendarDateSchema, countDaysBetween } from '@/models/calendar-date';
 import { DATA_SOURCES } from '@/models/data-source';
+import { MIN_DAYS_BETWEEN_OPINIONS } from '@/models/eu/decision-window';
 import { emaMedicineSchema, getEuRecordKey } from '@/models/eu/ema-medicine';
 
 import { readRows, requireRows } from '../read-rows';
@@ -54,6 +55,7 @@ export const postAuthorisationSource: Source<Variation> = {
       [recordKey, isWithdrawn, date].join(),
       [url, isWithdrawn, (date ?? publishedDate)?.slice(0, 'YYYY-MM'.length)].join(),
     ],
+    isCorrection: isDateCorrection,
     fillGaps: (row, lastGoodRow) => ({
       ...row,
       date: row.date ?? lastGoodRow.date,
@@ -64,6 +66,14 @@ export const postAuthorisationSource: Source<Variation> = {
   listPastDates: ({ date }) => [date],
   fetchSnapshot: async (context) => readPostAuthorisation(await context.downloadBytes(REPORT_URL)),
 };
+
+function isDateCorrection(row: Variation, lastGoodRow: Variation): boolean {
+  if (row.url !== lastGoodRow.url || row.isWithdrawn !== lastGoodRow.isWithdrawn) return false;
+  const date = row.date ?? row.publishedDate;
+  const lastGoodDate = lastGoodRow.date ?? lastGoodRow.publishedDate;
+  if (date === null || lastGoodDate === null) return false;
+  return Math.abs(countDaysBetween(lastGoodDate, date)) < MIN_DAYS_BETWEEN_OPINIONS;
+}
 
 export function readPostAuthorisation(bytes: Uint8Array): Snapshot<Variation> {
   const { dataDate, rows } = readEmaJsonReport(bytes, JSON_KEYS, TITLE);

@@ -27,11 +27,11 @@ async function fetchPages(context: FetchContext): Promise<Snapshot<RegisterPage>
   if (medicines.length === 0 || entries.length === 0) {
     throw new Error('Product pages cannot be selected without the EMA table and the Register list');
   }
-  const pages = snapshots.getRows(unionRegisterPagesSource);
+  const stored = snapshots.getSnapshot(unionRegisterPagesSource);
+  const pages = stored?.rows ?? [];
   const variations = snapshots.getRows(postAuthorisationSource);
-  const downloads = listPageRequests({ medicines, entries, variations, pages }, today)
-    .slice(0, context.registerPageBudget)
-    .map(({ serialNumber, wasConditional }) => ({
+  const downloads = listPageRequests({ medicines, entries, variations, pages }, today).map(
+    ({ serialNumber, wasConditional }) => ({
       url: getRegisterPageUrl(serialNumber),
       readPage: (html: string) => ({
         serialNumber,
@@ -39,6 +39,15 @@ async function fetchPages(context: FetchContext): Promise<Snapshot<RegisterPage>
         readDate: today,
         ...readRegisterPage(html),
       }),
-    }));
-  return downloadPages<RegisterPage>(downloads, pages, ({ serialNumber }) => serialNumber, context);
+    }),
+  );
+  return downloadPages<RegisterPage>(
+    {
+      downloads,
+      maxDownloadCount: context.registerPageBudget,
+      stored,
+      getPageKey: ({ serialNumber }) => serialNumber,
+    },
+    context,
+  );
 }

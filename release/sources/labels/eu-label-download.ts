@@ -1,5 +1,3 @@
-import partition from 'lodash/partition';
-
 import { getRegisterPageUrl, getRegisterSerialNumber } from '@/models/eu/register-list';
 import { RequestError } from '@/services/request-error';
 
@@ -9,13 +7,14 @@ import {
   readProductInformation,
 } from '../../labels/documents/pdf/product-information';
 import { getProductKey } from '../../labels/refile-eu-labels';
+import { addFailedDownload, isMissingFile, isRateLimit } from '../download-failures';
 import { downloadText } from '../download-text';
 import { MAX_PDF_BYTE_COUNT } from '../size-limits';
 import { replacesRow } from './eu-label-queue';
 import { appendVersion } from './label-history';
 import type { LabelDocument } from './label-index';
 import { getUpdateDate, type EuLabelRow } from './label-rows';
-import { isMissingFile, isRateLimit, type LabelRun } from './label-run';
+import type { LabelRun } from './label-run';
 import { readPageAnnexes } from './register-annexes';
 
 type EuLabelRun = LabelRun<EuLabelRow>;
@@ -88,10 +87,12 @@ async function downloadLabel(document: LabelDocument, run: EuLabelRun): Promise<
 
 function recordFailure(document: LabelDocument, run: EuLabelRun): void {
   const row = getRow(document, run);
-  const url = document.sourceUrl;
-  const [[previous], others] = partition(row.failedDownloads, { url });
-  const failure = { url, count: (previous?.count ?? 0) + 1, lastDate: run.context.today };
-  run.rows.set(getProductKey(document), { ...row, failedDownloads: [...others, failure] });
+  const failedDownloads = addFailedDownload(
+    row.failedDownloads,
+    document.sourceUrl,
+    run.context.today,
+  );
+  run.rows.set(getProductKey(document), { ...row, failedDownloads });
 }
 
 function getRow(document: LabelDocument, { rows, context }: EuLabelRun): EuLabelRow {

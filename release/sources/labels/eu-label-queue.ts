@@ -1,15 +1,12 @@
 import keyBy from 'lodash/keyBy';
 import orderBy from 'lodash/orderBy';
 
-import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 import type { EmaMedicine } from '@/models/eu/ema-medicine';
 import { isOpinionStatus } from '@/models/eu/eu-status';
 
 import { getProductKey, mayHaveLabel } from '../../labels/refile-eu-labels';
 import type { LabelDocument } from './label-index';
 import { getUpdateDate, type EuLabelRow } from './label-rows';
-
-const MAX_RETRY_DELAY_DAYS = 64;
 
 /**
  * The documents that would replace a row's text. Authorised medicines come first, then those
@@ -48,16 +45,4 @@ export function replacesRow(document: LabelDocument, row: EuLabelRow | undefined
   return document.sourceUrl === row.sourceUrl
     ? document.updatedAt > row.updatedAt
     : document.updatedAt >= row.updatedAt;
-}
-
-/** The delay after a failure doubles each time, so that unreadable files leave the budget alone. */
-export function isRetryDue(
-  { sourceUrl }: LabelDocument,
-  row: EuLabelRow | undefined,
-  today: CalendarDate,
-): boolean {
-  const failure = row?.failedDownloads?.find(({ url }) => url === sourceUrl);
-  if (!failure) return true;
-  const delayDays = Math.min(2 ** (failure.count - 1), MAX_RETRY_DELAY_DAYS);
-  return countDaysBetween(failure.lastDate, today) >= delayDays;
 }

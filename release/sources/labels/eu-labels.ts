@@ -2,12 +2,13 @@ import type { EmaMedicine } from '@/models/eu/ema-medicine';
 
 import { readProductInformation } from '../../labels/documents/pdf/product-information';
 import { getProductKey, refileEuLabels } from '../../labels/refile-eu-labels';
+import { isRetryDue } from '../download-failures';
 import { emaMedicinesSource } from '../eu/ema-medicines';
 import type { Snapshot } from '../snapshot';
 import type { DocumentStore, FetchContext, Source } from '../source';
 import { DOCUMENTS_INDEX_URL, readDocumentsIndex } from './documents-index';
 import { updateEuLabel } from './eu-label-download';
-import { isRetryDue, listBacklog } from './eu-label-queue';
+import { listBacklog } from './eu-label-queue';
 import { listDocumentHashes } from './label-history';
 import type { LabelIndex } from './label-index';
 import { euLabelRowSchema, type EuLabelRow } from './label-rows';
@@ -91,7 +92,9 @@ async function fetchFromProvider(
   );
   run.rejections.push(...rejections);
   const queue = listBacklog(documents, medicines, run.rows)
-    .filter((document) => isRetryDue(document, run.rows.get(getProductKey(document)), today))
+    .filter((document) =>
+      isRetryDue(run.rows.get(getProductKey(document))?.failedDownloads, document.sourceUrl, today),
+    )
     .slice(0, provider.getBudget(labelBudget));
   try {
     await run.processQueue(

@@ -5,6 +5,8 @@ import { dosingBlockSchema } from '@/models/label/dosing';
 import { labelChangeSchema } from '@/models/label/label-change';
 import { labelSourceSchema } from '@/models/label/label-source';
 
+import { failedDownloadSchema } from '../download-failures';
+
 const labelSectionsSchema = z.object({
   /** Strengths and dose form as the label names them; null when unknown. */
   form: z.string().nullable(),
@@ -51,10 +53,7 @@ export const euLabelRowSchema = labelHistorySchema.extend({
   otherForms: z.array(z.string()).optional(),
   /** EMA's `last_updated_date`, or the annex's decision date, for the version that was read. */
   updatedAt: z.string().optional(),
-  /** The documents that could not be downloaded or read. */
-  failedDownloads: z
-    .array(z.object({ url: z.string(), count: z.int(), lastDate: calendarDateSchema }))
-    .optional(),
+  failedDownloads: z.array(failedDownloadSchema).optional(),
 });
 export type EuLabelRow = z.infer<typeof euLabelRowSchema>;
 

@@ -1,27 +1,11 @@
 import { describeError } from '@/models/error-description';
-import { RequestError } from '@/services/request-error';
 
+import { isHostFailure, isRateLimit } from '../download-failures';
 import type { Snapshot } from '../snapshot';
 import type { FetchContext, Source } from '../source';
 
 const CHECKPOINT_INTERVAL_MILLISECONDS = 60_000;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
-const MISSING_FILE_STATUSES = [404, 410];
-
-export function isRateLimit(error: unknown): boolean {
-  return error instanceof RequestError && error.failure === 'rateLimited';
-}
-
-export function isMissingFile(error: unknown): boolean {
-  return (
-    error instanceof RequestError && MISSING_FILE_STATUSES.includes(error.response?.status ?? 0)
-  );
-}
-
-/** Whether the next request may fail too, as it would not after a missing, oversized or unreadable file. */
-export function isHostFailure(error: unknown): boolean {
-  return error instanceof RequestError && error.failure !== 'tooLarge' && !isMissingFile(error);
-}
 
 /** One run's work on a label source, whose rows accumulate over many runs. */
 export class LabelRun<Row> {

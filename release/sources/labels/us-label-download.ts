@@ -5,11 +5,12 @@ import { splitBrandNames } from '@/models/us/product-name';
 
 import { readSpl } from '../../labels/documents/spl/read-spl';
 import { createRepackagerTest, isHolderLabel } from '../../labels/labelers';
+import { isHostFailure } from '../download-failures';
 import type { MarketedApplication } from './application-queue';
 import { downloadSpl, getLabelPageUrl, listSets, type ListedSet } from './dailymed';
 import { appendVersion } from './label-history';
 import type { LabelVersion, UsLabelRow } from './label-rows';
-import { isHostFailure, type LabelRun } from './label-run';
+import type { LabelRun } from './label-run';
 
 type UsLabelRun = LabelRun<UsLabelRow>;
 

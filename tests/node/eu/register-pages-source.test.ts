@@ -122,6 +122,21 @@ test('reports an error page and continues', async () => {
   expect(snapshot.rejections).toEqual([expect.stringContaining('h9001.htm')]);
 });
 
+test('gives the turn of a page that waits for a retry to the next', async () => {
+  const { snapshots } = buildEuInput(THREE_PRODUCTS);
+  const downloadBytes = createDownloadMock().mockResolvedValueOnce(
+    Buffer.from('<html>Sorry</html>'),
+  );
+  const context = buildEuFetchContext({ snapshots, downloadBytes, registerPageBudget: 1 });
+  snapshots.setSnapshot(
+    unionRegisterPagesSource,
+    await unionRegisterPagesSource.fetchSnapshot(context),
+  );
+  expect(listSerialNumbers(await unionRegisterPagesSource.fetchSnapshot(context))).toEqual([
+    '9002',
+  ]);
+});
+
 test('stops at a rate limit and keeps what it has read', async () => {
   const downloadBytes = createDownloadMock()
     .mockResolvedValueOnce(Buffer.from(PAGE_HTML))
@@ -129,7 +144,7 @@ test('stops at a rate limit and keeps what it has read', async () => {
   expect(listSerialNumbers(await fetchPages(THREE_PRODUCTS, { downloadBytes }))).toEqual(['9001']);
 });
 
-test('fails when no page could be read', async () => {
+test('fails when the host does not answer', async () => {
   const downloadBytes = jest.fn().mockRejectedValue(new RequestError('timeout', 'No answer'));
   await expect(fetchPages(THREE_PRODUCTS, { downloadBytes })).rejects.toThrow('No answer');
 });

@@ -85,6 +85,14 @@ test('a corrected date makes no second opinion', async () => {
   expect(joinVariations(snapshots)['eu-009001']).toMatchObject([{ date: '2026-06-24' }]);
 });
 
+test('a date corrected into another month makes no second opinion', async () => {
+  await fetchDay('2026-07-03', [
+    { ...VARIATION_ROW, post_authorisation_opinion_date: '02/07/2026' },
+  ]);
+  const snapshots = await fetchDay('2026-07-04', [VARIATION_ROW]);
+  expect(joinVariations(snapshots)['eu-009001']).toMatchObject([{ date: '2026-06-25' }]);
+});
+
 test('a missing page is reported and does not stop the others', async () => {
   const snapshots = await fetchDay('2026-07-01', [
     { ...VARIATION_ROW, medicine_url: `${PAGE_URL}-1` },
@@ -94,6 +102,40 @@ test('a missing page is reported and does not stop the others', async () => {
     keptCount: 1,
     rejectedCount: 1,
   });
+});
+
+test('an unreadable page does not fail the source', async () => {
+  standIn.routes[PAGE_URL] = '<html>Sorry</html>';
+  const snapshots = await fetchDay('2026-07-01', [VARIATION_ROW]);
+  expect(snapshots.getReport('ema-opinion-pages')).toMatchObject({
+    fetchError: null,
+    rejectedCount: 1,
+  });
+});
+
+test('an unreadable page is requested again after one day, and then after two', async () => {
+  standIn.routes[PAGE_URL] = '<html>Sorry</html>';
+  const requestCounts = [];
+  for (const day of range(1, 6)) {
+    await fetchDay(`2026-07-0${day}`, [VARIATION_ROW]);
+    requestCounts.push(listPageRequests().length);
+  }
+  expect(requestCounts).toEqual([1, 2, 2, 3, 3]);
+});
+
+test('twenty missing pages do not block an older one', async () => {
+  const rows = [
+    ...range(20).map((index) => ({
+      ...VARIATION_ROW,
+      medicine_url: `${PAGE_URL}-${index}`,
+      last_updated_date: '30/06/2026',
+    })),
+    VARIATION_ROW,
+  ];
+  await fetchDay('2026-07-01', rows);
+  await fetchDay('2026-07-02', rows);
+  const snapshots = await fetchDay('2026-07-03', rows);
+  expect(snapshots.getRows(opinionPagesSource)).toMatchObject([{ url: PAGE_URL }]);
 });
 
 test('a run requests at most 20 pages', async () => {
