@@ -41,6 +41,14 @@ test.each([
   expect(screen.getByLabelText(title)).toHaveTextContent(expectedVerdict);
 });
 
+test('a link with an unknown id says so, and offers no choice of region', async () => {
+  await openComparison(EOSIVANT, 'eu-000000');
+  expect(
+    await screen.findByText(/^1 medicine that you asked to compare could not be found/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('US labels')).toBeNull();
+});
+
 test('three medicines have a cell each', async () => {
   await openComparison(EOSIVANT, 'eu-009502', 'eu-009504');
   expect(await screen.findByLabelText('Plaque psoriasis')).toHaveTextContent(

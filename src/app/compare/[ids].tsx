@@ -12,7 +12,7 @@ export default function ComparisonRoute(): ReactNode {
   return (
     <ComparisonContent
       query={query}
-      isSingleMedicine={ids.length === 1}
+      idCount={ids.length}
       preferredRegion={preferredRegion}
       onRegionChange={setPreferredRegion}
     />

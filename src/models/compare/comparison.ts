@@ -27,6 +27,8 @@ export interface Comparison {
   columns: ComparisonColumn[];
   /** Each has one cell for each of `listLabelledColumns(columns)`. */
   conditionRows: ConditionRow[];
+  /** How many of the requested ids the release does not have. */
+  unknownIdCount: number;
 }
 
 export function listLabelledColumns(columns: ComparisonColumn[]): ComparisonColumn[] {

@@ -43,7 +43,11 @@ export async function findComparison(
       : details.map((detail) => buildLabelColumn(detail, chooseRegion(detail, preferredRegion)));
   const labels = listLabelledColumns(columns).map(({ indications }) => indications);
   const isNarrower = await readHierarchy(database, labels.flat());
-  return { columns, conditionRows: buildConditionRows(labels, isNarrower) };
+  return {
+    columns,
+    conditionRows: buildConditionRows(labels, isNarrower),
+    unknownIdCount: foundDetails.filter((detail) => !detail).length,
+  };
 }
 
 async function readRegionColumn(

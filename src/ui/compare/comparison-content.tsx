@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 
 import { useInstalledRelease } from '@/hooks/use-release-query';
@@ -8,10 +9,12 @@ import { MAIN_SOURCE_IDS, SUPPORTING_SOURCE_IDS } from '@/models/data-source';
 import { getPrimaryRecord } from '@/models/medicine';
 import type { Region } from '@/models/region';
 
+import { Banner } from '../components/banner';
 import { Segments } from '../components/chip';
 import { EmptyState } from '../components/empty-state';
 import { QueryContent } from '../components/query-content';
 import { ScrollScreen } from '../components/screen';
+import { formatCount } from '../formatting';
 import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
 import { SourceLine } from '../release/source-line';
@@ -25,19 +28,22 @@ const REGION_OPTIONS = (['EU', 'US'] as const).map((region) => ({
 
 interface ComparisonContentProps {
   query: UseQueryResult<Comparison>;
-  isSingleMedicine: boolean;
+  idCount: number;
   preferredRegion: Region;
   onRegionChange: (region: Region) => void;
 }
 
 export function ComparisonContent({
   query,
-  isSingleMedicine,
+  idCount,
   preferredRegion,
   onRegionChange,
 }: ComparisonContentProps): ReactNode {
   const release = useInstalledRelease();
-  const medicine = query.data?.columns[0]?.medicine;
+  const medicineColumns = uniqBy(query.data?.columns, 'medicine.id');
+  // An id may be unknown, or an alias of another in the link.
+  const isSingleMedicine = idCount === 1 || medicineColumns.length === 1;
+  const medicine = medicineColumns[0]?.medicine;
   const regionsTitle = medicine
     ? `${cleanBrandName(getPrimaryRecord(medicine).name)}: EU against US`
     : 'EU against US';
@@ -62,7 +68,7 @@ export function ComparisonContent({
 }
 
 function renderComparison(comparison: Comparison): ReactNode {
-  const { columns } = comparison;
+  const { columns, unknownIdCount } = comparison;
   if (columns.length === 0)
     return (
       <EmptyState
@@ -75,6 +81,11 @@ function renderComparison(comparison: Comparison): ReactNode {
   );
   return (
     <>
+      {unknownIdCount > 0 && (
+        <Banner
+          message={`${formatCount(unknownIdCount, 'medicine')} that you asked to compare could not be found. Search by name in Compare.`}
+        />
+      )}
       {columns.some(({ absence }) => absence) && <ColumnCards columns={columns} />}
       <SourceLine
         sourceIds={searchedRegions.map((region) => MAIN_SOURCE_IDS[region])}
