@@ -1,5 +1,5 @@
 import { createTermMatcher, type TermMatch } from '../text/term-matcher';
-import { spellGreekLetters } from '@/models/molecular/molecular-search';
+import { spellGreekLettersAsWords } from '@/models/molecular/molecular-search';
 import { collapseWhitespace } from '@/models/text-folding';
 
 import { TARGET_TERMS } from '../vocabulary/targets';
@@ -62,7 +62,7 @@ export function normaliseNotation(text: string): string {
   return collapseWhitespace(
     NOTATION_REWRITES.reduce(
       (rewritten, [pattern, replacement]) => rewritten.replace(pattern, replacement),
-      spellGreekLetters(text),
+      spellGreekLettersAsWords(text),
     ),
   );
 }

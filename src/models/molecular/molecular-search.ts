@@ -39,7 +39,7 @@ const ROLE_WORDS = `activators agonists alterations amplification antagonists an
 const MIN_ROLE_WORD_LENGTH = 3;
 
 /** Replaces each Greek letter with its name as a word of its own. */
-export function spellGreekLetters(text: string): string {
+export function spellGreekLettersAsWords(text: string): string {
   // NFKC turns the micro sign into μ, and subscripts into digits.
   return text
     .normalize('NFKC')
@@ -48,12 +48,12 @@ export function spellGreekLetters(text: string): string {
 
 /** The form in which names are compared: "TNF-α", "TNF alpha" and "tnfalpha" share one key. */
 export function getMolecularKey(name: string): string {
-  return foldText(spellGreekLetters(name)).replace(/ /g, '');
+  return foldText(spellGreekLettersAsWords(name)).replace(/ /g, '');
 }
 
 /** The key of the name in "anti-CD20", "PD-1 inhibitor" or "KRAS mutation". */
 export function getTargetKey(search: string): string {
-  return foldText(spellGreekLetters(search))
+  return foldText(spellGreekLettersAsWords(search))
     .split(' ')
     .filter((word) => !isRoleWord(word))
     .join('');

@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 
 import { getBiologicSuffix } from '../ingredient';
-import { spellGreekLetters } from '../molecular/molecular-search';
+import { spellGreekLettersAsWords } from '../molecular/molecular-search';
 import { getSubstanceKey } from '../substances/substance-key';
 import { foldText } from '../text-folding';
 
@@ -30,7 +30,7 @@ const EU_NUMBER_WITH_PACK = /\b(eu 1 \d{2} \d+)(?: \d+)+/;
 
 export function foldSearchText(text: string): string {
   // Removed first, because Unicode normalisation spells ™ as "TM".
-  return foldText(spellGreekLetters(text.replaceAll('™', '')));
+  return foldText(spellGreekLettersAsWords(text.replaceAll('™', '')));
 }
 
 /** Without spaces, so that `depoprovera` equals Depo-Provera. */
@@ -43,7 +43,9 @@ export function parseSearchQuery(search: string): SearchQuery {
   const nameKey = text.replaceAll(' ', '');
   if (nameKey === '') return { nameKey, substanceKey: '', readings: [] };
 
-  const substanceKey = getBiologicSuffix(search) ? '' : getSubstanceKey(spellGreekLetters(search));
+  const substanceKey = getBiologicSuffix(search)
+    ? ''
+    : getSubstanceKey(spellGreekLettersAsWords(search));
   const substanceWords = substanceKey.split(/[ +]/);
   // The key's words are sorted, which parts a single letter from its word.
   const isSubstanceReadable =

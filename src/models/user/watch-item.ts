@@ -99,7 +99,7 @@ export function listStarredMedicineIds(items: WatchItem[]): string[] {
 }
 
 export function hasSameTarget(first: WatchTarget, second: WatchTarget): boolean {
-  return getTargetKey(first) === getTargetKey(second);
+  return getWatchTargetKey(first) === getWatchTargetKey(second);
 }
 
 /**
@@ -107,7 +107,7 @@ export function hasSameTarget(first: WatchTarget, second: WatchTarget): boolean 
  * since a concatenation could exceed `MAX_NOTE_LENGTH`.
  */
 export function findRedundantItems(items: WatchItem[]): WatchItem[] {
-  return Object.values(groupBy(items, getTargetKey)).flatMap((targetItems) => {
+  return Object.values(groupBy(items, getWatchTargetKey)).flatMap((targetItems) => {
     const notedItems = uniqBy(
       targetItems.filter((item) => item.note !== ''),
       'note',
@@ -118,6 +118,6 @@ export function findRedundantItems(items: WatchItem[]): WatchItem[] {
   });
 }
 
-function getTargetKey(target: WatchTarget): string {
+function getWatchTargetKey(target: WatchTarget): string {
   return `${target.targetType}:${target.targetId}`;
 }

@@ -27,7 +27,7 @@ export function formatWeek({ startDate, endDate }: Week): string {
   return `${start.format(start.isSame(end, 'month') ? 'D' : 'D MMM')} to ${formatDate(endDate)}`;
 }
 
-export function describeGap({ region, dataDate }: CoverageGap): string {
+export function describeCoverageGap({ region, dataDate }: CoverageGap): string {
   return dataDate
     ? `${region} data ends ${formatDate(dataDate)}`
     : `${region} data was not supplied`;

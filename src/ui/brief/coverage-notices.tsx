@@ -20,7 +20,7 @@ import { Banner } from '../components/banner';
 import { Button } from '../components/button';
 import { Column } from '../components/stacks';
 import { spacing } from '../tokens';
-import { describeGap, describeUncoveredWeek, formatWeek } from './brief-wording';
+import { describeCoverageGap, describeUncoveredWeek, formatWeek } from './brief-wording';
 
 interface Coverage {
   gaps: CoverageGap[];
@@ -37,7 +37,7 @@ export function CoverageBanner({ brief }: { brief: Brief }): ReactNode {
   const action = { label: 'Go there', onPress: () => brief.updateFilters({ weekOffset }) };
   return (
     <Banner
-      message={describeGaps(gaps)}
+      message={describeCoverageGaps(gaps)}
       action={weekOffset > brief.week.offset ? action : undefined}
     />
   );
@@ -86,7 +86,7 @@ function describeEmptyWeek(
   if (gaps.length > 0) {
     return {
       title: describeUncoveredWeek(gaps, regionCount, week),
-      message: `${describeGaps(gaps)} Pull down to check for new data.`,
+      message: `${describeCoverageGaps(gaps)} Pull down to check for new data.`,
     };
   }
   const laggingTitles = laggingSourceIds.map((sourceId) => DATA_SOURCES[sourceId].title).join(', ');
@@ -99,8 +99,8 @@ function describeEmptyWeek(
   };
 }
 
-function describeGaps(gaps: CoverageGap[]): string {
-  return `${gaps.map(describeGap).join(' and ')}, so decisions may be missing.`;
+function describeCoverageGaps(gaps: CoverageGap[]): string {
+  return `${gaps.map(describeCoverageGap).join(' and ')}, so decisions may be missing.`;
 }
 
 const styles = StyleSheet.create({ notice: { padding: spacing.lg } });

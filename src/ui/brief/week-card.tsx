@@ -21,7 +21,7 @@ import { formatCount, joinDetails } from '../formatting';
 import { Icon } from '../icons';
 import { useColors } from '../theme';
 import { spacing, tones } from '../tokens';
-import { describeGap, describeUncoveredWeek, formatWeek } from './brief-wording';
+import { describeCoverageGap, describeUncoveredWeek, formatWeek } from './brief-wording';
 import { getEventKey, HeadlineRow } from './entry-rows';
 import { LinkRow } from './link-row';
 
@@ -69,7 +69,7 @@ export function WeekCard({ release }: { release: ReleaseMetadata }): ReactNode {
             {getHeadline(counts.authorised ?? 0, gaps, week)}
           </AppText>
           <Caption color={foreground}>
-            {joinDetails(...otherCounts, ...gaps.map(describeGap)) || formatWeek(week)}
+            {joinDetails(...otherCounts, ...gaps.map(describeCoverageGap)) || formatWeek(week)}
           </Caption>
         </Column>
         <Icon name="next" color={foreground} />

@@ -35,7 +35,7 @@ export function listRegionLines(detail: MedicineDetail, region: Region): string[
   const { medicine, events } = detail;
   const status = describeRegionalStatus(medicine, region);
   const gap = findAuthorisationGap(detail);
-  const gapLine = gap?.laterRegion === region ? describeGap(gap) : null;
+  const gapLine = gap?.laterRegion === region ? describeAuthorisationGap(gap) : null;
   const lines =
     region === 'US'
       ? medicine.us && listUsLines(medicine.us, status, gapLine)
@@ -111,7 +111,7 @@ function describeDate(caption: string, date: CalendarDate | null, status = ''): 
   return status.endsWith(caption) ? formatDate(date) : `${caption} ${formatDate(date)}`;
 }
 
-function describeGap({ laterRegion, dayCount }: AuthorisationGap): string {
+function describeAuthorisationGap({ laterRegion, dayCount }: AuthorisationGap): string {
   const earlierRegion = laterRegion === 'EU' ? 'US' : 'EU';
   return dayCount === 0
     ? `Same day as the ${earlierRegion}`
