@@ -4,11 +4,11 @@ import uniq from 'lodash/uniq';
 import upperFirst from 'lodash/upperFirst';
 import without from 'lodash/without';
 
-import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
+import type { CalendarDate } from '@/models/calendar-date';
 import { getCompanyKey } from '@/models/company';
 import { groupLinkedItems } from '@/models/linked-groups';
 import type { ActionDate } from '@/models/us/action-date';
-import { UNKNOWN_OUTCOME_DAYS } from '@/models/us/action-date-resolution';
+import { isActionDateExpired } from '@/models/us/action-date-resolution';
 import { mergeUsRecords } from '@/models/us/merge-records';
 import { completeHistory } from '@/models/us/record-history';
 import { createRecordIndex } from '@/models/us/record-index';
@@ -63,8 +63,8 @@ export function createActionDateRecord(actionDate: ActionDate): UsRecord {
 
 /** Gives an unknown outcome to each action date that has stayed open for too long. */
 export function expireActionDates(record: UsRecord, today: CalendarDate): UsRecord {
-  const expiredDates = record.openActionDates.filter(
-    ({ date }) => countDaysBetween(date, today) >= UNKNOWN_OUTCOME_DAYS,
+  const expiredDates = record.openActionDates.filter((actionDate) =>
+    isActionDateExpired(actionDate, today),
   );
   if (expiredDates.length === 0) return record;
   const actionDates = record.actionDates.map((actionDate): ActionDate =>

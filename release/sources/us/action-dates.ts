@@ -64,7 +64,7 @@ export const actionDatesSource: Source<ActionDateRow> = {
     // Only a file that the publisher names can empty the table.
     return !actionDatesFile && snapshot.rows.length === 0 && stored?.rows.length
       ? { ...stored, notes: ['no --action-dates given, stored rows kept'] }
-      : addDeletedOutcomes(snapshot, stored?.rows);
+      : addDeletedOutcomes(snapshot, today, stored?.rows);
   },
 };
 

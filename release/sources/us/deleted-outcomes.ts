@@ -1,21 +1,29 @@
 import differenceWith from 'lodash/differenceWith';
 import intersectionBy from 'lodash/intersectionBy';
 
+import type { CalendarDate } from '@/models/calendar-date';
 import { foldText } from '@/models/text-folding';
 import type { ActionDate } from '@/models/us/action-date';
+import { isActionDateExpired } from '@/models/us/action-date-resolution';
 import { listActionDateNames } from '@/models/us/record-matching';
 
 import type { Snapshot } from '../snapshot';
 
-/** Adds the `storedRows` that have an outcome and whose line was deleted, since each is an event. */
-export function addDeletedOutcomes<Row extends ActionDate>(
+/** Adds the `storedRows` whose line was deleted and that are events: those with an outcome, or expired. */
+export function addDeletedOutcomes<Row extends ActionDate & { isHidden?: boolean }>(
   snapshot: Snapshot<Row>,
+  today: CalendarDate,
   storedRows: Row[] = [],
 ): Snapshot<Row> {
   const addedRows = differenceWith(snapshot.rows, storedRows, isSameReview);
-  const deletedRows = differenceWith(storedRows, snapshot.rows, isSameReview).filter(
-    (stored) => stored.outcome !== null && !addedRows.some((row) => isCorrection(row, stored)),
-  );
+  const isKept = (stored: Row): boolean => {
+    if (addedRows.some((row) => isCorrection(row, stored))) return false;
+    if (stored.outcome !== null) return true;
+    // A moved date comes with a new source link.
+    const isMoved = addedRows.some((row) => isSameProduct(row, stored) && row.use === stored.use);
+    return !stored.isHidden && !isMoved && isActionDateExpired(stored, today);
+  };
+  const deletedRows = differenceWith(storedRows, snapshot.rows, isSameReview).filter(isKept);
   return { ...snapshot, rows: [...snapshot.rows, ...deletedRows] };
 }
 

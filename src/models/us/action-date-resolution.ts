@@ -11,7 +11,7 @@ const LONGEST_REVIEW_DAYS = 310;
 /** FDA's data does not name a new use, so only a decision close to the action date is taken for it. */
 const NEW_USE_LEAD_DAYS = 30;
 /** An entry without news for this long after its date is no longer due. */
-export const UNKNOWN_OUTCOME_DAYS = 90;
+const UNKNOWN_OUTCOME_DAYS = 90;
 
 const STATUS_BY_OUTCOME = {
   completeResponse: 'completeResponse',
@@ -26,6 +26,10 @@ export function isAfterReviewStart(
   actionDate: Pick<ActionDate, 'date'>,
 ): boolean {
   return date !== null && countDaysBetween(date, actionDate.date) <= LONGEST_REVIEW_DAYS;
+}
+
+export function isActionDateExpired({ date }: ActionDate, today: CalendarDate): boolean {
+  return countDaysBetween(date, today) >= UNKNOWN_OUTCOME_DAYS;
 }
 
 function listFdaDecisions(record: UsRecord): RecordEvent[] {

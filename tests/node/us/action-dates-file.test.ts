@@ -124,9 +124,9 @@ test.each([
 test.each([
   ['without --action-dates keeps', undefined, [buildActionDate()]],
   ['with an empty --action-dates file removes', 'release/action-dates.csv', []],
-])('a run %s the stored rows', async (_, actionDatesFile, expectedRows) => {
+])('a run %s the stored open rows', async (_, actionDatesFile, expectedRows) => {
   const snapshots = new SnapshotSet();
   snapshots.setSnapshot(actionDatesSource, readCsv(CSV));
-  const context = buildEuFetchContext({ snapshots, actionDatesFile });
+  const context = buildEuFetchContext({ snapshots, actionDatesFile, today: '2024-02-01' });
   expect((await actionDatesSource.fetchSnapshot(context)).rows).toEqual(expectedRows);
 });
