@@ -48,7 +48,7 @@ export function buildRecords(input: BuildInput): BuiltRecords {
   return {
     usRecords: usRecords.map((record) => markDelisting(record, absences[record.key])),
     euRecords: euRecords.map((record) =>
-      clearDelistedEstimate(markDelisting(record, absences[record.key])),
+      clearDelistedState(markDelisting(record, absences[record.key])),
     ),
     absences,
   };
@@ -89,7 +89,9 @@ function markDelisting<RegionalRecord extends EuRecord | UsRecord>(
   return { ...record, delisting };
 }
 
-/** An opinion that EMA no longer lists must not wait in Upcoming for ever. */
-function clearDelistedEstimate(record: EuRecord): EuRecord {
-  return record.delisting ? { ...record, estimatedDecisionDate: null } : record;
+/** The estimate and the Register check rest on the present status, which is unknown once delisted. */
+function clearDelistedState(record: EuRecord): EuRecord {
+  return record.delisting
+    ? { ...record, estimatedDecisionDate: null, isConfirmedInRegister: null }
+    : record;
 }

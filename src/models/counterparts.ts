@@ -1,4 +1,5 @@
 import type { CalendarDate } from './calendar-date';
+import type { StoredEuRecord } from './eu/eu-record';
 import { getListedRecord, type ListedRecord, type Medicine } from './medicine';
 import type { Region } from './region';
 import { isMarketingUnknown, US_APPROVED_STATUSES } from './us/us-status';
@@ -17,9 +18,14 @@ export interface Counterparts {
 
 /** False also where the present status is unknown, as it is for a delisted record. */
 export function isRecordAuthorised({ region, record }: ListedRecord): boolean {
-  if (record.delisting) return false;
-  if (region === 'EU') return record.status === 'authorised';
-  return US_APPROVED_STATUSES.includes(record.status) && !isMarketingUnknown(record);
+  if (region === 'EU') return isEuRecordAuthorised(record);
+  return (
+    !record.delisting && US_APPROVED_STATUSES.includes(record.status) && !isMarketingUnknown(record)
+  );
+}
+
+export function isEuRecordAuthorised({ status, delisting }: StoredEuRecord): boolean {
+  return status === 'authorised' && !delisting;
 }
 
 export function isAuthorisedIn(medicine: Medicine, region: Region): boolean {

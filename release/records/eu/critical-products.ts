@@ -1,5 +1,6 @@
 import partition from 'lodash/partition';
 
+import { isEuRecordAuthorised } from '@/models/counterparts';
 import type { CriticalSubstance } from '@/models/critical-entry';
 import { indexByKeys } from '@/models/key-index';
 import { getSubstanceKey } from '@/models/substances/substance-key';
@@ -14,7 +15,7 @@ export function matchCriticalProducts(
 ): StoredEuRecord[][] {
   const listedCodes = new Set(substances.map(({ atcCode }) => atcCode));
   const [listedRecords, otherRecords] = partition(
-    euRecords.filter((record) => record.status === 'authorised'),
+    euRecords.filter((record) => isEuRecordAuthorised(record)),
     (record) => record.atcCodes.some((code) => listedCodes.has(code)),
   );
   const recordsByCode = indexByKeys(listedRecords, (record) => record.atcCodes);

@@ -5,7 +5,8 @@ import { isOpinionStatus } from './eu-status';
 import { REGISTER_LIST_PATH, REGISTER_URL, type RegisterEntry } from './register-list';
 import { matchRegisterEntries, type RegisterCandidate } from './register-matching';
 
-type CheckedProduct = RegisterCandidate & Pick<EuRecord, 'isConfirmedInRegister'>;
+type CheckedProduct = RegisterCandidate &
+  Pick<EuRecord, 'isConfirmedInRegister'> & { isDelisted?: boolean };
 
 /** `authorised` is an opinion whose product the Register already lists. */
 type RegisterFinding = 'confirmed' | 'missing' | 'authorised';
@@ -27,10 +28,10 @@ export function checkRegister(
 ): Map<string, RegisterFinding> {
   const entriesByProduct = matchRegisterEntries(products, entries);
   const findings = new Map<string, RegisterFinding>();
-  for (const { productNumber, status, isConfirmedInRegister } of products) {
+  for (const { productNumber, status, isConfirmedInRegister, isDelisted } of products) {
     const isListed = entriesByProduct.has(productNumber);
     if (isOpinionStatus(status) && isListed) findings.set(productNumber, 'authorised');
-    if (status === 'authorised' && isConfirmedInRegister !== isListed) {
+    if (status === 'authorised' && !isDelisted && isConfirmedInRegister !== isListed) {
       findings.set(productNumber, isListed ? 'confirmed' : 'missing');
     }
   }

@@ -4,8 +4,10 @@ import {
   count,
   desc,
   eq,
+  getTableName,
   inArray,
   isNull,
+  not,
   notInArray,
   sql,
   type SQL,
@@ -26,6 +28,7 @@ import { buildValueList } from '../value-list';
 import { buildFirstSightingCondition } from './first-sighting-condition';
 import { euRecords, usRecords } from './schema/tracking';
 import { buildReadingsCondition } from './search/readings-condition';
+import { buildDelistedSql } from './status-conditions';
 
 const TABLES = { US: usRecords, EU: euRecords };
 
@@ -124,7 +127,7 @@ function buildCondition({
   return and(
     keys && inArray(table.key, buildValueList(keys)),
     statuses && inArray(table.status, statuses),
-    excludesDelisted ? sql`json_extract(${table.record}, '$.delisting') is null` : undefined,
+    excludesDelisted ? not(sql.raw(buildDelistedSql(getTableName(table)))) : undefined,
     dateRange ? between(dateColumn, dateRange.startDate, dateRange.endDate) : undefined,
     dateRange && region === 'EU' ? buildFirstSightingCondition(dateRange) : undefined,
     ...flagConditions,

@@ -1,5 +1,6 @@
 import { isCriticalMedicine, listCriticalEntries } from '@/storage/release/critical-repository';
 import { insertMedicines, saveMedicines } from '@/storage/release/medicine-repository';
+import { matchCriticalProducts } from '@release/records/eu/critical-products';
 import { writeCriticalEntries } from '@release/records/eu/write-critical-entries';
 import { criticalMedicinesSource } from '@release/sources/eu/critical-medicines';
 
@@ -101,6 +102,15 @@ describe('the join with EMA products', () => {
     ['the code of another use', ['S01XA98'], false],
   ])('a product of the substance with %s', async (_description, atcCodes, expected) => {
     expect(await isCriticalMedicine(await writeRelease({ atcCodes }), 'eu-009001')).toBe(expected);
+  });
+
+  test('leaves out a delisted product', () => {
+    const listed = buildEuRecord({ atcCodes: [SUBSTANCE.atcCode] });
+    const delisted = {
+      ...listed,
+      delisting: { sourceId: 'ema-medicines', lastListedDate: '2026-09-01' },
+    };
+    expect(matchCriticalProducts([SUBSTANCE], [listed, delisted])).toEqual([[listed]]);
   });
 
   test('keeps a product off a second line of its substance that has another code', async () => {

@@ -1,9 +1,11 @@
+import { buildRecords } from '@release/records/build-records';
 import { buildEuRecords } from '@release/records/eu/build-eu-records';
 
 import {
   buildEmaMedicine,
   buildEmaOpinion,
   buildEuInput,
+  buildEuRelease,
   buildRegisterEntry,
   buildRegisterPage,
 } from '../../support/eu-builders';
@@ -179,4 +181,24 @@ describe('a product page', () => {
 test('an authorised row without a date is not dated by its first check', () => {
   const [record] = checkMedicines([buildEmaMedicine({ authorisationDate: null })]);
   expect(record).toMatchObject({ statusDate: null, firstSeenInRegisterDate: null });
+});
+
+test('a delisted record is no mismatch', () => {
+  const previousRelease = {
+    ...buildEuRelease(buildEuInput({ medicines: [buildEmaMedicine()], entries: [] })),
+    absences: {
+      'eu-009001': {
+        sourceId: 'ema-medicines',
+        lastListedDate: '2026-09-01',
+        missingSinceDate: '2026-09-02',
+      },
+    },
+  };
+  const { euRecords } = buildRecords(
+    buildEuInput({ date: '2026-11-01', previousRelease, medicines: [], entries: [] }),
+  );
+  expect([previousRelease.medicines[0].eu, ...euRecords]).toMatchObject([
+    { isConfirmedInRegister: false },
+    { isConfirmedInRegister: null },
+  ]);
 });

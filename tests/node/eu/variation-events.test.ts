@@ -43,6 +43,7 @@ function listEvents({
   decisionDates,
   label,
   previousEvents = [],
+  delisting,
 } = {}) {
   const input = buildEuInput({
     date: today,
@@ -51,8 +52,11 @@ function listEvents({
   });
   input.snapshots.setSnapshot(postAuthorisationSource, readPostAuthorisation(buildEmaReport(rows)));
   setRows(input.snapshots, opinionPagesSource, opinionPages);
-  return createVariationEventBuilder(input)(buildEuRecord({ events: [] }), label, previousEvents)
-    .events;
+  return createVariationEventBuilder(input)(
+    buildEuRecord({ events: [], delisting }),
+    label,
+    previousEvents,
+  ).events;
 }
 
 test('a positive opinion is a recommended new use, estimated at 67 days', () => {
@@ -64,6 +68,13 @@ test('a positive opinion is a recommended new use, estimated at 67 days', () => 
       estimatedDecisionDate: '2026-08-31',
     },
   ]);
+});
+
+test('the opinion on a delisted medicine is not pending', () => {
+  const events = listEvents({
+    delisting: { sourceId: 'ema-medicines', lastListedDate: '2026-06-30' },
+  });
+  expect(events.map((event) => event.estimatedDecisionDate)).toEqual([undefined]);
 });
 
 test('an opinion whose page is unread is not called a new use', () => {

@@ -1,17 +1,22 @@
 import { isCounterpartIn } from '@/models/counterparts';
+import { checkRegister } from '@/models/eu/register-check';
 import { DEFAULT_FILTERS } from '@/models/list-filters';
+import { parseSearchQuery } from '@/models/search/search-query';
 import { searchMolecularNames } from '@/storage/release/molecular-repository';
 import { listRecords } from '@/storage/release/record-list-repository';
 import { buildEuListQuery } from '@/storage/release/record-queries';
+import { listCheckedProducts } from '@/storage/release/register-check-repository';
 import { findConditionListing } from '@/storage/release/search/condition-repository';
+import { listMedicineMatches } from '@/storage/release/search/medicine-search';
 
 import { buildEuRecord } from '../../support/eu-builders';
-import { createSearchDatabase, TODAY } from '../search/search-database';
+import { createSearchDatabase, FIRST_PAGE, TODAY } from '../search/search-database';
 
 const DELISTING = { sourceId: 'ema-medicines', lastListedDate: '2026-09-01' } as const;
 const LABEL = { use: 'the treatment of melanoma', target: 'BRAF' };
 
 let database;
+let unlabelledDatabase;
 
 beforeAll(async () => {
   database = await createSearchDatabase([
@@ -19,6 +24,14 @@ beforeAll(async () => {
     { eu: { name: 'Delisted', delisting: DELISTING, ...LABEL } },
     { us: { name: 'Delisted', delisting: { ...DELISTING, sourceId: 'drugs-fda' }, ...LABEL } },
     { us: { name: 'Unknown', hasMarketingStatus: false, ...LABEL } },
+  ]);
+  unlabelledDatabase = await createSearchDatabase([
+    { us: { name: 'Labelled', ...LABEL } },
+    { eu: { name: 'Quora', productNumber: 'EMEA/H/C/009101', delisting: DELISTING } },
+    { us: { name: 'Quorb', delisting: { ...DELISTING, sourceId: 'drugs-fda' } } },
+    { us: { name: 'Quorc', hasMarketingStatus: false } },
+    { eu: { name: 'Quord', productNumber: 'EMEA/H/C/009102' } },
+    { us: { name: 'Quore' } },
   ]);
 });
 
@@ -45,4 +58,29 @@ test('a target lists no record whose present status is unknown', async () => {
 test('a delisted authorisation rules out "not authorised"', () => {
   const eu = buildEuRecord({ delisting: DELISTING });
   expect(isCounterpartIn({ id: eu.key, us: null, eu }, 'EU')).toBe(true);
+});
+
+test('"labels not held" counts no record whose present status is unknown', async () => {
+  const listing = await findConditionListing(unlabelledDatabase, 'Melanoma', TODAY);
+  expect(listing?.missingLabelCounts).toEqual({ US: 1, EU: 1 });
+});
+
+test('search ranks the records whose present status is unknown last', async () => {
+  const matches = await listMedicineMatches(
+    unlabelledDatabase,
+    parseSearchQuery('quor'),
+    FIRST_PAGE,
+  );
+  expect(matches.map(({ medicine }) => (medicine.us ?? medicine.eu)?.name)).toEqual([
+    'Quord',
+    'Quore',
+    'Quora',
+    'Quorb',
+    'Quorc',
+  ]);
+});
+
+test("the app's Register check finds no mismatch in a delisted record", async () => {
+  const findings = checkRegister(await listCheckedProducts(unlabelledDatabase), []);
+  expect([...findings]).toEqual([['EMEA/H/C/009102', 'missing']]);
 });

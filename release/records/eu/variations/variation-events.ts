@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import keyBy from 'lodash/keyBy';
 
 import { addDays, formatDate, type CalendarDate } from '@/models/calendar-date';
+import { isEuRecordAuthorised } from '@/models/counterparts';
 import { EC_DECISION_DAYS } from '@/models/eu/decision-window';
 import type { EuRecord } from '@/models/eu/eu-record';
 import { isVariationPending } from '@/models/eu/pending-variations';
@@ -53,9 +54,7 @@ export function createVariationEventBuilder({
       if (variation.isWithdrawn || variation.outcome !== 'positive') return event;
       const authorisation = findAuthorisation(event, evidence);
       const isOpen =
-        !authorisation &&
-        record.status === 'authorised' &&
-        !isWithdrawnLater(variation, variations);
+        !authorisation && isEuRecordAuthorised(record) && !isWithdrawnLater(variation, variations);
       return compact([isOpen ? addEstimate(event, evidence, today) : event, authorisation]);
     });
     // A record that EMA's table no longer yields still has the last build's events.

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, notInArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, getTableName, inArray, notInArray, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
@@ -21,6 +21,7 @@ import {
 import { presentations } from '../schema/labels';
 import { derivedUses } from '../schema/search';
 import { euRecords, usRecords } from '../schema/tracking';
+import { buildKnownStatusSql } from '../status-conditions';
 import { findUpcomingDates } from '../upcoming-repository';
 import { listTopicMatches } from './topic-search';
 
@@ -111,6 +112,10 @@ async function countMissingLabels(
   const keysWithText = database.select({ key: presentations.recordKey }).from(presentations);
   return database.$count(
     table,
-    and(inArray(table.status, statuses), notInArray(table.key, keysWithText)),
+    and(
+      inArray(table.status, statuses),
+      sql.raw(buildKnownStatusSql(getTableName(table))),
+      notInArray(table.key, keysWithText),
+    ),
   );
 }

@@ -7,6 +7,7 @@ import type { UsStatus } from '@/models/us/us-record';
 import { joinColumns } from '../release-tables';
 import { searchTopics } from '../schema/search';
 import { euRecords, usRecords } from '../schema/tracking';
+import { buildKnownStatusSql } from '../status-conditions';
 import { searchTerms, topicTerms } from './term-index';
 
 const ACTIVE_STATUSES: (UsStatus | EuStatus)[] = [
@@ -55,7 +56,7 @@ export function buildTermIndexScript(tablePrefix = '', triggerNameSuffix = ''): 
 }
 
 function selectRecordTerms(row: TriggerRow): string {
-  const isActive = `${row}.status IN ('${ACTIVE_STATUSES.join(`', '`)}')`;
+  const isActive = `${row}.status IN ('${ACTIVE_STATUSES.join(`', '`)}') AND ${buildKnownStatusSql(row)}`;
   return `SELECT field, ${isActive}, term, ${row}.name_key, ${row}.key, ${row}.medicine_id FROM (
       SELECT 'name' AS field, ${row}.name_key AS term
       UNION ALL SELECT 'substance', ${row}.substance_key
