@@ -2,6 +2,7 @@ import moment from 'moment';
 import { z } from 'zod';
 
 const ISO_FORMAT = 'YYYY-MM-DD';
+const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** A regulatory date is a `YYYY-MM-DD` day, identical in every time zone. It sorts as a string. */
 export const calendarDateSchema = z.iso.date();
@@ -23,22 +24,31 @@ export function getUtcDate(instant: Date): CalendarDate {
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return moment.utc(date, ISO_FORMAT).add(dayCount, 'days').format(ISO_FORMAT);
+  return createMoment(date).add(dayCount, 'days').format(ISO_FORMAT);
 }
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return moment.utc(endDate, ISO_FORMAT).diff(moment.utc(startDate, ISO_FORMAT), 'days');
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }
 
 export function formatDate(date: CalendarDate): string {
-  return moment.utc(date, ISO_FORMAT).format('D MMM YYYY');
+  return createMoment(date).format('D MMM YYYY');
+}
+
+export function formatDayAndMonth(date: CalendarDate): string {
+  return createMoment(date).format('D MMM');
 }
 
 export function formatMonth(date: CalendarDate): string {
-  return moment.utc(date, ISO_FORMAT).format('MMMM YYYY');
+  return createMoment(date).format('MMMM YYYY');
 }
 
 export function getYear(date: CalendarDate): number {
   return Number(date.slice(0, 4));
+}
+
+/** `Date.parse` reads an ISO date as UTC, many times faster than moment's own parser. */
+function createMoment(date: CalendarDate): moment.Moment {
+  return moment.utc(Date.parse(date));
 }

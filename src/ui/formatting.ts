@@ -1,7 +1,7 @@
 import truncate from 'lodash/truncate';
 import moment from 'moment';
 
-import { formatDate, type CalendarDate } from '@/models/calendar-date';
+import { formatDate, formatDayAndMonth, getYear, type CalendarDate } from '@/models/calendar-date';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 // A recall's product description can run to pages of catalogue numbers.
@@ -35,8 +35,7 @@ export function formatShortTimestamp(timestamp: string, today: CalendarDate): st
 
 /** "11 Jan" in the year of `today`, and "11 Jan 2026" in any other. */
 export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
-  const day = moment.utc(date);
-  return day.isSame(moment.utc(today), 'year') ? day.format('D MMM') : formatDate(date);
+  return getYear(date) === getYear(today) ? formatDayAndMonth(date) : formatDate(date);
 }
 
 export function shortenTitle(title: string): string {

@@ -7,7 +7,7 @@ import { listHistoryEntries } from '@/models/events/history-entries';
 import { Card } from '../components/card';
 import { HistoryEntryView } from './history-entry';
 
-const ENTRY_BATCH_SIZE = 8;
+const ENTRY_BATCH_SIZE = 4;
 
 interface HistoryTimelineProps {
   events: MedicineEvent[];
