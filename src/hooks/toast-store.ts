@@ -6,7 +6,7 @@ const VISIBLE_MILLISECONDS = 10_000;
 
 type ToastSource = 'refresh' | 'backgroundRefresh' | 'userWrite' | 'liveSearch';
 
-interface Toast {
+export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
   /** Lets the sender withdraw the toast when its cause has gone. */

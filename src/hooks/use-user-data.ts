@@ -21,15 +21,22 @@ export function useUserQuery<Result>(
   return useQuery({ queryKey, queryFn: () => userStore.runQuery(operation) });
 }
 
-/** The returned function commits `operation` and reloads `queryKey`. It rejects if the write fails. */
+/**
+ * The returned function commits `operation`, calls `onCommit` and reloads `queryKey`. It rejects if
+ * the write fails.
+ */
 export function useUserWrite(
   queryKey: QueryKey,
-): <Result>(operation: DatabaseOperation<Result>) => Promise<Result> {
+): <Result>(
+  operation: DatabaseOperation<Result>,
+  onCommit?: (result: Result) => void,
+) => Promise<Result> {
   const { userStore } = useServices();
   const queryClient = useQueryClient();
-  return async (operation) => {
+  return async (operation, onCommit) => {
     const result = await userStore.runTransaction(operation);
     dismissToastFrom('userWrite');
+    onCommit?.(result);
     await queryClient.invalidateQueries({ queryKey });
     return result;
   };
@@ -41,12 +48,16 @@ export function useUndoableWrite(): (
   message: string,
 ) => Promise<void> {
   const runWrite = useUserWrite(queryKeys.user.records);
-  return async (operation, message) => {
-    const entryIds = await runWrite(operation);
+
+  function offerUndo(entryIds: number[], message: string): void {
     if (entryIds.length === 0) return;
     const undoRemoval = (): void =>
       attemptWrite(() => runWrite((database) => restoreEntries(database, entryIds)));
     showToast({ source: 'userWrite', message, action: { label: 'Undo', onPress: undoRemoval } });
+  }
+
+  return async (operation, message) => {
+    await runWrite(operation, (entryIds) => offerUndo(entryIds, message));
   };
 }
 

@@ -29,12 +29,7 @@ export function findWatchItems(database: Database, targetIds: string[]): Promise
 
 /** Inserts or replaces by id. A target that is already starred keeps one item for each note. */
 export async function saveWatchItems(database: Database, items: WatchItem[]): Promise<void> {
-  for (const item of items) {
-    await database
-      .insert(watchItems)
-      .values(item)
-      .onConflictDoUpdate({ target: watchItems.id, set: item });
-  }
+  for (const item of items) await upsertWatchItem(database, item);
   const targetIds = items.map((item) => item.targetId);
   await deleteWatchItems(database, findRedundantItems(await findWatchItems(database, targetIds)));
 }
@@ -43,9 +38,10 @@ export async function saveWatchItems(database: Database, items: WatchItem[]): Pr
 export async function starTarget(database: Database, newItem: WatchItem): Promise<void> {
   if ((await findWatchItems(database, [newItem.targetId])).length > 0) return;
   const entries = findRemovedItems(await listRemovedEntries(database), newItem);
+  if (entries.length === 0) return upsertWatchItem(database, newItem);
   const target = omit(newItem, 'id', 'note', 'createdAt', 'updatedAt');
   const restoredItems = entries.map((entry) => ({ ...entry.content, ...target }));
-  await saveWatchItems(database, restoredItems.length > 0 ? restoredItems : [newItem]);
+  await saveWatchItems(database, restoredItems);
   await deleteRemovedEntries(
     database,
     entries.map((entry) => entry.id),
@@ -94,7 +90,15 @@ async function selectWatchItems(database: Database, condition?: SQL): Promise<Wa
     .orderBy(desc(watchItems.createdAt), watchItems.id);
 }
 
+async function upsertWatchItem(database: Database, item: WatchItem): Promise<void> {
+  await database
+    .insert(watchItems)
+    .values(item)
+    .onConflictDoUpdate({ target: watchItems.id, set: item });
+}
+
 async function deleteWatchItems(database: Database, items: WatchItem[]): Promise<WatchItem[]> {
+  if (items.length === 0) return [];
   const ids = items.map((item) => item.id);
   return database.delete(watchItems).where(inArray(watchItems.id, ids)).returning();
 }

@@ -1,8 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { dismissToast, useToastStore } from '@/hooks/toast-store';
+import { dismissToast, useToastStore, type Toast } from '@/hooks/toast-store';
 
 import { createStyleHook } from '../theme';
 import { radii, shadows, sizes, spacing } from '../tokens';
@@ -12,10 +13,14 @@ import { IconButton, TextButton } from './button';
 const ENTRANCE_MILLISECONDS = 180;
 
 export function ToastHost({ bottomInset }: { bottomInset: number }): ReactNode {
-  const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
+  return toast && <ToastView toast={toast} bottomInset={bottomInset} />;
+}
 
-  if (!toast) return null;
+/** Every screen of the stack has a host, and only the top one draws the toast. */
+function ToastView({ toast, bottomInset }: { toast: Toast; bottomInset: number }): ReactNode {
+  const styles = useStyles();
+  if (!useIsFocused()) return null;
   const { message, action } = toast;
 
   function runAction(): void {
