@@ -5,14 +5,15 @@ export function useIncrementalItems<Item>(
   items: Item[],
   batchSize: number,
   initialCount = batchSize,
+  isPaused = false,
 ): Item[] {
   const [itemCount, setItemCount] = useState(initialCount);
   useEffect(() => {
-    if (itemCount >= items.length) return;
+    if (isPaused || itemCount >= items.length) return;
     const frameId = requestAnimationFrame(() =>
       startTransition(() => setItemCount(itemCount + batchSize)),
     );
     return () => cancelAnimationFrame(frameId);
-  }, [itemCount, items.length, batchSize]);
+  }, [itemCount, items.length, batchSize, isPaused]);
   return items.slice(0, itemCount);
 }

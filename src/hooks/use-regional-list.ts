@@ -45,7 +45,10 @@ function useRegionalList(query: RecordQuery, unfilteredQuery: RecordQuery): Regi
   };
 }
 
-/** The list as the user last saw it. It stays fixed during a visit, so marks do not vanish. */
+/**
+ * The list as the user last saw it, or null if nothing has changed since. It stays fixed during a
+ * visit, so marks do not vanish.
+ */
 function useViewedFingerprints(region: Region): Fingerprints | null {
   const { cacheStore } = useServices();
   const [viewedFingerprints, setViewedFingerprints] = useState<Fingerprints | null>(null);
@@ -57,8 +60,11 @@ function useViewedFingerprints(region: Region): Fingerprints | null {
     if (currentJson === undefined) return;
     cacheStore
       .runTransaction((database) => swapViewedFingerprints(database, region, currentJson))
-      .then((previousJson): Fingerprints => JSON.parse(previousJson ?? currentJson))
-      .then((previous) => setViewedFingerprints((viewed) => viewed ?? previous))
+      .then((previousJson) => {
+        if (previousJson === null || previousJson === currentJson) return;
+        const previous: Fingerprints = JSON.parse(previousJson);
+        setViewedFingerprints((viewed) => viewed ?? previous);
+      })
       // On a full disk the list works without marks, and the next visit shows them.
       .catch(noop);
   }, [cacheStore, region, currentJson]);

@@ -13,7 +13,7 @@ export function getFingerprint(record: StoredEuRecord | StoredUsRecord): string 
   return [record.status, record.statusDate, authorisationType].filter(Boolean).join(' ');
 }
 
-/** `viewedFingerprints` is null until it has loaded. */
+/** `viewedFingerprints` is null until it has loaded, and when nothing has changed. */
 export function getChangeMark(
   { medicineId, record }: ListedRecord,
   viewedFingerprints: Fingerprints | null,

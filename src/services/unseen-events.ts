@@ -35,8 +35,8 @@ export async function findUnseenEvents({
   userStore,
   releaseStore,
 }: Pick<DataContext, 'userStore' | 'releaseStore'>): Promise<UnseenEvents> {
-  if (!(await releaseStore.runExclusive(findInstalledRelease))) return {};
   const datesJson = await userStore.runQuery(getSeenDatesJson);
+  if (datesJson === '{}' || !(await releaseStore.runExclusive(findInstalledRelease))) return {};
   const events = await releaseStore.runQuery((database) =>
     listEventsReportedSince(database, datesJson),
   );

@@ -21,6 +21,7 @@ export async function listIndications(
     .from(statedIndications)
     .where(inArray(statedIndications.recordKey, recordKeys))
     .orderBy(statedIndications.position);
+  if (rows.length === 0) return new Map();
   const conditionRows = await database
     .select()
     .from(indicationConditions)
@@ -67,6 +68,7 @@ export async function readHierarchy(
     ...conditions.map(({ name }) => name),
     ...contexts,
   ]);
+  if (names.length === 0) return () => false;
   const { ancestor, condition } = conditionAncestors;
   const rows = await database
     .select()

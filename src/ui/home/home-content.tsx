@@ -12,12 +12,13 @@ import { ListScreen } from '../components/list-screen';
 import { ScreenTitle } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Column } from '../components/stacks';
-import { ListPreloader, MedicinePreloader } from '../preloaders';
+import { MedicinePreloader } from '../preloaders';
 import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
 import { ReleaseStatus } from '../release/release-status';
 import { NO_RESULT_FOUND, SearchResultRow } from '../search/search-result-row';
 import { WatchlistChanges } from '../watchlist/watchlist-changes';
+import { AreaPreloader } from './area-preloader';
 import { AreaTiles } from './area-tiles';
 
 // A search this narrow has probably found what the user will open.
@@ -58,7 +59,7 @@ export function HomeContent({
       <DataAgeBanner />
       {release && (
         <Deferred>
-          <ListPreloader />
+          <AreaPreloader />
           {likelyMedicine && <MedicinePreloader id={likelyMedicine.id} />}
         </Deferred>
       )}

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useRefreshLifecycle } from '@/hooks/use-refresh-lifecycle';
+import { useInstalledRelease } from '@/hooks/use-release-query';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import type { Settings } from '@/models/user/settings';
 
@@ -19,6 +20,8 @@ import { FirstLaunchScreen } from './first-launch-screen';
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
   const settings = useSettings();
+  // Opens the release while the fonts and settings load, so that Home's first render has it.
+  useInstalledRelease();
   const isReady = (areFontsLoaded || fontError !== null) && !settings.isPending;
 
   useEffect(() => {
