@@ -78,11 +78,12 @@ export function useWeekEntries(week: Week): ListState<BriefEntry> {
   return getListState(query, query.isPlaceholderData ? undefined : query.data);
 }
 
-/** The latest week before `week` that has an entry in `scope`. */
-export function useEarlierNewsWeek(week: Week, scope: BriefScope = {}): Week | null {
+/** The latest week before `week` that has an entry in `scope`. Undefined while loading. */
+export function useEarlierNewsWeek(week: Week, scope: BriefScope = {}): Week | null | undefined {
   const today = useToday();
   const query = useReleaseQuery(queryKeys.release.earlierNews(week, scope), (database) =>
     findEarlierNewsDate(database, week, scope),
   );
-  return query.data && !query.isPlaceholderData ? findWeek(today, query.data) : null;
+  if (query.isPending || query.isPlaceholderData) return undefined;
+  return query.data ? findWeek(today, query.data) : null;
 }

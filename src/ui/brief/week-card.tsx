@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useEarlierNewsWeek, useWeekEntries } from '@/hooks/use-brief';
-import { useUpcomingDates } from '@/hooks/use-dated-records';
 import { useToday } from '@/hooks/use-today';
 import { getWeek, type Week } from '@/models/brief/week';
 import { listCoverageGaps, type CoverageGap } from '@/models/brief/week-coverage';
@@ -44,8 +43,6 @@ export function WeekCard({ release }: { release: ReleaseMetadata }): ReactNode {
   const colors = useColors();
   const week = getWeek(useToday());
   const { items: entries, error, retry } = useWeekEntries(week);
-  // The brief and the watchlist need these for their first frame.
-  useUpcomingDates();
   const newsWeek = useEarlierNewsWeek(week);
   if (!entries) return error ? <FailedState error={error} onRetry={retry} /> : <LoadingState />;
 
@@ -57,6 +54,9 @@ export function WeekCard({ release }: { release: ReleaseMetadata }): ReactNode {
   const newestEntries = entries
     .filter(({ section }) => section !== 'newlyConfirmed')
     .slice(0, MAX_ROW_COUNT);
+  // A row that arrived later would move Home's tiles under the user's finger.
+  if (newestEntries.length === 0 && newsWeek === undefined) return <LoadingState />;
+
   const { foreground, background } = tones[gaps.length > 0 ? 'notice' : 'brand'];
   return (
     <RowCard>

@@ -21,8 +21,8 @@ import {
 
 const PRELOADERS = [
   UsListPreloader,
-  EuListPreloader,
   UpcomingPreloader,
+  EuListPreloader,
   CriticalPreloader,
   CellGenePreloader,
   LiveListPreloader,
