@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useComparison } from '@/hooks/use-comparison';
 import { useDosings, useMedicineDetail } from '@/hooks/use-medicine';
+import { useConditionListing } from '@/hooks/use-search';
 import type { Label } from '@/models/label/label';
 import type { ListedRecord } from '@/models/medicine';
 
@@ -22,6 +23,11 @@ export function FirstRecordPreloader({ records = [] }: { records?: ListedRecord[
     first &&
     records.length <= MAX_PRELOADING_ROW_COUNT && <MedicinePreloader id={first.medicineId} />
   );
+}
+
+export function ConditionPreloader({ name }: { name: string }): null {
+  useConditionListing(name);
+  return null;
 }
 
 export function DosingPreloader({ label }: { label: Label }): null {

@@ -12,7 +12,7 @@ import { ListScreen } from '../components/list-screen';
 import { ScreenTitle } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Column } from '../components/stacks';
-import { MedicinePreloader } from '../preloaders';
+import { ConditionPreloader, MedicinePreloader } from '../preloaders';
 import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
 import { ReleaseStatus } from '../release/release-status';
@@ -43,6 +43,7 @@ export function HomeContent({
     results.items &&
     results.items.length <= MAX_PRELOADING_RESULT_COUNT &&
     results.items.find(({ type }) => type === 'medicine');
+  const firstResult = results.items?.[0];
   return (
     <ListScreen
       list={isSearching ? results : { items: [], error: null, retry: results.retry }}
@@ -61,6 +62,7 @@ export function HomeContent({
         <Deferred>
           <AreaPreloader />
           {likelyMedicine && <MedicinePreloader id={likelyMedicine.id} />}
+          {firstResult?.type === 'condition' && <ConditionPreloader name={firstResult.name} />}
         </Deferred>
       )}
       {!isSearching && (

@@ -44,31 +44,34 @@ export async function findConditionListing(
   )?.name;
   if (!name) return null;
 
-  const usesBySource = mapValues(
-    groupBy(
-      [...(await listLabelUses(database, name)), ...(await listDerivedUses(database, name))],
-      'source',
-    ),
-    (rows) => rows.map(({ use }) => parsePublishedValue(conditionUseSchema, use)),
+  // Statements that are sent together share their round trips to SQLite's thread.
+  const [labelUses, derivedUseRows, broaderNames, upcomingDates] = await Promise.all([
+    listLabelUses(database, name),
+    listDerivedUses(database, name),
+    listBroaderNames(database, name),
+    findUpcomingDates(database, today),
+  ]);
+  const usesBySource = mapValues(groupBy([...labelUses, ...derivedUseRows], 'source'), (rows) =>
+    rows.map(({ use }) => parsePublishedValue(conditionUseSchema, use)),
   );
   const keys = Object.keys(usesBySource);
-  const records = [
-    ...(await listRecords(database, { region: 'US', keys, statuses: US_APPROVED_STATUSES })),
-    ...(await listRecords(database, { region: 'EU', keys, statuses: ['authorised'] })),
-  ].filter(isRecordAuthorised);
+  const [usListed, euListed, usMissingCount, euMissingCount] = await Promise.all([
+    listRecords(database, { region: 'US', keys, statuses: US_APPROVED_STATUSES }),
+    listRecords(database, { region: 'EU', keys, statuses: ['authorised'] }),
+    countMissingLabels(database, usRecords, US_APPROVED_STATUSES),
+    countMissingLabels(database, euRecords, ['authorised']),
+  ]);
+  const records = [...usListed, ...euListed].filter(isRecordAuthorised);
   return {
     name,
-    broaderNames: await listBroaderNames(database, name),
+    broaderNames,
     records: records.map((listed) => ({ ...listed, uses: usesBySource[listed.record.key] ?? [] })),
-    upcomingDates: (await findUpcomingDates(database, today)).map((item) => {
+    upcomingDates: upcomingDates.map((item) => {
       const pendingChange = item.actionDate ?? item.variation;
       const source = pendingChange ? pendingChange.use : item.record.key;
       return { ...item, uses: usesBySource[source ?? ''] ?? [] };
     }),
-    missingLabelCounts: {
-      US: await countMissingLabels(database, usRecords, US_APPROVED_STATUSES),
-      EU: await countMissingLabels(database, euRecords, ['authorised']),
-    },
+    missingLabelCounts: { US: usMissingCount, EU: euMissingCount },
   };
 }
 
