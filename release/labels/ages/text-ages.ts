@@ -4,7 +4,7 @@ import { findAgeMentions, type AgeMention } from './age-mentions';
 import { ADULT_AGE_DAYS } from './age-range';
 import type { PassageReading } from '../indications/read-passages';
 import type { Criterion } from '../indications/statement/criteria';
-import { isNarrower } from '../vocabulary/conditions/hierarchy';
+import { areRelated } from '../vocabulary/conditions/hierarchy';
 import { mergeSpans, overlapsAny } from '../text/spans';
 import { collapseWhitespace } from '@/models/text-folding';
 
@@ -73,8 +73,7 @@ function collectAges(indications: TextAges['indications'], mentionedAges?: Patie
 
 /** The ages of the indications that may be for `condition`, under this or a related name. */
 export function selectConditionAges({ indications }: TextAges, condition: string): TextAges {
-  const isRelated = (name: string): boolean =>
-    name === condition || isNarrower(name, condition) || isNarrower(condition, name);
+  const isRelated = (name: string): boolean => areRelated(name, condition);
   return collectAges(
     indications.filter(({ conditions }) => conditions.length === 0 || conditions.some(isRelated)),
   );

@@ -1,4 +1,5 @@
-import sortBy from 'lodash/sortBy';
+import flatMap from 'lodash/flatMap';
+import keyBy from 'lodash/keyBy';
 import takeWhile from 'lodash/takeWhile';
 import uniqBy from 'lodash/uniqBy';
 
@@ -12,7 +13,8 @@ import type { Phrase } from './statement/phrases';
 import type { Statement } from './statement/read-sentence';
 
 const CATEGORIES = badgeCategorySchema.options;
-const CATEGORY_BY_KIND: Record<string, string> = {
+const CATEGORY_BY_KIND: Partial<Record<Criterion['kind'], Badge['category']>> = {
+  ...keyBy(CATEGORIES.filter((category) => category !== 'condition')),
   weight: 'population',
   severity: 'stage',
   history: 'line',
@@ -27,7 +29,8 @@ export function createBadge(
 }
 
 /** The purpose of a condition, or null for plain treatment. */
-export function getPurpose({ phrases: [{ purpose }] }: Criterion): string | null {
+export function getPurpose({ phrases }: Criterion): string | null {
+  const { purpose } = phrases[0];
   return purpose && !isTreatment(purpose) ? purpose.label : null;
 }
 
@@ -78,7 +81,7 @@ export function selectBadgedConditions({ criteria, mentions }: Statement): Crite
 
 function findContextPrefix({ opener, governor }: Phrase): string {
   if (opener.kind === 'setting') return opener.label;
-  if (opener.kind === 'example' || opener.label === 'of') return findContextPrefix(governor);
+  if (opener.label === 'of') return findContextPrefix(governor);
   return opener.label === 'with' && governor.head === 'condition' ? 'With' : 'In';
 }
 
@@ -98,30 +101,35 @@ function isPlainSetting([context, ...others]: Criterion[]): boolean {
 }
 
 /** One purpose gets a badge of its own. Different purposes are named beside their conditions. */
-export function listBadges(statement: Statement): Badge[] {
-  const conditions = selectBadgedConditions(statement);
+function listConditionBadges(conditions: Criterion[]): Badge[] {
   const isOnePurpose = uniqBy(conditions, getPurpose).length === 1;
-  const badges = conditions.flatMap((condition) => {
-    const [name, purpose] = [condition.label, getPurpose(condition)];
+  return flatMap(conditions, (condition) => {
+    const { label: name, phrases } = condition;
+    const purpose = getPurpose(condition);
     if (!purpose || !isOnePurpose)
       return createBadge('condition', condition, formatCondition({ name, purpose }));
     return [
       createBadge('condition', condition, name),
-      createBadge('purpose', condition.phrases[0].purpose ?? condition, purpose),
+      createBadge('purpose', phrases[0].purpose ?? condition, purpose),
     ];
   });
+}
+
+function isPartOfName({ members }: Criterion, { label }: Criterion): boolean {
+  return members.every((member) => label.toLowerCase().endsWith(member.label.toLowerCase()));
+}
+
+export function listBadges(statement: Statement): Badge[] {
+  const conditions = selectBadgedConditions(statement);
   if (conditions.length === 0 && !isPlainSetting(selectKind(statement.criteria, 'context')))
     return [];
+  const badges = listConditionBadges(conditions);
   for (const criterion of statement.criteria) {
-    const { kind, members } = criterion;
-    const category = CATEGORIES.find((each) => each === (CATEGORY_BY_KIND[kind] ?? kind));
-    const isShown =
-      kind === 'condition' ||
-      conditions.some(({ label }) =>
-        members.every((member) => label.toLowerCase().endsWith(member.label.toLowerCase())),
-      );
-    if (category && !isShown)
+    const category = CATEGORY_BY_KIND[criterion.kind];
+    if (category && !conditions.some((condition) => isPartOfName(criterion, condition)))
       badges.push(createBadge(category, criterion, formatQualifier(criterion, statement)));
   }
-  return sortBy(uniqBy(badges, 'label'), ({ category }) => CATEGORIES.indexOf(category));
+  return uniqBy(badges, ({ label }) => label).sort(
+    (first, second) => CATEGORIES.indexOf(first.category) - CATEGORIES.indexOf(second.category),
+  );
 }

@@ -1,9 +1,8 @@
-import difference from 'lodash/difference';
 import flatMap from 'lodash/flatMap';
-import sortBy from 'lodash/sortBy';
 
 import type { Passage, Span } from '@/models/label/passage';
 
+import { sortSpans } from '../text/spans';
 import { findAcceleratedUses } from './accelerated-approval';
 import { createBadge, listBadges } from './badges';
 import { joinBrokenWords } from './broken-words';
@@ -27,8 +26,11 @@ export interface PassageReading {
 /** The headings and stems that govern `group` from earlier passages. */
 function listLeadIns(group: Segment[]): Span[] {
   const first = group.find(({ role }) => role !== 'heading' && role !== 'limitationsHeading');
-  const leadIns = first ? difference([...first.headings, ...first.stems], group) : [];
-  return sortBy(leadIns, 'start').map(({ start, end }) => ({ start, end }));
+  const leadIns = first ? first.headings.concat(first.stems) : [];
+  return sortSpans(leadIns.filter((each) => !group.includes(each))).map(({ start, end }) => ({
+    start,
+    end,
+  }));
 }
 
 /** Cuts an indication text into passages, in order, and reads the statement of each. */

@@ -13,7 +13,7 @@ export function findSpans(pattern: RegExp, text: string): Span[] {
 }
 
 export function sortSpans<T extends Span>(spans: T[]): T[] {
-  return [...spans].sort((first, second) => first.start - second.start);
+  return spans.toSorted((first, second) => first.start - second.start);
 }
 
 /** Sorts `spans` and joins those that overlap. */
@@ -29,7 +29,7 @@ export function mergeSpans(spans: Span[]): Span[] {
 
 /** `sortedSpans` must be in order and must not overlap each other. */
 export function overlapsAny(span: Span, sortedSpans: Span[]): boolean {
-  if (sortedSpans.length === 0) return false;
+  if (span.end <= (sortedSpans[0]?.start ?? Infinity)) return false;
   const index = sortedLastIndexBy(
     sortedSpans,
     { start: span.start, end: span.start },
@@ -59,6 +59,7 @@ const MAX_BRACKET_LENGTH = 450;
 
 /** The outermost bracket pairs of `text`, brackets included. */
 export function findBrackets(text: string): Span[] {
+  if (!/[)\]]/.test(text)) return [];
   const openIndexes: number[] = [];
   const contents: Span[] = [];
   for (const { 0: bracket, index } of matchEvery(/[()[\]]/g, text)) {
@@ -75,7 +76,6 @@ export function findBrackets(text: string): Span[] {
       contents.push({ start: openIndex + 1, end: index });
     }
   }
-  if (contents.length === 0) return [];
   return mergeSpans(contents).map(({ start, end }) => ({ start: start - 1, end: end + 1 }));
 }
 

@@ -17,8 +17,9 @@ export const PREPOSITION_TERMS: Term[] = [
     'with',
     `having, harbouring, carrying, experiencing, exhibiting, suffering from, diagnosed with,
      infected with, infected by, living with, presenting with, with a diagnosis of,
-     with a confirmed diagnosis of, with confirmed diagnosis of, following resection of,
-     following complete resection of, after resection of, after complete resection of`,
+     with a confirmed diagnosis of, with confirmed diagnosis of, born, following surgery of, following resection of,
+     following complete resection of, following complete gross resection of,
+     after resection of, after complete resection of`,
   ),
   { label: 'for' },
   { label: 'to' },
@@ -62,8 +63,9 @@ export const SETTING_TERMS: Term[] = defineMeanings({
   'With or without': 'with or without, with and without',
   'In suspected':
     'with suspected, suspected of having, with suspicion of, evaluated for, being evaluated for',
-  'In known or suspected':
-    'with known or suspected, with suspected or known, with suspected or established, with suspected or existing',
+  'In known or suspected': `with known or suspected, with suspected or known, with suspected or established,
+     with suspected or existing, with confirmed or suspected, with suspected or confirmed,
+     who have known or suspected, who have suspected or established`,
 });
 
 /** As a setting, but a disease that is caused by an infection is that infection. */
@@ -76,7 +78,7 @@ export const ASIDE_TERMS: Term[] = [
     'when',
     `whenever, where, if, whom, for whom, in whom, for which, in which, because, since, while, until,
      at, by, from, under, upon, via, through, within, into, up to, once, provided,
-     despite, in case of, in the event of`,
+     beyond, across, throughout, towards, upon detection of, despite, in case of, in the event of`,
   ),
   defineTerm(
     'received',
@@ -93,8 +95,8 @@ export const DIGRESSION_TERMS: Term[] = [
   defineTerm(
     'risk factor',
     `risk of, risk for, comorbidity, co-morbidity, comorbid, co-morbid, family history of,
-     in the presence or absence of, particularly, especially,
-     usually, may, can, could, might, should, must, will, would, lead to, leading to, result in,
+     in the presence or absence of, particularly, in particular, especially,
+     usually, expected to, may, can, could, might, should, must, will, would, lead to, leading to, result in,
      resulting in, progression to, arising from, exposure to, exposed to, contact with, born to,
      characterised by, manifested by, as manifested by, as evidenced by, as indicated by, defined as,
      defined by, as defined by, corresponding to, equivalent to, compared with, compared to, than,

@@ -58,5 +58,14 @@ export interface VocabularyTerm extends Term {
 
 /** Every term but the biomarkers, whose wordings have a grammar of their own. */
 export const VOCABULARY: VocabularyTerm[] = Object.entries(TERMS_BY_KIND).flatMap(([kind, terms]) =>
-  terms.map((term) => ({ ...term, kind: kind as TermKind, isMedical: kind in MEDICAL_TERMS })),
+  // One shape for all terms keeps their lookup fast.
+  terms.map(({ label, synonyms, abbreviations, meaning, requiredContext }: Term) => ({
+    label,
+    synonyms,
+    abbreviations,
+    meaning,
+    requiredContext,
+    kind: kind as TermKind,
+    isMedical: kind in MEDICAL_TERMS,
+  })),
 );

@@ -25,7 +25,7 @@ export const LINE_TERMS: Term[] = [
     requiredContext: '(?<=as initial therapy)',
   },
   { label: 'Newly diagnosed' },
-  { label: 'Previously untreated', synonyms: ['treatment-naive'] },
+  { label: 'Previously untreated', synonyms: ['treatment-naive', 'untreated'] },
   // As an adjective, it opens no description of the earlier treatment.
   {
     label: 'Previously treated',

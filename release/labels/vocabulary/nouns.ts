@@ -22,7 +22,8 @@ export const GENERIC_TERMS: Term[] = [
   defineTerm(
     'therapy',
     `use, administration, application, regimen, agent, aid, part, component, option, alternative,
-     substitution therapy, replacement, supplement, indications, situations, programme`,
+     substitution therapy, replacement, supplement, indications, situations, programme,
+     chemotherapy, antidote, be used`,
   ),
 ];
 
@@ -40,10 +41,15 @@ export const MEASURE_TERMS: Term[] = defineMeanings({
   Phenylketonuria: 'phenylalanine, Phe',
   'Excessive daytime sleepiness': 'wakefulness, alertness',
   'Pulmonary hypertension': 'exercise ability, exercise capacity, clinical worsening',
-  Osteoporosis: 'bone mass, bone mineral density',
+  Osteoporosis: 'bone mass, bone density, bone mineral density',
   Achondroplasia: 'linear growth, growth velocity',
   'Kidney disease': 'kidney function, renal function',
   'Interstitial lung disease': 'pulmonary function, lung function',
   'Dry eye disease': 'tear production, tear secretion',
   Angina: 'exercise tolerance, exercise time',
 });
+
+/** Nouns after a condition that leave its meaning as it is: "influenza infection". */
+export const CONDITION_NOUNS = `infection re-infection virus infestation genotype serogroup serotype
+  group type syndrome lesion procedure examination reactivation transmission formation injury activity
+  behavior behaviour crise major grade class event`.split(/\s+/);

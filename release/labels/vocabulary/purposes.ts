@@ -1,7 +1,7 @@
 import { defineMeanings, defineTerm, type Term } from './term';
 
 /** The usual purpose, which needs no badge. */
-const TREATMENT = 'Treatment';
+export const TREATMENT = 'Treatment';
 /** A change that the medicine brings about. It keeps the purpose before it: "prophylaxis to reduce". */
 export const EFFECT = 'Effect';
 
@@ -10,9 +10,20 @@ export function isTreatment(purpose?: { label: string }): boolean {
 }
 
 export const PURPOSE_TERMS: Term[] = [
+  // The medicine may only support the treatment that such patients receive.
+  {
+    label: 'management',
+    meaning: TREATMENT,
+    requiredContext: '(?! of [^.]{0,30}patients with [^.]{1,120} who are (?:receiving|undergoing))',
+  },
+  {
+    label: 'reduction',
+    meaning: 'Risk reduction',
+    requiredContext: ' (?:of|in) (?:\\w+ ){0,2}(?:events|morbidity)',
+  },
   defineTerm(
     TREATMENT,
-    `treat, treating, management, manage, managing, relief, relieve, relieves, relieving, palliation,
+    `treat, treating, manage, managing, relief, relieve, relieves, relieving, palliation,
      alleviation, alleviate, alleviating, amelioration, correction, correct, healing, eradication, eradicate,
      cures, resolution, control, controlling`,
   ),
@@ -21,7 +32,8 @@ export const PURPOSE_TERMS: Term[] = [
     `reduce, reduces, reducing, reduction, decrease, decreasing, lowering, improve, improving,
      improvement, slow, slowing, suppression, suppress, inhibiting, maintain,
      maintaining, provide, produce, production, facilitate, shorten, induction, maintenance,
-     inhibition, mitigation, repair, close, closure, dissolution, delay, enhance, increase, ameliorate`,
+     inhibition, mitigation, repair, close, closure, dissolution, delay, enhance, increase, ameliorate,
+     induce, inducing, stabilisation`,
   ),
   defineTerm(
     'Prevention',
@@ -36,7 +48,7 @@ export const PURPOSE_TERMS: Term[] = [
      decrease the risk, reduction in the risk, reduction of the risk, reduction in risk,
      reduction of risk, reduce the combined risk, reduce the incidence, reducing the incidence,
      decrease the incidence, reduction in the incidence, reduction of the incidence, reduce the rate,
-     decrease the rate`,
+     decrease the rate, reduction in the occurrence, reduce recurrence, reduce the recurrence`,
   ),
   {
     label: 'the risk',
@@ -48,6 +60,7 @@ export const PURPOSE_TERMS: Term[] = [
     'Treatment and prevention': 'and prophylactic treatment, and preventive treatment',
     'Treatment or prevention': 'or prophylactic treatment, or preventive treatment',
   }),
+  { label: 'Radical cure' },
   defineTerm('Immunisation', 'vaccination, revaccination'),
   defineTerm(
     'Diagnosis',

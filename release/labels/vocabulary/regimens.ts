@@ -28,6 +28,8 @@ export const REGIMEN_TERMS: Term[] = [
       'in combination therapy',
       'in established combination therapy',
       'combination regimen',
+      'treatment regimen with',
+      'treatment regimen consisting of',
       'co-administered',
       'coadministered',
       'concomitantly',

@@ -4,8 +4,8 @@ import { collapseWhitespace } from '@/models/text-folding';
 import { findAgeLimits } from '../../ages/age-limits';
 import type { AgeRange } from '../../ages/age-range';
 import { findWeightMentions } from '../../ages/weight-mentions';
-import { compilePattern, HYPHEN } from '../../text/patterns';
-import { findSpans, mergeSpans, overlapsAny, sortSpans } from '../../text/spans';
+import { compilePattern, HYPHEN, matchEvery } from '../../text/patterns';
+import { getMatchSpan, mergeSpans, overlapsAny, sortSpans } from '../../text/spans';
 import { splitTokens } from '../../text/tokens';
 import type { TermKind } from '../../vocabulary';
 import { findBiomarkerMentions, type BiomarkerMention } from './biomarker-mentions';
@@ -21,7 +21,9 @@ export interface Keyword extends Span {
   ageLimit?: AgeRange;
   /** The members of "unresectable or metastatic". */
   alternatives?: Keyword[];
-  isBracketed?: boolean;
+  isBracketed: boolean;
+  /** True for a condition before an unknown noun: "asthma monitoring". */
+  isModifier: boolean;
 }
 
 const STAGE_NUMBER = '(?:IV|I{1,3}|[1-5])(?:[a-c]| ?[A-C])?\\b';
@@ -31,44 +33,74 @@ const NUMBERED_STAGE_PATTERN = compilePattern(
   'g',
 );
 
-export function createKeyword(kind: Kind, { start, end }: Span, label = ''): Keyword {
-  return { start, end, kind, label };
+/** Sets every field, because keywords of one shape keep the engine from recompiling their readers. */
+export function createKeyword(
+  kind: Kind,
+  { start, end }: Span,
+  label = '',
+  details: Partial<Keyword> = {},
+): Keyword {
+  const { biomarker, ageLimit, alternatives } = details;
+  return {
+    start,
+    end,
+    kind,
+    label,
+    biomarker,
+    ageLimit,
+    alternatives,
+    isBracketed: false,
+    isModifier: false,
+  };
 }
 
 export function isKind(keyword: { kind: string } | undefined, ...kinds: Kind[]): boolean {
   return kinds.includes(keyword?.kind as Kind);
 }
 
-/** All of `text` as keywords that do not overlap, in order, before exclusions are applied. */
-export function splitKeywords(text: string): Keyword[] {
-  const tokens = splitTokens(text);
-  const parsed: Keyword[] = [
-    ...findBiomarkerMentions(text, tokens).map((biomarker) => ({
-      ...createKeyword(biomarker.sign ? 'biomarker' : 'word', biomarker, biomarker.label),
-      biomarker,
-    })),
-    ...findAgeLimits(text).map((age) => ({ ...age, kind: 'age' as const, ageLimit: age })),
-    ...findWeightMentions(text).map((weight) => createKeyword('weight', weight, weight.label)),
-    ...findSpans(NUMBERED_STAGE_PATTERN, text).map((span) => {
-      const wording = collapseWhitespace(text.slice(span.start, span.end));
-      return createKeyword('stage', span, `Stage ${wording.replace(/ \(.*?\)|stages? /gi, '')}`);
-    }),
-  ];
-  // "From birth to 5 years" and "HIV-negative" hide the terms inside them.
-  const claimedSpans = mergeSpans(parsed);
-  const terms = findTerms(text, tokens)
-    .filter((match) => !overlapsAny(match, claimedSpans))
-    .map((match) => createKeyword(match.term.kind, match, match.term.meaning ?? match.term.label));
-  const pending = sortSpans([...parsed, ...terms]).reverse();
+/** The wordings that have a grammar of their own. */
+function parseKeywords(text: string, tokens: Token[]): Keyword[] {
   const keywords: Keyword[] = [];
+  for (const biomarker of findBiomarkerMentions(text, tokens)) {
+    const kind = biomarker.sign ? 'biomarker' : 'word';
+    keywords.push(createKeyword(kind, biomarker, biomarker.label, { biomarker }));
+  }
+  for (const age of findAgeLimits(text))
+    keywords.push(createKeyword('age', age, age.label, { ageLimit: age }));
+  for (const weight of findWeightMentions(text))
+    keywords.push(createKeyword('weight', weight, weight.label));
+  for (const match of matchEvery(NUMBERED_STAGE_PATTERN, text)) {
+    const numbers = collapseWhitespace(match[0]).replace(/ \(.*?\)|stages? /gi, '');
+    keywords.push(createKeyword('stage', getMatchSpan(match), `Stage ${numbers}`));
+  }
+  return keywords;
+}
+
+/** Keeps the first of `known` keywords that overlap, and makes each other token an unknown word. */
+function coverTokens(tokens: Token[], known: Keyword[]): Keyword[] {
+  const keywords: Keyword[] = [];
+  let index = 0;
   let end = 0;
   for (const token of tokens) {
     if (token.start < end) continue;
-    while ((pending.at(-1)?.start ?? Infinity) < end) pending.pop();
-    const known = pending.at(-1);
-    const keyword = known && known.start < token.end ? known : createKeyword('word', token);
-    keywords.push(keyword);
+    while ((known[index]?.start ?? end) < end) index += 1;
+    const next = known[index];
+    const keyword = next && next.start < token.end ? next : createKeyword('word', token);
+    if (keyword.kind !== 'filler') keywords.push(keyword);
     end = keyword.end;
   }
   return keywords;
+}
+
+/** All of `text` but its fillers as keywords, in order, before exclusions are applied. */
+export function splitKeywords(text: string): Keyword[] {
+  const tokens = splitTokens(text);
+  const known = parseKeywords(text, tokens);
+  // "From birth to 5 years" and "HIV-negative" hide the terms inside them.
+  const claimedSpans = mergeSpans(known);
+  for (const match of findTerms(text, tokens)) {
+    const { kind, label, meaning = label } = match.term;
+    if (!overlapsAny(match, claimedSpans)) known.push(createKeyword(kind, match, meaning));
+  }
+  return coverTokens(tokens, sortSpans(known));
 }

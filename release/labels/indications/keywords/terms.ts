@@ -2,7 +2,7 @@ import flatMap from 'lodash/flatMap';
 import memoize from 'lodash/memoize';
 
 import { NON_PREFIX } from '../../text/grammar';
-import { compilePattern, HYPHEN, matchBefore, matchFrom } from '../../text/patterns';
+import { compilePattern, HYPHEN, matchBefore, matchEvery, matchFrom } from '../../text/patterns';
 import { createTermMatcher, type TermMatch } from '../../text/term-matcher';
 import type { Token } from '../../text/tokens';
 import { VOCABULARY, type VocabularyTerm } from '../../vocabulary';
@@ -10,6 +10,9 @@ import { VOCABULARY, type VocabularyTerm } from '../../vocabulary';
 type Match = TermMatch<VocabularyTerm>;
 
 const matchVocabulary = createTermMatcher(VOCABULARY);
+const matchWording = memoize((wording: string) =>
+  matchVocabulary(wording).find(({ start, end }) => end - start === wording.length),
+);
 const compileContext = memoize((source: string) => compilePattern(source, 'iy'));
 
 // "Non-metastatic", "HIV-negative" and "influenza-like" do not mean the term inside them.
@@ -39,7 +42,7 @@ function isMeant(text: string, { term, start, end }: Match): boolean {
 
 /** "Small intestine cancer" gives itself, "intestine cancer" and "cancer". */
 function listEndings(wording = ''): string[] {
-  return Array.from(wording.matchAll(/\S+/g), ({ index }) => wording.slice(index));
+  return matchEvery(/\S+/g, wording).map(({ index }) => wording.slice(index));
 }
 
 /** The members before `start` that share the last words of `last`: "breast, lung or ovarian cancer". */
@@ -51,14 +54,12 @@ function findListedTerms(text: string, last: Match, start: number, minimumStart:
   );
   const end = start - (separator?.[1]?.length ?? Infinity);
   if (end <= minimumStart) return [];
+  const sharedEndings = listEndings(text.slice(last.start, last.end)).slice(1);
   for (const member of listEndings(matchBefore(MEMBER_PATTERN, text, end)?.[0])) {
-    for (const sharedEnding of listEndings(text.slice(last.start, last.end)).slice(1)) {
-      const wording = `${member} ${sharedEnding}`;
-      const match = matchVocabulary(wording).find(
-        (each) => each.end - each.start === wording.length,
-      );
+    for (const sharedEnding of sharedEndings) {
+      const match = matchWording(`${member} ${sharedEnding}`);
       if (match?.term.kind !== last.term.kind || end - member.length < minimumStart) continue;
-      const listed = { ...match, start: end - member.length, end };
+      const listed = { term: match.term, start: end - member.length, end, isAbbreviation: false };
       return [...findListedTerms(text, last, listed.start, minimumStart), listed];
     }
   }
@@ -84,25 +85,23 @@ function resolveAbbreviations(text: string, tokens: Token[], matches: Match[]): 
     }
   }
   if (definitions.size === 0) return matches;
-  const defined = flatMap(tokens, ({ start, end, keys }) => {
+  const resolved = matches.filter(({ start, end }) => !definitions.has(text.slice(start, end)));
+  for (const { start, end, keys } of tokens) {
     const term = definitions.get(keys.abbreviationKey);
-    return term ? { term, start, end, isAbbreviation: true } : [];
-  });
-  return [
-    ...matches.filter(({ start, end }) => !definitions.has(text.slice(start, end))),
-    ...defined,
-  ];
+    if (term) resolved.push({ term, start, end, isAbbreviation: true });
+  }
+  return resolved;
 }
 
 /** The vocabulary's terms that `text` means, in no order. */
 export function findTerms(text: string, tokens: Token[]): Match[] {
-  const matches: Match[] = [];
-  let previousEnd = 0;
-  for (const match of matchVocabulary(text, tokens)) {
-    matches.push(match);
-    if (!match.term.isMedical) continue;
-    matches.push(...findListedTerms(text, match, match.start, previousEnd));
-    previousEnd = match.end;
-  }
-  return resolveAbbreviations(text, tokens, matches).filter((match) => isMeant(text, match));
+  const matches = matchVocabulary(text, tokens);
+  const medical = matches.filter(({ term }) => term.isMedical);
+  const listed = flatMap(medical, (match, index) =>
+    findListedTerms(text, match, match.start, (index > 0 && medical[index - 1]?.end) || 0),
+  );
+  // A listed member comes first, and so hides the shorter term that it starts with.
+  return resolveAbbreviations(text, tokens, listed.concat(matches)).filter((match) =>
+    isMeant(text, match),
+  );
 }

@@ -80,13 +80,12 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
   if (isRemark && (predicates.length > 0 || NEGATIVE_REMARK_PATTERN.test(clause))) {
     return [{ start: 0, end: clause.length }];
   }
-  return [
-    ...predicates.map((cue) => ({ start: findSubjectStart(clause, cue), end: cue.end })),
-    ...findScopes(clause, EXCEPTION_PATTERN, findExceptionEnd),
-    ...findScopes(clause, ABSENCE_PATTERN, findAttributeEnd),
-    ...findSpans(SUFFIX_PATTERN, clause).map((cue) => extendBack(clause, cue, /\w*$/)),
-    ...findSpans(ANSWER_PATTERN, clause).map((cue) => extendBack(clause, cue, /[^,;:\n]*$/)),
-  ];
+  const spans = findScopes(clause, EXCEPTION_PATTERN, findExceptionEnd);
+  for (const cue of predicates) spans.push({ start: findSubjectStart(clause, cue), end: cue.end });
+  for (const cue of findSpans(SUFFIX_PATTERN, clause)) spans.push(extendBack(clause, cue, /\w*$/));
+  for (const cue of findSpans(ANSWER_PATTERN, clause))
+    spans.push(extendBack(clause, cue, /[^,;:\n]*$/));
+  return spans.concat(findScopes(clause, ABSENCE_PATTERN, findAttributeEnd));
 }
 
 /** What one sentence rules out. A cue inside brackets reaches no further than they do. */

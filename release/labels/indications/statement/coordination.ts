@@ -1,4 +1,4 @@
-import sortBy from 'lodash/sortBy';
+import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
 import { sortSpans } from '../../text/spans';
@@ -40,12 +40,10 @@ function findConjunctions(phrases: Phrase[]): Map<Phrase, string> {
     if (parallel?.conjunction === ',' && parallel.parallel && (parallel.isBare || !phrase.isBare))
       conjunctions.set(parallel, own);
   }
+  const getRank = ([phrase, own]: [Phrase, string]): number =>
+    (own === ';' ? 2 : Number(!isAdjacent(phrase))) * phrases.length + phrase.index;
   return new Map(
-    sortBy(
-      [...conjunctions],
-      ([phrase, own]) =>
-        (own === ';' ? 2 : Number(!isAdjacent(phrase))) * phrases.length + phrase.index,
-    ),
+    Array.from(conjunctions).sort((first, second) => getRank(first) - getRank(second)),
   );
 }
 
@@ -147,7 +145,8 @@ function resolveChoice(
       // It is unclear where the list after "with or without" ends.
       if (phrase.opensWith('With or without')) return [];
       merged.phrases = [...merged.phrases, phrase];
-      return { ...merged, isPartial: merged.isPartial || !isPaired };
+      merged.isPartial ||= !isPaired;
+      return merged;
     }
     const isLikeForLike =
       phrase.conjunction !== ';' && (!phrase.isBare || phrase.head === phrase.parallel?.head);
@@ -156,11 +155,32 @@ function resolveChoice(
   });
 }
 
+/** "With A and B" requires both, but "for A and B" and "in men and boys" offer a choice. */
+function isChoice(phrase: Phrase, conjunction: string): boolean {
+  const { role, isBare, head, parallel } = phrase;
+  if (!/and|but/.test(conjunction) || getPart(phrase) || role === 'object') return true;
+  return isBare && (role === 'setting' || (head === 'condition' && parallel?.head === head));
+}
+
+function applyChoice(phrase: Phrase, sides: Sides<Phrase>, criteria: Criterion[]): Criterion[] {
+  const {
+    outside = [],
+    left = [],
+    right = [],
+  } = groupBy(criteria, ({ phrases }) => {
+    if (phrases.some((each) => sides[0].includes(each))) return 'left';
+    return phrases.some((each) => sides[1].includes(each)) ? 'right' : 'outside';
+  });
+  if (outside.length === criteria.length) return criteria;
+  return sortSpans(outside.concat(resolveChoice(phrase, sides, [left, right])));
+}
+
 /** Applies every conjunction of `phrases` to what they mention. */
 export function applyConjunctions(
   phrases: Phrase[],
   mentions: Criterion[],
 ): Criterion[] | Exclude<Comprehension, 'whole'> {
+  if (!phrases.some(({ conjunction }) => conjunction)) return mentions;
   const conjunctions = findConjunctions(phrases);
   let criteria = mentions;
   let isWhole = true;
@@ -169,24 +189,7 @@ export function applyConjunctions(
     const verdict = judgeSides(phrase, sides);
     if (verdict === 'severalIndications') return verdict;
     isWhole &&= verdict === 'whole';
-    // "With A and B" requires both, but "for A and B" and "in men and boys" offer a choice.
-    const isChoice =
-      !/and|but/.test(conjunction) ||
-      getPart(phrase) ||
-      phrase.role === 'object' ||
-      (phrase.isBare &&
-        (phrase.role === 'setting' ||
-          (phrase.head === 'condition' && phrase.parallel?.head === 'condition')));
-    if (!isChoice) continue;
-    const groups: [Criterion[], ...Sides<Criterion>] = [[], [], []];
-    for (const criterion of criteria) {
-      const sideIndex = sides.findIndex((side) =>
-        criterion.phrases.some((each) => side.includes(each)),
-      );
-      groups[sideIndex + 1]?.push(criterion);
-    }
-    const [outside, ...inside] = groups;
-    criteria = sortSpans([...outside, ...resolveChoice(phrase, sides, inside)]);
+    if (isChoice(phrase, conjunction)) criteria = applyChoice(phrase, sides, criteria);
   }
   return isWhole ? criteria : 'conditionsOnly';
 }

@@ -1,9 +1,8 @@
 import type { Span } from '@/models/label/passage';
 
-import { isNarrower, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
-import { EFFECT, isTreatment } from '../../vocabulary/purposes';
 import { joinLabels, toRunningText } from '../../vocabulary/running-text';
 import { isKind, type Keyword, type Kind } from '../keywords/keywords';
+import { findConditionKind } from './condition-roles';
 import type { Phrase } from './phrases';
 
 /** One thing that a statement says. All of its criteria hold, and any of a criterion's members. */
@@ -38,7 +37,7 @@ function createCriterion(kind: Criterion['kind'], word: Keyword, phrase: Phrase)
     kind === 'context'
       ? toRunningText(stage ? joinLabels(stage, '', word.label) : word.label)
       : word.label;
-  const isPartial = word.isBracketed ?? isExample(phrase);
+  const isPartial = word.isBracketed || isExample(phrase);
   return { start, end, kind, label, members, phrases: [phrase], isPartial };
 }
 
@@ -48,31 +47,34 @@ export function mergeCriteria(first: Criterion, second: Criterion, separator: st
     second.phrases[0],
   );
   return {
-    ...first,
+    start: first.start,
     end: isNear && second.end - first.start <= MAX_EVIDENCE_LENGTH ? second.end : first.end,
+    kind: first.kind,
     label: joinLabels(first.label, separator, second.label),
-    members: [...first.members, ...second.members],
+    members: first.members.concat(second.members),
     phrases: [...first.phrases, ...second.phrases],
     isPartial: first.isPartial || second.isPartial,
   };
 }
 
 /** A qualifier counts only in a phrase whose role can carry it. */
-function isQualifier({ kind }: Keyword, phrase: Phrase): boolean {
+function isQualifier(word: Keyword, phrase: Phrase): boolean {
+  const { kind } = word;
   const { role, head, opener, words, governor } = phrase;
-  const isOptional = [phrase, governor].some((each) => each.opensWith('With or without'));
-  if (isOptional && role === 'setting') return false;
+  if (role === 'setting' && [opener.label, governor.opener.label].includes('With or without'))
+    return false;
   if (kind === 'biomarker' || kind === 'exclusion') return true;
   if (kind === 'age' || kind === 'weight') return role !== 'partner';
   if (kind === 'history') return head !== 'condition' && words.at(-1)?.label !== 'symptoms';
   if (kind === 'population') return role === 'patients' || role === 'object';
-  // After "to", a severity ends a range whose start has no term.
-  if (kind === 'severity')
-    return (
-      role === 'object' &&
-      head === 'condition' &&
-      !(phrase.opensWith('to') && words[0]?.kind === kind)
+  if (kind === 'severity') {
+    // After "to", it ends a range whose start has no term.
+    const index = words.indexOf(word);
+    const precedesCondition = words.some(
+      (each, other) => other > index && each.kind === 'condition',
     );
+    return role === 'object' && precedesCondition && !(phrase.opensWith('to') && index === 0);
+  }
   if (kind === 'regimen') return role === 'manner' || role === 'object';
   if (kind !== 'stage' && kind !== 'line') return false;
   if (role !== 'attribute') return role === 'object' || role === 'patients' || role === 'manner';
@@ -85,50 +87,22 @@ function isQualifier({ kind }: Keyword, phrase: Phrase): boolean {
   );
 }
 
-function readCondition(word: Keyword, phrase: Phrase): Criterion | null {
-  // In "HIV-associated lipodystrophy", only the last condition is treated.
-  const isMain = word === phrase.words.find(({ label }) => label === phrase.condition);
-  const isObject = phrase.role === 'object';
-  if (isSettingOnly(word.label) && (isObject || phrase.opensWith('for')))
-    return isObject && isTreatment(phrase.purpose)
-      ? createCriterion('context', word, phrase)
-      : null;
-  // In "patients with vascular disease (stroke or …)", the brackets hold the patients' past.
-  const isHistory = phrase.opensWith('with') && !phrase.purpose && word.label !== phrase.condition;
-  if (word.isBracketed && isHistory) return null;
-  if (isObject && (word.label === phrase.condition || word.isBracketed))
-    return createCriterion('condition', word, phrase);
-  const isSetting =
-    isMain && phrase.hasRole('attribute', 'patients', 'setting') && !phrase.opensWith('to');
-  // "Other causes of X" ends a list of settings, and X is none of them.
-  const isInMember = !phrase.isBare && phrase.opensWith('of') && phrase.governor.parallel;
-  // "To permit lower doses with less X".
-  const isOfUnknownNoun = phrase.opensWith('with') && phrase.governor.head === 'word';
-  if (phrase.role === 'setting' && (isInMember || isOfUnknownNoun)) return null;
-  // "…, and a reduction in X" is an outcome.
-  if (!isObject && !phrase.governor.isLeadIn && phrase.governor.words.at(-1)?.label === EFFECT)
-    return null;
-  const isContext = (isObject || isSetting) && !isNarrower(word.label, 'Diagnostic imaging');
-  return isContext ? createCriterion('context', word, phrase) : null;
-}
-
-/** What `phrases` say, before their conjunctions are taken into account. */
-export function listMentions(phrases: Phrase[]): Criterion[] {
+/** What `phrase` says, before the conjunctions are taken into account. */
+export function listMentions(phrase: Phrase): Criterion[] {
   const mentions: Criterion[] = [];
-  for (const phrase of phrases.filter(({ role }) => role !== 'digression')) {
-    let age: Criterion | undefined;
-    for (const word of phrase.isBare ? phrase.words : [phrase.opener, ...phrase.words]) {
-      const isQualifying = isQualifier(word, phrase) && !isExample(phrase);
-      const mention =
-        word.kind === 'condition'
-          ? readCondition(word, phrase)
-          : isQualifying && createCriterion(word.kind, word, phrase);
-      if (!mention) continue;
-      // "Children aged 2 years and older" is one age.
-      if (age && mention.kind === 'age') Object.assign(age, mergeCriteria(age, mention, ''));
-      else mentions.push(mention);
-      if (mention.kind === 'age') age ??= mention;
-    }
+  if (phrase.role === 'digression') return mentions;
+  let age: Criterion | undefined;
+  for (const word of phrase.isBare ? phrase.words : [phrase.opener].concat(phrase.words)) {
+    const kind =
+      word.kind === 'condition'
+        ? findConditionKind(word, phrase)
+        : isQualifier(word, phrase) && !isExample(phrase) && word.kind;
+    if (!kind) continue;
+    const mention = createCriterion(kind, word, phrase);
+    // "Children aged 2 years and older" is one age.
+    if (age && kind === 'age') Object.assign(age, mergeCriteria(age, mention, ''));
+    else mentions.push(mention);
+    if (kind === 'age') age ??= mention;
   }
   return mentions;
 }

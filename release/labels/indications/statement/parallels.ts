@@ -17,6 +17,7 @@ function continuesObjects(phrase: Phrase, previous: Phrase, object: Phrase): boo
   if (conjunction === ';') return previous.role !== 'digression';
   const repeatsShape =
     !!next &&
+    !object.awaitsObject &&
     !next.conjunction &&
     object.next?.opener.label === next.opener.label &&
     (object.next.head === 'person') === (next.head === 'person');
@@ -25,10 +26,7 @@ function continuesObjects(phrase: Phrase, previous: Phrase, object: Phrase): boo
     phrase.followsPunctuation && conjunction !== ',' && previous.conjunction !== ',';
   const leavesAside = previous.role === 'aside' && previous.head !== 'condition';
   if (head !== 'condition')
-    return (
-      (repeatsShape && followsPatients) ||
-      (closesOuterList && leavesAside && isKind(previous.opener, 'clause', 'exclusion'))
-    );
+    return closesOuterList && leavesAside && isKind(previous.opener, 'clause', 'exclusion');
   return (
     followsPatients ||
     repeatsShape ||
@@ -48,8 +46,7 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
   // In "acute and maintenance treatment", the left side is only an adjective of the right.
   const followsAdjective =
     isBare &&
-    previous.head !== 'condition' &&
-    !previous.holds('person', 'age') &&
+    !previous.holds('condition', 'purpose', 'person', 'age') &&
     (previous.opensWith('in', 'for') || (previous.opensWith('with') && !phrase.hasLeadInNoun));
   const isOutcome =
     isBare &&
@@ -62,12 +59,8 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
   // An age may be one member of a list of risk factors.
   if (isBare && previous.role === 'digression' && head === 'person' && !phrase.holds('person'))
     return previous;
-  if (head === 'person' && (isBare || opener.kind === 'preposition')) {
-    const patients = earlier.findLast(
-      (other) => other.role === 'patients' || (other === previous && other.head === head),
-    );
-    if (patients && !followsAdjective) return patients;
-  }
+  const patients = head === 'person' && earlier.findLast(({ role }) => role === 'patients');
+  if (patients && !followsAdjective && (isBare || opener.kind === 'preposition')) return patients;
   // "Due to A, B of the liver, and C" goes on with the list that holds B.
   const member = earlier.findLast((other) => other.head === 'condition');
   const continuesList = member?.conjunction === ',' && member.isBare && phrase.followsPunctuation;
@@ -77,10 +70,15 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
     return earlier.findLast((other) => other.role === 'manner' || other.opener.kind === 'regimen');
   }
   if (opener.label === 'with' && previous.opener.kind === 'exclusion') return previous;
+  // "Who failed A or for whom it is unsuitable" offers a choice between two clauses.
+  const relative = earlier.findLast((other) => !other.isBare && other.opensWith('who'));
+  if (relative && phrase.opensWith('when') && next?.opener.kind === 'exclusion') return relative;
   const continuesAside =
     previous.role === 'aside' && !(phrase.followsPunctuation && opener.kind === 'aside');
   if (isKind(opener, 'history', 'aside') && continuesAside) return previous;
-  const twin = earlier.findLast((other) => !other.isBare && other.opener.label === opener.label);
+  const twins = earlier.filter((other) => !other.isBare && other.opener.label === opener.label);
+  const twin =
+    twins.findLast((other) => head === 'condition' && other.head === head) ?? twins.at(-1);
   const opensCriterion = opener.kind !== 'preposition' || opener.label === 'with';
   const clause =
     opener.kind === 'clause'

@@ -1,5 +1,5 @@
 import { isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
-import { isTreatment } from '../../vocabulary/purposes';
+import { isTreatment, TREATMENT } from '../../vocabulary/purposes';
 import { isKind } from '../keywords/keywords';
 import { findGovernor } from './governors';
 import { findPurpose, isLeadIn } from './lead-ins';
@@ -28,6 +28,14 @@ function isDigression(phrase: Phrase): boolean {
   const takesPurpose = head === 'condition' && !isTreatment(phrase.purpose);
   const isOpenList = parallel.role === 'object' && !/and|or/.test(parallel.conjunction);
   if (takesPurpose && isOpenList && !reachesLastMember(phrase)) return true;
+  // In "treatment of A due to B; C", C may be another cause.
+  const mayBeCause =
+    parallel.governor.isLeadIn &&
+    !parallel.conjunction &&
+    parallel.next?.role === 'setting' &&
+    parallel.next.condition;
+  if (phrase.conjunction === ';' && mayBeCause && phrase.condition !== parallel.condition)
+    return true;
   // In "imaging of the head, and gout" it is unclear which list goes on.
   const followsNoun = parallel.role === 'attribute' && parallel.head === 'word';
   const isAmbiguous =
@@ -40,33 +48,27 @@ function isDigression(phrase: Phrase): boolean {
 function resumesStatement({ opener, governor, head, isBare, followsPunctuation }: Phrase): boolean {
   if (opener.kind === 'clause') return opener.label === 'who';
   const namesDisease = opener.label === 'with' && head === 'condition' && governor.awaitsObject;
+  const isOfPatients =
+    governor.role === 'aside' && !(governor.opensWith('when') && governor.head === 'word');
   return (
     (followsPunctuation && !isBare) ||
-    (namesDisease && (governor.role === 'aside' || governor.head === 'generic'))
+    (namesDisease && (isOfPatients || governor.head === 'generic'))
   );
-}
-
-/** An example shares the role of its list. A subgroup ("including patients with") has none. */
-function findExampleRole({ governor, head, words }: Phrase): Role {
-  const isOfPatients = !head || head === 'person' || words[0]?.label === 'symptoms';
-  const isSubgroup =
-    governor.head === 'person' || (governor.condition && governor.role !== 'object');
-  return isOfPatients || isSubgroup ? 'digression' : governor.role;
 }
 
 function findPrepositionRole(phrase: Phrase): Role {
   const { role, awaitsObject, opener } = phrase.governor;
   const { label } = phrase.opener;
-  if (label === 'as' || (label === 'of' && role === 'manner')) return 'manner';
+  if (label === 'as' || (label === 'of' && role === 'manner' && !phrase.condition)) return 'manner';
   const isPartner = role === 'partner' || (opener.kind === 'regimen' && label !== 'of');
   if (isPartner && !phrase.opensWith('in', 'for')) return 'partner';
   // An unknown verb after "to" may as well cause its object as treat it.
   const hasUnknownVerb = label === 'to' && phrase.words[0]?.kind === 'word';
   if (role === 'setting' || label === 'on' || hasUnknownVerb) return 'setting';
-  // "Who are screened for X" need not have X.
-  if (label === 'for' && opener.kind === 'clause') return 'aside';
-  const describesPatients =
-    role === 'attribute' || (role === 'patients' && !phrase.opensWith('for', 'to'));
+  // "Immunisation of adults against X".
+  const resumesUse =
+    phrase.opensWith('for', 'to') || (label === 'of' && !!phrase.condition && !!phrase.purpose);
+  const describesPatients = role === 'attribute' || (role === 'patients' && !resumesUse);
   return awaitsObject && label !== 'with' && !describesPatients ? 'object' : 'attribute';
 }
 
@@ -85,7 +87,10 @@ function findRole(phrase: Phrase): Role {
       return 'aside';
   }
   if (head === 'person' && phrase.opensWith('of', 'to')) return 'patients';
-  if (opener.kind === 'example') return findExampleRole(phrase);
+  // An example shares the role of its list. A subgroup ("including patients with") has none.
+  const isSubgroup = !head || head === 'person' || phrase.words[0]?.label === 'symptoms';
+  if (opener.kind === 'example')
+    return isSubgroup || governor.role === 'patients' ? 'digression' : governor.role;
   if (opener.kind === 'clause') return 'attribute';
   if (opener.kind === 'regimen') return 'manner';
   if (isKind(opener, 'history', 'aside', 'exclusion')) return 'aside';
@@ -104,9 +109,7 @@ function findConditionRole(phrase: Phrase): Role {
   }
   const hasSymptoms =
     governor.words.at(-1)?.label === 'symptoms' && phrase.opensWith('In', 'caused by');
-  // "Treatment after surgery for X".
-  const isOfTreatment = phrase.opensWith('for') && governor.opensWith('After') && !!purpose;
-  const isObject = role !== 'setting' || isOfTreatment ? isTreatment(purpose) : hasSymptoms;
+  const isObject = role !== 'setting' ? isTreatment(purpose) : hasSymptoms;
   return isObject && governor.awaitsObject ? 'object' : role;
 }
 
@@ -124,38 +127,50 @@ function namesObject(phrase: Phrase): boolean {
   );
 }
 
+/** "To lower cholesterol in patients with hyperlipidaemia" treats the hyperlipidaemia. */
+function treatsCondition({ words, purpose, role }: Phrase, condition: string): boolean {
+  return words.some(({ kind, label }) => {
+    const isTreated = kind === 'condition' && role === 'object' && isTreatment(purpose);
+    const isFamily = condition === label || isNarrower(condition, label);
+    const isChanged = kind === 'measure' && (role === 'object' || role === 'digression');
+    return !!purpose && (isChanged || isTreated) && isFamily;
+  });
+}
+
+/** True for an object, an aim ("to reduce") or an unknown function ("as a carrier of calories"). */
+function namesOtherUse(phrase: Phrase): boolean {
+  const { words, role, head, purpose, awaitsObject, next, governor } = phrase;
+  if (role === 'manner')
+    return phrase.opensWith('as') && head === 'word' && !!next?.opensWith('of', 'in');
+  if (role === 'setting' && phrase.opensWith('to')) return governor.head !== 'word';
+  if (role === 'attribute' || role === 'setting')
+    return phrase.opensWith('for') && !!phrase.condition;
+  const isAim = words[0]?.kind === 'purpose' && words[0].label !== TREATMENT;
+  return (
+    (role === 'object' && !!purpose && !awaitsObject) || (isAim && phrase.opensWith('to', 'for'))
+  );
+}
+
 /** The role of the patients' condition depends on the object, which may stand after it. */
-function revisePatientConditions(phrases: Phrase[]): void {
-  const objects = phrases.filter(({ role, purpose }) => role === 'object' && purpose);
+function revisePatientConditions(phrases: Phrase[], hasOtherPurpose: boolean): void {
   for (const phrase of phrases) {
-    const { condition, governor, role } = phrase;
-    const isStemSetting = phrase.opensWith('in') && phrase.next?.startsItem;
+    const { condition, governor, role, head, next } = phrase;
+    const isStemSetting = phrase.opensWith('in') && next?.startsItem;
     const isOfPatients =
-      governor.role === 'patients' ||
-      phrase.head === 'person' ||
-      role === 'attribute' ||
-      isStemSetting;
+      governor.role === 'patients' || head === 'person' || role === 'attribute' || isStemSetting;
     if (!condition || !isOfPatients || phrase.hasRole('aside', 'digression')) continue;
-    // "In patients with X, to prevent Y".
-    const isProvisional = role === 'object' && !phrase.purpose && !phrase.opensWith('for');
-    const hasOtherObject = isStemSetting
-      ? !phrase.next?.condition
-      : objects.some(({ awaitsObject }) => !awaitsObject);
-    if (isProvisional && hasOtherObject) phrase.role = 'attribute';
-    // "To lower cholesterol in patients with hyperlipidaemia" treats the hyperlipidaemia.
-    const isTreated = objects.some(({ words, purpose }) =>
-      words.some(({ kind, label }) => {
-        const isFamily = kind === 'measure' || (kind === 'condition' && isTreatment(purpose));
-        return isFamily && (condition === label || isNarrower(condition, label));
-      }),
-    );
-    if (isTreated && phrase.role !== 'object')
+    const isTreated = phrases.some((other) => treatsCondition(other, condition));
+    if (isTreated && role !== 'object')
       Object.assign(phrase, { role: 'object', purpose: undefined });
+    // Without a lead-in, "in patients with X" treats X only if the statement names no other use.
+    if (isTreated || role !== 'object' || phrase.purpose || phrase.opensWith('for')) continue;
+    if (isStemSetting ? !next?.condition : hasOtherPurpose || phrases.some(namesOtherUse))
+      phrase.role = 'attribute';
   }
 }
 
 /** Gives each phrase its role, from its connective and the phrase that it depends on. */
-export function assignRoles(phrases: Phrase[]): void {
+export function assignRoles(phrases: Phrase[], hasOtherPurpose: boolean): void {
   const earlier: Phrase[] = [];
   let itemIndex = 0;
   for (const phrase of phrases) {
@@ -172,5 +187,5 @@ export function assignRoles(phrases: Phrase[]): void {
     phrase.awaitsObject = (opensObject || phrase.isLeadIn) && !namesObject(phrase);
     earlier.push(phrase);
   }
-  revisePatientConditions(phrases);
+  revisePatientConditions(phrases, hasOtherPurpose);
 }

@@ -117,9 +117,7 @@ function followsLostBullet(text: string, phrase: Phrase, word: Keyword): boolean
   if (kind === 'item' || isBracketed || !matchFrom(CAPITALISED_PATTERN, text, start)) return false;
   const previous = phrase.words.at(-1) ?? phrase.opener;
   if (kind !== 'condition' && matchFrom(TITLE_CASE_PATTERN, text, previous.start)) return false;
-  if (phrase.head) return isFinished(phrase) || OPENER_KINDS.has(kind) || kind === 'purpose';
-  const isLastItem = phrase.isBare && phrase.followsPunctuation && phrase.conjunction === 'and';
-  return phrase.opener.kind === 'regimen' || (isLastItem && kind === 'condition');
+  return phrase.head ? isFinished(phrase) || kind === 'purpose' : phrase.opener.kind === 'regimen';
 }
 
 /** Appends a phrase to `phrases`, unless the last one is still empty. */

@@ -1,6 +1,7 @@
 import takeWhile from 'lodash/takeWhile';
-import uniq from 'lodash/uniq';
+import union from 'lodash/union';
 
+import { isTreatment } from '../../vocabulary/purposes';
 import { EITHER_REGIMEN } from '../../vocabulary/regimens';
 import { createKeyword, isKind, type Keyword } from '../keywords/keywords';
 import type { Segment } from '../structure/segments';
@@ -44,7 +45,7 @@ function isVerblessUse(phrases: Phrase[]): boolean {
   });
   if (phrases[0]?.opensWith('in') && !phrases.some(({ isLeadIn }) => isLeadIn)) return false;
   const first = phrases.find(
-    (each) => each.head && each.head !== 'word' && !each.hasRole('patients', 'manner'),
+    (each) => each.head && each.head !== 'word' && !each.hasRole('patients', 'manner', 'partner'),
   );
   if (hasMainVerb || !first) return !hasMainVerb && phrases[0]?.role !== 'object';
   return first.role === 'object' || first.opensWith('In') || phrases[0]?.opener.label === 'to';
@@ -71,7 +72,8 @@ function applyHeading(statement: Statement, heading: Statement, isNearest: boole
     (!object ||
       object.holds('measure') ||
       (object.opensWith('with') && object.head === 'generic')) &&
-    phrases.some((phrase) => phrase.hasRole('object', 'patients'));
+    phrases.some((phrase) => phrase.hasRole('object', 'patients')) &&
+    !phrases.some(({ role, condition }) => role === 'setting' && condition);
   if (lacksObject && isNearest && !mentionsKind(statement, 'condition'))
     replaceCriteria(statement, 'condition', heading);
   if (comprehension === 'whole' && !mentionsKind(statement, 'age'))
@@ -90,21 +92,40 @@ function applySupplement(statement: Statement, supplement: Statement, isOption: 
   }
 }
 
+/** A list of one item has lost its bullets. Criteria after "who:" make one indication all the same. */
+function hasLostBullets({ stems, bullet }: Segment): boolean {
+  const stem = stems.at(-1);
+  return !bullet && stem?.itemCount === 1 && !/\b(?:who|that):$/.test(stem.clause);
+}
+
+/** Each qualifier of a run-on `item` may be that of one of its parts only. */
+function removeQualifiers(statement: Statement, item: Segment): void {
+  statement.criteria = statement.criteria.filter(
+    (each) =>
+      isKind(each, 'condition', 'age', 'weight', 'exclusion') ||
+      each.members.every(({ start }) => start < item.start),
+  );
+}
+
 /** Reads the indication that the segments of `passage` state, with their stems and headings. */
 export function readStatement(text: string, passage: Segment[]): Statement | null {
   const uses = passage.filter(({ isUse }) => isUse);
   const parts = uses.filter(({ role }) => role !== 'supplement');
-  const chain = uniq([...(parts[0]?.stems ?? []), ...parts]);
+  const chain = union(parts[0]?.stems, parts);
   // What stands before a whole sentence is its heading: "Asthma: X is indicated …".
   const sentenceIndex = chain.findLastIndex(
     ({ role }, index) => role === 'statement' || index === 0,
   );
   const [first, last] = [chain[sentenceIndex], chain.at(-1)];
   if (!first || !last) return null;
-  const statement = readSentence(text, joinSegments(chain.slice(sentenceIndex)));
+  const hasOtherPurpose = first.headings
+    .at(-1)
+    ?.words.some((word) => word.kind === 'purpose' && !isTreatment(word));
+  const statement = readSentence(text, joinSegments(chain.slice(sentenceIndex)), hasOtherPurpose);
   if (!first.verb && (mayHideVerb(first) || !isVerblessUse(statement.phrases))) return null;
+  if (first.verb && last !== first && hasLostBullets(last)) removeQualifiers(statement, last);
 
-  for (const heading of [...first.headings, ...chain.slice(0, sentenceIndex)].reverse()) {
+  for (const heading of first.headings.concat(chain.slice(0, sentenceIndex)).reverse()) {
     // In run-on text, a nearer heading may have been missed.
     const isNearest = first.startsLine || passage.includes(heading) || chain.includes(heading);
     const maySupply =

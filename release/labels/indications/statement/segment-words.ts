@@ -1,10 +1,13 @@
 import dropWhile from 'lodash/dropWhile';
+import flatMap from 'lodash/flatMap';
 
 import type { Span } from '@/models/label/passage';
 import { shiftSpan } from '@/models/label/spans';
 
+import { compilePattern, matchFrom } from '../../text/patterns';
 import { findBrackets, overlapsAny, selectSpansWithin, sortSpans } from '../../text/spans';
 import { isGeneral } from '../../vocabulary/conditions/hierarchy';
+import { CONDITION_NOUNS } from '../../vocabulary/nouns';
 import { joinLabels } from '../../vocabulary/running-text';
 import {
   createKeyword,
@@ -15,6 +18,13 @@ import {
 } from '../keywords/keywords';
 import type { Segment } from '../structure/segments';
 
+const SLASH_PATTERN = /^[\s)]*\/\s*$/;
+// A lower-case word that is no adverb or participle.
+const UNKNOWN_NOUN_PATTERN = compilePattern(
+  ` (?!(?:${CONDITION_NOUNS.join('|')})s?\\b|\\w+(?:ly|ed|ing|ble|ive|ic|ous)\\b)[a-z]{4,}(?![\\w-])`,
+  'y',
+);
+
 function holdsKind(words: Keyword[], ...kinds: Kind[]): boolean {
   return words.some(({ kind }) => kinds.includes(kind));
 }
@@ -24,10 +34,13 @@ function readBracket(words: Keyword[]): Keyword[] {
   if (holdsKind(words, 'digression', 'aside', 'exclusion', 'clause')) return [];
   const isChoice = words.some(({ label }) => label === 'or' || label === 'including');
   const isList = !holdsKind(words, 'preposition', 'setting', 'cause');
-  return words.flatMap((word) => {
-    if (isKind(word, 'age', 'weight')) return isChoice ? [] : word;
-    if (word.kind === 'biomarker') return isChoice || holdsKind(words, 'word') ? [] : word;
-    return isList && word.kind === 'condition' ? { ...word, isBracketed: true } : [];
+  for (const word of words) word.isBracketed = word.kind === 'condition';
+  return words.filter((word) => {
+    if (word.kind === 'condition') return isList;
+    return (
+      !isChoice &&
+      (isKind(word, 'age', 'weight') || (word.kind === 'biomarker' && !holdsKind(words, 'word')))
+    );
   });
 }
 
@@ -37,11 +50,14 @@ function removeSubject(text: string, words: Keyword[], verb: Span): Keyword[] {
   const predicate = words.filter(({ start }) => start >= verb.end);
   // In "approved Zorvex tablets for …" the product follows the verb.
   const isActive = /approv\w+$/i.test(text.slice(verb.start, verb.end));
-  return [
-    ...dropWhile(subject, ({ kind }) => kind !== 'regimen' && words[0]?.kind !== 'preposition'),
+  const fronted = dropWhile(
+    subject,
+    ({ kind }) => kind !== 'regimen' && words[0]?.kind !== 'preposition',
+  );
+  return fronted.concat(
     createKeyword('useVerb', verb, 'for'),
-    ...dropWhile(predicate, ({ label }) => isActive && !['for', 'to', 'as'].includes(label)),
-  ];
+    dropWhile(predicate, ({ label }) => isActive && !['for', 'to', 'as'].includes(label)),
+  );
 }
 
 /** Qualifiers of one family can be alternatives: "newly diagnosed or relapsed". */
@@ -66,7 +82,9 @@ function appendWord(words: Keyword[], word: Keyword): void {
     if (list !== word) separator = index === words.length - 1 ? '' : ',';
     const alternatives = [member, list].flatMap((each) => each.alternatives ?? each);
     const label = joinLabels(member.label, separator, list.label);
-    list = { ...list, start: member.start, label, alternatives };
+    list = createKeyword(word.kind, { start: member.start, end: word.end }, label, {
+      alternatives,
+    });
     words.length = index;
   }
   words.push(list);
@@ -75,27 +93,33 @@ function appendWord(words: Keyword[], word: Keyword): void {
 /** Each exclusion becomes one word without content, and brackets keep only what is read of them. */
 function selectReadableWords(segment: Segment, keywords: Keyword[]): Keyword[] {
   const { start, end, clause, ruledOut } = segment;
-  const words = selectSpansWithin({ start: end - clause.length, end }, keywords)
-    .filter((word) => word.kind !== 'filler' && !overlapsAny(word, ruledOut))
-    .concat(ruledOut.map((span) => createKeyword('exclusion', span)));
+  const words = selectSpansWithin({ start: end - clause.length, end }, keywords);
   const brackets = findBrackets(segment.text).map((span) => shiftSpan(span, start));
-  if (brackets.length + ruledOut.length === 0) return words;
-  const sorted = sortSpans(words);
-  return sortSpans([
-    ...sorted.filter((word) => !overlapsAny({ start: word.start, end: word.start }, brackets)),
-    ...brackets.flatMap((bracket) => readBracket(selectSpansWithin(bracket, sorted))),
-  ]);
+  const exclusions = ruledOut.map((span) => createKeyword('exclusion', span));
+  const included = words.filter((word) => !overlapsAny(word, ruledOut));
+  const sorted = ruledOut.length === 0 ? words : sortSpans(included.concat(exclusions));
+  const outside = sorted.filter(
+    (word) => !overlapsAny({ start: word.start, end: word.start }, brackets),
+  );
+  const inside = flatMap(brackets, (bracket) => readBracket(selectSpansWithin(bracket, sorted)));
+  return inside.length === 0 ? outside : sortSpans(outside.concat(inside));
 }
 
 function listSegmentWords(text: string, segment: Segment, keywords: Keyword[]): Keyword[] {
   const words: Keyword[] = [];
   selectReadableWords(segment, keywords).forEach((word, index, others) => {
-    const previous = others[index - 1];
-    const hasSlash = previous?.kind === word.kind && text[previous.end] === '/';
-    if (hasSlash && !isKind(word, 'word', 'biomarker'))
+    const [previous, next] = [others[index - 1], others[index + 1]];
+    const hasSlash =
+      word.kind !== 'word' &&
+      previous?.kind === word.kind &&
+      SLASH_PATTERN.test(text.slice(previous.end, word.start));
+    // "HR-positive/HER2-negative" requires both results.
+    if (hasSlash && !/-(?:positive|negative|low)$|wild-type$/.test(word.label))
       words.push(createKeyword('conjunction', word, 'or'));
+    if (word.kind === 'condition' && next?.kind === 'word' && next.start === word.end + 1)
+      word.isModifier = !!matchFrom(UNKNOWN_NOUN_PATTERN, text, word.end);
     const isUnknown =
-      word.kind === 'condition' && isGeneral(word.label) && isNarrowed(previous, others[index + 1]);
+      word.kind === 'condition' && isGeneral(word.label) && isNarrowed(previous, next);
     appendWord(words, isUnknown ? createKeyword('word', word) : word);
   });
   return segment.verb ? removeSubject(text, words, segment.verb) : words;

@@ -45,8 +45,6 @@ function introducesList(segment: Segment, next: Segment | undefined, lists: Open
   if (isPartOfItem && lists.some(({ lastItem }) => lastItem?.bullet === next.bullet)) {
     return UNFINISHED_PATTERN.test(segment.clause);
   }
-  // A stem may end in a stray full stop, but its items still continue it in lower case.
-  if (segment.role === 'statement' && !segment.bullet && isLowerCase(next)) return true;
   return !SENTENCE_END_PATTERN.test(segment.text) || (!segment.bullet && isTitleCase(segment));
 }
 
@@ -108,7 +106,10 @@ export function buildOutline(text: string): Segment[] {
 
     const parents = selectParentLists(lists, segment);
     const parent = parents.at(-1);
-    if (parent) parent.lastItem = segment;
+    if (parent) {
+      parent.lastItem = segment;
+      parent.stem.itemCount += 1;
+    }
     segment.stems = parents.map((list) => list.stem);
     // A remark between two items leaves their list open.
     const interruptsList = !parent && (segment.role === 'remark' || segment.role === 'supplement');

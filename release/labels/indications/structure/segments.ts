@@ -24,6 +24,7 @@ export interface Segment extends Span {
   // Later steps fill these in.
   /** True when the segment introduces a list: "X is indicated for:". */
   isStem: boolean;
+  itemCount: number;
   /** The stems that this list item completes, outermost first. */
   stems: Segment[];
   /** The closest run of headings above the segment. */
@@ -68,6 +69,7 @@ function createSegment(source: string, span: Span): Segment {
     bullet: bullet.replace(/\d+/, '1').replace(/[a-i]+/, 'a'),
     startsLine: matchBefore(LINE_START_PATTERN, source, start, 40) !== null,
     isStem: false,
+    itemCount: 0,
     stems: [],
     headings: [],
     ruledOut: [],

@@ -197,7 +197,7 @@ export const BACTERIAL_INFECTION_TERMS: ConditionTerm[] = [
     synonyms: ['disease caused by Vibrio cholerae'],
   },
   { label: 'Typhoid fever', parents: ['Bacterial infections'], synonyms: ['enteric fever'] },
-  { label: 'Lyme disease', parents: ['Bacterial infections'] },
+  { label: 'Lyme disease', parents: ['Bacterial infections'], synonyms: ['erythema migrans'] },
   { label: 'Rocky Mountain spotted fever', parents: ['Rickettsial infections'] },
   { label: 'Q fever', parents: ['Bacterial infections'] },
   { label: 'Typhus', parents: ['Rickettsial infections'], synonyms: ['typhus fever'] },
@@ -359,4 +359,10 @@ export const BACTERIAL_INFECTION_TERMS: ConditionTerm[] = [
     parents: ['Skin and soft tissue infections'],
     synonyms: ['uncomplicated skin and skin structure infection'],
   },
+  {
+    label: 'Pharyngitis/tonsillitis',
+    parents: ['Pharyngitis', 'Tonsillitis'],
+    synonyms: ['tonsillitis/pharyngitis'],
+  },
+  { label: 'Vaginal cuff infection', parents: ['Gynaecological infections'] },
 ];

@@ -203,4 +203,9 @@ export const BLOOD_CANCER_TERMS: ConditionTerm[] = [
     parents: ['Histiocytic neoplasms'],
     synonyms: ['histiocytosis X'],
   },
+  {
+    label: 'Follicular lymphoma grade 3B',
+    parents: ['Follicular lymphoma'],
+    abbreviations: ['FL3B'],
+  },
 ];

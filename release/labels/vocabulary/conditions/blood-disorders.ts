@@ -120,4 +120,5 @@ export const BLOOD_DISORDER_TERMS: ConditionTerm[] = [
   { label: 'Leukopenia' },
   { label: 'Splenomegaly' },
   { label: 'Rh isoimmunisation', synonyms: ['Rh immunisation'] },
+  { label: 'Erythrocytosis' },
 ];

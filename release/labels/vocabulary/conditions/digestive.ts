@@ -175,4 +175,5 @@ export const DIGESTIVE_TERMS: ConditionTerm[] = [
     parents: ['Gastroparesis'],
     synonyms: ['diabetic gastric stasis'],
   },
+  { label: 'Carcinoid syndrome diarrhoea', parents: ['Diarrhoea', 'Carcinoid syndrome'] },
 ];

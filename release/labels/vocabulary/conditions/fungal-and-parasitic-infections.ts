@@ -62,13 +62,13 @@ export const FUNGAL_AND_PARASITIC_INFECTION_TERMS: ConditionTerm[] = [
   { label: 'Onychomycosis', parents: ['Fungal infections'], synonyms: ['tinea unguium'] },
   { label: 'Tinea pedis', parents: ['Ringworm'], synonyms: ["athlete's foot"] },
   { label: 'Tinea cruris', parents: ['Ringworm'], synonyms: ['jock itch'] },
-  { label: 'Tinea corporis', parents: ['Ringworm'] },
+  { label: 'Tinea corporis', parents: ['Ringworm'], synonyms: ['ringworm of the body'] },
   {
     label: 'Tinea versicolor',
     parents: ['Fungal infections'],
     synonyms: ['pityriasis versicolor'],
   },
-  { label: 'Tinea capitis', parents: ['Ringworm'] },
+  { label: 'Tinea capitis', parents: ['Ringworm'], synonyms: ['ringworm of the scalp'] },
   { label: 'Malaria', parents: ['Parasitic infections'] },
   {
     label: 'Chagas disease',
@@ -125,7 +125,7 @@ export const FUNGAL_AND_PARASITIC_INFECTION_TERMS: ConditionTerm[] = [
   },
   { label: 'Cutaneous candidiasis', parents: ['Candidiasis'] },
   { label: 'Mucocutaneous candidiasis', parents: ['Candidiasis'] },
-  { label: 'Tinea barbae', parents: ['Ringworm'] },
+  { label: 'Tinea barbae', parents: ['Ringworm'], synonyms: ["barber's itch"] },
   { label: 'Hookworm infection', parents: ['Parasitic infections'], synonyms: ['hookworm'] },
   {
     label: 'Whipworm infection',

@@ -15,6 +15,10 @@ export function isNarrower(condition: string, broaderCondition: string): boolean
   return listAncestors(condition).includes(broaderCondition);
 }
 
+export function areRelated(first: string, second: string): boolean {
+  return first === second || isNarrower(first, second) || isNarrower(second, first);
+}
+
 export function isGeneral(condition: string): boolean {
   return TERMS_BY_LABEL.get(condition)?.isGeneral ?? false;
 }

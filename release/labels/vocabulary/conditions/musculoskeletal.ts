@@ -88,4 +88,5 @@ export const MUSCULOSKELETAL_TERMS: ConditionTerm[] = [
   { label: 'Metabolic bone disease' },
   { label: 'Osteopenia' },
   { label: 'Spondylolisthesis' },
+  { label: 'Osteoarthritis pain', parents: ['Osteoarthritis', 'Pain'] },
 ];

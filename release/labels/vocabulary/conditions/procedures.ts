@@ -182,4 +182,5 @@ export const PROCEDURE_TERMS: ConditionTerm[] = [
   },
   { label: 'Magnetic resonance angiography', parents: ['Angiography'] },
   { label: 'Aortography', parents: ['Angiography'] },
+  { label: 'Pharmacokinetic enhancement', synonyms: ['as a pharmacokinetic enhancer'] },
 ];

@@ -78,7 +78,7 @@ export const RESPIRATORY_TERMS: ConditionTerm[] = [
   { label: 'Nasal congestion' },
   { label: 'Rhinorrhoea', synonyms: ['runny nose'] },
   { label: 'Otitis media' },
-  { label: 'Otitis externa' },
+  { label: 'Otitis externa', synonyms: ['bacterial infections of the external auditory canal'] },
   { label: 'Hearing loss' },
   { label: 'Ototoxicity' },
   {
@@ -103,4 +103,9 @@ export const RESPIRATORY_TERMS: ConditionTerm[] = [
     synonyms: ['acute bacterial exacerbation of chronic bronchitis'],
   },
   { label: 'Obstructive airway disease' },
+  {
+    label: 'COPD exacerbations',
+    parents: ['Chronic obstructive pulmonary disease'],
+    synonyms: ['exacerbations of COPD', 'exacerbations of chronic obstructive pulmonary disease'],
+  },
 ];

@@ -1,0 +1,94 @@
+import { readBadgeLabels } from '../../support/glance-readers';
+
+function readLabels(ending) {
+  return readBadgeLabels(`Zorvex is indicated ${ending}`).flat();
+}
+
+describe('a condition is not shown as treated', () => {
+  test.each([
+    ['before an unknown noun', 'for asthma outreach.', []],
+    [
+      'where an aim follows the patients',
+      'in patients with gout to reduce urate deposits.',
+      ['In gout'],
+    ],
+    [
+      'where the medicine has an unknown function',
+      'as a carrier of calories in patients with cirrhosis.',
+      ['In cirrhosis'],
+    ],
+    [
+      'where the patients are managed during another treatment',
+      'for the management of patients with lymphoma who are receiving cytotoxic drugs.',
+      ['In lymphoma'],
+    ],
+    ['in brackets after an unrelated one', 'for Fabry disease (pain, rash).', ['Fabry disease']],
+    ['after an unknown verb', 'for gout in patients who dread migraine.', ['Gout']],
+    [
+      'where it may be a second cause',
+      'for the treatment of oedema due to heart failure; cirrhosis.',
+      ['Oedema'],
+    ],
+  ])('%s', (_, ending, expected) => {
+    expect(readLabels(ending)).toEqual(expected);
+  });
+
+  test('under a heading that names another purpose', () => {
+    const text = 'Prevention of falls\n\nZorvex is indicated in patients with osteoporosis.';
+
+    expect(readBadgeLabels(text).flat()).toEqual(['In osteoporosis']);
+  });
+});
+
+test('a condition that depends on an unknown noun is no context', () => {
+  expect(readLabels('for pain after removal of melanoma.')).toEqual(['Pain']);
+});
+
+test('a test that selects the patients is not the purpose', () => {
+  expect(readLabels('for patients with melanoma upon detection of a KRAS mutation.')).toEqual([
+    'Melanoma',
+    'KRAS mutation',
+  ]);
+});
+
+describe('a qualifier gives no badge', () => {
+  test.each([
+    [
+      'where a weight is the alternative of an age',
+      'for gout in patients 9 years and older or weighing at least 25 kg.',
+    ],
+    [
+      'where its list may start with an unknown word',
+      'for worsening, recurrent or refractory gout.',
+    ],
+    [
+      'where it describes the second group of patients',
+      'for gout in patients who cannot swallow and in patients with refractory disease.',
+    ],
+    ['in a list that lost its bullets', 'for the treatment of: advanced gout refractory gout.'],
+  ])('%s', (_, ending) => {
+    expect(readLabels(ending)).toEqual(['Gout']);
+  });
+});
+
+test('a slash between altered genes is a choice', () => {
+  expect(readLabels('for glioma with KRAS/NRAS mutations.')).toEqual([
+    'Glioma',
+    'KRAS mutation or NRAS mutation',
+  ]);
+});
+
+test('a slash between signed results requires both', () => {
+  expect(readLabels('for HR-positive/HER2-negative glioma.')).toEqual([
+    'Glioma',
+    'HR-positive',
+    'HER2-negative',
+  ]);
+});
+
+test('a listed condition may start with another term', () => {
+  expect(readLabels('for type 1 or type 2 diabetes.')).toEqual([
+    'Type 1 diabetes',
+    'Type 2 diabetes',
+  ]);
+});
