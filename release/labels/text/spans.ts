@@ -13,7 +13,7 @@ export function findSpans(pattern: RegExp, text: string): Span[] {
 }
 
 export function sortSpans<T extends Span>(spans: T[]): T[] {
-  return spans.toSorted((first, second) => first.start - second.start);
+  return spans.slice().sort((first, second) => first.start - second.start);
 }
 
 /** Sorts `spans` and joins those that overlap. */
@@ -29,7 +29,7 @@ export function mergeSpans(spans: Span[]): Span[] {
 
 /** `sortedSpans` must be in order and must not overlap each other. */
 export function overlapsAny(span: Span, sortedSpans: Span[]): boolean {
-  if (span.end <= (sortedSpans[0]?.start ?? Infinity)) return false;
+  if (sortedSpans.length === 0) return false;
   const index = sortedLastIndexBy(
     sortedSpans,
     { start: span.start, end: span.start },

@@ -92,3 +92,10 @@ test('a listed condition may start with another term', () => {
     'Type 2 diabetes',
   ]);
 });
+
+test('a sentence that opens with its purpose may hold many unknown words', () => {
+  const text =
+    'Maintenance treatment in adults with asthma despite daily inhaled dual bronchodilators.';
+
+  expect(readBadgeLabels(text).flat()).toEqual(['Asthma', 'Adults', 'Maintenance']);
+});

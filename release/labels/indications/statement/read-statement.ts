@@ -29,8 +29,12 @@ function mayHideVerb({ clause, bullet, words }: Segment): boolean {
   // The organisms after "caused by" are unknown words too.
   const opening = takeWhile(words, (word) => word.kind !== 'cause' && word.label !== 'In');
   const unknownCount = opening.filter(({ kind }) => kind === 'word').length;
+  const opensWithPurpose = words
+    .slice(0, 2)
+    .some(({ kind }, index) => kind === 'purpose' && words[index + 1]?.kind === 'preposition');
   return (
     !bullet &&
+    !opensWithPurpose &&
     /^[^,;:]*\.$/.test(clause) &&
     !namesUse(clause) &&
     (unknownCount > MAX_UNKNOWN_COUNT || clause.startsWith('The '))
