@@ -182,5 +182,6 @@ export const PROCEDURE_TERMS: ConditionTerm[] = [
   },
   { label: 'Magnetic resonance angiography', parents: ['Angiography'] },
   { label: 'Aortography', parents: ['Angiography'] },
+  { label: 'Cancer chemotherapy', parents: ['Cancer'], isSettingOnly: true },
   { label: 'Pharmacokinetic enhancement', synonyms: ['as a pharmacokinetic enhancer'] },
 ];
