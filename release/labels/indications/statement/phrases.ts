@@ -68,7 +68,7 @@ const LEAD_IN_PATTERN = compilePattern(` of(?<=${LEAD_IN})(?<!\\b${CO_MEDICATION
 const CAPITALISED_PATTERN = /[A-Z](?<=[a-z)\]*]\s{1,9}.)[a-z]+\b(?!['’]|\s[A-Z\d]+\b)/y;
 const TITLE_CASE_PATTERN = /[A-Z][a-z]/y;
 const ADJECTIVE_PATTERN =
-  /(?:\w*(?:ic|al|ive|ous|ary|ed|ar|able|[^m]ent|acute)|low|high|first|second)\b|\w+-/iy;
+  /(?:\w*(?:ic|al|ive|ous|ary|ed|ar|ly|able|[^m]ent|acute)|low|high|first|second)\b|\w+-/iy;
 const PARTICIPLE_PATTERN = /(?<=\s)(?!infected|associated|related|induced)[a-z]{2,}(?:ed|ing)\b/y;
 
 function findHead(head: Phrase['head'], { kind, isBracketed }: Keyword): Phrase['head'] {
