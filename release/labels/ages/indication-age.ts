@@ -58,8 +58,10 @@ function boundLimit(limit: IndicationAge, groups: IndicationAge[]): IndicationAg
         overlaps(group, { ...limit, maximumDays: (limit.minimumDays ?? 0) + 1 })
       : limit.minimumDays === null && !!minimumDays && group.minimumDays === minimumDays,
   );
+  const groupNames = groups.map(({ label }, index) => (index > 0 ? toRunningText(label) : label));
+  const coveringName = maximumDays === ADULT_AGE_DAYS ? 'Children' : LIST_FORMAT.format(groupNames);
   const name =
-    boundingGroup?.label ?? (limit.maximumDays === null && maximumDays !== null && 'Children');
+    boundingGroup?.label ?? (limit.maximumDays === null && maximumDays !== null && coveringName);
   return {
     label: name ? `${name} ${toRunningText(limit.label)}` : limit.label,
     minimumDays: limit.minimumDays ?? minimumDays,

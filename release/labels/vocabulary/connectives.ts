@@ -17,7 +17,8 @@ export const PREPOSITION_TERMS: Term[] = [
     'with',
     `having, harbouring, carrying, experiencing, exhibiting, suffering from, diagnosed with,
      infected with, infected by, living with, presenting with, with a diagnosis of,
-     with a confirmed diagnosis of, with confirmed diagnosis of, born, following surgery of, following resection of,
+     with a confirmed diagnosis of, with confirmed diagnosis of, born, following surgery of, following resection of, following tumour resection of,
+    
      following complete resection of, following complete gross resection of,
      after resection of, after complete resection of`,
   ),
@@ -69,7 +70,9 @@ export const SETTING_TERMS: Term[] = defineMeanings({
 });
 
 /** As a setting, but a disease that is caused by an infection is that infection. */
-export const CAUSE_TERMS: Term[] = [defineTerm('caused by', 'due to, when caused by, when due to')];
+export const CAUSE_TERMS: Term[] = [
+  defineTerm('caused by', 'due to, when caused by, when due to, causally related to'),
+];
 
 /** Open words about another treatment or a test, in which only ages and biomarkers count. */
 export const ASIDE_TERMS: Term[] = [

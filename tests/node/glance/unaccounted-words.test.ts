@@ -99,3 +99,33 @@ test('a sentence that opens with its purpose may hold many unknown words', () =>
 
   expect(readBadgeLabels(text).flat()).toEqual(['Asthma', 'Adults', 'Maintenance']);
 });
+
+test.each([
+  [
+    'a regimen with an exception is not required',
+    'for gout in combination with colchicine, unless it is unsafe.',
+    ['Gout'],
+  ],
+  [
+    'a second cut-off hides the first',
+    'for melanoma with PD-L1 expression (≥ 40% of tumour cells or stained immune cells ≥ 5%).',
+    ['Melanoma', 'PD-L1 expression'],
+  ],
+  [
+    'a bracketed age counts before a clause',
+    'for gout in children (9 years and older who can swallow).',
+    ['Gout', 'Children ≥9 years'],
+  ],
+  [
+    'young groups do not become all children',
+    'for croup in infants and toddlers from the age of 8 weeks.',
+    ['Croup', 'Infants and toddlers ≥8 weeks'],
+  ],
+  [
+    'an earlier treatment is no lead-in',
+    'for fever following induction or salvage treatment of patients with lymphoma.',
+    ['Fever', 'In lymphoma'],
+  ],
+])('%s', (_, ending, expected) => {
+  expect(readLabels(ending)).toEqual(expected);
+});

@@ -112,7 +112,7 @@ const THRESHOLD_PATTERN = compilePattern(
   'iy',
 );
 // Of "≥ 50% TC or ≥ 10% IC", the first cut-off alone would read as required.
-const SECOND_THRESHOLD_PATTERN = compilePattern('(?: \\w+){0,3} or (?:\\w+ ){0,2}[≥>]', 'y');
+const SECOND_THRESHOLD_PATTERN = compilePattern('[^.;,()]{0,40} or [^.;,()]{0,80}[≥>]', 'y');
 const SCORE_NAME_PATTERN = compilePattern(
   '\\b(?:CPS|TPS|TAP|IC|combined positive score|tumou?r proportion score)\\b',
 );

@@ -23,9 +23,11 @@ export function selectKind(criteria: Criterion[], kind: Criterion['kind']): Crit
   return criteria.filter((criterion) => criterion.kind === kind);
 }
 
-function isExample({ role, isLeadIn, opener, governor, index }: Phrase): boolean {
+function isExample(phrase: Phrase): boolean {
+  const { role, isLeadIn, opener, governor, index, isBare, followsPunctuation } = phrase;
   if (index < 0 || role === 'patients' || isLeadIn) return false;
-  return opener.kind === 'example' || isExample(governor);
+  const endsExample = followsPunctuation && !isBare && opener.label === 'with';
+  return opener.kind === 'example' || (!endsExample && isExample(governor));
 }
 
 function createCriterion(kind: Criterion['kind'], word: Keyword, phrase: Phrase): Criterion {
@@ -60,7 +62,7 @@ export function mergeCriteria(first: Criterion, second: Criterion, separator: st
 /** A qualifier counts only in a phrase whose role can carry it. */
 function isQualifier(word: Keyword, phrase: Phrase): boolean {
   const { kind } = word;
-  const { role, head, opener, words, governor } = phrase;
+  const { role, head, opener, words, governor, next } = phrase;
   if (role === 'setting' && [opener.label, governor.opener.label].includes('With or without'))
     return false;
   if (kind === 'biomarker' || kind === 'exclusion') return true;
@@ -75,7 +77,9 @@ function isQualifier(word: Keyword, phrase: Phrase): boolean {
     );
     return role === 'object' && precedesCondition && !(phrase.opensWith('to') && index === 0);
   }
-  if (kind === 'regimen') return role === 'manner' || role === 'object';
+  // "In combination with A, unless A is not tolerated".
+  const hasException = next?.role === 'partner' && next.next?.opener.kind === 'exclusion';
+  if (kind === 'regimen') return !hasException && (role === 'manner' || role === 'object');
   if (kind !== 'stage' && kind !== 'line') return false;
   if (role !== 'attribute') return role === 'object' || role === 'patients' || role === 'manner';
   // After an unknown verb, it may describe an earlier treatment: "who finished adjuvant therapy".

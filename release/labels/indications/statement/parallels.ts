@@ -53,6 +53,9 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
     (previous.opener.label === 'to' || previous.role === 'digression') &&
     previous.role !== 'object' &&
     !phrase.hasLeadInNoun;
+  // "After induction or consolidation treatment of X" is one setting.
+  const continuesSetting = isBare && phrase.conjunction === 'or' && !phrase.followsPunctuation;
+  if (continuesSetting && previous.opensWith('After') && head === 'purpose') return previous;
   if (statesPurpose(phrase) && object && !followsAdjective && !isOutcome) {
     return earlier.findLast(({ isLeadIn }) => isLeadIn) ?? object;
   }

@@ -59,7 +59,11 @@ function resumesStatement({ opener, governor, head, isBare, followsPunctuation }
 function findPrepositionRole(phrase: Phrase): Role {
   const { role, awaitsObject, opener } = phrase.governor;
   const { label } = phrase.opener;
-  if (label === 'as' || (label === 'of' && role === 'manner' && !phrase.condition)) return 'manner';
+  if (
+    label === 'as' ||
+    (label === 'of' && role === 'manner' && !(phrase.condition && awaitsObject))
+  )
+    return 'manner';
   const isPartner = role === 'partner' || (opener.kind === 'regimen' && label !== 'of');
   if (isPartner && !phrase.opensWith('in', 'for')) return 'partner';
   // An unknown verb after "to" may as well cause its object as treat it.

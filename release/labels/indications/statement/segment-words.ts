@@ -6,7 +6,7 @@ import { shiftSpan } from '@/models/label/spans';
 
 import { compilePattern, matchFrom } from '../../text/patterns';
 import { findBrackets, overlapsAny, selectSpansWithin, sortSpans } from '../../text/spans';
-import { isGeneral } from '../../vocabulary/conditions/hierarchy';
+import { isGeneral, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
 import { CONDITION_NOUNS } from '../../vocabulary/nouns';
 import { joinLabels } from '../../vocabulary/running-text';
 import {
@@ -31,8 +31,9 @@ function holdsKind(words: Keyword[], ...kinds: Kind[]): boolean {
 
 /** Brackets are read only where they restate their phrase: an age, or a plain list of names. */
 function readBracket(words: Keyword[]): Keyword[] {
-  if (holdsKind(words, 'digression', 'aside', 'exclusion', 'clause')) return [];
   const isChoice = words.some(({ label }) => label === 'or' || label === 'including');
+  if (holdsKind(words, 'digression', 'aside', 'exclusion', 'clause'))
+    return words.slice(0, 1).filter(({ ageLimit }) => ageLimit && !isChoice);
   const isList = !holdsKind(words, 'preposition', 'setting', 'cause');
   for (const word of words) word.isBracketed = word.kind === 'condition';
   return words.filter((word) => {
@@ -54,10 +55,14 @@ function removeSubject(text: string, words: Keyword[], verb: Span): Keyword[] {
     subject,
     ({ kind }) => kind !== 'regimen' && words[0]?.kind !== 'preposition',
   );
-  return fronted.concat(
-    createKeyword('useVerb', verb, 'for'),
-    dropWhile(predicate, ({ label }) => isActive && !['for', 'to', 'as'].includes(label)),
-  );
+  // A condition within a regimen, such as the surgery between two courses, is no context.
+  const isRegimen = fronted[0]?.kind === 'regimen';
+  return fronted
+    .filter(({ kind, label }) => !isRegimen || kind !== 'condition' || !isSettingOnly(label))
+    .concat(
+      createKeyword('useVerb', verb, 'for'),
+      dropWhile(predicate, ({ label }) => isActive && !['for', 'to', 'as'].includes(label)),
+    );
 }
 
 /** Qualifiers of one family can be alternatives: "newly diagnosed or relapsed". */

@@ -35,7 +35,7 @@ const NOT_A_STATEMENT_PATTERN = compilePattern(
     '\\b(?:not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
     "n['’]t $",
     '\\b(?:as|if|any|the|clinically|who are) $|\\bcontra-? ?$',
-    `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$`,
+    `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$|\\btreat (?:only )?$`,
   ),
 );
 // Older labels state a use in these words.

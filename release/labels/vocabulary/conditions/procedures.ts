@@ -34,7 +34,14 @@ export const PROCEDURE_TERMS: ConditionTerm[] = [
   },
   {
     label: 'Transplant conditioning',
-    synonyms: ['conditioning treatment', 'conditioning regimen'],
+    synonyms: [
+      'conditioning treatment',
+      'conditioning regimen',
+      'as conditioning',
+      'as a conditioning',
+      'as reduced-intensity conditioning',
+      'as a preparative regimen',
+    ],
   },
   { label: 'Desensitisation', synonyms: ['desensitisation treatment'] },
   {
