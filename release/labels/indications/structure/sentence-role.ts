@@ -43,7 +43,7 @@ const PROSE_VERB_PATTERN = compilePattern(
   buildAlternation(
     '\\b(?:is|are) (?:also |only )?(?:intended|(?:approved|recommended(?! for (?!the))|used)(?: by the(?: \\w+){1,4}?)?(?= (?:for|as|in the))|(?=for))',
     '(?:^|\\b(?:is|are|was|be|been|found|proved|proven) (?:also )?(?:an? )?)(?:effective|useful|valuable|beneficial|of value)(?= (?:in|for|as|alone|adjunct))',
-    '\\b(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|(?=for (?:the|use)))',
+    '\\b(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|(?=for (?:the|use|continuation)))',
     '\\b(?:(?:can|may) (?:also )?be|(?:is|are)(?: to be)?) (?:also )?(?:used|given|administered|initiated)\\b',
     '\\b(?:effectiveness|beneficial results) ha(?:s|ve) (?:also )?been (?:documented|reported)(?= in)',
     '\\bhas (?:also )?(?:demonstrated effectiveness|been recommended|been used successfully)(?= (?:in|for))|(?:category|indication) includes',
