@@ -6,7 +6,7 @@ import type { AgeRange } from '../../ages/age-range';
 import { findWeightMentions } from '../../ages/weight-mentions';
 import { compilePattern, HYPHEN, matchEvery } from '../../text/patterns';
 import { getMatchSpan, mergeSpans, overlapsAny, sortSpans } from '../../text/spans';
-import { splitTokens } from '../../text/tokens';
+import { splitTokens, type Token } from '../../text/tokens';
 import type { TermKind } from '../../vocabulary';
 import { findBiomarkerMentions, type BiomarkerMention } from './biomarker-mentions';
 import { findTerms } from './terms';
