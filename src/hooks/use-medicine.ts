@@ -1,7 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { DosingBlock } from '@/models/label/dosing';
 import type { MedicineDetail } from '@/models/medicine-detail';
+import { useServices } from '@/providers/services-context';
 import { findDosing } from '@/storage/release/label-repository';
 import { findMedicineDetail } from '@/storage/release/medicine-detail-repository';
 
@@ -12,6 +13,17 @@ export function useMedicineDetail(id: string): UseQueryResult<MedicineDetail | n
   return useReleaseQuery(queryKeys.release.medicine(id), (database) =>
     findMedicineDetail(database, id),
   );
+}
+
+/** The returned function fills the cache of `useMedicineDetail`, and never rejects. */
+export function useMedicinePrefetch(): (id: string) => Promise<void> {
+  const { releaseStore } = useServices();
+  const queryClient = useQueryClient();
+  return (id) =>
+    queryClient.prefetchQuery({
+      queryKey: queryKeys.release.medicine(id),
+      queryFn: () => releaseStore.runQuery((database) => findMedicineDetail(database, id)),
+    });
 }
 
 export function useDosings(dosingIds: number[]): UseQueryResult<Map<number, DosingBlock[]>> {

@@ -1,12 +1,16 @@
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
+import debounce from 'lodash/debounce';
 
 import { showToast } from '@/hooks/toast-store';
+import { useMedicinePrefetch } from '@/hooks/use-medicine';
 import type { MedicineEvent } from '@/models/events/event';
 import { getChangedSection } from '@/models/label/changed-section';
 import type { LiveRecord } from '@/models/live/live-record';
 import type { Region } from '@/models/region';
+
+const PREFETCH_TIMEOUT_MILLISECONDS = 250;
 
 /** A screen opened by a link has no history, so it goes back to Home. */
 export function goBack(): void {
@@ -17,6 +21,19 @@ export function goBack(): void {
 /** With `region`, the page is titled by that region's brand and starts on its label. */
 export function openMedicine(id: string, region?: Region): void {
   router.push({ pathname: '/medicine/[id]', params: { id, region } });
+}
+
+/**
+ * As `openMedicine`, for a row of the release. It reads the medicine first, so that the page is
+ * drawn once instead of after a spinner. A slow read delays it by `PREFETCH_TIMEOUT_MILLISECONDS` at most.
+ */
+export function useMedicineNavigation(): typeof openMedicine {
+  const prefetchMedicine = useMedicinePrefetch();
+  return (id, region) => {
+    const openPage = debounce(() => openMedicine(id, region), PREFETCH_TIMEOUT_MILLISECONDS);
+    openPage();
+    void prefetchMedicine(id).then(openPage.flush);
+  };
 }
 
 /** Opens the event's medicine, at the changed passages if the event is a change of its label. */

@@ -36,8 +36,12 @@ export async function saveWatchItems(database: Database, items: WatchItem[]): Pr
 
 /** Does nothing for a starred target. A recently removed one returns with its note. */
 export async function starTarget(database: Database, newItem: WatchItem): Promise<void> {
-  if ((await findWatchItems(database, [newItem.targetId])).length > 0) return;
-  const entries = findRemovedItems(await listRemovedEntries(database), newItem);
+  const [starredItems, removedEntries] = await Promise.all([
+    findWatchItems(database, [newItem.targetId]),
+    listRemovedEntries(database),
+  ]);
+  if (starredItems.length > 0) return;
+  const entries = findRemovedItems(removedEntries, newItem);
   if (entries.length === 0) return upsertWatchItem(database, newItem);
   const target = omit(newItem, 'id', 'note', 'createdAt', 'updatedAt');
   const restoredItems = entries.map((entry) => ({ ...entry.content, ...target }));

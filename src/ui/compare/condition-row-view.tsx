@@ -85,13 +85,14 @@ function Cell({ columnTitle, lines, note, isTitled, isHighlighted }: CellProps):
     <Column gap="xxs">
       {isTitled && <Caption variant="tag">{columnTitle}</Caption>}
       {lines.map((line) => (
-        <Caption key={line}>
-          <Caption
-            color={isHighlighted ? 'notice' : 'text'}
-            style={isHighlighted && styles.highlight}
-          >
-            {line}
-          </Caption>
+        <Caption key={line} color="text">
+          {isHighlighted ? (
+            <Caption color="notice" style={styles.highlight}>
+              {line}
+            </Caption>
+          ) : (
+            line
+          )}
         </Caption>
       ))}
       {note !== null && <Caption>{note}</Caption>}

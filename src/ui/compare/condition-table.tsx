@@ -16,7 +16,7 @@ import { describeColumn, getColumnBrand, hasOneBrand } from './column-texts';
 import { ConditionRowView } from './condition-row-view';
 import { MAX_CELLS_BESIDE_TITLE, TableLine } from './table-line';
 
-const ROW_BATCH_SIZE = 12;
+const ROW_BATCH_SIZE = 8;
 
 interface ConditionTableProps {
   columns: ComparisonColumn[];

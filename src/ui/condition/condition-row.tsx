@@ -14,7 +14,7 @@ import { ListRow } from '../components/list-row';
 import { TagList, type TagProps } from '../components/tag';
 import { joinDetails } from '../formatting';
 import { getBadgeTone } from '../label/badge-tone';
-import { openMedicine } from '../navigation';
+import { useMedicineNavigation } from '../navigation';
 import { spacing } from '../tokens';
 import { describeProduct } from '../tracking/product-line';
 
@@ -27,6 +27,7 @@ export function ConditionRow({
   medicine: ConditionMedicine;
   conditionName: string;
 }): ReactNode {
+  const openMedicine = useMedicineNavigation();
   const { id, titleRecord, records } = medicine;
   const { name } = titleRecord.record;
   const otherBrands = records

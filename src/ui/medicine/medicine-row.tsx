@@ -12,7 +12,7 @@ import { describeUses } from '@/models/use-summary';
 import type { EmptyStateProps } from '../components/empty-state';
 import { ListRow, type ListRowProps } from '../components/list-row';
 import { joinDetails } from '../formatting';
-import { openMedicine } from '../navigation';
+import { useMedicineNavigation } from '../navigation';
 import { describeProduct } from '../tracking/product-line';
 import { describeRegionalStatus, getRegionalTone } from '../tracking/record-facts';
 
@@ -27,6 +27,7 @@ export const MedicineRow = memo(function MedicineRow({
   titleRegion,
   ...rowProps
 }: Partial<ListRowProps> & { medicine: Medicine; titleRegion?: Region }): ReactNode {
+  const openMedicine = useMedicineNavigation();
   return (
     <ListRow
       {...getMedicineRowText(medicine, titleRegion)}

@@ -10,7 +10,7 @@ import { Segments } from '../components/chip';
 import { ListRow } from '../components/list-row';
 import { SearchField } from '../components/search-field';
 import type { TagProps } from '../components/tag';
-import { openMedicine } from '../navigation';
+import { useMedicineNavigation } from '../navigation';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { ProductDetail } from '../tracking/product-detail';
 import { formatApplicationNumbers, getRecordDate, getStatusTag } from '../tracking/record-facts';
@@ -56,6 +56,7 @@ export function CellGeneContent({
 }
 
 function CellGeneRow({ listed }: { listed: CellGeneRecord }): ReactNode {
+  const openMedicine = useMedicineNavigation();
   const { region, record, indications } = listed;
   const reference =
     region === 'US' ? formatApplicationNumbers(record.applicationNumbers) : record.productNumber;

@@ -7,7 +7,7 @@ import { describeUses } from '@/models/use-summary';
 
 import { ListRow } from '../components/list-row';
 import type { TagProps } from '../components/tag';
-import { openMedicine } from '../navigation';
+import { useMedicineNavigation } from '../navigation';
 import { ProductDetail } from './product-detail';
 import {
   describeRelatedDate,
@@ -27,6 +27,7 @@ export const RecordRow = memo(function RecordRow({
   listed,
   changeMark,
 }: RecordRowProps): ReactNode {
+  const openMedicine = useMedicineNavigation();
   const { region, record } = listed;
   const tags = compact<TagProps>([
     changeMark && { label: changeMark, tone: 'selected' },

@@ -8,7 +8,7 @@ import { describeUses } from '@/models/use-summary';
 import { ListRow } from '../components/list-row';
 import type { TagProps } from '../components/tag';
 import { formatCount, joinDetails } from '../formatting';
-import { openMedicine } from '../navigation';
+import { useMedicineNavigation } from '../navigation';
 import { DecisionProgress } from './decision-progress';
 import { ProductDetail } from './product-detail';
 
@@ -23,6 +23,7 @@ export function UpcomingRow({
   item: UpcomingDate;
   today: CalendarDate;
 }): ReactNode {
+  const openMedicine = useMedicineNavigation();
   const { region, record, date, actionDate, variation } = item;
   const isPending = isDecisionPending(date, today);
   const tags = compact<TagProps>([
