@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+// Initialised behind the splash screen, instead of by the first toast or sheet.
+import 'react-native-reanimated';
 
 import { AppShell } from '@/ui/shell/app-shell';
 import { AppStack } from '@/ui/shell/app-stack';

@@ -1,5 +1,4 @@
 import difference from 'lodash/difference';
-import intersection from 'lodash/intersection';
 import min from 'lodash/min';
 import range from 'lodash/range';
 
@@ -71,8 +70,10 @@ function compareKeys(first: string[], second: string[]): Verdict {
   return first.length > 0 && extraKeyLists.flat().length === 0 ? 'same' : 'unknown';
 }
 
-function findSharedKeys(keyLists: string[][]): Set<string> {
-  return new Set(intersection(...keyLists));
+/** lodash's `intersection` hashes into an object, which is slow for thousands of long keys. */
+function findSharedKeys([firstKeys = [], ...otherKeyLists]: string[][]): Set<string> {
+  const otherKeySets = otherKeyLists.map((keys) => new Set(keys));
+  return new Set(firstKeys.filter((key) => otherKeySets.every((keys) => keys.has(key))));
 }
 
 /** The sentences that every text has, alone or joined to their neighbours. */
