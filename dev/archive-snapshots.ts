@@ -13,7 +13,9 @@ export async function archiveSnapshots(
 ): Promise<void> {
   const suppliedSources = sources.flatMap((source) => {
     const snapshot = snapshots.getSnapshot(source);
-    return snapshot ? { ...source, fetchSnapshot: async () => snapshot } : [];
+    return snapshot
+      ? { ...source, getSkipReason: undefined, fetchSnapshot: async () => snapshot }
+      : [];
   });
   await fetchSources(archiveDirectory, suppliedSources, { ...OFFLINE_ENVIRONMENT, today });
 }
