@@ -25,7 +25,7 @@ export function openMedicine(id: string, region?: Region): void {
 
 /**
  * As `openMedicine`, for a row of the release. It reads the medicine first, so that the page is
- * drawn once instead of after a spinner. A slow read delays it by `PREFETCH_TIMEOUT_MILLISECONDS` at most.
+ * drawn once instead of after a spinner. It waits `PREFETCH_TIMEOUT_MILLISECONDS` at most.
  */
 export function useMedicineNavigation(): typeof openMedicine {
   const prefetchMedicine = useMedicinePrefetch();

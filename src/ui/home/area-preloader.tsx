@@ -9,6 +9,7 @@ import { useMissingNovelYears } from '@/hooks/use-missing-novel-years';
 import { useRecordCount, useRecordPages } from '@/hooks/use-records';
 import { useCellGeneRecords, useCriticalEntries } from '@/hooks/use-reference-lists';
 import { useCheckTimes } from '@/hooks/use-refresh';
+import { useRemovedEntries } from '@/hooks/use-removed-entries';
 import { useSavedFilters } from '@/hooks/use-saved-filters';
 import { useTargetSearch } from '@/hooks/use-target-search';
 import { useToday } from '@/hooks/use-today';
@@ -77,6 +78,7 @@ function ShortQueryPreloader(): null {
   useCheckTimes();
   useMissingNovelYears();
   useSavedFilters();
+  useRemovedEntries();
   useTargetSearch(DEFAULT_FILTERS.targets.search);
   return null;
 }
