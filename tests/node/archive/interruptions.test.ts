@@ -18,13 +18,15 @@ function createEmptyDirectories() {
   };
 }
 
+function readJson(directory, fileName) {
+  return JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'));
+}
+
 async function publishAndDescribe(directories) {
   await publishSample(directories);
   return {
-    manifest: JSON.parse(
-      readFileSync(path.join(directories.outputDirectory, 'manifest.json'), 'utf8'),
-    ),
-    history: readFileSync(path.join(directories.archiveDirectory, 'history.json'), 'utf8'),
+    manifest: readJson(directories.outputDirectory, 'manifest.json'),
+    history: readJson(directories.archiveDirectory, 'history.json'),
     archiveFileNames: readdirSync(directories.archiveDirectory),
   };
 }
