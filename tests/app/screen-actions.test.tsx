@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as ReactNative from 'react-native';
 
 import { clearSelection } from '@/hooks/compare-store';
@@ -12,6 +12,7 @@ import { renderApp } from './render-app';
 import { tapAt } from './tap-events';
 
 const DAY_MILLISECONDS = 86_400_000;
+const CLOCK_POLL_MILLISECONDS = 60_000;
 
 let release;
 
@@ -116,7 +117,8 @@ describe('a list', () => {
   test('counts late sources in the provenance line', async () => {
     await openScreen('/eu');
     jest.setSystemTime(Date.now() + 10 * DAY_MILLISECONDS);
-    await pressText('1 source is late');
+    await act(() => jest.advanceTimersByTimeAsync(CLOCK_POLL_MILLISECONDS));
+    await pressText('1 source late');
     await expectText(/no update since$/);
   });
 });

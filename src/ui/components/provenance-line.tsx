@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../icons';
+import { useIsLargeText } from '../theme';
 import { sizes, spacing } from '../tokens';
 import { Caption } from './app-text';
 import { Sheet } from './sheet';
@@ -12,7 +13,7 @@ import { Touchable } from './touchable';
 interface ProvenanceLineProps {
   /** Such as "249 of 2,321 · EMA, 11 Jan". */
   summary: string;
-  /** A few words, such as "1 source is late". */
+  /** A few words, such as "1 source late". */
   warning?: string | null;
   /** The details, shown in a sheet. */
   children: ReactNode;
@@ -21,15 +22,16 @@ interface ProvenanceLineProps {
 /** One line that says whose data a screen shows, and opens the details. */
 export function ProvenanceLine({ summary, warning, children }: ProvenanceLineProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   return (
     <>
       <Touchable
         accessibilityHint="Shows where this data comes from"
         onPress={() => setIsOpen(true)}
-        style={styles.line}
+        style={[styles.line, isLargeText && styles.wrapped]}
       >
         <Row gap="xs" style={styles.summary}>
-          <Caption>{summary}</Caption>
+          <Caption numberOfLines={isLargeText ? undefined : 1}>{summary}</Caption>
           <Icon name="info" color="secondary" size={sizes.smallIcon} />
         </Row>
         {warning ? <Tag label={warning} tone="notice" /> : null}
@@ -46,7 +48,6 @@ export function ProvenanceLine({ summary, warning, children }: ProvenanceLinePro
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
@@ -55,5 +56,6 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.sm,
     paddingVertical: spacing.sm,
   },
+  wrapped: { flexWrap: 'wrap' },
   summary: { flexShrink: 1 },
 });

@@ -87,5 +87,5 @@ function describeCredit({ id, dataDate }: SourceReport, today: CalendarDate): st
 function describeOutdatedSources(reports: SourceReport[]): string | null {
   if (reports.length === 0) return null;
   const state = reports.every(({ dataDate }) => dataDate === null) ? 'missing' : 'late';
-  return `${formatCount(reports.length, 'source is', 'sources are')} ${state}`;
+  return `${formatCount(reports.length, 'source')} ${state}`;
 }

@@ -26,7 +26,7 @@ import { DeletableRow } from './deletable-row';
 import { WatchItemRow } from './watch-item-row';
 import { WatchedMedicineRow } from './watched-medicine-row';
 
-const PRIVACY_TEXT = 'Kept only on this phone';
+const PRIVACY_TEXT = 'Your watchlist is kept only on this phone';
 
 type Entry = WatchedMedicine | WatchItem | SavedFilter;
 
@@ -120,8 +120,7 @@ export function WatchlistContent({
       {hasSourceLine && (
         <SourceLine
           {...EVENT_SOURCES}
-          countText={PRIVACY_TEXT}
-          coverage="A change stays marked until you open its medicine, or mark it as seen."
+          coverage={`${PRIVACY_TEXT}. A change stays marked until you open its medicine, or mark it as seen.`}
         />
       )}
     </ListScreen>
