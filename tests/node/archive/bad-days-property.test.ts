@@ -57,8 +57,11 @@ const dayArbitrary = fc.record({
   ),
 });
 
+/** An unknown outcome is derived from the clock, so a corrected clock must retract it. */
 function listEvents(record) {
-  return record.events.map(({ kind, date }) => `${kind} ${date}`);
+  return record.events
+    .filter(({ kind }) => kind !== 'outcomeUnknown')
+    .map(({ kind, date }) => `${kind} ${date}`);
 }
 
 test('no sequence of bad days loses an id or an event', async () => {
