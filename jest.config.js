@@ -5,8 +5,10 @@ const moduleNameMapper = {
 };
 
 module.exports = {
-  // With a cold transform cache, the first route test compiles all of React Native.
-  testTimeout: 120_000,
+  // On two cores, a property test or the first compilation of React Native takes minutes.
+  testTimeout: 600_000,
+  // A worker's heap grows with each test file that loads sql.js.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     ...['ios', 'android'].map((platform) => ({
       displayName: platform,

@@ -16,7 +16,6 @@ import { buildWorkbook } from '../support/workbook';
 import { CAPTURES_DIRECTORY } from './support';
 
 const MAIN_SOURCES = [emaMedicinesSource, drugsFdaSource];
-const ALL_DAYS_TIMEOUT_MILLISECONDS = 600_000;
 
 const directory = setUpTemporaryDirectories()();
 /** Each day is built on the one before it. */
@@ -76,7 +75,7 @@ beforeAll(async () => {
     applications: readDrugsFda([renameField(bulkFile, 'submission_status_date')]),
   });
   days.monthLater = await runDay('2026-09-02', { table, applications: withoutDovato });
-}, ALL_DAYS_TIMEOUT_MILLISECONDS);
+});
 
 test.each(['Retsevmo', 'Dovato'])('%s is unchanged on the day that a source loses it', (name) => {
   expect(findMedicine(days.blankCell, name)).toEqual(findMedicine(days.sound, name));

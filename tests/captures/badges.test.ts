@@ -18,7 +18,7 @@ beforeAll(async () => {
       .filter((record) => record.name.toLowerCase() === name.toLowerCase())
       .map(({ key }) => labels.get(key))
       .find((label) => label?.origin === 'label');
-}, 600_000);
+});
 
 function readLabel(region, name) {
   return findLabel(region, name).presentations.map(({ indicationText }) =>

@@ -10,27 +10,22 @@ import { createReleaseDatabase } from '../support/release-database';
 import { CAPTURES_DIRECTORY } from './support';
 
 const TABLE_DATE = '2026-07-06';
-const BUILD_TIMEOUT_MILLISECONDS = 120_000;
 
-test(
-  'the brief of 25 June 2026 has the nine opinions on new medicines in EMA’s next table',
-  async () => {
-    const snapshots = new SnapshotSet();
-    await loadEuCaptures(snapshots, {
-      capturesDirectory: CAPTURES_DIRECTORY,
-      emaTableFile: (await listEmaTableFiles(CAPTURES_DIRECTORY)).find((file) =>
-        file.includes(TABLE_DATE),
-      ),
-    });
-    const records = buildEuRecords({ snapshots, previousRelease: null, today: TABLE_DATE });
-    const database = await createReleaseDatabase();
-    await insertMedicines(
-      database,
-      records.map((eu) => ({ id: eu.key, aliases: [], us: null, eu })),
-    );
+test('the brief of 25 June 2026 has the nine opinions on new medicines in EMA’s next table', async () => {
+  const snapshots = new SnapshotSet();
+  await loadEuCaptures(snapshots, {
+    capturesDirectory: CAPTURES_DIRECTORY,
+    emaTableFile: (await listEmaTableFiles(CAPTURES_DIRECTORY)).find((file) =>
+      file.includes(TABLE_DATE),
+    ),
+  });
+  const records = buildEuRecords({ snapshots, previousRelease: null, today: TABLE_DATE });
+  const database = await createReleaseDatabase();
+  await insertMedicines(
+    database,
+    records.map((eu) => ({ id: eu.key, aliases: [], us: null, eu })),
+  );
 
-    const entries = await listBriefEntries(database, findWeek(TABLE_DATE, '2026-06-25'));
-    expect(entries.filter(({ event }) => isOpinionEvent(event))).toHaveLength(9);
-  },
-  BUILD_TIMEOUT_MILLISECONDS,
-);
+  const entries = await listBriefEntries(database, findWeek(TABLE_DATE, '2026-06-25'));
+  expect(entries.filter(({ event }) => isOpinionEvent(event))).toHaveLength(9);
+});

@@ -9,7 +9,6 @@ import { CAPTURES_DIRECTORY } from './support';
 
 /** EMA's newest captured table is a day old. */
 const TODAY = '2026-10-05';
-const BUILD_TIMEOUT_MILLISECONDS = 300_000;
 const CABENUVA = 'us-212888';
 const DUPIXENT = 'eu-004390';
 const IDHIFA = 'us-209606';
@@ -40,7 +39,7 @@ beforeAll(async () => {
       };
     },
   );
-}, BUILD_TIMEOUT_MILLISECONDS);
+});
 
 test.each(['dupixent', 'tivicay'])('the age limits of %s differ', (name) => {
   expect(getAgeVerdict(comparisons[name])).toBe('differs');

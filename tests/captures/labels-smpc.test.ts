@@ -38,7 +38,7 @@ beforeAll(async () => {
       readPresentation((section) => convertExtractedText(smpc[section]), readTextDosing),
     );
   }
-}, 600_000);
+});
 
 describe('the 25 PDFs', () => {
   test('give one presentation for each SmPC', () => {

@@ -36,7 +36,7 @@ let captures: Awaited<ReturnType<typeof loadLabels>>;
 
 beforeAll(async () => {
   captures = await loadLabels();
-}, 600_000);
+});
 
 describe('EU labels', () => {
   const findMedicine = (name: string) =>

@@ -11,7 +11,7 @@ beforeAll(async () => {
   run = await startLiveRun(buildCaptureRoutes(), '2027-01-09', createDirectory);
   await run.fetchAndPublish();
   await run.installRelease();
-}, 600_000);
+});
 
 afterAll(() => run.close());
 

@@ -18,7 +18,6 @@ import { CAPTURES_DIRECTORY } from './support';
 const OLDEST_TABLE = '2025-07-15';
 const MIDDLE_TABLE = '2026-01-29';
 const NEWEST_TABLE = '2026-10-04';
-const THREE_BUILDS_TIMEOUT_MILLISECONDS = 600_000;
 
 const createDirectory = setUpTemporaryDirectories();
 const outputDirectory = createDirectory();
@@ -48,7 +47,7 @@ beforeAll(async () => {
     if (status !== 0) throw new Error(stderr);
     builds[tableDate] = { tableFile, medicines: inspectRelease(outputDirectory) };
   }
-}, THREE_BUILDS_TIMEOUT_MILLISECONDS);
+});
 
 test.each([
   ['Keytruda', { euDecisionDate: '2015-07-17', usApprovalDate: '2014-09-04' }],

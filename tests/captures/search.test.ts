@@ -30,7 +30,6 @@ const ALL_ROWS = { limit: 1_000, offset: 0 };
 const EMA_TABLE_FILE = 'eu/ema-medicines/2026-07-06/medicines-output-medicines-report_en.xlsx';
 // Headings that no label uses as a condition.
 const NON_CONDITION_AREAS = ['Immunization', 'Diabetes Complications'];
-const BUILD_TIMEOUT_MILLISECONDS = 600_000;
 
 let database;
 
@@ -41,7 +40,7 @@ beforeAll(async () => {
     publishedAt: new Date(TODAY),
   });
   database = createDatabase(createSqlJsDriver(await openSqlJsConnection(bytes)));
-}, BUILD_TIMEOUT_MILLISECONDS);
+});
 
 async function listMedicines(search: string) {
   return (await searchMedicines(database, search, ALL_ROWS)).map(({ medicine }) => medicine);
