@@ -118,7 +118,7 @@ describe('a list', () => {
     await openScreen('/eu');
     jest.setSystemTime(Date.now() + 10 * DAY_MILLISECONDS);
     await act(() => jest.advanceTimersByTimeAsync(CLOCK_POLL_MILLISECONDS));
-    await pressText('1 source late');
+    await pressText('2 sources late');
     await expectText(/no update since$/);
   });
 });
