@@ -36,7 +36,7 @@ test('the production entry contacts only the release host and the three provider
   await app.completeFirstLaunch();
   await expect(app.getDataStatus()).toHaveText(/verified · refreshed \d\d:\d\d$/);
   await app.pressButton('Devices', 'Aurevalve', 'Add to watchlist', 'Back', 'Back', 'Trials');
-  await app.getText('· 28 results').waitFor();
+  await app.getText('28 results ·').waitFor();
   await app.pressButton(
     'Back',
     'EU medicines',
