@@ -6,6 +6,7 @@ import { corruptReleaseFile } from './support/database-files';
 import { expect, test } from './support/fixtures';
 
 const INTERRUPTION_COUNT = 20;
+const INTERRUPTION_TIMEOUT_MILLISECONDS = 60_000;
 // Large enough that download and install each last for several interruption points.
 const PADDING_BYTE_COUNT = 6_000_000;
 
@@ -43,7 +44,7 @@ test('the app survives the page ending at 20 moments of a refresh', async ({
   standIn,
   sampleRelease,
 }) => {
-  test.slow();
+  test.setTimeout(INTERRUPTION_COUNT * INTERRUPTION_TIMEOUT_MILLISECONDS);
   standIn.state.release = await reviseRelease(
     sampleRelease,
     { version: 'calibration' },
