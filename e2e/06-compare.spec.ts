@@ -29,9 +29,8 @@ test('a fourth medicine cannot be selected', async ({ app, page }) => {
 test('a biomarker hit is named as one, with its sign', async ({ app, page }) => {
   await app.pressButton('Targets & biomarkers');
   await app.enterSearch('KRAS');
-  await expect(page.getByRole('checkbox', { name: 'Panivecta' })).toContainText(
-    'Biomarker: KRAS wild-type',
-  );
+  await expect(page.getByRole('checkbox', { name: 'Panivecta' })).toContainText('KRAS wild-type');
+  await expect(app.getText('Negative biomarker')).toBeVisible();
 });
 
 test('Compare opened from Home lets the user pick, and says which rows differ', async ({ app }) => {

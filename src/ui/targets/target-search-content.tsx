@@ -58,7 +58,5 @@ export function TargetSearchContent({
 }
 
 function getMatchTag({ kind, label }: MolecularMatch): TagProps {
-  return kind === 'target'
-    ? { label: `Target: ${label}`, tone: 'brand' }
-    : { label: `Biomarker: ${label}` };
+  return kind === 'target' ? { label: `Target: ${label}`, tone: 'brand' } : { label };
 }
