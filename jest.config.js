@@ -5,8 +5,8 @@ const moduleNameMapper = {
 };
 
 module.exports = {
-  // On two cores, a property test or the first compilation of React Native takes minutes.
-  testTimeout: 600_000,
+  // On two cores, a build of the captures or the first compilation of React Native takes minutes.
+  testTimeout: 900_000,
   // A worker's heap grows with each test file that loads sql.js.
   workerIdleMemoryLimit: '1GB',
   projects: [

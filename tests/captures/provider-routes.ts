@@ -1,15 +1,22 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { parse } from 'csv-parse/sync';
 import { escape } from 'he';
 import mapValues from 'lodash/mapValues';
 
 import { buildEdgarRoutes, getDocumentUrl } from '../support/edgar-routes';
+import {
+  buildOncologyPage,
+  BULLETIN_FEED_URL,
+  ONCOLOGY_PAGE_URL,
+} from '../support/fda-announcements';
 import { buildHtmlTable } from '../support/provider-files';
 import type { ProviderRoutes } from '../support/provider-stand-in';
 import { CAPTURES_DIRECTORY } from './support';
 
 const EMA = 'https://www.ema.europa.eu/en/documents';
+const VARIATIONS = 'https://www.ema.europa.eu/en/medicines/human/variation';
 const REGISTER = 'https://ec.europa.eu/health/documents/community-register';
 const FDA = 'https://www.fda.gov';
 const DAILYMED = 'https://dailymed.nlm.nih.gov/dailymed/services/v2';
@@ -25,6 +32,10 @@ const FILES_BY_URL = {
     'formats/epar-documents.trimmed.json',
   [`${EMA}/product-information/kymriah-epar-product-information_en.pdf`]:
     'eu/smpc/pdf/kymriah-epar-product-information_en.pdf',
+  [`${EMA}/report/medicines-output-post_authorisation_json-report_en.json`]:
+    'events/eu/post-authorisation/2026-10-04/medicines-output-post_authorisation_json-report_en.trimmed.json',
+  [`${VARIATIONS}/enhertu`]: 'events/eu/chmp-pages/variation-enhertu.html',
+  [`${VARIATIONS}/jivi`]: 'events/eu/chmp-pages/variation-jivi.html',
   [`${REGISTER}/html/reg_hum_act.htm`]: 'eu/union-register/html/reg_hum_act.htm',
   [`${REGISTER}/html/h001.htm`]: 'eu/union-register/html/h001.htm',
   [`${REGISTER}/html/h1979.htm`]: 'eu/union-register/html/h1979.htm',
@@ -39,6 +50,7 @@ const FILES_BY_URL = {
   [`${FDA}/media/177921/download?attachment`]: 'formats/nme-compilation-1985-2025.xlsx',
   [`${FDA}/about-fda/contact-fda/stay-informed/rss-feeds/press-releases/rss.xml`]:
     'us/feeds/press-releases_2026-10-06.xml',
+  [BULLETIN_FEED_URL]: 'events/us/feeds/drug-information-bulletins_2026-11-06.trimmed.xml',
   [`${FDA}/medical-devices/in-vitro-diagnostics/list-fda-authorized-companion-diagnostic-devices-in-vitro-and-imaging-tools`]:
     'formats/companion-diagnostics.tables.html',
   [`${DAILYMED}/spls/0280849d-5c78-4a9d-8941-4eab429f6bd8.xml`]:
@@ -58,6 +70,23 @@ function renderCellGenePage() {
       `<a href="${row.source_url}">${escape(row.product_name)}</a>`,
       escape(row.manufacturer),
     ]),
+  );
+}
+
+/** Only the text of this page's rows was captured. */
+function renderOncologyPage() {
+  const rows = parse(readCapture('events/us/oncology/notifications_2026-12-22.converted.tsv'), {
+    columns: true,
+    delimiter: '\t',
+    quote: false,
+  });
+  return buildOncologyPage(
+    ...rows.map(({ date, title, desc }, rowIndex) => ({
+      title: escape(title),
+      path: `/drugs/notification-${rowIndex}`,
+      description: escape(desc),
+      postingDate: date,
+    })),
   );
 }
 
