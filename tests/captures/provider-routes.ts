@@ -115,6 +115,7 @@ export function buildCaptureRoutes(): ProviderRoutes {
     }),
     [`${FDA}/vaccines-blood-biologics/cellular-gene-therapy-products/approved-cellular-and-gene-therapy-products`]:
       renderCellGenePage(),
+    [ONCOLOGY_PAGE_URL]: renderOncologyPage(),
     [`${DAILYMED}/spls.json`]: (request, response) => {
       const fileName =
         request.query.application_number === 'BLA125614'
