@@ -75,7 +75,7 @@ describe('Home', () => {
     await openScreen('/');
     await enterSearch('maveltinib');
     await pressText('Zerolyn');
-    expect(screen).toHavePathname('/medicine/eu-009101');
+    await waitFor(() => expect(screen).toHavePathname('/medicine/eu-009101'));
   });
 
   test('opens This week from its card', async () => {
@@ -104,6 +104,7 @@ describe('a list', () => {
     const row = await screen.findByText('Quorvex');
     tapAt(row);
     tapAt(row, { delayMilliseconds: 150 });
+    await screen.findByLabelText('Add to watchlist');
     await pressLabel('Back');
     expect(screen).toHavePathname('/eu');
   });
@@ -119,7 +120,7 @@ describe('a list', () => {
     jest.setSystemTime(Date.now() + 10 * DAY_MILLISECONDS);
     await act(() => jest.advanceTimersByTimeAsync(CLOCK_POLL_MILLISECONDS));
     await pressText('2 sources late');
-    await expectText(/no update since$/);
+    expect(await screen.findAllByText(/no update since$/)).toHaveLength(2);
   });
 });
 
