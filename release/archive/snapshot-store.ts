@@ -19,20 +19,28 @@ export async function loadSource<Row>(
   directory: string,
   source: Source<Row>,
 ): Promise<ArchivedSource<Row>> {
-  const archived = await readJsonFile(
-    getSourcePath(directory, source.id),
-    createArchivedSourceSchema(source.rowSchema),
-    DAMAGED_SOURCE_REMEDY,
-  );
-  return archived ?? createArchivedSource(source);
+  const schema = createArchivedSourceSchema(source.rowSchema);
+  for (const filePath of listSourcePaths(directory, source)) {
+    const archived = await readJsonFile(filePath, schema, DAMAGED_SOURCE_REMEDY);
+    if (archived) return archived;
+  }
+  return createArchivedSource(source);
 }
 
-export function saveSource<Row>(
+export async function saveSource<Row>(
   directory: string,
   source: Source<Row>,
   archived: ArchivedSource<Row>,
 ): Promise<void> {
-  return writeJsonFile(getSourcePath(directory, source.id), archived);
+  for (const filePath of listSourcePaths(directory, source)) {
+    await writeJsonFile(filePath, archived);
+  }
+}
+
+/** No download can replace the older rows of a source that is not cumulative, so it has a backup. */
+function listSourcePaths<Row>(directory: string, { id, isCumulative }: Source<Row>): string[] {
+  const filePath = getSourcePath(directory, id);
+  return isCumulative ? [filePath] : [filePath, path.join(directory, `${id}.backup.json`)];
 }
 
 /** Call it after `saveSource`, so that the saved file never lists a deleted document. */
