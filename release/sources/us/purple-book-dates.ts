@@ -1,4 +1,7 @@
 import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import min from 'lodash/min';
 import uniqBy from 'lodash/uniqBy';
 
 import { addDays, parseCalendarDate, type CalendarDate } from '@/models/calendar-date';
@@ -33,7 +36,8 @@ export function parsePurpleBookDate(
 
 /**
  * Where several legacy licences of one company share a date, it is the day that the company was
- * licensed or its licences were reissued, not the day that each product was approved.
+ * licensed or its licences were reissued, not the day that each product was approved. Nor is an
+ * "original" date that follows another date of the same licence.
  */
 export function removePlaceholderDates(rows: PurpleBookRow[]): PurpleBookRow[] {
   const getCompanyDate = (row: PurpleBookRow): string => `${row.company}|${row.approvalDate}`;
@@ -42,10 +46,15 @@ export function removePlaceholderDates(rows: PurpleBookRow[]): PurpleBookRow[] {
     (row) => `${row.applicationNumber}|${row.approvalDate}`,
   );
   const licenceCounts = countBy(legacyLicences, getCompanyDate);
-  return rows.map((row) => {
-    const isShared = isLegacyOriginal(row) && licenceCounts[getCompanyDate(row)] !== 1;
-    return isShared ? { ...row, approvalDate: null } : row;
-  });
+  const firstDates = mapValues(groupBy(rows, 'applicationNumber'), (licenceRows) =>
+    min(licenceRows.map((row) => row.approvalDate)),
+  );
+  const isPlaceholder = (row: PurpleBookRow): boolean =>
+    licenceCounts[getCompanyDate(row)] !== 1 ||
+    row.approvalDate !== firstDates[row.applicationNumber];
+  return rows.map((row) =>
+    isLegacyOriginal(row) && isPlaceholder(row) ? { ...row, approvalDate: null } : row,
+  );
 }
 
 function isLegacyOriginal(row: Pick<PurpleBookRow, 'applicationNumber' | 'isOriginal'>): boolean {

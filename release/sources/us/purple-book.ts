@@ -37,7 +37,7 @@ type Cells = z.infer<typeof cellsSchema>;
 export const purpleBookSource: Source<PurpleBookRow> = {
   id: 'purple-book',
   rowSchema: purpleBookRowSchema,
-  readerVersion: 2,
+  readerVersion: 3,
   isCumulative: true,
   retention: {
     describeRow: ({ name, ingredient, applicationNumber }) =>

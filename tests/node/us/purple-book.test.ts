@@ -53,6 +53,25 @@ describe('readPurpleBook', () => {
     expect(readRows(...rows)).toMatchObject([{ approvalDate: null }, { approvalDate: null }]);
   });
 
+  test('drops the original date of a legacy licence that has an earlier supplement', () => {
+    const original = { 'BLA Number': '109999', 'Approval Date': '2-Dec-99' };
+    const supplement = {
+      ...original,
+      'Approval Date': '2-Dec-95',
+      'Submission Type': 'Supplement',
+    };
+    expect(readRows(original, supplement)[0].approvalDate).toBeNull();
+  });
+
+  test('does not date a legacy licence by a presentation that follows its dropped date', () => {
+    const rows = readRows(
+      { 'BLA Number': '109998', 'Approval Date': '2-Dec-99' },
+      { 'BLA Number': '109999', 'Approval Date': '2-Dec-99' },
+      { 'BLA Number': '109999', 'Approval Date': '2-Dec-02' },
+    );
+    expect(rows[2].approvalDate).toBeNull();
+  });
+
   test('keeps a date that recent licences share', () => {
     const rows = readRows({}, { 'BLA Number': '900003' });
     expect(rows.map((row) => row.approvalDate)).toEqual(['2015-06-17', '2015-06-17']);
