@@ -56,7 +56,7 @@ export function addFetchOptions(command: Command): Command {
       '--register-page-budget <count>',
       'maximum number of Union Register pages to download',
       parseCountOption,
-      25,
+      300,
     );
 }
 

@@ -1,12 +1,15 @@
+import partition from 'lodash/partition';
 import { z } from 'zod';
 
-import { calendarDateSchema, formatDate, type CalendarDate } from '@/models/calendar-date';
+import { calendarDateSchema, type CalendarDate } from '@/models/calendar-date';
 import { addEvents, removeEvents } from '@/models/eu/eu-events';
 import type { EuRecord } from '@/models/eu/eu-record';
 import { wasEverAuthorised } from '@/models/eu/eu-status';
-import { setAuthorisationDate } from '@/models/eu/register-check';
+import { createAuthorisationEvent, setAuthorisationDate } from '@/models/eu/register-check';
 import { getRegisterPageUrl } from '@/models/eu/register-list';
 import { isNamesakePage, procedureSummarySchema } from '@/models/eu/register-procedures';
+
+const DIFFERENT_DATE_REMARK = 'EMA’s date differs from that of the Commission’s decision';
 
 export const registerPageSchema = procedureSummarySchema.extend({
   /** The last part of the EU number, which names the page. */
@@ -28,16 +31,25 @@ export function applyRegisterPage(record: EuRecord, page: RegisterPage): EuRecor
   return page.switchDate ? applySwitch(datedRecord, page.switchDate, pageUrl) : datedRecord;
 }
 
-/** The table's date stands, and the history gives the Register's where it differs. */
+/** The Commission's date outranks the table's, which stays in the history as a second report. */
 function applyAuthorisationDate(record: EuRecord, date: CalendarDate, pageUrl: string): EuRecord {
-  const isUndated = record.status === 'authorised' && record.authorisationDate === null;
-  if (isUndated) return setAuthorisationDate(record, date, pageUrl);
-  if (record.authorisationDate === date) return record;
-  const detail = `The Union Register gives ${formatDate(date)}`;
-  const events = record.events.map((event) =>
-    event.kind === 'authorised' ? { ...event, detail } : event,
-  );
-  return { ...record, events };
+  const isAuthorised = record.status === 'authorised';
+  if (isAuthorised && record.authorisationDate === null) {
+    return setAuthorisationDate(record, date, pageUrl);
+  }
+  const [authorisations, events] = partition(record.events, { kind: 'authorised' });
+  const statusDate = isAuthorised ? date : record.statusDate;
+  const datedRecord = { ...record, authorisationDate: date, statusDate, events };
+  if (record.authorisationDate === date) {
+    return addEvents(
+      datedRecord,
+      authorisations.map((event) => ({ ...event, detail: null })),
+    );
+  }
+  const tableReports = authorisations
+    .filter((event) => event.sourceId === 'ema-medicines' && event.date !== null)
+    .map((event) => ({ ...event, isDuplicate: true, detail: DIFFERENT_DATE_REMARK }));
+  return addEvents(datedRecord, [createAuthorisationEvent(date, pageUrl), ...tableReports]);
 }
 
 /** A dated switch to a standard authorisation outranks EMA's flag, and any range inferred from it. */

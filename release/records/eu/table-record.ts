@@ -30,6 +30,11 @@ const COPIED_FIELDS = [
 const MAX_DAYS_FROM_OPINION = 365;
 const VACCINE_ATC_CODE = 'J07';
 
+// A quarter of the table's earlier authorisation dates precede the Commission's decision by a day.
+const FIRST_RELIABLE_AUTHORISATION_DATE = '2018-01-01';
+const UNCHECKED_DATE_REMARK =
+  'Not yet checked against the Union Register. EMA’s dates before 2018 can be a day early';
+
 /** The record that EMA's table alone supports. */
 export function buildTableRecord(row: EmaMedicine): EuRecord {
   const medicine = clearUnreliableDates(row);
@@ -50,6 +55,10 @@ export function buildTableRecord(row: EmaMedicine): EuRecord {
     events: [],
   };
   return addEvents(record, listEvents(medicine, status));
+}
+
+export function isUnreliableAuthorisationDate(date: CalendarDate | null): boolean {
+  return date !== null && date < FIRST_RELIABLE_AUTHORISATION_DATE;
 }
 
 /** Some date cells hold the date of a later procedure, or of a namesake. */
@@ -103,7 +112,8 @@ function listEvents(medicine: EmaMedicine, status: EuStatus): RecordEvent[] {
   return [...datesByKind].map(([kind, date]) => ({
     kind,
     date,
-    detail: null,
+    detail:
+      kind === 'authorised' && isUnreliableAuthorisationDate(date) ? UNCHECKED_DATE_REMARK : null,
     sourceId: 'ema-medicines',
     sourceUrl: medicine.url,
   }));

@@ -8,6 +8,8 @@ import { addFailedDownload, isHostFailure, isRetryDue } from '../download-failur
 import type { Snapshot } from '../snapshot';
 import type { FetchContext, Source } from '../source';
 
+const PAGES_PER_CHECKPOINT = 25;
+
 interface PageDownload<Page> {
   url: string;
   readPage(html: string): Page;
@@ -17,7 +19,7 @@ interface PageQueue<Page> {
   /** Every page that needs reading, most urgent first. */
   downloads: PageDownload<Page>[];
   maxDownloadCount: number;
-  stored: Snapshot<Page> | null;
+  source: Source<Page>;
   getPageKey(page: Page): string;
 }
 
@@ -26,15 +28,23 @@ interface PageQueue<Page> {
  * unreadable page is retried with a backoff. Throws when the host fails every request.
  */
 export async function downloadPages<Page extends { documentHash?: string }>(
-  { downloads, maxDownloadCount, stored, getPageKey }: PageQueue<Page>,
+  { downloads, maxDownloadCount, source, getPageKey }: PageQueue<Page>,
   context: FetchContext,
 ): Promise<Snapshot<Page>> {
   const { today } = context;
+  const stored = context.snapshots.getSnapshot(source);
   let failedDownloads = intersectionBy(stored?.failedDownloads ?? [], downloads, 'url');
   const dueDownloads = downloads.filter(({ url }) => isRetryDue(failedDownloads, url, today));
   const queue = dueDownloads.slice(0, maxDownloadCount);
   const pages = new Map(stored?.rows.map((page) => [getPageKey(page), page]));
   const rejections: string[] = [];
+  const createSnapshot = (): Snapshot<Page> => ({
+    dataDate: today,
+    rows: [...pages.values()],
+    readCount: pages.size + rejections.length,
+    rejections,
+    failedDownloads,
+  });
   let hasHostAnswered = false;
   for (const [index, { url, readPage }] of queue.entries()) {
     context.reportProgress(`Page ${index + 1} of ${queue.length}: ${url}`);
@@ -51,16 +61,15 @@ export async function downloadPages<Page extends { documentHash?: string }>(
       failedDownloads = addFailedDownload(failedDownloads, url, today);
     }
     hasHostAnswered = true;
+    if ((index + 1) % PAGES_PER_CHECKPOINT === 0) {
+      await context.saveCheckpoint(source, createSnapshot());
+    }
   }
   if (queue.length > 0 && !hasHostAnswered) throw new Error(rejections[0]);
 
   const backlogCount = dueDownloads.length - queue.length;
   return {
-    dataDate: today,
-    rows: [...pages.values()],
-    readCount: pages.size + rejections.length,
-    rejections,
-    failedDownloads,
+    ...createSnapshot(),
     notes: compact([
       backlogCount && `${backlogCount} left for later runs`,
       failedDownloads.length && `${failedDownloads.length} missing or unreadable, to be retried`,

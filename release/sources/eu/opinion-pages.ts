@@ -38,8 +38,8 @@ async function fetchPages(context: FetchContext): Promise<Snapshot<OpinionPage>>
   if (variations.length === 0) {
     throw new Error('Opinion pages cannot be selected without the post-authorisation report');
   }
-  const stored = snapshots.getSnapshot(opinionPagesSource);
-  const downloads = listUnreadUrls(variations, stored?.rows ?? [], today).map((url) => ({
+  const pages = snapshots.getRows(opinionPagesSource);
+  const downloads = listUnreadUrls(variations, pages, today).map((url) => ({
     url,
     readPage: (html: string) => ({ ...readOpinionPage(html), url, readDate: today }),
   }));
@@ -47,7 +47,7 @@ async function fetchPages(context: FetchContext): Promise<Snapshot<OpinionPage>>
     {
       downloads,
       maxDownloadCount: MAX_PAGES_PER_RUN,
-      stored,
+      source: opinionPagesSource,
       // EMA reuses an address for a later opinion, which must not replace the earlier one.
       getPageKey: ({ url, date }) => `${url} ${date}`,
     },

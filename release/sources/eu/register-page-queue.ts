@@ -1,6 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import orderBy from 'lodash/orderBy';
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 
 import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 import type { EmaMedicine } from '@/models/eu/ema-medicine';
@@ -10,17 +12,25 @@ import { getRegisterSerialNumber, type RegisterEntry } from '@/models/eu/registe
 import { matchRegisterEntries } from '@/models/eu/register-matching';
 
 import type { RegisterPage } from '../../records/eu/register-page';
+import { isUnreliableAuthorisationDate } from '../../records/eu/table-record';
 import { isFutureDate } from '../future-date';
 import { getEmaRowKey } from './ema-row-retention';
 import type { Variation } from './post-authorisation';
 
-// Regulation (EC) No 507/2006 created the conditional authorisation.
-const FIRST_CONDITIONAL_DATE = '2006-03-29';
 // Catches a switch that EMA's table is slow to show.
 const CONDITIONAL_PAGE_MAX_AGE_DAYS = 30;
 const PENDING_PAGE_MAX_AGE_DAYS = 2;
+const MIN_SERIAL_NUMBER_LENGTH = 3;
+// A wider gap comes from a mistyped number.
+const MAX_SERIAL_NUMBER_GAP = 30;
 
-const PRIORITY = { missingDate: 1, conditional: 2, pendingVariation: 3, backfill: 4 };
+const PRIORITY = {
+  missingDate: 1,
+  conditional: 2,
+  pendingVariation: 3,
+  unreliableDate: 4,
+  unread: 5,
+};
 
 interface QueueInput {
   medicines: EmaMedicine[];
@@ -61,11 +71,28 @@ export function listPageRequests(
       lastReadDate: page?.readDate ?? '',
     };
   });
-  return orderBy(
-    requests,
-    ['priority', 'lastReadDate', (request) => Number(request.serialNumber)],
-    ['asc', 'asc', 'desc'],
-  );
+  const unlistedRequests = listUnlistedSerialNumbers(entries)
+    .filter((serialNumber) => !pagesBySerialNumber[serialNumber])
+    .map((serialNumber) => ({ serialNumber, wasConditional: false }));
+  return [
+    ...orderBy(
+      requests,
+      ['priority', 'lastReadDate', (request) => Number(request.serialNumber)],
+      ['asc', 'asc', 'desc'],
+    ),
+    ...unlistedRequests,
+  ];
+}
+
+/** The Register numbers its products in sequence, so the active list's gaps are the ended ones. */
+function listUnlistedSerialNumbers(entries: RegisterEntry[]): string[] {
+  const numbers = sortBy(entries.map(({ euNumber }) => Number(getRegisterSerialNumber(euNumber))));
+  return numbers
+    .flatMap((number, index) => {
+      const nextNumber = numbers[index + 1] ?? number;
+      return nextNumber - number <= MAX_SERIAL_NUMBER_GAP ? range(number + 1, nextNumber, 1) : [];
+    })
+    .map((number) => String(number).padStart(MIN_SERIAL_NUMBER_LENGTH, '0'));
 }
 
 function getPriority(
@@ -83,7 +110,10 @@ function getPriority(
   if (variations.some((variation) => couldHaveNewDecision(variation, medicine, page, today))) {
     return PRIORITY.pendingVariation;
   }
-  return !page && couldHaveBeenConditional(medicine) ? PRIORITY.backfill : null;
+  if (page) return null;
+  return isUnreliableAuthorisationDate(medicine.authorisationDate)
+    ? PRIORITY.unreliableDate
+    : PRIORITY.unread;
 }
 
 function wasEverConditional(medicine: EmaMedicine, page: RegisterPage | undefined): boolean {
@@ -114,14 +144,4 @@ function couldHaveNewDecision(
   const lastDecisionDate = page.decisionDates?.at(-1) ?? '';
   const lacksDecision = lastDecisionDate <= date || lastDecisionDate < (latestDecisionDate ?? '');
   return lacksDecision && countDaysBetween(page.readDate, today) >= PENDING_PAGE_MAX_AGE_DAYS;
-}
-
-/** The table keeps no trace of a past switch, so each such page is read once. */
-function couldHaveBeenConditional({
-  isGeneric,
-  isBiosimilar,
-  authorisationDate,
-}: EmaMedicine): boolean {
-  if (isGeneric || isBiosimilar) return false;
-  return authorisationDate !== null && authorisationDate >= FIRST_CONDITIONAL_DATE;
 }

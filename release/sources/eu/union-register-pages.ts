@@ -27,8 +27,7 @@ async function fetchPages(context: FetchContext): Promise<Snapshot<RegisterPage>
   if (medicines.length === 0 || entries.length === 0) {
     throw new Error('Product pages cannot be selected without the EMA table and the Register list');
   }
-  const stored = snapshots.getSnapshot(unionRegisterPagesSource);
-  const pages = stored?.rows ?? [];
+  const pages = snapshots.getRows(unionRegisterPagesSource);
   const variations = snapshots.getRows(postAuthorisationSource);
   const downloads = listPageRequests({ medicines, entries, variations, pages }, today).map(
     ({ serialNumber, wasConditional }) => ({
@@ -45,7 +44,7 @@ async function fetchPages(context: FetchContext): Promise<Snapshot<RegisterPage>
     {
       downloads,
       maxDownloadCount: context.registerPageBudget,
-      stored,
+      source: unionRegisterPagesSource,
       getPageKey: ({ serialNumber }) => serialNumber,
     },
     context,

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendar-date';
+import type { RecordEvent } from '../events/event';
 import { addEvents, removeEvents } from './eu-events';
 import type { EuRecord } from './eu-record';
 import { isOpinionStatus } from './eu-status';
@@ -92,14 +93,16 @@ export function setAuthorisationDate(
       firstSeenInRegisterDate: null,
       estimatedDecisionDate: null,
     },
-    [
-      {
-        kind: 'authorised',
-        date,
-        detail: null,
-        sourceId: 'union-register-pages',
-        sourceUrl: pageUrl,
-      },
-    ],
+    [createAuthorisationEvent(date, pageUrl)],
   );
+}
+
+export function createAuthorisationEvent(date: CalendarDate, pageUrl: string): RecordEvent {
+  return {
+    kind: 'authorised',
+    date,
+    detail: null,
+    sourceId: 'union-register-pages',
+    sourceUrl: pageUrl,
+  };
 }

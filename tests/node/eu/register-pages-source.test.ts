@@ -1,3 +1,5 @@
+import range from 'lodash/range';
+
 import { RequestError } from '@/services/request-error';
 import { readRegisterPage } from '@/models/eu/register-procedures';
 import { listPageRequests } from '@release/sources/eu/register-page-queue';
@@ -67,6 +69,41 @@ test('spends the budget on missing dates, then on conditional products', async (
     '9001',
     '9002',
   ]);
+});
+
+function buildProducts(overridesBySerialNumber) {
+  const products = Object.entries(overridesBySerialNumber);
+  return {
+    medicines: products.map(([name, overrides]) =>
+      buildEmaMedicine({ productNumber: `EMEA/H/C/${name}`, name, ...overrides }),
+    ),
+    entries: products.map(([name]) => ({ euNumber: `EU/1/12/${name}`, name })),
+  };
+}
+
+test('reads the page of a generic from before 2018 ahead of a newer product', async () => {
+  const products = buildProducts({
+    701: { isGeneric: true, authorisationDate: '2012-03-21' },
+    702: {},
+  });
+  expect(listSerialNumbers(await fetchPages(products))).toEqual(['701', '702']);
+});
+
+test('reads the pages of the numbers that the active list skips last', async () => {
+  const products = buildProducts({ '098': {}, 101: {} });
+  expect(listSerialNumbers(await fetchPages(products))).toEqual(['101', '098', '099', '100']);
+});
+
+test('requests no pages for the gap before a mistyped number', async () => {
+  const products = buildProducts({ 701: {}, 7002: {} });
+  expect(listSerialNumbers(await fetchPages(products))).toEqual(['7002', '701']);
+});
+
+test('saves a checkpoint after 25 pages', async () => {
+  const saveCheckpoint = jest.fn();
+  const products = buildProducts(Object.fromEntries(range(701, 731).map((number) => [number, {}])));
+  await fetchPages(products, { registerPageBudget: 30, saveCheckpoint });
+  expect(saveCheckpoint.mock.calls.map(([, { rows }]) => rows.length)).toEqual([25]);
 });
 
 test('keeps the pages of earlier runs, and continues with the next', async () => {

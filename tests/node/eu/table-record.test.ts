@@ -90,3 +90,11 @@ test.each([
 ])('the authorisation type of %j is %s', (overrides, expectedType) => {
   expect(buildTableRecord(buildEmaMedicine(overrides)).authorisationType).toBe(expectedType);
 });
+
+test.each([
+  ['2017-12-29', expect.stringContaining('can be a day early')],
+  ['2018-01-02', null],
+])('remarks on the authorisation date %s only if it precedes 2018', (authorisationDate, detail) => {
+  const record = buildTableRecord(buildEmaMedicine({ opinionDate: null, authorisationDate }));
+  expect(record.events).toMatchObject([{ kind: 'authorised', detail }]);
+});
