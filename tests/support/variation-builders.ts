@@ -32,6 +32,14 @@ export function buildOpinionPage({ summary = buildSummary(), date = '25/06/2026'
     <dt>Date of opinion</dt><dd>${date}</dd><dt>Status</dt><dd>Positive</dd></dl>`;
 }
 
+export function buildWithdrawalPage(request = 'for the use of Velmora in the treatment of asthma') {
+  return `<h1>Velmora - withdrawal of application for variation to marketing authorisation</h1>
+    <p>Northfield Pharma B.V. withdrew its application ${request}. Velmora treats melanoma.</p>
+    <p>The company withdrew the application on 10 July 2026.</p>
+    <dl><dt>EMA product number</dt><dd>EMEA/H/C/009001</dd>
+    <dt>Date of withdrawal</dt><dd>10/07/2026</dd></dl>`;
+}
+
 export function readWording(wordingHtml: string) {
   return readOpinionSummary(buildSummary(wordingHtml, 'an extension to the indication')).wording;
 }

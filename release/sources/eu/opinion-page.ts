@@ -7,6 +7,7 @@ import { wordingParagraphSchema, type WordingParagraph } from '@/models/label/la
 import { collapseWhitespace } from '@/models/text-folding';
 
 import { formatSuperscript } from '../../labels/documents/superscripts';
+import { splitSentences } from '../../labels/targets/sentences';
 import { parseDateCell } from '../workbook';
 import { OPINION_SCOPES, readOpinionWording, type OpinionWording } from './opinion-wording';
 
@@ -16,6 +17,8 @@ const REMOVED_SELECTOR = 's, del, strike, [style*="line-through"]';
 const ADDED_SELECTOR = 'strong, b, ins';
 const PARAGRAPH_SEPARATOR = '\u2029';
 const OPENING_DATE = /^On (\d{1,2} \w+ \d{4})\b/;
+const WITHDRAWAL_TITLE = /\bwithdrawal of (?:the )?application\b/i;
+const WITHDRAWN_REQUEST = /\bwithdr[ae]w (?:its|the|their) application (?!on\b)(.+)/;
 
 export const opinionContentSchema = z.object({
   recordKey: z.string(),
@@ -23,9 +26,11 @@ export const opinionContentSchema = z.object({
   outcome: emaMedicineSchema.shape.opinionOutcome,
   scope: z.enum(OPINION_SCOPES),
   wording: z.array(wordingParagraphSchema),
+  /** Set on a withdrawal's page: the rest of its sentence "… withdrew its application", or "". */
+  withdrawnRequest: z.string().optional(),
 });
 
-/** Reads EMA's page of an opinion on a change to an authorisation. */
+/** Reads EMA's page of an opinion on a change to an authorisation, or of a withdrawn application. */
 export function readOpinionPage(html: string): z.infer<typeof opinionContentSchema> {
   const $ = load(html);
   const readFact = (term: string): string =>
@@ -37,6 +42,20 @@ export function readOpinionPage(html: string): z.infer<typeof opinionContentSche
         .text(),
     );
   const recordKey = findEuRecordKey(readFact('EMA product number'));
+  const withdrawalDate = parseDateCell(readFact('Date of withdrawal'));
+  if (recordKey && (withdrawalDate || WITHDRAWAL_TITLE.test($('h1').text()))) {
+    const paragraphs = $('p')
+      .toArray()
+      .map((element) => collapseWhitespace($(element).text()));
+    return {
+      recordKey,
+      date: withdrawalDate,
+      outcome: null,
+      scope: 'other',
+      wording: [],
+      withdrawnRequest: findWithdrawnRequest(paragraphs),
+    };
+  }
   const summary = $(SUMMARY_SELECTOR).first();
   if (!recordKey || summary.length === 0) {
     throw new Error('EMA sent an error page or an unknown layout: no product number or no summary');
@@ -49,6 +68,13 @@ export function readOpinionPage(html: string): z.infer<typeof opinionContentSche
     outcome: /positive|negative/.exec(readFact('Status').toLowerCase())?.[0] ?? null,
     ...readOpinionSummary(summary.html() ?? ''),
   });
+}
+
+function findWithdrawnRequest(paragraphs: string[]): string {
+  const requests = paragraphs
+    .flatMap(splitSentences)
+    .map((sentence) => WITHDRAWN_REQUEST.exec(sentence)?.[1]);
+  return requests.find(Boolean) ?? '';
 }
 
 export function readOpinionSummary(html: string): OpinionWording {

@@ -55,7 +55,7 @@ async function fetchPages(context: FetchContext): Promise<Snapshot<OpinionPage>>
   );
 }
 
-/** Newest first. A page is read again after the day of each update. */
+/** Opinions before withdrawals, and newest first. A page is read again after the day of each update. */
 function listUnreadUrls(
   variations: Variation[],
   pages: OpinionPage[],
@@ -68,10 +68,12 @@ function listUnreadUrls(
       ({ url, readDate }) =>
         url === variation.url && (readDate === today || readDate > getUpdateDate(variation)),
     );
-  const unreadOpinions = variations
-    .filter(
-      ({ isWithdrawn, url }) => !isWithdrawn && isInDomain(new URL(url).hostname, 'ema.europa.eu'),
-    )
+  const unreadVariations = variations
+    .filter(({ url }) => isInDomain(new URL(url).hostname, 'ema.europa.eu'))
     .filter((variation) => !isRead(variation));
-  return uniq(orderBy(unreadOpinions, getUpdateDate, 'desc').map(({ url }) => url));
+  return uniq(
+    orderBy(unreadVariations, ['isWithdrawn', getUpdateDate], ['asc', 'desc']).map(
+      ({ url }) => url,
+    ),
+  );
 }

@@ -14,7 +14,12 @@ import {
   setRows,
 } from '../../support/eu-builders';
 import { buildEmaReport } from '../../support/provider-files';
-import { buildOpinionPage, NEW_INDICATION, VARIATION_ROW } from '../../support/variation-builders';
+import {
+  buildOpinionPage,
+  buildWithdrawalPage,
+  NEW_INDICATION,
+  VARIATION_ROW,
+} from '../../support/variation-builders';
 
 const PAGE = { ...readOpinionPage(buildOpinionPage()), url: VARIATION_ROW.medicine_url };
 const DECIDED = { latestDecisionDate: '2026-07-27' };
@@ -146,4 +151,28 @@ test('a new use stays authorised when the label is reworded', () => {
   const previousEvents = listEvents({ ...DECIDED, label: buildLabel() });
   const label = buildLabel({ indicationText: 'For gout.', date: '2026-08-01' });
   expect(listEvents({ ...DECIDED, label, previousEvents })).toEqual(previousEvents);
+});
+
+describe("a withdrawal's page", () => {
+  const readPages = (request) => [{ ...PAGE, ...readOpinionPage(buildWithdrawalPage(request)) }];
+
+  test.each([
+    ['for the use of Velmora in the treatment of asthma', 'Asthma'],
+    ['to use Velmora to treat adults with asthma', 'Asthma'],
+    ['for a new indication for Velmora, for the treatment of children with asthma', 'Asthma'],
+    ['to extend the use of Velmora in melanoma to include treatment of asthma', 'Asthma'],
+    ['for the use of Velmora to treat asthma, except in patients with gout', 'Asthma'],
+    ['for the use of Velmora to treat glioma, a type of cancer of the brain', 'Glioma'],
+    ['for a new strength of Velmora', undefined],
+  ])('on an application "%s" gives the use %p', (request, use) => {
+    expect(listEvents({ rows: [WITHDRAWN_ROW], opinionPages: readPages(request) })).toMatchObject([
+      { kind: 'variationWithdrawn', date: '2026-07-10', use },
+    ]);
+  });
+
+  test('makes no event while the report still lists an opinion at its address', () => {
+    expect(listEvents({ opinionPages: readPages() })).toMatchObject([
+      { kind: 'variationRecommended', date: '2026-06-25' },
+    ]);
+  });
 });

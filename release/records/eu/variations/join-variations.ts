@@ -14,7 +14,7 @@ export interface JoinedVariation extends Omit<Variation, 'name'> {
   page?: OpinionPage;
 }
 
-/** By record key. A page whose row has left the report is an opinion too. */
+/** By record key. An opinion's page counts even when the report lacks its row. */
 export function joinVariations(snapshots: SnapshotSet): Record<string, JoinedVariation[]> {
   const pages = snapshots.getRows(opinionPagesSource);
   const reported = snapshots.getRows(postAuthorisationSource).map((row): JoinedVariation => {
@@ -27,6 +27,7 @@ export function joinVariations(snapshots: SnapshotSet): Record<string, JoinedVar
     };
   });
   const unreported = pages
+    .filter((page) => !isWithdrawalPage(page))
     .filter((page) => page.date && !reported.some((row) => describesRow(page, row)))
     .map((page) => ({ ...page, isWithdrawn: false, publishedDate: null, page }));
   const variations = uniqBy([...reported, ...unreported], ({ url, isWithdrawn, date }) =>
@@ -35,9 +36,14 @@ export function joinVariations(snapshots: SnapshotSet): Record<string, JoinedVar
   return groupBy(sortBy(variations, 'date', 'url'), 'recordKey');
 }
 
+function isWithdrawalPage({ withdrawnRequest }: OpinionPage): boolean {
+  return withdrawnRequest !== undefined;
+}
+
 /** An address alone does not join them, since EMA reuses it for a later meeting's opinion. */
 function describesRow(page: OpinionPage, row: JoinedVariation): boolean {
-  if (row.isWithdrawn || page.url !== row.url || page.recordKey !== row.recordKey) return false;
+  if (row.isWithdrawn !== isWithdrawalPage(page)) return false;
+  if (page.url !== row.url || page.recordKey !== row.recordKey) return false;
   const rowDate = row.date ?? row.publishedDate;
   if (page.date === null || rowDate === null) return row.date === null;
   return Math.abs(countDaysBetween(page.date, rowDate)) < MIN_DAYS_BETWEEN_OPINIONS;

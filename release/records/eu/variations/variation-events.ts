@@ -23,6 +23,7 @@ import {
 } from './authorisation-event';
 import { describeNewUse } from './describe-use';
 import { joinVariations, type JoinedVariation } from './join-variations';
+import { describeWithdrawnUse } from './withdrawn-use';
 
 type VariationEventBuilder = (
   record: EuRecord,
@@ -85,7 +86,9 @@ function createEvent(variation: JoinedVariation): RecordEvent {
   return {
     kind: getEventKind(variation),
     date,
-    use: page && describeNewUse(page.wording),
+    use: page?.withdrawnRequest
+      ? describeWithdrawnUse(page.withdrawnRequest)
+      : page && describeNewUse(page.wording),
     // Without marks, nothing says whether the page quotes the old wording or the new.
     wording: page?.wording.some(hasMarks) ? page.wording : undefined,
     detail:
