@@ -3,6 +3,7 @@ import { buildRelease } from '@release/build-release';
 import { packageRelease } from '@release/publish/package-release';
 import type { PublishedRelease } from '@release/publish/release-directory';
 
+import { createSampleHistory } from './sample/sample-history';
 import { createSampleSnapshots } from './sample/sample-snapshots';
 
 /** Runs the invented sample through the real builder, dated relative to `publishedAt`. */
@@ -10,7 +11,7 @@ export async function buildSampleRelease(publishedAt: Date): Promise<PublishedRe
   const today = getLocalDate(publishedAt);
   const release = await buildRelease({
     snapshots: createSampleSnapshots(today),
-    previousRelease: null,
+    previousRelease: createSampleHistory(today),
     publishedAt,
     version: `sample-${today.replaceAll('-', '.')}`,
   });

@@ -34,7 +34,7 @@ export interface SampleEuProduct {
   status?: EmaMedicine['status'];
   flags?: EuFlag[];
   atcCode?: string;
-  /** For a product without `authorisedDaysAgo`; otherwise it is about two months before that. */
+  /** Defaults to about two months before the authorisation. */
   opinionDaysAgo?: number;
   isOpinionNegative?: boolean;
   authorisedDaysAgo?: number;

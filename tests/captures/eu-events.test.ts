@@ -2,11 +2,14 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import compact from 'lodash/compact';
 import countBy from 'lodash/countBy';
+import min from 'lodash/min';
 import uniqBy from 'lodash/uniqBy';
 import moment from 'moment';
 
 import { getEventTopic } from '@/models/events/event';
+import { EVENT_KINDS } from '@/models/events/event-kinds';
 import { loadEuCaptures } from '@dev/captures/eu-captures';
 import { hasNewWording } from '@release/records/eu/variations/label-wording';
 import { buildEvents } from '@release/records/events/build-events';
@@ -43,7 +46,7 @@ const countByWeek = (dates) =>
   countBy(dates.filter(Boolean), (date) => moment.utc(date).format('GGGG-WW'));
 const listDates = (topic) =>
   events
-    .filter((event) => getEventTopic(event) === topic)
+    .filter((event) => getEventTopic(event) === topic && EVENT_KINDS[event.kind].section)
     .map(({ date }) => date)
     .filter(Boolean);
 const findEvent = (name, date) =>
@@ -58,20 +61,31 @@ describe('counted from the source files without the readers', () => {
   );
   const wasAuthorised = (row) =>
     !/^(Opinion|Refused|Application|Withdrawn from)/.test(row.medicine_status);
-  const countDays = (start, end) =>
-    moment.utc(convertDate(end)).diff(moment.utc(convertDate(start)), 'days');
+  const registerDates = new Map(
+    readJsonLines('union-register/product-pages_2026.converted.jsonl.gz').map((page) => [
+      page.ema_product_number,
+      min(
+        page.dataSet_proc
+          .filter(({ type }) => type === 'Centralised - Authorisation')
+          .map(({ decision }) => decision.date),
+      ),
+    ]),
+  );
 
-  test('every first opinion that its authorisation does not contradict is an event on its day', () => {
-    const expected = medicines.filter((row) => {
-      if (!row.opinion_adopted_date) return false;
-      if (!wasAuthorised(row) || !row.marketing_authorisation_date) return true;
-      const dayCount = countDays(row.opinion_adopted_date, row.marketing_authorisation_date);
-      if (dayCount === 0) return row.atc_code_human.startsWith('J07');
-      return dayCount > 0 && dayCount <= 365;
-    });
-    expect(countBy(listDates('opinion'))).toEqual(
-      countBy(expected, (row) => convertDate(row.opinion_adopted_date)),
-    );
+  test("every dated opinion in EMA's table is in the brief on its day", () => {
+    const expectedDates = compact(medicines.map((row) => convertDate(row.opinion_adopted_date)));
+    expect(countBy(listDates('opinion'))).toEqual(countBy(expectedDates));
+  });
+
+  test("every authorisation is in the brief on the Register's day, or else on the table's", () => {
+    const expectedDates = medicines
+      .filter(wasAuthorised)
+      .map(
+        (row) =>
+          registerDates.get(row.ema_product_number) ??
+          convertDate(row.marketing_authorisation_date),
+      );
+    expect(countBy(listDates('approval'))).toEqual(countBy(compact(expectedDates)));
   });
 
   test('every opinion on a change is an event on its day', () => {
@@ -94,7 +108,6 @@ describe('counted from the source files without the readers', () => {
   });
 
   test.each([
-    ['approval', () => medicines.filter(wasAuthorised), 'marketing_authorisation_date'],
     [
       'refusal',
       () => medicines.filter((row) => row.medicine_status === 'Refused'),

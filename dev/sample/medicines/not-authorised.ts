@@ -74,7 +74,7 @@ export const NOT_AUTHORISED_MEDICINES: SampleMedicine[] = [
     ingredient: 'zelcaprevir',
     company: 'Northfield Pharma',
     indications: ['Hepravir is indicated for the treatment of chronic hepatitis C in adults.'],
-    eu: { status: 'withdrawn', authorisedDaysAgo: 4400, endedDaysAgo: 1600 },
+    eu: { status: 'withdrawn', authorisedDaysAgo: 4400, opinionDaysAgo: 2000, endedDaysAgo: 1600 },
   },
   {
     serialNumber: 809,

@@ -75,7 +75,7 @@ function getOpinionDaysAgo({
   authorisedDaysAgo,
   serialNumber,
 }: EuProduct): number | undefined {
-  if (authorisedDaysAgo === undefined) return opinionDaysAgo;
+  if (opinionDaysAgo !== undefined || authorisedDaysAgo === undefined) return opinionDaysAgo;
   return authorisedDaysAgo + MINIMUM_DECISION_DAYS + (serialNumber % DECISION_DAY_RANGE);
 }
 

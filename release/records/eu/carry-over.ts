@@ -52,8 +52,11 @@ function carryOverEarlierOpinions(record: EuRecord, previous: EuRecord): EuRecor
       (date === previous.opinionDate && isDecidedInTable(previous));
     return !isCorrection;
   });
+  // An opinion that an earlier table listed is not made uncertain by a slow decision.
+  const isExplained = ({ kind, date }: RecordEvent): boolean =>
+    kind === 'uncertainOpinion' && earlierOpinions.some((opinion) => opinion.date === date);
   return addEvents(
-    record,
+    removeEvents(record, isExplained),
     earlierOpinions.map((opinion) => relinkEvent(opinion, record)),
   );
 }

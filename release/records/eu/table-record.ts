@@ -54,7 +54,10 @@ export function buildTableRecord(row: EmaMedicine): EuRecord {
     sourceUrl: medicine.url,
     events: [],
   };
-  return addEvents(record, listEvents(medicine, status));
+  return addEvents(record, [
+    ...listEvents(medicine, status),
+    ...(opinionDate === null ? listUncertainOpinions(row) : []),
+  ]);
 }
 
 export function isUnreliableAuthorisationDate(date: CalendarDate | null): boolean {
@@ -117,4 +120,26 @@ function listEvents(medicine: EmaMedicine, status: EuStatus): RecordEvent[] {
     sourceId: 'ema-medicines',
     sourceUrl: medicine.url,
   }));
+}
+
+/** For a `row` whose opinion date is implausible: an event that states only what the table has. */
+function listUncertainOpinions({
+  opinionDate,
+  authorisationDate,
+  url,
+}: EmaMedicine): RecordEvent[] {
+  if (opinionDate === null || authorisationDate === null) return [];
+  const remark =
+    opinionDate < authorisationDate
+      ? 'over a year before the authorisation. It may be misdated, or a later one may have replaced it'
+      : 'which is not before the authorisation. It may be misdated, or belong to a later procedure';
+  return [
+    {
+      kind: 'uncertainOpinion',
+      date: opinionDate,
+      detail: `EMA’s table lists an opinion on this day, ${remark}`,
+      sourceId: 'ema-medicines',
+      sourceUrl: url,
+    },
+  ];
 }

@@ -3,12 +3,13 @@ import type { EuRecord } from '@/models/eu/eu-record';
 import { wasEverAuthorised } from '@/models/eu/eu-status';
 import { getEventTopic, type RecordEvent } from '@/models/events/event';
 import { APPROVAL_TOPIC } from '@/models/events/event-kinds';
+import { isOpinionEvent } from '@/models/events/event-order';
 import { describeUses, summariseUses } from '@/models/use-summary';
 
 import type { RecordLabel } from '../../labels/record-label';
 import { listUses } from '../../labels/stated-indications';
 
-const APPLICATION_TOPICS = [APPROVAL_TOPIC, 'opinion', 'refusal', 'withdrawal'];
+const OUTCOME_TOPICS = [APPROVAL_TOPIC, 'refusal', 'withdrawal'];
 /** The review of an extension takes longer, so a label this young still has only its first uses. */
 const MAX_LABEL_AGE_DAYS = 120;
 const MAX_NAME_COUNT = 2;
@@ -31,7 +32,7 @@ export function addApplicationUse(
 }
 
 function isApplicationEvent(event: RecordEvent): boolean {
-  return APPLICATION_TOPICS.includes(getEventTopic(event));
+  return isOpinionEvent(event) || OUTCOME_TOPICS.includes(getEventTopic(event));
 }
 
 function hasOnlyFirstUses({ status, authorisationDate }: EuRecord, today: CalendarDate): boolean {

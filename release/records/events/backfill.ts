@@ -9,7 +9,7 @@ import type { PreviousRelease } from '../../build-input';
 import { SOURCES } from '../../sources';
 
 /** Increment it when the rules make further events of the same rows. */
-const EVENT_RULES_VERSION = 1;
+const EVENT_RULES_VERSION = 2;
 
 /** What turns each source's documents into events, by source id. The history stores it. */
 export const READER_VERSIONS: Record<string, string> = Object.fromEntries(

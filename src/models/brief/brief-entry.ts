@@ -12,6 +12,7 @@ export const BRIEF_SECTIONS: BriefSection[] = [
   'newUses',
   'recommended',
   'negativeOrWithdrawn',
+  'otherOpinions',
   'labelChanges',
   'conversions',
   'newlyConfirmed',

@@ -3,6 +3,7 @@ export type BriefSection =
   | 'newUses'
   | 'recommended'
   | 'negativeOrWithdrawn'
+  | 'otherOpinions'
   | 'conversions'
   | 'labelChanges'
   | 'newlyConfirmed';
@@ -47,7 +48,14 @@ export const EVENT_KINDS = {
 
   positiveOpinion: defineKind('Positive opinion', 'brand', 'recommended', 'opinion'),
   negativeOpinion: defineKind('Negative opinion', 'danger', NEGATIVE, 'opinion'),
-  opinion: defineKind('Opinion, outcome not stated', 'notice', null, 'opinion'),
+  opinion: defineKind('Opinion, outcome not stated', 'notice', 'otherOpinions', 'opinion'),
+  // EMA's table has an opinion date that does not fit the product's authorisation.
+  uncertainOpinion: defineKind(
+    'Opinion, date or subject uncertain',
+    'notice',
+    'otherOpinions',
+    'opinion',
+  ),
   reexamination: defineKind('Under re-examination', 'notice', null, 'reexamination'),
 
   refused: defineKind('Refused', 'danger', NEGATIVE, 'refusal'),
@@ -82,7 +90,7 @@ export const EVENT_KINDS = {
   variationAuthorised: defineKind('Changed indication authorised', 'region', 'newUses', 'use'),
   variationRecommended: defineKind('Change recommended', 'brand', 'recommended', 'useOpinion'),
   variationNegativeOpinion: defineKind('Change not recommended', 'danger', NEGATIVE, 'useOpinion'),
-  variationOpinion: defineKind('Opinion on a change', 'notice', null, 'useOpinion'),
+  variationOpinion: defineKind('Opinion on a change', 'notice', 'otherOpinions', 'useOpinion'),
   variationWithdrawn: defineKind(
     'Extension application withdrawn',
     'neutral',

@@ -57,7 +57,8 @@ function canSucceed(event: RecordEvent, previous: RecordEvent): boolean {
     getApplicationDigits(applicationNumber ?? ''),
   );
   if (digits && previousDigits && digits !== previousDigits) return false;
-  return topic === APPROVAL_TOPIC || (countGapDays(event, previous) ?? 0) <= MAX_CORRECTION_DAYS;
+  if (topic === APPROVAL_TOPIC || previous.kind === 'uncertainOpinion') return true;
+  return (countGapDays(event, previous) ?? 0) <= MAX_CORRECTION_DAYS;
 }
 
 /** Zero when the events' bounds overlap, and null when either is undated. */

@@ -8,8 +8,9 @@ import { EVENT_KINDS } from './event-kinds';
 const BEFORE_ALL_DATES = '0000';
 const AFTER_ALL_DATES = '9999';
 
+/** Whether the event is known to be an opinion on the product's first application. */
 export function isOpinionEvent({ kind }: RecordEvent): boolean {
-  return EVENT_KINDS[kind].topic === 'opinion';
+  return EVENT_KINDS[kind].topic === 'opinion' && kind !== 'uncertainOpinion';
 }
 
 /**

@@ -10,6 +10,7 @@ export const SECTION_TITLES: Record<BriefSection | 'dueNext', string> = {
   newUses: 'New uses',
   recommended: 'Recommended by CHMP',
   negativeOrWithdrawn: 'Negative or withdrawn',
+  otherOpinions: 'Other CHMP opinions',
   labelChanges: 'Label changes',
   conversions: 'Type of approval changed',
   newlyConfirmed: 'Newly confirmed',

@@ -27,20 +27,24 @@ const SECTION_TAG_LABELS: Partial<Record<EventKind, string | null>> = {
   positiveOpinion: null,
   newUseRecommended: 'New use',
   variationRecommended: 'Change',
+  opinion: 'Outcome not stated',
+  uncertainOpinion: 'Date or subject uncertain',
+  variationOpinion: 'Change, outcome not stated',
 };
 
 /** An event about one use never borrows the medicine's uses, which would be a guess. */
 export function findEventUse({ event, record }: ListedEvent): string | null {
-  return event.use ?? (isAboutOneUse(event) ? null : describeUses(record.useSummary));
+  return event.use ?? (mayConcernOneUse(event) ? null : describeUses(record.useSummary));
 }
 
 export function describeEntryUse(entry: BriefEntry): string | null {
   const { event } = entry;
-  if (event.use || !isAboutOneUse(event)) return findEventUse(entry);
+  if (event.use || !mayConcernOneUse(event)) return findEventUse(entry);
   return event.kind === 'efficacySupplement' ? getEventTitle(event) : 'Use not stated here';
 }
 
-function isAboutOneUse({ kind, sourceId }: MedicineEvent): boolean {
+function mayConcernOneUse({ kind, sourceId }: MedicineEvent): boolean {
+  if (kind === 'uncertainOpinion') return true;
   return EVENT_KINDS[kind].topic.startsWith('use') || isCompanyReported(sourceId);
 }
 

@@ -33,6 +33,7 @@ const COUNT_NOUNS: Record<
   newUses: ['new use'],
   recommended: ['recommended', 'recommended'],
   negativeOrWithdrawn: ['negative or withdrawn', 'negative or withdrawn'],
+  otherOpinions: ['other opinion'],
   labelChanges: ['label change'],
   conversions: ['conversion'],
   newlyConfirmed: ['newly confirmed', 'newly confirmed'],

@@ -145,6 +145,15 @@ test('an opinion stays when the table overwrites its date with that of a later p
   });
 });
 
+test('a positive opinion stays certain when the decision takes over a year', () => {
+  const opinionDate = '2025-06-19';
+  const record = buildReleases(
+    { medicines: [buildEmaOpinion({ opinionDate })] },
+    { medicines: [buildEmaMedicine({ opinionDate, authorisationDate: '2026-09-18' })] },
+  );
+  expect(record.events.map(({ kind }) => kind)).toEqual(['positiveOpinion', 'authorised']);
+});
+
 describe('the lower bound of a first sighting', () => {
   const UNLISTED_OPINION = { ...LISTED_OPINION, entries: [] };
 

@@ -62,17 +62,26 @@ test('leaves a re-examination undated in the history', () => {
   ]);
 });
 
-test.each(['2024-03-21', '2025-09-18'])(
-  'drops the opinion date %s, which does not precede the authorisation',
-  (opinionDate) => {
-    const record = buildTableRecord(buildEmaMedicine({ opinionDate }));
-    expect(record).toMatchObject({ opinionDate: null, events: [{ kind: 'authorised' }] });
-  },
-);
+describe.each([
+  ['2024-03-21', 'not before the authorisation'],
+  ['2025-09-18', 'not before the authorisation'],
+  ['2023-01-25', 'over a year before the authorisation'],
+])('the opinion date %s, which is %s,', (opinionDate, expectedRemark) => {
+  const record = buildTableRecord(buildEmaMedicine({ opinionDate }));
 
-test('drops an opinion date over a year before the authorisation', () => {
-  const record = buildTableRecord(buildEmaMedicine({ opinionDate: '2023-01-25' }));
-  expect(record).toMatchObject({ opinionDate: null, events: [{ kind: 'authorised' }] });
+  test("is not the record's opinion date", () => {
+    expect(record.opinionDate).toBeNull();
+  });
+
+  test('is an uncertain opinion on its own day', () => {
+    expect(record.events.filter(({ kind }) => kind !== 'authorised')).toMatchObject([
+      {
+        kind: 'uncertainOpinion',
+        date: opinionDate,
+        detail: expect.stringContaining(expectedRemark),
+      },
+    ]);
+  });
 });
 
 test('drops the authorisation date of an application that was withdrawn', () => {

@@ -1,8 +1,17 @@
 import { getBriefSection } from '@/models/events/brief-section';
+import { buildTableRecord } from '@release/records/eu/table-record';
 import { addApplicationUse } from '@release/records/events/application-uses';
+import { READER_VERSIONS } from '@release/records/events/backfill';
+import { buildEvents } from '@release/records/events/build-events';
 import { addLabelEvents } from '@release/records/events/label-events';
 
-import { buildEuRecord } from '../../support/eu-builders';
+import {
+  buildEmaMedicine,
+  buildEuInput,
+  buildEuRecord,
+  buildEuRelease,
+  buildRegisterPage,
+} from '../../support/eu-builders';
 import { buildEvent } from '../../support/event-builders';
 
 describe('label events', () => {
@@ -46,4 +55,38 @@ test.each([
 ])('a first sighting after a check of %s is in the section %s', (earliestDate, expected) => {
   const event = buildEvent('firstSeenInRegister', '2026-09-04', { earliestDate });
   expect(getBriefSection(event, { startDate: '2026-09-01', endDate: '2026-09-07' })).toBe(expected);
+});
+
+test('an uncertain opinion does not take the use of the first authorisation', () => {
+  const record = buildTableRecord(buildEmaMedicine({ opinionDate: '2024-03-28' }));
+  const label = { tableIndication: { text: 'Treatment of gout.' } };
+  const { events } = addApplicationUse(record, label, [], '2024-04-01');
+  expect(events.map(({ use }) => use)).toEqual(['Gout', undefined]);
+});
+
+describe('a corrected date keeps its id and is no news', () => {
+  function buildRelease(sources) {
+    const input = buildEuInput({ date: '2024-04-01', ...sources });
+    const release = buildEuRelease(input);
+    const medicines = buildEvents(release.medicines, new Map(), input);
+    return { ...release, medicines, readerVersions: READER_VERSIONS };
+  }
+
+  function listIdentities({ medicines }) {
+    return medicines[0].eu.events
+      .filter(({ isDuplicate }) => !isDuplicate)
+      .map(({ id, reportedDate }) => ({ id, reportedDate }));
+  }
+
+  test.each([
+    ['of an authorisation', {}, [buildRegisterPage({ authorisationDate: '2024-03-22' })]],
+    ['of an uncertain opinion', { opinionDate: '2023-01-25' }, []],
+  ])('%s', (_description, firstOverrides, pages) => {
+    const previousRelease = buildRelease({
+      medicines: [buildEmaMedicine(firstOverrides)],
+      pages: [],
+    });
+    const release = buildRelease({ medicines: [buildEmaMedicine()], pages, previousRelease });
+    expect(listIdentities(release)).toEqual(listIdentities(previousRelease));
+  });
 });

@@ -3,6 +3,7 @@ import type { Medicine } from '@/models/medicine';
 import { foldText } from '@/models/text-folding';
 import { createDatabase } from '@/storage/database';
 import { listLinkedMedicines } from '@/storage/release/medicine-repository';
+import { createSampleHistory } from '@dev/sample/sample-history';
 import { createSampleSnapshots } from '@dev/sample/sample-snapshots';
 import { buildRelease } from '@release/build-release';
 import { createSqlJsDriver, openSqlJsConnection } from '@release/publish/sql-js-driver';
@@ -10,7 +11,7 @@ import { createSqlJsDriver, openSqlJsConnection } from '@release/publish/sql-js-
 export async function buildSampleRelease(today: string) {
   const { bytes, metadata } = await buildRelease({
     snapshots: createSampleSnapshots(today),
-    previousRelease: null,
+    previousRelease: createSampleHistory(today),
     publishedAt: new Date(`${today}T06:00:00Z`),
   });
   const database = createDatabase(createSqlJsDriver(await openSqlJsConnection(bytes)));
