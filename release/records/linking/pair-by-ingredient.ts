@@ -14,6 +14,7 @@ import {
   isFailedApplication,
   listUnpairedRecords,
   sortEuRecords,
+  wereAuthorisedTogether,
   type PairingContext,
   type RecordPair,
 } from './record-pair';
@@ -69,7 +70,7 @@ function findOnlyEuProduct(records: EuRecord[]): EuRecord | undefined {
   const isEndedDuplicate = (other: EuRecord): boolean =>
     first.status === 'authorised' &&
     other.status !== 'authorised' &&
-    other.authorisationDate === first.authorisationDate &&
+    wereAuthorisedTogether(first, other) &&
     hasSameCompany(first, other);
   const rivals = others.filter((other) => !isEndedDuplicate(other));
   return isOneBrandFamily([first, ...rivals]) ? first : undefined;

@@ -4,6 +4,7 @@ import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import { getBrandKey } from '@/models/brand';
+import { countDaysBetween } from '@/models/calendar-date';
 import type { EuRecord, EuStatus } from '@/models/eu/eu-record';
 import { isOpinionStatus, wasEverAuthorised } from '@/models/eu/eu-status';
 import { indexByKeys } from '@/models/key-index';
@@ -75,8 +76,17 @@ export function findFirstEuProduct(records: EuRecord[]): EuRecord | undefined {
   const sortedRecords = sortEuRecords(records);
   const [first, second] = sortBy(sortedRecords, 'authorisationDate');
   const isTied =
-    first?.authorisationDate === second?.authorisationDate && first?.status === second?.status;
+    first && second && wereAuthorisedTogether(first, second) && first.status === second.status;
   return first === sortedRecords[0] && !isTied ? first : undefined;
+}
+
+/** A day apart counts too, because EMA's date can be a day before the Register's. */
+export function wereAuthorisedTogether(
+  { authorisationDate: firstDate }: EuRecord,
+  { authorisationDate: secondDate }: EuRecord,
+): boolean {
+  if (firstDate === null || secondDate === null) return firstDate === secondDate;
+  return Math.abs(countDaysBetween(firstDate, secondDate)) <= 1;
 }
 
 export function isFailedApplication({ status }: EuRecord): boolean {

@@ -203,6 +203,11 @@ describe("one company's brands beside a rival", () => {
     ['five years between them', [{ ...US_PRODUCT, approvalDate: '2019-01-10' }], [EU_PRODUCT]],
     ['two US products', [US_PRODUCT, { ...US_PRODUCT, name: 'Dorvicta' }], [EU_PRODUCT]],
     ['two EU products of one day', [US_PRODUCT], [EU_PRODUCT, { ...EU_PRODUCT, name: 'Dorvicta' }]],
+    [
+      'two EU products a day apart',
+      [US_PRODUCT],
+      [EU_PRODUCT, { ...EU_PRODUCT, name: 'Dorvicta', authorisationDate: '2024-03-22' }],
+    ],
     ['a refused application', [US_PRODUCT], [{ ...EU_PRODUCT, status: 'refused' }]],
   ])('do not pair given %s', (_description, usRecords, euRecords) => {
     expect(listPairs([...usRecords, OTHER_BRAND], euRecords)).toEqual([]);
