@@ -16,17 +16,18 @@ export async function listIndications(
   database: Database,
   recordKeys: string[],
 ): Promise<Map<string, RecordIndication[]>> {
-  const rows = await database
-    .select()
-    .from(statedIndications)
-    .where(inArray(statedIndications.recordKey, recordKeys))
-    .orderBy(statedIndications.position);
-  if (rows.length === 0) return new Map();
-  const conditionRows = await database
-    .select()
-    .from(indicationConditions)
-    .where(inArray(indicationConditions.recordKey, recordKeys))
-    .orderBy(indicationConditions.position);
+  const [rows, conditionRows] = await Promise.all([
+    database
+      .select()
+      .from(statedIndications)
+      .where(inArray(statedIndications.recordKey, recordKeys))
+      .orderBy(statedIndications.position),
+    database
+      .select()
+      .from(indicationConditions)
+      .where(inArray(indicationConditions.recordKey, recordKeys))
+      .orderBy(indicationConditions.position),
+  ]);
   const conditionRowsByIndication = groupBy(
     conditionRows,
     (row) => `${row.recordKey} ${row.indicationPosition}`,
@@ -64,16 +65,18 @@ export async function readHierarchy(
   database: Database,
   indications: RecordIndication[],
 ): Promise<IsNarrower> {
-  const names = indications.flatMap(({ conditions, contexts }) => [
-    ...conditions.map(({ name }) => name),
-    ...contexts,
-  ]);
-  if (names.length === 0) return () => false;
+  const names = uniq(
+    indications.flatMap(({ conditions, contexts }) => [
+      ...conditions.map(({ name }) => name),
+      ...contexts,
+    ]),
+  );
+  if (names.length < 2) return () => false;
   const { ancestor, condition } = conditionAncestors;
   const rows = await database
     .select()
     .from(conditionAncestors)
-    .where(and(inArray(ancestor, uniq(names)), ne(ancestor, condition)));
+    .where(and(inArray(ancestor, names), ne(ancestor, condition)));
   const rowsByCondition = indexByKeys(rows, (row) => [row.condition]);
   return (name, otherName) =>
     rowsByCondition.get(name)?.some((row) => row.ancestor === otherName) ?? false;

@@ -22,14 +22,15 @@ import {
 } from './schema/labels';
 
 export async function findLabel(database: Database, recordKey: string): Promise<Label | null> {
-  const [label] = await database.select().from(labels).where(eq(labels.recordKey, recordKey));
-  if (!label) return null;
   const rows = await database
     .select()
     .from(presentations)
+    .innerJoin(labels, eq(labels.recordKey, presentations.recordKey))
     .innerJoin(indications, eq(indications.id, presentations.indicationId))
     .where(eq(presentations.recordKey, recordKey))
     .orderBy(presentations.position);
+  const label = rows[0]?.labels;
+  if (!label) return null;
   const hasTableText = rows.some((row) => row.presentations.retrievedDate === null);
   const tableDate = hasTableText ? await getEmaTableDate(database) : null;
 

@@ -1,6 +1,7 @@
 import { and, between, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 
 import {
   molecularProfileSchema,
@@ -75,23 +76,20 @@ async function buildMatchCondition(database: Database, query: string): Promise<S
   const { searchKey } = molecularNames;
   const { label, kind } = molecularMatches;
   const key = getMolecularKey(query);
-  const wholeNameLabels = await listLabels(database, eq(searchKey, key));
-  const targetLabels = await listLabels(database, eq(searchKey, getTargetKey(query)));
-  if (wholeNameLabels.length === 0 && targetLabels.length === 0) {
-    const isPrefix = between(searchKey, key, key + TERM_UPPER_BOUND);
-    return inArray(label, await listLabels(database, isPrefix));
-  }
+  const targetKey = getTargetKey(query);
+  const names = await database
+    .select({ searchKey, label: molecularNames.label })
+    .from(molecularNames)
+    .where(or(between(searchKey, key, key + TERM_UPPER_BOUND), eq(searchKey, targetKey)));
+  const listLabels = (nameKey: string): string[] =>
+    names.filter((name) => name.searchKey === nameKey).map((name) => name.label);
+  const wholeNameLabels = listLabels(key);
+  const targetLabels = listLabels(targetKey);
+  if (wholeNameLabels.length === 0 && targetLabels.length === 0)
+    return inArray(label, uniq(names.map((name) => name.label)));
   // "KRAS mutation" and "HER2 inhibitor" do not ask for the tumours that lack it.
   return or(
     inArray(label, wholeNameLabels),
     and(inArray(label, targetLabels), ne(kind, 'negativeBiomarker')),
   );
-}
-
-async function listLabels(database: Database, nameCondition: SQL): Promise<string[]> {
-  const rows = await database
-    .selectDistinct({ label: molecularNames.label })
-    .from(molecularNames)
-    .where(nameCondition);
-  return rows.map((row) => row.label);
 }

@@ -21,8 +21,11 @@ export async function searchRelease(
   page: Page,
 ): Promise<SearchResult[]> {
   const query = parseSearchQuery(search);
-  const medicines = await listMedicineMatches(database, query, page);
-  if (page.offset > 0) return medicines;
-  const results = mergeMatches(medicines, await listTopicMatches(database, search), query);
+  if (page.offset > 0) return listMedicineMatches(database, query, page);
+  const [medicines, topics] = await Promise.all([
+    listMedicineMatches(database, query, page),
+    listTopicMatches(database, search),
+  ]);
+  const results = mergeMatches(medicines, topics, query);
   return results.length > 0 ? results : listSuggestions(database, query);
 }
