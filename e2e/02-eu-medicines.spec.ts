@@ -14,7 +14,7 @@ test('the status picker narrows the list to one status', async ({ app }) => {
   await app.pressButton('EU medicines', 'Status:');
   await app.selectOption('Positive opinion');
   await expect(app.getButton('Velmarya')).toContainText(
-    /Positive opinion.*\d+ \w+ \d{4}.*decision estimated \d+ \w+ \d{4}/,
+    /Positive opinion.*\d+ \w+ \d{4}.*estimated \d+ \w+ \d{4}/,
   );
   await expect(app.getButton('Quorvex')).toBeHidden();
 });

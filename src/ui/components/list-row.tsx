@@ -7,7 +7,8 @@ import { formatShortDate, joinLines } from '../formatting';
 import { useIsLargeText } from '../theme';
 import { spacing } from '../tokens';
 import { AppText, Caption } from './app-text';
-import { Tag, type TagProps } from './tag';
+import { countTitleLineTags } from './row-tags';
+import { Tag, TagList, type TagProps } from './tag';
 import { Touchable, type TouchableProps } from './touchable';
 
 const MAX_LINE_COUNT = 2;
@@ -81,17 +82,28 @@ export function ListRow({
 }
 
 /** With large text, every part takes its own line and none is shortened. */
-function RowText({ title, tags, date, referenceDate, use, subtitle }: RowTextProps): ReactNode {
+function RowText({
+  title,
+  tags = [],
+  date,
+  referenceDate,
+  use,
+  subtitle,
+}: RowTextProps): ReactNode {
   const isCompact = !useIsLargeText();
   const lineCount = isCompact ? MAX_LINE_COUNT : undefined;
   const detail = subtitle ? <Caption numberOfLines={lineCount}>{subtitle}</Caption> : null;
-  const secondLine = use ? <AppText numberOfLines={lineCount}>{use}</AppText> : detail;
+  // Tags that would wrap in the column beside the date take a line of the row's whole width.
+  const titleTagCount = isCompact && date ? countTitleLineTags(title, tags) : tags.length;
+  const tagLine = titleTagCount < tags.length && <TagList tags={tags.slice(titleTagCount)} />;
+  const summary = use ? <AppText numberOfLines={tagLine ? 1 : lineCount}>{use}</AppText> : detail;
+  const secondLine = tagLine || summary;
   const titleAndTags = (
     <View style={styles.titleAndTags}>
       <AppText variant="headline" numberOfLines={lineCount}>
         {title}
       </AppText>
-      {tags?.map((tag, index) => (
+      {tags.slice(0, titleTagCount).map((tag, index) => (
         <Tag key={index} {...tag} />
       ))}
     </View>
@@ -115,6 +127,7 @@ function RowText({ title, tags, date, referenceDate, use, subtitle }: RowTextPro
         )}
       </View>
       {!date?.caption && secondLine}
+      {tagLine && summary}
       {use ? detail : null}
     </>
   );

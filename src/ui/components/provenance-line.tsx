@@ -30,7 +30,7 @@ export function ProvenanceLine({ summary, warning, children }: ProvenanceLinePro
         onPress={() => setIsOpen(true)}
         style={[styles.line, isLargeText && styles.wrapped]}
       >
-        <Row gap="xs" style={styles.summary}>
+        <Row gap="xs" style={isLargeText ? styles.wrappedSummary : styles.summary}>
           <Caption numberOfLines={isLargeText ? undefined : 1}>{summary}</Caption>
           <Icon name="info" color="secondary" size={sizes.smallIcon} />
         </Row>
@@ -57,5 +57,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   wrapped: { flexWrap: 'wrap' },
-  summary: { flexShrink: 1 },
+  // Without a basis of zero, a long summary would wrap the warning.
+  summary: { flex: 1 },
+  wrappedSummary: { flexShrink: 1 },
 });

@@ -7,38 +7,32 @@ import type { ListedRecord } from '@/models/medicine';
 import { Caption } from '../components/app-text';
 import { joinDetails } from '../formatting';
 import { useIsLargeText } from '../theme';
+import { describeProduct } from './product-line';
 
 interface ProductDetailProps {
-  record: Pick<ListedRecord['record'], 'ingredient' | 'company'>;
+  record: ListedRecord['record'];
   /** A number or a date, which is never shortened. */
   suffix?: string | null;
 }
 
-/** A row's detail on one line: "ostarixibat · Corvale Pharma · opinion 12 Nov 2026". */
-export function ProductDetail({
-  record: { ingredient, company },
-  suffix,
-}: ProductDetailProps): ReactNode {
+/** A row's detail on one line: "ostarixibat · Corvale Pharma · opinion 12 Nov". */
+export function ProductDetail({ record, suffix }: ProductDetailProps): ReactNode {
   const isLargeText = useIsLargeText();
-  const parts = [
-    { text: ingredient, style: styles.name },
-    { text: company && shortenCompanyName(company), style: styles.name },
-    { text: suffix, style: styles.suffix },
-  ].filter(({ text }) => text);
-  if (isLargeText) return <Caption>{joinDetails(...parts.map(({ text }) => text))}</Caption>;
+  const product = describeProduct(record);
+  if (isLargeText) {
+    const company = record.company && shortenCompanyName(record.company);
+    return <Caption>{joinDetails(record.ingredient, company, suffix)}</Caption>;
+  }
+  if (!product || !suffix) return <Caption numberOfLines={1}>{product || suffix}</Caption>;
   return (
     <View style={styles.line}>
-      {parts.map(({ text, style }, index) => (
-        <Caption key={index} numberOfLines={1} style={style}>
-          {index > 0 ? `\u00a0· ${text}` : text}
-        </Caption>
-      ))}
+      <Caption numberOfLines={1}>{product}</Caption>
+      <Caption style={styles.suffix}>{`\u00a0· ${suffix}`}</Caption>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
-  name: { flexShrink: 1 },
   suffix: { flexShrink: 0 },
 });

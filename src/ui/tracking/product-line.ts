@@ -6,7 +6,7 @@ import type { ListedRecord } from '@/models/medicine';
 import { joinDetails } from '../formatting';
 
 // A vaccine's ingredients would otherwise push the company and the number out of the line.
-const MAX_INGREDIENT_LENGTH = 36;
+const MAX_INGREDIENT_LENGTH = 28;
 const MAX_COMPANY_LENGTH = 28;
 
 /** The start of a row's detail line: "ostarixibat · Corvale Pharma". */

@@ -12,7 +12,7 @@ import { isMarketingUnknown } from '@/models/us/us-status';
 
 import type { RowDate } from '../components/list-row';
 import type { TagProps } from '../components/tag';
-import { joinDetails } from '../formatting';
+import { formatShortDate, joinDetails } from '../formatting';
 import type { Tone } from '../tokens';
 import {
   AUTHORISATION_TYPE_LABELS,
@@ -33,9 +33,10 @@ export function getRecordDate(listed: ListedRecord): RowDate {
 /** The estimated decision of an opinion, or the opinion that preceded a decision. */
 export function describeRelatedDate(record: StoredEuRecord): string | null {
   const { estimatedDecisionDate, opinionDate } = record;
-  if (estimatedDecisionDate) return `decision estimated ${formatDate(estimatedDecisionDate)}`;
-  if (!opinionDate || opinionDate === getEuDate(record).value) return null;
-  return `opinion ${formatDate(opinionDate)}`;
+  if (estimatedDecisionDate) return `estimated ${formatDate(estimatedDecisionDate)}`;
+  const rowDate = getEuDate(record).value;
+  if (!opinionDate || opinionDate === rowDate) return null;
+  return `opinion ${rowDate ? formatShortDate(opinionDate, rowDate) : formatDate(opinionDate)}`;
 }
 
 function getUsDate(record: StoredUsRecord): Required<RowDate> {
