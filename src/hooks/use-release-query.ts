@@ -16,7 +16,9 @@ import type { DatabaseOperation } from '@/storage/sqlite-store';
 import { getPagedListState, type CountedListState } from './list-state';
 import { queryKeys } from './query-keys';
 
-const PAGE_SIZE = 30;
+// About one screen of rows, so that a keystroke parses no more than it shows.
+const FIRST_PAGE: Page = { offset: 0, limit: 12 };
+const NEXT_PAGE_SIZE = 36;
 
 /** Undefined while loading; null when no readable release is installed. */
 export function useInstalledRelease(): InstalledRelease | null | undefined {
@@ -51,17 +53,17 @@ export function useReleasePages<Item>(
   const { releaseStore } = useServices();
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam: offset }) =>
+    queryFn: ({ pageParam: page }) =>
       releaseStore.runQuery(async (database) => {
         const [items, matchCount] = await Promise.all([
-          readPage(database, { limit: PAGE_SIZE, offset }),
-          offset === 0 ? countItems?.(database) : undefined,
+          readPage(database, page),
+          page.offset === 0 ? countItems?.(database) : undefined,
         ]);
         return { items, matchCount };
       }),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, pages) =>
-      lastPage.items.length >= PAGE_SIZE ? pages.length * PAGE_SIZE : null,
+    initialPageParam: FIRST_PAGE,
+    getNextPageParam: (lastPage, _pages, { offset, limit }) =>
+      lastPage.items.length >= limit ? { offset: offset + limit, limit: NEXT_PAGE_SIZE } : null,
     enabled: Boolean(useInstalledRelease()),
     placeholderData: keepPreviousData,
     // Another filter's rows have nothing in common with the previous ones to compare field by field.

@@ -17,6 +17,9 @@ import { Column } from './stacks';
 // FlashList otherwise fills the first screen two rows at a time, with a layout pass for each pair.
 const MAX_VISIBLE_ROW_COUNT = 16;
 const SCROLLING_DRAW_DISTANCE = 250;
+// In screen heights.
+const INITIAL_END_THRESHOLD = 0.2;
+const SCROLLING_END_THRESHOLD = 2;
 
 export interface ListScreenProps<Item> extends ScreenFrameProps {
   /** One line between the controls and the rows. */
@@ -95,11 +98,12 @@ export function ListScreen<Item>({
         ListFooterComponent={
           <>
             <ListStatus list={list} emptyState={emptyState} />
+            {list.loadMore && isScrolled && <LoadingState />}
             {listFooter}
           </>
         }
         onEndReached={list.loadMore}
-        onEndReachedThreshold={1}
+        onEndReachedThreshold={isScrolled ? SCROLLING_END_THRESHOLD : INITIAL_END_THRESHOLD}
         overrideProps={{ initialDrawBatchSize: MAX_VISIBLE_ROW_COUNT }}
         // At the top, where the filters are, a tap redraws the visible rows only.
         drawDistance={isScrolled ? SCROLLING_DRAW_DISTANCE : 0}
@@ -136,9 +140,10 @@ function ListStatus({
   emptyState,
 }: Pick<ListScreenProps<unknown>, 'list' | 'emptyState'>): ReactNode {
   const { items, error, loadMore, retry } = list;
-  if (error) return items?.length ? null : <FailedState error={error} onRetry={retry} />;
+  if (items?.length) return null;
+  if (error) return <FailedState error={error} onRetry={retry} />;
   if (!items || loadMore) return <LoadingState />;
-  return items.length === 0 && emptyState ? <EmptyState {...emptyState} /> : null;
+  return emptyState && <EmptyState {...emptyState} />;
 }
 
 const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });
