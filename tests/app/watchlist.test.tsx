@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { dismissToast } from '@/hooks/toast-store';
 import { getLiveTarget } from '@/models/user/watch-item';
@@ -14,6 +16,15 @@ const FULL_DISK_TEXT =
 
 const pressButton = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', { name }));
+
+const swipeRow = (title, translationX) =>
+  act(async () =>
+    fireGestureHandler(getByGestureTestId(`swipe ${title}`), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX },
+      { state: State.END, translationX },
+    ]),
+  );
 
 function renderWithUserData(initialUrl = '/watchlist') {
   return renderApp({
@@ -52,6 +63,15 @@ describe('the watchlist', () => {
       expect(screen.getByText(secondName)).toBeOnTheScreen();
     },
   );
+
+  test('deletes the row of a long left swipe, and not that of a short one', async () => {
+    await renderWithUserData();
+    await screen.findByText('Orphans');
+    await swipeRow('Generics', -40);
+    await swipeRow('Orphans', -200);
+    await waitFor(() => expect(screen.queryByText('Orphans')).toBeNull());
+    expect(screen.getByText('Generics')).toBeOnTheScreen();
+  });
 
   test('clips a note to two lines', async () => {
     await renderWithUserData();

@@ -1,6 +1,8 @@
-import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../components/app-text';
 import { IconButton } from '../components/button';
@@ -11,8 +13,10 @@ import { Icon } from '../icons';
 import { createStyleHook } from '../theme';
 import { spacing } from '../tokens';
 
-// Wider than any screen, so that a right swipe stays the system's back gesture.
-const RIGHT_SWIPE_THRESHOLD = 10_000;
+const RETURN_TIMING = { duration: 180 };
+// In points.
+const ACTIVATION_DISTANCE = 12;
+const DELETING_DISTANCE = 96;
 
 interface DeletableRowProps extends ListRowProps {
   onPress: () => void;
@@ -28,11 +32,13 @@ export function DeletableRow({
   ...rowProps
 }: DeletableRowProps): ReactNode {
   const styles = useStyles();
-  const isSwiping = useRef(false);
+  const [isSwiping, setIsSwiping] = useState(false);
+  const offset = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   // The release that ends a swipe must not also count as a tap.
   function handlePress(): void {
-    if (!isSwiping.current) onPress();
+    if (!isSwiping) onPress();
   }
 
   function deleteRow(): void {
@@ -40,36 +46,58 @@ export function DeletableRow({
     onDelete();
   }
 
+  function endSwipe(): void {
+    'worklet';
+    scheduleOnRN(setIsSwiping, false);
+  }
+
+  // A right swipe stays the system's back gesture, and a vertical one scrolls the list.
+  const swipeGesture = Gesture.Pan()
+    .withTestId(`swipe ${rowProps.title}`)
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetX(ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(setIsSwiping, true);
+    })
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      offset.set(Math.min(0, translationX));
+    })
+    .onEnd(({ translationX }, isCompleted) => {
+      'worklet';
+      offset.set(withTiming(0, RETURN_TIMING, endSwipe));
+      if (isCompleted && translationX < -DELETING_DISTANCE) scheduleOnRN(deleteRow);
+    });
+
   return (
-    <ReanimatedSwipeable
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableOpen={deleteRow}
-      dragOffsetFromLeftEdge={RIGHT_SWIPE_THRESHOLD}
-      overshootRight={false}
-      childrenContainerStyle={styles.content}
-      renderRightActions={() => (
-        <View aria-hidden style={styles.action}>
+    <>
+      {isSwiping && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.action]}>
           <Icon name="delete" color="danger" />
           <AppText variant="control" color="danger">
             Delete
           </AppText>
         </View>
       )}
-    >
-      <Column fill style={styles.text}>
-        <ListRow {...rowProps} onPress={handlePress} />
-      </Column>
-      <View>
-        {trailing}
-        <IconButton
-          label={`Delete ${rowProps.title}`}
-          icon="delete"
-          color="secondary"
-          onPress={deleteRow}
-        />
-      </View>
-    </ReanimatedSwipeable>
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <Animated.View style={[styles.content, offsetStyle]}>
+          <Column fill style={styles.text}>
+            <ListRow {...rowProps} onPress={handlePress} />
+          </Column>
+          <View>
+            {trailing}
+            <IconButton
+              label={`Delete ${rowProps.title}`}
+              icon="delete"
+              color="secondary"
+              onPress={deleteRow}
+            />
+          </View>
+        </Animated.View>
+      </GestureDetector>
+    </>
   );
 }
 
@@ -83,9 +111,11 @@ const useStyles = createStyleHook((colors) => ({
   // The buttons' targets leave enough space beside the text.
   text: { marginRight: -spacing.lg },
   action: {
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xxl,
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
     backgroundColor: colors.dangerTint,
   },
 }));
