@@ -23,6 +23,9 @@ export function openMedicine(id: string, region?: Region): void {
   router.push({ pathname: '/medicine/[id]', params: { id, region } });
 }
 
+// Shared by all rows, so that a tap on a second row replaces the pending one.
+const openPendingMedicine = debounce(openMedicine, PREFETCH_TIMEOUT_MILLISECONDS);
+
 /**
  * As `openMedicine`, for a row of the release. It reads the medicine first, so that the page is
  * drawn once instead of after a spinner. It waits `PREFETCH_TIMEOUT_MILLISECONDS` at most.
@@ -30,9 +33,8 @@ export function openMedicine(id: string, region?: Region): void {
 export function useMedicineNavigation(): typeof openMedicine {
   const prefetchMedicine = useMedicinePrefetch();
   return (id, region) => {
-    const openPage = debounce(() => openMedicine(id, region), PREFETCH_TIMEOUT_MILLISECONDS);
-    openPage();
-    void prefetchMedicine(id).then(openPage.flush);
+    openPendingMedicine(id, region);
+    void prefetchMedicine(id).then(openPendingMedicine.flush);
   };
 }
 
@@ -53,6 +55,10 @@ export function openComparison(ids: string[]): void {
 
 export function openLiveRecord({ type, id }: Pick<LiveRecord, 'type' | 'id'>): void {
   router.push({ pathname: `/${type}/[id]`, params: { id } });
+}
+
+export function openRemovedEntries(): void {
+  router.push('/removed');
 }
 
 /** Uses the in-app browser, or the system's handler on a phone that has none. */

@@ -109,6 +109,16 @@ describe('a list', () => {
     expect(screen).toHavePathname('/eu');
   });
 
+  test('opens one page when two rows are tapped at once', async () => {
+    await openScreen('/eu');
+    const [firstRow, secondRow] = await screen.findAllByTestId('list-row');
+    fireEvent.press(firstRow);
+    fireEvent.press(secondRow);
+    await screen.findByLabelText('Add to watchlist');
+    await pressLabel('Back');
+    expect(screen).toHavePathname('/eu');
+  });
+
   test('names its sources behind the provenance line', async () => {
     await openScreen('/eu');
     await pressText(/^\d+ medicines · EMA, /);

@@ -30,7 +30,6 @@ export function MedicinePickerContent({
   const selection = useCompareStore((state) => state.selection);
   return (
     <ReleaseListScreen
-      title="Compare"
       sourceIds={[]}
       list={results}
       getKey={({ id }) => id}

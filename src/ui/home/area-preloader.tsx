@@ -22,7 +22,7 @@ import {
 
 const PRELOADERS = [
   UsListPreloader,
-  UpcomingPreloader,
+  UpcomingAndWatchlistPreloader,
   EuListPreloader,
   CriticalPreloader,
   CellGenePreloader,
@@ -52,8 +52,10 @@ function EuListPreloader(): null {
   return null;
 }
 
-function UpcomingPreloader(): null {
+function UpcomingAndWatchlistPreloader(): null {
   useUpcomingDates();
+  useSavedFilters();
+  useRemovedEntries();
   return null;
 }
 
@@ -77,8 +79,6 @@ function ShortQueryPreloader(): null {
   useRecordCount(REGISTER_MISMATCH_QUERY);
   useCheckTimes();
   useMissingNovelYears();
-  useSavedFilters();
-  useRemovedEntries();
   useTargetSearch(DEFAULT_FILTERS.targets.search);
   return null;
 }

@@ -11,7 +11,6 @@ import { Caption } from '../components/app-text';
 import { Chip, ChipRow, Segments } from '../components/chip';
 import { SearchField } from '../components/search-field';
 import { Column } from '../components/stacks';
-import { SavedFiltersButton } from '../watchlist/filter-buttons';
 import { LIST_DESCRIPTIONS } from './list-descriptions';
 import { LiveListScreen } from './live-list-screen';
 
@@ -31,7 +30,7 @@ export function DevicesContent({
   }
 
   return (
-    <LiveListScreen title="Devices" actions={<SavedFiltersButton screen="devices" />} list={list}>
+    <LiveListScreen list={list}>
       <SearchField
         label="Device, company or number"
         value={filters.search}

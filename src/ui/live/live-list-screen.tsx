@@ -5,24 +5,22 @@ import { useIsOffline } from '@/hooks/use-connection';
 import type { LiveListState } from '@/hooks/use-live-list';
 import { getProviderName } from '@/models/live/live-query';
 import { haveSameRecallDetails, type LiveRecord } from '@/models/live/live-record';
-import { getCopyDate, type RecordCopy } from '@/models/live/record-copy';
+import { getCopyDate } from '@/models/live/record-copy';
 
 import { Banner } from '../components/banner';
 import type { EmptyStateProps } from '../components/empty-state';
-import { ListScreen, type ListScreenProps } from '../components/list-screen';
+import { ListScreen } from '../components/list-screen';
 import { LiveListFooter } from './live-list-footer';
 import { LiveProvenance } from './live-provenance';
 import { LiveRow } from './live-row';
 import { getNoMatchState } from './no-match-state';
 
-interface LiveListScreenProps extends Pick<
-  ListScreenProps<RecordCopy>,
-  'title' | 'actions' | 'children'
-> {
+interface LiveListScreenProps {
   list: LiveListState;
+  children: ReactNode;
 }
 
-export function LiveListScreen({ list, children, ...screenProps }: LiveListScreenProps): ReactNode {
+export function LiveListScreen({ list, children }: LiveListScreenProps): ReactNode {
   const isOffline = useIsOffline();
   const copyDates = uniq(list.items?.map(getCopyDate));
   const rows = list.items?.map((copy, index, copies) => ({
@@ -31,7 +29,6 @@ export function LiveListScreen({ list, children, ...screenProps }: LiveListScree
   }));
   return (
     <ListScreen
-      {...screenProps}
       // The footer shows a failed next page, where the user is looking.
       list={{ ...list, items: rows, error: list.hasNextPageFailed ? null : list.error }}
       getKey={({ copy }) => copy.record.id}

@@ -7,7 +7,6 @@ import { TRIAL_STATUS_LABELS, trialStatusSchema } from '@/models/live/trial';
 import { ChipRow } from '../components/chip';
 import { Picker } from '../components/picker';
 import { SearchField } from '../components/search-field';
-import { SavedFiltersButton } from '../watchlist/filter-buttons';
 import { LiveListScreen } from './live-list-screen';
 
 const STATUS_OPTIONS = [
@@ -24,11 +23,7 @@ export function TrialsContent({
   updateFilters,
 }: FilterState<'trials'> & { list: LiveListState }): ReactNode {
   return (
-    <LiveListScreen
-      title="Late-stage trials"
-      actions={<SavedFiltersButton screen="trials" />}
-      list={list}
-    >
+    <LiveListScreen list={list}>
       <SearchField
         label="Condition, drug, sponsor or ID"
         value={filters.search}

@@ -15,7 +15,6 @@ import { ReleaseListScreen } from '../release/release-list-screen';
 import { ProductDetail } from '../tracking/product-detail';
 import { formatApplicationNumbers, getRecordDate, getStatusTag } from '../tracking/record-facts';
 import { describeRecordUse, getRecordKey } from '../tracking/record-row';
-import { SavedFiltersButton } from '../watchlist/filter-buttons';
 import { ConditionsOfUse } from './conditions-of-use';
 
 const REGION_OPTIONS = [
@@ -30,11 +29,9 @@ export function CellGeneContent({
 }: FilterState<'cell-gene'> & { list: ListState<CellGeneRecord> }): ReactNode {
   return (
     <ReleaseListScreen
-      title="Cell & gene therapy"
       coverage="US-licensed cell and gene therapies, and EU advanced therapies."
       sourceIds={['cell-gene-products', 'ema-medicines']}
       supportingSourceIds={['purple-book']}
-      actions={<SavedFiltersButton screen="cell-gene" />}
       list={list}
       getKey={getRecordKey}
       renderItem={(listed) => <CellGeneRow listed={listed} />}

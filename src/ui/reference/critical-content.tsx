@@ -14,7 +14,6 @@ import type { TagProps } from '../components/tag';
 import { formatCount, formatMatchCount, joinDetails } from '../formatting';
 import { openMedicine } from '../navigation';
 import { ReleaseListScreen } from '../release/release-list-screen';
-import { SavedFiltersButton } from '../watchlist/filter-buttons';
 
 interface CriticalContentProps extends FilterState<'critical'> {
   list: ListState<CriticalEntry> & { totalCount: number | undefined };
@@ -32,12 +31,10 @@ export function CriticalContent({ list, filters, updateFilters }: CriticalConten
   return (
     <>
       <ReleaseListScreen
-        title="Critical medicines"
         countText={formatMatchCount(list.items?.length, list.totalCount, 'EU entries')}
         coverage="The Union list names substances. A linked product may use another route."
         details={<ExternalLink label="EMA’s list" url={CRITICAL_LIST_URL} />}
         sourceIds={['critical-medicines']}
-        actions={<SavedFiltersButton screen="critical" />}
         list={list}
         getKey={(entry) => joinDetails(entry.atcCode, entry.substance, entry.route)}
         getSectionTitle={(entry) => entry.groupHeading ?? ''}

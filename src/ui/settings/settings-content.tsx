@@ -23,7 +23,7 @@ interface SettingsContentProps {
 
 export function SettingsContent({ settings, onChange, release }: SettingsContentProps): ReactNode {
   return (
-    <ScrollScreen title="Settings">
+    <ScrollScreen>
       <DataAgeBanner />
       {settings && (
         <RefreshSection

@@ -13,6 +13,7 @@ import { goBack } from '../navigation';
 import { useColors } from '../theme';
 import { darkColors, headerTypography, type Colors } from '../tokens';
 import { RenderErrorScreen } from './error-screens';
+import { FIXED_HEADERS } from './fixed-headers';
 
 const HEADER_OPTIONS: NativeStackNavigationOptions = {
   title: '',
@@ -20,16 +21,16 @@ const HEADER_OPTIONS: NativeStackNavigationOptions = {
   // The system's button is absent on a screen opened by a link, and acts twice on a double tap.
   headerLeft: () => <IconButton label="Back" icon="back" onPress={goBack} />,
 };
-const HOME_OPTIONS: NativeStackNavigationOptions = { title: 'Twindocket', headerShown: false };
 
-/** The app's one navigator. A screen passes its `title` and `actions` to its frame. */
+/** The app's one navigator. A screen without a fixed header passes `title` and `actions` to its frame. */
 export function AppStack(): ReactNode {
   const colors = useColors();
   return (
     <NavigationThemeProvider value={createNavigationTheme(colors)}>
-      <Stack screenOptions={HEADER_OPTIONS} unstable_screenErrorBoundary={RenderErrorScreen}>
-        <Stack.Screen name="index" options={HOME_OPTIONS} />
-      </Stack>
+      <Stack
+        screenOptions={({ route }) => ({ ...HEADER_OPTIONS, ...FIXED_HEADERS[route.name] })}
+        unstable_screenErrorBoundary={RenderErrorScreen}
+      />
     </NavigationThemeProvider>
   );
 }

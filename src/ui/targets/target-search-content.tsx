@@ -13,7 +13,6 @@ import { SelectableMedicineRow, SelectionFooter } from '../compare/selection';
 import { SearchField } from '../components/search-field';
 import type { TagProps } from '../components/tag';
 import { ReleaseListScreen } from '../release/release-list-screen';
-import { SavedFiltersButton } from '../watchlist/filter-buttons';
 
 const GROUP_TITLES: Record<MolecularMatch['kind'], string> = {
   target: 'Acts on the target',
@@ -30,10 +29,8 @@ export function TargetSearchContent({
   const isSearching = filters.search.trim().length >= MINIMUM_MOLECULAR_QUERY_LENGTH;
   return (
     <ReleaseListScreen
-      title="Targets & biomarkers"
       coverage="Authorised medicines whose label is available in Twindocket. Others may name the same target."
       sourceIds={['eu-labels', 'us-labels']}
-      actions={<SavedFiltersButton screen="targets" />}
       list={list}
       getKey={({ group, medicine }) => `${group} ${medicine.id}`}
       getSectionTitle={({ group }) => GROUP_TITLES[group]}

@@ -18,7 +18,7 @@ import { SearchField } from '../components/search-field';
 import { formatCount, formatMatchCount } from '../formatting';
 import { FirstRecordPreloader } from '../preloaders';
 import { ReleaseListScreen } from '../release/release-list-screen';
-import { ClearFiltersButton, SavedFiltersButton } from '../watchlist/filter-buttons';
+import { ClearFiltersButton } from '../watchlist/filter-buttons';
 import { DateRangePicker } from './date-range-picker';
 import { getRecordKey, RecordRow } from './record-row';
 import { EU_FLAG_LABELS, EU_STATUS_LABELS } from './status-labels';
@@ -35,12 +35,10 @@ export function EuListContent({
 }: FilterState<'eu'> & { list: RegionalList }): ReactNode {
   return (
     <ReleaseListScreen
-      title="EU medicines"
       countText={formatMatchCount(list.matchCount, list.totalCount, 'medicines')}
       coverage="Centrally assessed human medicines. National authorisations are not covered."
       sourceIds={['ema-medicines']}
       supportingSourceIds={SUPPORTING_SOURCE_IDS.EU}
-      actions={<SavedFiltersButton screen="eu" />}
       list={list}
       getKey={getRecordKey}
       renderItem={(listed) => (

@@ -18,7 +18,6 @@ export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNod
   const actionDateCount = list.items?.filter((item) => item.region === 'US').length;
   return (
     <ReleaseListScreen
-      title="Upcoming dates"
       coverage="Estimated EC decisions on new medicines and new uses, and the US action dates that companies have reported. FDA publishes no action dates."
       sourceIds={['ema-medicines', 'action-dates']}
       supportingSourceIds={['union-register', 'ema-post-authorisation', 'drugs-fda', 'sec-filings']}

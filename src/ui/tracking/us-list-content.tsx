@@ -14,7 +14,7 @@ import { SearchField } from '../components/search-field';
 import { formatMatchCount } from '../formatting';
 import { FirstRecordPreloader } from '../preloaders';
 import { ReleaseListScreen } from '../release/release-list-screen';
-import { ClearFiltersButton, SavedFiltersButton } from '../watchlist/filter-buttons';
+import { ClearFiltersButton } from '../watchlist/filter-buttons';
 import { DateRangePicker } from './date-range-picker';
 import { NovelCoverageBanner } from './novel-coverage-banner';
 import { getRecordKey, RecordRow } from './record-row';
@@ -27,12 +27,10 @@ export function UsListContent({
 }: FilterState<'us'> & { list: RegionalList }): ReactNode {
   return (
     <ReleaseListScreen
-      title="US drug approvals"
       countText={formatMatchCount(list.matchCount, list.totalCount, 'brands')}
       coverage="Brands approved under an NDA or a BLA. Generics are not listed."
       sourceIds={['drugs-fda']}
       supportingSourceIds={SUPPORTING_SOURCE_IDS.US}
-      actions={<SavedFiltersButton screen="us" />}
       list={list}
       getKey={getRecordKey}
       renderItem={(listed) => (

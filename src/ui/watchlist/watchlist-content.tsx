@@ -17,9 +17,10 @@ import type { WatchItem } from '@/models/user/watch-item';
 
 import { describeSavedFilter } from '../areas';
 import { EVENT_SOURCES } from '../brief/event-sources';
-import { IconButton, TextButton } from '../components/button';
+import { TextButton } from '../components/button';
 import { ListScreen } from '../components/list-screen';
 import { formatCount } from '../formatting';
+import { openRemovedEntries } from '../navigation';
 import { SourceLine } from '../release/source-line';
 import { openFilteredCondition } from '../search/links';
 import { DeletableRow } from './deletable-row';
@@ -58,12 +59,10 @@ export function WatchlistContent({
     attemptWrite(() => markSeen(changedIds));
   }
 
-  // The keys stop a recycled row from keeping the swipe position of a deleted one.
   function renderEntry(entry: Entry): ReactNode {
     if ('screen' in entry) {
       return (
         <DeletableRow
-          key={entry.id}
           title={entry.name}
           subtitle={describeSavedFilter(entry)}
           onPress={() => openSavedFilter(entry)}
@@ -74,7 +73,6 @@ export function WatchlistContent({
     if ('item' in entry) {
       return (
         <WatchedMedicineRow
-          key={entry.item.id}
           watched={entry}
           upcomingDates={upcomingDatesById[entry.item.targetId] ?? []}
           today={today}
@@ -82,16 +80,12 @@ export function WatchlistContent({
         />
       );
     }
-    return (
-      <WatchItemRow key={entry.id} item={entry} onDelete={() => watchlist.removeItems([entry])} />
-    );
+    return <WatchItemRow item={entry} onDelete={() => watchlist.removeItems([entry])} />;
   }
 
   return (
     <ListScreen
-      title="Watchlist"
       subtitle={hasSourceLine ? undefined : PRIVACY_TEXT}
-      actions={<IconButton label="Recently removed" icon="removed" onPress={openRemovedEntries} />}
       listFooter={
         removedCount > 0 && (
           <TextButton
@@ -141,8 +135,4 @@ function openSavedFilter({ screen, params }: SavedFilter): void {
   if (screen === 'condition') return openFilteredCondition(parseFilters(screen, params));
   replaceFilters(screen, params);
   router.push(`/${screen}`);
-}
-
-function openRemovedEntries(): void {
-  router.push('/removed');
 }
