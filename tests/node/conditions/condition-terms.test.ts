@@ -73,7 +73,9 @@ describe('the vocabulary of conditions', () => {
   test.each([
     ['pulmonary arterial hypertension', 'Pulmonary arterial hypertension'],
     ['ocular hypertension', 'Ocular hypertension'],
-    ['central diabetes insipidus', 'Diabetes insipidus'],
+    ['diabetes insipidus', 'Diabetes insipidus'],
+    ['pretibial myxedema', 'Pretibial myxoedema'],
+    ['hepatitis C virus (HCV) infection', 'Hepatitis C'],
     ['non-small-cell lung carcinoma', 'Non-small cell lung cancer'],
     ['non-Hodgkin’s lymphoma', 'Non-Hodgkin lymphoma'],
     ['nonvalvular atrial fibrillation', 'Non-valvular atrial fibrillation'],
@@ -85,6 +87,16 @@ describe('the vocabulary of conditions', () => {
     ['German measles', 'Rubella'],
   ])('reads "%s" as a whole, not as the shorter term within it', (text, expectedLabel) => {
     expect(findLabels(text)).toEqual([expectedLabel]);
+  });
+
+  test.each([
+    ['bone infections', 'Bone and joint infections'],
+    ['psychomotor seizures', 'Focal seizures'],
+    ['uric acid lithiasis', 'Urinary stones'],
+    ['topical anesthesia', 'Local anaesthesia'],
+    ['low back pain', 'Back pain'],
+  ])('takes "%s" for a kind of %s, not for its synonym', (text, expectedAncestor) => {
+    expect(listAncestors(findLabels(text)[0])).toContain(expectedAncestor);
   });
 
   test('lists a phrase as a non-condition only where a condition would match within it', () => {

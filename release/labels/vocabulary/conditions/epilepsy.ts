@@ -1,0 +1,115 @@
+import type { ConditionTerm } from './condition-term';
+
+export const EPILEPSY_TERMS: ConditionTerm[] = [
+  {
+    label: 'CDKL5 deficiency disorder',
+    synonyms: ['cyclin-dependent kinase-like 5 deficiency disorder'],
+  },
+  { label: 'Epilepsy' },
+  {
+    label: 'Developmental and epileptic encephalopathy',
+    parents: ['Epilepsy'],
+    synonyms: ['epileptic encephalopathy'],
+  },
+  {
+    label: 'Dravet syndrome',
+    parents: ['Epilepsy'],
+    synonyms: ['severe myoclonic epilepsy in infancy', 'severe myoclonic epilepsy of infancy'],
+  },
+  { label: 'Idiopathic generalised epilepsy', parents: ['Epilepsy'] },
+  { label: 'Infantile spasms', parents: ['Epilepsy'], synonyms: ["West's syndrome"] },
+  { label: 'Juvenile myoclonic epilepsy', parents: ['Epilepsy'] },
+  {
+    label: 'Lennox-Gastaut syndrome',
+    parents: ['Epilepsy'],
+    synonyms: ['petit mal variant'],
+    abbreviations: ['LGS'],
+  },
+  { label: 'Progressive myoclonic epilepsy', parents: ['Epilepsy'] },
+  {
+    label: 'Pyridoxine-dependent epilepsy',
+    parents: ['Epilepsy'],
+    synonyms: ['pyridoxine-dependent seizures'],
+  },
+  {
+    label: 'Seizures',
+    synonyms: [
+      'convulsions',
+      'seizure disorders',
+      'convulsive disorders',
+      'epileptic seizures',
+      'convulsive seizures',
+    ],
+  },
+  {
+    label: 'Absence seizures',
+    parents: ['Seizures', 'Epilepsy'],
+    synonyms: ['petit mal', 'absence epilepsy', 'petit mal seizures', 'petit mal epilepsy'],
+  },
+  { label: 'Atonic seizures', parents: ['Seizures'], synonyms: ['akinetic seizures'] },
+  { label: 'Drop seizures', parents: ['Seizures'], synonyms: ['drop attacks'] },
+  { label: 'Febrile seizures', parents: ['Seizures'] },
+  {
+    label: 'Focal seizures',
+    parents: ['Seizures', 'Epilepsy'],
+    synonyms: [
+      'partial-onset seizures',
+      'focal-onset seizures',
+      'partial seizures',
+      'focal epilepsy',
+      'partial epilepsy',
+      'cortical focal seizures',
+    ],
+  },
+  {
+    label: 'Complex partial seizures',
+    parents: ['Focal seizures'],
+    synonyms: [
+      'psychomotor seizures',
+      'temporal lobe seizures',
+      'partial seizures with complex symptomatology',
+      'focal impaired awareness seizures',
+      'psychomotor epilepsy',
+    ],
+  },
+  {
+    label: 'Simple partial seizures',
+    parents: ['Focal seizures'],
+    synonyms: ['focal aware seizures'],
+  },
+  { label: 'Temporal lobe epilepsy', parents: ['Focal seizures'] },
+  { label: 'Generalised seizures', parents: ['Seizures'] },
+  {
+    label: 'Generalised tonic-clonic seizures',
+    parents: ['Seizures', 'Epilepsy'],
+    synonyms: [
+      'tonic-clonic seizures',
+      'grand mal',
+      'grand mal seizures',
+      'grand mal epilepsy',
+      'major motor seizures',
+      'tonic-clonic convulsions',
+    ],
+  },
+  {
+    label: 'Primary generalised tonic-clonic seizures',
+    parents: ['Generalised tonic-clonic seizures'],
+    synonyms: ['PGTC seizures'],
+  },
+  { label: 'Minor motor seizures', parents: ['Seizures'] },
+  {
+    label: 'Mixed seizure patterns',
+    parents: ['Seizures'],
+    synonyms: ['mixed seizures', 'multiple seizure types', 'mixed seizure types'],
+  },
+  { label: 'Myoclonic seizures', parents: ['Seizures', 'Epilepsy'] },
+  { label: 'Neonatal seizures', parents: ['Seizures'] },
+  { label: 'Secondarily generalised seizures', parents: ['Seizures'] },
+  {
+    label: 'Seizure clusters',
+    parents: ['Seizures'],
+    synonyms: ['acute repetitive seizures', 'cluster seizures'],
+  },
+  { label: 'Status epilepticus', parents: ['Seizures'] },
+  { label: 'Tonic seizures', parents: ['Seizures'] },
+];

@@ -1,0 +1,123 @@
+import type { ConditionTerm } from './condition-term';
+
+export const LYSOSOMAL_STORAGE_DISORDER_TERMS: ConditionTerm[] = [
+  { label: 'Lysosomal storage disorders' },
+  {
+    label: 'Acid sphingomyelinase deficiency',
+    parents: ['Lysosomal storage disorders'],
+    abbreviations: ['ASMD'],
+  },
+  { label: 'Alpha-mannosidosis', parents: ['Lysosomal storage disorders'] },
+  { label: 'Cystinosis', parents: ['Lysosomal storage disorders'] },
+  { label: 'Nephropathic cystinosis', parents: ['Cystinosis'] },
+  { label: 'Danon disease', parents: ['Lysosomal storage disorders'] },
+  {
+    label: 'Fabry disease',
+    parents: ['Lysosomal storage disorders'],
+    synonyms: ['alpha-galactosidase A deficiency', 'Anderson-Fabry disease'],
+  },
+  { label: 'Gaucher disease', parents: ['Lysosomal storage disorders'] },
+  {
+    label: 'Gaucher disease type 1',
+    parents: ['Gaucher disease'],
+    synonyms: ['type 1 Gaucher disease', 'type I Gaucher disease'],
+  },
+  {
+    label: 'Gaucher disease type 3',
+    parents: ['Gaucher disease'],
+    synonyms: ['type 3 Gaucher disease'],
+  },
+  { label: 'GM1 gangliosidosis', parents: ['Lysosomal storage disorders'] },
+  { label: 'GM2 gangliosidosis', parents: ['Lysosomal storage disorders'] },
+  { label: 'Sandhoff disease', parents: ['GM2 gangliosidosis'] },
+  { label: 'Tay-Sachs disease', parents: ['GM2 gangliosidosis'] },
+  { label: 'Krabbe disease', parents: ['Lysosomal storage disorders'] },
+  {
+    label: 'Lysosomal acid lipase deficiency',
+    parents: ['Lysosomal storage disorders'],
+    synonyms: ['LAL deficiency'],
+  },
+  { label: 'Wolman disease', parents: ['Lysosomal acid lipase deficiency'] },
+  {
+    label: 'Metachromatic leukodystrophy',
+    parents: ['Lysosomal storage disorders'],
+    abbreviations: ['MLD'],
+  },
+  { label: 'Mucopolysaccharidosis', parents: ['Lysosomal storage disorders'] },
+  {
+    label: 'Mucopolysaccharidosis I',
+    parents: ['Mucopolysaccharidosis'],
+    synonyms: ['mucopolysaccharidosis type I'],
+    abbreviations: ['MPS I'],
+  },
+  { label: 'Hurler syndrome', parents: ['Mucopolysaccharidosis I'] },
+  { label: 'Hurler-Scheie syndrome', parents: ['Mucopolysaccharidosis I'] },
+  { label: 'Scheie syndrome', parents: ['Mucopolysaccharidosis I'] },
+  {
+    label: 'Mucopolysaccharidosis II',
+    parents: ['Mucopolysaccharidosis'],
+    synonyms: ['mucopolysaccharidosis type II', 'Hunter syndrome'],
+    abbreviations: ['MPS II'],
+  },
+  {
+    label: 'Mucopolysaccharidosis III',
+    parents: ['Mucopolysaccharidosis'],
+    synonyms: ['mucopolysaccharidosis type III', 'Sanfilippo syndrome'],
+    abbreviations: ['MPS III'],
+  },
+  {
+    label: 'Mucopolysaccharidosis IIIA',
+    parents: ['Mucopolysaccharidosis III'],
+    synonyms: ['mucopolysaccharidosis type IIIA', 'Sanfilippo syndrome type A'],
+    abbreviations: ['MPS IIIA'],
+  },
+  {
+    label: 'Mucopolysaccharidosis IVA',
+    parents: ['Mucopolysaccharidosis'],
+    synonyms: [
+      'mucopolysaccharidosis type IVA',
+      'mucopolysaccharidosis, type IVA',
+      'Morquio A syndrome',
+    ],
+    abbreviations: ['MPS IVA'],
+  },
+  {
+    label: 'Mucopolysaccharidosis VI',
+    parents: ['Mucopolysaccharidosis'],
+    synonyms: ['mucopolysaccharidosis type VI', 'Maroteaux-Lamy syndrome'],
+    abbreviations: ['MPS VI'],
+  },
+  {
+    label: 'Mucopolysaccharidosis VII',
+    parents: ['Mucopolysaccharidosis'],
+    synonyms: ['mucopolysaccharidosis type VII', 'Sly syndrome'],
+    abbreviations: ['MPS VII'],
+  },
+  {
+    label: 'Neuronal ceroid lipofuscinosis',
+    parents: ['Lysosomal storage disorders'],
+    synonyms: ['Batten disease'],
+  },
+  {
+    label: 'CLN2 disease',
+    parents: ['Neuronal ceroid lipofuscinosis'],
+    synonyms: ['neuronal ceroid lipofuscinosis type 2', 'tripeptidyl peptidase 1 deficiency'],
+  },
+  {
+    label: 'Niemann-Pick disease type C',
+    parents: ['Lysosomal storage disorders'],
+    synonyms: ['Niemann-Pick type C disease', 'Niemann-Pick type C'],
+  },
+  {
+    label: 'Pompe disease',
+    parents: ['Lysosomal storage disorders'],
+    synonyms: [
+      'acid alpha-glucosidase deficiency',
+      'acid maltase deficiency',
+      'GAA deficiency',
+      'glycogen storage disease type II',
+    ],
+  },
+  { label: 'Infantile-onset Pompe disease', parents: ['Pompe disease'], abbreviations: ['IOPD'] },
+  { label: 'Late-onset Pompe disease', parents: ['Pompe disease'], abbreviations: ['LOPD'] },
+];

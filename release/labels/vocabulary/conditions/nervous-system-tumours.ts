@@ -1,0 +1,45 @@
+import type { ConditionTerm } from './condition-term';
+
+export const NERVOUS_SYSTEM_TUMOUR_TERMS: ConditionTerm[] = [
+  {
+    label: 'Central nervous system tumours',
+    parents: ['Solid tumours'],
+    synonyms: ['CNS tumours'],
+  },
+  {
+    label: 'Brain tumours',
+    parents: ['Central nervous system tumours'],
+    synonyms: ['brain neoplasms', 'intracranial tumours', 'cerebral tumours'],
+  },
+  { label: 'Craniopharyngioma', parents: ['Brain tumours'] },
+  { label: 'Glioma', parents: ['Brain tumours'] },
+  { label: 'Astrocytoma', parents: ['Glioma'] },
+  { label: 'Subependymal giant cell astrocytoma', parents: ['Astrocytoma'] },
+  { label: 'Brainstem glioma', parents: ['Glioma'], synonyms: ['brain stem glioma'] },
+  {
+    label: 'Diffuse intrinsic pontine glioma',
+    parents: ['Brainstem glioma'],
+    abbreviations: ['DIPG'],
+  },
+  { label: 'Diffuse midline glioma', parents: ['Glioma'] },
+  { label: 'Ependymoma', parents: ['Glioma'] },
+  {
+    label: 'High-grade glioma',
+    parents: ['Glioma'],
+    synonyms: ['malignant glioma'],
+    abbreviations: ['HGG'],
+  },
+  { label: 'Anaplastic astrocytoma', parents: ['High-grade glioma', 'Astrocytoma'] },
+  { label: 'Glioblastoma', parents: ['High-grade glioma'], synonyms: ['glioblastoma multiforme'] },
+  { label: 'Low-grade glioma', parents: ['Glioma'], abbreviations: ['LGG'] },
+  { label: 'Oligodendroglioma', parents: ['Glioma'] },
+  { label: 'Optic pathway glioma', parents: ['Glioma'] },
+  { label: 'Medulloblastoma', parents: ['Brain tumours'] },
+  { label: 'Meningioma', parents: ['Brain tumours'] },
+  { label: 'Haemangioblastoma' },
+  { label: 'Neuroblastoma', parents: ['Solid tumours'] },
+  { label: 'Ganglioneuroblastoma', parents: ['Neuroblastoma'] },
+  { label: 'Plexiform neurofibroma' },
+  { label: 'Retinoblastoma', parents: ['Solid tumours'] },
+  { label: 'Vestibular schwannoma', synonyms: ['acoustic neuroma'] },
+];

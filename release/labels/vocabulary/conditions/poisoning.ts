@@ -1,0 +1,253 @@
+import type { ConditionTerm } from './condition-term';
+
+export const POISONING_TERMS: ConditionTerm[] = [
+  { label: 'Acute radiation syndrome', synonyms: ['radiation sickness'] },
+  {
+    label: 'Haematopoietic acute radiation syndrome',
+    parents: ['Acute radiation syndrome'],
+    synonyms: [
+      'haematopoietic syndrome of acute radiation syndrome',
+      'haematopoietic subsyndrome of acute radiation syndrome',
+      'haematopoietic sub-syndrome of acute radiation syndrome',
+    ],
+    abbreviations: ['H-ARS'],
+  },
+  {
+    label: 'Aluminium overload',
+    synonyms: ['aluminum overload', 'aluminium toxicity', 'aluminum toxicity'],
+  },
+  {
+    label: 'Anticoagulation reversal',
+    synonyms: [
+      'reversal of anticoagulation',
+      'reversal of its anticoagulant effects',
+      'reversal of the anticoagulant effects',
+    ],
+  },
+  {
+    label: 'Heparin reversal',
+    parents: ['Anticoagulation reversal'],
+    synonyms: ['heparin neutralisation', 'neutralisation of heparin', 'reversal of heparin'],
+  },
+  {
+    label: 'Warfarin reversal',
+    parents: ['Anticoagulation reversal'],
+    synonyms: ['reversal of warfarin'],
+  },
+  {
+    label: 'Delayed methotrexate elimination',
+    synonyms: ['delayed methotrexate clearance', 'impaired methotrexate elimination'],
+  },
+  { label: 'Envenomation', synonyms: ['envenoming'] },
+  {
+    label: 'Black widow spider envenomation',
+    parents: ['Envenomation'],
+    synonyms: ['black widow spider bites', 'latrodectism'],
+  },
+  { label: 'Scorpion envenomation', parents: ['Envenomation'], synonyms: ['scorpion sting'] },
+  { label: 'Snake envenomation', parents: ['Envenomation'], synonyms: ['snakebite', 'snake bite'] },
+  { label: 'Coral snake envenomation', parents: ['Snake envenomation'] },
+  {
+    label: 'Pit viper envenomation',
+    parents: ['Snake envenomation'],
+    synonyms: [
+      'crotalid envenomation',
+      'North American crotalid envenomation',
+      'North American pit viper envenomation',
+    ],
+  },
+  {
+    label: 'Rattlesnake envenomation',
+    parents: ['Pit viper envenomation'],
+    synonyms: ['North American rattlesnake envenomation'],
+  },
+  { label: 'Extravasation' },
+  { label: 'Anthracycline extravasation', parents: ['Extravasation'] },
+  { label: 'Food poisoning' },
+  { label: 'Internal contamination' },
+  { label: 'Malignant hyperthermia', synonyms: ['malignant hyperpyrexia'] },
+  { label: 'Opioid-induced respiratory depression', parents: ['Respiratory depression'] },
+  { label: 'Poisoning', isGeneral: true },
+  { label: 'Alcohol intoxication', parents: ['Poisoning'], synonyms: ['alcohol poisoning'] },
+  {
+    label: 'Anticholinergic poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['anticholinergic toxicity', 'anticholinergic syndrome'],
+  },
+  {
+    label: 'Anticholinesterase poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['cholinesterase inhibitor poisoning'],
+  },
+  {
+    label: 'Barbiturate poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['barbiturate intoxication', 'barbiturate overdose'],
+  },
+  {
+    label: 'Benzodiazepine overdose',
+    parents: ['Poisoning'],
+    synonyms: ['benzodiazepine overdosage'],
+  },
+  { label: 'Beta-blocker overdose', parents: ['Poisoning'] },
+  { label: 'Carbamate poisoning', parents: ['Poisoning'] },
+  {
+    label: 'Carbon monoxide poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['carbon monoxide intoxication'],
+  },
+  { label: 'Curare overdose', parents: ['Poisoning'], synonyms: ['curare overdosage'] },
+  {
+    label: 'Cyanide poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['cyanide intoxication', 'cyanide toxicity'],
+  },
+  {
+    label: 'Digoxin toxicity',
+    parents: ['Poisoning'],
+    synonyms: [
+      'digitalis intoxication',
+      'digitalis toxicity',
+      'digoxin intoxication',
+      'digoxin overdose',
+      'digitalis poisoning',
+      'digoxin poisoning',
+    ],
+  },
+  {
+    label: 'Ethylene glycol poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['antifreeze poisoning', 'ethylene glycol intoxication'],
+  },
+  { label: 'Fluorouracil or capecitabine overdose', parents: ['Poisoning'] },
+  {
+    label: 'Folic acid antagonist overdose',
+    parents: ['Poisoning'],
+    synonyms: ['overdosage of folic acid antagonists', 'overdose of folic acid antagonists'],
+  },
+  { label: 'Heavy metal poisoning', parents: ['Poisoning'] },
+  { label: 'Arsenic poisoning', parents: ['Heavy metal poisoning'] },
+  { label: 'Gold poisoning', parents: ['Heavy metal poisoning'] },
+  {
+    label: 'Lead poisoning',
+    parents: ['Heavy metal poisoning'],
+    synonyms: ['lead intoxication', 'plumbism', 'lead toxicity'],
+  },
+  { label: 'Lead encephalopathy', parents: ['Lead poisoning'] },
+  {
+    label: 'Manganese poisoning',
+    parents: ['Heavy metal poisoning'],
+    synonyms: ['manganese intoxication'],
+  },
+  { label: 'Mercury poisoning', parents: ['Heavy metal poisoning'] },
+  { label: 'Thallium poisoning', parents: ['Heavy metal poisoning'] },
+  { label: 'Heparin overdose', parents: ['Poisoning'], synonyms: ['heparin overdosage'] },
+  { label: 'Insecticide poisoning', parents: ['Poisoning'] },
+  {
+    label: 'Iron poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['iron intoxication', 'iron overdose'],
+  },
+  {
+    label: 'Isoniazid poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['isoniazid overdose', 'INH poisoning'],
+  },
+  {
+    label: 'Local anaesthetic toxicity',
+    parents: ['Poisoning'],
+    synonyms: ['local anaesthetic systemic toxicity'],
+  },
+  {
+    label: 'Methanol poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['methyl alcohol poisoning', 'methanol intoxication'],
+  },
+  {
+    label: 'Methotrexate toxicity',
+    parents: ['Poisoning'],
+    synonyms: [
+      'methotrexate overdose',
+      'methotrexate overdosage',
+      'toxic effects of methotrexate',
+      'toxic plasma methotrexate concentrations',
+    ],
+  },
+  {
+    label: 'Mushroom poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['muscarinic mushroom poisoning'],
+  },
+  {
+    label: 'Nerve agent poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['nerve agent intoxication', 'nerve gas poisoning'],
+  },
+  {
+    label: 'Soman poisoning',
+    parents: ['Nerve agent poisoning'],
+    synonyms: ['soman nerve agent poisoning'],
+  },
+  {
+    label: 'Opioid overdose',
+    parents: ['Poisoning'],
+    synonyms: [
+      'opioid overdosage',
+      'narcotic overdose',
+      'narcotic overdosage',
+      'opiate overdose',
+      'opioid intoxication',
+      'opioid poisoning',
+    ],
+  },
+  {
+    label: 'Organophosphate poisoning',
+    parents: ['Poisoning'],
+    synonyms: [
+      'organophosphorus poisoning',
+      'organophosphorous poisoning',
+      'organophosphorus insecticide poisoning',
+      'organophosphate insecticide poisoning',
+    ],
+  },
+  {
+    label: 'Overdose',
+    parents: ['Poisoning'],
+    synonyms: ['overdosage', 'drug overdose', 'drug overdosage', 'drug intoxication'],
+    isGeneral: true,
+  },
+  {
+    label: 'Paracetamol overdose',
+    parents: ['Poisoning'],
+    synonyms: [
+      'acetaminophen overdose',
+      'acetaminophen overdosage',
+      'acetaminophen poisoning',
+      'paracetamol poisoning',
+      'acetaminophen toxicity',
+      'overdose of acetaminophen',
+    ],
+  },
+  {
+    label: 'Salicylate poisoning',
+    parents: ['Poisoning'],
+    synonyms: ['salicylate intoxication', 'salicylate overdose'],
+  },
+  { label: 'Tricyclic antidepressant overdose', parents: ['Poisoning'] },
+  {
+    label: 'Reversal of benzodiazepine sedation',
+    synonyms: [
+      'reversal of the sedative effects of benzodiazepines',
+      'reversal of the central sedative effects of benzodiazepines',
+    ],
+  },
+  {
+    label: 'Reversal of opioid effects',
+    synonyms: [
+      'reversal of opioid depression',
+      'reversal of narcotic depression',
+      'reversal of opioid drug effects',
+    ],
+  },
+  { label: 'Serotonin syndrome' },
+];

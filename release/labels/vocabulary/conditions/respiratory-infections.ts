@@ -1,0 +1,111 @@
+import type { ConditionTerm } from './condition-term';
+
+export const RESPIRATORY_INFECTION_TERMS: ConditionTerm[] = [
+  {
+    label: 'Ear, nose and throat infections',
+    parents: ['Infections'],
+    synonyms: [
+      'infections of the ear, nose, and throat',
+      'infections of the ear, nose and throat',
+      'ear, nose, and throat infections',
+      'ENT infections',
+    ],
+  },
+  {
+    label: 'Ear infections',
+    parents: ['Ear, nose and throat infections'],
+    synonyms: ['infections of the ear', 'otic infections'],
+  },
+  { label: 'Epiglottitis', parents: ['Ear, nose and throat infections'] },
+  { label: 'Mastoiditis', parents: ['Ear, nose and throat infections'] },
+  {
+    label: 'Peritonsillar abscess',
+    parents: ['Ear, nose and throat infections', 'Abscess'],
+    synonyms: ['quinsy'],
+  },
+  { label: 'Lower respiratory tract disease', abbreviations: ['LRTD'] },
+  {
+    label: 'Respiratory tract infections',
+    parents: ['Infections'],
+    synonyms: ['infections of the respiratory tract', 'respiratory infections'],
+  },
+  {
+    label: 'Lower respiratory tract infections',
+    parents: ['Respiratory tract infections'],
+    synonyms: ['infections of the lower respiratory tract', 'lower respiratory infections'],
+    abbreviations: ['LRTI'],
+  },
+  {
+    label: 'Empyema',
+    parents: ['Lower respiratory tract infections'],
+    synonyms: ['pleural empyema', 'thoracic empyema'],
+  },
+  { label: 'Lung abscess', parents: ['Lower respiratory tract infections', 'Abscess'] },
+  { label: 'Pneumonia', parents: ['Lower respiratory tract infections'] },
+  { label: 'Aspiration pneumonia', parents: ['Pneumonia'] },
+  { label: 'Atypical pneumonia', parents: ['Pneumonia'] },
+  { label: 'Bronchopneumonia', parents: ['Pneumonia'] },
+  {
+    label: 'Community-acquired pneumonia',
+    parents: ['Pneumonia'],
+    synonyms: ['community-acquired bacterial pneumonia'],
+    abbreviations: ['CABP'],
+  },
+  { label: 'Healthcare-associated pneumonia', parents: ['Pneumonia'] },
+  {
+    label: 'Hospital-acquired pneumonia',
+    parents: ['Pneumonia'],
+    synonyms: ['nosocomial pneumonia', 'hospital-acquired bacterial pneumonia'],
+    abbreviations: ['HABP'],
+  },
+  {
+    label: 'Ventilator-associated pneumonia',
+    parents: ['Hospital-acquired pneumonia'],
+    synonyms: ['ventilator-associated bacterial pneumonia'],
+    abbreviations: ['VAP', 'VABP'],
+  },
+  { label: 'Lobar pneumonia', parents: ['Pneumonia'] },
+  {
+    label: 'Mycoplasma pneumonia',
+    parents: ['Pneumonia', 'Mycoplasma infections'],
+    synonyms: ['mycoplasmal pneumonia'],
+  },
+  { label: 'Necrotising pneumonia', parents: ['Pneumonia'] },
+  { label: 'Pneumococcal pneumonia', parents: ['Pneumonia', 'Pneumococcal disease'] },
+  {
+    label: 'Pulmonary infection',
+    parents: ['Lower respiratory tract infections'],
+    synonyms: [
+      'lung infection',
+      'bronchopulmonary infections',
+      'broncho-pulmonary infections',
+      'infections of the lung',
+    ],
+  },
+  {
+    label: 'Upper respiratory tract infections',
+    parents: ['Respiratory tract infections'],
+    synonyms: ['infections of the upper respiratory tract', 'upper respiratory infections'],
+    abbreviations: ['URTI'],
+  },
+  {
+    label: 'Nasopharyngitis',
+    parents: ['Upper respiratory tract infections'],
+    synonyms: ['rhinopharyngitis'],
+  },
+  { label: 'Pharyngitis', parents: ['Upper respiratory tract infections'] },
+  {
+    label: 'Pharyngitis/tonsillitis',
+    parents: ['Pharyngitis', 'Tonsillitis'],
+    synonyms: ['tonsillitis/pharyngitis', 'pharyngotonsillitis', 'tonsillopharyngitis'],
+  },
+  {
+    label: 'Streptococcal pharyngitis',
+    parents: ['Pharyngitis', 'Streptococcal infections'],
+    synonyms: ['strep throat', 'streptococcal sore throat'],
+  },
+  { label: 'Throat infections', parents: ['Upper respiratory tract infections'] },
+  { label: 'Tonsillitis', parents: ['Upper respiratory tract infections'] },
+  { label: 'Tracheitis' },
+  { label: 'Tracheobronchitis' },
+];

@@ -1,0 +1,98 @@
+import type { ConditionTerm } from './condition-term';
+
+export const SKIN_INFECTION_TERMS: ConditionTerm[] = [
+  { label: 'Lymphadenitis' },
+  { label: 'Lymphangitis' },
+  {
+    label: 'Skin and soft tissue infections',
+    parents: ['Infections'],
+    synonyms: [
+      'skin and skin structure infection',
+      'skin structure infections',
+      'infections of the skin and skin structure',
+      'infections of the skin and soft tissue',
+      'skin or skin structure infections',
+      'skin/skin structure infections',
+      'infections of skin and soft tissue',
+    ],
+    abbreviations: ['SSTI', 'SSSI'],
+  },
+  {
+    label: 'Acute bacterial skin and skin structure infections',
+    parents: ['Bacterial infections', 'Skin and soft tissue infections'],
+    abbreviations: ['ABSSSI'],
+  },
+  {
+    label: 'Carbuncles',
+    parents: ['Skin and soft tissue infections'],
+    synonyms: ['carbunculosis'],
+  },
+  { label: 'Cellulitis', parents: ['Skin and soft tissue infections'] },
+  {
+    label: 'Complicated skin and soft tissue infections',
+    parents: ['Skin and soft tissue infections'],
+    synonyms: ['complicated skin and skin structure infection'],
+    abbreviations: ['cSSTI', 'cSSSI'],
+  },
+  { label: 'Diabetic foot infections', parents: ['Skin and soft tissue infections'] },
+  { label: 'Ecthyma', parents: ['Skin and soft tissue infections'] },
+  { label: 'Erysipelas', parents: ['Skin and soft tissue infections'] },
+  { label: 'Erysipeloid', parents: ['Skin and soft tissue infections', 'Bacterial infections'] },
+  { label: 'Folliculitis', parents: ['Skin and soft tissue infections'] },
+  { label: 'Sycosis barbae', parents: ['Folliculitis'] },
+  {
+    label: 'Furunculosis',
+    parents: ['Skin and soft tissue infections'],
+    synonyms: ['furuncles', 'boils'],
+  },
+  {
+    label: 'Impetigo',
+    parents: ['Skin and soft tissue infections'],
+    synonyms: ['impetigo contagiosa'],
+  },
+  { label: 'Bullous impetigo', parents: ['Impetigo'] },
+  {
+    label: 'Infected skin lesions',
+    parents: ['Skin and soft tissue infections'],
+    synonyms: ['infected traumatic skin lesions', 'infected dermatoses'],
+  },
+  {
+    label: 'Infected eczema',
+    parents: ['Infected skin lesions'],
+    synonyms: ['infectious eczematoid dermatitis'],
+  },
+  { label: 'Infected ulcers', parents: ['Skin and soft tissue infections'] },
+  { label: 'Necrotising fasciitis', parents: ['Skin and soft tissue infections'] },
+  { label: "Fournier's gangrene", parents: ['Necrotising fasciitis'] },
+  { label: 'Paronychia', parents: ['Skin and soft tissue infections'] },
+  { label: 'Pyoderma', parents: ['Skin and soft tissue infections'] },
+  {
+    label: 'Skin abscess',
+    parents: ['Skin and soft tissue infections', 'Abscess'],
+    synonyms: ['cutaneous abscess', 'subcutaneous abscess'],
+  },
+  {
+    label: 'Skin infections',
+    parents: ['Skin and soft tissue infections'],
+    synonyms: ['infections of the skin', 'cutaneous infections', 'dermatological infections'],
+  },
+  { label: 'Soft tissue infections', parents: ['Skin and soft tissue infections'] },
+  { label: 'Pyomyositis', parents: ['Soft tissue infections'] },
+  {
+    label: 'Uncomplicated skin and soft tissue infections',
+    parents: ['Skin and soft tissue infections'],
+    synonyms: ['uncomplicated skin and skin structure infection'],
+    abbreviations: ['uSSSI'],
+  },
+  {
+    label: 'Wound infections',
+    parents: ['Skin and soft tissue infections'],
+    synonyms: ['infected wounds'],
+  },
+  { label: 'Bite wound infections', parents: ['Wound infections'], synonyms: ['infected bites'] },
+  {
+    label: 'Burn wound infections',
+    parents: ['Wound infections'],
+    synonyms: ['infected burns', 'burn infections', 'burn wound sepsis'],
+  },
+];

@@ -1,0 +1,115 @@
+import type { ConditionTerm } from './condition-term';
+
+export const THROMBOSIS_AND_STROKE_TERMS: ConditionTerm[] = [
+  {
+    label: 'Catheter occlusion',
+    synonyms: ['occluded catheters', 'occluded central venous access devices'],
+  },
+  { label: 'Cerebral ischaemia' },
+  { label: 'Cerebral vasospasm', parents: ['Vasospasm'] },
+  { label: 'Cerebrovascular disease', synonyms: ['cerebral vascular disease'] },
+  { label: 'Cerebral arteriosclerosis', parents: ['Cerebrovascular disease', 'Arteriosclerosis'] },
+  {
+    label: 'Cerebrovascular insufficiency',
+    parents: ['Cerebrovascular disease'],
+    synonyms: ['cerebral vascular insufficiency'],
+  },
+  { label: 'Embolism', isGeneral: true },
+  {
+    label: 'Intracranial aneurysm',
+    parents: ['Aneurysm'],
+    synonyms: ['cerebral aneurysm', 'berry aneurysm', 'intracranial berry aneurysm'],
+  },
+  { label: 'Intracranial haemorrhage', parents: ['Bleeding'] },
+  {
+    label: 'Intracerebral haemorrhage',
+    parents: ['Intracranial haemorrhage'],
+    synonyms: ['cerebral haemorrhage'],
+  },
+  { label: 'Intraventricular haemorrhage', parents: ['Intracranial haemorrhage'] },
+  { label: 'Subarachnoid haemorrhage', parents: ['Intracranial haemorrhage'] },
+  {
+    label: 'Aneurysmal subarachnoid haemorrhage',
+    parents: ['Subarachnoid haemorrhage'],
+    abbreviations: ['aSAH'],
+  },
+  { label: 'Subdural haematoma', parents: ['Intracranial haemorrhage'] },
+  { label: 'Phlebitis' },
+  { label: 'Thrombophlebitis', parents: ['Phlebitis', 'Venous thrombosis'] },
+  { label: 'Post-thrombotic syndrome', synonyms: ['postphlebitic syndrome'] },
+  { label: 'Stroke', synonyms: ['cerebrovascular accident'] },
+  { label: 'Haemorrhagic stroke', parents: ['Stroke'] },
+  { label: 'Ischaemic stroke', parents: ['Stroke'], synonyms: ['cerebral infarction'] },
+  {
+    label: 'Non-cardioembolic ischaemic stroke',
+    parents: ['Ischaemic stroke'],
+    synonyms: ['noncardioembolic ischaemic stroke'],
+  },
+  { label: 'Thrombotic stroke', parents: ['Ischaemic stroke'] },
+  {
+    label: 'Thromboembolism',
+    synonyms: [
+      'thromboembolic events',
+      'thromboembolic complications',
+      'thromboembolic disorders',
+      'thromboembolic disease',
+    ],
+  },
+  { label: 'Arterial thromboembolism', parents: ['Thromboembolism'] },
+  { label: 'Systemic embolism', parents: ['Thromboembolism'], synonyms: ['systemic embolisation'] },
+  {
+    label: 'Arterial embolism',
+    parents: ['Systemic embolism'],
+    synonyms: ['peripheral arterial embolism', 'arterial emboli'],
+  },
+  {
+    label: 'Venous thromboembolism',
+    parents: ['Thromboembolism'],
+    synonyms: ['venous thromboembolic events', 'venous thromboembolic disease'],
+    abbreviations: ['VTE'],
+  },
+  {
+    label: 'Pulmonary embolism',
+    parents: ['Venous thromboembolism'],
+    synonyms: ['pulmonary emboli', 'pulmonary embolus', 'pulmonary thromboembolism'],
+  },
+  {
+    label: 'Massive pulmonary embolism',
+    parents: ['Pulmonary embolism'],
+    synonyms: ['massive pulmonary emboli'],
+  },
+  {
+    label: 'Thrombosis',
+    synonyms: ['thrombotic complications', 'blood clots', 'thrombus formation', 'thromboses'],
+  },
+  { label: 'Arterial thrombosis', parents: ['Thrombosis'] },
+  {
+    label: 'Coronary thrombosis',
+    parents: ['Arterial thrombosis'],
+    synonyms: ['coronary artery thrombosis', 'coronary artery thrombi'],
+  },
+  { label: 'Stent thrombosis', parents: ['Thrombosis'] },
+  { label: 'Venous thrombosis', parents: ['Thrombosis'] },
+  {
+    label: 'Cerebral venous thrombosis',
+    parents: ['Venous thrombosis'],
+    synonyms: ['cerebral venous sinus thrombosis'],
+  },
+  {
+    label: 'Deep vein thrombosis',
+    parents: ['Venous thrombosis', 'Venous thromboembolism'],
+    synonyms: ['deep venous thrombosis', 'deep vein thromboses'],
+    abbreviations: ['DVT'],
+  },
+  { label: 'Portal vein thrombosis', parents: ['Venous thrombosis'] },
+  { label: 'Superficial vein thrombosis', parents: ['Venous thrombosis'] },
+  {
+    label: 'Transient ischaemic attack',
+    synonyms: [
+      'transient ischaemia of the brain',
+      'transient cerebral ischaemia',
+      'transient cerebral ischaemic attack',
+    ],
+    abbreviations: ['TIA'],
+  },
+];

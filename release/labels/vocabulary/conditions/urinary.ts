@@ -1,0 +1,138 @@
+import type { ConditionTerm } from './condition-term';
+
+export const URINARY_TERMS: ConditionTerm[] = [
+  {
+    label: 'Benign prostatic hyperplasia',
+    synonyms: [
+      'benign prostatic hypertrophy',
+      'enlarged prostate',
+      'prostatic hypertrophy',
+      'prostatic hyperplasia',
+      'benign prostatic enlargement',
+      'benign prostate hyperplasia',
+    ],
+    abbreviations: ['BPH'],
+  },
+  {
+    label: 'Bladder atony',
+    synonyms: [
+      'atony of the urinary bladder',
+      'neurogenic atony of the urinary bladder',
+      'atonic bladder',
+    ],
+  },
+  { label: 'Bladder pain syndrome' },
+  { label: 'Bladder spasm' },
+  {
+    label: 'Detrusor overactivity',
+    synonyms: ['detrusor instability', 'detrusor muscle overactivity'],
+  },
+  { label: 'Dysuria', synonyms: ['painful urination'] },
+  { label: 'Enuresis' },
+  { label: 'Nocturnal enuresis', parents: ['Enuresis'], synonyms: ['bedwetting', 'bed-wetting'] },
+  { label: 'Haematuria' },
+  { label: 'Haemorrhagic cystitis' },
+  { label: 'Hypercalciuria' },
+  { label: 'Hyperoxaluria' },
+  { label: 'Hyperuricosuria' },
+  { label: 'Hypocitraturia' },
+  { label: 'Interstitial cystitis' },
+  { label: 'Lower urinary tract symptoms', abbreviations: ['LUTS'] },
+  { label: 'Neurogenic bladder' },
+  {
+    label: 'Neurogenic detrusor overactivity',
+    parents: ['Neurogenic bladder', 'Detrusor overactivity'],
+    synonyms: ['detrusor hyperreflexia'],
+    abbreviations: ['NDO'],
+  },
+  { label: 'Nocturia' },
+  {
+    label: 'Overactive bladder',
+    synonyms: ['bladder instability', 'overactive bladder syndrome'],
+    abbreviations: ['OAB'],
+  },
+  { label: 'Polyuria' },
+  { label: 'Nocturnal polyuria', parents: ['Polyuria'] },
+  { label: 'Renal colic', synonyms: ['ureteral colic', 'ureteric colic'] },
+  { label: 'Ureteral spasm' },
+  { label: 'Urethral stricture' },
+  {
+    label: 'Urinary acidification',
+    synonyms: ['acidification of the urine', 'acidification of urine'],
+  },
+  {
+    label: 'Urinary alkalinisation',
+    synonyms: ['alkalinisation of the urine', 'alkalinisation of urine', 'urine alkalinisation'],
+  },
+  { label: 'Urinary frequency', synonyms: ['frequent urination', 'pollakiuria'] },
+  { label: 'Urinary incontinence', synonyms: ['urinary leakage', 'incontinence of urine'] },
+  {
+    label: 'Stress urinary incontinence',
+    parents: ['Urinary incontinence'],
+    synonyms: ['stress incontinence'],
+  },
+  {
+    label: 'Urge incontinence',
+    parents: ['Urinary incontinence'],
+    synonyms: ['urge urinary incontinence', 'urgency incontinence', 'urgency urinary incontinence'],
+  },
+  {
+    label: 'Urinary obstruction',
+    synonyms: ['urinary outflow obstruction', 'urinary tract obstruction', 'obstructive uropathy'],
+  },
+  {
+    label: 'Bladder outlet obstruction',
+    parents: ['Urinary obstruction'],
+    synonyms: ['bladder neck obstruction'],
+  },
+  { label: 'Urinary retention', synonyms: ['retention of urine'] },
+  {
+    label: 'Urinary stones',
+    synonyms: ['urolithiasis', 'urinary calculi', 'urinary tract calculi', 'urinary tract stones'],
+  },
+  {
+    label: 'Bladder stones',
+    parents: ['Urinary stones'],
+    synonyms: ['bladder calculi', 'vesical calculi'],
+  },
+  { label: 'Calcium stones', parents: ['Urinary stones'], synonyms: ['calcium nephrolithiasis'] },
+  {
+    label: 'Calcium oxalate stones',
+    parents: ['Calcium stones'],
+    synonyms: [
+      'calcium oxalate calculi',
+      'calcium oxalate nephrolithiasis',
+      'calcium oxalate kidney stones',
+    ],
+  },
+  {
+    label: 'Cystine stones',
+    parents: ['Urinary stones'],
+    synonyms: ['cystine calculi', 'cystine kidney stones', 'cystine nephrolithiasis'],
+  },
+  {
+    label: 'Kidney stones',
+    parents: ['Urinary stones'],
+    synonyms: [
+      'nephrolithiasis',
+      'renal calculi',
+      'renal stones',
+      'renal lithiasis',
+      'renal calculus',
+      'kidney calculi',
+    ],
+  },
+  { label: 'Struvite stones', parents: ['Urinary stones'], synonyms: ['struvite calculi'] },
+  {
+    label: 'Uric acid stones',
+    parents: ['Urinary stones'],
+    synonyms: [
+      'uric acid lithiasis',
+      'uric acid calculi',
+      'uric acid nephrolithiasis',
+      'urate calculi',
+    ],
+  },
+  { label: 'Urinary urgency' },
+  { label: 'Vesicoureteral reflux', synonyms: ['vesicoureteric reflux', 'vesico-ureteral reflux'] },
+];
