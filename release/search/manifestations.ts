@@ -26,6 +26,7 @@ export const DISEASES_BY_MANIFESTATION: Record<string, string[]> = {
   'Mild cognitive impairment': ["Alzheimer's disease"],
   'Motor fluctuations': ["Parkinson's disease"],
   Polyneuropathy: ['Amyloidosis'],
+  Proteinuria: ['Glomerulonephritis'],
   Seizures: ['Epilepsy'],
   Splenomegaly: ['Myelofibrosis'],
   'Vasomotor symptoms': ['Menopause'],

@@ -34,7 +34,17 @@ function findPassage(region, name, pattern) {
 
 test.each([
   ['EU', 'Jylamvo', /disabling/, ['Psoriasis', 'Psoriatic arthritis']],
-  ['US', 'Visipaque', /Intra-arterial/, ['Angiocardiography', 'Arteriography']],
+  [
+    'US',
+    'Visipaque',
+    /Intra-arterial/,
+    [
+      'Digital subtraction angiography',
+      'Angiocardiography',
+      'Arteriography',
+      'Cerebral angiography',
+    ],
+  ],
   [
     'US',
     'Synagis',

@@ -8,7 +8,10 @@ export const AESTHETIC_TERMS: ConditionTerm[] = [
     synonyms: ['fine wrinkles', 'fine facial wrinkles', 'facial lines', 'facial rhytids'],
   },
   { label: 'Forehead lines' },
-  { label: 'Glabellar lines', synonyms: ['frown lines', 'vertical lines between the eyebrows'] },
+  {
+    label: 'Glabellar lines',
+    synonyms: ['frown lines', 'vertical lines between the eyebrows', 'lines between the eyebrows'],
+  },
   { label: 'Lateral canthal lines', synonyms: ["crow's feet"] },
   { label: 'Nasolabial folds', synonyms: ['nasolabial fold wrinkles'] },
   {

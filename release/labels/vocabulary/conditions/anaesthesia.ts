@@ -4,7 +4,7 @@ export const ANAESTHESIA_TERMS: ConditionTerm[] = [
   { label: 'Amnesia' },
   { label: 'Anaesthesia' },
   { label: 'General anaesthesia', parents: ['Anaesthesia'] },
-  { label: 'Local anaesthesia', parents: ['Anaesthesia'] },
+  { label: 'Local anaesthesia', parents: ['Anaesthesia'], synonyms: ['localised anaesthesia'] },
   { label: 'Dental anaesthesia', parents: ['Local anaesthesia'] },
   {
     label: 'Infiltration anaesthesia',
@@ -58,13 +58,16 @@ export const ANAESTHESIA_TERMS: ConditionTerm[] = [
   { label: 'Pudendal block', parents: ['Nerve block'] },
   { label: 'Retrobulbar block', parents: ['Nerve block'], synonyms: ['retrobulbar anaesthesia'] },
   { label: 'Sympathetic block', parents: ['Nerve block'], synonyms: ['sympathetic nerve block'] },
+  // Meningitis "with subarachnoid block" obstructs the spinal fluid.
   {
     label: 'Spinal anaesthesia',
     parents: ['Regional anaesthesia'],
-    synonyms: ['intrathecal anaesthesia', 'subarachnoid anaesthesia'],
+    synonyms: ['intrathecal anaesthesia', 'subarachnoid anaesthesia', 'subarachnoid block'],
+    requiredContext: '(?<!with\\ssubarachnoid\\sblock)',
   },
   { label: 'Analgesia' },
   { label: 'Epidural analgesia', parents: ['Analgesia'] },
+  { label: 'Local analgesia', parents: ['Analgesia'] },
   {
     label: 'Obstetric analgesia',
     parents: ['Analgesia'],
@@ -76,6 +79,7 @@ export const ANAESTHESIA_TERMS: ConditionTerm[] = [
     parents: ['Analgesia'],
     synonyms: ['postsurgical analgesia', 'post-operative analgesia'],
   },
+  { label: 'Regional analgesia', parents: ['Analgesia'] },
   { label: 'Anxiolysis' },
   {
     label: 'Controlled hypotension',

@@ -54,7 +54,6 @@ export const BACTERIAL_INFECTION_TERMS: ConditionTerm[] = [
     label: 'Clostridioides difficile infection',
     parents: ['Bacterial infections'],
     synonyms: ['Clostridium difficile infection', 'C. difficile infection'],
-    abbreviations: ['CDI'],
   },
   {
     label: 'Clostridioides difficile-associated diarrhoea',

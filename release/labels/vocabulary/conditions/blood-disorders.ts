@@ -157,6 +157,7 @@ export const BLOOD_DISORDER_TERMS: ConditionTerm[] = [
       'sickle cell crises',
       'vasoocclusive crisis',
       'vaso-occlusive events',
+      'painful crises',
     ],
   },
 ];

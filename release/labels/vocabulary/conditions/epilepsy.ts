@@ -47,7 +47,7 @@ export const EPILEPSY_TERMS: ConditionTerm[] = [
     synonyms: ['petit mal', 'absence epilepsy', 'petit mal seizures', 'petit mal epilepsy'],
   },
   { label: 'Atonic seizures', parents: ['Seizures'], synonyms: ['akinetic seizures'] },
-  { label: 'Drop seizures', parents: ['Seizures'], synonyms: ['drop attacks'] },
+  { label: 'Drop seizures', parents: ['Seizures'] },
   { label: 'Febrile seizures', parents: ['Seizures'] },
   {
     label: 'Focal seizures',

@@ -163,7 +163,7 @@ export const EYE_TERMS: ConditionTerm[] = [
     synonyms: ['itchy/watery eyes', 'itchy and watery eyes', 'itchy/watery/red eyes'],
   },
   { label: 'Photophobia' },
-  { label: 'Posterior synechiae', synonyms: ['synechiae'] },
+  { label: 'Posterior synechiae' },
   { label: 'Presbyopia' },
   { label: 'Pterygium' },
   { label: 'Retinitis' },

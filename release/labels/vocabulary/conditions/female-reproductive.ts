@@ -12,12 +12,7 @@ export const FEMALE_REPRODUCTIVE_TERMS: ConditionTerm[] = [
       'assisted reproductive techniques',
     ],
   },
-  {
-    label: 'In vitro fertilisation',
-    parents: ['Assisted reproduction'],
-    abbreviations: ['IVF'],
-    isSettingOnly: true,
-  },
+  { label: 'In vitro fertilisation', parents: ['Assisted reproduction'], isSettingOnly: true },
   { label: 'Atrophic urethritis' },
   { label: 'Breast pain', parents: ['Pain'], synonyms: ['mastalgia', 'mastodynia'] },
   {
@@ -30,6 +25,7 @@ export const FEMALE_REPRODUCTIVE_TERMS: ConditionTerm[] = [
       'preventing pregnancy',
       'conception control',
       'contraceptive protection',
+      'female contraception',
     ],
   },
   {
@@ -38,7 +34,10 @@ export const FEMALE_REPRODUCTIVE_TERMS: ConditionTerm[] = [
     synonyms: ['emergency contraceptive', 'postcoital contraception', 'post-coital contraception'],
   },
   { label: 'Hormonal contraception', parents: ['Contraception'] },
-  { label: 'Controlled ovarian stimulation', synonyms: ['controlled ovarian hyperstimulation'] },
+  {
+    label: 'Controlled ovarian stimulation',
+    synonyms: ['controlled ovarian hyperstimulation', 'superovulation'],
+  },
   {
     label: 'Dysmenorrhoea',
     synonyms: ['menstrual cramps', 'menstrual pain', 'painful menstruation', 'period pain'],

@@ -19,6 +19,10 @@ export const FLUIDS_AND_ELECTROLYTE_TERMS: ConditionTerm[] = [
     synonyms: ['electrolyte loss', 'electrolyte deficits'],
   },
   {
+    label: 'Fluid and calorie replacement',
+    synonyms: ['source of water and calories', 'source of calories and water'],
+  },
+  {
     label: 'Fluid and electrolyte loss',
     synonyms: ['losses of fluid and electrolytes', 'loss of water and electrolytes'],
   },
@@ -31,6 +35,16 @@ export const FLUIDS_AND_ELECTROLYTE_TERMS: ConditionTerm[] = [
       'fluid and electrolyte replenishment',
       'replenishment of fluid and electrolytes',
       'source of electrolytes and water',
+    ],
+  },
+  {
+    label: 'Fluid, electrolyte and calorie replacement',
+    parents: ['Fluid and electrolyte replacement', 'Fluid and calorie replacement'],
+    synonyms: [
+      'source of water, electrolytes and calories',
+      'source of water, electrolytes, and calories',
+      'source of electrolytes, calories and water',
+      'source of electrolytes, calories, and water',
     ],
   },
   { label: 'Fluid loss', synonyms: ['extracellular fluid loss'] },

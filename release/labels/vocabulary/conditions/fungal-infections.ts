@@ -29,9 +29,10 @@ export const FUNGAL_INFECTION_TERMS: ConditionTerm[] = [
   { label: 'Candidal balanitis', parents: ['Candidiasis', 'Balanitis'] },
   { label: 'Candiduria', parents: ['Candidiasis'] },
   { label: 'Cutaneous candidiasis', parents: ['Candidiasis', 'Fungal skin infections'] },
+  { label: 'Gastrointestinal candidiasis', parents: ['Candidiasis'] },
   {
     label: 'Intestinal candidiasis',
-    parents: ['Candidiasis'],
+    parents: ['Gastrointestinal candidiasis'],
     synonyms: ['intestinal moniliasis'],
   },
   { label: 'Mucocutaneous candidiasis', parents: ['Candidiasis'] },
@@ -72,6 +73,11 @@ export const FUNGAL_INFECTION_TERMS: ConditionTerm[] = [
     synonyms: ['Cryptococcus infections'],
   },
   { label: 'Cryptococcal meningitis', parents: ['Cryptococcosis', 'Fungal meningitis'] },
+  { label: 'Fungal blepharitis', parents: ['Blepharitis', 'Eye infections', 'Fungal infections'] },
+  {
+    label: 'Fungal conjunctivitis',
+    parents: ['Conjunctivitis', 'Eye infections', 'Fungal infections'],
+  },
   { label: 'Fungal meningitis', parents: ['Meningitis', 'Fungal infections'] },
   {
     label: 'Fungal skin infections',
@@ -112,6 +118,11 @@ export const FUNGAL_INFECTION_TERMS: ConditionTerm[] = [
       'systemic candidiasis',
       'systemic Candida infections',
     ],
+  },
+  {
+    label: 'Candida peritonitis',
+    parents: ['Invasive candidiasis', 'Peritonitis'],
+    synonyms: ['candidal peritonitis'],
   },
   { label: 'Candidaemia', parents: ['Invasive candidiasis'] },
   { label: 'Hepatosplenic candidiasis', parents: ['Invasive candidiasis'] },

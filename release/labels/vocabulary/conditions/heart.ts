@@ -81,7 +81,7 @@ export const HEART_TERMS: ConditionTerm[] = [
       'hypertrophic subaortic stenosis',
       'idiopathic hypertrophic subaortic stenosis',
     ],
-    abbreviations: ['oHCM', 'HOCM'],
+    abbreviations: ['oHCM'],
   },
   { label: 'Ischaemic cardiomyopathy', parents: ['Cardiomyopathy'] },
   { label: 'Restrictive cardiomyopathy', parents: ['Cardiomyopathy'] },

@@ -31,6 +31,7 @@ export const IMAGING_TERMS: ConditionTerm[] = [
   },
   { label: 'Ophthalmic angiography', parents: ['Angiography'] },
   { label: 'Fluorescein angiography', parents: ['Ophthalmic angiography'] },
+  { label: 'Pulmonary angiography', parents: ['Angiography'] },
   { label: 'Venography', parents: ['Angiography'], synonyms: ['phlebography'] },
   { label: 'Splenoportography', parents: ['Venography'] },
   { label: 'Arthrography', parents: ['Diagnostic imaging'] },
@@ -65,7 +66,11 @@ export const IMAGING_TERMS: ConditionTerm[] = [
     abbreviations: ['ERCP'],
   },
   { label: 'Cholecystography', parents: ['Diagnostic imaging'] },
-  { label: 'Cisternography', parents: ['Diagnostic imaging'] },
+  {
+    label: 'Cisternography',
+    parents: ['Diagnostic imaging'],
+    synonyms: ['radionuclide cisternography'],
+  },
   {
     label: 'Computed tomography',
     parents: ['Diagnostic imaging'],
@@ -106,6 +111,16 @@ export const IMAGING_TERMS: ConditionTerm[] = [
     parents: ['Diagnostic imaging'],
     synonyms: ['imaging the lungs', 'pulmonary imaging', 'lung scintigraphy', 'lung scan'],
   },
+  {
+    label: 'Lung perfusion imaging',
+    parents: ['Lung imaging'],
+    synonyms: ['pulmonary perfusion imaging', 'lung perfusion scintigraphy'],
+  },
+  {
+    label: 'Lung ventilation imaging',
+    parents: ['Lung imaging'],
+    synonyms: ['pulmonary ventilation imaging', 'lung ventilation scintigraphy'],
+  },
   { label: 'Lymphography', parents: ['Diagnostic imaging'], synonyms: ['lymphangiography'] },
   {
     label: 'Magnetic resonance imaging',
@@ -120,6 +135,7 @@ export const IMAGING_TERMS: ConditionTerm[] = [
     parents: ['Diagnostic imaging'],
     synonyms: ['myocardial perfusion scintigraphy', 'radionuclide myocardial perfusion imaging'],
   },
+  { label: 'Nephrotomography', parents: ['Diagnostic imaging'] },
   {
     label: 'Pancreatography',
     parents: ['Diagnostic imaging'],
@@ -129,7 +145,7 @@ export const IMAGING_TERMS: ConditionTerm[] = [
   {
     label: 'Positron emission tomography',
     parents: ['Diagnostic imaging'],
-    synonyms: ['PET imaging', 'PET scan', 'positron emission tomography imaging'],
+    synonyms: ['PET imaging', 'PET scan'],
   },
   {
     label: 'Radiography',
@@ -141,12 +157,15 @@ export const IMAGING_TERMS: ConditionTerm[] = [
       'radiographic imaging',
     ],
   },
+  { label: 'Barium enema', parents: ['Radiography'] },
   { label: 'Fluoroscopy', parents: ['Radiography'] },
+  { label: 'Oesophagography', parents: ['Radiography'] },
   {
     label: 'Renal imaging',
     parents: ['Diagnostic imaging'],
     synonyms: ['kidney imaging', 'renal scintigraphy', 'renography'],
   },
+  { label: 'Renal perfusion imaging', parents: ['Renal imaging'] },
   { label: 'Salivary gland imaging', parents: ['Diagnostic imaging'] },
   {
     label: 'Scintigraphy',
@@ -181,6 +200,7 @@ export const IMAGING_TERMS: ConditionTerm[] = [
     parents: ['Diagnostic imaging'],
     synonyms: ['ultrasound imaging', 'sonography'],
   },
+  { label: 'Sonohysterosalpingography', parents: ['Ultrasonography'] },
   { label: 'Urethrography', parents: ['Diagnostic imaging'] },
   { label: 'Urinary bladder imaging', parents: ['Diagnostic imaging'] },
   { label: 'Urography', parents: ['Diagnostic imaging'] },

@@ -13,6 +13,7 @@ export const NON_CONDITION_TERMS: Term[] = [
   { label: 'Cystic fibrosis transmembrane' },
   { label: 'Melanoma-associated antigen' },
   { label: 'Hepatitis B surface antigen' },
+  { label: 'Lupus anticoagulant' },
   { label: 'Diphtheria toxin' },
   { label: 'Diphtheria toxoid' },
   { label: 'Tetanus toxoid' },

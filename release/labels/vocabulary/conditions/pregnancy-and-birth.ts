@@ -19,7 +19,6 @@ export const PREGNANCY_AND_BIRTH_TERMS: ConditionTerm[] = [
       'ripening of an unfavourable cervix',
     ],
   },
-  { label: 'Eclampsia' },
   { label: 'Ectopic pregnancy' },
   {
     label: 'Fetomaternal haemorrhage',
@@ -64,7 +63,6 @@ export const PREGNANCY_AND_BIRTH_TERMS: ConditionTerm[] = [
       'postpartum uterine haemorrhage',
     ],
   },
-  { label: 'Pre-eclampsia', synonyms: ['preeclampsia', 'toxaemia of pregnancy'] },
   { label: 'Premature rupture of membranes', synonyms: ['premature rupture of the membranes'] },
   { label: 'Prematurity', isSettingOnly: true },
   {
@@ -87,6 +85,9 @@ export const PREGNANCY_AND_BIRTH_TERMS: ConditionTerm[] = [
     ],
   },
   { label: 'Threatened miscarriage', synonyms: ['threatened abortion'] },
+  { label: 'Toxaemia of pregnancy' },
+  { label: 'Eclampsia', parents: ['Toxaemia of pregnancy'] },
+  { label: 'Pre-eclampsia', parents: ['Toxaemia of pregnancy'], synonyms: ['preeclampsia'] },
   { label: 'Uterine atony', synonyms: ['atony of the uterus', 'postpartum atony'] },
   { label: 'Uterine inertia' },
   { label: 'Uterine subinvolution', synonyms: ['subinvolution of the uterus', 'subinvolution'] },

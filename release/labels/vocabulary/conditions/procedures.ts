@@ -47,6 +47,7 @@ export const PROCEDURE_TERMS: ConditionTerm[] = [
     abbreviations: ['CAPD'],
     isSettingOnly: true,
   },
+  { label: 'Electroconvulsive therapy', isSettingOnly: true },
   { label: 'Extracorporeal circulation', isSettingOnly: true },
   {
     label: 'Extracorporeal membrane oxygenation',
@@ -61,6 +62,11 @@ export const PROCEDURE_TERMS: ConditionTerm[] = [
   { label: 'Intravenous cannulation', isSettingOnly: true },
   { label: 'Pharmacokinetic enhancement', synonyms: ['as a pharmacokinetic enhancer'] },
   { label: 'Pleurodesis' },
+  {
+    label: 'Scaling and root planing',
+    synonyms: ['scaling and/or root planing'],
+    isSettingOnly: true,
+  },
   { label: 'Sclerotherapy' },
   {
     label: 'Thyroid remnant ablation',

@@ -14,7 +14,7 @@ export const PSYCHIATRIC_TERMS: ConditionTerm[] = [
     ],
   },
   { label: 'Agoraphobia', parents: ['Anxiety'] },
-  { label: 'Generalised anxiety disorder', parents: ['Anxiety'], abbreviations: ['GAD'] },
+  { label: 'Generalised anxiety disorder', parents: ['Anxiety'] },
   { label: 'Non-psychotic anxiety', parents: ['Anxiety'], synonyms: ['nonpsychotic anxiety'] },
   { label: 'Panic disorder', parents: ['Anxiety'] },
   { label: 'Separation anxiety disorder', parents: ['Anxiety'] },

@@ -126,11 +126,7 @@ export const SOLID_TUMOUR_TERMS: ConditionTerm[] = [
     parents: ['Non-melanoma skin cancer'],
     abbreviations: ['BCC', 'laBCC', 'mBCC'],
   },
-  {
-    label: "Bowen's disease",
-    parents: ['Non-melanoma skin cancer'],
-    synonyms: ['squamous cell carcinoma in situ'],
-  },
+  { label: "Bowen's disease", parents: ['Non-melanoma skin cancer'] },
   {
     label: 'Cutaneous squamous cell carcinoma',
     parents: ['Non-melanoma skin cancer'],
