@@ -1,5 +1,5 @@
 import { joinColumns, RELEASE_TABLES } from '@/storage/release/release-tables';
-import { TERM_INDEX_NAMES } from '@/storage/release/search/term-triggers';
+import { TERM_INDEXES } from '@/storage/release/search/term-triggers';
 import { queryRelease } from '@release/publish/query-release';
 
 /** Every row of every release table and of the search index, in key order. */
@@ -11,7 +11,7 @@ export async function listReleaseRows(database) {
     );
     rowsByTable[name] = rows.map((row) => JSON.stringify(row));
   }
-  for (const name of TERM_INDEX_NAMES)
+  for (const { name } of TERM_INDEXES)
     rowsByTable[name] = (await database.values(`SELECT * FROM "${name}"`)).map(String);
   return rowsByTable;
 }

@@ -11,6 +11,7 @@ import {
 } from '@/storage/release/install/installation';
 import {
   applyStagedFiles,
+  indexStagedTerms,
   stageFile,
   startStaging,
   type Download,
@@ -67,9 +68,10 @@ export async function updateRelease(
   }
 
   reportProgress({ step: 'installing' });
+  await indexDownload(context, download, signal);
   await installDownload(context, download, manifest).catch(refuseMalformedData);
   // Free pages are reused, so a failure here costs only storage.
-  await shrinkReleaseFile(releaseStore).catch(noop);
+  await shrinkReleaseFile(releaseStore, signal).catch(noop);
 }
 
 async function downloadVerifiedFile(context: DataContext, entry: FileEntry): Promise<Uint8Array> {
@@ -78,6 +80,20 @@ async function downloadVerifiedFile(context: DataContext, entry: FileEntry): Pro
   if ((await context.computeSha256(bytes)) !== entry.sha256)
     throw new ReleaseRefusal('hashMismatch');
   return bytes;
+}
+
+/** In short transactions, between which screens can read and a background run can expire. */
+async function indexDownload(
+  { releaseStore }: DataContext,
+  download: Download,
+  signal: AbortSignal | undefined,
+): Promise<void> {
+  let hasMoreTerms = true;
+  while (hasMoreTerms) {
+    hasMoreTerms = await runUntilAborted(signal, () =>
+      releaseStore.runTransaction((_database, driver) => indexStagedTerms(driver, download)),
+    );
+  }
 }
 
 function installDownload(

@@ -16,11 +16,12 @@ export async function findInstalledRelease(file: SqlDriver): Promise<InstalledRe
 }
 
 /** Returns the pages of replaced tables to the system, in steps between which screens can read. */
-export async function shrinkReleaseFile(store: SqliteStore): Promise<void> {
+export async function shrinkReleaseFile(store: SqliteStore, signal?: AbortSignal): Promise<void> {
   const freePageCount = Number(
     await store.runExclusive((file) => queryValue(file, 'PRAGMA freelist_count')),
   );
   for (let pageCount = 0; pageCount < freePageCount; pageCount += PAGES_PER_VACUUM_STEP) {
+    if (signal?.aborted) return;
     await store.runExclusive((file) =>
       file.executeScript(`PRAGMA incremental_vacuum(${PAGES_PER_VACUUM_STEP})`),
     );

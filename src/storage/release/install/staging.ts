@@ -2,9 +2,14 @@ import { eq, getTableName } from 'drizzle-orm';
 
 import { createDatabase, queryValue, type SqlDriver } from '../../database';
 import { buildCreateScript, RELEASE_TABLES } from '../release-tables';
-import { buildTermIndexScript, TERM_INDEX_NAMES } from '../search/term-triggers';
+import {
+  buildTermTableScript,
+  buildTermTriggerScript,
+  TERM_INDEXES,
+} from '../search/term-triggers';
 import { importDataFile } from './import-data-file';
 import { stagedFiles, undoLog } from './local-schema';
+import { buildTermBucketScript, dropTermBuckets, indexNextBucket } from './term-buckets';
 import { restorePublishedRows } from './undo-log';
 
 const STAGING_PREFIX = 'staging_';
@@ -31,10 +36,11 @@ export async function startStaging(driver: SqlDriver, download: Download): Promi
   await database.delete(stagedFiles);
   await dropTables(driver, `name GLOB '${STAGING_PREFIX}*'`);
   if (download.kind === 'parts') {
-    // An index or a trigger cannot be renamed, so its name must differ from the installed one's.
+    // An index cannot be renamed, so its name must differ from the installed one's.
     const nameSuffix = `_${String(await queryValue(driver, 'PRAGMA schema_version'))}`;
     await driver.executeScript(buildCreateScript(STAGING_TABLES, nameSuffix));
-    await driver.executeScript(buildTermIndexScript(STAGING_PREFIX, nameSuffix));
+    await driver.executeScript(buildTermTableScript(STAGING_PREFIX));
+    await driver.executeScript(buildTermBucketScript(STAGING_PREFIX));
   }
   return 0;
 }
@@ -53,6 +59,11 @@ export async function stageFile(
   ]);
 }
 
+/** Indexes some search terms of the staged parts. Call it after the last file, until it gives false. */
+export async function indexStagedTerms(driver: SqlDriver, download: Download): Promise<boolean> {
+  return download.kind === 'parts' && indexNextBucket(driver, STAGING_PREFIX);
+}
+
 /** Leaves exactly the published rows of the downloaded release in the release tables. */
 export async function applyStagedFiles(driver: SqlDriver, download: Download): Promise<void> {
   if (download.kind === 'parts') await replaceTables(driver);
@@ -62,13 +73,15 @@ export async function applyStagedFiles(driver: SqlDriver, download: Download): P
 
 async function replaceTables(driver: SqlDriver): Promise<void> {
   await createDatabase(driver).delete(undoLog);
+  await dropTermBuckets(driver, STAGING_PREFIX);
   await dropTables(
     driver,
     `name NOT GLOB '${STAGING_PREFIX}*' AND name NOT GLOB 'local_*' AND name NOT GLOB 'sqlite_*'`,
   );
-  for (const name of [...RELEASE_TABLES.map((table) => table.name), ...TERM_INDEX_NAMES]) {
+  for (const { name } of [...RELEASE_TABLES, ...TERM_INDEXES]) {
     await driver.executeScript(`ALTER TABLE "${STAGING_PREFIX}${name}" RENAME TO "${name}"`);
   }
+  await driver.executeScript(buildTermTriggerScript());
 }
 
 async function importChangeFiles(driver: SqlDriver): Promise<void> {

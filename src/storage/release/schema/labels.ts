@@ -1,4 +1,4 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, numeric, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const labels = sqliteTable('labels', {
   recordKey: text('record_key').primaryKey(),
@@ -22,20 +22,21 @@ export const presentations = sqliteTable(
   (table) => [primaryKey({ columns: [table.recordKey, table.position] })],
 );
 
-// Presentations that have the same text share one row in the next three tables.
+// Presentations that have the same text share one row in the next three tables. The id is a hash.
+// As an INTEGER key it would be the rowid, and each insert would rewrite a random page of texts.
 
 export const indications = sqliteTable('indications', {
-  id: integer('id').primaryKey(),
+  id: numeric('id', { mode: 'number' }).primaryKey(),
   indication: text('indication', { mode: 'json' }).notNull(),
 });
 
 export const dosings = sqliteTable('dosings', {
-  id: integer('id').primaryKey(),
+  id: numeric('id', { mode: 'number' }).primaryKey(),
   blocks: text('blocks', { mode: 'json' }).notNull(),
 });
 
 export const boxedWarnings = sqliteTable('boxed_warnings', {
-  id: integer('id').primaryKey(),
+  id: numeric('id', { mode: 'number' }).primaryKey(),
   text: text('text').notNull(),
 });
 

@@ -1,5 +1,5 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { EuStatus } from '@/models/eu/eu-record';
 import type { UsStatus } from '@/models/us/us-record';
@@ -20,39 +20,57 @@ const ACTIVE_STATUSES: (UsStatus | EuStatus)[] = [
 
 type TriggerRow = 'old' | 'new';
 
-interface TermIndex {
-  table: SQLiteTable;
-  sourceTables: SQLiteTable[];
+export interface TermIndex {
+  name: string;
+  columns: SQLiteColumn[];
+  sourceNames: string[];
+  /** A SELECT of `columns` for one source row, which names its term `term`. */
   selectTerms: (row: TriggerRow) => string;
 }
 
-const TERM_INDEXES: TermIndex[] = [
-  { table: searchTerms, sourceTables: [usRecords, euRecords], selectTerms: selectRecordTerms },
-  { table: topicTerms, sourceTables: [searchTopics], selectTerms: selectTopicTerms },
+export const TERM_INDEXES = [
+  describeTermIndex(searchTerms, [usRecords, euRecords], selectRecordTerms),
+  describeTermIndex(topicTerms, [searchTopics], selectTopicTerms),
 ];
 
-export const TERM_INDEX_NAMES = TERM_INDEXES.map(({ table }) => getTableName(table));
+/** Creates the term indexes and their triggers, while the release tables are empty. */
+export function buildTermIndexScript(): string {
+  return `${buildTermTableScript()};\n${buildTermTriggerScript()}`;
+}
 
-/** Creates the indexes of the release tables named with `tablePrefix`, while those are empty. */
-export function buildTermIndexScript(tablePrefix = '', triggerNameSuffix = ''): string {
-  return TERM_INDEXES.flatMap(({ table, sourceTables, selectTerms }) => {
-    const indexName = tablePrefix + getTableName(table);
-    const columns = Object.values(getTableColumns(table));
+export function buildTermTableScript(tablePrefix = ''): string {
+  return TERM_INDEXES.map(({ name, columns }) => {
     const definitions = columns.map((column) => `"${column.name}" ${column.getSQLType()}`);
-    const key = `(${joinColumns(columns)})`;
-    const insertTerms = `INSERT OR IGNORE INTO "${indexName}" ${selectTerms('new')};`;
-    const deleteTerms = `DELETE FROM "${indexName}" WHERE ${key} IN (${selectTerms('old')});`;
-    const bodies = { INSERT: insertTerms, UPDATE: deleteTerms + insertTerms, DELETE: deleteTerms };
-    return [
-      `CREATE TABLE "${indexName}" (${definitions.join(', ')}, PRIMARY KEY ${key}) WITHOUT ROWID`,
-      ...sourceTables.map(getTableName).flatMap((sourceName) =>
-        Object.entries(bodies).map(
-          ([event, body]) => `CREATE TRIGGER "index_${event}_${sourceName}${triggerNameSuffix}"
-            AFTER ${event} ON "${tablePrefix}${sourceName}" BEGIN ${body} END`,
-        ),
-      ),
-    ];
+    return `CREATE TABLE "${tablePrefix}${name}"
+      (${definitions.join(', ')}, PRIMARY KEY (${joinColumns(columns)})) WITHOUT ROWID`;
   }).join(';\n');
+}
+
+export function buildTermTriggerScript(): string {
+  return TERM_INDEXES.flatMap(({ name, columns, sourceNames, selectTerms }) => {
+    const insertTerms = `INSERT OR IGNORE INTO "${name}" ${selectTerms('new')};`;
+    const deleteTerms = `DELETE FROM "${name}" WHERE (${joinColumns(columns)}) IN (${selectTerms('old')});`;
+    const bodies = { INSERT: insertTerms, UPDATE: deleteTerms + insertTerms, DELETE: deleteTerms };
+    return sourceNames.flatMap((sourceName) =>
+      Object.entries(bodies).map(
+        ([event, body]) => `CREATE TRIGGER "index_${event}_${sourceName}"
+          AFTER ${event} ON "${sourceName}" BEGIN ${body} END`,
+      ),
+    );
+  }).join(';\n');
+}
+
+function describeTermIndex(
+  table: SQLiteTable,
+  sourceTables: SQLiteTable[],
+  selectTerms: TermIndex['selectTerms'],
+): TermIndex {
+  return {
+    name: getTableName(table),
+    columns: Object.values(getTableColumns(table)),
+    sourceNames: sourceTables.map(getTableName),
+    selectTerms,
+  };
 }
 
 function selectRecordTerms(row: TriggerRow): string {
@@ -66,7 +84,7 @@ function selectRecordTerms(row: TriggerRow): string {
 }
 
 function selectTopicTerms(row: TriggerRow): string {
-  return `SELECT value, ${row}.type, ${row}.id ${buildWordsClause(row)}`;
+  return `SELECT value AS term, ${row}.type, ${row}.id ${buildWordsClause(row)}`;
 }
 
 /** Each `value` is a word of the row's search text. SQLite splits a text only as a JSON array. */
