@@ -1,5 +1,7 @@
-import { desc } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { buildKnownStatusSql } from '../status-conditions';
 
 // JSON columns are untyped on purpose: repositories parse them with the models' zod schemas.
 
@@ -36,6 +38,9 @@ const recordColumns = {
   isBiosimilar: integer('is_biosimilar', { mode: 'boolean' }).notNull(),
 };
 
+/** An index with this condition lets a count of authorised records skip their JSON. */
+const HAS_KNOWN_STATUS = sql.raw(buildKnownStatusSql());
+
 export const usRecords = sqliteTable(
   'us_records',
   {
@@ -62,6 +67,7 @@ export const usRecords = sqliteTable(
       table.searchText,
     ),
     index('us_records_medicine').on(table.medicineId, table.fingerprint),
+    index('us_records_known').on(table.status, table.key).where(HAS_KNOWN_STATUS),
     index('us_records_upcoming').on(table.hasOpenActionDate),
   ],
 );
@@ -81,6 +87,7 @@ export const euRecords = sqliteTable(
   },
   (table) => [
     index('eu_records_medicine').on(table.medicineId, table.fingerprint),
+    index('eu_records_known').on(table.status, table.key).where(HAS_KNOWN_STATUS),
     index('eu_records_list').on(
       desc(table.statusDate),
       table.sortName,
