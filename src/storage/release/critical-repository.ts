@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 
 import type { CriticalEntry } from '@/models/critical-entry';
@@ -20,7 +20,9 @@ export async function listCriticalEntries(database: Database): Promise<CriticalE
     .select({
       entryIndex: criticalProducts.entryIndex,
       medicineId: euRecords.medicineId,
-      record: euRecords.record,
+      name: sql`${euRecords.record} ->> 'name'`,
+      company: sql`${euRecords.record} ->> 'company'`,
+      useSummary: sql`${euRecords.record} -> 'useSummary'`.mapWith(euRecords.record),
     })
     .from(criticalProducts)
     .innerJoin(euRecords, eq(euRecords.key, criticalProducts.euRecordKey))
@@ -28,9 +30,9 @@ export async function listCriticalEntries(database: Database): Promise<CriticalE
   const productRowsByEntry = groupBy(productRows, 'entryIndex');
   return entryRows.map(({ entryIndex, ...substance }) => ({
     ...substance,
-    products: (productRowsByEntry[entryIndex] ?? []).map(({ medicineId, record }) => ({
-      medicineId,
-      ...productSchema.parse(record),
+    products: (productRowsByEntry[entryIndex] ?? []).map((row) => ({
+      medicineId: row.medicineId,
+      ...productSchema.parse({ ...row, useSummary: row.useSummary ?? undefined }),
     })),
   }));
 }
