@@ -1,21 +1,27 @@
 import { decode } from 'he';
 import { Parser } from 'htmlparser2';
 
+import type { Span } from './span';
+
 const BLOCK_TAG = /^(?:p|div|li|tr|td|th|h[1-6]|table|title)$/;
 const INVISIBLE_CHARACTER = /[\u00AD\u200B-\u200D\u2060\uFEFF]/g;
 const HYPHEN_VARIANT = /[\u2010\u2011]/g;
 const SPACED_CODE_HYPHEN = /(?<=\b[A-Z]{2,5}) ?- (?=\d{2,3}\b)/g;
 const TRADEMARK_SIGN = / ?(?:[®™]|\((?:R|TM)\))|(?<=[a-z])TM\b| TM\b/g;
 
-const BULLET = /[•●◦▪■·∙○➢►✓❑§\uE000-\uF8FF]| o (?=[A-Z])|[-–—−] [-–—−] /;
+/** A slide's symbol font may turn a bullet into "o" or "?". */
+const BULLET = /[•●◦▪■·∙○➢►✓❑§\uE000-\uF8FF]|(?: o |\?)(?=[A-Z])|[-–—−] [-–—−] /;
 const SENTENCE_END =
   /(?<=[.!?][”"]?)(?<!\b(?:[A-Z]|Inc|Ltd|Corp|Co|Dr|No|vs|[ap]\.m|e\.g|i\.e)\.) (?=[A-Z“"(–—-])/;
-const SENTENCE_BOUNDARY = new RegExp(`(\\n|${BULLET.source})|(?<=;) |${SENTENCE_END.source}`, 'g');
+export const PARAGRAPH_BOUNDARY = new RegExp(`\\n|${BULLET.source}`);
+const SENTENCE_BOUNDARY = new RegExp(
+  `(${PARAGRAPH_BOUNDARY.source})|(?<=;) |${SENTENCE_END.source}`,
+  'g',
+);
 
-export interface Sentence {
+/** Its span is within the filing's text. */
+export interface Sentence extends Span {
   text: string;
-  /** Index of `text` in the filing's text. */
-  startIndex: number;
   /** False after a line break or a bullet. */
   continuesParagraph: boolean;
 }
@@ -59,9 +65,12 @@ export function splitSentences(text: string): Sentence[] {
   let startIndex = 0;
   let continuesParagraph = false;
   for (const boundary of `${text}\n`.matchAll(SENTENCE_BOUNDARY)) {
-    const sentenceText = text.slice(startIndex, boundary.index);
-    if (sentenceText.trim()) sentences.push({ text: sentenceText, startIndex, continuesParagraph });
-    startIndex = boundary.index + boundary[0].length;
+    const endIndex = boundary.index;
+    const sentenceText = text.slice(startIndex, endIndex);
+    if (sentenceText.trim()) {
+      sentences.push({ text: sentenceText, startIndex, endIndex, continuesParagraph });
+    }
+    startIndex = endIndex + boundary[0].length;
     continuesParagraph = boundary[1] === undefined;
   }
   return sentences;

@@ -1,79 +1,112 @@
-import { getCompanyKey } from '@/models/company';
-import { foldText } from '@/models/text-folding';
+import partition from 'lodash/partition';
+import uniq from 'lodash/uniq';
 
-import type { Subject } from './subject';
+import { containsCompany, listCompanies } from './companies';
+import type { FilingDocument } from './filing-document';
+import { PARAGRAPH_BOUNDARY, splitSentences } from './filing-text';
+import { isSameMedicine } from './mentions';
+import type { Span } from './span';
+import type { MedicineName } from './statement';
 
-/** How far a remark on competitors or partners reaches, in characters. */
+/** How far a remark on competitors reaches, in characters. */
 const SECTION_LENGTH = 2500;
 /** How far another company's name reaches. */
 const NEIGHBOURHOOD_LENGTH = 400;
-/** A quarterly or annual report names the filer's medicines many times, and a competitor's rarely. */
+/** A longer document is a quarterly or annual report, which also describes competitors' medicines. */
 const MIN_REPORT_LENGTH = 100_000;
-const MIN_OCCURRENCE_COUNT_IN_REPORT = 5;
 
 const COMPETITION =
-  /\bcompet(?:e|es|ing|itors?|ition)\b|\baware of\b|\bother (?:companies|manufacturers)\b|\b(?:additional|other|several|\d+) (?:\S+ ){0,2}?(?:therapies|agents)\b/i;
+  /\bcompet(?:e|es|ing|itors?|ition|itive (?:landscape|products?))\b|\baware (?:of|that)\b|\benter the (?:\S+ )?market\b|\bother (?:companies|manufacturers)\b|\b(?:additional|other|several|\d+) (?:\S+ ){0,2}?(?:therapies|agents)\b/i;
 const PARTNERSHIP =
-  /\b(?:partner|collaborat|licens(?:ee|or|ed|ing)|license agreement|royalt|milestone payment|alliance|subsidiar)/i;
-const FIRST_PERSON =
-  /\b(?:our|the Company['’]s) (?!compet)(?:\S+ ){0,3}?\(?(?:s?NDA|s?BLA|application|partner)|\b(?:we|the Company) (?:\S+ )?(?:announced|submitted|resubmitted|received|filed)\b/i;
+  /\b(?:partner|collaborat|licens(?:ee|or|ed|ing(?! app))|license agreement|royalt|milestone payment|alliance|subsidiar)/i;
+/** In lower case, "the company" may be whichever was named last. */
+const FIRST_PERSON = /\b(?:[Ww]e|[Oo]ur|[Tt]he Company)\b/;
+const FIRST_PERSON_CLAIM =
+  /\b(?:[Oo]ur|Company['’]s) (?!compet)(?:\S+ ){0,3}?\(?(?:s?NDA|s?BLA|[Aa]pplication|partner)|\b(?:[Ww]e|[Tt]he Company) (?:\S+ )?(?:announced|submitted|resubmitted|received|filed)\b/;
 /** Reported speech or action of a subject that the sentence may not name. */
 const THIRD_PERSON =
   /(?<!\b(?:FDA\W*|Agency)) (?:has|had|which|who) (?:\w+ )?(?:announced|disclosed|reported|stated|filed|submitted)\b/;
 
-const NAME = '\\b((?:[A-Z][A-Za-z&-]+,? ){0,2}[A-Z][A-Za-z&-]+)';
-const COMPANY_ROLES = [
-  `${NAME}\\.?(?: \\([^)]*\\))?,? (?:has |have |had |recently |also |who )*(?:announced|(?:re)?submitted|filed|reported|released|disclosed|initiated|completed|received|launched|markets|is (?:developing|conducting|evaluating)|anticipates|expects|plans)\\b`,
-  `${NAME}['’]s? (?![Dd]isease|[Ss]yndrome|[Aa]taxia|[Ll]ymphoma|PDUFA)`,
-  `(?:developed|marketed|submitted|filed|sponsored|development|approval) by ${NAME}`,
-  `${NAME},? (?:Therapeutics|Pharmaceuticals|Pharma|Biosciences|Inc|Ltd|plc)\\b`,
-].map((pattern) => new RegExp(pattern, 'g'));
-const NON_COMPANY =
-  /\b(?:FDA|EMA|CHMP|NMPA|s?NDA|s?BLA|MAA|PDUFA|European|Administration|Agency|Committee|Division|Application|Company|We|It|Recently|Successfully|Today|Also|Previously)\b/;
+/** Whose medicine the passage at `span` of the document is about. `unknown` includes every competitor. */
+export function getOwner(
+  document: FilingDocument,
+  { startIndex, endIndex }: Span,
+  names: MedicineName[],
+): 'filer' | 'partner' | 'unknown' {
+  const { text, filer } = document;
+  const before = text.slice(Math.max(0, startIndex - SECTION_LENGTH), startIndex);
+  const passage = text.slice(startIndex, endIndex);
+  const after = text.slice(endIndex, endIndex + NEIGHBOURHOOD_LENGTH);
+  const paragraph = [
+    before.slice(-NEIGHBOURHOOD_LENGTH).split(PARAGRAPH_BOUNDARY).at(-1),
+    passage,
+    after.split(PARAGRAPH_BOUNDARY)[0],
+  ].join('');
 
-interface Claim extends Subject {
-  /** The filing's whole text, in which `quote` ends at `endIndex`. */
-  text: string;
-  endIndex: number;
-  filer: string;
+  const isClaimed =
+    FIRST_PERSON_CLAIM.test(passage) ||
+    listCompanies(passage, names).some((company) => containsCompany(company, filer));
+  const isInDoubt = isClaimed
+    ? COMPETITION.test(passage)
+    : COMPETITION.test(before + passage + after) ||
+      isMedicineSurvey(document, paragraph, names) ||
+      (text.length >= MIN_REPORT_LENGTH && !isClaimedByDocument(document, names));
+  if (isInDoubt) return 'unknown';
+
+  const context = isClaimed ? passage : paragraph;
+  const otherCompanies = listOtherCompanies(document, context, names);
+  if (!otherCompanies.every((company) => isPartner(document, company))) return 'unknown';
+  if (otherCompanies.length > 0 || PARTNERSHIP.test(context)) return 'partner';
+  return isClaimed || !THIRD_PERSON.test(passage) ? 'filer' : 'unknown';
 }
 
-/** Whose medicine a sentence is about. `unknown` includes every competitor. */
-export function getOwner(claim: Claim): 'filer' | 'partner' | 'unknown' {
-  const { text, endIndex, quote, filer, names } = claim;
-  const getContext = (precedingLength: number): string =>
-    text.slice(
-      Math.max(0, endIndex - quote.length - precedingLength),
-      endIndex + NEIGHBOURHOOD_LENGTH,
+function listOtherCompanies(
+  { filer }: FilingDocument,
+  text: string,
+  names: MedicineName[],
+): string[] {
+  return listCompanies(text, names).filter((company) => !containsCompany(company, filer));
+}
+
+function refersToFiler({ filer }: FilingDocument, text: string): boolean {
+  return FIRST_PERSON.test(text) || containsCompany(text, filer);
+}
+
+/** Competitors have partners too, so a sentence must make the filer a party. */
+function isPartner(document: FilingDocument, company: string): boolean {
+  return document
+    .findSentences(company)
+    .filter((sentence) => PARTNERSHIP.test(sentence) && !COMPETITION.test(sentence))
+    .some((sentence) => refersToFiler(document, sentence));
+}
+
+/** A list of competitors has sentences on other medicines, and none on the filer. */
+function isMedicineSurvey(
+  document: FilingDocument,
+  paragraph: string,
+  names: MedicineName[],
+): boolean {
+  const sentences = splitSentences(paragraph).map(({ text }) => text);
+  const isOfOtherMedicine = (sentence: string, index: number): boolean => {
+    const mentions = document.findMentions(sentence);
+    const isProse = [sentences[index - 1], sentence].some((text) => text?.endsWith('.'));
+    return (
+      isProse && mentions.length > 0 && !mentions.some((other) => isSameMedicine(other, { names }))
     );
-  const isFiler = (company: string): boolean =>
-    [company, ...company.split(' ')].map(getCompanyKey).includes(getCompanyKey(filer));
-
-  const quotedCompanies = listCompanies(quote, names);
-  if (FIRST_PERSON.test(quote) || quotedCompanies.some(isFiler)) {
-    if (COMPETITION.test(quote)) return 'unknown';
-    return quotedCompanies.every(isFiler) && !PARTNERSHIP.test(quote) ? 'filer' : 'partner';
-  }
-
-  if (COMPETITION.test(getContext(SECTION_LENGTH)) || isRareInReport(claim)) return 'unknown';
-  const neighbourhood = getContext(NEIGHBOURHOOD_LENGTH);
-  if (PARTNERSHIP.test(neighbourhood)) return 'partner';
-  const namesOnlyFiler = listCompanies(neighbourhood, names).every(isFiler);
-  return namesOnlyFiler && !THIRD_PERSON.test(quote) ? 'filer' : 'unknown';
-}
-
-function listCompanies(text: string, medicineNames: Subject['names']): string[] {
-  const isMedicine = (name: string): boolean =>
-    medicineNames.some((medicine) => foldText(name).includes(foldText(medicine.text)));
-  return COMPANY_ROLES.flatMap((role) => [...text.matchAll(role)])
-    .map(([, name = '']) => name)
-    .filter((name) => !NON_COMPANY.test(name) && !isMedicine(name));
-}
-
-function isRareInReport({ text, names }: Claim): boolean {
-  if (text.length < MIN_REPORT_LENGTH) return false;
+  };
   return (
-    text.toLowerCase().split(names[0].text.toLowerCase()).length - 1 <
-    MIN_OCCURRENCE_COUNT_IN_REPORT
+    names.length > 0 && sentences.some(isOfOtherMedicine) && !refersToFiler(document, paragraph)
   );
+}
+
+/** Whether more sentences name the medicine beside the filer than beside a competitor. */
+function isClaimedByDocument(document: FilingDocument, names: MedicineName[]): boolean {
+  const [competitorSentences, otherSentences] = partition(
+    uniq(names.flatMap(({ text }) => document.findSentences(text))),
+    (sentence) =>
+      COMPETITION.test(sentence) ||
+      listOtherCompanies(document, sentence, names).some((name) => !isPartner(document, name)),
+  );
+  const claims = otherSentences.filter((sentence) => refersToFiler(document, sentence));
+  return claims.length > competitorSentences.length;
 }

@@ -1,15 +1,24 @@
+import inRange from 'lodash/inRange';
 import uniqBy from 'lodash/uniqBy';
 
 import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 
-import { ACTION_DATE_TERM, EXTENSION, findDatePhrases, type DatePhrase } from './date-phrases';
+import { REVIEW_EXTENSION, type DatePhrase } from './date-phrases';
 import { isExtensionOf } from './extension';
-import { normaliseFilingText, removeTruncatedWord, splitSentences } from './filing-text';
+import { createFilingDocument, type FilingDocument } from './filing-document';
+import type { Sentence } from './filing-text';
+import { isSameMedicine } from './mentions';
+import { APPROVAL, findOutcomePhrase } from './outcome-phrases';
+import { findOwnSubject, type OwnSubject } from './own-subject';
 import { getOwner } from './ownership';
-import { findResponsePhrase } from './response-phrases';
-import type { DateStatement, FilingStatements } from './statement';
-import { findSubject, type Span, type Subject } from './subject';
-import { addSynonyms } from './synonyms';
+import {
+  createEmptyStatements,
+  type DateStatement,
+  type FilingStatements,
+  type OutcomeStatement,
+  type ReportedOutcome,
+} from './statement';
+import { isNameless } from './subject';
 
 interface FilingText {
   company: string;
@@ -17,10 +26,22 @@ interface FilingText {
   text: string;
 }
 
+interface DateMatch {
+  phrase: DatePhrase;
+  sentence: Sentence;
+  sentenceIndex: number;
+}
+
+interface OutcomeMatch {
+  outcome: ReportedOutcome;
+  statement: OutcomeStatement;
+  sentenceIndex: number;
+}
+
 /** A standard review ends twelve months after the submission. */
 const MAX_DAYS_AHEAD = 370;
-/** Anything longer is a flattened slide or table. */
-const MAX_SENTENCE_LENGTH = 900;
+/** Within this many sentences of a review's date, a report states how the review ended. */
+const OUTCOME_SENTENCE_COUNT = 8;
 
 const TRAILING_CLAUSE = /^\)?,? for(?: \S+){1,5}/;
 const SUPPLEMENT =
@@ -28,73 +49,98 @@ const SUPPLEMENT =
 const ORIGINAL_APPLICATION = /\b(?:NDA|BLA|new drug application|biologics license application)/i;
 
 /** What a filing says of the filer's and its partners' reviews. In doubt it says nothing. */
-export function readFiling({ company, filedDate, text: rawText }: FilingText): FilingStatements {
-  const text = normaliseFilingText(removeTruncatedWord(rawText));
-  const sentences = splitSentences(text).map((sentence) =>
-    sentence.text.length > MAX_SENTENCE_LENGTH ? { ...sentence, text: '' } : sentence,
-  );
-  const phrasesBySentence = sentences.map((sentence) =>
-    ACTION_DATE_TERM.test(sentence.text) ? findDatePhrases(sentence.text) : [],
-  );
-  const extensions = uniqBy(
-    phrasesBySentence.flat().filter((phrase) => phrase.isExtension),
-    ({ previousDate, date }) => `${previousDate} ${date}`,
-  );
+export function readFiling({ company, filedDate, text }: FilingText): FilingStatements {
+  const document = createFilingDocument(company, text);
+  const statements = createEmptyStatements();
+  const outcomes = findOutcomes(document, filedDate);
+  for (const { outcome, statement } of outcomes) {
+    statements[outcome === 'withdrawn' ? 'withdrawals' : 'completeResponses'].push(statement);
+  }
 
-  const statements: FilingStatements = { dates: [], unnamedExtensions: [], completeResponses: [] };
-  sentences.forEach((sentence, index) => {
-    const phrases = phrasesBySentence[index] ?? [];
-    const findOwnSubject = (span: Span): (Subject & { isPartnered: boolean }) | null => {
-      const subject = findSubject(sentence, sentences[index - 1], span, phrases);
-      if (!subject) return null;
-      const endIndex = sentence.startIndex + sentence.text.length;
-      const owner = getOwner({ ...subject, text, endIndex, filer: company });
-      if (owner === 'unknown') return null;
-      const names = addSynonyms(subject.names, sentences);
-      return { names, quote: subject.quote, isPartnered: owner === 'partner' };
-    };
-
-    for (const phrase of phrases.filter((candidate) => isDue(candidate, filedDate, extensions))) {
-      const subject = findOwnSubject(phrase);
-      if (subject) {
-        // What follows the date's own clause is often about another application.
-        const tail = sentence.text.slice(phrase.endIndex).replace(TRAILING_CLAUSE, '').trimEnd();
-        const clause = subject.quote.slice(0, subject.quote.length - tail.length);
-        statements.dates.push({ ...subject, ...describePhrase(phrase, clause) });
-      } else if (phrase.isExtension) {
-        const { date, previousDate } = phrase;
-        statements.unnamedExtensions.push({ date, previousDate, quote: sentence.text.trim() });
-      }
+  for (const { phrase, sentence, sentenceIndex } of findDueDates(document, filedDate)) {
+    const subject = findOwnSubject(document, sentenceIndex, phrase);
+    if (subject && !isFollowedByOutcome(document, subject, sentenceIndex, outcomes)) {
+      statements.dates.push(createDateStatement(subject, phrase, sentence.text));
+    } else if (!subject && phrase.isExtension && isOfUnnamedOwnReview(document, sentence)) {
+      const { date, previousDate } = phrase;
+      statements.unnamedExtensions.push({ date, previousDate, quote: sentence.text.trim() });
     }
-    const response = findResponsePhrase(sentence.text, filedDate);
-    const subject = response && findOwnSubject(response);
-    if (subject) {
-      const { names, quote } = subject;
-      statements.completeResponses.push({ names, quote, latestDate: response.latestDate });
-    }
-  });
+  }
   return statements;
 }
 
-/** A report tells a review in order, so an extension anywhere in it supersedes the first date. */
-function isDue(phrase: DatePhrase, filedDate: CalendarDate, extensions: DatePhrase[]): boolean {
-  const daysAhead = countDaysBetween(filedDate, phrase.date);
-  const isSuperseded = extensions.some((extension) => isExtensionOf(extension, phrase.date));
-  return phrase.isCurrent && daysAhead > 0 && daysAhead <= MAX_DAYS_AHEAD && !isSuperseded;
+function findOutcomes(document: FilingDocument, filedDate: CalendarDate): OutcomeMatch[] {
+  return document.sentences.flatMap((sentence, sentenceIndex) => {
+    const phrase = findOutcomePhrase(sentence, filedDate);
+    const subject = phrase && findOwnSubject(document, sentenceIndex, phrase);
+    if (!subject) return [];
+    const statement = {
+      names: subject.names,
+      quote: subject.quote,
+      latestDate: phrase.latestDate,
+      applicationType: readApplicationType(sentence.text.slice(0, phrase.endIndex)),
+    };
+    return { outcome: phrase.outcome, statement, sentenceIndex };
+  });
 }
 
-function describePhrase(
-  { date, previousDate, isExtension }: DatePhrase,
-  clause: string,
-): Pick<DateStatement, 'date' | 'previousDate' | 'news' | 'applicationType'> {
-  const extension = isExtension ? 'extension' : null;
+/** A report recounts a whole review, so an extension anywhere in it supersedes the first date. */
+function findDueDates(document: FilingDocument, filedDate: CalendarDate): DateMatch[] {
+  const matches = document.sentences.flatMap((sentence, sentenceIndex) =>
+    document.findDatePhrases(sentence.text).map((phrase) => ({ phrase, sentence, sentenceIndex })),
+  );
+  const extensions = uniqBy(
+    matches.map(({ phrase }) => phrase).filter((phrase) => phrase.isExtension),
+    ({ previousDate, date }) => `${previousDate} ${date}`,
+  );
+  return matches.filter(({ phrase: { date, isCurrent } }) => {
+    const daysAhead = countDaysBetween(filedDate, date);
+    const isSuperseded = extensions.some((extension) => isExtensionOf(extension, date));
+    return isCurrent && daysAhead > 0 && daysAhead <= MAX_DAYS_AHEAD && !isSuperseded;
+  });
+}
+
+function isFollowedByOutcome(
+  { sentences }: FilingDocument,
+  subject: OwnSubject,
+  dateSentenceIndex: number,
+  outcomes: OutcomeMatch[],
+): boolean {
+  const nextSentence = sentences[dateSentenceIndex + 1];
+  if (nextSentence?.continuesParagraph && APPROVAL.test(nextSentence.text)) return true;
+  return outcomes.some(
+    ({ statement, sentenceIndex }) =>
+      inRange(sentenceIndex - dateSentenceIndex, OUTCOME_SENTENCE_COUNT) &&
+      isSameMedicine(statement, subject),
+  );
+}
+
+function isOfUnnamedOwnReview(document: FilingDocument, sentence: Sentence): boolean {
+  return isNameless(document, sentence.text) && getOwner(document, sentence, []) !== 'unknown';
+}
+
+function createDateStatement(
+  subject: OwnSubject,
+  { date, previousDate, isExtension, endIndex }: DatePhrase,
+  sentence: string,
+): DateStatement {
+  // What follows the date's own clause is often about another application.
+  const tail = sentence.slice(endIndex).replace(TRAILING_CLAUSE, '').trimEnd();
+  const clause = subject.quote.slice(0, subject.quote.length - tail.length);
   // The "new" date of a resubmission starts another review.
-  const isAcceptance = /\b(?:accept|resubmi)/i.test(clause) && !EXTENSION.test(clause);
-  const original = ORIGINAL_APPLICATION.test(clause) ? 'original' : null;
+  const isAcceptance =
+    /\b(?:accept|resubmi)/i.test(clause) && !previousDate && !REVIEW_EXTENSION.test(clause);
+  const extension = isExtension ? 'extension' : null;
   return {
+    ...subject,
     date,
     previousDate,
     news: isAcceptance ? 'acceptance' : extension,
-    applicationType: SUPPLEMENT.test(clause) ? 'supplement' : original,
+    applicationType: readApplicationType(clause),
   };
+}
+
+function readApplicationType(clause: string): DateStatement['applicationType'] {
+  if (SUPPLEMENT.test(clause)) return 'supplement';
+  return ORIGINAL_APPLICATION.test(clause) ? 'original' : null;
 }

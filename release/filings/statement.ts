@@ -12,7 +12,9 @@ const statementSchema = z.object({
   /** The name in the sentence comes first, and its synonyms follow. */
   names: z.tuple([medicineNameSchema], medicineNameSchema),
   quote: z.string(),
+  applicationType: z.enum(['original', 'supplement']).nullable().default(null),
 });
+export type Statement = z.infer<typeof statementSchema>;
 
 /** A filing's statement that FDA is due to act on `date`. */
 const dateStatementSchema = statementSchema.extend({
@@ -21,7 +23,6 @@ const dateStatementSchema = statementSchema.extend({
   previousDate: calendarDateSchema.nullable(),
   /** What the sentence reports besides the date. */
   news: z.enum(['acceptance', 'extension']).nullable(),
-  applicationType: z.enum(['original', 'supplement']).nullable(),
   /** True when the applicant may be the filer's partner. */
   isPartnered: z.boolean(),
 });
@@ -34,12 +35,19 @@ const unnamedExtensionSchema = dateStatementSchema.pick({
   previousDate: true,
 });
 
-/** A filing's statement that FDA issued a complete response letter on or before `latestDate`. */
-const responseStatementSchema = statementSchema.extend({ latestDate: calendarDateSchema });
+/** A filing's statement that a review ended on or before `latestDate`. */
+const outcomeStatementSchema = statementSchema.extend({ latestDate: calendarDateSchema });
+export type OutcomeStatement = z.infer<typeof outcomeStatementSchema>;
+export type ReportedOutcome = 'completeResponse' | 'withdrawn';
 
 export const filingStatementsSchema = z.object({
   dates: z.array(dateStatementSchema),
   unnamedExtensions: z.array(unnamedExtensionSchema),
-  completeResponses: z.array(responseStatementSchema),
+  completeResponses: z.array(outcomeStatementSchema),
+  withdrawals: z.array(outcomeStatementSchema).default([]),
 });
 export type FilingStatements = z.infer<typeof filingStatementsSchema>;
+
+export function createEmptyStatements(): FilingStatements {
+  return { dates: [], unnamedExtensions: [], completeResponses: [], withdrawals: [] };
+}

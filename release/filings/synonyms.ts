@@ -2,21 +2,18 @@ import uniqBy from 'lodash/uniqBy';
 
 import { foldText } from '@/models/text-folding';
 
-import type { Sentence } from './filing-text';
-import { findMentions, type Mention } from './mentions';
+import type { FilingDocument } from './filing-document';
+import type { Mention } from './mentions';
 import { NAME_TYPES, type MedicineName } from './statement';
 
-/** A filing defines its names early, and may repeat them a thousand times. */
-const MAX_SEARCHED_SENTENCE_COUNT = 40;
-
-/** Adds the code, ingredient or brand that `sentences` put beside one of `names`, if they agree. */
-export function addSynonyms(names: Mention['names'], sentences: Sentence[]): Mention['names'] {
+/** Adds the code, ingredient or brand that `document` puts beside one of `names`, if it is unique. */
+export function addSynonyms(names: Mention['names'], document: FilingDocument): Mention['names'] {
   const getKey = ({ text }: MedicineName): string => foldText(text);
   const keys = names.map(getKey);
-  const synonyms = sentences
-    .filter(({ text }) => text.includes('(') && names.some((name) => text.includes(name.text)))
-    .slice(0, MAX_SEARCHED_SENTENCE_COUNT)
-    .flatMap(({ text }) => findMentions(text))
+  const synonyms = names
+    .flatMap((name) => document.findSentences(name.text))
+    .filter((sentence) => sentence.includes('('))
+    .flatMap((sentence) => document.findMentions(sentence))
     .filter((mention) => mention.names.some((name) => keys.includes(getKey(name))))
     .flatMap((mention) => mention.names);
 

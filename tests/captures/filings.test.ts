@@ -20,6 +20,10 @@ test.each([
   ],
   [/imsidolimab|Quimilza/, { name: 'Quimilza', openActionDates: [{ date: '2026-12-12' }] }],
   [/MR-141|phentolamine/, { openActionDates: [{ date: '2026-10-17', kind: 'newUse' }] }],
+  [
+    /mitapivat/,
+    { openActionDates: [{ date: '2027-02-01' }], events: [{ kind: 'actionDateMoved' }] },
+  ],
   [/lonvo/, { openActionDates: [{ date: '2027-03-10' }] }],
   [/apitegromab/, { approvalDate: '2026-09-11', openActionDates: [] }],
   [

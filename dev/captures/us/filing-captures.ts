@@ -43,7 +43,7 @@ export function convertFilings(passageLines: string, sentenceLines: string): Sna
   const sentences = parseJsonLines(sentenceLines, sentenceSchema).map((sentence) => ({
     url: sentence.secUrl,
     cik: sentence.cik,
-    company: sentence.company,
+    company: parseFilerName(sentence.company),
     form: sentence.formType,
     filedDate: sentence.filedAt,
     text: sentence.evidenceQuote,

@@ -22,14 +22,18 @@ export interface ReviewEntry {
 }
 
 const CAPITALISED_BRAND = /^[A-Z]+$/;
+const EVENT_KIND_BY_OUTCOME = {
+  completeResponse: 'completeResponse',
+  withdrawn: 'applicationWithdrawn',
+} as const;
 
 export function createReviewEntry(review: Review): ReviewEntry {
-  const { kind, reports, latestReport, completeResponse } = review;
+  const { kind, reports, latestReport, outcome } = review;
   const { date, quote, filing } = latestReport;
   const [product = '', ...otherNames] = listReportedNames(reports).map((name) =>
     CAPITALISED_BRAND.test(name) ? formatBrandName(name) : name,
   );
-  const use = compact(reports.map(readReviewedUse)).at(-1);
+  const use = readReviewedUse(reports);
   const applicantReport = reports.findLast((report) => !report.isPartnered);
   return {
     actionDate: {
@@ -41,7 +45,7 @@ export function createReviewEntry(review: Review): ReviewEntry {
       date,
       sourceUrl: filing.url,
       asOfDate: filing.filedDate,
-      outcome: completeResponse ? 'completeResponse' : null,
+      outcome: outcome?.kind ?? null,
       filing: { form: filing.form, quote },
     },
     applicant: applicantReport ? getFilerName(applicantReport.filing) : null,
@@ -55,7 +59,7 @@ function getFilerName({ company }: Filing): string {
 }
 
 /** Each is dated by its filing, because a filing seldom says on which day FDA wrote. */
-function listReviewEvents({ moves, completeResponse }: Review): RecordEvent[] {
+function listReviewEvents({ moves, outcome }: Review): RecordEvent[] {
   const createEvent = (kind: RecordEvent['kind'], filing: Filing, text: string): RecordEvent => ({
     kind,
     date: filing.filedDate,
@@ -71,7 +75,7 @@ function listReviewEvents({ moves, completeResponse }: Review): RecordEvent[] {
         `from ${formatDate(previousDate)} to ${formatDate(date)}`,
       ),
     ),
-    completeResponse &&
-      createEvent('completeResponse', completeResponse.filing, `“${completeResponse.quote}”`),
+    outcome &&
+      createEvent(EVENT_KIND_BY_OUTCOME[outcome.kind], outcome.filing, `“${outcome.quote}”`),
   ]);
 }

@@ -2,7 +2,6 @@ import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 
-import { countDaysBetween } from '@/models/calendar-date';
 import { getCompanyKey } from '@/models/company';
 import type { ActionDate } from '@/models/us/action-date';
 import type { RecordIndex } from '@/models/us/record-index';
@@ -11,6 +10,7 @@ import { listActionDateNames } from '@/models/us/record-matching';
 import type { Filing } from '../../sources/sec/filing';
 import type { ActionDateRow } from '../../sources/us/action-dates';
 import { createReviewEntry, type ReviewEntry } from './review-entry';
+import { addOutcomes } from './review-outcomes';
 import {
   getNameKey,
   groupReports,
@@ -19,10 +19,7 @@ import {
   listReportedNames,
   type DateReport,
 } from './review-reports';
-import { buildReviews, type Review } from './reviews';
-
-/** Dates of a first approval that lie further apart belong to different review cycles. */
-const MAX_CORRECTION_DAYS = 125;
+import { buildReviews, countGapDays, MAX_CORRECTION_DAYS, type Review } from './reviews';
 
 /** One entry for each review: the filings' reviews, as the publisher's table adds to and corrects them. */
 export function listReviewEntries(
@@ -34,7 +31,7 @@ export function listReviewEntries(
   const reports = groupReports(listDateReports(filings))
     .filter((group) => !hidingRows.some((row) => isRowOfReports(row, group)))
     .flat();
-  const reviews = buildReviews(reports, filings, fdaIndex);
+  const reviews = addOutcomes(buildReviews(reports, fdaIndex), filings);
   const reviewsByRow = new Map(rows.map((row) => [row, findReview(row, reviews)]));
   const overriddenReviews = new Set(reviewsByRow.values());
   return [
@@ -54,8 +51,6 @@ function isRowOfReports(row: ActionDate, reports: DateReport[]): boolean {
 function findReview(row: ActionDate, reviews: Review[]): Review | undefined {
   const hasRowDate = ({ latestReport, moves }: Review): boolean =>
     latestReport.date === row.date || moves.some((move) => move.previousDate === row.date);
-  const countGapDays = ({ latestReport }: Review): number =>
-    Math.abs(countDaysBetween(row.date, latestReport.date));
   const namedReviews = reviews.filter(({ reports }) => namesMedicine(row, reports));
   const datedReview = namedReviews.find(hasRowDate);
   // A medicine can have several new uses under review, which only their dates tell apart.
@@ -66,11 +61,11 @@ function findReview(row: ActionDate, reviews: Review[]): Review | undefined {
   const nearReviews = namedReviews.filter(
     (review) =>
       review.kind === row.kind &&
-      !review.completeResponse &&
-      countGapDays(review) <= MAX_CORRECTION_DAYS,
+      !review.outcome &&
+      countGapDays(row, review.latestReport) <= MAX_CORRECTION_DAYS,
   );
   return (
-    minBy(nearReviews, countGapDays) ??
+    minBy(nearReviews, (review) => countGapDays(row, review.latestReport)) ??
     reviews.find(
       (review) =>
         review.kind === row.kind && hasRowDate(review) && review.reports.some(isByRowCompany),
@@ -78,7 +73,7 @@ function findReview(row: ActionDate, reviews: Review[]): Review | undefined {
   );
 }
 
-/** The row wins, except over a move or a complete response that was filed after it was checked. */
+/** The row wins, except over a move or an outcome that was filed after it was checked. */
 function applyRow(row: ActionDate, review: Review | undefined): ReviewEntry {
   if (!review) {
     return { actionDate: row, applicant: row.company, filers: [], events: [] };

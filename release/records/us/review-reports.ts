@@ -60,7 +60,12 @@ export function groupReports(reports: DateReport[]): DateReport[][] {
           : groups,
       );
     })
-    .map((group) => sortBy(group, 'filing.filedDate', 'filing.url'));
+    .map(sortReports);
+}
+
+/** Oldest first. */
+export function sortReports(reports: DateReport[]): DateReport[] {
+  return sortBy(reports, 'filing.filedDate', 'filing.url');
 }
 
 function listTypedNames(reports: DateReport[]): MedicineName[] {

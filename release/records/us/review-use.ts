@@ -1,6 +1,8 @@
+import compact from 'lodash/compact';
+
 import { joinUses } from '@/models/us/use-names';
 
-import type { DateStatement } from '../../filings/statement';
+import type { Statement } from '../../filings/statement';
 import { listUses } from '../../labels/stated-indications';
 
 const USE_START =
@@ -10,8 +12,13 @@ const USE_AFTER_NAME =
 const USE_END =
   /[.;:] |,? (?:and )?(?:the FDA|(?:with|and) an? |is |was |has |remains|accepted|assign|grant|set |under |by |from |PDUFA|Prescription Drug)/i;
 
-/** The conditions that follow the medicine's name in the quoted sentence, in the words of badges. */
-export function readReviewedUse({ quote, names }: DateStatement): string | undefined {
+/** The use that the last of `statements` to name one gives, in the words of badges. */
+export function readReviewedUse(statements: Statement[]): string | undefined {
+  return compact(statements.map(readStatedUse)).at(-1);
+}
+
+/** The conditions that follow the medicine's name in the quoted sentence. */
+function readStatedUse({ quote, names }: Statement): string | undefined {
   const nameIndex = quote.indexOf(names[0].text);
   if (nameIndex < 0) return undefined;
   const afterName = quote.slice(nameIndex + names[0].text.length);

@@ -1,11 +1,13 @@
-import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
 import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
+import { groupLinkedItems } from '@/models/linked-groups';
 import type { ActionDate } from '@/models/us/action-date';
 import type { RecordIndex } from '@/models/us/record-index';
+import { areUsesDistinct } from '@/models/us/use-names';
 
 import { isExtensionOf } from '../../filings/extension';
+import type { ReportedOutcome } from '../../filings/statement';
 import type { Filing } from '../../sources/sec/filing';
 import { getReviewKind } from './review-kind';
 import {
@@ -13,8 +15,10 @@ import {
   haveSharedFiler,
   haveSharedName,
   listReportedNames,
+  sortReports,
   type DateReport,
 } from './review-reports';
+import { readReviewedUse } from './review-use';
 
 /** One cycle of one application at FDA, as the filings tell it. */
 export interface Review {
@@ -25,27 +29,36 @@ export interface Review {
   firstReport: DateReport;
   latestReport: DateReport;
   moves: { previousDate: CalendarDate; report: DateReport }[];
-  completeResponse?: { quote: string; filing: Filing };
+  outcome?: { kind: ReportedOutcome; quote: string; filing: Filing };
 }
 
-export function buildReviews(
-  reports: DateReport[],
-  filings: Filing[],
-  fdaIndex: RecordIndex,
-): Review[] {
-  const datedReviews = groupReports(reports).flatMap(
-    (group) => createReview(group, fdaIndex) ?? [],
+/** Dates of a first approval that lie further apart belong to different reviews. */
+export const MAX_CORRECTION_DAYS = 125;
+/** For a date on a weekend or holiday, a filer may give that day or the working day before. */
+const MAX_RESTATEMENT_DAYS = 3;
+
+export function buildReviews(reports: DateReport[], fdaIndex: RecordIndex): Review[] {
+  const datedReviews = groupLinkedItems(groupReports(reports), isRestatement).flatMap(
+    (groups) => createReview(sortReports(groups.flat()), fdaIndex) ?? [],
   );
   const reviews = new Set<Review>();
   for (const review of sortBy(datedReviews, 'firstReport.filing.filedDate', 'firstReport.date')) {
+    // A filing may first state the former date after another has moved it.
+    if (isSuperseded(review, [...reviews])) continue;
     const predecessor = findPredecessor(review, [...reviews]);
     if (predecessor) reviews.delete(predecessor);
-    // A partner may first state the former date after the applicant has moved it.
-    if (!isSuperseded(review, [...reviews])) {
-      reviews.add(predecessor ? continueReview(predecessor, review) : review);
-    }
+    reviews.add(predecessor ? continueReview(predecessor, review) : review);
   }
-  return addCompleteResponses([...reviews], filings);
+  return [...reviews];
+}
+
+function isRestatement(first: DateReport[], second: DateReport[]): boolean {
+  const [firstReport] = first;
+  const [secondReport] = second;
+  if (!firstReport || !secondReport || !haveSharedFiler(first, second)) return false;
+  return (
+    countGapDays(firstReport, secondReport) <= MAX_RESTATEMENT_DAYS && isSameUse(first, second)
+  );
 }
 
 function createReview(reports: DateReport[], fdaIndex: RecordIndex): Review | null {
@@ -57,15 +70,30 @@ function createReview(reports: DateReport[], fdaIndex: RecordIndex): Review | nu
   return { kind: getReviewKind(reports, fdaIndex), reports, firstReport, latestReport, moves };
 }
 
-function isSameMedicine(first: Review, second: Review): boolean {
-  return haveSharedName(listReportedNames(first.reports), listReportedNames(second.reports));
+export function countGapDays(
+  first: { date: CalendarDate },
+  second: { date: CalendarDate },
+): number {
+  return Math.abs(countDaysBetween(first.date, second.date));
+}
+
+function isSameMedicine(first: DateReport[], second: DateReport[]): boolean {
+  return haveSharedName(listReportedNames(first), listReportedNames(second));
+}
+
+/** True for one medicine, unless both sides state a use and the uses differ. */
+function isSameUse(first: DateReport[], second: DateReport[]): boolean {
+  return (
+    isSameMedicine(first, second) &&
+    !areUsesDistinct(readReviewedUse(first), readReviewedUse(second))
+  );
 }
 
 function isSuperseded(review: Review, others: Review[]): boolean {
   return others.some(
     (other) =>
       other.moves.some((move) => move.previousDate === review.firstReport.date) &&
-      isSameMedicine(review, other),
+      isSameMedicine(review.reports, other.reports),
   );
 }
 
@@ -77,20 +105,24 @@ function findPredecessor(review: Review, earlierReviews: Review[]): Review | und
   const isStatedExtension = news.includes('extension');
   if (!isStatedExtension && news.includes('acceptance')) return undefined;
 
-  const candidates = earlierReviews.filter(
-    (earlier) =>
-      (isStatedExtension || earlier.latestReport.filing.filedDate < filing.filedDate) &&
-      (isStatedExtension || haveSharedFiler(earlier.reports, review.reports)) &&
-      isSameMedicine(earlier, review),
+  const candidates = earlierReviews.filter(({ reports, latestReport }) =>
+    isStatedExtension
+      ? isSameMedicine(reports, review.reports)
+      : latestReport.filing.filedDate < filing.filedDate &&
+        haveSharedFiler(reports, review.reports) &&
+        isSameUse(reports, review.reports),
   );
-  const extendedReview = candidates.find((earlier) =>
-    isExtensionOf({ date, previousDate }, earlier.latestReport.date),
+  const extendedReview = candidates.find(({ firstReport, latestReport }) =>
+    [firstReport, latestReport].some((report) =>
+      isExtensionOf({ date, previousDate }, report.date),
+    ),
   );
   if (extendedReview || previousDate || review.kind === 'newUse') return extendedReview;
   const openReviews = candidates.filter(
-    (earlier) =>
-      earlier.latestReport.date >= filing.filedDate &&
-      haveSharedFiler(earlier.reports, review.reports),
+    ({ reports, latestReport }) =>
+      latestReport.date >= filing.filedDate &&
+      countGapDays(latestReport, review.firstReport) <= MAX_CORRECTION_DAYS &&
+      haveSharedFiler(reports, review.reports),
   );
   return openReviews.length === 1 ? openReviews[0] : undefined;
 }
@@ -103,27 +135,4 @@ function continueReview(predecessor: Review, review: Review): Review {
     reports: [...predecessor.reports, ...review.reports],
     moves: [...predecessor.moves, move],
   };
-}
-
-/** A letter ends the review that was due nearest to it, unless a filing has since repeated its date. */
-function addCompleteResponses(reviews: Review[], filings: Filing[]): Review[] {
-  const responses = new Map<Review, Review['completeResponse']>();
-  for (const filing of sortBy(filings, 'filedDate', 'url')) {
-    for (const { names, quote, latestDate } of filing.statements?.completeResponses ?? []) {
-      const candidates = reviews.filter(
-        ({ reports, latestReport }) =>
-          latestReport.filing.filedDate < latestDate &&
-          reports.some((report) => report.filing.cik === filing.cik || report.isPartnered) &&
-          haveSharedName(
-            listReportedNames(reports),
-            names.map((name) => name.text),
-          ),
-      );
-      const review = minBy(candidates, ({ latestReport }) =>
-        Math.abs(countDaysBetween(latestDate, latestReport.date)),
-      );
-      if (review && !responses.has(review)) responses.set(review, { quote, filing });
-    }
-  }
-  return reviews.map((review) => ({ ...review, completeResponse: responses.get(review) }));
 }

@@ -12,18 +12,24 @@ import type { Filing } from './filing';
 const SEARCH_URL = 'https://efts.sec.gov/LATEST/search-index';
 const ARCHIVE_URL = 'https://www.sec.gov/Archives/edgar/data';
 
-const ALL_FORMS = '8-K,6-K,10-Q,10-K';
+const DATE_PHRASES = ['PDUFA', 'target action date'];
+const OUTCOME_PHRASES = [
+  'complete response letter',
+  'voluntarily withdrawn',
+  'voluntarily withdrew',
+  'voluntary withdrawal',
+];
 const QUERIES = [
-  { q: '"PDUFA"', forms: ALL_FORMS },
-  { q: '"target action date"', forms: ALL_FORMS },
-  // Every quarterly and annual report explains these letters, so only current reports are searched.
-  { q: '"complete response letter"', forms: '8-K,6-K' },
+  ...DATE_PHRASES.map((phrase) => ({ q: `"${phrase}"`, forms: '8-K,6-K,10-Q,10-K' })),
+  // Most quarterly and annual reports list these among their risks, so only current reports are searched.
+  ...OUTCOME_PHRASES.map((phrase) => ({ q: `"${phrase}"`, forms: '8-K,6-K' })),
 ];
 /** EDGAR pages through at most 10,000 hits, and a month has a few hundred. */
 const SEARCH_WINDOW_DAYS = 31;
 
 const TEXT_DOCUMENT = /\.(?:html?|txt)$/i;
-const TICKERS_AND_CIK = /(?: ?[/\\]\w{2,3}[/\\]?)?\s{2}\(.*$/;
+const TICKERS_AND_CIK = /\s{2}\(.*$/;
+const STATE_SUFFIX = / ?[/\\]\w{2,3}[/\\]?$/;
 
 const replySchema = z.object({
   timed_out: z.literal(false, 'the search timed out, so its hits are incomplete'),
@@ -59,7 +65,7 @@ export async function searchFilings(
 
 /** "Norvane Inc.  (NVN, NVNW)  (CIK 0000900001)" gives "Norvane Inc.". */
 export function parseFilerName(displayName: string): string {
-  return displayName.replace(TICKERS_AND_CIK, '');
+  return displayName.replace(TICKERS_AND_CIK, '').replace(STATE_SUFFIX, '');
 }
 
 async function downloadHits(

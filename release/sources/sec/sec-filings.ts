@@ -10,7 +10,8 @@ import { RequestError } from '@/services/request-error';
 
 import { extractFilingText } from '../../filings/filing-text';
 import { readFiling } from '../../filings/read-filing';
-import type { FilingStatements } from '../../filings/statement';
+import { createEmptyStatements } from '../../filings/statement';
+import { isHostFailure } from '../download-failures';
 import { MAX_FILING_BYTE_COUNT } from '../size-limits';
 import type { Snapshot } from '../snapshot';
 import type { FetchContext, Source } from '../source';
@@ -22,12 +23,12 @@ const LOOKBACK_DAYS = 365;
 /** EDGAR may index a document after the day that it was filed. */
 const SEARCH_OVERLAP_DAYS = 4;
 const DOCUMENTS_PER_CHECKPOINT = 100;
-const NO_STATEMENTS: FilingStatements = { dates: [], unnamedExtensions: [], completeResponses: [] };
 
 export const secFilingsSource: Source<Filing> = {
   id: 'sec-filings',
   rowSchema: filingSchema,
   isCumulative: false,
+  readerVersion: 2,
   rowDocuments: {
     listHashes: (filing) => compact([filing.documentHash]),
     async rereadRow(filing, documents) {
@@ -71,25 +72,17 @@ async function fetchFilings(context: FetchContext): Promise<Snapshot<Filing>> {
     try {
       rows[index] = await downloadFiling(filing, context, addRejection);
     } catch (error) {
-      if (!isDocumentError(error)) {
+      if (!(error instanceof RequestError) || isHostFailure(error)) {
         if (readCount > 0) await context.saveCheckpoint(secFilingsSource, snapshot);
         throw error;
       }
       addRejection(error);
       // A missing document is requested again in the next run, but an oversized one will not shrink.
-      if (error.failure === 'tooLarge') rows[index] = { ...filing, statements: NO_STATEMENTS };
+      if (error.failure === 'tooLarge')
+        rows[index] = { ...filing, statements: createEmptyStatements() };
     }
   }
   return snapshot;
-}
-
-/** Any other error, such as SEC's 403, would fail the remaining documents too. */
-function isDocumentError(error: unknown): error is RequestError {
-  return (
-    error instanceof RequestError &&
-    (error.failure === 'tooLarge' ||
-      (error.failure === 'httpStatus' && error.response?.status !== 403))
-  );
 }
 
 /** A document that the reader throws on states nothing, and stays archived for a corrected reader. */
@@ -104,7 +97,7 @@ async function downloadFiling(
     return readDocument({ ...filing, documentHash }, bytes);
   } catch (error) {
     onReadError(error);
-    return { ...filing, documentHash, statements: NO_STATEMENTS };
+    return { ...filing, documentHash, statements: createEmptyStatements() };
   }
 }
 

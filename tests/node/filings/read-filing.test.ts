@@ -35,6 +35,29 @@ test.each([
     'another kind of date',
     'Our cash will last past the March 18, 2027 PDUFA date for the veltranib NDA and to the maturity date of May 3, 2027.',
   ],
+  [
+    'an application after the date',
+    'The FDA set a PDUFA date of March 18, 2027 for the supplemental New Drug Application for veltranib.',
+  ],
+  [
+    'the next sentence',
+    'The PDUFA date is March 18, 2027. If approved, veltranib will launch in May.',
+  ],
+  [
+    'a flattened headline',
+    'FDA Accepts NDA for veltranib in Gout PDUFA Date Set for March 18, 2027',
+  ],
+  [
+    'a goal date under the Act',
+    'We filed an NDA for veltranib. Under PDUFA, the FDA has set a goal date of March 18, 2027.',
+  ],
+  [
+    'the month of May',
+    'The FDA accepted the NDA for veltranib in May 2026 and set a PDUFA date of March 18, 2027.',
+  ],
+  ['another company in the next bullet', `• ${ACCEPTED} • Aldane announced a new supply deal.`],
+  ['a subheading', 'FDA accepts the NDA for veltranib\nFDA sets a PDUFA date of March 18, 2027'],
+  ['an abbreviated condition', 'Milestones: veltranib COPD PDUFA date March 18, 2027'],
 ])('reads the date despite or through %s', (_, text) => {
   expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
 });
@@ -92,7 +115,53 @@ test.each([
     "another product's exclusivity",
     'Approval awaits the end of the exclusivity for Quorzel®, with a PDUFA date of March 18, 2027.',
   ],
-  ['a medicine that a long report names once', `${'Sales rose.\n'.repeat(9000)}${ACCEPTED}`],
+  ['a company after an adverb', `Recently, Aldane announced a delay. ${ACCEPTED}`],
+  [
+    'a defendant',
+    'We filed suit against Aldane, whose NDA for quorzelimab has a PDUFA date of March 18, 2027.',
+  ],
+  [
+    '"the company" among competitors',
+    'Aldane competes with us. The company’s NDA for quorzelimab has a PDUFA date of March 18, 2027.',
+  ],
+  [
+    "a loan's extension",
+    'Given the PDUFA date for veltranib, the lender extended the interest-only period to March 18, 2027.',
+  ],
+  ['a word with the ending of an ingredient', 'The Registrant has a PDUFA date of March 18, 2027.'],
+  [
+    'a compound with such an ending',
+    'The proof-of-concept led to an NDA, with a PDUFA date of March 18, 2027.',
+  ],
+  ["a vaccine's disease", 'The BLA for the Marlburg vaccine has a PDUFA date of March 18, 2027.'],
+  [
+    'a slide whose bullets are question marks',
+    'Veltranib?Would be the first therapy for gout (PDUFA date: March 18, 2027)?Trial done.',
+  ],
+  [
+    'an unrecognised name after a known one',
+    'We filed an NDA for veltranib. Quorzel was filed first, with a PDUFA date of March 18, 2027.',
+  ],
+  [
+    'a review that then ended',
+    `${ACCEPTED} In August 2026, we received a complete response letter for veltranib.`,
+  ],
+  ['a review that FDA then approved', `${ACCEPTED} In August, the FDA approved the NDA.`],
+  [
+    "a device's trademark",
+    'It is given using the Lumiqor® lamp, with a PDUFA date of March 18, 2027.',
+  ],
+  ['a medicine that patients move to', 'A starter dose onto Veltrana® PDUFA date March 18, 2027'],
+  ["another company's date", 'Aldane’s PDUFA date for quorzelimab is March 18, 2027.'],
+  ['a survey of medicines', `${ACCEPTED} Quorzelimab is in Phase 3.`],
+  [
+    'a partnership of two other companies',
+    `${ACCEPTED} With its partner, Aldane announced a launch.`,
+  ],
+  [
+    'two companies in the possessive',
+    'The BLA for Quorzai Labs and Bexar’s antibody has a PDUFA date of March 18, 2027.',
+  ],
 ])('takes no date from %s', (_, text) => {
   expect(readDates(text)).toEqual([]);
 });
@@ -109,6 +178,12 @@ test('adds the synonyms that the filing defines elsewhere', () => {
   ]);
 });
 
+test('recognises a brand that only an earlier sentence marks', () => {
+  const text =
+    'We sell Veltrana® (veltranib).\nVeltrana is with the FDA for gout, with a PDUFA date of March 18, 2027.';
+  expect(readDates(text)).toEqual(['Veltrana 2027-03-18']);
+});
+
 test('does not take a brand of the same ingredient for a synonym', () => {
   expect(readText(`Oldvel® (veltranib) is a tablet.\n${ACCEPTED}`).dates).toMatchObject([
     { names: [{ text: 'veltranib' }] },
@@ -123,26 +198,58 @@ test('reads across inline tags and line breaks, but not across blocks', () => {
   ]);
 });
 
-test.each([
-  [
-    'Norvane today announced that the FDA has issued a Complete Response Letter (CRL) for its NDA for veltranib.',
-    '2026-09-01',
-  ],
-  [
-    'On August 28, 2026, we received a complete response letter from the FDA regarding the veltranib NDA.',
-    '2026-08-28',
-  ],
-  ['In May 2025, we received a complete response letter for veltranib.', '2025-05-31'],
-])('dates the complete response in "%s"', (text, latestDate) => {
-  expect(readText(text).completeResponses).toMatchObject([
-    { names: [{ text: 'veltranib' }], latestDate },
+test('quotes the two sentences that state the date, and marks those between as omitted', () => {
+  const text =
+    'We filed an NDA for veltranib. It rests on two trials. The PDUFA date is March 18, 2027.';
+  expect(readText(text).dates).toMatchObject([
+    { quote: 'We filed an NDA for veltranib. … The PDUFA date is March 18, 2027.' },
   ]);
 });
 
 test.each([
-  'We received a complete response letter for the veltranib NDA.',
-  'As of today, we have not received a complete response letter for the veltranib NDA.',
-  'Today we resubmitted the NDA for veltranib, having received a complete response letter.',
-])('takes no complete response from "%s"', (text) => {
-  expect(readText(text).completeResponses).toEqual([]);
+  ['veltrafusp alfa', 'veltrafusp alfa'],
+  ['Veltragene Quorparvovec', 'Veltragene Quorparvovec'],
+  ['VELTRANA XR®', 'VELTRANA XR'],
+  ['NV2 in combination with quorzelimab', 'NV2'],
+])('reads the name in "the BLA for %s" as %s', (subject, expectedName) => {
+  expect(readDates(`The BLA for ${subject} has a PDUFA date of March 18, 2027.`)).toEqual([
+    `${expectedName} 2027-03-18`,
+  ]);
+});
+
+test("a study's extension is not a review's", () => {
+  const text =
+    'With the open-label extension done, the PDUFA date for veltranib is March 18, 2027.';
+  expect(readText(text).dates).toMatchObject([{ news: null }]);
+});
+
+test("another company's extension is not kept as an unnamed one", () => {
+  const text = 'Aldane announced a delay. The FDA extended the PDUFA date to March 18, 2027.';
+  expect(readText(text).unnamedExtensions).toEqual([]);
+});
+
+describe('in a quarterly or annual report', () => {
+  const FILLER = `Sales rose${' again'.repeat(100)}.\n`.repeat(200);
+  const BY_ALDANE =
+    'Aldane announced that its NDA for veltranib has a PDUFA date of March 18, 2027.';
+  const readReport = (introduction, passage) => readDates(`${introduction}\n${FILLER}${passage}`);
+
+  test.each([
+    ['a medicine that it claims elsewhere', 'Veltranib is our lead candidate.', ACCEPTED],
+    ['a partner that it names elsewhere', 'We licensed veltranib to Aldane.', BY_ALDANE],
+  ])('reads the date of %s', (_, introduction, passage) => {
+    expect(readReport(introduction, passage)).toEqual(['veltranib 2027-03-18']);
+  });
+
+  test.each([
+    ['a medicine that it never claims', 'Veltranib is a tablet. '.repeat(9), ACCEPTED],
+    ["a competitor's partner", 'We watch veltranib. Bexar licensed it to Aldane.', BY_ALDANE],
+    [
+      'a medicine in a lawsuit',
+      'Aldane’s veltranib is a tablet. We say veltranib infringes.',
+      ACCEPTED,
+    ],
+  ])('takes no date of %s', (_, introduction, passage) => {
+    expect(readReport(introduction, passage)).toEqual([]);
+  });
 });

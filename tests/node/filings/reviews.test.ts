@@ -80,6 +80,38 @@ describe('moves', () => {
     expect(listDueDates({ filings: [ACCEPTANCE, EXTENSION, repeat] })).toEqual(['2024-09-20']);
   });
 
+  test("the filer's own account of the former date does not move it back", () => {
+    const filings = [
+      buildFiling(
+        '2024-02-01',
+        'The FDA extended the PDUFA date for veltranib from June 20, 2024 to September 20, 2024.',
+      ),
+      buildFiling('2024-02-10', 'The FDA set a PDUFA date of June 20, 2024 for veltranib.'),
+    ];
+    expect(listDueDates({ filings })).toEqual(['2024-09-20']);
+  });
+
+  test('a date restated by a day is one review that has not moved', () => {
+    const restatement = buildFiling('2024-02-01', 'The PDUFA date for veltranib is June 21, 2024.');
+    expect(buildRecords({ filings: [ACCEPTANCE, restatement] })).toMatchObject([
+      { openActionDates: [{ date: '2024-06-21' }], events: [] },
+    ]);
+  });
+
+  test.each([
+    ['half a year later', 'The PDUFA date for veltranib is December 20, 2024.', '2024-12-20'],
+    [
+      'for another use',
+      'The NDA for veltranib in asthma has a PDUFA date of September 20, 2024.',
+      '2024-09-20',
+    ],
+  ])('a date %s is a second review', (_, text, expectedDate) => {
+    expect(listDueDates({ filings: [ACCEPTANCE, buildFiling('2024-02-01', text)] })).toEqual([
+      '2024-06-20',
+      expectedDate,
+    ]);
+  });
+
   test('a second supplement is a second review', () => {
     const second = buildFiling(
       '2024-02-01',
@@ -168,6 +200,31 @@ describe('resolution', () => {
         events: [{ kind: 'completeResponse', date: '2024-03-01', sourceUrl: RESPONSE.url }],
       },
     ]);
+  });
+
+  test('a reported withdrawal resolves it', () => {
+    const withdrawal = buildFiling(
+      '2024-03-01',
+      'Today we withdrew our NDA for veltranib from FDA review.',
+    );
+    expect(buildRecords({ filings: [ACCEPTANCE, withdrawal] })).toMatchObject([
+      {
+        status: 'applicationWithdrawn',
+        openActionDates: [],
+        events: [{ kind: 'applicationWithdrawn', date: '2024-03-01', sourceUrl: withdrawal.url }],
+      },
+    ]);
+  });
+
+  test.each([
+    ['a supplement', ACCEPTANCE, 'the veltranib sNDA'],
+    ['another use', SUPPLEMENT, 'the sNDA for Veltrana for the treatment of gout'],
+  ])('a complete response for %s leaves it open', (_, acceptance, application) => {
+    const response = buildFiling(
+      '2024-03-01',
+      `Today we received a complete response letter for ${application}.`,
+    );
+    expect(listDueDates({ filings: [acceptance, response] })).toEqual(['2024-06-20']);
   });
 
   test('a recalled complete response does not resolve the resubmission', () => {

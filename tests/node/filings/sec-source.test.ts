@@ -80,6 +80,14 @@ test('the first run goes back a year, in four forms', async () => {
   ]);
 });
 
+test('finds a withdrawal that mentions no action date', async () => {
+  const html = '<p>Today we voluntarily withdrew our NDA for veltranib from FDA review.</p>';
+  await serveDocuments(buildEdgarDocument({ html }));
+  expect((await fetchFilings()).rows).toMatchObject([
+    { statements: { withdrawals: [{ latestDate: '2026-07-01' }] } },
+  ]);
+});
+
 test('a later run downloads no document again', async () => {
   await serveDocuments(NEWER);
   await fetchFilings({ today: '2026-07-01' });
@@ -111,11 +119,11 @@ test.each([
   });
 });
 
-test('a refused document ends the run', async () => {
+test.each([403, 503])('a document that answers %i ends the run', async (status) => {
   await serveDocuments(NEWER, OLDER);
-  standIn.routes[getDocumentUrl(NEWER.hit)] = sendStatus(403);
-  expect((await fetchFilings()).report.fetchError).toContain('error 403');
-  expect(listRequestedDocuments()).toEqual([getDocumentUrl(NEWER.hit)]);
+  standIn.routes[getDocumentUrl(NEWER.hit)] = sendStatus(status);
+  expect((await fetchFilings()).report.fetchError).toContain(`error ${status}`);
+  expect(listRequestedDocuments()).not.toContain(getDocumentUrl(OLDER.hit));
 });
 
 test.each([403, 404])('the next run requests a document that answered %i', async (status) => {
@@ -185,6 +193,25 @@ test('a new reader re-reads the archived documents', async () => {
   await rereadSources(directory, [{ ...secFilingsSource, readerVersion: 999 }], () => {});
   const snapshots = await loadSnapshots(directory, [secFilingsSource]);
   expect(snapshots.getRows(secFilingsSource)).toEqual(rows);
+});
+
+test('a row that version 2.0 stored opens whole', () => {
+  const storedRow = {
+    url: 'https://example.org/a',
+    cik: 1,
+    company: 'Norvane',
+    form: '8-K',
+    filedDate: '2025-01-06',
+    documentHash: null,
+    statements: {
+      dates: [],
+      unnamedExtensions: [],
+      completeResponses: [
+        { names: [{ text: 'NV-204', type: 'code' }], quote: 'A letter.', latestDate: '2025-01-06' },
+      ],
+    },
+  };
+  expect(secFilingsSource.rowSchema.parse(storedRow)).toMatchObject(storedRow);
 });
 
 test('after a year only the statements stay', async () => {

@@ -1,0 +1,5 @@
+/** A range of characters. `endIndex` is exclusive. */
+export interface Span {
+  startIndex: number;
+  endIndex: number;
+}
