@@ -31,9 +31,9 @@ const MAX_DAYS_FROM_OPINION = 365;
 const VACCINE_ATC_CODE = 'J07';
 
 // A quarter of the table's earlier authorisation dates precede the Commission's decision by a day.
-const FIRST_RELIABLE_AUTHORISATION_DATE = '2018-01-01';
+const FIRST_RELIABLE_AUTHORISATION_DATE = '2019-01-01';
 const UNCHECKED_DATE_REMARK =
-  'Not yet checked against the Union Register. EMA’s dates before 2018 can be a day early';
+  'Not yet checked against the Union Register. EMA’s dates before 2019 can be a day early';
 
 /** The record that EMA's table alone supports. */
 export function buildTableRecord(row: EmaMedicine): EuRecord {

@@ -81,7 +81,7 @@ function buildProducts(overridesBySerialNumber) {
   };
 }
 
-test('reads the page of a generic from before 2018 ahead of a newer product', async () => {
+test('reads the page of a generic from before 2019 ahead of a newer product', async () => {
   const products = buildProducts({
     701: { isGeneric: true, authorisationDate: '2012-03-21' },
     702: {},

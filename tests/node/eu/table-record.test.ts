@@ -101,9 +101,9 @@ test.each([
 });
 
 test.each([
-  ['2017-12-29', expect.stringContaining('can be a day early')],
-  ['2018-01-02', null],
-])('remarks on the authorisation date %s only if it precedes 2018', (authorisationDate, detail) => {
+  ['2018-12-28', expect.stringContaining('can be a day early')],
+  ['2019-01-02', null],
+])('remarks on the authorisation date %s only if it precedes 2019', (authorisationDate, detail) => {
   const record = buildTableRecord(buildEmaMedicine({ opinionDate: null, authorisationDate }));
   expect(record.events).toMatchObject([{ kind: 'authorised', detail }]);
 });
