@@ -6,26 +6,44 @@ import uniqBy from 'lodash/uniqBy';
 import { formatCondition, type StatedIndication } from '@/models/label/stated-indication';
 import { collapseWhitespace } from '@/models/text-folding';
 
-import { getPurpose, selectBadgedConditions } from './indications/badges';
+import { selectBadgedConditions } from './indications/badges';
+import { isKind, listMembers, type Kind } from './indications/keywords/keywords';
 import { readStatements, type PassageReading } from './indications/read-passages';
-import type { Criterion } from './indications/statement/criteria';
+import { isContext, type Condition } from './indications/statement/conditions';
+import type { Statement } from './indications/statement/read-statement';
 
-function describeCondition(condition: Criterion): StatedIndication['conditions'][number] {
-  return { name: condition.label, purpose: getPurpose(condition) };
+const PATIENT_KINDS: Kind[] = ['age', 'weight', 'population', 'biomarker'];
+/** Outside the use itself, these describe an earlier treatment. */
+const USE_KINDS: Kind[] = ['stage', 'line', 'regimen'];
+
+function describeCondition({ name, purpose }: Condition): StatedIndication['conditions'][number] {
+  return { name, purpose: purpose?.label ?? null };
+}
+
+/** False when the statement names a qualifier that its row lacks. */
+function keepsEveryQualifier({ isMultiple, phrases, qualifiers, age }: Statement): boolean {
+  const keptLabels = qualifiers
+    .filter(({ kind }) => kind !== 'age' || age)
+    .flatMap(listMembers)
+    .map(({ label }) => label);
+  const namedWords = phrases.flatMap((phrase) =>
+    phrase.words.filter(
+      (word) =>
+        (isKind(word, PATIENT_KINDS) && phrase.role !== 'digression') ||
+        (isKind(word, USE_KINDS) && phrase.hasRole('manner', 'aim', 'object', 'patients')),
+    ),
+  );
+  return !isMultiple && namedWords.every(({ label }) => keptLabels.includes(label));
 }
 
 /** The row of one passage of `text`. Under the notice it still has the passage's conditions. */
 export function describeIndication(text: string, reading: PassageReading): StatedIndication | null {
   const { passage, statement, isAccelerated, restoreSpan } = reading;
   if (!statement) return null;
-  const conditions = statement.criteria
-    .filter(({ kind }) => kind === 'condition')
-    .map(describeCondition);
-  const contexts = statement.mentions.flatMap(({ kind, members }) =>
-    kind === 'context' ? members : [],
-  );
-  const biomarkers = statement.criteria
-    .flatMap(({ members }) => members)
+  const conditions = statement.conditions.map(describeCondition);
+  const contexts = statement.phrases.filter(isContext).map(({ condition }) => condition);
+  const biomarkers = statement.qualifiers
+    .flatMap(listMembers)
     .flatMap(({ biomarker }) =>
       biomarker?.sign ? { name: biomarker.name, label: biomarker.label, sign: biomarker.sign } : [],
     );
@@ -40,12 +58,13 @@ export function describeIndication(text: string, reading: PassageReading): State
     qualifiers: passage.badges
       .filter(({ category }) => !['condition', 'purpose', 'age', 'approval'].includes(category))
       .map(({ label, category }) => ({ label, category })),
-    exclusions: statement.criteria
+    exclusions: statement.phrases
+      .flatMap(({ words }) => words)
       .filter(({ kind }) => kind === 'exclusion')
       .map(restoreSpan)
       .map(({ start, end }) => collapseWhitespace(text.slice(start, end))),
     isAccelerated,
-    isUnderstood: statement.comprehension === 'whole',
+    isUnderstood: keepsEveryQualifier(statement),
   };
 }
 

@@ -46,8 +46,8 @@ const PLAIN_NUMBER = buildAlternation(
 const NUMBER = `(?:${PLAIN_NUMBER} years?,? (?:and )?(?=\\w+ months?))?${PLAIN_NUMBER}`;
 const UNIT = buildAlternation(...Object.keys(DAYS_PER_UNIT));
 const UNIT_PATTERN = compilePattern(UNIT, 'gi');
-/** How far the wording of a limit reaches on each side of its unit. */
-const MAX_LIMIT_REACH = 100;
+/** How far the wording of a limit reaches before and after its unit. */
+const MAX_REACH = { before: 80, after: 45 };
 const OF_AGE = '(?: (?:of age|age|old)\\b)?';
 const PREFIX = `(?<prefix>(?:${buildAlternation('(?:the )?age of', 'age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,3})`;
 // A bare space or "?" between two numbers is a hyphen that EMA's table lost.
@@ -147,8 +147,8 @@ function findLimitsWithin(text: string, { start, end }: Span): AgeWording[] {
 export function findAgeLimits(text: string): AgeWording[] {
   // LIMIT_PATTERN is slow, so it reads only the text around a unit.
   const surroundings = findSpans(UNIT_PATTERN, text).map(({ start, end }) => ({
-    start: Math.max(0, start - MAX_LIMIT_REACH),
-    end: end + MAX_LIMIT_REACH,
+    start: Math.max(0, start - MAX_REACH.before),
+    end: end + MAX_REACH.after,
   }));
   return mergeSpans(surroundings).flatMap((span) => findLimitsWithin(text, span));
 }

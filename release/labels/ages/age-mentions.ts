@@ -1,5 +1,5 @@
 import { buildAlternation, compilePattern, matchBefore } from '../text/patterns';
-import { overlapsAny, sortSpans } from '../text/spans';
+import { findOverlap, sortSpans } from '../text/spans';
 import { findAgeGroups } from './age-groups';
 import { findAgeLimits, followsPersonNoun, type AgeWording } from './age-limits';
 
@@ -53,7 +53,7 @@ export function findAgeMentions(text: string): AgeMention[] {
     isRiskFactor: isRiskFactor(text, limit),
   }));
   const groups = findAgeGroups(text)
-    .filter((group) => !overlapsAny(group, limits))
+    .filter((group) => !findOverlap(group, limits))
     .map((group): AgeMention => ({ ...group, kind: 'group', isRiskFactor: false }));
 
   const mentions: AgeMention[] = [];

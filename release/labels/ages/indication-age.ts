@@ -19,7 +19,7 @@ import {
 /** An age group by its label, or an age in numbers. */
 interface AgeWord {
   label: string;
-  ageLimit?: AgeRange;
+  ageLimit: AgeRange | null;
 }
 
 const GROUPS_BY_LABEL = new Map(AGE_GROUP_TERMS.map((term) => [term.label, term]));

@@ -3,9 +3,10 @@ import uniq from 'lodash/uniq';
 import { findAgeMentions, type AgeMention } from './age-mentions';
 import { ADULT_AGE_DAYS } from './age-range';
 import type { PassageReading } from '../indications/read-passages';
-import type { Criterion } from '../indications/statement/criteria';
+import { listMembers, type Keyword } from '../indications/keywords/keywords';
+import type { Phrase } from '../indications/statement/phrases';
 import { areRelated } from '../vocabulary/conditions/hierarchy';
-import { mergeSpans, overlapsAny } from '../text/spans';
+import { mergeSpans, findOverlap } from '../text/spans';
 import { collapseWhitespace } from '@/models/text-folding';
 
 export interface PatientAge extends AgeMention {
@@ -33,9 +34,14 @@ function addWording(text: string, mention: AgeMention): PatientAge {
   return { ...mention, wording: UNCLOSED_BRACKET.test(wording) ? `${wording})` : wording };
 }
 
-/** False for the age in "aged 65 or ineligible for surgery". */
-function isRequired({ phrases: [{ next }] }: Criterion): boolean {
-  return next?.conjunction !== 'or' || next.holds('age');
+/** The words of all groups of patients. Empty if one has no age: "aged 65 or unfit for surgery". */
+function listPatientWords(phrases: Phrase[]): Keyword[] {
+  const groups = phrases.filter(
+    ({ role, conjunction }, index) =>
+      role === 'patients' ||
+      (conjunction.endsWith('or') && phrases[index - 1]?.role === 'patients'),
+  );
+  return groups.every((group) => group.holds('age')) ? groups.flatMap(({ words }) => words) : [];
 }
 
 /** Without an age badge, the ages that a statement names are still those of its indications. */
@@ -43,24 +49,25 @@ function selectPassageAges(
   { statement, restoreSpan }: PassageReading,
   ages: PatientAge[],
 ): PatientAge[] {
-  const isWhole = statement?.comprehension === 'whole';
-  const criteria = (isWhole ? statement.criteria : statement?.mentions.filter(isRequired)) ?? [];
-  const words = criteria.flatMap(({ kind, members }) => (kind === 'age' ? members : []));
+  const named = statement?.age
+    ? statement.qualifiers.flatMap(listMembers)
+    : listPatientWords(statement?.phrases ?? []);
+  const words = named.filter(({ kind }) => kind === 'age');
   const spans = mergeSpans(words.map(restoreSpan));
-  return ages.filter((age) => overlapsAny(age, spans));
+  return ages.filter((age) => findOverlap(age, spans));
 }
 
 export function readAges(text: string, readings: PassageReading[]): TextAges {
   const ruledOutSpans = readings.flatMap(({ passage }) => passage.ruledOut);
   const mentionedAges = findAgeMentions(text)
-    .filter((mention) => !mention.isRiskFactor && !overlapsAny(mention, ruledOutSpans))
+    .filter((mention) => !mention.isRiskFactor && !findOverlap(mention, ruledOutSpans))
     .map((mention) => addWording(text, mention));
   const commonAge = mentionedAges.find((age) => COMMON_STEM_END.test(text.slice(age.end)));
   const indications = readings.flatMap((reading) => {
     const ages = selectPassageAges(reading, mentionedAges);
     if (ages.length === 0 && commonAge && reading.passage.end > commonAge.end) ages.push(commonAge);
-    const conditions = reading.statement?.criteria.filter(({ kind }) => kind === 'condition');
-    return conditions ? { conditions: conditions.map(({ label }) => label), ages } : [];
+    const conditions = reading.statement?.conditions;
+    return conditions ? { conditions: conditions.map(({ name }) => name), ages } : [];
   });
   return collectAges(indications, mentionedAges);
 }

@@ -1,36 +1,32 @@
 import type { Span } from '@/models/label/passage';
 import { shiftSpan } from '@/models/label/spans';
 
-import { compilePattern } from '../text/patterns';
+import { compileAlternatives } from '../text/patterns';
 import { getMatchSpan } from '../text/spans';
 import type { Segment } from './structure/segments';
 
-const WORDING_PATTERN = compilePattern('accelerated approval');
 // A footnote, or a sentence about only some of the patients, does not say which passage it means.
-const NOTE_PATTERN = compilePattern(
-  '^(?:(?:This|These) indications? (?:is|are|was|were) (?:approved|granted) (?:under )?accelerated|Accelerated approval (?:was|is) granted for (?:this|these))',
+const NOTE_PATTERN = compileAlternatives(
+  'i',
+  'accelerated(?<=^(?:This|These) indications? (?:is|are|was|were) (?:approved|granted) (?:under )?\\w+) approval',
+  'accelerated(?<=indicated,? under \\w+) approval|^Accelerated approval(?= (?:was|is) granted for (?:this|these))',
 );
-const STATEMENT_PATTERN = compilePattern('indicated,? under accelerated');
 
 /** Maps the uses that the text puts under accelerated approval to the words that do. */
 export function findAcceleratedUses(segments: Segment[]): Map<Segment, Span> {
   const evidenceByUse = new Map<Segment, Span>();
   let siblings: Segment[] = [];
   for (const segment of segments) {
+    const { text, start, headings, stems } = segment;
     if (segment.isUse && segment.role !== 'supplement') {
-      const previous = siblings.at(-1);
-      const isSibling =
-        previous?.headings === segment.headings && previous.stems[0] === segment.stems[0];
-      if (!isSibling || segment.stems.length === 0) siblings = [];
+      const [first] = siblings;
+      if (!stems[0] || first?.stems[0] !== stems[0] || first.headings !== headings) siblings = [];
       siblings.push(segment);
     }
-    const wording = WORDING_PATTERN.exec(segment.text);
-    if (!wording || !(NOTE_PATTERN.test(segment.text) || STATEMENT_PATTERN.test(segment.text)))
-      continue;
-    const evidence = shiftSpan(getMatchSpan(wording), segment.start);
-    const isPlural = /^These|granted for these/.test(segment.text);
-    for (const use of siblings.slice(isPlural ? 0 : -1)) evidenceByUse.set(use, evidence);
-    siblings = [];
+    const note = text.includes('ccelerated') && NOTE_PATTERN.exec(text);
+    if (!note) continue;
+    const uses = siblings.splice(0).slice(/^These|granted for these/.test(text) ? 0 : -1);
+    for (const use of uses) evidenceByUse.set(use, shiftSpan(getMatchSpan(note), start));
   }
   return evidenceByUse;
 }

@@ -22,10 +22,7 @@ export function joinBrokenWords(source: string): [string, <T extends Span>(span:
     removals.push(...Array<number>(gap.length).fill(offset - removals.length));
     return '';
   });
+  if (text === source) return [text, (span) => span];
   const restore = (offset: number): number => offset + sortedIndex(removals, offset);
-  return [
-    text,
-    (span) =>
-      text === source ? span : { ...span, start: restore(span.start), end: restore(span.end) },
-  ];
+  return [text, (span) => ({ ...span, start: restore(span.start), end: restore(span.end) })];
 }

@@ -1,15 +1,12 @@
-import flatMap from 'lodash/flatMap';
-
 import type { Passage, Span } from '@/models/label/passage';
 
-import { sortSpans } from '../text/spans';
+import { selectSpansWithin, sortSpans } from '../text/spans';
 import { findAcceleratedUses } from './accelerated-approval';
 import { createBadge, listBadges } from './badges';
 import { joinBrokenWords } from './broken-words';
 import { markRuledOut } from './scopes/ruled-out';
-import type { Statement } from './statement/read-sentence';
-import { readStatement } from './statement/read-statement';
-import { assignWords } from './statement/segment-words';
+import { readStatement, type Statement } from './statement/read-statement';
+import { assignWords } from './keywords/segment-words';
 import { groupPassages } from './structure/group-passages';
 import { buildOutline } from './structure/outline';
 import type { Segment } from './structure/segments';
@@ -25,39 +22,38 @@ export interface PassageReading {
 
 /** The headings and stems that govern `group` from earlier passages. */
 function listLeadIns(group: Segment[]): Span[] {
-  const first = group.find(({ role }) => role !== 'heading' && role !== 'limitationsHeading');
-  const leadIns = first ? first.headings.concat(first.stems) : [];
-  return sortSpans(leadIns.filter((each) => !group.includes(each))).map(({ start, end }) => ({
-    start,
-    end,
-  }));
+  const first = group.find((each) => !each.hasRole('heading', 'limitationsHeading'));
+  const leadIns = first?.headings.concat(first.stems).filter((each) => !group.includes(each));
+  return sortSpans(leadIns ?? []).map(({ start, end }) => ({ start, end }));
 }
 
 /** Cuts an indication text into passages, in order, and reads the statement of each. */
 export function readStatements(source: string): PassageReading[] {
   const [text, restoreSpan] = joinBrokenWords(source);
   const segments = buildOutline(text);
-  markRuledOut(text, segments);
+  const ruledOut = markRuledOut(text, segments);
   const groups = groupPassages(segments);
   assignWords(text, segments);
   const acceleratedUses = findAcceleratedUses(segments);
 
   return groups.map((group) => {
     const statement = readStatement(text, group);
-    const multiIndication = statement?.comprehension === 'severalIndications';
-    const badges = statement && !multiIndication ? listBadges(statement) : [];
+    const badges = statement && !statement.isMultiple ? listBadges(statement) : [];
+    // The evidence of a list stops at an exclusion between its members.
+    for (const badge of badges)
+      badge.end = selectSpansWithin(badge, ruledOut)[0]?.start ?? badge.end;
     const approval = group.map((segment) => acceleratedUses.get(segment)).find(Boolean);
     if (approval && badges.length > 0)
       badges.push(createBadge('approval', approval, 'Accelerated approval'));
-    const leadIns = listLeadIns(group).map(restoreSpan);
-    const passage = restoreSpan({
-      start: group[0]?.start ?? 0,
-      end: group.at(-1)?.end ?? 0,
-      multiIndication,
+    const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0 };
+    const passage: Passage = {
+      ...restoreSpan(span),
+      multiIndication: statement?.isMultiple ?? false,
       badges: badges.map(restoreSpan),
-      ruledOut: flatMap(group, ({ ruledOut }) => ruledOut.map(restoreSpan)),
-      ...(leadIns.length > 0 && { leadIns }),
-    });
+      ruledOut: selectSpansWithin(span, ruledOut).map(restoreSpan),
+    };
+    const leadIns = listLeadIns(group);
+    if (leadIns.length > 0) passage.leadIns = leadIns.map(restoreSpan);
     return { passage, statement, isAccelerated: approval !== undefined, restoreSpan };
   });
 }

@@ -35,8 +35,9 @@ export function findBiomarkers(label: RecordLabel): FoundBiomarker[] {
 function findInText(text: string, sourceSection: string): FoundBiomarker[] {
   if (findBiomarkerMentions(text).length === 0) return [];
   return readStatements(text).flatMap(({ statement, restoreSpan }) =>
-    (statement?.mentions ?? [])
-      .flatMap(({ members }) => members)
+    (statement?.phrases ?? [])
+      .filter(({ role, link }) => role !== 'digression' && link !== 'example')
+      .flatMap(({ words }) => words)
       .flatMap(({ biomarker }) => {
         if (!biomarker?.sign) return [];
         const { sign, label: name, name: baseName } = biomarker;

@@ -1,3 +1,5 @@
+type Match = RegExpExecArray | null;
+
 /** A non-capturing group that matches any of `alternatives`. */
 export function buildAlternation(...alternatives: string[]): string {
   return `(?:${alternatives.join('|')})`;
@@ -11,8 +13,12 @@ export function compilePattern(source: string, flags = 'i'): RegExp {
   return new RegExp(source.replace(/ \?/g, '\\s{0,3}').replace(/ /g, '\\s{1,40}'), flags);
 }
 
+export function compileAlternatives(flags: string, ...alternatives: string[]): RegExp {
+  return compilePattern(alternatives.join('|'), flags);
+}
+
 /** Runs a sticky or global `pattern` from `index`. */
-export function matchFrom(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
+export function matchFrom(pattern: RegExp, text: string, index: number): Match {
   pattern.lastIndex = index;
   return pattern.exec(text);
 }
@@ -20,23 +26,14 @@ export function matchFrom(pattern: RegExp, text: string, index: number): RegExpE
 /** All matches of a global `pattern` that never matches empty. `matchAll` would copy the pattern on each call. */
 export function matchEvery(pattern: RegExp, text: string): RegExpExecArray[] {
   const matches: RegExpExecArray[] = [];
-  for (let match = matchFrom(pattern, text, 0); match; match = pattern.exec(text)) {
+  for (let match = matchFrom(pattern, text, 0); match; match = pattern.exec(text))
     matches.push(match);
-  }
   return matches;
 }
 
 /** Runs a `pattern` that ends in `$` on at most `length` characters before `index`. */
-export function matchBefore(
-  pattern: RegExp,
-  text: string,
-  index: number,
-  length = 80,
-): RegExpExecArray | null {
+export function matchBefore(pattern: RegExp, text: string, index: number, length = 80): Match {
   return pattern.exec(text.slice(Math.max(0, index - length), index));
 }
-
-/** Faster than `\b` before many alternatives, which would also be tried at the end of each word. */
-export const WORD_START = '\\b(?=\\w)';
 
 export const HYPHEN = '[-‐‑‒–−]';

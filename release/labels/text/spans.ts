@@ -1,5 +1,4 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
 import type { Span } from '@/models/label/passage';
 import { matchEvery } from './patterns';
@@ -27,31 +26,20 @@ export function mergeSpans(spans: Span[]): Span[] {
   return merged;
 }
 
-/** `sortedSpans` must be in order and must not overlap each other. */
-export function overlapsAny(span: Span, sortedSpans: Span[]): boolean {
-  if (sortedSpans.length === 0) return false;
-  const index = sortedLastIndexBy(
-    sortedSpans,
-    { start: span.start, end: span.start },
-    ({ end }) => end,
-  );
-  const candidate = sortedSpans[index];
-  return candidate !== undefined && candidate.start < span.end;
+/** The number of `sorted` spans that start before `offset`. */
+function countSpansBefore(offset: number, sorted: Span[]): number {
+  return sortedIndexBy(sorted, { start: offset, end: offset }, ({ start }) => start);
 }
 
-function countSpansBefore(offset: number, sortedSpans: Span[]): number {
-  return sortedIndexBy(sortedSpans, { start: offset, end: offset }, ({ start }) => start);
+/** The `sorted` spans must not overlap each other. */
+export function findOverlap({ start, end }: Span, sorted: Span[]): Span | undefined {
+  const last = sorted.length > 0 && sorted[Math.max(0, countSpansBefore(end, sorted) - 1)];
+  return last && last.start < end && start < last.end ? last : undefined;
 }
 
-/** The members of `sortedSpans` that lie inside `container`. */
-export function selectSpansWithin<T extends Span>(container: Span, sortedSpans: T[]): T[] {
-  if (sortedSpans.length === 0) return [];
-  return sortedSpans
-    .slice(
-      countSpansBefore(container.start, sortedSpans),
-      countSpansBefore(container.end, sortedSpans),
-    )
-    .filter(({ end }) => end <= container.end);
+/** The `sorted` spans that start inside the given span. */
+export function selectSpansWithin<T extends Span>({ start, end }: Span, sorted: T[]): T[] {
+  return sorted.slice(countSpansBefore(start, sorted), countSpansBefore(end, sorted));
 }
 
 // Labels have unclosed brackets. The limit keeps one from pairing with a much later one.
@@ -63,24 +51,17 @@ export function findBrackets(text: string): Span[] {
   const openIndexes: number[] = [];
   const contents: Span[] = [];
   for (const { 0: bracket, index } of matchEvery(/[()[\]]/g, text)) {
-    if (bracket === '(' || bracket === '[') {
-      openIndexes.push(index);
-      continue;
-    }
-    const openIndex = openIndexes.pop();
-    if (
-      openIndex !== undefined &&
-      index - openIndex <= MAX_BRACKET_LENGTH &&
-      !/\n.* indicated for /.test(text.slice(openIndex, index))
-    ) {
-      contents.push({ start: openIndex + 1, end: index });
-    }
+    const start = '(['.includes(bracket) ? undefined : openIndexes.pop();
+    if ('(['.includes(bracket)) openIndexes.push(index);
+    if (start === undefined || index - start > MAX_BRACKET_LENGTH) continue;
+    const holdsStatement = /\n.* indicated for /.test(text.slice(start, index));
+    if (!holdsStatement) contents.push({ start: start + 1, end: index });
   }
   return mergeSpans(contents).map(({ start, end }) => ({ start: start - 1, end: end + 1 }));
 }
 
 /** Replaces bracketed text with `(___)` of the same length, so that patterns see one clause level. */
-export function maskBrackets(text: string, brackets = findBrackets(text)): string {
+export function maskBrackets(text: string, brackets: Span[]): string {
   let masked = '';
   for (const { start, end } of brackets) {
     masked += `${text.slice(masked.length, start)}(${'_'.repeat(end - start - 2)})`;

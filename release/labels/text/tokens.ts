@@ -1,64 +1,49 @@
 import deburr from 'lodash/deburr';
 
-import { foldRegionalSpelling } from '@/models/regional-spelling';
 import type { Span } from '@/models/label/passage';
-
-interface TokenKeys {
-  /** Compared for phrases: free of case, accents, plural ending and regional spelling. */
-  phraseKey: string;
-  /** Compared for abbreviations: keeps the letter case. */
-  abbreviationKey: string;
-}
+import { foldRegionalSpelling } from '@/models/regional-spelling';
 
 export interface Token extends Span {
-  keys: TokenKeys;
+  word: string;
+  /** Numbers for the word in its `exact` case, and `folded` in case, accents, number and spelling. */
+  keys: { folded: number; exact: number };
 }
 
-// Latin and Greek letters and digits.
-const WORD = '[A-Za-z0-9À-ÖØ-öø-ſΑ-ω]+';
-const POSSESSIVE = "['’`´]s\\b";
-const POSSESSIVE_PATTERN = new RegExp(POSSESSIVE);
 // Punctuation is a token so that no phrase runs across it. Hyphens and slashes count as spaces.
-const PUNCTUATION = '[.,;:()[\\]•+]';
-const TOKEN_PATTERN = new RegExp(`${WORD}(?:${POSSESSIVE})?|${PUNCTUATION}`, 'g');
-
+const TOKEN_PATTERN = /[A-Za-z0-9À-ÖØ-öø-ſΑ-ω]+(?:['’`´ ]s\b)?|[.,;:()[\]•+]/g;
 const GREEK_LETTER_NAMES: Record<string, string> = { α: 'alpha', β: 'beta', ß: 'beta', γ: 'gamma' };
-
-function removePlural(word: string): string {
-  return word
-    .replace(/(..)ies$/, '$1y')
-    .replace(/(ss|sh|x)es$/, '$1')
-    .replace(/(..[^s])s$/, '$1');
-}
 
 function foldWord(word: string): string {
   // The "A" of "hepatitis A" is not the article.
   if (word === 'A') return word;
-  const latin = word
-    .toLowerCase()
-    .replace(/[αβßγ]/g, (letter) => GREEK_LETTER_NAMES[letter] ?? letter);
-  return removePlural(foldRegionalSpelling(deburr(latin)));
+  const latin = word.toLowerCase().replace(/[αβßγ]/g, (letter) => GREEK_LETTER_NAMES[letter] ?? '');
+  return foldRegionalSpelling(deburr(latin))
+    .replace(/(..)ies$/, '$1y')
+    .replace(/(ss|sh|x)es$|(..[^s])s$/, '$1$2');
 }
 
-// A plain Map, because lodash's memoize doubles the time spent on tokens.
-const keysByWord = new Map<string, TokenKeys>();
+// Plain Maps, because lodash's memoize doubles the time spent on tokens.
+const keyByForm = new Map<string, number>();
+const keysByWord = new Map<string, Token['keys']>();
 
-function getTokenKeys(wording: string): TokenKeys {
-  let keys = keysByWord.get(wording);
-  if (!keys) {
-    const word = wording.replace(POSSESSIVE_PATTERN, '');
-    keys = { phraseKey: foldWord(word), abbreviationKey: word.replace(/([A-Z]{2})s$/, '$1') };
-    keysByWord.set(wording, keys);
-  }
+function getKey(form: string): number {
+  return keyByForm.get(form) ?? keyByForm.set(form, keyByForm.size + 1).size;
+}
+
+function createKeys(word: string): Token['keys'] {
+  const stem = word.replace(/['’`´ ]s$/, '');
+  const exact = getKey(`exact ${stem.replace(/([A-Z]{2})s$/, '$1')}`);
+  const keys = { folded: getKey(foldWord(stem)), exact };
+  keysByWord.set(word, keys);
   return keys;
 }
 
 export function splitTokens(text: string): Token[] {
   let end = 0;
   // `match` returns bare strings, which is cheaper than one match object for each word.
-  return (text.match(TOKEN_PATTERN) ?? []).map((wording) => {
-    const start = text.indexOf(wording, end);
-    end = start + wording.length;
-    return { start, end, keys: getTokenKeys(wording) };
+  return (text.match(TOKEN_PATTERN) ?? []).map((word) => {
+    const start = text.indexOf(word, end);
+    end = start + word.length;
+    return { start, end, word, keys: keysByWord.get(word) ?? createKeys(word) };
   });
 }

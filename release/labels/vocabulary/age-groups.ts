@@ -5,7 +5,12 @@ const YEAR = DAYS_PER_UNIT.year;
 
 // Labels use "children" for any minor, so it has no lower bound and ends at adulthood.
 export const AGE_GROUP_TERMS: (Term & AgeRange)[] = [
-  { label: 'All ages', synonyms: ['all age groups', 'any age'], minimumDays: 0, maximumDays: null },
+  {
+    label: 'All ages',
+    synonyms: ['all age groups', 'all age ranges', 'any age'],
+    minimumDays: 0,
+    maximumDays: null,
+  },
   { label: 'From birth', synonyms: ['newborn and older'], minimumDays: 0, maximumDays: null },
   {
     label: 'Newborns',

@@ -4,7 +4,7 @@ import type { Term } from './term';
  * Genes, proteins and antigens. A name alone may be a drug's target ("CD20-directed"), so it is a
  * biomarker only beside a status or a variant.
  */
-export const BIOMARKER_NAME_TERMS: Term[] = [
+export const BIOMARKER_NAME_TERMS: (Term & { hasCutOff?: boolean })[] = [
   // Solid tumours
   { label: 'AKT1' },
   { label: 'ALK', synonyms: ['anaplastic lymphoma kinase'] },
@@ -52,6 +52,7 @@ export const BIOMARKER_NAME_TERMS: Term[] = [
   },
   {
     label: 'PD-L1',
+    hasCutOff: true,
     synonyms: ['PDL1', 'programmed death-ligand 1', 'programmed cell death ligand 1'],
   },
   { label: 'PDGFR', synonyms: ['platelet-derived growth factor receptor'] },
@@ -80,7 +81,11 @@ export const BIOMARKER_NAME_TERMS: Term[] = [
   { label: 'IDH2', synonyms: ['isocitrate dehydrogenase 2'] },
   { label: 'JAK2' },
   { label: 'KMT2A', synonyms: ['lysine methyltransferase 2A'] },
-  { label: 'MRD', synonyms: ['minimal residual disease', 'measurable residual disease'] },
+  {
+    label: 'MRD',
+    hasCutOff: true,
+    synonyms: ['minimal residual disease', 'measurable residual disease'],
+  },
   { label: 'NPM1', synonyms: ['nucleophosmin 1'] },
   {
     label: 'Philadelphia chromosome',

@@ -4,23 +4,25 @@ import { defineMeanings, defineTerm, type Term } from './term';
 export const CONJUNCTION_TERMS: Term[] = [
   defineTerm('and', 'as well as'),
   defineTerm('or', 'and/or'),
-  defineTerm('but', 'however, although, though, whereas'),
-  { label: ';' },
+  { label: ', and', synonyms: [', as well as'] },
+  { label: ', or', synonyms: [', and/or'] },
+  { label: ';', synonyms: ['; and', '; or', '; and/or'] },
   { label: ',' },
 ];
 
 export const PREPOSITION_TERMS: Term[] = [
   defineTerm('of', 'against'),
+  { label: 'to', meaning: 'of', requiredContext: '(?<=relapse to)' },
   defineTerm('in', 'among, for use by'),
   { label: 'on' },
   defineTerm(
     'with',
     `having, harbouring, carrying, experiencing, exhibiting, suffering from, diagnosed with,
      infected with, infected by, living with, presenting with, with a diagnosis of,
-     with a confirmed diagnosis of, with confirmed diagnosis of, born, following surgery of, following resection of, following tumour resection of,
-    
-     following complete resection of, following complete gross resection of,
-     after resection of, after complete resection of`,
+     with a confirmed diagnosis of, with confirmed diagnosis of, following surgery of,
+     following resection of, following tumour resection of, following complete resection of,
+     following complete gross resection of, after resection of, after complete resection of,
+     upon detection of`,
   ),
   { label: 'for' },
   { label: 'to' },
@@ -29,9 +31,10 @@ export const PREPOSITION_TERMS: Term[] = [
 
 /** Open a clause about the patients or their disease. */
 export const CLAUSE_TERMS: Term[] = [
-  defineTerm('who', 'whose'),
-  defineTerm('that', 'which'),
-  defineTerm('have', 'has, had, is, are, was, were'),
+  defineTerm(
+    'who',
+    'whose, that, which, have, has, had, is, are, was, were, display, exhibit, harbour, carry',
+  ),
 ];
 
 export const EXAMPLE_TERMS: Term[] = [
@@ -56,10 +59,9 @@ export const EXAMPLE_TERMS: Term[] = [
 
 /** Open a cause or a setting. The key starts the badge of a condition that follows. */
 export const SETTING_TERMS: Term[] = defineMeanings({
-  In: `associated with, in association with, when associated with, secondary to, related to, resulting from,
-       attributable to, as a result of, induced by, accompanying, complicating, in the setting of,
-       in the presence of, during, undergoing, receiving`,
-  After: 'after, following, history of, with a history of, undergone, survived',
+  In: 'in the setting of, in the presence of, during, undergoing, receiving',
+  After: 'after, following, undergone, survived',
+  'With a history of': 'history of, with a history of',
   Before: 'before, prior to, scheduled to undergo, in preparation for',
   'With or without': 'with or without, with and without',
   'In suspected':
@@ -69,6 +71,15 @@ export const SETTING_TERMS: Term[] = defineMeanings({
      who have known or suspected, who have suspected or established`,
 });
 
+/** As a setting, but to treat the symptoms that go with a condition is to treat the condition. */
+export const ASSOCIATION_TERMS: Term[] = [
+  defineTerm(
+    'associated with',
+    `in association with, when associated with, secondary to, related to, resulting from,
+     attributable to, as a result of, induced by, accompanying, complicating`,
+  ),
+];
+
 /** As a setting, but a disease that is caused by an infection is that infection. */
 export const CAUSE_TERMS: Term[] = [
   defineTerm('caused by', 'due to, when caused by, when due to, causally related to'),
@@ -77,19 +88,27 @@ export const CAUSE_TERMS: Term[] = [
 /** Open words about another treatment or a test, in which only ages and biomarkers count. */
 export const ASIDE_TERMS: Term[] = [
   defineTerm('indicated', 'is indicated, are indicated, is also indicated, are also indicated'),
+  defineTerm('when', `whenever, where, if, whom, for whom, in whom, for which, in which, provided`),
   defineTerm(
-    'when',
-    `whenever, where, if, whom, for whom, in whom, for which, in which, because, since, while, until,
-     at, by, from, under, upon, via, through, within, into, up to, once, provided,
-     beyond, across, throughout, towards, upon detection of, despite, in case of, in the event of`,
+    'at',
+    `while, until, by, from, under, upon, via, through, within, into, up to, once,
+     beyond, across, throughout, towards, despite, in case of, in the event of`,
   ),
   defineTerm(
     'received',
-    `treated with, completed, taking, requiring, require, requires, prior, previous,
-     previously, failed, failing, failure of, failure to, resistant to, resistance to, response to,
-     responsive to, unresponsive to, controlled on, controlled by, controlled with, stabilised on, suppressed on,
-     eligible for, candidates for,
-     based on, according to, as detected by, as determined by, as confirmed by, as measured by`,
+    `treated with, completed, taking, requiring, require, requires, prior, previous, previously,
+     failed, failing, failure of, failure to, resistant to, resistance to, response to,
+     responsive to, unresponsive to, controlled on, controlled by, controlled with, stabilised on,
+     suppressed on, eligible for, candidates for, based on, according to, as detected by,
+     as determined by, as confirmed by, as measured by, occurring, involving, affecting,
+     produced by, progressing, showing, sufficiently, insufficiently, inadequately, adequately,
+     already, currently, intractable to, sensitive to, susceptible to, amenable to,
+     uncontrolled on, uncontrolled with, uncontrolled by, not, used, using, given, administered,
+     considered, deemed, judged, known to, presenting, accompanied by, complicated by,
+     confirmed by, severe enough, lasting, persisting, remaining, originating, located,
+     limited to, confined to, managed, maintained, stabilised, needing, needed, seeking,
+     undertaking, selected for, undergo, New York Heart Association, NYHA, born, diagnosed by,
+     brought on by, admitted for, experienced by`,
   ),
 ];
 
@@ -98,12 +117,14 @@ export const DIGRESSION_TERMS: Term[] = [
   defineTerm(
     'risk factor',
     `risk of, risk for, comorbidity, co-morbidity, comorbid, co-morbid, family history of,
-     in the presence or absence of, particularly, in particular, especially,
-     usually, expected to, may, can, could, might, should, must, will, would, lead to, leading to, result in,
+     in the presence or absence of, particularly, in particular, especially, usually, expected to,
+     may, can, could, might, should, must, will, would, lead to, leading to, result in,
      resulting in, progression to, arising from, exposure to, exposed to, contact with, born to,
-     characterised by, manifested by, as manifested by, as evidenced by, as indicated by, defined as,
-     defined by, as defined by, corresponding to, equivalent to, compared with, compared to, than,
-     producing, causing, versus, alternative to, is a, is an, see, up to the time of`,
+     characterised by, manifested by, as manifested by, as evidenced by, as indicated by,
+     defined as, defined by, as defined by, corresponding to, equivalent to, compared with,
+     compared to, than, but, however, although, though, whereas, because, since, producing,
+     causing, versus, alternative to, is a, is an, see, up to the time of, mothers of,
+     contacts of, partners of, at risk`,
   ),
 ];
 
@@ -113,9 +134,12 @@ export const ANNOUNCEMENT_TERMS: Term[] = [defineTerm('the following', 'listed b
 export const FILLER_TERMS: Term[] = [
   defineTerm(
     'the',
-    `a, an, both, either, also, only, their, its, at least, or more, or greater, or higher, or less,
-     or later, or equal to, more than, less than, greater than, of age, aged, weighing,
-     with a body weight of, with a body weight, with body weight, with a weight of, and weighing, and weigh`,
+    `a, an, both, either, also, only, their, its, at least, or more, or greater, or higher,
+     or less, or later, or equal to, more than, less than, greater than, of age, aged, weighing,
+     with a body weight of, with a body weight, with body weight, with a weight of, and weighing,
+     and weigh, one, two, three, in order, and bodyweight, and body weight, bodyweight, orally,
+     topically, intravenously, gene, cytogenetic abnormality, been`,
   ),
+  { label: 'anti', requiredContext: '[^.]{0,120}antibody.positive' },
   { label: '.', synonyms: [':', '•', '+', '(', ')', '[', ']'] },
 ];

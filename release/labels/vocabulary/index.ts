@@ -3,8 +3,9 @@ import { CONDITION_TERMS } from './conditions';
 import { NON_CONDITION_TERMS } from './conditions/non-conditions';
 import * as connectives from './connectives';
 import { LINE_TERMS, PREVIOUSLY_TREATED_TERM } from './lines';
+import { MODIFIER_TERMS, RESTRICTOR_TERMS } from './modifiers';
 import { NON_QUALIFIER_TERMS } from './non-qualifiers';
-import { GENERIC_TERMS, MEASURE_TERMS, PERSON_TERMS } from './nouns';
+import * as nouns from './nouns';
 import { POPULATION_TERMS } from './populations';
 import { PURPOSE_TERMS } from './purposes';
 import { REGIMEN_TERMS } from './regimens';
@@ -20,33 +21,39 @@ const MEDICAL_TERMS = {
   severity: SEVERITY_TERMS,
 };
 
-/** Each of these opens a phrase. */
-const OPENER_TERMS = {
-  regimen: REGIMEN_TERMS,
+/** Each of these opens a phrase. Of two in a row, the kind that is listed first counts. */
+const CONNECTIVE_TERMS = {
+  digression: connectives.DIGRESSION_TERMS,
   history: [PREVIOUSLY_TREATED_TERM],
+  aside: connectives.ASIDE_TERMS,
+  setting: connectives.SETTING_TERMS,
+  association: connectives.ASSOCIATION_TERMS,
+  cause: connectives.CAUSE_TERMS,
+  example: connectives.EXAMPLE_TERMS,
   preposition: connectives.PREPOSITION_TERMS,
   clause: connectives.CLAUSE_TERMS,
-  example: connectives.EXAMPLE_TERMS,
-  setting: connectives.SETTING_TERMS,
-  cause: connectives.CAUSE_TERMS,
-  aside: connectives.ASIDE_TERMS,
-  digression: connectives.DIGRESSION_TERMS,
 };
-export const OPENER_KINDS = new Set(Object.keys(OPENER_TERMS));
+export const CONNECTIVE_KINDS = Object.keys(CONNECTIVE_TERMS);
 
 // Of two terms with one wording, the first whose context fits is taken.
 const TERMS_BY_KIND = {
   ...MEDICAL_TERMS,
-  ...OPENER_TERMS,
+  ...CONNECTIVE_TERMS,
+  regimen: REGIMEN_TERMS,
   purpose: PURPOSE_TERMS,
-  person: PERSON_TERMS,
-  generic: GENERIC_TERMS,
-  measure: MEASURE_TERMS,
+  person: nouns.PERSON_TERMS,
+  instance: nouns.INSTANCE_TERMS,
+  symptom: nouns.SYMPTOM_NOUN_TERMS,
+  disease: nouns.DISEASE_TERMS,
+  therapy: nouns.THERAPY_TERMS,
+  measure: nouns.MEASURE_TERMS,
+  modifier: [...MODIFIER_TERMS, ...NON_QUALIFIER_TERMS],
+  restrictor: RESTRICTOR_TERMS,
   conjunction: connectives.CONJUNCTION_TERMS,
   announcement: connectives.ANNOUNCEMENT_TERMS,
   filler: connectives.FILLER_TERMS,
   // These only hide the shorter terms inside them, and then count as any unknown word does.
-  word: [...NON_CONDITION_TERMS, ...NON_QUALIFIER_TERMS],
+  unknown: NON_CONDITION_TERMS,
 };
 
 export type TermKind = keyof typeof TERMS_BY_KIND;

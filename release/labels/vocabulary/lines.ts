@@ -10,6 +10,9 @@ export const PREVIOUSLY_TREATED_TERM = defineTerm(
    at least one line of, at least two lines of, after failure of, have failed, has failed,
    progressed on, progressed after, progressed during, progressed following, progressing on,
    progressing after, progression on, progression after, progression during, progression following,
+   progressed on or after, progressed on or following, progressed during or after,
+   progressed during or following, progression on or after, progression on or following,
+   progression during or after, progression during or following, progressing on or after,
    inadequate response, responded inadequately, insufficient response, lost response,
    loss of response, refractory to, intolerant to, intolerant of, intolerance to`,
 );

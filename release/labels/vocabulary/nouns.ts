@@ -3,28 +3,51 @@ import { defineMeanings, defineTerm, type Term } from './term';
 export const PERSON_TERMS: Term[] = [
   defineTerm(
     'patients',
-    `individuals, persons, people, subjects, population, those, recipients, outpatients, inpatients,
-     males, females, girls, boys, men and women, women and men, men or women, women or men`,
+    `individuals, persons, people, subjects, population, those, recipients, outpatients,
+     inpatients, males, females, girls, boys, men and women, women and men, men or women,
+     women or men, groups`,
   ),
 ];
 
-/** Nouns that leave open what the medicine is for: "relief of the symptoms of …". */
-export const GENERIC_TERMS: Term[] = [
+/** Nouns that stand for the condition which they belong to: "attacks of gout", "gout attacks". */
+export const INSTANCE_TERMS: Term[] = [
+  defineTerm(
+    'episodes',
+    `attacks, recurrence, forms, cases, types, subtype, stages, phase, grades, frequency, rate,
+     incidence, occurrence, onset, development, precipitation, number, evidence, appearance,
+     formation, re-infection, reactivation, transmission, acquisition, virus, infestation, events,
+     reactions, procedures, examinations, behaviours, elevations, levels, diagnosis`,
+  ),
+];
+
+/** As instances, except that to prevent these is not to prevent the condition. */
+export const SYMPTOM_NOUN_TERMS: Term[] = [
   defineTerm(
     'symptoms',
-    `signs, signs and symptoms, manifestations, episodes, attacks, exacerbations, flares, relapses,
-     recurrence, remission, progression, forms, cases, types, stages, phase, severity, frequency,
-     duration, rate, incidence, occurrence, onset, clinical response, clinical remission,
-     physical function,
-     structural damage, disease activity, inflammatory lesions, papules, pustules, discomfort,
-     development, precipitation, number, grades, symptom complex, subtype, volume, evidence, appearance, source, elevation, levels`,
+    `signs, signs and symptoms, symptom complex, manifestations, exacerbations, flares, crises,
+     relapses, remission, progression, severity, duration, clinical response, physical function,
+     structural damage, disease activity, lesions, papules, pustules, discomfort, obsessions,
+     compulsions, obsessions and compulsions, binge eating, remission period`,
   ),
-  defineTerm('disease', 'disorders, conditions, tumours, illness'),
+];
+
+/** Nouns for an illness that they do not name. */
+export const DISEASE_TERMS: Term[] = [
+  defineTerm(
+    'disease',
+    'disorders, conditions, states, syndromes, tumours, illness, renal diseases',
+  ),
+];
+
+/** Nouns for the medicine or its use, which say nothing of what it is for. */
+export const THERAPY_TERMS: Term[] = [
   defineTerm(
     'therapy',
-    `use, administration, application, regimen, agent, aid, part, component, option, alternative,
-     substitution therapy, replacement, supplement, indications, situations, programme,
-     chemotherapy, antidote, be used`,
+    `use, be used, administration, application, injection, infusion, regimen, agent, medication,
+     aid, part, component, option, alternative, substitution, replacement, enzyme replacement,
+     supplement, supplementation, indications, situations, settings, programme, chemotherapy,
+     antidote, analgesic, anticonvulsant, bronchodilator, disease-modifying, initiation, course,
+     standard of care, anticonvulsant drug, weeks, diet, physical activity`,
   ),
 ];
 
@@ -44,13 +67,9 @@ export const MEASURE_TERMS: Term[] = defineMeanings({
   'Pulmonary hypertension': 'exercise ability, exercise capacity, clinical worsening',
   Osteoporosis: 'bone mass, bone density, bone mineral density',
   Achondroplasia: 'linear growth, growth velocity',
-  'Kidney disease': 'kidney function, renal function',
+  'Kidney disease':
+    'kidney function, renal function, kidney function decline, decline in eGFR, eGFR decline',
   'Interstitial lung disease': 'pulmonary function, lung function',
   'Dry eye disease': 'tear production, tear secretion',
   Angina: 'exercise tolerance, exercise time',
 });
-
-/** Nouns after a condition that leave its meaning as it is: "influenza infection". */
-export const CONDITION_NOUNS = `infection re-infection virus infestation genotype serogroup serotype
-  group type syndrome lesion procedure examination reactivation transmission formation injury activity
-  behavior behaviour crise major grade class event`.split(/\s+/);

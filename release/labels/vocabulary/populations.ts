@@ -6,7 +6,7 @@ export const POPULATION_TERMS: Term[] = [
   { label: 'Premenopausal', synonyms: ['pre-menopausal'] },
   { label: 'Postmenopausal women', synonyms: ['post-menopausal women'] },
   { label: 'Premenopausal women', synonyms: ['pre-menopausal women'] },
-  { label: 'Women' },
+  { label: 'Women', synonyms: ['woman'] },
   { label: 'Men' },
   { label: 'Pregnant women', synonyms: ['pregnant individuals'] },
 ];

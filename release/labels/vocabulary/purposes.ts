@@ -16,10 +16,12 @@ export const PURPOSE_TERMS: Term[] = [
     meaning: TREATMENT,
     requiredContext: '(?! of [^.]{0,30}patients with [^.]{1,120} who are (?:receiving|undergoing))',
   },
+  { label: 'management', meaning: 'Supportive care' },
   {
     label: 'reduction',
+    synonyms: ['reduce', 'reducing'],
     meaning: 'Risk reduction',
-    requiredContext: ' (?:of|in) (?:\\w+ ){0,2}(?:events|morbidity)',
+    requiredContext: '(?: of| in)? (?:\\w+ ){0,2}(?:events|morbidity|mortality|death|hospitali)',
   },
   defineTerm(
     TREATMENT,
@@ -30,10 +32,10 @@ export const PURPOSE_TERMS: Term[] = [
   defineTerm(
     EFFECT,
     `reduce, reduces, reducing, reduction, decrease, decreasing, lowering, improve, improving,
-     improvement, slow, slowing, suppression, suppress, inhibiting, maintain,
-     maintaining, provide, produce, production, facilitate, shorten, induction, maintenance,
-     inhibition, mitigation, repair, close, closure, dissolution, delay, enhance, increase, ameliorate,
-     induce, inducing, stabilisation`,
+     improvement, slow, slowing, suppression, suppress, inhibiting, maintain, maintaining,
+     provide, produce, production, facilitate, shorten, induction, maintenance, inhibition,
+     mitigation, repair, close, closure, dissolution, delay, enhance, increase, ameliorate,
+     induce, inducing, stabilisation, prolongation, conversion, mobilisation`,
   ),
   defineTerm(
     'Prevention',
@@ -60,12 +62,17 @@ export const PURPOSE_TERMS: Term[] = [
     'Treatment and prevention': 'and prophylactic treatment, and preventive treatment',
     'Treatment or prevention': 'or prophylactic treatment, or preventive treatment',
   }),
+  { label: 'lower', meaning: EFFECT, requiredContext: '(?<=to lower)' },
   { label: 'Radical cure' },
   defineTerm('Immunisation', 'vaccination, revaccination'),
-  defineTerm(
-    'Diagnosis',
-    `diagnose, diagnosing, diagnostic, detection, detect, detecting, visualisation, visualise,
+  // "A confirmed diagnosis of X" is what the patients have.
+  {
+    ...defineTerm(
+      'Diagnosis',
+      `diagnose, diagnosing, diagnostic, detection, detect, detecting, visualisation, visualise,
      evaluation, evaluate, evaluating, assessment, assess, localisation, staging, screening, testing,
      identification, identify, imaging`,
-  ),
+    ),
+    requiredContext: '(?<!(?:confirmed|\\ba|established|existing) diagnosis)',
+  },
 ];

@@ -41,6 +41,8 @@ export const REGIMEN_TERMS: Term[] = [
     label: 'Adjunct to diet',
     synonyms: [
       'adjunctive therapy to diet',
+      'adjunct therapy to diet',
+      'adjunct to diet and exercise',
       'adjunct to a reduced-calorie diet',
       'adjunct to a low-fat diet',
       'in combination with a reduced-calorie diet',

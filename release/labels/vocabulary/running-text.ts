@@ -1,8 +1,7 @@
-import memoize from 'lodash/memoize';
-
 /** Names that keep their capital inside a sentence. A possessive ("Crohn's") needs no entry. */
 const PROPER_NAMES = new Set(
   `African Alagille Alexander Allan Alport Angelman Bardet Barth Becker Burkitt Campylobacter Chagas
+   Candida Chlamydia Mycoplasma Plasmodium Pseudomonas Staphylococcus Streptococcus
    Clostridioides Demodex Diamond Dravet Duchenne Ebola Erdheim Fabry Fanconi Gaucher Gram Guillain
    Haemophilus Helicobacter Hodgkin Hurler Hutchinson Japanese Kawasaki Krabbe Lambert Langerhans
    Lassa Lennox Lyme Menkes Merkel Muckle Mycobacterium Neisseria Niemann Noonan Philadelphia Pompe
@@ -11,14 +10,13 @@ const PROPER_NAMES = new Set(
 );
 
 /** `label` as it is written after another word: "in chronic hepatitis C", "in Fabry disease". */
-export const toRunningText = memoize((label: string): string =>
-  label.replace(/^\p{Lu}\p{Ll}+(?![\p{L}'])/u, (word) =>
-    PROPER_NAMES.has(word) ? word : word.toLowerCase(),
-  ),
-);
+export function toRunningText(label: string): string {
+  const word = /^\p{Lu}\p{Ll}+(?![\p{L}'])/u.exec(label)?.[0];
+  return word && !PROPER_NAMES.has(word) ? word.toLowerCase() + label.slice(word.length) : label;
+}
 
 /** "Unresectable" and "Metastatic" give "Unresectable or metastatic". */
 export function joinLabels(first: string, separator: string, second: string): string {
   if (first === second) return first;
-  return `${first}${separator.replace(/^\w/, ' $&')} ${toRunningText(second)}`;
+  return `${first}${separator.replace(/^(?:, )?(?=\w)/, ' ').replace(';', ',')} ${toRunningText(second)}`;
 }

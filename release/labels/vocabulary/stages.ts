@@ -12,7 +12,7 @@ export const STAGE_TERMS: Term[] = [
   { label: 'Locally recurrent' },
   { label: 'Locally recurrent unresectable' },
   { label: 'Recurrent locally advanced' },
-  { label: 'Advanced' },
+  { label: 'Advanced', synonyms: ['advanced stage'] },
   { label: 'Metastatic' },
   { label: 'Non-metastatic', synonyms: ['nonmetastatic'] },
   { label: 'Resectable', synonyms: ['operable'] },
@@ -63,6 +63,7 @@ export const SEVERITY_TERMS: Term[] = [
     ],
   },
   { label: 'Moderately severe' },
+  { label: 'Moderate to moderately severe' },
   { label: 'Severe or life-threatening' },
   { label: 'Severe' },
 ];

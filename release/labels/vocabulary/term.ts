@@ -27,3 +27,9 @@ export function defineMeanings(wordingsByMeaning: Record<string, string>): Term[
     return { label, synonyms, meaning };
   });
 }
+
+/** One term for single words that behave alike, which `wordList` separates by white space. */
+export function defineWords(wordList: string): Term {
+  const [label = '', ...synonyms] = wordList.split(/\s+/);
+  return { label, synonyms };
+}

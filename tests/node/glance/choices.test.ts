@@ -85,7 +85,7 @@ test.each([
   [
     'drops the first of two cut-offs',
     'melanoma with PD-L1 expression ≥ 25% TC or ≥ 5% IC.',
-    ['Melanoma', 'PD-L1 expression'],
+    ['Melanoma'],
   ],
   [
     'keeps both kinds of result around a slash',

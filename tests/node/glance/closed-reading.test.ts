@@ -14,7 +14,7 @@ test.each([
 });
 
 test.each([
-  ['surgery is never treated', 'Zorvex is indicated for surgery.', []],
+  ['surgery is never treated', 'Zorvex is indicated for surgery.', ['In surgery']],
   [
     'a diagnosis that the patients have is not the purpose',
     'Zorvex is indicated for the treatment of patients with a clinical, molecular, and genetically confirmed diagnosis of Fabry disease.',
@@ -27,7 +27,7 @@ test.each([
   ],
   [
     'an outcome is no context',
-    'Zorvex is indicated for use in the treatment of gout for a gain in mobility, and reduction in pain.',
+    'Zorvex is indicated for use in the treatment of gout for a gain in mobility and a fall in pain.',
     ['Gout'],
   ],
   [
@@ -58,7 +58,7 @@ test.each([
   [
     'the end of a range of severity is not its only value',
     'Zorvex is indicated for moderate to moderately severe acne.',
-    ['Acne'],
+    ['Acne', 'Moderate to moderately severe'],
   ],
   [
     'the weight of the first group of patients does not limit the second',

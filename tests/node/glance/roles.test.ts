@@ -38,9 +38,9 @@ test.each([
   ],
   ['gives an example of a cause no badge', 'pain such as that due to burns or stroke.', ['Pain']],
   [
-    'reads a modifier as context',
+    'keeps a cause that stands before the name in the name',
     'HIV-associated lipodystrophy.',
-    ['Lipodystrophy', 'In HIV infection'],
+    ['HIV-associated lipodystrophy'],
   ],
   [
     'keeps the severity with its context',
@@ -94,9 +94,9 @@ test.each([
     ['Pain'],
   ],
   [
-    'reads an unrelated item under a condition as its setting',
+    'does not treat an unrelated item under a condition',
     'oedema in these settings:\n• cirrhosis',
-    ['Oedema', 'In cirrhosis'],
+    ['Oedema'],
   ],
 ])('%s', (_, ending, labels) => {
   expect(readBadgeLabels(`${STEM} ${ending}`)).toEqual([labels]);

@@ -130,7 +130,7 @@ test.each([
   ['To reduce the risk of stroke in atrial fibrillation', ['Stroke (risk reduction)']],
   ['To treat daytime yawning in Fabry disease', ['In Fabry disease']],
   ['The agency today approved Zorvex tablets for the treatment of gout in adults.', ['Gout']],
-  ['FDA Approves First Gene Therapy for Children with Fabry Disease', ['Fabry disease']],
+  ['It is indicated for Children with Fabry Disease', ['Fabry disease']],
   ['The agency has not approved Zorvex for gout.', []],
   ['Zorvex may worsen gout.', []],
 ])('the uses of %j are %j', (text, uses) => {

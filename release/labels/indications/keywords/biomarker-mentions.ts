@@ -1,21 +1,11 @@
-import {
-  parseStatusAfter,
-  parseStatusBefore,
-  parseThreshold,
-  parseVariant,
-  type BiomarkerSign,
-  type BiomarkerStatus,
-} from './biomarker-status';
 import type { Span } from '@/models/label/passage';
+import { collapseWhitespace } from '@/models/text-folding';
+
+import { NON_PREFIX } from '../../text/grammar';
 import { compilePattern, HYPHEN, matchBefore, matchFrom } from '../../text/patterns';
 import { createTermMatcher, type TermMatch } from '../../text/term-matcher';
 import type { Token } from '../../text/tokens';
-import {
-  BIOMARKER_NAME_TERMS,
-  BIOMARKER_RESULT_TERMS,
-  type BiomarkerResultTerm,
-} from '../../vocabulary/biomarkers';
-import type { Term } from '../../vocabulary/term';
+import { BIOMARKER_TERMS, NEGATIVE, STATUSES, type BiomarkerTerm } from '../../vocabulary/statuses';
 
 /** The span covers the label's wording, status included. */
 export interface BiomarkerMention extends Span {
@@ -23,128 +13,103 @@ export interface BiomarkerMention extends Span {
   /** A sequence change (`G12C`) or a cut-off (`CPS ≥10`). */
   variant: string | null;
   /** Null when the wording gives no result: "EGFR mutation status", "with or without". */
-  sign: BiomarkerSign;
+  sign: 'positive' | 'negative' | null;
   label: string;
 }
 
-type BiomarkerTerm = Term & Partial<BiomarkerResultTerm>;
+/** A name with its own status words, and the one before its list: "wild-type KRAS and NRAS". */
+type Candidate = TermMatch<BiomarkerTerm> & {
+  statuses: BiomarkerTerm[];
+  leading?: BiomarkerTerm;
+  variant?: string;
+};
 
-interface Candidate extends Span {
-  term: BiomarkerTerm;
-  variant: string | null;
-  statusBefore: BiomarkerStatus | null;
-  statusAfter: BiomarkerStatus | null;
-}
+const matchTerms = createTermMatcher(BIOMARKER_TERMS);
 
-const matchNames = createTermMatcher<BiomarkerTerm>([
-  ...BIOMARKER_NAME_TERMS,
-  ...BIOMARKER_RESULT_TERMS,
-]);
+const FILLER = 'gene|genetic|genomic|tumou?r|protein|(?:auto)?antibody|IgG|IHC|substitution';
+const GAP = `(?:[\\s)\\]]|${HYPHEN}|\\b(?:${FILLER}|activating|driver|tyrosine kinase domain(?: \\(TKD)?)s?\\b){0,40}`;
+const PROTEIN_CHANGE = '[A-Z]\\d{2,4}[A-Z]?\\b';
+const EXON_CHANGE = `exon \\d{1,2}(?: \\(?${PROTEIN_CHANGE}\\)?)?(?: (?:deletion|insertion|skipping|substitution)s?)?`;
+const VARIANT = `(?:${EXON_CHANGE}|${PROTEIN_CHANGE}|ITD|internal tandem duplication(?: \\(ITD\\))?)`;
+const CUT_OFF = '(?:([≥<>])|greater than or equal to) ?([\\d.]*\\d(?: ?%)?)';
+// Of "≥ 50% TC or ≥ 10% IC", the first cut-off alone would read as required.
+const ONLY_CUT_OFF = `(?:(?!\\b(?:and|or|who|aged?|adults?|patients|negative)\\b)[^.;≥<>]){0,60}?${CUT_OFF}(?![^.;,()]{0,40} or [^.;,()]{0,80}[≥>])`;
+const LIST_GAP = ` ?\\)?${HYPHEN}?(?:,? (?:and/or|and|or) | ?[,/] ?)(?:anti${HYPHEN} ?)?`;
+// "Wild-type RAS" and "positive for RF", but not "node-negative HER2".
+const LEADING_GAP =
+  '(?:(?:.s.)? (?:in|of|for)(?: the| serum)?|(?<=type|mutated|mutant|express(?:ing|es)?)) ';
+// "HER2-" before a comma, slash or noun is a minus sign; before "and" it is a suspended hyphen.
+const MINUS = `${HYPHEN}(?=[,/)\\]]| (?:advanced|metastatic|early|breast|locally|ALL|CML)\\b)`;
+const DRUG_CLASS = `(?:[\\s)]|${HYPHEN}){0,4}(?:(?:tyrosine kinase )?inhibitor|directed|targeted|antagonist|block)`;
 
-const NAMES_WITH_THRESHOLD = new Set(['PD-L1', 'MRD']);
-const ALIAS_GAP_PATTERN = compilePattern('^(?: gene| IgG)? ?[([] ?$');
-const LIST_GAP_PATTERN = compilePattern(
-  `^ ?\\)?${HYPHEN}?(?: ?[,/] ?|,? (?:and/or|and|or) )(?:anti${HYPHEN} ?)?$`,
-);
+const VARIANT_PATTERN = compilePattern(`${GAP}(${VARIANT}(?:(?: or | and |/)${VARIANT})*)`, 'iy');
+const CUT_OFF_PATTERN = compilePattern(ONLY_CUT_OFF, 'iy');
+const GAP_PATTERN = compilePattern(GAP, 'iy');
+const ALIAS_GAP_PATTERN = compilePattern('(?: gene| IgG)? ?[([] ?', 'y');
+const LIST_GAP_PATTERN = compilePattern(LIST_GAP, 'y');
+const LEADING_GAP_PATTERN = compilePattern(LEADING_GAP, 'iy');
+const MINUS_PATTERN = compilePattern(MINUS, 'y');
+const NON_PREFIX_PATTERN = compilePattern(`\\b${NON_PREFIX}$`);
+const OTHER_SENSE_PATTERN = compilePattern(`${DRUG_CLASS}|(?<=low).(?:grade|risk)|/-`, 'iy');
 const OPTIONAL_PATTERN = compilePattern('\\b(?:with (?:or|and) without (?:an? )?|if )$');
-const DONOR_PATTERN = compilePattern(' donor', 'iy');
-const DRUG_TARGET_PATTERN = compilePattern(
-  `(?:[\\s)]|${HYPHEN}){0,4}(?:inhibitor|directed|targeted|antagonist|block|tyrosine kinase inhibitor)`,
-  'iy',
-);
 
-/** Joins "anaplastic lymphoma kinase (ALK" into one match. */
-function joinAliases(
-  text: string,
-  matches: TermMatch<BiomarkerTerm>[],
-): TermMatch<BiomarkerTerm>[] {
-  const joined: TermMatch<BiomarkerTerm>[] = [];
-  for (const match of matches) {
-    const previous = joined.at(-1);
-    const isAlias =
-      previous?.term === match.term &&
-      ALIAS_GAP_PATTERN.test(text.slice(previous.end, match.start));
-    if (isAlias) previous.end = match.end;
-    else joined.push(match);
+/** Extends `candidate` over "V600E or V600K", "exon 20 insertion" or "with a CPS ≥ 10". */
+function addVariant(text: string, candidate: Candidate): void {
+  const pattern = candidate.term.hasCutOff ? CUT_OFF_PATTERN : VARIANT_PATTERN;
+  const [wording, change = '≥', value = ''] = matchFrom(pattern, text, candidate.end) ?? [];
+  if (!wording) return;
+  const shortened = wording.replace(/(\w)\w+\s+p(?:ositive|roportion)\s+score/i, '$1PS');
+  const score = /\b(?:CPS|TPS|TAP|IC)\b/.exec(shortened.toUpperCase())?.[0] ?? '';
+  candidate.end += wording.length;
+  candidate.variant = collapseWhitespace(`${score} ${change}${value.replace(/\s/g, '')}`)
+    .replace(/internal tandem duplication.*/i, 'ITD')
+    .replace(/exon \d+ \(?([A-Z]\d+[A-Z])\)?(?: substitutions?)?/gi, '$1')
+    .replace(/\b([A-Z]?[a-z]+?)s?\b/g, (_, word: string) => word.toLowerCase());
+}
+
+function listCandidates(text: string, tokens?: Token[]): Candidate[] {
+  const candidates: Candidate[] = [];
+  let looseStatus: TermMatch<BiomarkerTerm> | undefined;
+  for (const match of matchTerms(text, tokens)) {
+    const follows = <T extends Span>(span: T | undefined, gap: RegExp): span is T =>
+      !!span && !!matchFrom(gap, text, span.end) && gap.lastIndex === match.start;
+    const last = candidates.at(-1);
+    if (matchFrom(OTHER_SENSE_PATTERN, text, match.end) || match.start < (last?.end ?? 0)) continue;
+    if (match.term.status && follows(last, GAP_PATTERN)) {
+      last.statuses.push(match.term);
+      last.end = match.end;
+    } else if (match.term.status) looseStatus = match;
+    if (match.term.status) continue;
+
+    const prefix = matchBefore(NON_PREFIX_PATTERN, text, match.start)?.[0] ?? '';
+    let name: Candidate = { ...match, start: match.start - prefix.length, statuses: [] };
+    // "Anaplastic lymphoma kinase (ALK)" is one name, and "ER/PR negative" shares one status.
+    if (last?.term === match.term && follows(last, ALIAS_GAP_PATTERN))
+      name = Object.assign(last, { end: match.end });
+    else if (follows(looseStatus, LEADING_GAP_PATTERN))
+      name = { ...name, start: looseStatus.start, leading: looseStatus.term };
+    else if (follows(last, LIST_GAP_PATTERN) && last.statuses.length === 0 && !last.term.result)
+      Object.assign(name, last.leading ? { leading: last.leading } : { statuses: last.statuses });
+    if (prefix || matchFrom(MINUS_PATTERN, text, match.end)) name.statuses = [NEGATIVE];
+    addVariant(text, name);
+    if (name !== last) candidates.push(name);
   }
-  return joined;
-}
-
-function parseCandidate(text: string, { term, start, end }: TermMatch<BiomarkerTerm>): Candidate {
-  const parseDetail = NAMES_WITH_THRESHOLD.has(term.label) ? parseThreshold : parseVariant;
-  const variant = parseDetail(text, end);
-  const variantEnd = end + (variant?.length ?? 0);
-  const after = parseStatusAfter(text, variantEnd);
-  return {
-    term,
-    start,
-    end: variantEnd + (after?.length ?? 0),
-    variant: variant?.value ?? null,
-    statusBefore: null,
-    statusAfter: after?.value ?? null,
-  };
-}
-
-function areListed(text: string, first: Candidate, second: Candidate): boolean {
-  return LIST_GAP_PATTERN.test(text.slice(first.end, second.start));
-}
-
-/** "Wild-type KRAS and NRAS": a leading status belongs to every name of its list. */
-function applyLeadingStatuses(text: string, candidates: Candidate[]): void {
-  candidates.forEach((candidate, index) => {
-    const previous = candidates[index - 1];
-    const before = parseStatusBefore(text, candidate.start);
-    if (before && candidate.start - before.length >= (previous?.end ?? 0)) {
-      candidate.statusBefore = before.value;
-      candidate.start -= before.length;
-    } else if (previous && !candidate.statusAfter && areListed(text, previous, candidate)) {
-      candidate.statusBefore = previous.statusBefore;
-    }
-  });
-}
-
-/** "ER/PR negative": a trailing status belongs to every name of its list that has none. */
-function applyTrailingStatuses(text: string, candidates: Candidate[]): void {
-  let next: Candidate | null = null;
-  for (const candidate of [...candidates].reverse()) {
-    const hasStatus = candidate.statusAfter ?? candidate.statusBefore ?? candidate.term.result;
-    if (next && !hasStatus && areListed(text, candidate, next)) {
-      candidate.statusAfter = next.statusAfter;
-    }
-    next = candidate;
-  }
-}
-
-function selectStatus({ statusBefore, statusAfter }: Candidate): BiomarkerStatus | null {
-  return statusBefore?.sign === 'negative' ? statusBefore : (statusAfter ?? statusBefore);
-}
-
-function createMention(candidate: Candidate): BiomarkerMention[] {
-  const { term, start, end, variant } = candidate;
-  const status = selectStatus(candidate);
-  const impliesPresence = variant !== null || term.result !== undefined;
-  if (!status && !impliesPresence) return [];
-
-  const result = term.result ?? { name: term.label, variant, sign: 'positive' };
-  const label = variant ? `${term.label} ${variant}` : term.label;
-  if (!status || (impliesPresence && status.sign === 'positive')) {
-    return [{ start, end, ...result, label }];
-  }
-  return [{ start, end, ...result, sign: status.sign, label: label + status.suffix }];
-}
-
-function isRequiredOfPatient(text: string, { start, end }: Span): boolean {
-  return !matchBefore(OPTIONAL_PATTERN, text, start) && !matchFrom(DONOR_PATTERN, text, end);
+  return candidates;
 }
 
 /** Biomarkers with their status, in order. Those inside an exclusion are included. */
 export function findBiomarkerMentions(text: string, tokens?: Token[]): BiomarkerMention[] {
-  const candidates = joinAliases(text, matchNames(text, tokens))
-    .filter(({ end }) => !matchFrom(DRUG_TARGET_PATTERN, text, end))
-    .map((match) => parseCandidate(text, match));
-  applyLeadingStatuses(text, candidates);
-  applyTrailingStatuses(text, candidates);
-  return candidates
-    .flatMap(createMention)
-    .map((mention) => (isRequiredOfPatient(text, mention) ? mention : { ...mention, sign: null }));
+  return listCandidates(text, tokens).flatMap((candidate): BiomarkerMention[] => {
+    const { term, start, end, statuses, leading, variant = null } = candidate;
+    const trailing = STATUSES.find((each) => statuses.includes(each));
+    const status = (leading?.status?.sign === 'negative' ? leading : (trailing ?? leading))?.status;
+    const result = term.result ?? { name: term.label, variant, sign: 'positive' };
+    const label = variant ? `${term.label} ${variant}` : term.label;
+    // A variant says by itself that it is present.
+    const isImplied = (variant || term.result) && (!status || status.sign === 'positive');
+    const { sign, suffix } = isImplied ? { sign: result.sign, suffix: '' } : (status ?? {});
+    if (sign === undefined) return [];
+    const isOptional = matchBefore(OPTIONAL_PATTERN, text, start) || text.startsWith(' donor', end);
+    return [{ start, end, ...result, sign: isOptional ? null : sign, label: label + suffix }];
+  });
 }

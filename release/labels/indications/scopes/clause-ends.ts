@@ -1,20 +1,24 @@
 import { AUXILIARY, LEAD_IN, PERSON, RELATIVE_PRONOUN, SUBORDINATOR } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
-import { buildAlternation, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
+import {
+  buildAlternation,
+  compileAlternatives,
+  compilePattern,
+  matchBefore,
+  matchFrom,
+} from '../../text/patterns';
 import { getMatchSpan } from '../../text/spans';
 
 /** Returns the offset at which the scope of `cue` ends. Brackets in `clause` are masked. */
 type FindScopeEnd = (clause: string, cue: Span) => number;
+type IsScopeEnd = (candidate: RegExpExecArray, scopeText: string) => boolean;
 
 const REGIMEN = buildAlternation(
   'in combination with',
   'as (?:an? )?(?:monotherapy|single.agent|adjunct(?:ive)?|add.on|combination|maintenance|(?:neo)?adjuvant)',
   'as (?:an? )?(?:first|second).line',
 );
-const PURPOSE = buildAlternation(
-  `for (?:the )?(?:\\S+ ){0,2}?${LEAD_IN}`,
-  'to (?:reduce|prevent|improve|replace)|for use as',
-);
+const PURPOSE = `(?:for (?:the )?(?:\\S+ ){0,2}?${LEAD_IN}|to (?:reduce|prevent|improve|replace)|for use as)`;
 const POPULATION = `(?:in|for) ${PERSON}`;
 const NEW_CLAUSE = buildAlternation(RELATIVE_PRONOUN, `(?:(?:for|in) )?${SUBORDINATOR}`);
 
@@ -28,27 +32,20 @@ const SENTENCE_PART_END = buildAlternation(
 
 // Case-sensitive, because "WHO" and "WAS" are not "who" and "was".
 const SENTENCE_PART_END_PATTERN = compilePattern(SENTENCE_PART_END, 'g');
-const PARENTHESIS_END_PATTERN = compilePattern(
-  buildAlternation(
-    SENTENCE_PART_END,
-    `, ${buildAlternation(REGIMEN, PURPOSE, POPULATION, 'who|whose|after|with')}\\b`,
-  ),
+const RESUMPTION = `, ${buildAlternation(REGIMEN, PURPOSE, POPULATION, 'who|whose|after|with')}\\b`;
+const PARENTHESIS_END_PATTERN = compileAlternatives('g', SENTENCE_PART_END, RESUMPTION);
+const ATTRIBUTE_END_PATTERN = compileAlternatives(
   'g',
-);
-const ATTRIBUTE_END_PATTERN = compilePattern(
-  buildAlternation(
-    SENTENCE_PART_END,
-    `\\b(?:and|or|but) ${buildAlternation(NEW_CLAUSE, AUXILIARY, REGIMEN)}\\b`,
-    ', (?:is|are|has|have)\\b',
-    '(?<=\\b(?:is|are) (?:available|indicated))\\b',
-    // "That" and "which" are left out: they usually describe the thing denied.
-    '\\b(?<relative>who|whose|when|where|(?:for|in) (?:whom|which))\\b',
-    `\\b(?<phrase>(?:(?:and|or|but) )?${buildAlternation(REGIMEN, PURPOSE, POPULATION)})\\b`,
-    '\\b(?<attribute>(?:and|or|but) with)\\b',
-    ', or in \\w+ (?:phase|stage)\\b',
-    '\\b(?<with>with)\\b',
-  ),
-  'g',
+  SENTENCE_PART_END,
+  `\\b(?:and|or|but) ${buildAlternation(NEW_CLAUSE, AUXILIARY, REGIMEN)}\\b`,
+  ', (?:is|are|has|have)\\b',
+  '(?<=\\b(?:is|are) (?:available|indicated))\\b',
+  // "That" and "which" are left out: they usually describe the thing denied.
+  '\\b(?<relative>who|whose|when|where|(?:for|in) (?:whom|which))\\b',
+  `\\b(?<phrase>(?:(?:and|or|but) )?${buildAlternation(REGIMEN, PURPOSE, POPULATION)})\\b`,
+  '\\b(?<attribute>(?:and|or|but) with)\\b',
+  ', or in \\w+ (?:phase|stage)\\b',
+  '\\b(?<with>with)\\b',
 );
 
 const REPEATABLE_WORD_PATTERN = /^(?:,|and|but)\s+(in|for|as|with|who|whose)\b/;
@@ -58,11 +55,8 @@ const AWAITS_OBJECT_PATTERN = compilePattern(
 );
 // In "not treated with A in combination with B", the regimen is that of the earlier treatment.
 const THERAPY_PATTERN = /(?:treat|therap|receiv)[^,]*$/;
-const THERAPY_REGIMEN_PATTERN = /combination|monotherapy/;
-const INSERTED_UNSUITABILITY_PATTERN = compilePattern(
-  '(?:not \\w+|unsuitable|ineligible) (?:for|to) [^,;]{1,120}(?=, (?:and|or) )',
-  'iy',
-);
+const UNSUITABILITY = '(?:not \\w+|unsuitable|ineligible) (?:for|to) [^,;]{1,120}';
+const INSERTED_UNSUITABILITY_PATTERN = compilePattern(`${UNSUITABILITY}(?=, (?:and|or) )`, 'iy');
 // In "patients not eligible for transplant with X", X is the patients' condition.
 const UNSUITABLE_PROCEDURE_PATTERN = compilePattern(
   '^ (?:(?:a )?(?:eligible|suitable|candidates?) )?for [^,;]*(?:transplant\\w*|surgery|resection)[\\s(_)]*$',
@@ -74,22 +68,12 @@ function followsComma(clause: string, cue: Span): boolean {
 }
 
 /** The first match of `pattern` after `cue` that `isEnd` accepts, or the end of `clause`. */
-function findFirstEnd(
-  clause: string,
-  cue: Span,
-  pattern: RegExp,
-  isEnd: (candidate: RegExpExecArray, scopeText: string) => boolean,
-): number {
+function findFirstEnd(clause: string, cue: Span, pattern: RegExp, isEnd: IsScopeEnd): number {
+  const inspected = clause.slice(cue.end, cue.end + MAX_INSPECTED_LENGTH);
   let candidate = matchFrom(pattern, clause, cue.end);
-  while (candidate) {
-    const scopeText = clause.slice(
-      cue.end,
-      Math.min(candidate.index, cue.end + MAX_INSPECTED_LENGTH),
-    );
-    if (isEnd(candidate, scopeText)) return candidate.index;
+  while (candidate && !isEnd(candidate, inspected.slice(0, candidate.index - cue.end)))
     candidate = matchFrom(pattern, clause, candidate.index + Math.max(1, candidate[0].length));
-  }
-  return clause.length;
+  return candidate?.index ?? clause.length;
 }
 
 /** An exception set off by commas ends where the sentence resumes: "X, except Y, in adults". */
@@ -103,21 +87,15 @@ export const findExceptionEnd: FindScopeEnd = (clause, cue) => {
   });
 };
 
-function continuesAttribute(phrase: string, scopeText: string): boolean {
-  return (
-    (THERAPY_REGIMEN_PATTERN.test(phrase) && THERAPY_PATTERN.test(scopeText)) ||
-    AWAITS_OBJECT_PATTERN.test(scopeText) ||
-    PERSON_PATTERN.test(scopeText)
-  );
-}
-
 /** False where the words after `scopeText` still belong to what is denied. */
 function endsAttribute({ groups = {} }: RegExpExecArray, scopeText: string): boolean {
   if (groups.relative) return !PERSON_PATTERN.test(scopeText);
-  if (groups.phrase) return !continuesAttribute(groups.phrase, scopeText);
   if (groups.attribute) return !/\bwith\b/i.test(scopeText);
   if (groups.with) return UNSUITABLE_PROCEDURE_PATTERN.test(scopeText);
-  return true;
+  if (!groups.phrase) return true;
+  const isOfTherapy =
+    /combination|monotherapy/.test(groups.phrase) && THERAPY_PATTERN.test(scopeText);
+  return !isOfTherapy && !AWAITS_OBJECT_PATTERN.test(scopeText) && !PERSON_PATTERN.test(scopeText);
 }
 
 /** An attribute runs through its list ("no A, B or C") and ends where the next one starts. */

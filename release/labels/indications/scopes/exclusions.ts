@@ -1,51 +1,31 @@
 import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
-import {
-  buildAlternation,
-  compilePattern,
-  matchBefore,
-  matchEvery,
-  matchFrom,
-  WORD_START,
-} from '../../text/patterns';
+import { compilePattern, matchBefore, matchEvery, matchFrom } from '../../text/patterns';
 import { findBrackets, findSpans, getMatchSpan, maskBrackets } from '../../text/spans';
 import { shiftSpan } from '@/models/label/spans';
 import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
-import {
-  ABSENCE_CUE,
-  ANSWER_CUE,
-  EXCEPTION_CUE,
-  NEGATIVE_REMARK_CUE,
-  PREDICATE_CUE,
-  SUFFIX_CUE,
-} from './exclusion-cues';
+import * as cues from './exclusion-cues';
 
-const EXCEPTION_PATTERN = compilePattern(`${WORD_START}${EXCEPTION_CUE}\\b`, 'gi');
-const ABSENCE_PATTERN = compilePattern(`${WORD_START}${ABSENCE_CUE}\\b`, 'gi');
-const PREDICATE_PATTERN = compilePattern(`${WORD_START}${PREDICATE_CUE}\\b`, 'gi');
-const SUFFIX_PATTERN = compilePattern(`${SUFFIX_CUE}\\b`, 'gi');
-const ANSWER_PATTERN = compilePattern(ANSWER_CUE, 'gi');
-const NEGATIVE_REMARK_PATTERN = compilePattern(`(?:^|\\b)${NEGATIVE_REMARK_CUE}\\b`);
-const ABBREVIATION_OR_REFERENCE_PATTERN = compilePattern(
-  buildAlternation('\\([A-Z]\\w*\\)', SECTION_REFERENCE, '\\(see sections? [\\d.]+\\)', '\\[see '),
-  'y',
-);
+/** Faster than `\b` before many alternatives, which would also be tried at the end of each word. */
+const WORD_START = '\\b(?=\\w)';
+const EXCEPTION_PATTERN = compilePattern(`${WORD_START}${cues.EXCEPTION_CUE}\\b`, 'gi');
+const ABSENCE_PATTERN = compilePattern(`${WORD_START}${cues.ABSENCE_CUE}\\b`, 'gi');
+const PREDICATE_PATTERN = compilePattern(`${WORD_START}${cues.PREDICATE_CUE}\\b`, 'gi');
+const SUFFIX_PATTERN = compilePattern(`${cues.SUFFIX_CUE}\\b`, 'gi');
+const ANSWER_PATTERN = compilePattern(cues.ANSWER_CUE, 'gi');
+const NEGATIVE_REMARK_PATTERN = compilePattern(`(?:^|\\b)${cues.NEGATIVE_REMARK_CUE}\\b`);
+const REFERENCE = `${SECTION_REFERENCE}|\\(see sections? [\\d.]+\\)|\\[see `;
+const ABBREVIATION_OR_REFERENCE_PATTERN = compilePattern(`\\([A-Z]\\w*\\)|${REFERENCE}`, 'y');
 
 const MAX_SUBJECT_LENGTH = 1000;
 const MAX_RELATIVE_CLAUSE_LENGTH = 200;
+const LINKING_WORD = `(?:${RELATIVE_PRONOUN}|and|or|but|they)(?: (?:currently|previously|otherwise|still|either))?`;
 // In "patients who are not ..." the subject is the included patients.
-const SHARED_SUBJECT_PATTERN = compilePattern(
-  `(?:\\b${buildAlternation(RELATIVE_PRONOUN, 'and|or|but|they')}(?: (?:currently|previously|otherwise|still|either))?|\\bwho\\b[^.;]*,) $`,
-  '',
-);
-const CLAUSE_OPENER_PATTERN = compilePattern(
-  `;(?=\\s)|\\b${buildAlternation(SUBORDINATOR, 'but|although|however|whereas|while|provided|as long as', '(?:is|are) \\w+,? and')}\\b`,
-  'g',
-);
-const COORDINATED_SUBJECT_PATTERN = compilePattern(
-  `\\b(?:indicated|${RELATIVE_PRONOUN})\\b.*?(?:,|\\b(?:and|or|after|once)\\b)`,
-  's',
-);
+const SHARED_SUBJECT_PATTERN = compilePattern(`(?:\\b${LINKING_WORD}|\\bwho\\b[^.;]*,) $`, '');
+const CLAUSE_OPENER = `${SUBORDINATOR}|but|although|however|whereas|while|provided|as long as|(?:is|are) \\w+,? and`;
+const CLAUSE_OPENER_PATTERN = compilePattern(`;(?=\\s)|\\b(?:${CLAUSE_OPENER})\\b`, 'g');
+const FIRST_PREDICATE = `\\b(?:indicated|${RELATIVE_PRONOUN})\\b.*?(?:,|\\b(?:and|or|after|once)\\b)`;
+const COORDINATED_SUBJECT_PATTERN = compilePattern(FIRST_PREDICATE, 's');
 
 /** Negative predicates that have a subject of their own. */
 function findNegativePredicates(clause: string): Span[] {
@@ -77,9 +57,8 @@ function extendBack(clause: string, cue: Span, pattern: RegExp): Span {
 
 function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
   const predicates = findNegativePredicates(clause);
-  if (isRemark && (predicates.length > 0 || NEGATIVE_REMARK_PATTERN.test(clause))) {
-    return [{ start: 0, end: clause.length }];
-  }
+  const isDenial = isRemark && (predicates.length > 0 || NEGATIVE_REMARK_PATTERN.test(clause));
+  if (isDenial) return [{ start: 0, end: clause.length }];
   const spans = findScopes(clause, EXCEPTION_PATTERN, findExceptionEnd);
   for (const cue of predicates) spans.push({ start: findSubjectStart(clause, cue), end: cue.end });
   for (const cue of findSpans(SUFFIX_PATTERN, clause)) spans.push(extendBack(clause, cue, /\w*$/));
@@ -91,13 +70,11 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
 /** What one sentence rules out. A cue inside brackets reaches no further than they do. */
 export function findExclusions(sentence: string, isRemark: boolean): Span[] {
   const brackets = findBrackets(sentence);
-  if (brackets.length === 0) return findClauseExclusions(sentence, isRemark);
-  const bracketed = brackets
-    .filter(({ start }) => !matchFrom(ABBREVIATION_OR_REFERENCE_PATTERN, sentence, start))
-    .flatMap(({ start, end }) =>
-      findExclusions(sentence.slice(start + 1, end - 1), false).map((span) =>
-        shiftSpan(span, start + 1),
-      ),
-    );
-  return [...findClauseExclusions(maskBrackets(sentence, brackets), isRemark), ...bracketed];
+  const spans = findClauseExclusions(maskBrackets(sentence, brackets), isRemark);
+  for (const { start, end } of brackets) {
+    if (matchFrom(ABBREVIATION_OR_REFERENCE_PATTERN, sentence, start)) continue;
+    const bracketed = findExclusions(sentence.slice(start + 1, end - 1), false);
+    spans.push(...bracketed.map((span) => shiftSpan(span, start + 1)));
+  }
+  return spans;
 }

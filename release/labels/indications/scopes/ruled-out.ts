@@ -1,41 +1,38 @@
+import flatMap from 'lodash/flatMap';
+
 import type { Span } from '@/models/label/passage';
 import { shiftSpan } from '@/models/label/spans';
 
-import { CROSS_REFERENCE, FUNCTION_WORD } from '../../text/grammar';
-import { buildAlternation, compilePattern, matchFrom } from '../../text/patterns';
+import { FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
+import { compileAlternatives, compilePattern, matchFrom } from '../../text/patterns';
 import { mergeSpans } from '../../text/spans';
 import type { Segment } from '../structure/segments';
 import { findExclusions } from './exclusions';
 
 // "Without any of the following:" awaits its object; "ineligible for transplant:" has one.
-const AWAITS_OBJECT_PATTERN = compilePattern(
-  buildAlternation(
-    '\\b(?:following|follows|these|below)\\b',
-    `\\b${buildAlternation(FUNCTION_WORD, '\\w+(?:ed|ing)|known|if|when|where|unless|lacks?|patients|those')}(?: either| any| both)?[\\s(_):,]{0,60}$`,
-    '^(?:exc|with the|other than|but not|unless)',
-    '^\\S+(?: \\S+)? ?:$',
-    '\\n[A-Z]',
-  ),
+const AWAITS_OBJECT_PATTERN = compileAlternatives(
   '',
+  '\\b(?:following|follows|these|below)\\b',
+  `\\b(?:${FUNCTION_WORD}|\\w+(?:ed|ing)|known|if|when|where|unless|lacks?|patients|those)(?: either| any| both)?[\\s(_):,]{0,60}$`,
+  '^(?:exc|with the|other than|but not|unless)',
+  '^\\S+(?: \\S+)? ?:$',
+  '\\n[A-Z]',
 );
 const DENIAL_OPENING_PATTERN = /^(?:not?|do not|avoid|contraindicated)\b/i;
 const NEGATIVE_ANSWER_PATTERN =
   /^(?:not?|none|nil|never|negative|absent|excluded|unknown)\b(?! ?-?\w+ \w)/i;
-const RESTRICTION_PATTERN = /\b(?:only|solely)\b/i;
 const SUBSECTION_REFERENCE_PATTERN = /\(\s?1\.(\d{1,2})\b/;
 const LEADING_PUNCTUATION_PATTERN = /[^\w(Α-ω≥≤<>]{0,40}/y;
-const TRAILING_NOISE_PATTERN = compilePattern(
-  `(?<=((?:[\\s.,;:]|\\b(?:and/or|and|or)|${CROSS_REFERENCE}){0,40}))`,
-  'iy',
-);
+const CROSS_REFERENCE =
+  '\\( ?(?:please )?(?:see|refer)\\b[^()]{0,200}\\)|\\[ ?see\\b[^[\\]]{0,300}\\]';
+const NOISE = `[\\s.,;:]|\\b(?:and/or|and|or)|${CROSS_REFERENCE}|${SECTION_REFERENCE}`;
+const TRAILING_NOISE_PATTERN = compilePattern(`(?<=((?:${NOISE}){0,40}))`, 'iy');
 
 /** True for a stem or heading that ends inside an exclusion which still awaits its object. */
 function excludesItems({ start, end, clause, ruledOut }: Segment): boolean {
-  return ruledOut.some(
-    (span) =>
-      span.end >= end &&
-      (span.start === start || AWAITS_OBJECT_PATTERN.test(clause.slice(span.start - end))),
-  );
+  const awaitsObject = (at: number): boolean => AWAITS_OBJECT_PATTERN.test(clause.slice(at - end));
+  const openSpans = ruledOut.filter((span) => span.end >= end);
+  return openSpans.some((span) => span.start === start || awaitsObject(span.start));
 }
 
 /** "Children: not recommended", "EGFR mutation: none". */
@@ -54,13 +51,10 @@ function endsLimitations(segment: Segment, subsection: number, next?: Segment): 
   if (segment.role === 'heading') return /^\d/.test(segment.text) || next?.role === 'statement';
   // A label such as "Asthma:" belongs to what follows it.
   const item = segment.role === 'fragment' && segment.isStem ? next : segment;
-  if (item?.role === 'statement') {
-    return item.clause.includes('indicated') && !RESTRICTION_PATTERN.test(item.clause);
-  }
+  if (item?.role === 'statement')
+    return item.clause.includes('indicated') && !/\b(?:only|solely)\b/i.test(item.clause);
   // Highlights put a limitation between two items, and the second points to a later subsection.
-  return (
-    segment.role === 'fragment' && subsection > 0 && getReferencedSubsection(item) > subsection
-  );
+  return segment.role === 'fragment' && !!subsection && getReferencedSubsection(item) > subsection;
 }
 
 /** Drops the bullet, closing punctuation and cross-references, which should not be underlined. */
@@ -71,28 +65,25 @@ function trimSpan(text: string, { start, end }: Span): Span {
   };
 }
 
-/** Sets `ruledOut` of each segment, and `isExcluded` where a limitation, stem or heading rules it all out. */
-export function markRuledOut(text: string, segments: Segment[]): void {
+/** Sets `ruledOut` and `isExcluded` of each segment, and returns all that is ruled out, in order. */
+export function markRuledOut(text: string, segments: Segment[]): Span[] {
   let isLimitation = false;
   let subsection = 0;
   segments.forEach((segment, index) => {
-    const { role, stems, headings } = segment;
-    const opensLimitations = [role, segments[index - 1]?.role].includes('limitationsHeading');
-    isLimitation =
-      opensLimitations ||
-      (isLimitation && !endsLimitations(segment, subsection, segments[index + 1]));
+    const { role, stems, headings, start } = segment;
+    const next = segments[index + 1];
+    isLimitation &&= !endsLimitations(segment, subsection, next);
+    isLimitation ||= [role, segments[index - 1]?.role].includes('limitationsHeading');
     if (!isLimitation) subsection = getReferencedSubsection(segment) || subsection;
     const parents = role === 'fragment' && stems.length === 0 ? headings : stems;
-    segment.isExcluded =
-      isLimitation || parents.some(excludesItems) || isDenied(segment, segments[index + 1]);
-    segment.ruledOut = findExclusions(segment.text, role === 'remark').map((span) =>
-      shiftSpan(span, segment.start),
-    );
+    segment.isExcluded = isLimitation || parents.some(excludesItems) || isDenied(segment, next);
+    const exclusions = findExclusions(segment.text, role === 'remark');
+    segment.ruledOut = exclusions.map((span) => shiftSpan(span, start));
   });
   for (const segment of segments) {
     const spans = segment.isExcluded ? [segment] : mergeSpans(segment.ruledOut);
-    segment.ruledOut = spans
-      .map((span) => trimSpan(text, span))
-      .filter(({ start, end }) => start < end);
+    const trimmed = spans.map((span) => trimSpan(text, span));
+    segment.ruledOut = trimmed.filter(({ start, end }) => start < end);
   }
+  return flatMap(segments, ({ ruledOut }) => ruledOut);
 }

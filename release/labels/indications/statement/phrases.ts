@@ -1,166 +1,134 @@
-import { CO_MEDICATION, LEAD_IN } from '../../text/grammar';
-import { compilePattern, matchFrom } from '../../text/patterns';
-import { OPENER_KINDS } from '../../vocabulary';
-import { createKeyword, isKind, type Keyword, type Kind } from '../keywords/keywords';
+import { CONNECTIVE_KINDS } from '../../vocabulary';
+import { areRelated, isGeneral, isNarrower } from '../../vocabulary/conditions/hierarchy';
+import { isKind, type Keyword, type Kind } from '../keywords/keywords';
+import { ADJECTIVE, ASPECT, NOUN, PERSON, QUALIFIER, type Role } from './grammar';
 
-export type Role =
-  | 'object' // What is treated, prevented or diagnosed.
-  | 'patients'
-  | 'attribute' // What the patients have or are.
-  | 'setting' // A cause, or what goes on around the use.
-  | 'manner' // "As first-line therapy", "in combination".
-  | 'partner' // What the medicine is combined with.
-  | 'aside' // Another treatment, or a test.
-  | 'digression';
-
-/** The words from one connective to the next: "or | in | frail adults". */
+/** A conjunction, a connective and a noun group, each of them optional: "or | in | frail adults". */
 export class Phrase {
-  /** The last of the commas and conjunctions before the phrase. */
   conjunction = '';
-  followsPunctuation = false;
-  /** True for the first phrase of a list item that completes a stem. */
+  /** True after the verb of use, and for the first phrase of a list item. */
   startsItem = false;
-  /** A bare phrase has no connective of its own, and takes that of its parallel. */
-  isBare = true;
-  opener = createKeyword('useVerb', { start: 0, end: 0 }, 'for');
+  /** True for "who have received" and "for whom". */
+  opensClause = false;
+  connective?: Keyword;
+  /** The connective's preposition, or else its kind. */
+  link = 'none';
   words: Keyword[] = [];
-  /** The kind of thing that the phrase names, if it has words. */
-  head?: Kind;
-  /** The label of its last condition outside brackets, or else of one inside. */
-  condition = '';
-  /** True for "treatment of", "prevention of" and "prophylaxis of". */
-  hasLeadInNoun = false;
+  /** The kind of thing that the noun group names. One unknown word in it makes that unknown. */
+  head: Kind = 'unknown';
+  condition?: Keyword;
   next?: Phrase;
 
-  role: Role = 'object';
-  /** The phrase that this one depends on, which it shares with its parallel. */
+  // `assignRoles` fills these in. A new phrase is the root, which governs the first one.
+  index = 0;
+  role: Role = 'manner';
   governor: Phrase = this;
-  /** The earlier phrase that the conjunction joins this one to. */
+  /** The earlier phrase that the conjunction joins this one to. Both have the same governor. */
   parallel?: Phrase;
-  isLeadIn = false;
+  /** A bare phrase has no connective of its own, and takes that of its parallel. */
+  isBare = false;
+  purpose?: Keyword;
+  /** True when `condition` is what the medicine is for. */
+  isTreated = false;
   /** True until a phrase has named what the medicine is for, whether or not that has a term. */
   awaitsObject = true;
-  purpose?: Keyword;
 
-  /** The root, which governs the first phrase, has the index -1. */
-  constructor(public index: number) {}
-
-  holds(...kinds: Kind[]): boolean {
-    return this.words.some(({ kind }) => kinds.includes(kind));
+  /** True for a member of a list that no "and" or "or" closes, and which may be a use of its own. */
+  isUnclosed(): boolean {
+    if (this.conjunction !== ',') return this.conjunction === ';';
+    return this.next?.conjunction ? this.next.isUnclosed() : this.parallel?.conjunction !== 'and';
   }
 
-  opensWith(...labels: string[]): boolean {
-    return labels.includes(this.opener.label);
+  holds(kind: Kind): boolean {
+    return this.words.some((word) => word.kind === kind);
   }
 
   hasRole(...roles: Role[]): boolean {
     return roles.includes(this.role);
   }
 
-  /** The treated condition that this phrase names or depends on, or an empty string. */
-  findObjectCondition(): string {
-    if (this.index < 0 || (this.role === 'object' && this.condition)) return this.condition;
-    return this.governor.findObjectCondition();
+  hasLink(...links: string[]): boolean {
+    return links.includes(this.link);
   }
 }
 
-const LEAD_IN_PATTERN = compilePattern(` of(?<=${LEAD_IN})(?<!\\b${CO_MEDICATION})`, 'iy');
-const CAPITALISED_PATTERN = /[A-Z](?<=[a-z)\]*]\s{1,9}.)[a-z]+\b(?!['’]|\s[A-Z\d]+\b)/y;
-const TITLE_CASE_PATTERN = /[A-Z][a-z]/y;
-const ADJECTIVE_PATTERN =
-  /(?:\w*(?:ic|al|ive|ous|ary|ed|ar|ly|able|[^m]ent|acute)|low|high|first|second)\b|\w+-/iy;
-const PARTICIPLE_PATTERN = /(?<=\s)(?!infected|associated|related|induced)[a-z]{2,}(?:ed|ing)\b/y;
+const NARROWING_LINKS = ['of', 'on', 'with', 'clause', 'aside', 'example'];
 
-function findHead(head: Phrase['head'], { kind, isBracketed }: Keyword): Phrase['head'] {
-  if (isBracketed) return head;
-  if (kind === 'condition' || kind === 'person') return kind;
-  if (head === 'condition' || head === 'person') return head;
-  return kind === 'age' || kind === 'population' ? 'person' : kind;
+function continuesGroup(last: Keyword | undefined, word: Keyword, next?: Keyword): boolean {
+  const { kind, label, ageLimit } = word;
+  if (kind === 'conjunction')
+    return label !== ';' && isKind(last, ADJECTIVE) && isKind(next, ADJECTIVE);
+  if (!last || last.kind === 'conjunction') return true;
+  if (CONNECTIVE_KINDS.includes(kind) || kind === 'item' || kind === 'exclusion') return false;
+  if (last.kind === 'purpose') return kind === 'purpose' || kind === 'therapy';
+  if (isKind(last, ['person', 'weight']) || last.ageLimit) return PERSON.includes(kind);
+  if (kind === 'regimen') return isKind(last, ADJECTIVE);
+  return !isKind(last, NOUN) || !(QUALIFIER.includes(kind) || kind === 'weight' || ageLimit);
 }
 
-/** True when the conjunction at `index` joins no two phrases. */
-function isInert(text: string, phrase: Phrase, words: Keyword[], index: number): boolean {
-  const [previous, conjunction, next] = [words[index - 1], words[index]?.label, words[index + 1]];
-  if (
-    !previous ||
-    !next ||
-    previous.label === ';' ||
-    [previous.kind, next.kind].includes('example')
-  )
-    return true;
-  // "…, but it is not for X" only adds an exclusion.
-  const [content] = words
-    .slice(index, index + 5)
-    .filter((word) => !isKind(word, 'conjunction', 'digression', 'word') && word.label !== 'have');
-  if (content?.kind === 'exclusion' && conjunction !== 'or') return true;
-  // "On or after".
-  if (isKind(previous, 'preposition', 'setting', 'history'))
-    return isKind(next, 'preposition', 'setting');
-  // "Grade 2 or 3" and "acute or chronic" qualify one noun, and neither side has a term.
-  if (conjunction === ';' || previous.kind !== 'word' || !isKind(next, 'word', 'conjunction'))
-    return false;
-  const isUnknown =
-    phrase.opener.kind !== 'clause' && phrase.words.every(({ kind }) => kind === 'word');
-  return (
-    /^\d[^)]/.test(text.slice(next.start, next.start + 2)) ||
-    (isUnknown && !!matchFrom(ADJECTIVE_PATTERN, text, previous.start))
-  );
+/** The condition that a group names. Of two in a row, one must restate the other: "HIV infection". */
+function findCondition(phrase: Phrase): Keyword | undefined {
+  const [first, second = first] = phrase.words.filter(({ kind }) => kind === 'condition');
+  if (!first || !second || phrase.holds('unknown')) return undefined;
+  if (isNarrower(second.label, first.label)) return second;
+  return areRelated(first.label, second.label) ? first : undefined;
 }
 
-function isFinished(phrase: Phrase): boolean {
-  return phrase.head === 'condition' || phrase.holds('person');
+function findHead(phrase: Phrase, hasCause: boolean): Kind {
+  const { words, condition, next } = phrase;
+  const kind = words.at(-1)?.kind ?? 'unknown';
+  // An unknown word can only narrow the patients, unless it is a verb: "to sedate patients".
+  const mayBeVerb =
+    words[0]?.kind === 'unknown' && phrase.hasLink('to', 'none') && !phrase.conjunction;
+  if (PERSON.includes(kind) && !mayBeVerb) return 'person';
+  const isRestricted = phrase.holds('restrictor') || phrase.holds('announcement');
+  if (condition && NOUN.includes(kind)) {
+    // "Ureteral cancer" and "infections due to cocci" are not all cancer or all infections.
+    const isNarrowed = isRestricted || kind === 'therapy' || next?.hasLink(...NARROWING_LINKS);
+    const isVague = (isNarrowed || hasCause) && isGeneral(condition.label);
+    return isVague || phrase.holds('announcement') ? 'disease' : 'condition';
+  }
+  if (phrase.holds('unknown') || phrase.holds('condition')) return 'unknown';
+  if (phrase.holds('purpose')) return 'purpose';
+  if (phrase.holds('measure')) return 'measure';
+  // "Psychotic symptoms" names an illness, and "psychotic symptoms of" still awaits one.
+  const isIllness = isRestricted && ASPECT.includes(kind) && next?.link !== 'of';
+  return isIllness || kind === 'announcement' ? 'disease' : kind;
 }
 
-/** A capital where a phrase could end is all that remains of a lost bullet. */
-function followsLostBullet(text: string, phrase: Phrase, word: Keyword): boolean {
-  const { kind, start, isBracketed } = word;
-  if (kind === 'item' || isBracketed || !matchFrom(CAPITALISED_PATTERN, text, start)) return false;
-  const previous = phrase.words.at(-1) ?? phrase.opener;
-  if (kind !== 'condition' && matchFrom(TITLE_CASE_PATTERN, text, previous.start)) return false;
-  return phrase.head ? isFinished(phrase) || kind === 'purpose' : phrase.opener.kind === 'regimen';
+/** Of connectives in a row ("who are at risk of"), the kind that is listed first counts. */
+function addConnective(phrase: Phrase, word: Keyword): void {
+  const { kind = 'clause' } = phrase.connective ?? {};
+  phrase.opensClause ||= word.kind === 'clause' || word.label === 'when';
+  // "Such as after X" gives no example of what is treated.
+  if (kind === 'example') phrase.link = 'digression';
+  else if (CONNECTIVE_KINDS.indexOf(word.kind) <= CONNECTIVE_KINDS.indexOf(kind))
+    [phrase.connective, phrase.link] = [word, word.kind === 'preposition' ? word.label : word.kind];
 }
 
-/** Appends a phrase to `phrases`, unless the last one is still empty. */
-function startPhrase(phrases: Phrase[]): Phrase {
-  const last = phrases.at(-1);
-  if (last?.isBare && !last.head) return last;
-  const phrase = new Phrase(phrases.length);
-  if (last) last.next = phrase;
-  phrases.push(phrase);
-  return phrase;
-}
-
-export function splitPhrases(text: string, words: Keyword[]): Phrase[] {
-  const phrases: Phrase[] = [];
-  let phrase = startPhrase(phrases);
+export function splitPhrases(words: Keyword[]): Phrase[] {
+  let phrase = new Phrase();
+  const phrases = [phrase];
+  const hasContent = (): boolean => !!phrase.connective || phrase.words.length > 0;
   words.forEach((word, index) => {
-    const { kind, label } = word;
-    const isConjunction = kind === 'conjunction';
-    if (
-      isConjunction ? !isInert(text, phrase, words, index) : followsLostBullet(text, phrase, word)
-    ) {
-      phrase = startPhrase(phrases);
-      phrase.conjunction = isConjunction ? label : ';';
-      phrase.followsPunctuation ||= phrase.conjunction === ',' || phrase.conjunction === ';';
+    const isContinued = continuesGroup(phrase.words.at(-1), word, words[index + 1]);
+    if (!isContinued && hasContent()) {
+      phrase = phrase.next = new Phrase();
+      phrases.push(phrase);
     }
-    // An unknown participle opens a clause that may be about anything.
-    const isParticiple =
-      kind === 'word' && isFinished(phrase) && matchFrom(PARTICIPLE_PATTERN, text, word.start);
-    if (OPENER_KINDS.has(kind) || kind === 'useVerb' || kind === 'exclusion' || isParticiple) {
-      phrase = startPhrase(phrases);
-      phrase.opener = isParticiple ? createKeyword('aside', word) : word;
-      phrase.isBare = false;
-    } else if (kind === 'item') {
-      // An item goes straight on from a stem that ends in its connective: "treatment of:".
-      if (!phrase.head && !phrase.isBare && !isKind(phrase.opener, 'exclusion', 'regimen')) return;
-      phrase = startPhrase(phrases);
-      Object.assign(phrase, { startsItem: true, followsPunctuation: true, conjunction: '' });
-    } else if (!isConjunction) {
-      phrase.words.push(word);
-      phrase.head = findHead(phrase.head, word);
-      if (kind === 'condition' && !(word.isBracketed && phrase.condition)) phrase.condition = label;
-      phrase.hasLeadInNoun ||= kind === 'purpose' && !!matchFrom(LEAD_IN_PATTERN, text, word.end);
-    }
+    if (word.kind === 'item') [phrase.startsItem, phrase.conjunction] = [true, ''];
+    else if (word.kind === 'conjunction' && !isContinued) phrase.conjunction = word.label;
+    else if (CONNECTIVE_KINDS.includes(word.kind)) addConnective(phrase, word);
+    else phrase.words.push(word);
   });
-  return phrase.isBare && !phrase.head ? phrases.slice(0, -1) : phrases;
+  if (!hasContent()) phrases.pop();
+  const hasCause = phrases.some(({ link }) => link === 'cause');
+  for (const each of phrases) {
+    each.condition = findCondition(each);
+    each.head = findHead(each, hasCause && each.link !== 'cause');
+    if (each.head !== 'condition' && each.head !== 'person') each.condition = undefined;
+  }
+  // A site is part of the name before it: "burns of the skin".
+  const isSite = ({ link, head }: Phrase): boolean => link === 'of' && head === 'restrictor';
+  return phrases.filter((each, index) => !isSite(each) || phrases[index - 1]?.head === 'purpose');
 }

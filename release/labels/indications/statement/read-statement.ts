@@ -1,145 +1,133 @@
-import takeWhile from 'lodash/takeWhile';
-import union from 'lodash/union';
+import flatMap from 'lodash/flatMap';
+import intersection from 'lodash/intersection';
 
+import type { IndicationAge } from '@/models/label/stated-indication';
+
+import { summariseAges } from '../../ages/indication-age';
+import { LEAD_IN } from '../../text/grammar';
+import { compilePattern, matchFrom } from '../../text/patterns';
+import { isNarrower } from '../../vocabulary/conditions/hierarchy';
 import { isTreatment } from '../../vocabulary/purposes';
-import { EITHER_REGIMEN } from '../../vocabulary/regimens';
-import { createKeyword, isKind, type Keyword } from '../keywords/keywords';
+import { createKeyword, isKind, listMembers, type Keyword } from '../keywords/keywords';
 import type { Segment } from '../structure/segments';
-import { namesUse } from '../structure/sentence-role';
-import { selectKind, type Criterion } from './criteria';
-import type { Phrase } from './phrases';
-import { readSentence, type Statement } from './read-sentence';
+import { listConditions, type Condition } from './conditions';
+import { splitPhrases, type Phrase } from './phrases';
+import { listQualifiers } from './qualifiers';
+import { assignRoles } from './roles';
 
-const MAX_UNKNOWN_COUNT = 3;
-
-/** Joins stems and items to one sentence. Items without a conjunction take that of their list. */
-function joinSegments(segments: Segment[]): Keyword[] {
-  const endings = segments.map(({ words }) => /^(?:and|or)$/.exec(words.at(-1)?.label ?? '')?.[0]);
-  const conjunction = endings.findLast(Boolean) ?? ';';
-  return segments.reduce<Keyword[]>((words, segment, index) => {
-    const kind = segments[index - 1]?.isStem ? 'item' : 'conjunction';
-    if (index > 0 && !endings[index - 1]) words.push(createKeyword(kind, segment, conjunction));
-    for (const word of segment.words) words.push(word);
-    return words;
-  }, []);
+export interface Statement {
+  conditions: Condition[];
+  /** Contexts included. All of these hold, and any of each one's members. */
+  qualifiers: Keyword[];
+  age: IndicationAge | null;
+  /** True when the words may state several indications, so that they show the notice. */
+  isMultiple: boolean;
+  phrases: Phrase[];
 }
 
-/** In a sentence with no list and no purpose, one of several unknown words is likely its verb. */
-function mayHideVerb({ clause, bullet, words }: Segment): boolean {
-  // The organisms after "caused by" are unknown words too.
-  const opening = takeWhile(words, (word) => word.kind !== 'cause' && word.label !== 'In');
-  const unknownCount = opening.filter(({ kind }) => kind === 'word').length;
-  const opensWithPurpose = words
-    .slice(0, 2)
-    .some(({ kind }, index) => kind === 'purpose' && words[index + 1]?.kind === 'preposition');
-  return (
-    !bullet &&
-    !opensWithPurpose &&
-    /^[^,;:]*\.$/.test(clause) &&
-    !namesUse(clause) &&
-    (unknownCount > MAX_UNKNOWN_COUNT || clause.startsWith('The '))
-  );
-}
+// Reading time grows with the square of a statement's words. Real ones have fewer than this.
+const MAX_WORD_COUNT = 400;
+const LEAD_IN_PATTERN = compilePattern(` of(?<=${LEAD_IN})`, 'iy');
+const REPEATED_CLAUSE_PATTERN = /^who\b.{1,400}(?<!\band|\bor|,)\swho\b/s;
 
-/** Words without a known verb must open with their use, and have no main verb of another kind. */
-function isVerblessUse(phrases: Phrase[]): boolean {
-  const hasMainVerb = phrases.some(({ opener, governor, conjunction }) => {
-    const isInClause = isKind(governor.opener, 'clause', 'setting') || governor.role === 'aside';
-    return opener.label === 'have' && !isInClause && !/\w/.test(conjunction);
+/** "Treatment of A and prevention of B", a second "is indicated", or two uses with their patients. */
+function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
+  const isLeadIn = ({ words, role }: Phrase): boolean =>
+    role === 'aim' && words.some(({ end }) => matchFrom(LEAD_IN_PATTERN, text, end));
+  const isPatients = ({ role }: Phrase): boolean => role === 'patients';
+  const isRegimen = (phrase: Phrase): boolean => phrase.holds('regimen');
+  return phrases.some((phrase, index) => {
+    const { parallel, conjunction, connective } = phrase;
+    const twin = phrase.hasRole('aim', 'manner') && parallel;
+    const first = isRegimen(phrase) ? (parallel ?? phrases.find(isRegimen)) : twin;
+    if (!first) return !!conjunction && connective?.label === 'indicated';
+    const sides = [phrases.slice(first.index, index), phrases.slice(index)];
+    return [isLeadIn, isPatients].some((test) => sides.every((side) => side.some(test)));
   });
-  if (phrases[0]?.opensWith('in') && !phrases.some(({ isLeadIn }) => isLeadIn)) return false;
-  const first = phrases.find(
-    (each) => each.head && each.head !== 'word' && !each.hasRole('patients', 'manner', 'partner'),
-  );
-  if (hasMainVerb || !first) return !hasMainVerb && phrases[0]?.role !== 'object';
-  return first.role === 'object' || first.opensWith('In') || phrases[0]?.opener.label === 'to';
 }
 
-function mentionsKind({ mentions }: Statement, kind: Criterion['kind']): boolean {
-  return mentions.some((mention) => mention.kind === kind);
+/** Reads stems and items as one sentence. Items without a conjunction take that of their list. */
+function readSegments(text: string, segments: Segment[], heading?: Segment): Statement {
+  const conjunction = segments.some((each) => each.text.endsWith(' and')) ? 'and' : 'or';
+  const words = segments.reduce<Keyword[]>((joined, segment, index) => {
+    const kind = index === 0 || segments[index - 1]?.isStem ? 'item' : 'conjunction';
+    return joined.concat(createKeyword(kind, segment, conjunction), segment.words);
+  }, []);
+  const phrases = words.length > MAX_WORD_COUNT ? [] : splitPhrases(words);
+  const purposes = heading?.words.filter(({ kind }) => kind === 'purpose') ?? [];
+  assignRoles(phrases, !purposes.every(isTreatment));
+  const repeatsClause = REPEATED_CLAUSE_PATTERN.test(segments.at(-1)?.clause ?? '');
+  const isMultiple = repeatsClause || statesSeveralUses(text, phrases);
+  const isRunOn = segments.slice(1).some(({ bullet, startsLine }) => !bullet && !startsLine);
+  const conditions = flatMap(phrases, (phrase) => listConditions(text, phrase));
+  const qualifiers = isMultiple ? [] : listQualifiers(text, phrases, isRunOn);
+  return { conditions, qualifiers, age: null, isMultiple, phrases };
 }
 
-/** Gives `statement` what `other` says of `kind`, in place of what it says itself. */
-function replaceCriteria(statement: Statement, kind: Criterion['kind'], other?: Statement): void {
-  const replacements = selectKind(other?.criteria ?? [], kind);
-  statement.criteria = statement.criteria.filter((each) => each.kind !== kind).concat(replacements);
-  statement.mentions = statement.mentions.concat(replacements);
-  if (kind === 'age') statement.age = other?.age ?? null;
+function namesCondition({ conditions, qualifiers }: Statement): boolean {
+  return conditions.length > 0 || qualifiers.some(({ kind }) => kind === 'context');
+}
+
+/** Words without a verb of use must open with their use. */
+function opensWithUse(phrases: Phrase[]): boolean {
+  const [first] = phrases;
+  if (!first || first.link === 'in') return phrases.some(({ role }) => role === 'aim');
+  const isRead = first.link === 'none' && first.role !== 'unread';
+  return isRead || first.hasLink('for', 'to', 'as') || first.next?.role === 'aim';
+}
+
+function isAge({ kind }: Keyword): boolean {
+  return kind === 'age';
 }
 
 /** A heading may cover several indications, so it supplies only what `statement` leaves unsaid. */
-function applyHeading(statement: Statement, heading: Statement, isNearest: boolean): void {
-  const { phrases, comprehension } = statement;
-  // Neither "glycaemic control" nor "with active disease" names the condition.
-  const object = phrases.find(({ awaitsObject }) => !awaitsObject);
-  const lacksObject =
-    (!object ||
-      object.holds('measure') ||
-      (object.opensWith('with') && object.head === 'generic')) &&
-    phrases.some((phrase) => phrase.hasRole('object', 'patients')) &&
-    !phrases.some(({ role, condition }) => role === 'setting' && condition);
-  if (lacksObject && isNearest && !mentionsKind(statement, 'condition'))
-    replaceCriteria(statement, 'condition', heading);
-  if (comprehension === 'whole' && !mentionsKind(statement, 'age'))
-    replaceCriteria(statement, 'age', heading);
+function applyHeading(text: string, statement: Statement, heading: Segment): void {
+  const { phrases, qualifiers } = statement;
+  if (heading.words.some(isAge) && !phrases.some((phrase) => phrase.holds('age')))
+    qualifiers.push(...readSegments(text, [heading]).qualifiers.filter(isAge));
+  const { purpose } = phrases.at(-1) ?? {};
+  const hasUse = phrases.some((each) => each.hasRole('aim', 'patients', 'manner'));
+  if (!hasUse || namesCondition(statement)) return;
+  // "Glycaemic control", "with active disease" and "infections due to cocci" leave the name open.
+  const { role, head, governor, words } = phrases.find(({ awaitsObject }) => !awaitsObject) ?? {};
+  const isOfPatients = governor?.role === 'patients' && (role !== 'object' || head === 'disease');
+  const isUnnamed = !words || head === 'measure' || isOfPatients;
+  statement.conditions = readSegments(text, [heading])
+    .conditions.filter(({ name }) => isUnnamed || isNarrower(name, words.at(-1)?.label ?? ''))
+    .filter((condition) => condition.purpose || isTreatment(purpose));
 }
 
-/** "It can also be given alone" is an option, so neither it nor the regimen before it is required. */
-function applySupplement(statement: Statement, supplement: Statement, isOption: boolean): void {
-  const isComplete = supplement.criteria.some(
-    ({ label }) => label === EITHER_REGIMEN || label === 'All ages',
-  );
-  for (const kind of ['age', 'regimen'] as const) {
-    if (!mentionsKind(supplement, kind)) continue;
-    const isBinding = isComplete || (!isOption && !mentionsKind(statement, kind));
-    replaceCriteria(statement, kind, isBinding ? supplement : undefined);
-  }
-}
-
-/** A list of one item has lost its bullets. Criteria after "who:" make one indication all the same. */
-function hasLostBullets({ stems, bullet }: Segment): boolean {
-  const stem = stems.at(-1);
-  return !bullet && stem?.itemCount === 1 && !/\b(?:who|that):$/.test(stem.clause);
-}
-
-/** Each qualifier of a run-on `item` may be that of one of its parts only. */
-function removeQualifiers(statement: Statement, item: Segment): void {
-  statement.criteria = statement.criteria.filter(
-    (each) =>
-      isKind(each, 'condition', 'age', 'weight', 'exclusion') ||
-      each.members.every(({ start }) => start < item.start),
-  );
+/** An item with a subject of its own, known or not, takes no condition from an earlier passage. */
+function removeInheritedConditions(statement: Statement, { start }: Segment): void {
+  const own = statement.phrases.filter(({ words }) => words[0] && words[0].start >= start);
+  const hasSubject = own[0]?.role === 'unread' || own.some(({ role }) => role === 'object');
+  if (hasSubject && own[0]?.link === 'none' && own[0].head !== 'exclusion')
+    statement.conditions = statement.conditions.filter((condition) => condition.start >= start);
 }
 
 /** Reads the indication that the segments of `passage` state, with their stems and headings. */
 export function readStatement(text: string, passage: Segment[]): Statement | null {
-  const uses = passage.filter(({ isUse }) => isUse);
-  const parts = uses.filter(({ role }) => role !== 'supplement');
-  const chain = union(parts[0]?.stems, parts);
+  const uses = passage.filter(({ isUse, role }) => isUse && role !== 'supplement');
+  const chain = uses[0]?.stems.concat(uses) ?? [];
   // What stands before a whole sentence is its heading: "Asthma: X is indicated …".
-  const sentenceIndex = chain.findLastIndex(
-    ({ role }, index) => role === 'statement' || index === 0,
-  );
-  const [first, last] = [chain[sentenceIndex], chain.at(-1)];
-  if (!first || !last) return null;
-  const hasOtherPurpose = first.headings
-    .at(-1)
-    ?.words.some((word) => word.kind === 'purpose' && !isTreatment(word));
-  const statement = readSentence(text, joinSegments(chain.slice(sentenceIndex)), hasOtherPurpose);
-  if (!first.verb && (mayHideVerb(first) || !isVerblessUse(statement.phrases))) return null;
-  if (first.verb && last !== first && hasLostBullets(last)) removeQualifiers(statement, last);
-
-  for (const heading of first.headings.concat(chain.slice(0, sentenceIndex)).reverse()) {
-    // In run-on text, a nearer heading may have been missed.
-    const isNearest = first.startsLine || passage.includes(heading) || chain.includes(heading);
-    const maySupply =
-      !mentionsKind(statement, 'condition') || heading.words.some(({ kind }) => kind === 'age');
-    if (maySupply) applyHeading(statement, readSentence(text, heading.words), isNearest);
+  const firstIndex = chain.findLastIndex(({ verb }, index) => verb || index === 0);
+  const first = chain.at(firstIndex);
+  if (!first || !uses[0]) return null;
+  const headings = first.headings.concat(chain.slice(0, firstIndex)).reverse();
+  const statement = readSegments(text, chain.slice(firstIndex), headings[0]);
+  if (!first.verb && !opensWithUse(statement.phrases)) return null;
+  removeInheritedConditions(statement, uses[0]);
+  // In run-on text, a nearer heading may have been missed.
+  for (const heading of first.startsLine ? headings : intersection(headings, chain.concat(passage)))
+    applyHeading(text, statement, heading);
+  // "It can also be given alone" is an option, so that the regimen before it is not required.
+  for (const word of flatMap(passage, ({ role, words }) => (role === 'supplement' ? words : []))) {
+    if (!isKind(word, ['age', 'regimen'])) continue;
+    statement.qualifiers = statement.qualifiers.filter(({ kind }) => kind !== word.kind);
+    if (word.label === 'All ages') statement.qualifiers.push(word);
   }
-  for (const { role, words, clause } of uses) {
-    if (role !== 'supplement' || statement.comprehension !== 'whole') continue;
-    applySupplement(statement, readSentence(text, words), /\b(?:can|may|also)\b/.test(clause));
-  }
-  const hasCondition = mentionsKind(statement, 'condition') || mentionsKind(statement, 'context');
-  return hasCondition || (statement.age && (last.verb || last.bullet)) ? statement : null;
+  const ages = statement.qualifiers.filter(isAge).map(listMembers);
+  statement.age = ages.length > 0 ? summariseAges(ages) : null;
+  const isAgeOnly = statement.age && chain.at(-1)?.verb;
+  return namesCondition(statement) || statement.isMultiple || isAgeOnly ? statement : null;
 }

@@ -4,89 +4,56 @@ import { namesUse } from './sentence-role';
 
 /** Remarks longer than this would push the badges far below the words that they come from. */
 const MAX_ATTACHED_REMARK_LENGTH = 400;
-
-const PROSE_LENGTH = 3;
-// A list of side effects: "pain (29%), rash (3%)".
-const FREQUENCIES_PATTERN = /\d%\),? [a-z ]{3,40}\([\d.]{1,4}%\)/;
-const CAUSE_PATTERN = /\b(?:due to|caused by)\b/;
-
 // The items of such a list are criteria of one indication, not indications.
 const CRITERIA_STEM_PATTERN = compilePattern(
   '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|(?<!other )risk factors?) ?:?$',
 );
-const FIRST_CRITERION_PATTERN = /^who\b.*\band$/s;
-// "Patients with • obesity and • a weight above 60 kg". A list of indications has a comma before "and".
-const ATTRIBUTES_STEM_PATTERN = compilePattern('\\bwith ?:?$');
-const FIRST_ATTRIBUTE_PATTERN = compilePattern('[^,;\\s] and$');
 
-function statesUse({ role }: Segment): boolean {
-  return role === 'statement' || role === 'fragment' || role === 'supplement';
-}
-
-/** Words without a verb state a use only if they complete one, name a purpose or start a line. */
-function isUse(segment: Segment, earlier: Segment[]): boolean {
-  const previous = earlier.at(-1);
+/** Names without a verb or a purpose state a use only in a list that a use or the text's start opens. */
+function isUse(segment: Segment, previous?: Segment): boolean {
   const { verb, stems, startsLine, isStem, bullet, clause } = segment;
-  if (!statesUse(segment) || segment.isExcluded) return false;
-  if (!verb && FREQUENCIES_PATTERN.test(segment.text)) return false;
+  if (segment.isExcluded || !segment.hasRole('statement', 'fragment', 'supplement')) return false;
+  if (verb || stems.some(({ role }) => role === 'remark')) return !!verb;
+  if (!previous || previous.role === 'heading' || namesUse(clause)) return true;
   // A line after an excluded item may be the rest of it.
-  const followsExclusion = previous?.role === 'fragment' && previous.isExcluded;
-  if (followsExclusion && !verb && !bullet && /\w$/.test(previous.text) && !namesUse(clause))
-    return false;
-  // A sentence after a remark goes on with the remark, not with the list before it.
-  const isProse = previous?.role === 'remark' && !startsLine && clause.endsWith('.');
-  const isAnchored =
-    (stems.length > 0 && !isProse) ||
-    (startsLine && !followsExclusion) ||
-    isStem ||
-    !!bullet ||
-    previous?.role === 'heading';
-  // After a run of remarks, bare names are more often side effects or footnotes than uses.
-  const followsProse = earlier.filter(({ role }) => role === 'remark').length === PROSE_LENGTH;
-  const isListed = isAnchored && (stems.length > 0 || !followsProse || CAUSE_PATTERN.test(clause));
-  return !!verb || (stems.every((stem) => stem.isUse) && (isListed || namesUse(clause)));
+  const mayBeExcluded =
+    previous.isExcluded && previous.role === 'fragment' && /\w$/.test(previous.text);
+  if ((mayBeExcluded && !bullet) || stems.some((stem) => !stem.isUse)) return false;
+  if (bullet || previous.isUse) return stems.length > 0 || startsLine || isStem || !!bullet;
+  return stems.length > 0
+    ? startsLine || !clause.endsWith('.')
+    : /\b(?:due to|caused by)\b/.test(clause);
 }
 
-function endsWith(pattern: RegExp, { clause }: Segment): boolean {
-  return matchBefore(pattern, clause, clause.length) !== null;
-}
-
-function isCriterion(segment: Segment, group: Segment[]): boolean {
-  const stem = segment.stems.at(-1);
+function isCriterion({ stems }: Segment, group: Segment[]): boolean {
+  const stem = stems.at(-1);
   if (!stem) return false;
-  if (endsWith(CRITERIA_STEM_PATTERN, stem)) return true;
-  const firstItem = group[group.indexOf(stem) + 1];
-  if (!firstItem) return false;
-  return (
-    FIRST_CRITERION_PATTERN.test(firstItem.clause) ||
-    (endsWith(ATTRIBUTES_STEM_PATTERN, stem) && endsWith(FIRST_ATTRIBUTE_PATTERN, firstItem))
-  );
+  // "Patients with • obesity and • a high weight". A list of indications has a comma before "and".
+  const firstItem = group[group.indexOf(stem) + 1]?.clause ?? '';
+  const isAttribute = /\bwith\s?:?$/.test(stem.clause) && /[^,;\s]\sand$/.test(firstItem);
+  const isClause = firstItem.startsWith('who') && firstItem.endsWith(' and');
+  const announcement = matchBefore(CRITERIA_STEM_PATTERN, stem.clause, stem.clause.length);
+  return isAttribute || isClause || announcement !== null;
 }
 
-/** Measures the remarks from `startIndex` to the end of their paragraph. */
-function areRemarksShort(segments: Segment[], startIndex: number): boolean {
-  let length = 0;
-  for (let index = startIndex; length <= MAX_ATTACHED_REMARK_LENGTH; index += 1) {
-    const segment = segments[index];
-    if (segment?.role !== 'remark' || segment.startsLine) return true;
-    length += segment.text.length;
-  }
-  return false;
+/** Measures the remarks from `index` to the end of their paragraph. */
+function areRemarksShort(segments: Segment[], index: number, length = 0): boolean {
+  const segment = segments[index];
+  if (length > MAX_ATTACHED_REMARK_LENGTH) return false;
+  if (segment?.role !== 'remark' || segment.startsLine) return true;
+  return areRemarksShort(segments, index + 1, length + segment.text.length);
 }
 
-/** Groups `segments` so that each group holds one indication with its heading, stem and remarks. */
+/** Sets `isUse`, and groups `segments` so that each group holds one indication with its remarks. */
 export function groupPassages(segments: Segment[]): Segment[][] {
   const groups: Segment[][] = [];
-  let groupStatesUse = false;
+  let [group, groupStatesUse]: [Segment[], boolean] = [[], false];
 
-  function continuesGroup(group: Segment[], segment: Segment, index: number): boolean {
-    const previous = group.at(-1);
-    if (!previous) return true;
-    if (previous.role === 'heading' || previous.role === 'limitationsHeading') return true;
+  function continuesGroup(previous: Segment, segment: Segment, index: number): boolean {
+    if (previous.hasRole('heading', 'limitationsHeading')) return true;
     if (segment.role === 'limitationsHeading') return false;
     if (previous.isStem || segment.isExcluded) return true;
-    if (segment.role === 'heading' || segment.role === 'statement') return false;
-    if (previous.isExcluded) return false;
+    if (segment.hasRole('heading', 'statement') || previous.isExcluded) return false;
     if (isCriterion(segment, group) || segment.stems.some(({ role }) => role === 'remark'))
       return true;
     if (segment.bullet || segment.role === 'fragment') return false;
@@ -96,15 +63,14 @@ export function groupPassages(segments: Segment[]): Segment[][] {
   }
 
   segments.forEach((segment, index) => {
-    segment.isUse = isUse(segment, segments.slice(Math.max(0, index - PROSE_LENGTH), index));
-    const group = groups.at(-1);
-    if (group && continuesGroup(group, segment, index)) {
-      group.push(segment);
-      groupStatesUse ||= statesUse(segment);
-    } else {
-      groups.push([segment]);
-      groupStatesUse = statesUse(segment);
+    segment.isUse = isUse(segment, group.at(-1));
+    const previous = group.at(-1);
+    if (!previous || !continuesGroup(previous, segment, index)) {
+      [group, groupStatesUse] = [[], false];
+      groups.push(group);
     }
+    group.push(segment);
+    groupStatesUse ||= segment.hasRole('statement', 'fragment', 'supplement');
   });
   return groups;
 }

@@ -1,19 +1,32 @@
 import type { Span } from '@/models/label/passage';
 import { shiftSpan } from '@/models/label/spans';
 
-import { buildAlternation, compilePattern, matchBefore } from '../../text/patterns';
+import { compilePattern, matchBefore } from '../../text/patterns';
 import { SECTION_REFERENCE } from '../../text/grammar';
-import { maskBrackets } from '../../text/spans';
+import { findBrackets, maskBrackets } from '../../text/spans';
 import type { Keyword } from '../keywords/keywords';
 import { findBoundaries } from './boundaries';
 import { BULLET_CHARACTER, BULLET_GLYPH, LIST_NUMBER, SUBSECTION_NUMBER } from './layout-patterns';
 import { classifySentence, findUseVerb, namesUse, type Role } from './sentence-role';
 
+const TYPED_BULLET = `(?:${BULLET_CHARACTER}|${LIST_NUMBER})(?=\\s)(?! INDICATION| \\d{1,2} [A-Z])`;
+const BULLET_PATTERN = compilePattern(`^(?:${BULLET_GLYPH}|${TYPED_BULLET})`, '');
+const MAX_WORDLESS_LENGTH = 200;
+const WORD_PATTERN = /[A-Za-z]{2}|[A-Z]\d/;
+const MAX_HEADING_LENGTH = 160;
+const LATER_SECTION_PATTERN = compilePattern('^4\\.[23] .{0,9}(?:Posology|Contraindications)', '');
+const SUBSECTION_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}`, '');
+const PUNCTUATED_PATTERN = compilePattern(`(?:[.:;,]|${SECTION_REFERENCE})$`);
+const UNFINISHED_PATTERN = /[a-z:)]$(?<!\.\s*\(_+\))/;
+
 /** One heading, sentence or list item. */
-export interface Segment extends Span {
+export class Segment implements Span {
+  start: number;
+  end: number;
   text: string;
   /** `text` without its bullet, and with bracketed text masked. */
   clause: string;
+  brackets: Span[];
   /** The kind of bullet, equal for the items of one list; empty without a bullet. */
   bullet: string;
   startsLine: boolean;
@@ -23,66 +36,43 @@ export interface Segment extends Span {
 
   // Later steps fill these in.
   /** True when the segment introduces a list: "X is indicated for:". */
-  isStem: boolean;
-  itemCount: number;
+  isStem = false;
   /** The stems that this list item completes, outermost first. */
-  stems: Segment[];
+  stems: Segment[] = [];
+  /** Of a stem, the last of its items so far. */
+  lastItem?: Segment;
   /** The closest run of headings above the segment. */
-  headings: Segment[];
+  headings: Segment[] = [];
   /** The phrases that exclude or deny something, cue words included. */
-  ruledOut: Span[];
-  isExcluded: boolean;
-  /** True when the segment is recognised as stating a use. */
-  isUse: boolean;
-  /** Empty unless the segment is a use or a heading. */
-  words: Keyword[];
-}
+  ruledOut: Span[] = [];
+  isExcluded = false;
+  /** True when the segment stands in a frame of use. Only uses and headings get `words`. */
+  isUse = false;
+  words: Keyword[] = [];
 
-const BULLET_PATTERN = compilePattern(
-  `^${buildAlternation(BULLET_GLYPH, `${buildAlternation(BULLET_CHARACTER, LIST_NUMBER)}(?=\\s)(?! INDICATION| \\d{1,2} [A-Z])`)}`,
-  '',
-);
-const MAX_WORDLESS_LENGTH = 200;
-const WORD_PATTERN = /[A-Za-z]{2}|[A-Z]\d/;
-const TRAILING_PUNCTUATION_PATTERN = /^\s*[:.,;(]/;
-const MAX_HEADING_LENGTH = 160;
-const LATER_SECTION_PATTERN = compilePattern('^4\\.[23] .{0,9}(?:Posology|Contraindications)', '');
-const SUBSECTION_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}`, '');
-const PUNCTUATED_END_PATTERN = compilePattern(`(?:[.:;,]|${SECTION_REFERENCE})$`);
-const UNFINISHED_PATTERN = /[a-z:)]$(?<!\.\s*\(_+\))/;
-const LINE_START_PATTERN = /(?:^|\n)\s*$/;
+  constructor(source: string, span: Span) {
+    const text = source.slice(span.start, span.end).trim();
+    const bullet = BULLET_PATTERN.exec(text)?.[0] ?? '';
+    const brackets = findBrackets(text);
+    this.text = text;
+    this.start = source.indexOf(text.charAt(0), span.start);
+    this.end = this.start + text.length;
+    this.clause = maskBrackets(text, brackets).slice(bullet.length).trimStart();
+    this.brackets = brackets.map((bracket) => shiftSpan(bracket, this.start));
+    this.bullet = bullet.replace(/\d+/, '1').replace(/[a-i]+/, 'a');
+    this.startsLine = matchBefore(/(?:^|\n)\s*$/, source, this.start, 40) !== null;
+    const verb = findUseVerb(this.clause);
+    this.verb = verb && shiftSpan(verb, this.end - this.clause.length);
+    this.role = classifySentence(this.clause, bullet !== '', verb);
+  }
 
-function createSegment(source: string, span: Span): Segment {
-  const untrimmed = source.slice(span.start, span.end);
-  const text = untrimmed.trim();
-  const start = span.end - untrimmed.trimStart().length;
-  const bullet = BULLET_PATTERN.exec(text)?.[0] ?? '';
-  const clause = maskBrackets(text.slice(bullet.length).trimStart());
-  const verb = findUseVerb(clause);
-  return {
-    start,
-    end: start + text.length,
-    text,
-    clause,
-    role: classifySentence(clause, bullet !== '', verb),
-    verb: verb && shiftSpan(verb, start + text.length - clause.length),
-    bullet: bullet.replace(/\d+/, '1').replace(/[a-i]+/, 'a'),
-    startsLine: matchBefore(LINE_START_PATTERN, source, start, 40) !== null,
-    isStem: false,
-    itemCount: 0,
-    stems: [],
-    headings: [],
-    ruledOut: [],
-    isExcluded: false,
-    isUse: false,
-    words: [],
-  };
+  hasRole(...roles: Role[]): boolean {
+    return roles.includes(this.role);
+  }
 }
 
 function isBareFragment(segment?: Segment): boolean {
-  return (
-    segment?.role === 'fragment' && !segment.bullet && !PUNCTUATED_END_PATTERN.test(segment.text)
-  );
+  return segment?.role === 'fragment' && !segment.bullet && !PUNCTUATED_PATTERN.test(segment.text);
 }
 
 function isSubsection(segment?: Segment): boolean {
@@ -126,19 +116,16 @@ export function splitSegments(text: string): Segment[] {
     const isLast = end === text.length;
     // A piece without a word is punctuation of the previous segment, or numbering of the next.
     if (WORD_PATTERN.test(piece) || (isLast && !previous)) spans.push({ start, end });
-    else if (previous && (isLast || TRAILING_PUNCTUATION_PATTERN.test(piece))) previous.end = end;
+    else if (previous && (isLast || /^\s*[:.,;(]/.test(piece))) previous.end = end;
     else continue;
     start = end;
   }
-  const segments = spans
-    .map((span) => createSegment(text, span))
-    .filter((each) => each.text !== '');
+  const segments = spans.map((span) => new Segment(text, span)).filter((each) => each.text);
   // A watermark can hide the end of an SmPC's section 4.1, so that the text runs into later ones.
-  const sectionEnd =
-    segments.find((each) => LATER_SECTION_PATTERN.test(each.text))?.start ?? Infinity;
+  const sectionEnd = segments.find((each) => LATER_SECTION_PATTERN.test(each.text))?.start;
   const roles = segments.map(findRole);
   segments.forEach((segment, index) => {
-    segment.role = (segment.start < sectionEnd && roles[index]) || 'remark';
+    segment.role = (segment.start < (sectionEnd ?? text.length) && roles[index]) || 'remark';
   });
   return segments;
 }

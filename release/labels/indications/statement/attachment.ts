@@ -1,0 +1,93 @@
+import { isInfection, listAncestors } from '../../vocabulary/conditions/hierarchy';
+import { findRole } from './grammar';
+import { Phrase } from './phrases';
+
+const ASIDE_LINKS = ['history', 'aside', 'setting', 'association', 'cause'];
+
+/** True for two conditions of one family, such as two infections. */
+function areAlike({ condition: first }: Phrase, { condition: second }: Phrase): boolean {
+  if (!first || !second) return false;
+  const family = [first.label, ...listAncestors(first.label)];
+  return [second.label, ...listAncestors(second.label)].some((name) => family.includes(name));
+}
+
+/** After "A due to B", a condition may continue either list. It joins one only if that is clear. */
+function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase | undefined {
+  const { conjunction, condition } = phrase;
+  // In "patients with A and B", B may only describe the patients.
+  const isPair = last.link === 'with' && conjunction === 'and' && !last.parallel;
+  if (last.role === 'object' && isPair && !areAlike(phrase, last)) return undefined;
+  if (last === object || isPair || last.role === 'digression') return last;
+  const isRepeated = condition?.label === object.condition?.label && conjunction !== ',';
+  const followsOrganism = last.link === 'cause' && !last.condition && areAlike(phrase, object);
+  const closesObjects = conjunction === ', and' && object.conjunction === ',' && !last.parallel;
+  if (last.role === 'patients' || isRepeated || followsOrganism || closesObjects) return object;
+  if (conjunction === ';') return last.condition && !object.parallel ? undefined : object;
+  const mayEndList = conjunction === ',' ? object.parallel : /,/.test(conjunction) && !last.isBare;
+  const isAttribute = last.link === 'with' && last.governor === object;
+  return last.role === 'context' && !mayEndList && !isAttribute ? last : undefined;
+}
+
+/** The other side of "or who …" may be all that describes the patients since the last "and who". */
+function findDescription(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
+  const { link, head, connective, conjunction, opensClause } = phrase;
+  const links = ASIDE_LINKS.includes(link) ? ASIDE_LINKS : [link];
+  const twins = earlier.filter((each) => connective && !opensClause && each.hasLink(...links));
+  const twin = twins.findLast((each) => each.head === head) ?? twins.at(-1);
+  // In "refractory, in relapse or in crisis", the first member lacks the others' connective.
+  if (twin?.conjunction === ',' && link === 'in') return twin.governor;
+  if (twin && link !== 'with') return twin;
+  const nounIndex = earlier.findLastIndex((each) => each.hasRole('object', 'patients'));
+  const clause = earlier.findLast((each) => each.opensClause && each.conjunction.endsWith('and'));
+  return clause ?? earlier[nounIndex + 1] ?? (conjunction.endsWith('or') ? twin : undefined);
+}
+
+/** The earlier phrase of the same shape that the conjunction of `phrase` joins it to. */
+export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
+  const { link, head, conjunction, words, opensClause } = phrase;
+  const last = earlier.findLast((each) => each.head !== 'exclusion' || each.conjunction !== ',');
+  if (link === 'example') return last?.role === 'context' && phrase.condition ? last : undefined;
+  // ", aged 6 years or older" describes the same patients.
+  const isApposition = conjunction === ',' && (words[0]?.ageLimit || words[0]?.kind === 'weight');
+  if (!last || !conjunction || isApposition) return undefined;
+  const isInUnread = link === 'none' && last.hasRole('unread', 'digression');
+  if (head === 'person' && !opensClause && !(isInUnread && last.role === 'digression'))
+    return last.head === head ? last : earlier.findLast(({ role }) => role === 'patients');
+  const useKind = head === 'purpose' ? head : 'regimen';
+  if (phrase.holds(useKind) && !(isInUnread && head === 'purpose' && /^\w/.test(conjunction))) {
+    const uses = earlier.filter((each) => each.holds(useKind) && !each.hasLink(...ASIDE_LINKS));
+    const twin = uses.findLast((use) => link === 'none' || use.link === link);
+    return twin ?? (conjunction === ',' ? undefined : earlier[0]);
+  }
+  // A comma before a connective is mostly no list: "melanoma, in adults, after surgery".
+  if (link !== 'none' || head === 'exclusion')
+    return conjunction === ',' ? undefined : findDescription(phrase, earlier);
+  const object = earlier.findLast(({ role }) => role === 'object');
+  return head === 'condition' ? findConditionList(phrase, last, object) : last;
+}
+
+/** True when `phrase` opens a use afresh, as does an item that does not describe its stem's object. */
+function startsAfresh(phrase: Phrase, last: Phrase, object?: Phrase): boolean {
+  const { link, head, startsItem, conjunction } = phrase;
+  // The statement's first purpose counts whatever stands before it.
+  const isFirstAim = !last.purpose && (conjunction === ',' || phrase.hasLink('for', 'to'));
+  if (!startsItem) return head === 'purpose' && isFirstAim;
+  if (last.role === 'digression') return !object && head === 'purpose';
+  if (!object) return !last.awaitsObject || findRole(last, link, head) === 'unread';
+  // "The following infections: …" and "psoriasis: plaque psoriasis" list what is treated.
+  const isListed = object.holds('announcement') || areAlike(phrase, object);
+  const isUnnamed = object.head === 'disease' && (object === last || link === 'none');
+  return head === 'purpose' || isUnnamed || (isListed && phrase.hasLink('none', 'in', 'for'));
+}
+
+/** The phrase that `phrase` depends on. An exclusion governs nothing. */
+export function findGovernor(phrase: Phrase, earlier: Phrase[]): Phrase {
+  const last = earlier.findLast((each) => each.head !== 'exclusion');
+  if (phrase.parallel || !last) return phrase.parallel?.governor ?? new Phrase();
+  const object = earlier.findLast(({ role }) => role === 'object');
+  if (startsAfresh(phrase, last, object))
+    return Object.assign(new Phrase(), { purpose: last.purpose });
+  const isSetOff = phrase.startsItem || phrase.conjunction === ',';
+  const isPathogen = phrase.link === 'cause' && isInfection(phrase.condition?.label ?? '');
+  return object && (isPathogen || (isSetOff && phrase.holds('regimen'))) ? object : last;
+}

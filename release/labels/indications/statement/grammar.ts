@@ -1,0 +1,88 @@
+// The whole grammar of a statement. A phrase that fits no rule is unread, and gives no badge.
+import type { Kind } from '../keywords/keywords';
+
+export type Role =
+  | 'manner' // "As first-line therapy", "in combination".
+  | 'partner' // What the medicine is combined with.
+  | 'aim' // "For the treatment", "to prevent".
+  | 'aspect' // The "symptoms" of "relief of the symptoms of gout".
+  | 'object' // What is treated, prevented or diagnosed.
+  | 'patients'
+  | 'context' // A cause, a setting, or another disease of the patients.
+  | 'criterion' // "Whose tumours are metastatic".
+  | 'digression' // Risks, outcomes and options, with all that follows them.
+  | 'unread';
+
+export const PERSON: Kind[] = ['person', 'age', 'population', 'weight'];
+export const ASPECT: Kind[] = ['instance', 'symptom'];
+export const NOUN: Kind[] = ['condition', 'disease', 'therapy', 'purpose', ...ASPECT];
+export const QUALIFIER: Kind[] = ['biomarker', 'stage', 'severity', 'line'];
+export const ADJECTIVE: Kind[] = ['regimen', 'modifier', 'restrictor', ...QUALIFIER];
+const ILLNESS: Kind[] = ['condition', 'disease', 'measure'];
+const THERAPY: Kind[] = ['therapy', 'regimen'];
+const UNNAMED: Kind[] = ['unknown', 'modifier', 'restrictor'];
+
+const OPENING: Role[] = ['manner', 'aim', 'aspect'];
+const DESCRIBED: Role[] = ['object', 'patients', 'context', 'criterion'];
+const READ: Role[] = ['partner', ...OPENING, ...DESCRIBED];
+
+/** A phrase takes the role if its governor's role, its link and its head are among those listed. */
+type Rule = [role: Role, governors: Role[], links: string[], heads: Kind[]];
+type Governor = { role: Role; awaitsObject: boolean };
+
+const RULES_BEFORE_OBJECT: Rule[] = [
+  ['manner', ['manner', 'aim'], ['of', 'none'], ['line', ...THERAPY]],
+  ['manner', READ, ['for', 'in', 'as'], ['line', 'modifier', ...THERAPY]],
+  ['aim', OPENING, ['of', 'none'], ['purpose']],
+  ['aim', READ, ['for', 'in', 'as', 'to'], ['purpose']],
+  ['patients', ['manner', 'aim'], ['of', 'to', 'none'], ['person']],
+  ['partner', ['manner', 'partner'], ['with', 'to'], ILLNESS],
+  ['aspect', OPENING, ['of', 'for', 'in', 'none'], ASPECT],
+  ['object', OPENING, ['of', 'for', 'in', 'none'], ILLNESS],
+  ['object', ['aim', 'aspect'], ['of', 'for', 'in', 'none'], [...UNNAMED, ...QUALIFIER]],
+  ['object', ['aspect'], ['cause', 'association', 'example'], ILLNESS],
+  ['object', ['partner'], ['for', 'in'], ILLNESS],
+  ['object', ['patients', 'criterion'], ['with', 'clause', 'of', 'for'], ILLNESS],
+  ['object', ['patients'], ['with'], UNNAMED],
+  ['object', ['manner'], ['for'], UNNAMED],
+];
+
+const RULES: Rule[] = [
+  ['manner', DESCRIBED, ['as', 'none'], THERAPY],
+  ['partner', ['manner', 'partner'], ['with', 'to'], ['purpose', ...THERAPY, ...UNNAMED]],
+  ['partner', ['partner'], ['of', 'none', 'example'], ['therapy', ...UNNAMED]],
+  ['aim', READ, ['to'], ['purpose']],
+  ['aspect', DESCRIBED, ['with', 'clause', 'setting', 'association', 'cause'], ASPECT],
+  ['patients', ['unread', ...READ], ['in', 'for'], ['person']],
+  ['patients', ['unread', 'patients'], ['of'], ['person']],
+  ['patients', ['patients'], ['none', 'aside'], ['person']],
+  ['criterion', DESCRIBED, ['clause', 'with', 'none'], ['person']],
+  ['criterion', DESCRIBED, ['clause', 'with', 'in', 'none'], ['disease', ...QUALIFIER]],
+  ['criterion', ['unread'], ['clause'], ['disease', ...QUALIFIER]],
+  ['criterion', READ, ['setting', 'association'], ['biomarker']],
+  ['object', ['object'], ['example'], [...ILLNESS, ...UNNAMED]],
+  ['context', ['object'], ['of'], ['condition']],
+  ['context', ['aspect'], ['of'], ['condition', 'unknown']],
+  ['context', DESCRIBED, ['in', 'with', 'clause'], ['condition']],
+  ['context', ['unread'], ['in'], ['condition']],
+  ['context', READ, ['setting', 'association', 'cause'], [...ILLNESS, ...UNNAMED]],
+];
+
+/** A qualifier counts only in a phrase whose role can carry it. */
+export const QUALIFIERS_BY_ROLE: Partial<Record<Role, Kind[]>> = {
+  manner: ['regimen', 'line'],
+  aim: ['regimen', 'line'],
+  object: [...QUALIFIER, 'age', 'population'],
+  patients: ['biomarker', 'stage', 'line', 'age', 'weight', 'population'],
+  context: ['biomarker'],
+  criterion: ['biomarker', 'stage', 'line', 'age', 'weight'],
+};
+
+export function findRole(governor: Governor, link: string, head: Kind): Role {
+  if (link === 'digression' || governor.role === 'digression') return 'digression';
+  const fits = (rule: Rule): boolean =>
+    rule[3].includes(head) && rule[2].includes(link) && rule[1].includes(governor.role);
+  const rule = (governor.awaitsObject && RULES_BEFORE_OBJECT.find(fits)) || RULES.find(fits);
+  // An example that no rule takes is a subgroup: "including patients with …".
+  return rule?.[0] ?? (link === 'example' && governor.role !== 'unread' ? 'digression' : 'unread');
+}

@@ -1,0 +1,139 @@
+import flatMap from 'lodash/flatMap';
+
+import { EITHER_REGIMEN } from '../../vocabulary/regimens';
+import { isKind, joinKeywords, listMembers, type Keyword, type Kind } from '../keywords/keywords';
+import { readContexts } from './conditions';
+import { PERSON, QUALIFIERS_BY_ROLE } from './grammar';
+import type { Phrase } from './phrases';
+
+const COURSE: Kind[] = ['stage', 'severity', 'line'];
+const UNBADGED: Kind[] = ['modifier', 'restrictor'];
+const SINGLE_KINDS: Kind[] = ['weight', 'severity', 'regimen'];
+const ITEM_KINDS: Kind[] = ['condition', 'purpose', 'regimen', ...PERSON];
+
+/** Makes one keyword of each list of adjectives. "Refractory or idiopathic" mixes kinds, and gives none. */
+function joinAlternatives(words: Keyword[]): Keyword[] {
+  const index = words.findIndex(({ kind, label }) => kind === 'conjunction' && label !== ',');
+  const [left, conjunction, right] = index > 0 ? words.slice(index - 1) : [];
+  if (!left || !conjunction || !right) return words;
+  const families = [COURSE, UNBADGED, [left.kind]];
+  if (!families.some((kinds) => isKind(left, kinds) && isKind(right, kinds))) return [];
+  let list = joinKeywords(left, conjunction.label, right);
+  const before = words.slice(0, index - 1);
+  for (let last = before.at(-1); last; last = before.at(-1)) {
+    const member = last.label === ',' ? before.at(-2) : last;
+    if (last !== member && member?.kind === 'modifier' && left.kind === 'stage') return [];
+    if (member?.kind !== left.kind) break;
+    list = joinKeywords(member, last === member ? '' : ',', list);
+    before.length = before.indexOf(member);
+  }
+  return joinAlternatives([...before, list, ...words.slice(index + 2)]);
+}
+
+function listOwnQualifiers({ words, role, link, head, connective, governor }: Phrase): Keyword[] {
+  if (connective && link === 'history' && role !== 'digression') return [connective];
+  // What follows the last of several conditions may describe that one only.
+  const followsList = role === 'criterion' && governor.parallel?.isTreated && link !== 'clause';
+  const kinds = QUALIFIERS_BY_ROLE[role];
+  if (!kinds || link === 'example' || head === 'unknown' || followsList) return [];
+  const qualifiers = joinAlternatives(words).filter((word) => isKind(word, kinds));
+  // "Children aged 2 years and older" is one age.
+  const ages = qualifiers.filter(({ kind }) => kind === 'age');
+  if (ages.length < 2) return qualifiers;
+  const age = ages.reduce((first, second) => joinKeywords(first, '', second));
+  return qualifiers.filter(({ kind }) => kind !== 'age').concat(age);
+}
+
+/** What holds both for the members so far and for the next, or as one badge for both. */
+function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
+  const { condition, parallel, conjunction, isBare } = phrase;
+  const right = listOwnQualifiers(phrase);
+  const isSameCondition = condition?.label === parallel?.condition?.label;
+  const merged = flatMap(left, (first) => {
+    const isJoined = isKind(first, PERSON) || (isSameCondition && left.length + right.length === 2);
+    const key = isJoined && first.kind !== 'weight' ? 'kind' : 'label';
+    const second = right.find((word) => word[key] === first[key]);
+    return second ? joinKeywords(first, conjunction, second) : [];
+  });
+  // "Adults and children weighing …" share the weight.
+  const sharesWeight = isBare && conjunction === 'and' && !parallel?.holds('weight');
+  return merged.concat(right.filter(({ kind }) => sharesWeight && kind === 'weight'));
+}
+
+/** "With A and B" requires both, but "for A and B" and "in men and boys" offer a choice. */
+function isChoice(phrase: Phrase): boolean {
+  const { conjunction, parallel, role, link, head, governor, isBare, startsItem } = phrase;
+  if (startsItem || role === 'partner' || (link === 'example' && role !== 'object')) return false;
+  if (conjunction.endsWith('or') || (conjunction === ';' && phrase.opensClause)) return true;
+  if (head === 'exclusion') return false;
+  // A noun group that no rule joins to the one before it may be an item that lost its bullet.
+  const isStray = role === 'unread' && link === 'none' && governor.role !== 'unread';
+  const isAttribute = phrase.hasLink('with', 'clause', 'history', 'aside', 'digression');
+  if (!parallel) return (/\w|;/.test(conjunction) && !isAttribute && link !== 'setting') || isStray;
+  if (!phrase.hasRole('criterion', 'context', 'unread', 'digression')) return true;
+  if (role === 'context' && isBare && parallel.condition) return true;
+  return !isAttribute && link === parallel.link && !parallel.hasRole('unread', 'digression');
+}
+
+/** The index from which the choice at `phrase` leaves it unsure whom the qualifiers describe. */
+function findUnsureIndex(phrase: Phrase, itemIndex: number): number {
+  const { parallel, governor, index, role, link, isBare, condition, conjunction } = phrase;
+  if (!parallel) return condition && conjunction ? governor.index : itemIndex;
+  if (role === 'manner' && phrase.awaitsObject && parallel.next?.role === 'partner')
+    return Infinity;
+  const isDistant = parallel.index < index - 1 || (!isBare && parallel.role !== role);
+  if (isDistant) return (parallel.parallel ?? parallel).index;
+  // What follows a list that no "and" or "or" has closed describes its last member only.
+  if (role === 'object' && phrase.isUnclosed()) return index + 1;
+  // In "in adults and in children who …", the clause may describe the children only.
+  const isShared = isBare || link === 'history' || role === 'manner' || phrase.next?.role === 'aim';
+  return isShared ? Infinity : index + 1;
+}
+
+/** True for unread words that may hold the start of a list item without a bullet. */
+function mayHideItem(phrase: Phrase): boolean {
+  if (phrase.role === 'patients') return phrase.governor.hasRole('unread', 'partner');
+  if (phrase.head !== 'unknown' && !phrase.hasRole('unread', 'digression')) return false;
+  const nestedHead = phrase.hasLink('on', 'of', 'history', 'aside', 'setting') && phrase.head;
+  return phrase.words.some(({ kind }) => kind !== nestedHead && ITEM_KINDS.includes(kind));
+}
+
+/** True when `phrase` holds a word that may be an alternative to the qualifiers of `kind`. */
+function holdsAlternative(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boolean {
+  const { role, head, governor, conjunction, words } = phrase;
+  // "In combination with A, unless A is unsafe".
+  if (head === 'exclusion') return kind === 'regimen' && governor.role === 'partner';
+  if (role === 'unread') return (!!conjunction || PERSON.includes(kind)) && phrase.holds(kind);
+  if (role === 'digression')
+    return head === 'person' && conjunction === ', or' && PERSON.includes(kind);
+  const isLostLimit = (word: Keyword): boolean => !!word.ageLimit && !keptWords.includes(word);
+  return role === 'patients' && kind === 'age' && words.some(isLostLimit);
+}
+
+/** The contexts and qualifiers that hold for every patient, however the conjunctions are read. */
+export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean): Keyword[] {
+  const lists: [Phrase, ...Phrase[]][] = [];
+  let [itemIndex, unsureIndex] = [0, phrases.length];
+  for (const phrase of phrases) {
+    if (phrase.startsItem) itemIndex = phrase.index;
+    if (isRunOn && mayHideItem(phrase)) unsureIndex = Math.min(unsureIndex, itemIndex);
+    if (isChoice(phrase)) unsureIndex = Math.min(unsureIndex, findUnsureIndex(phrase, itemIndex));
+    if (phrase.parallel?.index === phrase.index - 1 && isChoice(phrase)) lists.at(-1)?.push(phrase);
+    else lists.push([phrase]);
+  }
+  const treatedNames = phrases.map(({ isTreated, condition }) => isTreated && condition?.label);
+  const all: Keyword[] = [];
+  for (const list of lists) {
+    const isSure = list[0].index < unsureIndex;
+    if (!treatedNames.includes(list[0].condition?.label))
+      all.push(...readContexts(text, list, isSure));
+    if (isSure) all.push(...list.slice(1).reduce(addMember, listOwnQualifiers(list[0])));
+  }
+  const keptWords = flatMap(all, listMembers);
+  return all.filter(({ kind, label }) => {
+    // Two weights or regimens belong to two uses, unless an item narrows "alone or in combination".
+    const rivals = SINGLE_KINDS.includes(kind) ? all.filter((other) => other.kind === kind) : [];
+    const hasRival = rivals.some((other) => ![label, EITHER_REGIMEN].includes(other.label));
+    return !hasRival && !phrases.some((phrase) => holdsAlternative(phrase, kind, keptWords));
+  });
+}
