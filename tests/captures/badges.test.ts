@@ -34,22 +34,12 @@ function findPassage(region, name, pattern) {
 
 test.each([
   ['EU', 'Jylamvo', /disabling/, ['Psoriasis', 'Psoriatic arthritis']],
-  [
-    'US',
-    'Visipaque',
-    /Intra-arterial/,
-    [
-      'Digital subtraction angiography',
-      'Angiocardiography',
-      'Arteriography',
-      'Cerebral angiography',
-    ],
-  ],
+  ['US', 'Visipaque', /Intra-arterial/, []],
   [
     'US',
     'Synagis',
     /prevention/,
-    ['Lower respiratory tract disease', 'Respiratory syncytial virus', 'Prevention'],
+    ['Lower respiratory tract disease', 'Respiratory syncytial virus', 'Prevention', 'Children'],
   ],
   [
     'EU',
@@ -63,12 +53,7 @@ test.each([
       'Adults',
     ],
   ],
-  [
-    'US',
-    'Illuccix',
-    /lesions/,
-    ['Positron emission tomography', 'In prostate cancer', 'PSMA-positive', 'Men'],
-  ],
+  ['US', 'Illuccix', /lesions/, ['Positron emission tomography', 'In prostate cancer', 'Men']],
   [
     'EU',
     'Glivec',
@@ -90,7 +75,12 @@ test.each([
       'Adjuvant',
     ],
   ],
-  ['EU', 'Vedrop', /birth/, ['Vitamin E deficiency', 'In malabsorption', 'Birth to 18 years']],
+  [
+    'EU',
+    'Vedrop',
+    /birth/,
+    ['Vitamin E deficiency', 'In digestive malabsorption', 'In cholestasis', 'Birth to 18 years'],
+  ],
 ])('%s %s has no merged or partial badge at %s', (region, name, pattern, labels) => {
   expect(findPassage(region, name, pattern).badges.map(({ label }) => label)).toEqual(labels);
 });

@@ -49,7 +49,7 @@ const UNIT_PATTERN = compilePattern(UNIT, 'gi');
 /** How far the wording of a limit reaches before and after its unit. */
 const MAX_REACH = { before: 80, after: 45 };
 const OF_AGE = '(?: (?:of age|age|old)\\b)?';
-const PREFIX = `(?<prefix>(?:${buildAlternation('(?:the )?age of', 'age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,3})`;
+const PREFIX = `(?<prefix>(?:${buildAlternation('(?:the )?age of', 'age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,4})`;
 // A bare space or "?" between two numbers is a hyphen that EMA's table lost.
 const CONNECTOR = buildAlternation(
   ` ?${buildAlternation('(?:and )?up to(?: and including)?', 'to', 'through', '(?!(?<=years? )and \\w+ months?)and', `(?<!ty)${HYPHEN}`)} ?(?:(?:<|≤|less than|under|below|younger than) ?)?`,
@@ -139,7 +139,7 @@ function findLimitsWithin(text: string, { start, end }: Span): AgeWording[] {
     const span = shiftSpan(getMatchSpan(match), start);
     const parts: LimitParts = match.groups ?? {};
     const range = parts.from ? parseRange(parts) : parseSingleBound(parts);
-    return range && isPatientAge(text, span) ? [{ ...span, ...range }] : [];
+    return range && isPatientAge(text, span) ? [Object.assign(range, span)] : [];
   });
 }
 

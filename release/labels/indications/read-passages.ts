@@ -47,14 +47,15 @@ export function readStatements(source: string): PassageReading[] {
       badges.push(createBadge('approval', approval, 'Accelerated approval'));
     const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0 };
     const passage: Passage = {
-      ...restoreSpan(span),
+      start: span.start,
+      end: span.end,
       multiIndication: statement?.isMultiple ?? false,
       badges: badges.map(restoreSpan),
       ruledOut: selectSpansWithin(span, ruledOut).map(restoreSpan),
     };
     const leadIns = listLeadIns(group);
     if (leadIns.length > 0) passage.leadIns = leadIns.map(restoreSpan);
-    return { passage, statement, isAccelerated: approval !== undefined, restoreSpan };
+    return { passage: restoreSpan(passage), statement, isAccelerated: !!approval, restoreSpan };
   });
 }
 

@@ -10,7 +10,7 @@ export function buildAlternation(...alternatives: string[]): string {
  * it optional. The repetition is bounded so that a long run of blanks cannot cause backtracking.
  */
 export function compilePattern(source: string, flags = 'i'): RegExp {
-  return new RegExp(source.replace(/ \?/g, '\\s{0,3}').replace(/ /g, '\\s{1,40}'), flags);
+  return new RegExp(source.replace(/ \?/g, '\\s{0,4}').replace(/ /g, '\\s{1,40}'), flags);
 }
 
 export function compileAlternatives(flags: string, ...alternatives: string[]): RegExp {

@@ -58,8 +58,8 @@ export function createTermMatcher<T extends Term>(terms: T[]) {
     const matches: TermMatch<T>[] = [];
     let end = 0;
     tokens.forEach((token, index) => {
-      const { start } = token;
-      if (start < end) return;
+      const { start, keys } = token;
+      if (start < end || !(roots[keys.folded] ?? roots[keys.exact])) return;
       const phrase = findLongest(tokens, token, index + 1, false);
       const abbreviation = findLongest(tokens, token, index + 1, true);
       const isAbbreviation = (abbreviation?.end ?? 0) > (phrase?.end ?? 0);

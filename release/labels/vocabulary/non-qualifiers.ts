@@ -20,6 +20,7 @@ export const NON_QUALIFIER_TERMS: Term[] = [
     label: 'Previously untreated and previously treated',
     synonyms: ['previously treated and untreated'],
   },
+  { label: 'Inhibitor treatment-naive' },
   { label: 'Refractory anaemia' },
   { label: 'No more than two prior', synonyms: ['no more than 2 prior'] },
   {

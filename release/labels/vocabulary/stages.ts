@@ -32,7 +32,7 @@ export const STAGE_TERMS: Term[] = [
   },
   { label: 'Relapsed and refractory' },
   { label: 'Relapsed' },
-  { label: 'Refractory', requiredContext: '(?! to\\b)' },
+  { label: 'Refractory', synonyms: ['treatment-refractory'], requiredContext: '(?! to\\b)' },
   { label: 'Chronic phase' },
   { label: 'Accelerated phase' },
   { label: 'Blast phase', synonyms: ['blast crisis'] },

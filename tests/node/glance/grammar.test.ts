@@ -114,7 +114,7 @@ describe('a list item', () => {
 });
 
 test('a heading names the infection that its passage leaves general', () => {
-  const text = 'Cellulitis\n\nZorvex is indicated for infections caused by cocci.';
+  const text = 'Cellulitis\n\nZorvex is indicated for the treatment of infections caused by cocci.';
 
   expect(readBadgeLabels(text)).toEqual([['Cellulitis']]);
 });
@@ -123,4 +123,25 @@ test('a bare list of names after a remark states no use', () => {
   const text = 'Zorvex is indicated for gout. Some effects are common.\nNausea and headache.';
 
   expect(readBadgeLabels(text).flat()).toEqual(['Gout']);
+});
+
+test.each([
+  ['the title of a warning', 'Cardiomyopathy: Heart failure can occur with Zorvex.'],
+  ['the use of another medicine', 'Only penicillin has been shown to be effective in gout.'],
+  ['advice to add another medicine', 'In adults with gout, a diuretic is also indicated.'],
+  ['a rule for prescribers', 'Zorvex is intended to be prescribed by those able to treat gout.'],
+])('%s gives no badge', (_, text) => {
+  expect(readBadgeLabels(text).flat()).toEqual([]);
+});
+
+test('the first of several groups of patients without a conjunction is not required', () => {
+  const ending = 'for gout in adults: with a history of asthma and who are old, with anaemia.';
+
+  expect(readLabels(ending)).toEqual(['Gout', 'Adults']);
+});
+
+test('the examples of a setting make one context', () => {
+  const ending = 'for prophylactic use in surgery including hysterectomy and caesarean section.';
+
+  expect(readLabels(ending)).toEqual(['In hysterectomy and caesarean section']);
 });

@@ -18,7 +18,7 @@ export interface BiomarkerMention extends Span {
 }
 
 /** A name with its own status words, and the one before its list: "wild-type KRAS and NRAS". */
-type Candidate = TermMatch<BiomarkerTerm> & {
+type Candidate = Omit<TermMatch<BiomarkerTerm>, 'isAbbreviation'> & {
   statuses: BiomarkerTerm[];
   leading?: BiomarkerTerm;
   variant?: string;
@@ -82,12 +82,13 @@ function listCandidates(text: string, tokens?: Token[]): Candidate[] {
     if (match.term.status) continue;
 
     const prefix = matchBefore(NON_PREFIX_PATTERN, text, match.start)?.[0] ?? '';
-    let name: Candidate = { ...match, start: match.start - prefix.length, statuses: [] };
+    const { term, start, end } = match;
+    let name: Candidate = { term, start: start - prefix.length, end, statuses: [] };
     // "Anaplastic lymphoma kinase (ALK)" is one name, and "ER/PR negative" shares one status.
-    if (last?.term === match.term && follows(last, ALIAS_GAP_PATTERN))
-      name = Object.assign(last, { end: match.end });
+    if (last?.term === term && follows(last, ALIAS_GAP_PATTERN))
+      name = Object.assign(last, { end });
     else if (follows(looseStatus, LEADING_GAP_PATTERN))
-      name = { ...name, start: looseStatus.start, leading: looseStatus.term };
+      [name.start, name.leading] = [looseStatus.start, looseStatus.term];
     else if (follows(last, LIST_GAP_PATTERN) && last.statuses.length === 0 && !last.term.result)
       Object.assign(name, last.leading ? { leading: last.leading } : { statuses: last.statuses });
     if (prefix || matchFrom(MINUS_PATTERN, text, match.end)) name.statuses = [NEGATIVE];

@@ -1,5 +1,5 @@
 import { AUXILIARY } from '../../text/grammar';
-import { buildAlternation, compilePattern, HYPHEN } from '../../text/patterns';
+import { buildAlternation, HYPHEN } from '../../text/patterns';
 
 const ADVERBS = '(?:(?:\\w+ly|yet|be|been|being|well|otherwise|considered|deemed|to) ){0,3}';
 const CONTRAINDICATED = `contra${HYPHEN}? ?indicated`;
@@ -84,9 +84,3 @@ export const SUFFIX_CUE = buildAlternation(
 /** Rules out the criterion before it: "EGFR mutation: none". */
 export const ANSWER_CUE =
   ': (?:no|none|nil|never|absent|negative|not (?:present|detected))(?=[,.;)\\n]|$| •)';
-
-const ANY_CUE_PATTERN = compilePattern(`\\b${buildAlternation(EXCEPTION_CUE, ABSENCE_CUE)}\\b`);
-
-export function hasExclusionCue(text: string): boolean {
-  return ANY_CUE_PATTERN.test(text);
-}

@@ -27,6 +27,10 @@ const CLAUSE_OPENER_PATTERN = compilePattern(`;(?=\\s)|\\b(?:${CLAUSE_OPENER})\\
 const FIRST_PREDICATE = `\\b(?:indicated|${RELATIVE_PRONOUN})\\b.*?(?:,|\\b(?:and|or|after|once)\\b)`;
 const COORDINATED_SUBJECT_PATTERN = compilePattern(FIRST_PREDICATE, 's');
 
+export function hasExclusionCue(text: string): boolean {
+  return [EXCEPTION_PATTERN, ABSENCE_PATTERN].some((pattern) => matchFrom(pattern, text, 0));
+}
+
 /** Negative predicates that have a subject of their own. */
 function findNegativePredicates(clause: string): Span[] {
   return findSpans(PREDICATE_PATTERN, clause).filter(

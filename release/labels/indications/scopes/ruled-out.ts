@@ -77,6 +77,7 @@ export function markRuledOut(text: string, segments: Segment[]): Span[] {
     if (!isLimitation) subsection = getReferencedSubsection(segment) || subsection;
     const parents = role === 'fragment' && stems.length === 0 ? headings : stems;
     segment.isExcluded = isLimitation || parents.some(excludesItems) || isDenied(segment, next);
+    if (segment.isExcluded && !segment.isStem && role !== 'heading') return;
     const exclusions = findExclusions(segment.text, role === 'remark');
     segment.ruledOut = exclusions.map((span) => shiftSpan(span, start));
   });

@@ -20,7 +20,9 @@ function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase 
   if (last === object || isPair || last.role === 'digression') return last;
   const isRepeated = condition?.label === object.condition?.label && conjunction !== ',';
   const followsOrganism = last.link === 'cause' && !last.condition && areAlike(phrase, object);
-  const closesObjects = conjunction === ', and' && object.conjunction === ',' && !last.parallel;
+  const isClosed = last.link === 'example' && last.conjunction === 'and' && !last.condition;
+  const closesObjects =
+    conjunction === ', and' && (last.parallel ? isClosed : object.conjunction === ',');
   if (last.role === 'patients' || isRepeated || followsOrganism || closesObjects) return object;
   if (conjunction === ';') return last.condition && !object.parallel ? undefined : object;
   const mayEndList = conjunction === ',' ? object.parallel : /,/.test(conjunction) && !last.isBare;

@@ -25,7 +25,8 @@ export interface Condition extends Span {
 }
 
 function quoteText(text: string, start: number, end = start): string {
-  const wording = start < end ? text.slice(start, end).replace(/[([].*?[)\]]|^[^([]*:/gs, '') : '';
+  const wording =
+    start < end ? text.slice(start, end).replace(/\s*[([].*?[)\]]|^[^([]*:/gs, '') : '';
   return wording && wording.replace(/\w+/g, toRunningText);
 }
 
@@ -82,7 +83,7 @@ export function readContexts(text: string, members: Phrase[], isSure: boolean): 
   const { link, governor } = first;
   const followsList = governor.parallel?.isTreated && (governor.isTreated || link === 'of');
   const isOfAll = isSure && !followsList;
-  if (!isOfAll && !governor.isTreated) return [];
+  if (!isOfAll && (!governor.isTreated || first.conjunction.endsWith('or'))) return [];
   const prefix = findPrefix(first);
   // It is unclear where the list after "with or without" ends.
   if (prefix === 'With or without' && members.length > 1) return [];

@@ -81,7 +81,7 @@ export const QUALIFIERS_BY_ROLE: Partial<Record<Role, Kind[]>> = {
 export function findRole(governor: Governor, link: string, head: Kind): Role {
   if (link === 'digression' || governor.role === 'digression') return 'digression';
   const fits = (rule: Rule): boolean =>
-    rule[3].includes(head) && rule[2].includes(link) && rule[1].includes(governor.role);
+    rule[2].includes(link) && rule[3].includes(head) && rule[1].includes(governor.role);
   const rule = (governor.awaitsObject && RULES_BEFORE_OBJECT.find(fits)) || RULES.find(fits);
   // An example that no rule takes is a subgroup: "including patients with …".
   return rule?.[0] ?? (link === 'example' && governor.role !== 'unread' ? 'digression' : 'unread');

@@ -56,18 +56,20 @@ function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
     return second ? joinKeywords(first, conjunction, second) : [];
   });
   // "Adults and children weighing …" share the weight.
-  const sharesWeight = isBare && conjunction === 'and' && !parallel?.holds('weight');
+  const sharesWeight = isBare && conjunction.endsWith('and') && !parallel?.holds('weight');
   return merged.concat(right.filter(({ kind }) => sharesWeight && kind === 'weight'));
 }
 
 /** "With A and B" requires both, but "for A and B" and "in men and boys" offer a choice. */
 function isChoice(phrase: Phrase): boolean {
   const { conjunction, parallel, role, link, head, governor, isBare, startsItem } = phrase;
-  if (startsItem || role === 'partner' || (link === 'example' && role !== 'object')) return false;
+  const isSubgroup = link === 'example' && !phrase.hasRole('object', 'context');
+  if (startsItem || role === 'partner' || isSubgroup) return false;
   if (conjunction.endsWith('or') || (conjunction === ';' && phrase.opensClause)) return true;
   if (head === 'exclusion') return false;
   // A noun group that no rule joins to the one before it may be an item that lost its bullet.
-  const isStray = role === 'unread' && link === 'none' && governor.role !== 'unread';
+  const isSetOff = link === 'with' && conjunction === ',' && head === 'condition';
+  const isStray = role === 'unread' && (link === 'none' ? governor.role !== 'unread' : isSetOff);
   const isAttribute = phrase.hasLink('with', 'clause', 'history', 'aside', 'digression');
   if (!parallel) return (/\w|;/.test(conjunction) && !isAttribute && link !== 'setting') || isStray;
   if (!phrase.hasRole('criterion', 'context', 'unread', 'digression')) return true;
@@ -78,9 +80,9 @@ function isChoice(phrase: Phrase): boolean {
 /** The index from which the choice at `phrase` leaves it unsure whom the qualifiers describe. */
 function findUnsureIndex(phrase: Phrase, itemIndex: number): number {
   const { parallel, governor, index, role, link, isBare, condition, conjunction } = phrase;
-  if (!parallel) return condition && conjunction ? governor.index : itemIndex;
-  if (role === 'manner' && phrase.awaitsObject && parallel.next?.role === 'partner')
-    return Infinity;
+  if (!parallel) return condition && conjunction && link !== 'with' ? governor.index : itemIndex;
+  const isRegimen = role === 'manner' && !phrase.holds('line') && !parallel.holds('line');
+  if (isRegimen && phrase.awaitsObject && parallel.next?.role === 'partner') return Infinity;
   const isDistant = parallel.index < index - 1 || (!isBare && parallel.role !== role);
   if (isDistant) return (parallel.parallel ?? parallel).index;
   // What follows a list that no "and" or "or" has closed describes its last member only.
@@ -92,10 +94,11 @@ function findUnsureIndex(phrase: Phrase, itemIndex: number): number {
 
 /** True for unread words that may hold the start of a list item without a bullet. */
 function mayHideItem(phrase: Phrase): boolean {
-  if (phrase.role === 'patients') return phrase.governor.hasRole('unread', 'partner');
-  if (phrase.head !== 'unknown' && !phrase.hasRole('unread', 'digression')) return false;
-  const nestedHead = phrase.hasLink('on', 'of', 'history', 'aside', 'setting') && phrase.head;
-  return phrase.words.some(({ kind }) => kind !== nestedHead && ITEM_KINDS.includes(kind));
+  const { role, head, governor, words } = phrase;
+  if (role === 'patients') return governor.hasRole('unread', 'partner') || governor.link === 'with';
+  if (head !== 'unknown' && !phrase.hasRole('unread', 'digression')) return false;
+  const nestedHead = phrase.hasLink('on', 'of', 'history', 'aside', 'setting') && head;
+  return words.some(({ kind }) => kind !== nestedHead && ITEM_KINDS.includes(kind));
 }
 
 /** True when `phrase` holds a word that may be an alternative to the qualifiers of `kind`. */
@@ -103,7 +106,8 @@ function holdsAlternative(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boo
   const { role, head, governor, conjunction, words } = phrase;
   // "In combination with A, unless A is unsafe".
   if (head === 'exclusion') return kind === 'regimen' && governor.role === 'partner';
-  if (role === 'unread') return (!!conjunction || PERSON.includes(kind)) && phrase.holds(kind);
+  const isOption = !!conjunction && !(phrase.opensClause && conjunction === 'and');
+  if (role === 'unread') return (isOption || PERSON.includes(kind)) && phrase.holds(kind);
   if (role === 'digression')
     return head === 'person' && conjunction === ', or' && PERSON.includes(kind);
   const isLostLimit = (word: Keyword): boolean => !!word.ageLimit && !keptWords.includes(word);

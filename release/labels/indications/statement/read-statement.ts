@@ -32,8 +32,20 @@ const REPEATED_CLAUSE_PATTERN = /^who\b.{1,400}(?<!\band|\bor|,)\swho\b/s;
 
 /** "Treatment of A and prevention of B", a second "is indicated", or two uses with their patients. */
 function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
-  const isLeadIn = ({ words, role }: Phrase): boolean =>
-    role === 'aim' && words.some(({ end }) => matchFrom(LEAD_IN_PATTERN, text, end));
+  const leadIns = phrases.filter(({ words }) =>
+    words.some(({ kind, end }) => kind === 'purpose' && matchFrom(LEAD_IN_PATTERN, text, end)),
+  );
+  // In "treatment of A treatment of B", the list has lost its bullets.
+  if (
+    leadIns
+      .slice(1)
+      .some(
+        (each) =>
+          each.role !== 'aim' && (each.holds('condition') || each.isBare || each.link === 'none'),
+      )
+  )
+    return true;
+  const isLeadIn = (phrase: Phrase): boolean => phrase.role === 'aim' && leadIns.includes(phrase);
   const isPatients = ({ role }: Phrase): boolean => role === 'patients';
   const isRegimen = (phrase: Phrase): boolean => phrase.holds('regimen');
   return phrases.some((phrase, index) => {
@@ -72,7 +84,7 @@ function namesCondition({ conditions, qualifiers }: Statement): boolean {
 function opensWithUse(phrases: Phrase[]): boolean {
   const [first] = phrases;
   if (!first || first.link === 'in') return phrases.some(({ role }) => role === 'aim');
-  const isRead = first.link === 'none' && first.role !== 'unread';
+  const isRead = first.link === 'none' && first.role !== 'unread' && first.conjunction !== ',';
   return isRead || first.hasLink('for', 'to', 'as') || first.next?.role === 'aim';
 }
 
@@ -101,7 +113,7 @@ function applyHeading(text: string, statement: Statement, heading: Segment): voi
 function removeInheritedConditions(statement: Statement, { start }: Segment): void {
   const own = statement.phrases.filter(({ words }) => words[0] && words[0].start >= start);
   const hasSubject = own[0]?.role === 'unread' || own.some(({ role }) => role === 'object');
-  if (hasSubject && own[0]?.link === 'none' && own[0].head !== 'exclusion')
+  if (hasSubject && own[0]?.hasLink('none', 'cause') && own[0].head !== 'exclusion')
     statement.conditions = statement.conditions.filter((condition) => condition.start >= start);
 }
 

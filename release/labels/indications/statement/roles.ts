@@ -12,7 +12,7 @@ function findPurpose(phrase: Phrase, previous?: Phrase): Keyword | undefined {
   const own = purposes.find((purpose) => !isTreatment(purpose)) ?? purposes[0];
   if (!own || !phrase.hasRole('aim', 'object')) return governor.purpose;
   const shared = parallel?.role === 'aim' && previous?.awaitsObject ? parallel.purpose : undefined;
-  const isJoined = shared && own.label !== EFFECT && shared.label !== EFFECT;
+  const isJoined = shared && previous === parallel && ![own.label, shared.label].includes(EFFECT);
   if (isJoined) return joinKeywords(shared, conjunction, own);
   const outer = shared ?? (governor.awaitsObject ? governor.purpose : undefined);
   return isTreatment(own) && !isTreatment(outer) ? outer : own;

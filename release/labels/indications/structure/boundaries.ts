@@ -14,7 +14,7 @@ const SENTENCE_END = buildAlternation(
   // US text has lost many bullets, so a list item may follow a full stop in lower case.
   `\\.(?<!\\b(?:${ABBREVIATED_WORD}|etc|spp?|\\w)\\.)${TRAILING_REFERENCE} (?=[a-z])`,
   // EMA's table joins paragraphs without a space.
-  '\\.(?<=[a-z]{4}\\.|\\)\\.)(?=[A-Z][a-z])',
+  '\\.(?<=[a-z]{4}\\.|[)\\s]\\.)(?=[A-Z][a-z])',
 );
 const CONTINUATION = '(?:and|or|in(?! combination)|with|who|when|caused|due|that)\\b';
 const HIGHLIGHT_END = buildAlternation(

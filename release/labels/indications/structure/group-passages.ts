@@ -11,9 +11,11 @@ const CRITERIA_STEM_PATTERN = compilePattern(
 
 /** Names without a verb or a purpose state a use only in a list that a use or the text's start opens. */
 function isUse(segment: Segment, previous?: Segment): boolean {
-  const { verb, stems, startsLine, isStem, bullet, clause } = segment;
+  const { verb, stems, startsLine, isStem, lastItem, bullet, clause } = segment;
   if (segment.isExcluded || !segment.hasRole('statement', 'fragment', 'supplement')) return false;
   if (verb || stems.some(({ role }) => role === 'remark')) return !!verb;
+  // The title of a warning: "Cardiomyopathy: heart failure can occur".
+  if (lastItem?.role === 'remark' && !lastItem.bullet && !stems[0]) return namesUse(clause);
   if (!previous || previous.role === 'heading' || namesUse(clause)) return true;
   // A line after an excluded item may be the rest of it.
   const mayBeExcluded =

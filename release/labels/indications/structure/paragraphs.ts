@@ -1,8 +1,7 @@
 import { AUXILIARY, FUNCTION_WORD } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
 import { compilePattern, matchBefore, matchFrom } from '../../text/patterns';
-import { hasExclusionCue } from '../scopes/exclusion-cues';
-import { findExclusions } from '../scopes/exclusions';
+import { findExclusions, hasExclusionCue } from '../scopes/exclusions';
 import { findSpans, mergeSpans, findOverlap } from '../../text/spans';
 import { BULLET_CHARACTER, BULLET_GLYPH, LIST_NUMBER, SUBSECTION_NUMBER } from './layout-patterns';
 

@@ -28,12 +28,12 @@ const NOT_A_STATEMENT_PATTERN = compileAlternatives(
   'i',
   '\\b(?:not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
   "n['’]t $|\\b(?:as|if|any|the|clinically|who are) $|\\bcontra-? ?$",
-  `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$|\\btreat (?:only )?$`,
+  `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$|\\btreat (?:only )?$|^in [^,]*, an? [^,]*$`,
 );
 // Older labels state a use in these words.
 const PROSE_VERB_PATTERN = compileAlternatives(
   'i',
-  '\\b(?:is|are) (?:also |only )?(?:intended|(?:approved|recommended(?! for (?!the)))(?= (?:for|as|in the))|(?=for))',
+  '\\b(?:is|are) (?:also |only )?(?:intended(?! to be (?!used))|(?:approved|recommended(?! for (?!the)))(?= (?:for|as|in the))|(?=for))',
   '(?:^|\\b(?:is|are|was|be|been|found|proved|proven) (?:also )?(?:an? )?)(?:effective|useful|valuable)(?= (?:in|for|as|alone|adjunct))',
   '\\b(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|(?=for (?:the|use)))',
   '\\b(?:(?:can|may) (?:also )?be|(?:is|are)(?: to be)?) (?:also )?(?:used|given|administered|initiated)\\b',
@@ -42,7 +42,8 @@ const PROSE_VERB_PATTERN = compileAlternatives(
   '^(?:\\w+ )?(?:indications (?:for(?: \\S+){1,5} )?(?:are(?! approved| granted)|include)|category includes)',
   '(?<=\\w )(?=(?:relieves|treats|cures|prevents|controls) )',
 );
-const UNSURE_SUBJECT_PATTERN = /\b(?:not|no|none|never|neither|whether|less|likely|information)\b/i;
+const UNSURE_SUBJECT_PATTERN =
+  /\b(?:not?|none|never|neither|whether|less|likely|information|^only)\b/i;
 const EVIDENCE_PATTERN = /\b(?:trials?|study|studies|placebo|in vitro|caution)\b/i;
 const OPTION_PATTERN = compileAlternatives(
   'y',
@@ -50,7 +51,7 @@ const OPTION_PATTERN = compileAlternatives(
   '(?:is|are) (?:also )?(?:to be|given|administered|initiated|used (?!for|as|in the))',
 );
 const PURPOSE_PATTERN = compilePattern(
-  `\\b(?:${LEAD_IN}|(?:management|relief|control|reduction) of|to (?:treat|prevent|reduce)|used to)\\b`,
+  `\\b(?:${LEAD_IN}|(?:management|relief|control|reduction) of|to (?:treat|prevent|reduce)|used to|therapy (?:\\(_+\\) )?for)\\b`,
 );
 const USE_OPENING_PATTERN = /^(?:[Ff]or|[Tt]o|[Aa]s|Reduc(?:e|ing)|(?:Treat|Prevent)(?:ing)?)\s/;
 

@@ -152,6 +152,18 @@ export const ENDOCRINE_TERMS: ConditionTerm[] = [
     ],
     abbreviations: ['SIADH'],
   },
+  {
+    label: 'TSH suppression',
+    synonyms: [
+      'pituitary TSH suppression',
+      'pituitary TSH suppressants',
+      'thyrotropin suppression',
+      'pituitary thyrotropin suppression',
+      'pituitary thyrotropin (thyroid-stimulating hormone, TSH) suppression',
+      'pituitary thyroid-stimulating hormone suppression',
+      'suppression of thyrotropin',
+    ],
+  },
   { label: 'Thyroid blocking', synonyms: ['thyroid blockade'] },
   { label: 'Thyroid nodules' },
   { label: 'Thyroiditis' },

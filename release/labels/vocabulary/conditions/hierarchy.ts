@@ -1,15 +1,20 @@
-import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 
 import { CONDITION_TERMS } from '.';
 
 const TERMS_BY_LABEL = new Map(CONDITION_TERMS.map((term) => [term.label, term]));
 
+const ancestorsByLabel = new Map<string, string[]>();
+
 /** The labels of all conditions that are broader than `condition`. */
-export const listAncestors = memoize((condition: string): string[] => {
+export function listAncestors(condition: string): string[] {
+  const cached = ancestorsByLabel.get(condition);
+  if (cached) return cached;
   const parents = TERMS_BY_LABEL.get(condition)?.parents ?? [];
-  return uniq([...parents, ...parents.flatMap((parent) => listAncestors(parent))]);
-});
+  const ancestors = uniq([...parents, ...parents.flatMap(listAncestors)]);
+  ancestorsByLabel.set(condition, ancestors);
+  return ancestors;
+}
 
 export function isNarrower(condition: string, broaderCondition: string): boolean {
   return listAncestors(condition).includes(broaderCondition);

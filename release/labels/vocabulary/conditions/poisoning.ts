@@ -189,6 +189,10 @@ export const POISONING_TERMS: ConditionTerm[] = [
     synonyms: ['soman nerve agent poisoning'],
   },
   {
+    label: 'Opioid blockade',
+    synonyms: ['blockade of the effects of exogenously administered opioids'],
+  },
+  {
     label: 'Opioid overdose',
     parents: ['Poisoning'],
     synonyms: [

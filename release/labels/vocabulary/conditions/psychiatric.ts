@@ -4,6 +4,7 @@ export const PSYCHIATRIC_TERMS: ConditionTerm[] = [
   { label: 'Adjustment disorder' },
   { label: 'Aggression' },
   { label: 'Agitation' },
+  { label: 'Irritability' },
   {
     label: 'Anxiety',
     synonyms: [
@@ -53,6 +54,7 @@ export const PSYCHIATRIC_TERMS: ConditionTerm[] = [
       'manic-depressive psychosis',
       'manic depression',
       'bipolar illness',
+      'bipolar I or II disorder',
     ],
   },
   {
@@ -61,6 +63,7 @@ export const PSYCHIATRIC_TERMS: ConditionTerm[] = [
     synonyms: [
       'depressive episodes associated with bipolar disorder',
       'depressive episodes associated with bipolar I disorder',
+      'depressive episodes associated with bipolar I or II disorder',
     ],
   },
   { label: 'Bipolar I disorder', parents: ['Bipolar disorder'], synonyms: ['bipolar 1 disorder'] },
