@@ -73,6 +73,7 @@ export const PURPOSE_TERMS: Term[] = [
      evaluation, evaluate, evaluating, assessment, assess, localisation, staging, screening, testing,
      identification, identify, imaging`,
     ),
-    requiredContext: '(?<!(?:confirmed|\\ba|established|existing) diagnosis)',
+    requiredContext:
+      '(?<!(?:confirmed|\\ba|established|existing) diagnosis)(?!(?<=diagnostic)(?:,| and| or) therapeutic)',
   },
 ];

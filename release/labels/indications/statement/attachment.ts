@@ -13,7 +13,7 @@ function areAlike({ condition: first }: Phrase, { condition: second }: Phrase): 
 
 /** After "A due to B", a condition may continue either list. It joins one only if that is clear. */
 function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase | undefined {
-  const { conjunction, condition } = phrase;
+  const { conjunction, condition, next } = phrase;
   // In "patients with A and B", B may only describe the patients.
   const isPair = last.link === 'with' && conjunction === 'and' && !last.parallel;
   if (last.role === 'object' && isPair && !areAlike(phrase, last)) return undefined;
@@ -25,7 +25,9 @@ function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase 
     conjunction === ', and' && (last.parallel ? isClosed : object.conjunction === ',');
   if (last.role === 'patients' || isRepeated || followsOrganism || closesObjects) return object;
   if (conjunction === ';') return last.condition && !object.parallel ? undefined : object;
-  const mayEndList = conjunction === ',' ? object.parallel : /,/.test(conjunction) && !last.isBare;
+  const hasOwnCause = next?.hasLink('cause', 'association') && !next.conjunction;
+  const mayEndList =
+    conjunction === ',' ? object.parallel || hasOwnCause : /,/.test(conjunction) && !last.isBare;
   const isAttribute = last.link === 'with' && last.governor === object;
   return last.role === 'context' && !mayEndList && !isAttribute ? last : undefined;
 }
@@ -55,8 +57,9 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
   const isInUnread = link === 'none' && last.hasRole('unread', 'digression');
   if (head === 'person' && !opensClause && !(isInUnread && last.role === 'digression'))
     return last.head === head ? last : earlier.findLast(({ role }) => role === 'patients');
+  const mayBeNoun = /^\w/.test(conjunction) || phrase.next?.head === 'unknown';
   const useKind = head === 'purpose' ? head : 'regimen';
-  if (phrase.holds(useKind) && !(isInUnread && head === 'purpose' && /^\w/.test(conjunction))) {
+  if (phrase.holds(useKind) && !(isInUnread && head === 'purpose' && mayBeNoun)) {
     const uses = earlier.filter((each) => each.holds(useKind) && !each.hasLink(...ASIDE_LINKS));
     const twin = uses.findLast((use) => link === 'none' || use.link === link);
     return twin ?? (conjunction === ',' ? undefined : earlier[0]);

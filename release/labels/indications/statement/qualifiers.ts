@@ -30,12 +30,22 @@ function joinAlternatives(words: Keyword[]): Keyword[] {
   return joinAlternatives([...before, list, ...words.slice(index + 2)]);
 }
 
-function listOwnQualifiers({ words, role, link, head, connective, governor }: Phrase): Keyword[] {
+function listOwnQualifiers({
+  words,
+  role,
+  link,
+  head,
+  connective,
+  governor,
+  next,
+}: Phrase): Keyword[] {
   if (connective && link === 'history' && role !== 'digression') return [connective];
   // What follows the last of several conditions may describe that one only.
   const followsList = role === 'criterion' && governor.parallel?.isTreated && link !== 'clause';
+  // The exclusion in "stage III where surgery is not possible, or metastatic" hides an alternative.
+  const isCase = head === 'stage' && next?.connective?.label === 'when';
   const kinds = QUALIFIERS_BY_ROLE[role];
-  if (!kinds || link === 'example' || head === 'unknown' || followsList) return [];
+  if (!kinds || link === 'example' || head === 'unknown' || followsList || isCase) return [];
   const qualifiers = joinAlternatives(words).filter((word) => isKind(word, kinds));
   // "Children aged 2 years and older" is one age.
   const ages = qualifiers.filter(({ kind }) => kind === 'age');
@@ -95,7 +105,8 @@ function findUnsureIndex(phrase: Phrase, itemIndex: number): number {
 /** True for unread words that may hold the start of a list item without a bullet. */
 function mayHideItem(phrase: Phrase): boolean {
   const { role, head, governor, words } = phrase;
-  if (role === 'patients') return governor.hasRole('unread', 'partner') || governor.link === 'with';
+  const isRepeated = governor.role === 'context' && governor.governor.role === role;
+  if (role === 'patients') return governor.hasRole('unread', 'partner') || isRepeated;
   if (head !== 'unknown' && !phrase.hasRole('unread', 'digression')) return false;
   const nestedHead = phrase.hasLink('on', 'of', 'history', 'aside', 'setting') && head;
   return words.some(({ kind }) => kind !== nestedHead && ITEM_KINDS.includes(kind));
@@ -103,10 +114,10 @@ function mayHideItem(phrase: Phrase): boolean {
 
 /** True when `phrase` holds a word that may be an alternative to the qualifiers of `kind`. */
 function holdsAlternative(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boolean {
-  const { role, head, governor, conjunction, words } = phrase;
+  const { role, link, head, governor, conjunction, opensClause, words } = phrase;
   // "In combination with A, unless A is unsafe".
   if (head === 'exclusion') return kind === 'regimen' && governor.role === 'partner';
-  const isOption = !!conjunction && !(phrase.opensClause && conjunction === 'and');
+  const isOption = link === 'as' || (!!conjunction && !(opensClause && conjunction === 'and'));
   if (role === 'unread') return (isOption || PERSON.includes(kind)) && phrase.holds(kind);
   if (role === 'digression')
     return head === 'person' && conjunction === ', or' && PERSON.includes(kind);

@@ -12,7 +12,7 @@ function findPurpose(phrase: Phrase, previous?: Phrase): Keyword | undefined {
   const own = purposes.find((purpose) => !isTreatment(purpose)) ?? purposes[0];
   if (!own || !phrase.hasRole('aim', 'object')) return governor.purpose;
   const shared = parallel?.role === 'aim' && previous?.awaitsObject ? parallel.purpose : undefined;
-  const isJoined = shared && previous === parallel && ![own.label, shared.label].includes(EFFECT);
+  const isJoined = shared && own.label !== EFFECT && shared.label !== EFFECT;
   if (isJoined) return joinKeywords(shared, conjunction, own);
   const outer = shared ?? (governor.awaitsObject ? governor.purpose : undefined);
   return isTreatment(own) && !isTreatment(outer) ? outer : own;
@@ -24,7 +24,7 @@ function namesOtherUse(phrase: Phrase | undefined, isNested = false): boolean {
   const { head, startsItem, conjunction, connective, next } = phrase;
   const isUse = phrase.hasLink('for', 'to', 'as') && !/\w/.test(conjunction);
   if (head === 'purpose' && (isUse || startsItem)) return true;
-  if (isUse && !isNested && (head === 'condition' || head === 'unknown')) return true;
+  if (isUse && (head === 'condition' || (head === 'unknown' && !isNested))) return true;
   const opensAside = !!connective && connective.kind !== 'preposition';
   const isPartner = phrase.holds('regimen') && next?.head !== 'purpose';
   return namesOtherUse(isPartner ? next?.next : next, isNested || opensAside);
@@ -85,6 +85,7 @@ export function assignRoles(phrases: Phrase[], hasOtherPurpose: boolean): void {
     phrase.role = isLoose ? 'unread' : findRole(phrase.governor, phrase.link, phrase.head);
     phrase.purpose = findPurpose(phrase, phrases[index - 1]);
     phrase.role = refineRole(phrase);
+    hasOtherPurpose ||= !isTreatment(phrase.purpose);
     phrase.isTreated = isTreated(phrase, hasOtherPurpose);
     if (phrase.role === 'object' && phrase.condition && !phrase.isTreated) phrase.role = 'context';
     const namesObject = phrase.isTreated || phrase.hasRole('object', 'unread', 'digression');
