@@ -53,8 +53,8 @@ export function readStatements(source: string): PassageReading[] {
       badges: badges.map(restoreSpan),
       ruledOut: selectSpansWithin(span, ruledOut).map(restoreSpan),
     };
-    const leadIns = listLeadIns(group);
-    if (leadIns.length > 0) passage.leadIns = leadIns.map(restoreSpan);
+    const leadIns = listLeadIns(group).map(restoreSpan);
+    if (leadIns.length > 0) passage.leadIns = leadIns;
     return { passage: restoreSpan(passage), statement, isAccelerated: !!approval, restoreSpan };
   });
 }

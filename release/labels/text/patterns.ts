@@ -5,10 +5,8 @@ export function buildAlternation(...alternatives: string[]): string {
   return `(?:${alternatives.join('|')})`;
 }
 
-/**
- * Compiles `source` so that a space matches any white space, line wraps included, and ` ?` makes
- * it optional. The repetition is bounded so that a long run of blanks cannot cause backtracking.
- */
+// A space in `source` matches any white space, line wraps included, and ` ?` makes it optional.
+// The repetition is bounded so that a long run of blanks cannot cause backtracking.
 export function compilePattern(source: string, flags = 'i'): RegExp {
   return new RegExp(source.replace(/ \?/g, '\\s{0,4}').replace(/ /g, '\\s{1,40}'), flags);
 }

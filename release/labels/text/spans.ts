@@ -63,8 +63,7 @@ export function findBrackets(text: string): Span[] {
 /** Replaces bracketed text with `(___)` of the same length, so that patterns see one clause level. */
 export function maskBrackets(text: string, brackets: Span[]): string {
   let masked = '';
-  for (const { start, end } of brackets) {
+  for (const { start, end } of brackets)
     masked += `${text.slice(masked.length, start)}(${'_'.repeat(end - start - 2)})`;
-  }
   return masked + text.slice(masked.length);
 }

@@ -16,10 +16,7 @@ function countAsideTokens(tokens: Token[], index: number): number {
   return tokens.slice(index, index + MAX_ASIDE_TOKENS).findIndex(({ word }) => word === ')') + 1;
 }
 
-/**
- * Returns a function that lists the leftmost-longest matches of `terms` in a text, in order.
- * Terms that share a wording each give a match with the same span.
- */
+/** Returns a function that lists a text's leftmost-longest wordings, once for each of their terms. */
 export function createTermMatcher<T extends Term>(terms: T[]) {
   // An array by key, because every token of a text is looked up here.
   const roots: (TrieNode<T> | undefined)[] = [];

@@ -74,6 +74,6 @@ export const PURPOSE_TERMS: Term[] = [
      identification, identify, imaging`,
     ),
     requiredContext:
-      '(?<!(?:confirmed|\\ba|established|existing) diagnosis)(?!(?<=diagnostic)(?:,| and| or) therapeutic)',
+      '(?<!(?:confirmed|\\ba|established|existing) diagnosis)(?!(?<=diagnostic)(?:(?:,| and| or) therapeutic| testing substance)| substance)',
   },
 ];

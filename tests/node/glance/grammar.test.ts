@@ -1,3 +1,5 @@
+import { readPassages } from '@release/labels/indications/read-passages';
+
 import { readBadgeLabels } from '../../support/glance-readers';
 
 function readLabels(ending) {
@@ -144,4 +146,28 @@ test('the examples of a setting make one context', () => {
   const ending = 'for prophylactic use in surgery including hysterectomy and caesarean section.';
 
   expect(readLabels(ending)).toEqual(['In hysterectomy and caesarean section']);
+});
+
+describe('list items that run together', () => {
+  test('show the notice when each opens with its purpose', () => {
+    const text = 'Zorvex is indicated for the treatment of gout treatment of acne in adults.';
+
+    expect(readPassages(text)[0].multiIndication).toBe(true);
+  });
+
+  test('do not make the second condition a context of the first', () => {
+    expect(readLabels('for: gout in adults acne in children')).toEqual(['Gout']);
+  });
+});
+
+test('a stage is not shown when the exclusion after it may hide an alternative', () => {
+  const ending = 'for melanoma that is: stage III where surgery is not possible, or metastatic.';
+
+  expect(readLabels(ending)).toEqual(['Melanoma']);
+});
+
+test("the patients' disease is not treated after a purpose of prevention", () => {
+  const ending = 'in adults to prevent anaemia, as manifested by fatigue, in patients with gout.';
+
+  expect(readLabels(ending)).toEqual(['Anaemia', 'Prevention']);
 });

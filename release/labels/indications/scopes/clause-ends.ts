@@ -1,12 +1,6 @@
 import { AUXILIARY, LEAD_IN, PERSON, RELATIVE_PRONOUN, SUBORDINATOR } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
-import {
-  buildAlternation,
-  compileAlternatives,
-  compilePattern,
-  matchBefore,
-  matchFrom,
-} from '../../text/patterns';
+import { buildAlternation, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
 import { getMatchSpan } from '../../text/spans';
 
 /** Returns the offset at which the scope of `cue` ends. Brackets in `clause` are masked. */
@@ -33,9 +27,8 @@ const SENTENCE_PART_END = buildAlternation(
 // Case-sensitive, because "WHO" and "WAS" are not "who" and "was".
 const SENTENCE_PART_END_PATTERN = compilePattern(SENTENCE_PART_END, 'g');
 const RESUMPTION = `, ${buildAlternation(REGIMEN, PURPOSE, POPULATION, 'who|whose|after|with')}\\b`;
-const PARENTHESIS_END_PATTERN = compileAlternatives('g', SENTENCE_PART_END, RESUMPTION);
-const ATTRIBUTE_END_PATTERN = compileAlternatives(
-  'g',
+const PARENTHESIS_END_PATTERN = compilePattern(`${SENTENCE_PART_END}|${RESUMPTION}`, 'g');
+const ATTRIBUTE_END = buildAlternation(
   SENTENCE_PART_END,
   `\\b(?:and|or|but) ${buildAlternation(NEW_CLAUSE, AUXILIARY, REGIMEN)}\\b`,
   ', (?:is|are|has|have)\\b',
@@ -47,6 +40,7 @@ const ATTRIBUTE_END_PATTERN = compileAlternatives(
   ', or in \\w+ (?:phase|stage)\\b',
   '\\b(?<with>with)\\b',
 );
+const ATTRIBUTE_END_PATTERN = compilePattern(ATTRIBUTE_END, 'g');
 
 const REPEATABLE_WORD_PATTERN = /^(?:,|and|but)\s+(in|for|as|with|who|whose)\b/;
 const PERSON_PATTERN = compilePattern(`\\b${PERSON}\\b(?!['’])`);

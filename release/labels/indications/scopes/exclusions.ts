@@ -41,9 +41,8 @@ function findNegativePredicates(clause: string): Span[] {
 /** True for "Patients who have X were excluded", whose main verb follows a relative clause. */
 export function hasNegativeMainVerb(clause: string): boolean {
   const [predicate] = findNegativePredicates(clause);
-  if (!predicate) return false;
-  const opener = matchFrom(CLAUSE_OPENER_PATTERN, clause, 0);
-  return !opener || opener.index > predicate.start;
+  const opener = predicate && matchFrom(CLAUSE_OPENER_PATTERN, clause, 0);
+  return !!predicate && (!opener || opener.index > predicate.start);
 }
 
 function findSubjectStart(clause: string, cue: Span): number {

@@ -20,14 +20,13 @@ function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase 
   if (last === object || isPair || last.role === 'digression') return last;
   const isRepeated = condition?.label === object.condition?.label && conjunction !== ',';
   const followsOrganism = last.link === 'cause' && !last.condition && areAlike(phrase, object);
-  const isClosed = last.link === 'example' && last.conjunction === 'and' && !last.condition;
-  const closesObjects =
-    conjunction === ', and' && (last.parallel ? isClosed : object.conjunction === ',');
-  if (last.role === 'patients' || isRepeated || followsOrganism || closesObjects) return object;
+  const followsExamples = last.link === 'example' && last.conjunction === 'and' && !last.condition;
+  const isListOpen = last.parallel ? followsExamples : object.conjunction === ',';
+  if (conjunction === ', and' && isListOpen) return object;
+  if (last.role === 'patients' || isRepeated || followsOrganism) return object;
   if (conjunction === ';') return last.condition && !object.parallel ? undefined : object;
-  const hasOwnCause = next?.hasLink('cause', 'association') && !next.conjunction;
-  const mayEndList =
-    conjunction === ',' ? object.parallel || hasOwnCause : /,/.test(conjunction) && !last.isBare;
+  const mayBeUse = object.parallel || (next?.hasLink('cause', 'association') && !next.conjunction);
+  const mayEndList = conjunction === ',' ? mayBeUse : /,/.test(conjunction) && !last.isBare;
   const isAttribute = last.link === 'with' && last.governor === object;
   return last.role === 'context' && !mayEndList && !isAttribute ? last : undefined;
 }

@@ -24,10 +24,11 @@ export interface Condition extends Span {
   isAlias: boolean;
 }
 
+const ASIDE_PATTERN = /\s*[([].*?[)\]]|^[^([]*:/gs;
+
 function quoteText(text: string, start: number, end = start): string {
-  const wording =
-    start < end ? text.slice(start, end).replace(/\s*[([].*?[)\]]|^[^([]*:/gs, '') : '';
-  return wording && wording.replace(/\w+/g, toRunningText);
+  if (start >= end) return '';
+  return text.slice(start, end).replace(ASIDE_PATTERN, '').replace(/\w+/g, toRunningText);
 }
 
 /** `condition` with the text's own words for its site, and with its adjectives of `kinds`. */

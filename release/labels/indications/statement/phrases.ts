@@ -75,18 +75,14 @@ function findCondition(phrase: Phrase): Keyword | undefined {
 }
 
 function findHead(phrase: Phrase, hasCause: boolean): Kind {
-  const { words, link, condition, next } = phrase;
+  const { conjunction, link, words, condition, next } = phrase;
   const { kind = 'unknown', label } = words.at(-1) ?? {};
   // An unknown word can only narrow the patients, unless it is a verb: "to sedate patients".
-  const mayBeVerb =
-    words[0]?.kind === 'unknown' && phrase.hasLink('to', 'none') && !phrase.conjunction;
+  const mayBeVerb = words[0]?.kind === 'unknown' && phrase.hasLink('to', 'none') && !conjunction;
   if (PERSON.includes(kind) && !mayBeVerb) return 'person';
   // Two items have run together: "gout | treatment of", "in adults | acne".
-  const isRunOn =
-    kind === 'purpose'
-      ? next?.link === 'of' && label !== 'Diagnosis'
-      : link === 'in' && phrase.holds('age');
-  if (condition && isRunOn) return 'unknown';
+  const opensUse = kind === 'purpose' && next?.link === 'of' && label !== 'Diagnosis';
+  if (condition && (opensUse || (link === 'in' && phrase.holds('age')))) return 'unknown';
   const isRestricted = phrase.holds('restrictor') || phrase.holds('announcement');
   if (condition && NOUN.includes(kind)) {
     // "Ureteral cancer" and "infections due to cocci" are not all cancer or all infections.

@@ -30,15 +30,8 @@ function joinAlternatives(words: Keyword[]): Keyword[] {
   return joinAlternatives([...before, list, ...words.slice(index + 2)]);
 }
 
-function listOwnQualifiers({
-  words,
-  role,
-  link,
-  head,
-  connective,
-  governor,
-  next,
-}: Phrase): Keyword[] {
+function listOwnQualifiers(phrase: Phrase): Keyword[] {
+  const { words, role, link, head, connective, governor, next } = phrase;
   if (connective && link === 'history' && role !== 'digression') return [connective];
   // What follows the last of several conditions may describe that one only.
   const followsList = role === 'criterion' && governor.parallel?.isTreated && link !== 'clause';

@@ -32,20 +32,11 @@ const REPEATED_CLAUSE_PATTERN = /^who\b.{1,400}(?<!\band|\bor|,)\swho\b/s;
 
 /** "Treatment of A and prevention of B", a second "is indicated", or two uses with their patients. */
 function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
-  const leadIns = phrases.filter(({ words }) =>
-    words.some(({ kind, end }) => kind === 'purpose' && matchFrom(LEAD_IN_PATTERN, text, end)),
-  );
+  const isLeadIn = ({ words, role, link, head, isBare }: Phrase): boolean =>
+    (role === 'aim' || head === 'unknown' || link === 'none' || isBare) &&
+    words.some(({ kind, end }) => kind === 'purpose' && matchFrom(LEAD_IN_PATTERN, text, end));
   // In "treatment of A treatment of B", the list has lost its bullets.
-  if (
-    leadIns
-      .slice(1)
-      .some(
-        (each) =>
-          each.role !== 'aim' && (each.holds('condition') || each.isBare || each.link === 'none'),
-      )
-  )
-    return true;
-  const isLeadIn = (phrase: Phrase): boolean => phrase.role === 'aim' && leadIns.includes(phrase);
+  if (phrases.filter(isLeadIn).some(({ role }, index) => index > 0 && role !== 'aim')) return true;
   const isPatients = ({ role }: Phrase): boolean => role === 'patients';
   const isRegimen = (phrase: Phrase): boolean => phrase.holds('regimen');
   return phrases.some((phrase, index) => {
@@ -88,9 +79,7 @@ function opensWithUse(phrases: Phrase[]): boolean {
   return isRead || first.hasLink('for', 'to', 'as') || first.next?.role === 'aim';
 }
 
-function isAge({ kind }: Keyword): boolean {
-  return kind === 'age';
-}
+const isAge = ({ kind }: Keyword): boolean => kind === 'age';
 
 /** A heading may cover several indications, so it supplies only what `statement` leaves unsaid. */
 function applyHeading(text: string, statement: Statement, heading: Segment): void {

@@ -40,7 +40,7 @@ function isTreated(phrase: Phrase, hasOtherPurpose: boolean): boolean {
   const isLabel = phrase.startsItem && next?.startsItem && [link, next.link].includes('none');
   // In "patients with A who have B", either may be the one that is treated.
   const rival = link === 'with' && next?.link === 'clause' && next.condition;
-  if (rival && rival.label !== condition.label) return false;
+  if (rival && rival.label !== condition.label && !isSettingOnly(rival.label)) return false;
   if (!purpose) return !(isOfPatients || isLabel) || !(hasOtherPurpose || namesOtherUse(next));
   const isSymptom = governor.head === 'symptom' || words.at(-1)?.kind === 'symptom';
   return isTreatment(purpose) || !(isOfPatients || isSymptom || governor.link === 'with');

@@ -1,3 +1,5 @@
+import find from 'lodash/find';
+
 import { compilePattern, matchBefore } from '../../text/patterns';
 import type { Segment } from './segments';
 import { namesUse } from './sentence-role';
@@ -22,9 +24,8 @@ function isUse(segment: Segment, previous?: Segment): boolean {
     previous.isExcluded && previous.role === 'fragment' && /\w$/.test(previous.text);
   if ((mayBeExcluded && !bullet) || stems.some((stem) => !stem.isUse)) return false;
   if (bullet || previous.isUse) return stems.length > 0 || startsLine || isStem || !!bullet;
-  return stems.length > 0
-    ? startsLine || !clause.endsWith('.')
-    : /\b(?:due to|caused by)\b/.test(clause);
+  if (stems.length > 0) return startsLine || !clause.endsWith('.');
+  return /\b(?:due to|caused by)\b/.test(clause);
 }
 
 function isCriterion({ stems }: Segment, group: Segment[]): boolean {
@@ -36,14 +37,6 @@ function isCriterion({ stems }: Segment, group: Segment[]): boolean {
   const isClause = firstItem.startsWith('who') && firstItem.endsWith(' and');
   const announcement = matchBefore(CRITERIA_STEM_PATTERN, stem.clause, stem.clause.length);
   return isAttribute || isClause || announcement !== null;
-}
-
-/** Measures the remarks from `index` to the end of their paragraph. */
-function areRemarksShort(segments: Segment[], index: number, length = 0): boolean {
-  const segment = segments[index];
-  if (length > MAX_ATTACHED_REMARK_LENGTH) return false;
-  if (segment?.role !== 'remark' || segment.startsLine) return true;
-  return areRemarksShort(segments, index + 1, length + segment.text.length);
 }
 
 /** Sets `isUse`, and groups `segments` so that each group holds one indication with its remarks. */
@@ -61,12 +54,14 @@ export function groupPassages(segments: Segment[]): Segment[][] {
     if (segment.bullet || segment.role === 'fragment') return false;
     if (segment.role === 'supplement') return !segment.startsLine || groups.length === 1;
     if (previous.role === 'remark' && !groupStatesUse) return true;
-    return !segment.startsLine && areRemarksShort(segments, index);
+    const next = find(segments, (each) => each.role !== 'remark' || each.startsLine, index);
+    const remarkLength = (next?.start ?? segments.at(-1)?.end ?? 0) - segment.start;
+    return !segment.startsLine && remarkLength <= MAX_ATTACHED_REMARK_LENGTH;
   }
 
   segments.forEach((segment, index) => {
-    segment.isUse = isUse(segment, group.at(-1));
     const previous = group.at(-1);
+    segment.isUse = isUse(segment, previous);
     if (!previous || !continuesGroup(previous, segment, index)) {
       [group, groupStatesUse] = [[], false];
       groups.push(group);

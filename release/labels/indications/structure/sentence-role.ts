@@ -1,13 +1,7 @@
 import type { Span } from '@/models/label/passage';
 
 import { AUXILIARY, LEAD_IN, RELATIVE_PRONOUN, SUBORDINATOR } from '../../text/grammar';
-import {
-  buildAlternation,
-  compileAlternatives,
-  compilePattern,
-  matchBefore,
-  matchFrom,
-} from '../../text/patterns';
+import { compileAlternatives, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
 import { findSpans, getMatchSpan } from '../../text/spans';
 import { hasNegativeMainVerb } from '../scopes/exclusions';
 import { LIMITATIONS_HEADING, SECTION_TITLE, SUBSECTION_NUMBER } from './layout-patterns';
@@ -57,13 +51,12 @@ const USE_OPENING_PATTERN = /^(?:[Ff]or|[Tt]o|[Aa]s|Reduc(?:e|ing)|(?:Treat|Prev
 
 const CLAUSE_WORD = `${RELATIVE_PRONOUN}|${SUBORDINATOR}|after|once|until|provided|since(?= it)|the time|as (?:long as|soon as|may)`;
 const SUBORDINATE_CLAUSE_PATTERN = compilePattern(`(?:^|\\s)(?:${CLAUSE_WORD})\\b`, '');
-const VERB = buildAlternation(
-  `${AUXILIARY}|includes?|included|contains|provides|reduces|increases|improves|replaces|indicates`,
-  'showed|shows|suggests?|supports|needs|depends|consists|remains|appears?|represents|applies|helps',
-  'refers|begins|implies|consisted|occurs?|occurred|comprises?|requires?|(?<=s )(?:increase|lower|cause)',
-);
+const VERB =
+  `${AUXILIARY}|includes?|included|contains|provides|reduces|increases|improves|replaces|indicates` +
+  '|showed|shows|suggests?|supports|needs|depends|consists|remains|appears?|represents|applies|helps' +
+  '|refers|begins|implies|consisted|occurs?|occurred|comprises?|requires?|(?<=s )(?:increase|lower|cause)';
 // A verb that opens an item, or follows "and", continues a relative clause.
-const MAIN_VERB_PATTERN = compilePattern(`\\s(?<!\\b(?:and|or|to) )${VERB}\\b`, '');
+const MAIN_VERB_PATTERN = compilePattern(`\\s(?<!\\b(?:and|or|to) )(?:${VERB})\\b`, '');
 const OBLIGATION_PATTERN = compilePattern(`\\b(?:should|must)\\b(?<!${RELATIVE_PRONOUN} \\w+)`);
 const REMARK_OPENING_PATTERN = compileAlternatives(
   'is',
@@ -108,9 +101,7 @@ export function classifySentence(clause: string, hasBullet: boolean, verb?: Span
   if (/^(?:is|are|has|have)\s/.test(clause)) return 'fragment';
 
   const [mainClause = ''] = clause.split(SUBORDINATE_CLAUSE_PATTERN, 1);
-  const hasMainVerb =
-    OBLIGATION_PATTERN.test(hasBullet ? mainClause : clause) ||
-    MAIN_VERB_PATTERN.test(mainClause) ||
-    (/^[A-Z]/.test(clause) && hasNegativeMainVerb(clause));
-  return hasMainVerb ? 'remark' : 'fragment';
+  if (OBLIGATION_PATTERN.test(hasBullet ? mainClause : clause)) return 'remark';
+  if (MAIN_VERB_PATTERN.test(mainClause)) return 'remark';
+  return /^[A-Z]/.test(clause) && hasNegativeMainVerb(clause) ? 'remark' : 'fragment';
 }
