@@ -12,7 +12,7 @@ const COMPANY_ROLES = [
   `${NAME},? (?:Therapeutics|Pharmaceuticals|Pharma|Biosciences|Inc|Ltd|plc)\\b`,
 ].map((pattern) => new RegExp(pattern, 'g'));
 const NON_COMPANY =
-  /\b(?:FDA|EMA|CHMP|NMPA|s?NDA|s?BLA|MAA|PDUFA|European|Administration|Agency|Committee|Board|Society|Association|Japan|China|Canada|Enrollment|Division|Application|Company|Registrant|We|It|Recently|Successfully|Today|Also|Previously)\b/;
+  /\b(?:FDA|EMA|CHMP|NMPA|s?NDA|s?BLA|MAA|PDUFA|European|Administration|Agency|Committee|Board|Society|Association|Japan|China|Canada|Enrollment|Division|Application|Company|Registrant|We|It|The$|Recently|Successfully|Today|Also|Previously)\b/;
 
 /** The capitalised names that act or own something in `text`. */
 export function listCompanies(text: string, medicineNames: MedicineName[]): string[] {

@@ -17,7 +17,7 @@ const DATE = new RegExp(FULL_DATE, 'gi');
 const TERM_START =
   'PDUFA|Prescription Drug User[ -]Fee|(?:target(?:ed)? action|user fee goal|FDA action) date';
 const TERM_WORDS =
-  '(?:[\\s()“”"*,-]|PDUFA|Act|VI*|or|target(?:ed)?|action|goal|review|decision|dat[ea])*';
+  '(?:[\\s()“”‘’"*,-]|PDUFA|Act|VI*|or|target(?:ed)?|action|goal|(?:with priority )?review|decision|approval(?= goal)|response(?= date)|dat[ea])*';
 const TERM_AFTER_ACT = '(?:action|goal|target) date(?<=PDUFA.+\\b(?:set|assigned) an? \\w+ date)';
 const TERM = new RegExp(
   `(?:${TERM_START}|${TERM_AFTER_ACT})${TERM_WORDS}(?<![a-z](?=[a-z]))`,
@@ -29,7 +29,7 @@ const MODIFIER = '(?<modifier>(?:for|of|on|to|by|under|assigned|set|in) .{0,220}
 const MOVE_VERB = '(?:extend(?:s|ed|ing)?|extension|moved|postponed|revised|delayed|pushed|reset)';
 const DIRECT_LINK = /^(?:(?:of|on|is|for|as|set (?:for|as|at|to|of)|[:–—-]) ?)?$/i;
 const STATEMENT_LINK = new RegExp(
-  `^${MODIFIER}\\b(?:of|is(?: now| currently| on)?|remains|will be|(?<=review(?: of the \\w+)? )by|(?<=^for \\S+ )on|(?:(?:is|was|has been|remains) )?(?:now |currently )?(?:set|scheduled|assigned|established|confirmed|on track)(?: by the FDA)? (?:for|as|at|to|on)) $`,
+  `^${MODIFIER}\\b(?:of|as|is(?: now| currently| on)?|remains|will be|(?<=review(?: of the \\w+)? )by|(?<=^for \\S+ )on|(?:(?:is|was|has been|remains) )?(?:now |currently )?(?:set|scheduled|slated|assigned|established|confirmed|on track)(?: by the FDA)? (?:for|as|at|to|on)) $`,
   'i',
 );
 const MOVE_LINK = new RegExp(
@@ -50,7 +50,7 @@ const OTHER_DATED_NOUN = new RegExp(
 );
 const ENDS_WITH_DATE = new RegExp(`${FULL_DATE},? $`, 'i');
 const TERM_AFTER_DATE =
-  /^(?:,? as|,(?= the))?,? (?:the |its )?(?:new |FDA )?\(?(?:PDUFA|Prescription Drug User Fee Act|target action date)/i;
+  /^(?:,? (?:set )?as|,(?= the))?,? (?:the |its )?(?:new |FDA )?\(?(?:PDUFA|Prescription Drug User Fee Act|target action date)/i;
 const BEFORE_LEADING_DATE =
   /^\W*$|\b(?:an?|the|its|our|with|assigned|set|upcoming|new|of|for|be|['’]s) $/i;
 
@@ -67,9 +67,11 @@ const HOPED_BEFORE =
 const CONDITION =
   /\b(?:if|assuming|subject to|pending|once|upon) (?:\S+ ){0,6}?(?:accept|grant|priority|filed)/i;
 const DECIDED =
-  /\b(?:approved|approval (?:was|came)|(?:received|granted) (?:\S+ ){0,2}approval|complete response letter)\b.*\b(?:ahead of|in advance of|before|prior to|earlier than)\b|\b(?:not|unable to) (?:\S+ ){0,4}?(?:meet|complete|act|take action)\b|\b(?:miss|beyond)\b/i;
+  /\b(?:approv(?:e[ds]|al)|decision|complete response letter)\b.*\b(?:ahead of|in advance of|before|prior to|earlier than)\b|\b(?:not|unable to) (?:\S+ ){0,4}?(?:meet|complete|act|take action)\b|\b(?:miss|beyond)\b/i;
+/** A lawsuit recounts a date that may have moved since. */
+const ALLEGED = /\b(?:defendant|plaintiff|complaint|alleg)/i;
 const RETRACTED_AFTER = new RegExp(
-  `^(?:,? (?:and|or) ${FULL_DATE}|.{0,80}\\b(?:(?:was|been|will be|being|later|subsequently) (?:\\S+ )?(?:${MOVE_VERB}|changed)|respectively))`,
+  `^(?:,? (?:and|or) ${FULL_DATE}|.{0,80}\\b(?:(?:was|been|will be|being|later|subsequently) (?:\\S+ )?(?:${MOVE_VERB}|changed)|respectively)|.* to be ${MOVE_VERB})`,
   'i',
 );
 
@@ -87,7 +89,7 @@ export function findDatePhrases(sentence: string): DatePhrase[] {
     const after = sentence.slice(link.endIndex);
     const isCurrent =
       (link.isExtension || !FORMER_BEFORE.test(before)) &&
-      ![HOPED_BEFORE, CONDITION, DECIDED].some((pattern) => pattern.test(before)) &&
+      ![HOPED_BEFORE, CONDITION, DECIDED, ALLEGED].some((pattern) => pattern.test(before)) &&
       ![CONDITION, RETRACTED_AFTER].some((pattern) => pattern.test(after));
     const isExtension =
       link.isExtension ||

@@ -4,12 +4,13 @@ import once from 'lodash/once';
 
 import { findDatePhrases, type DatePhrase } from './date-phrases';
 import {
+  elideTruncatedWord,
   normaliseFilingText,
-  removeTruncatedWord,
   splitSentences,
   type Sentence,
 } from './filing-text';
-import { findMentions, type Mention } from './mentions';
+import { findMentions } from './mentions';
+import type { Mention } from './read-mention';
 import type { NameType } from './statement';
 
 /** A filing's text, with cached lookups. */
@@ -28,10 +29,11 @@ export interface FilingDocument {
 const MAX_SENTENCE_LENGTH = 900;
 /** A filing introduces a name early, and may repeat it a thousand times. */
 const MAX_FOUND_SENTENCE_COUNT = 200;
-const NAME_MARKER = /[®™]|NDA|BLA/;
+const DEFINITION = ' is an investigational';
+const NAME_MARKER = new RegExp(`[®™]|NDA|BLA|${DEFINITION}`);
 
 export function createFilingDocument(filer: string, rawText: string): FilingDocument {
-  const text = normaliseFilingText(removeTruncatedWord(rawText));
+  const text = elideTruncatedWord(normaliseFilingText(rawText));
   const sentences = splitSentences(text).map((sentence) =>
     sentence.text.length > MAX_SENTENCE_LENGTH
       ? { ...sentence, text: '', continuesParagraph: false }
@@ -54,14 +56,20 @@ export function createFilingDocument(filer: string, rawText: string): FilingDocu
   };
 }
 
+/** A trademark alone does not suffice, because trials and technologies have them too. */
+function findMarkedMentions(sentence: string): Mention[] {
+  return findMentions(sentence, new Map()).filter(
+    ({ isApplicationSubject, names, endIndex }) =>
+      isApplicationSubject || names.length > 1 || sentence.startsWith(DEFINITION, endIndex),
+  );
+}
+
 /** Keyed in lower case. The filer's own name is left out, although it may be a trademark too. */
 function indexMarkedNames(sentences: string[], filer: string): Map<string, NameType> {
   return new Map(
     sentences
       .filter((sentence) => NAME_MARKER.test(sentence))
-      .flatMap((sentence) => findMentions(sentence, new Map()))
-      // Trials and technologies have trademarks too.
-      .filter((mention) => mention.isApplicationSubject || mention.names.length > 1)
+      .flatMap(findMarkedMentions)
       .flatMap((mention) => mention.names)
       .map(({ text, type }) => [text.toLowerCase(), type] as const)
       .filter(([name]) => !filer.toLowerCase().includes(name)),

@@ -6,8 +6,8 @@ import type { Span } from './span';
 const BLOCK_TAG = /^(?:p|div|li|tr|td|th|h[1-6]|table|title)$/;
 const INVISIBLE_CHARACTER = /[\u00AD\u200B-\u200D\u2060\uFEFF]/g;
 const HYPHEN_VARIANT = /[\u2010\u2011]/g;
-const SPACED_CODE_HYPHEN = /(?<=\b[A-Z]{2,5}) ?- (?=\d{2,3}\b)/g;
-const TRADEMARK_SIGN = / ?(?:[®™]|\((?:R|TM)\))|(?<=[a-z])TM\b| TM\b/g;
+const SPACED_CODE_HYPHEN = /(?<=\b[A-Z]{2,5}) ?- ?(?!20\d\d)(?=\d{2,4}(?:[A-Z]{2})?\b)/g;
+const TRADEMARK_SIGN = / ?(?:[®™]|\((?:R|TM)\))|(?<=[a-z]|[A-Z]{4})TM\b| TM\b/g;
 
 /** A slide's symbol font may turn a bullet into "o" or "?". */
 const BULLET = /[•●◦▪■·∙○➢►✓❑§\uE000-\uF8FF]|(?: o |\?)(?=[A-Z])|[-–—−] [-–—−] /;
@@ -54,9 +54,9 @@ export function normaliseFilingText(text: string): string {
 }
 
 /** An excerpt that starts or ends within a word may have lost the first letters of a name. */
-export function removeTruncatedWord(text: string): string {
-  const isExcerpt = /^[a-z]/.test(text) || /[^.;\d\n]$/.test(text.slice(-1));
-  return isExcerpt ? text.replace(/^\S+/, '') : text;
+export function elideTruncatedWord(text: string): string {
+  const isExcerpt = /^ ?[a-z]/.test(text) || /[^.;\d\n]$/.test(text.slice(-1));
+  return isExcerpt ? text.replace(/^(?![A-Z][a-z]|\W )\S*/, '…') : text;
 }
 
 /** A semicolon ends a sentence too, because headlines and lists of risks join unrelated ones with it. */

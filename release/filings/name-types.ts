@@ -8,7 +8,7 @@ const getEnglishWords = once(() => new Set<string>(englishWords));
 const CODE = /^(?:m?[A-Z][A-Za-z]?[A-Z]{1,4}x?-?\d{2,6}[A-Za-z]{0,2}(?:-\d{2,3}|-[A-Z]{1,2}x)?)$/;
 /** Targets, pathogens, isotopes, fiscal years and rating scales have the shape of a code. */
 const NON_MEDICINE_CODE =
-  /^(?:COVID|AAV|KRAS\w|CD|IL|HPV|PCV|CLDN|FGF|TP|CYP|PSMA|FY|CY|ICD|HAMD|MADRS|EASI|PASI|ACR|SF|EX|NDA|BLA)-?\d/;
+  /^(?:COVID|AAV|KRAS\w|CD|IL|HPV|PCV|CLDN|FGF|TP(?=53)|CYP|PSMA|FY|CY|ICD|HAMD|MADRS|EASI|PASI|ACR|SF|EX|NDA|BLA)-?\d/;
 
 /** A short form such as "velta-cel" serves as a code. */
 const SHORT_FORM = /^[A-Za-z][a-z]{1,5}-(?:cel|vec|z)$/;
@@ -28,16 +28,17 @@ const INN_STEM = new RegExp(
   prone camtiv carbil fentrine nicline caleret pivat degib sertib catib alkib sudil coplan begron
   ciguat netant tibant anserin benazine prazine renone grastim leukin plam luren xian
   tifan entan dopa ditan vancin ectedin pterin pressin melteon elotor panor desemtiv
-  opertin quinone oxalap pamil terol fenacin borole guran clidine eridine`
+  opertin quinone oxalap pamil terol fenacin borole guran clidine eridine capone opride fetol`
     .split(/\s+/)
     .join('|')})$|^cef[a-z]{4,}$`,
 );
 /** Enzymes and genes are named as often for a disease as for its treatment. */
 const WEAK_STEM = /(?:ase|gene|peptide|nucleotide|thermostat)$/;
 const BIOLOGIC_SUFFIX = /(?<=[a-z]{6})-[a-z]{4}$/;
+const LETTER_SUFFIX = /(?<=[A-Z]{6})-[A-Z]$/;
 
 const MEDICAL_TERM_ENDING =
-  /(?:emia|penia|edema|[iu]lar|able|adjuvant|plasia|phrenia|opia|algia|uria|osis|itis|oma|pathy|trophy|ism|ic|al|ive|ory|ed|ing|ous|ly|tion|ector|(?<!ri)s|vulgaris|nodularis)$/;
+  /(?:emia|penia|edema|[iu]lar|able|adjuvant|plasia|phrenia|opia|algia|uria|osis|itis|oma|pathy|therapy|trophy|ism|ic|al|ive|ory|ed|ing|ous|ly|tion|ector|ese|(?<!ri|o)s|vulgaris|nodularis)$/;
 /** Words that the dictionary lacks, and that stand where a name can. */
 const NON_MEDICINE_WORD =
   /^(?:pdufa|nasdaq|adcomm?|europe|european|japan|china|canada|america|january|february|april|june|july|september|october|november|december|duchenne|fabry|pompe|gaucher|dravet|alagille|stargardt)$/;
@@ -54,7 +55,8 @@ export function getEvidentNameType(word: string, isTrademarked: boolean): NameTy
 }
 
 /** The type of a word that stands where the grammar expects a name, or null for an ordinary word. */
-export function getCoinedNameType(word: string): NameType | null {
+export function getCoinedNameType(name: string): NameType | null {
+  const word = name.replace(LETTER_SUFFIX, '');
   const lowerCaseWord = word.toLowerCase();
   if (!word.includes('-') && hasDistinctiveStem(lowerCaseWord)) return 'ingredient';
   const isAbbreviation = /[A-Z]{2}/.test(word) && !/^[A-Z][a-z]{2}|[AEIOUY].*[AEIOUY]/.test(word);

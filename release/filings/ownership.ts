@@ -12,17 +12,19 @@ import type { MedicineName } from './statement';
 const SECTION_LENGTH = 2500;
 /** How far another company's name reaches. */
 const NEIGHBOURHOOD_LENGTH = 400;
-/** A longer document is a quarterly or annual report, which also describes competitors' medicines. */
-const MIN_REPORT_LENGTH = 100_000;
+/** A shorter text is an excerpt, which has no room to show whose medicine it names. */
+const MIN_DOCUMENT_LENGTH = 1500;
 
 const COMPETITION =
-  /\bcompet(?:e|es|ing|itors?|ition|itive (?:landscape|products?))\b|\baware (?:of|that)\b|\benter the (?:\S+ )?market\b|\bother (?:companies|manufacturers)\b|\b(?:additional|other|several|\d+) (?:\S+ ){0,2}?(?:therapies|agents)\b/i;
+  /\bcompet(?:e|es|ing|itors?|ition|itive (?:landscape|products?))\b|\baware (?:of|that)\b|\benter the (?:\S+ )?market\b|\bother (?:companies|manufacturers)\b|(?<!with )\b(?:additional|other|several|\d+) (?:\S+ ){0,2}?(?:therapies|agents)\b/i;
 const PARTNERSHIP =
   /\b(?:partner|collaborat|licens(?:ee|or|ed|ing(?! app))|license agreement|royalt|milestone payment|alliance|subsidiar)/i;
 /** In lower case, "the company" may be whichever was named last. */
 const FIRST_PERSON = /\b(?:[Ww]e|[Oo]ur|[Tt]he Company)\b/;
 const FIRST_PERSON_CLAIM =
   /\b(?:[Oo]ur|Company['’]s) (?!compet)(?:\S+ ){0,3}?\(?(?:s?NDA|s?BLA|[Aa]pplication|partner)|\b(?:[Ww]e|[Tt]he Company) (?:\S+ )?(?:announced|submitted|resubmitted|received|filed)\b/;
+const FORM_8K_COVER = /^CURRENT REPORT\b/m;
+const ANNOUNCEMENT = /\btoday (?:announce|report|provide)|\b(?:announce|report)\w+ today\b/;
 /** Reported speech or action of a subject that the sentence may not name. */
 const THIRD_PERSON =
   /(?<!\b(?:FDA\W*|Agency)) (?:has|had|which|who) (?:\w+ )?(?:announced|disclosed|reported|stated|filed|submitted)\b/;
@@ -50,7 +52,7 @@ export function getOwner(
     ? COMPETITION.test(passage)
     : COMPETITION.test(before + passage + after) ||
       isMedicineSurvey(document, paragraph, names) ||
-      (text.length >= MIN_REPORT_LENGTH && !isClaimedByDocument(document, names));
+      (text.length >= MIN_DOCUMENT_LENGTH && !isClaimedByDocument(document, names));
   if (isInDoubt) return 'unknown';
 
   const context = isClaimed ? passage : paragraph;
@@ -99,7 +101,10 @@ function isMedicineSurvey(
   );
 }
 
-/** Whether more sentences name the medicine beside the filer than beside a competitor. */
+/**
+ * Whether more sentences name the medicine beside the filer than beside a competitor. An
+ * announcement often omits its author, so there it suffices that none names a competitor.
+ */
 function isClaimedByDocument(document: FilingDocument, names: MedicineName[]): boolean {
   const [competitorSentences, otherSentences] = partition(
     uniq(names.flatMap(({ text }) => document.findSentences(text))),
@@ -108,5 +113,16 @@ function isClaimedByDocument(document: FilingDocument, names: MedicineName[]): b
       listOtherCompanies(document, sentence, names).some((name) => !isPartner(document, name)),
   );
   const claims = otherSentences.filter((sentence) => refersToFiler(document, sentence));
-  return claims.length > competitorSentences.length;
+  return (
+    claims.length > competitorSentences.length ||
+    (competitorSentences.length === 0 && isOwnAnnouncement(document))
+  );
+}
+
+/** The body of an 8-K, or a press release by the filer. Slides and periodic reports are neither. */
+function isOwnAnnouncement(document: FilingDocument): boolean {
+  if (FORM_8K_COVER.test(document.text)) return true;
+  return document
+    .findSentences('today')
+    .some((sentence) => ANNOUNCEMENT.test(sentence) && containsCompany(sentence, document.filer));
 }

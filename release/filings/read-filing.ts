@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 
+import { isNameless } from './antecedent';
 import { REVIEW_EXTENSION, type DatePhrase } from './date-phrases';
 import { isExtensionOf } from './extension';
 import { createFilingDocument, type FilingDocument } from './filing-document';
@@ -18,7 +19,6 @@ import {
   type OutcomeStatement,
   type ReportedOutcome,
 } from './statement';
-import { isNameless } from './subject';
 
 interface FilingText {
   company: string;
@@ -93,11 +93,24 @@ function findDueDates(document: FilingDocument, filedDate: CalendarDate): DateMa
     matches.map(({ phrase }) => phrase).filter((phrase) => phrase.isExtension),
     ({ previousDate, date }) => `${previousDate} ${date}`,
   );
-  return matches.filter(({ phrase: { date, isCurrent } }) => {
+  return matches.filter((match) => {
+    const { date, isCurrent } = match.phrase;
     const daysAhead = countDaysBetween(filedDate, date);
-    const isSuperseded = extensions.some((extension) => isExtensionOf(extension, date));
+    const isSuperseded =
+      extensions.some((extension) => isExtensionOf(extension, date)) ||
+      isFollowedByMove(document, match);
     return isCurrent && daysAhead > 0 && daysAhead <= MAX_DAYS_AHEAD && !isSuperseded;
   });
+}
+
+/** The next sentence may move a date by any interval, or without giving the new one. */
+function isFollowedByMove(document: FilingDocument, { phrase, sentenceIndex }: DateMatch): boolean {
+  const nextSentence = document.sentences[sentenceIndex + 1];
+  if (phrase.isExtension || !nextSentence?.continuesParagraph) return false;
+  const [nextPhrase] = document.findDatePhrases(nextSentence.text);
+  return nextPhrase
+    ? nextPhrase.isExtension && nextPhrase.date !== phrase.date
+    : REVIEW_EXTENSION.test(nextSentence.text);
 }
 
 function isFollowedByOutcome(

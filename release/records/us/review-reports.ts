@@ -50,7 +50,7 @@ export function groupReports(reports: DateReport[]): DateReport[][] {
   return Object.values(groupBy(reports, 'date'))
     .flatMap((sameDateReports) => {
       const namedGroups = groupLinkedItems(sameDateReports, (first, second) =>
-        haveSharedName(listReportedNames([first]), listReportedNames([second])),
+        haveSharedName(listFirstWords(first), listFirstWords(second)),
       );
       return groupLinkedItems(namedGroups, areComplementary).flatMap((groups) =>
         groups.every((group) =>
@@ -66,6 +66,11 @@ export function groupReports(reports: DateReport[]): DateReport[][] {
 /** Oldest first. */
 export function sortReports(reports: DateReport[]): DateReport[] {
   return sortBy(reports, 'filing.filedDate', 'filing.url');
+}
+
+/** A headline may shorten a name of two words. */
+function listFirstWords({ names }: DateReport): string[] {
+  return names.map(({ text }) => text.replace(/ .*/, ''));
 }
 
 function listTypedNames(reports: DateReport[]): MedicineName[] {

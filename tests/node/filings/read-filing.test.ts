@@ -1,11 +1,6 @@
 import { extractFilingText } from '@release/filings/filing-text';
-import { readFiling } from '@release/filings/read-filing';
 
-const ACCEPTED = 'The FDA accepted the NDA for veltranib and set a PDUFA date of March 18, 2027.';
-
-const readText = (text) => readFiling({ company: 'Norvane Inc.', filedDate: '2026-09-01', text });
-const readDates = (text) =>
-  readText(text).dates.map(({ names, date }) => `${names[0].text} ${date}`);
+import { ACCEPTED, readDates, readText } from './read-dates';
 
 test.each([
   ['a plain statement', ACCEPTED],
@@ -58,6 +53,24 @@ test.each([
   ['another company in the next bullet', `• ${ACCEPTED} • Aldane announced a new supply deal.`],
   ['a subheading', 'FDA accepts the NDA for veltranib\nFDA sets a PDUFA date of March 18, 2027'],
   ['an abbreviated condition', 'Milestones: veltranib COPD PDUFA date March 18, 2027'],
+  [
+    'words between the application and its subject',
+    'We sent an NDA to the FDA for veltranib. The PDUFA date is March 18, 2027.',
+  ],
+  [
+    "a supplement's purpose",
+    'The FDA accepted an sNDA to update the dosing of veltranib. The PDUFA date is March 18, 2027.',
+  ],
+  [
+    'a sentence between that repeats the medicine',
+    'We filed an NDA for veltranib. It rests on two trials of veltranib. The PDUFA date is March 18, 2027.',
+  ],
+  ['a heading', 'Oral veltranib in gout\n• NDA accepted with a PDUFA date of March 18, 2027'],
+  ['a bullet that starts with the name', '• veltranib nasal spray PDUFA date March 18, 2027'],
+  [
+    'a combination with other therapies',
+    'The NDA for veltranib with other gout therapies has a PDUFA date of March 18, 2027.',
+  ],
 ])('reads the date despite or through %s', (_, text) => {
   expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
 });
@@ -91,7 +104,46 @@ test.each([
   ],
   ['an early approval', 'The FDA approved veltranib ahead of its PDUFA date of March 18, 2027.'],
   ['no medicine', 'The FDA set a PDUFA date of March 18, 2027.'],
-  ['a medicine in another bullet', '• NDA for veltranib filed • PDUFA date of March 18, 2027'],
+  ['a medicine in another bullet', '• Began a trial of veltranib • PDUFA date of March 18, 2027'],
+  ['a planned application above', '• NDA for veltranib planned • PDUFA date of March 18, 2027'],
+  [
+    'a bullet on something else',
+    '• Veltranib in gout • The weekly patch was accepted with a PDUFA date of March 18, 2027',
+  ],
+  ["another cell's label", 'Veltranib: under FDA review in gout QZ: PDUFA March 18, 2027'],
+  [
+    'an application that is only described',
+    'We filed an NDA for veltranib. The NDA for our patch has a PDUFA date of March 18, 2027.',
+  ],
+  [
+    'an application that is only abbreviated',
+    'We filed an NDA for veltranib. The QZL NDA has a PDUFA date of March 18, 2027.',
+  ],
+  [
+    'a sentence between that names another medicine',
+    'We filed an NDA for veltranib. We also filed one on quorzelimab. The PDUFA date is March 18, 2027.',
+  ],
+  [
+    'the end of a name that an excerpt has cut',
+    ' quortemcel) for Gout PDUFA target action date is March 18, 2027.',
+  ],
+  [
+    'an approval in the previous sentence',
+    'The FDA approved the NDA for veltranib. That approval arrived ahead of the PDUFA date of March 18, 2027.',
+  ],
+  [
+    'a date that the next sentence brings forward',
+    `${ACCEPTED} The FDA then set an updated PDUFA date of January 18, 2027.`,
+  ],
+  ['an extension without a date', `${ACCEPTED} In August, the FDA extended the review.`],
+  [
+    'an expected extension',
+    'We expect the assigned PDUFA date of March 18, 2027 for our NDA for veltranib to be extended.',
+  ],
+  [
+    "a lawsuit's account",
+    'The complaint says that we promised a decision on our NDA for veltranib by the March 18, 2027 PDUFA date.',
+  ],
   [
     'either of two medicines',
     'Veltranib and quorzelimab advance, with a PDUFA date of March 18, 2027.',
@@ -184,6 +236,12 @@ test('recognises a brand that only an earlier sentence marks', () => {
   expect(readDates(text)).toEqual(['Veltrana 2027-03-18']);
 });
 
+test('recognises an abbreviation that the filing defines as a medicine', () => {
+  const text =
+    'The BLA for V-TEC has a PDUFA date of March 18, 2027.\nV-TEC is an investigational gel.';
+  expect(readDates(text)).toEqual(['V-TEC 2027-03-18']);
+});
+
 test('does not take a brand of the same ingredient for a synonym', () => {
   expect(readText(`Oldvel® (veltranib) is a tablet.\n${ACCEPTED}`).dates).toMatchObject([
     { names: [{ text: 'veltranib' }] },
@@ -211,6 +269,11 @@ test.each([
   ['Veltragene Quorparvovec', 'Veltragene Quorparvovec'],
   ['VELTRANA XR®', 'VELTRANA XR'],
   ['NV2 in combination with quorzelimab', 'NV2'],
+  ['NVX 47 (veltraprost quorenod)', 'veltraprost quorenod'],
+  ['veltrapedoic acid', 'veltrapedoic acid'],
+  ['VELTRANATM', 'VELTRANA'],
+  ['VLT for the treatment of gout', 'VLT'],
+  ['N204, our investigational vaccine,', 'N204'],
 ])('reads the name in "the BLA for %s" as %s', (subject, expectedName) => {
   expect(readDates(`The BLA for ${subject} has a PDUFA date of March 18, 2027.`)).toEqual([
     `${expectedName} 2027-03-18`,
@@ -226,30 +289,4 @@ test("a study's extension is not a review's", () => {
 test("another company's extension is not kept as an unnamed one", () => {
   const text = 'Aldane announced a delay. The FDA extended the PDUFA date to March 18, 2027.';
   expect(readText(text).unnamedExtensions).toEqual([]);
-});
-
-describe('in a quarterly or annual report', () => {
-  const FILLER = `Sales rose${' again'.repeat(100)}.\n`.repeat(200);
-  const BY_ALDANE =
-    'Aldane announced that its NDA for veltranib has a PDUFA date of March 18, 2027.';
-  const readReport = (introduction, passage) => readDates(`${introduction}\n${FILLER}${passage}`);
-
-  test.each([
-    ['a medicine that it claims elsewhere', 'Veltranib is our lead candidate.', ACCEPTED],
-    ['a partner that it names elsewhere', 'We licensed veltranib to Aldane.', BY_ALDANE],
-  ])('reads the date of %s', (_, introduction, passage) => {
-    expect(readReport(introduction, passage)).toEqual(['veltranib 2027-03-18']);
-  });
-
-  test.each([
-    ['a medicine that it never claims', 'Veltranib is a tablet. '.repeat(9), ACCEPTED],
-    ["a competitor's partner", 'We watch veltranib. Bexar licensed it to Aldane.', BY_ALDANE],
-    [
-      'a medicine in a lawsuit',
-      'Aldane’s veltranib is a tablet. We say veltranib infringes.',
-      ACCEPTED,
-    ],
-  ])('takes no date of %s', (_, introduction, passage) => {
-    expect(readReport(introduction, passage)).toEqual([]);
-  });
 });

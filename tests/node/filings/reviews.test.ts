@@ -51,6 +51,12 @@ test('a filing makes a pending entry with its sentence and link', () => {
   ]);
 });
 
+test('a name of two words and its first word with the same date make one entry', () => {
+  const text =
+    'Veltranib PDUFA date: June 20, 2024\nOur NDA for veltranib quorenod has a PDUFA date of June 20, 2024.';
+  expect(listDueDates({ filings: [buildFiling('2023-10-20', text)] })).toEqual(['2024-06-20']);
+});
+
 describe('moves', () => {
   test.each([
     'The FDA extended the PDUFA date for veltranib from June 20, 2024 to September 20, 2024.',

@@ -1,0 +1,50 @@
+import { ACCEPTED, readDates } from './read-dates';
+
+const FILLER = `Sales rose${' again'.repeat(100)}.\n`.repeat(5);
+
+describe('in a quarterly or annual report', () => {
+  const BY_ALDANE =
+    'Aldane announced that its NDA for veltranib has a PDUFA date of March 18, 2027.';
+  const readReport = (introduction, passage) => readDates(`${introduction}\n${FILLER}${passage}`);
+
+  test.each([
+    ['a medicine that it claims elsewhere', 'Veltranib is our lead candidate.', ACCEPTED],
+    ['a partner that it names elsewhere', 'We licensed veltranib to Aldane.', BY_ALDANE],
+  ])('reads the date of %s', (_, introduction, passage) => {
+    expect(readReport(introduction, passage)).toEqual(['veltranib 2027-03-18']);
+  });
+
+  test.each([
+    ['a medicine that it never claims', 'Veltranib is a tablet. '.repeat(9), ACCEPTED],
+    ["a competitor's partner", 'We watch veltranib. Bexar licensed it to Aldane.', BY_ALDANE],
+    [
+      'a medicine in a lawsuit',
+      'Aldane’s veltranib is a tablet. We say veltranib infringes.',
+      ACCEPTED,
+    ],
+  ])('takes no date of %s', (_, introduction, passage) => {
+    expect(readReport(introduction, passage)).toEqual([]);
+  });
+});
+
+test('takes no date from slides that never claim the medicine', () => {
+  expect(readDates(`Norvane overview\n${FILLER}${ACCEPTED}`)).toEqual([]);
+});
+
+test("takes no date from another company's press release", () => {
+  expect(readDates(`Aldane today reported results.\n${FILLER}${ACCEPTED}`)).toEqual([]);
+});
+
+describe.each([
+  ["the filer's press release", 'Norvane today reported results.'],
+  ['an 8-K', 'Form 8-K\nCURRENT REPORT'],
+])('in %s', (_, opening) => {
+  test('reads the date of a medicine that it ties to no company', () => {
+    expect(readDates(`${opening}\n${FILLER}${ACCEPTED}`)).toEqual(['veltranib 2027-03-18']);
+  });
+
+  test('takes no date of a medicine that it ties to another company elsewhere', () => {
+    const text = `${opening}\nAldane’s veltranib is a tablet.\n${FILLER}${ACCEPTED}`;
+    expect(readDates(text)).toEqual([]);
+  });
+});
