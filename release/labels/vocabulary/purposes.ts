@@ -50,7 +50,8 @@ export const PURPOSE_TERMS: Term[] = [
      decrease the risk, reduction in the risk, reduction of the risk, reduction in risk,
      reduction of risk, reduce the combined risk, reduce the incidence, reducing the incidence,
      decrease the incidence, reduction in the incidence, reduction of the incidence, reduce the rate,
-     decrease the rate, reduction in the occurrence, reduce recurrence, reduce the recurrence`,
+     decrease the rate, reduction in the occurrence, reduce recurrence, reduce the recurrence,
+     decrease the recurrence`,
   ),
   {
     label: 'the risk',

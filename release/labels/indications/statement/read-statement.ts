@@ -52,10 +52,10 @@ function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
 /** Reads stems and items as one sentence. Items without a conjunction take that of their list. */
 function readSegments(text: string, segments: Segment[], heading?: Segment): Statement {
   const conjunction = segments.some((each) => each.text.endsWith(' and')) ? 'and' : 'or';
-  const words = segments.reduce<Keyword[]>((joined, segment, index) => {
+  const words = flatMap(segments, (segment, index) => {
     const kind = index === 0 || segments[index - 1]?.isStem ? 'item' : 'conjunction';
-    return joined.concat(createKeyword(kind, segment, conjunction), segment.words);
-  }, []);
+    return [createKeyword(kind, segment, conjunction)].concat(segment.words);
+  });
   const phrases = words.length > MAX_WORD_COUNT ? [] : splitPhrases(words);
   const purposes = heading?.words.filter(({ kind }) => kind === 'purpose') ?? [];
   assignRoles(phrases, !purposes.every(isTreatment));

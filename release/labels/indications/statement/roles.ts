@@ -52,6 +52,8 @@ function refineRole(phrase: Phrase): Role {
   // In "a fall in X", X is the complement of an unknown noun.
   const isComplement = governor.holds('unknown') && governor.hasRole('unread', 'context');
   if (isComplement && phrase.hasRole('context', 'aspect')) return 'unread';
+  // "After the birth of an infant" names no patients.
+  if (role === 'patients' && link === 'of' && governor.link === 'setting') return 'unread';
   // "Treatment of gout to reduce pain" adds only an outcome.
   if (role === 'aim' && !governor.awaitsObject && isTreatment(purpose)) return 'unread';
   // In "prevention of A; B", B may be a use of its own.
