@@ -22,7 +22,7 @@ export const PREPOSITION_TERMS: Term[] = [
      with a confirmed diagnosis of, with confirmed diagnosis of, following surgery of,
      following resection of, following tumour resection of, following complete resection of,
      following complete gross resection of, after resection of, after complete resection of,
-     upon detection of`,
+     upon detection of, with a clinical diagnosis of`,
   ),
   { label: 'for' },
   { label: 'to' },
@@ -108,7 +108,8 @@ export const ASIDE_TERMS: Term[] = [
      confirmed by, severe enough, lasting, persisting, remaining, originating, located,
      limited to, confined to, managed, maintained, stabilised, needing, needed, seeking,
      undertaking, selected for, undergo, New York Heart Association, NYHA, born, diagnosed by,
-     brought on by, admitted for, experienced by`,
+     brought on by, admitted for, experienced by, extending, insufficiently controlled on,
+     insufficiently controlled with, insufficiently controlled by`,
   ),
 ];
 
@@ -138,7 +139,8 @@ export const FILLER_TERMS: Term[] = [
      or less, or later, or equal to, more than, less than, greater than, of age, aged, weighing,
      with a body weight of, with a body weight, with body weight, with a weight of, and weighing,
      and weigh, one, two, three, in order, and bodyweight, and body weight, bodyweight, orally,
-     topically, intravenously, gene, cytogenetic abnormality, been`,
+     topically, intravenously, gene, cytogenetic abnormality, been, of reproductive potential,
+     of reproductive age, of childbearing potential`,
   ),
   { label: 'anti', requiredContext: '[^.]{0,120}antibody.positive' },
   { label: '.', synonyms: [':', '•', '+', '(', ')', '[', ']'] },

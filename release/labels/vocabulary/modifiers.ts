@@ -18,7 +18,8 @@ export const MODIFIER_TERMS: Term[] = [
      decompensated fatal nonfatal painful high higher low intermediate poor risk grade well
      differentiated measurable residual resected resistant multidrug responsive sensitive
      dependent elevated increased reduced normal abnormal excess adverse worsening developing
-     integral healed emetogenic repeat select`,
+     integral healed emetogenic repeat select important unexplained imminent differential
+     antineoplastic irresectable`,
   ),
   // Certainty and selection
   defineWords(
@@ -53,7 +54,8 @@ export const MODIFIER_TERMS: Term[] = [
      suspected deleterious, B-cell, stand-alone, confirmed or suspected, known or suspected,
      definite or suspected, proven or suspected, suspected or confirmed, suspected or proven,
      suspected or known, proven or strongly suspected, homozygous for, heterozygous for,
-     WHO functional, wild-type, early onset, late onset, non-progressing`,
+     WHO functional, wild-type, early onset, late onset, non-progressing,
+     insufficiently controlled, sexually acquired, genetically determined`,
   ),
 ];
 
@@ -108,6 +110,6 @@ export const RESTRICTOR_TERMS: Term[] = [
      enhanced digital subtraction epidermoid lepromatous pneumonic septicaemic inhalational
      postencephalitic watery solid clear cavitary nonobstructive enhancing uninhibited reflex
      extrapulmonary prosthetic valve tonic clonic progressing multinodular involutional
-     polymicrobial manic`,
+     polymicrobial manic infiltrative conductive extravascular gastroduodenal`,
   ),
 ];

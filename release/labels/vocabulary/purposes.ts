@@ -1,7 +1,7 @@
 import { defineMeanings, defineTerm, type Term } from './term';
 
 /** The usual purpose, which needs no badge. */
-export const TREATMENT = 'Treatment';
+const TREATMENT = 'Treatment';
 /** A change that the medicine brings about. It keeps the purpose before it: "prophylaxis to reduce". */
 export const EFFECT = 'Effect';
 
@@ -27,7 +27,7 @@ export const PURPOSE_TERMS: Term[] = [
     TREATMENT,
     `treat, treating, manage, managing, relief, relieve, relieves, relieving, palliation,
      alleviation, alleviate, alleviating, amelioration, correction, correct, healing, eradication, eradicate,
-     cures, resolution, control, controlling`,
+     rescue treatment, cures, resolution, control, controlling`,
   ),
   defineTerm(
     EFFECT,
@@ -51,7 +51,7 @@ export const PURPOSE_TERMS: Term[] = [
      reduction of risk, reduce the combined risk, reduce the incidence, reducing the incidence,
      decrease the incidence, reduction in the incidence, reduction of the incidence, reduce the rate,
      decrease the rate, reduction in the occurrence, reduce recurrence, reduce the recurrence,
-     decrease the recurrence`,
+     decrease the recurrence, decrease the incidence and duration`,
   ),
   {
     label: 'the risk',

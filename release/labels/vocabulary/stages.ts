@@ -63,6 +63,7 @@ export const SEVERITY_TERMS: Term[] = [
     ],
   },
   { label: 'Moderately severe' },
+  { label: 'Moderately severe to severe' },
   { label: 'Moderate to moderately severe' },
   { label: 'Severe or life-threatening' },
   { label: 'Severe' },

@@ -36,6 +36,11 @@ describe('a noun group', () => {
 describe('a condition is not shown as treated', () => {
   test.each([
     ['after an unknown verb and its patients', 'to sedate patients with gout.', []],
+    [
+      'in a use that names only its setting',
+      'before surgery in men with gout.',
+      ['Before surgery', 'In gout', 'Men'],
+    ],
     ['when only its flares are prevented', 'to prevent flares of eczema.', ['In eczema']],
     [
       'as the second of two that the patients have',

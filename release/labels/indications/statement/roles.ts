@@ -87,7 +87,8 @@ export function assignRoles(phrases: Phrase[], hasOtherPurpose: boolean): void {
     phrase.role = isLoose ? 'unread' : findRole(phrase.governor, phrase.link, phrase.head);
     phrase.purpose = findPurpose(phrase, phrases[index - 1]);
     phrase.role = refineRole(phrase);
-    hasOtherPurpose ||= !isTreatment(phrase.purpose);
+    const opensWithSetting = phrase.startsItem && phrase.link === 'setting';
+    hasOtherPurpose ||= opensWithSetting || !isTreatment(phrase.purpose);
     phrase.isTreated = isTreated(phrase, hasOtherPurpose);
     if (phrase.role === 'object' && phrase.condition && !phrase.isTreated) phrase.role = 'context';
     const namesObject = phrase.isTreated || phrase.hasRole('object', 'unread', 'digression');

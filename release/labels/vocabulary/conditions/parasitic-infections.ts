@@ -71,7 +71,11 @@ export const PARASITIC_INFECTION_TERMS: ConditionTerm[] = [
     parents: ['Malaria'],
     synonyms: ['Plasmodium vivax malaria', 'P. vivax malaria'],
   },
-  { label: 'Scabies', parents: ['Parasitic infections'], synonyms: ['Sarcoptes scabiei'] },
+  {
+    label: 'Scabies',
+    parents: ['Parasitic infections'],
+    synonyms: ['Sarcoptes scabiei', 'infestation with Sarcoptes scabiei'],
+  },
   { label: 'Toxoplasmosis', parents: ['Parasitic infections'] },
   {
     label: 'Toxoplasmic encephalitis',

@@ -154,6 +154,11 @@ export const VIRAL_INFECTION_TERMS: ConditionTerm[] = [
     synonyms: ['respiratory syncytial virus infection'],
     abbreviations: ['RSV'],
   },
+  {
+    label: 'RSV lower respiratory tract disease',
+    parents: ['Respiratory syncytial virus'],
+    synonyms: ['respiratory syncytial virus lower respiratory tract disease'],
+  },
   { label: 'Rotavirus', parents: ['Viral infections'] },
   { label: 'Rotavirus gastroenteritis', parents: ['Rotavirus', 'Gastroenteritis'] },
   { label: 'Rubella', parents: ['Viral infections'], synonyms: ['German measles'] },
