@@ -31,6 +31,7 @@ export const DISEASES_BY_MANIFESTATION: Record<string, string[]> = {
   Splenomegaly: ['Myelofibrosis'],
   'Vasomotor symptoms': ['Menopause'],
   'Visual impairment': ['Macular oedema', 'Retinal vein occlusion', 'Choroidal neovascularisation'],
+  'Walking impairment': ['Multiple sclerosis'],
   'Weight management': ['Obesity', 'Overweight'],
 };
 

@@ -140,7 +140,7 @@ export const FILLER_TERMS: Term[] = [
      with a body weight of, with a body weight, with body weight, with a weight of, and weighing,
      and weigh, one, two, three, in order, and bodyweight, and body weight, bodyweight, orally,
      topically, intravenously, gene, cytogenetic abnormality, been, of reproductive potential,
-     of reproductive age, of childbearing potential`,
+     of reproductive age, of childbearing potential, detectable`,
   ),
   { label: 'anti', requiredContext: '[^.]{0,120}antibody.positive' },
   { label: '.', synonyms: [':', '•', '+', '(', ')', '[', ']'] },

@@ -19,7 +19,7 @@ export const MODIFIER_TERMS: Term[] = [
      differentiated measurable residual resected resistant multidrug responsive sensitive
      dependent elevated increased reduced normal abnormal excess adverse worsening developing
      integral healed emetogenic repeat select important unexplained imminent differential
-     antineoplastic irresectable`,
+     antineoplastic irresectable thrombolytic`,
   ),
   // Certainty and selection
   defineWords(
@@ -110,6 +110,6 @@ export const RESTRICTOR_TERMS: Term[] = [
      enhanced digital subtraction epidermoid lepromatous pneumonic septicaemic inhalational
      postencephalitic watery solid clear cavitary nonobstructive enhancing uninhibited reflex
      extrapulmonary prosthetic valve tonic clonic progressing multinodular involutional
-     polymicrobial manic infiltrative conductive extravascular gastroduodenal`,
+     polymicrobial manic infiltrative conductive extravascular gastroduodenal polyarthritic`,
   ),
 ];

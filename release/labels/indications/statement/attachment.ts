@@ -20,9 +20,9 @@ function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase 
   if (last === object || isPair || last.role === 'digression') return last;
   const isRepeated = condition?.label === object.condition?.label && conjunction !== ',';
   const followsOrganism = last.link === 'cause' && !last.condition && areAlike(phrase, object);
-  const followsExamples = last.link === 'example' && last.conjunction === 'and' && !last.condition;
-  const isListOpen = last.parallel ? followsExamples : object.conjunction === ',';
-  if (conjunction === ', and' && isListOpen) return object;
+  const hasOwnPatients = next?.head === 'person' && last.governor.hasRole('unread', 'patients');
+  const isListOpen = object.conjunction === ',' && !last.parallel;
+  if (conjunction === ', and' && (isListOpen || (hasOwnPatients && !last.condition))) return object;
   if (last.role === 'patients' || isRepeated || followsOrganism) return object;
   if (conjunction === ';') return last.condition && !object.parallel ? undefined : object;
   const mayBeUse = object.parallel || (next?.hasLink('cause', 'association') && !next.conjunction);

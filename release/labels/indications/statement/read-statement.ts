@@ -88,14 +88,15 @@ function applyHeading(text: string, statement: Statement, heading: Segment): voi
     qualifiers.push(...readSegments(text, [heading]).qualifiers.filter(isAge));
   const { purpose } = phrases.at(-1) ?? {};
   const hasUse = phrases.some((each) => each.hasRole('aim', 'patients', 'manner'));
-  if (!hasUse || namesCondition(statement)) return;
+  if (!hasUse || statement.conditions[0] || (purpose && namesCondition(statement))) return;
   // "Glycaemic control", "with active disease" and "infections due to cocci" leave the name open.
   const { role, head, governor, words } = phrases.find(({ awaitsObject }) => !awaitsObject) ?? {};
   const isOfPatients = governor?.role === 'patients' && (role !== 'object' || head === 'disease');
-  const isUnnamed = !words || head === 'measure' || isOfPatients;
+  const hasMeasure = phrases.some((each) => each.head === 'measure' && each.role === 'object');
+  const isUnnamed = !words || isOfPatients || hasMeasure;
   statement.conditions = readSegments(text, [heading])
     .conditions.filter(({ name }) => isUnnamed || isNarrower(name, words.at(-1)?.label ?? ''))
-    .filter((condition) => condition.purpose || isTreatment(purpose));
+    .filter((each) => each.purpose || (isTreatment(purpose) && !namesCondition(statement)));
 }
 
 /** An item with a subject of its own, known or not, takes no condition from an earlier passage. */

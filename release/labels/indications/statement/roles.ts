@@ -23,7 +23,7 @@ function namesOtherUse(phrase: Phrase | undefined, isNested = false): boolean {
   if (!phrase) return false;
   const { head, startsItem, conjunction, connective, next } = phrase;
   const isUse = phrase.hasLink('for', 'to', 'as') && !/\w/.test(conjunction);
-  if (head === 'purpose' && (isUse || startsItem)) return true;
+  if (head === 'purpose' && (isUse || startsItem)) return !isNested || !!next;
   if (isUse && (head === 'condition' || (head === 'unknown' && !isNested))) return true;
   const opensAside = !!connective && connective.kind !== 'preposition';
   const isPartner = phrase.holds('regimen') && next?.head !== 'purpose';

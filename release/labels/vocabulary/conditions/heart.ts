@@ -7,6 +7,7 @@ export const HEART_TERMS: ConditionTerm[] = [
     parents: ['Acute coronary syndrome'],
     synonyms: ['heart attack', 'myocardial infarct'],
   },
+  { label: 'Suspected myocardial infarction', parents: ['Myocardial infarction'] },
   { label: 'Non-Q-wave myocardial infarction', parents: ['Myocardial infarction'] },
   {
     label: 'Non-ST-elevation myocardial infarction',

@@ -4,7 +4,11 @@ export const NEUROLOGICAL_TERMS: ConditionTerm[] = [
   { label: 'Cerebral oedema', synonyms: ['brain oedema'] },
   { label: 'Cognitive impairment', synonyms: ['cognitive decline', 'cognitive dysfunction'] },
   { label: 'Mild cognitive impairment', parents: ['Cognitive impairment'] },
-  { label: 'Dementia' },
+  {
+    label: 'Walking impairment',
+    synonyms: ['walking disability', 'improvement of walking', 'improve walking'],
+  },
+  { label: 'Dementia', parents: ['Cognitive impairment'] },
   {
     label: "Alzheimer's disease",
     parents: ['Dementia'],

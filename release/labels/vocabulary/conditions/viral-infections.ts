@@ -125,6 +125,11 @@ export const VIRAL_INFECTION_TERMS: ConditionTerm[] = [
   { label: 'Avian influenza', parents: ['Influenza'] },
   // A vaccine against A and B strains is for all influenza.
   {
+    label: 'H5N1 influenza',
+    parents: ['Influenza'],
+    synonyms: ['H5N1 subtype of influenza A virus'],
+  },
+  {
     label: 'Influenza A infection',
     parents: ['Influenza'],
     synonyms: ['influenza A virus infection', 'influenza A virus'],
