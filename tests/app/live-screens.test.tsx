@@ -121,6 +121,7 @@ describe('a live list', () => {
       .mockRejectedValueOnce(TIMEOUT)
       .mockResolvedValueOnce(buildPage([{ ...TERMINATED_TRIAL, id: 'NCT2' }]));
     await renderScreen('/trials');
+    fireEvent(await screen.findByText(TRIAL_COPY.record.title), 'endReached');
     await screen.findByText('1 of 2 shown. More could not be loaded');
     fireEvent.press(screen.getByText('Try again'));
     await screen.findByText('Terminated');

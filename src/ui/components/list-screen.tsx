@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import type { ListState } from '@/hooks/list-state';
 import { describeFailure } from '@/services/failure-description';
@@ -10,22 +9,20 @@ import { Caption } from './app-text';
 import { Banner } from './banner';
 import { CardRow } from './card-row';
 import { EmptyState, FailedState, LoadingState, type EmptyStateProps } from './empty-state';
-import { ListCell } from './list-cell';
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './screen';
 import { Column } from './stacks';
 
-// FlashList otherwise fills the first screen two rows at a time, with a layout pass for each pair.
-const MAX_VISIBLE_ROW_COUNT = 16;
-const SCROLLING_DRAW_DISTANCE = 250;
-// In screen heights.
-const INITIAL_END_THRESHOLD = 0.2;
-const SCROLLING_END_THRESHOLD = 2;
+const INITIAL_ROW_COUNT = 7;
+// In screen heights. At the top, where the filters are, a tap redraws little more than it shows.
+const INITIAL_WINDOW = { windowSize: 1, onEndReachedThreshold: 0.2 };
+const SCROLLING_WINDOW = { windowSize: 9, onEndReachedThreshold: 2 };
 
 export interface ListScreenProps<Item> extends ScreenFrameProps {
   /** One line between the controls and the rows. */
   subtitle?: string;
   list: ListState<Item>;
-  getKey: (item: Item) => string;
+  /** For a list whose rows can be deleted. Without it, a new search updates the mounted rows. */
+  getKey?: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
   /** Consecutive items with the same title share a card under that heading. */
   getSectionTitle?: (item: Item) => string;
@@ -66,9 +63,9 @@ export function ListScreen<Item>({
 
   return (
     <ScreenFrame {...frameProps}>
-      <FlashList
+      <FlatList
         data={items}
-        keyExtractor={getKey}
+        keyExtractor={getKey ?? getIndexKey}
         renderItem={({ item, index }) => (
           <CardRow
             sectionTitle={getSectionTitle?.(item)}
@@ -103,14 +100,11 @@ export function ListScreen<Item>({
           </>
         }
         onEndReached={list.loadMore}
-        onEndReachedThreshold={isScrolled ? SCROLLING_END_THRESHOLD : INITIAL_END_THRESHOLD}
-        overrideProps={{ initialDrawBatchSize: MAX_VISIBLE_ROW_COUNT }}
-        // At the top, where the filters are, a tap redraws the visible rows only.
-        drawDistance={isScrolled ? SCROLLING_DRAW_DISTANCE : 0}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        {...(isScrolled ? SCROLLING_WINDOW : INITIAL_WINDOW)}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
-        CellRendererComponent={ListCell}
-        // A new search must start at the top, not follow a row to its new position.
-        maintainVisibleContentPosition={{ disabled: true }}
+        // Android would detach the search field, and close its keyboard, when it scrolls out of view.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={contentPadding}
@@ -118,6 +112,10 @@ export function ListScreen<Item>({
       />
     </ScreenFrame>
   );
+}
+
+function getIndexKey(_item: unknown, index: number): string {
+  return String(index);
 }
 
 function usePullToRefresh(runRefresh: (() => Promise<unknown>) | undefined): {

@@ -45,7 +45,6 @@ export function GroupContent({
       coverage={TEXTS[field].coverage}
       sourceIds={['drugs-fda', 'ema-medicines']}
       list={list}
-      getKey={({ medicine }) => medicine.id}
       renderItem={(member) => (
         <MedicineRow
           medicine={member.medicine}
