@@ -1,7 +1,18 @@
-import { and, between, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  desc,
+  eq,
+  inArray,
+  ne,
+  notExists,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
-import uniq from 'lodash/uniq';
 
 import {
   molecularProfileSchema,
@@ -55,7 +66,7 @@ export async function searchMolecularNames(
     })
     .from(molecularMatches)
     .innerJoin(medicines, eq(medicines.id, medicineId))
-    .where(await buildMatchCondition(database, query))
+    .where(buildMatchCondition(database, query))
     .groupBy(medicineId, isNegative)
     .orderBy(isNegative, desc(sql`max(${kind} = 'target')`), medicines.sortName, medicineId);
   const rows = await (page ? selection.limit(page.limit).offset(page.offset) : selection);
@@ -72,24 +83,20 @@ export async function searchMolecularNames(
   });
 }
 
-async function buildMatchCondition(database: Database, query: string): Promise<SQL | undefined> {
+function buildMatchCondition(database: Database, query: string): SQL | undefined {
   const { searchKey } = molecularNames;
   const { label, kind } = molecularMatches;
   const key = getMolecularKey(query);
   const targetKey = getTargetKey(query);
-  const names = await database
-    .select({ searchKey, label: molecularNames.label })
-    .from(molecularNames)
-    .where(or(between(searchKey, key, key + TERM_UPPER_BOUND), eq(searchKey, targetKey)));
-  const listLabels = (nameKey: string): string[] =>
-    names.filter((name) => name.searchKey === nameKey).map((name) => name.label);
-  const wholeNameLabels = listLabels(key);
-  const targetLabels = listLabels(targetKey);
-  if (wholeNameLabels.length === 0 && targetLabels.length === 0)
-    return inArray(label, uniq(names.map((name) => name.label)));
-  // "KRAS mutation" and "HER2 inhibitor" do not ask for the tumours that lack it.
+  const selectLabels = (nameCondition: SQL | undefined): SQLWrapper =>
+    database.select({ label: molecularNames.label }).from(molecularNames).where(nameCondition);
+  const isPrefixMatch = and(
+    between(searchKey, key, key + TERM_UPPER_BOUND),
+    notExists(selectLabels(inArray(searchKey, [key, targetKey]))),
+  );
   return or(
-    inArray(label, wholeNameLabels),
-    and(inArray(label, targetLabels), ne(kind, 'negativeBiomarker')),
+    inArray(label, selectLabels(or(eq(searchKey, key), isPrefixMatch))),
+    // "KRAS mutation" and "HER2 inhibitor" do not ask for the tumours that lack it.
+    and(inArray(label, selectLabels(eq(searchKey, targetKey))), ne(kind, 'negativeBiomarker')),
   );
 }
