@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-// Initialised behind the splash screen, instead of by the first toast or sheet.
+// Initialised behind the splash screen, instead of by the first sheet or watchlist row.
 import 'react-native-reanimated';
 
 import { AppShell } from '@/ui/shell/app-shell';

@@ -12,7 +12,7 @@ import { EmptyState, FailedState, LoadingState, type EmptyStateProps } from './e
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './screen';
 import { Column } from './stacks';
 
-const INITIAL_ROW_COUNT = 7;
+const DEFAULT_INITIAL_ROW_COUNT = 7;
 // In screen heights. At the top, where the filters are, a tap redraws little more than it shows.
 const INITIAL_WINDOW = { windowSize: 1, onEndReachedThreshold: 0.2 };
 const SCROLLING_WINDOW = { windowSize: 9, onEndReachedThreshold: 2 };
@@ -32,6 +32,8 @@ export interface ListScreenProps<Item> extends ScreenFrameProps {
   renderSectionAccessory?: (item: Item) => ReactNode;
   /** Drawn under a section's title, from the section's first item. */
   renderSectionDetail?: (item: Item) => ReactNode;
+  /** The rows that fill the screen, for a list of tall rows. */
+  initialRowCount?: number;
   /** Drawn after the last row. */
   listFooter?: ReactNode;
   /** Null when an empty list needs no explanation. */
@@ -48,6 +50,7 @@ export function ListScreen<Item>({
   getSectionKey,
   renderSectionAccessory,
   renderSectionDetail,
+  initialRowCount = DEFAULT_INITIAL_ROW_COUNT,
   listFooter,
   emptyState,
   onRefresh,
@@ -100,7 +103,7 @@ export function ListScreen<Item>({
           </>
         }
         onEndReached={list.loadMore}
-        initialNumToRender={INITIAL_ROW_COUNT}
+        initialNumToRender={initialRowCount}
         {...(isScrolled ? SCROLLING_WINDOW : INITIAL_WINDOW)}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         // Android would detach the search field, and close its keyboard, when it scrolls out of view.

@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, View } from 'react-native';
 
 import { dismissToast, useToastStore, type Toast } from '@/hooks/toast-store';
 
@@ -10,7 +9,7 @@ import { radii, shadows, sizes, spacing } from '../tokens';
 import { Caption } from './app-text';
 import { IconButton, TextButton } from './button';
 
-const ENTRANCE_MILLISECONDS = 180;
+const FADE_IN = { toValue: 1, duration: 180, useNativeDriver: true };
 
 export function ToastHost({ bottomInset }: { bottomInset: number }): ReactNode {
   const toast = useToastStore((state) => state.toast);
@@ -20,6 +19,9 @@ export function ToastHost({ bottomInset }: { bottomInset: number }): ReactNode {
 /** Every screen of the stack has a host, and only the top one draws the toast. */
 function ToastView({ toast, bottomInset }: { toast: Toast; bottomInset: number }): ReactNode {
   const styles = useStyles();
+  // An entering animation of Reanimated would load all of its presets during the tap.
+  const [opacity] = useState(() => new Animated.Value(0));
+  useEffect(() => Animated.timing(opacity, FADE_IN).start(), [opacity]);
   if (!useIsFocused()) return null;
   const { message, action } = toast;
 
@@ -30,11 +32,7 @@ function ToastView({ toast, bottomInset }: { toast: Toast; bottomInset: number }
 
   return (
     <View style={[styles.host, { bottom: bottomInset + spacing.lg }]}>
-      <Animated.View
-        role="alert"
-        entering={FadeInDown.duration(ENTRANCE_MILLISECONDS)}
-        style={styles.toast}
-      >
+      <Animated.View role="alert" style={[styles.toast, { opacity }]}>
         <Caption color="background" style={styles.message}>
           {message}
         </Caption>

@@ -11,7 +11,6 @@ import { useCellGeneRecords, useCriticalEntries } from '@/hooks/use-reference-li
 import { useCheckTimes } from '@/hooks/use-refresh';
 import { useRemovedEntries } from '@/hooks/use-removed-entries';
 import { useSavedFilters } from '@/hooks/use-saved-filters';
-import { useTargetSearch } from '@/hooks/use-target-search';
 import { useToday } from '@/hooks/use-today';
 import { DEFAULT_FILTERS } from '@/models/list-filters';
 import {
@@ -79,6 +78,5 @@ function ShortQueryPreloader(): null {
   useRecordCount(REGISTER_MISMATCH_QUERY);
   useCheckTimes();
   useMissingNovelYears();
-  useTargetSearch(DEFAULT_FILTERS.targets.search);
   return null;
 }

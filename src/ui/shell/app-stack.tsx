@@ -15,11 +15,13 @@ import { darkColors, headerTypography, type Colors } from '../tokens';
 import { RenderErrorScreen } from './error-screens';
 import { FIXED_HEADERS } from './fixed-headers';
 
+// The system's button is absent on a screen opened by a link, and acts twice on a double tap.
+const BACK_BUTTON = <IconButton label="Back" icon="back" onPress={goBack} />;
 const HEADER_OPTIONS: NativeStackNavigationOptions = {
   title: '',
   headerTitleStyle: headerTypography,
-  // The system's button is absent on a screen opened by a link, and acts twice on a double tap.
-  headerLeft: () => <IconButton label="Back" icon="back" onPress={goBack} />,
+  // A constant element is not rendered again with each change of the stack.
+  headerLeft: () => BACK_BUTTON,
 };
 
 /** The app's one navigator. A screen without a fixed header passes `title` and `actions` to its frame. */

@@ -28,5 +28,6 @@ export const FIXED_HEADERS: Record<string, NativeStackNavigationOptions> = {
 };
 
 function createFilterHeader(screen: FilterScreen, title: string): NativeStackNavigationOptions {
-  return { title, headerRight: () => <SavedFiltersButton screen={screen} /> };
+  const button = <SavedFiltersButton screen={screen} />;
+  return { title, headerRight: () => button };
 }

@@ -31,7 +31,7 @@ export function TargetSearchContent({
     <ReleaseListScreen
       coverage="Authorised medicines whose label is available in Twindocket. Others may name the same target."
       sourceIds={['eu-labels', 'us-labels']}
-      list={list}
+      list={isSearching ? list : { ...list, items: [], loadMore: undefined }}
       getSectionTitle={({ group }) => GROUP_TITLES[group]}
       renderItem={({ medicine, matches }) => (
         <SelectableMedicineRow medicine={medicine} tags={matches.map(getMatchTag)} />

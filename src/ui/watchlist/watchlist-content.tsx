@@ -28,6 +28,8 @@ import { WatchItemRow } from './watch-item-row';
 import { WatchedMedicineRow } from './watched-medicine-row';
 
 const PRIVACY_TEXT = 'Your watchlist is kept only on this phone';
+// Unseen events make a row about twice as tall.
+const VISIBLE_CHANGED_ROW_COUNT = 4;
 
 type Entry = WatchedMedicine | WatchItem | SavedFilter;
 
@@ -52,10 +54,11 @@ export function WatchlistContent({
   const { device = [], trial = [] } = groupBy(watchlist.items, 'targetType');
   const entries = medicines.items &&
     savedFilters.items && [...medicines.items, ...device, ...trial, ...savedFilters.items];
+  const changedMedicines = medicines.items?.filter(isChanged) ?? [];
   const failedList = [savedFilters, watchlist, medicines, upcomingDates].find(({ error }) => error);
 
   function markAllSeen(): void {
-    const changedIds = (medicines.items ?? []).filter(isChanged).map(({ item }) => item.targetId);
+    const changedIds = changedMedicines.map(({ item }) => item.targetId);
     attemptWrite(() => markSeen(changedIds));
   }
 
@@ -109,6 +112,9 @@ export function WatchlistContent({
         )
       }
       renderItem={renderEntry}
+      initialRowCount={
+        changedMedicines.length >= VISIBLE_CHANGED_ROW_COUNT ? VISIBLE_CHANGED_ROW_COUNT : undefined
+      }
       emptyState={{ icon: 'star', message: 'Nothing saved yet — tap the star on any record.' }}
     >
       {hasSourceLine && (
