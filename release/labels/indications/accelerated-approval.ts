@@ -23,6 +23,8 @@ export function findAcceleratedUses(segments: Segment[]): Map<Segment, Span> {
       if (!stems[0] || first?.stems[0] !== stems[0] || first.headings !== headings) siblings = [];
       siblings.push(segment);
     }
+    // An excluded segment may hide the use that the note is about.
+    if (segment.isExcluded) siblings = [];
     const note = text.includes('ccelerated') && NOTE_PATTERN.exec(text);
     if (!note) continue;
     const uses = siblings.splice(0).slice(/^These|granted for these/.test(text) ? 0 : -1);

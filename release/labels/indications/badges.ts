@@ -4,6 +4,7 @@ import { badgeCategorySchema, type Badge, type Span } from '@/models/label/passa
 import { formatCondition } from '@/models/label/stated-indication';
 
 import { isNarrower } from '../vocabulary/conditions/hierarchy';
+import { isTreatment } from '../vocabulary/purposes';
 import { MAX_EVIDENCE_LENGTH, type Kind } from './keywords/keywords';
 import type { Condition } from './statement/conditions';
 import type { Statement } from './statement/read-statement';
@@ -29,8 +30,10 @@ function introduces(broad: Condition, exact: Condition): boolean {
 
 /** "Pain, including migraine" and "pain or migraine" are for all pain. */
 function covers({ name, label, purpose }: Condition, later: Condition): boolean {
-  if (purpose?.label !== later.purpose?.label) return false;
-  return later.isAlias || label === later.label || isNarrower(later.name, name);
+  if (purpose?.label !== later.purpose?.label && (later.purpose || !isTreatment(purpose)))
+    return false;
+  const isRepeated = name === later.name && later.label.startsWith(label);
+  return later.isAlias || isRepeated || isNarrower(later.name, name);
 }
 
 /** No broad name stands beside an exact one. A name's evidence takes in the next names that it covers. */
@@ -39,7 +42,7 @@ export function selectBadgedConditions({ conditions }: Statement): Condition[] {
   const maxLength = conditions.some(({ label }) => /^Non-/.test(label)) ? 0 : MAX_EVIDENCE_LENGTH;
   const shown: Condition[] = [];
   for (const condition of conditions) {
-    if (conditions.some((other) => introduces(condition, other))) continue;
+    if (!condition.label || conditions.some((other) => introduces(condition, other))) continue;
     const earlier = shown.findLast((each) => covers(each, condition));
     if (!earlier) shown.push({ ...condition });
     else if (condition.end - earlier.start <= maxLength) earlier.end = condition.end;

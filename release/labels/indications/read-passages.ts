@@ -42,7 +42,11 @@ export function readStatements(source: string): PassageReading[] {
     // The evidence of a list stops at an exclusion between its members.
     for (const badge of badges)
       badge.end = selectSpansWithin(badge, ruledOut)[0]?.start ?? badge.end;
-    const approval = group.map((segment) => acceleratedUses.get(segment)).find(Boolean);
+    // Unread patients with a condition may be a second use, and the one that a note is about.
+    const mayHideUse = statement?.phrases.some(
+      ({ head, role, next }) => head === 'person' && role === 'unread' && next?.holds('condition'),
+    );
+    const approval = !mayHideUse && group.map((each) => acceleratedUses.get(each)).find(Boolean);
     if (approval && badges.length > 0)
       badges.push(createBadge('approval', approval, 'Accelerated approval'));
     const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0 };

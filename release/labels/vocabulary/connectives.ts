@@ -2,10 +2,10 @@
 import { defineMeanings, defineTerm, type Term } from './term';
 
 export const CONJUNCTION_TERMS: Term[] = [
-  defineTerm('and', 'as well as'),
-  defineTerm('or', 'and/or'),
-  { label: ', and', synonyms: [', as well as'] },
-  { label: ', or', synonyms: [', and/or'] },
+  { label: 'and', synonyms: ['as well as', 'and,'] },
+  { label: 'or', synonyms: ['and/or', 'or,'] },
+  { label: ', and', synonyms: [', as well as', ', and,'] },
+  { label: ', or', synonyms: [', and/or', ', or,'] },
   { label: ';', synonyms: ['; and', '; or', '; and/or'] },
   { label: ',' },
 ];
@@ -61,7 +61,13 @@ export const EXAMPLE_TERMS: Term[] = [
 export const SETTING_TERMS: Term[] = defineMeanings({
   In: 'in the setting of, in the presence of, during, undergoing, receiving',
   After: 'after, following, undergone, survived',
-  'With a history of': 'history of, with a history of',
+  'With a history of': 'history of, with a history of, have had, has had',
+  'During and after': 'during and after, during and following',
+  'During or after':
+    'during or after, during or following, during and/or after, during and/or following',
+  'Before and during': 'before and during, prior to and during',
+  'Before or during': 'before or during, prior to or during, prior to and/or during',
+  'Before and after': 'before and after, prior to and following, prior to and after',
   Before: 'before, prior to, scheduled to undergo, in preparation for',
   'With or without': 'with or without, with and without',
   'In suspected':
@@ -76,7 +82,8 @@ export const ASSOCIATION_TERMS: Term[] = [
   defineTerm(
     'associated with',
     `in association with, when associated with, secondary to, related to, resulting from,
-     attributable to, as a result of, induced by, accompanying, complicating`,
+     attributable to, as a result of, induced by, accompanying, complicating, as may occur in,
+     that may occur with, which may occur with`,
   ),
 ];
 
@@ -88,6 +95,12 @@ export const CAUSE_TERMS: Term[] = [
 /** Open words about another treatment or a test, in which only ages and biomarkers count. */
 export const ASIDE_TERMS: Term[] = [
   defineTerm('indicated', 'is indicated, are indicated, is also indicated, are also indicated'),
+  // After "with", these are adjectives.
+  {
+    label: 'inadequately controlled',
+    synonyms: ['progressing'],
+    requiredContext: '(?<!with (?:inadequately controlled|progressing))',
+  },
   defineTerm('when', `whenever, where, if, whom, for whom, in whom, for which, in which, provided`),
   defineTerm(
     'at',
@@ -101,15 +114,16 @@ export const ASIDE_TERMS: Term[] = [
      responsive to, unresponsive to, controlled on, controlled by, controlled with, stabilised on,
      suppressed on, eligible for, candidates for, based on, according to, as detected by,
      as determined by, as confirmed by, as measured by, occurring, involving, affecting,
-     produced by, progressing, showing, sufficiently, insufficiently, inadequately, adequately,
-     already, currently, intractable to, sensitive to, susceptible to, amenable to,
-     uncontrolled on, uncontrolled with, uncontrolled by, not, used, using, given, administered,
-     considered, deemed, judged, known to, presenting, accompanied by, complicated by,
-     confirmed by, severe enough, lasting, persisting, remaining, originating, located,
-     limited to, confined to, managed, maintained, stabilised, needing, needed, seeking,
-     undertaking, selected for, undergo, New York Heart Association, NYHA, born, diagnosed by,
-     brought on by, admitted for, experienced by, extending, insufficiently controlled on,
-     insufficiently controlled with, insufficiently controlled by`,
+     produced by, showing, sufficiently, insufficiently, inadequately, adequately, already,
+     currently, intractable to, sensitive to, susceptible to, amenable to, uncontrolled on,
+     uncontrolled with, uncontrolled by, not, used, using, given, administered, considered,
+     deemed, judged, known to, presenting, accompanied by, complicated by, confirmed by,
+     severe enough, lasting, persisting, remaining, originating, located, limited to, confined to,
+     managed, maintained, stabilised, needing, needed, seeking, undertaking, selected for,
+     undergo, New York Heart Association, NYHA, born, diagnosed by, brought on by, admitted for,
+     experienced by, extending, insufficiently controlled on, insufficiently controlled with,
+     insufficiently controlled by, inadequately controlled on, inadequately controlled with,
+     inadequately controlled by`,
   ),
 ];
 
@@ -125,7 +139,7 @@ export const DIGRESSION_TERMS: Term[] = [
      defined as, defined by, as defined by, corresponding to, equivalent to, compared with,
      compared to, than, but, however, although, though, whereas, because, since, producing,
      causing, versus, alternative to, is a, is an, see, up to the time of, mothers of,
-     contacts of, partners of, at risk`,
+     contacts of, partners of, at risk, increase the risk of`,
   ),
 ];
 

@@ -1,4 +1,5 @@
 // The words that may stand before a noun. A noun phrase with any other word is not understood.
+import { toRunningText } from './running-text';
 import { defineTerm, defineWords, type Term } from './term';
 
 /** These leave a name true as it is, so a badge omits them: "acute gout" is `Gout`. */
@@ -19,8 +20,10 @@ export const MODIFIER_TERMS: Term[] = [
      differentiated measurable residual resected resistant multidrug responsive sensitive
      dependent elevated increased reduced normal abnormal excess adverse worsening developing
      integral healed emetogenic repeat select important unexplained imminent differential
-     antineoplastic irresectable thrombolytic`,
+     antineoplastic irresectable thrombolytic profuse impending human cumulative microinvasive
+     small`,
   ),
+  { label: 'inadequately controlled' },
   // Certainty and selection
   defineWords(
     `confirmed documented established proven known definite demonstrated diagnosed evident
@@ -30,7 +33,7 @@ export const MODIFIER_TERMS: Term[] = [
      eligible susceptible miscellaneous common ordinary typical classic classical true
      predominantly deleterious germline somatic biallelic activating sensitising pathogenic
      isolated integral concurrent concomitant immunocompromised induced associated related
-     palpable molecular existing allogenic`,
+     palpable molecular existing allogenic diagnostically`,
   ),
   // Origin
   defineWords(
@@ -46,7 +49,8 @@ export const MODIFIER_TERMS: Term[] = [
      useful sole dual triple combination combined simultaneous passive booster systemic topical
      intravenous intramuscular subcutaneous intrathecal parenteral inhaled help helps
      antiretroviral antiviral supplemental antidiuretic intralesional sublingual transdermal
-     directed intraperitoneal intravesical intravitreal intranasal intradermal additive`,
+     directed intraperitoneal intravesical intravitreal intranasal intradermal additive field day
+     switch`,
   ),
   defineTerm(
     'life-threatening',
@@ -55,9 +59,32 @@ export const MODIFIER_TERMS: Term[] = [
      definite or suspected, proven or suspected, suspected or confirmed, suspected or proven,
      suspected or known, proven or strongly suspected, homozygous for, heterozygous for,
      WHO functional, wild-type, early onset, late onset, non-progressing,
-     insufficiently controlled, sexually acquired, genetically determined`,
+     insufficiently controlled, sexually acquired, genetically determined, in vivo,
+     lesion-directed`,
   ),
 ];
+
+/** Causes and occasions. */
+const CAUSE_WORDS = defineWords(
+  `bacterial viral fungal infectious infective infected secondarily staphylococcal streptococcal
+     enterococcal pneumococcal gonococcal nongonococcal anaerobic septic purulent suppurative
+     nonsuppurative noninfectious allergic nonallergic seasonal perennial immune autoimmune
+     mediated diabetic uraemic cirrhotic noncirrhotic ischaemic thrombotic embolic haemorrhagic
+     neurogenic psychotic traumatic thermal chemical radiation drug steroid corticosteroid
+     glucocorticoid NSAID opioid hormone androgen exercise nutritional metabolic transfusional
+     surgical procedural operative preoperative intraoperative perioperative postoperative
+     postsurgical postpartum obstetric obstetrical gestational maternal fetal neonatal infantile
+     childhood juvenile senile nocturnal nighttime daytime breakthrough orthostatic myopic
+     osteoporotic epileptic post peri intra non Staphylococcus aureus Streptococcus Candida
+     Chlamydia trachomatis Plasmodium falciparum vivax Pseudomonas aeruginosa Mycoplasma cold
+     nosocomial neurobehavioural`,
+);
+
+/** True for a name such as "Fungal keratitis", whose first word the rest of a list may share. */
+export function startsWithCause(condition?: { label: string }): boolean {
+  const [word = ''] = toRunningText(condition?.label ?? '').split(/[ -]/, 1);
+  return word === CAUSE_WORDS.label || !!CAUSE_WORDS.synonyms?.includes(word);
+}
 
 /** These restrict a name to a site, a cause or a variety, so a badge quotes them: `Ocular burns`. */
 export const RESTRICTOR_TERMS: Term[] = [
@@ -79,27 +106,15 @@ export const RESTRICTOR_TERMS: Term[] = [
      pelvic ovary breast prostate testis thyroid pituitary hypothalamic adrenal endocrine
      haematologic rheumatic neoplastic collagen external internal anterior posterior segment
      distal proximal left right bilateral unilateral local regional focal sided serum blood plasma
-     lower`,
+     lower endobronchial lid sclera`,
   ),
-  // Causes and occasions
-  defineWords(
-    `bacterial viral fungal infectious infective infected secondarily staphylococcal streptococcal
-     enterococcal pneumococcal gonococcal nongonococcal anaerobic septic purulent suppurative
-     nonsuppurative noninfectious allergic nonallergic seasonal perennial immune autoimmune
-     mediated diabetic uraemic cirrhotic noncirrhotic ischaemic thrombotic embolic haemorrhagic
-     neurogenic psychotic traumatic thermal chemical radiation drug steroid corticosteroid
-     glucocorticoid NSAID opioid hormone androgen exercise nutritional metabolic transfusional
-     surgical procedural operative preoperative intraoperative perioperative postoperative
-     postsurgical postpartum obstetric obstetrical gestational maternal fetal neonatal infantile
-     childhood juvenile senile nocturnal nighttime daytime breakthrough orthostatic myopic
-     osteoporotic epileptic post peri intra non Staphylococcus aureus Streptococcus Candida
-     Chlamydia trachomatis Plasmodium falciparum vivax Pseudomonas aeruginosa Mycoplasma cold
-     nosocomial neurobehavioural`,
-  ),
+  CAUSE_WORDS,
   // Varieties
   defineTerm(
     'T-cell',
-    'bipolar, bipolar I, bipolar II, minimal change, CCR5-tropic, full-thickness, partial-thickness, Gram-negative, Gram-positive',
+    `bipolar, bipolar I, bipolar II, minimal change, CCR5-tropic, full-thickness,
+     partial-thickness, Gram-negative, Gram-positive, BCG-unresponsive, BCG-refractory,
+     androgen independent, paediatric-onset, juvenile-onset`,
   ),
   defineWords(
     `erosive nonerosive ulcerative nodular pustular bullous plaque hyperkeratotic
@@ -110,6 +125,7 @@ export const RESTRICTOR_TERMS: Term[] = [
      enhanced digital subtraction epidermoid lepromatous pneumonic septicaemic inhalational
      postencephalitic watery solid clear cavitary nonobstructive enhancing uninhibited reflex
      extrapulmonary prosthetic valve tonic clonic progressing multinodular involutional
-     polymicrobial manic infiltrative conductive extravascular gastroduodenal polyarthritic`,
+     polymicrobial manic infiltrative conductive extravascular gastroduodenal polyarthritic
+     obstructing neuronopathic hypocitraturic`,
   ),
 ];

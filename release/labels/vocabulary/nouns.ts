@@ -16,7 +16,7 @@ export const INSTANCE_TERMS: Term[] = [
     `attacks, recurrence, forms, cases, types, subtype, stages, phase, grades, frequency, rate,
      incidence, occurrence, onset, development, precipitation, number, evidence, appearance,
      formation, re-infection, reactivation, transmission, acquisition, virus, infestation, events,
-     reactions, procedures, examinations, behaviours, elevations, levels, diagnosis`,
+     reactions, procedures, examinations, elevations, levels, diagnosis`,
   ),
 ];
 
@@ -27,7 +27,8 @@ export const SYMPTOM_NOUN_TERMS: Term[] = [
     `signs, signs and symptoms, symptom complex, manifestations, exacerbations, flares, crises,
      relapses, remission, progression, severity, duration, clinical response, physical function,
      structural damage, disease activity, lesions, papules, pustules, discomfort, obsessions,
-     compulsions, obsessions and compulsions, binge eating, remission period`,
+     compulsions, obsessions and compulsions, binge eating, remission period, vomiting behaviours,
+     degree`,
   ),
 ];
 
@@ -35,7 +36,7 @@ export const SYMPTOM_NOUN_TERMS: Term[] = [
 export const DISEASE_TERMS: Term[] = [
   defineTerm(
     'disease',
-    'disorders, conditions, states, syndromes, tumours, illness, renal diseases',
+    'disorders, conditions, states, syndromes, tumours, illness, renal diseases, painful shoulder',
   ),
 ];
 
@@ -47,7 +48,8 @@ export const THERAPY_TERMS: Term[] = [
      aid, part, component, option, alternative, substitution, replacement, enzyme replacement,
      supplement, supplementation, indications, situations, settings, programme, chemotherapy,
      antidote, analgesic, anticonvulsant, bronchodilator, disease-modifying, initiation, course,
-     standard of care, anticonvulsant drug, weeks, diet, physical activity`,
+     standard of care, anticonvulsant drug, weeks, diet, physical activity, method,
+     initial therapy`,
   ),
 ];
 

@@ -35,7 +35,11 @@ export const REGIMEN_TERMS: Term[] = [
       'concomitantly',
     ],
   },
-  { label: 'Add-on', synonyms: ['adjunct', 'adjunctive'], requiredContext: '(?<!with adjunctive)' },
+  {
+    label: 'Add-on',
+    synonyms: ['adjunct', 'adjunctive', 'adjunctively'],
+    requiredContext: '(?<!with adjunctive)',
+  },
   { label: 'in addition', meaning: 'Add-on', requiredContext: ' to\\b' },
   {
     label: 'Adjunct to diet',
@@ -45,6 +49,9 @@ export const REGIMEN_TERMS: Term[] = [
       'adjunct to diet and exercise',
       'adjunct to a reduced-calorie diet',
       'adjunct to a low-fat diet',
+      'adjunct in a regimen of weight reduction',
+      'in combination with diet',
+      'in addition to diet',
       'in combination with a reduced-calorie diet',
     ],
   },

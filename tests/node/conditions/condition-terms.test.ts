@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 
 import { createTermMatcher } from '@release/labels/text/term-matcher';
 import { CONDITION_TERMS } from '@release/labels/vocabulary/conditions';
+import { SYMPTOM_NAMES, SYNDROME_NAMES } from '@release/labels/vocabulary/conditions/broad-names';
 import { listAncestors } from '@release/labels/vocabulary/conditions/hierarchy';
 import { NON_CONDITION_TERMS } from '@release/labels/vocabulary/conditions/non-conditions';
 
@@ -26,6 +27,13 @@ describe('the vocabulary of conditions', () => {
         (parent) => !labels.includes(parent),
       ),
     ).toEqual([]);
+  });
+
+  test('lists only conditions as broad names', () => {
+    const labels = CONDITION_TERMS.map(({ label }) => label);
+    expect([...SYMPTOM_NAMES, ...SYNDROME_NAMES].filter((name) => !labels.includes(name))).toEqual(
+      [],
+    );
   });
 
   test('lists the parents of parents as ancestors', () => {

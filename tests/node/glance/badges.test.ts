@@ -88,9 +88,13 @@ test.each([
   [
     'badges the condition that follows a history',
     "adults receiving chemotherapy for melanoma, at the patient's request, for the treatment of anaemia.",
-    ['Anaemia', 'Adults'],
+    ['Anaemia, in certain cases', 'Adults'],
   ],
-  ['reads an item that holds an infinitive', ': Pain, to include migraine.', ['Pain', 'Migraine']],
+  [
+    'reads an item that holds an infinitive',
+    ': Rhinitis, to include sinusitis.',
+    ['Rhinitis', 'Sinusitis'],
+  ],
   [
     'drops an age that a later sentence changes',
     'acne in adults. It can be used in children aged 9 to 14 years.',

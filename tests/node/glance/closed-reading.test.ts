@@ -114,7 +114,7 @@ test('a purpose after the patients makes their condition a context', () => {
   const text =
     'Zorvex is indicated in patients with cirrhosis for short-term use to reduce ascites.';
 
-  expect(readBadgeLabels(text).flat()).toEqual(['Ascites', 'In cirrhosis']);
+  expect(readBadgeLabels(text).flat()).toEqual(['Ascites', 'Reduction', 'In cirrhosis']);
 });
 
 test('"and up to" keeps the start of an age range', () => {

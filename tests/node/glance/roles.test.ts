@@ -36,7 +36,11 @@ test.each([
     'prophylaxis in patients with haemophilia A.',
     ['In haemophilia A'],
   ],
-  ['gives an example of a cause no badge', 'pain such as that due to burns or stroke.', ['Pain']],
+  [
+    'gives an example of a cause no badge',
+    'pain such as that due to burns or stroke.',
+    ['Pain, in certain cases'],
+  ],
   [
     'keeps a cause that stands before the name in the name',
     'HIV-associated lipodystrophy.',
@@ -96,7 +100,7 @@ test.each([
   [
     'does not treat an unrelated item under a condition',
     'oedema in these settings:\n• cirrhosis',
-    ['Oedema'],
+    ['Oedema, in certain cases'],
   ],
 ])('%s', (_, ending, labels) => {
   expect(readBadgeLabels(`${STEM} ${ending}`)).toEqual([labels]);

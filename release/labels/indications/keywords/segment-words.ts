@@ -21,6 +21,7 @@ function addBracket(words: Keyword[], content: Keyword[]): void {
   const isPlain = kinds.every((kind) => !CONNECTIVE_KINDS.includes(kind) || kind === 'example');
   if (isPlain && previous && isKind(previous, [...NOUN, 'restrictor', 'measure']))
     previous.members = content.filter(({ kind }) => kind === 'condition');
+  if (content[0]?.label === 'or' && previous?.ageLimit) words.pop();
   if (kinds.includes('example') || content.some(({ label }) => /^(?:, )?or$/.test(label))) return;
   const qualifiers = content.filter((word) => isKind(word, ['age', 'weight', 'biomarker']));
   if (isPlain && !kinds.includes('unknown') && !kinds.includes('exclusion'))
@@ -42,7 +43,9 @@ function removeSubject(words: Keyword[], verb: Span): Keyword[] {
 function findImpliedConjunction(text: string, word: Keyword, previous?: Keyword): string | null {
   const isAlike = previous?.kind === word.kind && word.kind !== 'unknown';
   if (isAlike && matchFrom(SLASH_PATTERN, text, word.start)) return 'or';
-  const mayEndItem = isKind(previous, ['condition', 'person', 'disease', 'instance']);
+  const followsSite = previous?.kind === 'restrictor' && text[word.start - 2] === ')';
+  const mayEndItem =
+    followsSite || isKind(previous, ['condition', 'person', 'disease', 'instance']);
   const mayStartItem = !isKind(word, ['person', 'disease', 'instance', 'symptom']);
   const isNewItem = mayEndItem && mayStartItem && !CONNECTIVE_KINDS.includes(word.kind);
   return isNewItem && matchFrom(CAPITALISED_PATTERN, text, word.start) ? ';' : null;

@@ -1,31 +1,29 @@
-import { isInfection, listAncestors } from '../../vocabulary/conditions/hierarchy';
+import { isSymptom } from '../../vocabulary/conditions/broad-names';
+import { areAlike, isInfection } from '../../vocabulary/conditions/hierarchy';
 import { findRole } from './grammar';
 import { Phrase } from './phrases';
 
 const ASIDE_LINKS = ['history', 'aside', 'setting', 'association', 'cause'];
-
-/** True for two conditions of one family, such as two infections. */
-function areAlike({ condition: first }: Phrase, { condition: second }: Phrase): boolean {
-  if (!first || !second) return false;
-  const family = [first.label, ...listAncestors(first.label)];
-  return [second.label, ...listAncestors(second.label)].some((name) => family.includes(name));
-}
 
 /** After "A due to B", a condition may continue either list. It joins one only if that is clear. */
 function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase | undefined {
   const { conjunction, condition, next } = phrase;
   // In "patients with A and B", B may only describe the patients.
   const isPair = last.link === 'with' && conjunction === 'and' && !last.parallel;
-  if (last.role === 'object' && isPair && !areAlike(phrase, last)) return undefined;
+  if (last.role === 'object' && isPair && !areAlike(condition, last.condition)) return undefined;
   if (last === object || isPair || last.role === 'digression') return last;
   const isRepeated = condition?.label === object.condition?.label && conjunction !== ',';
-  const followsOrganism = last.link === 'cause' && !last.condition && areAlike(phrase, object);
+  const followsOrganism =
+    last.link === 'cause' && !last.condition && areAlike(condition, object.condition);
   const hasOwnPatients = next?.head === 'person' && last.governor.hasRole('unread', 'patients');
   const isListOpen = object.conjunction === ',' && !last.parallel;
   if (conjunction === ', and' && (isListOpen || (hasOwnPatients && !last.condition))) return object;
   if (last.role === 'patients' || isRepeated || followsOrganism) return object;
   if (conjunction === ';') return last.condition && !object.parallel ? undefined : object;
-  const mayBeUse = object.parallel || (next?.hasLink('cause', 'association') && !next.conjunction);
+  const isNoCause =
+    last.condition && isSymptom(condition?.label) && !isSymptom(last.condition.label);
+  const hasOwnCause = next?.hasLink('cause', 'association') && !next.conjunction;
+  const mayBeUse = object.parallel || isNoCause || hasOwnCause;
   const mayEndList = conjunction === ',' ? mayBeUse : /,/.test(conjunction) && !last.isBare;
   const isAttribute = last.link === 'with' && last.governor === object;
   return last.role === 'context' && !mayEndList && !isAttribute ? last : undefined;
@@ -47,9 +45,10 @@ function findDescription(phrase: Phrase, earlier: Phrase[]): Phrase | undefined 
 
 /** The earlier phrase of the same shape that the conjunction of `phrase` joins it to. */
 export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
-  const { link, head, conjunction, words, opensClause } = phrase;
+  const { link, head, conjunction, words, opensClause, condition } = phrase;
   const last = earlier.findLast((each) => each.head !== 'exclusion' || each.conjunction !== ',');
-  if (link === 'example') return last?.role === 'context' && phrase.condition ? last : undefined;
+  const mayExtend = last?.role === 'context' && areAlike(condition, last.condition ?? condition);
+  if (link === 'example') return mayExtend ? last : undefined;
   // ", aged 6 years or older" describes the same patients.
   const isApposition = conjunction === ',' && (words[0]?.ageLimit || words[0]?.kind === 'weight');
   if (!last || !conjunction || isApposition) return undefined;
@@ -71,15 +70,16 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
 }
 
 /** True when `phrase` opens a use afresh, as does an item that does not describe its stem's object. */
-function startsAfresh(phrase: Phrase, last: Phrase, object?: Phrase): boolean {
+function startsAfresh(phrase: Phrase, last: Phrase, isInClause: boolean, object?: Phrase): boolean {
   const { link, head, startsItem, conjunction } = phrase;
-  // The statement's first purpose counts whatever stands before it.
-  const isFirstAim = !last.purpose && (conjunction === ',' || phrase.hasLink('for', 'to'));
+  // The statement's first purpose counts whatever stands before it, except in "who use A to treat".
+  const isFirstAim =
+    !last.purpose && (conjunction === ',' || link === 'for' || (link === 'to' && !isInClause));
   if (!startsItem) return head === 'purpose' && isFirstAim;
   if (last.role === 'digression') return !object && head === 'purpose';
   if (!object) return !last.awaitsObject || findRole(last, link, head) === 'unread';
   // "The following infections: …" and "psoriasis: plaque psoriasis" list what is treated.
-  const isListed = object.holds('announcement') || areAlike(phrase, object);
+  const isListed = object.holds('announcement') || areAlike(phrase.condition, object.condition);
   const isUnnamed = object.head === 'disease' && (object === last || link === 'none');
   return head === 'purpose' || isUnnamed || (isListed && phrase.hasLink('none', 'in', 'for'));
 }
@@ -89,7 +89,8 @@ export function findGovernor(phrase: Phrase, earlier: Phrase[]): Phrase {
   const last = earlier.findLast((each) => each.head !== 'exclusion');
   if (phrase.parallel || !last) return phrase.parallel?.governor ?? new Phrase();
   const object = earlier.findLast(({ role }) => role === 'object');
-  if (startsAfresh(phrase, last, object))
+  const isInClause = earlier.some((each) => each.opensClause && each.role === 'unread');
+  if (startsAfresh(phrase, last, isInClause, object))
     return Object.assign(new Phrase(), { purpose: last.purpose });
   const isSetOff = phrase.startsItem || phrase.conjunction === ',';
   const isPathogen = phrase.link === 'cause' && isInfection(phrase.condition?.label ?? '');

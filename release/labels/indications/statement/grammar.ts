@@ -72,7 +72,7 @@ const RULES: Rule[] = [
 export const QUALIFIERS_BY_ROLE: Partial<Record<Role, Kind[]>> = {
   manner: ['regimen', 'line'],
   aim: ['regimen', 'line'],
-  object: [...QUALIFIER, 'age', 'population'],
+  object: [...QUALIFIER, 'population'],
   patients: ['biomarker', 'stage', 'line', 'age', 'weight', 'population'],
   context: ['biomarker'],
   criterion: ['biomarker', 'stage', 'line', 'age', 'weight'],

@@ -132,5 +132,7 @@ export function splitPhrases(words: Keyword[]): Phrase[] {
   }
   // A site is part of the name before it: "burns of the skin".
   const isSite = ({ link, head }: Phrase): boolean => link === 'of' && head === 'restrictor';
-  return phrases.filter((each, index) => !isSite(each) || phrases[index - 1]?.head === 'purpose');
+  const takesObject = (each?: Phrase): boolean =>
+    each?.head === 'purpose' || each?.head === 'person';
+  return phrases.filter((each, index) => !isSite(each) || takesObject(phrases[index - 1]));
 }

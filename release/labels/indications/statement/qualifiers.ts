@@ -1,14 +1,18 @@
 import flatMap from 'lodash/flatMap';
 
+import { isNarrower } from '../../vocabulary/conditions/hierarchy';
+import { isTreatment } from '../../vocabulary/purposes';
 import { EITHER_REGIMEN } from '../../vocabulary/regimens';
 import { isKind, joinKeywords, listMembers, type Keyword, type Kind } from '../keywords/keywords';
 import { readContexts } from './conditions';
-import { PERSON, QUALIFIERS_BY_ROLE } from './grammar';
+import { PERSON, QUALIFIER, QUALIFIERS_BY_ROLE } from './grammar';
 import type { Phrase } from './phrases';
 
 const COURSE: Kind[] = ['stage', 'severity', 'line'];
 const UNBADGED: Kind[] = ['modifier', 'restrictor'];
 const SINGLE_KINDS: Kind[] = ['weight', 'severity', 'regimen'];
+// An exclusion errs on the long side, and can run over the next use.
+const SECOND_USE_PATTERN = /,\sor\s.*\b(?:patients|adults|children|women|men)\b/s;
 const ITEM_KINDS: Kind[] = ['condition', 'purpose', 'regimen', ...PERSON];
 
 /** Makes one keyword of each list of adjectives. "Refractory or idiopathic" mixes kinds, and gives none. */
@@ -32,13 +36,18 @@ function joinAlternatives(words: Keyword[]): Keyword[] {
 
 function listOwnQualifiers(phrase: Phrase): Keyword[] {
   const { words, role, link, head, connective, governor, next } = phrase;
-  if (connective && link === 'history' && role !== 'digression') return [connective];
+  // A subgroup's history is not required, and nothing treats a disease that is yet to be prevented.
+  const isOfAll = role !== 'digression' && governor.link !== 'example';
+  if (connective && link === 'history')
+    return isOfAll && isTreatment(phrase.purpose) ? [connective] : [];
   // What follows the last of several conditions may describe that one only.
   const followsList = role === 'criterion' && governor.parallel?.isTreated && link !== 'clause';
   // The exclusion in "stage III where surgery is not possible, or metastatic" hides an alternative.
   const isCase = head === 'stage' && next?.connective?.label === 'when';
   const kinds = QUALIFIERS_BY_ROLE[role];
   if (!kinds || link === 'example' || head === 'unknown' || followsList || isCase) return [];
+  // The stage of what is prevented is not that of the patients.
+  if (role === 'object' && !isTreatment(phrase.purpose) && phrase.holds('stage')) return [];
   const qualifiers = joinAlternatives(words).filter((word) => isKind(word, kinds));
   // "Children aged 2 years and older" is one age.
   const ages = qualifiers.filter(({ kind }) => kind === 'age');
@@ -89,7 +98,8 @@ function findUnsureIndex(phrase: Phrase, itemIndex: number): number {
   const isDistant = parallel.index < index - 1 || (!isBare && parallel.role !== role);
   if (isDistant) return (parallel.parallel ?? parallel).index;
   // What follows a list that no "and" or "or" has closed describes its last member only.
-  if (role === 'object' && phrase.isUnclosed()) return index + 1;
+  const mayBeUse = phrase.head === 'unknown' && !parallel.parallel && conjunction.startsWith(', ');
+  if (role === 'object' && (phrase.isUnclosed() || mayBeUse)) return index + 1;
   // In "in adults and in children who …", the clause may describe the children only.
   const isShared = isBare || link === 'history' || role === 'manner' || phrase.next?.role === 'aim';
   return isShared ? Infinity : index + 1;
@@ -105,11 +115,28 @@ function mayHideItem(phrase: Phrase): boolean {
   return words.some(({ kind }) => kind !== nestedHead && ITEM_KINDS.includes(kind));
 }
 
+/** True for a second word of `kind` that has no badge: "in combination with A or alone". */
+function holdsUnbadgedRival(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boolean {
+  const { role, link, connective, conjunction, words } = phrase;
+  const isUnbadged = (word?: Keyword): boolean =>
+    !keptWords.some(({ label }) => label === word?.label);
+  if (kind === 'line' && link === 'history' && isUnbadged(connective)) return true;
+  const rivalKind = kind === 'history' ? 'line' : kind;
+  if (!words.some((word) => word.kind === rivalKind && isUnbadged(word))) return false;
+  if (rivalKind !== 'line' && rivalKind !== 'regimen')
+    return QUALIFIER.includes(kind) && (conjunction.endsWith('or') || phrase.holds('condition'));
+  // The line or regimen of an earlier treatment is no alternative.
+  const isEarlier =
+    phrase.hasLink('history', 'aside', 'of', 'with') || connective?.label === 'After';
+  return role !== 'unread' || !isEarlier;
+}
+
 /** True when `phrase` holds a word that may be an alternative to the qualifiers of `kind`. */
 function holdsAlternative(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boolean {
   const { role, link, head, governor, conjunction, opensClause, words } = phrase;
   // "In combination with A, unless A is unsafe".
   if (head === 'exclusion') return kind === 'regimen' && governor.role === 'partner';
+  if (holdsUnbadgedRival(phrase, kind, keptWords)) return true;
   const isOption = link === 'as' || (!!conjunction && !(opensClause && conjunction === 'and'));
   if (role === 'unread') return (isOption || PERSON.includes(kind)) && phrase.holds(kind);
   if (role === 'digression')
@@ -121,19 +148,32 @@ function holdsAlternative(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boo
 /** The contexts and qualifiers that hold for every patient, however the conjunctions are read. */
 export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean): Keyword[] {
   const lists: [Phrase, ...Phrase[]][] = [];
-  let [itemIndex, unsureIndex] = [0, phrases.length];
+  let [itemIndex, patientsIndex, unsureIndex] = [0, -1, phrases.length];
   for (const phrase of phrases) {
     if (phrase.startsItem) itemIndex = phrase.index;
-    if (isRunOn && mayHideItem(phrase)) unsureIndex = Math.min(unsureIndex, itemIndex);
+    const [word] = phrase.words;
+    const hidesUse =
+      word?.kind === 'exclusion' && SECOND_USE_PATTERN.test(text.slice(word.start, word.end));
+    if (hidesUse || (isRunOn && mayHideItem(phrase)))
+      unsureIndex = Math.min(unsureIndex, itemIndex);
+    // What stands between two groups of patients may describe either.
+    if (phrase.role === 'patients' && (phrase.holds('age') || phrase.holds('population'))) {
+      if (!phrase.parallel && patientsIndex >= itemIndex && patientsIndex < phrase.index - 1)
+        unsureIndex = Math.min(unsureIndex, patientsIndex + 1);
+      patientsIndex = phrase.index;
+    }
     if (isChoice(phrase)) unsureIndex = Math.min(unsureIndex, findUnsureIndex(phrase, itemIndex));
     if (phrase.parallel?.index === phrase.index - 1 && isChoice(phrase)) lists.at(-1)?.push(phrase);
     else lists.push([phrase]);
   }
-  const treatedNames = phrases.map(({ isTreated, condition }) => isTreated && condition?.label);
+  const treatedNames = phrases.map((each) => (each.isTreated && each.condition?.label) || '');
   const all: Keyword[] = [];
   for (const list of lists) {
-    const isSure = list[0].index < unsureIndex;
-    if (!treatedNames.includes(list[0].condition?.label))
+    const [{ index, condition, opensClause }] = list;
+    const [isSure, name] = [index < unsureIndex, condition?.label];
+    // "Whose cancer is" only refers back to what is treated.
+    const isRestated = name && opensClause && treatedNames.some((each) => isNarrower(each, name));
+    if (!isRestated && !treatedNames.some((each) => each === name))
       all.push(...readContexts(text, list, isSure));
     if (isSure) all.push(...list.slice(1).reduce(addMember, listOwnQualifiers(list[0])));
   }

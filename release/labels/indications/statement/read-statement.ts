@@ -1,5 +1,6 @@
 import flatMap from 'lodash/flatMap';
 import intersection from 'lodash/intersection';
+import remove from 'lodash/remove';
 
 import type { IndicationAge } from '@/models/label/stated-indication';
 
@@ -7,7 +8,7 @@ import { summariseAges } from '../../ages/indication-age';
 import { LEAD_IN } from '../../text/grammar';
 import { compilePattern, matchFrom } from '../../text/patterns';
 import { isNarrower } from '../../vocabulary/conditions/hierarchy';
-import { isTreatment } from '../../vocabulary/purposes';
+import { isTreatment, NON_TREATING_CLASS_PATTERN } from '../../vocabulary/purposes';
 import { createKeyword, isKind, listMembers, type Keyword } from '../keywords/keywords';
 import type { Segment } from '../structure/segments';
 import { listConditions, type Condition } from './conditions';
@@ -58,12 +59,14 @@ function readSegments(text: string, segments: Segment[], heading?: Segment): Sta
   });
   const phrases = words.length > MAX_WORD_COUNT ? [] : splitPhrases(words);
   const purposes = heading?.words.filter(({ kind }) => kind === 'purpose') ?? [];
-  assignRoles(phrases, !purposes.every(isTreatment));
+  const isOtherClass = NON_TREATING_CLASS_PATTERN.test(segments[0]?.clause ?? '');
+  assignRoles(phrases, isOtherClass || !purposes.every(isTreatment));
   const repeatsClause = REPEATED_CLAUSE_PATTERN.test(segments.at(-1)?.clause ?? '');
   const isMultiple = repeatsClause || statesSeveralUses(text, phrases);
   const isRunOn = segments.slice(1).some(({ bullet, startsLine }) => !bullet && !startsLine);
-  const conditions = flatMap(phrases, (phrase) => listConditions(text, phrase));
   const qualifiers = isMultiple ? [] : listQualifiers(text, phrases, isRunOn);
+  const reading = { text, phrases, qualifiers };
+  const conditions = flatMap(phrases, (phrase) => listConditions(phrase, reading));
   return { conditions, qualifiers, age: null, isMultiple, phrases };
 }
 
@@ -72,9 +75,11 @@ function namesCondition({ conditions, qualifiers }: Statement): boolean {
 }
 
 /** Words without a verb of use must open with their use. */
-function opensWithUse(phrases: Phrase[]): boolean {
+function opensWithUse(phrases: Phrase[], { clause, bullet }: Segment): boolean {
   const [first] = phrases;
   if (!first || first.link === 'in') return phrases.some(({ role }) => role === 'aim');
+  // "Patients with gout who are frail may be monitored" is guidance.
+  if (first.role === 'patients' && !bullet && /\b(?:may|can) be\b/.test(clause)) return false;
   const isRead = first.link === 'none' && first.role !== 'unread' && first.conjunction !== ',';
   return isRead || first.hasLink('for', 'to', 'as') || first.next?.role === 'aim';
 }
@@ -93,9 +98,11 @@ function applyHeading(text: string, statement: Statement, heading: Segment): voi
   const { role, head, governor, words } = phrases.find(({ awaitsObject }) => !awaitsObject) ?? {};
   const isOfPatients = governor?.role === 'patients' && (role !== 'object' || head === 'disease');
   const hasMeasure = phrases.some((each) => each.head === 'measure' && each.role === 'object');
-  const isUnnamed = !words || isOfPatients || hasMeasure;
+  const unread = phrases.flatMap((each) => each.words).find(({ kind }) => kind === 'condition');
+  const isUnnamed = (name: string): boolean =>
+    !words || hasMeasure || (isOfPatients && (unread?.label ?? name) === name);
   statement.conditions = readSegments(text, [heading])
-    .conditions.filter(({ name }) => isUnnamed || isNarrower(name, words.at(-1)?.label ?? ''))
+    .conditions.filter(({ name }) => isUnnamed(name) || isNarrower(name, words.at(-1)?.label ?? ''))
     .filter((each) => each.purpose || (isTreatment(purpose) && !namesCondition(statement)));
 }
 
@@ -103,7 +110,8 @@ function applyHeading(text: string, statement: Statement, heading: Segment): voi
 function removeInheritedConditions(statement: Statement, { start }: Segment): void {
   const own = statement.phrases.filter(({ words }) => words[0] && words[0].start >= start);
   const hasSubject = own[0]?.role === 'unread' || own.some(({ role }) => role === 'object');
-  if (hasSubject && own[0]?.hasLink('none', 'cause') && own[0].head !== 'exclusion')
+  const isOwnUse = own[0]?.hasLink('none', 'cause') || own[0]?.role === 'aim';
+  if (hasSubject && isOwnUse && own[0]?.head !== 'exclusion')
     statement.conditions = statement.conditions.filter((condition) => condition.start >= start);
 }
 
@@ -117,15 +125,16 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   if (!first || !uses[0]) return null;
   const headings = first.headings.concat(chain.slice(0, firstIndex)).reverse();
   const statement = readSegments(text, chain.slice(firstIndex), headings[0]);
-  if (!first.verb && !opensWithUse(statement.phrases)) return null;
+  if (!first.verb && !opensWithUse(statement.phrases, first)) return null;
   removeInheritedConditions(statement, uses[0]);
   // In run-on text, a nearer heading may have been missed.
   for (const heading of first.startsLine ? headings : intersection(headings, chain.concat(passage)))
     applyHeading(text, statement, heading);
   // "It can also be given alone" is an option, so that the regimen before it is not required.
+  if (first.hasRegimenRemark) remove(statement.qualifiers, { kind: 'regimen' });
   for (const word of flatMap(passage, ({ role, words }) => (role === 'supplement' ? words : []))) {
     if (!isKind(word, ['age', 'regimen'])) continue;
-    statement.qualifiers = statement.qualifiers.filter(({ kind }) => kind !== word.kind);
+    remove(statement.qualifiers, { kind: word.kind });
     if (word.label === 'All ages') statement.qualifiers.push(word);
   }
   const ages = statement.qualifiers.filter(isAge).map(listMembers);

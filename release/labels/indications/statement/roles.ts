@@ -1,5 +1,10 @@
-import { isInfection, isNarrower, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
-import { EFFECT, isTreatment } from '../../vocabulary/purposes';
+import {
+  isInfection,
+  isNarrower,
+  isSettingOnly,
+  mayExemplify,
+} from '../../vocabulary/conditions/hierarchy';
+import { isEffect, isNamedEffect, isTreatment, TREATMENT } from '../../vocabulary/purposes';
 import { joinKeywords, type Keyword } from '../keywords/keywords';
 import { findGovernor, findParallel } from './attachment';
 import { findRole, type Role } from './grammar';
@@ -10,10 +15,11 @@ function findPurpose(phrase: Phrase, previous?: Phrase): Keyword | undefined {
   const { words, governor, parallel, conjunction } = phrase;
   const purposes = words.filter(({ kind }) => kind === 'purpose');
   const own = purposes.find((purpose) => !isTreatment(purpose)) ?? purposes[0];
-  if (!own || !phrase.hasRole('aim', 'object')) return governor.purpose;
-  const shared = parallel?.role === 'aim' && previous?.awaitsObject ? parallel.purpose : undefined;
-  const isJoined = shared && own.label !== EFFECT && shared.label !== EFFECT;
-  if (isJoined) return joinKeywords(shared, conjunction, own);
+  const isOpen = previous?.awaitsObject && previous.role !== 'context';
+  const shared = isOpen && parallel?.role === 'aim' ? parallel.purpose : undefined;
+  if (!own || !phrase.hasRole('aim', 'object')) return shared ?? governor.purpose;
+  if (shared && !isEffect(shared))
+    return isEffect(own) ? shared : joinKeywords(shared, conjunction, own);
   const outer = shared ?? (governor.awaitsObject ? governor.purpose : undefined);
   return isTreatment(own) && !isTreatment(outer) ? outer : own;
 }
@@ -23,6 +29,7 @@ function namesOtherUse(phrase: Phrase | undefined, isNested = false): boolean {
   if (!phrase) return false;
   const { head, startsItem, conjunction, connective, next } = phrase;
   const isUse = phrase.hasLink('for', 'to', 'as') && !/\w/.test(conjunction);
+  if (head === 'purpose' && connective?.label === 'when' && next?.link !== 'with') return true;
   if (head === 'purpose' && (isUse || startsItem)) return !isNested || !!next;
   if (isUse && (head === 'condition' || (head === 'unknown' && !isNested))) return true;
   const opensAside = !!connective && connective.kind !== 'preposition';
@@ -31,27 +38,47 @@ function namesOtherUse(phrase: Phrase | undefined, isNested = false): boolean {
 }
 
 /** The patients' condition is the object only of a treatment, or of a statement with no other use. */
-function isTreated(phrase: Phrase, hasOtherPurpose: boolean): boolean {
+function isTreated(phrase: Phrase, hasOtherPurpose: boolean, previous?: Phrase): boolean {
   const { role, link, head, words, purpose, governor, condition, next } = phrase;
-  const mayBeObject = role === 'patients' ? governor.awaitsObject : role === 'object';
-  if (!condition || !mayBeObject || governor.link === 'setting' || isSettingOnly(condition.label))
+  const isCandidate = role === 'patients' ? governor.awaitsObject : role === 'object';
+  if (!condition || !isCandidate || governor.link === 'setting' || isSettingOnly(condition.label))
     return false;
   const isOfPatients = head === 'person' || phrase.hasLink('in', 'with', 'clause', 'association');
   const isLabel = phrase.startsItem && next?.startsItem && [link, next.link].includes('none');
-  // In "patients with A who have B", either may be the one that is treated.
-  const rival = link === 'with' && next?.link === 'clause' && next.condition;
+  // In "patients with A who have B" and "A patients with B", either may be the one that is treated.
+  const rivalLink = head === 'person' ? 'with' : link === 'with' && 'clause';
+  const rival = next?.link === rivalLink && next.condition;
   if (rival && rival.label !== condition.label && !isSettingOnly(rival.label)) return false;
-  if (!purpose) return !(isOfPatients || isLabel) || !(hasOtherPurpose || namesOtherUse(next));
-  const isSymptom = governor.head === 'symptom' || words.at(-1)?.kind === 'symptom';
+  const mayBeTrait =
+    isOfPatients || isLabel || (previous?.role === 'context' && previous.link === 'with');
+  if (!purpose) return !mayBeTrait || !(hasOtherPurpose || namesOtherUse(next));
+  // To prevent the symptoms of a disease is not to prevent it, unless it is an infection.
+  const followsSymptom = governor.head === 'symptom' && governor.parallel?.role !== 'aim';
+  const isSymptom =
+    (followsSymptom || words.at(-1)?.kind === 'symptom') && !isInfection(condition.label);
   return isTreatment(purpose) || !(isOfPatients || isSymptom || governor.link === 'with');
+}
+
+/** True when the condition of `phrase` may be the object of a use, and so no context. */
+function mayBeObject(phrase: Phrase): boolean {
+  const { link, governor, purpose, parallel } = phrase;
+  // "In A and in B" may list uses, and "of the head and neck, and B" hides a conjunction.
+  if (link === 'in' && parallel?.role === 'unread') return true;
+  if (governor.condition) return link === 'of' && phrase.holds('conjunction');
+  if (governor.role === 'aim') return false;
+  // In "a fall in X" and "late detection of X", X completes an unknown noun or an unread purpose.
+  if (governor.holds('unknown') && governor.hasRole('unread', 'context')) return true;
+  const own = governor.words.findLast(({ kind }) => kind === 'purpose');
+  const isComplement = !!own || (link === 'of' && governor.head === 'unknown');
+  return isComplement && !governor.holds('symptom') && (own ?? purpose)?.label !== TREATMENT;
 }
 
 /** The cases in which a role depends on more than the grammar's three columns. */
 function refineRole(phrase: Phrase): Role {
   const { role, link, governor, purpose, condition, isBare } = phrase;
-  // In "a fall in X", X is the complement of an unknown noun.
-  const isComplement = governor.holds('unknown') && governor.hasRole('unread', 'context');
-  if (isComplement && phrase.hasRole('context', 'aspect')) return 'unread';
+  if (phrase.hasRole('context', 'aspect') && mayBeObject(phrase)) return 'unread';
+  // Only a regimen takes its partner with "to". Any other "to" opens an unknown aim.
+  if (role === 'partner' && link === 'to' && !governor.holds('regimen')) return 'unread';
   // "After the birth of an infant" names no patients.
   if (role === 'patients' && link === 'of' && governor.link === 'setting') return 'unread';
   // "Treatment of gout to reduce pain" adds only an outcome.
@@ -69,7 +96,7 @@ function refineRole(phrase: Phrase): Role {
 function isTreatedThrough(name: string, { words, purpose, role, condition }: Phrase): boolean {
   if (role !== 'object' || !purpose) return false;
   const measures = words.filter(({ kind }) => kind === 'measure').map(({ label }) => label);
-  const isRepeated = isTreatment(purpose) && condition?.label === name;
+  const isRepeated = isTreatment(purpose) && !isNamedEffect(purpose) && condition?.label === name;
   return isRepeated || measures.some((label) => name === label || isNarrower(name, label));
 }
 
@@ -88,10 +115,19 @@ export function assignRoles(phrases: Phrase[], hasOtherPurpose: boolean): void {
     phrase.purpose = findPurpose(phrase, phrases[index - 1]);
     phrase.role = refineRole(phrase);
     const opensWithSetting = phrase.startsItem && phrase.link === 'setting';
-    hasOtherPurpose ||= opensWithSetting || !isTreatment(phrase.purpose);
-    phrase.isTreated = isTreated(phrase, hasOtherPurpose);
-    if (phrase.role === 'object' && phrase.condition && !phrase.isTreated) phrase.role = 'context';
-    const namesObject = phrase.isTreated || phrase.hasRole('object', 'unread', 'digression');
+    const hasUnreadName = phrase.hasRole('unread', 'partner') && phrase.holds('condition');
+    const mayBeAim = hasUnreadName || (phrase.role === 'unread' && phrase.link === 'to');
+    hasOtherPurpose ||= opensWithSetting || mayBeAim || !isTreatment(phrase.purpose);
+    // In "tachycardia, including thyrotoxicosis", the example is a cause.
+    if (phrase.link === 'example' && !mayExemplify(phrase.condition, phrase.governor.condition))
+      phrase.condition = undefined;
+    phrase.isTreated = isTreated(phrase, hasOtherPurpose, phrases[index - 1]);
+    if (phrase.role === 'object' && phrase.condition && !phrase.isTreated)
+      phrase.role = parallel?.isTreated && phrase.link === 'in' ? 'unread' : 'context';
+    // "Gout and its symptoms in patients with …" has named its object.
+    const followsObject = phrase.role === 'patients' && phrase.governor.parallel?.isTreated;
+    const namesObject =
+      phrase.isTreated || followsObject || phrase.hasRole('object', 'unread', 'digression');
     phrase.awaitsObject = phrase.role === 'aim' || (phrase.governor.awaitsObject && !namesObject);
   });
   for (const phrase of phrases.filter(({ role }) => role === 'context')) {

@@ -51,6 +51,8 @@ const START_PATTERN = compileAlternatives(
   '[2-9](?<=[a-z)] .)\\. [A-Z](?<=\\b1\\. [A-Z][a-z][^]{1,4000})',
   '\\bo(?<=\\so)(?=\\s)|The(?<=[A-Z][a-z]{3,30} The) [a-z]',
   '\\b[a-h]\\)(?<=[;:] (?:and )?..) ',
+  `(?:Adult|Pa?ediatric)(?<!\\b${FUNCTION_WORD} \\w+|[\\d•] \\w+) Patients(?= ?(?:\\([^()]{1,60}\\) ?)?[:•])`,
+  '\\(?[2-4]\\)(?<=\\b1\\) [^.]{1,300} and \\(?..) (?=the )',
   `[A-Z](?<=\\b(?:adults|patients|older|children|neonates) .)[a-z]`,
   `${LEAD_IN}(?<=\\b(?:adults|patients|older|children) ${LEAD_IN})`,
   `\\b(?=[A-Z])${AFTER_CONTENT_WORD}${CAPITALISED_OPENING}`,

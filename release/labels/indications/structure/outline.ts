@@ -10,6 +10,9 @@ const REFERENCE_END_PATTERN = compilePattern(`${SECTION_REFERENCE} ?\\.?$`);
 const UNFINISHED_PATTERN = compilePattern(`\\b${FUNCTION_WORD}$`, '');
 // No list starts at "2." or "1.2".
 const LATER_NUMBER_PATTERN = /^(?:1\.(?:[2-9]|1\d)|(?:[2-9]|1\d)[.)])\s/;
+const REGIMEN_PATTERN = compilePattern(
+  '(?<!not (?:be )?)(?:used|given|administered|effective) (?:only |either )?(?:as monotherapy|alone|in combination)',
+);
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
 const LIST_ANNOUNCEMENT_PATTERN = compilePattern(
   '\\b(?:the following|as follows|listed below)\\b(?!.*\\n.*,\\n)',
@@ -78,9 +81,13 @@ export function buildOutline(text: string): Segment[] {
   const segments = splitSegments(text);
   let stems: Segment[] = [];
   let headings: Segment[] = [];
+  let statement: Segment | undefined;
   segments.forEach((segment, index) => {
     segment.isStem = introducesList(segment, segments[index + 1], stems);
     segment.headings = headings;
+    if (segment.hasRole('statement', 'heading')) statement = segment;
+    else if (statement && segment.role !== 'fragment')
+      statement.hasRegimenRemark ||= REGIMEN_PATTERN.test(segment.clause);
     if (segment.role === 'heading') {
       const continuesRun = segments[index - 1]?.role === 'heading';
       headings = continuesRun ? [...headings, segment].slice(-MAX_DEPTH) : [segment];

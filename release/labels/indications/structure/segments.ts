@@ -43,6 +43,8 @@ export class Segment implements Span {
   lastItem?: Segment;
   /** The closest run of headings above the segment. */
   headings: Segment[] = [];
+  /** Of a statement, true when a sentence before the next one speaks of the regimen. */
+  hasRegimenRemark = false;
   /** The phrases that exclude or deny something, cue words included. */
   ruledOut: Span[] = [];
   isExcluded = false;

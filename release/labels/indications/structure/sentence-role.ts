@@ -16,7 +16,8 @@ export type Role =
 
 const MAX_SUBJECT_LENGTH = 120;
 
-const OTHER_SENSE = ' ?[.;]|(?<=^\\w+) (?!for|in|as|to)| (?:that|by|above|below)\\b';
+const OTHER_SENSE =
+  ' ?[.;]|(?<=^\\w+) (?!for|in|as|to)| (?:that|by|above|below)\\b|[^.]{0,200} marketed (?:as|under)';
 const INDICATED_PATTERN = compilePattern(`\\bindicated\\b(?!${OTHER_SENSE})`, 'gi');
 const NOT_A_STATEMENT_PATTERN = compileAlternatives(
   'i',
@@ -31,7 +32,7 @@ const PROSE_VERB_PATTERN = compileAlternatives(
   '(?:^|\\b(?:is|are|was|be|been|found|proved|proven) (?:also )?(?:an? )?)(?:effective|useful|valuable)(?= (?:in|for|as|alone|adjunct))',
   '\\b(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|(?=for (?:the|use)))',
   '\\b(?:(?:can|may) (?:also )?be|(?:is|are)(?: to be)?) (?:also )?(?:used|given|administered|initiated)\\b',
-  '\\b(?:effectiveness|beneficial results) ha(?:s|ve) (?:also )?been (?:documented|reported)(?= in)',
+  '\\beffectiveness has (?:also )?been documented(?= in)',
   '\\bhas (?:also )?(?:demonstrated effectiveness|been recommended|been used successfully)(?= (?:in|for))',
   '^(?:\\w+ )?(?:indications (?:for(?: \\S+){1,5} )?(?:are(?! approved| granted)|include)|category includes)',
   '(?<=\\w )(?=(?:relieves|treats|cures|prevents|controls) )',
@@ -60,7 +61,7 @@ const MAIN_VERB_PATTERN = compilePattern(`\\s(?<!\\b(?:and|or|to) )(?:${VERB})\\
 const OBLIGATION_PATTERN = compilePattern(`\\b(?:should|must)\\b(?<!${RELATIVE_PRONOUN} \\w+)`);
 const REMARK_OPENING_PATTERN = compileAlternatives(
   'is',
-  '^(?:although|please|select|see|refer|confirm|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated)\\b',
+  '^(?:although|please|select|see|refer|confirm|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated|known(?! or))\\b',
   '^(?:the )?(?:efficacy|safety|effectiveness|results|data|studies|table \\d)\\b|^(?:\\w+ ){0,3}information\\b|^[*†]\\w',
   // The main verb follows an opening clause: "In patients who …, resistance is frequent".
   `^(?:for|in|when|if|because|since)\\b[^,]{1,300}, (?:(?!${CLAUSE_WORD}|and |or )[\\w-]+ ){1,12}${AUXILIARY}\\b`,

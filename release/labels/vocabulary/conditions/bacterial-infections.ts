@@ -31,6 +31,15 @@ export const BACTERIAL_INFECTION_TERMS: ConditionTerm[] = [
     parents: ['Anthrax'],
     synonyms: ['inhalation anthrax', 'pulmonary anthrax'],
   },
+  {
+    label: 'Post-exposure inhalational anthrax',
+    parents: ['Inhalational anthrax'],
+    synonyms: [
+      'inhalational anthrax, post-exposure',
+      'inhalational anthrax post-exposure',
+      'inhalational anthrax (post-exposure)',
+    ],
+  },
   { label: 'Bartonellosis', parents: ['Bacterial infections'] },
   { label: 'Cat-scratch disease', parents: ['Bartonellosis'] },
   { label: 'Brucellosis', parents: ['Bacterial infections'] },
@@ -156,14 +165,13 @@ export const BACTERIAL_INFECTION_TERMS: ConditionTerm[] = [
   {
     label: 'Meningococcal disease',
     parents: ['Bacterial infections'],
-    synonyms: ['meningococcal infections'],
+    synonyms: ['meningococcal infections', 'disease caused by Neisseria meningitidis'],
   },
   {
     label: 'Meningococcaemia',
     parents: ['Meningococcal disease', 'Bloodstream infections'],
     synonyms: ['meningococcal septicaemia'],
   },
-  { label: 'Neisseria meningitidis', parents: ['Meningococcal disease'] },
   { label: 'Mycoplasma infections', parents: ['Bacterial infections'] },
   { label: 'Nocardiosis', parents: ['Bacterial infections'] },
   { label: 'Pertussis', parents: ['Bacterial infections'], synonyms: ['whooping cough'] },

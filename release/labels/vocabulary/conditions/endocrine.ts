@@ -81,7 +81,7 @@ export const ENDOCRINE_TERMS: ConditionTerm[] = [
   {
     label: "Graves' disease",
     parents: ['Hyperthyroidism'],
-    synonyms: ['diffuse toxic goitre', "Basedow's disease"],
+    synonyms: ['diffuse toxic goitre', "Basedow's disease", "Graves' disease with hyperthyroidism"],
   },
   { label: 'Thyrotoxicosis', parents: ['Hyperthyroidism'] },
   { label: 'Thyroid storm', parents: ['Thyrotoxicosis'], synonyms: ['thyrotoxic crisis'] },

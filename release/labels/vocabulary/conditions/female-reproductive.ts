@@ -31,7 +31,15 @@ export const FEMALE_REPRODUCTIVE_TERMS: ConditionTerm[] = [
   {
     label: 'Emergency contraception',
     parents: ['Contraception'],
-    synonyms: ['emergency contraceptive', 'postcoital contraception', 'post-coital contraception'],
+    synonyms: [
+      'emergency contraceptive',
+      'postcoital contraception',
+      'post-coital contraception',
+      'prevention of pregnancy following unprotected intercourse',
+      'prevention of pregnancy after unprotected intercourse',
+      'prevent pregnancy following unprotected intercourse',
+      'prevent pregnancy after unprotected intercourse',
+    ],
   },
   { label: 'Hormonal contraception', parents: ['Contraception'] },
   {

@@ -152,6 +152,8 @@ export const FUNGAL_INFECTION_TERMS: ConditionTerm[] = [
       'P. carinii pneumonia',
       'P. jirovecii pneumonia',
       'P. jiroveci pneumonia',
+      'pneumonia due to Pneumocystis carinii',
+      'pneumonia due to Pneumocystis jirovecii',
     ],
     abbreviations: ['PJP'],
   },

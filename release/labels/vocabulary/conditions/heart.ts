@@ -173,7 +173,11 @@ export const HEART_TERMS: ConditionTerm[] = [
       'cardiac decompensation',
     ],
   },
-  { label: 'Chronic heart failure', parents: ['Heart failure'] },
+  {
+    label: 'Chronic heart failure',
+    parents: ['Heart failure'],
+    synonyms: ['chronic cardiac decompensation'],
+  },
   {
     label: 'Heart failure with preserved ejection fraction',
     parents: ['Heart failure'],

@@ -1,8 +1,11 @@
 import uniq from 'lodash/uniq';
 
-import { CONDITION_TERMS } from '.';
+import { CONDITION_TERMS, TERMS_BY_SUBJECT } from '.';
 
 const TERMS_BY_LABEL = new Map(CONDITION_TERMS.map((term) => [term.label, term]));
+const SUBJECT_BY_LABEL = new Map(
+  TERMS_BY_SUBJECT.flatMap((terms) => terms.map(({ label }) => [label, terms] as const)),
+);
 
 const ancestorsByLabel = new Map<string, string[]>();
 
@@ -22,6 +25,21 @@ export function isNarrower(condition: string, broaderCondition: string): boolean
 
 export function areRelated(first: string, second: string): boolean {
   return first === second || isNarrower(first, second) || isNarrower(second, first);
+}
+
+/** True for two conditions of one family, such as two infections. */
+export function areAlike(first?: { label: string }, second?: { label: string }): boolean {
+  if (!first || !second) return false;
+  const family = [first.label, ...listAncestors(first.label)];
+  return [second.label, ...listAncestors(second.label)].some((name) => family.includes(name));
+}
+
+/** False when `example` is of another family and subject, and so rather a cause or a symptom. */
+export function mayExemplify(example?: { label: string }, condition?: { label: string }): boolean {
+  if (!example || !condition) return true;
+  const isSameSubject =
+    SUBJECT_BY_LABEL.get(example.label) === SUBJECT_BY_LABEL.get(condition.label);
+  return isSameSubject || isGeneral(condition.label) || areAlike(example, condition);
 }
 
 export function isGeneral(condition: string): boolean {

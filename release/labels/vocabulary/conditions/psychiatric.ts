@@ -64,6 +64,7 @@ export const PSYCHIATRIC_TERMS: ConditionTerm[] = [
       'depressive episodes associated with bipolar disorder',
       'depressive episodes associated with bipolar I disorder',
       'depressive episodes associated with bipolar I or II disorder',
+      'bipolar disorder, depressive episodes',
     ],
   },
   { label: 'Bipolar I disorder', parents: ['Bipolar disorder'], synonyms: ['bipolar 1 disorder'] },

@@ -86,6 +86,14 @@ export const RESPIRATORY_TERMS: ConditionTerm[] = [
   { label: 'Emphysema', synonyms: ['pulmonary emphysema'] },
   { label: 'Eosinophilic pneumonia' },
   { label: 'Haemoptysis' },
+  {
+    label: 'Organising pneumonia',
+    parents: ['Interstitial lung disease'],
+    synonyms: [
+      'bronchiolitis obliterans with organising pneumonia',
+      'bronchiolitis obliterans organising pneumonia',
+    ],
+  },
   { label: 'Hypercapnia' },
   { label: 'Hypoxia' },
   { label: 'Hypoxaemia', parents: ['Hypoxia'] },

@@ -99,6 +99,7 @@ export const UROLOGICAL_CANCER_TERMS: ConditionTerm[] = [
       'carcinoma of the testis',
       'cancer of the testis',
       'testicular neoplasm',
+      'germ cell testicular cancer',
     ],
   },
   {

@@ -99,6 +99,7 @@ export const VIRAL_INFECTION_TERMS: ConditionTerm[] = [
       'human immunodeficiency virus type 1 infection',
       'human immunodeficiency virus-1 infection',
       'human immunodeficiency virus (HIV-1)',
+      'human immunodeficiency virus (HIV-1) infection',
     ],
     abbreviations: ['HIV-1'],
   },

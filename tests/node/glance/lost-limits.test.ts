@@ -1,0 +1,63 @@
+import { readBadgeLabels } from '../../support/glance-readers';
+
+function readLabels(ending) {
+  return readBadgeLabels(`Zorvex is indicated for ${ending}.`).flat();
+}
+
+describe('a broad name has a caveat', () => {
+  test.each([
+    ['before an unknown cause', 'pneumonia due to moulds', 'Pneumonia'],
+    ['before an unknown setting', 'hypertension during space flight', 'Hypertension'],
+    ['before an unread clause', 'tachycardia that starts at altitude', 'Tachycardia'],
+    ['in patients with an unknown trait', 'wounds in patients with brittle skin layers', 'Wounds'],
+    [
+      'before the cause of the next name',
+      'obesity and gout associated with a rare allele',
+      'Obesity',
+    ],
+    [
+      'after a name whose cause it may share',
+      'fungal keratitis and conjunctivitis',
+      'Conjunctivitis',
+    ],
+    ['as an example', 'pelvic infections such as abscess', 'Abscess'],
+    [
+      'under a stem that names its cause',
+      'the following Candida infections: peritonitis',
+      'Peritonitis',
+    ],
+  ])('%s', (_, ending, name) => {
+    expect(readLabels(ending)).toContain(`${name}, in certain cases`);
+  });
+});
+
+describe('a broad name has no caveat', () => {
+  test.each([
+    ['when nothing limits it', 'hypertension in adults', ['Hypertension', 'Adults']],
+    ['beside its context', 'anaemia due to cirrhosis', ['Anaemia', 'In cirrhosis']],
+    ['before a bacterial cause', 'pneumonia due to streptococci', ['Pneumonia']],
+    [
+      'beside a context that two symptoms share',
+      'fever and cough associated with asthma',
+      ['Fever', 'Cough', 'In asthma'],
+    ],
+  ])('%s', (_, ending, expected) => {
+    expect(readLabels(ending)).toEqual(expected);
+  });
+});
+
+describe('a name gives no badge', () => {
+  test.each([
+    ['before an unknown complement', 'flushing of feeding tubes', []],
+    ['after a member with unknown words', 'the treatment of feigned gout or apnoea', []],
+    ['as an example from another subject', 'atrial flutter, including goitre', ['Atrial flutter']],
+  ])('%s', (_, ending, expected) => {
+    expect(readLabels(ending)).toEqual(expected);
+  });
+});
+
+test('a name does not take in the end of the list before it', () => {
+  const ending = 'cystitis caused by cocci, or Pseudomonas and acute pyelonephritis';
+
+  expect(readLabels(ending)).toEqual(['Cystitis', 'Pyelonephritis']);
+});

@@ -1,0 +1,103 @@
+import { readBadgeLabels } from '../../support/glance-readers';
+
+function readLabels(ending) {
+  return readBadgeLabels(`Zorvex is indicated ${ending}.`).flat();
+}
+
+test.each([
+  ['to reduce the frequency of migraine', ['Migraine', 'Frequency reduction']],
+  ['for reducing the incidence and severity of gout', ['Gout', 'Risk reduction']],
+  ['to reduce the number of new warts', ['Warts', 'Risk reduction']],
+  ['to reduce transmission of measles', ['Measles', 'Reduction of transmission']],
+  ['to slow the progression of myopia', ['Myopia', 'Slowing progression']],
+  ['for the localisation of melanoma', ['Melanoma', 'Localisation']],
+  ['for prophylaxis against symptoms of measles', ['Measles', 'Prevention']],
+  ['to reduce the symptoms of gout', ['Gout']],
+])('"%s" gives %j', (ending, expected) => {
+  expect(readLabels(ending)).toEqual(expected);
+});
+
+describe("the patients' disease is a context", () => {
+  test.each([
+    ['after an unknown aim', 'to steady breathing in patients with gout', ['In gout']],
+    ['beside another procedure', 'for use with radiography in patients with gout', ['In gout']],
+    [
+      'before a second disease',
+      'for the treatment of HIV patients with gout',
+      ['Gout', 'In HIV infection'],
+    ],
+    [
+      'after an object and its symptoms',
+      'to treat acne and its signs in patients with gout',
+      ['Acne', 'In gout'],
+    ],
+    [
+      "when only a tumour's symptoms are treated",
+      'for symptomatic treatment of patients with lung cancer',
+      ['In lung cancer'],
+    ],
+  ])('%s', (_, ending, expected) => {
+    expect(readLabels(ending)).toEqual(expected);
+  });
+
+  test('for a diagnostic agent', () => {
+    const text = 'Zorvex is a diagnostic agent indicated in patients with gout.';
+
+    expect(readBadgeLabels(text)).toEqual([['In gout']]);
+  });
+
+  test('in an inner list under a heading of prevention', () => {
+    const text =
+      'Prevention of falls\n\nZorvex is indicated in:\n• Patients with psoriasis:\n– Plaque psoriasis';
+
+    expect(readBadgeLabels(text).flat()).toContain('In plaque psoriasis');
+  });
+});
+
+describe('a condition is no context', () => {
+  test.each([
+    ['after an unread purpose', 'for the optical detection of melanoma', []],
+    ['after an unknown noun of use', 'for the forestalling of gout', []],
+    [
+      'as an outcome',
+      'for use in the treatment of gout for a gain in grip, reduction in girth, and reduction in pain',
+      ['Gout'],
+    ],
+    [
+      'where it may be another use',
+      'for prevention of acne, in dim light and in gout',
+      ['Acne', 'Prevention'],
+    ],
+    [
+      'as a symptom in a list of causes',
+      'for ascites due to cirrhosis, fever, and gout',
+      ['Ascites', 'Ascites in cirrhosis'],
+    ],
+    ['as an example of the object', 'for gout with asthma including acne', ['Gout', 'With asthma']],
+    ['when the object also stands without it', 'for gout or gout associated with asthma', ['Gout']],
+    ['when it restates the object', 'for melanoma in patients whose cancer is slow', ['Melanoma']],
+    [
+      'beside a second, unknown requirement',
+      'for acne in patients with a history of gout and thin hair',
+      ['Acne'],
+    ],
+  ])('%s', (_, ending, expected) => {
+    expect(readLabels(ending)).toEqual(expected);
+  });
+});
+
+test.each([
+  ['who have had', 'With a history of hysterectomy'],
+  ['during and after', 'During and after hysterectomy'],
+])('a context keeps the time of "%s"', (connective, expected) => {
+  expect(readLabels(`for gout in patients ${connective} hysterectomy`)).toEqual(['Gout', expected]);
+});
+
+test.each([
+  ['a report of benefit', 'Beneficial results have been reported in gout.'],
+  ['guidance on follow-up', 'Patients with gout who have no tophi may be seen yearly.'],
+  ['a contraindication', 'Known porphyria caused by an enzyme defect.'],
+  ['the use of another brand', 'Zorvexine is also indicated for gout and is marketed as Urex.'],
+])('%s states no use', (_, text) => {
+  expect(readBadgeLabels(text).flat()).toEqual([]);
+});
