@@ -106,7 +106,7 @@ export const RESTRICTOR_TERMS: Term[] = [
      pelvic ovary breast prostate testis thyroid pituitary hypothalamic adrenal endocrine
      haematologic rheumatic neoplastic collagen external internal anterior posterior segment
      distal proximal left right bilateral unilateral local regional focal sided serum blood plasma
-     lower endobronchial lid sclera`,
+     lower endobronchial lid sclera nose pelvis`,
   ),
   CAUSE_WORDS,
   // Varieties

@@ -19,6 +19,7 @@ test.each([
 
 describe("the patients' disease is a context", () => {
   test.each([
+    ['after an unread name', 'to treat feigned acne patients with gout', ['In gout']],
     ['after an unknown aim', 'to steady breathing in patients with gout', ['In gout']],
     ['beside another procedure', 'for use with radiography in patients with gout', ['In gout']],
     [

@@ -59,6 +59,16 @@ describe('a qualifier gives no badge', () => {
       ['Gout'],
     ],
     ['after "and" with a comma', 'for gout and, as an adjunct to rest, for gloom.', ['Gout']],
+    [
+      'for one of two groups of patients',
+      'for gout by mouth in adults and by spoon in children.',
+      ['Gout'],
+    ],
+    [
+      'as the first alternative of a stem',
+      'for gout that has relapsed or progressed after:\n• colchicine',
+      ['Gout'],
+    ],
   ])('%s', (_, ending, expected) => {
     expect(readLabels(ending).flat()).toEqual(expected);
   });
@@ -97,4 +107,10 @@ test.each([
   const note = 'This indication is approved under accelerated approval.';
 
   expect(readLabels(`${ending} ${note}`).flat()).toEqual(['Gout']);
+});
+
+test('an item without a preposition stays under a stem that has one', () => {
+  const ending = ':\nTo reduce the risk of:\nGout in men.\nStroke in women.';
+
+  expect(readLabels(ending).at(-1)).toEqual(['Stroke', 'Risk reduction', 'Women']);
 });

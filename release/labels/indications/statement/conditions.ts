@@ -117,6 +117,6 @@ export function readContexts(text: string, members: Phrase[], isSure: boolean): 
   // After "patients with A and", the unnamed member may be a second requirement.
   const isTrait = link === 'with' || first.role === 'patients' || prefix.startsWith('With');
   if (isTrait && unnamed.some(({ conjunction }) => conjunction === 'and')) return [];
-  const closing = unnamed.length > 0 ? ', among others' : '';
+  const closing = unnamed.some(({ head }) => head !== 'modifier') ? ', among others' : '';
   return [createKeyword('context', context, `${opening} ${context.label}${closing}`)];
 }

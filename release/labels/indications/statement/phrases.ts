@@ -118,6 +118,8 @@ export function splitPhrases(words: Keyword[]): Phrase[] {
       phrase = phrase.next = new Phrase();
       phrases.push(phrase);
     }
+    // The items of "relapsed or progressed after:" complete only the second alternative.
+    if (word.kind === 'item' && phrase.link === 'history' && phrase.conjunction === 'or') return;
     if (word.kind === 'item') [phrase.startsItem, phrase.conjunction] = [true, ''];
     else if (word.kind === 'conjunction' && !isContinued) phrase.conjunction = word.label;
     else if (CONNECTIVE_KINDS.includes(word.kind)) addConnective(phrase, word);

@@ -123,6 +123,7 @@ function holdsUnbadgedRival(phrase: Phrase, kind: Kind, keptWords: Keyword[]): b
   if (kind === 'line' && link === 'history' && isUnbadged(connective)) return true;
   const rivalKind = kind === 'history' ? 'line' : kind;
   if (!words.some((word) => word.kind === rivalKind && isUnbadged(word))) return false;
+  if (kind === 'age' || kind === 'population') return role === 'patients';
   if (rivalKind !== 'line' && rivalKind !== 'regimen')
     return QUALIFIER.includes(kind) && (conjunction.endsWith('or') || phrase.holds('condition'));
   // The line or regimen of an earlier treatment is no alternative.
@@ -139,10 +140,9 @@ function holdsAlternative(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boo
   if (holdsUnbadgedRival(phrase, kind, keptWords)) return true;
   const isOption = link === 'as' || (!!conjunction && !(opensClause && conjunction === 'and'));
   if (role === 'unread') return (isOption || PERSON.includes(kind)) && phrase.holds(kind);
-  if (role === 'digression')
-    return head === 'person' && conjunction === ', or' && PERSON.includes(kind);
-  const isLostLimit = (word: Keyword): boolean => !!word.ageLimit && !keptWords.includes(word);
-  return role === 'patients' && kind === 'age' && words.some(isLostLimit);
+  return (
+    role === 'digression' && head === 'person' && conjunction === ', or' && PERSON.includes(kind)
+  );
 }
 
 /** The contexts and qualifiers that hold for every patient, however the conjunctions are read. */

@@ -124,8 +124,10 @@ export function assignRoles(phrases: Phrase[], hasOtherPurpose: boolean): void {
     phrase.isTreated = isTreated(phrase, hasOtherPurpose, phrases[index - 1]);
     if (phrase.role === 'object' && phrase.condition && !phrase.isTreated)
       phrase.role = parallel?.isTreated && phrase.link === 'in' ? 'unread' : 'context';
-    // "Gout and its symptoms in patients with …" has named its object.
-    const followsObject = phrase.role === 'patients' && phrase.governor.parallel?.isTreated;
+    // "Gout and its symptoms in patients" and "feigned gout patients" have named their object.
+    const hidesName = phrase.holds('condition') && !phrase.condition;
+    const followsObject =
+      phrase.role === 'patients' && (hidesName || phrase.governor.parallel?.isTreated);
     const namesObject =
       phrase.isTreated || followsObject || phrase.hasRole('object', 'unread', 'digression');
     phrase.awaitsObject = phrase.role === 'aim' || (phrase.governor.awaitsObject && !namesObject);

@@ -52,6 +52,9 @@ function leavesInnerList(stem: Segment, lastItem: Segment, segment: Segment): bo
   if (stem.bullet !== segment.bullet && !isInline) return false;
   if (stem.role === 'statement' && !stem.bullet) return segment.startsLine && !lastItem.startsLine;
   if (segment.isStem) return true;
+  // Only a phrase of the same form can follow "To reduce the risk of:" in the outer list.
+  if (/^To .*\bof ?:$/.test(stem.clause) && !/^(?:For|To|As|In) /i.test(segment.clause))
+    return false;
   const isLowerCase = ({ clause }: Segment): boolean => /^[a-z]/.test(clause);
   const hasItemCase = !isLowerCase(stem) && isLowerCase(lastItem) && isLowerCase(segment);
   const hasItemOpening = segment.clause.split(/\s/, 1)[0] === lastItem.clause.split(/\s/, 1)[0];
