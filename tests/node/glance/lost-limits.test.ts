@@ -48,6 +48,8 @@ describe('a broad name has no caveat', () => {
 
 describe('a name gives no badge', () => {
   test.each([
+    ['unlike the example before it', 'disorders such as iritis, acne', ['Iritis']],
+    ['when general and defined by its outcome', 'poisoning which leads to gout', []],
     ['before an unknown complement', 'flushing of feeding tubes', []],
     ['after a member with unknown words', 'the treatment of feigned gout or apnoea', []],
     ['as an example from another subject', 'atrial flutter, including goitre', ['Atrial flutter']],

@@ -87,7 +87,8 @@ function findHead(phrase: Phrase, hasCause: boolean): Kind {
   if (condition && NOUN.includes(kind)) {
     // "Ureteral cancer" and "infections due to cocci" are not all cancer or all infections.
     const isNarrowed = isRestricted || kind === 'therapy' || next?.hasLink(...NARROWING_LINKS);
-    const isVague = (isNarrowed || hasCause) && isGeneral(condition.label);
+    const hasOutcome = next?.opensClause && next.link === 'digression';
+    const isVague = (isNarrowed || hasCause || hasOutcome) && isGeneral(condition.label);
     return isVague || phrase.holds('announcement') ? 'disease' : 'condition';
   }
   if (phrase.holds('unknown') || phrase.holds('condition')) return 'unknown';

@@ -134,7 +134,7 @@ function holdsUnbadgedRival(phrase: Phrase, kind: Kind, keptWords: Keyword[]): b
 
 /** True when `phrase` holds a word that may be an alternative to the qualifiers of `kind`. */
 function holdsAlternative(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boolean {
-  const { role, link, head, governor, conjunction, opensClause, words } = phrase;
+  const { role, link, head, governor, conjunction, opensClause } = phrase;
   // "In combination with A, unless A is unsafe".
   if (head === 'exclusion') return kind === 'regimen' && governor.role === 'partner';
   if (holdsUnbadgedRival(phrase, kind, keptWords)) return true;

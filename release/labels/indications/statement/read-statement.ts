@@ -101,8 +101,9 @@ function applyHeading(text: string, statement: Statement, heading: Segment): voi
   const unread = phrases.flatMap((each) => each.words).find(({ kind }) => kind === 'condition');
   const isUnnamed = (name: string): boolean =>
     !words || hasMeasure || (isOfPatients && (unread?.label ?? name) === name);
+  const generalName = words?.at(-1)?.label ?? '';
   statement.conditions = readSegments(text, [heading])
-    .conditions.filter(({ name }) => isUnnamed(name) || isNarrower(name, words.at(-1)?.label ?? ''))
+    .conditions.filter(({ name }) => isUnnamed(name) || isNarrower(name, generalName))
     .filter((each) => each.purpose || (isTreatment(purpose) && !namesCondition(statement)));
 }
 

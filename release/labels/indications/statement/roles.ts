@@ -119,7 +119,8 @@ export function assignRoles(phrases: Phrase[], hasOtherPurpose: boolean): void {
     const mayBeAim = hasUnreadName || (phrase.role === 'unread' && phrase.link === 'to');
     hasOtherPurpose ||= opensWithSetting || mayBeAim || !isTreatment(phrase.purpose);
     // In "tachycardia, including thyrotoxicosis", the example is a cause.
-    if (phrase.link === 'example' && !mayExemplify(phrase.condition, phrase.governor.condition))
+    const family = phrase.governor.condition ?? parallel?.condition;
+    if (phrase.link === 'example' && !mayExemplify(phrase.condition, family))
       phrase.condition = undefined;
     phrase.isTreated = isTreated(phrase, hasOtherPurpose, phrases[index - 1]);
     if (phrase.role === 'object' && phrase.condition && !phrase.isTreated)

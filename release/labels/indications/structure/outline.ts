@@ -11,7 +11,7 @@ const UNFINISHED_PATTERN = compilePattern(`\\b${FUNCTION_WORD}$`, '');
 // No list starts at "2." or "1.2".
 const LATER_NUMBER_PATTERN = /^(?:1\.(?:[2-9]|1\d)|(?:[2-9]|1\d)[.)])\s/;
 const REGIMEN_PATTERN = compilePattern(
-  '(?<!not (?:be )?)(?:used|given|administered|effective) (?:only |either )?(?:as monotherapy|alone|in combination)',
+  '(?:used|given|administered|effective)(?<!not (?:be )?\\w+) (?:only |either )?(?:as monotherapy|alone|in combination)',
 );
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
 const LIST_ANNOUNCEMENT_PATTERN = compilePattern(
