@@ -58,6 +58,7 @@ export function BriefContent({ brief }: { brief: Brief }): ReactNode {
       coverage="Decisions on brands in the US and on centrally assessed medicines in the EU, each in the week of its own day. FDA does not list refusals. Label changes, announcements and the EU’s new uses are known only since this data has been collected, so earlier weeks can lack them."
       {...EVENT_SOURCES}
       list={{ items: entries && listBriefRows(entries, dueDates, expandedSections), error, retry }}
+      getKey={({ key }) => key}
       getSectionTitle={({ sectionTitle }) => sectionTitle}
       renderSectionDetail={({ section }) =>
         section === 'newlyConfirmed' && (

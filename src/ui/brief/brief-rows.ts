@@ -4,17 +4,20 @@ import { BRIEF_SECTIONS, type BriefEntry } from '@/models/brief/brief-entry';
 import type { UpcomingDate } from '@/models/upcoming-dates';
 
 import { formatNumber, joinDetails } from '../formatting';
+import { getUpcomingKey } from '../tracking/upcoming-row';
 import { SECTION_TITLES } from './brief-wording';
+import { getEventKey } from './entry-rows';
 
 const COLLAPSED_ROW_COUNT = 3;
 
 export type SectionName = keyof typeof SECTION_TITLES;
 
-type RowContent =
+type RowContent = { key: string } & (
   | { type: 'entry'; entry: BriefEntry }
   | { type: 'dueDate'; dueDate: UpcomingDate }
   | { type: 'showAll'; section: SectionName; rowCount: number }
-  | { type: 'noEntries' };
+  | { type: 'noEntries' }
+);
 
 export type BriefRow = RowContent & { section?: SectionName; sectionTitle: string };
 
@@ -30,7 +33,10 @@ export function listBriefRows(
     // "Show all" would take the space of the only row that it hides.
     const isCollapsed = rowCount > COLLAPSED_ROW_COUNT + 1 && !expandedSections.includes(section);
     const shownRows: RowContent[] = isCollapsed
-      ? [...rows.slice(0, COLLAPSED_ROW_COUNT), { type: 'showAll', section, rowCount }]
+      ? [
+          ...rows.slice(0, COLLAPSED_ROW_COUNT),
+          { type: 'showAll', key: section, section, rowCount },
+        ]
       : rows;
     return shownRows.map((row) => ({ ...row, section, sectionTitle }));
   }
@@ -39,14 +45,18 @@ export function listBriefRows(
   const entryRows = BRIEF_SECTIONS.flatMap((section) =>
     listSectionRows(
       section,
-      (entriesBySection[section] ?? []).map((entry) => ({ type: 'entry', entry })),
+      (entriesBySection[section] ?? []).map((entry) => ({
+        type: 'entry',
+        key: getEventKey(entry),
+        entry,
+      })),
     ),
   );
   const dueRows = listSectionRows(
     'dueNext',
-    dueDates.map((dueDate) => ({ type: 'dueDate', dueDate })),
+    dueDates.map((dueDate) => ({ type: 'dueDate', key: getUpcomingKey(dueDate), dueDate })),
   );
   return entryRows.length > 0
     ? [...entryRows, ...dueRows]
-    : [{ type: 'noEntries', sectionTitle: '' }, ...dueRows];
+    : [{ type: 'noEntries', key: 'noEntries', sectionTitle: '' }, ...dueRows];
 }

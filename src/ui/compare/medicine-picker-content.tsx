@@ -32,6 +32,7 @@ export function MedicinePickerContent({
     <ReleaseListScreen
       sourceIds={[]}
       list={results}
+      getKey={({ id }) => id}
       renderItem={({ medicine, titleRegion }) => (
         <SelectableMedicineRow medicine={medicine} titleRegion={titleRegion} />
       )}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { FlatList, InteractionManager, Keyboard, Platform, StyleSheet } from 'react-native';
 
 import type { ListState } from '@/hooks/list-state';
 import { describeFailure } from '@/services/failure-description';
@@ -16,13 +16,16 @@ const DEFAULT_INITIAL_ROW_COUNT = 7;
 // In screen heights. At the top, where the filters are, a tap redraws little more than it shows.
 const INITIAL_WINDOW = { windowSize: 1, onEndReachedThreshold: 0.2 };
 const SCROLLING_WINDOW = { windowSize: 9, onEndReachedThreshold: 2 };
+const WEB_BATCH_DEADLINE_MILLISECONDS = 16;
+
+// Without a deadline, the web's FlatList adds rows in an idle callback, which Chromium may never run.
+if (Platform.OS === 'web') InteractionManager.setDeadline(WEB_BATCH_DEADLINE_MILLISECONDS);
 
 export interface ListScreenProps<Item> extends ScreenFrameProps {
   /** One line between the controls and the rows. */
   subtitle?: string;
   list: ListState<Item>;
-  /** For a list whose rows can be deleted. Without it, a new search updates the mounted rows. */
-  getKey?: (item: Item) => string;
+  getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
   /** Consecutive items with the same title share a card under that heading. */
   getSectionTitle?: (item: Item) => string;
@@ -68,7 +71,7 @@ export function ListScreen<Item>({
     <ScreenFrame {...frameProps}>
       <FlatList
         data={items}
-        keyExtractor={getKey ?? getIndexKey}
+        keyExtractor={getKey}
         renderItem={({ item, index }) => (
           <CardRow
             sectionTitle={getSectionTitle?.(item)}
@@ -115,10 +118,6 @@ export function ListScreen<Item>({
       />
     </ScreenFrame>
   );
-}
-
-function getIndexKey(_item: unknown, index: number): string {
-  return String(index);
 }
 
 function usePullToRefresh(runRefresh: (() => Promise<unknown>) | undefined): {

@@ -21,7 +21,7 @@ import { formatCount, formatNumber } from '../formatting';
 import { openLiveSearch } from '../live/open-search';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { openCondition } from '../search/links';
-import { UpcomingRow } from '../tracking/upcoming-row';
+import { getUpcomingKey, UpcomingRow } from '../tracking/upcoming-row';
 import { SavedFiltersControl } from '../watchlist/filter-buttons';
 import { ConditionChips } from './condition-chips';
 import { ConditionRow } from './condition-row';
@@ -29,7 +29,7 @@ import { ConditionRow } from './condition-row';
 const COVERAGE =
   'Authorised medicines whose label is for this condition or a narrower one, by the date of the medicine’s own authorisation. The filters must all hold within one indication, and a row shows the badges that its indications share. A medicine or a presentation whose label is not held cannot be listed, and neither can US generics or national EU authorisations.';
 
-type Entry = { sectionTitle: string } & (
+type Entry = { key: string; sectionTitle: string } & (
   { medicine: ConditionMedicine } | { upcomingDate: UpcomingDate }
 );
 
@@ -58,6 +58,7 @@ export function ConditionContent({
         <SavedFiltersControl screen="condition" filters={filters} onApply={onFiltersChange} />
       }
       list={getListState(query, view === null ? [] : view && listEntries(view))}
+      getKey={(entry) => entry.key}
       getSectionTitle={(entry) => entry.sectionTitle}
       renderItem={(entry) =>
         'medicine' in entry ? (
@@ -105,12 +106,14 @@ export function ConditionContent({
 
 function listEntries({ medicines, contextMedicines, upcomingDates }: ConditionView): Entry[] {
   return [
-    ...medicines.map((medicine) => ({ sectionTitle: '', medicine })),
+    ...medicines.map((medicine) => ({ key: medicine.id, sectionTitle: '', medicine })),
     ...upcomingDates.map((upcomingDate) => ({
+      key: getUpcomingKey(upcomingDate),
       sectionTitle: 'Recommended or due',
       upcomingDate,
     })),
     ...contextMedicines.map((medicine) => ({
+      key: medicine.id,
       sectionTitle: 'Named only as context',
       medicine,
     })),

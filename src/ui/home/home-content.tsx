@@ -47,6 +47,7 @@ export function HomeContent({
   return (
     <ListScreen
       list={isSearching ? results : { items: [], error: null, retry: results.retry }}
+      getKey={({ type, id, name }) => `${type} ${id} ${name}`}
       renderItem={(result) => <SearchResultRow result={result} onSearchChange={onSearchChange} />}
       emptyState={isSearching ? NO_RESULT_FOUND : null}
     >

@@ -31,6 +31,7 @@ export function LiveListScreen({ list, children }: LiveListScreenProps): ReactNo
     <ListScreen
       // The footer shows a failed next page, where the user is looking.
       list={{ ...list, items: rows, error: list.hasNextPageFailed ? null : list.error }}
+      getKey={({ copy }) => copy.record.id}
       getSectionKey={({ copy }) => getEventKey(copy.record)}
       renderItem={(row) => <LiveRow {...row} showsCopyDate={copyDates.length > 1} />}
       listFooter={<LiveListFooter list={list} />}

@@ -14,7 +14,7 @@ import { useMedicineNavigation } from '../navigation';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { ProductDetail } from '../tracking/product-detail';
 import { formatApplicationNumbers, getRecordDate, getStatusTag } from '../tracking/record-facts';
-import { describeRecordUse } from '../tracking/record-row';
+import { describeRecordUse, getRecordKey } from '../tracking/record-row';
 import { ConditionsOfUse } from './conditions-of-use';
 
 const REGION_OPTIONS = [
@@ -33,6 +33,7 @@ export function CellGeneContent({
       sourceIds={['cell-gene-products', 'ema-medicines']}
       supportingSourceIds={['purple-book']}
       list={list}
+      getKey={getRecordKey}
       renderItem={(listed) => <CellGeneRow listed={listed} />}
       emptyState={{ icon: 'cellGene', message: 'No cell or gene therapy in this data matches.' }}
     >

@@ -36,6 +36,7 @@ export function CriticalContent({ list, filters, updateFilters }: CriticalConten
         details={<ExternalLink label="EMA’s list" url={CRITICAL_LIST_URL} />}
         sourceIds={['critical-medicines']}
         list={list}
+        getKey={(entry) => joinDetails(entry.atcCode, entry.substance, entry.route)}
         getSectionTitle={(entry) => entry.groupHeading ?? ''}
         renderItem={(entry) => (
           <ListRow

@@ -45,6 +45,7 @@ export function GroupContent({
       coverage={TEXTS[field].coverage}
       sourceIds={['drugs-fda', 'ema-medicines']}
       list={list}
+      getKey={({ medicine }) => medicine.id}
       renderItem={(member) => (
         <MedicineRow
           medicine={member.medicine}

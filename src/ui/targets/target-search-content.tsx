@@ -32,6 +32,7 @@ export function TargetSearchContent({
       coverage="Authorised medicines whose label is available in Twindocket. Others may name the same target."
       sourceIds={['eu-labels', 'us-labels']}
       list={isSearching ? list : { ...list, items: [], loadMore: undefined }}
+      getKey={({ group, medicine }) => `${group} ${medicine.id}`}
       getSectionTitle={({ group }) => GROUP_TITLES[group]}
       renderItem={({ medicine, matches }) => (
         <SelectableMedicineRow medicine={medicine} tags={matches.map(getMatchTag)} />

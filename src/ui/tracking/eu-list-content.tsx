@@ -20,7 +20,7 @@ import { FirstRecordPreloader } from '../preloaders';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { ClearFiltersButton } from '../watchlist/filter-buttons';
 import { DateRangePicker } from './date-range-picker';
-import { RecordRow } from './record-row';
+import { getRecordKey, RecordRow } from './record-row';
 import { EU_FLAG_LABELS, EU_STATUS_LABELS } from './status-labels';
 
 const STATUS_OPTIONS = [
@@ -40,6 +40,7 @@ export function EuListContent({
       sourceIds={['ema-medicines']}
       supportingSourceIds={SUPPORTING_SOURCE_IDS.EU}
       list={list}
+      getKey={getRecordKey}
       renderItem={(listed) => (
         <RecordRow listed={listed} changeMark={getChangeMark(listed, list.viewedFingerprints)} />
       )}

@@ -48,6 +48,10 @@ export const RecordRow = memo(function RecordRow({
   );
 });
 
+export function getRecordKey({ record }: ListedRecord): string {
+  return record.key;
+}
+
 /** Beside the date of a new use, the medicine's first use would read as the new one. */
 export function describeRecordUse({ region, record }: ListedRecord): string | null {
   if (region === 'US' && record.isNewUse) return record.useSummary?.newUse ?? null;

@@ -7,7 +7,7 @@ import { isDecisionPending, type UpcomingDate } from '@/models/upcoming-dates';
 import { Caption } from '../components/app-text';
 import { formatCount } from '../formatting';
 import { ReleaseListScreen } from '../release/release-list-screen';
-import { UpcomingRow } from './upcoming-row';
+import { getUpcomingKey, UpcomingRow } from './upcoming-row';
 
 interface UpcomingContentProps {
   list: ListState<UpcomingDate>;
@@ -22,6 +22,7 @@ export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNod
       sourceIds={['ema-medicines', 'action-dates']}
       supportingSourceIds={['union-register', 'ema-post-authorisation', 'drugs-fda', 'sec-filings']}
       list={list}
+      getKey={getUpcomingKey}
       getSectionTitle={({ date }) =>
         isDecisionPending(date, today) ? 'Decision pending' : formatMonth(date)
       }

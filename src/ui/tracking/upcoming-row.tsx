@@ -7,10 +7,14 @@ import { describeUses } from '@/models/use-summary';
 
 import { ListRow } from '../components/list-row';
 import type { TagProps } from '../components/tag';
-import { formatCount } from '../formatting';
+import { formatCount, joinDetails } from '../formatting';
 import { useMedicineNavigation } from '../navigation';
 import { DecisionProgress } from './decision-progress';
 import { ProductDetail } from './product-detail';
+
+export function getUpcomingKey({ record, date, actionDate, variation }: UpcomingDate): string {
+  return joinDetails(record.key, date, actionDate?.use, variation?.id);
+}
 
 export function UpcomingRow({
   item,

@@ -17,7 +17,7 @@ import { ReleaseListScreen } from '../release/release-list-screen';
 import { ClearFiltersButton } from '../watchlist/filter-buttons';
 import { DateRangePicker } from './date-range-picker';
 import { NovelCoverageBanner } from './novel-coverage-banner';
-import { RecordRow } from './record-row';
+import { getRecordKey, RecordRow } from './record-row';
 import { US_FLAG_LABELS } from './status-labels';
 
 export function UsListContent({
@@ -32,6 +32,7 @@ export function UsListContent({
       sourceIds={['drugs-fda']}
       supportingSourceIds={SUPPORTING_SOURCE_IDS.US}
       list={list}
+      getKey={getRecordKey}
       renderItem={(listed) => (
         <RecordRow listed={listed} changeMark={getChangeMark(listed, list.viewedFingerprints)} />
       )}
