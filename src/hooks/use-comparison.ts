@@ -1,6 +1,7 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Comparison } from '@/models/compare/comparison';
+import type { MedicineDetail } from '@/models/medicine-detail';
 import type { Region } from '@/models/region';
 import { findComparison } from '@/storage/release/comparison-repository';
 
@@ -10,7 +11,14 @@ import { useToday } from './use-today';
 
 export function useComparison(ids: string[], preferredRegion: Region): UseQueryResult<Comparison> {
   const today = useToday();
+  const queryClient = useQueryClient();
+
+  function getCachedDetail(id: string): MedicineDetail | null | undefined {
+    const state = queryClient.getQueryState<MedicineDetail | null>(queryKeys.release.medicine(id));
+    return state?.isInvalidated ? undefined : state?.data;
+  }
+
   return useReleaseQuery(queryKeys.release.comparison(ids, preferredRegion, today), (database) =>
-    findComparison(database, ids, preferredRegion, today),
+    findComparison(database, ids, preferredRegion, today, getCachedDetail),
   );
 }

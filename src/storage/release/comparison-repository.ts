@@ -29,9 +29,12 @@ export async function findComparison(
   ids: string[],
   preferredRegion: Region,
   today: CalendarDate,
+  getCachedDetail?: (id: string) => MedicineDetail | null | undefined,
 ): Promise<Comparison> {
   const foundDetails = await Promise.all(
-    ids.slice(0, MAX_COMPARED_MEDICINES).map((id) => findMedicineDetail(database, id)),
+    ids
+      .slice(0, MAX_COMPARED_MEDICINES)
+      .map((id) => getCachedDetail?.(id) ?? findMedicineDetail(database, id)),
   );
   const details = uniqBy(compact(foundDetails), 'medicine.id');
   const [firstDetail, ...otherDetails] = details;
