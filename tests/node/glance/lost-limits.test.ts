@@ -63,3 +63,9 @@ test('a name does not take in the end of the list before it', () => {
 
   expect(readLabels(ending)).toEqual(['Cystitis', 'Pyelonephritis']);
 });
+
+test('a bacterial infection without a site has a caveat for its unread limit', () => {
+  expect(readLabels('control of bacterial infection when sprayed on burns')).toEqual([
+    'Bacterial infections, in certain cases',
+  ]);
+});

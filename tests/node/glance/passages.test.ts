@@ -198,3 +198,8 @@ test('the passages of any text add up to it', () => {
     { seed: 41, numRuns: 2000 },
   );
 });
+
+test('a sentence after a section number is no heading, and supplies no age', () => {
+  const text = '1.3 Benefit was shown in adults. ( ) 14.1 As tablets for the: Treatment of gout.';
+  expect(readBadgeLabels(text).flat()).not.toContain('Adults');
+});

@@ -13,6 +13,9 @@ test.each([
   ['for the localisation of melanoma', ['Melanoma', 'Localisation']],
   ['for prophylaxis against symptoms of measles', ['Measles', 'Prevention']],
   ['to reduce the symptoms of gout', ['Gout']],
+  ['to reduce the severity of measles', ['Measles', 'Severity reduction']],
+  ['to abort or prevent gout', ['Gout', 'Treatment or prevention']],
+  ['to quell or prevent gout', []],
 ])('"%s" gives %j', (ending, expected) => {
   expect(readLabels(ending)).toEqual(expected);
 });
@@ -20,6 +23,11 @@ test.each([
 describe("the patients' disease is a context", () => {
   test.each([
     ['after an unread name', 'to treat feigned acne patients with gout', ['In gout']],
+    [
+      'when only the risk of its worsening is reduced',
+      'to reduce the risk of eGFR decline and stroke in patients with chronic kidney disease',
+      ['Stroke', 'Risk reduction', 'In chronic kidney disease'],
+    ],
     ['after an unknown aim', 'to steady breathing in patients with gout', ['In gout']],
     ['beside another procedure', 'for use with radiography in patients with gout', ['In gout']],
     [

@@ -146,3 +146,14 @@ test('offsets after a broken word index the text as given', () => {
     'exclud-\ning gout',
   ]);
 });
+
+test('a condition that is listed after an unread use is no context', () => {
+  const text = `${STEM} use in feigned acne, asthma, as an adjunct in the treatment of gout.`;
+  expect(readBadgeLabels(text).flat()).toEqual([]);
+});
+
+test('an adjective that starts the label of a synonym is not doubled', () => {
+  expect(readBadgeLabels(`${STEM} superficial external ocular infections.`)).toEqual([
+    ['Superficial eye infections'],
+  ]);
+});

@@ -28,6 +28,7 @@ export interface Condition extends Span {
 }
 
 const ASIDE_PATTERN = /\s*[([].*?[)\]]|^[^([]*:/gs;
+const DOUBLED_WORD_PATTERN = /\b(\w+) \1\b/;
 
 function quoteText(text: string, start: number, end = start): string {
   if (start >= end) return '';
@@ -53,7 +54,8 @@ function restrictName(text: string, phrase: Phrase, condition: Keyword, kinds: K
   const site = quoteText(text, condition.end, siteEnd);
   const { end } = words.findLast(({ kind }) => kind === 'condition') ?? condition;
   const label = collapseWhitespace(/^\s+of\sthe/.test(site) ? name + site : name);
-  return createKeyword('context', { start, end }, label);
+  // The label of a synonym may start with the adjective that is quoted before it.
+  return createKeyword('context', { start, end }, label.replace(DOUBLED_WORD_PATTERN, '$1'));
 }
 
 /** "To reduce bleeding" has a purpose of its own. "To reduce the symptoms of gout" treats the gout. */

@@ -47,7 +47,8 @@ export function guardBroadName(label: string, object: Phrase, reading: Reading):
   const hasComplement = own?.link === 'of' && ['unknown', 'disease'].includes(own.head);
   if (hasComplement || members.some((each) => each.holds('unknown'))) return '';
   const wording = text.slice(phrases[0]?.words[0]?.start, phrases.at(-1)?.words.at(-1)?.end);
-  const isBacterial = link !== 'example' && isInfection(name) && BACTERIA_PATTERN.test(wording);
+  const isSpecificInfection = isInfection(name) && name !== 'Bacterial infections';
+  const isBacterial = link !== 'example' && isSpecificInfection && BACTERIA_PATTERN.test(wording);
   if (isBacterial || qualifiers.some((each) => showsLimit(each, name))) return label;
   // What follows the next condition may describe both. What follows a third one does not.
   const third = phrases.filter((each) => each.isTreated && each.index > index)[1];

@@ -75,7 +75,7 @@ function mayBeObject(phrase: Phrase): boolean {
 
 /** The cases in which a role depends on more than the grammar's three columns. */
 function refineRole(phrase: Phrase): Role {
-  const { role, link, governor, purpose, condition, isBare } = phrase;
+  const { role, link, governor, purpose, condition, parallel, isBare } = phrase;
   if (phrase.hasRole('context', 'aspect') && mayBeObject(phrase)) return 'unread';
   // Only a regimen takes its partner with "to". Any other "to" opens an unknown aim.
   if (role === 'partner' && link === 'to' && !governor.holds('regimen')) return 'unread';
@@ -83,6 +83,9 @@ function refineRole(phrase: Phrase): Role {
   if (role === 'patients' && link === 'of' && governor.link === 'setting') return 'unread';
   // "Treatment of gout to reduce pain" adds only an outcome.
   if (role === 'aim' && !governor.awaitsObject && isTreatment(purpose)) return 'unread';
+  // One purpose of "to quell or prevent" is never shown alone.
+  const followsUnknown = parallel?.next === phrase && parallel.head === 'unknown';
+  if (role === 'aim' && isBare && followsUnknown && !isTreatment(purpose)) return 'unread';
   // In "prevention of A; B", B may be a use of its own.
   if (role === 'object' && isBare && !isTreatment(purpose) && phrase.isUnclosed())
     return 'digression';
@@ -94,9 +97,9 @@ function refineRole(phrase: Phrase): Role {
 
 /** "To lower cholesterol in patients with hyperlipidaemia" treats the hyperlipidaemia. */
 function isTreatedThrough(name: string, { words, purpose, role, condition }: Phrase): boolean {
-  if (role !== 'object' || !purpose) return false;
+  if (role !== 'object' || !purpose || !isTreatment(purpose)) return false;
   const measures = words.filter(({ kind }) => kind === 'measure').map(({ label }) => label);
-  const isRepeated = isTreatment(purpose) && !isNamedEffect(purpose) && condition?.label === name;
+  const isRepeated = !isNamedEffect(purpose) && condition?.label === name;
   return isRepeated || measures.some((label) => name === label || isNarrower(name, label));
 }
 
@@ -123,8 +126,9 @@ export function assignRoles(phrases: Phrase[], hasOtherPurpose: boolean): void {
     if (phrase.link === 'example' && !mayExemplify(phrase.condition, family))
       phrase.condition = undefined;
     phrase.isTreated = isTreated(phrase, hasOtherPurpose, phrases[index - 1]);
+    const mayFollowUse = parallel?.isTreated || parallel?.role === 'unread';
     if (phrase.role === 'object' && phrase.condition && !phrase.isTreated)
-      phrase.role = parallel?.isTreated && phrase.link === 'in' ? 'unread' : 'context';
+      phrase.role = mayFollowUse && phrase.link === 'in' ? 'unread' : 'context';
     // "Gout and its symptoms in patients" and "feigned gout patients" have named their object.
     const hidesName = phrase.holds('condition') && !phrase.condition;
     const followsObject =

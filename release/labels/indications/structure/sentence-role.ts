@@ -69,6 +69,7 @@ const REMARK_OPENING_PATTERN = compileAlternatives(
   '^(?:for|with respect to)\\b.{0,400}\\b(?:see|refer to)\\b',
 );
 const LIMITATIONS_HEADING_PATTERN = compilePattern(`^.{0,9}${LIMITATIONS_HEADING}`, 's');
+const FULL_STOP_PATTERN = /\.$|[a-z]{4}\.\s/;
 const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION_TITLE}:?$`, '');
 
 /** True for words that state a use without a verb: "Treatment of gout", "For relief of pain". */
@@ -97,7 +98,7 @@ export function classifySentence(clause: string, hasBullet: boolean, verb?: Span
     const isOption = matchFrom(OPTION_PATTERN, clause, verb.start) && !PURPOSE_PATTERN.test(clause);
     return isOption && !clause.endsWith(':') ? 'supplement' : 'statement';
   }
-  if (NUMBERED_HEADING_PATTERN.test(clause) && !clause.endsWith('.')) return 'heading';
+  if (NUMBERED_HEADING_PATTERN.test(clause) && !FULL_STOP_PATTERN.test(clause)) return 'heading';
   if (REMARK_OPENING_PATTERN.test(clause) || clause.includes('| ')) return 'remark';
   if (/^(?:is|are|has|have)\s/.test(clause)) return 'fragment';
 
