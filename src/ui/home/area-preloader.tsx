@@ -21,8 +21,8 @@ import {
 
 const PRELOADERS = [
   UsListPreloader,
-  UpcomingAndWatchlistPreloader,
   EuListPreloader,
+  UpcomingAndWatchlistPreloader,
   CriticalPreloader,
   CellGenePreloader,
   LiveListPreloader,
