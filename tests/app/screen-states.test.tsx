@@ -1,6 +1,7 @@
 import { addEventListener } from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { replaceFilters } from '@/hooks/filter-store';
 import { buildSampleRelease } from '@dev/build-sample-release';
 import type { PublishedRelease } from '@release/publish/release-directory';
 
@@ -57,10 +58,13 @@ describe.each([
   ['/medicine/eu-009101', 'EU label'],
   ['/compare/eu-009301', 'Not authorised in this region'],
   ['/compare', /^Search for the medicines/],
-  ['/targets', /^Type at least 2 characters/],
+  ['/targets', 'Acts on the target'],
   ['/critical', 'Dorvaparin'],
   ['/cell-gene', 'Dermavoq'],
 ])('%s', (initialUrl, expectedText) => {
+  beforeAll(() => replaceFilters('targets', { search: 'KRAS' }));
+  afterAll(() => replaceFilters('targets', {}));
+
   test('shows a spinner while its query runs', async () => {
     const prepare = ({ releaseStore }) =>
       jest.spyOn(releaseStore, 'runQuery').mockReturnValue(new Promise(() => {}));
