@@ -9,6 +9,9 @@ import { joinDetails } from '../formatting';
 import { useIsLargeText } from '../theme';
 import { describeProduct } from './product-line';
 
+// Leaves room for the start of the company's name.
+const INGREDIENT_LENGTH_BESIDE_SUFFIX = 18;
+
 interface ProductDetailProps {
   record: ListedRecord['record'];
   /** A number or a date, which is never shortened. */
@@ -18,7 +21,7 @@ interface ProductDetailProps {
 /** A row's detail on one line: "ostarixibat · Corvale Pharma · opinion 12 Nov". */
 export function ProductDetail({ record, suffix }: ProductDetailProps): ReactNode {
   const isLargeText = useIsLargeText();
-  const product = describeProduct(record);
+  const product = describeProduct(record, suffix ? INGREDIENT_LENGTH_BESIDE_SUFFIX : undefined);
   if (isLargeText) {
     const company = record.company && shortenCompanyName(record.company);
     return <Caption>{joinDetails(record.ingredient, company, suffix)}</Caption>;

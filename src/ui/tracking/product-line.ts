@@ -10,9 +10,12 @@ const MAX_INGREDIENT_LENGTH = 28;
 const MAX_COMPANY_LENGTH = 28;
 
 /** The start of a row's detail line: "ostarixibat · Corvale Pharma". */
-export function describeProduct({ ingredient, company }: ListedRecord['record']): string {
+export function describeProduct(
+  { ingredient, company }: ListedRecord['record'],
+  maxIngredientLength = MAX_INGREDIENT_LENGTH,
+): string {
   return joinDetails(
-    shortenName(ingredient, MAX_INGREDIENT_LENGTH),
+    shortenName(ingredient, maxIngredientLength),
     company && shortenName(shortenCompanyName(company), MAX_COMPANY_LENGTH),
   );
 }
