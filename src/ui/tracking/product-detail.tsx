@@ -21,11 +21,11 @@ interface ProductDetailProps {
 /** A row's detail on one line: "ostarixibat · Corvale Pharma · opinion 12 Nov". */
 export function ProductDetail({ record, suffix }: ProductDetailProps): ReactNode {
   const isLargeText = useIsLargeText();
-  const product = describeProduct(record, suffix ? INGREDIENT_LENGTH_BESIDE_SUFFIX : undefined);
   if (isLargeText) {
     const company = record.company && shortenCompanyName(record.company);
     return <Caption>{joinDetails(record.ingredient, company, suffix)}</Caption>;
   }
+  const product = describeProduct(record, suffix ? INGREDIENT_LENGTH_BESIDE_SUFFIX : undefined);
   if (!product || !suffix) return <Caption numberOfLines={1}>{product || suffix}</Caption>;
   return (
     <View style={styles.line}>
