@@ -88,7 +88,7 @@ function listCandidates(text: string, tokens?: Token[]): Candidate[] {
     if (last?.term === term && follows(last, ALIAS_GAP_PATTERN))
       name = Object.assign(last, { end });
     else if (follows(looseStatus, LEADING_GAP_PATTERN))
-      [name.start, name.leading] = [looseStatus.start, looseStatus.term];
+      Object.assign(name, { start: looseStatus.start, leading: looseStatus.term });
     else if (follows(last, LIST_GAP_PATTERN) && last.statuses.length === 0 && !last.term.result)
       Object.assign(name, last.leading ? { leading: last.leading } : { statuses: last.statuses });
     if (prefix || matchFrom(MINUS_PATTERN, text, match.end)) name.statuses = [NEGATIVE];

@@ -88,7 +88,8 @@ export function splitKeywords(text: string): Keyword[] {
   const tokens = splitTokens(text);
   const known = findKeywords(text, tokens);
   const keywords: Keyword[] = [];
-  let [index, end] = [0, 0];
+  let index = 0;
+  let end = 0;
   for (const token of tokens) {
     if (token.start < end) continue;
     while ((known[index]?.start ?? end) < end) index += 1;

@@ -59,7 +59,8 @@ function findListedTerms(text: string, last: Match, start: number, minimumStart:
 
 /** The vocabulary's terms that `text` means. Of two with one span, the first counts. */
 export function findTerms(text: string, tokens: Token[]): Match[] {
-  const [derived, matches]: [Match[], Match[]] = [[], []];
+  const derived: Match[] = [];
+  const matches: Match[] = [];
   // An abbreviation means what `text` defines it as: "ulcerative colitis (UC)". Null has no term.
   const definitions = new Map<string, VocabularyTerm | null>();
   let medicalEnd = 0;

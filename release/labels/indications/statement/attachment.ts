@@ -33,14 +33,14 @@ function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase 
 function findDescription(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
   const { link, head, connective, conjunction, opensClause } = phrase;
   const links = ASIDE_LINKS.includes(link) ? ASIDE_LINKS : [link];
-  const twins = earlier.filter((each) => connective && !opensClause && each.hasLink(...links));
-  const twin = twins.findLast((each) => each.head === head) ?? twins.at(-1);
+  const candidates = earlier.filter((each) => connective && !opensClause && each.hasLink(...links));
+  const candidate = candidates.findLast((each) => each.head === head) ?? candidates.at(-1);
   // In "refractory, in relapse or in crisis", the first member lacks the others' connective.
-  if (twin?.conjunction === ',' && link === 'in') return twin.governor;
-  if (twin && link !== 'with') return twin;
+  if (candidate?.conjunction === ',' && link === 'in') return candidate.governor;
+  if (candidate && link !== 'with') return candidate;
   const nounIndex = earlier.findLastIndex((each) => each.hasRole('object', 'patients'));
   const clause = earlier.findLast((each) => each.opensClause && each.conjunction.endsWith('and'));
-  return clause ?? earlier[nounIndex + 1] ?? (conjunction.endsWith('or') ? twin : undefined);
+  return clause ?? earlier[nounIndex + 1] ?? (conjunction.endsWith('or') ? candidate : undefined);
 }
 
 /** The earlier phrase of the same shape that the conjunction of `phrase` joins it to. */
@@ -59,8 +59,8 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
   const useKind = head === 'purpose' ? head : 'regimen';
   if (phrase.holds(useKind) && !(isInUnread && head === 'purpose' && mayBeNoun)) {
     const uses = earlier.filter((each) => each.holds(useKind) && !each.hasLink(...ASIDE_LINKS));
-    const twin = uses.findLast((use) => link === 'none' || use.link === link);
-    return twin ?? (conjunction === ',' ? undefined : earlier[0]);
+    const candidate = uses.findLast((use) => link === 'none' || use.link === link);
+    return candidate ?? (conjunction === ',' ? undefined : earlier[0]);
   }
   // A comma before a connective is mostly no list: "melanoma, in adults, after surgery".
   if (link !== 'none' || head === 'exclusion')
@@ -70,7 +70,7 @@ export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefi
 }
 
 /** True when `phrase` opens a use afresh, as does an item that does not describe its stem's object. */
-function startsAfresh(phrase: Phrase, last: Phrase, isInClause: boolean, object?: Phrase): boolean {
+function startsNewUse(phrase: Phrase, last: Phrase, isInClause: boolean, object?: Phrase): boolean {
   const { link, head, startsItem, conjunction } = phrase;
   // The statement's first purpose counts whatever stands before it, except in "who use A to treat".
   const isFirstAim =
@@ -90,7 +90,7 @@ export function findGovernor(phrase: Phrase, earlier: Phrase[]): Phrase {
   if (phrase.parallel || !last) return phrase.parallel?.governor ?? new Phrase();
   const object = earlier.findLast(({ role }) => role === 'object');
   const isInClause = earlier.some((each) => each.opensClause && each.role === 'unread');
-  if (startsAfresh(phrase, last, isInClause, object))
+  if (startsNewUse(phrase, last, isInClause, object))
     return Object.assign(new Phrase(), { purpose: last.purpose });
   const isSetOff = phrase.startsItem || phrase.conjunction === ',';
   const isPathogen = phrase.link === 'cause' && isInfection(phrase.condition?.label ?? '');

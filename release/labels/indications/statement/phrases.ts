@@ -105,8 +105,10 @@ function addConnective(phrase: Phrase, word: Keyword): void {
   phrase.opensClause ||= word.kind === 'clause' || word.label === 'when';
   // "Such as after X" gives no example of what is treated.
   if (kind === 'example') phrase.link = 'digression';
-  else if (CONNECTIVE_KINDS.indexOf(word.kind) <= CONNECTIVE_KINDS.indexOf(kind))
-    [phrase.connective, phrase.link] = [word, word.kind === 'preposition' ? word.label : word.kind];
+  else if (CONNECTIVE_KINDS.indexOf(word.kind) <= CONNECTIVE_KINDS.indexOf(kind)) {
+    phrase.connective = word;
+    phrase.link = word.kind === 'preposition' ? word.label : word.kind;
+  }
 }
 
 export function splitPhrases(words: Keyword[]): Phrase[] {
@@ -121,8 +123,10 @@ export function splitPhrases(words: Keyword[]): Phrase[] {
     }
     // The items of "relapsed or progressed after:" complete only the second alternative.
     if (word.kind === 'item' && phrase.link === 'history' && phrase.conjunction === 'or') return;
-    if (word.kind === 'item') [phrase.startsItem, phrase.conjunction] = [true, ''];
-    else if (word.kind === 'conjunction' && !isContinued) phrase.conjunction = word.label;
+    if (word.kind === 'item') {
+      phrase.startsItem = true;
+      phrase.conjunction = '';
+    } else if (word.kind === 'conjunction' && !isContinued) phrase.conjunction = word.label;
     else if (CONNECTIVE_KINDS.includes(word.kind)) addConnective(phrase, word);
     else phrase.words.push(word);
   });

@@ -116,15 +116,15 @@ function mayHideItem(phrase: Phrase): boolean {
 }
 
 /** True for a second word of `kind` that has no badge: "in combination with A or alone". */
-function holdsUnbadgedRival(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boolean {
+function holdsUnbadgedConflict(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boolean {
   const { role, link, connective, conjunction, words } = phrase;
   const isUnbadged = (word?: Keyword): boolean =>
     !keptWords.some(({ label }) => label === word?.label);
   if (kind === 'line' && link === 'history' && isUnbadged(connective)) return true;
-  const rivalKind = kind === 'history' ? 'line' : kind;
-  if (!words.some((word) => word.kind === rivalKind && isUnbadged(word))) return false;
+  const conflictingKind = kind === 'history' ? 'line' : kind;
+  if (!words.some((word) => word.kind === conflictingKind && isUnbadged(word))) return false;
   if (kind === 'age' || kind === 'population') return role === 'patients';
-  if (rivalKind !== 'line' && rivalKind !== 'regimen')
+  if (conflictingKind !== 'line' && conflictingKind !== 'regimen')
     return QUALIFIER.includes(kind) && (conjunction.endsWith('or') || phrase.holds('condition'));
   // The line or regimen of an earlier treatment is no alternative.
   const isEarlier =
@@ -137,7 +137,7 @@ function holdsAlternative(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boo
   const { role, link, head, governor, conjunction, opensClause } = phrase;
   // "In combination with A, unless A is unsafe".
   if (head === 'exclusion') return kind === 'regimen' && governor.role === 'partner';
-  if (holdsUnbadgedRival(phrase, kind, keptWords)) return true;
+  if (holdsUnbadgedConflict(phrase, kind, keptWords)) return true;
   const isOption = link === 'as' || (!!conjunction && !(opensClause && conjunction === 'and'));
   if (role === 'unread') return (isOption || PERSON.includes(kind)) && phrase.holds(kind);
   return (
@@ -148,7 +148,9 @@ function holdsAlternative(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boo
 /** The contexts and qualifiers that hold for every patient, however the conjunctions are read. */
 export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean): Keyword[] {
   const lists: [Phrase, ...Phrase[]][] = [];
-  let [itemIndex, patientsIndex, unsureIndex] = [0, -1, phrases.length];
+  let itemIndex = 0;
+  let patientsIndex = -1;
+  let unsureIndex = phrases.length;
   for (const phrase of phrases) {
     if (phrase.startsItem) itemIndex = phrase.index;
     const [word] = phrase.words;
@@ -170,7 +172,8 @@ export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean
   const all: Keyword[] = [];
   for (const list of lists) {
     const [{ index, condition, opensClause }] = list;
-    const [isSure, name] = [index < unsureIndex, condition?.label];
+    const isSure = index < unsureIndex;
+    const name = condition?.label;
     // "Whose cancer is" only refers back to what is treated.
     const isRestated = name && opensClause && treatedNames.some((each) => isNarrower(each, name));
     if (!isRestated && !treatedNames.some((each) => each === name))
@@ -180,8 +183,8 @@ export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean
   const keptWords = flatMap(all, listMembers);
   return all.filter(({ kind, label }) => {
     // Two weights or regimens belong to two uses, unless an item narrows "alone or in combination".
-    const rivals = SINGLE_KINDS.includes(kind) ? all.filter((other) => other.kind === kind) : [];
-    const hasRival = rivals.some((other) => ![label, EITHER_REGIMEN].includes(other.label));
-    return !hasRival && !phrases.some((phrase) => holdsAlternative(phrase, kind, keptWords));
+    const conflicts = SINGLE_KINDS.includes(kind) ? all.filter((other) => other.kind === kind) : [];
+    const hasConflict = conflicts.some((other) => ![label, EITHER_REGIMEN].includes(other.label));
+    return !hasConflict && !phrases.some((phrase) => holdsAlternative(phrase, kind, keptWords));
   });
 }

@@ -42,8 +42,8 @@ function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
   const isRegimen = (phrase: Phrase): boolean => phrase.holds('regimen');
   return phrases.some((phrase, index) => {
     const { parallel, conjunction, connective } = phrase;
-    const twin = phrase.hasRole('aim', 'manner') && parallel;
-    const first = isRegimen(phrase) ? (parallel ?? phrases.find(isRegimen)) : twin;
+    const candidate = phrase.hasRole('aim', 'manner') && parallel;
+    const first = isRegimen(phrase) ? (parallel ?? phrases.find(isRegimen)) : candidate;
     if (!first) return !!conjunction && connective?.label === 'indicated';
     const sides = [phrases.slice(first.index, index), phrases.slice(index)];
     return [isLeadIn, isPatients].some((test) => sides.every((side) => side.some(test)));

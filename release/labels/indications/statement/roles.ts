@@ -46,9 +46,10 @@ function isTreated(phrase: Phrase, hasOtherPurpose: boolean, previous?: Phrase):
   const isOfPatients = head === 'person' || phrase.hasLink('in', 'with', 'clause', 'association');
   const isLabel = phrase.startsItem && next?.startsItem && [link, next.link].includes('none');
   // In "patients with A who have B" and "A patients with B", either may be the one that is treated.
-  const rivalLink = head === 'person' ? 'with' : link === 'with' && 'clause';
-  const rival = next?.link === rivalLink && next.condition;
-  if (rival && rival.label !== condition.label && !isSettingOnly(rival.label)) return false;
+  const conflictingLink = head === 'person' ? 'with' : link === 'with' && 'clause';
+  const conflict = next?.link === conflictingLink && next.condition;
+  if (conflict && conflict.label !== condition.label && !isSettingOnly(conflict.label))
+    return false;
   const mayBeTrait =
     isOfPatients || isLabel || (previous?.role === 'context' && previous.link === 'with');
   if (!purpose) return !mayBeTrait || !(hasOtherPurpose || namesOtherUse(next));
@@ -110,8 +111,13 @@ export function assignRoles(phrases: Phrase[], hasOtherPurpose: boolean): void {
     if (phrase.startsItem) itemIndex = index;
     const parallel = findParallel(phrase, phrases.slice(itemIndex, index));
     const isBare = phrase.hasLink('none', 'example') && phrase.head !== 'exclusion';
-    [phrase.index, phrase.parallel, phrase.isBare] = [index, parallel, isBare && !!parallel];
-    if (parallel && isBare) [phrase.link, phrase.connective] = [parallel.link, parallel.connective];
+    phrase.index = index;
+    phrase.parallel = parallel;
+    phrase.isBare = isBare && !!parallel;
+    if (parallel && isBare) {
+      phrase.link = parallel.link;
+      phrase.connective = parallel.connective;
+    }
     phrase.governor = findGovernor(phrase, phrases.slice(0, index));
     const isLoose = isBare && !parallel && /\w|;/.test(phrase.conjunction);
     phrase.role = isLoose ? 'unread' : findRole(phrase.governor, phrase.link, phrase.head);

@@ -42,7 +42,8 @@ function isCriterion({ stems }: Segment, group: Segment[]): boolean {
 /** Sets `isUse`, and groups `segments` so that each group holds one indication with its remarks. */
 export function groupPassages(segments: Segment[]): Segment[][] {
   const groups: Segment[][] = [];
-  let [group, groupStatesUse]: [Segment[], boolean] = [[], false];
+  let group: Segment[] = [];
+  let groupStatesUse = false;
 
   function continuesGroup(previous: Segment, segment: Segment, index: number): boolean {
     if (previous.hasRole('heading', 'limitationsHeading')) return true;
@@ -63,7 +64,8 @@ export function groupPassages(segments: Segment[]): Segment[][] {
     const previous = group.at(-1);
     segment.isUse = isUse(segment, previous);
     if (!previous || !continuesGroup(previous, segment, index)) {
-      [group, groupStatesUse] = [[], false];
+      group = [];
+      groupStatesUse = false;
       groups.push(group);
     }
     group.push(segment);
