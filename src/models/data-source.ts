@@ -40,8 +40,10 @@ export const SUPPORTING_SOURCE_IDS: Record<Region, SourceId[]> = {
   EU: ['union-register', 'ema-post-authorisation'],
 };
 
+export const ACTION_DATE_SOURCE_IDS: SourceId[] = ['sec-filings', 'action-dates'];
+
 export function isCompanyReported(sourceId: SourceId): boolean {
-  return sourceId === 'action-dates' || sourceId === 'sec-filings';
+  return ACTION_DATE_SOURCE_IDS.includes(sourceId);
 }
 
 interface DataSource {

@@ -39,17 +39,43 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('without filings, Upcoming says that it is incomplete, and calls no source late', async () => {
-  const sample = createSampleSnapshots(getLocalDate(new Date()));
-  const snapshots = new SnapshotSet();
-  for (const source of SOURCES) {
-    const snapshot = sample.getSnapshot(source);
-    if (snapshot && source.id !== 'sec-filings') snapshots.setSnapshot(source, snapshot);
-  }
-  const release = await packageRelease(
-    await buildRelease({ snapshots, previousRelease: null, publishedAt: new Date() }),
-  );
-  await renderApp({ initialUrl: '/upcoming', release });
-  expect(await screen.findByText(/which is not all of them/)).toBeOnTheScreen();
-  expect(screen.queryByText(/sources? (?:late|missing)/)).toBeNull();
+test('Upcoming gives the date of the filings', async () => {
+  await renderApp({ initialUrl: '/upcoming', release: sampleRelease });
+  expect(await screen.findByText(/^EMA, .* · SEC, /)).toBeOnTheScreen();
+});
+
+test.each(['/this-week', '/condition/Asthma'])(
+  '%s has the filings among its sources',
+  async (initialUrl) => {
+    await renderApp({ initialUrl, release: sampleRelease });
+    fireEvent.press(await screen.findByHintText('Shows where this data comes from'));
+    expect(await screen.findByText('SEC filings')).toBeOnTheScreen();
+  },
+);
+
+describe('without filings, Upcoming', () => {
+  let release;
+
+  beforeAll(async () => {
+    const sample = createSampleSnapshots(getLocalDate(new Date()));
+    const snapshots = new SnapshotSet();
+    for (const source of SOURCES) {
+      const snapshot = sample.getSnapshot(source);
+      if (snapshot && source.id !== 'sec-filings') snapshots.setSnapshot(source, snapshot);
+    }
+    release = await packageRelease(
+      await buildRelease({ snapshots, previousRelease: null, publishedAt: new Date() }),
+    );
+  });
+
+  test('says that it is incomplete, and calls no source late', async () => {
+    await renderApp({ initialUrl: '/upcoming', release });
+    expect(await screen.findByText(/which is not all of them/)).toBeOnTheScreen();
+    expect(screen.queryByText(/sources? (?:late|missing)/)).toBeNull();
+  });
+
+  test("gives only the date of EMA's data", async () => {
+    await renderApp({ initialUrl: '/upcoming', release });
+    expect(await screen.findByText(/^EMA, [^·]+$/)).toBeOnTheScreen();
+  });
 });

@@ -1,9 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getListState } from '@/hooks/list-state';
 import { useToday } from '@/hooks/use-today';
+import { ACTION_DATE_SOURCE_IDS } from '@/models/data-source';
 import {
   buildConditionView,
   type ConditionListing,
@@ -21,6 +23,7 @@ import { formatCount, formatNumber } from '../formatting';
 import { openLiveSearch } from '../live/open-search';
 import { ReleaseListScreen } from '../release/release-list-screen';
 import { openCondition } from '../search/links';
+import { spacing } from '../tokens';
 import { getUpcomingKey, UpcomingRow } from '../tracking/upcoming-row';
 import { SavedFiltersControl } from '../watchlist/filter-buttons';
 import { ConditionChips } from './condition-chips';
@@ -53,7 +56,7 @@ export function ConditionContent({
       title={name}
       coverage={COVERAGE}
       sourceIds={['eu-labels', 'us-labels']}
-      supportingSourceIds={['ema-medicines', 'drugs-fda', 'action-dates']}
+      supportingSourceIds={['ema-medicines', 'drugs-fda', ...ACTION_DATE_SOURCE_IDS]}
       actions={
         <SavedFiltersControl screen="condition" filters={filters} onApply={onFiltersChange} />
       }
@@ -75,7 +78,7 @@ export function ConditionContent({
             : 'No authorised medicine’s label held here names this condition. Search for a broader one on Home.',
       }}
       listFooter={
-        <Column gap="xs">
+        <Column gap="xs" style={styles.footer}>
           <Button
             tone="brand"
             icon="trials"
@@ -132,3 +135,5 @@ function describeCounts(view: ConditionView): string {
       `${formatCount(missingLabelCount, 'label is', 'labels are')} not held.`,
   ]).join(' ');
 }
+
+const styles = StyleSheet.create({ footer: { paddingTop: spacing.sm } });

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { ListState } from '@/hooks/list-state';
+import { useInstalledRelease } from '@/hooks/use-release-query';
 import { formatMonth, type CalendarDate } from '@/models/calendar-date';
+import { ACTION_DATE_SOURCE_IDS } from '@/models/data-source';
+import { getSourceReport } from '@/models/release';
 import { isDecisionPending, type UpcomingDate } from '@/models/upcoming-dates';
 
 import { Caption } from '../components/app-text';
@@ -15,12 +18,20 @@ interface UpcomingContentProps {
 }
 
 export function UpcomingContent({ list, today }: UpcomingContentProps): ReactNode {
+  const release = useInstalledRelease();
+  const hasFilings = release && getSourceReport(release, 'sec-filings').dataDate !== null;
   const actionDateCount = list.items?.filter((item) => item.region === 'US').length;
   return (
     <ReleaseListScreen
       coverage="Estimated EC decisions on new medicines and new uses, and the US action dates that companies have reported. FDA publishes no action dates."
-      sourceIds={['ema-medicines', 'action-dates']}
-      supportingSourceIds={['union-register', 'ema-post-authorisation', 'drugs-fda', 'sec-filings']}
+      // The publisher's table is not named here, because an empty one has the date of the build.
+      sourceIds={hasFilings ? ['ema-medicines', 'sec-filings'] : ['ema-medicines']}
+      supportingSourceIds={[
+        'union-register',
+        'ema-post-authorisation',
+        'drugs-fda',
+        ...ACTION_DATE_SOURCE_IDS,
+      ]}
       list={list}
       getKey={getUpcomingKey}
       getSectionTitle={({ date }) =>
