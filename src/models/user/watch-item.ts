@@ -63,12 +63,16 @@ export function getMedicineTarget(medicine: Medicine, preferredRegion?: Region):
 /** Points `item` at `medicine` under the brand by which it was starred. */
 export function retargetItem(item: WatchItem, medicine: Medicine): WatchItem {
   // Format 1 stored no region.
-  const region =
-    item.region ??
-    regionSchema.options.find(
-      (candidate) => getRegionalRecord(medicine, candidate)?.name === item.name,
-    );
+  const region = item.region ?? findBrandRegion(medicine, item.name);
   return { ...item, ...getMedicineTarget(medicine, region) };
+}
+
+/** Undefined unless exactly one region has a record called `name`. */
+function findBrandRegion(medicine: Medicine, name: string): Region | undefined {
+  const regions = regionSchema.options.filter(
+    (region) => getRegionalRecord(medicine, region)?.name === name,
+  );
+  return regions.length === 1 ? regions[0] : undefined;
 }
 
 /** A recall is starred as a device. */

@@ -56,6 +56,12 @@ describe('a medicine with two brands', () => {
   });
 });
 
+test('a format 1 star on a brand of both regions keeps the default region', () => {
+  const eu = buildEuRecord({ name: 'Olbrexa' });
+  const medicine = { id: eu.key, eu, us: buildUsRecord({ name: 'Olbrexa' }) };
+  expect(retargetItem(buildWatchItem({ name: 'Olbrexa' }), medicine).region).toBe('EU');
+});
+
 describe('a starred trial', () => {
   const starredCopy = buildTrialCopy({ status: 'ACTIVE_NOT_RECRUITING' }, '2027-01-04');
   const newerCopy = buildTrialCopy({ status: 'TERMINATED' }, '2027-01-08');
