@@ -1,12 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { z } from 'zod';
 
 import { Chip } from '@/ui/components/chip';
+import { SearchField } from '@/ui/components/search-field';
 import { TextFormSheet } from '@/ui/components/text-form-sheet';
 
 import { tapAt } from './tap-events';
@@ -103,4 +104,15 @@ describe('a form sheet', () => {
     expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
     expect(onClose).not.toHaveBeenCalled();
   });
+});
+
+test.each([
+  [390, 'Medicine, condition, target or company'],
+  [320, 'Medicine, condition, target…'],
+])('at %i points, a search field has the placeholder "%s"', (width, expectedPlaceholder) => {
+  Dimensions.set({ window: { width, height: 640, scale: 2, fontScale: 1 } });
+  render(
+    <SearchField label="Medicine, condition, target or company" value="" onChange={jest.fn()} />,
+  );
+  expect(screen.getByRole('searchbox')).toHaveProp('placeholder', expectedPlaceholder);
 });

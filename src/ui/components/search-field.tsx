@@ -1,10 +1,11 @@
+import truncate from 'lodash/truncate';
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { MAX_SEARCH_LENGTH } from '@/models/search-text';
 
 import { Icon } from '../icons';
-import { createStyleHook, useColors, useIsLargeText } from '../theme';
+import { createStyleHook, useColors, useIsLargeText, useTextScaledSize } from '../theme';
 import { inputTypography, radii, sizes, spacing } from '../tokens';
 import { Caption } from './app-text';
 import { IconButton } from './button';
@@ -19,12 +20,20 @@ interface SearchFieldProps {
 /** A placeholder cannot wrap, so with large text the label stands above the field. */
 export function SearchField(props: SearchFieldProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const placeholder = usePlaceholder(props.label);
   return (
     <View>
       {isLargeText && <Caption>{props.label}</Caption>}
-      <SearchInput {...props} placeholder={isLargeText ? 'Search' : props.label} />
+      <SearchInput {...props} placeholder={isLargeText ? 'Search' : placeholder} />
     </View>
   );
+}
+
+/** `label`, without its last words where the field is too narrow for them. */
+function usePlaceholder(label: string): string {
+  const textWidth = useWindowDimensions().width - 2 * sizes.screenMargin - sizes.touchTarget;
+  const length = Math.floor(textWidth / useTextScaledSize(sizes.inputCharacterWidth));
+  return truncate(label, { length, separator: /,? /, omission: '…' });
 }
 
 function SearchInput({

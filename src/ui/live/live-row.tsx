@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDate } from '@/models/calendar-date';
+import { useToday } from '@/hooks/use-today';
+import { formatDate, type CalendarDate } from '@/models/calendar-date';
 import { getLiveTitle, type LiveRecord } from '@/models/live/live-record';
 import type { RecordCopy } from '@/models/live/record-copy';
 
@@ -9,7 +10,7 @@ import { Caption } from '../components/app-text';
 import { ListRow } from '../components/list-row';
 import { Row } from '../components/stacks';
 import { Tag } from '../components/tag';
-import { joinDetails, shortenTitle } from '../formatting';
+import { formatShortDate, joinDetails, shortenTitle } from '../formatting';
 import { openLiveRecord } from '../navigation';
 import { useIsLargeText } from '../theme';
 import { describeCopyDate, listLiveTags } from './live-facts';
@@ -38,6 +39,7 @@ export function LiveRow({ copy, isNameOnly, showsCopyDate }: LiveRowProps): Reac
 
 function RecordDetails({ record }: { record: LiveRecord }): ReactNode {
   const isLargeText = useIsLargeText();
+  const today = useToday();
   const isRecall = record.type === 'recall';
   const lineCount = isLargeText ? undefined : 1;
   return (
@@ -52,7 +54,7 @@ function RecordDetails({ record }: { record: LiveRecord }): ReactNode {
           {joinDetails(describeDate(record), isRecall && record.firm)}
         </Caption>
       </Row>
-      <Caption numberOfLines={lineCount}>{describeRecord(record)}</Caption>
+      <Caption numberOfLines={lineCount}>{describeRecord(record, today)}</Caption>
     </>
   );
 }
@@ -63,13 +65,14 @@ function describeDate(record: LiveRecord): string | null {
   return formatDate(record.type === 'device' ? record.decisionDate : record.reportDate);
 }
 
-function describeRecord(record: LiveRecord): string {
+/** The company comes last, because the end of the line may be shortened. */
+function describeRecord(record: LiveRecord, today: CalendarDate): string {
   if (record.type === 'recall') return record.reason ?? 'Reason not stated';
   if (record.type === 'device') return joinDetails(record.id, record.applicant);
   return joinDetails(
     record.id,
+    record.lastUpdateDate && `updated ${formatShortDate(record.lastUpdateDate, today)}`,
     record.sponsor,
-    record.lastUpdateDate && `updated ${formatDate(record.lastUpdateDate)}`,
   );
 }
 

@@ -21,9 +21,10 @@ export const sizes = {
   minTileWidth: 76,
   minRegionCardWidth: 150,
   headerCharacterWidth: 10,
+  inputCharacterWidth: 8,
   menuWidth: 264,
   minTwoColumnWidth: 310,
-  minColumnWidth: 104,
+  minColumnWidth: 114,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
