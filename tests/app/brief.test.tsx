@@ -43,6 +43,12 @@ describe('the brief', () => {
     await expectText(/· Isenbrook/);
   });
 
+  test('gives an announced approval and an announced new use one tone', async () => {
+    await openBrief();
+    const [approvalTag, newUseTag] = screen.getAllByText('Announced');
+    expect(newUseTag).toHaveStyle(approvalTag.props.style);
+  });
+
   test('expands a long section', async () => {
     await openBrief();
     expect(screen.queryByText('Kallivent')).toBeNull();

@@ -82,7 +82,7 @@ export const EVENT_KINDS = {
   efficacySupplement: defineKind('Efficacy supplement', 'region', 'newUses', 'use'),
   sharedSupplement: defineKind('Efficacy supplement, shared application', 'region', null, 'use'),
   newUseApproved: defineKind('New use approved', 'region', 'newUses', 'use'),
-  newUseAnnounced: defineKind('New use announced', 'region', 'newUses', 'use'),
+  newUseAnnounced: defineKind('New use announced', 'brand', 'newUses', 'use'),
   newUseAuthorised: defineKind('New use authorised', 'region', 'newUses', 'use'),
   newUseRecommended: defineKind('New use recommended', 'brand', 'recommended', 'useOpinion'),
 

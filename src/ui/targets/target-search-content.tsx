@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 
 import { useCompareStore } from '@/hooks/compare-store';
@@ -35,7 +36,10 @@ export function TargetSearchContent({
       getKey={({ group, medicine }) => `${group} ${medicine.id}`}
       getSectionTitle={({ group }) => GROUP_TITLES[group]}
       renderItem={({ medicine, matches }) => (
-        <SelectableMedicineRow medicine={medicine} tags={matches.map(getMatchTag)} />
+        <SelectableMedicineRow
+          medicine={medicine}
+          tags={uniqBy(matches, 'label').map(getMatchTag)}
+        />
       )}
       emptyState={{
         icon: 'targets',

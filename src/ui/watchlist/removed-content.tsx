@@ -21,7 +21,11 @@ export function RemovedContent({ removedEntries }: { removedEntries: RemovedEntr
     <>
       <ListScreen
         title="Recently removed"
-        subtitle={`Kept for ${RETENTION_DAYS} days. Tap one to restore or erase it.`}
+        subtitle={
+          items.length > 0
+            ? `Kept for ${RETENTION_DAYS} days. Tap one to restore or erase it.`
+            : undefined
+        }
         actions={
           items.length > 0 && (
             <IconButton
@@ -45,8 +49,7 @@ export function RemovedContent({ removedEntries }: { removedEntries: RemovedEntr
         )}
         emptyState={{
           icon: 'delete',
-          message:
-            'Nothing to restore. Stars, notes and saved filters that you remove appear here.',
+          message: `Nothing to restore. Stars, notes and saved filters that you remove stay here for ${RETENTION_DAYS} days.`,
         }}
       />
       {selectedEntry && (
