@@ -1,10 +1,10 @@
-import { addEventListener } from '@react-native-community/netinfo';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { replaceFilters } from '@/hooks/filter-store';
 import { dismissToast } from '@/hooks/toast-store';
 import { getLocalDate } from '@/models/calendar-date';
 import type { LivePage } from '@/models/live/live-page';
+import { getLiveTitle } from '@/models/live/live-record';
 import type { RecordCopy } from '@/models/live/record-copy';
 import { getLiveTarget } from '@/models/user/watch-item';
 import type { AppServices } from '@/services/app-services';
@@ -16,6 +16,7 @@ import { saveWatchItems } from '@/storage/user/watchlist-repository';
 
 import { buildWireClearance, buildWireRecall } from '../support/live-builders';
 import { buildTrialCopy, buildWatchItem } from '../support/user-builders';
+import { reportConnection } from './connection-events';
 import { renderApp } from './render-app';
 
 const TRIAL_COPY = buildTrialCopy({
@@ -24,6 +25,7 @@ const TRIAL_COPY = buildTrialCopy({
 });
 const TERMINATED_TRIAL = { ...TRIAL_COPY.record, status: 'TERMINATED' };
 const CLEARANCE = clearanceWireSchema.parse(buildWireClearance({ product_code: 'QSZ' }));
+const RECALL = recallWireSchema.parse(buildWireRecall({ recalling_firm: 'Halvern Medical' }));
 const TIMEOUT = new RequestError('timeout', 'The provider did not answer. Try again.');
 
 const liveSearch = { searchRecords: jest.fn(), fetchRecord: jest.fn() };
@@ -63,11 +65,6 @@ const starTrial = (services: AppServices) =>
 async function submitSearch(term: string) {
   fireEvent.changeText(await screen.findByRole('searchbox'), term);
   fireEvent(screen.getByRole('searchbox'), 'submitEditing');
-}
-
-function reportConnection(isConnected: boolean) {
-  const [listener] = jest.mocked(addEventListener).mock.lastCall!;
-  act(() => listener({ isConnected }));
 }
 
 afterEach(() => reportConnection(true));
@@ -147,6 +144,14 @@ describe('a live list', () => {
     expect(await screen.findByText(/^openFDA sends no more than this/)).toBeOnTheScreen();
   });
 
+  test("gives a trial's update date before its sponsor, where it is never shortened", async () => {
+    liveSearch.searchRecords.mockResolvedValue(
+      buildPage([{ ...TRIAL_COPY.record, lastUpdateDate: '2020-03-02', sponsor: 'Norvane' }]),
+    );
+    await renderScreen('/trials');
+    expect(await screen.findByText('NCT1 · updated 2 Mar 2020 · Norvane')).toBeOnTheScreen();
+  });
+
   test('warns when its newest record is months old', async () => {
     liveSearch.searchRecords.mockResolvedValue(
       buildPage([{ ...TRIAL_COPY.record, lastUpdateDate: '2020-03-02' }]),
@@ -204,11 +209,60 @@ describe('Devices', () => {
     expect(screen.getAllByText('May leak.')).toHaveLength(1);
   });
 
-  test('opens from a product code as a search for that code', async () => {
-    liveSearch.fetchRecord.mockResolvedValue({ record: CLEARANCE, dataDate: '2027-01-08' });
-    await renderScreen('/device/K269001');
-    fireEvent.press(await screen.findByText('QSZ'));
-    expect(await screen.findByDisplayValue('product code QSZ')).toBeOnTheScreen();
+  test.each([
+    ['QSZ', 'product code QSZ', CLEARANCE],
+    ['Halvern Medical Systems AB', 'Halvern Medical Systems AB', CLEARANCE],
+    ['Halvern Medical', 'Halvern Medical', RECALL],
+    ['All products of event 990001', 'event 990001', RECALL],
+  ])('opens from "%s" as a search for "%s"', async (linkText, expectedTerm, record) => {
+    liveSearch.fetchRecord.mockResolvedValue({ record, dataDate: '2027-01-08' });
+    await renderScreen(`/${record.type}/${record.id}`);
+    fireEvent.press(await screen.findByText(linkText));
+    expect(await screen.findByDisplayValue(expectedTerm)).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  ['/device/K269001', '/devices', CLEARANCE],
+  ['/recall/Z-9001-2027', '/devices', RECALL],
+  ['/trial/NCT1', '/trials', TRIAL_COPY.record],
+])('%s', (recordUrl, listUrl, record) => {
+  const title = getLiveTitle(record);
+  const reply = { record, dataDate: '2027-01-08' };
+
+  test('opens from its row', async () => {
+    liveSearch.searchRecords.mockResolvedValue(buildPage([record]));
+    await renderScreen(listUrl);
+    fireEvent.press(await screen.findByText(title));
+    await screen.findByText('Update');
+    expect(screen).toHavePathname(recordUrl);
+  });
+
+  test('shows a spinner while the provider has not answered', async () => {
+    liveSearch.fetchRecord.mockReturnValue(new Promise(() => {}));
+    await renderScreen(recordUrl);
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  test('recovers from a failed request with Try again', async () => {
+    liveSearch.fetchRecord.mockRejectedValueOnce(TIMEOUT).mockResolvedValue(reply);
+    await renderScreen(recordUrl);
+    fireEvent.press(await screen.findByText('Try again'));
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+
+  test('says that the provider has no such record', async () => {
+    liveSearch.fetchRecord.mockResolvedValue(null);
+    await renderScreen(recordUrl);
+    expect(await screen.findByText(/^No record that Twindocket covers/)).toBeOnTheScreen();
+  });
+
+  test('says offline that it shows a stored copy', async () => {
+    liveSearch.fetchRecord.mockResolvedValue(reply);
+    await renderScreen(recordUrl);
+    await screen.findByText(title);
+    reportConnection(false);
+    expect(screen.getByText(/^Offline — showing the copy/)).toBeOnTheScreen();
   });
 });
 

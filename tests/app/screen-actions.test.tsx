@@ -4,6 +4,7 @@ import * as ReactNative from 'react-native';
 import { clearSelection } from '@/hooks/compare-store';
 import { replaceFilters } from '@/hooks/filter-store';
 import { DEFAULT_FILTERS } from '@/models/list-filters';
+import { listSavedFilters } from '@/storage/user/saved-filter-repository';
 import { getSettings, updateSettings } from '@/storage/user/settings-repository';
 import { darkColors, lightColors } from '@/ui/tokens';
 import { buildSampleRelease } from '@dev/build-sample-release';
@@ -93,6 +94,9 @@ describe('a list', () => {
     ['/eu', 'Quorvex'],
     ['/upcoming', 'Halcyrin'],
     ['/cell-gene', 'Dermavoq'],
+    ['/condition/Pancreatic cancer', 'Sotrelia'],
+    ['/company/Northfield Pharma', 'Zerolyn'],
+    ['/ingredient/maveltinib', 'Zerolyn'],
   ])('at %s opens %s', async (initialUrl, name) => {
     await openScreen(initialUrl);
     await pressText(name);
@@ -149,6 +153,18 @@ describe('EU medicines', () => {
     fireEvent.press(await screen.findByRole('radio', { name: 'Negative opinion' }));
     await expectNoText('Quorvex');
     await expectText('Ardelvo');
+  });
+
+  test('saves its filters under a name', async () => {
+    const { userStore } = await openScreen('/eu');
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Orphan' }));
+    await pressLabel('Saved filters');
+    fireEvent.changeText(await screen.findByLabelText('Filter name'), 'Orphans');
+    await pressText('Save current filters');
+    await screen.findByText(/is saved in your watchlist/);
+    expect(await userStore.runQuery(listSavedFilters)).toMatchObject([
+      { screen: 'eu', name: 'Orphans', params: { flags: ['isOrphan'] } },
+    ]);
   });
 
   test('offers to clear filters that match nothing', async () => {
@@ -218,6 +234,13 @@ test('Targets & biomarkers compares the selected medicines', async () => {
   await pressText('Sotrelia');
   await pressText('Compare 2 medicines');
   expect(await screen.findAllByLabelText(/ column: /)).toHaveLength(2);
+});
+
+test('Targets & biomarkers does not repeat a target as a biomarker', async () => {
+  await openScreen('/targets');
+  await enterSearch('KRAS G12C');
+  await screen.findAllByText('Target: KRAS G12C');
+  expect(screen.queryByText('KRAS G12C')).toBeNull();
 });
 
 test('Compare sets the labels of one selected medicine side by side', async () => {

@@ -1,11 +1,11 @@
-import { addEventListener } from '@react-native-community/netinfo';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { replaceFilters } from '@/hooks/filter-store';
 import { buildSampleRelease } from '@dev/build-sample-release';
 import type { PublishedRelease } from '@release/publish/release-directory';
 
 import { addUnknownContent } from '../support/newer-release';
+import { reportConnection } from './connection-events';
 import { renderApp } from './render-app';
 
 let release: PublishedRelease;
@@ -35,9 +35,13 @@ const SCREENS = [
   ['/targets', /^Type at least 2 characters/],
   ['/critical', 'Dorvaparin'],
   ['/cell-gene', 'Dermavoq'],
+  ['/condition/Pancreatic cancer', 'Sotrelia'],
+  ['/company/Northfield Pharma', 'Zerolyn'],
+  ['/ingredient/maveltinib', 'Zerolyn'],
   ['/devices', 'This could not be loaded'],
   ['/trials', 'This could not be loaded'],
   ['/watchlist', 'Nothing saved yet — tap the star on any record.'],
+  ['/removed', /^Nothing to restore/],
   ['/settings', /1 mismatch$/],
 ];
 
@@ -61,6 +65,9 @@ describe.each([
   ['/targets', 'Acts on the target'],
   ['/critical', 'Dorvaparin'],
   ['/cell-gene', 'Dermavoq'],
+  ['/condition/Pancreatic cancer', 'Sotrelia'],
+  ['/company/Northfield Pharma', 'Zerolyn'],
+  ['/ingredient/maveltinib', 'Zerolyn'],
 ])('%s', (initialUrl, expectedText) => {
   beforeAll(() => replaceFilters('targets', { search: 'KRAS' }));
   afterAll(() => replaceFilters('targets', {}));
@@ -90,10 +97,9 @@ describe.each([
   test('gives the age of its data offline', async () => {
     await renderApp({ initialUrl, release });
     await screen.findByText(expectedText);
-    const [reportConnection] = jest.mocked(addEventListener).mock.lastCall;
-    act(() => reportConnection({ isConnected: false }));
+    reportConnection(false);
     expect(screen.getByText(/^Offline — data of/)).toBeOnTheScreen();
-    act(() => reportConnection({ isConnected: true }));
+    reportConnection(true);
   });
 });
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { closeNote } from '@/hooks/note-store';
 import { dismissToast } from '@/hooks/toast-store';
 import { getLiveTarget } from '@/models/user/watch-item';
 import { insertSavedFilter } from '@/storage/user/saved-filter-repository';
@@ -11,6 +12,7 @@ import { buildSavedFilter, buildTrialCopy, buildWatchItem } from '../support/use
 import { renderApp } from './render-app';
 import { tapAt } from './tap-events';
 
+const FULL_DISK_ERROR = new Error('database or disk is full');
 const FULL_DISK_TEXT =
   'Not saved. This phone has too little free storage. Free some and try again.';
 
@@ -45,7 +47,30 @@ function renderWithUserData(initialUrl = '/watchlist') {
   });
 }
 
-beforeEach(dismissToast);
+beforeEach(() => {
+  dismissToast();
+  closeNote();
+});
+
+describe.each([
+  ['/watchlist', 'watch_items', /^Nothing saved yet/],
+  ['/removed', 'removed_entries', /^Nothing to restore/],
+])('%s', (initialUrl, tableName, emptyText) => {
+  test('recovers from a failed query with Try again', async () => {
+    const renameTable = ({ userStore }, oldName, newName) =>
+      userStore.runExclusive((file) =>
+        file.executeScript(`ALTER TABLE ${oldName} RENAME TO ${newName}`),
+      );
+    const services = await renderApp({
+      initialUrl,
+      prepare: (preparedServices) => renameTable(preparedServices, tableName, 'unreadable'),
+    });
+    const retryButton = await screen.findByText('Try again');
+    await renameTable(services, 'unreadable', tableName);
+    fireEvent.press(retryButton);
+    expect(await screen.findByText(emptyText)).toBeOnTheScreen();
+  });
+});
 
 describe('the watchlist', () => {
   test.each([
@@ -94,12 +119,20 @@ describe('the watchlist', () => {
     expect(await screen.findByText('Pricing review')).toBeOnTheScreen();
   });
 
+  test('keeps the typed note when the disk is full', async () => {
+    const { userStore } = await renderWithUserData();
+    fireEvent.press(await screen.findByText('Pricing review'));
+    fireEvent.changeText(await screen.findByDisplayValue('Pricing review'), 'Launch plan');
+    jest.spyOn(userStore, 'runTransaction').mockRejectedValueOnce(FULL_DISK_ERROR);
+    await pressButton('Save note');
+    await screen.findByText(FULL_DISK_TEXT);
+    expect(screen.getByDisplayValue('Launch plan')).toBeOnTheScreen();
+  });
+
   test('repeats a failed deletion on Retry', async () => {
     const { userStore } = await renderWithUserData();
     await screen.findByText('Zerolyn');
-    jest
-      .spyOn(userStore, 'runTransaction')
-      .mockRejectedValueOnce(new Error('database or disk is full'));
+    jest.spyOn(userStore, 'runTransaction').mockRejectedValueOnce(FULL_DISK_ERROR);
     await pressButton('Delete Zerolyn');
     await screen.findByText(FULL_DISK_TEXT);
     await pressButton('Retry');
