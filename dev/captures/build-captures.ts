@@ -40,7 +40,10 @@ async function buildCaptures(options: CapturesCommandOptions): Promise<void> {
 runCommand(
   new Command('npm run release:captures --')
     .description("Builds a data release from captured copies of the providers' files.")
-    .requiredOption('--captures <dir>', 'the directory that holds eu/ and us/')
+    .requiredOption(
+      '--captures <dir>',
+      'the directory that holds eu/, us/, events/, formats/ and labels/',
+    )
     .requiredOption('--out <dir>', 'receives the release')
     .option(
       '--ema-table <file>',
