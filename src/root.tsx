@@ -1,5 +1,5 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { AppProviders } from '@/providers/app-providers';
 import type { AppServices } from '@/services/app-services';
@@ -8,9 +8,15 @@ import type { AppServices } from '@/services/app-services';
 const routes = require.context('./app');
 
 export function Root({ services }: { services: AppServices }): ReactNode {
+  useEffect(() => loadRouteModules(), []);
   return (
     <AppProviders services={services}>
       <ExpoRoot context={routes} />
     </AppProviders>
   );
+}
+
+/** Runs while the databases and fonts load. The router would load a screen's modules during a tap. */
+function loadRouteModules(): void {
+  for (const path of routes.keys()) routes(path);
 }

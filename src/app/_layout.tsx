@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-// Initialised behind the splash screen, instead of by the first sheet or watchlist row.
-import 'react-native-reanimated';
 
 import { AppShell } from '@/ui/shell/app-shell';
 import { AppStack } from '@/ui/shell/app-stack';

@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
@@ -27,9 +26,10 @@ export function useColors(): Colors {
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const getStyles = memoize((colors: Colors) => StyleSheet.create(defineStyles(colors)));
+  const lightStyles = StyleSheet.create(defineStyles(lightColors));
+  const darkStyles = StyleSheet.create(defineStyles(darkColors));
   return function useStyles() {
-    return getStyles(useColors());
+    return useColors() === darkColors ? darkStyles : lightStyles;
   };
 }
 
