@@ -5,7 +5,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 
 import type { InstalledRelease } from '@/models/release';
 import { useServices } from '@/providers/services-context';
@@ -20,8 +20,17 @@ import { queryKeys } from './query-keys';
 const FIRST_PAGE: Page = { offset: 0, limit: 12 };
 const NEXT_PAGE_SIZE = 36;
 
+export const InstalledReleaseContext = createContext<InstalledRelease | null | undefined>(
+  undefined,
+);
+
 /** Undefined while loading; null when no readable release is installed. */
 export function useInstalledRelease(): InstalledRelease | null | undefined {
+  return use(InstalledReleaseContext);
+}
+
+/** The value of `InstalledReleaseContext`. One observer serves the many readers on each screen. */
+export function useInstalledReleaseQuery(): InstalledRelease | null | undefined {
   const { releaseStore } = useServices();
   const query = useQuery({
     queryKey: queryKeys.installedRelease,

@@ -1,9 +1,12 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
 import type { AppServices } from '@/services/app-services';
 
 import { ServicesContext } from './services-context';
+
+// The default scheduler is a timer, which can hold a result back until after the next frame.
+notifyManager.setScheduler(queueMicrotask);
 
 interface AppProvidersProps {
   services: AppServices;

@@ -5,8 +5,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useRefreshLifecycle } from '@/hooks/use-refresh-lifecycle';
-import { useInstalledRelease } from '@/hooks/use-release-query';
+import { InstalledReleaseContext, useInstalledReleaseQuery } from '@/hooks/use-release-query';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
+import { TodayContext, useClockDate } from '@/hooks/use-today';
 import type { Settings } from '@/models/user/settings';
 
 import { iconFontAssets } from '../icons';
@@ -21,7 +22,8 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
   const settings = useSettings();
   // Opens the release while the fonts and settings load, so that Home's first render has it.
-  useInstalledRelease();
+  const release = useInstalledReleaseQuery();
+  const today = useClockDate();
   const isReady = (areFontsLoaded || fontError !== null) && !settings.isPending;
 
   useEffect(() => {
@@ -34,7 +36,11 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
       <ThemeProvider>
         <StatusBar style="auto" />
         {settings.data ? (
-          <StartedApp settings={settings.data}>{children}</StartedApp>
+          <InstalledReleaseContext value={release}>
+            <TodayContext value={today}>
+              <StartedApp settings={settings.data}>{children}</StartedApp>
+            </TodayContext>
+          </InstalledReleaseContext>
         ) : (
           <StorageErrorScreen error={settings.error} />
         )}
