@@ -1,21 +1,19 @@
 import compact from 'lodash/compact';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ComparisonColumn } from '@/models/compare/comparison';
 import type { ConditionRow } from '@/models/compare/condition-rows';
 import { listPassageTexts } from '@/models/compare/passage-texts';
 
 import { AppText, Caption } from '../components/app-text';
-import { Divider } from '../components/card';
-import { Column } from '../components/stacks';
 import { Touchable } from '../components/touchable';
 import { createStyleHook, useIsLargeText } from '../theme';
 import { spacing } from '../tokens';
 import { describeCell } from './cell-texts';
 import { listColumnTitles } from './column-texts';
 import { StackedPassages } from './stacked-passages';
-import { MAX_CELLS_BESIDE_TITLE, TableLine } from './table-line';
+import { MAX_CELLS_BESIDE_TITLE, TableCell, TableLine } from './table-line';
 
 interface ConditionRowViewProps {
   row: ConditionRow;
@@ -44,8 +42,7 @@ export function ConditionRowView({ row, columns }: ConditionRowViewProps): React
     row.ageVerdict === 'differs' && 'The ages differ.',
   ];
   return (
-    <View role="group" aria-label={row.title}>
-      <Divider />
+    <View role="group" aria-label={row.title} style={styles.row}>
       <Touchable
         aria-label={compact(spokenParts).join(' ')}
         aria-expanded={isOpen}
@@ -82,25 +79,24 @@ interface CellProps extends ReturnType<typeof describeCell> {
 function Cell({ columnTitle, lines, note, isTitled, isHighlighted }: CellProps): ReactNode {
   const styles = useStyles();
   return (
-    <Column gap="xxs">
+    <TableCell>
       {isTitled && <Caption variant="tag">{columnTitle}</Caption>}
       {lines.map((line) => (
-        <Caption key={line} color="text">
-          {isHighlighted ? (
-            <Caption color="notice" style={styles.highlight}>
-              {line}
-            </Caption>
-          ) : (
-            line
-          )}
+        <Caption
+          key={line}
+          color={isHighlighted ? 'notice' : 'text'}
+          style={isHighlighted && styles.highlight}
+        >
+          {line}
         </Caption>
       ))}
       {note !== null && <Caption>{note}</Caption>}
-    </Column>
+    </TableCell>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  row: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   passages: { padding: spacing.md, backgroundColor: colors.background },
   highlight: { backgroundColor: colors.noticeTint, textDecorationLine: 'underline' },
 }));

@@ -8,13 +8,12 @@ import { isAuthorisedIn } from '@/models/counterparts';
 
 import { AppText, Caption } from '../components/app-text';
 import { Card } from '../components/card';
-import { Column } from '../components/stacks';
 import { Tag } from '../components/tag';
 import { spacing } from '../tokens';
 import { describeRegionalStatus, getRegionalTone } from '../tracking/record-facts';
 import { describeColumn, getColumnBrand, hasOneBrand } from './column-texts';
 import { ConditionRowView } from './condition-row-view';
-import { MAX_CELLS_BESIDE_TITLE, TableLine } from './table-line';
+import { MAX_CELLS_BESIDE_TITLE, TableCell, TableLine } from './table-line';
 
 const ROW_BATCH_SIZE = 8;
 
@@ -34,14 +33,12 @@ export function ConditionTable({ columns, rows, emptyText }: ConditionTableProps
       <TableLine
         title={labelledColumns.length <= MAX_CELLS_BESIDE_TITLE && <Caption>Condition</Caption>}
         cells={labelledColumns.map((column, index) => (
-          <Column
+          <TableCell
             key={index}
             {...(!hasCards && { role: 'group', 'aria-label': describeColumn(column) })}
-            gap="xxs"
-            style={styles.header}
           >
             <ColumnHeader column={column} showsBrand={!hasOneBrand(columns)} />
-          </Column>
+          </TableCell>
         ))}
       />
       {mountedRows.map((row) => (
@@ -79,6 +76,5 @@ function ColumnHeader({
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
-  header: { alignItems: 'flex-start' },
   emptyText: { padding: spacing.md },
 });

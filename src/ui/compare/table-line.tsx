@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Column, Row } from '../components/stacks';
 import { useIsLargeText } from '../theme';
 import { spacing } from '../tokens';
 
@@ -10,28 +9,31 @@ export const MAX_CELLS_BESIDE_TITLE = 2;
 /** The title moves above three cells. With large text, the cells stack too. */
 export function TableLine({ title, cells }: { title: ReactNode; cells: ReactNode[] }): ReactNode {
   const isLargeText = useIsLargeText();
-  const isTitleAbove = isLargeText || cells.length > MAX_CELLS_BESIDE_TITLE;
+  if (isLargeText || cells.length > MAX_CELLS_BESIDE_TITLE) {
+    return (
+      <View style={[styles.line, styles.stack]}>
+        {title}
+        {isLargeText ? cells : <View style={styles.row}>{cells}</View>}
+      </View>
+    );
+  }
   return (
-    <Column gap="xs" style={styles.line}>
-      {isTitleAbove && title}
-      {isLargeText ? (
-        cells
-      ) : (
-        <Row style={styles.cells}>
-          {!isTitleAbove && <View style={styles.title}>{title}</View>}
-          {cells.map((cell, index) => (
-            <Column key={index} fill>
-              {cell}
-            </Column>
-          ))}
-        </Row>
-      )}
-    </Column>
+    <View style={[styles.line, styles.row]}>
+      <View style={styles.title}>{title}</View>
+      {cells}
+    </View>
   );
+}
+
+export function TableCell(viewProps: ViewProps): ReactNode {
+  return <View {...viewProps} style={[styles.cell, !useIsLargeText() && styles.cellInRow]} />;
 }
 
 const styles = StyleSheet.create({
   line: { padding: spacing.md },
-  cells: { alignItems: 'flex-start' },
+  stack: { gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1.5 },
+  cell: { alignItems: 'flex-start', gap: spacing.xxs },
+  cellInRow: { flex: 1 },
 });

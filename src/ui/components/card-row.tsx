@@ -43,17 +43,18 @@ export function CardRow({
 const useStyles = createStyleHook((colors) => ({
   sectionTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   row: {
-    overflow: 'hidden',
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: 0,
   },
   firstRow: {
+    overflow: 'hidden',
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
   },
   lastRow: {
+    overflow: 'hidden',
     marginBottom: spacing.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomLeftRadius: radii.lg,

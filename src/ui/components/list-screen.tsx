@@ -14,7 +14,7 @@ import { Column } from './stacks';
 
 const DEFAULT_INITIAL_ROW_COUNT = 7;
 // In screen heights. At the top, where the filters are, a tap redraws little more than it shows.
-const INITIAL_WINDOW = { windowSize: 1, maxToRenderPerBatch: 2, onEndReachedThreshold: 0.2 };
+const INITIAL_WINDOW = { windowSize: 1, maxToRenderPerBatch: 1, onEndReachedThreshold: 0.2 };
 const SCROLLING_WINDOW = { windowSize: 9, onEndReachedThreshold: 2 };
 const WEB_BATCH_DEADLINE_MILLISECONDS = 16;
 

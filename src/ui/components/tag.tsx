@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs - sizes.border,
     borderRadius: radii.sm,
     borderWidth: sizes.border,
-    overflow: 'hidden',
   },
   largeTag: {
     paddingHorizontal: spacing.md - sizes.border,
