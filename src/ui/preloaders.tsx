@@ -6,22 +6,25 @@ import { useConditionListing } from '@/hooks/use-search';
 import type { Label } from '@/models/label/label';
 import type { ListedRecord } from '@/models/medicine';
 
+import { Deferred } from './components/deferred';
+
 // A preloader holds the next screens' queries in the cache, so that their first frame has content.
 // It reads this phone's databases only. Mount it inside `Deferred`.
-
-const MAX_PRELOADING_ROW_COUNT = 3;
 
 export function MedicinePreloader({ id }: { id: string }): null {
   useMedicineDetail(id);
   return null;
 }
 
-/** Preloads the first medicine of a list that has been narrowed to a few. */
+/** The first row is the likeliest, and reading it prepares the statements that any other row needs. */
 export function FirstRecordPreloader({ records = [] }: { records?: ListedRecord[] }): ReactNode {
-  const [first] = records;
+  const id = records[0]?.medicineId;
+  if (id === undefined) return null;
+  // The key defers the read after each change of the list, as after its first frame.
   return (
-    first &&
-    records.length <= MAX_PRELOADING_ROW_COUNT && <MedicinePreloader id={first.medicineId} />
+    <Deferred key={id}>
+      <MedicinePreloader id={id} />
+    </Deferred>
   );
 }
 

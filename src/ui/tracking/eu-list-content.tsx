@@ -12,7 +12,6 @@ import { UNKNOWN_DOSE_FORM_QUERY } from '@/storage/release/record-queries';
 
 import { Banner } from '../components/banner';
 import { Chip, ChipRow } from '../components/chip';
-import { Deferred } from '../components/deferred';
 import { Picker } from '../components/picker';
 import { SearchField } from '../components/search-field';
 import { formatCount, formatMatchCount } from '../formatting';
@@ -76,9 +75,7 @@ export function EuListContent({
         ))}
       </ChipRow>
       {filters.flags.includes('isDrugDevice') && <DrugDeviceBanner />}
-      <Deferred>
-        <FirstRecordPreloader records={list.items} />
-      </Deferred>
+      <FirstRecordPreloader records={list.items} />
     </ReleaseListScreen>
   );
 }

@@ -9,7 +9,6 @@ import { usFlagSchema } from '@/models/list-filters';
 
 import { Banner } from '../components/banner';
 import { Chip, ChipRow } from '../components/chip';
-import { Deferred } from '../components/deferred';
 import { SearchField } from '../components/search-field';
 import { formatMatchCount } from '../formatting';
 import { FirstRecordPreloader } from '../preloaders';
@@ -74,9 +73,7 @@ export function UsListContent({
           message="The label puts at least one use under accelerated approval. Without a newer label, FDA’s approval says so, and a later conversion may be missing."
         />
       )}
-      <Deferred>
-        <FirstRecordPreloader records={list.items} />
-      </Deferred>
+      <FirstRecordPreloader records={list.items} />
     </ReleaseListScreen>
   );
 }
