@@ -26,6 +26,12 @@ export function useMedicinePrefetch(): (id: string) => Promise<void> {
     });
 }
 
+/** The returned function gives what `useMedicineDetail` would give on its first render. */
+export function useMedicineCache(): (id: string) => MedicineDetail | null | undefined {
+  const queryClient = useQueryClient();
+  return (id) => queryClient.getQueryData(queryKeys.release.medicine(id));
+}
+
 export function useDosings(dosingIds: number[]): UseQueryResult<Map<number, DosingBlock[]>> {
   return useReleaseQuery(queryKeys.release.dosings(dosingIds), async (database) => {
     const blocksById = new Map<number, DosingBlock[]>();

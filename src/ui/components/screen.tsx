@@ -1,6 +1,5 @@
-import { useNavigation } from 'expo-router';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
-import { use, useLayoutEffect, type ReactNode, type Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -13,15 +12,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, useIsLargeText, useTextScaledSize } from '../theme';
 import { sizes, spacing } from '../tokens';
 import { AppText, Caption, Heading } from './app-text';
-import { Column, Row } from './stacks';
+import { HeaderOptions, type HeaderProps } from './header-options';
+import { Column } from './stacks';
 import { ToastHost } from './toast-host';
-
-interface HeaderProps {
-  /** The native header's title. Omitted by a screen that has no header. */
-  title?: string;
-  /** Icon buttons at the end of the header. */
-  actions?: ReactNode;
-}
 
 export interface ScreenFrameProps extends HeaderProps {
   /** Stays below the scrolling content. */
@@ -29,7 +22,13 @@ export interface ScreenFrameProps extends HeaderProps {
   children?: ReactNode;
 }
 
-export function ScreenFrame({ title, actions, footer, children }: ScreenFrameProps): ReactNode {
+export function ScreenFrame({
+  title,
+  actions,
+  isHeaderPreset,
+  footer,
+  children,
+}: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
@@ -40,7 +39,9 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
   };
   return (
     <View role="main" style={[styles.screen, safeAreaPadding]}>
-      {title || actions ? <HeaderOptions title={title} actions={actions} /> : null}
+      {title || actions ? (
+        <HeaderOptions title={title} actions={actions} isHeaderPreset={isHeaderPreset} />
+      ) : null}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={headerHeight}
@@ -56,17 +57,6 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
       </KeyboardAvoidingView>
     </View>
   );
-}
-
-function HeaderOptions({ title = '', actions }: HeaderProps): null {
-  const navigation = useNavigation();
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title,
-      headerRight: actions ? () => <Row gap="xxs">{actions}</Row> : undefined,
-    });
-  }, [navigation, title, actions]);
-  return null;
 }
 
 export function ScrollScreen({

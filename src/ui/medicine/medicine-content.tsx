@@ -3,17 +3,12 @@ import { useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useInstalledRelease } from '@/hooks/use-release-query';
-import { getPrimaryRecord, type Medicine } from '@/models/medicine';
 import type { MedicineDetail } from '@/models/medicine-detail';
 import type { PageLink } from '@/models/medicine-page';
-import type { Region } from '@/models/region';
-import { getMedicineTarget } from '@/models/user/watch-item';
 
-import { IconButton } from '../components/button';
 import { QueryContent } from '../components/query-content';
 import { ScrollScreen } from '../components/screen';
-import { openComparison } from '../navigation';
-import { WatchActions } from '../watchlist/watch-controls';
+import { createMedicineHeader } from './medicine-header';
 import { MedicinePage } from './medicine-page';
 import { MissingMedicine } from './missing-medicine';
 
@@ -28,12 +23,11 @@ export function MedicineContent({ id, link, query }: MedicineContentProps): Reac
   const scrollRef = useRef<ScrollView>(null);
   if (release === null || query.data === null)
     return <MissingMedicine id={id} hasRelease={release !== null} />;
-  const medicine = query.data?.medicine;
   return (
     <ScrollScreen
       scrollRef={scrollRef}
-      title={medicine && getPrimaryRecord(medicine, link.region).name}
-      actions={medicine && <MedicineActions medicine={medicine} titleRegion={link.region} />}
+      {...createMedicineHeader(query.data?.medicine, link.region)}
+      isHeaderPreset={!query.isFetchedAfterMount}
     >
       <QueryContent query={query}>
         {(detail) =>
@@ -48,24 +42,5 @@ export function MedicineContent({ id, link, query }: MedicineContentProps): Reac
         }
       </QueryContent>
     </ScrollScreen>
-  );
-}
-
-function MedicineActions({
-  medicine,
-  titleRegion,
-}: {
-  medicine: Medicine;
-  titleRegion?: Region;
-}): ReactNode {
-  return (
-    <>
-      <IconButton
-        label="Compare EU and US"
-        icon="compare"
-        onPress={() => openComparison([medicine.id])}
-      />
-      <WatchActions target={getMedicineTarget(medicine, titleRegion)} />
-    </>
   );
 }

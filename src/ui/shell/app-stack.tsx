@@ -8,7 +8,12 @@ import {
 } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useMedicineCache } from '@/hooks/use-medicine';
+import { pageLinkSchema } from '@/models/medicine-page';
+
 import { IconButton } from '../components/button';
+import { createHeaderOptions } from '../components/header-options';
+import { createMedicineHeader } from '../medicine/medicine-header';
 import { goBack } from '../navigation';
 import { useColors } from '../theme';
 import { darkColors, headerTypography, type Colors } from '../tokens';
@@ -27,10 +32,24 @@ const HEADER_OPTIONS: NativeStackNavigationOptions = {
 /** The app's one navigator. A screen without a fixed header passes `title` and `actions` to its frame. */
 export function AppStack(): ReactNode {
   const colors = useColors();
+  const getCachedDetail = useMedicineCache();
+
+  function getHeaderOptions(
+    routeName: string,
+    params: { id?: string } = {},
+  ): NativeStackNavigationOptions | undefined {
+    if (routeName !== 'medicine/[id]' || !params.id) return FIXED_HEADERS[routeName];
+    const { region } = pageLinkSchema.parse(params);
+    return createHeaderOptions(createMedicineHeader(getCachedDetail(params.id)?.medicine, region));
+  }
+
   return (
     <NavigationThemeProvider value={createNavigationTheme(colors)}>
       <Stack
-        screenOptions={({ route }) => ({ ...HEADER_OPTIONS, ...FIXED_HEADERS[route.name] })}
+        screenOptions={({ route }) => ({
+          ...HEADER_OPTIONS,
+          ...getHeaderOptions(route.name, route.params),
+        })}
         unstable_screenErrorBoundary={RenderErrorScreen}
       />
     </NavigationThemeProvider>
