@@ -69,6 +69,14 @@ function compareAges(
   return widerTable && { tableWording: widerTable[0], labelWording: widerTable[1] };
 }
 
+/** False for the age of an indication that is only for a related or an unrecognised condition. */
+function isAgeOfCondition({ indications }: TextAges, wording: string, condition: string): boolean {
+  return indications.some(
+    ({ conditions, ages }) =>
+      conditions.includes(condition) && ages.some((age) => age.wording === wording),
+  );
+}
+
 /** Compares EMA's table with all held presentations: for each shared condition, and then as a whole. */
 export function findAgeMismatch(
   tableAges: TextAges,
@@ -86,7 +94,11 @@ export function findAgeMismatch(
       selectConditionAges(labelAges, condition),
       mayHaveOtherPresentations,
     );
-    return mismatch ? { ...mismatch, condition } : [];
+    const isOfCondition =
+      mismatch &&
+      isAgeOfCondition(tableAges, mismatch.tableWording, condition) &&
+      isAgeOfCondition(labelAges, mismatch.labelWording, condition);
+    return isOfCondition ? { ...mismatch, condition } : [];
   });
   return conditionMismatch ?? compareAges(tableAges, labelAges, mayHaveOtherPresentations);
 }

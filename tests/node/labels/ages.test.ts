@@ -136,6 +136,18 @@ describe('mismatch notice', () => {
     });
   });
 
+  test.each(['solid tumours', 'zorbitis'])(
+    'does not give lung cancer the age of an indication for %s',
+    (otherCondition) => {
+      const tableText = 'Velmora is indicated for the treatment of lung cancer in adults.';
+      const labelText = `${tableText} Velmora is indicated for the treatment of ${otherCondition} in patients ≥2 years.`;
+      expect(summariseTexts([labelText], tableText).ageMismatch).toMatchObject({
+        condition: undefined,
+        label: { wording: '≥2 years' },
+      });
+    },
+  );
+
   test('does not show when the table also has the condition without an age', () => {
     const tableText = `${buildIndicationText('smokers')} ${buildIndicationText('adults')}`;
     expect(
