@@ -55,7 +55,9 @@ test('offline, the lists stay readable under a banner with the data’s age', as
   await context.clock.setSystemTime(moment().add(5, 'days').toDate());
   await context.setOffline(true);
   await app.pressButton('EU medicines');
-  await expect(app.getText(/^Offline — data of \d+ \w+ \d{4}, [4-6] days old/)).toBeVisible();
+  await expect(
+    app.getText(/^Offline — data published \d+ \w+ \d{4}, [4-6] days old/),
+  ).toBeVisible();
   await app.pressButton('Quorvex');
   await expect(app.getGroup('EU indications')).toContainText('Quorvex is indicated');
 });

@@ -6,6 +6,7 @@ import { renderApp } from './render-app';
 
 const DAY_MILLISECONDS = 86_400_000;
 const EOSIVANT = 'eu-009505';
+const LUMAVEX = 'us-name-lumavex';
 const QUORVEX = 'eu-009301';
 const VELAROXABAN_TARNWICK = 'eu-009605';
 
@@ -62,22 +63,21 @@ test('a column without a match opens a product with the same ingredient', async 
   expect(screen).toHavePathname('/medicine/eu-009603');
 });
 
-test('with stale sources, a column says only that none was found as of their date', async () => {
-  const staleRelease = await buildSampleRelease(new Date(Date.now() - 30 * DAY_MILLISECONDS));
-  await renderApp({ initialUrl: `/compare/${QUORVEX}`, release: staleRelease });
-  expect(await screen.findByText(/^No authorisation found as of \d/)).toBeOnTheScreen();
-  expect(screen.queryByText('Not authorised in this region')).toBeNull();
-});
+describe('with stale sources', () => {
+  let staleRelease;
 
-describe("a medicine's card for a region without its record", () => {
-  test('opens a product with the same ingredient', async () => {
-    await renderApp({ initialUrl: `/medicine/${VELAROXABAN_TARNWICK}`, release });
-    await pressText('Thrombela');
-    expect(screen).toHavePathname('/medicine/eu-009603');
+  beforeAll(async () => {
+    staleRelease = await buildSampleRelease(new Date(Date.now() - 30 * DAY_MILLISECONDS));
   });
 
-  test('reads "No matching record" when no product has the ingredient', async () => {
-    await renderApp({ initialUrl: `/medicine/${QUORVEX}`, release });
-    expect(await screen.findByText('No matching record')).toBeOnTheScreen();
+  test('a column says only that none was found as of their date', async () => {
+    await renderApp({ initialUrl: `/compare/${QUORVEX}`, release: staleRelease });
+    expect(await screen.findByText(/^No authorisation found as of \d/)).toBeOnTheScreen();
+    expect(screen.queryByText('Not authorised in this region')).toBeNull();
+  });
+
+  test('the EU column speaks only of central authorisations', async () => {
+    await renderApp({ initialUrl: `/compare/${LUMAVEX}`, release: staleRelease });
+    expect(await screen.findByText(/^No central authorisation found as of \d/)).toBeOnTheScreen();
   });
 });

@@ -138,6 +138,13 @@ describe('a list', () => {
   });
 });
 
+test('a medicine’s page counts late sources', async () => {
+  await openScreen('/medicine/eu-009101');
+  jest.setSystemTime(Date.now() + 10 * DAY_MILLISECONDS);
+  await act(() => jest.advanceTimersByTimeAsync(CLOCK_POLL_MILLISECONDS));
+  await expectText(/^\d+ sources late$/);
+});
+
 test('US drugs narrows to novel drugs', async () => {
   await openScreen('/us');
   await expectText('Serenquil XR');
@@ -272,4 +279,9 @@ describe('Settings', () => {
       expect(await userStore.runQuery(getSettings)).toMatchObject({ backgroundRefresh: false }),
     );
   });
+});
+
+test('a critical substance’s routes share their last word', async () => {
+  await openScreen('/critical');
+  await expectText('C01BD91 · intravenous, oral use');
 });

@@ -98,7 +98,7 @@ describe.each([
     await renderApp({ initialUrl, release });
     await screen.findByText(expectedText);
     reportConnection(false);
-    expect(screen.getByText(/^Offline — data of/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Offline — data published/)).toBeOnTheScreen();
     reportConnection(true);
   });
 });

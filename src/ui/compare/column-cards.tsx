@@ -27,11 +27,15 @@ const SEARCH_SCOPES: Record<Region, string> = {
   US: 'Searched: Drugs@FDA, generics included, and the Purple Book for the same ingredients.',
 };
 
-const STATEMENTS: Record<RegionalAbsence['kind'], string> = {
+const STATEMENTS: Record<Exclude<RegionalAbsence['kind'], 'noneFound'>, string> = {
   notAuthorised: 'Not authorised in this region',
   noCentralAuthorisation: 'No central EU authorisation',
   noMatch: 'No matching product was identified',
-  noneFound: 'No authorisation found',
+};
+
+const NONE_FOUND_STATEMENTS: Record<Region, string> = {
+  EU: 'No central authorisation found',
+  US: 'No authorisation found',
 };
 
 /** Heads a comparison in which a column has no label, and says why. */
@@ -82,7 +86,7 @@ function AbsenceStatement({
   const { kind, counterparts, doubtfulSources } = absence;
   return (
     <>
-      <AppText variant="control">{describeAbsence(absence)}</AppText>
+      <AppText variant="control">{describeAbsence(absence, region)}</AppText>
       {kind === 'noneFound' &&
         doubtfulSources.map((report) => (
           <Caption key={report.id}>{describeDoubt(report, today)}</Caption>
@@ -95,11 +99,11 @@ function AbsenceStatement({
   );
 }
 
-function describeAbsence({ kind, doubtfulSources }: RegionalAbsence): string {
+function describeAbsence({ kind, doubtfulSources }: RegionalAbsence, region: Region): string {
+  if (kind !== 'noneFound') return STATEMENTS[kind];
+  const statement = NONE_FOUND_STATEMENTS[region];
   const oldestDate = min(compact(doubtfulSources.map(({ dataDate }) => dataDate)));
-  return kind === 'noneFound' && oldestDate
-    ? `${STATEMENTS[kind]} as of ${formatDate(oldestDate)}`
-    : STATEMENTS[kind];
+  return oldestDate ? `${statement} as of ${formatDate(oldestDate)}` : statement;
 }
 
 function describeDoubt(report: SourceReport, today: CalendarDate): string {

@@ -41,7 +41,7 @@ export function CardRow({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  sectionTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  sectionTitle: { paddingVertical: spacing.xs },
   row: {
     backgroundColor: colors.surface,
     borderColor: colors.border,

@@ -13,6 +13,7 @@ import { DataAgeBanner } from '../release/release-banners';
 import { WatchNotes } from '../watchlist/watch-controls';
 import { ActionDateCard, EstimatedDecision } from './due-dates';
 import { MedicineSections } from './medicine-sections';
+import { MedicineSources } from './medicine-sources';
 import { MedicineSummary } from './medicine-summary';
 import { MedicineTags } from './medicine-tags';
 import { NamesakeLinks } from './namesake-links';
@@ -70,6 +71,7 @@ export function MedicinePage({ detail, link, onScrollTo }: MedicinePageProps): R
       </Column>
       <Deferred>
         <ComparisonPreloader ids={[medicine.id]} />
+        <MedicineSources medicine={medicine} />
         <RelatedLinks medicine={medicine} />
       </Deferred>
       {warningLink && usDetail && (

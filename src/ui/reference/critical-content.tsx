@@ -41,7 +41,7 @@ export function CriticalContent({ list, filters, updateFilters }: CriticalConten
         renderItem={(entry) => (
           <ListRow
             title={entry.substance}
-            subtitle={joinDetails(entry.atcCode, entry.route)}
+            subtitle={joinDetails(entry.atcCode, entry.route && shortenRoutes(entry.route))}
             date={{ value: entry.inclusionDate, caption: 'listed' }}
             tags={[getProductsTag(entry)]}
             onPress={entry.products.length > 0 ? () => openEntry(entry) : undefined}
@@ -87,6 +87,11 @@ function ProductsSheet({
       </Column>
     </Sheet>
   );
+}
+
+/** "intravenous use, oral use" becomes "intravenous, oral use". */
+function shortenRoutes(routes: string): string {
+  return routes.replaceAll(' use,', ',');
 }
 
 function getProductsTag({ products }: CriticalEntry): TagProps {

@@ -29,5 +29,10 @@ export function DataAgeBanner(): ReactNode {
   }
   if (!isOffline) return null;
   const age = ageInDays > 0 ? `${formatCount(ageInDays, 'day')} old` : 'less than a day old';
-  return <Banner icon="offline" message={`Offline — data of ${formatDate(releaseDate)}, ${age}`} />;
+  return (
+    <Banner
+      icon="offline"
+      message={`Offline — data published ${formatDate(releaseDate)}, ${age}`}
+    />
+  );
 }
