@@ -127,7 +127,8 @@ const useStyles = createStyleHook((colors) => ({
     position: 'absolute',
     borderRadius: radii.md,
     borderWidth: sizes.border,
-    borderColor: colors.border,
+    // In dark mode, the shadow does not set the menu apart from the rows.
+    borderColor: colors.secondary,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

@@ -71,7 +71,7 @@ export function HomeContent({
           {release && <WeekCard release={release} />}
           {release && <WatchlistChanges />}
           <AreaTiles />
-          <ReleaseStatus />
+          <ReleaseStatus showsProgress={release !== null} />
         </Column>
       )}
     </ListScreen>

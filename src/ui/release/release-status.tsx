@@ -20,7 +20,7 @@ const INTEGRITY_ICONS: Record<IntegrityState, { name: IconName; color: ColorName
 };
 
 /** The release's version and integrity state, and the outcome of the last refresh. */
-export function ReleaseStatus(): ReactNode {
+export function ReleaseStatus({ showsProgress = true }: { showsProgress?: boolean }): ReactNode {
   const release = useInstalledRelease();
   const settings = useSettings().data;
   const progress = useRefreshProgress();
@@ -44,7 +44,7 @@ export function ReleaseStatus(): ReactNode {
           )}
         </Caption>
       </Row>
-      {progress && <RefreshProgressView progress={progress} />}
+      {progress && showsProgress && <RefreshProgressView progress={progress} />}
       {release && refreshFailure !== null && !progress && (
         <Caption color="danger">{`${refreshFailure} The data already on this phone is still shown.`}</Caption>
       )}

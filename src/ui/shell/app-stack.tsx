@@ -7,6 +7,7 @@ import {
   type Theme,
 } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useMedicineCache } from '@/hooks/use-medicine';
 import { pageLinkSchema } from '@/models/medicine-page';
@@ -22,11 +23,17 @@ import { FIXED_HEADERS } from './fixed-headers';
 
 // The system's button is absent on a screen opened by a link, and acts twice on a double tap.
 const BACK_BUTTON = <IconButton label="Back" icon="back" onPress={goBack} />;
+// The web's header leaves room for one action, so a long title would run under the others.
+const WEB_HEADER_OPTIONS = {
+  headerTitleContainerStyle: { flexShrink: 1 },
+  headerRightContainerStyle: { flexBasis: 'auto' },
+};
 const HEADER_OPTIONS: NativeStackNavigationOptions = {
   title: '',
   headerTitleStyle: headerTypography,
   // A constant element is not rendered again with each change of the stack.
   headerLeft: () => BACK_BUTTON,
+  ...(Platform.OS === 'web' && WEB_HEADER_OPTIONS),
 };
 
 /** The app's one navigator. A screen without a fixed header passes `title` and `actions` to its frame. */
