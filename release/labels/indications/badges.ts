@@ -4,13 +4,12 @@ import { badgeCategorySchema, type Badge, type Span } from '@/models/label/passa
 import { formatCondition } from '@/models/label/stated-indication';
 
 import { isNarrower } from '../vocabulary/conditions/hierarchy';
-import { isTreatment } from '../vocabulary/purposes';
 import { MAX_EVIDENCE_LENGTH, type Kind } from './keywords/keywords';
 import type { Condition } from './statement/conditions';
 import type { Statement } from './statement/read-statement';
 
 const CATEGORIES = badgeCategorySchema.options;
-/** Any other kind of qualifier is a category itself. */
+/** The category of each kind of qualifier that is not a category itself. */
 const CATEGORY_BY_KIND: Partial<Record<Kind, Badge['category']>> = {
   weight: 'population',
   severity: 'stage',
@@ -30,10 +29,9 @@ function introduces(broad: Condition, exact: Condition): boolean {
 
 /** "Pain, including migraine" and "pain or migraine" are for all pain. */
 function covers({ name, label, purpose }: Condition, later: Condition): boolean {
-  if (purpose?.label !== later.purpose?.label && (later.purpose || !isTreatment(purpose)))
-    return false;
-  const isRepeated = name === later.name && later.label.startsWith(label);
-  return later.isAlias || isRepeated || isNarrower(later.name, name);
+  const isRepeated = name === later.name && (later.label.startsWith(label) || later.label === name);
+  if (later.purpose && later.purpose.label !== purpose?.label) return false;
+  return isRepeated || isNarrower(later.name, name);
 }
 
 /** No broad name stands beside an exact one. A name's evidence takes in the next names that it covers. */

@@ -1,15 +1,37 @@
+import sortedIndex from 'lodash/sortedIndex';
+
 import type { Passage, Span } from '@/models/label/passage';
 
-import { selectSpansWithin, sortSpans } from '../text/spans';
-import { findAcceleratedUses } from './accelerated-approval';
+import { compilePattern } from '../text/patterns';
+import { getMatchSpan, selectSpansWithin, shiftSpan, sortSpans } from '../text/spans';
+import { VOCABULARY } from '../vocabulary';
 import { createBadge, listBadges } from './badges';
-import { joinBrokenWords } from './broken-words';
+import { assignWords } from './keywords/segment-words';
+import { ABSENCE_CUE, EXCEPTION_CUE, PREDICATE_CUE } from './scopes/exclusion-cues';
 import { markRuledOut } from './scopes/ruled-out';
 import { readStatement, type Statement } from './statement/read-statement';
-import { assignWords } from './keywords/segment-words';
-import { groupPassages } from './structure/group-passages';
-import { buildOutline } from './structure/outline';
+import { buildOutline, groupPassages } from './structure/outline';
 import type { Segment } from './structure/segments';
+
+const CUES = [EXCEPTION_CUE, ABSENCE_CUE, PREDICATE_CUE, 'without contraindicated limitations'];
+const KNOWN_TEXT = CUES.concat(VOCABULARY.map(({ label }) => label)).join(' ');
+const KNOWN_WORDS = new Set(KNOWN_TEXT.toLowerCase().match(/[a-z]+/g));
+// An invisible character in a word, or a hyphen that may be left from the end of a line.
+const BREAK_PATTERN =
+  /[\u00ad\u200b-\u200d\u2060](?<=[a-z].)\s{0,9}(?=[a-z])|[-‐](?<=([a-z]{2,20}).)\s{1,40}(?=([a-z]+))/gi;
+
+/** Joins "exclud- ing". The function turns offsets of the joined text into those of `source`. */
+function joinBrokenWords(source: string): [string, <T extends Span>(span: T) => T] {
+  const removals: number[] = [];
+  const text = source.replace(BREAK_PATTERN, (gap, first, second, offset: number) => {
+    if (first && !KNOWN_WORDS.has(`${first}${second}`.toLowerCase())) return gap;
+    removals.push(...Array<number>(gap.length).fill(offset - removals.length));
+    return '';
+  });
+  if (text === source) return [text, (span) => span];
+  const restore = (offset: number): number => offset + sortedIndex(removals, offset);
+  return [text, (span) => ({ ...span, start: restore(span.start), end: restore(span.end) })];
+}
 
 export interface PassageReading {
   passage: Passage;
@@ -18,6 +40,30 @@ export interface PassageReading {
   isAccelerated: boolean;
   /** Turns offsets of `statement` into offsets of the text. */
   restoreSpan: <T extends Span>(span: T) => T;
+}
+
+// A footnote, or a sentence about only some of the patients, does not say which passage it means.
+const NOTE_PATTERN = compilePattern([
+  'accelerated(?<=^(?:This|These) indications? (?:is|are|was|were) (?:approved|granted) (?:under )?\\w+) approval',
+  'accelerated(?<=indicated,? under \\w+) approval|^Accelerated approval(?= (?:was|is) granted for (?:this|these))',
+]);
+
+/** Maps the uses that the text puts under accelerated approval to the words that do. */
+function findAcceleratedUses(segments: Segment[]): Map<Segment, Span> {
+  const evidenceByUse = new Map<Segment, Span>();
+  let siblings: Segment[] = [];
+  for (const segment of segments) {
+    const { text, start, stems, isUse, isExcluded, role } = segment;
+    const statesUse = isUse && role !== 'supplement';
+    // An excluded segment may hide the use that the note is about.
+    if (isExcluded || (statesUse && siblings[0]?.stems[0] !== (stems[0] ?? null))) siblings = [];
+    if (statesUse) siblings.push(segment);
+    const note = text.includes('ccelerated') && NOTE_PATTERN.exec(text);
+    if (!note) continue;
+    const uses = siblings.splice(0).slice(/^These|granted for these/.test(text) ? 0 : -1);
+    for (const use of uses) evidenceByUse.set(use, shiftSpan(getMatchSpan(note), start));
+  }
+  return evidenceByUse;
 }
 
 /** The headings and stems that govern `group` from earlier passages. */
@@ -42,20 +88,18 @@ export function readStatements(source: string): PassageReading[] {
     // The evidence of a list stops at an exclusion between its members.
     for (const badge of badges)
       badge.end = selectSpansWithin(badge, ruledOut)[0]?.start ?? badge.end;
-    // Unread patients with a condition may be a second use, and the one that a note is about.
-    const mayHideUse = statement?.phrases.some(
-      ({ head, role, next }) => head === 'person' && role === 'unread' && next?.holds('condition'),
-    );
+    // Unread patients may be a second use, and the one that a note is about.
+    const unread = statement?.phrases.filter(({ role }) => role === 'unread');
+    const mayHideUse = unread?.some(({ head, next }) => head === 'person' && next?.condition);
     const approval = !mayHideUse && group.map((each) => acceleratedUses.get(each)).find(Boolean);
     if (approval && badges.length > 0)
       badges.push(createBadge('approval', approval, 'Accelerated approval'));
-    const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0 };
     const passage: Passage = {
-      start: span.start,
-      end: span.end,
+      start: group[0]?.start ?? 0,
+      end: group.at(-1)?.end ?? 0,
       multiIndication: statement?.isMultiple ?? false,
       badges: badges.map(restoreSpan),
-      ruledOut: selectSpansWithin(span, ruledOut).map(restoreSpan),
+      ruledOut: group.flatMap((each) => each.ruledOut).map(restoreSpan),
     };
     const leadIns = listLeadIns(group).map(restoreSpan);
     if (leadIns.length > 0) passage.leadIns = leadIns;

@@ -5,14 +5,11 @@ export function buildAlternation(...alternatives: string[]): string {
   return `(?:${alternatives.join('|')})`;
 }
 
-// A space in `source` matches any white space, line wraps included, and ` ?` makes it optional.
+// A space in a pattern matches any white space, line wraps included, and ` ?` makes it optional.
 // The repetition is bounded so that a long run of blanks cannot cause backtracking.
-export function compilePattern(source: string, flags = 'i'): RegExp {
+export function compilePattern(alternatives: string | string[], flags = 'i'): RegExp {
+  const source = [alternatives].flat().join('|');
   return new RegExp(source.replace(/ \?/g, '\\s{0,4}').replace(/ /g, '\\s{1,40}'), flags);
-}
-
-export function compileAlternatives(flags: string, ...alternatives: string[]): RegExp {
-  return compilePattern(alternatives.join('|'), flags);
 }
 
 /** Runs a sticky or global `pattern` from `index`. */

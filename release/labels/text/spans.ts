@@ -3,6 +3,9 @@ import sortedIndexBy from 'lodash/sortedIndexBy';
 import type { Span } from '@/models/label/passage';
 import { matchEvery } from './patterns';
 
+export type { Span };
+export { shiftSpan } from '@/models/label/spans';
+
 export function getMatchSpan(match: RegExpExecArray): Span {
   return { start: match.index, end: match.index + match[0].length };
 }

@@ -1,69 +1,91 @@
-import type { Span } from '@/models/label/passage';
+import deburr from 'lodash/deburr';
+
+import { foldRegionalSpelling } from '@/models/regional-spelling';
+
 import type { Term } from '../vocabulary/term';
-import { splitTokens, type Token } from './tokens';
+import type { Span } from './spans';
 
+/** `key` is `word` folded in case, accents, number and spelling. */
+export type Token = Span & { word: string; key: string };
 export type TermMatch<T extends Term> = Span & { term: T; isAbbreviation: boolean };
+/** A term with a wording that ends at a node. An abbreviation must have its exact `firstWord`. */
+type Entry<T> = { term: T; firstWord?: string };
+type TrieNode<T> = { entries: Entry<T>[]; children: Map<string, TrieNode<T>> | null };
 
-/** A node of the trie. `terms` are those with a wording that ends here. */
-type TrieNode<T> = { terms: T[]; children: Map<number, TrieNode<T>> | null };
-type Found<T> = { terms: T[]; end: number } | undefined;
-
+// Punctuation is a token so that no phrase runs across it. Hyphens and slashes count as spaces.
+const TOKEN_PATTERN = /[A-Za-z0-9À-ÖØ-öø-ſΑ-ω]+(?:['’`´ ]s\b)?|[.,;:()[\]•+]/g;
+const GREEK_LETTER_NAMES: Record<string, string> = { α: 'alpha', β: 'beta', ß: 'beta', γ: 'gamma' };
 const MAX_ASIDE_TOKENS = 5;
+// A plain Map is twice as fast as lodash's memoize. The "A" of "hepatitis A" is not the article.
+const keyByWord = new Map([['A', 'A']]);
 
-/** A phrase may run over a short aside: "growth hormone (GH) deficiency". Returns 0 for none. */
-function countAsideTokens(tokens: Token[], index: number): number {
-  if (tokens[index]?.word !== '(') return 0;
-  return tokens.slice(index, index + MAX_ASIDE_TOKENS).findIndex(({ word }) => word === ')') + 1;
+function createKey(word: string): string {
+  const stem = word.toLowerCase().replace(/['’`´ ]s$/, '');
+  const latin = stem.replace(/[ß-ω]/g, (letter) => GREEK_LETTER_NAMES[letter] ?? deburr(letter));
+  const key = foldRegionalSpelling(latin)
+    .replace(/(..)ies$/, '$1y')
+    .replace(/(ss|sh|x)es$|(..[^s])s$/, '$1$2');
+  keyByWord.set(word, key);
+  return key;
+}
+
+export function splitTokens(text: string): Token[] {
+  let end = 0;
+  // `match` returns bare strings, which is cheaper than one match object for each word.
+  return (text.match(TOKEN_PATTERN) ?? []).map((word) => {
+    const start = text.indexOf(word, end);
+    end = start + word.length;
+    return { start, end, word, key: keyByWord.get(word) ?? createKey(word) };
+  });
+}
+
+function addChild<T>(node: TrieNode<T>, { key }: Token): TrieNode<T> {
+  const child = node.children?.get(key) ?? { entries: [], children: null };
+  node.children = (node.children ?? new Map()).set(key, child);
+  return child;
+}
+
+/** The index after `index`. A phrase may run over a short aside: "growth hormone (GH) deficiency". */
+function findNextIndex<T>({ children }: TrieNode<T>, tokens: Token[], index: number): number {
+  if (!children || tokens.at(index + 1)?.word !== '(' || children.has('(')) return index + 1;
+  const aside = tokens.slice(index + 1, index + 1 + MAX_ASIDE_TOKENS);
+  return index + aside.findIndex(({ word }) => word === ')') + 2;
 }
 
 /** Returns a function that lists a text's leftmost-longest wordings, once for each of their terms. */
 export function createTermMatcher<T extends Term>(terms: T[]) {
-  // An array by key, because every token of a text is looked up here.
-  const roots: (TrieNode<T> | undefined)[] = [];
+  const root: TrieNode<T> = { entries: [], children: null };
   for (const term of terms) {
     const { label, synonyms = [], abbreviations = [] } = term;
     for (const wording of [label].concat(synonyms, abbreviations)) {
+      const tokens = splitTokens(wording);
       // A label such as "MET" is an abbreviation too, and must not match "met".
       const isExact = abbreviations.includes(wording) || /^[A-Z]+$/.test(wording);
-      let node: TrieNode<T> | undefined;
-      for (const { keys } of splitTokens(wording)) {
-        const key = isExact ? keys.exact : keys.folded;
-        const existing = node ? node.children?.get(key) : roots[key];
-        const child = existing ?? { terms: [], children: null };
-        if (node) node.children = (node.children ?? new Map()).set(key, child);
-        else roots[key] = child;
-        node = child;
-      }
-      if (node && !node.terms.includes(term)) node.terms.push(term);
+      const firstWord = isExact ? tokens[0]?.word : undefined;
+      tokens.reduce(addChild<T>, root).entries.push({ term, firstWord });
     }
-  }
-
-  function findLongest(tokens: Token[], first: Token, next: number, isExact: boolean): Found<T> {
-    let node = roots[isExact ? first.keys.exact : first.keys.folded];
-    let longest = node?.terms.length ? { terms: node.terms, end: first.end } : undefined;
-    for (let token = tokens.at(next); node?.children && token; token = tokens.at(next)) {
-      const child = node.children.get(isExact ? token.keys.exact : token.keys.folded);
-      const step = child ? 1 : countAsideTokens(tokens, next);
-      if (child?.terms.length) longest = { terms: child.terms, end: token.end };
-      node = step > 0 ? (child ?? node) : undefined;
-      next += step;
-    }
-    return longest;
   }
 
   return (text: string, tokens = splitTokens(text)): TermMatch<T>[] => {
     const matches: TermMatch<T>[] = [];
     let end = 0;
-    tokens.forEach((token, index) => {
-      const { start, keys } = token;
-      if (start < end || !(roots[keys.folded] ?? roots[keys.exact])) return;
-      const phrase = findLongest(tokens, token, index + 1, false);
-      const abbreviation = findLongest(tokens, token, index + 1, true);
-      const isAbbreviation = (abbreviation?.end ?? 0) > (phrase?.end ?? 0);
-      const longest = isAbbreviation ? abbreviation : phrase;
-      if (!longest) return;
-      end = longest.end;
-      for (const term of longest.terms) matches.push({ term, start, end, isAbbreviation });
+    tokens.forEach(({ start, word, key }, index) => {
+      const earlierCount = matches.length;
+      let node = start >= end && root.children?.get(key);
+      let token = tokens[index];
+      while (node && token) {
+        for (const { term, firstWord } of node.entries) {
+          if (firstWord && word.replace(/(?<=[A-Z]{2})['’]?s$/, '') !== firstWord) continue;
+          // A longer wording replaces the shorter ones, and no term is listed twice.
+          if (token.end === end && matches.at(-1)?.term === term) continue;
+          while (token.end > end && matches.length > earlierCount) matches.pop();
+          end = token.end;
+          matches.push({ term, start, end, isAbbreviation: !!firstWord });
+        }
+        index = findNextIndex(node, tokens, index);
+        token = tokens.at(index);
+        node = token && node.children?.get(token.key);
+      }
     });
     return matches;
   };

@@ -17,12 +17,12 @@ export const PREPOSITION_TERMS: Term[] = [
   { label: 'on' },
   defineTerm(
     'with',
-    `having, harbouring, carrying, experiencing, exhibiting, suffering from, diagnosed with,
+    `bearing, having, harbouring, expressing, carrying, experiencing, exhibiting, suffering from, diagnosed with,
      infected with, infected by, living with, presenting with, with a diagnosis of,
      with a confirmed diagnosis of, with confirmed diagnosis of, following surgery of,
      following resection of, following tumour resection of, following complete resection of,
-     following complete gross resection of, after resection of, after complete resection of,
-     upon detection of, with a clinical diagnosis of`,
+     after resection of, after complete resection of,
+     with a clinical diagnosis of, suffer from, present with`,
   ),
   { label: 'for' },
   { label: 'to' },
@@ -33,7 +33,8 @@ export const PREPOSITION_TERMS: Term[] = [
 export const CLAUSE_TERMS: Term[] = [
   defineTerm(
     'who',
-    'whose, that, which, have, has, had, is, are, was, were, display, exhibit, harbour, carry',
+    `whose, that, which, have, has, had, is, are, was, were, display, exhibit, harbour, carry,
+     occurs, occurring, experience, manifest`,
   ),
 ];
 
@@ -45,8 +46,10 @@ export const EXAMPLE_TERMS: Term[] = [
       'to include',
       'such as',
       'e.g.',
+      'e.g.,',
       'eg',
       'i.e.',
+      'i.e.,',
       'for example',
       'namely',
       'specifically',
@@ -82,14 +85,28 @@ export const ASSOCIATION_TERMS: Term[] = [
   defineTerm(
     'associated with',
     `in association with, when associated with, secondary to, related to, resulting from,
-     attributable to, as a result of, induced by, accompanying, complicating, as may occur in,
-     that may occur with, which may occur with`,
+     attributable to, owing to, as a result of, induced by, accompanying, complicating, as may occur in,
+     that may occur with, which may occur with, which may follow, that may follow,
+     which may result from, that may result from, arising in, consequent to, characteristic of,
+     typical of, attendant upon, that follows, which follows, that accompanies, which accompanies,
+     seen in, as seen in, that occurs with, occurring with, precipitated by, triggered by,
+     provoked by, resulting primarily from, temporally related to, as a consequence of`,
   ),
 ];
 
 /** As a setting, but a disease that is caused by an infection is that infection. */
 export const CAUSE_TERMS: Term[] = [
-  defineTerm('caused by', 'due to, when caused by, when due to, causally related to'),
+  defineTerm(
+    'caused by',
+    'due to, due primarily to, when caused by, when due to, causally related to',
+  ),
+  // After other nouns, these open an earlier treatment or a test: "conversion from".
+  {
+    label: 'from',
+    synonyms: ['on the basis of'],
+    requiredContext:
+      '(?<=(?:injury|pain|reactions?|bleeding|damage|toxicity|itching|emia|claudication) (?:from|on the basis of))',
+  },
 ];
 
 /** Open words about another treatment or a test, in which only ages and biomarkers count. */
@@ -105,22 +122,23 @@ export const ASIDE_TERMS: Term[] = [
   defineTerm(
     'at',
     `while, until, by, from, under, upon, via, through, within, into, up to, once,
-     beyond, across, throughout, towards, despite, in case of, in the event of`,
+     alongside, together with, along with, beyond, across, throughout, towards, despite, in case of, in the event of`,
   ),
   defineTerm(
     'received',
     `treated with, completed, taking, requiring, require, requires, prior, previous, previously,
+     intolerant to, intolerant of, intolerance to,
      failed, failing, failure of, failure to, resistant to, resistance to, response to,
      responsive to, unresponsive to, controlled on, controlled by, controlled with, stabilised on,
      suppressed on, eligible for, candidates for, based on, according to, as detected by,
-     as determined by, as confirmed by, as measured by, occurring, involving, affecting,
+     as determined by, as confirmed by, as measured by, involving, affecting,
      produced by, showing, sufficiently, insufficiently, inadequately, adequately, already,
      currently, intractable to, sensitive to, susceptible to, amenable to, uncontrolled on,
      uncontrolled with, uncontrolled by, not, used, using, given, administered, considered,
      deemed, judged, known to, presenting, accompanied by, complicated by, confirmed by,
      severe enough, lasting, persisting, remaining, originating, located, limited to, confined to,
      managed, maintained, stabilised, needing, needed, seeking, undertaking, selected for,
-     undergo, New York Heart Association, NYHA, born, diagnosed by, brought on by, admitted for,
+     undergo, classified as, New York Heart Association, NYHA, born, diagnosed by, brought on by, admitted for,
      experienced by, extending, insufficiently controlled on, insufficiently controlled with,
      insufficiently controlled by, inadequately controlled on, inadequately controlled with,
      inadequately controlled by`,
@@ -138,13 +156,15 @@ export const DIGRESSION_TERMS: Term[] = [
      characterised by, manifested by, as manifested by, as evidenced by, as indicated by,
      defined as, defined by, as defined by, corresponding to, equivalent to, compared with,
      compared to, than, but, however, although, though, whereas, because, since, producing,
-     causing, versus, alternative to, is a, is an, see, up to the time of, mothers of,
+     causing, versus, alternative to, is a, is an, see, mothers of,
      contacts of, partners of, at risk, increase the risk of`,
   ),
 ];
 
 /** Mark the phrase that the items of a list complete. */
-export const ANNOUNCEMENT_TERMS: Term[] = [defineTerm('the following', 'listed below, as follows')];
+export const ANNOUNCEMENT_TERMS: Term[] = [
+  defineTerm('the following', 'listed below, below, as follows'),
+];
 
 export const FILLER_TERMS: Term[] = [
   defineTerm(

@@ -14,8 +14,11 @@ export const PREVIOUSLY_TREATED_TERM = defineTerm(
    progressed during or following, progression on or after, progression on or following,
    progression during or after, progression during or following, progressing on or after,
    inadequate response, responded inadequately, insufficient response, lost response,
-   loss of response, refractory to, intolerant to, intolerant of, intolerance to`,
+   loss of response, refractory to`,
 );
+
+// Outside oncology, "adjuvant" means no more than "add-on".
+const CANCER = '(?:cancer|oma\\b|tumou?r|resect|neoadjuvant|NSCLC|RCC|GIST|[ET]N?BC)';
 
 export const LINE_TERMS: Term[] = [
   { label: 'First line', synonyms: ['1st line', 'front-line', 'frontline'] },
@@ -37,7 +40,7 @@ export const LINE_TERMS: Term[] = [
     synonyms: ['pretreated', 'pre-treated', 'treatment-experienced'],
   },
   { label: 'Neoadjuvant', synonyms: ['neo-adjuvant'] },
-  { label: 'Adjuvant' },
+  { label: 'Adjuvant', requiredContext: `[^]{0,250}?${CANCER}|(?<=${CANCER}[^]{0,250}?)` },
   {
     label: 'Induction',
     requiredContext:

@@ -16,7 +16,8 @@ export const MODIFIER_TERMS: Term[] = [
      fully highly very mildly minimally moderately severely rapidly evolving potentially
      aggressive indolent fulminating fulminant invasive disseminated diffuse generalised localised
      extensive limited multiple single simple complex mixed reversible irreversible compensated
-     decompensated fatal nonfatal painful high higher low intermediate poor risk grade well
+     decompensated fatal nonfatal lifethreatening nonlifethreatening haematogenous
+     painful high higher low intermediate poor risk grade well
      differentiated measurable residual resected resistant multidrug responsive sensitive
      dependent elevated increased reduced normal abnormal excess adverse worsening developing
      integral healed emetogenic repeat select important unexplained imminent differential
@@ -26,7 +27,8 @@ export const MODIFIER_TERMS: Term[] = [
   { label: 'inadequately controlled' },
   // Certainty and selection
   defineWords(
-    `confirmed documented established proven known definite demonstrated diagnosed evident
+    `cytotoxic inflamed verified current repetitive infrequent
+     confirmed documented established proven known definite demonstrated diagnosed evident
      manifest overt visible clinical clinically genetically histologically cytologically
      molecularly endoscopically biopsy clearly medically selected certain specific nonspecific
      various some most all any other such these this additional resultant underlying appropriate
@@ -48,7 +50,7 @@ export const MODIFIER_TERMS: Term[] = [
      therapeutic medical pharmacological comprehensive standard conventional optimal effective
      useful sole dual triple combination combined simultaneous passive booster systemic topical
      intravenous intramuscular subcutaneous intrathecal parenteral inhaled help helps
-     antiretroviral antiviral supplemental antidiuretic intralesional sublingual transdermal
+     antihypertensive antiretroviral antiviral supplemental antidiuretic intralesional sublingual transdermal
      directed intraperitoneal intravesical intravitreal intranasal intradermal additive field day
      switch`,
   ),
@@ -90,7 +92,8 @@ export function startsWithCause(condition?: { label: string }): boolean {
 export const RESTRICTOR_TERMS: Term[] = [
   // Sites
   defineWords(
-    `ocular ophthalmic eye eyelid corneal cornea conjunctival conjunctiva palpebral bulbar globe
+    `dermal segmental femoral orthopaedic periprocedural extrapancreatic
+     ocular ophthalmic eye eyelid corneal cornea conjunctival conjunctiva palpebral bulbar globe
      retinal subfoveal intraocular ear auditory canal nasal sinus maxillary oral cavity mouth
      throat dental pharynx oropharynx laryngeal head neck face facial scalp skin cutaneous
      dermatologic mucocutaneous mucosal mucosa mucous membrane surface superficial deep nail
@@ -117,7 +120,8 @@ export const RESTRICTOR_TERMS: Term[] = [
      androgen independent, paediatric-onset, juvenile-onset`,
   ),
   defineWords(
-    `erosive nonerosive ulcerative nodular pustular bullous plaque hyperkeratotic
+    `ruptured draining osteoblastic anovulatory epithelioid
+     erosive nonerosive ulcerative nodular pustular bullous plaque hyperkeratotic
      nonhyperkeratotic hypertrophic nonhypertrophic fibrosing fistulising obstructive congestive
      convulsive eosinophilic proliferative lymphocytic lymphoblastic myelogenous monocytic
      polyarticular course homozygous heterozygous variant atypical euvolaemic hypervolaemic

@@ -32,7 +32,4 @@ export const NON_QUALIFIER_TERMS: Term[] = [
       'low to intermediate',
     ],
   },
-  { label: 'Severe bleeding phenotype' },
-  { label: 'Preventing the initiation' },
-  { label: 'In combination with safer sex' },
 ];

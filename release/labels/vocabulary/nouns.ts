@@ -13,10 +13,11 @@ export const PERSON_TERMS: Term[] = [
 export const INSTANCE_TERMS: Term[] = [
   defineTerm(
     'episodes',
-    `attacks, recurrence, forms, cases, types, subtype, stages, phase, grades, frequency, rate,
+    `attacks, recurrence, forms, cases, types, subtype, stages, phase, period, grades, frequency, rate,
      incidence, occurrence, onset, development, precipitation, number, evidence, appearance,
      formation, re-infection, reactivation, transmission, acquisition, virus, infestation, events,
-     reactions, procedures, examinations, elevations, levels, diagnosis`,
+     reactions, procedures, examinations, elevations, levels, diagnosis, techniques,
+     behaviours, bouts, paroxysms`,
   ),
 ];
 
@@ -27,7 +28,7 @@ export const SYMPTOM_NOUN_TERMS: Term[] = [
     `signs, signs and symptoms, symptom complex, manifestations, exacerbations, flares, crises,
      relapses, remission, progression, severity, duration, clinical response, physical function,
      structural damage, disease activity, lesions, papules, pustules, discomfort, obsessions,
-     compulsions, obsessions and compulsions, binge eating, remission period, vomiting behaviours,
+     compulsions, obsessions and compulsions, binge eating,
      degree`,
   ),
 ];
@@ -36,7 +37,7 @@ export const SYMPTOM_NOUN_TERMS: Term[] = [
 export const DISEASE_TERMS: Term[] = [
   defineTerm(
     'disease',
-    'disorders, conditions, states, syndromes, tumours, illness, renal diseases, painful shoulder',
+    'disorders, conditions, states, syndromes, tumours, neoplasms, illness, renal diseases',
   ),
 ];
 
@@ -48,7 +49,7 @@ export const THERAPY_TERMS: Term[] = [
      aid, part, component, option, alternative, substitution, replacement, enzyme replacement,
      supplement, supplementation, indications, situations, settings, programme, chemotherapy,
      antidote, analgesic, anticonvulsant, bronchodilator, disease-modifying, initiation, course,
-     standard of care, anticonvulsant drug, weeks, diet, physical activity, method,
+     standard of care, weeks, diet, physical activity, method,
      initial therapy`,
   ),
 ];

@@ -2,21 +2,28 @@ import { defineMeanings, defineTerm, type Term } from './term';
 
 /** The usual purpose, which needs no badge. */
 export const TREATMENT = 'Treatment';
-/** A change that the medicine brings about. It keeps the purpose before it: "prophylaxis to reduce". */
-const EFFECT = 'Effect';
+/** Care that need not be aimed at the disease which the patients have. */
+export const MANAGEMENT = 'Management';
+const UNBADGED_PURPOSES = [TREATMENT, MANAGEMENT];
 /** These effects get a badge, because their object may be forestalled and not treated. */
 const NAMED_EFFECTS = {
-  Reduction: 'reduce, reduces, reducing, reduction, decrease, decreasing',
+  Reduction: `reduce, reduces, reducing, reduction, decrease, decreasing, lessen, diminish,
+    diminishing, attenuate, minimise`,
   'Frequency reduction': `reduce the frequency, reducing the frequency, reduction in the frequency,
     reduction of the frequency, decrease the frequency`,
   'Severity reduction': 'reduce the severity, reducing the severity, decrease the severity',
   Inhibition: 'inhibit, inhibiting, inhibition',
   Suppression: 'suppress, suppression',
+  Induction: 'induce, inducing, induction, produce, production, obtain, obtaining',
+  Reversal: 'reversal, reverse, reversing',
   Mitigation: 'mitigate, mitigation',
   Delay: 'delay, delaying',
   'Slowing progression': `slow the progression, slow progression, slowing the progression,
     delay the progression, delay progression`,
 };
+
+/** Conditions that a medicine brings about, unless its label names another purpose. */
+export const INDUCED_NAMES = ['Amnesia', 'Cycloplegia', 'Miosis', 'Mydriasis'];
 
 /** A medicine of these classes does not treat the disease of its patients. */
 export const NON_TREATING_CLASS_PATTERN =
@@ -26,28 +33,11 @@ export function isNamedEffect(purpose?: { label: string }): boolean {
   return !!purpose && purpose.label in NAMED_EFFECTS;
 }
 
-export function isEffect(purpose: { label: string }): boolean {
-  return purpose.label === EFFECT || isNamedEffect(purpose);
-}
-
 export function isTreatment(purpose?: { label: string }): boolean {
-  return !purpose || purpose.label === TREATMENT || isEffect(purpose);
+  return !purpose || UNBADGED_PURPOSES.includes(purpose.label) || isNamedEffect(purpose);
 }
 
 export const PURPOSE_TERMS: Term[] = [
-  // The medicine may only support the treatment that such patients receive.
-  {
-    label: 'management',
-    meaning: TREATMENT,
-    requiredContext: '(?! of [^.]{0,30}patients with [^.]{1,120} who are (?:receiving|undergoing))',
-  },
-  { label: 'management', meaning: 'Supportive care' },
-  {
-    label: 'symptomatic treatment',
-    meaning: 'Supportive care',
-    requiredContext: ' of [^.]{0,30}patients with [^.]{0,40}(?:tumou?r|cancer|carcinoma)',
-  },
-  { label: 'symptomatic treatment', meaning: TREATMENT },
   {
     label: 'reduction',
     synonyms: ['reduce', 'reducing', 'decrease'],
@@ -57,18 +47,16 @@ export const PURPOSE_TERMS: Term[] = [
   },
   defineTerm(
     TREATMENT,
-    `treat, treating, manage, managing, relief, relieve, relieves, relieving, palliation,
+    `treat, treating, relief, relieve, relieves, relieving, palliation,
      alleviation, alleviate, alleviating, amelioration, correction, correct, healing, eradication,
      eradicate, rescue treatment, cures, resolution, control, controlling,
-     tide the patient over a critical period of the disease`,
-  ),
-  defineTerm(
-    EFFECT,
-    `lowering, improve, improving, improvement, slow, slowing, maintain, maintaining, provide,
-     produce, production, facilitate, shorten, induction, maintenance, repair, close, closure,
-     dissolution, enhance, increase, ameliorate, induce, inducing, stabilisation, prolongation,
+     lowering, improve, improving, improvement, slow, slowing, maintain, maintaining,
+     provide, facilitate, abort, lysis, elimination, eliminate, eliminating, counteract,
+     combat, restore, sustain, sustaining, promote, shorten, maintenance, repair, close, closure,
+     dissolution, enhance, increase, ameliorate, stabilisation, prolongation,
      conversion, mobilisation, increasing`,
   ),
+  defineTerm(MANAGEMENT, 'manage, managing, symptomatic treatment, supportive treatment'),
   defineTerm(
     'Prevention',
     `prophylaxis, chemoprophylaxis, thromboprophylaxis, prophylactic, prophylactically,
@@ -84,7 +72,7 @@ export const PURPOSE_TERMS: Term[] = [
      reducing the incidence, decrease the incidence, reduction in the incidence,
      reduction of the incidence, reduce the rate, decrease the rate, reduction in the occurrence,
      reduce recurrence, reduce the recurrence, decrease the recurrence,
-     decrease the incidence and duration, decreasing the risk, decreases the risk,
+     decreasing the risk, decreases the risk,
      lowering the risk, decreasing the incidence, minimise the risk`,
   ),
   {
@@ -97,12 +85,10 @@ export const PURPOSE_TERMS: Term[] = [
     'Treatment and prevention': 'and prophylactic treatment, and preventive treatment',
     'Treatment or prevention': 'or prophylactic treatment, or preventive treatment',
   }),
-  { label: 'abort', meaning: TREATMENT, requiredContext: ' (?:and|or) prevent' },
-  { label: 'lower', meaning: EFFECT, requiredContext: '(?<=to lower)' },
-  { label: 'enhancing', meaning: EFFECT, requiredContext: '(?<=(?:in|for) enhancing)' },
+  { label: 'lower', meaning: TREATMENT, requiredContext: '(?<=to lower)' },
+  { label: 'enhancing', meaning: TREATMENT, requiredContext: '(?<=(?:in|for) enhancing)' },
   ...defineMeanings(NAMED_EFFECTS),
   { label: 'Radical cure' },
-  { label: 'Prevention and reversal' },
   defineTerm('Reduction of transmission', 'reduce transmission, reduce the transmission'),
   // These presuppose the diagnosis.
   { label: 'Localisation' },
@@ -117,6 +103,6 @@ export const PURPOSE_TERMS: Term[] = [
      identify, imaging`,
     ),
     requiredContext:
-      '(?<!(?:confirmed|\\ba|established|existing) diagnosis)(?!(?<=diagnostic)(?:(?:,| and| or) therapeutic| testing substance)| substance)',
+      '(?<!, diagnostic|(?:confirmed|\\ba|established|existing) diagnosis)(?!(?<=diagnostic)(?:,| and| or) therapeutic)',
   },
 ];

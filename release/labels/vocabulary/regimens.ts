@@ -6,10 +6,10 @@ const EITHER_REGIMEN_TERM: Term = {
   label: EITHER_REGIMEN,
   synonyms: [
     'alone, or in combination',
+    'alone or with other',
     'monotherapy or in combination',
     'monotherapy or in conjunction',
     'single agent or in combination',
-    'single agent or in established combination',
   ],
 };
 
@@ -26,10 +26,8 @@ export const REGIMEN_TERMS: Term[] = [
     synonyms: [
       'as combination therapy',
       'in combination therapy',
-      'in established combination therapy',
       'combination regimen',
       'treatment regimen with',
-      'treatment regimen consisting of',
       'co-administered',
       'coadministered',
       'concomitantly',
@@ -37,7 +35,7 @@ export const REGIMEN_TERMS: Term[] = [
   },
   {
     label: 'Add-on',
-    synonyms: ['adjunct', 'adjunctive', 'adjunctively'],
+    synonyms: ['adjunct', 'adjunctive', 'adjunctively', 'adjuvant'],
     requiredContext: '(?<!with adjunctive)',
   },
   { label: 'in addition', meaning: 'Add-on', requiredContext: ' to\\b' },

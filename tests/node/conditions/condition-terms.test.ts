@@ -2,9 +2,14 @@ import groupBy from 'lodash/groupBy';
 
 import { createTermMatcher } from '@release/labels/text/term-matcher';
 import { CONDITION_TERMS } from '@release/labels/vocabulary/conditions';
-import { SYMPTOM_NAMES, SYNDROME_NAMES } from '@release/labels/vocabulary/conditions/broad-names';
+import {
+  SPECIFIC_NAMES,
+  SYMPTOM_NAMES,
+  SYNDROME_NAMES,
+} from '@release/labels/vocabulary/conditions/broad-names';
 import { listAncestors } from '@release/labels/vocabulary/conditions/hierarchy';
 import { NON_CONDITION_TERMS } from '@release/labels/vocabulary/conditions/non-conditions';
+import { INDUCED_NAMES } from '@release/labels/vocabulary/purposes';
 
 const matchConditions = createTermMatcher(CONDITION_TERMS);
 
@@ -29,11 +34,10 @@ describe('the vocabulary of conditions', () => {
     ).toEqual([]);
   });
 
-  test('lists only conditions as broad names', () => {
+  test('lists only conditions as broad, specific or induced names', () => {
     const labels = CONDITION_TERMS.map(({ label }) => label);
-    expect([...SYMPTOM_NAMES, ...SYNDROME_NAMES].filter((name) => !labels.includes(name))).toEqual(
-      [],
-    );
+    const names = [...SYMPTOM_NAMES, ...SYNDROME_NAMES, ...SPECIFIC_NAMES, ...INDUCED_NAMES];
+    expect(names.filter((name) => !labels.includes(name))).toEqual([]);
   });
 
   test('lists the parents of parents as ancestors', () => {

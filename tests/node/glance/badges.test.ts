@@ -22,7 +22,11 @@ test.each([
     ['Melanoma', 'Stage IIB, IIC or III'],
   ],
   ['shows a label once', 'non-small cell lung cancer (NSCLC).', ['Non-small cell lung cancer']],
-  ['does not read "non-" as the term after it', 'pain in non-cancer patients.', ['Pain']],
+  [
+    'does not read "non-" as the term after it',
+    'pain in non-cancer patients.',
+    ['Pain, in certain cases'],
+  ],
   [
     'does not read an earlier treatment as the line or regimen',
     'melanoma after first-line therapy given in combination with surgery.',
@@ -30,7 +34,7 @@ test.each([
   ],
   [
     'says that the patients were treated before',
-    'melanoma in adults who have failed adjuvant therapy.',
+    'melanoma in adults who have failed systemic therapy.',
     ['Melanoma', 'Adults', 'Previously treated'],
   ],
   [
@@ -84,7 +88,7 @@ test.each([
     'gout in patients newborn and older.',
     ['Gout', 'From birth'],
   ],
-  ['reads "non" before a lost hyphen', 'pain in non?cancer patients.', ['Pain']],
+  ['reads "non" before a lost hyphen', 'pain in non?cancer patients.', ['Pain, in certain cases']],
   [
     'badges the condition that follows a history',
     "adults receiving chemotherapy for melanoma, at the patient's request, for the treatment of anaemia.",

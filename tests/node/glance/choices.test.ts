@@ -62,14 +62,14 @@ test.each([
     ['Melanoma', 'Resectable'],
   ],
   [
-    'keeps an earlier treatment that was not tolerated',
+    'does not read intolerance as an earlier treatment',
     'gout in patients who have failed or are intolerant to colchicine.',
-    ['Gout', 'Previously treated'],
+    ['Gout'],
   ],
   [
-    'keeps an earlier treatment beside a choice about something else',
+    'drops an earlier treatment beside an unread choice',
     'gout in patients who have failed colchicine and who refuse or are unsuitable for surgery.',
-    ['Gout', 'Previously treated'],
+    ['Gout'],
   ],
   [
     'keeps a list of stages past a detail',
@@ -109,9 +109,9 @@ test.each([
   ],
   ['completes no list under an exclusion', 'pain without breast or pancreatic cancer.', ['Pain']],
   [
-    'lets an item narrow the regimen of its stem',
+    'shows no regimen when an item and its stem differ in it',
     'use alone or in combination in:\n• gout, in combination with colchicine',
-    ['Gout', 'In combination'],
+    ['Gout'],
   ],
 ])('%s', (_, ending, labels) => {
   expect(readBadgeLabels(`${STEM} ${ending}`)).toEqual([labels]);

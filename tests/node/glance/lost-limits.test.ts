@@ -20,6 +20,9 @@ describe('a broad name has a caveat', () => {
       'fungal keratitis and conjunctivitis',
       'Conjunctivitis',
     ],
+    ['after a member with unknown words', 'the treatment of feigned gout or apnoea', 'Apnoea'],
+    ['when it has one word and is not listed as specific', 'ileitis due to moulds', 'Ileitis'],
+    ['before a site', 'burns of the eye', 'Burns'],
     ['as an example', 'pelvic infections such as abscess', 'Abscess'],
     [
       'under a stem that names its cause',
@@ -51,7 +54,6 @@ describe('a name gives no badge', () => {
     ['unlike the example before it', 'disorders such as iritis, acne', ['Iritis']],
     ['when general and defined by its outcome', 'poisoning which leads to gout', []],
     ['before an unknown complement', 'flushing of feeding tubes', []],
-    ['after a member with unknown words', 'the treatment of feigned gout or apnoea', []],
     ['as an example from another subject', 'atrial flutter, including goitre', ['Atrial flutter']],
   ])('%s', (_, ending, expected) => {
     expect(readLabels(ending)).toEqual(expected);

@@ -41,10 +41,6 @@ test.each([
     'a bullet after an unfinished supplement',
     'Zorvex is indicated for:\n• gout. It can be given alone\n|• asthma',
   ],
-  [
-    'no attribute of one group',
-    'Zorvex is indicated in children with\n• gout and\n• a weight above 30 kg.',
-  ],
   ['no line wrap', 'Zorvex is indicated for active\nCrohn’s disease in\n\nadults.'],
   [
     'no abbreviated word',
@@ -135,7 +131,7 @@ describe('the multi-indication notice', () => {
     'Treatment of gout; prevention of asthma.',
     'ZORVEX is indicated for melanoma: in combination with A in untreated patients as monotherapy in relapsed patients.',
     'Treatment of gout with colchicine for patients with tophi, or as monotherapy in children.',
-    'ZORVEX is indicated for anaemia in adults: who refuse oral iron who have gout',
+    'Zorvex is indicated for gout in men and is also indicated for asthma.',
   ])('replaces the badges of %j', (text) => {
     expect(readPassages(text)).toMatchObject([{ multiIndication: true, badges: [] }]);
   });

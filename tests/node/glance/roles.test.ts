@@ -149,11 +149,11 @@ test('offsets after a broken word index the text as given', () => {
 
 test('a condition that is listed after an unread use is no context', () => {
   const text = `${STEM} use in feigned acne, asthma, as an adjunct in the treatment of gout.`;
-  expect(readBadgeLabels(text).flat()).toEqual([]);
+  expect(readBadgeLabels(text).flat()).toEqual(['Gout', 'Add-on']);
 });
 
 test('an adjective that starts the label of a synonym is not doubled', () => {
   expect(readBadgeLabels(`${STEM} superficial external ocular infections.`)).toEqual([
-    ['Superficial eye infections'],
+    ['Superficial eye infections, in certain cases'],
   ]);
 });

@@ -3,8 +3,7 @@ import { collapseWhitespace } from '@/models/text-folding';
 
 import { NON_PREFIX } from '../../text/grammar';
 import { compilePattern, HYPHEN, matchBefore, matchFrom } from '../../text/patterns';
-import { createTermMatcher, type TermMatch } from '../../text/term-matcher';
-import type { Token } from '../../text/tokens';
+import { createTermMatcher, type TermMatch, type Token } from '../../text/term-matcher';
 import { BIOMARKER_TERMS, NEGATIVE, STATUSES, type BiomarkerTerm } from '../../vocabulary/statuses';
 
 /** The span covers the label's wording, status included. */

@@ -1,17 +1,13 @@
-import dropRightWhile from 'lodash/dropRightWhile';
-import dropWhile from 'lodash/dropWhile';
-
-import type { Span } from '@/models/label/passage';
-
 import { matchFrom } from '../../text/patterns';
-import { findOverlap, selectSpansWithin } from '../../text/spans';
+import { findOverlap, selectSpansWithin, type Span } from '../../text/spans';
 import { CONNECTIVE_KINDS } from '../../vocabulary';
 import { NOUN } from '../statement/grammar';
 import type { Segment } from '../structure/segments';
-import { createKeyword, isKind, splitKeywords, type Keyword } from './keywords';
+import { createKeyword, isKind, splitKeywords, type Keyword, type Kind } from './keywords';
 
 // "HR-positive/HER2-negative" requires both results.
 const SLASH_PATTERN = /(?<=(?<!positive|negative|\+)\s?\/\s?)/y;
+const LAST_KINDS: Kind[] = ['person', 'disease', 'instance'];
 const CAPITALISED_PATTERN = /[A-Z](?<=[a-z)\]*]\s{1,9}.)[a-z]+\b(?!['’]|\s[A-Z\d]+\b)/y;
 
 /** Brackets count only where they restate their phrase: as an age, a result or a list of names. */
@@ -32,40 +28,40 @@ function addBracket(words: Keyword[], content: Keyword[]): void {
 /** The subject names the product and its class. Only a regimen or a fronted phrase there counts. */
 function removeSubject(words: Keyword[], verb: Span): Keyword[] {
   const subject = words.filter(({ end }) => end <= verb.start);
-  const fronted = isKind(subject[0], ['preposition'])
-    ? dropRightWhile(subject, ({ kind, label }) => label !== ',' && kind !== 'exclusion')
-    : dropWhile(subject, ({ kind }) => kind !== 'regimen');
+  const end = subject.findLastIndex(({ kind, label }) => label === ',' || kind === 'exclusion');
+  const start = subject.findIndex(({ kind }) => kind === 'regimen');
+  const regimen = start === -1 ? [] : subject.slice(start);
+  const fronted = subject[0]?.kind === 'preposition' ? subject.slice(0, end + 1) : regimen;
   const predicate = words.filter(({ start }) => start >= verb.end);
-  return fronted.concat(createKeyword('item', verb), predicate);
+  return [...fronted, createKeyword('item', verb), ...predicate];
 }
 
 /** The conjunction that a slash stands for, or a capital which is all that remains of a bullet. */
-function findImpliedConjunction(text: string, word: Keyword, previous?: Keyword): string | null {
-  const isAlike = previous?.kind === word.kind && word.kind !== 'unknown';
-  if (isAlike && matchFrom(SLASH_PATTERN, text, word.start)) return 'or';
-  const followsSite = previous?.kind === 'restrictor' && text[word.start - 2] === ')';
-  const mayEndItem =
-    followsSite || isKind(previous, ['condition', 'person', 'disease', 'instance']);
-  const mayStartItem = !isKind(word, ['person', 'disease', 'instance', 'symptom']);
-  const isNewItem = mayEndItem && mayStartItem && !CONNECTIVE_KINDS.includes(word.kind);
-  return isNewItem && matchFrom(CAPITALISED_PATTERN, text, word.start) ? ';' : null;
+function findImpliedConjunction(text: string, { kind, start }: Keyword, previous?: Keyword) {
+  const isAlike = previous?.kind === kind && kind !== 'unknown';
+  if (isAlike && matchFrom(SLASH_PATTERN, text, start)) return 'or';
+  const followsSite = previous?.kind === 'restrictor' && text[start - 2] === ')';
+  const mayEndItem = followsSite || previous?.kind === 'condition' || isKind(previous, LAST_KINDS);
+  const isNewItem = mayEndItem && !LAST_KINDS.includes(kind) && !CONNECTIVE_KINDS.includes(kind);
+  return isNewItem && kind !== 'symptom' && matchFrom(CAPITALISED_PATTERN, text, start) && ';';
 }
 
-/** Each exclusion becomes one word without content, so that nothing after this step can read it. */
+/** Each exclusion becomes one word, so that no later step can take a term from it. */
 function listSegmentWords(text: string, segment: Segment, keywords: Keyword[]): Keyword[] {
   const words: Keyword[] = [];
   const bracketed: Keyword[] = [];
-  let readEnd = segment.end - segment.clause.length;
+  const clauseStart = segment.end - segment.clause.length;
+  let readEnd = clauseStart;
   for (const keyword of selectSpansWithin(segment, keywords)) {
     if (keyword.start < readEnd) continue;
-    const exclusion = findOverlap(keyword, segment.ruledOut);
-    const word = exclusion ? createKeyword('exclusion', exclusion) : keyword;
-    const bracket = findOverlap({ start: word.start, end: word.start }, segment.brackets);
-    if (bracketed.length > 0 && (!bracket || bracket.start >= readEnd))
-      addBracket(words, bracketed.splice(0));
-    const conjunction = !bracket && findImpliedConjunction(text, word, words.at(-1));
+    const exclusion = segment.ruledOut[0] && findOverlap(keyword, segment.ruledOut);
+    const wording = exclusion && text.slice(exclusion.start, exclusion.end);
+    const word = exclusion ? createKeyword('exclusion', exclusion, wording) : keyword;
+    const isBracketed = segment.clause[word.start - clauseStart] === '_';
+    if (!isBracketed && bracketed.length > 0) addBracket(words, bracketed.splice(0));
+    const conjunction = !isBracketed && findImpliedConjunction(text, word, words.at(-1));
     if (conjunction) words.push(createKeyword('conjunction', word, conjunction));
-    (bracket ? bracketed : words).push(word);
+    (isBracketed ? bracketed : words).push(word);
     readEnd = word.end;
   }
   if (bracketed.length > 0) addBracket(words, bracketed);

@@ -1,7 +1,6 @@
 import { AUXILIARY, LEAD_IN, PERSON, RELATIVE_PRONOUN, SUBORDINATOR } from '../../text/grammar';
-import type { Span } from '@/models/label/passage';
 import { buildAlternation, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
-import { getMatchSpan } from '../../text/spans';
+import { getMatchSpan, type Span } from '../../text/spans';
 
 /** Returns the offset at which the scope of `cue` ends. Brackets in `clause` are masked. */
 type FindScopeEnd = (clause: string, cue: Span) => number;
@@ -49,17 +48,11 @@ const AWAITS_OBJECT_PATTERN = compilePattern(
 );
 // In "not treated with A in combination with B", the regimen is that of the earlier treatment.
 const THERAPY_PATTERN = /(?:treat|therap|receiv)[^,]*$/;
-const UNSUITABILITY = '(?:not \\w+|unsuitable|ineligible) (?:for|to) [^,;]{1,120}';
-const INSERTED_UNSUITABILITY_PATTERN = compilePattern(`${UNSUITABILITY}(?=, (?:and|or) )`, 'iy');
 // In "patients not eligible for transplant with X", X is the patients' condition.
 const UNSUITABLE_PROCEDURE_PATTERN = compilePattern(
   '^ (?:(?:a )?(?:eligible|suitable|candidates?) )?for [^,;]*(?:transplant\\w*|surgery|resection)[\\s(_)]*$',
 );
 const MAX_INSPECTED_LENGTH = 300;
-
-function followsComma(clause: string, cue: Span): boolean {
-  return matchBefore(/[,–—]\s*$/, clause, cue.start) !== null;
-}
 
 /** The first match of `pattern` after `cue` that `isEnd` accepts, or the end of `clause`. */
 function findFirstEnd(clause: string, cue: Span, pattern: RegExp, isEnd: IsScopeEnd): number {
@@ -72,7 +65,7 @@ function findFirstEnd(clause: string, cue: Span, pattern: RegExp, isEnd: IsScope
 
 /** An exception set off by commas ends where the sentence resumes: "X, except Y, in adults". */
 export const findExceptionEnd: FindScopeEnd = (clause, cue) => {
-  const isParenthesis = followsComma(clause, cue);
+  const isParenthesis = matchBefore(/[,–—]\s*$/, clause, cue.start);
   const pattern = isParenthesis ? PARENTHESIS_END_PATTERN : SENTENCE_PART_END_PATTERN;
   return findFirstEnd(clause, cue, pattern, (candidate, scopeText) => {
     // A repeated word continues the list: "except in A, in B", "except those who A and who B".
@@ -93,13 +86,8 @@ function endsAttribute({ groups = {} }: RegExpExecArray, scopeText: string): boo
 }
 
 /** An attribute runs through its list ("no A, B or C") and ends where the next one starts. */
-export const findAttributeEnd: FindScopeEnd = (clause, cue) => {
-  // "Recurrent, not amenable to surgery, or metastatic".
-  const insertion =
-    followsComma(clause, cue) && matchFrom(INSERTED_UNSUITABILITY_PATTERN, clause, cue.start);
-  const searched = insertion ? clause.slice(0, getMatchSpan(insertion).end) : clause;
-  return findFirstEnd(searched, cue, ATTRIBUTE_END_PATTERN, endsAttribute);
-};
+export const findAttributeEnd: FindScopeEnd = (clause, cue) =>
+  findFirstEnd(clause, cue, ATTRIBUTE_END_PATTERN, endsAttribute);
 
 /** The span from each match of the global `cuePattern` to the end of its scope. */
 export function findScopes(clause: string, cuePattern: RegExp, findEnd: FindScopeEnd): Span[] {

@@ -11,7 +11,8 @@ const INCLUSIVE_AFTER_NOT = buildAlternation(
   'only|limited to|otherwise specified',
 );
 const CONTRACTION = `(?:${AUXILIARY}|ca|wo)n['’]t`;
-const NOT = `(?:(?:can)?not|never|no longer|${CONTRACTION})(?! ${INCLUSIVE_AFTER_NOT}\\b)`;
+// Extracted text loses spaces: "isnot indicated", "withoutcirrhosis".
+const NOT = `(?:(?:${AUXILIARY}|but)?not|never|no longer|${CONTRACTION})(?! ${INCLUSIVE_AFTER_NOT}\\b)`;
 
 const UNSUITABLE = buildAlternation(
   `ineligible|ineligibility|non${HYPHEN}?(?:eligible|candidates?)|unsuitable|unsuited|unfit`,
@@ -22,16 +23,14 @@ const ENDORSED = buildAlternation(
   'indicated|recommended|intended|approved|authori[sz]ed|licensed|used|given|administered',
   'studied|established|evaluated|investigated|tested|shown|demonstrated|proven|effective',
 );
-const EVIDENCE = buildAlternation(
-  'data|evidence|experience|information|studies|trials|benefit|efficacy',
-);
+const EVIDENCE = '(?:data|evidence|experience|information|studies|trials|benefit|efficacy)';
 const MISSING_EVIDENCE = `(?:no|limited|insufficient|inadequate|little|few|lack of) (?:\\w+ ){0,2}?${EVIDENCE}`;
 
 /** Takes a whole group out of the indication, so its scope runs to the end of the sentence. */
 export const EXCEPTION_CUE = buildAlternation(
   'excluding|excl\\.?|excludes?|except(?:ing)?|(?:(?:with )?the )?(?:exception|exclusion) of',
   'other than|apart from|aside from|save for|rather than|instead of|as opposed to|unless',
-  'exclusive of|outside of|barring',
+  'exclusive of|outside of|barring|(?:except(?!ion|ed)|excluding|without)[a-z]{2,30}',
   `but ${NOT}`,
   '(?<!\\bor )(?:not|never) (?:in|for|including|those|if|when)',
   `${NOT} ${ADVERBS}${ENDORSED} (?:in|for|as|to|with|by|against|on)`,
@@ -76,10 +75,7 @@ export const NEGATIVE_REMARK_CUE = buildAlternation(
 );
 
 /** Rules out the word before it: "cisplatin-ineligible". */
-export const SUFFIX_CUE = buildAlternation(
-  `(?:${HYPHEN} ?| )(?:ineligible|unfit)(?! (?:for|to)\\b)`,
-  `${HYPHEN} ?free`,
-);
+export const SUFFIX_CUE = `(?:(?:${HYPHEN} ?| )(?:ineligible|unfit)(?! (?:for|to)\\b)|${HYPHEN} ?free)`;
 
 /** Rules out the criterion before it: "EGFR mutation: none". */
 export const ANSWER_CUE =

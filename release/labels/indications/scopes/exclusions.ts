@@ -1,8 +1,7 @@
 import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
 import { compilePattern, matchBefore, matchEvery, matchFrom } from '../../text/patterns';
-import { findBrackets, findSpans, getMatchSpan, maskBrackets } from '../../text/spans';
-import { shiftSpan } from '@/models/label/spans';
+import { findBrackets, findSpans, getMatchSpan, maskBrackets, shiftSpan } from '../../text/spans';
 import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
 import * as cues from './exclusion-cues';
 
@@ -26,10 +25,6 @@ const CLAUSE_OPENER = `${SUBORDINATOR}|but|although|however|whereas|while|provid
 const CLAUSE_OPENER_PATTERN = compilePattern(`;(?=\\s)|\\b(?:${CLAUSE_OPENER})\\b`, 'g');
 const FIRST_PREDICATE = `\\b(?:indicated|${RELATIVE_PRONOUN})\\b.*?(?:,|\\b(?:and|or|after|once)\\b)`;
 const COORDINATED_SUBJECT_PATTERN = compilePattern(FIRST_PREDICATE, 's');
-
-export function hasExclusionCue(text: string): boolean {
-  return [EXCEPTION_PATTERN, ABSENCE_PATTERN].some((pattern) => matchFrom(pattern, text, 0));
-}
 
 /** Negative predicates that have a subject of their own. */
 function findNegativePredicates(clause: string): Span[] {
@@ -71,12 +66,12 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
 }
 
 /** What one sentence rules out. A cue inside brackets reaches no further than they do. */
-export function findExclusions(sentence: string, isRemark: boolean): Span[] {
+export function findExclusions(sentence: string, isRemark = false): Span[] {
   const brackets = findBrackets(sentence);
   const spans = findClauseExclusions(maskBrackets(sentence, brackets), isRemark);
   for (const { start, end } of brackets) {
     if (matchFrom(ABBREVIATION_OR_REFERENCE_PATTERN, sentence, start)) continue;
-    const bracketed = findExclusions(sentence.slice(start + 1, end - 1), false);
+    const bracketed = findExclusions(sentence.slice(start + 1, end - 1));
     spans.push(...bracketed.map((span) => shiftSpan(span, start + 1)));
   }
   return spans;

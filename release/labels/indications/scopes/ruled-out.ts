@@ -1,23 +1,18 @@
-import flatMap from 'lodash/flatMap';
-
-import type { Span } from '@/models/label/passage';
-import { shiftSpan } from '@/models/label/spans';
-
 import { FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
-import { compileAlternatives, compilePattern, matchFrom } from '../../text/patterns';
-import { mergeSpans } from '../../text/spans';
+import { compilePattern, matchFrom } from '../../text/patterns';
+import { mergeSpans, shiftSpan, type Span } from '../../text/spans';
 import type { Segment } from '../structure/segments';
 import { findExclusions } from './exclusions';
 
 // "Without any of the following:" awaits its object; "ineligible for transplant:" has one.
-const AWAITS_OBJECT_PATTERN = compileAlternatives(
-  '',
+const OPEN_ENDINGS = [
   '\\b(?:following|follows|these|below)\\b',
   `\\b(?:${FUNCTION_WORD}|\\w+(?:ed|ing)|known|if|when|where|unless|lacks?|patients|those)(?: either| any| both)?[\\s(_):,]{0,60}$`,
   '^(?:exc|with the|other than|but not|unless)',
   '^\\S+(?: \\S+)? ?:$',
   '\\n[A-Z]',
-);
+];
+const AWAITS_OBJECT_PATTERN = compilePattern(OPEN_ENDINGS, '');
 const DENIAL_OPENING_PATTERN = /^(?:not?|do not|avoid|contraindicated)\b/i;
 const NEGATIVE_ANSWER_PATTERN =
   /^(?:not?|none|nil|never|negative|absent|excluded|unknown)\b(?! ?-?\w+ \w)/i;
@@ -81,10 +76,10 @@ export function markRuledOut(text: string, segments: Segment[]): Span[] {
     const exclusions = findExclusions(segment.text, role === 'remark');
     segment.ruledOut = exclusions.map((span) => shiftSpan(span, start));
   });
-  for (const segment of segments) {
+  for (const segment of segments.filter((each) => each.isExcluded || each.ruledOut.length > 0)) {
     const spans = segment.isExcluded ? [segment] : mergeSpans(segment.ruledOut);
     const trimmed = spans.map((span) => trimSpan(text, span));
     segment.ruledOut = trimmed.filter(({ start, end }) => start < end);
   }
-  return flatMap(segments, ({ ruledOut }) => ruledOut);
+  return segments.flatMap(({ ruledOut }) => ruledOut);
 }

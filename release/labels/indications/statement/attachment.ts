@@ -1,5 +1,5 @@
 import { isSymptom } from '../../vocabulary/conditions/broad-names';
-import { areAlike, isInfection } from '../../vocabulary/conditions/hierarchy';
+import { areAlike, isInfection, mayExemplify } from '../../vocabulary/conditions/hierarchy';
 import { findRole } from './grammar';
 import { Phrase } from './phrases';
 
@@ -9,58 +9,53 @@ const ASIDE_LINKS = ['history', 'aside', 'setting', 'association', 'cause'];
 function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase | undefined {
   const { conjunction, condition, next } = phrase;
   // In "patients with A and B", B may only describe the patients.
-  const isPair = last.link === 'with' && conjunction === 'and' && !last.parallel;
-  if (last.role === 'object' && isPair && !areAlike(condition, last.condition)) return undefined;
-  if (last === object || isPair || last.role === 'digression') return last;
-  const isRepeated = condition?.label === object.condition?.label && conjunction !== ',';
+  if (last.link === 'with' && conjunction === 'and' && !last.parallel)
+    return last.role !== 'object' || areAlike(condition, last.condition) ? last : undefined;
+  // Several unknown words may hide a connective, after which the list is another.
+  if (last.link === 'of' && !last.parallel && last.head === 'unknown' && last.words[3])
+    return undefined;
+  if (last === object || last.role === 'digression') return last;
+  if (conjunction === 'and' && condition?.label === object.condition?.label) return object;
+  if (conjunction === ';') return last.condition && !object.parallel ? undefined : object;
   const followsOrganism =
     last.link === 'cause' && !last.condition && areAlike(condition, object.condition);
-  const hasOwnPatients = next?.head === 'person' && last.governor.hasRole('unread', 'patients');
-  const isListOpen = object.conjunction === ',' && !last.parallel;
-  if (conjunction === ', and' && (isListOpen || (hasOwnPatients && !last.condition))) return object;
-  if (last.role === 'patients' || isRepeated || followsOrganism) return object;
-  if (conjunction === ';') return last.condition && !object.parallel ? undefined : object;
-  const isNoCause =
-    last.condition && isSymptom(condition?.label) && !isSymptom(last.condition.label);
-  const hasOwnCause = next?.hasLink('cause', 'association') && !next.conjunction;
-  const mayBeUse = object.parallel || isNoCause || hasOwnCause;
-  const mayEndList = conjunction === ',' ? mayBeUse : /,/.test(conjunction) && !last.isBare;
-  const isAttribute = last.link === 'with' && last.governor === object;
-  return last.role === 'context' && !mayEndList && !isAttribute ? last : undefined;
+  const hasOwnPatients = next?.head === 'person' && last.role === 'unread';
+  const closesObjects = conjunction === ', and' && (object.conjunction === ',' || hasOwnPatients);
+  if (last.role === 'patients' || followsOrganism || closesObjects) return object;
+  if (areAlike(condition, object.condition) && !areAlike(condition, last.condition)) return;
+  const mayBeObject = !!object.parallel || isSymptom(condition);
+  const mayEndList = conjunction === ',' ? mayBeObject : /,/.test(conjunction) && !last.isBare;
+  return last.role === 'context' && !mayEndList ? last : undefined;
 }
 
-/** The other side of "or who …" may be all that describes the patients since the last "and who". */
-function findDescription(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
-  const { link, head, connective, conjunction, opensClause } = phrase;
+/** The other side of "or who …" may be all that describes the patients. */
+function findDescription({ link, opensClause }: Phrase, earlier: Phrase[]): Phrase | undefined {
   const links = ASIDE_LINKS.includes(link) ? ASIDE_LINKS : [link];
-  const candidates = earlier.filter((each) => connective && !opensClause && each.hasLink(...links));
-  const candidate = candidates.findLast((each) => each.head === head) ?? candidates.at(-1);
-  // In "refractory, in relapse or in crisis", the first member lacks the others' connective.
-  if (candidate?.conjunction === ',' && link === 'in') return candidate.governor;
-  if (candidate && link !== 'with') return candidate;
-  const nounIndex = earlier.findLastIndex((each) => each.hasRole('object', 'patients'));
-  const clause = earlier.findLast((each) => each.opensClause && each.conjunction.endsWith('and'));
-  return clause ?? earlier[nounIndex + 1] ?? (conjunction.endsWith('or') ? candidate : undefined);
+  const alike = earlier.findLast((each) => each.connective && each.hasLink(...links));
+  // After a comma, the list may have started earlier: "refractory, in relapse or in crisis".
+  if (alike && !opensClause && link !== 'with' && alike.conjunction !== ',') return alike;
+  return earlier[earlier.findLastIndex((each) => each.hasRole('object', 'patients')) + 1];
 }
 
 /** The earlier phrase of the same shape that the conjunction of `phrase` joins it to. */
-export function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
-  const { link, head, conjunction, words, opensClause, condition } = phrase;
+function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
+  const { link, head, conjunction, words, opensClause, condition, next } = phrase;
   const last = earlier.findLast((each) => each.head !== 'exclusion' || each.conjunction !== ',');
   const mayExtend = last?.role === 'context' && areAlike(condition, last.condition ?? condition);
   if (link === 'example') return mayExtend ? last : undefined;
   // ", aged 6 years or older" describes the same patients.
   const isApposition = conjunction === ',' && (words[0]?.ageLimit || words[0]?.kind === 'weight');
   if (!last || !conjunction || isApposition) return undefined;
-  const isInUnread = link === 'none' && last.hasRole('unread', 'digression');
-  if (head === 'person' && !opensClause && !(isInUnread && last.role === 'digression'))
+  // A list of unread nouns may hold a purpose or patients: "after surgery or other treatment".
+  const mayBeNoun = head === 'purpose' && (/^\w/.test(conjunction) || next?.head === 'unknown');
+  const continuesUnread = last.role === 'digression' ? head === 'person' || mayBeNoun : mayBeNoun;
+  if (link === 'none' && last.hasRole('unread', 'digression') && continuesUnread) return last;
+  if (head === 'person' && !opensClause && (conjunction !== ',' || !last.isTreated))
     return last.head === head ? last : earlier.findLast(({ role }) => role === 'patients');
-  const mayBeNoun = /^\w/.test(conjunction) || phrase.next?.head === 'unknown';
   const useKind = head === 'purpose' ? head : 'regimen';
-  if (phrase.holds(useKind) && !(isInUnread && head === 'purpose' && mayBeNoun)) {
-    const uses = earlier.filter((each) => each.holds(useKind) && !each.hasLink(...ASIDE_LINKS));
-    const candidate = uses.findLast((use) => link === 'none' || use.link === link);
-    return candidate ?? (conjunction === ',' ? undefined : earlier[0]);
+  if (phrase.holds(useKind)) {
+    const uses = earlier.filter((each) => each.holds(useKind) && phrase.hasLink('none', each.link));
+    return uses.at(-1) ?? (conjunction === ',' ? undefined : earlier[0]);
   }
   // A comma before a connective is mostly no list: "melanoma, in adults, after surgery".
   if (link !== 'none' || head === 'exclusion')
@@ -75,24 +70,38 @@ function startsNewUse(phrase: Phrase, last: Phrase, isInClause: boolean, object?
   // The statement's first purpose counts whatever stands before it, except in "who use A to treat".
   const isFirstAim =
     !last.purpose && (conjunction === ',' || link === 'for' || (link === 'to' && !isInClause));
-  if (!startsItem) return head === 'purpose' && isFirstAim;
+  if (!startsItem) return isFirstAim && (head === 'purpose' || (link === 'as' && !object));
   if (last.role === 'digression') return !object && head === 'purpose';
   if (!object) return !last.awaitsObject || findRole(last, link, head) === 'unread';
   // "The following infections: …" and "psoriasis: plaque psoriasis" list what is treated.
-  const isListed = object.holds('announcement') || areAlike(phrase.condition, object.condition);
-  const isUnnamed = object.head === 'disease' && (object === last || link === 'none');
-  return head === 'purpose' || isUnnamed || (isListed && phrase.hasLink('none', 'in', 'for'));
+  const isListed = object.head === 'disease' || object.words[0]?.kind === 'announcement';
+  const isExample = isListed || areAlike(phrase.condition, object.condition);
+  return head === 'purpose' || (isExample && phrase.hasLink('none', 'in', 'for'));
 }
 
 /** The phrase that `phrase` depends on. An exclusion governs nothing. */
-export function findGovernor(phrase: Phrase, earlier: Phrase[]): Phrase {
+function findGovernor(phrase: Phrase, earlier: Phrase[]): Phrase {
   const last = earlier.findLast((each) => each.head !== 'exclusion');
-  if (phrase.parallel || !last) return phrase.parallel?.governor ?? new Phrase();
+  if (!last) return new Phrase();
   const object = earlier.findLast(({ role }) => role === 'object');
   const isInClause = earlier.some((each) => each.opensClause && each.role === 'unread');
   if (startsNewUse(phrase, last, isInClause, object))
     return Object.assign(new Phrase(), { purpose: last.purpose });
-  const isSetOff = phrase.startsItem || phrase.conjunction === ',';
-  const isPathogen = phrase.link === 'cause' && isInfection(phrase.condition?.label ?? '');
-  return object && (isPathogen || (isSetOff && phrase.holds('regimen'))) ? object : last;
+  const isRegimen = (phrase.startsItem || phrase.conjunction === ',') && phrase.holds('regimen');
+  const isPathogen = phrase.link === 'cause' && isInfection(phrase.condition?.label);
+  return object && (isPathogen || isRegimen) ? object : last;
+}
+
+/** Sets the parallel and the governor of `phrase`, which follows the phrases `earlier`. */
+export function attachPhrase(phrase: Phrase, earlier: Phrase[]): void {
+  const item = earlier.slice(earlier.findLastIndex(({ startsItem }) => startsItem));
+  const parallel = phrase.startsItem ? undefined : findParallel(phrase, item);
+  phrase.index = earlier.length;
+  phrase.parallel = parallel;
+  phrase.governor = parallel?.governor ?? findGovernor(phrase, earlier);
+  if (parallel && phrase.hasLink('none', 'example') && phrase.head !== 'exclusion')
+    Object.assign(phrase, { isBare: true, link: parallel.link, connective: parallel.connective });
+  // In "tachycardia, including thyrotoxicosis", the example is a cause.
+  const family = phrase.link === 'example' && (phrase.governor.condition ?? parallel?.condition);
+  if (family && !mayExemplify(phrase.condition, family)) phrase.condition = undefined;
 }

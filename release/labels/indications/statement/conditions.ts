@@ -1,17 +1,12 @@
-import difference from 'lodash/difference';
-import flatMap from 'lodash/flatMap';
-import takeRightWhile from 'lodash/takeRightWhile';
 import upperFirst from 'lodash/upperFirst';
 
-import type { Span } from '@/models/label/passage';
-import { collapseWhitespace } from '@/models/text-folding';
-
-import { isSymptom } from '../../vocabulary/conditions/broad-names';
-import { areRelated, isNarrower } from '../../vocabulary/conditions/hierarchy';
-import { isNamedEffect, isTreatment } from '../../vocabulary/purposes';
+import type { Span } from '../../text/spans';
+import { BACTERIA_PATTERN, isBroad, isSymptom } from '../../vocabulary/conditions/broad-names';
+import { areRelated, isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
+import { startsWithCause } from '../../vocabulary/modifiers';
+import { INDUCED_NAMES, isNamedEffect, isTreatment } from '../../vocabulary/purposes';
 import { toRunningText } from '../../vocabulary/running-text';
-import { createKeyword, isKind, joinKeywords, type Keyword, type Kind } from '../keywords/keywords';
-import { guardBroadName, type Reading } from './lost-limits';
+import { createKeyword, joinKeywords, type Keyword, type Kind } from '../keywords/keywords';
 import type { Phrase } from './phrases';
 
 export interface Condition extends Span {
@@ -23,65 +18,87 @@ export interface Condition extends Span {
   purpose?: Keyword;
   /** True for an example, and for a member of a list after its first. */
   isListed: boolean;
-  /** True for brackets that only restate the name before them. */
-  isAlias: boolean;
 }
 
-const ASIDE_PATTERN = /\s*[([].*?[)\]]|^[^([]*:/gs;
-const DOUBLED_WORD_PATTERN = /\b(\w+) \1\b/;
+const CAVEAT = ', in certain cases';
 
-function quoteText(text: string, start: number, end = start): string {
-  if (start >= end) return '';
-  return text.slice(start, end).replace(ASIDE_PATTERN, '').replace(/\w+/g, toRunningText);
+/** `name` after the text's own adjectives of `kinds`, unless they hold a choice or an aside. */
+function quoteName(text: string, phrase: Phrase, name: Keyword, kinds: Kind[]): Keyword {
+  const { start } = phrase.words.find((word) => word === name || kinds.includes(word.kind)) ?? name;
+  const { end } = phrase.words.findLast(({ kind }) => kind === 'condition') ?? name;
+  const bare = createKeyword('context', { start: name.start, end }, toRunningText(name.label));
+  const hasChoice = phrase.words.some(({ kind, label }) => kind === 'conjunction' && label !== ',');
+  if (start === name.start || hasChoice || phrase.holds('biomarker')) return bare;
+  const prefix = text.slice(start, name.start).replace(/\s+/g, ' ').replace(/\w+/g, toRunningText);
+  if (/[^\w ,‑–-]|\b\d/.test(prefix) || bare.label.startsWith(prefix)) return bare;
+  return createKeyword('context', { start, end }, prefix + bare.label);
 }
 
-/** `condition` with the text's own words for its site, and with its adjectives of `kinds`. */
-function restrictName(text: string, phrase: Phrase, condition: Keyword, kinds: Kind[]): Keyword {
-  const { words, next, parallel } = phrase;
-  const before = words.slice(0, words.indexOf(condition));
-  const run = takeRightWhile(before, (word) => isKind(word, ['modifier', 'conjunction', ...kinds]));
-  const quoted = run[0]?.kind !== 'conjunction' && run.find((word) => isKind(word, kinds));
-  // One member of "acute or postoperative" is never quoted alone.
-  const isChoice = quoted && run.some(({ label }) => /\b(?:and|or)$/.test(label));
-  // After a conjunction, the choice may start with the end of the member before.
-  const isCapitalised = /\b[a-z]+ [A-Z]$/.test(
-    text.slice((run[0] ?? condition).start, condition.start + 1),
-  );
-  const isDoubtful = parallel && (parallel.next !== phrase || isCapitalised);
-  const { start } = (isChoice ? !isDoubtful && run[0] : quoted) || condition;
-  const name = quoteText(text, start, condition.start) + toRunningText(condition.label);
-  const siteEnd = next?.head === 'restrictor' ? next.words.at(-1)?.end : undefined;
-  const site = quoteText(text, condition.end, siteEnd);
-  const { end } = words.findLast(({ kind }) => kind === 'condition') ?? condition;
-  const label = collapseWhitespace(/^\s+of\sthe/.test(site) ? name + site : name);
-  // The label of a synonym may start with the adjective that is quoted before it.
-  return createKeyword('context', { start, end }, label.replace(DOUBLED_WORD_PATTERN, '$1'));
+/** True unless `phrase` is known to leave the `name` in `object` as it is. */
+function mayLimit(phrase: Phrase, object: Phrase, name: string): boolean {
+  const { index, link, words, head, condition, next } = phrase;
+  if (phrase === object) return link === 'example' || next?.head === 'restrictor';
+  // A later name may share the adjective: "fungal blepharitis or keratitis".
+  const hasAdjective = phrase.holds('restrictor') || startsWithCause(condition);
+  if (phrase.isTreated) return hasAdjective && index < object.index && object.words.length === 1;
+  if (phrase.role === 'partner') return false;
+  if (phrase.hasLink('cause', 'association', 'setting')) return true;
+  if (phrase.holds('unknown', 'restrictor', 'biomarker')) return true;
+  if (head === 'disease' && index > object.index) return true;
+  return words.some(({ kind, label }) => kind === 'condition' && !isNarrower(name, label));
+}
+
+/** True for a badge that says in which cases the broad `name` is meant. */
+function showsLimit({ kind, label }: Keyword, name: string): boolean {
+  if (kind !== 'context') return kind === 'biomarker' && areRelated(name, 'Cancer');
+  return label.startsWith(name) || /^(?:In|After|Before|During|With) (?!or )/.test(label);
+}
+
+/** A broad name reads as its commonest form, so it stands alone only if no limit can have been lost. */
+function guardBroadName(label: string, text: string, object: Phrase, phrases: Phrase[]): string {
+  const { condition, link, next } = object;
+  const name = condition?.label ?? '';
+  // Unknown words may belong to the name, which then has no badge: "flushing of catheters".
+  if (next?.link === 'of' && !next.conjunction && next.head === 'unknown') return '';
+  const wording = text.slice(phrases[0]?.words[0]?.start, phrases.at(-1)?.words.at(-1)?.end);
+  const isSite = isInfection(name) && name !== 'Bacterial infections' && link !== 'example';
+  if (isSite && BACTERIA_PATTERN.test(wording)) return label;
+  if (object.holds('restrictor') && upperFirst(label) === name) return label + CAVEAT;
+  return phrases.some((phrase) => mayLimit(phrase, object, name)) ? label + CAVEAT : label;
 }
 
 /** "To reduce bleeding" has a purpose of its own. "To reduce the symptoms of gout" treats the gout. */
-function findShownPurpose(phrase: Phrase): Keyword | undefined {
-  const { purpose, head, governor } = phrase;
+function findShownPurpose({ purpose, head, governor, condition }: Phrase): Keyword | undefined {
+  if (!purpose && condition && INDUCED_NAMES.includes(condition.label))
+    return createKeyword('purpose', condition, 'Induction');
   const followsAim = (governor.parallel ?? governor).role === 'aim' || governor.head === 'instance';
-  const isDirect = followsAim && head === 'condition' && !phrase.holds('symptom');
+  const isDirect = followsAim && head === 'condition';
   return !isTreatment(purpose) || (isDirect && isNamedEffect(purpose)) ? purpose : undefined;
 }
 
-export function listConditions(phrase: Phrase, reading: Reading): Condition[] {
-  const { condition, isTreated, link, head, parallel, governor, words, role } = phrase;
-  if (!isTreated && (role !== 'object' || head === 'unknown')) return [];
-  const purpose = findShownPurpose(phrase);
-  const name = condition?.label;
-  // Brackets restate or narrow what is treated. Another name in them may be a symptom or a cause.
-  const examples = flatMap(words.at(-1)?.members, ({ start, end, label }): Condition[] => {
-    if (name && isTreatment(purpose) && !areRelated(label, name)) return [];
-    const isAlias = !!name && (label === name || isNarrower(name, label));
-    return [{ start, end, name: label, label, purpose, isListed: true, isAlias }];
-  });
-  if (!name) return examples;
-  const { start, end, label } = restrictName(reading.text, phrase, condition, ['restrictor']);
-  const isListed = link === 'example' || !!(parallel ?? governor.parallel);
-  const shown = guardBroadName(upperFirst(label), phrase, reading);
-  return [{ start, end, name, label: shown, purpose, isListed, isAlias: false }, ...examples];
+export function listConditions(text: string, phrases: Phrase[], shown: Keyword[]): Condition[] {
+  const conditions: Condition[] = [];
+  for (const phrase of phrases.filter(({ isTreated, role }) => isTreated || role === 'object')) {
+    const { condition, link, head, parallel, governor, words, next } = phrase;
+    const purpose = findShownPurpose(phrase);
+    const name = condition?.label;
+    if (name) {
+      const { start, end, label: quoted } = quoteName(text, phrase, condition, ['restrictor']);
+      const isExplained = next?.role !== 'unread' && shown.some((each) => showsLimit(each, name));
+      const isOpen = isBroad(name) && !isExplained;
+      const label = upperFirst(isOpen ? guardBroadName(quoted, text, phrase, phrases) : quoted);
+      const isListed = link === 'example' || !!(parallel ?? governor.parallel);
+      conditions.push({ start, end, name, label, purpose, isListed });
+    }
+    // Brackets restate or narrow what is treated. Another name in them may be a symptom or a cause.
+    for (const { start, end, label: own } of (head !== 'unknown' && words.at(-1)?.members) || []) {
+      if (name && !areRelated(own, name) && isTreatment(purpose)) continue;
+      const exact = name && isNarrower(name, own) ? name : own;
+      const label = exact !== name && isBroad(exact) ? exact + CAVEAT : exact;
+      conditions.push({ start, end, name: exact, label, purpose, isListed: true });
+    }
+  }
+  return conditions;
 }
 
 /** True when the condition of `phrase` is a cause, a setting or another disease of the patients. */
@@ -95,30 +112,33 @@ function findPrefix({ connective, link, governor }: Phrase): string {
   return link === 'with' && governor.isTreated ? 'With' : 'In';
 }
 
-/** One badge for a list of contexts. It says so if the list has members without a term. */
-export function readContexts(text: string, members: Phrase[], isSure: boolean): Keyword[] {
-  const [first, ...others] = members.filter(isContext);
-  if (!first || members.some(({ role }) => role !== first.role && role !== 'object')) return [];
-  const { link, governor } = first;
-  const [name, earlierName] = [governor, governor.parallel].map((each) => each?.condition?.label);
-  const followsList = governor.parallel?.isTreated && (governor.isTreated || link === 'of');
-  const isSymptomPair = isSymptom(name) && isSymptom(earlierName) && !governor.parallel?.parallel;
-  const isOfAll = isSure && (!followsList || isSymptomPair);
-  const isOption = name === earlierName || first.conjunction.endsWith('or');
-  if (!isOfAll && (!governor.isTreated || isOption)) return [];
-  const prefix = findPrefix(first);
+/** A context that may hold for only one of several uses names it: "Hypercalcaemia in". */
+function findOpening(phrase: Phrase, isSure: boolean): string | null {
+  const { condition, parallel, isTreated } = phrase.governor;
+  const isSymptomPair = isSymptom(condition) && isSymptom(parallel?.condition);
+  const followsList = parallel?.isTreated && (isTreated || phrase.link === 'of');
+  if (isSure && (!followsList || isSymptomPair)) return findPrefix(phrase);
+  // In "gout or gout due to X", the context is an option.
+  const name = condition?.label;
+  const isOption = name === parallel?.condition?.label || /[^,]/.test(phrase.conjunction);
+  return isTreated && !isOption ? `${name} ${findPrefix(phrase).toLowerCase()}` : null;
+}
+
+/** One badge for a `list` of contexts. It says so if the list has members without a term. */
+export function readContexts(text: string, list: Phrase[], isSure: boolean): Keyword[] {
+  const first = list.find(isContext);
+  if (!first || list.some(({ role }) => role !== first.role)) return [];
+  const opening = findOpening(first, isSure);
   // It is unclear where the list after "with or without" ends.
-  if (prefix === 'With or without' && members.length > 1) return [];
-  const named = others.filter((each) => findPrefix(each) === prefix);
-  const context = [first, ...named]
-    .map((each) => restrictName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
-    .reduce((list, name, index) => joinKeywords(list, named[index - 1]?.conjunction || ',', name));
-  // A context that may hold for only one of several uses names it: "Hypercalcaemia in cancer".
-  const opening = isOfAll ? prefix : `${governor.condition?.label} ${prefix.toLowerCase()}`;
-  const unnamed = difference(members, [first, ...named]);
+  if (!opening || (opening.endsWith('without') && list.length > 1)) return [];
+  const named = list.filter(isContext).filter((each) => findPrefix(each) === findPrefix(first));
+  const isPartial = named.length < list.filter(({ head }) => head !== 'modifier').length;
   // After "patients with A and", the unnamed member may be a second requirement.
-  const isTrait = link === 'with' || first.role === 'patients' || prefix.startsWith('With');
-  if (isTrait && unnamed.some(({ conjunction }) => conjunction === 'and')) return [];
-  const closing = unnamed.some(({ head }) => head !== 'modifier') ? ', among others' : '';
-  return [createKeyword('context', context, `${opening} ${context.label}${closing}`)];
+  const isTrait = first.link === 'with' || first.role === 'patients' || /\bwith\b/i.test(opening);
+  if (isPartial && isTrait && list.some(({ conjunction }) => conjunction === 'and')) return [];
+  const context = named
+    .map((each) => quoteName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
+    .reduce((names, name, index) => joinKeywords(names, named[index]?.conjunction || ',', name));
+  const label = `${opening} ${context.label}${isPartial ? ', among others' : ''}`;
+  return [createKeyword('context', context, label)];
 }

@@ -30,23 +30,6 @@ const READ: Role[] = ['partner', ...OPENING, ...DESCRIBED];
 type Rule = [role: Role, governors: Role[], links: string[], heads: Kind[]];
 type Governor = { role: Role; awaitsObject: boolean };
 
-const RULES_BEFORE_OBJECT: Rule[] = [
-  ['manner', ['manner', 'aim'], ['of', 'none'], ['line', ...THERAPY]],
-  ['manner', READ, ['for', 'in', 'as'], ['line', 'modifier', ...THERAPY]],
-  ['aim', OPENING, ['of', 'none'], ['purpose']],
-  ['aim', READ, ['for', 'in', 'as', 'to'], ['purpose']],
-  ['patients', ['manner', 'aim'], ['of', 'to', 'none'], ['person']],
-  ['partner', ['manner', 'partner'], ['with', 'to'], ILLNESS],
-  ['aspect', OPENING, ['of', 'for', 'in', 'none'], ASPECT],
-  ['object', OPENING, ['of', 'for', 'in', 'none'], ILLNESS],
-  ['object', ['aim', 'aspect'], ['of', 'for', 'in', 'none'], [...UNNAMED, ...QUALIFIER]],
-  ['object', ['aspect'], ['cause', 'association', 'example'], ILLNESS],
-  ['object', ['partner'], ['for', 'in'], ILLNESS],
-  ['object', ['patients', 'criterion'], ['with', 'clause', 'of', 'for', 'to'], ILLNESS],
-  ['object', ['patients'], ['with'], UNNAMED],
-  ['object', ['manner'], ['for'], UNNAMED],
-];
-
 const RULES: Rule[] = [
   ['manner', DESCRIBED, ['as', 'none'], THERAPY],
   ['partner', ['manner', 'partner'], ['with', 'to'], ['purpose', ...THERAPY, ...UNNAMED]],
@@ -56,9 +39,7 @@ const RULES: Rule[] = [
   ['patients', ['unread', ...READ], ['in', 'for'], ['person']],
   ['patients', ['unread', 'patients'], ['of'], ['person']],
   ['patients', ['patients'], ['none', 'aside'], ['person']],
-  ['criterion', DESCRIBED, ['clause', 'with', 'none'], ['person']],
-  ['criterion', DESCRIBED, ['clause', 'with', 'in', 'none'], ['disease', ...QUALIFIER]],
-  ['criterion', ['unread'], ['clause'], ['disease', ...QUALIFIER]],
+  ['criterion', DESCRIBED, ['clause', 'with', 'in', 'none'], ['person', 'disease', ...QUALIFIER]],
   ['criterion', READ, ['setting', 'association'], ['biomarker']],
   ['object', ['object'], ['example'], [...ILLNESS, ...UNNAMED]],
   ['context', ['object'], ['of'], ['condition']],
@@ -66,6 +47,24 @@ const RULES: Rule[] = [
   ['context', DESCRIBED, ['in', 'with', 'clause'], ['condition']],
   ['context', ['unread'], ['in'], ['condition']],
   ['context', READ, ['setting', 'association', 'cause'], [...ILLNESS, ...UNNAMED]],
+];
+
+const RULES_BEFORE_OBJECT: Rule[] = [
+  ['manner', ['manner', 'aim'], ['of', 'none'], ['line', ...THERAPY]],
+  ['manner', READ, ['for', 'in', 'as'], ['line', 'modifier', ...THERAPY]],
+  ['aim', OPENING, ['of', 'none'], ['purpose']],
+  ['aim', READ, ['for', 'in', 'as', 'to'], ['purpose']],
+  ['patients', ['manner', 'aim'], ['of', 'to', 'none'], ['person']],
+  ['partner', ['manner', 'partner'], ['with', 'to'], ILLNESS],
+  ['aspect', OPENING, ['of', 'for', 'in', 'to', 'none'], ASPECT],
+  ['object', OPENING, ['of', 'for', 'in', 'none'], ILLNESS],
+  ['object', ['aim', 'aspect'], ['of', 'for', 'in', 'none'], [...UNNAMED, ...QUALIFIER]],
+  ['object', ['aspect'], ['cause', 'association', 'example'], ILLNESS],
+  ['object', ['partner'], ['for', 'in'], ILLNESS],
+  ['object', ['patients', 'criterion'], ['with', 'clause', 'of', 'for', 'to'], ILLNESS],
+  ['object', ['patients'], ['with'], UNNAMED],
+  ['object', ['manner'], ['for'], UNNAMED],
+  ...RULES,
 ];
 
 /** A qualifier counts only in a phrase whose role can carry it. */
@@ -80,9 +79,9 @@ export const QUALIFIERS_BY_ROLE: Partial<Record<Role, Kind[]>> = {
 
 export function findRole(governor: Governor, link: string, head: Kind): Role {
   if (link === 'digression' || governor.role === 'digression') return 'digression';
-  const fits = (rule: Rule): boolean =>
-    rule[2].includes(link) && rule[3].includes(head) && rule[1].includes(governor.role);
-  const rule = (governor.awaitsObject && RULES_BEFORE_OBJECT.find(fits)) || RULES.find(fits);
+  const rule = (governor.awaitsObject ? RULES_BEFORE_OBJECT : RULES).find(
+    (each) => each[2].includes(link) && each[3].includes(head) && each[1].includes(governor.role),
+  );
   // An example that no rule takes is a subgroup: "including patients with …".
   return rule?.[0] ?? (link === 'example' && governor.role !== 'unread' ? 'digression' : 'unread');
 }

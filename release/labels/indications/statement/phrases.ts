@@ -39,8 +39,8 @@ export class Phrase {
     return this.next?.conjunction ? this.next.isUnclosed() : this.parallel?.conjunction !== 'and';
   }
 
-  holds(kind: Kind): boolean {
-    return this.words.some((word) => word.kind === kind);
+  holds(...kinds: Kind[]): boolean {
+    return this.words.some(({ kind }) => kinds.includes(kind));
   }
 
   hasRole(...roles: Role[]): boolean {
@@ -52,7 +52,7 @@ export class Phrase {
   }
 }
 
-const NARROWING_LINKS = ['of', 'on', 'with', 'clause', 'aside', 'example'];
+const NARROWING_LINKS = ['of', 'on', 'with', 'clause', 'aside', 'example', 'digression'];
 
 function continuesGroup(last: Keyword | undefined, word: Keyword, next?: Keyword): boolean {
   const { kind, label, ageLimit } = word;
@@ -68,32 +68,32 @@ function continuesGroup(last: Keyword | undefined, word: Keyword, next?: Keyword
 
 /** The condition that a group names. Of two in a row, one must restate the other: "HIV infection". */
 function findCondition(phrase: Phrase): Keyword | undefined {
-  const [first, second = first] = phrase.words.filter(({ kind }) => kind === 'condition');
-  if (!first || !second || phrase.holds('unknown')) return undefined;
-  if (isNarrower(second.label, first.label)) return second;
+  const [first, second] = phrase.words.filter(({ kind }) => kind === 'condition');
+  if (!first || phrase.holds('unknown')) return undefined;
+  if (!second || isNarrower(second.label, first.label)) return second ?? first;
   return areRelated(first.label, second.label) ? first : undefined;
 }
 
 function findHead(phrase: Phrase, hasCause: boolean): Kind {
   const { conjunction, link, words, condition, next } = phrase;
-  const { kind = 'unknown', label } = words.at(-1) ?? {};
+  const { kind = 'unknown', label, members } = words.at(-1) ?? {};
   // An unknown word can only narrow the patients, unless it is a verb: "to sedate patients".
   const mayBeVerb = words[0]?.kind === 'unknown' && phrase.hasLink('to', 'none') && !conjunction;
   if (PERSON.includes(kind) && !mayBeVerb) return 'person';
   // Two items have run together: "gout | treatment of", "in adults | acne".
   const opensUse = kind === 'purpose' && next?.link === 'of' && label !== 'Diagnosis';
   if (condition && (opensUse || (link === 'in' && phrase.holds('age')))) return 'unknown';
-  const isRestricted = phrase.holds('restrictor') || phrase.holds('announcement');
+  const isRestricted = phrase.holds('restrictor');
   if (condition && NOUN.includes(kind)) {
     // "Ureteral cancer" and "infections due to cocci" are not all cancer or all infections.
     const isNarrowed = isRestricted || kind === 'therapy' || next?.hasLink(...NARROWING_LINKS);
-    const hasOutcome = next?.opensClause && next.link === 'digression';
-    const isVague = (isNarrowed || hasCause || hasOutcome) && isGeneral(condition.label);
+    const isVague = (isNarrowed || hasCause || phrase.opensClause) && isGeneral(condition.label);
     return isVague || phrase.holds('announcement') ? 'disease' : 'condition';
   }
-  if (phrase.holds('unknown') || phrase.holds('condition')) return 'unknown';
+  if (phrase.holds('unknown', 'condition')) return 'unknown';
   if (phrase.holds('purpose')) return 'purpose';
-  if (phrase.holds('measure')) return 'measure';
+  // A site stands for the illnesses in its brackets: "a painful knee (bursitis)".
+  if (kind === 'restrictor' && members?.[0] && phrase.holds('modifier')) return 'disease';
   // "Psychotic symptoms" names an illness, and "psychotic symptoms of" still awaits one.
   const isIllness = isRestricted && ASPECT.includes(kind) && next?.link !== 'of';
   return isIllness || kind === 'announcement' ? 'disease' : kind;
@@ -114,10 +114,9 @@ function addConnective(phrase: Phrase, word: Keyword): void {
 export function splitPhrases(words: Keyword[]): Phrase[] {
   let phrase = new Phrase();
   const phrases = [phrase];
-  const hasContent = (): boolean => !!phrase.connective || phrase.words.length > 0;
   words.forEach((word, index) => {
     const isContinued = continuesGroup(phrase.words.at(-1), word, words[index + 1]);
-    if (!isContinued && hasContent()) {
+    if (!isContinued && (phrase.connective || phrase.words[0])) {
       phrase = phrase.next = new Phrase();
       phrases.push(phrase);
     }
@@ -130,7 +129,7 @@ export function splitPhrases(words: Keyword[]): Phrase[] {
     else if (CONNECTIVE_KINDS.includes(word.kind)) addConnective(phrase, word);
     else phrase.words.push(word);
   });
-  if (!hasContent()) phrases.pop();
+  if (!phrase.connective && !phrase.words[0]) phrases.pop();
   const hasCause = phrases.some(({ link }) => link === 'cause');
   for (const each of phrases) {
     each.condition = findCondition(each);
@@ -138,8 +137,8 @@ export function splitPhrases(words: Keyword[]): Phrase[] {
     if (each.head !== 'condition' && each.head !== 'person') each.condition = undefined;
   }
   // A site is part of the name before it: "burns of the skin".
-  const isSite = ({ link, head }: Phrase): boolean => link === 'of' && head === 'restrictor';
-  const takesObject = (each?: Phrase): boolean =>
-    each?.head === 'purpose' || each?.head === 'person';
-  return phrases.filter((each, index) => !isSite(each) || takesObject(phrases[index - 1]));
+  return phrases.filter(
+    ({ link, head }, index) =>
+      link !== 'of' || head !== 'restrictor' || phrases[index - 1]?.holds('purpose', ...PERSON),
+  );
 }

@@ -1,18 +1,15 @@
-import flatMap from 'lodash/flatMap';
-
-import { isNarrower } from '../../vocabulary/conditions/hierarchy';
+// A badge reads as a requirement, so one side of a choice is never shown alone.
 import { isTreatment } from '../../vocabulary/purposes';
-import { EITHER_REGIMEN } from '../../vocabulary/regimens';
 import { isKind, joinKeywords, listMembers, type Keyword, type Kind } from '../keywords/keywords';
 import { readContexts } from './conditions';
-import { PERSON, QUALIFIER, QUALIFIERS_BY_ROLE } from './grammar';
+import { PERSON, QUALIFIERS_BY_ROLE } from './grammar';
 import type { Phrase } from './phrases';
 
 const COURSE: Kind[] = ['stage', 'severity', 'line'];
 const UNBADGED: Kind[] = ['modifier', 'restrictor'];
-const SINGLE_KINDS: Kind[] = ['weight', 'severity', 'regimen'];
-// An exclusion errs on the long side, and can run over the next use.
-const SECOND_USE_PATTERN = /,\sor\s.*\b(?:patients|adults|children|women|men)\b/s;
+const DESCRIPTION_LINKS = ['with', 'clause', 'history', 'aside', 'setting', 'digression'];
+// An exclusion errs on the long side, and can run over an alternative or the next use.
+const ALTERNATIVE_PATTERN = /^unless|^not[^,]*,\sor\s|,\sor\s.*(?:patients|adults|children|men)\b/s;
 const ITEM_KINDS: Kind[] = ['condition', 'purpose', 'regimen', ...PERSON];
 
 /** Makes one keyword of each list of adjectives. "Refractory or idiopathic" mixes kinds, and gives none. */
@@ -34,20 +31,80 @@ function joinAlternatives(words: Keyword[]): Keyword[] {
   return joinAlternatives([...before, list, ...words.slice(index + 2)]);
 }
 
+/** "Who have A and B" requires both, but "for A and B" and "in men and boys" offer a choice. */
+function isChoice(phrase: Phrase): boolean {
+  const { conjunction, parallel, role, link, head, isBare } = phrase;
+  if (role === 'partner' || (link === 'example' && role === 'unread')) return false;
+  if (conjunction.endsWith('or') || conjunction === ';') return true;
+  const isJoined = parallel ? !parallel.hasRole('unread', 'digression') : /and/.test(conjunction);
+  if (head === 'exclusion' || !isJoined) return false;
+  const isListedName = role === 'object' || (role === 'context' && isBare);
+  return isListedName || !phrase.hasLink(...DESCRIPTION_LINKS);
+}
+
+/** True for words that may open a second use, as does a list item that lost its bullet. */
+function mayOpenUse(phrase: Phrase, isRunOn: boolean): boolean {
+  const { role, link, head, governor, parallel, conjunction, words } = phrase;
+  if (head === 'exclusion') return words.some(({ label }) => ALTERNATIVE_PATTERN.test(label));
+  if (role === 'patients') return isRunOn && governor.hasRole('unread', 'partner');
+  if (head !== 'unknown' && !phrase.hasRole('unread', 'digression')) return false;
+  const isUnjoined = role === 'unread' && !parallel && !phrase.startsItem;
+  if (isUnjoined && link === 'none' && governor.role !== 'unread') return true;
+  if (isUnjoined && link === 'with' && conjunction === ',' && head === 'condition') return true;
+  if (conjunction === ', or' && head === 'person') return true;
+  // The head of "after treatment of X" is no item, but a word before it may be.
+  const nestedHead = phrase.hasLink('on', 'of', 'history', 'aside', 'setting') && head;
+  return isRunOn && words.some(({ kind }) => kind !== nestedHead && ITEM_KINDS.includes(kind));
+}
+
+/** The index from which the choice at `phrase` leaves it unsure whom the qualifiers describe. */
+function findUnsureIndex(phrase: Phrase, itemIndex: number): number {
+  const { parallel, index, role, link, isBare, condition, governor } = phrase;
+  if (!parallel) return condition && link === 'none' ? governor.index : itemIndex;
+  const isDistant = parallel.index < index - 1 || (!isBare && parallel.role !== role);
+  if (isDistant) return (parallel.parallel ?? parallel).index;
+  // In "in adults and in children who …" and in "A; B in men", the rest may describe the last only.
+  const isShared = isBare || link === 'history' || role === 'manner';
+  return isShared && !(role === 'object' && phrase.isUnclosed()) ? Infinity : index + 1;
+}
+
+/** The number of leading `phrases` that describe every patient, however the conjunctions are read. */
+function countSurePhrases(phrases: Phrase[], isRunOn: boolean): number {
+  const limits = [phrases.length];
+  let itemIndex = 0;
+  let groupIndex = -1;
+  for (const phrase of phrases) {
+    const { index, role, parallel, startsItem } = phrase;
+    if (startsItem) itemIndex = index;
+    if (mayOpenUse(phrase, isRunOn)) limits.push(itemIndex);
+    if (isChoice(phrase)) limits.push(findUnsureIndex(phrase, itemIndex));
+    if (role !== 'patients' || !phrase.holds('age', 'population')) continue;
+    // What stands between two groups of patients may describe either.
+    if (!parallel && groupIndex >= itemIndex && groupIndex < index - 1) limits.push(groupIndex + 1);
+    groupIndex = index;
+  }
+  return Math.min(...limits);
+}
+
+/** Two different values of one of these kinds belong to two uses. */
+const SINGLE_KINDS: Kind[] = ['weight', 'severity', 'regimen'];
+/** These describe the whole use, so a choice anywhere in the statement may offer another. */
+const USE_KINDS: Kind[] = ['line', 'history', 'regimen'];
+const DISEASE_KINDS: Kind[] = ['biomarker', 'stage', 'severity'];
+
 function listOwnQualifiers(phrase: Phrase): Keyword[] {
-  const { words, role, link, head, connective, governor, next } = phrase;
-  // A subgroup's history is not required, and nothing treats a disease that is yet to be prevented.
-  const isOfAll = role !== 'digression' && governor.link !== 'example';
-  if (connective && link === 'history')
-    return isOfAll && isTreatment(phrase.purpose) ? [connective] : [];
-  // What follows the last of several conditions may describe that one only.
-  const followsList = role === 'criterion' && governor.parallel?.isTreated && link !== 'clause';
+  const { words, role, link, head, connective, governor, purpose, next } = phrase;
+  if (role === 'digression' || link === 'example') return [];
+  // Nothing has treated a disease that is yet to be prevented, and its stage is not the patients'.
+  const isOfDisease = link === 'history' || (role === 'object' && phrase.holds('stage'));
+  if (isOfDisease && !isTreatment(purpose)) return [];
+  if (connective && link === 'history' && governor.link !== 'example') return [connective];
+  // What follows the last of several conditions, or a weight after several groups, may fit the last only.
+  const followsList = phrase.holds('weight') ? governor.parallel : governor.parallel?.isTreated;
   // The exclusion in "stage III where surgery is not possible, or metastatic" hides an alternative.
   const isCase = head === 'stage' && next?.connective?.label === 'when';
   const kinds = QUALIFIERS_BY_ROLE[role];
-  if (!kinds || link === 'example' || head === 'unknown' || followsList || isCase) return [];
-  // The stage of what is prevented is not that of the patients.
-  if (role === 'object' && !isTreatment(phrase.purpose) && phrase.holds('stage')) return [];
+  if (!kinds || head === 'unknown' || (followsList && role === 'criterion') || isCase) return [];
   const qualifiers = joinAlternatives(words).filter((word) => isKind(word, kinds));
   // "Children aged 2 years and older" is one age.
   const ages = qualifiers.filter(({ kind }) => kind === 'age');
@@ -58,133 +115,49 @@ function listOwnQualifiers(phrase: Phrase): Keyword[] {
 
 /** What holds both for the members so far and for the next, or as one badge for both. */
 function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
-  const { condition, parallel, conjunction, isBare } = phrase;
+  const { condition, parallel, conjunction } = phrase;
   const right = listOwnQualifiers(phrase);
-  const isSameCondition = condition?.label === parallel?.condition?.label;
-  const merged = flatMap(left, (first) => {
-    const isJoined = isKind(first, PERSON) || (isSameCondition && left.length + right.length === 2);
-    const key = isJoined && first.kind !== 'weight' ? 'kind' : 'label';
+  const isOnlyDifference =
+    condition?.label === parallel?.condition?.label && left.length + right.length === 2;
+  return left.flatMap((first) => {
+    const key = isOnlyDifference || isKind(first, ['age', 'population']) ? 'kind' : 'label';
     const second = right.find((word) => word[key] === first[key]);
     return second ? joinKeywords(first, conjunction, second) : [];
   });
-  // "Adults and children weighing …" share the weight.
-  const sharesWeight = isBare && conjunction.endsWith('and') && !parallel?.holds('weight');
-  return merged.concat(right.filter(({ kind }) => sharesWeight && kind === 'weight'));
 }
 
-/** "With A and B" requires both, but "for A and B" and "in men and boys" offer a choice. */
-function isChoice(phrase: Phrase): boolean {
-  const { conjunction, parallel, role, link, head, governor, isBare, startsItem } = phrase;
-  const isSubgroup = link === 'example' && !phrase.hasRole('object', 'context');
-  if (startsItem || role === 'partner' || isSubgroup) return false;
-  if (conjunction.endsWith('or') || (conjunction === ';' && phrase.opensClause)) return true;
-  if (head === 'exclusion') return false;
-  // A noun group that no rule joins to the one before it may be an item that lost its bullet.
-  const isSetOff = link === 'with' && conjunction === ',' && head === 'condition';
-  const isStray = role === 'unread' && (link === 'none' ? governor.role !== 'unread' : isSetOff);
-  const isAttribute = phrase.hasLink('with', 'clause', 'history', 'aside', 'digression');
-  if (!parallel) return (/\w|;/.test(conjunction) && !isAttribute && link !== 'setting') || isStray;
-  if (!phrase.hasRole('criterion', 'context', 'unread', 'digression')) return true;
-  if (role === 'context' && isBare && parallel.condition) return true;
-  return !isAttribute && link === parallel.link && !parallel.hasRole('unread', 'digression');
+/** True when `phrase` holds a word of `kind` that has no badge and may be an alternative: "or alone". */
+function holdsAlternative(phrase: Phrase, kind: Kind, shownLabels: string[]): boolean {
+  const { role, conjunction, connective, words } = phrase;
+  // A risk factor or a subgroup is no alternative, nor is the stage of an earlier treatment.
+  if (role === 'digression' && !USE_KINDS.includes(kind)) return false;
+  if (DISEASE_KINDS.includes(kind) && !conjunction && !phrase.holds('condition')) return false;
+  if (role === 'unread' && PERSON.includes(kind)) return phrase.holds(kind);
+  const kinds: Kind[] = kind === 'line' || kind === 'history' ? ['line', 'history'] : [kind];
+  const candidates = connective?.kind === 'history' ? [connective, ...words] : words;
+  return candidates.some((word) => kinds.includes(word.kind) && !shownLabels.includes(word.label));
 }
 
-/** The index from which the choice at `phrase` leaves it unsure whom the qualifiers describe. */
-function findUnsureIndex(phrase: Phrase, itemIndex: number): number {
-  const { parallel, governor, index, role, link, isBare, condition, conjunction } = phrase;
-  if (!parallel) return condition && conjunction && link !== 'with' ? governor.index : itemIndex;
-  const isRegimen = role === 'manner' && !phrase.holds('line') && !parallel.holds('line');
-  if (isRegimen && phrase.awaitsObject && parallel.next?.role === 'partner') return Infinity;
-  const isDistant = parallel.index < index - 1 || (!isBare && parallel.role !== role);
-  if (isDistant) return (parallel.parallel ?? parallel).index;
-  // What follows a list that no "and" or "or" has closed describes its last member only.
-  const mayBeUse = phrase.head === 'unknown' && !parallel.parallel && conjunction.startsWith(', ');
-  if (role === 'object' && (phrase.isUnclosed() || mayBeUse)) return index + 1;
-  // In "in adults and in children who …", the clause may describe the children only.
-  const isShared = isBare || link === 'history' || role === 'manner' || phrase.next?.role === 'aim';
-  return isShared ? Infinity : index + 1;
-}
-
-/** True for unread words that may hold the start of a list item without a bullet. */
-function mayHideItem(phrase: Phrase): boolean {
-  const { role, head, governor, words } = phrase;
-  const isRepeated = governor.role === 'context' && governor.governor.role === role;
-  if (role === 'patients') return governor.hasRole('unread', 'partner') || isRepeated;
-  if (head !== 'unknown' && !phrase.hasRole('unread', 'digression')) return false;
-  const nestedHead = phrase.hasLink('on', 'of', 'history', 'aside', 'setting') && head;
-  return words.some(({ kind }) => kind !== nestedHead && ITEM_KINDS.includes(kind));
-}
-
-/** True for a second word of `kind` that has no badge: "in combination with A or alone". */
-function holdsUnbadgedConflict(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boolean {
-  const { role, link, connective, conjunction, words } = phrase;
-  const isUnbadged = (word?: Keyword): boolean =>
-    !keptWords.some(({ label }) => label === word?.label);
-  if (kind === 'line' && link === 'history' && isUnbadged(connective)) return true;
-  const conflictingKind = kind === 'history' ? 'line' : kind;
-  if (!words.some((word) => word.kind === conflictingKind && isUnbadged(word))) return false;
-  if (kind === 'age' || kind === 'population') return role === 'patients';
-  if (conflictingKind !== 'line' && conflictingKind !== 'regimen')
-    return QUALIFIER.includes(kind) && (conjunction.endsWith('or') || phrase.holds('condition'));
-  // The line or regimen of an earlier treatment is no alternative.
-  const isEarlier =
-    phrase.hasLink('history', 'aside', 'of', 'with') || connective?.label === 'After';
-  return role !== 'unread' || !isEarlier;
-}
-
-/** True when `phrase` holds a word that may be an alternative to the qualifiers of `kind`. */
-function holdsAlternative(phrase: Phrase, kind: Kind, keptWords: Keyword[]): boolean {
-  const { role, link, head, governor, conjunction, opensClause } = phrase;
-  // "In combination with A, unless A is unsafe".
-  if (head === 'exclusion') return kind === 'regimen' && governor.role === 'partner';
-  if (holdsUnbadgedConflict(phrase, kind, keptWords)) return true;
-  const isOption = link === 'as' || (!!conjunction && !(opensClause && conjunction === 'and'));
-  if (role === 'unread') return (isOption || PERSON.includes(kind)) && phrase.holds(kind);
-  return (
-    role === 'digression' && head === 'person' && conjunction === ', or' && PERSON.includes(kind)
-  );
-}
-
-/** The contexts and qualifiers that hold for every patient, however the conjunctions are read. */
+/** The contexts and qualifiers that hold for every patient. */
 export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean): Keyword[] {
+  const sureCount = countSurePhrases(phrases, isRunOn);
   const lists: [Phrase, ...Phrase[]][] = [];
-  let itemIndex = 0;
-  let patientsIndex = -1;
-  let unsureIndex = phrases.length;
   for (const phrase of phrases) {
-    if (phrase.startsItem) itemIndex = phrase.index;
-    const [word] = phrase.words;
-    const hidesUse =
-      word?.kind === 'exclusion' && SECOND_USE_PATTERN.test(text.slice(word.start, word.end));
-    if (hidesUse || (isRunOn && mayHideItem(phrase)))
-      unsureIndex = Math.min(unsureIndex, itemIndex);
-    // What stands between two groups of patients may describe either.
-    if (phrase.role === 'patients' && (phrase.holds('age') || phrase.holds('population'))) {
-      if (!phrase.parallel && patientsIndex >= itemIndex && patientsIndex < phrase.index - 1)
-        unsureIndex = Math.min(unsureIndex, patientsIndex + 1);
-      patientsIndex = phrase.index;
-    }
-    if (isChoice(phrase)) unsureIndex = Math.min(unsureIndex, findUnsureIndex(phrase, itemIndex));
     if (phrase.parallel?.index === phrase.index - 1 && isChoice(phrase)) lists.at(-1)?.push(phrase);
     else lists.push([phrase]);
   }
-  const treatedNames = phrases.map((each) => (each.isTreated && each.condition?.label) || '');
-  const all: Keyword[] = [];
-  for (const list of lists) {
-    const [{ index, condition, opensClause }] = list;
-    const isSure = index < unsureIndex;
-    const name = condition?.label;
-    // "Whose cancer is" only refers back to what is treated.
-    const isRestated = name && opensClause && treatedNames.some((each) => isNarrower(each, name));
-    if (!isRestated && !treatedNames.some((each) => each === name))
-      all.push(...readContexts(text, list, isSure));
-    if (isSure) all.push(...list.slice(1).reduce(addMember, listOwnQualifiers(list[0])));
-  }
-  const keptWords = flatMap(all, listMembers);
-  return all.filter(({ kind, label }) => {
-    // Two weights or regimens belong to two uses, unless an item narrows "alone or in combination".
-    const conflicts = SINGLE_KINDS.includes(kind) ? all.filter((other) => other.kind === kind) : [];
-    const hasConflict = conflicts.some((other) => ![label, EITHER_REGIMEN].includes(other.label));
-    return !hasConflict && !phrases.some((phrase) => holdsAlternative(phrase, kind, keptWords));
+  const qualifiers = lists.flatMap((list) => {
+    const isSure = list[0].index < sureCount;
+    const own = isSure ? list.slice(1).reduce(addMember, listOwnQualifiers(list[0])) : [];
+    const name = list[0].condition?.label;
+    const isRestated = phrases.some((each) => each.isTreated && each.condition?.label === name);
+    return isRestated ? own : [...readContexts(text, list, isSure), ...own];
+  });
+  const shownLabels = qualifiers.flatMap(listMembers).map(({ label }) => label);
+  return qualifiers.filter(({ kind, label }) => {
+    if (USE_KINDS.includes(kind) && sureCount < phrases.length) return false;
+    const hasRival = qualifiers.some((other) => other.kind === kind && other.label !== label);
+    if (hasRival && SINGLE_KINDS.includes(kind)) return false;
+    return !phrases.some((phrase) => holdsAlternative(phrase, kind, shownLabels));
   });
 }

@@ -1,5 +1,3 @@
-import flatMap from 'lodash/flatMap';
-import intersection from 'lodash/intersection';
 import remove from 'lodash/remove';
 
 import type { IndicationAge } from '@/models/label/stated-indication';
@@ -7,9 +5,8 @@ import type { IndicationAge } from '@/models/label/stated-indication';
 import { summariseAges } from '../../ages/indication-age';
 import { LEAD_IN } from '../../text/grammar';
 import { compilePattern, matchFrom } from '../../text/patterns';
-import { isNarrower } from '../../vocabulary/conditions/hierarchy';
 import { isTreatment, NON_TREATING_CLASS_PATTERN } from '../../vocabulary/purposes';
-import { createKeyword, isKind, listMembers, type Keyword } from '../keywords/keywords';
+import { createKeyword, listMembers, type Keyword } from '../keywords/keywords';
 import type { Segment } from '../structure/segments';
 import { listConditions, type Condition } from './conditions';
 import { splitPhrases, type Phrase } from './phrases';
@@ -29,91 +26,76 @@ export interface Statement {
 // Reading time grows with the square of a statement's words. Real ones have fewer than this.
 const MAX_WORD_COUNT = 400;
 const LEAD_IN_PATTERN = compilePattern(` of(?<=${LEAD_IN})`, 'iy');
-const REPEATED_CLAUSE_PATTERN = /^who\b.{1,400}(?<!\band|\bor|,)\swho\b/s;
+const REGIMEN_PATTERN = /\b(?:alone|in\scombination|monotherapy|single.agent)\b/;
 
 /** "Treatment of A and prevention of B", a second "is indicated", or two uses with their patients. */
 function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
-  const isLeadIn = ({ words, role, link, head, isBare }: Phrase): boolean =>
-    (role === 'aim' || head === 'unknown' || link === 'none' || isBare) &&
-    words.some(({ kind, end }) => kind === 'purpose' && matchFrom(LEAD_IN_PATTERN, text, end));
-  // In "treatment of A treatment of B", the list has lost its bullets.
-  if (phrases.filter(isLeadIn).some(({ role }, index) => index > 0 && role !== 'aim')) return true;
-  const isPatients = ({ role }: Phrase): boolean => role === 'patients';
-  const isRegimen = (phrase: Phrase): boolean => phrase.holds('regimen');
+  const leadIns = phrases.filter(({ role, link, head, words }) => {
+    const purpose = words.findLast(({ kind }) => kind === 'purpose');
+    const mayOpenUse = role === 'aim' || head === 'unknown' || link === 'none';
+    return purpose && mayOpenUse && matchFrom(LEAD_IN_PATTERN, text, purpose.end);
+  });
+  // An item may repeat the purpose of its stem. An unread one is an item that lost its bullet.
+  for (const { role, index } of leadIns.slice(1)) {
+    const last = phrases.slice(0, index + 1).findLast((each) => each.startsItem || each.isTreated);
+    if (role !== 'aim' || last?.isTreated) return true;
+  }
   return phrases.some((phrase, index) => {
     const { parallel, conjunction, connective } = phrase;
-    const candidate = phrase.hasRole('aim', 'manner') && parallel;
-    const first = isRegimen(phrase) ? (parallel ?? phrases.find(isRegimen)) : candidate;
-    if (!first) return !!conjunction && connective?.label === 'indicated';
-    const sides = [phrases.slice(first.index, index), phrases.slice(index)];
-    return [isLeadIn, isPatients].some((test) => sides.every((side) => side.some(test)));
+    if (connective?.label === 'indicated')
+      return !!conjunction || phrase.holds('purpose', 'regimen');
+    const regimen = phrase.holds('regimen') && phrases.find((each) => each.holds('regimen'));
+    const first = (phrase.hasRole('aim', 'manner') && parallel) || regimen;
+    const sides = first ? [phrases.slice(first.index, index), phrases.slice(index)] : [[]];
+    return sides.every((side) => side.some(({ role }) => role === 'patients'));
   });
 }
 
 /** Reads stems and items as one sentence. Items without a conjunction take that of their list. */
 function readSegments(text: string, segments: Segment[], heading?: Segment): Statement {
   const conjunction = segments.some((each) => each.text.endsWith(' and')) ? 'and' : 'or';
-  const words = flatMap(segments, (segment, index) => {
+  const words = segments.flatMap((segment, index) => {
     const kind = index === 0 || segments[index - 1]?.isStem ? 'item' : 'conjunction';
-    return [createKeyword(kind, segment, conjunction)].concat(segment.words);
+    return [createKeyword(kind, segment, conjunction), ...segment.words];
   });
   const phrases = words.length > MAX_WORD_COUNT ? [] : splitPhrases(words);
   const purposes = heading?.words.filter(({ kind }) => kind === 'purpose') ?? [];
   const isOtherClass = NON_TREATING_CLASS_PATTERN.test(segments[0]?.clause ?? '');
   assignRoles(phrases, isOtherClass || !purposes.every(isTreatment));
-  const repeatsClause = REPEATED_CLAUSE_PATTERN.test(segments.at(-1)?.clause ?? '');
-  const isMultiple = repeatsClause || statesSeveralUses(text, phrases);
+  const isMultiple = statesSeveralUses(text, phrases);
   const isRunOn = segments.slice(1).some(({ bullet, startsLine }) => !bullet && !startsLine);
   const qualifiers = isMultiple ? [] : listQualifiers(text, phrases, isRunOn);
-  const reading = { text, phrases, qualifiers };
-  const conditions = flatMap(phrases, (phrase) => listConditions(phrase, reading));
+  const conditions = listConditions(text, phrases, qualifiers);
   return { conditions, qualifiers, age: null, isMultiple, phrases };
 }
 
-function namesCondition({ conditions, qualifiers }: Statement): boolean {
-  return conditions.length > 0 || qualifiers.some(({ kind }) => kind === 'context');
-}
-
 /** Words without a verb of use must open with their use. */
-function opensWithUse(phrases: Phrase[], { clause, bullet }: Segment): boolean {
+function opensWithUse(phrases: Phrase[], { clause }: Segment): boolean {
   const [first] = phrases;
   if (!first || first.link === 'in') return phrases.some(({ role }) => role === 'aim');
   // "Patients with gout who are frail may be monitored" is guidance.
-  if (first.role === 'patients' && !bullet && /\b(?:may|can) be\b/.test(clause)) return false;
+  if (first.role === 'patients' && /\b(?:may|can) be\b/.test(clause)) return false;
   const isRead = first.link === 'none' && first.role !== 'unread' && first.conjunction !== ',';
   return isRead || first.hasLink('for', 'to', 'as') || first.next?.role === 'aim';
 }
 
 const isAge = ({ kind }: Keyword): boolean => kind === 'age';
 
-/** A heading may cover several indications, so it supplies only what `statement` leaves unsaid. */
-function applyHeading(text: string, statement: Statement, heading: Segment): void {
-  const { phrases, qualifiers } = statement;
-  if (heading.words.some(isAge) && !phrases.some((phrase) => phrase.holds('age')))
-    qualifiers.push(...readSegments(text, [heading]).qualifiers.filter(isAge));
-  const { purpose } = phrases.at(-1) ?? {};
-  const hasUse = phrases.some((each) => each.hasRole('aim', 'patients', 'manner'));
-  if (!hasUse || statement.conditions[0] || (purpose && namesCondition(statement))) return;
-  // "Glycaemic control", "with active disease" and "infections due to cocci" leave the name open.
-  const { role, head, governor, words } = phrases.find(({ awaitsObject }) => !awaitsObject) ?? {};
-  const isOfPatients = governor?.role === 'patients' && (role !== 'object' || head === 'disease');
-  const hasMeasure = phrases.some((each) => each.head === 'measure' && each.role === 'object');
-  const unread = phrases.flatMap((each) => each.words).find(({ kind }) => kind === 'condition');
-  const isUnnamed = (name: string): boolean =>
-    !words || hasMeasure || (isOfPatients && (unread?.label ?? name) === name);
-  const generalName = words?.at(-1)?.label ?? '';
-  statement.conditions = readSegments(text, [heading])
-    .conditions.filter(({ name }) => isUnnamed(name) || isNarrower(name, generalName))
-    .filter((each) => each.purpose || (isTreatment(purpose) && !namesCondition(statement)));
+/** True for "to improve glycaemic control", "in men" and "infections due to cocci". */
+function leavesNameOpen(phrase: Phrase): boolean {
+  const { head, governor, purpose } = phrase;
+  const mayBeName = head === 'unknown' && governor.awaitsObject && governor.role !== 'patients';
+  return isTreatment(purpose) && !mayBeName && (head === 'disease' || !phrase.holds('condition'));
 }
 
-/** An item with a subject of its own, known or not, takes no condition from an earlier passage. */
-function removeInheritedConditions(statement: Statement, { start }: Segment): void {
-  const own = statement.phrases.filter(({ words }) => words[0] && words[0].start >= start);
-  const hasSubject = own[0]?.role === 'unread' || own.some(({ role }) => role === 'object');
-  const isOwnUse = own[0]?.hasLink('none', 'cause') || own[0]?.role === 'aim';
-  if (hasSubject && isOwnUse && own[0]?.head !== 'exclusion')
-    statement.conditions = statement.conditions.filter((condition) => condition.start >= start);
+/** A heading may cover several indications, so it supplies only what `statement` leaves unsaid. */
+function applyHeading(text: string, statement: Statement, heading: Segment): void {
+  const { phrases, qualifiers, conditions } = statement;
+  if (heading.words.some(({ kind }) => kind === 'unknown')) return;
+  if (heading.words.some(isAge) && !phrases.some((phrase) => phrase.holds('age')))
+    qualifiers.push(...readSegments(text, [heading]).qualifiers.filter(isAge));
+  if (conditions.length === 0 && phrases.length > 0 && phrases.every(leavesNameOpen))
+    conditions.push(...readSegments(text, [heading]).conditions);
 }
 
 /** Reads the indication that the segments of `passage` state, with their stems and headings. */
@@ -127,19 +109,27 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   const headings = first.headings.concat(chain.slice(0, firstIndex)).reverse();
   const statement = readSegments(text, chain.slice(firstIndex), headings[0]);
   if (!first.verb && !opensWithUse(statement.phrases, first)) return null;
-  removeInheritedConditions(statement, uses[0]);
+  const { conditions, qualifiers, phrases } = statement;
+  // An item with a subject of its own, known or not, takes no condition from an earlier passage.
+  const { start } = uses[0];
+  const own = phrases.filter(({ words }) => words[0] && words[0].start >= start);
+  const { role, link, head } = own[0] ?? {};
+  const isOwnUse = role === 'aim' || (link === 'none' && head !== 'exclusion');
+  if (isOwnUse && (role === 'unread' || own.some((each) => each.role === 'object')))
+    remove(conditions, (condition) => condition.start < start);
   // In run-on text, a nearer heading may have been missed.
-  for (const heading of first.startsLine ? headings : intersection(headings, chain.concat(passage)))
-    applyHeading(text, statement, heading);
+  const near = headings.filter((each) => first.startsLine || chain.concat(passage).includes(each));
+  for (const heading of near) applyHeading(text, statement, heading);
   // "It can also be given alone" is an option, so that the regimen before it is not required.
-  if (first.hasRegimenRemark) remove(statement.qualifiers, { kind: 'regimen' });
-  for (const word of flatMap(passage, ({ role, words }) => (role === 'supplement' ? words : []))) {
-    if (!isKind(word, ['age', 'regimen'])) continue;
-    remove(statement.qualifiers, { kind: word.kind });
-    if (word.label === 'All ages') statement.qualifiers.push(word);
+  if (first.remarks.some(({ clause }) => REGIMEN_PATTERN.test(clause)))
+    remove(qualifiers, { kind: 'regimen' });
+  for (const age of first.remarks.flatMap(({ words }) => words.filter(isAge))) {
+    remove(qualifiers, isAge);
+    if (age.label === 'All ages') qualifiers.push(age);
   }
-  const ages = statement.qualifiers.filter(isAge).map(listMembers);
+  const ages = qualifiers.filter(isAge).map(listMembers);
   statement.age = ages.length > 0 ? summariseAges(ages) : null;
-  const isAgeOnly = statement.age && chain.at(-1)?.verb;
-  return namesCondition(statement) || statement.isMultiple || isAgeOnly ? statement : null;
+  const hasContext = qualifiers.some(({ kind }) => kind === 'context');
+  const hasContent = conditions[0] || hasContext || (statement.age && chain.at(-1)?.verb);
+  return hasContent || statement.isMultiple ? statement : null;
 }

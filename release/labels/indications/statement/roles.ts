@@ -1,14 +1,67 @@
-import {
-  isInfection,
-  isNarrower,
-  isSettingOnly,
-  mayExemplify,
-} from '../../vocabulary/conditions/hierarchy';
-import { isEffect, isNamedEffect, isTreatment, TREATMENT } from '../../vocabulary/purposes';
+import { isSymptom } from '../../vocabulary/conditions/broad-names';
+import { isInfection, isNarrower, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
+import { isNamedEffect, isTreatment, MANAGEMENT, TREATMENT } from '../../vocabulary/purposes';
 import { joinKeywords, type Keyword } from '../keywords/keywords';
-import { findGovernor, findParallel } from './attachment';
+import { attachPhrase } from './attachment';
 import { findRole, type Role } from './grammar';
 import type { Phrase } from './phrases';
+
+/** True when `phrase` or a later one names an aim or an unknown function: "to bind urate". */
+function namesUse(phrase: Phrase | undefined, isNested = false): boolean {
+  if (!phrase) return false;
+  const { head, startsItem, connective, next } = phrase;
+  const opensUse = phrase.hasLink('for', 'to', 'as') && !/\w/.test(phrase.conjunction);
+  if (head === 'purpose' && connective?.label === 'when') return true;
+  // Inside a clause or a regimen, a closing purpose and unknown words name another treatment.
+  if (head === 'purpose' && (opensUse || startsItem)) return !isNested || !!next;
+  if (opensUse && (head === 'condition' || (head === 'unknown' && !isNested))) return true;
+  const opensAside = (connective && connective.kind !== 'preposition') || phrase.holds('regimen');
+  return namesUse(next, isNested || opensAside);
+}
+
+/** In "patients with A who have B" and "A patients with B", the medicine may be for B. */
+function hasRival({ head, condition, purpose, next }: Phrase, later: Phrase[]): boolean {
+  const rival = next?.link === (head === 'person' ? 'with' : 'clause') && next.condition?.label;
+  if (rival && rival !== condition?.label && !isSettingOnly(rival)) return true;
+  // To manage patients may be only to relieve one symptom, or to support another treatment.
+  const mayBeManaged = ({ opensClause, connective, words }: Phrase): boolean =>
+    (opensClause && connective?.label === 'In') || words.some(isSymptom);
+  return purpose?.label === MANAGEMENT && !isSymptom(condition) && later.some(mayBeManaged);
+}
+
+/** `isOtherUseKnown` is true for a diagnostic agent, and under a heading such as "Prevention of falls". */
+function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean): boolean {
+  const { role, link, head, words, purpose, governor, parallel, condition, index, next } = phrase;
+  const isCandidate = role === 'patients' ? governor.awaitsObject : role === 'object';
+  if (!condition || !isCandidate || isSettingOnly(condition.label)) return false;
+  if (governor.link === 'setting' || (governor.link === 'cause' && governor.governor.condition))
+    return false;
+  const isOfPatients = head === 'person' || phrase.hasLink('in', 'with', 'clause', 'association');
+  if (isOfPatients && hasRival(phrase, phrases.slice(index + 1))) return false;
+  // To prevent the symptoms of a disease is not to prevent it, unless it is an infection.
+  const followsSymptom = governor.head === 'symptom' && governor.parallel?.role !== 'aim';
+  const isSymptomOnly = followsSymptom || words.at(-1)?.kind === 'symptom';
+  const isItself = !isOfPatients && (!isSymptomOnly || isInfection(condition.label));
+  if (purpose) return isTreatment(purpose) || isItself;
+
+  // Without a purpose, a trait or the label of an item is treated only if nothing else could be.
+  const isLabel = phrase.startsItem && next?.startsItem && [link, next.link].includes('none');
+  const earlier = phrases.slice(0, index).filter((each) => !each.isTreated);
+  const continuesTrait = earlier.at(-1)?.role === 'context' && earlier.at(-1)?.link === 'with';
+  if (!isOfPatients && !isLabel && !continuesTrait) return true;
+  const followsUse = earlier.some((each) => each.role === 'unread' || each.holds('condition'));
+  return !isOtherUseKnown && (!followsUse || !!parallel?.isTreated) && !namesUse(next);
+}
+
+/** "To lower cholesterol in patients with hyperlipidaemia" treats the hyperlipidaemia. */
+function isTreatedThroughMeasure(phrase: Phrase, phrases: Phrase[]): boolean {
+  const name = phrase.condition?.label;
+  if (!name || phrase.role !== 'context' || !phrase.hasLink('with', 'in')) return false;
+  return phrases
+    .filter(({ role, purpose }) => role === 'object' && purpose && isTreatment(purpose))
+    .flatMap(({ words }) => words.filter(({ kind }) => kind === 'measure'))
+    .some(({ label }) => label === name || isNarrower(name, label));
+}
 
 /** "Treatment and prevention of" has both purposes; "prophylaxis to reduce" keeps the first. */
 function findPurpose(phrase: Phrase, previous?: Phrase): Keyword | undefined {
@@ -18,134 +71,65 @@ function findPurpose(phrase: Phrase, previous?: Phrase): Keyword | undefined {
   const isOpen = previous?.awaitsObject && previous.role !== 'context';
   const shared = isOpen && parallel?.role === 'aim' ? parallel.purpose : undefined;
   if (!own || !phrase.hasRole('aim', 'object')) return shared ?? governor.purpose;
-  if (shared && !isEffect(shared))
-    return isEffect(own) ? shared : joinKeywords(shared, conjunction, own);
-  const outer = shared ?? (governor.awaitsObject ? governor.purpose : undefined);
+  if (shared && !(isTreatment(shared) && isTreatment(own)))
+    return joinKeywords(shared, conjunction, own);
+  if (shared) return isNamedEffect(own) ? shared : own;
+  const outer = governor.awaitsObject ? governor.purpose : undefined;
   return isTreatment(own) && !isTreatment(outer) ? outer : own;
 }
 
-/** True when `phrase` or a later one names an aim or an unknown function: "to bind urate". */
-function namesOtherUse(phrase: Phrase | undefined, isNested = false): boolean {
-  if (!phrase) return false;
-  const { head, startsItem, conjunction, connective, next } = phrase;
-  const isUse = phrase.hasLink('for', 'to', 'as') && !/\w/.test(conjunction);
-  if (head === 'purpose' && connective?.label === 'when' && next?.link !== 'with') return true;
-  if (head === 'purpose' && (isUse || startsItem)) return !isNested || !!next;
-  if (isUse && (head === 'condition' || (head === 'unknown' && !isNested))) return true;
-  const opensAside = !!connective && connective.kind !== 'preposition';
-  const isPartner = phrase.holds('regimen') && next?.head !== 'purpose';
-  return namesOtherUse(isPartner ? next?.next : next, isNested || opensAside);
-}
-
-/** The patients' condition is the object only of a treatment, or of a statement with no other use. */
-function isTreated(phrase: Phrase, hasOtherPurpose: boolean, previous?: Phrase): boolean {
-  const { role, link, head, words, purpose, governor, condition, next } = phrase;
-  const isCandidate = role === 'patients' ? governor.awaitsObject : role === 'object';
-  if (!condition || !isCandidate || governor.link === 'setting' || isSettingOnly(condition.label))
-    return false;
-  const isOfPatients = head === 'person' || phrase.hasLink('in', 'with', 'clause', 'association');
-  const isLabel = phrase.startsItem && next?.startsItem && [link, next.link].includes('none');
-  // In "patients with A who have B" and "A patients with B", either may be the one that is treated.
-  const conflictingLink = head === 'person' ? 'with' : link === 'with' && 'clause';
-  const conflict = next?.link === conflictingLink && next.condition;
-  if (conflict && conflict.label !== condition.label && !isSettingOnly(conflict.label))
-    return false;
-  const mayBeTrait =
-    isOfPatients || isLabel || (previous?.role === 'context' && previous.link === 'with');
-  if (!purpose) return !mayBeTrait || !(hasOtherPurpose || namesOtherUse(next));
-  // To prevent the symptoms of a disease is not to prevent it, unless it is an infection.
-  const followsSymptom = governor.head === 'symptom' && governor.parallel?.role !== 'aim';
-  const isSymptom =
-    (followsSymptom || words.at(-1)?.kind === 'symptom') && !isInfection(condition.label);
-  return isTreatment(purpose) || !(isOfPatients || isSymptom || governor.link === 'with');
-}
-
-/** True when the condition of `phrase` may be the object of a use, and so no context. */
-function mayBeObject(phrase: Phrase): boolean {
-  const { link, governor, purpose, parallel } = phrase;
-  // "In A and in B" may list uses, and "of the head and neck, and B" hides a conjunction.
-  if (link === 'in' && parallel?.role === 'unread') return true;
+/** In "a fall in X" and "late detection of X", X completes words that may name the use. */
+function mayBeComplement(phrase: Phrase): boolean {
+  const { link, governor, purpose } = phrase;
   if (governor.condition) return link === 'of' && phrase.holds('conjunction');
-  if (governor.role === 'aim') return false;
-  // In "a fall in X" and "late detection of X", X completes an unknown noun or an unread purpose.
-  if (governor.holds('unknown') && governor.hasRole('unread', 'context')) return true;
-  const own = governor.words.findLast(({ kind }) => kind === 'purpose');
-  const isComplement = !!own || (link === 'of' && governor.head === 'unknown');
-  return isComplement && !governor.holds('symptom') && (own ?? purpose)?.label !== TREATMENT;
+  if (governor.hasRole('unread', 'context') && governor.holds('unknown')) return true;
+  const own = governor.role === 'unread' && governor.words.find(({ kind }) => kind === 'purpose');
+  if (own) return own.label !== TREATMENT;
+  return link === 'of' && governor.head === 'unknown' && purpose?.label !== TREATMENT;
 }
 
-/** The cases in which a role depends on more than the grammar's three columns. */
-function refineRole(phrase: Phrase): Role {
-  const { role, link, governor, purpose, condition, parallel, isBare } = phrase;
-  if (phrase.hasRole('context', 'aspect') && mayBeObject(phrase)) return 'unread';
+/** True where a rule of the grammar fits, but the words have a second reading. */
+function isAmbiguous(phrase: Phrase): boolean {
+  const { role, link, governor, purpose, parallel, isBare } = phrase;
   // Only a regimen takes its partner with "to". Any other "to" opens an unknown aim.
-  if (role === 'partner' && link === 'to' && !governor.holds('regimen')) return 'unread';
-  // "After the birth of an infant" names no patients.
-  if (role === 'patients' && link === 'of' && governor.link === 'setting') return 'unread';
+  if (role === 'partner') return link === 'to' && !governor.holds('regimen');
   // "Treatment of gout to reduce pain" adds only an outcome.
-  if (role === 'aim' && !governor.awaitsObject && isTreatment(purpose)) return 'unread';
+  if (role === 'aim' && isTreatment(purpose)) return !governor.awaitsObject;
   // One purpose of "to quell or prevent" is never shown alone.
-  const followsUnknown = parallel?.next === phrase && parallel.head === 'unknown';
-  if (role === 'aim' && isBare && followsUnknown && !isTreatment(purpose)) return 'unread';
-  // In "prevention of A; B", B may be a use of its own.
-  if (role === 'object' && isBare && !isTreatment(purpose) && phrase.isUnclosed())
-    return 'digression';
-  if (role !== 'context' || link !== 'cause' || !isInfection(condition?.label ?? '')) return role;
-  // "Disease caused by a virus" is that infection, and a vaccine prevents both.
+  if (role === 'aim') return isBare && parallel?.head === 'unknown';
+  // In "prevention of A; B" and in "for A and in B", B may be a use of its own.
+  if (role === 'object') return isBare && !isTreatment(purpose) && phrase.isUnclosed();
+  if (role === 'context' && link === 'in' && parallel) return parallel.role !== 'context';
+  // "After the birth of an infant" names no patients.
+  if (role === 'patients') return link === 'of' && governor.link === 'setting';
+  return phrase.hasRole('context', 'aspect') && mayBeComplement(phrase);
+}
+
+/** "Disease caused by a virus" is that infection, and a vaccine prevents both. */
+function findPathogenRole({ governor, purpose }: Phrase): Role {
   if (governor.role === 'object' && !(governor.isTreated && isTreatment(purpose))) return 'object';
-  return isInfection(governor.condition?.label ?? '') ? 'unread' : role;
+  return isInfection(governor.condition?.label) ? 'unread' : 'context';
 }
 
-/** "To lower cholesterol in patients with hyperlipidaemia" treats the hyperlipidaemia. */
-function isTreatedThrough(name: string, { words, purpose, role, condition }: Phrase): boolean {
-  if (role !== 'object' || !purpose || !isTreatment(purpose)) return false;
-  const measures = words.filter(({ kind }) => kind === 'measure').map(({ label }) => label);
-  const isRepeated = !isNamedEffect(purpose) && condition?.label === name;
-  return isRepeated || measures.some((label) => name === label || isNarrower(name, label));
-}
-
-/** Reads `phrases` from left to right. `hasOtherPurpose` is true under "Prevention of falls". */
-export function assignRoles(phrases: Phrase[], hasOtherPurpose: boolean): void {
-  let itemIndex = 0;
+/** Reads `phrases` from left to right. `isOtherUseKnown` is as for `isTreated`. */
+export function assignRoles(phrases: Phrase[], isOtherUseKnown: boolean): void {
   phrases.forEach((phrase, index) => {
-    if (phrase.startsItem) itemIndex = index;
-    const parallel = findParallel(phrase, phrases.slice(itemIndex, index));
-    const isBare = phrase.hasLink('none', 'example') && phrase.head !== 'exclusion';
-    phrase.index = index;
-    phrase.parallel = parallel;
-    phrase.isBare = isBare && !!parallel;
-    if (parallel && isBare) {
-      phrase.link = parallel.link;
-      phrase.connective = parallel.connective;
-    }
-    phrase.governor = findGovernor(phrase, phrases.slice(0, index));
-    const isLoose = isBare && !parallel && /\w|;/.test(phrase.conjunction);
-    phrase.role = isLoose ? 'unread' : findRole(phrase.governor, phrase.link, phrase.head);
+    attachPhrase(phrase, phrases.slice(0, index));
+    const { link, head, conjunction, governor, parallel } = phrase;
+    const lacksParallel = !parallel && link === 'none' && /\w|;/.test(conjunction);
+    phrase.role = lacksParallel ? 'unread' : findRole(governor, link, head);
     phrase.purpose = findPurpose(phrase, phrases[index - 1]);
-    phrase.role = refineRole(phrase);
-    const opensWithSetting = phrase.startsItem && phrase.link === 'setting';
-    const hasUnreadName = phrase.hasRole('unread', 'partner') && phrase.holds('condition');
-    const mayBeAim = hasUnreadName || (phrase.role === 'unread' && phrase.link === 'to');
-    hasOtherPurpose ||= opensWithSetting || mayBeAim || !isTreatment(phrase.purpose);
-    // In "tachycardia, including thyrotoxicosis", the example is a cause.
-    const family = phrase.governor.condition ?? parallel?.condition;
-    if (phrase.link === 'example' && !mayExemplify(phrase.condition, family))
-      phrase.condition = undefined;
-    phrase.isTreated = isTreated(phrase, hasOtherPurpose, phrases[index - 1]);
-    const mayFollowUse = parallel?.isTreated || parallel?.role === 'unread';
-    if (phrase.role === 'object' && phrase.condition && !phrase.isTreated)
-      phrase.role = mayFollowUse && phrase.link === 'in' ? 'unread' : 'context';
-    // "Gout and its symptoms in patients" and "feigned gout patients" have named their object.
-    const hidesName = phrase.holds('condition') && !phrase.condition;
-    const followsObject =
-      phrase.role === 'patients' && (hidesName || phrase.governor.parallel?.isTreated);
+    if (phrase.role === 'context' && link === 'cause' && isInfection(phrase.condition?.label))
+      phrase.role = findPathogenRole(phrase);
+    phrase.isTreated = isTreated(phrase, phrases, isOtherUseKnown);
+    if (phrase.role === 'object' && phrase.condition && !phrase.isTreated) phrase.role = 'context';
+    if (isAmbiguous(phrase)) Object.assign(phrase, { role: 'unread', isTreated: false });
+    // "Gout and its symptoms in patients" has named its object.
+    const followsObject = phrase.role === 'patients' && governor.parallel?.isTreated;
     const namesObject =
       phrase.isTreated || followsObject || phrase.hasRole('object', 'unread', 'digression');
-    phrase.awaitsObject = phrase.role === 'aim' || (phrase.governor.awaitsObject && !namesObject);
+    phrase.awaitsObject = phrase.role === 'aim' || (governor.awaitsObject && !namesObject);
   });
-  for (const phrase of phrases.filter(({ role }) => role === 'context')) {
-    const name = phrase.hasLink('with', 'in', 'clause') && phrase.condition?.label;
-    if (name && phrases.some((other) => isTreatedThrough(name, other)))
-      Object.assign(phrase, { role: 'object', isTreated: true, purpose: undefined });
-  }
+  for (const phrase of phrases.filter((each) => isTreatedThroughMeasure(each, phrases)))
+    Object.assign(phrase, { role: 'object', isTreated: true, purpose: undefined });
 }

@@ -1,11 +1,73 @@
-import sortedUniq from 'lodash/sortedUniq';
-
-import { FUNCTION_WORD, LEAD_IN, SECTION_REFERENCE } from '../../text/grammar';
-import { buildAlternation, compileAlternatives, compilePattern } from '../../text/patterns';
-import { findBrackets, findSpans, findOverlap } from '../../text/spans';
+import { AUXILIARY, FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
+import { buildAlternation, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
+import { findBrackets, findOverlap, findSpans, mergeSpans, type Span } from '../../text/spans';
 import { ANSWER_CUE } from '../scopes/exclusion-cues';
-import * as layout from './layout-patterns';
-import { findParagraphStarts } from './paragraphs';
+import { findExclusions } from '../scopes/exclusions';
+
+// The private-use characters are bullets from the Symbol and Wingdings fonts of a PDF.
+export const BULLET_GLYPH = '[•●▪■◦○‣·˗₋\uf0a7\uf0b7\uf09f\uf02d\uf0d8]';
+export const BULLET_CHARACTER = '[-‐‑‒–—−*o]';
+export const LIST_NUMBER = buildAlternation('\\d{1,2}[.)]', '\\(?[a-h]\\)', '\\(?i{1,3}\\)');
+
+export const SECTION_TITLE = '(?:INDICATIONS? (?:AND|&) USAGE|^Indications? (?:and|&) Usage)';
+export const SUBSECTION_NUMBER = '1 ?\\. ?\\d{1,2}\\.? (?=[a-z]?[A-Z])';
+
+// Text extraction leaves stray spaces inside these words.
+export const LIMITATIONS_HEADING = buildAlternation(
+  '(?:Important [Ll]|L)imitation ?s? [Oo]f (?:[Uu] ?se|[Uu]sage)\\b',
+  '(?:IMPORTANT )?LIMITATIONS? OF USE|limitations? of use(?= ?:)',
+  'Important Limitations?|4\\.[23] .{0,9}(?:Posology|Contraindications)',
+  '(?:Limitations?|Contraindications?|Exceptions?|Exclusions?|Exclusion criteria)(?= ?:|\\n)',
+);
+
+const MAX_INSPECTED_LENGTH = 600;
+
+const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\S|${SUBSECTION_NUMBER}`, 'y');
+// "as dual therapy with" on a line of its own, above its bullets.
+const REGIMEN_STEM = `as (?:\\S+ ){0,2}(?:mono)?therapy[^\\n]{0,40}\\n\\s{0,40}(?:${BULLET_GLYPH}|${BULLET_CHARACTER} )`;
+const REGIMEN_STEM_PATTERN = compilePattern(REGIMEN_STEM, 'y');
+const STEM_LINE_PATTERN = /(?:the|for|to)\b[\w ]{0,60}:|[A-Z][A-Z ]{5,40}:/y;
+const UNFINISHED_LINE_PATTERN = compilePattern(`(?:\\b${FUNCTION_WORD}|[-,/])$`, '');
+const VERB_PATTERN = compilePattern(`\\b(?:${AUXILIARY}|indicated)\\b`, '');
+const SHORT_FIRST_LINE_PATTERN = /(?:^|[.:\n]\s{0,9}\n)[^\n]{1,80}$/;
+// A full printed line, after which the sentence goes on.
+const LINE_WRAP_PATTERN = /^.{60,130}\w\n[a-z]{2}/m;
+const OPEN_LIST_PATTERN = /(?:\b(?:and|or|an?|the|Limitations?\s+of)|[-,/])$/;
+const CAPITALISED_WORD_PATTERN = /^[A-Z][a-z]+\b(?!['’])/;
+
+function isTitle(line: string): boolean {
+  return !VERB_PATTERN.test(line) && findExclusions(line).length === 0;
+}
+
+/** A wrong cut could part a term from its cue, so a break beside an exclusion needs a statement after it. */
+function endsUnwrappedLine(lastLine: string, nextSentence: string): boolean {
+  if (nextSentence.includes(' is indicated')) return true;
+  const isCapitalised = CAPITALISED_WORD_PATTERN.test(nextSentence);
+  if (!isCapitalised && !VERB_PATTERN.test(nextSentence)) return false;
+  const exclusions = findExclusions(`${lastLine} ${nextSentence}`);
+  return !findOverlap({ start: lastLine.length, end: lastLine.length }, mergeSpans(exclusions));
+}
+
+/** True for a line break that ends a paragraph or heading, as opposed to a line wrap. */
+function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boolean): boolean {
+  if (matchFrom(NUMBERED_ITEM_PATTERN, text, end)) return true;
+  const textBefore = text.slice(Math.max(0, start - MAX_INSPECTED_LENGTH), start).trimEnd();
+  if (isUnwrapped && /(?:\w\w\.|(?:is|are) indicated)$/.test(textBefore.slice(-20))) return true;
+  const lastLine = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
+  if (isUnwrapped && matchFrom(STEM_LINE_PATTERN, text, end) && isTitle(lastLine)) return true;
+  if (!/[A-Z]/.test(text.charAt(end)) && !matchFrom(REGIMEN_STEM_PATTERN, text, end)) return false;
+  const unfinishedPattern = isUnwrapped ? OPEN_LIST_PATTERN : UNFINISHED_LINE_PATTERN;
+  if (matchBefore(unfinishedPattern, textBefore, textBefore.length)) return false;
+
+  const textAfter = text.slice(end, end + MAX_INSPECTED_LENGTH);
+  const [nextSentence = ''] = textAfter.split(/(?<=[.:])\s|\n\s*\n/, 1);
+  const hasVerb = VERB_PATTERN.test(nextSentence);
+  // A page break leaves a blank line inside a sentence, which must not end an exclusion.
+  if (text.slice(start + 1, end).includes('\n'))
+    return hasVerb || !nextSentence.endsWith('.') || findExclusions(lastLine).length === 0;
+  const endsHeading = hasVerb && isTitle(lastLine) && SHORT_FIRST_LINE_PATTERN.test(textBefore);
+  return endsHeading || (isUnwrapped && endsUnwrappedLine(lastLine, nextSentence));
+}
 
 const ABBREVIATED_WORD = '(?:e\\.g|i\\.e|U\\.S|vs|approx|incl|excl|var|subsp|St|No|cf)';
 const TRAILING_REFERENCE = `(?: ?${SECTION_REFERENCE}(?: ?\\.)?){0,3}`;
@@ -14,22 +76,22 @@ const SENTENCE_END = buildAlternation(
   // US text has lost many bullets, so a list item may follow a full stop in lower case.
   `\\.(?<!\\b(?:${ABBREVIATED_WORD}|etc|spp?|\\w)\\.)${TRAILING_REFERENCE} (?=[a-z])`,
   // EMA's table joins paragraphs without a space.
-  '\\.(?<=[a-z]{4}\\.|[)\\s]\\.)(?=[A-Z][a-z])',
+  '\\.(?<=[a-z]{4}\\.|[)\\s]\\.)(?=[A-Z][A-Za-z]{2}|[AI][a-z] |1\\.\\d{1,2} [A-Z])',
 );
 const CONTINUATION = '(?:and|or|in(?! combination)|with|who|when|caused|due|that)\\b';
 const HIGHLIGHT_END = buildAlternation(
-  `${SECTION_REFERENCE}(?: ?\\])? (?=[A-Z])`,
+  `${SECTION_REFERENCE}(?: ?\\])? ?(?=[A-Z])`,
   `(?=\\( ?1\\.)${SECTION_REFERENCE} (?!${CONTINUATION})(?=[a-z])`,
 );
 const COLON = `(?!${ANSWER_CUE}):${TRAILING_REFERENCE} `;
 // Three or more uses in one sentence are a list.
-const LIST_SEMICOLON = '; (?=(?:for|to|as) )(?:(?=[^.;]{1,300};)|(?<=;[^.;]{1,300}; ))';
+const LIST_SEMICOLON = '; ?(?=(?:for|to|as|in the) )(?:(?=[^.;]{1,300};)|(?<=;[^.;]{1,300}; ?))';
 
 const HEADING_WORD = buildAlternation('(?:[^a-z\\s]|[a-z][A-Z])\\S{0,40}', FUNCTION_WORD, 'due');
-const NEXT_BLOCK = buildAlternation(layout.BULLET_GLYPH, layout.SUBSECTION_NUMBER);
+const NEXT_BLOCK = buildAlternation(BULLET_GLYPH, SUBSECTION_NUMBER);
 // A run-in heading ends before its last capitalised word, which starts the sentence.
 const NUMBERED_HEADING =
-  `(?<![\\w.,]|(?:[Ss]ections?|and) )${layout.SUBSECTION_NUMBER}` +
+  `(?<![\\w.,]|(?:[Ss]ections?|and) )${SUBSECTION_NUMBER}` +
   `(?:(?:(?!(?:is|are)\\b|${NEXT_BLOCK})${HEADING_WORD}(?: |$)){1,30}(?=[A-Z]|${NEXT_BLOCK}|$))?`;
 
 const AFTER_CONTENT_WORD = `(?<=(?:\\b[a-z]{2,30}|[a-z] [A-Z]{2,6}|[)\\]]) )(?<!\\b(?:${FUNCTION_WORD}|when|if|because|which) )`;
@@ -43,31 +105,33 @@ const CAPITALISED_OPENING = buildAlternation(
   `${PRODUCT_AND_VERB} (?<=indicated[^.]{1,600})(?:also |not )?indicated\\b`,
 );
 
-const END_PATTERN = compileAlternatives('g', SENTENCE_END, HIGHLIGHT_END, COLON, LIST_SEMICOLON);
-const START_PATTERN = compileAlternatives(
-  'g',
-  layout.BULLET_GLYPH,
-  `${layout.BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
+const END_PATTERN = compilePattern([SENTENCE_END, HIGHLIGHT_END, COLON, LIST_SEMICOLON], 'g');
+const STARTS = [
+  BULLET_GLYPH,
+  `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
   '[2-9](?<=[a-z)] .)\\. [A-Z](?<=\\b1\\. [A-Z][a-z][^]{1,4000})',
   '\\bo(?<=\\so)(?=\\s)|The(?<=[A-Z][a-z]{3,30} The) [a-z]',
   '\\b[a-h]\\)(?<=[;:] (?:and )?..) ',
   `(?:Adult|Pa?ediatric)(?<!\\b${FUNCTION_WORD} \\w+|[\\d•] \\w+) Patients(?= ?(?:\\([^()]{1,60}\\) ?)?[:•])`,
   '\\(?[2-4]\\)(?<=\\b1\\) [^.]{1,300} and \\(?..) (?=the )',
   `[A-Z](?<=\\b(?:adults|patients|older|children|neonates) .)[a-z]`,
-  `${LEAD_IN}(?<=\\b(?:adults|patients|older|children) ${LEAD_IN})`,
   `\\b(?=[A-Z])${AFTER_CONTENT_WORD}${CAPITALISED_OPENING}`,
-);
-const HEADINGS = [layout.SECTION_TITLE, NUMBERED_HEADING, layout.LIMITATIONS_HEADING];
+];
+const START_PATTERN = compilePattern(STARTS, 'g');
+const HEADINGS = [SECTION_TITLE, NUMBERED_HEADING, LIMITATIONS_HEADING];
 const HEADING_PATTERNS = HEADINGS.map((source) => compilePattern(source, 'g'));
 
 /** Offsets at which a heading, sentence or list item starts, in order. */
 export function findBoundaries(text: string): number[] {
-  const offsets = findParagraphStarts(text);
+  const isUnwrapped = !LINE_WRAP_PATTERN.test(text);
+  const offsets: number[] = [];
+  for (const lineBreak of findSpans(/\n\s*/g, text))
+    if (isParagraphBreak(text, lineBreak, isUnwrapped)) offsets.push(lineBreak.end);
   for (const { end } of findSpans(END_PATTERN, text)) offsets.push(end);
   for (const { start } of findSpans(START_PATTERN, text)) offsets.push(start);
   for (const pattern of HEADING_PATTERNS)
     for (const { start, end } of findSpans(pattern, text)) offsets.push(start, end);
   const brackets = findBrackets(text);
   const outside = offsets.filter((start) => !findOverlap({ start, end: start }, brackets));
-  return sortedUniq(outside.sort((first, second) => first - second));
+  return outside.sort((first, second) => first - second);
 }

@@ -2,6 +2,7 @@ import { FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
 import { compilePattern } from '../../text/patterns';
 import { findExclusions } from '../scopes/exclusions';
 import { isTitleCase, splitSegments, type Segment } from './segments';
+import { namesUse } from './sentence-role';
 
 const MAX_DEPTH = 6;
 const MAX_INSPECTED_LENGTH = 200;
@@ -10,9 +11,6 @@ const REFERENCE_END_PATTERN = compilePattern(`${SECTION_REFERENCE} ?\\.?$`);
 const UNFINISHED_PATTERN = compilePattern(`\\b${FUNCTION_WORD}$`, '');
 // No list starts at "2." or "1.2".
 const LATER_NUMBER_PATTERN = /^(?:1\.(?:[2-9]|1\d)|(?:[2-9]|1\d)[.)])\s/;
-const REGIMEN_PATTERN = compilePattern(
-  '(?:used|given|administered|effective)(?<!not (?:be )?\\w+) (?:only |either )?(?:as monotherapy|alone|in combination)',
-);
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
 const LIST_ANNOUNCEMENT_PATTERN = compilePattern(
   '\\b(?:the following|as follows|listed below)\\b(?!.*\\n.*,\\n)',
@@ -53,14 +51,13 @@ function leavesInnerList(stem: Segment, lastItem: Segment, segment: Segment): bo
   if (stem.role === 'statement' && !stem.bullet) return segment.startsLine && !lastItem.startsLine;
   if (segment.isStem) return true;
   // Only a phrase of the same form can follow "To reduce the risk of:" in the outer list.
-  if (/^To .*\bof ?:$/.test(stem.clause) && !/^(?:For|To|As|In) /i.test(segment.clause))
-    return false;
+  if (/^To .* of ?:$/.test(stem.clause) && !namesUse(segment.clause)) return false;
   const isLowerCase = ({ clause }: Segment): boolean => /^[a-z]/.test(clause);
   const hasItemCase = !isLowerCase(stem) && isLowerCase(lastItem) && isLowerCase(segment);
   const hasItemOpening = segment.clause.split(/\s/, 1)[0] === lastItem.clause.split(/\s/, 1)[0];
   if (hasItemOpening || (stem.role === 'fragment' && hasItemCase)) return false;
   // Leaving too early would badge an item that the stem excludes, so that takes a stronger sign.
-  const mayExclude = findExclusions(stem.text.slice(-MAX_INSPECTED_LENGTH), false).length > 0;
+  const mayExclude = findExclusions(stem.text.slice(-MAX_INSPECTED_LENGTH)).length > 0;
   if (stem.role === 'remark') return !mayExclude && REFERENCE_END_PATTERN.test(lastItem.text);
   return (mayExclude ? REFERENCE_END_PATTERN : SENTENCE_END_PATTERN).test(lastItem.text);
 }
@@ -84,13 +81,13 @@ export function buildOutline(text: string): Segment[] {
   const segments = splitSegments(text);
   let stems: Segment[] = [];
   let headings: Segment[] = [];
-  let statement: Segment | undefined;
+  let remarks: Segment[] = [];
   segments.forEach((segment, index) => {
     segment.isStem = introducesList(segment, segments[index + 1], stems);
     segment.headings = headings;
-    if (segment.hasRole('statement', 'heading')) statement = segment;
-    else if (statement && segment.role !== 'fragment')
-      statement.hasRegimenRemark ||= REGIMEN_PATTERN.test(segment.clause);
+    if (segment.hasRole('statement', 'heading')) remarks = [];
+    if (segment.hasRole('remark', 'supplement')) remarks.push(segment);
+    segment.remarks = remarks;
     if (segment.role === 'heading') {
       const continuesRun = segments[index - 1]?.role === 'heading';
       headings = continuesRun ? [...headings, segment].slice(-MAX_DEPTH) : [segment];
@@ -105,4 +102,60 @@ export function buildOutline(text: string): Segment[] {
     }
   });
   return segments;
+}
+
+/** Remarks longer than this would push the badges far below the words that they come from. */
+const MAX_ATTACHED_REMARK_LENGTH = 400;
+// The items of such a list are criteria of one indication, not indications.
+const CRITERIA_STEM_PATTERN = compilePattern(
+  '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|(?<!other )risk factors?) ?:?$',
+);
+
+/** Names without a verb or a purpose state a use only in a list that a use or the text's start opens. */
+function isUse(segment: Segment, previous?: Segment): boolean {
+  const { verb, stems, startsLine, isStem, lastItem, bullet, clause } = segment;
+  if (segment.isExcluded || !segment.hasRole('statement', 'fragment', 'supplement')) return false;
+  if (verb || stems.some(({ role }) => role === 'remark')) return !!verb;
+  // The title of a warning: "Cardiomyopathy: heart failure can occur".
+  if (lastItem?.role === 'remark' && !lastItem.bullet && !stems[0]) return namesUse(clause);
+  if (!previous || previous.role === 'heading' || namesUse(clause)) return true;
+  // A line after an excluded item may be the rest of it.
+  if (previous.isExcluded && !bullet && /\w$/.test(previous.text)) return false;
+  if (stems.some((stem) => !stem.isUse)) return false;
+  if (bullet || previous.isUse) return stems.length > 0 || startsLine || isStem || !!bullet;
+  if (stems.length > 0) return startsLine || !clause.endsWith('.');
+  return /\b(?:due to|caused by)\b/.test(clause);
+}
+
+/** Sets `isUse`, and groups `segments` so that each group holds one indication with its remarks. */
+export function groupPassages(segments: Segment[]): Segment[][] {
+  const groups: Segment[][] = [];
+  let group: Segment[] = [];
+  let lastUse: Segment | undefined;
+
+  function continuesGroup(previous: Segment, segment: Segment): boolean {
+    if (previous.hasRole('heading', 'limitationsHeading')) return true;
+    if (segment.role === 'limitationsHeading') return false;
+    if (previous.isStem || segment.isExcluded) return true;
+    if (segment.hasRole('heading', 'statement') || previous.isExcluded) return false;
+    const isCriterion = CRITERIA_STEM_PATTERN.test(segment.stems.at(-1)?.clause.slice(-80) ?? '');
+    if (isCriterion || segment.stems.some(({ role }) => role === 'remark')) return true;
+    if (segment.bullet || segment.role === 'fragment') return false;
+    if (segment.role === 'supplement') return !segment.startsLine || groups.length === 1;
+    if (!lastUse) return true;
+    return !segment.startsLine && segment.end - lastUse.end <= MAX_ATTACHED_REMARK_LENGTH;
+  }
+
+  for (const segment of segments) {
+    const previous = group.at(-1);
+    segment.isUse = isUse(segment, previous);
+    if (!previous || !continuesGroup(previous, segment)) {
+      group = [];
+      lastUse = undefined;
+      groups.push(group);
+    }
+    group.push(segment);
+    if (segment.hasRole('statement', 'fragment', 'supplement')) lastUse = segment;
+  }
+  return groups;
 }

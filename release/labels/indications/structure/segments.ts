@@ -1,12 +1,8 @@
-import type { Span } from '@/models/label/passage';
-import { shiftSpan } from '@/models/label/spans';
-
 import { compilePattern, matchBefore } from '../../text/patterns';
 import { SECTION_REFERENCE } from '../../text/grammar';
-import { findBrackets, maskBrackets } from '../../text/spans';
+import { findBrackets, maskBrackets, shiftSpan, type Span } from '../../text/spans';
 import type { Keyword } from '../keywords/keywords';
-import { findBoundaries } from './boundaries';
-import { BULLET_CHARACTER, BULLET_GLYPH, LIST_NUMBER, SUBSECTION_NUMBER } from './layout-patterns';
+import { BULLET_CHARACTER, BULLET_GLYPH, findBoundaries, LIST_NUMBER } from './boundaries';
 import { classifySentence, findUseVerb, namesUse, type Role } from './sentence-role';
 
 const TYPED_BULLET = `(?:${BULLET_CHARACTER}|${LIST_NUMBER})(?=\\s)(?! INDICATION| \\d{1,2} [A-Z])`;
@@ -14,8 +10,6 @@ const BULLET_PATTERN = compilePattern(`^(?:${BULLET_GLYPH}|${TYPED_BULLET})`, ''
 const MAX_WORDLESS_LENGTH = 200;
 const WORD_PATTERN = /[A-Za-z]{2}|[A-Z]\d/;
 const MAX_HEADING_LENGTH = 160;
-const LATER_SECTION_PATTERN = compilePattern('^4\\.[23] .{0,9}(?:Posology|Contraindications)', '');
-const SUBSECTION_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}`, '');
 const PUNCTUATED_PATTERN = compilePattern(`(?:[.:;,]|${SECTION_REFERENCE})$`);
 const UNFINISHED_PATTERN = /[a-z:)]$(?<!\.\s*\(_+\))/;
 
@@ -26,7 +20,6 @@ export class Segment implements Span {
   text: string;
   /** `text` without its bullet, and with bracketed text masked. */
   clause: string;
-  brackets: Span[];
   /** The kind of bullet, equal for the items of one list; empty without a bullet. */
   bullet: string;
   startsLine: boolean;
@@ -43,8 +36,8 @@ export class Segment implements Span {
   lastItem?: Segment;
   /** The closest run of headings above the segment. */
   headings: Segment[] = [];
-  /** Of a statement, true when a sentence before the next one speaks of the regimen. */
-  hasRegimenRemark = false;
+  /** Of a statement, the remarks and supplements before the next one. */
+  remarks: Segment[] = [];
   /** The phrases that exclude or deny something, cue words included. */
   ruledOut: Span[] = [];
   isExcluded = false;
@@ -55,12 +48,10 @@ export class Segment implements Span {
   constructor(source: string, span: Span) {
     const text = source.slice(span.start, span.end).trim();
     const bullet = BULLET_PATTERN.exec(text)?.[0] ?? '';
-    const brackets = findBrackets(text);
     this.text = text;
     this.start = source.indexOf(text.charAt(0), span.start);
     this.end = this.start + text.length;
-    this.clause = maskBrackets(text, brackets).slice(bullet.length).trimStart();
-    this.brackets = brackets.map((bracket) => shiftSpan(bracket, this.start));
+    this.clause = maskBrackets(text, findBrackets(text)).slice(bullet.length).trimStart();
     this.bullet = bullet.replace(/\d+/, '1').replace(/[a-i]+/, 'a');
     this.startsLine = matchBefore(/(?:^|\n)\s*$/, source, this.start, 40) !== null;
     const verb = findUseVerb(this.clause);
@@ -78,7 +69,7 @@ function isBareFragment(segment?: Segment): boolean {
 }
 
 function isSubsection(segment?: Segment): boolean {
-  return segment?.role === 'heading' && SUBSECTION_PATTERN.test(segment.text);
+  return segment?.role === 'heading' && /^1 ?\. ?\d/.test(segment.text);
 }
 
 /** Bare lines in a row, or under an unfinished sentence, are items, as are two on one line. */
@@ -123,11 +114,6 @@ export function splitSegments(text: string): Segment[] {
     start = end;
   }
   const segments = spans.map((span) => new Segment(text, span)).filter((each) => each.text);
-  // A watermark can hide the end of an SmPC's section 4.1, so that the text runs into later ones.
-  const sectionEnd = segments.find((each) => LATER_SECTION_PATTERN.test(each.text))?.start;
   const roles = segments.map(findRole);
-  segments.forEach((segment, index) => {
-    segment.role = (segment.start < (sectionEnd ?? text.length) && roles[index]) || 'remark';
-  });
-  return segments;
+  return segments.map((segment, index) => Object.assign(segment, { role: roles[index] }));
 }

@@ -1,10 +1,8 @@
-import type { Span } from '@/models/label/passage';
-
 import { AUXILIARY, LEAD_IN, RELATIVE_PRONOUN, SUBORDINATOR } from '../../text/grammar';
-import { compileAlternatives, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
-import { findSpans, getMatchSpan } from '../../text/spans';
+import { compilePattern, matchBefore, matchFrom } from '../../text/patterns';
+import { findSpans, getMatchSpan, type Span } from '../../text/spans';
 import { hasNegativeMainVerb } from '../scopes/exclusions';
-import { LIMITATIONS_HEADING, SECTION_TITLE, SUBSECTION_NUMBER } from './layout-patterns';
+import { LIMITATIONS_HEADING, SECTION_TITLE, SUBSECTION_NUMBER } from './boundaries';
 
 export type Role =
   | 'heading'
@@ -16,35 +14,31 @@ export type Role =
 
 const MAX_SUBJECT_LENGTH = 120;
 
-const OTHER_SENSE =
-  ' ?[.;]|(?<=^\\w+) (?!for|in|as|to)| (?:that|by|above|below)\\b|[^.]{0,200} marketed (?:as|under)';
+const OTHER_SENSE = ' ?[.;]|(?<=^\\w+) (?!for|in|as|to)| (?:that|by|above|below)\\b';
 const INDICATED_PATTERN = compilePattern(`\\bindicated\\b(?!${OTHER_SENSE})`, 'gi');
-const NOT_A_STATEMENT_PATTERN = compileAlternatives(
-  'i',
-  '\\b(?:not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
+const NOT_A_STATEMENT_PATTERN = compilePattern([
+  '\\b(?:(?:is|are)?not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
   "n['’]t $|\\b(?:as|if|any|the|clinically|who are) $|\\bcontra-? ?$",
   `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$|\\btreat (?:only )?$|^in [^,]*, an? [^,]*$`,
-);
+]);
 // Older labels state a use in these words.
-const PROSE_VERB_PATTERN = compileAlternatives(
-  'i',
+const PROSE_VERB_PATTERN = compilePattern([
   '\\b(?:is|are) (?:also |only )?(?:intended(?! to be (?!used))|(?:approved|recommended(?! for (?!the)))(?= (?:for|as|in the))|(?=for))',
   '(?:^|\\b(?:is|are|was|be|been|found|proved|proven) (?:also )?(?:an? )?)(?:effective|useful|valuable)(?= (?:in|for|as|alone|adjunct))',
   '\\b(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|(?=for (?:the|use)))',
   '\\b(?:(?:can|may) (?:also )?be|(?:is|are)(?: to be)?) (?:also )?(?:used|given|administered|initiated)\\b',
-  '\\beffectiveness has (?:also )?been documented(?= in)',
-  '\\bhas (?:also )?(?:demonstrated effectiveness|been recommended|been used successfully)(?= (?:in|for))',
-  '^(?:\\w+ )?(?:indications (?:for(?: \\S+){1,5} )?(?:are(?! approved| granted)|include)|category includes)',
+  '\\bhas (?:also )?(?:demonstrated effectiveness|been (?:recommended|used successfully|(?<=effectiveness has been )documented))(?= (?:in|for))',
+  '^(?:\\w+ )?(?:indications|category) (?:for(?: \\S+){1,5} )?(?:are(?! approved| granted)|includes?)',
   '(?<=\\w )(?=(?:relieves|treats|cures|prevents|controls) )',
-);
+]);
 const UNSURE_SUBJECT_PATTERN =
-  /\b(?:not?|none|never|neither|whether|less|likely|information|^only)\b/i;
+  /\b(?:not?|none|never|neither|whether|less|likely|information|^(?:only|although|results|data))\b/i;
 const EVIDENCE_PATTERN = /\b(?:trials?|study|studies|placebo|in vitro|caution)\b/i;
-const OPTION_PATTERN = compileAlternatives(
-  'y',
+const OPTIONS = [
   '(?:can|may) (?:\\w+ ){1,3}?(?:used|given|administered|initiated)',
   '(?:is|are) (?:also )?(?:to be|given|administered|initiated|used (?!for|as|in the))',
-);
+];
+const OPTION_PATTERN = compilePattern(OPTIONS, 'y');
 const PURPOSE_PATTERN = compilePattern(
   `\\b(?:${LEAD_IN}|(?:management|relief|control|reduction) of|to (?:treat|prevent|reduce)|used to|therapy (?:\\(_+\\) )?for)\\b`,
 );
@@ -55,19 +49,19 @@ const SUBORDINATE_CLAUSE_PATTERN = compilePattern(`(?:^|\\s)(?:${CLAUSE_WORD})\\
 const VERB =
   `${AUXILIARY}|includes?|included|contains|provides|reduces|increases|improves|replaces|indicates` +
   '|showed|shows|suggests?|supports|needs|depends|consists|remains|appears?|represents|applies|helps' +
-  '|refers|begins|implies|consisted|occurs?|occurred|comprises?|requires?|(?<=s )(?:increase|lower|cause)';
+  '|refers|recommends?|begins|implies|consisted|occurs?|occurred|comprises?|requires?|(?<=s )(?:increase|lower|cause)';
 // A verb that opens an item, or follows "and", continues a relative clause.
 const MAIN_VERB_PATTERN = compilePattern(`\\s(?<!\\b(?:and|or|to) )(?:${VERB})\\b`, '');
 const OBLIGATION_PATTERN = compilePattern(`\\b(?:should|must)\\b(?<!${RELATIVE_PRONOUN} \\w+)`);
-const REMARK_OPENING_PATTERN = compileAlternatives(
-  'is',
+const REMARK_OPENINGS = [
   '^(?:although|please|select|see|refer|confirm|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated|known(?! or))\\b',
   '^(?:the )?(?:efficacy|safety|effectiveness|results|data|studies|table \\d)\\b|^(?:\\w+ ){0,3}information\\b|^[*†]\\w',
   // The main verb follows an opening clause: "In patients who …, resistance is frequent".
   `^(?:for|in|when|if|because|since)\\b[^,]{1,300}, (?:(?!${CLAUSE_WORD}|and |or )[\\w-]+ ){1,12}${AUXILIARY}\\b`,
   '^not (?:\\w+ly )?(?:indicated|recommended|for|studied|intended|approved|shown|proven|evaluated|an?)\\b',
   '^(?:for|with respect to)\\b.{0,400}\\b(?:see|refer to)\\b',
-);
+];
+const REMARK_OPENING_PATTERN = compilePattern(REMARK_OPENINGS, 'is');
 const LIMITATIONS_HEADING_PATTERN = compilePattern(`^.{0,9}${LIMITATIONS_HEADING}`, 's');
 const FULL_STOP_PATTERN = /\.$|[a-z]{4}\.\s/;
 const NUMBERED_HEADING_PATTERN = compilePattern(`^${SUBSECTION_NUMBER}|${SECTION_TITLE}:?$`, '');
@@ -86,7 +80,6 @@ export function findUseVerb(clause: string): Span | undefined {
   if (!verb) return indicated;
   const subject = clause.slice(0, verb.index + verb[0].length);
   if (UNSURE_SUBJECT_PATTERN.test(subject) || SUBORDINATE_CLAUSE_PATTERN.test(subject)) return;
-  if (REMARK_OPENING_PATTERN.test(clause.slice(0, verb.index))) return;
   if (EVIDENCE_PATTERN.test(clause.slice(subject.length))) return;
   return OBLIGATION_PATTERN.test(clause) ? undefined : getMatchSpan(verb);
 }

@@ -83,11 +83,7 @@ export const ANAESTHESIA_TERMS: ConditionTerm[] = [
   { label: 'Anxiolysis' },
   {
     label: 'Controlled hypotension',
-    synonyms: [
-      'deliberate hypotension',
-      'induction of intraoperative hypotension',
-      'induction of hypotension',
-    ],
+    synonyms: ['deliberate hypotension', 'induction of hypotension'],
   },
   {
     label: 'Mechanical ventilation',
@@ -124,7 +120,6 @@ export const ANAESTHESIA_TERMS: ConditionTerm[] = [
   },
   {
     label: 'Reversal of soft-tissue anaesthesia',
-    synonyms: ['reversal of the soft-tissue anaesthesia'],
   },
   { label: 'Sedation', synonyms: ['sedative'] },
   { label: 'Conscious sedation', parents: ['Sedation'] },

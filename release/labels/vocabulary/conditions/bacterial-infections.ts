@@ -181,9 +181,9 @@ export const BACTERIAL_INFECTION_TERMS: ConditionTerm[] = [
     label: 'Pneumococcal disease',
     parents: ['Bacterial infections'],
     synonyms: [
+      'invasive disease and pneumonia caused by Streptococcus pneumoniae',
       'disease caused by Streptococcus pneumoniae',
       'invasive disease caused by Streptococcus pneumoniae',
-      'invasive disease and pneumonia caused by Streptococcus pneumoniae',
       'invasive disease, pneumonia and acute otitis media caused by Streptococcus pneumoniae',
       'invasive disease, pneumonia, and acute otitis media caused by Streptococcus pneumoniae',
       'pneumococcal infections',
@@ -203,7 +203,11 @@ export const BACTERIAL_INFECTION_TERMS: ConditionTerm[] = [
   { label: 'Rocky Mountain spotted fever', parents: ['Rickettsial infections'] },
   { label: 'Scrub typhus', parents: ['Rickettsial infections'] },
   { label: 'Tick fevers', parents: ['Rickettsial infections'] },
-  { label: 'Typhus', parents: ['Rickettsial infections'], synonyms: ['typhus fever'] },
+  {
+    label: 'Typhus',
+    parents: ['Rickettsial infections'],
+    synonyms: ['typhus group', 'typhus fever'],
+  },
   {
     label: 'Salmonellosis',
     parents: ['Bacterial infections'],

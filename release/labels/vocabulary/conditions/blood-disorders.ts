@@ -111,7 +111,13 @@ export const BLOOD_DISORDER_TERMS: ConditionTerm[] = [
   {
     label: 'Febrile neutropenia',
     parents: ['Neutropenia'],
-    synonyms: ['neutropenia with fever', 'febrile neutropenic', 'febrile, neutropenic'],
+    synonyms: [
+      'infection, as manifested by febrile neutropenia',
+      'infection as manifested by febrile neutropenia',
+      'neutropenia with fever',
+      'febrile neutropenic',
+      'febrile, neutropenic',
+    ],
   },
   { label: 'Idiopathic neutropenia', parents: ['Neutropenia'] },
   { label: 'Pancytopenia' },

@@ -131,4 +131,6 @@ export const BOWEL_TERMS: ConditionTerm[] = [
   },
   { label: 'Tropical sprue', parents: ['Sprue'] },
   { label: 'Steatorrhoea' },
+  { label: 'Enteritis' },
+  { label: 'Ileitis' },
 ];

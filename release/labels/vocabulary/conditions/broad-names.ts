@@ -1,45 +1,73 @@
 // Names that mean another use once the words that limit them are gone. Each is a condition's label.
-import { isGeneral } from './hierarchy';
+import { isGeneral, isInfection, isNarrower } from './hierarchy';
 
 /** Signs and symptoms. They have many causes, and are not themselves listed as one. */
 export const SYMPTOM_NAMES =
-  `Abdominal pain, Acute pain, Aggression, Agitation, Amenorrhoea, Anorexia,
-  Apnoea, Bleeding, Blood loss, Bone pain, Breakthrough pain, Chorea, Chronic pain, Coma,
-  Constipation, Cough, Diarrhoea, Dizziness, Dyskinesia, Dysphagia, Dyspnoea, Dysuria, Erythema, Fatigue,
-  Fever, Flushing, Hallucinations, Headache, Hyperactivity, Hyperpigmentation, Hypopigmentation,
-  Inflammation, Irritability, Jaundice, Muscle weakness, Nausea, Nausea and vomiting, Nocturia, Oedema, Pain,
-  Polydipsia, Polyuria, Proteinuria, Pruritus, Rash, Restlessness, Splenomegaly, Tachycardia, Tics,
-  Tremor, Vomiting, Wasting`.split(/,\s+/);
+  `Abdominal pain, Acute pain, Aggression, Agitation, Amenorrhoea, Anorexia, Apnoea, Belching,
+  Bleeding, Blood loss, Bone pain, Breakthrough pain, Chorea, Chronic pain, Colic, Coma,
+  Combativeness, Confusion, Constipation, Cough, Cramps, Cyanosis, Delusions, Diarrhoea,
+  Dizziness, Drowsiness, Dyskinesia, Dysphagia, Dyspnoea, Dysuria, Erythema, Fatigue, Fever,
+  Flushing, Hallucinations, Headache, Hostility, Hyperactivity, Hyperexcitability,
+  Hyperpigmentation, Hypopigmentation, Inflammation, Irritability, Jaundice, Malaise,
+  Muscle weakness, Nausea, Nausea and vomiting, Nocturia, Oedema, Pain, Paraesthesia, Polydipsia,
+  Polyuria, Proteinuria, Pruritus, Rash, Restlessness, Rigidity, Soreness, Splenomegaly,
+  Stiffness, Tachycardia, Tenesmus, Tics, Tremor, Vomiting, Wasting, Weakness`.split(/,\s+/);
 
-/** Syndromes, sites of infection and uses whose bare name suggests their commonest form. */
+/** Infections, cancers and names of several words that are broad all the same. */
 export const SYNDROME_NAMES =
-  `Abscess, Acidosis, Allergic reactions, Alopecia, Anaemia, Anaesthesia, Angioedema, Arthritis,
-     Blepharitis, Bone loss, Bradycardia, Cardiac arrhythmia, Cardiomyopathy,
-     Cognitive impairment, Conjunctivitis, Contraception, Corneal ulcer, Dementia, Depression,
-     Dermatitis, Encephalitis, Endocarditis, Enterocolitis, Fractures, Gastroenteritis,
-     Growth failure, Heart failure, Hypercalcaemia, Hyperglycaemia, Hypertension, Hypoglycaemia,
-     Hypotension, Intra-abdominal abscess, Keratitis, Keratoconjunctivitis, Malabsorption,
-     Meningitis, Mild cognitive impairment, Obesity, Peritonitis, Pneumonia, Polyneuropathy,
-     Psychosis, Pulmonary infection, Respiratory depression, Retinitis, Seizures, Sepsis,
-     Septicaemia, Skin ulcers, Solid tumours, Thrombocytopenia, Thrombosis, Urinary obstruction,
-     Vaginitis, Visual impairment, Neutropenia, Parkinsonism, Muscle spasm`.split(/,\s+/);
+  `Abdominal cramps, Abdominal distension, Abscess, Acute kidney injury, Airway obstruction,
+  Allergic reactions, Back pain, Bacteraemia, Behavioural problems, Bladder pain, Bone loss,
+  Bone metastases, Brain metastases, Brain tumours, Candidiasis, Cardiac arrest, Cardiac arrhythmia,
+  Cardiovascular disease, Chest pain, Chronic liver disease, Chronic lung disease,
+  Coagulation disorders, Cognitive impairment, Congenital heart disease, Corneal injury,
+  Corneal ulcer, Diagnostic imaging, Electrolyte imbalance, Endocarditis,
+  Excessive daytime sleepiness, Gastrointestinal bleeding, Genital ulcer disease,
+  Growth disturbance, Growth failure, Haematological malignancies, Head injury, Hearing loss,
+  Heart failure, Hepatic impairment, Interstitial lung disease, Intra-abdominal abscess,
+  Joint pain, Kidney disease, Kidney failure, Leukaemia, Liver failure, Liver injury, Lymphoma,
+  Meningitis, Mild cognitive impairment, Muscle cramps, Muscle spasm, Neurological deficits,
+  Nutritional deficiency, Ocular pain, Pelvic pain, Peripheral neuropathy, Peritonitis,
+  Pleural effusion, Pneumonia, Postoperative inflammation, Pulmonary hypertension,
+  Pulmonary infection, Renal impairment, Respiratory depression, Respiratory failure, Sepsis,
+  Septicaemia, Sexual dysfunction, Short stature, Skin necrosis, Skin ulcers, Solid tumours,
+  Spinal cord injury, Steroid-responsive inflammation,
+  Urinary incontinence, Urinary obstruction, Urinary retention,
+  Uterine bleeding, Visual impairment, Vitamin deficiency, Weight management`.split(/,\s+/);
+
+/** The diseases and uses whose name of one word may stand alone. Any other such name is broad. */
+export const SPECIFIC_NAMES =
+  `Achondroplasia, Acne, Acromegaly, Alkaptonuria, Alpha-mannosidosis, Alpha-thalassaemia,
+  Anaphylaxis, Angina, Angiocardiography, Angiography, Aortography, Arteriography, Arthrography,
+  Asthma, Atherosclerosis, Berylliosis, Beta-thalassaemia, Blepharospasm, Bronchospasm, Bursitis,
+  Cataplexy, Cholangiography, Chorioretinitis, Choroiditis, Cisternography, Contraception,
+  Cyclitis, Cycloplegia, Cystinosis, Cystinuria, Cystourethrography, Dandruff, Dermatographism,
+  Dermatomyositis, Dysbetalipoproteinaemia, Dyslipidaemia, Dysmenorrhoea, Eczema, Emphysema,
+  Endometriosis, Enuresis, Epicondylitis, Epilepsy, Fibromyalgia, Frostbite, Gingivitis, Glaucoma,
+  Gout, Haemophilia, Haemorrhoids, Heartburn, Homocystinuria, Hypercholesterolaemia,
+  Hyperlipidaemia, Hypertriglyceridaemia, Hypoparathyroidism, Hypophosphatasia, Hypothyroidism,
+  Hysterosalpingography, Insomnia, Iridocyclitis, Iritis, Keloids, Lymphangioleiomyomatosis,
+  Melasma, Methaemoglobinaemia, Migraine, Mydriasis, Myelography, Myopia, Narcolepsy,
+  Oesophagitis, Osteoarthritis, Osteopetrosis, Osteoporosis, Overweight, Pemphigus, Periodontitis,
+  Phenylketonuria, Polymyositis, Porphyria, Pouchitis, Premedication, Presbyopia, Prostatitis,
+  Psoriasis, Radiolabelling, Sarcoidosis, Schizophrenia, Sedation, Sinusitis, Sitosterolaemia,
+  Strabismus, Stroke, Tenosynovitis, Urography, Urticaria, Uveitis, Venography, Vitiligo`.split(
+    /,\s+/,
+  );
 
 const SYMPTOMS = new Set(SYMPTOM_NAMES);
 const SYNDROMES = new Set(SYNDROME_NAMES);
+const SPECIFIC = new Set(SPECIFIC_NAMES);
 
 /** The bare name of an infection already suggests these causes. */
 export const BACTERIA_PATTERN =
-  /cocc(?!al men|us neo)|bacter|bacill|coli\b|aureus|pneumoniae|influenzae|pyogenes|aeruginosa|Klebsiella|Proteus|viridans|epidermidis|MRSA|susceptible (?:strains|isolates|(?:micro)?organisms)/i;
+  /cocc(?!al men|us neo)|bacter|bacill|coli\b|aureus|pneumoniae|influenzae|pyogenes|aeruginosa|Klebsiella|Proteus|viridans|epidermidis|MRSA|Gram-|anaerob|susceptible (?:strains|isolates|(?:micro)?organisms)/i;
 
-export function isSymptom(condition = ''): boolean {
-  return SYMPTOMS.has(condition);
+export function isSymptom(condition?: { label: string }): boolean {
+  return !!condition && SYMPTOMS.has(condition.label);
 }
 
 export function isBroad(condition: string): boolean {
-  return (
-    isSymptom(condition) ||
-    SYNDROMES.has(condition) ||
-    condition.endsWith(' infections') ||
-    isGeneral(condition)
-  );
+  if (SYMPTOMS.has(condition) || SYNDROMES.has(condition) || isGeneral(condition)) return true;
+  if (condition.includes(' ')) return condition.endsWith(' infections');
+  return !SPECIFIC.has(condition) && !isInfection(condition) && !isNarrower(condition, 'Cancer');
 }

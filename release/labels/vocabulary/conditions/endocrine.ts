@@ -59,7 +59,6 @@ export const ENDOCRINE_TERMS: ConditionTerm[] = [
       'inadequate secretion of growth hormone',
       'insufficient secretion of growth hormone',
       'inadequate endogenous growth hormone secretion',
-      'inadequate secretion of normal endogenous growth hormone',
       'growth hormone insufficiency',
       'somatotropin deficiency',
     ],

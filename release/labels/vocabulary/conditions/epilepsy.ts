@@ -83,6 +83,7 @@ export const EPILEPSY_TERMS: ConditionTerm[] = [
     label: 'Generalised tonic-clonic seizures',
     parents: ['Seizures', 'Epilepsy'],
     synonyms: [
+      'generalised tonic-clonic',
       'tonic-clonic seizures',
       'grand mal',
       'grand mal seizures',
@@ -110,6 +111,10 @@ export const EPILEPSY_TERMS: ConditionTerm[] = [
     parents: ['Seizures'],
     synonyms: ['acute repetitive seizures', 'cluster seizures'],
   },
-  { label: 'Status epilepticus', parents: ['Seizures'] },
+  {
+    label: 'Status epilepticus',
+    parents: ['Seizures'],
+    synonyms: ['generalised tonic-clonic status epilepticus'],
+  },
   { label: 'Tonic seizures', parents: ['Seizures'] },
 ];

@@ -50,7 +50,7 @@ export const FEMALE_REPRODUCTIVE_TERMS: ConditionTerm[] = [
     label: 'Dysmenorrhoea',
     synonyms: ['menstrual cramps', 'menstrual pain', 'painful menstruation', 'period pain'],
   },
-  { label: 'Dyspareunia', synonyms: ['painful intercourse'] },
+  { label: 'Dyspareunia', synonyms: ['pain with intercourse', 'painful intercourse'] },
   { label: 'Endometrial hyperplasia' },
   { label: 'Endometriosis' },
   { label: 'Fibrocystic breast disease' },
@@ -163,6 +163,7 @@ export const FEMALE_REPRODUCTIVE_TERMS: ConditionTerm[] = [
   {
     label: 'Vulvovaginal atrophy',
     synonyms: [
+      'atrophy of the vagina',
       'vulvar and vaginal atrophy',
       'atrophic vaginitis',
       'vaginal atrophy',

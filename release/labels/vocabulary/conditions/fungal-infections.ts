@@ -131,7 +131,16 @@ export const FUNGAL_INFECTION_TERMS: ConditionTerm[] = [
   {
     label: 'Onychomycosis',
     parents: ['Fungal infections'],
-    synonyms: ['tinea unguium', 'onychomycoses', 'fungal nail infections', 'ringworm of the nails'],
+    synonyms: [
+      'onychomycosis of the toenail and fingernail',
+      'onychomycosis of the toenail or fingernail',
+      'onychomycosis of the fingernail and toenail',
+      'onychomycosis of the fingernail or toenail',
+      'tinea unguium',
+      'onychomycoses',
+      'fungal nail infections',
+      'ringworm of the nails',
+    ],
   },
   {
     label: 'Paracoccidioidomycosis',
@@ -199,5 +208,15 @@ export const FUNGAL_INFECTION_TERMS: ConditionTerm[] = [
   {
     label: 'Ocular histoplasmosis',
     synonyms: ['presumed ocular histoplasmosis', 'ocular histoplasmosis syndrome'],
+  },
+  {
+    label: 'Fingernail onychomycosis',
+    parents: ['Onychomycosis'],
+    synonyms: ['onychomycosis of the fingernail'],
+  },
+  {
+    label: 'Toenail onychomycosis',
+    parents: ['Onychomycosis'],
+    synonyms: ['onychomycosis of the toenail'],
   },
 ];

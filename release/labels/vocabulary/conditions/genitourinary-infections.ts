@@ -69,7 +69,6 @@ export const GENITOURINARY_INFECTION_TERMS: ConditionTerm[] = [
     synonyms: [
       'gynaecologic infection',
       'infections of the female genital tract',
-      'infections of the female pelvis and genital tract',
       'female genital tract infections',
     ],
   },

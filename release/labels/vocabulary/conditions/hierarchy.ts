@@ -46,7 +46,7 @@ export function isGeneral(condition: string): boolean {
   return TERMS_BY_LABEL.get(condition)?.isGeneral ?? false;
 }
 
-export function isInfection(condition: string): boolean {
+export function isInfection(condition = ''): boolean {
   return isNarrower(condition, 'Infections');
 }
 

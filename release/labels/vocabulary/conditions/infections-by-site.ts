@@ -102,7 +102,6 @@ export const INFECTIONS_BY_SITE_TERMS: ConditionTerm[] = [
       'external infections of the eye',
       'infections of the external eye',
       'infections of the external eye and its adnexa',
-      'external infections of the eye and its adnexa',
     ],
   },
   {

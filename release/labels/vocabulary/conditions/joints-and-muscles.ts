@@ -125,4 +125,5 @@ export const JOINTS_AND_MUSCLE_TERMS: ConditionTerm[] = [
     parents: ['Tenosynovitis'],
     synonyms: ['nonspecific tenosynovitis'],
   },
+  { label: 'Polyarthritis' },
 ];

@@ -77,7 +77,7 @@ export const MOVEMENT_DISORDER_TERMS: ConditionTerm[] = [
   { label: 'Stiff-person syndrome', synonyms: ['stiff-man syndrome'] },
   { label: 'Tics', synonyms: ['tic disorders'] },
   { label: 'Motor tics', parents: ['Tics'] },
-  { label: 'Vocal tics', parents: ['Tics'], synonyms: ['phonic tics'] },
+  { label: 'Vocal tics', parents: ['Tics'], synonyms: ['vocal utterances', 'phonic tics'] },
   {
     label: "Tourette's syndrome",
     synonyms: [

@@ -106,7 +106,7 @@ export const NUTRITION_TERMS: ConditionTerm[] = [
     synonyms: ['wasting syndrome'],
     requiredContext: '(?<!(?:salt|phosphate|potassium)\\Wwasting)',
   },
-  { label: 'Weight management' },
+  { label: 'Weight management', synonyms: ['management of weight'] },
   { label: 'Obesity', parents: ['Weight management'], synonyms: ['obese', 'exogenous obesity'] },
   { label: 'Hypothalamic obesity', parents: ['Obesity'] },
   { label: 'Morbid obesity', parents: ['Obesity'] },

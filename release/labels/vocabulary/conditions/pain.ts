@@ -2,7 +2,7 @@ import type { ConditionTerm } from './condition-term';
 
 export const PAIN_TERMS: ConditionTerm[] = [
   { label: 'Erythromelalgia' },
-  { label: 'Pain' },
+  { label: 'Pain', synonyms: ['aches and pains'] },
   { label: 'Abdominal pain', parents: ['Pain'], synonyms: ['stomach ache', 'stomach pain'] },
   {
     label: 'Abdominal cramps',

@@ -18,11 +18,7 @@ export const POISONING_TERMS: ConditionTerm[] = [
   },
   {
     label: 'Anticoagulation reversal',
-    synonyms: [
-      'reversal of anticoagulation',
-      'reversal of its anticoagulant effects',
-      'reversal of the anticoagulant effects',
-    ],
+    synonyms: ['reversal of anticoagulation', 'reversal of the anticoagulant effects'],
   },
   {
     label: 'Heparin reversal',
@@ -190,7 +186,6 @@ export const POISONING_TERMS: ConditionTerm[] = [
   },
   {
     label: 'Opioid blockade',
-    synonyms: ['blockade of the effects of exogenously administered opioids'],
   },
   {
     label: 'Opioid overdose',
@@ -240,10 +235,7 @@ export const POISONING_TERMS: ConditionTerm[] = [
   { label: 'Tricyclic antidepressant overdose', parents: ['Poisoning'] },
   {
     label: 'Reversal of benzodiazepine sedation',
-    synonyms: [
-      'reversal of the sedative effects of benzodiazepines',
-      'reversal of the central sedative effects of benzodiazepines',
-    ],
+    synonyms: ['reversal of the sedative effects of benzodiazepines'],
   },
   {
     label: 'Reversal of opioid effects',

@@ -4,11 +4,7 @@ export const PREGNANCY_AND_BIRTH_TERMS: ConditionTerm[] = [
   { label: 'Antepartum haemorrhage', parents: ['Bleeding'] },
   {
     label: 'Augmentation of labour',
-    synonyms: [
-      'stimulation of labour',
-      'reinforcement of labour',
-      'stimulation or reinforcement of labour',
-    ],
+    synonyms: ['stimulation of labour', 'reinforcement of labour'],
   },
   { label: 'Breast engorgement' },
   {

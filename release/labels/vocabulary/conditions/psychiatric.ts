@@ -158,4 +158,15 @@ export const PSYCHIATRIC_TERMS: ConditionTerm[] = [
   { label: 'Suicidal behaviour' },
   { label: 'Suicidal ideation', synonyms: ['suicidal thoughts'] },
   { label: 'Suicidal ideation or behaviour', parents: ['Suicidal ideation', 'Suicidal behaviour'] },
+  { label: 'Delusions' },
+  { label: 'Hostility' },
+  { label: 'Combativeness' },
+  { label: 'Hyperexcitability' },
+  { label: 'Panic attacks' },
+  { label: 'Phobia' },
+  {
+    label: 'Binge eating and purging',
+    parents: ['Bulimia nervosa'],
+    synonyms: ['binge eating and vomiting', 'bingeing and purging'],
+  },
 ];

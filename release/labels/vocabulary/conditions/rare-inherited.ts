@@ -27,12 +27,7 @@ export const RARE_INHERITED_TERMS: ConditionTerm[] = [
   {
     label: 'Transthyretin amyloidosis',
     parents: ['Amyloidosis'],
-    synonyms: [
-      'transthyretin-mediated amyloidosis',
-      'ATTR amyloidosis',
-      'or hereditary transthyretin amyloidosis',
-      'or hereditary transthyretin-mediated amyloidosis',
-    ],
+    synonyms: ['transthyretin-mediated amyloidosis', 'ATTR amyloidosis'],
   },
   {
     label: 'Hereditary transthyretin amyloidosis',

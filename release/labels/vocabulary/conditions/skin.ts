@@ -194,7 +194,7 @@ export const SKIN_TERMS: ConditionTerm[] = [
   {
     label: 'Plaque psoriasis',
     parents: ['Psoriasis'],
-    synonyms: ['psoriasis vulgaris', 'plaque-type psoriasis'],
+    synonyms: ['psoriatic plaques', 'psoriasis vulgaris', 'plaque-type psoriasis'],
   },
   { label: 'Pustular psoriasis', parents: ['Psoriasis'] },
   {

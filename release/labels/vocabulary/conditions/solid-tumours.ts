@@ -78,7 +78,6 @@ export const SOLID_TUMOUR_TERMS: ConditionTerm[] = [
     synonyms: [
       'cancer of the lung',
       'lung carcinoma',
-      'cancer in the lung',
       'bronchogenic carcinoma',
       'carcinoma of the lung',
       'bronchial carcinoma',

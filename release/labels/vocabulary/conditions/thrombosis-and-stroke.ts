@@ -105,11 +105,7 @@ export const THROMBOSIS_AND_STROKE_TERMS: ConditionTerm[] = [
   { label: 'Superficial vein thrombosis', parents: ['Venous thrombosis'] },
   {
     label: 'Transient ischaemic attack',
-    synonyms: [
-      'transient ischaemia of the brain',
-      'transient cerebral ischaemia',
-      'transient cerebral ischaemic attack',
-    ],
+    synonyms: ['transient cerebral ischaemia', 'transient cerebral ischaemic attack'],
     abbreviations: ['TIA'],
   },
 ];

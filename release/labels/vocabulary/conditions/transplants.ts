@@ -105,7 +105,6 @@ export const TRANSPLANT_TERMS: ConditionTerm[] = [
       'conditioning regimen',
       'as conditioning',
       'as a conditioning',
-      'as reduced-intensity conditioning',
       'as a preparative regimen',
     ],
   },

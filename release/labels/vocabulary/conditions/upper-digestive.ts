@@ -71,7 +71,7 @@ export const UPPER_DIGESTIVE_TERMS: ConditionTerm[] = [
   { label: 'Hyperacidity', synonyms: ['acid indigestion', 'sour stomach', 'gastric hyperacidity'] },
   {
     label: 'Motion sickness',
-    synonyms: ['vomiting induced by motion', 'travel sickness', 'seasickness'],
+    synonyms: ['travel sickness', 'seasickness'],
   },
   { label: 'Nausea and vomiting', synonyms: ['nausea and/or vomiting'] },
   {

@@ -64,7 +64,11 @@ export const URINARY_TERMS: ConditionTerm[] = [
     label: 'Urinary alkalinisation',
     synonyms: ['alkalinisation of the urine', 'alkalinisation of urine', 'urine alkalinisation'],
   },
-  { label: 'Urinary frequency', synonyms: ['frequent urination', 'pollakiuria'] },
+  {
+    label: 'Urinary frequency',
+    synonyms: ['frequent urination', 'pollakiuria', 'frequency'],
+    requiredContext: '(?<=(?:urin|uria|urgency)[^.]{0,60})',
+  },
   { label: 'Urinary incontinence', synonyms: ['urinary leakage', 'incontinence of urine'] },
   {
     label: 'Stress urinary incontinence',
@@ -133,6 +137,10 @@ export const URINARY_TERMS: ConditionTerm[] = [
       'urate calculi',
     ],
   },
-  { label: 'Urinary urgency' },
+  {
+    label: 'Urinary urgency',
+    synonyms: ['urgency'],
+    requiredContext: '(?<=(?:urin|uria|bladder|incontinence)[^.]{0,60})',
+  },
   { label: 'Vesicoureteral reflux', synonyms: ['vesicoureteric reflux', 'vesico-ureteral reflux'] },
 ];

@@ -52,7 +52,7 @@ export const VASCULAR_TERMS: ConditionTerm[] = [
   },
   { label: 'Intermittent claudication', synonyms: ['claudication'] },
   { label: 'Lymphoedema' },
-  { label: 'Oedema' },
+  { label: 'Oedema', synonyms: ['oedematous conditions', 'oedematous states', 'anasarca'] },
   {
     label: 'Peripheral arterial disease',
     parents: ['Atherosclerotic cardiovascular disease'],
@@ -89,7 +89,7 @@ export const VASCULAR_TERMS: ConditionTerm[] = [
   { label: 'Cardiogenic shock', parents: ['Shock'] },
   { label: 'Distributive shock', parents: ['Shock'], synonyms: ['vasodilatory shock'] },
   { label: 'Neurogenic shock', parents: ['Distributive shock'] },
-  { label: 'Septic shock', parents: ['Distributive shock'] },
+  { label: 'Septic shock', parents: ['Distributive shock'], synonyms: ['endotoxic shock'] },
   { label: 'Hypovolaemic shock', parents: ['Shock'] },
   { label: 'Haemorrhagic shock', parents: ['Hypovolaemic shock'] },
   { label: 'Spider veins' },

@@ -1,0 +1,49 @@
+import { readBadgeLabels } from '../../support/glance-readers';
+
+function readLabels(ending) {
+  return readBadgeLabels(`Zorvex is indicated ${ending}.`).flat();
+}
+
+test.each([
+  ['after its verb', 'for gout. Zorvex isnot indicated for asthma'],
+  ['before its object', 'for gout withoutcirrhosis or asthma'],
+])('an exclusion cue counts when it has lost the space %s', (_, ending) => {
+  expect(readLabels(ending)).toEqual(['Gout']);
+});
+
+test('"adjuvant" is a line of treatment for a cancer', () => {
+  expect(readLabels('as adjuvant therapy for melanoma')).toEqual(['Melanoma', 'Adjuvant']);
+});
+
+test('"adjuvant" means add-on outside oncology', () => {
+  expect(readLabels('as adjuvant therapy for gout')).toEqual(['Gout', 'Add-on']);
+});
+
+test('a state that the medicine produces is not shown as treated', () => {
+  expect(readLabels('for mydriasis')).toEqual(['Mydriasis', 'Induction']);
+});
+
+test('a weight after several groups of patients has no badge', () => {
+  expect(readLabels('for gout in adults and children who weigh at least 30 kg')).toEqual([
+    'Gout',
+    'Adults and children',
+  ]);
+});
+
+test('a stage has no badge when an exclusion runs over its alternative', () => {
+  expect(
+    readLabels('for melanoma that is recurrent, not amenable to surgery, or metastatic'),
+  ).toEqual(['Melanoma']);
+});
+
+test('a repeated condition does not join the list of its contexts', () => {
+  expect(readLabels('for pain due to gout and pain due to cirrhosis').join()).not.toContain(
+    'and pain',
+  );
+});
+
+test('a use resumes after an example of its patients', () => {
+  expect(readLabels('in children, including neonates, as therapy in hypothyroidism')).toContain(
+    'Hypothyroidism',
+  );
+});
