@@ -5,16 +5,9 @@ import uniqBy from 'lodash/uniqBy';
 
 import type { IndicationAge } from '@/models/label/stated-indication';
 
-import { mergeSpans } from '../text/spans';
 import { AGE_GROUP_TERMS } from '../vocabulary/age-groups';
 import { toRunningText } from '../vocabulary/running-text';
-import {
-  ADULT_AGE_DAYS,
-  DAYS_PER_UNIT,
-  formatAgeRange,
-  getDayRange,
-  type AgeRange,
-} from './age-range';
+import { ADULT_AGE_DAYS, DAYS_PER_UNIT, formatAgeRange, type AgeRange } from './age-range';
 
 /** An age group by its label, or an age in numbers. */
 interface AgeWord {
@@ -31,18 +24,32 @@ function isLimit({ label }: { label: string }): boolean {
   return /\d|birth/.test(label);
 }
 
+// Not spans: one fractional or infinite end makes the engine box the offsets of every span of text.
+function getStartDay({ minimumDays }: AgeRange): number {
+  return minimumDays ?? 0;
+}
+
+function getEndDay({ maximumDays }: AgeRange): number {
+  return maximumDays ?? Infinity;
+}
+
 function overlaps(first: AgeRange, second: AgeRange): boolean {
-  const [one, other] = [getDayRange(first), getDayRange(second)];
-  return one.start < other.end && other.start < one.end;
+  return getStartDay(first) < getEndDay(second) && getStartDay(second) < getEndDay(first);
 }
 
 function contains(outer: AgeRange, inner: AgeRange): boolean {
-  const [one, other] = [getDayRange(outer), getDayRange(inner)];
-  return one.start <= other.start && other.end <= one.end;
+  return getStartDay(outer) <= getStartDay(inner) && getEndDay(inner) <= getEndDay(outer);
+}
+
+function areContiguous(ages: AgeRange[]): boolean {
+  return sortBy(ages, getStartDay).every(
+    (age, index, sorted) =>
+      index === 0 || getStartDay(age) <= Math.max(...sorted.slice(0, index).map(getEndDay)),
+  );
 }
 
 function getCoveringRange(ages: AgeRange[]): AgeRange {
-  const end = Math.max(...ages.map((age) => getDayRange(age).end));
+  const end = Math.max(...ages.map(getEndDay));
   const [youngest] = sortBy(ages, ({ minimumDays }) => minimumDays ?? Number.MIN_VALUE);
   return { minimumDays: youngest?.minimumDays ?? null, maximumDays: end === Infinity ? null : end };
 }
@@ -79,7 +86,7 @@ function uniteAges(words: AgeWord[]): IndicationAge | null {
   const youngLimits = allLimits.filter(({ label }) => label !== '≥18 years');
   const isQualified = (group: AgeRange, limit: AgeRange): boolean =>
     overlaps(group, limit) &&
-    (groups.length === 1 || group.maximumDays !== null || getDayRange(limit).end > YOUTH_END_DAYS);
+    (groups.length === 1 || group.maximumDays !== null || getEndDay(limit) > YOUTH_END_DAYS);
   const limits = allLimits
     .filter(
       (limit) =>
@@ -104,7 +111,7 @@ function uniteAges(words: AgeWord[]): IndicationAge | null {
   const range = getCoveringRange(parts);
   const isOneRange =
     parts.length > 1 &&
-    mergeSpans(parts.map(getDayRange)).length === 1 &&
+    areContiguous(parts) &&
     limits.some(({ minimumDays }) => minimumDays !== null && minimumDays === range.minimumDays);
   const names = parts.map(({ label }, index) => (index > 0 ? toRunningText(label) : label));
   return { label: isOneRange ? formatAgeRange(range) : LIST_FORMAT.format(names), ...range };

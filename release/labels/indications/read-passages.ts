@@ -94,13 +94,12 @@ export function readStatements(source: string): PassageReading[] {
     const approval = !mayHideUse && group.map((each) => acceleratedUses.get(each)).find(Boolean);
     if (approval && badges.length > 0)
       badges.push(createBadge('approval', approval, 'Accelerated approval'));
-    const passage: Passage = {
-      start: group[0]?.start ?? 0,
-      end: group.at(-1)?.end ?? 0,
+    const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0 };
+    const passage: Passage = Object.assign(span, {
       multiIndication: statement?.isMultiple ?? false,
       badges: badges.map(restoreSpan),
-      ruledOut: group.flatMap((each) => each.ruledOut).map(restoreSpan),
-    };
+      ruledOut: selectSpansWithin(span, ruledOut).map(restoreSpan),
+    });
     const leadIns = listLeadIns(group).map(restoreSpan);
     if (leadIns.length > 0) passage.leadIns = leadIns;
     return { passage: restoreSpan(passage), statement, isAccelerated: !!approval, restoreSpan };

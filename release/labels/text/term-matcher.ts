@@ -5,28 +5,28 @@ import { foldRegionalSpelling } from '@/models/regional-spelling';
 import type { Term } from '../vocabulary/term';
 import type { Span } from './spans';
 
-/** `key` is `word` folded in case, accents, number and spelling. */
-export type Token = Span & { word: string; key: string };
+/** `key` is `word` folded in case, accents, number and spelling. A symbol is faster to look up. */
+export type Token = Span & { word: string; key: symbol };
 export type TermMatch<T extends Term> = Span & { term: T; isAbbreviation: boolean };
 /** A term with a wording that ends at a node. An abbreviation must have its exact `firstWord`. */
 type Entry<T> = { term: T; firstWord?: string };
-type TrieNode<T> = { entries: Entry<T>[]; children: Map<string, TrieNode<T>> | null };
+type TrieNode<T> = { entries: Entry<T>[]; children: Map<symbol, TrieNode<T>> | null };
 
 // Punctuation is a token so that no phrase runs across it. Hyphens and slashes count as spaces.
 const TOKEN_PATTERN = /[A-Za-z0-9À-ÖØ-öø-ſΑ-ω]+(?:['’`´ ]s\b)?|[.,;:()[\]•+]/g;
 const GREEK_LETTER_NAMES: Record<string, string> = { α: 'alpha', β: 'beta', ß: 'beta', γ: 'gamma' };
 const MAX_ASIDE_TOKENS = 5;
 // A plain Map is twice as fast as lodash's memoize. The "A" of "hepatitis A" is not the article.
-const keyByWord = new Map([['A', 'A']]);
+const keyByWord = new Map([['A', Symbol.for('A')]]);
 
-function createKey(word: string): string {
+function createKey(word: string): symbol {
   const stem = word.toLowerCase().replace(/['’`´ ]s$/, '');
   const latin = stem.replace(/[ß-ω]/g, (letter) => GREEK_LETTER_NAMES[letter] ?? deburr(letter));
   const key = foldRegionalSpelling(latin)
     .replace(/(..)ies$/, '$1y')
     .replace(/(ss|sh|x)es$|(..[^s])s$/, '$1$2');
-  keyByWord.set(word, key);
-  return key;
+  keyByWord.set(word, Symbol.for(key));
+  return Symbol.for(key);
 }
 
 export function splitTokens(text: string): Token[] {
@@ -47,7 +47,7 @@ function addChild<T>(node: TrieNode<T>, { key }: Token): TrieNode<T> {
 
 /** The index after `index`. A phrase may run over a short aside: "growth hormone (GH) deficiency". */
 function findNextIndex<T>({ children }: TrieNode<T>, tokens: Token[], index: number): number {
-  if (!children || tokens.at(index + 1)?.word !== '(' || children.has('(')) return index + 1;
+  if (tokens.at(index + 1)?.word !== '(' || children?.has(Symbol.for('('))) return index + 1;
   const aside = tokens.slice(index + 1, index + 1 + MAX_ASIDE_TOKENS);
   return index + aside.findIndex(({ word }) => word === ')') + 2;
 }
@@ -71,7 +71,7 @@ export function createTermMatcher<T extends Term>(terms: T[]) {
     let end = 0;
     tokens.forEach(({ start, word, key }, index) => {
       const earlierCount = matches.length;
-      let node = start >= end && root.children?.get(key);
+      let node = start < end ? undefined : root.children?.get(key);
       let token = tokens[index];
       while (node && token) {
         for (const { term, firstWord } of node.entries) {

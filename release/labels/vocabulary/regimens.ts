@@ -6,7 +6,6 @@ const EITHER_REGIMEN_TERM: Term = {
   label: EITHER_REGIMEN,
   synonyms: [
     'alone, or in combination',
-    'alone or with other',
     'monotherapy or in combination',
     'monotherapy or in conjunction',
     'single agent or in combination',

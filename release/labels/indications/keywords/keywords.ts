@@ -13,9 +13,8 @@ import { VOCABULARY, type TermKind, type VocabularyTerm } from '../../vocabulary
 import { joinLabels } from '../../vocabulary/running-text';
 import { findBiomarkerMentions, type BiomarkerMention } from './biomarker-mentions';
 
-type Match = ReturnType<typeof matchVocabulary>[number];
-
 const matchVocabulary = createTermMatcher(VOCABULARY);
+type Match = ReturnType<typeof matchVocabulary>[number];
 const matchWording = memoize((wording: string) =>
   matchVocabulary(wording).find(({ start, end }) => end - start === wording.length),
 );

@@ -37,11 +37,11 @@ function removeSubject(words: Keyword[], verb: Span): Keyword[] {
 }
 
 /** The conjunction that a slash stands for, or a capital which is all that remains of a bullet. */
-function findImpliedConjunction(text: string, { kind, start }: Keyword, previous?: Keyword) {
-  const isAlike = previous?.kind === kind && kind !== 'unknown';
+function inferConjunction(text: string, { kind, start }: Keyword, last?: Keyword): string | false {
+  const isAlike = last?.kind === kind && kind !== 'unknown';
   if (isAlike && matchFrom(SLASH_PATTERN, text, start)) return 'or';
-  const followsSite = previous?.kind === 'restrictor' && text[start - 2] === ')';
-  const mayEndItem = followsSite || previous?.kind === 'condition' || isKind(previous, LAST_KINDS);
+  const followsSite = last?.kind === 'restrictor' && text[start - 2] === ')';
+  const mayEndItem = followsSite || last?.kind === 'condition' || isKind(last, LAST_KINDS);
   const isNewItem = mayEndItem && !LAST_KINDS.includes(kind) && !CONNECTIVE_KINDS.includes(kind);
   return isNewItem && kind !== 'symptom' && matchFrom(CAPITALISED_PATTERN, text, start) && ';';
 }
@@ -59,7 +59,7 @@ function listSegmentWords(text: string, segment: Segment, keywords: Keyword[]): 
     const word = exclusion ? createKeyword('exclusion', exclusion, wording) : keyword;
     const isBracketed = segment.clause[word.start - clauseStart] === '_';
     if (!isBracketed && bracketed.length > 0) addBracket(words, bracketed.splice(0));
-    const conjunction = !isBracketed && findImpliedConjunction(text, word, words.at(-1));
+    const conjunction = !isBracketed && inferConjunction(text, word, words.at(-1));
     if (conjunction) words.push(createKeyword('conjunction', word, conjunction));
     (isBracketed ? bracketed : words).push(word);
     readEnd = word.end;

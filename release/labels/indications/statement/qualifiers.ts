@@ -35,7 +35,7 @@ function joinAlternatives(words: Keyword[]): Keyword[] {
 function isChoice(phrase: Phrase): boolean {
   const { conjunction, parallel, role, link, head, isBare } = phrase;
   if (role === 'partner' || (link === 'example' && role === 'unread')) return false;
-  if (conjunction.endsWith('or') || conjunction === ';') return true;
+  if (conjunction.endsWith('or') || (conjunction === ';' && head !== 'exclusion')) return true;
   const isJoined = parallel ? !parallel.hasRole('unread', 'digression') : /and/.test(conjunction);
   if (head === 'exclusion' || !isJoined) return false;
   const isListedName = role === 'object' || (role === 'context' && isBare);

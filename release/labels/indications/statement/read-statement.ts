@@ -1,3 +1,4 @@
+import flatMap from 'lodash/flatMap';
 import remove from 'lodash/remove';
 
 import type { IndicationAge } from '@/models/label/stated-indication';
@@ -54,7 +55,7 @@ function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
 /** Reads stems and items as one sentence. Items without a conjunction take that of their list. */
 function readSegments(text: string, segments: Segment[], heading?: Segment): Statement {
   const conjunction = segments.some((each) => each.text.endsWith(' and')) ? 'and' : 'or';
-  const words = segments.flatMap((segment, index) => {
+  const words = flatMap(segments, (segment, index) => {
     const kind = index === 0 || segments[index - 1]?.isStem ? 'item' : 'conjunction';
     return [createKeyword(kind, segment, conjunction), ...segment.words];
   });
@@ -123,7 +124,7 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   // "It can also be given alone" is an option, so that the regimen before it is not required.
   if (first.remarks.some(({ clause }) => REGIMEN_PATTERN.test(clause)))
     remove(qualifiers, { kind: 'regimen' });
-  for (const age of first.remarks.flatMap(({ words }) => words.filter(isAge))) {
+  for (const age of flatMap(first.remarks, ({ words }) => words.filter(isAge))) {
     remove(qualifiers, isAge);
     if (age.label === 'All ages') qualifiers.push(age);
   }
