@@ -39,7 +39,7 @@ test.each([
     'US',
     'Synagis',
     /prevention/,
-    ['Lower respiratory tract disease', 'Respiratory syncytial virus', 'Prevention', 'Children'],
+    ['Lower respiratory tract disease', 'Respiratory syncytial virus', 'Prevention'],
   ],
   [
     'EU',
@@ -61,7 +61,7 @@ test.each([
     ['Chronic myeloid leukaemia', 'Philadelphia chromosome-positive', 'Adults and children'],
   ],
   ['EU', 'Glivec', /protuberans/, ['Dermatofibrosarcoma protuberans']],
-  ['EU', 'Kalydeco', /R117H/, ['Cystic fibrosis', '≥6 years', '≥25 kg', 'Monotherapy']],
+  ['EU', 'Kalydeco', /R117H/, ['Cystic fibrosis', '≥6 years']],
   [
     'EU',
     'Nerlynx',

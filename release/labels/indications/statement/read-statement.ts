@@ -84,7 +84,8 @@ const isAge = ({ kind }: Keyword): boolean => kind === 'age';
 
 /** True for "to improve glycaemic control", "in men" and "infections due to cocci". */
 function leavesNameOpen(phrase: Phrase): boolean {
-  const { head, governor, purpose } = phrase;
+  const { role, head, governor, purpose } = phrase;
+  if (role === 'partner') return true;
   const mayBeName = head === 'unknown' && governor.awaitsObject && governor.role !== 'patients';
   return isTreatment(purpose) && !mayBeName && (head === 'disease' || !phrase.holds('condition'));
 }

@@ -87,4 +87,9 @@ export const RARE_INHERITED_TERMS: ConditionTerm[] = [
     synonyms: ['X-linked hypophosphataemic rickets'],
     abbreviations: ['XLH'],
   },
+  {
+    label: 'Wild-type transthyretin amyloidosis',
+    parents: ['Transthyretin amyloidosis'],
+    synonyms: ['wild-type transthyretin-mediated amyloidosis'],
+  },
 ];
