@@ -1,6 +1,6 @@
 import type { Term } from './term';
 
-export const EITHER_REGIMEN = 'Alone or in combination';
+const EITHER_REGIMEN = 'Alone or in combination';
 
 const EITHER_REGIMEN_TERM: Term = {
   label: EITHER_REGIMEN,
