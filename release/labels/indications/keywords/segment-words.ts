@@ -43,7 +43,7 @@ function inferConjunction(text: string, { kind, start }: Keyword, last?: Keyword
   const followsSite = last?.kind === 'restrictor' && text[start - 2] === ')';
   const mayEndItem = followsSite || last?.kind === 'condition' || isKind(last, LAST_KINDS);
   const isNewItem = mayEndItem && !LAST_KINDS.includes(kind) && !CONNECTIVE_KINDS.includes(kind);
-  return isNewItem && kind !== 'symptom' && matchFrom(CAPITALISED_PATTERN, text, start) && ';';
+  return isNewItem && kind !== 'symptom' && !!matchFrom(CAPITALISED_PATTERN, text, start) && ';';
 }
 
 /** Each exclusion becomes one word, so that no later step can take a term from it. */
