@@ -47,3 +47,9 @@ test('a use resumes after an example of its patients', () => {
     'Hypothyroidism',
   );
 });
+
+test('a heading with a purpose names the use of a statement that has only a context', () => {
+  const text = 'Prevention of stroke\nZorvex is indicated in adults with gout.';
+
+  expect(readBadgeLabels(text)).toEqual([['Stroke', 'Prevention', 'In gout', 'Adults']]);
+});

@@ -29,6 +29,9 @@ const MAX_WORD_COUNT = 400;
 const LEAD_IN_PATTERN = compilePattern(` of(?<=${LEAD_IN})`, 'iy');
 const REGIMEN_PATTERN = /\b(?:alone|in\scombination|monotherapy|single.agent)\b/;
 
+const isAge = ({ kind }: Keyword): boolean => kind === 'age';
+const isOtherAim = (word: Keyword): boolean => word.kind === 'purpose' && !isTreatment(word);
+
 /** "Treatment of A and prevention of B", a second "is indicated", or two uses with their patients. */
 function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
   const leadIns = phrases.filter(({ role, link, head, words }) => {
@@ -60,9 +63,8 @@ function readSegments(text: string, segments: Segment[], heading?: Segment): Sta
     return [createKeyword(kind, segment, conjunction), ...segment.words];
   });
   const phrases = words.length > MAX_WORD_COUNT ? [] : splitPhrases(words);
-  const purposes = heading?.words.filter(({ kind }) => kind === 'purpose') ?? [];
   const isOtherClass = NON_TREATING_CLASS_PATTERN.test(segments[0]?.clause ?? '');
-  assignRoles(phrases, isOtherClass || !purposes.every(isTreatment));
+  assignRoles(phrases, isOtherClass || !!heading?.words.some(isOtherAim));
   const isMultiple = statesSeveralUses(text, phrases);
   const isRunOn = segments.slice(1).some(({ bullet, startsLine }) => !bullet && !startsLine);
   const qualifiers = isMultiple ? [] : listQualifiers(text, phrases, isRunOn);
@@ -80,12 +82,10 @@ function opensWithUse(phrases: Phrase[], { clause }: Segment): boolean {
   return isRead || first.hasLink('for', 'to', 'as') || first.next?.role === 'aim';
 }
 
-const isAge = ({ kind }: Keyword): boolean => kind === 'age';
-
-/** True for "to improve glycaemic control", "in men" and "infections due to cocci". */
-function leavesNameOpen(phrase: Phrase): boolean {
+/** True for "to improve glycaemic control", "in men", and a context under "Prevention of falls". */
+function leavesNameOpen(phrase: Phrase, { words }: Segment): boolean {
   const { role, head, governor, purpose } = phrase;
-  if (role === 'partner') return true;
+  if (role === 'partner' || (role === 'context' && !purpose && words.some(isOtherAim))) return true;
   const mayBeName = head === 'unknown' && governor.awaitsObject && governor.role !== 'patients';
   return isTreatment(purpose) && !mayBeName && (head === 'disease' || !phrase.holds('condition'));
 }
@@ -96,7 +96,7 @@ function applyHeading(text: string, statement: Statement, heading: Segment): voi
   if (heading.words.some(({ kind }) => kind === 'unknown')) return;
   if (heading.words.some(isAge) && !phrases.some((phrase) => phrase.holds('age')))
     qualifiers.push(...readSegments(text, [heading]).qualifiers.filter(isAge));
-  if (conditions.length === 0 && phrases.length > 0 && phrases.every(leavesNameOpen))
+  if (!conditions[0] && phrases[0] && phrases.every((each) => leavesNameOpen(each, heading)))
     conditions.push(...readSegments(text, [heading]).conditions);
 }
 
