@@ -55,7 +55,7 @@ function addRegisterCheck(
 ): EuRecord[] {
   const register = snapshots.getSnapshot(unionRegisterSource);
   if (!register) return records;
-  const findings = checkRegister(records, register.rows);
+  const findings = checkRegister(records, matchRegisterEntries(records, register.rows));
   const previousListDate =
     previousRelease && getSourceReport(previousRelease.metadata, 'union-register').dataDate;
   // The previous list is only known to have lacked the names that were looked up in it.

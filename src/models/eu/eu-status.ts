@@ -1,7 +1,7 @@
 import type { EuStatus } from './eu-record';
 
 /** The Commission's decision is still to come. */
-const OPINION_STATUSES: EuStatus[] = [
+export const OPINION_STATUSES: EuStatus[] = [
   'positiveOpinion',
   'negativeOpinion',
   'opinion',

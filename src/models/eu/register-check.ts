@@ -4,10 +4,10 @@ import { addEvents, removeEvents } from './eu-events';
 import type { EuRecord } from './eu-record';
 import { isOpinionStatus } from './eu-status';
 import { REGISTER_LIST_PATH, REGISTER_URL, type RegisterEntry } from './register-list';
-import { matchRegisterEntries, type RegisterCandidate } from './register-matching';
 
-type CheckedProduct = RegisterCandidate &
-  Pick<EuRecord, 'isConfirmedInRegister'> & { isDelisted?: boolean };
+type CheckedProduct = Pick<EuRecord, 'productNumber' | 'status' | 'isConfirmedInRegister'> & {
+  isDelisted?: boolean;
+};
 
 /** `authorised` is an opinion whose product the Register already lists. */
 type RegisterFinding = 'confirmed' | 'missing' | 'authorised';
@@ -25,9 +25,8 @@ interface Sighting {
  */
 export function checkRegister(
   products: CheckedProduct[],
-  entries: RegisterEntry[],
+  entriesByProduct: Map<string, RegisterEntry>,
 ): Map<string, RegisterFinding> {
-  const entriesByProduct = matchRegisterEntries(products, entries);
   const findings = new Map<string, RegisterFinding>();
   for (const { productNumber, status, isConfirmedInRegister, isDelisted } of products) {
     const isListed = entriesByProduct.has(productNumber);

@@ -14,7 +14,6 @@ import {
   REGISTER_LIST_PATH,
   type RegisterList,
 } from '@/models/eu/register-list';
-import { matchRegisterEntries } from '@/models/eu/register-matching';
 import { isNamesakePage, readRegisterPage } from '@/models/eu/register-procedures';
 import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import { hasLostTooManyRows } from '@/models/row-loss';
@@ -22,8 +21,8 @@ import type { Database } from '@/storage/database';
 import { listLinkedMedicines, saveMedicines } from '@/storage/release/medicine-repository';
 import { getReleaseMetadata } from '@/storage/release/metadata-repository';
 import {
-  listCheckedProducts,
-  type CheckedProduct,
+  matchStoredProducts,
+  type ProductMatches,
 } from '@/storage/release/register-check-repository';
 
 import type { HttpClient } from '../http-client';
@@ -53,7 +52,10 @@ export function createUnionRegisterConfirmation(
         registerPayloadSchema.safeParse(storedPayload).data,
         today,
       );
-      return addProductPages(payload, await queryRelease(listCheckedProducts), (serialNumber) =>
+      const matches = await queryRelease((database) =>
+        matchStoredProducts(database, payload.entries),
+      );
+      return addProductPages(payload, matches, (serialNumber) =>
         httpClient.getText(getRegisterPageUrl(serialNumber, registerUrl)),
       );
     },
@@ -90,11 +92,10 @@ function lacksAuthorisationDate({
 /** The list has no dates. A page that cannot be read leaves its product "first seen" until a later refresh. */
 async function addProductPages(
   payload: RegisterPayload,
-  products: CheckedProduct[],
+  { entriesByProduct, unconfirmedProducts }: ProductMatches<CheckedEntry>,
   downloadPage: (serialNumber: string) => Promise<string>,
 ): Promise<RegisterPayload> {
-  const entriesByProduct = matchRegisterEntries(products, payload.entries);
-  const undatedEntries = products
+  const undatedEntries = unconfirmedProducts
     .filter(lacksAuthorisationDate)
     .flatMap(({ productNumber }) => entriesByProduct.get(productNumber) ?? [])
     .filter(({ page }) => !page);
@@ -125,10 +126,12 @@ async function applyRegisterList(database: Database, register: RegisterPayload):
   // An older list would tag every product that was authorised since.
   if (releaseListDate && register.date < releaseListDate) return;
 
-  const products = await listCheckedProducts(database);
-  const findings = checkRegister(products, register.entries);
-  const entriesByProduct = matchRegisterEntries(products, register.entries);
-  const changedIds = products
+  const { entriesByProduct, unconfirmedProducts } = await matchStoredProducts(
+    database,
+    register.entries,
+  );
+  const findings = checkRegister(unconfirmedProducts, entriesByProduct);
+  const changedIds = unconfirmedProducts
     .filter(
       (product) =>
         findings.has(product.productNumber) ||

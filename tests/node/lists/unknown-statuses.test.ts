@@ -5,7 +5,7 @@ import { parseSearchQuery } from '@/models/search/search-query';
 import { searchMolecularNames } from '@/storage/release/molecular-repository';
 import { listRecords } from '@/storage/release/record-list-repository';
 import { buildEuListQuery } from '@/storage/release/record-queries';
-import { listCheckedProducts } from '@/storage/release/register-check-repository';
+import { matchStoredProducts } from '@/storage/release/register-check-repository';
 import { findConditionListing } from '@/storage/release/search/condition-repository';
 import { listMedicineMatches } from '@/storage/release/search/medicine-search';
 
@@ -81,6 +81,7 @@ test('search ranks the records whose present status is unknown last', async () =
 });
 
 test("the app's Register check finds no mismatch in a delisted record", async () => {
-  const findings = checkRegister(await listCheckedProducts(unlabelledDatabase), []);
+  const { unconfirmedProducts } = await matchStoredProducts(unlabelledDatabase, []);
+  const findings = checkRegister(unconfirmedProducts, new Map());
   expect([...findings]).toEqual([['EMEA/H/C/009102', 'missing']]);
 });
