@@ -21,7 +21,7 @@ export async function queryRelease<Result>(
     await driver.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}; BEGIN`);
     await createReleaseTables(driver);
     for (const part of release.index.parts) {
-      await importDataFile(driver, getFileBytes(release, part));
+      await importDataFile(driver, { sql: 'SELECT ?', parameters: [getFileBytes(release, part)] });
     }
     await driver.executeScript('COMMIT');
     return await operation(createDatabase(driver), connection);

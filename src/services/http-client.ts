@@ -1,3 +1,4 @@
+import { DownloadBuffer } from './download-buffer';
 import { createInvalidBodyError, RequestError } from './request-error';
 import { startRequestTimeout, type RequestTimeout } from './request-timeout';
 
@@ -7,6 +8,8 @@ const TOO_MANY_REQUESTS = 429;
 
 interface DownloadOptions {
   maxByteCount?: number;
+  /** Receives the body, which is then valid until the next download into it. */
+  buffer?: DownloadBuffer;
 }
 
 /** The app's request policy: a 15 s timeout, and backoff on HTTP 429. Rejects with `RequestError`. */
@@ -115,34 +118,9 @@ function parseJsonBody(url: string, body: string): unknown {
 async function readBytes(
   response: Response,
   restartTimeout: () => void,
-  { maxByteCount = Infinity }: DownloadOptions,
+  { maxByteCount = Infinity, buffer = new DownloadBuffer() }: DownloadOptions,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const reader = response.body?.getReader();
-  const chunks: Uint8Array[] = [];
-  let byteCount = 0;
-  while (reader) {
-    restartTimeout();
-    const { done, value } = await reader.read();
-    if (done) break;
-    byteCount += value.length;
-    if (byteCount > maxByteCount) {
-      await reader.cancel();
-      throw new RequestError(
-        'tooLarge',
-        `The download is larger than the expected ${maxByteCount} bytes.`,
-      );
-    }
-    chunks.push(value);
-  }
-  return concatenateChunks(chunks, byteCount);
-}
-
-function concatenateChunks(chunks: Uint8Array[], byteCount: number): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+  if (!response.body) return new Uint8Array();
+  restartTimeout();
+  return buffer.readBody(response.body, maxByteCount, restartTimeout);
 }

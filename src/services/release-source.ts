@@ -8,6 +8,7 @@ import {
   type Manifest,
 } from '@/models/release';
 
+import type { DownloadBuffer } from './download-buffer';
 import type { HttpClient } from './http-client';
 import { ReleaseRefusal } from './release-refusal';
 import { RequestError } from './request-error';
@@ -22,7 +23,7 @@ const secureUrlSchema = z.union([
 
 export interface ReleaseSource {
   fetchManifest(): Promise<Manifest>;
-  downloadFile(entry: FileEntry): Promise<Uint8Array<ArrayBuffer>>;
+  downloadFile(entry: FileEntry, buffer?: DownloadBuffer): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 /** `getBaseUrl` runs for each request, so a missing address fails a refresh and not the start. */
@@ -34,10 +35,11 @@ export function createReleaseSource(
     async fetchManifest() {
       return parseManifest(await httpClient.getJson(`${getBaseUrl()}/${MANIFEST_FILE_NAME}`));
     },
-    async downloadFile({ file, bytes }) {
+    async downloadFile({ file, bytes }, buffer) {
       try {
         return await httpClient.getBytes(`${getBaseUrl()}/${file}`, {
           maxByteCount: bytes,
+          buffer,
         });
       } catch (error) {
         const isLongerThanPublished = error instanceof RequestError && error.failure === 'tooLarge';

@@ -20,7 +20,7 @@ import { ReleaseRefusal } from '../release-refusal';
 
 const MAX_RELEASE_BYTES = 1_000_000_000;
 
-interface DownloadPlan extends Download {
+export interface DownloadPlan extends Download {
   files: FileEntry[];
 }
 

@@ -1,4 +1,5 @@
 import noop from 'lodash/noop';
+import throttle from 'lodash/throttle';
 
 import { isMalformedValueError } from '@/models/published-value';
 import type { FileEntry, Manifest } from '@/models/release';
@@ -11,21 +12,25 @@ import {
 } from '@/storage/release/install/installation';
 import {
   applyStagedFiles,
-  indexStagedTerms,
+  fillStagingTables,
   stageFile,
   startStaging,
   type Download,
 } from '@/storage/release/install/staging';
 import { getReleaseMetadata } from '@/storage/release/metadata-repository';
 import { hasUnknownStatus } from '@/storage/release/record-list-repository';
-import { shrinkReleaseFile } from '@/storage/release/release-file';
+import { runWithImportCache, shrinkReleaseFile } from '@/storage/release/release-file';
 
 import type { DataContext } from '../app-dependencies';
+import { DownloadBuffer } from '../download-buffer';
 import { ReleaseRefusal } from '../release-refusal';
 import { runUntilAborted } from './abort';
-import { checkManifest, planDownload } from './plan-download';
+import { checkManifest, planDownload, type DownloadPlan } from './plan-download';
 import type { RefreshProgress } from './refresh-state';
 import { reapplyConfirmations } from './run-confirmations';
+
+/** Each report renders and lays out the screen again. */
+const PROGRESS_INTERVAL_MILLISECONDS = 1_000;
 
 export interface UpdateOptions {
   reportProgress(progress: RefreshProgress): void;
@@ -37,45 +42,60 @@ export interface UpdateOptions {
  * Installs the published release unless it is installed. On any failure the old one stays, and the
  * next call continues after the last verified file.
  */
-export async function updateRelease(
-  context: DataContext,
-  { reportProgress, signal }: UpdateOptions,
-): Promise<void> {
+export async function updateRelease(context: DataContext, options: UpdateOptions): Promise<void> {
   const { releaseSource, releaseStore } = context;
-  const downloadFile = (entry: FileEntry): Promise<Uint8Array> =>
-    runUntilAborted(signal, () => downloadVerifiedFile(context, entry));
+  const { reportProgress, signal } = options;
 
   const manifest = await runUntilAborted(signal, () => releaseSource.fetchManifest());
   const installation = await releaseStore.runExclusive(findInstallation);
   if (installation?.sha256 === manifest.sha256 && !needsReinstall(installation)) return;
   checkManifest(manifest, installation);
-  const { files, ...download } = planDownload(manifest, await downloadFile(manifest), installation);
+  const indexBytes = await runUntilAborted(signal, () => downloadVerifiedFile(context, manifest));
+  const download = planDownload(manifest, indexBytes, installation);
 
   await releaseStore.runExclusive(prepareReleaseFile);
-  let stagedCount = await releaseStore.runTransaction((_database, driver) =>
-    startStaging(driver, download),
-  );
-  for (const entry of files.slice(stagedCount)) {
-    reportProgress({
-      step: 'downloading',
-      percent: Math.floor((100 * stagedCount) / files.length),
-    });
-    const bytes = await downloadFile(entry);
-    await releaseStore
-      .runTransaction((_database, driver) => stageFile(driver, download, bytes))
-      .catch(refuseMalformedData);
-    stagedCount += 1;
-  }
+  await stageMissingFiles(context, download, options);
 
   reportProgress({ step: 'installing' });
-  await indexDownload(context, download, signal);
-  await installDownload(context, download, manifest).catch(refuseMalformedData);
+  await runWithImportCache(releaseStore, async () => {
+    await importDownload(context, download, signal);
+    await installDownload(context, download, manifest);
+  }).catch(refuseMalformedData);
   // Free pages are reused, so a failure here costs only storage.
   await shrinkReleaseFile(releaseStore, signal).catch(noop);
 }
 
-async function downloadVerifiedFile(context: DataContext, entry: FileEntry): Promise<Uint8Array> {
-  const bytes = await context.releaseSource.downloadFile(entry);
+/** Only stores the files, so that the download and the import never need their memory at once. */
+async function stageMissingFiles(
+  context: DataContext,
+  download: DownloadPlan,
+  { reportProgress, signal }: UpdateOptions,
+): Promise<void> {
+  const { releaseStore } = context;
+  const { files } = download;
+  const buffer = new DownloadBuffer();
+  const reportPercent = throttle(
+    (percent: number) => reportProgress({ step: 'downloading', percent }),
+    PROGRESS_INTERVAL_MILLISECONDS,
+    { trailing: false },
+  );
+  let stagedCount = await releaseStore.runTransaction((_database, driver) =>
+    startStaging(driver, download),
+  );
+  for (const entry of files.slice(stagedCount)) {
+    reportPercent(Math.floor((100 * stagedCount) / files.length));
+    const bytes = await runUntilAborted(signal, () => downloadVerifiedFile(context, entry, buffer));
+    await releaseStore.runTransaction((_database, driver) => stageFile(driver, download, bytes));
+    stagedCount += 1;
+  }
+}
+
+async function downloadVerifiedFile(
+  context: DataContext,
+  entry: FileEntry,
+  buffer?: DownloadBuffer,
+): Promise<Uint8Array> {
+  const bytes = await context.releaseSource.downloadFile(entry, buffer);
   if (bytes.length < entry.bytes) throw new ReleaseRefusal('truncated');
   if ((await context.computeSha256(bytes)) !== entry.sha256)
     throw new ReleaseRefusal('hashMismatch');
@@ -83,15 +103,15 @@ async function downloadVerifiedFile(context: DataContext, entry: FileEntry): Pro
 }
 
 /** In short transactions, between which screens can read and a background run can expire. */
-async function indexDownload(
+async function importDownload(
   { releaseStore }: DataContext,
   download: Download,
   signal: AbortSignal | undefined,
 ): Promise<void> {
-  let hasMoreTerms = true;
-  while (hasMoreTerms) {
-    hasMoreTerms = await runUntilAborted(signal, () =>
-      releaseStore.runTransaction((_database, driver) => indexStagedTerms(driver, download)),
+  let hasMoreWork = true;
+  while (hasMoreWork) {
+    hasMoreWork = await runUntilAborted(signal, () =>
+      releaseStore.runTransaction((_database, driver) => fillStagingTables(driver, download)),
     );
   }
 }

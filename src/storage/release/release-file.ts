@@ -7,12 +7,30 @@ import { getReleaseMetadata } from './metadata-repository';
 import { coversAppSchema } from './release-tables';
 
 const PAGES_PER_VACUUM_STEP = 128;
+/** Holds the index pages that one part changes, so that each is written once. */
+const IMPORT_CACHE_KIBIBYTES = 8192;
 
 /** Null without a release, or with one that lacks a table or column of this app version. */
 export async function findInstalledRelease(file: SqlDriver): Promise<InstalledRelease | null> {
   const installation = await findInstallation(file);
   if (!installation || !coversAppSchema(installation.layout)) return null;
   return { ...(await getReleaseMetadata(createDatabase(file))), sha256: installation.sha256 };
+}
+
+/** Enlarges SQLite's page cache while `operation` runs. */
+export async function runWithImportCache(
+  store: SqliteStore,
+  operation: () => Promise<void>,
+): Promise<void> {
+  const setCacheSize = (cacheSize: number): Promise<void> =>
+    store.runExclusive((file) => file.executeScript(`PRAGMA cache_size = ${cacheSize}`));
+  const previousSize = await store.runExclusive((file) => queryValue(file, 'PRAGMA cache_size'));
+  await setCacheSize(-IMPORT_CACHE_KIBIBYTES);
+  try {
+    await operation();
+  } finally {
+    await setCacheSize(Number(previousSize));
+  }
 }
 
 /** Returns the pages of replaced tables to the system, in steps between which screens can read. */

@@ -190,11 +190,21 @@ describe.each([
     );
   });
 
-  test('reports its progress', async () => {
-    const listener = jest.fn();
-    harness.refreshService.store.subscribe(({ progress }) => listener(progress));
+  test.each([
+    [1_000, [0, 33, 66]],
+    [600, [0, 66]],
+  ])('at %i ms a file, reports the percentages %j', async (fileMilliseconds, expected) => {
+    const startTime = Date.now();
+    const clock = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => startTime + fileMilliseconds * listDownloadedFiles().length);
+    const percentages = [];
+    harness.refreshService.store.subscribe(({ progress }) => {
+      if (progress?.step === 'downloading') percentages.push(progress.percent);
+    });
     await refreshWith(release);
-    expect(listener).toHaveBeenCalledWith({ step: 'downloading', percent: 66 });
+    clock.mockRestore();
+    expect(percentages).toEqual(expected);
   });
 
   test('leaves the old rows when one file fails', async () => {

@@ -1,7 +1,7 @@
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 
-import type { SqlDriver } from '../../database';
+import type { SqlDriver, SqlValue } from '../../database';
 import { isJsonColumn, joinColumns, RELEASE_TABLES, type ReleaseTable } from '../release-tables';
 
 const sectionHeaderSchema = z.object({
@@ -13,6 +13,12 @@ const sectionHeaderSchema = z.object({
 /** A part or change file is a JSON array of sections: a header with `rows`, each an array of values. */
 export type SectionHeader = z.infer<typeof sectionHeaderSchema>;
 
+/** A SELECT whose only value is the bytes of a file. */
+export interface FileQuery {
+  sql: string;
+  parameters: SqlValue[];
+}
+
 interface Section extends SectionHeader {
   /** A WITH clause that defines `file_rows`, whose `value` is one row. */
   rowsClause: string;
@@ -20,14 +26,14 @@ interface Section extends SectionHeader {
 
 /**
  * Imports a part or a change file into the tables named with `tablePrefix`, skipping unknown tables
- * and columns. SQLite parses `bytes`, so the JavaScript thread stays free.
+ * and columns. SQLite parses the file, so the JavaScript thread stays free.
  */
 export async function importDataFile(
   driver: SqlDriver,
-  bytes: Uint8Array,
+  fileQuery: FileQuery,
   tablePrefix = '',
 ): Promise<void> {
-  for (const section of await loadSections(driver, bytes)) {
+  for (const section of await loadSections(driver, fileQuery)) {
     const table = RELEASE_TABLES.find(({ name }) => name === section.table);
     if (!table) continue;
     const targetTable = { ...table, name: tablePrefix + table.name };
@@ -41,14 +47,14 @@ export function isMalformedFileError(error: unknown): boolean {
   return /malformed JSON|constraint failed|datatype mismatch/.test(String(error));
 }
 
-/** Copies `bytes` to SQLite once, however many statements read them. */
-async function loadSections(driver: SqlDriver, bytes: Uint8Array): Promise<Section[]> {
+/** Parses the file once, however many statements read it. */
+async function loadSections(driver: SqlDriver, fileQuery: FileQuery): Promise<Section[]> {
   await driver.executeScript(`
     CREATE TEMP TABLE IF NOT EXISTS file_sections (section BLOB);
     DELETE FROM file_sections`);
   await driver.queryRows(
-    'INSERT INTO file_sections SELECT jsonb(value) FROM json_each(CAST(? AS TEXT))',
-    [bytes],
+    `INSERT INTO file_sections SELECT jsonb(value) FROM json_each(CAST((${fileQuery.sql}) AS TEXT))`,
+    fileQuery.parameters,
   );
   const rows = await driver.queryRows(
     `SELECT rowid, json_remove(section, '$.rows') FROM file_sections ORDER BY rowid`,
@@ -68,12 +74,15 @@ async function writeRows(driver: SqlDriver, table: ReleaseTable, section: Sectio
     INSERT OR REPLACE INTO "${table.name}" (${joinColumns(table.columns)})
     SELECT ${selectValues(table.columns, section)} FROM file_rows`);
   // A row with an unknown enum value is written and then deleted, which also removes its old version.
-  for (const column of table.columns.filter(({ enumValues }) => enumValues?.length)) {
-    const condition = `${selectValues([column], section)} NOT IN (SELECT value FROM json_each(?))`;
-    await driver.queryRows(buildDeleteStatement(table, section, condition), [
-      JSON.stringify(column.enumValues),
-    ]);
-  }
+  const enumColumns = table.columns.filter(({ enumValues }) => enumValues?.length);
+  if (enumColumns.length === 0) return;
+  const condition = enumColumns
+    .map((column) => `${selectValues([column], section)} NOT IN (SELECT value FROM json_each(?))`)
+    .join(' OR ');
+  await driver.queryRows(
+    buildDeleteStatement(table, section, condition),
+    enumColumns.map(({ enumValues }) => JSON.stringify(enumValues)),
+  );
 }
 
 function buildDeleteStatement(

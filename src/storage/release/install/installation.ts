@@ -12,8 +12,6 @@ import * as localSchema from './local-schema';
 const { installation } = localSchema;
 
 const LOCAL_SCHEMA_VERSION = 1;
-/** Holds the index pages that one part changes, so that each is written once. */
-const PAGE_CACHE_KIBIBYTES = 8192;
 
 /** Differs between app versions that would import the same release differently. */
 export const SCHEMA_SIGNATURE = JSON.stringify([
@@ -29,7 +27,6 @@ export async function prepareReleaseFile(file: SqliteFile): Promise<void> {
   if (!(await hasLocalTables(file))) await createLocalTables(file);
   // On web, expo-sqlite has no room for a temporary file.
   await file.executeScript('PRAGMA temp_store = MEMORY');
-  await file.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
 }
 
 /** A file without the local tables holds nothing that this app version can read. */

@@ -20,7 +20,7 @@ export const installation = sqliteTable('local_installation', {
 export const stagedFiles = sqliteTable('local_staged_files', {
   position: integer('position').primaryKey(),
   downloadId: text('download_id').notNull(),
-  /** Null for a part, whose rows are in the staging tables. */
+  /** Null for a part whose rows are in the staging tables. */
   content: blob('content', { mode: 'buffer' }),
 });
 

@@ -1,4 +1,4 @@
-import { eq, getTableName } from 'drizzle-orm';
+import { eq, getTableName, isNotNull } from 'drizzle-orm';
 
 import { createDatabase, queryValue, type SqlDriver } from '../../database';
 import { buildCreateScript, RELEASE_TABLES } from '../release-tables';
@@ -7,7 +7,7 @@ import {
   buildTermTriggerScript,
   TERM_INDEXES,
 } from '../search/term-triggers';
-import { importDataFile } from './import-data-file';
+import { importDataFile, type FileQuery } from './import-data-file';
 import { stagedFiles, undoLog } from './local-schema';
 import { buildTermBucketScript, dropTermBuckets, indexNextBucket } from './term-buckets';
 import { restorePublishedRows } from './undo-log';
@@ -51,17 +51,20 @@ export async function stageFile(
   download: Download,
   bytes: Uint8Array,
 ): Promise<void> {
-  if (download.kind === 'parts') await importDataFile(driver, bytes, STAGING_PREFIX);
   // Drizzle's blob column needs Node's Buffer, so `content` is written and read in plain SQL.
   await driver.queryRows(`INSERT INTO ${STAGED_FILES} (download_id, content) VALUES (?, ?)`, [
     download.id,
-    download.kind === 'changes' ? bytes : null,
+    bytes,
   ]);
 }
 
-/** Indexes some search terms of the staged parts. Call it after the last file, until it gives false. */
-export async function indexStagedTerms(driver: SqlDriver, download: Download): Promise<boolean> {
-  return download.kind === 'parts' && indexNextBucket(driver, STAGING_PREFIX);
+/**
+ * Imports one staged part, or else indexes some search terms. Call it after the last `stageFile`,
+ * until it resolves to false.
+ */
+export async function fillStagingTables(driver: SqlDriver, download: Download): Promise<boolean> {
+  if (download.kind === 'changes') return false;
+  return (await importNextPart(driver)) || indexNextBucket(driver, STAGING_PREFIX);
 }
 
 /** Leaves exactly the published rows of the downloaded release in the release tables. */
@@ -69,6 +72,22 @@ export async function applyStagedFiles(driver: SqlDriver, download: Download): P
   if (download.kind === 'parts') await replaceTables(driver);
   else await importChangeFiles(driver);
   await createDatabase(driver).delete(stagedFiles);
+}
+
+async function importNextPart(driver: SqlDriver): Promise<boolean> {
+  const database = createDatabase(driver);
+  const { position, content } = stagedFiles;
+  const [part] = await database
+    .select({ position })
+    .from(stagedFiles)
+    .where(isNotNull(content))
+    .orderBy(position)
+    .limit(1);
+  if (!part) return false;
+  await importDataFile(driver, buildFileQuery(part.position), STAGING_PREFIX);
+  // The rows of the next part reuse these pages.
+  await database.update(stagedFiles).set({ content: null }).where(eq(position, part.position));
+  return true;
 }
 
 async function replaceTables(driver: SqlDriver): Promise<void> {
@@ -93,13 +112,11 @@ async function importChangeFiles(driver: SqlDriver): Promise<void> {
     .select({ position })
     .from(stagedFiles)
     .orderBy(position);
-  for (const row of rows) {
-    const content = await queryValue(
-      driver,
-      `SELECT content FROM ${STAGED_FILES} WHERE position = ${row.position}`,
-    );
-    await importDataFile(driver, content as Uint8Array);
-  }
+  for (const row of rows) await importDataFile(driver, buildFileQuery(row.position));
+}
+
+function buildFileQuery(position: number): FileQuery {
+  return { sql: `SELECT content FROM ${STAGED_FILES} WHERE position = ?`, parameters: [position] };
 }
 
 async function dropTables(driver: SqlDriver, nameCondition: string): Promise<void> {
