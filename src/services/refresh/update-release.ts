@@ -1,5 +1,4 @@
 import noop from 'lodash/noop';
-import throttle from 'lodash/throttle';
 
 import { isMalformedValueError } from '@/models/published-value';
 import type { FileEntry, Manifest } from '@/models/release';
@@ -29,7 +28,8 @@ import { checkManifest, planDownload, type DownloadPlan } from './plan-download'
 import type { RefreshProgress } from './refresh-state';
 import { reapplyConfirmations } from './run-confirmations';
 
-/** Each report renders and lays out the screen again. */
+// Each new percentage renders and lays out the screen again, so both limit their number.
+const PROGRESS_STEP_PERCENT = 10;
 const PROGRESS_INTERVAL_MILLISECONDS = 1_000;
 
 export interface UpdateOptions {
@@ -74,20 +74,25 @@ async function stageMissingFiles(
   const { releaseStore } = context;
   const { files } = download;
   const buffer = new DownloadBuffer();
-  const reportPercent = throttle(
-    (percent: number) => reportProgress({ step: 'downloading', percent }),
-    PROGRESS_INTERVAL_MILLISECONDS,
-    { trailing: false },
-  );
+  let nextReportTime = 0;
   let stagedCount = await releaseStore.runTransaction((_database, driver) =>
     startStaging(driver, download),
   );
   for (const entry of files.slice(stagedCount)) {
-    reportPercent(Math.floor((100 * stagedCount) / files.length));
+    if (Date.now() >= nextReportTime) {
+      reportProgress({ step: 'downloading', percent: computePercent(stagedCount, files.length) });
+      nextReportTime = Date.now() + PROGRESS_INTERVAL_MILLISECONDS;
+    }
     const bytes = await runUntilAborted(signal, () => downloadVerifiedFile(context, entry, buffer));
     await releaseStore.runTransaction((_database, driver) => stageFile(driver, download, bytes));
     stagedCount += 1;
   }
+}
+
+function computePercent(stagedCount: number, fileCount: number): number {
+  return (
+    PROGRESS_STEP_PERCENT * Math.floor((100 * stagedCount) / fileCount / PROGRESS_STEP_PERCENT)
+  );
 }
 
 async function downloadVerifiedFile(

@@ -191,8 +191,8 @@ describe.each([
   });
 
   test.each([
-    [1_000, [0, 33, 66]],
-    [600, [0, 66]],
+    [1_000, [0, 30, 60]],
+    [600, [0, 60]],
   ])('at %i ms a file, reports the percentages %j', async (fileMilliseconds, expected) => {
     const startTime = Date.now();
     const clock = jest
