@@ -11,7 +11,7 @@ import { buildValueList } from '../value-list';
 import { euRecords } from './schema/tracking';
 import { buildDelistedSql } from './status-conditions';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 100;
 const PRODUCT_NUMBER = sql`json_extract(${euRecords.record}, '$.productNumber')`;
 
 const { shape } = euRecordSchema;

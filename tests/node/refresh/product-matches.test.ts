@@ -7,7 +7,7 @@ import { buildEuRecord } from '../../support/eu-builders';
 import { createReleaseDatabase } from '../../support/release-database';
 
 const RECORD = buildEuRecord({ events: [], isConfirmedInRegister: true });
-const FULL_BATCH = range(500).map((index) => ({ name: `Filler${index}` }));
+const FULL_BATCH = range(100).map((index) => ({ name: `Filler${index}` }));
 
 const getProductNumber = (index) => `EMEA/H/C/${100_000 + index}`;
 
@@ -33,13 +33,13 @@ test('the products of every batch are matched', async () => {
     products,
     products.map(({ name }) => name),
   );
-  expect(entriesByProduct.size).toBe(501);
+  expect(entriesByProduct.size).toBe(101);
 });
 
 test.each([
   ['a withdrawn namesake', { status: 'withdrawn' }, 0],
   ['a product with that former name', { name: 'Nuvelmo (previously Velmora)' }, 0],
-  ['a newer authorised namesake', {}, 501],
+  ['a newer authorised namesake', {}, 101],
 ])(
   'with %s in a later batch (%j), the entry goes to product %i',
   async (_description, laterProduct, expectedIndex) => {
