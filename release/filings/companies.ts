@@ -6,8 +6,8 @@ import type { MedicineName } from './statement';
 const MAX_NAME_WORD_COUNT = 3;
 const NAME = '\\b((?:[A-Z][A-Za-z&-]+ ){0,2}[A-Z][A-Za-z&-]+)';
 const COMPANY_ROLES = [
-  `${NAME}(?:,? (?:Inc|Incorporated|Ltd|LLC|plc))?\\.?(?: \\([^)]*\\))?,? (?:has |have |had |recently |also |who )*(?:announced|(?:re)?submitted|filed|reported|released|disclosed|initiated|completed|received|launched|markets|is (?:developing|conducting|evaluating|seeking)|anticipates|expects|plans|whose)\\b`,
-  `${NAME}['’]s?[ ”"](?![Dd]isease|[Ss]yndrome|[Aa]taxia|[Ll]ymphoma)`,
+  `${NAME}(?:,? (?:Inc|Incorporated|Ltd|LLC|plc))?\\.?(?: \\([^)]*\\))?,? (?:has |have |had |recently |also |who )*(?:announced|(?:re)?submitted|filed|reported|released|disclosed|initiated|completed|received|launche[ds]|obtains|markets|is (?:developing|conducting|evaluating|seeking)|anticipates|expects|plans|whose)\\b`,
+  `${NAME}'s?[ "](?![Dd]isease|[Ss]yndrome|[Aa]taxia|[Ll]ymphoma)`,
   `(?:developed|marketed|submitted|filed|sponsored|development|approval) by ${NAME}`,
   `${NAME},? (?:Therapeutics|Pharmaceuticals|Pharma|Biosciences|Inc|Ltd|plc)\\b`,
 ].map((pattern) => new RegExp(pattern, 'g'));

@@ -2,37 +2,73 @@ import intersectionBy from 'lodash/intersectionBy';
 
 import { foldText } from '@/models/text-folding';
 
-import { getCoinedNameType } from './name-types';
-import { BEFORE_OTHER_NOUN, readMention, type KnownNames, type Mention } from './read-mention';
+import { isApplicationSubject, WORD, type WordClass } from './lexicon';
+import { getNameShape } from './name-shapes';
+import { anyOf } from './patterns';
+import type { Span } from './span';
 import type { MedicineName } from './statement';
 
-const WORD = /(?:[A-Z]\/)?[A-Za-z][A-Za-z\d]*(?:-[A-Za-z\d]+)*/g;
-/** The medicine is a comparator, a companion or an earlier treatment. */
-const AFTER_SECONDARY_ROLE =
-  /(?:\b(?:with|without|onto|plus|versus|vs\.?|than|after|following|prior|including|failed|received|(?:compared|resistant|refractory|intolerant|biosimilar|alternative|addition|adjunct|added) (?:to|of)|referenc\w+|versions? of)|\+) $/i;
+/** One medicine in a sentence, with the synonyms that stand beside it. */
+export interface Mention extends Span {
+  names: [MedicineName, ...MedicineName[]];
+  isApplicationSubject: boolean;
+}
 
+/** The medicine is a comparator, a companion or an earlier treatment. */
+const AFTER_SECONDARY_ROLE = new RegExp(
+  `(?:\\+|\\b${anyOf(`without, onto, plus, versus, vs\\.?, than, against, after, following, prior,
+    including, such as, failed, received, receiving, taking(?: an?)?, referenc\\w+, versions? of, exclusivity (?:for|of),
+    sales of, revenues? (?:of|from),
+    (?:combination|conjunction|along|together|treatment|therapy|use|\\w+ed) with,
+    (?:compared|resistant|refractory|intolerant|biosimilar|alternative|addition|adjunct|added|\\w+erior\\w*|\\w*equivalen\\w+) (?:to|of)`)}) $`,
+  'i',
+);
+/** After another medicine: "X with Y", "X, a prodrug of Y" and "X for patients on Y". */
+const DESCRIPTION_GAPS = [
+  /\bwith $/i,
+  /^[®™)]*(?:,| is) (?:an?|its|our|the company's) (?!.* (?:and|for) )/i,
+  /\b(?:patients|adults|children) (?!.* and )[a-z -]*$/,
+];
 const SYNONYM_GAP =
-  /^[®™]?(?:(?: [\w%.-]+){0,2} ?\((?:[\w-]+ ){0,3}[“"]?|\/|\)?[,;]? \(?(?:formerly|previously|also)(?: known as| referred to as| called)? )$/;
+  /^[®™]?(?:(?: [\w%.-]+){0,2} ?\((?:[\w-]+ ){0,3}"?|\/|\)?[,;]? \(?(?:formerly|previously|also)(?: known as| referred to as| called)? )$/;
 const LIST_GAP = /^[®™)]*(?:,|,? and|,? or) $/;
+const SECOND_WORD = /^ (?:(?:[Aa]lfa|[Pp]egol|acid|[A-Za-z]+oxil)\b|[A-Z]{2,3}(?=[®™]))/;
 
 /** The medicines that `sentence` names, without comparators and companions. */
-export function findMentions(sentence: string, knownNames: KnownNames): Mention[] {
+export function findMentions(
+  sentence: string,
+  classifyWord: (word: string) => WordClass,
+): Mention[] {
   const mentions: Mention[] = [];
-  for (const match of sentence.matchAll(WORD)) {
+  for (const { 0: word, index: startIndex } of sentence.matchAll(WORD)) {
     const previous = mentions.at(-1);
-    if (previous && match.index < previous.endIndex) continue;
-    const mention = readMention(sentence, match, knownNames);
-    if (mention && !(previous && extendMention(previous, mention, sentence)))
-      mentions.push(mention);
+    if (previous && startIndex < previous.endIndex) continue;
+    const text = word + (SECOND_WORD.exec(sentence.slice(startIndex + word.length))?.[0] ?? '');
+    const wordClass = classifyWord(word);
+    const isKnown = wordClass !== 'unknown' && wordClass !== 'other';
+    // An ingredient that the document does not establish may still belong to the name before it.
+    const isAcid = text.endsWith('ic acid');
+    if (!isKnown && !isAcid && getNameShape(word)?.type !== 'ingredient') continue;
+
+    const mention = createMention(sentence, startIndex, {
+      text,
+      type: isKnown ? wordClass : 'ingredient',
+    });
+    if (previous && extendMention(previous, mention, sentence)) continue;
+    if (previous && isQualifier(word, sentence.slice(previous.endIndex, startIndex))) continue;
+    if (isKnown || (isAcid && mention.isApplicationSubject)) mentions.push(mention);
   }
 
   let isSecondary = false;
-  return mentions.filter(({ startIndex, names }, index) => {
-    const gap = sentence.slice(mentions[index - 1]?.endIndex ?? 0, startIndex);
-    isSecondary = AFTER_SECONDARY_ROLE.test(gap) || (isSecondary && LIST_GAP.test(gap));
-    // A code in parentheses that follows no name is usually a trial's.
-    const isAside = gap.endsWith('(') && names.every(({ type }) => type === 'code');
-    return !isSecondary && !isAside;
+  return mentions.filter((mention, index) => {
+    const gap = sentence.slice(mentions[index - 1]?.endIndex ?? 0, mention.startIndex);
+    isSecondary =
+      AFTER_SECONDARY_ROLE.test(gap) ||
+      (index > 0 &&
+        !mention.isApplicationSubject &&
+        DESCRIPTION_GAPS.some((cue) => cue.test(gap))) ||
+      (isSecondary && LIST_GAP.test(gap));
+    return !isSecondary && !isAside(mention, sentence);
   });
 }
 
@@ -52,14 +88,21 @@ export function isSameMedicine(
   return intersectionBy(first.names, second.names, (name) => foldText(name.text)).length > 0;
 }
 
-/** Whether `text` has a coined word besides the filer's name, which could be an unrecognised medicine. */
-export function hasUnknownName(text: string, filer = ''): boolean {
-  return [...text.matchAll(WORD)].some(
-    ({ 0: word, index }) =>
-      getCoinedNameType(word) !== null &&
-      !foldText(filer).includes(foldText(word)) &&
-      !BEFORE_OTHER_NOUN.test(text.slice(index + word.length)),
-  );
+/** A name in parentheses is a trial's or an example, unless it is the ingredient of a name before. */
+function isAside({ names, startIndex }: Mention, sentence: string): boolean {
+  const before = sentence.slice(0, startIndex);
+  const isIngredientOfName = names[0].type === 'ingredient' && /[A-Z\d]\S* \($/.test(before);
+  return before.lastIndexOf('(') > before.lastIndexOf(')') && !isIngredientOfName;
+}
+
+/** A salt or a dosage form after a name: "veltranib HBr", "Veltrana Depot". */
+function isQualifier(word: string, gap: string): boolean {
+  return /^[®™]? $/.test(gap) && getNameShape(word)?.spelling === 'common';
+}
+
+function createMention(sentence: string, startIndex: number, name: MedicineName): Mention {
+  const span = { startIndex, endIndex: startIndex + name.text.length };
+  return { ...span, names: [name], isApplicationSubject: isApplicationSubject(sentence, span) };
 }
 
 /** Adds `next` to `mention` if it is a further word, component or synonym of the same medicine. */
@@ -76,10 +119,11 @@ function extendMention(mention: Mention, next: Mention, sentence: string): boole
     /^(?: [\d.]+ mg)? ?\/ ?$/.test(gap) ||
     (gap === ' and ' && mention.isApplicationSubject) ||
     (isInParentheses && LIST_GAP.test(gap));
+  const isAlias = /^(?:[®™]|, or) $/.test(gap) && lastName.type !== nextName.type;
 
   if (areIngredients && gap === ' ') lastName.text += ` ${nextName.text}`;
   else if (areIngredients && isCombination) lastName.text += `/${nextName.text}`;
-  else if (SYNONYM_GAP.test(gap) || (gap === ', or ' && lastName.type !== nextName.type)) {
+  else if (SYNONYM_GAP.test(gap) || isAlias) {
     mention.names.push(nextName);
   } else return false;
 

@@ -4,7 +4,7 @@ import moment from 'moment';
 import { getUtcDate, type CalendarDate } from '@/models/calendar-date';
 
 import { FULL_DATE, MONTH, parseFilingDate } from './filing-date';
-import type { Sentence } from './filing-text';
+import { LEAD_LENGTH, type Sentence } from './filing-text';
 import type { Span } from './span';
 import type { ReportedOutcome } from './statement';
 
@@ -14,9 +14,6 @@ export interface OutcomePhrase extends Span {
   /** The review ended on or before this date. */
   latestDate: CalendarDate;
 }
-
-/** A current report states its news within this many characters. */
-const LEAD_LENGTH = 5000;
 
 const TIME = `(?:on (?<day>${FULL_DATE})|in (?<month>${MONTH} 20\\d\\d))`;
 const ASIDE = '(?: \\([^)]{3,30}\\))?';
@@ -36,6 +33,9 @@ const WITHDRAWAL = new RegExp(
 export const APPROVAL = new RegExp(
   `\\bFDA (?:has )?approved (?:the|this|our|its) (?:supplemental )?(?:${APPLICATION}|application)`,
 );
+/** After a decision, a date is that of the ended review, unless a further one is mentioned. */
+export const DECISION = /\bFDA\W* (?:has )?approved\b|\b(?:received|issued) a complete response/i;
+export const FURTHER_REVIEW = /\b(?:accept|resubmi|submitted|sNDA|sBLA|supplement|under review)/i;
 /** Other regulators review applications of the same names. */
 const US_REFERENCE = /\bFDA\b|Food (?:and|&) Drug Administration|\bU\.?S\b|United States/;
 

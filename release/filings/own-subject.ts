@@ -2,28 +2,24 @@ import uniq from 'lodash/uniq';
 
 import type { FilingDocument } from './filing-document';
 import { getOwner } from './ownership';
-import type { Span } from './span';
 import type { DateStatement } from './statement';
-import { findSubject } from './subject';
+import type { Subject } from './subject';
 import { addSynonyms } from './synonyms';
 
 export type OwnSubject = Pick<DateStatement, 'names' | 'quote' | 'isPartnered'>;
 
-/** The medicine that `span` of a sentence is about, if it is the filer's or its partner's. */
-export function findOwnSubject(
+/** The names and quotation of a sentence's `subject`. Null unless it is the filer's or its partner's. */
+export function readOwnSubject(
   document: FilingDocument,
   sentenceIndex: number,
-  span: Span,
+  subject: Subject,
 ): OwnSubject | null {
-  const subject = findSubject(document, sentenceIndex, span);
-  if (!subject) return null;
   const first = document.sentences[Math.min(sentenceIndex, subject.sentenceIndex)];
   const last = document.sentences[Math.max(sentenceIndex, subject.sentenceIndex)];
   if (!first || !last) return null;
 
-  const names = addSynonyms(subject.names, document);
-  const passage = { startIndex: first.startIndex, endIndex: last.endIndex };
-  const owner = getOwner(document, passage, names);
+  const names = addSynonyms(subject.mention.names, document);
+  const owner = getOwner(document, uniq([first, last]), names);
   if (owner === 'unknown') return null;
 
   const separator = Math.abs(sentenceIndex - subject.sentenceIndex) > 1 ? ' … ' : ' ';

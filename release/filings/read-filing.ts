@@ -1,16 +1,16 @@
 import inRange from 'lodash/inRange';
+import keyBy from 'lodash/keyBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 
-import { isNameless } from './antecedent';
 import { REVIEW_EXTENSION, type DatePhrase } from './date-phrases';
 import { isExtensionOf } from './extension';
-import { createFilingDocument, type FilingDocument } from './filing-document';
+import { createFilingDocument, type FilingDocument, type FilingText } from './filing-document';
 import type { Sentence } from './filing-text';
 import { isSameMedicine } from './mentions';
-import { APPROVAL, findOutcomePhrase } from './outcome-phrases';
-import { findOwnSubject, type OwnSubject } from './own-subject';
+import { APPROVAL, DECISION, FURTHER_REVIEW, findOutcomePhrase } from './outcome-phrases';
+import { readOwnSubject, type OwnSubject } from './own-subject';
 import { getOwner } from './ownership';
 import {
   createEmptyStatements,
@@ -19,17 +19,17 @@ import {
   type OutcomeStatement,
   type ReportedOutcome,
 } from './statement';
-
-interface FilingText {
-  company: string;
-  filedDate: CalendarDate;
-  text: string;
-}
+import { findSubject, type Subject } from './subject';
+import { areSynonyms, readTopic } from './topic';
 
 interface DateMatch {
   phrase: DatePhrase;
   sentence: Sentence;
   sentenceIndex: number;
+}
+
+interface SubjectMatch extends DateMatch {
+  subject: Subject | null;
 }
 
 interface OutcomeMatch {
@@ -43,23 +43,27 @@ const MAX_DAYS_AHEAD = 370;
 /** Within this many sentences of a review's date, a report states how the review ended. */
 const OUTCOME_SENTENCE_COUNT = 8;
 
+const ACCEPTANCE =
+  /(?<!\b(?:if|be|is|once|not|not yet) )\b(?:accepted|accepts|granted (?:\S+ ){0,3}priority review)\b/i;
 const TRAILING_CLAUSE = /^\)?,? for(?: \S+){1,5}/;
 const SUPPLEMENT =
   /\bs(?:NDA|BLA)|\b[Ss]upplement(?:al (?:N|B|new|bio|app)|\b)|[Ll]abel [Ee]xpansion/;
 const ORIGINAL_APPLICATION = /\b(?:NDA|BLA|new drug application|biologics license application)/i;
 
 /** What a filing says of the filer's and its partners' reviews. In doubt it says nothing. */
-export function readFiling({ company, filedDate, text }: FilingText): FilingStatements {
-  const document = createFilingDocument(company, text);
+export function readFiling(filing: FilingText): FilingStatements {
+  const { filedDate } = filing;
+  const document = createFilingDocument(filing);
   const statements = createEmptyStatements();
   const outcomes = findOutcomes(document, filedDate);
   for (const { outcome, statement } of outcomes) {
     statements[outcome === 'withdrawn' ? 'withdrawals' : 'completeResponses'].push(statement);
   }
 
-  for (const { phrase, sentence, sentenceIndex } of findDueDates(document, filedDate)) {
-    const subject = findOwnSubject(document, sentenceIndex, phrase);
-    if (subject && !isFollowedByOutcome(document, subject, sentenceIndex, outcomes)) {
+  for (const match of addSubjects(document, findDueDates(document, filedDate))) {
+    const { phrase, sentence, sentenceIndex } = match;
+    const subject = match.subject && readOwnSubject(document, sentenceIndex, match.subject);
+    if (subject && !hasReviewEnded(document, subject, sentenceIndex, outcomes)) {
       statements.dates.push(createDateStatement(subject, phrase, sentence.text));
     } else if (!subject && phrase.isExtension && isOfUnnamedOwnReview(document, sentence)) {
       const { date, previousDate } = phrase;
@@ -72,8 +76,9 @@ export function readFiling({ company, filedDate, text }: FilingText): FilingStat
 function findOutcomes(document: FilingDocument, filedDate: CalendarDate): OutcomeMatch[] {
   return document.sentences.flatMap((sentence, sentenceIndex) => {
     const phrase = findOutcomePhrase(sentence, filedDate);
-    const subject = phrase && findOwnSubject(document, sentenceIndex, phrase);
-    if (!subject) return [];
+    const anySubject = phrase && findSubject(document, sentenceIndex, phrase);
+    const subject = anySubject && readOwnSubject(document, sentenceIndex, anySubject);
+    if (!phrase || !subject) return [];
     const statement = {
       names: subject.names,
       quote: subject.quote,
@@ -94,13 +99,37 @@ function findDueDates(document: FilingDocument, filedDate: CalendarDate): DateMa
     ({ previousDate, date }) => `${previousDate} ${date}`,
   );
   return matches.filter((match) => {
-    const { date, isCurrent } = match.phrase;
+    const { date } = match.phrase;
     const daysAhead = countDaysBetween(filedDate, date);
     const isSuperseded =
       extensions.some((extension) => isExtensionOf(extension, date)) ||
       isFollowedByMove(document, match);
-    return isCurrent && daysAhead > 0 && daysAhead <= MAX_DAYS_AHEAD && !isSuperseded;
+    return (
+      isConfirmed(document, match) && daysAhead > 0 && daysAhead <= MAX_DAYS_AHEAD && !isSuperseded
+    );
   });
+}
+
+/** A sentence that names its date's medicine overrules what is inferred for that date elsewhere. */
+function addSubjects(document: FilingDocument, matches: DateMatch[]): SubjectMatch[] {
+  const subjectMatches = matches.map((match) => ({
+    ...match,
+    subject: findSubject(document, match.sentenceIndex, match.phrase),
+  }));
+  const isNamed = ({ subject, sentenceIndex }: SubjectMatch): boolean =>
+    subject?.sentenceIndex === sentenceIndex;
+  const namedMatchesByDate = keyBy(subjectMatches.filter(isNamed), 'phrase.date');
+  return subjectMatches.filter((match) => {
+    const namedSubject = namedMatchesByDate[match.phrase.date]?.subject;
+    if (!match.subject || !namedSubject || isNamed(match)) return true;
+    return areSynonyms(document, match.subject.mention, namedSubject.mention);
+  });
+}
+
+function isConfirmed({ sentences }: FilingDocument, { phrase, sentenceIndex }: DateMatch): boolean {
+  if (phrase.status !== 'expected') return phrase.status === 'stated';
+  const context = sentences.slice(Math.max(0, sentenceIndex - 2), sentenceIndex + 1);
+  return !phrase.isExtension && context.some(({ text }) => ACCEPTANCE.test(text));
 }
 
 /** The next sentence may move a date by any interval, or without giving the new one. */
@@ -113,12 +142,14 @@ function isFollowedByMove(document: FilingDocument, { phrase, sentenceIndex }: D
     : REVIEW_EXTENSION.test(nextSentence.text);
 }
 
-function isFollowedByOutcome(
+function hasReviewEnded(
   { sentences }: FilingDocument,
   subject: OwnSubject,
   dateSentenceIndex: number,
   outcomes: OutcomeMatch[],
 ): boolean {
+  const [previousText = ''] = subject.quote.split(sentences[dateSentenceIndex]?.text.trim() ?? '');
+  if (DECISION.test(previousText) && !FURTHER_REVIEW.test(subject.quote)) return true;
   const nextSentence = sentences[dateSentenceIndex + 1];
   if (nextSentence?.continuesParagraph && APPROVAL.test(nextSentence.text)) return true;
   return outcomes.some(
@@ -129,7 +160,10 @@ function isFollowedByOutcome(
 }
 
 function isOfUnnamedOwnReview(document: FilingDocument, sentence: Sentence): boolean {
-  return isNameless(document, sentence.text) && getOwner(document, sentence, []) !== 'unknown';
+  return (
+    readTopic(document, sentence.text) === 'none' &&
+    getOwner(document, [sentence], []) !== 'unknown'
+  );
 }
 
 function createDateStatement(

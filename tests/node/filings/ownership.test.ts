@@ -1,6 +1,4 @@
-import { ACCEPTED, readDates } from './read-dates';
-
-const FILLER = `Sales rose${' again'.repeat(100)}.\n`.repeat(5);
+import { ACCEPTED, FILLER, readDates, readRelease } from './read-dates';
 
 describe('in a quarterly or annual report', () => {
   const BY_ALDANE =
@@ -46,5 +44,22 @@ describe.each([
   test('takes no date of a medicine that it ties to another company elsewhere', () => {
     const text = `${opening}\nAldane’s veltranib is a tablet.\n${FILLER}${ACCEPTED}`;
     expect(readDates(text)).toEqual([]);
+  });
+});
+
+describe("in the filer's press release", () => {
+  test.each([
+    ['a remark on competitors', `We develop veltranib.\nCompetition cut our sales.\n${ACCEPTED}`],
+    ['a joint author', `In July, the Company and Aldane announced news. ${ACCEPTED}`],
+    ['a licensor', `${ACCEPTED} It was licensed from Aldane Pharma.`],
+  ])('reads a date beside %s', (_, text) => {
+    expect(readRelease(text)).toEqual(['veltranib 2027-03-18']);
+  });
+
+  test.each([
+    'Our sales may fall once Aldane launches quorzelimab, which has a PDUFA date of March 18, 2027.',
+    'We expect the entry of quorzelimab, which has a PDUFA date of March 18, 2027.',
+  ])('takes no date from "%s"', (text) => {
+    expect(readRelease(text)).toEqual([]);
   });
 });

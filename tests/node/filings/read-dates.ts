@@ -7,3 +7,6 @@ export const readText = (text) =>
   readFiling({ company: 'Norvane Inc.', filedDate: '2026-09-01', text });
 export const readDates = (text) =>
   readText(text).dates.map(({ names, date }) => `${names[0].text} ${date}`);
+
+export const FILLER = `Sales rose${' again'.repeat(100)}.\n`.repeat(7);
+export const readRelease = (text) => readDates(`Norvane today reported results.\n${FILLER}${text}`);

@@ -93,10 +93,6 @@ test.each([
     'a former date',
     'The NDA for veltranib was accepted with an original PDUFA date of March 18, 2027.',
   ],
-  [
-    'a date that is extended later',
-    `${ACCEPTED}\nSales rose.\nThe FDA extended the PDUFA date to June 18, 2027.`,
-  ],
   ['an expected date', 'We filed an NDA for veltranib and expect a PDUFA date of March 18, 2027.'],
   [
     'a conditional date',
@@ -216,6 +212,11 @@ test.each([
   ],
 ])('takes no date from %s', (_, text) => {
   expect(readDates(text)).toEqual([]);
+});
+
+test('takes only the new date of a review that a later paragraph extends', () => {
+  const text = `${ACCEPTED}\nSales rose.\nThe FDA extended the PDUFA date to June 18, 2027.`;
+  expect(readDates(text)).toEqual(['veltranib 2027-06-18']);
 });
 
 test('quotes the sentence that names the medicine too', () => {

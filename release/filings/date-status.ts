@@ -1,0 +1,58 @@
+import { DATE } from './filing-date';
+import { anyOf } from './patterns';
+import type { Span } from './span';
+
+/** An `expected` date is the filer's own estimate, unless FDA has accepted the application. */
+export type DateStatus = 'stated' | 'expected' | 'invalid';
+
+export const MOVE_VERB = anyOf(
+  'extend(?:s|ed|ing)?, extension, moved, postponed, revised, delayed, pushed, reset',
+);
+
+const FORMER_BEFORE = new RegExp(
+  `\\b${anyOf(`(?:original|initial|previous|prior|former|earlier)(?: FDA| target| assigned)?,
+    (?:originally|initially|had previously)(?: \\S+){0,7}, had an?`)} \\(?$`,
+  'i',
+);
+const FILLER = `(?: ${anyOf('an?, the, that, FDA, new, target, to, receive, have, for')})*`;
+const RESULT = `(?:\\S+ ){0,2}?${anyOf('result, set, assign, have, be\\b, lead, mean, receive, give, put, extend, move')}\\w*(?: \\S+){0,4}`;
+const HOPED_BEFORE = new RegExp(
+  `\\b(?:${anyOf('potential, possible, estimated?, assum\\w+, likely, targeting, hope\\w*')}${FILLER}|` +
+    `${anyOf('would, could, should, might, may(?! \\d), expect\\w*(?: \\S+){0,2} to')} ${RESULT}) \\(?$`,
+  'i',
+);
+const EXPECTED_BEFORE = new RegExp(
+  `\\b(?:(?:expect|anticipat|project)\\w*${FILLER}|will ${RESULT}) \\(?$`,
+  'i',
+);
+const INVALID_WITHIN =
+  /\b(?:would|could|should|might|may be|likely|estimated|projected|originally|initially|previously|had been|not)\b/;
+const EXPECTED_WITHIN = /\b(?:expect|anticipat)/i;
+const CONDITION =
+  /\b(?:if|assuming|subject to|pending|once|upon) (?:\S+ ){0,6}?(?:accept|grant|priority|filed)/i;
+const DECIDED_EARLY =
+  /\b(?:(?:approv(?:e[ds]|al)|decision|complete response letter)\b.*|months? |weeks |days )\b(?:ahead of|in advance of|before|prior to|earlier than)\b/i;
+const MISSED =
+  /\b(?:not|unable to) (?:\S+ ){0,4}?(?:meet|complete|act|take|make|issue)\b|\b(?:miss|beyond|unlikely)\b/i;
+/** A lawsuit recounts a date that may have moved since. */
+const ALLEGED = /\b(?:defendant|plaintiff|complaint|alleg)/i;
+const RETRACTED_AFTER = new RegExp(
+  `^(?:,? (?:and|or) ${DATE}|.{0,80}\\b(?:(?:was|been|will be|being|later|subsequently) (?:\\S+ )?(?:${MOVE_VERB}|changed)|not be met|respectively)|.* to be ${MOVE_VERB}|,? (?:by \\S+ \\S+ )?to ${DATE})`,
+  'i',
+);
+
+/** A date is `invalid` if it is former, hoped for, conditional, overtaken by a decision or alleged. */
+export function readDateStatus(sentence: string, span: Span, isMove: boolean): DateStatus {
+  const before = sentence.slice(0, span.startIndex);
+  const phrase = sentence.slice(span.startIndex, span.endIndex);
+  const after = sentence.slice(span.endIndex);
+  const isInvalid =
+    (!isMove && FORMER_BEFORE.test(before)) ||
+    [HOPED_BEFORE, CONDITION, DECIDED_EARLY, MISSED, ALLEGED].some((pattern) =>
+      pattern.test(before),
+    ) ||
+    [INVALID_WITHIN, CONDITION].some((pattern) => pattern.test(phrase)) ||
+    [CONDITION, RETRACTED_AFTER].some((pattern) => pattern.test(after));
+  if (isInvalid) return 'invalid';
+  return EXPECTED_BEFORE.test(before) || EXPECTED_WITHIN.test(phrase) ? 'expected' : 'stated';
+}

@@ -1,0 +1,163 @@
+import memoize from 'lodash/memoize';
+import once from 'lodash/once';
+
+import { foldText } from '@/models/text-folding';
+
+import { getNameShape, type NameShape } from './name-shapes';
+import { anyOf, APPLICATION } from './patterns';
+import type { Span } from './span';
+import type { NameType } from './statement';
+
+/** `unknown` is a coined name that the document shows to be neither a medicine nor anything else. */
+export type WordClass = NameType | 'unknown' | 'other';
+
+export const WORD =
+  /\b[A-Z]{2,5} (?!19\d\d|20\d\d|505)\d{3,5}(?![\w%-]|[.,]\d| m[gL]| mcg)|(?:[A-Z]\/)?[A-Za-z][A-Za-z\d]*(?:-[A-Za-z\d]+)*/g;
+
+const CONTEXT_LENGTH = 100;
+/** A filing introduces a name early, and may repeat it a thousand times. */
+const MAX_OCCURRENCE_COUNT = 40;
+
+// Each cue is matched against an occurrence's context, in which `<name>` replaces the word.
+
+const MODIFIERS = `(?:${anyOf(`the, its, our, an?, \\w+'s, investigational, lead, product, drug,
+  candidate, novel, oral, topical, subcutaneous, intravenous, intranasal, inhaled, SC, I\\.?V\\.?,
+  once[ -]\\w+, low-dose, use of`)},? ){0,5}`;
+const REVIEW_WORDS = `(?:${anyOf(`and MAA, was, has been, accepted, filed, submitted, for, under,
+  priority, review, by, to, with, the, U\\.S\\., Food and Drug Administration, \\W*FDA\\W*`)} )*`;
+
+const APPLICATION_CUE = compileCues([
+  `${APPLICATION}["')]* ${REVIEW_WORDS}(?:for|of|relating to|seeking) ${MODIFIERS}<name>`,
+  `${anyOf(`approval (?:of|for|to market), review (?:of|period for), acceptance (?:of|for),
+    response(?: letter)? (?:for|regarding),
+    priority review (?:granted |status |designation )?(?:for|to), expand the use of`)} ${MODIFIERS}<name>`,
+  `<name>\\)?(?:'s)? (?:${anyOf(`[ECSX]R, U\\.S\\., 505\\(b\\)\\(2\\), supplemental, new drug,
+    biologics? licen[sc]e`)} )*(?:s?NDA|s?BLA|resubmission|(?<=(?:drug|licen[sc]e) )application|label expansion)`,
+  `<name>\\)? (?:is |remains )?(?:currently )?under (?:\\S+ ){0,2}review`,
+]);
+
+const DEFINITION_CUE = compileCues([
+  '<name>(?:,| is) (?:\\S+ ){1,2}investigational',
+  '(?:^\\W*|\\b(?:for|of|that) )<name> (?:for the treatment of|in combination with|plus)',
+  '(?:brand|trade|proprietary) name,? "?<name>',
+]);
+
+const USAGE_CUE = compileCues([
+  `\\b${anyOf(`sales, launch, commerciali[sz]ation, use, dos(?:es?|ing), efficacy, safety,
+    formulation, trials?, stud(?:y|ies)`)} of ${MODIFIERS}<name>`,
+  `\\b${anyOf(`launch(?:ing)?, commerciali[sz](?:e|ing), to market, evaluating, treated with,
+    FDA approved, called, candidate,?`)} ${MODIFIERS}<name>`,
+  `<name> ${anyOf(`cream, foam, gel, ointment, injection, tablets?, capsules?, nasal spray,
+    inhalation, ophthalmic, [ECSX]R, \\w+-release, oral, label, monotherapy, (?:net )?(?:product )?sales, prescribing, launch,
+    is (?:indicated|approved|being developed), (?:would|will|could) (?:be|become|represent) the first,
+    has an? (?:FDA )?(?:PDUFA|Prescription Drug User)`)}\\b`,
+  '(?:(?:PDUFA|action|goal|target)\\W* date|\\d, 20\\d\\d,?) for <name>',
+  '<name> (?:[A-Z]{2,4} )?(?:PDUFA|Prescription Drug User)',
+  '[®™] \\(<name>',
+  '<name> [a-z]+(?:vec|cel)\\b',
+]);
+
+/** The word names a trial, a disease, a technology, a company or a person. */
+const OTHER_CUE = compileCues([
+  '<name>\\)? (?:Phase \\S+ |pivotal |clinical )*(?:trial|stud[yi])',
+  'Phase [\\dI]\\S* <name>',
+  "<name>(?:'s)? (?:disease|syndrome|vaccine|virus|infection|patient|indication)",
+  '<name> (?:platform|technology|(?:drug )?delivery)',
+  `<name>,? ${anyOf(`Inc\\b, Ltd, LLC, plc, Corp, Lab(?:s|orator), Pharma(?!co), Therapeutics,
+    Bio(?!logic), \\([a-z ]+: , s\\w+holder, (?:has |today |also )?(?:announce|(?:re)?submitted (?:an?|the|its) ),
+    M\\.D, Ph\\.D, Chief, President`)}`,
+  '(?:\\bDr\\.|\\bsaid|partner,?|(?:agreement|collaboration|partnership) with) (?:\\w+ (?:\\w\\. )?)?<name>',
+]);
+
+/** "The Lumiqor® lamp" is no medicine. */
+const AFTER_DETERMINER = /\b(?:the|our|its|proprietary) <name>/i;
+
+function compileCues(cues: string[]): RegExp {
+  return new RegExp(cues.join('|'), 'i');
+}
+
+function getContext(text: string, { startIndex, endIndex }: Span): string {
+  const before = text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex);
+  const after = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
+  return `${before}<name>${after.replace(/^(?: [A-Z]{2,3})?[®™]+/, '')}`;
+}
+
+/** Whether the name at `span` is the subject of an application: "the NDA for X", "the X NDA". */
+export function isApplicationSubject(text: string, span: Span): boolean {
+  return APPLICATION_CUE.test(getContext(text, span));
+}
+
+/** Classifies a word by its spelling and by how the whole of `text` uses it. */
+export function createWordClassifier(text: string, filer: string): (word: string) => WordClass {
+  const getOccurrences = once(() => indexOccurrences(text));
+  const filerWords = foldText(filer).split(' ');
+  return memoize((word: string) => {
+    const key = word.toLowerCase();
+    const shape = filerWords.includes(key) ? null : getNameShape(word);
+    return shape ? classifyWord(text, shape, getOccurrences().get(key) ?? []) : 'other';
+  });
+}
+
+function indexOccurrences(text: string): Map<string, Span[]> {
+  const spansByWord = new Map<string, Span[]>();
+  for (const { 0: word, index } of text.matchAll(WORD)) {
+    const key = word.toLowerCase();
+    const spans = spansByWord.get(key) ?? [];
+    if (spans.length === MAX_OCCURRENCE_COUNT) continue;
+    spans.push({ startIndex: index, endIndex: index + word.length });
+    spansByWord.set(key, spans);
+  }
+  return spansByWord;
+}
+
+/** The more common the spelling, the more evidence a name needs. */
+function classifyWord(text: string, { type, spelling }: NameShape, spans: Span[]): WordClass {
+  if (spelling === 'evident' && type === 'ingredient') return type;
+  const isLowerCase = ({ startIndex, endIndex }: Span): boolean =>
+    !/[A-Z]/.test(text.slice(startIndex, endIndex));
+  if (spelling === 'common' && spans.some(isLowerCase)) return 'other';
+
+  // An excerpt may end within a word.
+  const uses = spans
+    .filter((span) => span.endIndex < text.length)
+    .map((span) => readUse(text, span));
+  const medicineUses = uses.filter((use) => !use.isOther && !use.isPossessive);
+  const isSubject = medicineUses.some((use) => use.isSubject);
+  const isLoneCode = spelling === 'coined' && type === 'code' && spans.length === 1;
+  if (spelling === 'common' || isLoneCode) {
+    return isSubject && medicineUses.some((use) => use.isDefinition) ? type : 'other';
+  }
+  const cueCount = medicineUses.filter((use) => use.isDefinition || use.isUsage).length;
+  const otherCount = uses.filter((use) => use.isOther).length;
+  if (isSubject || cueCount > otherCount) return type;
+  if (otherCount > 0) return 'other';
+  return spelling === 'evident' ? type : 'unknown';
+}
+
+interface WordUse {
+  isSubject: boolean;
+  isDefinition: boolean;
+  isUsage: boolean;
+  isOther: boolean;
+  /** "X's NDA" may be a medicine's or a company's. */
+  isPossessive: boolean;
+}
+
+function readUse(text: string, span: Span): WordUse {
+  const context = getContext(text, span);
+  const isTrademark = /[®™]/.test(text.charAt(span.endIndex)) && !AFTER_DETERMINER.test(context);
+  return {
+    isSubject: APPLICATION_CUE.test(context),
+    isDefinition: isTrademark || isBesideIngredient(context) || DEFINITION_CUE.test(context),
+    isUsage: USAGE_CUE.test(context),
+    isOther: OTHER_CUE.test(context),
+    isPossessive: /<name>(?: and(?: [A-Z]\w+){1,2})?'/.test(context),
+  };
+}
+
+/** "Veltrana (oral veltranib)" and "veltranib (Veltrana)". */
+function isBesideIngredient(context: string): boolean {
+  const words =
+    /(?<=<name> ?\()[a-z][a-z /-]*|\w+(?= \(<name>\))/.exec(context)?.[0].split(/[ /]/) ?? [];
+  return words.some((word) => getNameShape(word)?.type === 'ingredient');
+}

@@ -1,0 +1,37 @@
+import { readDates, readText } from './read-dates';
+
+const readName = (name, otherSentence) =>
+  readDates(`${otherSentence}\nWe await news on ${name}, with a PDUFA date of March 18, 2027.`);
+
+test.each([
+  ['Veltrana', 'Net sales of Veltrana rose.'],
+  ['Veltrana', 'We make Veltrana (oral veltranib).'],
+  ['Veltrana', 'We make Veltrana(R).'],
+  ['oxymorphone', 'We sell oxymorphone tablets.'],
+  ['NVN 204', 'We filed an NDA for NVN 204.'],
+  ['Overture', 'We filed an NDA for Overture (veltranib).'],
+])('recognises %s through "%s"', (name, otherSentence) => {
+  expect(readName(name, otherSentence)).toEqual([`${name} 2027-03-18`]);
+});
+
+test.each([
+  ['Veltrana', 'Costs fell.'],
+  ['VELTRANA', 'The VELTRANA trial ended.'],
+  ['Duchenne', 'We filed an NDA for Duchenne.'],
+  ['Overture', 'We filed an NDA for Overture.'],
+])('does not take %s for a medicine after "%s"', (name, otherSentence) => {
+  expect(readName(name, otherSentence)).toEqual([]);
+});
+
+test('a salt is not a medicine of its own', () => {
+  const text =
+    'We make veltranib HBr (veltranib hydrobromide).\nThe veltranib HBr NDA has a PDUFA date of March 18, 2027.';
+  expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
+});
+
+test('an ingredient without a stem is a synonym of the brand before it', () => {
+  const text = 'The NDA for Veltrana (quorzimin) has a PDUFA date of March 18, 2027.';
+  expect(readText(text).dates).toMatchObject([
+    { names: [{ text: 'Veltrana' }, { text: 'quorzimin' }] },
+  ]);
+});
