@@ -16,7 +16,7 @@ export interface DatePhrase extends Span {
 const TERM_START =
   anyOf(`PDUFA, Prescription Drug Users?[ -]Fee, (?:target(?:ed)? )?action (?:goal )?date,
   (?:user fee )?goal date, user fee (?:action )?date, (?:target review|FDA decision) date,
-  target date(?= for .{0,25}(?:decision|action|review)), (?<=extended (?:the|its) )review(?: period)?`);
+  target date(?= for .{0,25}(?:decision|action|review)), (?<=(?:FDA|agency)\\W* (?:\\w+ ){0,4}extended (?:the|its) )review(?: period)?`);
 const TERM_WORD =
   anyOf(`PDUFA, Prescription Drug, User Fee, Act, VI*, or, FDA, target(?:ed)?, action, goal,
   review, decision, approval(?= goal), response(?= date), dat[ea]`);
@@ -34,13 +34,13 @@ const MAX_LINK_LENGTH = 250;
 const OTHER_EVENT = new RegExp(
   `\\b${anyOf(`meeting, committee, panel, adcomm?, call, conference, fees?, fiscal, launch\\w*, quarter, ended,
     as of, receipt, expir\\w+, (?<!action )letter, (?<!the |target )date, deadline, maturity, (?<!review )period, through, results,
-    trial, hearing, but, while, and (?:we|it|the company|will|expects?|plans?)`)}\\b|, (?:and|we|it) `,
+    trial, hearing, stay, accept(?:ance)?, after, in ${MONTH}, but, while, and (?:we|it|the company|will|expects?|plans?)`)}\\b|, (?:and|we|it) `,
   'i',
 );
 /** The last words before a date that a term has for its own. */
 const LINK_END = new RegExp(
   `${anyOf(`^\\W*(?:(?:expected|anticipated) ?)?(?:on|for|by)?, [:–—],
-    \\b(?:of|as|is|be|remains)(?: now| currently| on| on or (?:about|before))?,
+    \\b(?:of|as|is|be|remains)(?: now| unchanged at| currently| on| on or (?:about|before))?,
     \\b(?:set|scheduled|slated|assigned|established|confirmed|expected|anticipated|occurs?|falls?|on track)(?: by the FDA)? (?:for|as|at|to|on),
     \\b(?:review|act|action|decision|respond|response)\\b.* (?:by|on or before|no later than), ^ for \\S+ on`)} ?$`,
   'i',

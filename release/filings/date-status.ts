@@ -29,9 +29,9 @@ const INVALID_WITHIN =
   /\b(?:would|could|should|might|may be|likely|estimated|projected|originally|initially|previously|had been|not)\b/;
 const EXPECTED_WITHIN = /\b(?:expect|anticipat)/i;
 const CONDITION =
-  /\b(?:if|assuming|subject to|pending|once|upon) (?:\S+ ){0,6}?(?:accept|grant|priority|filed)/i;
+  /\b(?:if|whether|assuming|subject to|pending|once|upon) (?:\S+ ){0,6}?(?:accept|grant|priority|filed)/i;
 const DECIDED_EARLY =
-  /\b(?:(?:approv(?:e[ds]|al)|decision|complete response letter)\b.*|months? |weeks |days )\b(?:ahead of|in advance of|before|prior to|earlier than)\b/i;
+  /\b(?:(?:approv(?:e[ds]|al)|decision|complete response letter)\b.*|months? |weeks |days )\b(?:ahead of|in advance of|(?<!on or )before|prior to|earlier than)\b/i;
 const MISSED =
   /\b(?:not|unable to) (?:\S+ ){0,4}?(?:meet|complete|act|take|make|issue)\b|\b(?:miss|beyond|unlikely)\b/i;
 /** A lawsuit recounts a date that may have moved since. */

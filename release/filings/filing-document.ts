@@ -27,8 +27,8 @@ export interface FilingDocument {
   isExcerpt: boolean;
   sentences: Sentence[];
   findMentions(sentence: string): Mention[];
-  /** Whether `passage` has a coined name that could be an unrecognised medicine. */
-  hasUnknownName(passage: string): boolean;
+  /** Whether `passage` has a medicine in any role, or a coined name that could be one. */
+  hasName(passage: string): boolean;
   findDatePhrases(sentence: string): DatePhrase[];
   /** The first sentences that contain `name`, in any letter case. */
   findSentences(name: string): string[];
@@ -55,8 +55,8 @@ export function createFilingDocument(filing: FilingText): FilingDocument {
     isExcerpt: text.length < MIN_DOCUMENT_LENGTH,
     sentences,
     findMentions: memoize((sentence: string) => findMentions(sentence, classifyWord)),
-    hasUnknownName: (passage) =>
-      (passage.match(WORD) ?? []).some((word) => classifyWord(word) === 'unknown'),
+    hasName: (passage) =>
+      (passage.match(WORD) ?? []).some((word) => classifyWord(word) !== 'other'),
     findDatePhrases: memoize((sentence: string) => findDatePhrases(sentence, filing.filedDate)),
     findSentences: memoize((name: string) => {
       const pattern = new RegExp(escapeRegExp(name), 'i');

@@ -25,7 +25,7 @@ const AFTER_SECONDARY_ROLE = new RegExp(
 );
 /** After another medicine: "X with Y", "X, a prodrug of Y" and "X for patients on Y". */
 const DESCRIPTION_GAPS = [
-  /\bwith $/i,
+  /^(?!.* and ).*\bwith $/i,
   /^[®™)]*(?:,| is) (?:an?|its|our|the company's) (?!.* (?:and|for) )/i,
   /\b(?:patients|adults|children) (?!.* and )[a-z -]*$/,
 ];

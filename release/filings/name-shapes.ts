@@ -68,7 +68,7 @@ const MEDICAL_TERM_PREFIX =
   /^(?:anti|auto|bio|hyper|hypo|immuno|intra|micro|multi|neuro|non|post|pre|radio|sub|top)(?=[a-z]{4})/i;
 /** Words that the dictionary lacks, and that stand where a name can. */
 const NON_MEDICINE_WORD =
-  /^(?:pdufa|fda|ema|maa|ind|[as]?ndas?|s?blas?|nds|nasdaq|adcomm?|europe|european|japan|china|canada|american?|\w+day|january|february|april|june|july|september|october|november|december)$/;
+  /^(?:pdufa|fda|ema|maa|ind|[as]?ndas?|s?blas?|nds|hbr|hcl|nasdaq|adcomm?|europe|european|japan|china|canada|american?|\w+day|january|february|april|june|july|september|october|november|december)$/;
 const MIN_CODE_LENGTH = 3;
 const MIN_NAME_LENGTH = 5;
 

@@ -128,7 +128,7 @@ function isBackground(document: FilingDocument, sentence: string, subject: Menti
   const isOfOtherMedicine =
     mentions.length > 0
       ? !mentions.some((mention) => areSynonyms(document, subject, mention))
-      : document.hasUnknownName(sentence.trim().split(' ', 1).join());
+      : document.hasName(sentence.trim().split(' ', 1).join());
   const isOfReview =
     mentions.some((mention) => mention.isApplicationSubject) ||
     REVIEW.test(sentence) ||

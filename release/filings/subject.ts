@@ -155,8 +155,8 @@ function findAttachedMention(text: string, mentions: Mention[], span: Span): Men
   );
 }
 
-/** An extension continues the review whose date came before it. */
+/** An outcome or an extension continues the review whose date came before it. */
 function isOtherReview(phrase: Phrase, other: DatePhrase): boolean {
-  if ('outcome' in phrase) return true;
+  if ('outcome' in phrase) return false;
   return other.date !== phrase.date && !(phrase.isExtension && isExtensionOf(phrase, other.date));
 }

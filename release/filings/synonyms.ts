@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import { foldText } from '@/models/text-folding';
 
 import type { FilingDocument } from './filing-document';
-import type { Mention } from './read-mention';
+import type { Mention } from './mentions';
 import { NAME_TYPES, type MedicineName } from './statement';
 
 /** Adds the code, ingredient or brand that `document` puts beside one of `names`, if it is unique. */

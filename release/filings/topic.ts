@@ -27,7 +27,12 @@ const APPLICATION_OBJECTS = [
     'i',
   ),
 ];
-const OWN_PARENTHESIS = /^[®™]?(?: \()?[^()]*\)/;
+/** After a medicine, a parenthesis, a companion and a name such as "from Aldane" are no second one. */
+const DETAILS = new RegExp(
+  anyOf(`(?:^|\\()[^()]*\\), \\b(?:combination with|plus|versus|(?:refractory|intolerant) to) \\S+,
+    \\b(?:with|from|by|in|at|to)(?: the)?(?: [A-Z][\\w-]+)+`),
+  'g',
+);
 const FURTHER_APPLICATION = new RegExp(
   `\\b(?:another|second|separate|additional) (?:\\S+ ){0,3}?${APPLICATION}|^\\W*(?:additionally|separately)`,
   'i',
@@ -43,16 +48,17 @@ export function readTopic(document: FilingDocument, sentence: string, span?: Spa
   );
   const subjectIndex = mentions.findIndex((mention) => mention.isApplicationSubject);
   const [first, ...others] = mentions.slice(Math.max(0, subjectIndex));
-  if (!first) return hasUnnamedProduct(document, text) ? 'ambiguous' : 'none';
+  if (!first) return hasOtherProduct(document, text) ? 'ambiguous' : 'none';
 
+  const gaps = [first, ...others]
+    .map((mention, index) =>
+      sentence.slice(mention.endIndex, others[index]?.startIndex ?? endIndex),
+    )
+    .map((gap) => gap.replace(DETAILS, ''));
   const isSole =
     others.every((other) => areSynonyms(document, first, other)) &&
     !isListed(first, sentenceMentions, sentence) &&
-    (first.isApplicationSubject ||
-      !hasUnnamedProduct(
-        document,
-        sentence.slice(first.endIndex, endIndex).replace(OWN_PARENTHESIS, ''),
-      ));
+    (first.isApplicationSubject || !gaps.some((gap) => hasOtherProduct(document, gap)));
   return isSole ? first : 'ambiguous';
 }
 
@@ -65,10 +71,10 @@ export function areSynonyms(document: FilingDocument, first: Mention, second: Me
   );
 }
 
-function hasUnnamedProduct(document: FilingDocument, text: string): boolean {
+function hasOtherProduct(document: FilingDocument, text: string): boolean {
   const objects = APPLICATION_OBJECTS.flatMap((pattern) => pattern.exec(text)?.[0] ?? []);
   return (
-    document.hasUnknownName(text) ||
+    document.hasName(text) ||
     DESCRIBED_PRODUCT.test(text) ||
     FURTHER_APPLICATION.test(text) ||
     !objects.every(isConditionWord)

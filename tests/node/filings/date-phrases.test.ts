@@ -23,6 +23,12 @@ test.each([
   ['a day that an excerpt may have cut', 'The PDUFA date is March 1'],
   ["another clause's date", 'The FDA set a PDUFA date, and the vote is set for March 18, 2027.'],
   ["a meeting's date before the term", 'Panel on March 1, 2027 PDUFA date to follow'],
+  ['the date of acceptance', 'Under PDUFA, the decision to accept it is due by October 30, 2026.'],
+  [
+    'a day after a vague date',
+    'The PDUFA date is in April and the vote is set for March 18, 2027.',
+  ],
+  ["another regulator's date", 'The EMA extended its review of the application to March 18, 2027.'],
   ['a hypothetical date', 'The PDUFA date would be March 18, 2027.'],
   ['a date that FDA will miss', 'The PDUFA date of March 18, 2027 will not be met.'],
   ['a date that is unlikely to hold', 'Action is unlikely by the PDUFA date of March 18, 2027.'],

@@ -35,3 +35,9 @@ test('an ingredient without a stem is a synonym of the brand before it', () => {
     { names: [{ text: 'Veltrana' }, { text: 'quorzimin' }] },
   ]);
 });
+
+test('a dosage form is not a medicine of its own', () => {
+  const text =
+    'We sell Veltrana® Depot (veltranib).\nThe Veltrana Depot NDA has a PDUFA date of March 18, 2027.';
+  expect(readDates(text)).not.toContain('Depot 2027-03-18');
+});

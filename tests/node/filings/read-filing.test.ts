@@ -194,6 +194,10 @@ test.each([
     'a review that then ended',
     `${ACCEPTED} In August 2026, we received a complete response letter for veltranib.`,
   ],
+  [
+    'a review that ended in the next sentence',
+    `${ACCEPTED} In August 2026, the FDA issued a complete response letter.`,
+  ],
   ['a review that FDA then approved', `${ACCEPTED} In August, the FDA approved the NDA.`],
   [
     "a device's trademark",

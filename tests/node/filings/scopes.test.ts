@@ -14,6 +14,14 @@ test.each([
 
 test.each([
   ['two applications', `${FILED}\nWe filed a BLA for quorzelimab.\n${FILLER}${DATED}`],
+  [
+    'an example beside the date',
+    `${FILED} Others, including quorzelimab, have a PDUFA date of March 18, 2027.`,
+  ],
+  [
+    'a second medicine after "with"',
+    'We like veltranib and did well with quorzelimab, and the PDUFA date is March 18, 2027.',
+  ],
   ['only a foreign application', `We filed an NDA for veltranib in Japan.\n${FILLER}${DATED}`],
   [
     'a passing mention',
