@@ -4,27 +4,27 @@ import uniq from 'lodash/uniq';
 
 import { containsCompany, listCompanies } from './companies';
 import type { FilingDocument } from './filing-document';
-import { LEAD_LENGTH, type Sentence } from './filing-text';
+import { LEAD_LENGTH } from './filing-text';
 import { isSameMedicine } from './mentions';
 import type { MedicineName } from './statement';
 
 export const COMPETITION =
-  /\bcompet(?:e|es|ing|itors?|ition|itive (?:landscape|products?))\b|\bentry of\b|\baware (?:of|that)\b|\benter the (?:\S+ )?market\b|\bother (?:companies|manufacturers)\b|(?<!with )\b(?:additional|other|several|\d+) (?:\S+ ){0,2}?(?:therapies|agents)\b/i;
+  /\bcompet(?:e|es|ing|itors?|ition|itive (?:landscape|products?))\b|\bentry of\b|\baware (?:of|that)\b|\benter the (?:\S+ )?market\b|\bother (?:companies|manufacturers)\b|(?<!with |over |to )\b(?:additional|other|several|\d+) (?:\S+ ){0,2}?(?:therapies|agents)\b/i;
 export const PARTNERSHIP =
-  /\b(?:partner|collaborat|licens(?:ee|or|ed|ing(?! app))|(?:license|development|distribution|promotion|commerciali[sz]ation) agreement|royalt|milestone payment|alliance|subsidiar)/i;
+  /\b(?:partner|collaborat|licens(?:ee|or|ed|ing(?! app))|(?:license|development|distribution|promotion|commerciali[sz]ation) agreement|royalt|milestone payment|alliance|merger|subsidiar)/i;
 /** In lower case, "the company" may be whichever was named last. */
-const FIRST_PERSON = /\b(?:[Ww]e|[Oo]ur|[Tt]he Company|[Tt]he company and)\b/;
+const FIRST_PERSON = /\b(?:[Ww]e|[Oo]ur|[Tt]he (?:Company|Registrant|company and))\b/;
 const JOINT_AUTHORS = /(?:\S+ ){1,4}and (?:\S+ ){1,4}announced(?!.*settle)/;
-const FORM_8K_HEADING = /^ ?(?:CURRENT REPORT|I(?:tem|TEM) [78]\.01)\b/m;
+const FORM_8K_HEADING = /^ ?(?:CURRENT REPORT|I(?:tem|TEM) \d\.0\d)\b/m;
 const ANNOUNCEMENT =
-  /\btoday (?:announce|report|provide)|\b(?:announce|report)\w+ today\b|: ?[A-Z]{2,5}\),? (?:announce|report)/;
+  /\btoday (?:announce|report|provide)|\b(?:announce|report)\w+ today\b| (?:Announces|ANNOUNCES|Reports(?! on)|REPORTS) |: ?[A-Z]{2,5}\),? (?:announce|report)/;
+/** An announcement dwells on its author's medicines, so this many sentences on one count as a claim. */
+const SENTENCES_PER_CLAIM = 3;
 
-export function listOtherCompanies(
-  { filer }: FilingDocument,
-  text: string,
-  names: MedicineName[],
-): string[] {
-  return listCompanies(text, names).filter((company) => !containsCompany(company, filer));
+export function listOtherCompanies(document: FilingDocument, text: string): string[] {
+  return listCompanies(text).filter(
+    (name) => !containsCompany(name, document.filer) && document.findMentions(name).length === 0,
+  );
 }
 
 export function refersToFiler({ filer }: FilingDocument, text: string): boolean {
@@ -39,10 +39,8 @@ export function isPartner(document: FilingDocument, company: string): boolean {
     .some((sentence) => {
       const [authors = ''] = JOINT_AUTHORS.exec(sentence) ?? [];
       if (authors.includes(company) && refersToFiler(document, authors)) return true;
-      return (
-        PARTNERSHIP.test(sentence) &&
-        (isOwnAnnouncement(document) || refersToFiler(document, sentence))
-      );
+      if (!PARTNERSHIP.test(sentence)) return false;
+      return isOwnAnnouncement(document) || refersToFiler(document, sentence);
     });
 }
 
@@ -55,10 +53,10 @@ export function isClaimedByDocument(document: FilingDocument, names: MedicineNam
   return claimCount > competitorCount || (competitorCount === 0 && isOwnAnnouncement(document));
 }
 
-function namesCompetitor(document: FilingDocument, text: string, names: MedicineName[]): boolean {
+function namesCompetitor(document: FilingDocument, text: string): boolean {
   return (
     COMPETITION.test(text) ||
-    listOtherCompanies(document, text, names).some((company) => !isPartner(document, company))
+    listOtherCompanies(document, text).some((company) => !isPartner(document, company))
   );
 }
 
@@ -68,24 +66,24 @@ function countOwnerSentences(
 ): { claimCount: number; competitorCount: number } {
   const [competitorSentences, otherSentences] = partition(
     uniq(names.flatMap(({ text }) => document.findSentences(text))),
-    (sentence) => namesCompetitor(document, sentence, names),
+    (sentence) => namesCompetitor(document, sentence),
   );
   const claims = otherSentences.filter((sentence) => refersToFiler(document, sentence));
-  return { claimCount: claims.length, competitorCount: competitorSentences.length };
+  const impliedCount = Math.floor(otherSentences.length / SENTENCES_PER_CLAIM);
+  const claimCount = Math.max(claims.length, isOwnAnnouncement(document) ? impliedCount : 0);
+  return { claimCount, competitorCount: competitorSentences.length };
 }
 
 /** The body of an 8-K, or a press release by the filer. Slides and periodic reports are neither. */
 function isOwnAnnouncement(document: FilingDocument): boolean {
-  return (
-    FORM_8K_HEADING.test(document.text.slice(0, LEAD_LENGTH)) || findLead(document) !== undefined
-  );
+  return FORM_8K_HEADING.test(document.text.slice(0, LEAD_LENGTH)) || getLead(document) !== '';
 }
 
-/** The sentence in which the filer announces its news. */
-function findLead({ sentences, filer }: FilingDocument): Sentence | undefined {
-  return takeWhile(sentences, ({ startIndex }) => startIndex < LEAD_LENGTH).find(
-    ({ text }) => ANNOUNCEMENT.test(text) && containsCompany(text, filer),
-  );
+/** The opening sentences in which the filer announces its news. Empty if there are none. */
+function getLead({ sentences, filer }: FilingDocument): string {
+  const opening = takeWhile(sentences, ({ startIndex }) => startIndex < LEAD_LENGTH);
+  const leads = opening.map(({ text }) => text).filter((text) => ANNOUNCEMENT.test(text));
+  return leads.filter((text) => containsCompany(text, filer)).join(' ');
 }
 
 /** An announcement has no section on competitors, so there a claim outweighs the neighbouring text. */
@@ -94,11 +92,11 @@ export function isAnnouncedMedicine(
   passage: string,
   names: MedicineName[],
 ): boolean {
-  const lead = findLead(document)?.text ?? '';
+  const lead = getLead(document);
   if (!isOwnAnnouncement(document) || COMPETITION.test(`${lead} ${passage}`)) return false;
   const isInLead = document
     .findMentions(lead)
     .some((mention) => mention.isApplicationSubject && isSameMedicine(mention, { names }));
   const { claimCount, competitorCount } = countOwnerSentences(document, names);
-  return isInLead || (claimCount > competitorCount && !namesCompetitor(document, passage, names));
+  return isInLead || (claimCount > competitorCount && !namesCompetitor(document, passage));
 }

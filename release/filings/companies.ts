@@ -1,26 +1,24 @@
 import { getCompanyKey } from '@/models/company';
-import { foldText } from '@/models/text-folding';
 
-import type { MedicineName } from './statement';
+import { MONTH } from './filing-date';
 
 const MAX_NAME_WORD_COUNT = 3;
 const NAME = '\\b((?:[A-Z][A-Za-z&-]+ ){0,2}[A-Z][A-Za-z&-]+)';
 const COMPANY_ROLES = [
-  `${NAME}(?:,? (?:Inc|Incorporated|Ltd|LLC|plc))?\\.?(?: \\([^)]*\\))?,? (?:has |have |had |recently |also |who )*(?:announced|(?:re)?submitted|filed|reported|released|disclosed|initiated|completed|received|launche[ds]|obtains|markets|is (?:developing|conducting|evaluating|seeking)|anticipates|expects|plans|whose)\\b`,
+  `(?<! in )${NAME}(?:,? (?:Inc|Incorporated|Ltd|LLC|plc))?\\.?(?: \\([^)]*\\))?,? (?:has |have |had |recently |also |who )*(?:announced|(?:re)?submitted|filed|reported|released|disclosed|initiated|completed|received|launche[ds]|obtains|markets|is (?:developing|conducting|evaluating|seeking)|anticipates|expects|plans|whose)\\b`,
   `${NAME}'s?[ "](?![Dd]isease|[Ss]yndrome|[Aa]taxia|[Ll]ymphoma)`,
   `(?:developed|marketed|submitted|filed|sponsored|development|approval) by ${NAME}`,
   `${NAME},? (?:Therapeutics|Pharmaceuticals|Pharma|Biosciences|Inc|Ltd|plc)\\b`,
 ].map((pattern) => new RegExp(pattern, 'g'));
-const NON_COMPANY =
-  /\b(?:FDA|EMA|CHMP|NMPA|s?NDA|s?BLA|MAA|PDUFA|European|Administration|Agency|Committee|Board|Society|Association|Japan|China|Canada|Enrollment|Division|Application|Company|Registrant|We|It|The$|Recently|Successfully|Today|Also|Previously)\b/;
+const NON_COMPANY = new RegExp(
+  `\\b(?:${MONTH}$|[A-Z]+s$|FDA|EMA|CHMP|NMPA|s?NDA|s?BLA|MAA|PDUFA|European|Administration|Agency|Committee|Board|Society|Association|Japan|China|Canada|Enrollment|Division|Application|Company|Registrant|We|It|The$|Recently|Successfully|Today|Also|Previously)\\b`,
+);
 
 /** The capitalised names that act or own something in `text`. */
-export function listCompanies(text: string, medicineNames: MedicineName[]): string[] {
-  const isMedicine = (name: string): boolean =>
-    medicineNames.some((medicine) => foldText(name).includes(foldText(medicine.text)));
+export function listCompanies(text: string): string[] {
   return COMPANY_ROLES.flatMap((role) => [...text.matchAll(role)])
     .map(([, name = '']) => name)
-    .filter((name) => !NON_COMPANY.test(name) && !isMedicine(name));
+    .filter((name) => !NON_COMPANY.test(name));
 }
 
 export function containsCompany(text: string, company: string): boolean {

@@ -16,44 +16,44 @@ export interface DatePhrase extends Span {
 const TERM_START =
   anyOf(`PDUFA, Prescription Drug Users?[ -]Fee, (?:target(?:ed)? )?action (?:goal )?date,
   (?:user fee )?goal date, user fee (?:action )?date, (?:target review|FDA decision) date,
-  target date(?= for .{0,25}(?:decision|action|review)), (?<=(?:FDA|agency)\\W* (?:\\w+ ){0,4}extended (?:the|its) )review(?: period)?`);
+  target date(?=.{0,40} (?:decision|act|action|review)\\b),
+  (?<=(?:FDA|agency)\\W* (?:\\w+ ){0,4}(?:extend|complet)\\w+ (?:the|its) (?:\\w+ )?)review(?: period)?`);
 const TERM_WORD =
   anyOf(`PDUFA, Prescription Drug, User Fee, Act, VI*, or, FDA, target(?:ed)?, action, goal,
-  review, decision, approval(?= goal), response(?= date), dat[ea]`);
+  review, decision, approval(?= goal), response(?= date), dat[ea], deadline`);
 const TERM = new RegExp(`\\b${TERM_START}(?:[\\s()"'*,-]+${TERM_WORD}\\b)*[)"]*`, 'gi');
 const US_REVIEW = new RegExp(
-  `PDUFA|User[ -]Fee|target(?:ed)? action|Agency|${AGENCY}|${APPLICATION}`,
+  `PDUFA|User[ -]Fee|target(?:ed)? action|^The (?:\\w+ )?(?:goal|action) date|Agency|${AGENCY}|${APPLICATION}`,
   'i',
 );
 const ANY_DATE = new RegExp(DATE, 'gi');
 const YEAR_OF_EVENT = new RegExp(`(?<=(?:\\bin|\\bof|${MONTH}|\\d,) )20\\d\\d\\b|20\\d\\d$`, 'gi');
-const WEEKDAY = /\b(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day,? $/;
+const WEEKDAY = /\b(?:this |next )?(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day,? $/;
 
-const MAX_LINK_LENGTH = 250;
 /** Between a term and a date, such a word has the date for itself. */
 const OTHER_EVENT = new RegExp(
   `\\b${anyOf(`meeting, committee, panel, adcomm?, call, conference, fees?, fiscal, launch\\w*, quarter, ended,
-    as of, receipt, expir\\w+, (?<!action )letter, (?<!the |target )date, deadline, maturity, (?<!review )period, through, results,
-    trial, hearing, stay, accept(?:ance)?, after, in ${MONTH}, but, while, and (?:we|it|the company|will|expects?|plans?)`)}\\b|, (?:and|we|it) `,
+    as of, receipt, expir\\w+, (?<!action )letter, (?<!the |target )date, (?<!FDA's )deadline, maturity, (?<!review |extension )period, through, results,
+    trial, hearing, stay, IND, accept(?:ance)?, after, (?<!ed )in ${MONTH}, but, while, and (?:we|it|the company|will|expects?|plans?)`)}\\b|, (?:and|we|it) `,
   'i',
 );
 /** The last words before a date that a term has for its own. */
 const LINK_END = new RegExp(
-  `${anyOf(`^\\W*(?:(?:expected|anticipated) ?)?(?:on|for|by)?, [:–—],
-    \\b(?:of|as|is|be|remains)(?: now| unchanged at| currently| on| on or (?:about|before))?,
+  `${anyOf(`^\\W*(?:(?:expected|anticipated) ?)?(?:on|for|by|at)?, [:–—], on or (?:about|before), has until,
+    \\b(?:of|as|is|be|remains)(?: now| unchanged at| currently| on)?,
     \\b(?:set|scheduled|slated|assigned|established|confirmed|expected|anticipated|occurs?|falls?|on track)(?: by the FDA)? (?:for|as|at|to|on),
-    \\b(?:review|act|action|decision|respond|response)\\b.* (?:by|on or before|no later than), ^ for \\S+ on`)} ?$`,
+    \\b(?:review|act|action|decision|respond|response)\\b.* (?:by|no later than), ^ for \\S+ on`)} ?$`,
   'i',
 );
 /** The words between a date and the term after it: "… as the new PDUFA date". */
 const REVERSE_LINK = new RegExp(
-  `^(?:,(?= the| which| under))?(?: ${anyOf('has, been, set, assigned, established, under, by, as, which, is, the, its, our, new, FDA')})* \\(?(?:the )?"?$`,
+  `^(?:,(?= the| which| under))?(?: ${anyOf('has, been, set, assigned, established, under, by, as, which, is, the, its, our, new, FDA, U\\.S\\.')})* \\(?(?:the )?"?$`,
   'i',
 );
 const OWN_TIME = new RegExp(`^\\W*(?:(?:of|is|in|on|set for) )?(?:${MONTH}\\b|Q\\d|\\d)`);
 /** An event this near before a date has it for itself, unless the date starts a noun phrase. */
 const EVENT_LENGTH = 30;
-const NEW_NOUN_PHRASE = /\b(?:an?|and|the|its|our) $/;
+const NEW_NOUN_PHRASE = /^ ?$|\b(?:an?|and|the|its|our) $/;
 
 /** An extension of the review, and not of a study, a label or a half-life. */
 export const REVIEW_EXTENSION = new RegExp(
@@ -62,7 +62,7 @@ export const REVIEW_EXTENSION = new RegExp(
 );
 const MOVE = new RegExp(`\\b${MOVE_VERB}\\b|\\bfrom (?:the \\w+ date of )?${DATE}`, 'i');
 const MOVE_BEFORE_TERM = new RegExp(
-  `\\b${MOVE_VERB} (?:(?!following|after|until|beyond|past|from|in )\\S+ ){0,6}\\(?$`,
+  `\\b(?:${MOVE_VERB}|updated(?= the)) (?:(?!following|after|until|beyond|past|from|in )\\S+ ){0,6}\\(?$`,
   'i',
 );
 const FORMER_DATE = new RegExp(`\\b(?:from (?:the .{0,30}date of )?|of )(${DATE})`, 'i');
@@ -115,10 +115,7 @@ function linkToPreviousTerm(sentence: string, term: Span, day: Span): DateLink |
     (MOVE.test(link) || MOVE_BEFORE_TERM.test(sentence.slice(0, term.startIndex)));
   const words = isMove ? link.replace(FORMER_DATE, '') : link;
   const isLinked =
-    link.length <= MAX_LINK_LENGTH &&
-    (isMove || LINK_END.test(link)) &&
-    !OTHER_EVENT.test(words) &&
-    words.search(ANY_DATE) === -1;
+    (isMove || LINK_END.test(link)) && !OTHER_EVENT.test(words) && words.search(ANY_DATE) === -1;
   if (!isLinked) return null;
   const formerDay = FORMER_DATE.exec(link)?.[1];
   return { startIndex: term.startIndex, endIndex: day.endIndex, isMove, formerDay };
@@ -126,10 +123,11 @@ function linkToPreviousTerm(sentence: string, term: Span, day: Span): DateLink |
 
 function linkToNextTerm(sentence: string, day: Span, term: Span): DateLink | null {
   const before = sentence.slice(0, day.startIndex).slice(-EVENT_LENGTH);
-  const isLinked =
-    REVERSE_LINK.test(sentence.slice(day.endIndex, term.startIndex)) &&
-    !OWN_TIME.test(sentence.slice(term.endIndex)) &&
-    (NEW_NOUN_PHRASE.test(before) || !OTHER_EVENT.test(before));
+  const link = sentence.slice(day.endIndex, term.startIndex);
+  if (OWN_TIME.test(sentence.slice(term.endIndex))) return null;
+  const isLinked = NEW_NOUN_PHRASE.test(before)
+    ? REVERSE_LINK.test(link.replace(/^(?:[,:]| [-–—])/, ''))
+    : REVERSE_LINK.test(link) && !OTHER_EVENT.test(before);
   return isLinked ? { startIndex: day.startIndex, endIndex: term.endIndex, isMove: false } : null;
 }
 

@@ -17,19 +17,19 @@ const FORMER_BEFORE = new RegExp(
 const FILLER = `(?: ${anyOf('an?, the, that, FDA, new, target, to, receive, have, for')})*`;
 const RESULT = `(?:\\S+ ){0,2}?${anyOf('result, set, assign, have, be\\b, lead, mean, receive, give, put, extend, move')}\\w*(?: \\S+){0,4}`;
 const HOPED_BEFORE = new RegExp(
-  `\\b(?:${anyOf('potential, possible, estimated?, assum\\w+, likely, targeting, hope\\w*')}${FILLER}|` +
+  `\\b(?:${anyOf('potential, possible, estimated?, assum\\w+, likely, hope\\w*')}${FILLER}|` +
     `${anyOf('would, could, should, might, may(?! \\d), expect\\w*(?: \\S+){0,2} to')} ${RESULT}) \\(?$`,
   'i',
 );
 const EXPECTED_BEFORE = new RegExp(
-  `\\b(?:(?:expect|anticipat|project)\\w*${FILLER}|will ${RESULT}) \\(?$`,
+  `\\b(?:(?<!continues? to )(?:expect|anticipat|project|targeting)\\w*${FILLER}|will ${RESULT}) \\(?$`,
   'i',
 );
 const INVALID_WITHIN =
   /\b(?:would|could|should|might|may be|likely|estimated|projected|originally|initially|previously|had been|not)\b/;
 const EXPECTED_WITHIN = /\b(?:expect|anticipat)/i;
 const CONDITION =
-  /\b(?:if|whether|assuming|subject to|pending|once|upon) (?:\S+ ){0,6}?(?:accept|grant|priority|filed)/i;
+  /\b(?:if|whether|assuming|subject to|(?<!the |our |its )pending|once|upon) (?:\S+ ){0,6}?(?:accept|grant|priority|filed)/i;
 const DECIDED_EARLY =
   /\b(?:(?:approv(?:e[ds]|al)|decision|complete response letter)\b.*|months? |weeks |days )\b(?:ahead of|in advance of|(?<!on or )before|prior to|earlier than)\b/i;
 const MISSED =

@@ -27,8 +27,8 @@ export interface FilingDocument {
   isExcerpt: boolean;
   sentences: Sentence[];
   findMentions(sentence: string): Mention[];
-  /** Whether `passage` has a medicine in any role, or a coined name that could be one. */
-  hasName(passage: string): boolean;
+  /** The medicines of `passage` in any role, and the coined names that could be one. */
+  listNames(passage: string): string[];
   findDatePhrases(sentence: string): DatePhrase[];
   /** The first sentences that contain `name`, in any letter case. */
   findSentences(name: string): string[];
@@ -55,8 +55,8 @@ export function createFilingDocument(filing: FilingText): FilingDocument {
     isExcerpt: text.length < MIN_DOCUMENT_LENGTH,
     sentences,
     findMentions: memoize((sentence: string) => findMentions(sentence, classifyWord)),
-    hasName: (passage) =>
-      (passage.match(WORD) ?? []).some((word) => classifyWord(word) !== 'other'),
+    listNames: (passage) =>
+      (passage.match(WORD) ?? []).filter((word) => classifyWord(word) !== 'other'),
     findDatePhrases: memoize((sentence: string) => findDatePhrases(sentence, filing.filedDate)),
     findSentences: memoize((name: string) => {
       const pattern = new RegExp(escapeRegExp(name), 'i');

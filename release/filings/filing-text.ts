@@ -15,8 +15,9 @@ const DOUBLE_QUOTE = /[“”„‟«»\u0093\u0094]|``|''|‘‘|’’/g;
 const SINGLE_QUOTE = /[‘’`´ʼ\u0091\u0092]/g;
 const TRADEMARK_SIGN = /\s?(?:[®™]|\((?:R|TM|r|tm)\))|(?<=[a-z]|[A-Z]{4})TM\b| TM\b/g;
 
-/** A slide's symbol font may turn a bullet into "o" or "?". */
-const BULLET = /[•●◦▪■·∙○➢►✓❑§\uE000-\uF8FF]|(?: o |\?)(?=[A-Z])|[-–—−] [-–—−] /;
+/** A slide's symbol font may turn a bullet into "o" or "?". A dateline's dash starts a paragraph too. */
+const BULLET =
+  /[•●◦▪■·∙○➢►✓❑§\uE000-\uF8FF]|(?: o |\?)(?=[A-Z])|[-–—−] [-–—−] | ~ (?=[~A-Z])|(?<=WIRE\)|wire\/|, 20\d\d) ?(?:--|[–—])(?= ?[A-Z])/;
 const SENTENCE_END =
   /(?<=[.!?]"?)(?<!\b(?:[A-Z]|Inc|Ltd|Corp|Co|Dr|Mr|Ms|St|No|vs|[ap]\.m|e\.g|i\.e)\.) (?=[A-Z"(–—-]|(?<![A-Z][a-z]{2,3}\. )\d{1,3} [A-Z])/;
 export const PARAGRAPH_BOUNDARY = new RegExp(`\\n|${BULLET.source}`);
@@ -30,6 +31,7 @@ export interface Sentence extends Span {
   text: string;
   /** False after a line break or a bullet. */
   continuesParagraph: boolean;
+  isListItem: boolean;
 }
 
 /** One paragraph for each block. A streaming parser, because an annual report has megabytes of markup. */
@@ -67,7 +69,7 @@ export function normaliseFilingText(text: string): string {
 /** An excerpt that starts or ends within a word may have lost part of a name or of a day. */
 export function elideTruncatedWords(text: string): string {
   const isExcerpt = /^ ?[a-z]/.test(text) || /[^.;\d\n]$/.test(text.slice(-1));
-  const elidedText = isExcerpt ? text.replace(/^(?![A-Z][a-z]|\W )\S*/, '…') : text;
+  const elidedText = isExcerpt ? text.replace(/^ \w+\)|^(?![A-Z][a-z]|\W )\S*/, '…') : text;
   return elidedText.replace(/ \d$/, ' …');
 }
 
@@ -76,11 +78,14 @@ export function splitSentences(text: string): Sentence[] {
   const sentences: Sentence[] = [];
   let startIndex = 0;
   let continuesParagraph = false;
+  let isListItem = false;
   for (const boundary of `${text}\n`.matchAll(SENTENCE_BOUNDARY)) {
     const endIndex = boundary.index;
     const sentenceText = text.slice(startIndex, endIndex);
     if (sentenceText.trim()) {
-      sentences.push({ text: sentenceText, startIndex, endIndex, continuesParagraph });
+      const gap = text.slice(sentences.at(-1)?.endIndex, startIndex + 1);
+      if (!continuesParagraph) isListItem = BULLET.test(gap);
+      sentences.push({ text: sentenceText, startIndex, endIndex, continuesParagraph, isListItem });
     }
     startIndex = endIndex + boundary[0].length;
     continuesParagraph = boundary[1] === undefined;

@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
+import union from 'lodash/union';
 
 import { foldText } from '@/models/text-folding';
 
@@ -22,36 +23,39 @@ const MAX_OCCURRENCE_COUNT = 40;
 
 const MODIFIERS = `(?:${anyOf(`the, its, our, an?, \\w+'s, investigational, lead, product, drug,
   candidate, novel, oral, topical, subcutaneous, intravenous, intranasal, inhaled, SC, I\\.?V\\.?,
-  once[ -]\\w+, low-dose, use of`)},? ){0,5}`;
+  new, once[ -]\\w+, \\w+-(?:dose|release|acting), (?:use|formulation|combination) of`)},? ){0,5}`;
 const REVIEW_WORDS = `(?:${anyOf(`and MAA, was, has been, accepted, filed, submitted, for, under,
   priority, review, by, to, with, the, U\\.S\\., Food and Drug Administration, \\W*FDA\\W*`)} )*`;
 
 const APPLICATION_CUE = compileCues([
-  `${APPLICATION}["')]* ${REVIEW_WORDS}(?:for|of|relating to|seeking) ${MODIFIERS}<name>`,
+  `${APPLICATION}["')]* ${REVIEW_WORDS}(?:for|of|relating to|seeking|to (?:market|approve|switch|expand)) ${MODIFIERS}<name>`,
   `${anyOf(`approval (?:of|for|to market), review (?:of|period for), acceptance (?:of|for),
     response(?: letter)? (?:for|regarding),
     priority review (?:granted |status |designation )?(?:for|to), expand the use of`)} ${MODIFIERS}<name>`,
   `<name>\\)?(?:'s)? (?:${anyOf(`[ECSX]R, U\\.S\\., 505\\(b\\)\\(2\\), supplemental, new drug,
-    biologics? licen[sc]e`)} )*(?:s?NDA|s?BLA|resubmission|(?<=(?:drug|licen[sc]e) )application|label expansion)`,
+    biologics? licen[sc]e`)} )*(?:s?NDA|s?BLA|resubmission|(?:(?<=(?:drug|licen[sc]e) )|marketing )application|label expansion)`,
   `<name>\\)? (?:is |remains )?(?:currently )?under (?:\\S+ ){0,2}review`,
 ]);
 
+/** Weaker than an application's cue, since a date may be "for" a trial or a company. */
+const DATE_CUE = /(?:PDUFA|action|goal|target)\W* date(?:(?: \S+){1,5} 20\d\d,?)? for <name>/i;
+
 const DEFINITION_CUE = compileCues([
-  '<name>(?:,| is) (?:\\S+ ){1,2}investigational',
+  '<name>(?:,| is) (?:(?:\\S+ ){1,2}investigational|(?:our|its) (?:\\S+ ){1,3}candidate)',
   '(?:^\\W*|\\b(?:for|of|that) )<name> (?:for the treatment of|in combination with|plus)',
   '(?:brand|trade|proprietary) name,? "?<name>',
 ]);
 
 const USAGE_CUE = compileCues([
+  DATE_CUE.source,
   `\\b${anyOf(`sales, launch, commerciali[sz]ation, use, dos(?:es?|ing), efficacy, safety,
-    formulation, trials?, stud(?:y|ies)`)} of ${MODIFIERS}<name>`,
+    formulation, adoption, availability, trials?, stud(?:y|ies)`)} of ${MODIFIERS}<name>`,
   `\\b${anyOf(`launch(?:ing)?, commerciali[sz](?:e|ing), to market, evaluating, treated with,
     FDA approved, called, candidate,?`)} ${MODIFIERS}<name>`,
   `<name> ${anyOf(`cream, foam, gel, ointment, injection, tablets?, capsules?, nasal spray,
-    inhalation, ophthalmic, [ECSX]R, \\w+-release, oral, label, monotherapy, (?:net )?(?:product )?sales, prescribing, launch,
+    inhalation, ophthalmic, [ECSX]R, \\w+-release, oral, label, for the treatment, monotherapy, (?:net )?(?:product )?(?:sales|revenues?), prescri\\w+, launch,
     is (?:indicated|approved|being developed), (?:would|will|could) (?:be|become|represent) the first,
     has an? (?:FDA )?(?:PDUFA|Prescription Drug User)`)}\\b`,
-  '(?:(?:PDUFA|action|goal|target)\\W* date|\\d, 20\\d\\d,?) for <name>',
   '<name> (?:[A-Z]{2,4} )?(?:PDUFA|Prescription Drug User)',
   '[®™] \\(<name>',
   '<name> [a-z]+(?:vec|cel)\\b',
@@ -71,6 +75,8 @@ const OTHER_CUE = compileCues([
 
 /** "The Lumiqor® lamp" is no medicine. */
 const AFTER_DETERMINER = /\b(?:the|our|its|proprietary) <name>/i;
+/** "X's NDA" may be a medicine's or a company's, unless X is in capitals. */
+const POSSESSIVE = /^[a-z](?: and(?: [A-Z]\w+){1,2})?'/;
 
 function compileCues(cues: string[]): RegExp {
   return new RegExp(cues.join('|'), 'i');
@@ -118,46 +124,30 @@ function classifyWord(text: string, { type, spelling }: NameShape, spans: Span[]
   if (spelling === 'common' && spans.some(isLowerCase)) return 'other';
 
   // An excerpt may end within a word.
-  const uses = spans
-    .filter((span) => span.endIndex < text.length)
-    .map((span) => readUse(text, span));
-  const medicineUses = uses.filter((use) => !use.isOther && !use.isPossessive);
-  const isSubject = medicineUses.some((use) => use.isSubject);
-  const isLoneCode = spelling === 'coined' && type === 'code' && spans.length === 1;
-  if (spelling === 'common' || isLoneCode) {
-    return isSubject && medicineUses.some((use) => use.isDefinition) ? type : 'other';
+  const uses = spans.filter((span) => span.endIndex < text.length);
+  const hasCue = (cue: RegExp) => (span: Span) => cue.test(getContext(text, span));
+  const otherUses = uses.filter(hasCue(OTHER_CUE));
+  const isPossessive = (span: Span): boolean => POSSESSIVE.test(text.slice(span.endIndex - 1));
+  const medicineUses = uses.filter((span) => !otherUses.includes(span) && !isPossessive(span));
+  const definitions = medicineUses.filter((span) => isDefinition(text, span));
+  const isSubject = medicineUses.some(hasCue(APPLICATION_CUE));
+  if (spelling === 'common' || (spelling === 'coined' && type === 'code' && spans.length === 1)) {
+    return definitions.length > 0 && (isSubject || uses.some(hasCue(DATE_CUE))) ? type : 'other';
   }
-  const cueCount = medicineUses.filter((use) => use.isDefinition || use.isUsage).length;
-  const otherCount = uses.filter((use) => use.isOther).length;
-  if (isSubject || cueCount > otherCount) return type;
-  if (otherCount > 0) return 'other';
+  const cueCount = union(definitions, medicineUses.filter(hasCue(USAGE_CUE))).length;
+  if (isSubject || cueCount > otherUses.length) return type;
+  if (otherUses.length > 0 || uses.length === 0) return 'other';
   return spelling === 'evident' ? type : 'unknown';
 }
 
-interface WordUse {
-  isSubject: boolean;
-  isDefinition: boolean;
-  isUsage: boolean;
-  isOther: boolean;
-  /** "X's NDA" may be a medicine's or a company's. */
-  isPossessive: boolean;
-}
-
-function readUse(text: string, span: Span): WordUse {
+/** A trademark, a description or an ingredient beside it: "Veltrana (oral veltranib)". */
+function isDefinition(text: string, span: Span): boolean {
   const context = getContext(text, span);
-  const isTrademark = /[®™]/.test(text.charAt(span.endIndex)) && !AFTER_DETERMINER.test(context);
-  return {
-    isSubject: APPLICATION_CUE.test(context),
-    isDefinition: isTrademark || isBesideIngredient(context) || DEFINITION_CUE.test(context),
-    isUsage: USAGE_CUE.test(context),
-    isOther: OTHER_CUE.test(context),
-    isPossessive: /<name>(?: and(?: [A-Z]\w+){1,2})?'/.test(context),
-  };
-}
-
-/** "Veltrana (oral veltranib)" and "veltranib (Veltrana)". */
-function isBesideIngredient(context: string): boolean {
-  const words =
-    /(?<=<name> ?\()[a-z][a-z /-]*|\w+(?= \(<name>\))/.exec(context)?.[0].split(/[ /]/) ?? [];
-  return words.some((word) => getNameShape(word)?.type === 'ingredient');
+  const [neighbour = ''] =
+    /(?<=<name> ?\()[A-Za-z][a-z /-]*|\w+(?= \(<name>\))/.exec(context) ?? [];
+  return (
+    (/[®™]/.test(text.charAt(span.endIndex)) && !AFTER_DETERMINER.test(context)) ||
+    DEFINITION_CUE.test(context) ||
+    neighbour.split(/[ /]/).some((word) => getNameShape(word)?.type === 'ingredient')
+  );
 }

@@ -16,11 +16,11 @@ export interface Mention extends Span {
 
 /** The medicine is a comparator, a companion or an earlier treatment. */
 const AFTER_SECONDARY_ROLE = new RegExp(
-  `(?:\\+|\\b${anyOf(`without, onto, plus, versus, vs\\.?, than, against, after, following, prior,
+  `(?:\\+|… (?:with|to)|\\b${anyOf(`without, onto, plus, versus, vs\\.?, than, over, against, after, following, prior,
     including, such as, failed, received, receiving, taking(?: an?)?, referenc\\w+, versions? of, exclusivity (?:for|of),
     sales of, revenues? (?:of|from),
     (?:combination|conjunction|along|together|treatment|therapy|use|\\w+ed) with,
-    (?:compared|resistant|refractory|intolerant|biosimilar|alternative|addition|adjunct|added|\\w+erior\\w*|\\w*equivalen\\w+) (?:to|of)`)}) $`,
+    (?:compared|resistant|refractory|intolerant|\\w*similar|alternative|addition|adjunct|added|\\w+erior\\w*|\\w*equivalen\\w+) (?:to|of)`)}) (?:oral |intravenous )?$`,
   'i',
 );
 /** After another medicine: "X with Y", "X, a prodrug of Y" and "X for patients on Y". */
@@ -28,6 +28,7 @@ const DESCRIPTION_GAPS = [
   /^(?!.* and ).*\bwith $/i,
   /^[®™)]*(?:,| is) (?:an?|its|our|the company's) (?!.* (?:and|for) )/i,
   /\b(?:patients|adults|children) (?!.* and )[a-z -]*$/,
+  /\b(?:effects? of|eligible for|(?:market\w*|known) as|formerly|combination of \S+ and) $/,
 ];
 const SYNONYM_GAP =
   /^[®™]?(?:(?: [\w%.-]+){0,2} ?\((?:[\w-]+ ){0,3}"?|\/|\)?[,;]? \(?(?:formerly|previously|also)(?: known as| referred to as| called)? )$/;
@@ -123,9 +124,8 @@ function extendMention(mention: Mention, next: Mention, sentence: string): boole
 
   if (areIngredients && gap === ' ') lastName.text += ` ${nextName.text}`;
   else if (areIngredients && isCombination) lastName.text += `/${nextName.text}`;
-  else if (SYNONYM_GAP.test(gap) || isAlias) {
-    mention.names.push(nextName);
-  } else return false;
+  else if (SYNONYM_GAP.test(gap) || isAlias) mention.names.push(nextName);
+  else return false;
 
   mention.endIndex = next.endIndex;
   mention.isApplicationSubject ||= next.isApplicationSubject;

@@ -23,7 +23,8 @@ const getConditionWords = once(() => {
   return new Set(wordings.flatMap((wording) => foldText(wording).split(' ')));
 });
 
-const CODE = /^(?:m?[A-Z][A-Za-z]?[A-Z]{1,4}x?-?\d{2,6}[A-Za-z]{0,2}(?:-\d{2,3}|-[A-Z]{1,2}x)?)$/;
+const CODE =
+  /^(?:m?[A-Z][A-Za-z]?[A-Z]{1,4}x?(?:-|-[A-Z](?=\d{3}))?\d{2,6}[A-Za-z]{0,2}(?:-\d{2,3}|-[A-Z]{1,2}x)?)$/;
 /** Targets, pathogens, isotopes, fiscal years and rating scales have the shape of a code. */
 const NON_MEDICINE_CODE =
   /^(?:COVID|AAV|KRAS\w|CD|IL|HPV|PCV|CLDN|FGF|TP(?=53)|CYP|PSMA|FY|CY|ICD|HAMD|MADRS|EASI|PASI|ACR|SF|EX|NDA|BLA)-?\d/;
@@ -41,11 +42,11 @@ const INN_STEM = new RegExp(
   `[a-z]{2}(?:${`mab bart tug cept nib lib sib rib mib bib ciclib coxib stat cel vec gene temcel rsen
   siran meran tide glutide vir virine vudine fovir xaban gatran sartan vaptan copan triptan
   prazan gepant pitant piprant lisant rexant estrant corilant pixant fiban gliptin gliflozin glitazone
-  prazole conazole dazole piprazole peridone perone pridine dacin oxacin mycin micin cycline penem
+  prazole conazole dazole piprazole peridone perone pridine dacin kacin oxacin mycin micin cycline penem
   bactam fungin fungerp rubicin tecan taxel platin citabine trexed limus domide lutamide tamide samide
   imod delpar fibranor camten rsant trigine caine profen oxicam fenac olol idiol cortisone sone olone
   cerfont relix golix relin tropin ritide paratide dustat xibat lukast milast trombopag afil setron
-  oxetine faxine azepam azolam phenidate fetamine orphine orphan codone fentanil ephrine carpine
+  oxetine faxine azepam azolam phenidate fetamine orphine orphan codone fentanil tanyl ephrine carpine
   tolamine tomidine tidine dipine caftor ixafor tirom midis clomol xolone toclax metostat nexor
   prostinil prost fusp dotin tansine ase alfa cog tegrast laner tapir betaben folastat otine kiren
   prone camtiv carbil fentrine nicline caleret pivat degib sertib catib alkib sudil coplan begron

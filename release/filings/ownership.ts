@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq';
+
 import {
   COMPETITION,
   isAnnouncedMedicine,
@@ -11,7 +13,9 @@ import { containsCompany, listCompanies } from './companies';
 import type { FilingDocument } from './filing-document';
 import { PARAGRAPH_BOUNDARY, splitSentences, type Sentence } from './filing-text';
 import { isSameMedicine } from './mentions';
-import type { MedicineName } from './statement';
+import type { DateStatement, MedicineName } from './statement';
+import type { Subject } from './subject';
+import { addSynonyms } from './synonyms';
 
 /** How far a remark on competitors reaches, in characters. */
 const SECTION_LENGTH = 2500;
@@ -23,6 +27,27 @@ const FIRST_PERSON_CLAIM =
 /** Reported speech or action of a subject that the sentence may not name. */
 const THIRD_PERSON =
   /(?<!\b(?:FDA\W*|Agency)) (?:has|had|which|who) (?:\w+ )?(?:announced|disclosed|reported|stated|filed|submitted)\b/;
+
+export type OwnSubject = Pick<DateStatement, 'names' | 'quote' | 'isPartnered'>;
+
+/** The names and quotation of a sentence's `subject`. Null unless it is the filer's or its partner's. */
+export function readOwnSubject(
+  document: FilingDocument,
+  sentenceIndex: number,
+  subject: Subject,
+): OwnSubject | null {
+  const first = document.sentences[Math.min(sentenceIndex, subject.sentenceIndex)];
+  const last = document.sentences[Math.max(sentenceIndex, subject.sentenceIndex)];
+  if (!first || !last) return null;
+
+  const names = addSynonyms(subject.mention.names, document);
+  const owner = getOwner(document, uniq([first, last]), names);
+  if (owner === 'unknown') return null;
+
+  const separator = Math.abs(sentenceIndex - subject.sentenceIndex) > 1 ? ' … ' : ' ';
+  const quote = uniq([first.text.trim(), last.text.trim()]).join(separator);
+  return { names, quote, isPartnered: owner === 'partner' };
+}
 
 /** Whose medicine `sentences` are about. `unknown` includes every competitor. */
 export function getOwner(
@@ -40,22 +65,22 @@ export function getOwner(
   const paragraph = sentences.map((sentence) => getParagraph(text, sentence)).join('\n');
 
   if (isAnnouncedMedicine(document, passage, names)) {
-    const hasPartner = listOtherCompanies(document, paragraph, names).length > 0;
+    const hasPartner = listOtherCompanies(document, paragraph).length > 0;
     return hasPartner || PARTNERSHIP.test(paragraph) ? 'partner' : 'filer';
   }
 
   const isClaimed =
     FIRST_PERSON_CLAIM.test(passage) ||
-    listCompanies(passage, names).some((company) => containsCompany(company, filer));
-  const isInDoubt = isClaimed
-    ? COMPETITION.test(passage)
-    : COMPETITION.test(section) ||
-      isMedicineSurvey(document, paragraph, names) ||
-      (!document.isExcerpt && !isClaimedByDocument(document, names));
-  if (isInDoubt) return 'unknown';
+    listCompanies(passage).some((company) => containsCompany(company, filer));
+  if (COMPETITION.test(isClaimed ? passage : section)) return 'unknown';
+  if (!isClaimed && document.isExcerpt && isSurvey(document, paragraph, names)) return 'unknown';
+  if (!isClaimed && !document.isExcerpt && !isClaimedByDocument(document, names)) return 'unknown';
 
-  const context = isClaimed ? passage : paragraph;
-  const otherCompanies = listOtherCompanies(document, context, names);
+  // Where the filer is named, a company that comes only after the date is not the applicant.
+  const [opening = ''] = paragraph.split(sentences.at(-1)?.text ?? '');
+  const neighbourhood = containsCompany(paragraph, filer) ? opening + passage : paragraph;
+  const context = isClaimed ? passage : neighbourhood;
+  const otherCompanies = listOtherCompanies(document, context);
   if (!otherCompanies.every((company) => isPartner(document, company))) return 'unknown';
   if (otherCompanies.length > 0 || PARTNERSHIP.test(context)) return 'partner';
   return isClaimed || !THIRD_PERSON.test(passage) ? 'filer' : 'unknown';
@@ -66,28 +91,15 @@ function getParagraph(text: string, sentence: Sentence): string {
   const { startIndex, endIndex } = sentence;
   const before = text.slice(Math.max(0, startIndex - NEIGHBOURHOOD_LENGTH), startIndex);
   const after = text.slice(endIndex, endIndex + NEIGHBOURHOOD_LENGTH);
-  return [
-    before.split(PARAGRAPH_BOUNDARY).at(-1),
-    sentence.text,
-    after.split(PARAGRAPH_BOUNDARY)[0],
-  ].join('');
+  const [paragraphEnd = ''] = after.split(PARAGRAPH_BOUNDARY);
+  return [before.split(PARAGRAPH_BOUNDARY).at(-1), sentence.text, paragraphEnd].join('');
 }
 
-/** A list of competitors has sentences on other medicines, and none on the filer. */
-function isMedicineSurvey(
-  document: FilingDocument,
-  paragraph: string,
-  names: MedicineName[],
-): boolean {
-  const sentences = splitSentences(paragraph).map(({ text }) => text);
-  const isOfOtherMedicine = (sentence: string, index: number): boolean => {
-    const mentions = document.findMentions(sentence);
-    const isProse = [sentences[index - 1], sentence].some((text) => text?.endsWith('.'));
-    return (
-      isProse && mentions.length > 0 && !mentions.some((other) => isSameMedicine(other, { names }))
-    );
-  };
-  return (
-    names.length > 0 && sentences.some(isOfOtherMedicine) && !refersToFiler(document, paragraph)
+/** A list of competitors has sentences that describe other medicines, and none on the filer. */
+function isSurvey(document: FilingDocument, paragraph: string, names: MedicineName[]): boolean {
+  const subjects = splitSentences(paragraph).flatMap(({ text }) =>
+    document.findMentions(/^\S+(?= is |, an? | \()/.exec(text)?.[0] ?? ''),
   );
+  const hasOtherSubject = subjects.some((subject) => !isSameMedicine(subject, { names }));
+  return hasOtherSubject && !refersToFiler(document, paragraph);
 }

@@ -10,8 +10,7 @@ import { createFilingDocument, type FilingDocument, type FilingText } from './fi
 import type { Sentence } from './filing-text';
 import { isSameMedicine } from './mentions';
 import { APPROVAL, DECISION, FURTHER_REVIEW, findOutcomePhrase } from './outcome-phrases';
-import { readOwnSubject, type OwnSubject } from './own-subject';
-import { getOwner } from './ownership';
+import { getOwner, readOwnSubject, type OwnSubject } from './ownership';
 import {
   createEmptyStatements,
   type DateStatement,
@@ -44,7 +43,7 @@ const MAX_DAYS_AHEAD = 370;
 const OUTCOME_SENTENCE_COUNT = 8;
 
 const ACCEPTANCE =
-  /(?<!\b(?:if|be|is|once|not|not yet) )\b(?:accepted|accepts|granted (?:\S+ ){0,3}priority review)\b/i;
+  /(?<!\b(?:if|be|is|once|not|not yet) )\b(?:accepted|accepts|announced (?:\S+ ){0,2}acceptance|granted (?:\S+ ){0,3}priority review)\b/i;
 const TRAILING_CLAUSE = /^\)?,? for(?: \S+){1,5}/;
 const SUPPLEMENT =
   /\bs(?:NDA|BLA)|\b[Ss]upplement(?:al (?:N|B|new|bio|app)|\b)|[Ll]abel [Ee]xpansion/;
@@ -101,12 +100,9 @@ function findDueDates(document: FilingDocument, filedDate: CalendarDate): DateMa
   return matches.filter((match) => {
     const { date } = match.phrase;
     const daysAhead = countDaysBetween(filedDate, date);
-    const isSuperseded =
-      extensions.some((extension) => isExtensionOf(extension, date)) ||
-      isFollowedByMove(document, match);
-    return (
-      isConfirmed(document, match) && daysAhead > 0 && daysAhead <= MAX_DAYS_AHEAD && !isSuperseded
-    );
+    if (daysAhead <= 0 || daysAhead > MAX_DAYS_AHEAD) return false;
+    if (extensions.some((extension) => isExtensionOf(extension, date))) return false;
+    return isConfirmed(document, match) && !isFollowedByMove(document, match);
   });
 }
 

@@ -1,17 +1,21 @@
+import uniq from 'lodash/uniq';
+
+import { listCompanies } from './companies';
 import type { DatePhrase } from './date-phrases';
 import { isExtensionOf } from './extension';
 import type { FilingDocument } from './filing-document';
-import { isListed, type Mention } from './mentions';
+import type { WordClass } from './lexicon';
+import { findMentions, isListed, type Mention } from './mentions';
 import type { OutcomePhrase } from './outcome-phrases';
-import { AGENCY, anyOf, APPLICATION } from './patterns';
+import { anyOf, APPLICATION } from './patterns';
 import {
   continuesReview,
   getText,
   introducesMedicine,
-  listDocumentSentences,
-  listFollowingSentences,
   listPrecedingSentences,
   listSectionSentences,
+  REFERENCE_TO_REVIEW,
+  SCOPES,
 } from './scopes';
 import type { Span } from './span';
 import { areSynonyms, readTopic, type Topic } from './topic';
@@ -25,33 +29,22 @@ export interface Subject {
 /** The words that state a date or an outcome. */
 type Phrase = DatePhrase | OutcomePhrase;
 
-const SCOPES = [
-  listPrecedingSentences,
-  listFollowingSentences,
-  listSectionSentences,
-  listDocumentSentences,
-];
-
 /** An abbreviation may stand between the name and the term: "X NDA PDUFA date", "X COPD PDUFA date". */
 const GAP_BEFORE_PHRASE = /^[®™)]*(?:'s|:|, which has an?| has an?)? (?:s?[A-Z]{2,4} )?$/;
 /** "… for X" and "… to the NDA on X", within one clause. */
 const GAP_AFTER_PHRASE = new RegExp(
-  `^\\)?,? (?:for |(?:assigned |with respect )?(?:for|to|on) (?=.*${APPLICATION}))(?:(?! and (?!Drug)|, |\\bwith\\b).){0,160}$`,
+  `^\\)?,? (?:(?:set )?for |(?:assigned |with respect )?(?:for|to|on) (?=.*${APPLICATION}))(?:(?! and (?!Drug)|, |\\bwith\\b).){0,160}$`,
   'i',
 );
 /** A slide or table has no grammar, so that a name may belong to a neighbouring cell. */
 const PROSE_BEFORE_PHRASE = new RegExp(
-  `(?:^\\W*|[,(] ?|\\b${anyOf(`an?, the, its, our, with, and, for, by, to, under, has, we, it, granted,
-    received, assign\\w+, sets?, new, updated, \\w+'s`)} )(?:(?:[a-z]+ed|new|s?NDA|target|goal|upcoming|current|existing|official|\\w+-month|U\\.S\\.|FDA)[ -])*"?$`,
+  `(?:^\\W*|[,(] ?|\\b${anyOf(`an?, the, its, our, with, and, for, by, to, on, under, has, we, it, granted,
+    received, assign\\w+, sets?, new, updated, \\w+'s`)} )(?:[\\w.-]+[ -]){0,3}"?$`,
   'i',
 );
-/** Any other sentence has a topic of its own, which a passing mention cannot supply. */
-const REFERENCE_TO_REVIEW = new RegExp(
-  `^\\W*(?:\\S+ ){0,5}\\W?(?:${AGENCY}|${APPLICATION}|Agency|PDUFA|Prescription Drug|action date|user fee)|\\b(?:the|this) ${APPLICATION}`,
-  'i',
-);
+/** After "for" or at the start of a headline. A word in capitals, unlike a company, may stand elsewhere. */
+const NAME_POSITION = `(?:\\bfor |^ ?(?!.* (?:an?|the) )(?=.*PDUFA)|(?:^ ?|\\bof |\\bto [a-z]+ )(?=[A-Z]{3}))`;
 const COMPLEMENT = /^\)?,? for(?: [^\s,]+){1,8}/;
-const MAX_PROSE_DISTANCE = 400;
 const MAX_HEADLINE_DISTANCE = 120;
 /** In flattened text, anything else after the date starts the next line. */
 const CONTINUATION = /^\)?(?:,| [a-z])/;
@@ -61,10 +54,11 @@ const CONTINUATION = /^\)?(?:,| [a-z])/;
  * clause to the whole document. Null if that scope is ambiguous.
  */
 export function findSubject(
-  document: FilingDocument,
+  filing: FilingDocument,
   sentenceIndex: number,
   phrase: Phrase,
 ): Subject | null {
+  const document = assumeSoleName(filing, sentenceIndex, phrase);
   const sentence = getText(document, sentenceIndex);
   const topic = readClauseTopic(document, sentence, phrase);
   if (topic !== 'none') return topic === 'ambiguous' ? null : { mention: topic, sentenceIndex };
@@ -84,16 +78,29 @@ export function findSubject(
     }
     const [first] = subjects;
     if (!first) continue;
-    const isSole = subjects.every(({ mention }) => areSynonyms(document, first.mention, mention));
+    if (subjects.some(({ mention }) => !areSynonyms(document, first.mention, mention))) return null;
     const isLinked =
       first.sentenceIndex >= sentenceIndex ||
       REFERENCE_TO_REVIEW.test(sentence) ||
-      subjects.some((subject) =>
-        introducesMedicine(document, getText(document, subject.sentenceIndex)),
-      );
-    return isSole && isLinked ? first : null;
+      subjects.some((subject) => introducesMedicine(document, subject.sentenceIndex));
+    if (isLinked) return first;
   }
   return null;
+}
+
+/** A coined word needs no cue if it is the only possible name up to `phrase`, in its paragraph and section. */
+function assumeSoleName(document: FilingDocument, index: number, phrase: Phrase): FilingDocument {
+  const passage = [listPrecedingSentences, listSectionSentences]
+    .flatMap((listSentences) => listSentences(document, index))
+    .map((aboveIndex) => getText(document, aboveIndex))
+    .concat(getText(document, index).slice(0, phrase.endIndex))
+    .join('\n');
+  const [name, ...others] = uniq(document.listNames(passage));
+  if (!name || others.length > 0 || document.findMentions(name).length > 0) return document;
+  const position = new RegExp(`${NAME_POSITION}(?=[A-Z])${name}(?:[.:]| [A-Za-z])`, 'm');
+  if (!position.test(passage) || listCompanies(passage).join().includes(name)) return document;
+  const classifyWord = (word: string): WordClass => (word === name ? 'brand' : 'other');
+  return { ...document, findMentions: (sentence) => findMentions(sentence, classifyWord) };
 }
 
 /** The topics of the sentences at `indexes`. Null if one is ambiguous or dates another review. */
@@ -106,10 +113,8 @@ function readSubjects(
   for (const sentenceIndex of indexes) {
     const text = getText(document, sentenceIndex);
     const topic = readTopic(document, text);
-    const hasOtherReview = document
-      .findDatePhrases(text)
-      .some((other) => isOtherReview(phrase, other));
-    if (topic === 'ambiguous' || hasOtherReview) return null;
+    if (topic === 'ambiguous') return null;
+    if (document.findDatePhrases(text).some((other) => isOtherReview(phrase, other))) return null;
     if (topic !== 'none') subjects.push({ mention: topic, sentenceIndex });
   }
   return subjects;
@@ -125,23 +130,17 @@ function readClauseTopic(document: FilingDocument, sentence: string, phrase: Phr
     .findDatePhrases(sentence)
     .findLast((other) => other.endIndex <= phrase.startIndex && isOtherReview(phrase, other));
   const [complement = ''] = COMPLEMENT.exec(sentence.slice(phrase.endIndex)) ?? [];
-  const clause = {
-    startIndex: earlierPhrase?.endIndex ?? 0,
-    endIndex: phrase.endIndex + complement.length,
-  };
-  const topic = readTopic(document, sentence, clause);
-  const lead = sentence.slice(clause.startIndex, phrase.startIndex);
-  const isProse = PROSE_BEFORE_PHRASE.test(lead);
+  const startIndex = earlierPhrase?.endIndex ?? 0;
+  const endIndex = phrase.endIndex + complement.length;
+  const topic = readTopic(document, sentence, { startIndex, endIndex });
+  const isProse = PROSE_BEFORE_PHRASE.test(sentence.slice(startIndex, phrase.startIndex));
   if (topic === 'ambiguous') return topic;
   if (topic === 'none') return isProse && !earlierPhrase ? topic : 'ambiguous';
 
   const gap = sentence.slice(topic.endIndex, phrase.startIndex);
-  const isNear = isProse
-    ? gap.length <= MAX_PROSE_DISTANCE
-    : gap.length <= MAX_HEADLINE_DISTANCE &&
-      !gap.endsWith(': ') &&
-      introducesMedicine(document, lead);
-  return isNear ? topic : 'ambiguous';
+  const isNear = gap.length <= MAX_HEADLINE_DISTANCE && !gap.endsWith(': ');
+  const isFirstName = document.listNames(sentence.slice(0, topic.startIndex)).length === 0;
+  return isProse || (isNear && (isFirstName || topic.isApplicationSubject)) ? topic : 'ambiguous';
 }
 
 /** "The PDUFA date for X is …", "… for X" and "X's PDUFA date". */

@@ -8,34 +8,31 @@ import { addSynonyms } from './synonyms';
 /** The one medicine that some text is about. `ambiguous` if there may be several, or an unnamed one. */
 export type Topic = Mention | 'ambiguous' | 'none';
 
-/** "The weekly patch was accepted" has a subject, but no name. */
+/** "The weekly patch was accepted" and "a second NDA" have a subject, but no name. */
 const DESCRIBED_PRODUCT = new RegExp(
-  `^\\W*(?:the|our) (?:(?!${APPLICATION}|supplement|response|product|FDA)\\S+ ){1,3}(?:was|is|has been) (?:accepted|filed|under)`,
+  `^\\W*(?:the|our) (?:(?!${APPLICATION}|supplement|response|product|FDA)\\S+ ){1,3}(?:was|is|has been) (?:accepted|filed|under)|` +
+    `\\b(?:another|second|separate|additional) (?:\\S+ ){0,3}?${APPLICATION}|^\\W*separately`,
   'i',
 );
-/** So have "the NDA for our patch" and "the OXC NDA", unless the word is a condition's. */
+const NOUN_PHRASE = `(?:(?!${anyOf('for, in, of, to, with, and, by, on, as, is, was, has, will, that, which, under')}\\b)[\\w'/-]+ ?)+`;
+/** So have "the NDA for our patch" and "the OXC NDA", unless the object is a use or a review. */
 const APPLICATION_OBJECTS = [
   new RegExp(
-    `(?<=${APPLICATION}[")]* for )(?:(?:the|our|its|an?|company's) )*(?!.{0,50}indication|${anyOf(`the, our, its, an?,
-      company, this, these, that, which, both, review, filing, priority, standard, accelerated, substantive,
-      formal, full, FDA, approval, marketing, use, treatment, prevention, management, patients, adults?, children`)}\\b)\\w+`,
+    `(?<=${APPLICATION}[")]* for |(?:date|, 20\\d\\d)\\W* for (?=our|its|the company's))${NOUN_PHRASE}`,
     'i',
   ),
   /(?<=(?:date|, 20\d\d)\W* for )(?!FDA)[A-Z]{3,}|\b(?!FDA)[A-Z]{3,}(?=\)? s?(?:NDA|BLA))/,
-  new RegExp(
-    `(?<=(?:date|, 20\\d\\d)\\W* for (?:our|its|the company's) )(?!.{0,40}(?:${APPLICATION}|review))\\w+`,
-    'i',
-  ),
 ];
+const USE_OR_REVIEW = new RegExp(
+  `${APPLICATION}|indication|review|approval|^(?:the )?${anyOf('marketing, use\\b, treatment, prevention, management, patients, adult, children, drugs, medicines, therapies')}`,
+  'i',
+);
+const DISEASE_STAGE = /^(?:(?:relapsed|refractory|advanced|recurrent|or)[ /])+/i;
 /** After a medicine, a parenthesis, a companion and a name such as "from Aldane" are no second one. */
 const DETAILS = new RegExp(
-  anyOf(`(?:^|\\()[^()]*\\), \\b(?:combination with|plus|versus|(?:refractory|intolerant) to) \\S+,
+  anyOf(`(?:^|\\()[^()]*\\), \\b(?:combination with|[Pp]lus|versus|(?:refractory|intolerant) to) \\S+,
     \\b(?:with|from|by|in|at|to)(?: the)?(?: [A-Z][\\w-]+)+`),
   'g',
-);
-const FURTHER_APPLICATION = new RegExp(
-  `\\b(?:another|second|separate|additional) (?:\\S+ ){0,3}?${APPLICATION}|^\\W*(?:additionally|separately)`,
-  'i',
 );
 
 /** The topic of `sentence`, or of its part at `span`. An application's subject outranks earlier names. */
@@ -49,12 +46,12 @@ export function readTopic(document: FilingDocument, sentence: string, span?: Spa
   const subjectIndex = mentions.findIndex((mention) => mention.isApplicationSubject);
   const [first, ...others] = mentions.slice(Math.max(0, subjectIndex));
   if (!first) return hasOtherProduct(document, text) ? 'ambiguous' : 'none';
+  const isLabel = first.startIndex <= 1 && /^[®™)]*:/.test(sentence.slice(first.endIndex));
+  if (isLabel && !span) return first;
 
-  const gaps = [first, ...others]
-    .map((mention, index) =>
-      sentence.slice(mention.endIndex, others[index]?.startIndex ?? endIndex),
-    )
-    .map((gap) => gap.replace(DETAILS, ''));
+  const gaps = [first, ...others].map((mention, index) =>
+    sentence.slice(mention.endIndex, others[index]?.startIndex ?? endIndex).replace(DETAILS, ''),
+  );
   const isSole =
     others.every((other) => areSynonyms(document, first, other)) &&
     !isListed(first, sentenceMentions, sentence) &&
@@ -72,11 +69,15 @@ export function areSynonyms(document: FilingDocument, first: Mention, second: Me
 }
 
 function hasOtherProduct(document: FilingDocument, text: string): boolean {
-  const objects = APPLICATION_OBJECTS.flatMap((pattern) => pattern.exec(text)?.[0] ?? []);
+  const objects = APPLICATION_OBJECTS.flatMap((pattern) => pattern.exec(text)?.[0].trim() ?? []);
   return (
-    document.hasName(text) ||
-    DESCRIBED_PRODUCT.test(text) ||
-    FURTHER_APPLICATION.test(text) ||
-    !objects.every(isConditionWord)
+    document.listNames(text).length > 0 || DESCRIBED_PRODUCT.test(text) || !objects.every(isUse)
   );
+}
+
+/** A condition has no determiner, and starts with a word of the vocabulary. */
+function isUse(nounPhrase: string): boolean {
+  const [word = ''] = nounPhrase.replace(DISEASE_STAGE, '').split(' ');
+  const isCondition = !/^(?:the|an?)$/i.test(word) && isConditionWord(word);
+  return isCondition || USE_OR_REVIEW.test(nounPhrase);
 }

@@ -13,6 +13,13 @@ test.each([
   'The FDA extended the review period by three months to March 18, 2027.',
   'The PDUFA date is Thursday, March 18th.',
   'The PDUFA date is 18-Mar-2027.',
+  'The extended goal date is March 18, 2027.',
+  'The FDA updated the PDUFA deadline to March 18, 2027.',
+  'Under PDUFA, the FDA has until March 18, 2027 to decide.',
+  'The FDA set a target date of March 18, 2027 to act on it.',
+  'The FDA anticipates completing its review on or before March 18, 2027.',
+  'The PDUFA date for the NDA submitted in July is March 18, 2027.',
+  'The FDA confirmed the March 18, 2027, PDUFA date.',
 ])('reads "%s"', (sentence) => {
   expect(readAfterAcceptance(sentence)).toEqual(['veltranib 2027-03-18']);
 });
@@ -29,6 +36,10 @@ test.each([
     'The PDUFA date is in April and the vote is set for March 18, 2027.',
   ],
   ["another regulator's date", 'The EMA extended its review of the application to March 18, 2027.'],
+  [
+    "the end of an IND's review",
+    'The FDA will complete its review of our IND on or before October 30, 2026.',
+  ],
   ['a hypothetical date', 'The PDUFA date would be March 18, 2027.'],
   ['a date that FDA will miss', 'The PDUFA date of March 18, 2027 will not be met.'],
   ['a date that is unlikely to hold', 'Action is unlikely by the PDUFA date of March 18, 2027.'],

@@ -41,3 +41,24 @@ test('a dosage form is not a medicine of its own', () => {
     'We sell Veltrana® Depot (veltranib).\nThe Veltrana Depot NDA has a PDUFA date of March 18, 2027.';
   expect(readDates(text)).not.toContain('Depot 2027-03-18');
 });
+
+test.each([
+  ['Veltrana', 'Veltrana QuickPen™ Autoinjector PDUFA date March 18, 2027'],
+  ['Veltrana', 'We filed in gout for Veltrana. The FDA set a PDUFA date of March 18, 2027.'],
+  ['VELTRANA', 'VELTRANA is with the FDA and carries a PDUFA date of March 18, 2027.'],
+  ['VELTRANA', "The PDUFA date for VELTRANA's second use is March 18, 2027."],
+])('takes %s, the only possible name in "%s"', (name, text) => {
+  expect(readDates(text)).toEqual([`${name} 2027-03-18`]);
+});
+
+test.each([
+  [
+    'either of two coined words',
+    'We filed for Veltrana and Quorzel. The PDUFA date is March 18, 2027.',
+  ],
+  ['a subject that may be a company', 'Aldane was given a PDUFA date of March 18, 2027.'],
+  ['a place in a dateline', 'WALTHAM, Mass. The FDA set a PDUFA date of March 18, 2027.'],
+  ['a trial', 'The QUORUMA trial ended.\nThe PDUFA date for QUORUMA is March 18, 2027.'],
+])('does not take %s for the only possible name', (_, text) => {
+  expect(readDates(text)).toEqual([]);
+});

@@ -50,6 +50,10 @@ describe.each([
 describe("in the filer's press release", () => {
   test.each([
     ['a remark on competitors', `We develop veltranib.\nCompetition cut our sales.\n${ACCEPTED}`],
+    [
+      'competition, if it dwells on the medicine',
+      `${'Veltranib sells well. '.repeat(3)}Doctors like veltranib.\nCompetition grew.\n${ACCEPTED}`,
+    ],
     ['a joint author', `In July, the Company and Aldane announced news. ${ACCEPTED}`],
     ['a licensor', `${ACCEPTED} It was licensed from Aldane Pharma.`],
   ])('reads a date beside %s', (_, text) => {

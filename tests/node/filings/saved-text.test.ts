@@ -10,6 +10,7 @@ test.each([
   ['lines of 60 characters', wrapLines(60, '\n')],
   ['indented Windows lines of 72 characters', wrapLines(72, '\r\n    ')],
   ['lines of 80 characters', wrapLines(80, '\n')],
+  ['a page break', CLEAN.replace('for Veltrana', 'for\n\n- 12 -\n\nTable of Contents\n\nVeltrana')],
   ['entities', CLEAN.replaceAll('"', '&quot;').replace('®', '&reg;').replaceAll(' ', '&nbsp;')],
   ['typographic quotation marks', CLEAN.replace(/"(\w+)"/g, '“$1”').replace("'", '’')],
   ['typewriter quotation marks', CLEAN.replace(/"(\w+)"/g, "``$1''")],

@@ -2,11 +2,28 @@ import { FILLER, readDates, readRelease } from './read-dates';
 
 const DATED = 'The FDA set a PDUFA date of March 18, 2027.';
 const FILED = 'We filed an NDA for veltranib.';
+const ON_VELTRANIB = 'Doctors like veltranib.\n'.repeat(9);
+const UNLINKED = 'We are hiring quickly as we near the March 18, 2027 PDUFA date.';
 
 test.each([
   ['a sentence on a trial', `${FILED} In it, veltranib did well and quorzelimab did not. ${DATED}`],
   ['the rest of the sentence', 'The PDUFA date is March 18, 2027, and we will launch veltranib.'],
   ['a heading several lines above', `Oral veltranib\n• Trial done\n• Plant inspected\n• ${DATED}`],
+  [
+    'a sentence on the evidence',
+    `${FILED} The NDA is based on a trial against quorzelimab. ${DATED}`,
+  ],
+  ['the title of a list', `Next steps for veltranib\n• ${DATED}`],
+  ["a paragraph's label", `veltranib: NV-301 showed a benefit.\n${DATED}`],
+  [
+    'a use in place of the name',
+    `${FILED} The NDA for relapsed multiple myeloma was accepted. ${DATED}`,
+  ],
+  ["the document's main topic", `${ON_VELTRANIB}${DATED}`],
+  [
+    'a passing mention of the only application',
+    `${FILED}\n${FILLER}We like veltranib. ${UNLINKED}`,
+  ],
   ["the document's only application", `${FILED}\n${FILLER}${DATED}`],
 ])('finds the medicine through %s', (_, text) => {
   expect(readRelease(text)).toEqual(['veltranib 2027-03-18']);
@@ -22,6 +39,9 @@ test.each([
     'a second medicine after "with"',
     'We like veltranib and did well with quorzelimab, and the PDUFA date is March 18, 2027.',
   ],
+  ['a main topic and another review', `Quorzelimab is under review.\n${ON_VELTRANIB}${DATED}`],
+  ['a described therapy', `${FILED} The NDA for light-assisted therapy was accepted. ${DATED}`],
+  ['a described treatment', `${FILED} The NDA for our gout treatment was accepted. ${DATED}`],
   ['only a foreign application', `We filed an NDA for veltranib in Japan.\n${FILLER}${DATED}`],
   [
     'a passing mention',
