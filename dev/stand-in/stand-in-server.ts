@@ -60,6 +60,8 @@ export async function startStandIn(
   }
 
   const server = app.listen(0, host);
+  // After a test blocks the event loop, the idle timeout would close a socket that is being reused.
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   return {
