@@ -56,45 +56,50 @@ export function buildConditionView(
 ): ConditionView {
   const isInRegion = ({ region }: ListedRecord): boolean => region === (filters.region ?? region);
   const isMatch = (use: ConditionUse): boolean => !use.isContext && matchesFilters(use, filters);
-  const regionRecords = records.filter(isInRegion);
-  const allMedicines = selectMedicines(records, (use) => !use.isContext);
-  const listedIds = new Set(
-    selectMedicines(regionRecords, (use) => !use.isContext).map(({ id }) => id),
+  const treatingRecords = selectUses(records, (use) => !use.isContext);
+  const regionRecords = treatingRecords.filter(isInRegion);
+  const listedIds = getMedicineIds(regionRecords);
+  const medicines = groupMedicines(selectUses(regionRecords, isMatch));
+  const possibleRecords = selectUses(regionRecords, (use) => mayMatchFilters(use, filters));
+  const anyBiomarkerFilters = { ...filters, biomarker: null };
+  const anyBiomarkerRecords = selectUses(regionRecords, (use) =>
+    matchesFilters(use, anyBiomarkerFilters),
   );
-  const medicines = selectMedicines(regionRecords, isMatch);
-  const possibleMedicines = selectMedicines(
-    regionRecords,
-    (use) => !use.isContext && mayMatchFilters(use, filters),
-  );
-  const anyBiomarkerMedicines = selectMedicines(
-    regionRecords,
-    (use) => !use.isContext && matchesFilters(use, { ...filters, biomarker: null }),
+  const otherRecords = records.filter(
+    (listed) => isInRegion(listed) && !listedIds.has(listed.medicineId),
   );
   return {
     medicines,
-    contextMedicines: selectMedicines(
-      regionRecords.filter(({ medicineId }) => !listedIds.has(medicineId)),
-      (use) => matchesFilters(use, filters),
+    contextMedicines: groupMedicines(
+      selectUses(otherRecords, (use) => matchesFilters(use, filters)),
     ),
     upcomingDates: upcomingDates.filter((item) => isInRegion(item) && item.uses.some(isMatch)),
-    totalCount: allMedicines.length,
-    undeterminedCount: possibleMedicines.length - medicines.length,
+    totalCount: getMedicineIds(treatingRecords).size,
+    undeterminedCount: getMedicineIds(possibleRecords).size - medicines.length,
     missingLabelCount: filters.region
       ? missingLabelCounts[filters.region]
       : missingLabelCounts.US + missingLabelCounts.EU,
-    biomarkerChoices: buildBiomarkerChoices(allMedicines, anyBiomarkerMedicines, filters),
+    biomarkerChoices: buildBiomarkerChoices(treatingRecords, anyBiomarkerRecords, filters),
   };
 }
 
-/** The medicines with a use that passes `isSelected`, the most recently authorised first. */
-function selectMedicines(
+/** The records with a use that passes `isSelected`, each with only those uses. */
+function selectUses(
   records: ConditionRecord[],
   isSelected: (use: ConditionUse) => boolean,
-): ConditionMedicine[] {
-  const selectedRecords = records
+): ConditionRecord[] {
+  return records
     .map((listed) => ({ ...listed, uses: listed.uses.filter(isSelected) }))
     .filter(({ uses }) => uses.length > 0);
-  const medicines = Object.entries(groupBy(selectedRecords, 'medicineId')).flatMap(
+}
+
+function getMedicineIds(records: ConditionRecord[]): Set<string> {
+  return new Set(records.map(({ medicineId }) => medicineId));
+}
+
+/** The most recently authorised first. */
+function groupMedicines(records: ConditionRecord[]): ConditionMedicine[] {
+  const medicines = Object.entries(groupBy(records, 'medicineId')).flatMap(
     ([id, medicineRecords]) =>
       medicineRecords
         .slice(-1)
@@ -113,12 +118,12 @@ function getAuthorisationDate({ region, record }: ListedRecord): string {
 }
 
 function buildBiomarkerChoices(
-  allMedicines: ConditionMedicine[],
-  filteredMedicines: ConditionMedicine[],
+  allRecords: ConditionRecord[],
+  filteredRecords: ConditionRecord[],
   filters: ConditionFilters,
 ): ConditionView['biomarkerChoices'] {
-  const totalCounts = countBiomarkers(allMedicines);
-  const counts = countBiomarkers(filteredMedicines);
+  const totalCounts = countBiomarkers(allRecords);
+  const counts = countBiomarkers(filteredRecords);
   // A saved filter's biomarker keeps its chip after the last label has dropped it.
   const biomarkers = uniq([...Object.keys(totalCounts), filters.biomarker ?? []].flat());
   return orderBy(biomarkers.sort(), (biomarker) => totalCounts[biomarker] ?? 0, 'desc').map(
@@ -126,10 +131,10 @@ function buildBiomarkerChoices(
   );
 }
 
-function countBiomarkers(medicines: ConditionMedicine[]): Record<string, number> {
+function countBiomarkers(records: ConditionRecord[]): Record<string, number> {
   return countBy(
-    medicines.flatMap(({ records }) =>
-      uniq(records.flatMap(({ uses }) => uses.flatMap(listBiomarkerChoices))),
+    Object.values(groupBy(records, 'medicineId')).flatMap((medicineRecords) =>
+      uniq(medicineRecords.flatMap(({ uses }) => uses.flatMap(listBiomarkerChoices))),
     ),
   );
 }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, getTableName, inArray, notInArray, sql } from 'drizzle-orm';
+import { and, eq, getTableName, inArray, notInArray, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
@@ -78,7 +78,18 @@ export async function findConditionListing(
 async function listLabelUses(database: Database, name: string): Promise<UseRow[]> {
   const { recordKey, indicationPosition, condition, purpose, isContext } = indicationConditions;
   const rows = await database
-    .select({ ...getTableColumns(statedIndications), condition, purpose, isContext })
+    .select({
+      recordKey,
+      condition,
+      purpose,
+      isContext,
+      ageLabel: statedIndications.ageLabel,
+      includesChildren: statedIndications.includesChildren,
+      biomarkers: statedIndications.biomarkers,
+      qualifiers: statedIndications.qualifiers,
+      isAccelerated: statedIndications.isAccelerated,
+      isUnderstood: statedIndications.isUnderstood,
+    })
     .from(conditionAncestors)
     .innerJoin(indicationConditions, eq(condition, conditionAncestors.condition))
     .innerJoin(
