@@ -26,7 +26,7 @@ const EXPECTED_BEFORE = new RegExp(
   'i',
 );
 const INVALID_WITHIN =
-  /\b(?:would|could|should|might|may be|likely|estimated|projected|originally|initially|previously|had been|not)\b/;
+  /\b(?:would|could|should|might|may be|likely|estimated|projected|originally|initially|previously|had been(?! extended)|not)\b/;
 const EXPECTED_WITHIN = /\b(?:expect|anticipat)/i;
 const CONDITION =
   /\b(?:if|whether|assuming|subject to|(?<!the |our |its )pending|once|upon) (?:\S+ ){0,6}?(?:accept|grant|priority|filed)/i;

@@ -73,6 +73,9 @@ const OTHER_CUE = compileCues([
   '(?:\\bDr\\.|\\bsaid|partner,?|(?:agreement|collaboration|partnership) with) (?:\\w+ (?:\\w\\. )?)?<name>',
 ]);
 
+/** A division has sales and launches too, so this outweighs any number of usage cues. */
+const COMPANY_CUE = /<name> (?:Pharmaceutical|Therapeutics|expects|anticipates|believes|intends)/;
+
 /** "The Lumiqor® lamp" is no medicine. */
 const AFTER_DETERMINER = /\b(?:the|our|its|proprietary) <name>/i;
 /** "X's NDA" may be a medicine's or a company's, unless X is in capitals. */
@@ -135,7 +138,9 @@ function classifyWord(text: string, { type, spelling }: NameShape, spans: Span[]
     return definitions.length > 0 && (isSubject || uses.some(hasCue(DATE_CUE))) ? type : 'other';
   }
   const cueCount = union(definitions, medicineUses.filter(hasCue(USAGE_CUE))).length;
-  if (isSubject || cueCount > otherUses.length) return type;
+  if (isSubject) return type;
+  const isDoubtful = definitions.length === 0 && uses.some(hasCue(COMPANY_CUE));
+  if (cueCount > otherUses.length) return isDoubtful ? 'unknown' : type;
   if (otherUses.length > 0 || uses.length === 0) return 'other';
   return spelling === 'evident' ? type : 'unknown';
 }

@@ -17,10 +17,10 @@ export interface Mention extends Span {
 /** The medicine is a comparator, a companion or an earlier treatment. */
 const AFTER_SECONDARY_ROLE = new RegExp(
   `(?:\\+|… (?:with|to)|\\b${anyOf(`without, onto, plus, versus, vs\\.?, than, over, against, after, following, prior,
-    including, such as, failed, received, receiving, taking(?: an?)?, referenc\\w+, versions? of, exclusivity (?:for|of),
+    includ(?:ing|ed), such as, failed, received, receiving, taking(?: an?)?, referenc\\w+, versions? of, exclusivity (?:for|of),
     sales of, revenues? (?:of|from),
     (?:combination|conjunction|along|together|treatment|therapy|use|\\w+ed) with,
-    (?:compared|resistant|refractory|intolerant|\\w*similar|alternative|addition|adjunct|added|\\w+erior\\w*|\\w*equivalen\\w+) (?:to|of)`)}) (?:oral |intravenous )?$`,
+    (?:compared|resistant|refractory|intolerant|\\w*similar|alternative|addition|adjunct|added|\\w+erior\\w*|\\w*equivalen\\w+) (?:to|of)`)}) (?:oral |intravenous |\\w+-dose )?$`,
   'i',
 );
 /** After another medicine: "X with Y", "X, a prodrug of Y" and "X for patients on Y". */

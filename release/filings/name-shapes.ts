@@ -67,6 +67,8 @@ const MEDICAL_TERM_ENDING =
   /(?:emia|penia|edema|[iu]lar|able|adjuvant|plasia|opia|algia|uria|osis|itis|oma|pathy|therapy|trophy|ology|ism|ity|ic|al|ive|ory|ed|ing|ous|ly|tion|ector|ese|[^aiouy]s)$/;
 const MEDICAL_TERM_PREFIX =
   /^(?:anti|auto|bio|hyper|hypo|immuno|intra|micro|multi|neuro|non|post|pre|radio|sub|top)(?=[a-z]{4})/i;
+/** The space before an article can be lost with the markup around it. */
+const JOINED_ARTICLE = /(?<=^[a-z]+)(?:an?|the|its|our)$/;
 /** Words that the dictionary lacks, and that stand where a name can. */
 const NON_MEDICINE_WORD =
   /^(?:pdufa|fda|ema|maa|ind|[as]?ndas?|s?blas?|nds|hbr|hcl|nasdaq|adcomm?|europe|european|japan|china|canada|american?|\w+day|january|february|april|june|july|september|october|november|december)$/;
@@ -109,6 +111,7 @@ function isOrdinary(word: string): boolean {
     /\d|[A-Z]-|-[A-Z]{2}|[a-z][A-Z]{2}/.test(word) ||
     MEDICAL_TERM_ENDING.test(word.toLowerCase()) ||
     isEnglish(word.replace(MEDICAL_TERM_PREFIX, '')) ||
+    isEnglish(word.replace(JOINED_ARTICLE, '')) ||
     word.split('-').some((part) => part.length > 2 && isEnglish(part)) ||
     word.split(/(?<=[a-z])(?=[A-Z])/).every(isEnglish)
   );

@@ -62,3 +62,23 @@ test.each([
 ])('does not take %s for the only possible name', (_, text) => {
   expect(readDates(text)).toEqual([]);
 });
+
+test('a word that lost the space before its article is no name', () => {
+  expect(readDates('The FDA granteda PDUFA date of March 18, 2027.')).toEqual([]);
+});
+
+test('a division with its own sales is no medicine', () => {
+  const text = [
+    'Aldavia sales rose. Aldavia revenue doubled.',
+    'The NDA for veltranib was accepted. Aldavia expects the FDA will complete its review by March 18, 2027.',
+  ].join('\n');
+  expect(readDates(text)).not.toContain('Aldavia 2027-03-18');
+});
+
+test.each([
+  'The NDA for veltranib plus low-dose quorzumab has a PDUFA date of March 18, 2027.',
+  'The NDA for veltranib after a regimen that included quorzumab was accepted. The PDUFA date is March 18, 2027.',
+  'We learned that the PDUFA date for veltranib had been extended to March 18, 2027.',
+])('takes veltranib from "%s"', (text) => {
+  expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
+});
