@@ -34,12 +34,12 @@ function findPassage(region, name, pattern) {
 
 test.each([
   ['EU', 'Jylamvo', /disabling/, ['Psoriasis', 'Psoriatic arthritis']],
-  ['US', 'Visipaque', /Intra-arterial/, []],
+  ['US', 'Visipaque', /Intra-arterial/, ['Digital subtraction angiography', '≥12 years']],
   [
     'US',
     'Synagis',
     /prevention/,
-    ['Lower respiratory tract disease', 'Respiratory syncytial virus', 'Prevention'],
+    ['Lower respiratory tract disease', 'Respiratory syncytial virus', 'Prevention', 'Children'],
   ],
   [
     'EU',
@@ -49,7 +49,7 @@ test.each([
       'Positron emission tomography',
       'Diagnosis',
       'In cognitive impairment',
-      "In suspected Alzheimer's disease, among others",
+      "In suspected Alzheimer's disease or other conditions",
       'Adults',
     ],
   ],
@@ -61,7 +61,7 @@ test.each([
     ['Chronic myeloid leukaemia', 'Philadelphia chromosome-positive', 'Adults and children'],
   ],
   ['EU', 'Glivec', /protuberans/, ['Dermatofibrosarcoma protuberans']],
-  ['EU', 'Kalydeco', /R117H/, ['Cystic fibrosis', '≥6 years']],
+  ['EU', 'Kalydeco', /R117H/, ['Cystic fibrosis', '≥6 years', 'Children ≥25 kg', 'Monotherapy']],
   [
     'EU',
     'Nerlynx',

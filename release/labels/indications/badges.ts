@@ -9,6 +9,7 @@ import type { Condition } from './statement/conditions';
 import type { Statement } from './statement/read-statement';
 
 const CATEGORIES = badgeCategorySchema.options;
+const getRank = ({ category }: Badge): number => CATEGORIES.indexOf(category);
 /** The category of each kind of qualifier that is not a category itself. */
 const CATEGORY_BY_KIND: Partial<Record<Kind, Badge['category']>> = {
   weight: 'population',
@@ -36,14 +37,12 @@ function covers({ name, label, purpose }: Condition, later: Condition): boolean 
 
 /** No broad name stands beside an exact one. A name's evidence takes in the next names that it covers. */
 export function selectBadgedConditions({ conditions }: Statement): Condition[] {
-  // Evidence that took in "non-Q-wave infarction" would seem to drop its sign.
-  const maxLength = conditions.some(({ label }) => /^Non-/.test(label)) ? 0 : MAX_EVIDENCE_LENGTH;
   const shown: Condition[] = [];
   for (const condition of conditions) {
     if (!condition.label || conditions.some((other) => introduces(condition, other))) continue;
     const earlier = shown.findLast((each) => covers(each, condition));
     if (!earlier) shown.push({ ...condition });
-    else if (condition.end - earlier.start <= maxLength) earlier.end = condition.end;
+    else if (condition.end - earlier.start <= MAX_EVIDENCE_LENGTH) earlier.end = condition.end;
   }
   return shown;
 }
@@ -63,6 +62,5 @@ export function listBadges(statement: Statement): Badge[] {
     const label = word.kind === 'age' ? statement.age?.label : word.label;
     if (category && label) badges.push(createBadge(category, word, label));
   }
-  const getRank = ({ category }: Badge): number => CATEGORIES.indexOf(category);
   return uniqBy(badges, ({ label }) => label).sort((one, other) => getRank(one) - getRank(other));
 }

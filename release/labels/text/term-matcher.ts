@@ -75,7 +75,7 @@ export function createTermMatcher<T extends Term>(terms: T[]) {
       let token = tokens[index];
       while (node && token) {
         for (const { term, firstWord } of node.entries) {
-          if (firstWord && word.replace(/(?<=[A-Z]{2})['’]?s$/, '') !== firstWord) continue;
+          if (firstWord && !word.startsWith(firstWord)) continue;
           // A longer wording replaces the shorter ones, and no term is listed twice.
           if (token.end === end && matches.at(-1)?.term === term) continue;
           while (token.end > end && matches.length > earlierCount) matches.pop();

@@ -13,7 +13,7 @@ export const CONJUNCTION_TERMS: Term[] = [
 export const PREPOSITION_TERMS: Term[] = [
   defineTerm('of', 'against'),
   { label: 'to', meaning: 'of', requiredContext: '(?<=relapse to)' },
-  defineTerm('in', 'among, for use by'),
+  defineTerm('in', 'among, for use by, for the use by'),
   { label: 'on' },
   defineTerm(
     'with',
@@ -22,7 +22,8 @@ export const PREPOSITION_TERMS: Term[] = [
      with a confirmed diagnosis of, with confirmed diagnosis of, following surgery of,
      following resection of, following tumour resection of, following complete resection of,
      after resection of, after complete resection of,
-     with a clinical diagnosis of, suffer from, present with`,
+     with a clinical diagnosis of, suffer from, present with, accompanied by, when accompanied by,
+     complicated by`,
   ),
   { label: 'for' },
   { label: 'to' },
@@ -52,6 +53,8 @@ export const EXAMPLE_TERMS: Term[] = [
       'i.e.,',
       'for example',
       'namely',
+      'comprising',
+      'presenting as',
       'specifically',
       'also known as',
       'formerly known as',
@@ -86,6 +89,7 @@ export const ASSOCIATION_TERMS: Term[] = [
     'associated with',
     `in association with, when associated with, secondary to, related to, resulting from,
      attributable to, owing to, as a result of, induced by, accompanying, complicating, as may occur in,
+     which may occur in,
      that may occur with, which may occur with, which may follow, that may follow,
      which may result from, that may result from, arising in, consequent to, characteristic of,
      typical of, attendant upon, that follows, which follows, that accompanies, which accompanies,
@@ -105,7 +109,7 @@ export const CAUSE_TERMS: Term[] = [
     label: 'from',
     synonyms: ['on the basis of'],
     requiredContext:
-      '(?<=(?:injury|pain|reactions?|bleeding|damage|toxicity|itching|emia|claudication) (?:from|on the basis of))',
+      '(?<=(?:injury|pain|reactions?|bleeding|damage|toxicity|itching|emia|claudication|metastases) (?:from|on the basis of))',
   },
 ];
 
@@ -126,7 +130,8 @@ export const ASIDE_TERMS: Term[] = [
   ),
   defineTerm(
     'received',
-    `treated with, completed, taking, requiring, require, requires, prior, previous, previously,
+    `treated with, being treated with,
+     completed, taking, requiring, require, requires, prior, previous, previously,
      intolerant to, intolerant of, intolerance to,
      failed, failing, failure of, failure to, resistant to, resistance to, response to,
      responsive to, unresponsive to, controlled on, controlled by, controlled with, stabilised on,
@@ -135,7 +140,7 @@ export const ASIDE_TERMS: Term[] = [
      produced by, showing, sufficiently, insufficiently, inadequately, adequately, already,
      currently, intractable to, sensitive to, susceptible to, amenable to, uncontrolled on,
      uncontrolled with, uncontrolled by, not, used, using, given, administered, considered,
-     deemed, judged, known to, presenting, accompanied by, complicated by, confirmed by,
+     deemed, judged, known to, presenting, confirmed by,
      severe enough, lasting, persisting, remaining, originating, located, limited to, confined to,
      managed, maintained, stabilised, needing, needed, seeking, undertaking, selected for,
      undergo, classified as, New York Heart Association, NYHA, born, diagnosed by, brought on by, admitted for,
@@ -157,7 +162,8 @@ export const DIGRESSION_TERMS: Term[] = [
      defined as, defined by, as defined by, corresponding to, equivalent to, compared with,
      compared to, than, but, however, although, though, whereas, because, since, producing,
      causing, versus, alternative to, is a, is an, see, mothers of,
-     contacts of, partners of, at risk, increase the risk of`,
+     contacts of, partners of, at risk, increase the risk of, suspected to be,
+     based on clinical studies`,
   ),
 ];
 
@@ -172,9 +178,17 @@ export const FILLER_TERMS: Term[] = [
     `a, an, both, either, also, only, their, its, at least, or more, or greater, or higher,
      or less, or later, or equal to, more than, less than, greater than, of age, aged, weighing,
      with a body weight of, with a body weight, with body weight, with a weight of, and weighing,
-     and weigh, one, two, three, in order, and bodyweight, and body weight, bodyweight, orally,
+     and weigh, who weigh,
+     one, two, three, in order, and bodyweight, and body weight, bodyweight, orally,
      topically, intravenously, gene, cytogenetic abnormality, been, of reproductive potential,
      of reproductive age, of childbearing potential, detectable`,
+  ),
+  // The initial of a genus.
+  { label: 'P', synonyms: ['T'], requiredContext: '\\. ?(?:falciparum|vivax|vaginalis)' },
+  // These add nothing to the condition before them.
+  defineTerm(
+    'and its symptoms',
+    'and its signs, and its manifestations, and its clinical manifestations',
   ),
   { label: 'anti', requiredContext: '[^.]{0,120}antibody.positive' },
   { label: '.', synonyms: [':', '•', '+', '(', ')', '[', ']'] },

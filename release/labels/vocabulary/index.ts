@@ -2,7 +2,7 @@ import { AGE_GROUP_TERMS } from './age-groups';
 import { CONDITION_TERMS } from './conditions';
 import { NON_CONDITION_TERMS } from './conditions/non-conditions';
 import * as connectives from './connectives';
-import { LINE_TERMS, PREVIOUSLY_TREATED_TERM } from './lines';
+import { INTOLERANCE_TERM, LINE_TERMS, PREVIOUSLY_TREATED_TERM } from './lines';
 import { MODIFIER_TERMS, RESTRICTOR_TERMS } from './modifiers';
 import { NON_QUALIFIER_TERMS } from './non-qualifiers';
 import * as nouns from './nouns';
@@ -24,7 +24,7 @@ const MEDICAL_TERMS = {
 /** Each of these opens a phrase. Of two in a row, the kind that is listed first counts. */
 const CONNECTIVE_TERMS = {
   digression: connectives.DIGRESSION_TERMS,
-  history: [PREVIOUSLY_TREATED_TERM],
+  history: [PREVIOUSLY_TREATED_TERM, INTOLERANCE_TERM],
   aside: connectives.ASIDE_TERMS,
   setting: connectives.SETTING_TERMS,
   association: connectives.ASSOCIATION_TERMS,

@@ -17,6 +17,13 @@ export const PREVIOUSLY_TREATED_TERM = defineTerm(
    loss of response, refractory to`,
 );
 
+/** Intolerance alone may be foreseen. As the alternative to a failure, it follows a treatment too. */
+export const INTOLERANCE_TERM: Term = {
+  ...defineTerm('intolerant to', 'intolerant of, intolerance to'),
+  meaning: PREVIOUSLY_TREATED_TERM.label,
+  requiredContext: '(?<=(?:respon|refractory|fail|progress)[^.;]{0,60} or [\\w\\s]{0,40})',
+};
+
 // Outside oncology, "adjuvant" means no more than "add-on".
 const CANCER = '(?:cancer|oma\\b|tumou?r|resect|neoadjuvant|NSCLC|RCC|GIST|[ET]N?BC)';
 

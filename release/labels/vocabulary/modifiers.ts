@@ -22,20 +22,22 @@ export const MODIFIER_TERMS: Term[] = [
      dependent elevated increased reduced normal abnormal excess adverse worsening developing
      integral healed emetogenic repeat select important unexplained imminent differential
      antineoplastic irresectable thrombolytic profuse impending human cumulative microinvasive
-     small`,
+     small discrete mature multicentric subtotal`,
   ),
   { label: 'inadequately controlled' },
+  { label: 'other' },
   // Certainty and selection
   defineWords(
     `cytotoxic inflamed verified current repetitive infrequent
      confirmed documented established proven known definite demonstrated diagnosed evident
      manifest overt visible clinical clinically genetically histologically cytologically
      molecularly endoscopically biopsy clearly medically selected certain specific nonspecific
-     various some most all any other such these this additional resultant underlying appropriate
+     various some most all any such these this additional resultant underlying appropriate
      eligible susceptible miscellaneous common ordinary typical classic classical true
      predominantly deleterious germline somatic biallelic activating sensitising pathogenic
      isolated integral concurrent concomitant immunocompromised induced associated related
-     palpable molecular existing allogenic diagnostically`,
+     palpable molecular existing allogenic diagnostically oncogenic
+     pandemic`,
   ),
   // Origin
   defineWords(
@@ -52,7 +54,7 @@ export const MODIFIER_TERMS: Term[] = [
      intravenous intramuscular subcutaneous intrathecal parenteral inhaled help helps
      antihypertensive antiretroviral antiviral supplemental antidiuretic intralesional sublingual transdermal
      directed intraperitoneal intravesical intravitreal intranasal intradermal additive field day
-     switch`,
+     switch empirical parenterally intramuscularly balanced home`,
   ),
   defineTerm(
     'life-threatening',
@@ -62,7 +64,8 @@ export const MODIFIER_TERMS: Term[] = [
      suspected or known, proven or strongly suspected, homozygous for, heterozygous for,
      WHO functional, wild-type, early onset, late onset, non-progressing,
      insufficiently controlled, sexually acquired, genetically determined, in vivo,
-     lesion-directed`,
+     lesion-directed, WHO Group I, WHO Group 1, Dukes' C, acute to moderate, stereotypic,
+     so-called, near-total`,
   ),
 ];
 
@@ -79,7 +82,7 @@ const CAUSE_WORDS = defineWords(
      childhood juvenile senile nocturnal nighttime daytime breakthrough orthostatic myopic
      osteoporotic epileptic post peri intra non Staphylococcus aureus Streptococcus Candida
      Chlamydia trachomatis Plasmodium falciparum vivax Pseudomonas aeruginosa Mycoplasma cold
-     nosocomial neurobehavioural`,
+     nosocomial neurobehavioural dietary vagal postanaesthesia atherothrombotic`,
 );
 
 /** True for a name such as "Fungal keratitis", whose first word the rest of a list may share. */
@@ -109,7 +112,8 @@ export const RESTRICTOR_TERMS: Term[] = [
      pelvic ovary breast prostate testis thyroid pituitary hypothalamic adrenal endocrine
      haematologic rheumatic neoplastic collagen external internal anterior posterior segment
      distal proximal left right bilateral unilateral local regional focal sided serum blood plasma
-     lower endobronchial lid sclera nose pelvis`,
+     lower endobronchial lid sclera nose pelvis extra thoraco extracellular meatus anorectum
+     genitourinary`,
   ),
   CAUSE_WORDS,
   // Varieties
@@ -117,6 +121,7 @@ export const RESTRICTOR_TERMS: Term[] = [
     'T-cell',
     `bipolar, bipolar I, bipolar II, minimal change, CCR5-tropic, full-thickness,
      partial-thickness, Gram-negative, Gram-positive, BCG-unresponsive, BCG-refractory,
+     radioactive iodine-refractory, germ cell, autoinflammatory,
      androgen independent, paediatric-onset, juvenile-onset`,
   ),
   defineWords(
@@ -130,6 +135,7 @@ export const RESTRICTOR_TERMS: Term[] = [
      postencephalitic watery solid clear cavitary nonobstructive enhancing uninhibited reflex
      extrapulmonary prosthetic valve tonic clonic progressing multinodular involutional
      polymicrobial manic infiltrative conductive extravascular gastroduodenal polyarthritic
-     obstructing neuronopathic hypocitraturic`,
+     obstructing neuronopathic hypocitraturic conscious isotonic hyperosmolar oliguric
+     macronodular micronodular myeloblastic promyelocytic erythroid`,
   ),
 ];

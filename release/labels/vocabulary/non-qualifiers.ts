@@ -3,6 +3,7 @@ import type { Term } from './term';
 /** Phrases that contain a population, line, stage or regimen term without meaning it. */
 export const NON_QUALIFIER_TERMS: Term[] = [
   { label: 'Adult height' },
+  { label: 'Birth of an infant', synonyms: ['birth of the infant', 'delivery of the infant'] },
   { label: 'Paediatric use information' },
   {
     label: 'Pre- and postmenopausal',
@@ -22,6 +23,7 @@ export const NON_QUALIFIER_TERMS: Term[] = [
   },
   { label: 'Inhibitor treatment-naive' },
   { label: 'Refractory anaemia' },
+  { label: 'Relapsed or progressed' },
   { label: 'No more than two prior', synonyms: ['no more than 2 prior'] },
   {
     label: 'Moderate to advanced',

@@ -17,7 +17,7 @@ export const INSTANCE_TERMS: Term[] = [
      incidence, occurrence, onset, development, precipitation, number, evidence, appearance,
      formation, re-infection, reactivation, transmission, acquisition, virus, infestation, events,
      reactions, procedures, examinations, elevations, levels, diagnosis, techniques,
-     behaviours, bouts, paroxysms`,
+     behaviours, bouts, paroxysms, sites, foci`,
   ),
 ];
 
@@ -50,7 +50,8 @@ export const THERAPY_TERMS: Term[] = [
      supplement, supplementation, indications, situations, settings, programme, chemotherapy,
      antidote, analgesic, anticonvulsant, bronchodilator, disease-modifying, initiation, course,
      standard of care, weeks, diet, physical activity, method,
-     initial therapy`,
+     initial therapy, testosterone replacement, androgen replacement, stimulant, expectorant,
+     antitussive, decongestant, antiemetic, antispasmodic, laxative, mucolytic`,
   ),
 ];
 

@@ -17,7 +17,7 @@ const NAMED_EFFECTS = {
   Induction: 'induce, inducing, induction, produce, production, obtain, obtaining',
   Reversal: 'reversal, reverse, reversing',
   Mitigation: 'mitigate, mitigation',
-  Delay: 'delay, delaying',
+  Delay: 'delay, delaying, prolong the time to',
   'Slowing progression': `slow the progression, slow progression, slowing the progression,
     delay the progression, delay progression`,
 };
@@ -37,6 +37,8 @@ export function isTreatment(purpose?: { label: string }): boolean {
   return !purpose || UNBADGED_PURPOSES.includes(purpose.label) || isNamedEffect(purpose);
 }
 
+const PREVENTION = '(?:prophylaxis|prevention)';
+
 export const PURPOSE_TERMS: Term[] = [
   {
     label: 'reduction',
@@ -48,13 +50,15 @@ export const PURPOSE_TERMS: Term[] = [
   defineTerm(
     TREATMENT,
     `treat, treating, relief, relieve, relieves, relieving, palliation,
-     alleviation, alleviate, alleviating, amelioration, correction, correct, healing, eradication,
+     alleviation, alleviate, alleviating, amelioration, correction, correct, correcting, abolish,
+     healing, eradication,
      eradicate, rescue treatment, cures, resolution, control, controlling,
      lowering, improve, improving, improvement, slow, slowing, maintain, maintaining,
      provide, facilitate, abort, lysis, elimination, eliminate, eliminating, counteract,
      combat, restore, sustain, sustaining, promote, shorten, maintenance, repair, close, closure,
      dissolution, enhance, increase, ameliorate, stabilisation, prolongation,
-     conversion, mobilisation, increasing`,
+     conversion, mobilisation, increasing, interrupt, terminate, termination,
+     conversion to sinus rhythm, detoxification treatment`,
   ),
   defineTerm(MANAGEMENT, 'manage, managing, symptomatic treatment, supportive treatment'),
   defineTerm(
@@ -85,13 +89,18 @@ export const PURPOSE_TERMS: Term[] = [
     'Treatment and prevention': 'and prophylactic treatment, and preventive treatment',
     'Treatment or prevention': 'or prophylactic treatment, or preventive treatment',
   }),
+  {
+    label: 'therapy',
+    meaning: TREATMENT,
+    requiredContext: `(?<=${PREVENTION} (?:and|or) therapy)|(?<=(?:for|in|the) therapy) (?:and|or) ${PREVENTION}`,
+  },
   { label: 'lower', meaning: TREATMENT, requiredContext: '(?<=to lower)' },
   { label: 'enhancing', meaning: TREATMENT, requiredContext: '(?<=(?:in|for) enhancing)' },
   ...defineMeanings(NAMED_EFFECTS),
   { label: 'Radical cure' },
   defineTerm('Reduction of transmission', 'reduce transmission, reduce the transmission'),
   // These presuppose the diagnosis.
-  { label: 'Localisation' },
+  defineTerm('Localisation', 'localise, localising'),
   { label: 'Staging' },
   defineTerm('Immunisation', 'vaccination, revaccination'),
   // "A confirmed diagnosis of X" is what the patients have.

@@ -47,7 +47,10 @@ export const STAGE_TERMS: Term[] = [
 /** These words also qualify symptoms and risks, so they count only just before a condition. */
 export const SEVERITY_TERMS: Term[] = [
   { label: 'Mild' },
-  { label: 'Mild to moderate', synonyms: ['mild or moderate', 'mildly to moderately'] },
+  {
+    label: 'Mild to moderate',
+    synonyms: ['mild or moderate', 'mildly to moderately', 'mild to moderately'],
+  },
   { label: 'Mild to moderately severe' },
   { label: 'Mild to severe' },
   { label: 'Moderate' },

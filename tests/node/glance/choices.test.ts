@@ -62,8 +62,13 @@ test.each([
     ['Melanoma', 'Resectable'],
   ],
   [
-    'does not read intolerance as an earlier treatment',
+    'reads failure or intolerance as an earlier treatment',
     'gout in patients who have failed or are intolerant to colchicine.',
+    ['Gout', 'Previously treated'],
+  ],
+  [
+    'does not read intolerance alone as an earlier treatment',
+    'gout in patients who are intolerant to colchicine.',
     ['Gout'],
   ],
   [

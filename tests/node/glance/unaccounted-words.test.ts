@@ -123,7 +123,7 @@ test.each([
   [
     'an earlier treatment is no lead-in',
     'for fever following induction or salvage treatment of patients with lymphoma.',
-    ['Fever, in certain cases'],
+    ['Fever, in certain cases', 'In lymphoma'],
   ],
 ])('%s', (_, ending, expected) => {
   expect(readLabels(ending)).toEqual(expected);

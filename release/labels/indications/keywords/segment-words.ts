@@ -20,9 +20,8 @@ function addBracket(words: Keyword[], content: Keyword[]): void {
   if (content[0]?.label === 'or' && previous?.ageLimit) words.pop();
   if (kinds.includes('example') || content.some(({ label }) => /^(?:, )?or$/.test(label))) return;
   const qualifiers = content.filter((word) => isKind(word, ['age', 'weight', 'biomarker']));
-  if (isPlain && !kinds.includes('unknown') && !kinds.includes('exclusion'))
-    words.push(...qualifiers);
-  else if (content[0]?.ageLimit) words.push(content[0]);
+  const isKnown = isPlain && !kinds.includes('unknown') && !kinds.includes('exclusion');
+  if (isKnown || content[0]?.ageLimit) words.push(...qualifiers);
 }
 
 /** The subject names the product and its class. Only a regimen or a fronted phrase there counts. */
@@ -31,7 +30,9 @@ function removeSubject(words: Keyword[], verb: Span): Keyword[] {
   const end = subject.findLastIndex(({ kind, label }) => label === ',' || kind === 'exclusion');
   const start = subject.findIndex(({ kind }) => kind === 'regimen');
   const regimen = start === -1 ? [] : subject.slice(start);
-  const fronted = subject[0]?.kind === 'preposition' ? subject.slice(0, end + 1) : regimen;
+  const fronted = /^(?:in|for|as)$/.test(subject[0]?.label ?? '')
+    ? subject.slice(0, end + 1)
+    : regimen;
   const predicate = words.filter(({ start }) => start >= verb.end);
   return [...fronted, createKeyword('item', verb), ...predicate];
 }

@@ -37,7 +37,8 @@ const ATTRIBUTE_END = buildAlternation(
   `\\b(?<phrase>(?:(?:and|or|but) )?${buildAlternation(REGIMEN, PURPOSE, POPULATION)})\\b`,
   '\\b(?<attribute>(?:and|or|but) with)\\b',
   ', or in \\w+ (?:phase|stage)\\b',
-  '\\b(?<with>with)\\b',
+  // In "patients not eligible for transplant with X", X is the patients' condition.
+  '\\bwith\\b(?<=(?:ble|fit|candidates?) for [^,;]{0,80}(?:transplant\\w*|surgery|resection)[\\s(_)]+with)',
 );
 const ATTRIBUTE_END_PATTERN = compilePattern(ATTRIBUTE_END, 'g');
 
@@ -48,10 +49,6 @@ const AWAITS_OBJECT_PATTERN = compilePattern(
 );
 // In "not treated with A in combination with B", the regimen is that of the earlier treatment.
 const THERAPY_PATTERN = /(?:treat|therap|receiv)[^,]*$/;
-// In "patients not eligible for transplant with X", X is the patients' condition.
-const UNSUITABLE_PROCEDURE_PATTERN = compilePattern(
-  '^ (?:(?:a )?(?:eligible|suitable|candidates?) )?for [^,;]*(?:transplant\\w*|surgery|resection)[\\s(_)]*$',
-);
 const MAX_INSPECTED_LENGTH = 300;
 
 /** The first match of `pattern` after `cue` that `isEnd` accepts, or the end of `clause`. */
@@ -78,7 +75,6 @@ export const findExceptionEnd: FindScopeEnd = (clause, cue) => {
 function endsAttribute({ groups = {} }: RegExpExecArray, scopeText: string): boolean {
   if (groups.relative) return !PERSON_PATTERN.test(scopeText);
   if (groups.attribute) return !/\bwith\b/i.test(scopeText);
-  if (groups.with) return UNSUITABLE_PROCEDURE_PATTERN.test(scopeText);
   if (!groups.phrase) return true;
   const isOfTherapy =
     /combination|monotherapy/.test(groups.phrase) && THERAPY_PATTERN.test(scopeText);

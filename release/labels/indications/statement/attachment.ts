@@ -11,14 +11,11 @@ function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase 
   // In "patients with A and B", B may only describe the patients.
   if (last.link === 'with' && conjunction === 'and' && !last.parallel)
     return last.role !== 'object' || areAlike(condition, last.condition) ? last : undefined;
-  // Several unknown words may hide a connective, after which the list is another.
-  if (last.link === 'of' && !last.parallel && last.head === 'unknown' && last.words[3])
-    return undefined;
   if (last === object || last.role === 'digression') return last;
   if (conjunction === 'and' && condition?.label === object.condition?.label) return object;
   if (conjunction === ';') return last.condition && !object.parallel ? undefined : object;
-  const followsOrganism =
-    last.link === 'cause' && !last.condition && areAlike(condition, object.condition);
+  const isObjectLike = areAlike(condition, object.condition) || next?.link === 'cause';
+  const followsOrganism = last.link === 'cause' && !last.condition && isObjectLike;
   const hasOwnPatients = next?.head === 'person' && last.role === 'unread';
   const closesObjects = conjunction === ', and' && (object.conjunction === ',' || hasOwnPatients);
   if (last.role === 'patients' || followsOrganism || closesObjects) return object;
@@ -41,15 +38,14 @@ function findDescription({ link, opensClause }: Phrase, earlier: Phrase[]): Phra
 function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
   const { link, head, conjunction, words, opensClause, condition, next } = phrase;
   const last = earlier.findLast((each) => each.head !== 'exclusion' || each.conjunction !== ',');
-  const mayExtend = last?.role === 'context' && areAlike(condition, last.condition ?? condition);
-  if (link === 'example') return mayExtend ? last : undefined;
   // ", aged 6 years or older" describes the same patients.
   const isApposition = conjunction === ',' && (words[0]?.ageLimit || words[0]?.kind === 'weight');
-  if (!last || !conjunction || isApposition) return undefined;
+  if (!last || !conjunction || isApposition || link === 'example') return undefined;
   // A list of unread nouns may hold a purpose or patients: "after surgery or other treatment".
   const mayBeNoun = head === 'purpose' && (/^\w/.test(conjunction) || next?.head === 'unknown');
   const continuesUnread = last.role === 'digression' ? head === 'person' || mayBeNoun : mayBeNoun;
   if (link === 'none' && last.hasRole('unread', 'digression') && continuesUnread) return last;
+  if (link === 'none' && head === 'person' && condition && last.role === 'context') return last;
   if (head === 'person' && !opensClause && (conjunction !== ',' || !last.isTreated))
     return last.head === head ? last : earlier.findLast(({ role }) => role === 'patients');
   const useKind = head === 'purpose' ? head : 'regimen';
@@ -68,8 +64,8 @@ function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
 function startsNewUse(phrase: Phrase, last: Phrase, isInClause: boolean, object?: Phrase): boolean {
   const { link, head, startsItem, conjunction } = phrase;
   // The statement's first purpose counts whatever stands before it, except in "who use A to treat".
-  const isFirstAim =
-    !last.purpose && (conjunction === ',' || link === 'for' || (link === 'to' && !isInClause));
+  const isOutsideClause = phrase.hasLink('to', 'in') && !isInClause;
+  const isFirstAim = !last.purpose && (conjunction === ',' || link === 'for' || isOutsideClause);
   if (!startsItem) return isFirstAim && (head === 'purpose' || (link === 'as' && !object));
   if (last.role === 'digression') return !object && head === 'purpose';
   if (!object) return !last.awaitsObject || findRole(last, link, head) === 'unread';
@@ -88,7 +84,8 @@ function findGovernor(phrase: Phrase, earlier: Phrase[]): Phrase {
   if (startsNewUse(phrase, last, isInClause, object))
     return Object.assign(new Phrase(), { purpose: last.purpose });
   const isRegimen = (phrase.startsItem || phrase.conjunction === ',') && phrase.holds('regimen');
-  const isPathogen = phrase.link === 'cause' && isInfection(phrase.condition?.label);
+  const { link } = phrase.link === 'example' ? last : phrase;
+  const isPathogen = link === 'cause' && isInfection(phrase.condition?.label);
   return object && (isPathogen || isRegimen) ? object : last;
 }
 
@@ -99,7 +96,7 @@ export function attachPhrase(phrase: Phrase, earlier: Phrase[]): void {
   phrase.index = earlier.length;
   phrase.parallel = parallel;
   phrase.governor = parallel?.governor ?? findGovernor(phrase, earlier);
-  if (parallel && phrase.hasLink('none', 'example') && phrase.head !== 'exclusion')
+  if (parallel && phrase.link === 'none' && phrase.head !== 'exclusion')
     Object.assign(phrase, { isBare: true, link: parallel.link, connective: parallel.connective });
   // In "tachycardia, including thyrotoxicosis", the example is a cause.
   const family = phrase.link === 'example' && (phrase.governor.condition ?? parallel?.condition);

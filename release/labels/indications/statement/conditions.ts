@@ -28,7 +28,8 @@ function quoteName(text: string, phrase: Phrase, name: Keyword, kinds: Kind[]): 
   const { end } = phrase.words.findLast(({ kind }) => kind === 'condition') ?? name;
   const bare = createKeyword('context', { start: name.start, end }, toRunningText(name.label));
   const hasChoice = phrase.words.some(({ kind, label }) => kind === 'conjunction' && label !== ',');
-  if (start === name.start || hasChoice || phrase.holds('biomarker')) return bare;
+  const endsChoice = phrase.conjunction === 'or' && !phrase.parallel?.condition;
+  if (start === name.start || hasChoice || endsChoice || phrase.holds('biomarker')) return bare;
   const prefix = text.slice(start, name.start).replace(/\s+/g, ' ').replace(/\w+/g, toRunningText);
   if (/[^\w ,‑–-]|\b\d/.test(prefix) || bare.label.startsWith(prefix)) return bare;
   return createKeyword('context', { start, end }, prefix + bare.label);
@@ -36,13 +37,15 @@ function quoteName(text: string, phrase: Phrase, name: Keyword, kinds: Kind[]): 
 
 /** True unless `phrase` is known to leave the `name` in `object` as it is. */
 function mayLimit(phrase: Phrase, object: Phrase, name: string): boolean {
-  const { index, link, words, head, condition, next } = phrase;
+  const { index, link, words, head, condition, purpose, next } = phrase;
   if (phrase === object) return link === 'example' || next?.head === 'restrictor';
   // A later name may share the adjective: "fungal blepharitis or keratitis".
   const hasAdjective = phrase.holds('restrictor') || startsWithCause(condition);
   if (phrase.isTreated) return hasAdjective && index < object.index && object.words.length === 1;
   if (phrase.role === 'partner') return false;
   if (phrase.hasLink('cause', 'association', 'setting')) return true;
+  // The words of a second aim limit only that aim, but its patients may be those of both.
+  if (index > object.index && purpose !== object.purpose && link !== 'with') return false;
   if (phrase.holds('unknown', 'restrictor', 'biomarker')) return true;
   if (head === 'disease' && index > object.index) return true;
   return words.some(({ kind, label }) => kind === 'condition' && !isNarrower(name, label));
@@ -79,13 +82,15 @@ function findShownPurpose({ purpose, head, governor, condition }: Phrase): Keywo
 export function listConditions(text: string, phrases: Phrase[], shown: Keyword[]): Condition[] {
   const conditions: Condition[] = [];
   for (const phrase of phrases.filter(({ isTreated, role }) => isTreated || role === 'object')) {
-    const { condition, link, head, parallel, governor, words, next } = phrase;
+    const { condition, conjunction, link, head, parallel, governor, words, next } = phrase;
     const purpose = findShownPurpose(phrase);
     const name = condition?.label;
     if (name) {
       const { start, end, label: quoted } = quoteName(text, phrase, condition, ['restrictor']);
       const isExplained = next?.role !== 'unread' && shown.some((each) => showsLimit(each, name));
-      const isOpen = isBroad(name) && !isExplained;
+      // The words after "A or B" cannot limit A alone.
+      const sharesCaveat = conjunction === 'or' && conditions.at(-1)?.label.endsWith(CAVEAT);
+      const isOpen = (isBroad(name) || sharesCaveat) && !isExplained;
       const label = upperFirst(isOpen ? guardBroadName(quoted, text, phrase, phrases) : quoted);
       const isListed = link === 'example' || !!(parallel ?? governor.parallel);
       conditions.push({ start, end, name, label, purpose, isListed });
@@ -115,30 +120,28 @@ function findPrefix({ connective, link, governor }: Phrase): string {
 /** A context that may hold for only one of several uses names it: "Hypercalcaemia in". */
 function findOpening(phrase: Phrase, isSure: boolean): string | null {
   const { condition, parallel, isTreated } = phrase.governor;
-  const isSymptomPair = isSymptom(condition) && isSymptom(parallel?.condition);
-  const followsList = parallel?.isTreated && (isTreated || phrase.link === 'of');
-  if (isSure && (!followsList || isSymptomPair)) return findPrefix(phrase);
+  if (isSure && !parallel?.isTreated) return findPrefix(phrase);
+  if (isSure && isSymptom(condition) && isSymptom(parallel?.condition)) return findPrefix(phrase);
   // In "gout or gout due to X", the context is an option.
-  const name = condition?.label;
-  const isOption = name === parallel?.condition?.label || /[^,]/.test(phrase.conjunction);
-  return isTreated && !isOption ? `${name} ${findPrefix(phrase).toLowerCase()}` : null;
+  const isOption = condition?.label === parallel?.condition?.label || !!phrase.parallel;
+  return isTreated && !isOption ? `${condition?.label} ${findPrefix(phrase).toLowerCase()}` : null;
 }
 
-/** One badge for a `list` of contexts. It says so if the list has members without a term. */
+/** One badge for a `list` of contexts, or none if it cannot name every member. */
 export function readContexts(text: string, list: Phrase[], isSure: boolean): Keyword[] {
-  const first = list.find(isContext);
-  if (!first || list.some(({ role }) => role !== first.role)) return [];
+  // A closing "or other conditions" is quoted, and a closing adjective is no member.
+  const last = list.at(-1);
+  const isOpen = !last?.condition && last?.words[0]?.label === 'other';
+  const members = isOpen || last?.head === 'modifier' ? list.slice(0, -1) : list;
+  const [first, ...others] = members;
+  if (!first || !members.every(isContext) || others.at(-1)?.conjunction === ',') return [];
+  if (members.some((each) => findPrefix(each) !== findPrefix(first))) return [];
   const opening = findOpening(first, isSure);
   // It is unclear where the list after "with or without" ends.
   if (!opening || (opening.endsWith('without') && list.length > 1)) return [];
-  const named = list.filter(isContext).filter((each) => findPrefix(each) === findPrefix(first));
-  const isPartial = named.length < list.filter(({ head }) => head !== 'modifier').length;
-  // After "patients with A and", the unnamed member may be a second requirement.
-  const isTrait = first.link === 'with' || first.role === 'patients' || /\bwith\b/i.test(opening);
-  if (isPartial && isTrait && list.some(({ conjunction }) => conjunction === 'and')) return [];
-  const context = named
+  const context = members
     .map((each) => quoteName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
-    .reduce((names, name, index) => joinKeywords(names, named[index]?.conjunction || ',', name));
-  const label = `${opening} ${context.label}${isPartial ? ', among others' : ''}`;
+    .reduce((names, name, index) => joinKeywords(names, members[index]?.conjunction || ',', name));
+  const label = `${opening} ${context.label}${isOpen ? ' or other conditions' : ''}`;
   return [createKeyword('context', context, label)];
 }

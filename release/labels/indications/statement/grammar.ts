@@ -61,7 +61,7 @@ const RULES_BEFORE_OBJECT: Rule[] = [
   ['object', ['aim', 'aspect'], ['of', 'for', 'in', 'none'], [...UNNAMED, ...QUALIFIER]],
   ['object', ['aspect'], ['cause', 'association', 'example'], ILLNESS],
   ['object', ['partner'], ['for', 'in'], ILLNESS],
-  ['object', ['patients', 'criterion'], ['with', 'clause', 'of', 'for', 'to'], ILLNESS],
+  ['object', ['patients', 'criterion'], ['with', 'clause', 'of', 'for', 'to', 'none'], ILLNESS],
   ['object', ['patients'], ['with'], UNNAMED],
   ['object', ['manner'], ['for'], UNNAMED],
   ...RULES,

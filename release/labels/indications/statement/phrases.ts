@@ -120,8 +120,6 @@ export function splitPhrases(words: Keyword[]): Phrase[] {
       phrase = phrase.next = new Phrase();
       phrases.push(phrase);
     }
-    // The items of "relapsed or progressed after:" complete only the second alternative.
-    if (word.kind === 'item' && phrase.link === 'history' && phrase.conjunction === 'or') return;
     if (word.kind === 'item') {
       phrase.startsItem = true;
       phrase.conjunction = '';

@@ -53,7 +53,7 @@ function mayOpenUse(phrase: Phrase, isRunOn: boolean): boolean {
   if (isUnjoined && link === 'with' && conjunction === ',' && head === 'condition') return true;
   if (conjunction === ', or' && head === 'person') return true;
   // The head of "after treatment of X" is no item, but a word before it may be.
-  const nestedHead = phrase.hasLink('on', 'of', 'history', 'aside', 'setting') && head;
+  const nestedHead = phrase.hasLink('on', 'of', 'history', 'aside', 'setting', 'example') && head;
   return isRunOn && words.some(({ kind }) => kind !== nestedHead && ITEM_KINDS.includes(kind));
 }
 
@@ -88,7 +88,6 @@ function countSurePhrases(phrases: Phrase[], isRunOn: boolean): number {
 
 /** Two different values of one of these kinds belong to two uses. */
 const SINGLE_KINDS: Kind[] = ['weight', 'severity', 'regimen'];
-/** These describe the whole use, so a choice anywhere in the statement may offer another. */
 const USE_KINDS: Kind[] = ['line', 'history', 'regimen'];
 const DISEASE_KINDS: Kind[] = ['biomarker', 'stage', 'severity'];
 
@@ -99,12 +98,12 @@ function listOwnQualifiers(phrase: Phrase): Keyword[] {
   const isOfDisease = link === 'history' || (role === 'object' && phrase.holds('stage'));
   if (isOfDisease && !isTreatment(purpose)) return [];
   if (connective && link === 'history' && governor.link !== 'example') return [connective];
-  // What follows the last of several conditions, or a weight after several groups, may fit the last only.
-  const followsList = phrase.holds('weight') ? governor.parallel : governor.parallel?.isTreated;
+  // What follows the last of several conditions may fit the last only.
+  const followsList = role === 'criterion' && governor.parallel?.isTreated;
   // The exclusion in "stage III where surgery is not possible, or metastatic" hides an alternative.
   const isCase = head === 'stage' && next?.connective?.label === 'when';
   const kinds = QUALIFIERS_BY_ROLE[role];
-  if (!kinds || head === 'unknown' || (followsList && role === 'criterion') || isCase) return [];
+  if (!kinds || head === 'unknown' || followsList || isCase) return [];
   const qualifiers = joinAlternatives(words).filter((word) => isKind(word, kinds));
   // "Children aged 2 years and older" is one age.
   const ages = qualifiers.filter(({ kind }) => kind === 'age');
@@ -117,23 +116,30 @@ function listOwnQualifiers(phrase: Phrase): Keyword[] {
 function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
   const { condition, parallel, conjunction } = phrase;
   const right = listOwnQualifiers(phrase);
-  const isOnlyDifference =
-    condition?.label === parallel?.condition?.label && left.length + right.length === 2;
-  return left.flatMap((first) => {
-    const key = isOnlyDifference || isKind(first, ['age', 'population']) ? 'kind' : 'label';
+  const isPair = condition?.label === parallel?.condition?.label && !left[1] && !right[1];
+  // The weight after "adults and children" may be that of the children only, so it names them.
+  const group = phrase.words.find(({ kind }) => kind === 'age');
+  const weight = right.find(({ kind }) => kind === 'weight');
+  const shared = group && weight ? [joinKeywords({ ...group, kind: 'weight' }, '', weight)] : [];
+  for (const first of left) {
+    const key = isPair || isKind(first, ['age', 'population']) ? 'kind' : 'label';
     const second = right.find((word) => word[key] === first[key]);
-    return second ? joinKeywords(first, conjunction, second) : [];
-  });
+    if (second) shared.push(joinKeywords(first, conjunction, second));
+  }
+  return shared;
 }
 
 /** True when `phrase` holds a word of `kind` that has no badge and may be an alternative: "or alone". */
 function holdsAlternative(phrase: Phrase, kind: Kind, shownLabels: string[]): boolean {
-  const { role, conjunction, connective, words } = phrase;
+  const { role, conjunction, connective } = phrase;
   // A risk factor or a subgroup is no alternative, nor is the stage of an earlier treatment.
   if (role === 'digression' && !USE_KINDS.includes(kind)) return false;
+  if (role === 'criterion' && kind === 'age') return false;
   if (DISEASE_KINDS.includes(kind) && !conjunction && !phrase.holds('condition')) return false;
   if (role === 'unread' && PERSON.includes(kind)) return phrase.holds(kind);
   const kinds: Kind[] = kind === 'line' || kind === 'history' ? ['line', 'history'] : [kind];
+  const isEarlier = phrase.hasLink('history', 'aside') || connective?.label === 'After';
+  const words = isEarlier && role === 'unread' && !conjunction ? [] : phrase.words;
   const candidates = connective?.kind === 'history' ? [connective, ...words] : words;
   return candidates.some((word) => kinds.includes(word.kind) && !shownLabels.includes(word.label));
 }
@@ -146,16 +152,16 @@ export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean
     if (phrase.parallel?.index === phrase.index - 1 && isChoice(phrase)) lists.at(-1)?.push(phrase);
     else lists.push([phrase]);
   }
-  const qualifiers = lists.flatMap((list) => {
+  const qualifiers: Keyword[] = [];
+  for (const list of lists) {
     const isSure = list[0].index < sureCount;
-    const own = isSure ? list.slice(1).reduce(addMember, listOwnQualifiers(list[0])) : [];
     const name = list[0].condition?.label;
     const isRestated = phrases.some((each) => each.isTreated && each.condition?.label === name);
-    return isRestated ? own : [...readContexts(text, list, isSure), ...own];
-  });
+    if (name && !isRestated) qualifiers.push(...readContexts(text, list, isSure));
+    if (isSure) qualifiers.push(...list.slice(1).reduce(addMember, listOwnQualifiers(list[0])));
+  }
   const shownLabels = qualifiers.flatMap(listMembers).map(({ label }) => label);
   return qualifiers.filter(({ kind, label }) => {
-    if (USE_KINDS.includes(kind) && sureCount < phrases.length) return false;
     const hasRival = qualifiers.some((other) => other.kind === kind && other.label !== label);
     if (hasRival && SINGLE_KINDS.includes(kind)) return false;
     return !phrases.some((phrase) => holdsAlternative(phrase, kind, shownLabels));

@@ -4,6 +4,7 @@ import remove from 'lodash/remove';
 import type { IndicationAge } from '@/models/label/stated-indication';
 
 import { summariseAges } from '../../ages/indication-age';
+import { findWeightMentions } from '../../ages/weight-mentions';
 import { LEAD_IN } from '../../text/grammar';
 import { compilePattern, matchFrom } from '../../text/patterns';
 import { isTreatment, NON_TREATING_CLASS_PATTERN } from '../../vocabulary/purposes';
@@ -26,8 +27,11 @@ export interface Statement {
 
 // Reading time grows with the square of a statement's words. Real ones have fewer than this.
 const MAX_WORD_COUNT = 400;
+const MAX_INSPECTED_LENGTH = 3000;
 const LEAD_IN_PATTERN = compilePattern(` of(?<=${LEAD_IN})`, 'iy');
-const REGIMEN_PATTERN = /\b(?:alone|in\scombination|monotherapy|single.agent)\b/;
+const REGIMEN_PATTERN = /\b(?:can|may|only)\s.{0,40}(?:alone|combination|monotherapy|single)/s;
+// A generic's label leaves out the children for whom another sponsor has exclusivity.
+const CARVE_OUT_PATTERN = /^(?!Additional).*\b(?:is approved for [A-Z]|not labeled for)/s;
 
 const isAge = ({ kind }: Keyword): boolean => kind === 'age';
 const isOtherAim = (word: Keyword): boolean => word.kind === 'purpose' && !isTreatment(word);
@@ -73,13 +77,11 @@ function readSegments(text: string, segments: Segment[], heading?: Segment): Sta
 }
 
 /** Words without a verb of use must open with their use. */
-function opensWithUse(phrases: Phrase[], { clause }: Segment): boolean {
-  const [first] = phrases;
+function opensWithUse(phrases: Phrase[]): boolean {
+  const [first, next] = phrases;
   if (!first || first.link === 'in') return phrases.some(({ role }) => role === 'aim');
-  // "Patients with gout who are frail may be monitored" is guidance.
-  if (first.role === 'patients' && /\b(?:may|can) be\b/.test(clause)) return false;
   const isRead = first.link === 'none' && first.role !== 'unread' && first.conjunction !== ',';
-  return isRead || first.hasLink('for', 'to', 'as') || first.next?.role === 'aim';
+  return isRead || first.hasLink('for', 'to', 'as') || (next?.role === 'aim' && next.link !== 'in');
 }
 
 /** True for "to improve glycaemic control", "in men", and a context under "Prevention of falls". */
@@ -93,11 +95,24 @@ function leavesNameOpen(phrase: Phrase, { words }: Segment): boolean {
 /** A heading may cover several indications, so it supplies only what `statement` leaves unsaid. */
 function applyHeading(text: string, statement: Statement, heading: Segment): void {
   const { phrases, qualifiers, conditions } = statement;
-  if (heading.words.some(({ kind }) => kind === 'unknown')) return;
+  if (heading.verb || heading.words.some(({ kind }) => kind === 'unknown')) return;
   if (heading.words.some(isAge) && !phrases.some((phrase) => phrase.holds('age')))
     qualifiers.push(...readSegments(text, [heading]).qualifiers.filter(isAge));
   if (!conditions[0] && phrases[0] && phrases.every((each) => leavesNameOpen(each, heading)))
     conditions.push(...readSegments(text, [heading]).conditions);
+}
+
+/** True when the age in `qualifiers` may be another use's, or has lost its weight limit. */
+function isAgeUnsure(text: string, qualifiers: Keyword[], first: Segment, own: Segment[]): boolean {
+  const ages = flatMap(qualifiers.filter(isAge), listMembers);
+  const textBetween = text.slice(ages.at(-1)?.end, own[0]?.start).slice(-MAX_INSPECTED_LENGTH);
+  if (/adult|adolescent|child|pa?ediatric|infant/i.test(textBetween)) return true;
+  const otherSentences = own.filter((each) => each.verb && each !== first).concat(first.remarks);
+  if (otherSentences.some(({ words }) => words.some(isAge))) return true;
+  const isCarvedOut = first.remarks.some(({ clause }) => CARVE_OUT_PATTERN.test(clause));
+  if (isCarvedOut && ages.some(({ label }) => label !== 'Adults')) return true;
+  const namesWeight = [first, ...own].some((each) => findWeightMentions(each.text).length > 0);
+  return namesWeight && !qualifiers.some(({ kind }) => kind === 'weight');
 }
 
 /** Reads the indication that the segments of `passage` state, with their stems and headings. */
@@ -108,9 +123,10 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   const firstIndex = chain.findLastIndex(({ verb }, index) => verb || index === 0);
   const first = chain.at(firstIndex);
   if (!first || !uses[0]) return null;
-  const headings = first.headings.concat(chain.slice(0, firstIndex)).reverse();
-  const statement = readSegments(text, chain.slice(firstIndex), headings[0]);
-  if (!first.verb && !opensWithUse(statement.phrases, first)) return null;
+  const titles = chain.slice(0, firstIndex);
+  const heading = titles.at(-1) ?? first.headings.at(-1);
+  const statement = readSegments(text, chain.slice(firstIndex), heading);
+  if (!first.verb && !opensWithUse(statement.phrases)) return null;
   const { conditions, qualifiers, phrases } = statement;
   // An item with a subject of its own, known or not, takes no condition from an earlier passage.
   const { start } = uses[0];
@@ -118,17 +134,16 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   const { role, link, head } = own[0] ?? {};
   const isOwnUse = role === 'aim' || (link === 'none' && head !== 'exclusion');
   if (isOwnUse && (role === 'unread' || own.some((each) => each.role === 'object')))
-    remove(conditions, (condition) => condition.start < start);
-  // In run-on text, a nearer heading may have been missed.
-  const near = headings.filter((each) => first.startsLine || chain.concat(passage).includes(each));
-  for (const heading of near) applyHeading(text, statement, heading);
+    remove(conditions, (each) => each.start < start);
+  // A heading governs only the sentence directly under it.
+  if ((titles[0] ?? first).followsHeading) titles.unshift(...first.headings);
+  for (const title of titles.reverse()) applyHeading(text, statement, title);
   // "It can also be given alone" is an option, so that the regimen before it is not required.
   if (first.remarks.some(({ clause }) => REGIMEN_PATTERN.test(clause)))
     remove(qualifiers, { kind: 'regimen' });
-  for (const age of flatMap(first.remarks, ({ words }) => words.filter(isAge))) {
-    remove(qualifiers, isAge);
-    if (age.label === 'All ages') qualifiers.push(age);
-  }
+  remove(qualifiers, (word) => isAge(word) && isAgeUnsure(text, qualifiers, first, uses));
+  for (const { words } of first.remarks)
+    qualifiers.push(...words.filter(({ label }) => label === 'All ages'));
   const ages = qualifiers.filter(isAge).map(listMembers);
   statement.age = ages.length > 0 ? summariseAges(ages) : null;
   const hasContext = qualifiers.some(({ kind }) => kind === 'context');

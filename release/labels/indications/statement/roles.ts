@@ -6,17 +6,13 @@ import { attachPhrase } from './attachment';
 import { findRole, type Role } from './grammar';
 import type { Phrase } from './phrases';
 
-/** True when `phrase` or a later one names an aim or an unknown function: "to bind urate". */
-function namesUse(phrase: Phrase | undefined, isNested = false): boolean {
-  if (!phrase) return false;
-  const { head, startsItem, connective, next } = phrase;
-  const opensUse = phrase.hasLink('for', 'to', 'as') && !/\w/.test(phrase.conjunction);
-  if (head === 'purpose' && connective?.label === 'when') return true;
-  // Inside a clause or a regimen, a closing purpose and unknown words name another treatment.
-  if (head === 'purpose' && (opensUse || startsItem)) return !isNested || !!next;
-  if (opensUse && (head === 'condition' || (head === 'unknown' && !isNested))) return true;
-  const opensAside = (connective && connective.kind !== 'preposition') || phrase.holds('regimen');
-  return namesUse(next, isNested || opensAside);
+/** True when `phrase` may name an aim or an unknown function: "to bind urate". */
+function mayNameUse(phrase: Phrase): boolean {
+  const { head, startsItem, connective, conjunction, governor } = phrase;
+  if (head === 'purpose' && (startsItem || connective?.label === 'when')) return true;
+  const opensUse = phrase.hasLink('for', 'to', 'as') && !/\w/.test(conjunction);
+  if (head === 'unknown') return opensUse && !governor.hasRole('unread', 'digression', 'manner');
+  return opensUse && (head === 'purpose' || head === 'condition');
 }
 
 /** In "patients with A who have B" and "A patients with B", the medicine may be for B. */
@@ -37,9 +33,10 @@ function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean):
   if (governor.link === 'setting' || (governor.link === 'cause' && governor.governor.condition))
     return false;
   const isOfPatients = head === 'person' || phrase.hasLink('in', 'with', 'clause', 'association');
-  if (isOfPatients && hasRival(phrase, phrases.slice(index + 1))) return false;
+  const later = phrases.slice(index + 1);
+  if (isOfPatients && hasRival(phrase, later)) return false;
   // To prevent the symptoms of a disease is not to prevent it, unless it is an infection.
-  const followsSymptom = governor.head === 'symptom' && governor.parallel?.role !== 'aim';
+  const followsSymptom = governor.head === 'symptom' && governor.governor.role !== 'manner';
   const isSymptomOnly = followsSymptom || words.at(-1)?.kind === 'symptom';
   const isItself = !isOfPatients && (!isSymptomOnly || isInfection(condition.label));
   if (purpose) return isTreatment(purpose) || isItself;
@@ -50,7 +47,7 @@ function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean):
   const continuesTrait = earlier.at(-1)?.role === 'context' && earlier.at(-1)?.link === 'with';
   if (!isOfPatients && !isLabel && !continuesTrait) return true;
   const followsUse = earlier.some((each) => each.role === 'unread' || each.holds('condition'));
-  return !isOtherUseKnown && (!followsUse || !!parallel?.isTreated) && !namesUse(next);
+  return !isOtherUseKnown && (!followsUse || !!parallel?.isTreated) && !later.some(mayNameUse);
 }
 
 /** "To lower cholesterol in patients with hyperlipidaemia" treats the hyperlipidaemia. */
@@ -69,7 +66,7 @@ function findPurpose(phrase: Phrase, previous?: Phrase): Keyword | undefined {
   const purposes = words.filter(({ kind }) => kind === 'purpose');
   const own = purposes.find((purpose) => !isTreatment(purpose)) ?? purposes[0];
   const isOpen = previous?.awaitsObject && previous.role !== 'context';
-  const shared = isOpen && parallel?.role === 'aim' ? parallel.purpose : undefined;
+  const shared = isOpen && parallel?.hasRole('aim', 'aspect') ? parallel.purpose : undefined;
   if (!own || !phrase.hasRole('aim', 'object')) return shared ?? governor.purpose;
   if (shared && !(isTreatment(shared) && isTreatment(own)))
     return joinKeywords(shared, conjunction, own);
@@ -83,8 +80,7 @@ function mayBeComplement(phrase: Phrase): boolean {
   const { link, governor, purpose } = phrase;
   if (governor.condition) return link === 'of' && phrase.holds('conjunction');
   if (governor.hasRole('unread', 'context') && governor.holds('unknown')) return true;
-  const own = governor.role === 'unread' && governor.words.find(({ kind }) => kind === 'purpose');
-  if (own) return own.label !== TREATMENT;
+  if (governor.role === 'unread') return governor.words.some(isNamedEffect);
   return link === 'of' && governor.head === 'unknown' && purpose?.label !== TREATMENT;
 }
 
@@ -96,12 +92,12 @@ function isAmbiguous(phrase: Phrase): boolean {
   // "Treatment of gout to reduce pain" adds only an outcome.
   if (role === 'aim' && isTreatment(purpose)) return !governor.awaitsObject;
   // One purpose of "to quell or prevent" is never shown alone.
-  if (role === 'aim') return isBare && parallel?.head === 'unknown';
+  if (role === 'aim' && isBare && parallel?.head === 'unknown') return true;
+  if (isBare && !isTreatment(purpose) && phrase.hasRole('aim', 'manner'))
+    return parallel?.next === phrase && parallel.role !== role && parallel.awaitsObject;
   // In "prevention of A; B" and in "for A and in B", B may be a use of its own.
   if (role === 'object') return isBare && !isTreatment(purpose) && phrase.isUnclosed();
-  if (role === 'context' && link === 'in' && parallel) return parallel.role !== 'context';
-  // "After the birth of an infant" names no patients.
-  if (role === 'patients') return link === 'of' && governor.link === 'setting';
+  if (role === 'context' && parallel && parallel.role !== 'context') return true;
   return phrase.hasRole('context', 'aspect') && mayBeComplement(phrase);
 }
 
@@ -124,10 +120,7 @@ export function assignRoles(phrases: Phrase[], isOtherUseKnown: boolean): void {
     phrase.isTreated = isTreated(phrase, phrases, isOtherUseKnown);
     if (phrase.role === 'object' && phrase.condition && !phrase.isTreated) phrase.role = 'context';
     if (isAmbiguous(phrase)) Object.assign(phrase, { role: 'unread', isTreated: false });
-    // "Gout and its symptoms in patients" has named its object.
-    const followsObject = phrase.role === 'patients' && governor.parallel?.isTreated;
-    const namesObject =
-      phrase.isTreated || followsObject || phrase.hasRole('object', 'unread', 'digression');
+    const namesObject = phrase.isTreated || phrase.hasRole('object', 'unread', 'digression');
     phrase.awaitsObject = phrase.role === 'aim' || (governor.awaitsObject && !namesObject);
   });
   for (const phrase of phrases.filter((each) => isTreatedThroughMeasure(each, phrases)))

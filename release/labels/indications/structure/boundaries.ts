@@ -23,10 +23,7 @@ export const LIMITATIONS_HEADING = buildAlternation(
 const MAX_INSPECTED_LENGTH = 600;
 
 const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\S|${SUBSECTION_NUMBER}`, 'y');
-// "as dual therapy with" on a line of its own, above its bullets.
-const REGIMEN_STEM = `as (?:\\S+ ){0,2}(?:mono)?therapy[^\\n]{0,40}\\n\\s{0,40}(?:${BULLET_GLYPH}|${BULLET_CHARACTER} )`;
-const REGIMEN_STEM_PATTERN = compilePattern(REGIMEN_STEM, 'y');
-const STEM_LINE_PATTERN = /(?:the|for|to)\b[\w ]{0,60}:|[A-Z][A-Z ]{5,40}:/y;
+const LINE_START_PATTERN = /[A-Z]|as (?:\S+ ){0,2}(?:mono)?therapy[^\n]{0,40}\n\s{0,40}[^\w\s] /y;
 const UNFINISHED_LINE_PATTERN = compilePattern(`(?:\\b${FUNCTION_WORD}|[-,/])$`, '');
 const VERB_PATTERN = compilePattern(`\\b(?:${AUXILIARY}|indicated)\\b`, '');
 const SHORT_FIRST_LINE_PATTERN = /(?:^|[.:\n]\s{0,9}\n)[^\n]{1,80}$/;
@@ -34,10 +31,6 @@ const SHORT_FIRST_LINE_PATTERN = /(?:^|[.:\n]\s{0,9}\n)[^\n]{1,80}$/;
 const LINE_WRAP_PATTERN = /^.{60,130}\w\n[a-z]{2}/m;
 const OPEN_LIST_PATTERN = /(?:\b(?:and|or|an?|the|Limitations?\s+of)|[-,/])$/;
 const CAPITALISED_WORD_PATTERN = /^[A-Z][a-z]+\b(?!['’])/;
-
-function isTitle(line: string): boolean {
-  return !VERB_PATTERN.test(line) && findExclusions(line).length === 0;
-}
 
 /** A wrong cut could part a term from its cue, so a break beside an exclusion needs a statement after it. */
 function endsUnwrappedLine(lastLine: string, nextSentence: string): boolean {
@@ -54,8 +47,7 @@ function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boole
   const textBefore = text.slice(Math.max(0, start - MAX_INSPECTED_LENGTH), start).trimEnd();
   if (isUnwrapped && /(?:\w\w\.|(?:is|are) indicated)$/.test(textBefore.slice(-20))) return true;
   const lastLine = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
-  if (isUnwrapped && matchFrom(STEM_LINE_PATTERN, text, end) && isTitle(lastLine)) return true;
-  if (!/[A-Z]/.test(text.charAt(end)) && !matchFrom(REGIMEN_STEM_PATTERN, text, end)) return false;
+  if (!matchFrom(LINE_START_PATTERN, text, end)) return false;
   const unfinishedPattern = isUnwrapped ? OPEN_LIST_PATTERN : UNFINISHED_LINE_PATTERN;
   if (matchBefore(unfinishedPattern, textBefore, textBefore.length)) return false;
 
@@ -65,18 +57,19 @@ function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boole
   // A page break leaves a blank line inside a sentence, which must not end an exclusion.
   if (text.slice(start + 1, end).includes('\n'))
     return hasVerb || !nextSentence.endsWith('.') || findExclusions(lastLine).length === 0;
-  const endsHeading = hasVerb && isTitle(lastLine) && SHORT_FIRST_LINE_PATTERN.test(textBefore);
-  return endsHeading || (isUnwrapped && endsUnwrappedLine(lastLine, nextSentence));
+  const isTitle = !VERB_PATTERN.test(lastLine) && SHORT_FIRST_LINE_PATTERN.test(textBefore);
+  if (hasVerb && isTitle && findExclusions(lastLine).length === 0) return true;
+  return isUnwrapped && endsUnwrappedLine(lastLine, nextSentence);
 }
 
 const ABBREVIATED_WORD = '(?:e\\.g|i\\.e|U\\.S|vs|approx|incl|excl|var|subsp|St|No|cf)';
 const TRAILING_REFERENCE = `(?: ?${SECTION_REFERENCE}(?: ?\\.)?){0,3}`;
 const SENTENCE_END = buildAlternation(
-  `\\.(?<!\\b${ABBREVIATED_WORD}\\.)["”)*]?${TRAILING_REFERENCE} (?![a-z(\\s])`,
+  `\\.(?<!\\b${ABBREVIATED_WORD}\\.)["”)*]?${TRAILING_REFERENCE} (?![a-z\\s]|\\((?!\\d+ \\w))`,
   // US text has lost many bullets, so a list item may follow a full stop in lower case.
   `\\.(?<!\\b(?:${ABBREVIATED_WORD}|etc|spp?|\\w)\\.)${TRAILING_REFERENCE} (?=[a-z])`,
   // EMA's table joins paragraphs without a space.
-  '\\.(?<=[a-z]{4}\\.|[)\\s]\\.)(?=[A-Z][A-Za-z]{2}|[AI][a-z] |1\\.\\d{1,2} [A-Z])',
+  '\\.(?<=[a-z]{4}\\.|[)\\s]\\.|[45]\\.\\d\\.)(?=[A-Z][A-Za-z]{2}|[AI][a-z] |1\\.\\d{1,2} [A-Z])',
 );
 const CONTINUATION = '(?:and|or|in(?! combination)|with|who|when|caused|due|that)\\b';
 const HIGHLIGHT_END = buildAlternation(
@@ -110,8 +103,7 @@ const STARTS = [
   BULLET_GLYPH,
   `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
   '[2-9](?<=[a-z)] .)\\. [A-Z](?<=\\b1\\. [A-Z][a-z][^]{1,4000})',
-  '\\bo(?<=\\so)(?=\\s)|The(?<=[A-Z][a-z]{3,30} The) [a-z]',
-  '\\b[a-h]\\)(?<=[;:] (?:and )?..) ',
+  '\\bo(?<=\\so)(?=\\s)|(?:The|As)(?<=[A-Z][a-z]{3,30} ?[A-Z][a-z]+)(?<!• \\d.{0,50}) [a-z]',
   `(?:Adult|Pa?ediatric)(?<!\\b${FUNCTION_WORD} \\w+|[\\d•] \\w+) Patients(?= ?(?:\\([^()]{1,60}\\) ?)?[:•])`,
   '\\(?[2-4]\\)(?<=\\b1\\) [^.]{1,300} and \\(?..) (?=the )',
   `[A-Z](?<=\\b(?:adults|patients|older|children|neonates) .)[a-z]`,

@@ -10,11 +10,9 @@ const SENTENCE_END_PATTERN = compilePattern(`(?:\\.|${SECTION_REFERENCE})$`);
 const REFERENCE_END_PATTERN = compilePattern(`${SECTION_REFERENCE} ?\\.?$`);
 const UNFINISHED_PATTERN = compilePattern(`\\b${FUNCTION_WORD}$`, '');
 // No list starts at "2." or "1.2".
-const LATER_NUMBER_PATTERN = /^(?:1\.(?:[2-9]|1\d)|(?:[2-9]|1\d)[.)])\s/;
+const LATER_NUMBER_PATTERN = /^(?:• )?(?:1\.(?:[2-9]|1\d)|(?:[2-9]|1\d)[.)])[\sA-Z]/;
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
-const LIST_ANNOUNCEMENT_PATTERN = compilePattern(
-  '\\b(?:the following|as follows|listed below)\\b(?!.*\\n.*,\\n)',
-);
+const ANNOUNCEMENT_PATTERN = /\b(?:the\s+following|as\s+follows|listed\s+below)\b(?!.*\n.*,\n)/i;
 
 /** True for words that close a list item's line, and so cannot open a list of their own. */
 function continuesItem({ role, startsLine, text }: Segment): boolean {
@@ -33,11 +31,11 @@ function introducesList(segment: Segment, next: Segment | undefined, stems: Segm
   // A list may have lost both its colon and its bullets.
   if (!next.bullet && next.startsLine && segment.role !== 'fragment' && !segment.bullet) {
     const isAnnounced =
-      LIST_ANNOUNCEMENT_PATTERN.test(segment.clause) || !SENTENCE_END_PATTERN.test(segment.text);
+      ANNOUNCEMENT_PATTERN.test(segment.clause) || !SENTENCE_END_PATTERN.test(segment.text);
     return isAnnounced && (next.role === 'fragment' || next.role === 'heading');
   }
   if (!next.bullet || next.bullet === segment.bullet) return false;
-  if (LIST_ANNOUNCEMENT_PATTERN.test(segment.clause)) return true;
+  if (ANNOUNCEMENT_PATTERN.test(segment.clause)) return true;
   const followsLabel = !segment.startsLine && !stems.at(-1)?.lastItem;
   const isPartOfItem = segment.bullet !== '' || continuesItem(segment) || followsLabel;
   if (isPartOfItem && usesBullet(stems, next)) return UNFINISHED_PATTERN.test(segment.clause);
@@ -85,12 +83,12 @@ export function buildOutline(text: string): Segment[] {
   segments.forEach((segment, index) => {
     segment.isStem = introducesList(segment, segments[index + 1], stems);
     segment.headings = headings;
+    segment.followsHeading = segments[index - 1]?.role === 'heading';
     if (segment.hasRole('statement', 'heading')) remarks = [];
     if (segment.hasRole('remark', 'supplement')) remarks.push(segment);
     segment.remarks = remarks;
     if (segment.role === 'heading') {
-      const continuesRun = segments[index - 1]?.role === 'heading';
-      headings = continuesRun ? [...headings, segment].slice(-MAX_DEPTH) : [segment];
+      headings = segment.followsHeading ? [...headings, segment].slice(-MAX_DEPTH) : [segment];
       segment.stems = stems = stems.filter((stem) => !stem.lastItem);
     } else if (segment.role !== 'limitationsHeading') {
       segment.stems = selectStems(stems, segment);
@@ -121,9 +119,9 @@ function isUse(segment: Segment, previous?: Segment): boolean {
   if (!previous || previous.role === 'heading' || namesUse(clause)) return true;
   // A line after an excluded item may be the rest of it.
   if (previous.isExcluded && !bullet && /\w$/.test(previous.text)) return false;
-  if (stems.some((stem) => !stem.isUse)) return false;
-  if (bullet || previous.isUse) return stems.length > 0 || startsLine || isStem || !!bullet;
-  if (stems.length > 0) return startsLine || !clause.endsWith('.');
+  if (stems.at(-1)?.isUse === false) return false;
+  if (bullet || (previous.isUse && (stems.length > 0 || startsLine || isStem))) return true;
+  if (stems.length > 0 && (startsLine || !clause.endsWith('.'))) return true;
   return /\b(?:due to|caused by)\b/.test(clause);
 }
 

@@ -36,6 +36,7 @@ export class Segment implements Span {
   lastItem?: Segment;
   /** The closest run of headings above the segment. */
   headings: Segment[] = [];
+  followsHeading = false;
   /** Of a statement, the remarks and supplements before the next one. */
   remarks: Segment[] = [];
   /** The phrases that exclude or deny something, cue words included. */

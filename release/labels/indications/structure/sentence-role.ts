@@ -14,8 +14,10 @@ export type Role =
 
 const MAX_SUBJECT_LENGTH = 120;
 
-const OTHER_SENSE = ' ?[.;]|(?<=^\\w+) (?!for|in|as|to)| (?:that|by|above|below)\\b';
-const INDICATED_PATTERN = compilePattern(`\\bindicated\\b(?!${OTHER_SENSE})`, 'gi');
+const OTHER_SENSE =
+  ' ?[.;]|(?<=^\\w+) (?!for|in|as|to)| (?:that|by(?! intra| subcut)|above|below)\\b';
+const OTHER_BRAND = '(?<=also \\w+)[^.]{1,400}marketed (?:under|as)';
+const INDICATED_PATTERN = compilePattern(`\\bindicated\\b(?!${OTHER_SENSE}|${OTHER_BRAND})`, 'gi');
 const NOT_A_STATEMENT_PATTERN = compilePattern([
   '\\b(?:(?:is|are)?not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
   "n['’]t $|\\b(?:as|if|any|the|clinically|who are) $|\\bcontra-? ?$",
@@ -23,16 +25,16 @@ const NOT_A_STATEMENT_PATTERN = compilePattern([
 ]);
 // Older labels state a use in these words.
 const PROSE_VERB_PATTERN = compilePattern([
-  '\\b(?:is|are) (?:also |only )?(?:intended(?! to be (?!used))|(?:approved|recommended(?! for (?!the)))(?= (?:for|as|in the))|(?=for))',
-  '(?:^|\\b(?:is|are|was|be|been|found|proved|proven) (?:also )?(?:an? )?)(?:effective|useful|valuable)(?= (?:in|for|as|alone|adjunct))',
-  '\\b(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|(?=for (?:the|use)))',
+  '\\b(?:is|are) (?:also |only |specifically )?(?:intended(?! to be (?!used))|(?:approved|recommended(?! for (?!the|treatment)))(?= (?:for|as|in the))|(?=for))',
+  '(?:^|\\b(?:is|are|was|be|been|found|proved|proven) (?:also )?(?:an? |clinically )?)(?:effective|useful|valuable|of value)(?= (?:in|for|as|alone|adjunct))',
+  '\\b(?:is|are) an? [^.;]{0,150}?\\b(?:used|intended|(?=for (?:the|use)|in the treatment of))',
   '\\b(?:(?:can|may) (?:also )?be|(?:is|are)(?: to be)?) (?:also )?(?:used|given|administered|initiated)\\b',
   '\\bhas (?:also )?(?:demonstrated effectiveness|been (?:recommended|used successfully|(?<=effectiveness has been )documented))(?= (?:in|for))',
-  '^(?:\\w+ )?(?:indications|category) (?:for(?: \\S+){1,5} )?(?:are(?! approved| granted)|includes?)',
+  '^(?:\\w+ ){0,2}(?:indications|category) (?:for(?: \\S+){1,5} )?(?:are(?! approved| granted)|includes?)',
   '(?<=\\w )(?=(?:relieves|treats|cures|prevents|controls) )',
 ]);
 const UNSURE_SUBJECT_PATTERN =
-  /\b(?:not?|none|never|neither|whether|less|likely|information|^(?:only|although|results|data))\b/i;
+  /\b(?:not?|none|never|neither|whether|less|likely|information|labell?ing|^(?:only|although|results|data))\b/i;
 const EVIDENCE_PATTERN = /\b(?:trials?|study|studies|placebo|in vitro|caution)\b/i;
 const OPTIONS = [
   '(?:can|may) (?:\\w+ ){1,3}?(?:used|given|administered|initiated)',
@@ -44,7 +46,7 @@ const PURPOSE_PATTERN = compilePattern(
 );
 const USE_OPENING_PATTERN = /^(?:[Ff]or|[Tt]o|[Aa]s|Reduc(?:e|ing)|(?:Treat|Prevent)(?:ing)?)\s/;
 
-const CLAUSE_WORD = `${RELATIVE_PRONOUN}|${SUBORDINATOR}|after|once|until|provided|since(?= it)|the time|as (?:long as|soon as|may)`;
+const CLAUSE_WORD = `${RELATIVE_PRONOUN}|${SUBORDINATOR}|although|after|once|until|provided|since(?= it)|the time|as (?:long as|soon as|may)`;
 const SUBORDINATE_CLAUSE_PATTERN = compilePattern(`(?:^|\\s)(?:${CLAUSE_WORD})\\b`, '');
 const VERB =
   `${AUXILIARY}|includes?|included|contains|provides|reduces|increases|improves|replaces|indicates` +
@@ -59,7 +61,7 @@ const REMARK_OPENINGS = [
   // The main verb follows an opening clause: "In patients who …, resistance is frequent".
   `^(?:for|in|when|if|because|since)\\b[^,]{1,300}, (?:(?!${CLAUSE_WORD}|and |or )[\\w-]+ ){1,12}${AUXILIARY}\\b`,
   '^not (?:\\w+ly )?(?:indicated|recommended|for|studied|intended|approved|shown|proven|evaluated|an?)\\b',
-  '^(?:for|with respect to)\\b.{0,400}\\b(?:see|refer to)\\b',
+  '^(?:for|with respect to)\\b.{0,400}\\b(?:see|refer to)\\b|^.{0,20}patients .{0,400}(?<!who|which) may be ',
 ];
 const REMARK_OPENING_PATTERN = compilePattern(REMARK_OPENINGS, 'is');
 const LIMITATIONS_HEADING_PATTERN = compilePattern(`^.{0,9}${LIMITATIONS_HEADING}`, 's');

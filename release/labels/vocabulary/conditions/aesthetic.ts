@@ -5,7 +5,13 @@ export const AESTHETIC_TERMS: ConditionTerm[] = [
   { label: 'Facial lipoatrophy' },
   {
     label: 'Facial wrinkles',
-    synonyms: ['fine wrinkles', 'fine facial wrinkles', 'facial lines', 'facial rhytids'],
+    synonyms: [
+      'fine wrinkling',
+      'fine wrinkles',
+      'fine facial wrinkles',
+      'facial lines',
+      'facial rhytids',
+    ],
   },
   { label: 'Forehead lines' },
   {

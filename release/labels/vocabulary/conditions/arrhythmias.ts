@@ -125,4 +125,5 @@ export const ARRHYTHMIA_TERMS: ConditionTerm[] = [
     label: 'Carotid sinus hypersensitivity',
     synonyms: ['hyperactive carotid sinus reflex', 'carotid sinus syndrome'],
   },
+  { label: 'Extrasystoles', parents: ['Cardiac arrhythmia'] },
 ];

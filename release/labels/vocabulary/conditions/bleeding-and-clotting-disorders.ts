@@ -4,7 +4,7 @@ export const BLEEDING_AND_CLOTTING_DISORDER_TERMS: ConditionTerm[] = [
   { label: 'Antiphospholipid syndrome', synonyms: ['antiphospholipid antibody syndrome'] },
   { label: 'Antithrombin deficiency', synonyms: ['antithrombin III deficiency'] },
   { label: 'Bernard-Soulier syndrome' },
-  { label: 'Bleeding', synonyms: ['haemorrhage'] },
+  { label: 'Bleeding', synonyms: ['haemorrhagic episodes', 'haemorrhage'] },
   { label: 'Blood loss', parents: ['Bleeding'] },
   { label: 'Fibrinolytic bleeding', parents: ['Bleeding'] },
   {
@@ -47,7 +47,7 @@ export const BLEEDING_AND_CLOTTING_DISORDER_TERMS: ConditionTerm[] = [
   { label: 'Factor VIII deficiency', synonyms: ['FVIII deficiency'] },
   { label: 'Factor X deficiency' },
   { label: 'Factor XI deficiency', synonyms: ['haemophilia C'] },
-  { label: 'Factor XIII deficiency' },
+  { label: 'Factor XIII deficiency', synonyms: ['FXIII deficiency'] },
   { label: 'Factor XIII A-subunit deficiency', parents: ['Factor XIII deficiency'] },
   { label: 'Fibrinogen deficiency' },
   { label: 'Afibrinogenaemia', parents: ['Fibrinogen deficiency'] },

@@ -133,4 +133,5 @@ export const BOWEL_TERMS: ConditionTerm[] = [
   { label: 'Steatorrhoea' },
   { label: 'Enteritis' },
   { label: 'Ileitis' },
+  { label: 'Encopresis' },
 ];

@@ -53,6 +53,7 @@ export const EPILEPSY_TERMS: ConditionTerm[] = [
     label: 'Focal seizures',
     parents: ['Seizures', 'Epilepsy'],
     synonyms: [
+      'Jacksonian seizures',
       'partial-onset seizures',
       'focal-onset seizures',
       'partial seizures',

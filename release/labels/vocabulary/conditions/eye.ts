@@ -140,6 +140,8 @@ export const EYE_TERMS: ConditionTerm[] = [
   {
     label: 'Ocular inflammation',
     synonyms: [
+      'inflammatory processes involving the eye',
+      'inflammatory processes involving the eye and its adnexa',
       'anterior segment inflammation',
       'ocular inflammatory conditions',
       'eye inflammation',

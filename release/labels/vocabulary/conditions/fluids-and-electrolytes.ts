@@ -53,7 +53,7 @@ export const FLUIDS_AND_ELECTROLYTE_TERMS: ConditionTerm[] = [
     label: 'Fluid replacement',
     synonyms: ['rehydration', 'fluid replenishment', 'fluid resuscitation'],
   },
-  { label: 'Fluid retention', synonyms: ['water retention'] },
+  { label: 'Fluid retention', synonyms: ['salt and fluid retention', 'water retention'] },
   { label: 'Hypercalcaemia' },
   {
     label: 'Hypercalcaemia of malignancy',
@@ -103,4 +103,5 @@ export const FLUIDS_AND_ELECTROLYTE_TERMS: ConditionTerm[] = [
   { label: 'Sodium depletion', synonyms: ['salt depletion', 'sodium deficiency'] },
   { label: 'Tetany' },
   { label: 'Hypocalcaemic tetany', parents: ['Tetany', 'Hypocalcaemia'] },
+  { label: 'Sodium retention', synonyms: ['salt retention'] },
 ];

@@ -227,4 +227,5 @@ export const HEART_TERMS: ConditionTerm[] = [
     parents: ['Valvular heart disease'],
     synonyms: ['mitral valve stenosis'],
   },
+  { label: 'Coronary insufficiency' },
 ];

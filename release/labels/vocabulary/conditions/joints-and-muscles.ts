@@ -126,4 +126,12 @@ export const JOINTS_AND_MUSCLE_TERMS: ConditionTerm[] = [
     synonyms: ['nonspecific tenosynovitis'],
   },
   { label: 'Polyarthritis' },
+  {
+    label: 'Oligoarticular juvenile idiopathic arthritis',
+    parents: ['Juvenile idiopathic arthritis'],
+    synonyms: [
+      'pauciarticular juvenile idiopathic arthritis',
+      'pauciarticular juvenile rheumatoid arthritis',
+    ],
+  },
 ];

@@ -156,4 +156,6 @@ export const METABOLIC_TERMS: ConditionTerm[] = [
     synonyms: ['POMC deficiency', 'pro-opiomelanocortin, including PCSK1, deficiency'],
   },
   { label: 'Tumour lysis syndrome' },
+  { label: 'Gout flares', parents: ['Gout'] },
+  { label: 'Hyperchylomicronaemia', parents: ['Dyslipidaemia'] },
 ];

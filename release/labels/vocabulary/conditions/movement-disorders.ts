@@ -88,4 +88,5 @@ export const MOVEMENT_DISORDER_TERMS: ConditionTerm[] = [
   },
   { label: 'Tremor' },
   { label: 'Essential tremor', parents: ['Tremor'], synonyms: ['familial tremor'] },
+  { label: 'Torticollis' },
 ];

@@ -9,6 +9,8 @@ export const PSYCHIATRIC_TERMS: ConditionTerm[] = [
     label: 'Anxiety',
     synonyms: [
       'anxiety and tension',
+      'anxiety and apprehension',
+      'anxiety and tension',
       'anxiety disorders',
       'anxiety neurosis',
       'tension and anxiety',
@@ -169,4 +171,5 @@ export const PSYCHIATRIC_TERMS: ConditionTerm[] = [
     parents: ['Bulimia nervosa'],
     synonyms: ['binge eating and vomiting', 'bingeing and purging'],
   },
+  { label: 'Hallucinosis' },
 ];

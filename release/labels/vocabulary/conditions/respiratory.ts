@@ -18,7 +18,7 @@ export const RESPIRATORY_TERMS: ConditionTerm[] = [
     synonyms: ['primary apnoea of premature newborns'],
   },
   { label: 'Asphyxia' },
-  { label: 'Asthma', synonyms: ['bronchial asthma'] },
+  { label: 'Asthma', synonyms: ['asthmatic attacks', 'bronchial asthma'] },
   { label: 'Status asthmaticus', parents: ['Asthma'] },
   { label: 'Atelectasis' },
   { label: 'Berylliosis' },
@@ -164,4 +164,5 @@ export const RESPIRATORY_TERMS: ConditionTerm[] = [
     label: 'Viscid mucus',
     synonyms: ['viscid mucous secretions', 'inspissated mucous secretions', 'thick mucus'],
   },
+  { label: 'Pleurisy' },
 ];

@@ -225,4 +225,5 @@ export const SKIN_TERMS: ConditionTerm[] = [
   { label: 'Solar urticaria', parents: ['Urticaria'] },
   { label: 'Urticaria pigmentosa', parents: ['Cutaneous mastocytosis'] },
   { label: 'Xeroderma pigmentosum' },
+  { label: 'Angiofibroma' },
 ];

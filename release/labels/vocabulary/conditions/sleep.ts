@@ -21,4 +21,5 @@ export const SLEEP_TERMS: ConditionTerm[] = [
     abbreviations: ['OSA', 'OSAHS'],
   },
   { label: 'Smith-Magenis syndrome' },
+  { label: 'Sleep disturbances' },
 ];

@@ -253,4 +253,5 @@ export const SURGERY_TERMS: ConditionTerm[] = [
     isSettingOnly: true,
   },
   { label: 'Vascular surgery', parents: ['Surgery'], isSettingOnly: true },
+  { label: 'Castration', isSettingOnly: true, requiredContext: ',| or' },
 ];

@@ -119,4 +119,5 @@ export const TRANSPLANT_TERMS: ConditionTerm[] = [
     ],
   },
   { label: 'Antibody-mediated rejection', parents: ['Transplant rejection'] },
+  { label: 'Kidney-pancreas transplant', parents: ['Organ transplant'] },
 ];

@@ -1,0 +1,74 @@
+import { readBadgeLabels } from '../../support/glance-readers';
+
+function readLastLabels(text) {
+  return readBadgeLabels(text).at(-1);
+}
+
+test('a heading gives its age only to the sentence directly under it', () => {
+  const text = 'Children\nZorvex is indicated for croup.\nZorvex is useful in gout.';
+
+  expect(readBadgeLabels(text)).toEqual([['Croup', 'Children'], ['Gout']]);
+});
+
+test('a heading gives its condition only to the sentence directly under it', () => {
+  const text = 'Gout\nZorvex is indicated in men.\nZorvex is intended for short-term use.';
+
+  expect(readLastLabels(text)).toEqual([]);
+});
+
+test("an item does not take its stem's age across another age", () => {
+  const text =
+    'Zorvex is indicated in patients over 4 years of age for: Adults\n• gout\n• acne Treatment of asthma.';
+
+  expect(readLastLabels(text)).toEqual(['Asthma']);
+});
+
+test("a sentence in a list does not take the age of another sentence's stem", () => {
+  const text = 'Zorvex is indicated in adults for:\n• gout\n• Zorvex may be used to treat acne.';
+
+  expect(readLastLabels(text)).toEqual(['Acne']);
+});
+
+test('a passage that joins two sentences with ages shows no age', () => {
+  const text = 'Zorvex is indicated in adults as follows: Zorvex is indicated for acne in infants.';
+
+  expect(readBadgeLabels(text)).toEqual([['Acne']]);
+});
+
+test('a later numbered item takes no condition from the words before it', () => {
+  const text = 'Zorvex is indicated in:\n• 1.Acne in adults Gout\n• 2.In frail patients';
+
+  expect(readLastLabels(text)).not.toContain('Gout');
+});
+
+test('an age does not stand without its weight limit', () => {
+  const text = 'Zorvex is indicated for acne in children from 6 years (if they are over 20 kg).';
+
+  expect(readBadgeLabels(text)).toEqual([['Acne']]);
+});
+
+test("children have no badge when another sponsor's exclusivity carves them out", () => {
+  const text =
+    "Zorvex is indicated for acne in adults and children. Information on children is approved for Altrin's tablets.";
+
+  expect(readBadgeLabels(text)).toEqual([['Acne']]);
+});
+
+test("a sentence on another sponsor's labelling states no use", () => {
+  const text = "Children\nLabeling on acne is approved for Altrin's tablets.";
+
+  expect(readBadgeLabels(text)).toEqual([[]]);
+});
+
+test('a use that is marketed under another brand has no badge', () => {
+  const text = 'Zorvexol is also indicated for gout and is marketed under the name Altrin.';
+
+  expect(readBadgeLabels(text)).toEqual([[]]);
+});
+
+test('a warning against a combination leaves the regimen', () => {
+  const text =
+    'Zorvex is indicated in combination with colchicine for gout. Zorvex should not be used in combination with aspirin.';
+
+  expect(readBadgeLabels(text)).toEqual([['Gout', 'In combination']]);
+});

@@ -1,0 +1,66 @@
+import { readBadgeLabels } from '../../support/glance-readers';
+
+test.each([
+  [
+    'a list of contexts with an unknown member has no badge',
+    'for oedema due to cirrhosis or long flights',
+    ['Oedema, in certain cases'],
+  ],
+  [
+    'a list of contexts quotes its open end',
+    'for oedema due to cirrhosis or other causes',
+    ['Oedema', 'In cirrhosis or other conditions'],
+  ],
+  [
+    'a list of contexts may end in the patients',
+    'for anaemia in liver, lung, and heart transplant patients',
+    ['Anaemia', 'In liver transplant, lung transplant and heart transplant'],
+  ],
+  [
+    'an example does not join the list of its context',
+    'for oedema due to renal impairment, including nephrotic syndrome',
+    ['Oedema', 'In renal impairment'],
+  ],
+  [
+    'a name after a conjunction is no context of the use before it',
+    'for the treatment of acne of moderate severity and of rosacea',
+    ['Acne'],
+  ],
+  [
+    'a name with its own cause is a second use',
+    'for the treatment of impetigo caused by cocci and gout caused by lead',
+    ['Impetigo', 'Gout'],
+  ],
+  [
+    'therapy beside prevention is treatment',
+    'for the prevention and therapy of gout',
+    ['Gout', 'Prevention and treatment'],
+  ],
+  [
+    'prevention beside a noun without a purpose withholds the condition',
+    'for the prevention and chemotherapy of gout',
+    [],
+  ],
+  [
+    'both sides of a choice have the caveat',
+    'for the treatment of anaemia or gout in the presence of a rare trait',
+    ['Anaemia, in certain cases', 'Gout, in certain cases'],
+  ],
+  [
+    'an adjective after an unknown alternative is not quoted',
+    'for the treatment of zonal or facial eczema',
+    ['Eczema'],
+  ],
+  [
+    'the words of a second aim put no caveat on the first',
+    'for the treatment of hypertension or to enhance the action of diuretics',
+    ['Hypertension'],
+  ],
+  [
+    'a choice among the patients leaves the regimen before it',
+    'as monotherapy for gout in patients who are frail or who dread needles',
+    ['Gout', 'Monotherapy'],
+  ],
+])('%s', (_, ending, expected) => {
+  expect(readBadgeLabels(`Zorvex is indicated ${ending}.`).flat()).toEqual(expected);
+});
