@@ -29,6 +29,7 @@ export async function mapJsonLines<Input>(
   };
   const lines = (await readText(process.stdin)).split('\n');
   lines.forEach((line, index) => {
-    if (line.trim() !== '') console.log(JSON.stringify(mapInput(parseLine(line, index + 1))));
+    if (line.trim() === '') return;
+    process.stdout.write(`${JSON.stringify(mapInput(parseLine(line, index + 1)))}\n`);
   });
 }

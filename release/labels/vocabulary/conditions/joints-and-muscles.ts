@@ -19,6 +19,10 @@ export const JOINTS_AND_MUSCLE_TERMS: ConditionTerm[] = [
   {
     label: 'Oligoarticular juvenile idiopathic arthritis',
     parents: ['Juvenile idiopathic arthritis'],
+    synonyms: [
+      'pauciarticular juvenile idiopathic arthritis',
+      'pauciarticular juvenile rheumatoid arthritis',
+    ],
   },
   {
     label: 'Polyarticular juvenile idiopathic arthritis',
@@ -126,12 +130,4 @@ export const JOINTS_AND_MUSCLE_TERMS: ConditionTerm[] = [
     synonyms: ['nonspecific tenosynovitis'],
   },
   { label: 'Polyarthritis' },
-  {
-    label: 'Oligoarticular juvenile idiopathic arthritis',
-    parents: ['Juvenile idiopathic arthritis'],
-    synonyms: [
-      'pauciarticular juvenile idiopathic arthritis',
-      'pauciarticular juvenile rheumatoid arthritis',
-    ],
-  },
 ];

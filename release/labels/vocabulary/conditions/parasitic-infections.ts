@@ -143,7 +143,7 @@ export const PARASITIC_INFECTION_TERMS: ConditionTerm[] = [
   {
     label: 'Schistosomiasis',
     parents: ['Worm infections'],
-    synonyms: ['bilharzia', 'bilharziasis', 'Schistosoma infections'],
+    synonyms: ['species of Schistosoma', 'bilharzia', 'bilharziasis', 'Schistosoma infections'],
   },
   { label: 'Strongyloidiasis', parents: ['Worm infections'] },
   {
