@@ -61,6 +61,11 @@ test.each([
     'as monotherapy for gout in patients who are frail or who dread needles',
     ['Gout', 'Monotherapy'],
   ],
+  [
+    'the weight of a first group names it',
+    'for gout in children weighing over 20 kg and adults',
+    ['Gout', 'Children and adults', 'Children >20 kg'],
+  ],
 ])('%s', (_, ending, expected) => {
   expect(readBadgeLabels(`Zorvex is indicated ${ending}.`).flat()).toEqual(expected);
 });

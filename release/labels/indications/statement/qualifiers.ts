@@ -117,9 +117,9 @@ function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
   const { condition, parallel, conjunction } = phrase;
   const right = listOwnQualifiers(phrase);
   const isPair = condition?.label === parallel?.condition?.label && !left[1] && !right[1];
-  // The weight after "adults and children" may be that of the children only, so it names them.
-  const group = phrase.words.find(({ kind }) => kind === 'age');
-  const weight = right.find(({ kind }) => kind === 'weight');
+  // The weight of one group in "adults and children" may be theirs only, so it names them.
+  const { words } = parallel?.holds('weight') ? parallel : phrase;
+  const [group, weight] = ['age', 'weight'].map((kind) => words.find((word) => word.kind === kind));
   const shared = group && weight ? [joinKeywords({ ...group, kind: 'weight' }, '', weight)] : [];
   for (const first of left) {
     const key = isPair || isKind(first, ['age', 'population']) ? 'kind' : 'label';
@@ -154,7 +154,7 @@ export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean
   }
   const qualifiers: Keyword[] = [];
   for (const list of lists) {
-    const isSure = list[0].index < sureCount;
+    const isSure = list[0].index < sureCount && list[0].role !== 'digression';
     const name = list[0].condition?.label;
     const isRestated = phrases.some((each) => each.isTreated && each.condition?.label === name);
     if (name && !isRestated) qualifiers.push(...readContexts(text, list, isSure));
