@@ -118,7 +118,7 @@ function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
   const right = listOwnQualifiers(phrase);
   const isPair = condition?.label === parallel?.condition?.label && !left[1] && !right[1];
   // The weight of one group in "adults and children" may be theirs only, so it names them.
-  const { words } = parallel?.holds('weight') ? parallel : phrase;
+  const { words } = parallel?.holds('weight') && phrase.holds('age') ? parallel : phrase;
   const [group, weight] = ['age', 'weight'].map((kind) => words.find((word) => word.kind === kind));
   const shared = group && weight ? [joinKeywords({ ...group, kind: 'weight' }, '', weight)] : [];
   for (const first of left) {
