@@ -37,7 +37,11 @@ export const REGIMEN_TERMS: Term[] = [
     synonyms: ['adjunct', 'adjunctive', 'adjunctively', 'adjuvant'],
     requiredContext: '(?<!with adjunctive)',
   },
-  { label: 'in addition', meaning: 'Add-on', requiredContext: ' to\\b' },
+  {
+    label: 'in addition',
+    meaning: 'Add-on',
+    requiredContext: ' to\\b(?! (?:the above|these|this))',
+  },
   {
     label: 'Adjunct to diet',
     synonyms: [

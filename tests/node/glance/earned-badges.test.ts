@@ -54,3 +54,20 @@ test('a heading with a purpose names the use of a statement that has only a cont
 
   expect(readBadgeLabels(text)).toEqual([['Stroke', 'Prevention', 'In gout', 'Adults']]);
 });
+
+test.each([
+  ['In stroke', 'Treatment of high-stroke-risk adults with gout.'],
+  [
+    'Asthma',
+    'Zorvex is indicated for the treatment of: Suppurative Otitisin patients with asthma.',
+  ],
+  ['Haemophilia', 'Treatment of patients with haemophilia before and after tooth extraction.'],
+  ['Add-on', 'In addition to the above uses, Zorvex is indicated for gout.'],
+  ['In childhood lymphoma', 'Treatment of acne of childhood Lymphomas in adults.'],
+  [
+    'Children ≥40 kg',
+    'Treatment of gout in adults and children (aged 8 to 11 years weighing at least 40 kg and those aged 12 years and older regardless of weight).',
+  ],
+])('does not show "%s" for "%s"', (label, text) => {
+  expect(readBadgeLabels(text).flat()).not.toContain(label);
+});

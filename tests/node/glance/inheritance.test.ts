@@ -72,3 +72,17 @@ test('a warning against a combination leaves the regimen', () => {
 
   expect(readBadgeLabels(text)).toEqual([['Gout', 'In combination']]);
 });
+
+test('a later numbered item takes nothing from a stem inside an earlier one', () => {
+  const text =
+    'Zorvex is indicated in: 1. Gout. 2. Joint Disorders As adjunctive therapy in: Bursitis 3. Skin Diseases Pemphigus';
+
+  expect(readLastLabels(text)).not.toContain('Add-on');
+});
+
+test('an item takes no condition from its stem once the next stem may have run into the list', () => {
+  const text =
+    'Zorvex is indicated for: Melanoma ( 1.1 ) – As monotherapy Breast Cancer ( 1.2 ) – In combination with quorzumab';
+
+  expect(readLastLabels(text)).not.toContain('Melanoma');
+});

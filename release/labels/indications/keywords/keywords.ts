@@ -24,7 +24,7 @@ const compileContext = memoize((source: string) => compilePattern(source, 'iy'))
 const PREFIX = `${NON_PREFIX}|(?:anti|pre|post|re)${HYPHEN}\\n?`;
 const PREFIX_PATTERN = compilePattern(`(?<=\\b(?:${PREFIX}))`, 'iy');
 const SUFFIX =
-  `${HYPHEN} ?(?:like|free|ineligible|onset|independent)` +
+  `${HYPHEN} ?(?:like|free|risk|ineligible|onset|independent)` +
   `|(?:${HYPHEN}|\\s){1,3}(?:(?:sero)?negative|uninfected|excluded|excepted|ineligible(?! for))` +
   '| \\((?:excluded|contraindicated|not (?:studied|recommended|indicated|established))\\)';
 const SUFFIX_PATTERN = compilePattern(`(?:(?: ?\\(\\w{1,9})?\\))?(?:${SUFFIX})(?!\\w)`, 'iy');

@@ -21,7 +21,7 @@ function addBracket(words: Keyword[], content: Keyword[]): void {
   if (kinds.includes('example') || content.some(({ label }) => /^(?:, )?or$/.test(label))) return;
   const qualifiers = content.filter((word) => isKind(word, ['age', 'weight', 'biomarker']));
   const isKnown = isPlain && !kinds.includes('unknown') && !kinds.includes('exclusion');
-  if (isKnown || content[0]?.ageLimit) words.push(...qualifiers);
+  if (isKnown || content.findLastIndex(({ ageLimit }) => ageLimit) === 0) words.push(...qualifiers);
 }
 
 /** The subject names the product and its class. Only a regimen or a fronted phrase there counts. */

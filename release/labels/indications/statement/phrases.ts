@@ -77,9 +77,10 @@ function findCondition(phrase: Phrase): Keyword | undefined {
 function findHead(phrase: Phrase, hasCause: boolean): Kind {
   const { conjunction, link, words, condition, next } = phrase;
   const { kind = 'unknown', label, members } = words.at(-1) ?? {};
-  // An unknown word can only narrow the patients, unless it is a verb: "to sedate patients".
+  // An unknown word can only narrow the patients, unless it is a verb or ends a name.
   const mayBeVerb = words[0]?.kind === 'unknown' && phrase.hasLink('to', 'none') && !conjunction;
-  if (PERSON.includes(kind) && !mayBeVerb) return 'person';
+  const mayBeName = link === 'none' && phrase.holds('restrictor') && phrase.holds('unknown');
+  if (PERSON.includes(kind) && !mayBeVerb && !mayBeName) return 'person';
   // Two items have run together: "gout | treatment of", "in adults | acne".
   const opensUse = kind === 'purpose' && next?.link === 'of' && label !== 'Diagnosis';
   if (condition && (opensUse || (link === 'in' && phrase.holds('age')))) return 'unknown';

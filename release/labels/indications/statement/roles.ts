@@ -19,6 +19,8 @@ function mayNameUse(phrase: Phrase): boolean {
 function hasRival({ head, condition, purpose, next }: Phrase, later: Phrase[]): boolean {
   const rival = next?.link === (head === 'person' ? 'with' : 'clause') && next.condition?.label;
   if (rival && rival !== condition?.label && !isSettingOnly(rival)) return true;
+  if (later.some((each) => each.condition && each.connective?.label.startsWith('Before ')))
+    return true;
   // To manage patients may be only to relieve one symptom, or to support another treatment.
   const mayBeManaged = ({ opensClause, connective, words }: Phrase): boolean =>
     (opensClause && connective?.label === 'In') || words.some(isSymptom);
@@ -78,7 +80,7 @@ function findPurpose(phrase: Phrase, previous?: Phrase): Keyword | undefined {
 /** In "a fall in X" and "late detection of X", X completes words that may name the use. */
 function mayBeComplement(phrase: Phrase): boolean {
   const { link, governor, purpose } = phrase;
-  if (governor.condition) return link === 'of' && phrase.holds('conjunction');
+  if (governor.condition) return link === 'of' && phrase.holds('conjunction', 'restrictor');
   if (governor.hasRole('unread', 'context') && governor.holds('unknown')) return true;
   if (governor.role === 'unread') return governor.words.some(isNamedEffect);
   return link === 'of' && governor.head === 'unknown' && purpose?.label !== TREATMENT;

@@ -45,7 +45,9 @@ function introducesList(segment: Segment, next: Segment | undefined, stems: Segm
 /** Where both levels use one bullet, or none, only the wording shows that the inner list is over. */
 function leavesInnerList(stem: Segment, lastItem: Segment, segment: Segment): boolean {
   const isInline = !segment.bullet && !segment.startsLine && /^(?:For|To|As) /.test(segment.clause);
-  if (stem.bullet !== segment.bullet && !isInline) return false;
+  // An item that ends like its stem may have run into the next stem: "… Breast cancer (1.2)".
+  const endsAlike = [stem, lastItem].every(({ text }) => REFERENCE_END_PATTERN.test(text));
+  if (stem.bullet !== segment.bullet && !isInline) return endsAlike && !stem.verb && !stem.bullet;
   if (stem.role === 'statement' && !stem.bullet) return segment.startsLine && !lastItem.startsLine;
   if (segment.isStem) return true;
   // Only a phrase of the same form can follow "To reduce the risk of:" in the outer list.
@@ -71,7 +73,8 @@ function selectStems(stems: Segment[], segment: Segment): Segment[] {
   const index = stems.findLastIndex((stem) => isItemOf(stem, segment));
   // PDF extraction changes the bullet character within one list.
   const isNewBullet = segment.bullet && !usesBullet(stems, segment);
-  return index === -1 && isNewBullet ? stems : stems.slice(0, index + 1);
+  const continuesList = index === -1 && isNewBullet && !LATER_NUMBER_PATTERN.test(segment.text);
+  return continuesList ? stems : stems.slice(0, index + 1);
 }
 
 /** Splits `text` into segments and ties each to its stems and headings. */

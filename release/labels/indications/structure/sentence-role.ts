@@ -50,7 +50,7 @@ const CLAUSE_WORD = `${RELATIVE_PRONOUN}|${SUBORDINATOR}|although|after|once|unt
 const SUBORDINATE_CLAUSE_PATTERN = compilePattern(`(?:^|\\s)(?:${CLAUSE_WORD})\\b`, '');
 const VERB =
   `${AUXILIARY}|includes?|included|contains|provides|reduces|increases|improves|replaces|indicates` +
-  '|showed|shows|suggests?|supports|needs|depends|consists|remains|appears?|represents|applies|helps' +
+  '|showed|shows|suggests?|supports|needs|depends|consists|remains|appears?|(?:re)?presents|applies|helps' +
   '|refers|recommends?|begins|implies|consisted|occurs?|occurred|comprises?|requires?|(?<=s )(?:increase|lower|cause)';
 // A verb that opens an item, or follows "and", continues a relative clause.
 const MAIN_VERB_PATTERN = compilePattern(`\\s(?<!\\b(?:and|or|to) )(?:${VERB})\\b`, '');
