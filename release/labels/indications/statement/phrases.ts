@@ -79,7 +79,7 @@ function findHead(phrase: Phrase, hasCause: boolean): Kind {
   const { kind = 'unknown', label, members } = words.at(-1) ?? {};
   // An unknown word can only narrow the patients, unless it is a verb or ends a name.
   const mayBeVerb = words[0]?.kind === 'unknown' && phrase.hasLink('to', 'none') && !conjunction;
-  const mayBeName = link === 'none' && phrase.holds('restrictor') && phrase.holds('unknown');
+  const mayBeName = phrase.startsItem && phrase.holds('restrictor') && phrase.holds('unknown');
   if (PERSON.includes(kind) && !mayBeVerb && !mayBeName) return 'person';
   // Two items have run together: "gout | treatment of", "in adults | acne".
   const opensUse = kind === 'purpose' && next?.link === 'of' && label !== 'Diagnosis';
