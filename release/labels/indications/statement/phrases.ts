@@ -80,7 +80,7 @@ function findHead(phrase: Phrase, hasCause: boolean): Kind {
   // An unknown word can only narrow the patients, unless it is a verb or ends a name.
   const mayBeVerb = words[0]?.kind === 'unknown' && phrase.hasLink('to', 'none') && !conjunction;
   const mayBeName = phrase.startsItem && phrase.holds('restrictor') && phrase.holds('unknown');
-  if (PERSON.includes(kind) && !mayBeVerb && !mayBeName) return 'person';
+  if (PERSON.includes(kind) && !mayBeVerb && (!mayBeName || kind === 'weight')) return 'person';
   // Two items have run together: "gout | treatment of", "in adults | acne".
   const opensUse = kind === 'purpose' && next?.link === 'of' && label !== 'Diagnosis';
   if (condition && (opensUse || (link === 'in' && phrase.holds('age')))) return 'unknown';
