@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useComparison } from '@/hooks/use-comparison';
 import { useDosings, useMedicineDetail } from '@/hooks/use-medicine';
-import { useConditionListing } from '@/hooks/use-search';
+import { useConditionListing, useGroupMembers } from '@/hooks/use-search';
 import type { Label } from '@/models/label/label';
 import type { ListedRecord } from '@/models/medicine';
 
@@ -30,6 +30,11 @@ export function FirstRecordPreloader({ records = [] }: { records?: ListedRecord[
 
 export function ConditionPreloader({ name }: { name: string }): null {
   useConditionListing(name);
+  return null;
+}
+
+export function CompanyPreloader({ name }: { name: string }): null {
+  useGroupMembers({ field: 'company', name });
   return null;
 }
 

@@ -12,7 +12,7 @@ import { ListScreen } from '../components/list-screen';
 import { ScreenTitle } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Column } from '../components/stacks';
-import { ConditionPreloader, MedicinePreloader } from '../preloaders';
+import { CompanyPreloader, ConditionPreloader, MedicinePreloader } from '../preloaders';
 import { NoReleaseState } from '../release/no-release-state';
 import { DataAgeBanner } from '../release/release-banners';
 import { ReleaseStatus } from '../release/release-status';
@@ -63,6 +63,7 @@ export function HomeContent({
           <AreaPreloader />
           {likelyMedicine && <MedicinePreloader id={likelyMedicine.id} />}
           {firstResult?.type === 'condition' && <ConditionPreloader name={firstResult.name} />}
+          {firstResult?.type === 'company' && <CompanyPreloader name={firstResult.name} />}
         </Deferred>
       )}
       {!isSearching && (
