@@ -1,19 +1,12 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { getLocalDate, type CalendarDate } from '@/models/calendar-date';
 
 const POLL_INTERVAL_MILLISECONDS = 60_000;
 
-export const TodayContext = createContext(getLocalDate(new Date()));
-
 /** The phone's own date. It advances at midnight and when the app returns to the foreground. */
 export function useToday(): CalendarDate {
-  return use(TodayContext);
-}
-
-/** The value of `TodayContext`. */
-export function useClockDate(): CalendarDate {
   return useSyncExternalStore(subscribeToClock, () => getLocalDate(new Date()));
 }
 

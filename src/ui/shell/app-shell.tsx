@@ -7,7 +7,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useRefreshLifecycle } from '@/hooks/use-refresh-lifecycle';
 import { InstalledReleaseContext, useInstalledReleaseQuery } from '@/hooks/use-release-query';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
-import { TodayContext, useClockDate } from '@/hooks/use-today';
 import type { Settings } from '@/models/user/settings';
 
 import { iconFontAssets } from '../icons';
@@ -23,7 +22,6 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const settings = useSettings();
   // Opens the release while the fonts and settings load, so that Home's first render has it.
   const release = useInstalledReleaseQuery();
-  const today = useClockDate();
   const isReady = (areFontsLoaded || fontError !== null) && !settings.isPending;
 
   useEffect(() => {
@@ -37,9 +35,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
         <StatusBar style="auto" />
         {settings.data ? (
           <InstalledReleaseContext value={release}>
-            <TodayContext value={today}>
-              <StartedApp settings={settings.data}>{children}</StartedApp>
-            </TodayContext>
+            <StartedApp settings={settings.data}>{children}</StartedApp>
           </InstalledReleaseContext>
         ) : (
           <StorageErrorScreen error={settings.error} />
