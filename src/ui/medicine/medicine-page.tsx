@@ -5,15 +5,16 @@ import type { MedicineDetail } from '@/models/medicine-detail';
 import type { PageLink } from '@/models/medicine-page';
 import { getMedicineTarget } from '@/models/user/watch-item';
 
+import { EVENT_SOURCES } from '../brief/event-sources';
 import { Deferred } from '../components/deferred';
 import { Column } from '../components/stacks';
 import { BoxedWarningSheet } from '../label/boxed-warning-sheet';
 import { ComparisonPreloader } from '../preloaders';
 import { DataAgeBanner } from '../release/release-banners';
+import { SourceLine } from '../release/source-line';
 import { WatchNotes } from '../watchlist/watch-controls';
 import { ActionDateCard, EstimatedDecision } from './due-dates';
 import { MedicineSections } from './medicine-sections';
-import { MedicineSources } from './medicine-sources';
 import { MedicineSummary } from './medicine-summary';
 import { MedicineTags } from './medicine-tags';
 import { NamesakeLinks } from './namesake-links';
@@ -71,7 +72,10 @@ export function MedicinePage({ detail, link, onScrollTo }: MedicinePageProps): R
       </Column>
       <Deferred>
         <ComparisonPreloader ids={[medicine.id]} />
-        <MedicineSources medicine={medicine} />
+        <SourceLine
+          {...EVENT_SOURCES}
+          coverage="Each region’s status is as of its sources’ dates."
+        />
         <RelatedLinks medicine={medicine} />
       </Deferred>
       {warningLink && usDetail && (
