@@ -281,7 +281,7 @@ describe('Settings', () => {
   });
 });
 
-test('a critical substance’s routes share their last word', async () => {
+test('a critical substance’s routes are shortened', async () => {
   await openScreen('/critical');
-  await expectText('C01BD91 · intravenous, oral use');
+  await expectText('C01BD91 · intravenous, oral');
 });

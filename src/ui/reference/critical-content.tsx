@@ -89,9 +89,9 @@ function ProductsSheet({
   );
 }
 
-/** "intravenous use, oral use" becomes "intravenous, oral use". */
+/** "intravenous use, oral use" becomes "intravenous, oral". */
 function shortenRoutes(routes: string): string {
-  return routes.replaceAll(' use,', ',');
+  return routes.replace(/ use(?=,|$)/g, '');
 }
 
 function getProductsTag({ products }: CriticalEntry): TagProps {
