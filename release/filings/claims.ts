@@ -81,7 +81,7 @@ function isOwnAnnouncement(document: FilingDocument): boolean {
 
 /** The opening sentences in which the filer announces its news. Empty if there are none. */
 function getLead({ sentences, filer }: FilingDocument): string {
-  const opening = takeWhile(sentences, ({ startIndex }) => startIndex < LEAD_LENGTH);
+  const opening = takeWhile(sentences, ({ start }) => start < LEAD_LENGTH);
   const leads = opening.map(({ text }) => text).filter((text) => ANNOUNCEMENT.test(text));
   return leads.filter((text) => containsCompany(text, filer)).join(' ');
 }

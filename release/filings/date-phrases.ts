@@ -1,9 +1,9 @@
 import type { CalendarDate } from '@/models/calendar-date';
 
+import { findSpans, type Span } from '../labels/text/spans';
 import { MOVE_VERB, readDateStatus, type DateStatus } from './date-status';
 import { DATE, MONTH, resolveFilingDate } from './filing-date';
 import { AGENCY, anyOf, APPLICATION } from './patterns';
-import type { Span } from './span';
 
 /** The words from "PDUFA" to its date, or from the date to "PDUFA date". */
 export interface DatePhrase extends Span {
@@ -70,27 +70,27 @@ const NEW_DATE_ADJECTIVE = /\b(?:new|updated|revised) (?:FDA )?$/i;
 
 /** The days that `sentence` calls action dates: a term and a day, with no other event between them. */
 export function findDatePhrases(sentence: string, filedDate: CalendarDate): DatePhrase[] {
-  const terms = findSpans(sentence, TERM);
+  const terms = findSpans(TERM, sentence);
   if (terms.length === 0 || !US_REVIEW.test(sentence)) return [];
-  return findSpans(sentence, ANY_DATE).flatMap((day) => {
+  return findSpans(ANY_DATE, sentence).flatMap((day) => {
     const date = readDay(sentence, day, filedDate);
-    const previousTerm = terms.findLast((term) => term.endIndex <= day.startIndex);
-    const nextTerm = terms.find((term) => term.startIndex >= day.endIndex);
+    const previousTerm = terms.findLast((term) => term.end <= day.start);
+    const nextTerm = terms.find((term) => term.start >= day.end);
     const link =
       (previousTerm && linkToPreviousTerm(sentence, previousTerm, day)) ??
       (nextTerm && linkToNextTerm(sentence, day, nextTerm));
     if (!date || !link) return [];
 
-    const { startIndex, endIndex, isMove, formerDay } = link;
+    const { start, end, isMove, formerDay } = link;
     return {
-      startIndex,
-      endIndex,
+      start,
+      end,
       date,
       previousDate: formerDay ? resolveFilingDate(formerDay, filedDate) : null,
       isExtension:
         isMove ||
-        REVIEW_EXTENSION.test(sentence.slice(0, endIndex)) ||
-        NEW_DATE_ADJECTIVE.test(sentence.slice(0, startIndex)),
+        REVIEW_EXTENSION.test(sentence.slice(0, end)) ||
+        NEW_DATE_ADJECTIVE.test(sentence.slice(0, start)),
       status: readDateStatus(sentence, link, isMove),
     };
   });
@@ -98,8 +98,8 @@ export function findDatePhrases(sentence: string, filedDate: CalendarDate): Date
 
 /** A day without a year is not settled by `filedDate` in a sentence that recounts an earlier year. */
 function readDay(sentence: string, day: Span, filedDate: CalendarDate): CalendarDate | null {
-  const date = resolveFilingDate(sentence.slice(day.startIndex, day.endIndex), filedDate);
-  const lastYear = sentence.slice(0, day.endIndex).match(YEAR_OF_EVENT)?.at(-1);
+  const date = resolveFilingDate(sentence.slice(day.start, day.end), filedDate);
+  const lastYear = sentence.slice(0, day.end).match(YEAR_OF_EVENT)?.at(-1);
   return date?.startsWith(lastYear ?? '') ? date : null;
 }
 
@@ -109,31 +109,24 @@ interface DateLink extends Span {
 }
 
 function linkToPreviousTerm(sentence: string, term: Span, day: Span): DateLink | null {
-  const link = sentence.slice(term.endIndex, day.startIndex).replace(WEEKDAY, '');
+  const link = sentence.slice(term.end, day.start).replace(WEEKDAY, '');
   const isMove =
     /\b(?:to|until) $/i.test(link) &&
-    (MOVE.test(link) || MOVE_BEFORE_TERM.test(sentence.slice(0, term.startIndex)));
+    (MOVE.test(link) || MOVE_BEFORE_TERM.test(sentence.slice(0, term.start)));
   const words = isMove ? link.replace(FORMER_DATE, '') : link;
   const isLinked =
     (isMove || LINK_END.test(link)) && !OTHER_EVENT.test(words) && words.search(ANY_DATE) === -1;
   if (!isLinked) return null;
   const formerDay = FORMER_DATE.exec(link)?.[1];
-  return { startIndex: term.startIndex, endIndex: day.endIndex, isMove, formerDay };
+  return { start: term.start, end: day.end, isMove, formerDay };
 }
 
 function linkToNextTerm(sentence: string, day: Span, term: Span): DateLink | null {
-  const before = sentence.slice(0, day.startIndex).slice(-EVENT_LENGTH);
-  const link = sentence.slice(day.endIndex, term.startIndex);
-  if (OWN_TIME.test(sentence.slice(term.endIndex))) return null;
+  const before = sentence.slice(0, day.start).slice(-EVENT_LENGTH);
+  const link = sentence.slice(day.end, term.start);
+  if (OWN_TIME.test(sentence.slice(term.end))) return null;
   const isLinked = NEW_NOUN_PHRASE.test(before)
     ? REVERSE_LINK.test(link.replace(/^(?:[,:]| [-–—])/, ''))
     : REVERSE_LINK.test(link) && !OTHER_EVENT.test(before);
-  return isLinked ? { startIndex: day.startIndex, endIndex: term.endIndex, isMove: false } : null;
-}
-
-function findSpans(text: string, pattern: RegExp): Span[] {
-  return [...text.matchAll(pattern)].map(({ 0: match, index }) => ({
-    startIndex: index,
-    endIndex: index + match.length,
-  }));
+  return isLinked ? { start: day.start, end: term.end, isMove: false } : null;
 }

@@ -1,6 +1,6 @@
+import type { Span } from '../labels/text/spans';
 import { DATE } from './filing-date';
 import { anyOf } from './patterns';
-import type { Span } from './span';
 
 /** An `expected` date is the filer's own estimate, unless FDA has accepted the application. */
 export type DateStatus = 'stated' | 'expected' | 'invalid';
@@ -43,9 +43,9 @@ const RETRACTED_AFTER = new RegExp(
 
 /** A date is `invalid` if it is former, hoped for, conditional, overtaken by a decision or alleged. */
 export function readDateStatus(sentence: string, span: Span, isMove: boolean): DateStatus {
-  const before = sentence.slice(0, span.startIndex);
-  const phrase = sentence.slice(span.startIndex, span.endIndex);
-  const after = sentence.slice(span.endIndex);
+  const before = sentence.slice(0, span.start);
+  const phrase = sentence.slice(span.start, span.end);
+  const after = sentence.slice(span.end);
   const isInvalid =
     (!isMove && FORMER_BEFORE.test(before)) ||
     [HOPED_BEFORE, CONDITION, DECIDED_EARLY, MISSED, ALLEGED].some((pattern) =>

@@ -1,7 +1,7 @@
 import { decode } from 'he';
 import { Parser } from 'htmlparser2';
 
-import type { Span } from './span';
+import type { Span } from '../labels/text/spans';
 import { unwrapLines } from './unwrap-lines';
 
 /** A current report states its news within this many characters. */
@@ -76,18 +76,18 @@ export function elideTruncatedWords(text: string): string {
 /** A semicolon ends a sentence too, because headlines and lists of risks join unrelated ones with it. */
 export function splitSentences(text: string): Sentence[] {
   const sentences: Sentence[] = [];
-  let startIndex = 0;
+  let start = 0;
   let continuesParagraph = false;
   let isListItem = false;
   for (const boundary of `${text}\n`.matchAll(SENTENCE_BOUNDARY)) {
-    const endIndex = boundary.index;
-    const sentenceText = text.slice(startIndex, endIndex);
+    const end = boundary.index;
+    const sentenceText = text.slice(start, end);
     if (sentenceText.trim()) {
-      const gap = text.slice(sentences.at(-1)?.endIndex, startIndex + 1);
+      const gap = text.slice(sentences.at(-1)?.end, start + 1);
       if (!continuesParagraph) isListItem = BULLET.test(gap);
-      sentences.push({ text: sentenceText, startIndex, endIndex, continuesParagraph, isListItem });
+      sentences.push({ text: sentenceText, start, end, continuesParagraph, isListItem });
     }
-    startIndex = endIndex + boundary[0].length;
+    start = end + boundary[0].length;
     continuesParagraph = boundary[1] === undefined;
   }
   return sentences;

@@ -4,9 +4,9 @@ import union from 'lodash/union';
 
 import { foldText } from '@/models/text-folding';
 
+import type { Span } from '../labels/text/spans';
 import { getNameShape, type NameShape } from './name-shapes';
 import { anyOf, APPLICATION } from './patterns';
-import type { Span } from './span';
 import type { NameType } from './statement';
 
 /** `unknown` is a coined name that the document shows to be neither a medicine nor anything else. */
@@ -85,9 +85,9 @@ function compileCues(cues: string[]): RegExp {
   return new RegExp(cues.join('|'), 'i');
 }
 
-function getContext(text: string, { startIndex, endIndex }: Span): string {
-  const before = text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex);
-  const after = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
+function getContext(text: string, { start, end }: Span): string {
+  const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+  const after = text.slice(end, end + CONTEXT_LENGTH);
   return `${before}<name>${after.replace(/^(?: [A-Z]{2,3})?[®™]+/, '')}`;
 }
 
@@ -113,7 +113,7 @@ function indexOccurrences(text: string): Map<string, Span[]> {
     const key = word.toLowerCase();
     const spans = spansByWord.get(key) ?? [];
     if (spans.length === MAX_OCCURRENCE_COUNT) continue;
-    spans.push({ startIndex: index, endIndex: index + word.length });
+    spans.push({ start: index, end: index + word.length });
     spansByWord.set(key, spans);
   }
   return spansByWord;
@@ -122,15 +122,14 @@ function indexOccurrences(text: string): Map<string, Span[]> {
 /** The more common the spelling, the more evidence a name needs. */
 function classifyWord(text: string, { type, spelling }: NameShape, spans: Span[]): WordClass {
   if (spelling === 'evident' && type === 'ingredient') return type;
-  const isLowerCase = ({ startIndex, endIndex }: Span): boolean =>
-    !/[A-Z]/.test(text.slice(startIndex, endIndex));
+  const isLowerCase = ({ start, end }: Span): boolean => !/[A-Z]/.test(text.slice(start, end));
   if (spelling === 'common' && spans.some(isLowerCase)) return 'other';
 
   // An excerpt may end within a word.
-  const uses = spans.filter((span) => span.endIndex < text.length);
+  const uses = spans.filter((span) => span.end < text.length);
   const hasCue = (cue: RegExp) => (span: Span) => cue.test(getContext(text, span));
   const otherUses = uses.filter(hasCue(OTHER_CUE));
-  const isPossessive = (span: Span): boolean => POSSESSIVE.test(text.slice(span.endIndex - 1));
+  const isPossessive = (span: Span): boolean => POSSESSIVE.test(text.slice(span.end - 1));
   const medicineUses = uses.filter((span) => !otherUses.includes(span) && !isPossessive(span));
   const definitions = medicineUses.filter((span) => isDefinition(text, span));
   const isSubject = medicineUses.some(hasCue(APPLICATION_CUE));
@@ -151,7 +150,7 @@ function isDefinition(text: string, span: Span): boolean {
   const [neighbour = ''] =
     /(?<=<name> ?\()[A-Za-z][a-z /-]*|\w+(?= \(<name>\))/.exec(context) ?? [];
   return (
-    (/[®™]/.test(text.charAt(span.endIndex)) && !AFTER_DETERMINER.test(context)) ||
+    (/[®™]/.test(text.charAt(span.end)) && !AFTER_DETERMINER.test(context)) ||
     DEFINITION_CUE.test(context) ||
     neighbour.split(/[ /]/).some((word) => getNameShape(word)?.type === 'ingredient')
   );

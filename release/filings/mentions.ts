@@ -2,10 +2,10 @@ import intersectionBy from 'lodash/intersectionBy';
 
 import { foldText } from '@/models/text-folding';
 
+import type { Span } from '../labels/text/spans';
 import { isApplicationSubject, WORD, type WordClass } from './lexicon';
 import { getNameShape } from './name-shapes';
 import { anyOf } from './patterns';
-import type { Span } from './span';
 import type { MedicineName } from './statement';
 
 /** One medicine in a sentence, with the synonyms that stand beside it. */
@@ -41,28 +41,28 @@ export function findMentions(
   classifyWord: (word: string) => WordClass,
 ): Mention[] {
   const mentions: Mention[] = [];
-  for (const { 0: word, index: startIndex } of sentence.matchAll(WORD)) {
+  for (const { 0: word, index: start } of sentence.matchAll(WORD)) {
     const previous = mentions.at(-1);
-    if (previous && startIndex < previous.endIndex) continue;
-    const text = word + (SECOND_WORD.exec(sentence.slice(startIndex + word.length))?.[0] ?? '');
+    if (previous && start < previous.end) continue;
+    const text = word + (SECOND_WORD.exec(sentence.slice(start + word.length))?.[0] ?? '');
     const wordClass = classifyWord(word);
     const isKnown = wordClass !== 'unknown' && wordClass !== 'other';
     // An ingredient that the document does not establish may still belong to the name before it.
     const isAcid = text.endsWith('ic acid');
     if (!isKnown && !isAcid && getNameShape(word)?.type !== 'ingredient') continue;
 
-    const mention = createMention(sentence, startIndex, {
+    const mention = createMention(sentence, start, {
       text,
       type: isKnown ? wordClass : 'ingredient',
     });
     if (previous && extendMention(previous, mention, sentence)) continue;
-    if (previous && isQualifier(word, sentence.slice(previous.endIndex, startIndex))) continue;
+    if (previous && isQualifier(word, sentence.slice(previous.end, start))) continue;
     if (isKnown || (isAcid && mention.isApplicationSubject)) mentions.push(mention);
   }
 
   let isSecondary = false;
   return mentions.filter((mention, index) => {
-    const gap = sentence.slice(mentions[index - 1]?.endIndex ?? 0, mention.startIndex);
+    const gap = sentence.slice(mentions[index - 1]?.end ?? 0, mention.start);
     isSecondary =
       AFTER_SECONDARY_ROLE.test(gap) ||
       (index > 0 &&
@@ -77,8 +77,8 @@ export function findMentions(
 export function isListed(mention: Mention, mentions: Mention[], sentence: string): boolean {
   return mentions.some(
     (other) =>
-      LIST_GAP.test(sentence.slice(other.endIndex, mention.startIndex)) ||
-      LIST_GAP.test(sentence.slice(mention.endIndex, other.startIndex)),
+      LIST_GAP.test(sentence.slice(other.end, mention.start)) ||
+      LIST_GAP.test(sentence.slice(mention.end, other.start)),
   );
 }
 
@@ -90,8 +90,8 @@ export function isSameMedicine(
 }
 
 /** A name in parentheses is a trial's or an example, unless it is the ingredient of a name before. */
-function isAside({ names, startIndex }: Mention, sentence: string): boolean {
-  const before = sentence.slice(0, startIndex);
+function isAside({ names, start }: Mention, sentence: string): boolean {
+  const before = sentence.slice(0, start);
   const isIngredientOfName = names[0].type === 'ingredient' && /[A-Z\d]\S* \($/.test(before);
   return before.lastIndexOf('(') > before.lastIndexOf(')') && !isIngredientOfName;
 }
@@ -101,21 +101,21 @@ function isQualifier(word: string, gap: string): boolean {
   return /^[®™]? $/.test(gap) && getNameShape(word)?.spelling === 'common';
 }
 
-function createMention(sentence: string, startIndex: number, name: MedicineName): Mention {
-  const span = { startIndex, endIndex: startIndex + name.text.length };
+function createMention(sentence: string, start: number, name: MedicineName): Mention {
+  const span = { start, end: start + name.text.length };
   return { ...span, names: [name], isApplicationSubject: isApplicationSubject(sentence, span) };
 }
 
 /** Adds `next` to `mention` if it is a further word, component or synonym of the same medicine. */
 function extendMention(mention: Mention, next: Mention, sentence: string): boolean {
-  const gap = sentence.slice(mention.endIndex, next.startIndex);
+  const gap = sentence.slice(mention.end, next.start);
   const lastName = mention.names.at(-1) ?? mention.names[0];
   const [nextName] = next.names;
   const areIngredients =
     lastName.type === 'ingredient' &&
     nextName.type === 'ingredient' &&
     !isSameMedicine(mention, next);
-  const isInParentheses = /\([^)]*$/.test(sentence.slice(mention.startIndex, next.startIndex));
+  const isInParentheses = /\([^)]*$/.test(sentence.slice(mention.start, next.start));
   const isCombination =
     /^(?: [\d.]+ mg)? ?\/ ?$/.test(gap) ||
     (gap === ' and ' && mention.isApplicationSubject) ||
@@ -127,7 +127,7 @@ function extendMention(mention: Mention, next: Mention, sentence: string): boole
   else if (SYNONYM_GAP.test(gap) || isAlias) mention.names.push(nextName);
   else return false;
 
-  mention.endIndex = next.endIndex;
+  mention.end = next.end;
   mention.isApplicationSubject ||= next.isApplicationSubject;
   return true;
 }

@@ -3,9 +3,9 @@ import moment from 'moment';
 
 import { getUtcDate, type CalendarDate } from '@/models/calendar-date';
 
+import type { Span } from '../labels/text/spans';
 import { FULL_DATE, MONTH, parseFilingDate } from './filing-date';
 import { LEAD_LENGTH, type Sentence } from './filing-text';
-import type { Span } from './span';
 import type { ReportedOutcome } from './statement';
 
 /** The words from "received a complete response letter" or "withdrew" to the end of their clause. */
@@ -65,15 +65,15 @@ export function findOutcomePhrase(
   if (!latestDate) return null;
   return {
     outcome: response ? 'completeResponse' : 'withdrawn',
-    startIndex: match.index,
-    endIndex: match.index + match[0].length,
+    start: match.index,
+    end: match.index + match[0].length,
     latestDate,
   };
 }
 
 /** Only a time that modifies the phrase's own verb counts. */
 function readLatestDate(
-  { text, startIndex }: Sentence,
+  { text, start }: Sentence,
   phrase: RegExpExecArray,
   filedDate: CalendarDate,
 ): CalendarDate | null {
@@ -84,8 +84,7 @@ function readLatestDate(
     const statedDate = parseTime(ownTime);
     return statedDate && (min([statedDate, filedDate]) ?? null);
   }
-  const isNews =
-    startIndex < LEAD_LENGTH && PRESENT_PERFECT.test(before) && !BACKGROUND.test(before);
+  const isNews = start < LEAD_LENGTH && PRESENT_PERFECT.test(before) && !BACKGROUND.test(before);
   return isNews || ANNOUNCED_TODAY.test(before) ? filedDate : null;
 }
 

@@ -58,8 +58,8 @@ export function getOwner(
   const { text, filer } = document;
   const passage = sentences.map((sentence) => sentence.text).join(' ');
   const section = sentences
-    .map(({ startIndex, endIndex }) =>
-      text.slice(Math.max(0, startIndex - SECTION_LENGTH), endIndex + NEIGHBOURHOOD_LENGTH),
+    .map(({ start, end }) =>
+      text.slice(Math.max(0, start - SECTION_LENGTH), end + NEIGHBOURHOOD_LENGTH),
     )
     .join('\n');
   const paragraph = sentences.map((sentence) => getParagraph(text, sentence)).join('\n');
@@ -88,9 +88,9 @@ export function getOwner(
 
 /** The part of its paragraph that is near `sentence`. */
 function getParagraph(text: string, sentence: Sentence): string {
-  const { startIndex, endIndex } = sentence;
-  const before = text.slice(Math.max(0, startIndex - NEIGHBOURHOOD_LENGTH), startIndex);
-  const after = text.slice(endIndex, endIndex + NEIGHBOURHOOD_LENGTH);
+  const { start, end } = sentence;
+  const before = text.slice(Math.max(0, start - NEIGHBOURHOOD_LENGTH), start);
+  const after = text.slice(end, end + NEIGHBOURHOOD_LENGTH);
   const [paragraphEnd = ''] = after.split(PARAGRAPH_BOUNDARY);
   return [before.split(PARAGRAPH_BOUNDARY).at(-1), sentence.text, paragraphEnd].join('');
 }

@@ -82,7 +82,7 @@ function findOutcomes(document: FilingDocument, filedDate: CalendarDate): Outcom
       names: subject.names,
       quote: subject.quote,
       latestDate: phrase.latestDate,
-      applicationType: readApplicationType(sentence.text.slice(0, phrase.endIndex)),
+      applicationType: readApplicationType(sentence.text.slice(0, phrase.end)),
     };
     return { outcome: phrase.outcome, statement, sentenceIndex };
   });
@@ -164,11 +164,11 @@ function isOfUnnamedOwnReview(document: FilingDocument, sentence: Sentence): boo
 
 function createDateStatement(
   subject: OwnSubject,
-  { date, previousDate, isExtension, endIndex }: DatePhrase,
+  { date, previousDate, isExtension, end }: DatePhrase,
   sentence: string,
 ): DateStatement {
   // What follows the date's own clause is often about another application.
-  const tail = sentence.slice(endIndex).replace(TRAILING_CLAUSE, '').trimEnd();
+  const tail = sentence.slice(end).replace(TRAILING_CLAUSE, '').trimEnd();
   const clause = subject.quote.slice(0, subject.quote.length - tail.length);
   // The "new" date of a resubmission starts another review.
   const isAcceptance =

@@ -160,7 +160,7 @@ function findApplicationSubject(document: FilingDocument, index: number): Mentio
 
 function startsWithName(document: FilingDocument, sentence: string): boolean {
   const [first] = document.findMentions(sentence);
-  return first !== undefined && LINE_START.test(sentence.slice(0, first.startIndex));
+  return first !== undefined && LINE_START.test(sentence.slice(0, first.start));
 }
 
 function isOfUsReview(sentence: string): boolean {

@@ -1,5 +1,6 @@
 import uniq from 'lodash/uniq';
 
+import type { Span } from '../labels/text/spans';
 import { listCompanies } from './companies';
 import type { DatePhrase } from './date-phrases';
 import { isExtensionOf } from './extension';
@@ -17,7 +18,6 @@ import {
   REFERENCE_TO_REVIEW,
   SCOPES,
 } from './scopes';
-import type { Span } from './span';
 import { areSynonyms, readTopic, type Topic } from './topic';
 
 export interface Subject {
@@ -63,9 +63,9 @@ export function findSubject(
   const topic = readClauseTopic(document, sentence, phrase);
   if (topic !== 'none') return topic === 'ambiguous' ? null : { mention: topic, sentenceIndex };
 
-  const remainder = sentence.slice(phrase.endIndex);
+  const remainder = sentence.slice(phrase.end);
   const laterTopic = CONTINUATION.test(remainder)
-    ? readTopic(document, sentence, { startIndex: phrase.startIndex, endIndex: sentence.length })
+    ? readTopic(document, sentence, { start: phrase.start, end: sentence.length })
     : 'none';
 
   // An outcome may be of a review that the rest of the document no longer mentions.
@@ -93,7 +93,7 @@ function assumeSoleName(document: FilingDocument, index: number, phrase: Phrase)
   const passage = [listPrecedingSentences, listSectionSentences]
     .flatMap((listSentences) => listSentences(document, index))
     .map((aboveIndex) => getText(document, aboveIndex))
-    .concat(getText(document, index).slice(0, phrase.endIndex))
+    .concat(getText(document, index).slice(0, phrase.end))
     .join('\n');
   const [name, ...others] = uniq(document.listNames(passage));
   if (!name || others.length > 0 || document.findMentions(name).length > 0) return document;
@@ -128,29 +128,27 @@ function readClauseTopic(document: FilingDocument, sentence: string, phrase: Phr
   // Each earlier date of the sentence has a medicine of its own.
   const earlierPhrase = document
     .findDatePhrases(sentence)
-    .findLast((other) => other.endIndex <= phrase.startIndex && isOtherReview(phrase, other));
-  const [complement = ''] = COMPLEMENT.exec(sentence.slice(phrase.endIndex)) ?? [];
-  const startIndex = earlierPhrase?.endIndex ?? 0;
-  const endIndex = phrase.endIndex + complement.length;
-  const topic = readTopic(document, sentence, { startIndex, endIndex });
-  const isProse = PROSE_BEFORE_PHRASE.test(sentence.slice(startIndex, phrase.startIndex));
+    .findLast((other) => other.end <= phrase.start && isOtherReview(phrase, other));
+  const [complement = ''] = COMPLEMENT.exec(sentence.slice(phrase.end)) ?? [];
+  const start = earlierPhrase?.end ?? 0;
+  const end = phrase.end + complement.length;
+  const topic = readTopic(document, sentence, { start, end });
+  const isProse = PROSE_BEFORE_PHRASE.test(sentence.slice(start, phrase.start));
   if (topic === 'ambiguous') return topic;
   if (topic === 'none') return isProse && !earlierPhrase ? topic : 'ambiguous';
 
-  const gap = sentence.slice(topic.endIndex, phrase.startIndex);
+  const gap = sentence.slice(topic.end, phrase.start);
   const isNear = gap.length <= MAX_HEADLINE_DISTANCE && !gap.endsWith(': ');
-  const isFirstName = document.listNames(sentence.slice(0, topic.startIndex)).length === 0;
+  const isFirstName = document.listNames(sentence.slice(0, topic.start)).length === 0;
   return isProse || (isNear && (isFirstName || topic.isApplicationSubject)) ? topic : 'ambiguous';
 }
 
 /** "The PDUFA date for X is …", "… for X" and "X's PDUFA date". */
 function findAttachedMention(text: string, mentions: Mention[], span: Span): Mention | undefined {
   return (
-    mentions.find(({ startIndex }) => startIndex > span.startIndex && startIndex < span.endIndex) ??
-    mentions.find(({ endIndex }) =>
-      GAP_BEFORE_PHRASE.test(text.slice(endIndex, span.startIndex)),
-    ) ??
-    mentions.find(({ startIndex }) => GAP_AFTER_PHRASE.test(text.slice(span.endIndex, startIndex)))
+    mentions.find(({ start }) => start > span.start && start < span.end) ??
+    mentions.find(({ end }) => GAP_BEFORE_PHRASE.test(text.slice(end, span.start))) ??
+    mentions.find(({ start }) => GAP_AFTER_PHRASE.test(text.slice(span.end, start)))
   );
 }
 

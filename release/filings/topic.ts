@@ -1,8 +1,8 @@
+import type { Span } from '../labels/text/spans';
 import type { FilingDocument } from './filing-document';
 import { isListed, isSameMedicine, type Mention } from './mentions';
 import { isConditionWord } from './name-shapes';
 import { anyOf, APPLICATION } from './patterns';
-import type { Span } from './span';
 import { addSynonyms } from './synonyms';
 
 /** The one medicine that some text is about. `ambiguous` if there may be several, or an unnamed one. */
@@ -37,20 +37,20 @@ const DETAILS = new RegExp(
 
 /** The topic of `sentence`, or of its part at `span`. An application's subject outranks earlier names. */
 export function readTopic(document: FilingDocument, sentence: string, span?: Span): Topic {
-  const { startIndex, endIndex } = span ?? { startIndex: 0, endIndex: sentence.length };
-  const text = sentence.slice(startIndex, endIndex);
+  const { start, end } = span ?? { start: 0, end: sentence.length };
+  const text = sentence.slice(start, end);
   const sentenceMentions = document.findMentions(sentence);
   const mentions = sentenceMentions.filter(
-    (mention) => mention.startIndex >= startIndex && mention.startIndex < endIndex,
+    (mention) => mention.start >= start && mention.start < end,
   );
   const subjectIndex = mentions.findIndex((mention) => mention.isApplicationSubject);
   const [first, ...others] = mentions.slice(Math.max(0, subjectIndex));
   if (!first) return hasOtherProduct(document, text) ? 'ambiguous' : 'none';
-  const isLabel = first.startIndex <= 1 && /^[®™)]*:/.test(sentence.slice(first.endIndex));
+  const isLabel = first.start <= 1 && /^[®™)]*:/.test(sentence.slice(first.end));
   if (isLabel && !span) return first;
 
   const gaps = [first, ...others].map((mention, index) =>
-    sentence.slice(mention.endIndex, others[index]?.startIndex ?? endIndex).replace(DETAILS, ''),
+    sentence.slice(mention.end, others[index]?.start ?? end).replace(DETAILS, ''),
   );
   const isSole =
     others.every((other) => areSynonyms(document, first, other)) &&
