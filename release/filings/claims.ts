@@ -5,25 +5,80 @@ import uniq from 'lodash/uniq';
 import { containsCompany, listCompanies } from './companies';
 import type { FilingDocument } from './filing-document';
 import { LEAD_LENGTH } from './filing-text';
-import { isSameMedicine } from './mentions';
-import type { MedicineName } from './statement';
+import { isSameMedicine, type Medicine } from './mentions';
+import { compileWords } from './patterns';
+import { isMedicineTitle } from './sentence-roles';
 
 export const COMPETITION =
-  /\bcompet(?:e|es|ing|itors?|ition|itive (?:landscape|products?))\b|\bentry of\b|\baware (?:of|that)\b|\benter the (?:\S+ )?market\b|\bother (?:companies|manufacturers)\b|(?<!with |over |to )\b(?:additional|other|several|\d+) (?:\S+ ){0,2}?(?:therapies|agents)\b/i;
+  compileWords(`compet(?:e|es|ing|itors?|ition), competitive (?:landscape|products?),
+  rivals?, entrants?, Paragraph IV notice, entry of, enter the (?:\\S+ )?market, aware (?:of|that), other (?:companies|manufacturers),
+  we (?:sued|filed (?:a )?(?:\\w*suit|complaint)), (?<!with |over |to )(?:additional|other|several|\\d+) (?:\\S+ ){0,2}?(?:therapies|agents)`);
 export const PARTNERSHIP =
-  /\b(?:partner|collaborat|licens(?:ee|or|ed|ing(?! app))|(?:license|development|distribution|promotion|commerciali[sz]ation) agreement|royalt|milestone payment|alliance|merger|subsidiar)/i;
+  compileWords(`(?:partner|collaborat|royalt|subsidiar)\\w*, licens(?:ees?|ors?|ed|ing(?! app)),
+  (?:license|development|distribution|promotion|commerciali[sz]ation) agreements?, milestone payments?, alliances?, merger`);
 /** In lower case, "the company" may be whichever was named last. */
 const FIRST_PERSON = /\b(?:[Ww]e|[Oo]ur|[Tt]he (?:Company|Registrant|company and))\b/;
 const JOINT_AUTHORS = /(?:\S+ ){1,4}and (?:\S+ ){1,4}announced(?!.*settle)/;
-const FORM_8K_HEADING = /^ ?(?:CURRENT REPORT|I(?:tem|TEM) \d\.0\d)\b/m;
+const ANNOUNCEMENT_HEADING =
+  /^ ?(?:CURRENT REPORT|I(?:tem|TEM) \d\.0\d|(?:Press|News) [Rr]elease$)/m;
 const ANNOUNCEMENT =
   /\btoday (?:announce|report|provide)|\b(?:announce|report)\w+ today\b| (?:Announces|ANNOUNCES|Reports(?! on)|REPORTS) |: ?[A-Z]{2,5}\),? (?:announce|report)/;
-/** An announcement dwells on its author's medicines, so this many sentences on one count as a claim. */
+/** The filer is paid for a medicine that another company may own. */
+const INTEREST =
+  /\b(?:receive|entitled|eligible|earn|acquired|purchased).*? (?:royalt|milestone)(?:(?! if )[^,])*/;
+const PARTNERS_TITLE = /^[^.\n]{0,50}(?:Partner|the Portfolio|Portfolio Update)[^.\n]{0,30}$/m;
+/** The title or a column of a table that compares companies. */
+const COMPARISON = /landscape|^(?:company|sponsor|developer|manufacturer)(?:$| \|)/im;
+/** A filing dwells on its author's medicines, so a title or this many sentences imply a claim. */
 const SENTENCES_PER_CLAIM = 3;
+
+/** A medicine, with the sentences that date it and the text around them. */
+interface DatedMedicine extends Medicine {
+  passage: string;
+  section: string;
+}
+
+/** Only a `strong` claim outweighs other companies and remarks on competitors nearby. */
+type Claim = 'strong' | 'weak' | 'none';
+
+/** Weighs the sentences that name the medicine beside the filer against those beside a competitor. */
+export function weighClaim(document: FilingDocument, medicine: DatedMedicine): Claim {
+  const { names, passage, section } = medicine;
+  const [{ length: competitorCount }, sentences] = partition(
+    uniq(names.flatMap(({ text }) => document.findSentences(text))),
+    (text) => namesCompetitor(document, text),
+  );
+  const claims = sentences.filter((text) => refersToFiler(document, text));
+  const titleCount = sentences.filter((text) => isMedicineTitle(document, text)).length;
+  const impliedCount = titleCount + Math.floor(sentences.length / SENTENCES_PER_CLAIM);
+  const isContested = COMPETITION.test(section);
+  const interests = claims.flatMap((text) => INTEREST.exec(text) ?? []).join('; ');
+  if (!isContested && document.hasMention(interests, medicine)) return 'strong';
+
+  if (!isOwnAnnouncement(document)) {
+    // Slides give titles to competitors' medicines too, so there one title is too little.
+    const isImplied =
+      impliedCount > competitorCount + 1 || (titleCount > competitorCount && passage.endsWith('.'));
+    const isAlone = !namesCompetitor(document, section) && !COMPARISON.test(section);
+    const claimCount = claims.filter((text) => document.hasMention(text, medicine)).length;
+    return claimCount > competitorCount || (isImplied && isAlone) ? 'weak' : 'none';
+  }
+
+  // An announcement has no section on competitors, and relays only its partners' news.
+  const hasMajority = Math.max(claims.length, impliedCount) > competitorCount;
+  const lead = getLead(document);
+  const leadSubjects = document.findMentions(lead).filter((name) => name.isApplicationSubject);
+  const isInLead = leadSubjects.some((subject) => isSameMedicine(subject, medicine));
+  const isPartnered = PARTNERS_TITLE.test(section) || claims.length > competitorCount;
+  const isPartnerNews = isPartnered && !isContested && !refersToFiler(document, passage);
+  const isNews = namesCompetitor(document, passage) ? isPartnerNews : hasMajority;
+  if ((isInLead || isNews) && !COMPETITION.test(lead)) return 'strong';
+  return hasMajority || competitorCount === 0 ? 'weak' : 'none';
+}
 
 export function listOtherCompanies(document: FilingDocument, text: string): string[] {
   return listCompanies(text).filter(
-    (name) => !containsCompany(name, document.filer) && document.findMentions(name).length === 0,
+    (name) => !containsCompany(name, document.filer) && !document.hasMention(name),
   );
 }
 
@@ -32,7 +87,7 @@ export function refersToFiler({ filer }: FilingDocument, text: string): boolean 
 }
 
 /** Competitors have partners too, so outside an announcement the filer must be named as a party. */
-export function isPartner(document: FilingDocument, company: string): boolean {
+function isPartner(document: FilingDocument, company: string): boolean {
   return document
     .findSentences(company)
     .filter((sentence) => !COMPETITION.test(sentence))
@@ -44,59 +99,21 @@ export function isPartner(document: FilingDocument, company: string): boolean {
     });
 }
 
-/**
- * Whether more sentences name the medicine beside the filer than beside a competitor. An
- * announcement often omits its author, so there it suffices that none names a competitor.
- */
-export function isClaimedByDocument(document: FilingDocument, names: MedicineName[]): boolean {
-  const { claimCount, competitorCount } = countOwnerSentences(document, names);
-  return claimCount > competitorCount || (competitorCount === 0 && isOwnAnnouncement(document));
-}
-
-function namesCompetitor(document: FilingDocument, text: string): boolean {
+export function namesCompetitor(document: FilingDocument, text: string): boolean {
   return (
     COMPETITION.test(text) ||
     listOtherCompanies(document, text).some((company) => !isPartner(document, company))
   );
 }
 
-function countOwnerSentences(
-  document: FilingDocument,
-  names: MedicineName[],
-): { claimCount: number; competitorCount: number } {
-  const [competitorSentences, otherSentences] = partition(
-    uniq(names.flatMap(({ text }) => document.findSentences(text))),
-    (sentence) => namesCompetitor(document, sentence),
-  );
-  const claims = otherSentences.filter((sentence) => refersToFiler(document, sentence));
-  const impliedCount = Math.floor(otherSentences.length / SENTENCES_PER_CLAIM);
-  const claimCount = Math.max(claims.length, isOwnAnnouncement(document) ? impliedCount : 0);
-  return { claimCount, competitorCount: competitorSentences.length };
-}
-
 /** The body of an 8-K, or a press release by the filer. Slides and periodic reports are neither. */
 function isOwnAnnouncement(document: FilingDocument): boolean {
-  return FORM_8K_HEADING.test(document.text.slice(0, LEAD_LENGTH)) || getLead(document) !== '';
+  return ANNOUNCEMENT_HEADING.test(document.text.slice(0, LEAD_LENGTH)) || getLead(document) !== '';
 }
 
 /** The opening sentences in which the filer announces its news. Empty if there are none. */
-function getLead({ sentences, filer }: FilingDocument): string {
+export function getLead({ sentences, filer }: FilingDocument): string {
   const opening = takeWhile(sentences, ({ start }) => start < LEAD_LENGTH);
   const leads = opening.map(({ text }) => text).filter((text) => ANNOUNCEMENT.test(text));
   return leads.filter((text) => containsCompany(text, filer)).join(' ');
-}
-
-/** An announcement has no section on competitors, so there a claim outweighs the neighbouring text. */
-export function isAnnouncedMedicine(
-  document: FilingDocument,
-  passage: string,
-  names: MedicineName[],
-): boolean {
-  const lead = getLead(document);
-  if (!isOwnAnnouncement(document) || COMPETITION.test(`${lead} ${passage}`)) return false;
-  const isInLead = document
-    .findMentions(lead)
-    .some((mention) => mention.isApplicationSubject && isSameMedicine(mention, { names }));
-  const { claimCount, competitorCount } = countOwnerSentences(document, names);
-  return isInLead || (claimCount > competitorCount && !namesCompetitor(document, passage));
 }

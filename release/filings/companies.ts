@@ -1,11 +1,12 @@
 import { getCompanyKey } from '@/models/company';
 
 import { MONTH } from './filing-date';
+import { getNameShape } from './name-shapes';
 
 const MAX_NAME_WORD_COUNT = 3;
 const NAME = '\\b((?:[A-Z][A-Za-z&-]+ ){0,2}[A-Z][A-Za-z&-]+)';
 const COMPANY_ROLES = [
-  `(?<! in )${NAME}(?:,? (?:Inc|Incorporated|Ltd|LLC|plc))?\\.?(?: \\([^)]*\\))?,? (?:has |have |had |recently |also |who )*(?:announced|(?:re)?submitted|filed|reported|released|disclosed|initiated|completed|received|launche[ds]|obtains|markets|is (?:developing|conducting|evaluating|seeking)|anticipates|expects|plans|whose)\\b`,
+  `(?<! in )(?![A-Z]+ who )${NAME}(?:,? (?:Inc|Incorporated|Ltd|LLC|plc))?\\.?(?: \\([^)]*\\))?,? (?:has |have |had |recently |also |who )*(?:announced|(?:re)?submitted|filed|reported|released|disclosed|initiated|completed|received|launche[ds]|obtains|markets|is (?:developing|conducting|evaluating|seeking)|anticipates|expects|plans|whose)\\b`,
   `${NAME}'s?[ "](?![Dd]isease|[Ss]yndrome|[Aa]taxia|[Ll]ymphoma)`,
   `(?:developed|marketed|submitted|filed|sponsored|development|approval) by ${NAME}`,
   `${NAME},? (?:Therapeutics|Pharmaceuticals|Pharma|Biosciences|Inc|Ltd|plc)\\b`,
@@ -14,10 +15,12 @@ const NON_COMPANY = new RegExp(
   `\\b(?:${MONTH}$|[A-Z]+s$|FDA|EMA|CHMP|NMPA|s?NDA|s?BLA|MAA|PDUFA|European|Administration|Agency|Committee|Board|Society|Association|Japan|China|Canada|Enrollment|Division|Application|Company|Registrant|We|It|The$|Recently|Successfully|Today|Also|Previously)\\b`,
 );
 
-/** The capitalised names that act or own something in `text`. */
+/** The capitalised names that act or own something in `text`, and the coined ones that fill a table's cell. */
 export function listCompanies(text: string): string[] {
+  const cells = text.match(/^[A-Z][a-z]\w+$/gm) ?? [];
   return COMPANY_ROLES.flatMap((role) => [...text.matchAll(role)])
     .map(([, name = '']) => name)
+    .concat(cells.filter((cell) => getNameShape(cell)?.spelling === 'coined'))
     .filter((name) => !NON_COMPANY.test(name));
 }
 

@@ -1,6 +1,6 @@
 import type { Span } from '../labels/text/spans';
 import { DATE } from './filing-date';
-import { anyOf } from './patterns';
+import { anyOf, compileCues } from './patterns';
 
 /** An `expected` date is the filer's own estimate, unless FDA has accepted the application. */
 export type DateStatus = 'stated' | 'expected' | 'invalid';
@@ -9,36 +9,35 @@ export const MOVE_VERB = anyOf(
   'extend(?:s|ed|ing)?, extension, moved, postponed, revised, delayed, pushed, reset',
 );
 
-const FORMER_BEFORE = new RegExp(
+const FORMER_BEFORE = compileCues(
   `\\b${anyOf(`(?:original|initial|previous|prior|former|earlier)(?: FDA| target| assigned)?,
     (?:originally|initially|had previously)(?: \\S+){0,7}, had an?`)} \\(?$`,
-  'i',
 );
 const FILLER = `(?: ${anyOf('an?, the, that, FDA, new, target, to, receive, have, for')})*`;
 const RESULT = `(?:\\S+ ){0,2}?${anyOf('result, set, assign, have, be\\b, lead, mean, receive, give, put, extend, move')}\\w*(?: \\S+){0,4}`;
-const HOPED_BEFORE = new RegExp(
-  `\\b(?:${anyOf('potential, possible, estimated?, assum\\w+, likely, hope\\w*')}${FILLER}|` +
+const HOPED_BEFORE = compileCues(
+  `\\b(?:would|could|might) (?:\\S+ ){1,3}an? \\(?$|` +
+    `\\b(?:${anyOf('potential, possible, estimated?, assum\\w+, likely, hope\\w*, learn')}${FILLER}|` +
     `${anyOf('would, could, should, might, may(?! \\d), expect\\w*(?: \\S+){0,2} to')} ${RESULT}) \\(?$`,
-  'i',
 );
-const EXPECTED_BEFORE = new RegExp(
-  `\\b(?:(?<!continues? to )(?:expect|anticipat|project|targeting)\\w*${FILLER}|will ${RESULT}) \\(?$`,
-  'i',
+const EXPECTED_BEFORE = compileCues(
+  `\\b(?:(?<!continues? to )(?:expect|anticipat|project|targeting|believ|planning)\\w*${FILLER}|will ${RESULT}) \\(?$`,
 );
 const INVALID_WITHIN =
-  /\b(?:would|could|should|might|may be|likely|estimated|projected|originally|initially|previously|had been(?! extended)|not)\b/;
+  /\b(?:would|could|should|might|may be|likely|as (?:early|soon)|estimated|projected|(?:originally|initially|previously)(?!.*\d.* to )|had been(?! extended)|not)\b/;
 const EXPECTED_WITHIN = /\b(?:expect|anticipat)/i;
 const CONDITION =
   /\b(?:if|whether|assuming|subject to|(?<!the |our |its )pending|once|upon) (?:\S+ ){0,6}?(?:accept|grant|priority|filed)/i;
 const DECIDED_EARLY =
   /\b(?:(?:approv(?:e[ds]|al)|decision|complete response letter)\b.*|months? |weeks |days )\b(?:ahead of|in advance of|(?<!on or )before|prior to|earlier than)\b/i;
+const APPROVED = /\breceived (?:\S+ ){0,2}approval\b(?!.*(?:NDA|BLA|application|review| and ))/i;
 const MISSED =
-  /\b(?:not|unable to) (?:\S+ ){0,4}?(?:meet|complete|act|take|make|issue)\b|\b(?:miss|beyond|unlikely)\b/i;
+  /\b(?:not|unable to) (?:\S+ ){0,4}?(?:meet|complete|act|take|make|issue)\b|\b(?:miss|(?<!operations |runway )beyond|unlikely)\b/i;
 /** A lawsuit recounts a date that may have moved since. */
 const ALLEGED = /\b(?:defendant|plaintiff|complaint|alleg)/i;
-const RETRACTED_AFTER = new RegExp(
-  `^(?:,? (?:and|or) ${DATE}|.{0,80}\\b(?:(?:was|been|will be|being|later|subsequently) (?:\\S+ )?(?:${MOVE_VERB}|changed)|not be met|respectively)|.* to be ${MOVE_VERB}|,? (?:by \\S+ \\S+ )?to ${DATE})`,
-  'i',
+const INVALID_BEFORE = [HOPED_BEFORE, CONDITION, DECIDED_EARLY, APPROVED, MISSED, ALLEGED];
+const RETRACTED_AFTER = compileCues(
+  `^(?:,? (?:and|or) ${DATE}|.{0,80}\\b(?:(?:was|been|will be|being|later|subsequently|now|since) (?:\\S+ )?(?:${MOVE_VERB}|changed)|not be met|no longer|approval date|respectively)|.* to be ${MOVE_VERB}|,? (?:by \\S+ \\S+ )?to ${DATE})`,
 );
 
 /** A date is `invalid` if it is former, hoped for, conditional, overtaken by a decision or alleged. */
@@ -48,9 +47,7 @@ export function readDateStatus(sentence: string, span: Span, isMove: boolean): D
   const after = sentence.slice(span.end);
   const isInvalid =
     (!isMove && FORMER_BEFORE.test(before)) ||
-    [HOPED_BEFORE, CONDITION, DECIDED_EARLY, MISSED, ALLEGED].some((pattern) =>
-      pattern.test(before),
-    ) ||
+    INVALID_BEFORE.some((pattern) => pattern.test(before)) ||
     [INVALID_WITHIN, CONDITION].some((pattern) => pattern.test(phrase)) ||
     [CONDITION, RETRACTED_AFTER].some((pattern) => pattern.test(after));
   if (isInvalid) return 'invalid';

@@ -11,7 +11,7 @@ import {
   type Sentence,
 } from './filing-text';
 import { createWordClassifier, WORD } from './lexicon';
-import { findMentions, type Mention } from './mentions';
+import { findMentions, isSameMedicine, type Medicine, type Mention } from './mentions';
 
 export interface FilingText {
   company: string;
@@ -26,7 +26,11 @@ export interface FilingDocument {
   /** True for a passage that is too short to be a whole document. */
   isExcerpt: boolean;
   sentences: Sentence[];
+  /** An empty sentence if `index` is out of range. */
+  getSentence(index: number): Sentence;
   findMentions(sentence: string): Mention[];
+  /** Whether `text` names `medicine`, or any medicine if that is omitted. */
+  hasMention(text: string, medicine?: Medicine): boolean;
   /** The medicines of `passage` in any role, and the coined names that could be one. */
   listNames(passage: string): string[];
   findDatePhrases(sentence: string): DatePhrase[];
@@ -39,13 +43,12 @@ const MIN_DOCUMENT_LENGTH = 1500;
 const MAX_SENTENCE_LENGTH = 900;
 /** A filing introduces a name early, and may repeat it a thousand times. */
 const MAX_FOUND_SENTENCE_COUNT = 200;
+const EMPTY_SENTENCE = { text: '', start: 0, end: 0, index: -1, paragraphIndex: -1, marker: '' };
 
 export function createFilingDocument(filing: FilingText): FilingDocument {
   const text = elideTruncatedWords(normaliseFilingText(filing.text));
   const sentences = splitSentences(text).map((sentence) =>
-    sentence.text.length > MAX_SENTENCE_LENGTH
-      ? { ...sentence, text: '', continuesParagraph: false }
-      : sentence,
+    sentence.text.length > MAX_SENTENCE_LENGTH ? { ...sentence, text: '' } : sentence,
   );
   const sentenceTexts = sentences.map((sentence) => sentence.text);
   const classifyWord = createWordClassifier(text, filing.company);
@@ -54,7 +57,13 @@ export function createFilingDocument(filing: FilingText): FilingDocument {
     text,
     isExcerpt: text.length < MIN_DOCUMENT_LENGTH,
     sentences,
+    getSentence: (index) => sentences[index] ?? EMPTY_SENTENCE,
     findMentions: memoize((sentence: string) => findMentions(sentence, classifyWord)),
+    hasMention(passage, medicine) {
+      return this.findMentions(passage).some(
+        (other) => !medicine || isSameMedicine(other, medicine),
+      );
+    },
     listNames: (passage) =>
       (passage.match(WORD) ?? []).filter((word) => classifyWord(word) !== 'other'),
     findDatePhrases: memoize((sentence: string) => findDatePhrases(sentence, filing.filedDate)),

@@ -2,12 +2,17 @@ import { decode } from 'he';
 import { Parser } from 'htmlparser2';
 
 import type { Span } from '../labels/text/spans';
+import { FULL_DATE } from './filing-date';
 import { unwrapLines } from './unwrap-lines';
 
 /** A current report states its news within this many characters. */
 export const LEAD_LENGTH = 5000;
 
 const BLOCK_TAG = /^(?:p|div|li|tr|td|th|h[1-6]|table|title)$/;
+/** Filers also lay out a list item as a row of two cells. */
+const MIN_ROW_CELL_COUNT = 3;
+const MAX_ROW_LENGTH = 200;
+const DATE_CELL = new RegExp(`^${FULL_DATE}$`);
 const INVISIBLE_CHARACTER = /[\u00AD\u200B-\u200D\u2060\uFEFF]/g;
 const HYPHEN_VARIANT = /[\u2010\u2011]/g;
 const SPACED_CODE_HYPHEN = /(?<=\b[A-Z]{2,5}) ?- ?(?!20\d\d)(?=\d{2,4}(?:[A-Z]{2})?\b)/g;
@@ -18,35 +23,59 @@ const TRADEMARK_SIGN = /\s?(?:[®™]|\((?:R|TM|r|tm)\))|(?<=[a-z]|[A-Z]{4})TM\b
 /** A slide's symbol font may turn a bullet into "o" or "?". A dateline's dash starts a paragraph too. */
 const BULLET =
   /[•●◦▪■·∙○➢►✓❑§\uE000-\uF8FF]|(?: o |\?)(?=[A-Z])|[-–—−] [-–—−] | ~ (?=[~A-Z])|(?<=WIRE\)|wire\/|, 20\d\d) ?(?:--|[–—])(?= ?[A-Z])/;
+const LEADING_MARKER = /^(?:[-–—(]|o )/;
 const SENTENCE_END =
-  /(?<=[.!?]"?)(?<!\b(?:[A-Z]|Inc|Ltd|Corp|Co|Dr|Mr|Ms|St|No|vs|[ap]\.m|e\.g|i\.e)\.) (?=[A-Z"(–—-]|(?<![A-Z][a-z]{2,3}\. )\d{1,3} [A-Z])/;
-export const PARAGRAPH_BOUNDARY = new RegExp(`\\n|${BULLET.source}`);
+  /(?<=[.!?]"?)(?<!\b(?:[A-Z]|Inc|Ltd|Corp|Co|Dr|Mr|Ms|St|No|vs|[ap]\.m|e\.g|i\.e)\.) (?=[A-Z"(*–—-]|(?<![A-Z][a-z]{2,3}\. )\d{1,3} [A-Z])/;
+export const FOOTNOTE = /(?<![^\s.])\([\da-h]\)/;
+const MARKER = new RegExp(`${BULLET.source}|${FOOTNOTE.source}(?=\\s?[A-Z])`);
+export const PARAGRAPH_BOUNDARY = new RegExp(`\\n|${MARKER.source}`);
 const SENTENCE_BOUNDARY = new RegExp(
-  `(${PARAGRAPH_BOUNDARY.source})|(?<=;) |${SENTENCE_END.source}`,
+  `${PARAGRAPH_BOUNDARY.source}|(?<=;) |${SENTENCE_END.source}|(?<=U\\.S\\.) (?=(?:The|We|Our|In) )`,
   'g',
 );
 
 /** Its span is within the filing's text. */
 export interface Sentence extends Span {
   text: string;
-  /** False after a line break or a bullet. */
-  continuesParagraph: boolean;
-  isListItem: boolean;
+  index: number;
+  /** The index of the first sentence of its line or list item. */
+  paragraphIndex: number;
+  /** The bullet of its list item. Empty outside a list. */
+  marker: string;
 }
 
 /** One paragraph for each block. A streaming parser, because an annual report has megabytes of markup. */
 export function extractFilingText(html: string): string {
   const parts: string[] = [];
+  let rowStart = 0;
+  let header: string[] = [];
   const separateBlock = (tagName: string): void => {
     if (BLOCK_TAG.test(tagName)) parts.push('\n\n');
     else if (tagName === 'br' || tagName === 'sup') parts.push(' ');
+    if (tagName === 'tr') rowStart = parts.length;
+    if (tagName === 'table') header = [];
   };
   new Parser({
     onopentagname: separateBlock,
-    onclosetag: separateBlock,
+    onclosetag(tagName) {
+      const row = tagName === 'tr' ? parts.splice(rowStart).join('') : '';
+      const cells = row.match(/\S(?:.*\S)?/g);
+      if (cells) parts.push(formatRow(cells, header));
+      if (cells && header.length < MIN_ROW_CELL_COUNT) header = cells;
+      separateBlock(tagName);
+    },
     ontext: (text) => parts.push(text.replace(/[\r\n]/g, ' ')),
   }).end(html);
   return parts.join('');
+}
+
+/** A short row with an action date becomes one sentence, in which a bare date follows its column's header. */
+function formatRow(cells: string[], header: string[]): string {
+  const addLabel = (cell: string, column: number): string =>
+    cells.length === header.length && DATE_CELL.test(cell) ? `${header[column]}: ${cell}` : cell;
+  const row = cells.map(addLabel).join(' | ');
+  const isShort = cells.length >= MIN_ROW_CELL_COUNT && row.length <= MAX_ROW_LENGTH;
+  return isShort && /PDUFA|action date/i.test(row) ? `${row}.` : cells.join('\n\n');
 }
 
 /** Leaves a line for each paragraph, plain punctuation and a trademark sign that touches its name. */
@@ -77,18 +106,16 @@ export function elideTruncatedWords(text: string): string {
 export function splitSentences(text: string): Sentence[] {
   const sentences: Sentence[] = [];
   let start = 0;
-  let continuesParagraph = false;
-  let isListItem = false;
-  for (const boundary of `${text}\n`.matchAll(SENTENCE_BOUNDARY)) {
-    const end = boundary.index;
-    const sentenceText = text.slice(start, end);
-    if (sentenceText.trim()) {
-      const gap = text.slice(sentences.at(-1)?.end, start + 1);
-      if (!continuesParagraph) isListItem = BULLET.test(gap);
-      sentences.push({ text: sentenceText, start, end, continuesParagraph, isListItem });
-    }
-    start = end + boundary[0].length;
-    continuesParagraph = boundary[1] === undefined;
+  for (const { 0: boundary, index: end } of `${text}\n`.matchAll(SENTENCE_BOUNDARY)) {
+    const sentence = { text: text.slice(start, end), start, end, index: sentences.length };
+    start = end + boundary.length;
+    if (!sentence.text.trim()) continue;
+    const previous = sentences.at(-1);
+    const gap = text.slice(previous?.end, sentence.start + 1);
+    const marker = (MARKER.exec(gap) ?? LEADING_MARKER.exec(sentence.text))?.[0] ?? '';
+    const isContinued = previous && gap.slice(0, -1) === ' ';
+    const paragraph = isContinued ? previous : { paragraphIndex: sentence.index, marker };
+    sentences.push({ ...paragraph, ...sentence });
   }
   return sentences;
 }

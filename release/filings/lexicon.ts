@@ -5,15 +5,16 @@ import union from 'lodash/union';
 import { foldText } from '@/models/text-folding';
 
 import type { Span } from '../labels/text/spans';
+import { MONTH } from './filing-date';
 import { getNameShape, type NameShape } from './name-shapes';
-import { anyOf, APPLICATION } from './patterns';
+import { anyOf, APPLICATION, compileCues, FUNCTION_WORD, PRODUCT_NOUN } from './patterns';
 import type { NameType } from './statement';
 
 /** `unknown` is a coined name that the document shows to be neither a medicine nor anything else. */
 export type WordClass = NameType | 'unknown' | 'other';
 
 export const WORD =
-  /\b[A-Z]{2,5} (?!19\d\d|20\d\d|505)\d{3,5}(?![\w%-]|[.,]\d| m[gL]| mcg)|(?:[A-Z]\/)?[A-Za-z][A-Za-z\d]*(?:-[A-Za-z\d]+)*/g;
+  /\b[A-Z]{2,5} (?!19\d\d|20\d\d|505)\d{3,5}(?![\w%-]|[.,]\d| m[gL]| mcg)|[A-Za-z]{7,}(?=\d+\b|-[A-Z]{4})|(?:[A-Z]\/)?[A-Za-z][A-Za-z\d]*(?:-[A-Za-z\d]+)*/g;
 
 const CONTEXT_LENGTH = 100;
 /** A filing introduces a name early, and may repeat it a thousand times. */
@@ -23,34 +24,44 @@ const MAX_OCCURRENCE_COUNT = 40;
 
 const MODIFIERS = `(?:${anyOf(`the, its, our, an?, \\w+'s, investigational, lead, product, drug,
   candidate, novel, oral, topical, subcutaneous, intravenous, intranasal, inhaled, SC, I\\.?V\\.?,
-  new, once[ -]\\w+, \\w+-(?:dose|release|acting), (?:use|formulation|combination) of`)},? ){0,5}`;
+  new, once[ -]\\w+, \\w+-(?:dose|release|acting|tablet), (?:use|formulation|combination|regimen) of`)},? ){0,5}`;
 const REVIEW_WORDS = `(?:${anyOf(`and MAA, was, has been, accepted, filed, submitted, for, under,
   priority, review, by, to, with, the, U\\.S\\., Food and Drug Administration, \\W*FDA\\W*`)} )*`;
 
-const APPLICATION_CUE = compileCues([
-  `${APPLICATION}["')]* ${REVIEW_WORDS}(?:for|of|relating to|seeking|to (?:market|approve|switch|expand)) ${MODIFIERS}<name>`,
-  `${anyOf(`approval (?:of|for|to market), review (?:of|period for), acceptance (?:of|for),
-    response(?: letter)? (?:for|regarding),
-    priority review (?:granted |status |designation )?(?:for|to), expand the use of`)} ${MODIFIERS}<name>`,
-  `<name>\\)?(?:'s)? (?:${anyOf(`[ECSX]R, U\\.S\\., 505\\(b\\)\\(2\\), supplemental, new drug,
-    biologics? licen[sc]e`)} )*(?:s?NDA|s?BLA|resubmission|(?:(?<=(?:drug|licen[sc]e) )|marketing )application|label expansion)`,
+const QUALIFIERS = `(?:${anyOf(`[\\d.]+(?:%| ?mg)(?: \\w{2,3})?, [ECSX]R, SC, U\\.S\\., 505\\(b\\)\\(2\\),
+  supplemental, new drug, biologics? licen[sc]e`)} )*`;
+const BEFORE_SUBJECT =
+  anyOf(`(?:approval|acceptance) (?:of|for), approval to market, review (?:of|period for),
+  ${APPLICATION}["')]* ${REVIEW_WORDS}(?:for|of|relating to|seeking|to (?:market|approve|switch|expand)),
+  response(?: letter)? (?:for|regarding), priority review (?:granted |status |designation )?(?:for|to), expand the use of`);
+
+const APPLICATION_CUE = compileCues(
+  `${BEFORE_SUBJECT} ${MODIFIERS}<name>`,
+  `<name>\\)?(?:'s)? ${QUALIFIERS}(?:s?NDA|s?BLA|resubmission|(?:(?<=(?:drug|licen[sc]e) )|marketing )application|label expansion)`,
   `<name>\\)? (?:is |remains )?(?:currently )?under (?:\\S+ ){0,2}review`,
-]);
+);
+/** Any adjectives may precede a word that is known to be a medicine. */
+const MODIFIED_SUBJECT_CUE = compileCues(
+  `${BEFORE_SUBJECT} (?:(?!${FUNCTION_WORD})[a-z-]+(?<!ing|s),? ){1,4}<name>`,
+  '\\b(?:the|our|its) <name> (?:application|submission)',
+);
 
 /** Weaker than an application's cue, since a date may be "for" a trial or a company. */
 const DATE_CUE = /(?:PDUFA|action|goal|target)\W* date(?:(?: \S+){1,5} 20\d\d,?)? for <name>/i;
+const MIXED_CASE = /^[A-Z][a-z]{2,}[A-Z]{2}/;
 
-const DEFINITION_CUE = compileCues([
-  '<name>(?:,| is) (?:(?:\\S+ ){1,2}investigational|(?:our|its) (?:\\S+ ){1,3}candidate)',
+const DEFINITION_CUE = compileCues(
+  '<name>(?:,| is) (?:\\S+ ){1,2}investigational',
+  `<name>(?:,| is) (?:an?|our|its) (?:(?!${FUNCTION_WORD}|company)\\S+ ){0,6}${PRODUCT_NOUN}(?:[,.]| ${FUNCTION_WORD}| (?:designed|targeting|being) )`,
   '(?:^\\W*|\\b(?:for|of|that) )<name> (?:for the treatment of|in combination with|plus)',
   '(?:brand|trade|proprietary) name,? "?<name>',
-]);
+);
 
-const USAGE_CUE = compileCues([
+const USAGE_CUE = compileCues(
   DATE_CUE.source,
   `\\b${anyOf(`sales, launch, commerciali[sz]ation, use, dos(?:es?|ing), efficacy, safety,
     formulation, adoption, availability, trials?, stud(?:y|ies)`)} of ${MODIFIERS}<name>`,
-  `\\b${anyOf(`launch(?:ing)?, commerciali[sz](?:e|ing), to market, evaluating, treated with,
+  `\\b${anyOf(`launch(?:ing)?, commerciali[sz](?:e|ing), (?:to|we) market, evaluating, treated with,
     FDA approved, called, candidate,?`)} ${MODIFIERS}<name>`,
   `<name> ${anyOf(`cream, foam, gel, ointment, injection, tablets?, capsules?, nasal spray,
     inhalation, ophthalmic, [ECSX]R, \\w+-release, oral, label, for the treatment, monotherapy, (?:net )?(?:product )?(?:sales|revenues?), prescri\\w+, launch,
@@ -59,31 +70,33 @@ const USAGE_CUE = compileCues([
   '<name> (?:[A-Z]{2,4} )?(?:PDUFA|Prescription Drug User)',
   '[®™] \\(<name>',
   '<name> [a-z]+(?:vec|cel)\\b',
-]);
+);
+
+const PERSON_CUE =
+  /\b(?:Dr\.|M[rs]\.|said) (?:\w+ (?:\w\. )?)?<name>|<name>,? (?:M\.D|Ph\.D|Chief|President|said|added,|stated|commented)/;
 
 /** The word names a trial, a disease, a technology, a company or a person. */
-const OTHER_CUE = compileCues([
+const OTHER_CUE = compileCues(
   '<name>\\)? (?:Phase \\S+ |pivotal |clinical )*(?:trial|stud[yi])',
-  'Phase [\\dI]\\S* <name>',
+  '(?:Phase [\\dI]\\S*|(?:on|in|from) Study) <name>|the <name> Phase \\S+ (?:data|results)',
+  `<name>(?:,| is| was) an? (?:(?!${FUNCTION_WORD})\\S+ ){0,8}(?:trial|study)`,
+  `(?:^|\\n)(?:\\w+ )?<name>,(?: [\\w.]+,| (?!on|in|by)\\w\\w){0,2} ${MONTH}\\b`,
   "<name>(?:'s)? (?:disease|syndrome|vaccine|virus|infection|patient|indication)",
   '<name> (?:platform|technology|(?:drug )?delivery)',
   `<name>,? ${anyOf(`Inc\\b, Ltd, LLC, plc, Corp, Lab(?:s|orator), Pharma(?!co), Therapeutics,
-    Bio(?!logic), \\([a-z ]+: , s\\w+holder, (?:has |today |also )?(?:announce|(?:re)?submitted (?:an?|the|its) ),
-    M\\.D, Ph\\.D, Chief, President`)}`,
-  '(?:\\bDr\\.|\\bsaid|partner,?|(?:agreement|collaboration|partnership) with) (?:\\w+ (?:\\w\\. )?)?<name>',
-]);
+    Bio(?!logic), \\([a-z ]+: , s\\w+holder, (?:has |today |also )?(?:announce|(?:re)?submitted (?:an?|the|its) )`)}`,
+  PERSON_CUE.source,
+  '(?:partner,?|(?:agreement|collaboration|partnership) with) (?:\\w+ (?:\\w\\. )?)?<name>',
+);
 
-/** A division has sales and launches too, so this outweighs any number of usage cues. */
-const COMPANY_CUE = /<name> (?:Pharmaceutical|Therapeutics|expects|anticipates|believes|intends)/;
+/** A company has applications, sales and launches too, so this outweighs any number of those cues. */
+const COMPANY_CUE =
+  /<name>,? (?:Inc\b|Ltd|LLC|Laboratories|Pharmaceutical|Therapeutics|expects|anticipates|believes|intends)/;
 
 /** "The Lumiqor® lamp" is no medicine. */
 const AFTER_DETERMINER = /\b(?:the|our|its|proprietary) <name>/i;
 /** "X's NDA" may be a medicine's or a company's, unless X is in capitals. */
 const POSSESSIVE = /^[a-z](?: and(?: [A-Z]\w+){1,2})?'/;
-
-function compileCues(cues: string[]): RegExp {
-  return new RegExp(cues.join('|'), 'i');
-}
 
 function getContext(text: string, { start, end }: Span): string {
   const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
@@ -93,7 +106,7 @@ function getContext(text: string, { start, end }: Span): string {
 
 /** Whether the name at `span` is the subject of an application: "the NDA for X", "the X NDA". */
 export function isApplicationSubject(text: string, span: Span): boolean {
-  return APPLICATION_CUE.test(getContext(text, span));
+  return [APPLICATION_CUE, MODIFIED_SUBJECT_CUE].some((cue) => cue.test(getContext(text, span)));
 }
 
 /** Classifies a word by its spelling and by how the whole of `text` uses it. */
@@ -121,25 +134,27 @@ function indexOccurrences(text: string): Map<string, Span[]> {
 
 /** The more common the spelling, the more evidence a name needs. */
 function classifyWord(text: string, { type, spelling }: NameShape, spans: Span[]): WordClass {
-  if (spelling === 'evident' && type === 'ingredient') return type;
-  const isLowerCase = ({ start, end }: Span): boolean => !/[A-Z]/.test(text.slice(start, end));
-  if (spelling === 'common' && spans.some(isLowerCase)) return 'other';
+  const words = spans.map(({ start, end }) => text.slice(start, end));
+  const isCapitalised = words.every((word) => /[A-Z]/.test(word));
+  if (spelling === 'common' && !isCapitalised) return 'other';
 
   // An excerpt may end within a word.
   const uses = spans.filter((span) => span.end < text.length);
   const hasCue = (cue: RegExp) => (span: Span) => cue.test(getContext(text, span));
+  const isPerson = isCapitalised && uses.some(hasCue(PERSON_CUE));
+  if (spelling === 'evident' && type === 'ingredient' && !isPerson) return type;
   const otherUses = uses.filter(hasCue(OTHER_CUE));
   const isPossessive = (span: Span): boolean => POSSESSIVE.test(text.slice(span.end - 1));
   const medicineUses = uses.filter((span) => !otherUses.includes(span) && !isPossessive(span));
   const definitions = medicineUses.filter((span) => isDefinition(text, span));
   const isSubject = medicineUses.some(hasCue(APPLICATION_CUE));
   if (spelling === 'common' || (spelling === 'coined' && type === 'code' && spans.length === 1)) {
-    return definitions.length > 0 && (isSubject || uses.some(hasCue(DATE_CUE))) ? type : 'other';
+    const isReviewed = isSubject || uses.some(hasCue(DATE_CUE)) || MIXED_CASE.test(words.join(' '));
+    return definitions.length > 0 && isReviewed ? type : 'other';
   }
   const cueCount = union(definitions, medicineUses.filter(hasCue(USAGE_CUE))).length;
-  if (isSubject) return type;
-  const isDoubtful = definitions.length === 0 && uses.some(hasCue(COMPANY_CUE));
-  if (cueCount > otherUses.length) return isDoubtful ? 'unknown' : type;
+  if (definitions.length === 0 && uses.some(hasCue(COMPANY_CUE))) return 'other';
+  if (isSubject || cueCount > otherUses.length) return type;
   if (otherUses.length > 0 || uses.length === 0) return 'other';
   return spelling === 'evident' ? type : 'unknown';
 }

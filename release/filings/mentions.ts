@@ -5,8 +5,12 @@ import { foldText } from '@/models/text-folding';
 import type { Span } from '../labels/text/spans';
 import { isApplicationSubject, WORD, type WordClass } from './lexicon';
 import { getNameShape } from './name-shapes';
-import { anyOf } from './patterns';
-import type { MedicineName } from './statement';
+import { anyOf, compileCues, FUNCTION_WORD, PRODUCT_NOUN } from './patterns';
+import type { MedicineName, NameType } from './statement';
+
+export interface Medicine {
+  names: MedicineName[];
+}
 
 /** One medicine in a sentence, with the synonyms that stand beside it. */
 export interface Mention extends Span {
@@ -14,25 +18,32 @@ export interface Mention extends Span {
   isApplicationSubject: boolean;
 }
 
+/** The earlier members of a list, which may be unrecognised: "aspirin, heparin and ". */
+const LIST_START = '(?:(?:[\\w-]+, )*[\\w-]+(?: \\([^()]*\\))?,? (?:and|or) )?';
 /** The medicine is a comparator, a companion or an earlier treatment. */
-const AFTER_SECONDARY_ROLE = new RegExp(
+const AFTER_SECONDARY_ROLE = compileCues(
   `(?:\\+|… (?:with|to)|\\b${anyOf(`without, onto, plus, versus, vs\\.?, than, over, against, after, following, prior,
-    includ(?:ing|ed), such as, failed, received, receiving, taking(?: an?)?, referenc\\w+, versions? of, exclusivity (?:for|of),
-    sales of, revenues? (?:of|from),
-    (?:combination|conjunction|along|together|treatment|therapy|use|\\w+ed) with,
-    (?:compared|resistant|refractory|intolerant|\\w*similar|alternative|addition|adjunct|added|\\w+erior\\w*|\\w*equivalen\\w+) (?:to|of)`)}) (?:oral |intravenous |\\w+-dose )?$`,
-  'i',
+    unlike, includ(?:ing|ed), such as, failed, received?, receiving, tak(?:e|ing)(?: an?)?, tolerate, referenc\\w+, rel(?:y|ies|ying) on,
+    (?:versions?|forms?|reversal|sales) of, (?:exclusivity|voucher .* approval) (?:for|of), revenues? (?:of|from), (?:progress\\w+|controlled) on,
+    (?:conjunction|along|together|treatment|therapy|use|\\w+ed) with,
+    (?:compared|comparing \\S+|resistant|refractory|intolerant|\\w*similar(?: \\w+)?|alternative|addition|adjunct|added|\\w+erior\\w*|\\w*equivalen\\w+) (?:to|of)`)}) ${LIST_START}(?:oral |intravenous |\\w+-dose )?$`,
+  `\\bcombinations? with (?:(?!${FUNCTION_WORD})[\\w'-]+ ){0,4}${LIST_START}$`,
 );
 /** After another medicine: "X with Y", "X, a prodrug of Y" and "X for patients on Y". */
 const DESCRIPTION_GAPS = [
   /^(?!.* and ).*\bwith $/i,
-  /^[®™)]*(?:,| is) (?:an?|its|our|the company's) (?!.* (?:and|for) )/i,
+  /^[®™)]*(?:,| is) (?:an?|its|our|the company's) (?!.* (?:and|but|while|for) )/i,
   /\b(?:patients|adults|children) (?!.* and )[a-z -]*$/,
-  /\b(?:effects? of|eligible for|(?:market\w*|known) as|formerly|combination of \S+ and) $/,
+  /\b(?:effects? of|eligible for|(?:market\w*|known) as|formerly|(?:brand|trade) name|combination of \S+ and) $/,
 ];
 const SYNONYM_GAP =
-  /^[®™]?(?:(?: [\w%.-]+){0,2} ?\((?:[\w-]+ ){0,3}"?|\/|\)?[,;]? \(?(?:formerly|previously|also)(?: known as| referred to as| called)? )$/;
-const LIST_GAP = /^[®™)]*(?:,|,? and|,? or) $/;
+  /^[®™]?(?:(?: [\w%.®™-]+){0,2}(?: suspension| solution| injection)? ?\((?:[\w-]+ ){0,3}"?|\/|\)?[,;]? \(?(?:formerly|previously|also)(?: known as| referred to as| called)? )$/;
+const LIST_GAP = /^[®™)]*(?: [\d.]+ mg| \([^()]*\))?(?:,|,? and|,? or) $/;
+/** In parentheses, an ingredient identifies a name, and a code a salt or a described product. */
+const IDENTIFIED_PRODUCTS: Partial<Record<NameType, RegExp>> = {
+  ingredient: /[A-Z\d]\S* \($/,
+  code: compileCues(`(?:${PRODUCT_NOUN}|[a-z]{5}ate) \\($`),
+};
 const SECOND_WORD = /^ (?:(?:[Aa]lfa|[Pp]egol|acid|[A-Za-z]+oxil)\b|[A-Z]{2,3}(?=[®™]))/;
 
 /** The medicines that `sentence` names, without comparators and companions. */
@@ -51,10 +62,8 @@ export function findMentions(
     const isAcid = text.endsWith('ic acid');
     if (!isKnown && !isAcid && getNameShape(word)?.type !== 'ingredient') continue;
 
-    const mention = createMention(sentence, start, {
-      text,
-      type: isKnown ? wordClass : 'ingredient',
-    });
+    const name: MedicineName = { text, type: isKnown ? wordClass : 'ingredient' };
+    const mention = createMention(sentence, start, name);
     if (previous && extendMention(previous, mention, sentence)) continue;
     if (previous && isQualifier(word, sentence.slice(previous.end, start))) continue;
     if (isKnown || (isAcid && mention.isApplicationSubject)) mentions.push(mention);
@@ -63,42 +72,37 @@ export function findMentions(
   let isSecondary = false;
   return mentions.filter((mention, index) => {
     const gap = sentence.slice(mentions[index - 1]?.end ?? 0, mention.start);
+    const isDescription =
+      index > 0 && !mention.isApplicationSubject && DESCRIPTION_GAPS.some((cue) => cue.test(gap));
     isSecondary =
-      AFTER_SECONDARY_ROLE.test(gap) ||
-      (index > 0 &&
-        !mention.isApplicationSubject &&
-        DESCRIPTION_GAPS.some((cue) => cue.test(gap))) ||
-      (isSecondary && LIST_GAP.test(gap));
-    return !isSecondary && !isAside(mention, sentence);
+      AFTER_SECONDARY_ROLE.test(gap) || isDescription || (isSecondary && LIST_GAP.test(gap));
+    const isModifier = /^[®™]?-(?:[a-z,]| (?:and|or) )/.test(sentence.slice(mention.end));
+    return !isSecondary && !isModifier && !isAside(mention, sentence);
   });
 }
 
 /** Whether `mention` stands in a list such as "X and Y", where a date may belong to either. */
 export function isListed(mention: Mention, mentions: Mention[], sentence: string): boolean {
-  return mentions.some(
-    (other) =>
-      LIST_GAP.test(sentence.slice(other.end, mention.start)) ||
-      LIST_GAP.test(sentence.slice(mention.end, other.start)),
-  );
+  return mentions.some((other) => {
+    const [first, last] = other.start < mention.start ? [other, mention] : [mention, other];
+    return !isSameMedicine(first, last) && LIST_GAP.test(sentence.slice(first.end, last.start));
+  });
 }
 
-export function isSameMedicine(
-  first: { names: MedicineName[] },
-  second: { names: MedicineName[] },
-): boolean {
+export function isSameMedicine(first: Medicine, second: Medicine): boolean {
   return intersectionBy(first.names, second.names, (name) => foldText(name.text)).length > 0;
 }
 
-/** A name in parentheses is a trial's or an example, unless it is the ingredient of a name before. */
+/** A name in parentheses is a trial's or an example, unless it identifies the product before it. */
 function isAside({ names, start }: Mention, sentence: string): boolean {
   const before = sentence.slice(0, start);
-  const isIngredientOfName = names[0].type === 'ingredient' && /[A-Z\d]\S* \($/.test(before);
-  return before.lastIndexOf('(') > before.lastIndexOf(')') && !isIngredientOfName;
+  const isIdentifier = IDENTIFIED_PRODUCTS[names[0].type]?.test(before);
+  return before.lastIndexOf('(') > before.lastIndexOf(')') && !isIdentifier;
 }
 
 /** A salt or a dosage form after a name: "veltranib HBr", "Veltrana Depot". */
 function isQualifier(word: string, gap: string): boolean {
-  return /^[®™]? $/.test(gap) && getNameShape(word)?.spelling === 'common';
+  return gap === '-' || (/^[®™]? $/.test(gap) && getNameShape(word)?.spelling === 'common');
 }
 
 function createMention(sentence: string, start: number, name: MedicineName): Mention {
@@ -118,9 +122,11 @@ function extendMention(mention: Mention, next: Mention, sentence: string): boole
   const isInParentheses = /\([^)]*$/.test(sentence.slice(mention.start, next.start));
   const isCombination =
     /^(?: [\d.]+ mg)? ?\/ ?$/.test(gap) ||
-    (gap === ' and ' && mention.isApplicationSubject) ||
+    (/^(?: [\d.]+ mg)? and $/.test(gap) && mention.isApplicationSubject) ||
     (isInParentheses && LIST_GAP.test(gap));
-  const isAlias = /^(?:[®™]|, or) $/.test(gap) && lastName.type !== nextName.type;
+  const isApposition =
+    gap === ', ' && lastName.type === 'code' && sentence.startsWith(', is ', next.end);
+  const isAlias = (isApposition || /^(?:[®™]|, or) $/.test(gap)) && lastName.type !== nextName.type;
 
   if (areIngredients && gap === ' ') lastName.text += ` ${nextName.text}`;
   else if (areIngredients && isCombination) lastName.text += `/${nextName.text}`;

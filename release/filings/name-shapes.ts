@@ -54,7 +54,11 @@ const INN_STEM = new RegExp(
   tifan entan dopa ditan vancin ectedin pterin pressin melteon elotor panor desemtiv
   opertin quinone oxalap pamil terol fenacin borole guran clidine eridine capone opride fetol
   statin parin irudin formin adol oxone exone sterone cillin dronate caserin fenidone orphone
-  etamine gotamine aminophen pidem stradiol onidine sporine mectin pentin pristone phalan`
+  etamine gotamine aminophen pidem stradiol onidine sporine mectin pentin pristone phalan
+  orexton glipron padon kinra amig imig stim fadine pipam lepag nepag kalner luzole pramide salazide
+  salamine trapib bamate racetam tadine azoline stigmine bulin mustine trozole vatrep sermin poetin
+  fensine sapride diplam etanide thiazide trexate arotene calcet ocybin vetug stotug elimer elemer
+  pril binol`
     .split(/\s+/)
     .join('|')})$|^cef[a-z]{4,}$`,
 );
@@ -108,7 +112,7 @@ function hasInnStem(word: string): boolean {
 function isOrdinary(word: string): boolean {
   return (
     word.length < MIN_NAME_LENGTH ||
-    /\d|[A-Z]-|-[A-Z]{2}|[a-z][A-Z]{2}/.test(word) ||
+    /\d|[A-Z]-|-[A-Z].|[a-z][A-Z]{2}/.test(word) ||
     MEDICAL_TERM_ENDING.test(word.toLowerCase()) ||
     isEnglish(word.replace(MEDICAL_TERM_PREFIX, '')) ||
     isEnglish(word.replace(JOINED_ARTICLE, '')) ||

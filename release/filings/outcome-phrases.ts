@@ -6,6 +6,7 @@ import { getUtcDate, type CalendarDate } from '@/models/calendar-date';
 import type { Span } from '../labels/text/spans';
 import { FULL_DATE, MONTH, parseFilingDate } from './filing-date';
 import { LEAD_LENGTH, type Sentence } from './filing-text';
+import { compileCues } from './patterns';
 import type { ReportedOutcome } from './statement';
 
 /** The words from "received a complete response letter" or "withdrew" to the end of their clause. */
@@ -21,13 +22,11 @@ const FDA = `(?:the )?(?:U\\.?S\\.? |United States )?(?:FDA|Food (?:and|&) Drug 
 const REST_OF_CLAUSE = `(?:\\([^)]*\\)|${FULL_DATE},?|(?! and (?!Drug)| but |, ).)*`;
 const APPLICATION = '(?:s?NDA|s?BLA|New Drug Application|Biologics? License Application)';
 
-const COMPLETE_RESPONSE = new RegExp(
+const COMPLETE_RESPONSE = compileCues(
   `\\b(?:received(?: from ${FDA})?|issued|(?:the )?receipt of) (?:an? (?:second )?(?:complete response letter|CRL)|complete response letters)${REST_OF_CLAUSE}`,
-  'i',
 );
-const WITHDRAWAL = new RegExp(
+const WITHDRAWAL = compileCues(
   `\\b(?:(?:the )?voluntar\\w+ |the )?(?:withdrew|withdrawn|withdrawal of|(?:decided|its decision) to (?:voluntarily )?withdraw) (?:the|its|our) (?:\\S+ ){0,3}?${APPLICATION}${REST_OF_CLAUSE}`,
-  'i',
 );
 /** FDA's own data dates an approval, so this only shows that a stated date is no longer due. */
 export const APPROVAL = new RegExp(
@@ -41,13 +40,11 @@ const US_REFERENCE = /\bFDA\b|Food (?:and|&) Drug Administration|\bU\.?S\b|Unite
 
 /** A clause up to its verb: "that the FDA has ", "we ". */
 const ACTOR = `(?:that,? )?(?:[^,]{0,120}\\bFDA\\b[^,]{0,40}, )?(?:(?:${FDA}|it|we|they|the compan(?:y|ies)) )?(?:ha[sd] |have )?`;
-const ANNOUNCED_TODAY = new RegExp(
+const ANNOUNCED_TODAY = compileCues(
   `\\b(?:today (?:announce[ds]|reported)|announce[ds] today) ${ACTOR}$|\\btoday,? ${ACTOR}$`,
-  'i',
 );
-const TIME_BEFORE = new RegExp(
+const TIME_BEFORE = compileCues(
   `\\b${TIME},? (?:(?:(?!\\b20\\d\\d).){0,120}? (?:announced|announcing|disclosed|reported) )?${ACTOR}$`,
-  'i',
 );
 const TIME_AFTER = new RegExp(`\\b${TIME}|\\bin (?:${MONTH}|20\\d\\d)\\b|\\blast\\b`, 'i');
 const PRESENT_PERFECT = /\bhas $/;

@@ -1,14 +1,7 @@
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
-import {
-  COMPETITION,
-  isAnnouncedMedicine,
-  isClaimedByDocument,
-  isPartner,
-  listOtherCompanies,
-  PARTNERSHIP,
-  refersToFiler,
-} from './claims';
+import * as claims from './claims';
 import { containsCompany, listCompanies } from './companies';
 import type { FilingDocument } from './filing-document';
 import { PARAGRAPH_BOUNDARY, splitSentences, type Sentence } from './filing-text';
@@ -33,20 +26,15 @@ export type OwnSubject = Pick<DateStatement, 'names' | 'quote' | 'isPartnered'>;
 /** The names and quotation of a sentence's `subject`. Null unless it is the filer's or its partner's. */
 export function readOwnSubject(
   document: FilingDocument,
-  sentenceIndex: number,
-  subject: Subject,
+  dated: Sentence,
+  { mention, sentence }: Subject,
 ): OwnSubject | null {
-  const first = document.sentences[Math.min(sentenceIndex, subject.sentenceIndex)];
-  const last = document.sentences[Math.max(sentenceIndex, subject.sentenceIndex)];
-  if (!first || !last) return null;
-
-  const names = addSynonyms(subject.mention.names, document);
-  const owner = getOwner(document, uniq([first, last]), names);
-  if (owner === 'unknown') return null;
-
-  const separator = Math.abs(sentenceIndex - subject.sentenceIndex) > 1 ? ' … ' : ' ';
-  const quote = uniq([first.text.trim(), last.text.trim()]).join(separator);
-  return { names, quote, isPartnered: owner === 'partner' };
+  const sentences = sortBy(uniq([dated, sentence]), 'index');
+  const names = addSynonyms(mention.names, document);
+  const owner = getOwner(document, sentences, names);
+  const separator = Math.abs(dated.index - sentence.index) > 1 ? ' … ' : ' ';
+  const quote = sentences.map(({ text }) => text.trim()).join(separator);
+  return owner === 'unknown' ? null : { names, quote, isPartnered: owner === 'partner' };
 }
 
 /** Whose medicine `sentences` are about. `unknown` includes every competitor. */
@@ -63,27 +51,27 @@ export function getOwner(
     )
     .join('\n');
   const paragraph = sentences.map((sentence) => getParagraph(text, sentence)).join('\n');
-
-  if (isAnnouncedMedicine(document, passage, names)) {
-    const hasPartner = listOtherCompanies(document, paragraph).length > 0;
-    return hasPartner || PARTNERSHIP.test(paragraph) ? 'partner' : 'filer';
-  }
+  if (claims.COMPETITION.test(passage)) return 'unknown';
 
   const isClaimed =
     FIRST_PERSON_CLAIM.test(passage) ||
     listCompanies(passage).some((company) => containsCompany(company, filer));
-  if (COMPETITION.test(isClaimed ? passage : section)) return 'unknown';
-  if (!isClaimed && document.isExcerpt && isSurvey(document, paragraph, names)) return 'unknown';
-  if (!isClaimed && !document.isExcerpt && !isClaimedByDocument(document, names)) return 'unknown';
-
+  const claim = claims.weighClaim(document, { names, passage, section });
   // Where the filer is named, a company that comes only after the date is not the applicant.
   const [opening = ''] = paragraph.split(sentences.at(-1)?.text ?? '');
   const neighbourhood = containsCompany(paragraph, filer) ? opening + passage : paragraph;
-  const context = isClaimed ? passage : neighbourhood;
-  const otherCompanies = listOtherCompanies(document, context);
-  if (!otherCompanies.every((company) => isPartner(document, company))) return 'unknown';
-  if (otherCompanies.length > 0 || PARTNERSHIP.test(context)) return 'partner';
-  return isClaimed || !THIRD_PERSON.test(passage) ? 'filer' : 'unknown';
+  const context = isClaimed && claim !== 'strong' ? passage : neighbourhood;
+  const isPartnered =
+    claims.listOtherCompanies(document, context).length > 0 || claims.PARTNERSHIP.test(context);
+
+  const isImplied =
+    (document.isExcerpt ? !isSurvey(document, paragraph, names) : claim === 'weak') &&
+    !claims.COMPETITION.test(section) &&
+    (isPartnered || !THIRD_PERSON.test(passage));
+  const isOwn =
+    claim === 'strong' || ((isClaimed || isImplied) && !claims.namesCompetitor(document, context));
+  if (!isOwn) return 'unknown';
+  return isPartnered ? 'partner' : 'filer';
 }
 
 /** The part of its paragraph that is near `sentence`. */
@@ -101,5 +89,5 @@ function isSurvey(document: FilingDocument, paragraph: string, names: MedicineNa
     document.findMentions(/^\S+(?= is |, an? | \()/.exec(text)?.[0] ?? ''),
   );
   const hasOtherSubject = subjects.some((subject) => !isSameMedicine(subject, { names }));
-  return hasOtherSubject && !refersToFiler(document, paragraph);
+  return hasOtherSubject && !claims.refersToFiler(document, paragraph);
 }

@@ -1,9 +1,11 @@
 import inRange from 'lodash/inRange';
 import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 
+import { getLead } from './claims';
 import { REVIEW_EXTENSION, type DatePhrase } from './date-phrases';
 import { isExtensionOf } from './extension';
 import { createFilingDocument, type FilingDocument, type FilingText } from './filing-document';
@@ -11,6 +13,7 @@ import type { Sentence } from './filing-text';
 import { isSameMedicine } from './mentions';
 import { APPROVAL, DECISION, FURTHER_REVIEW, findOutcomePhrase } from './outcome-phrases';
 import { getOwner, readOwnSubject, type OwnSubject } from './ownership';
+import { startsParagraph } from './sentence-roles';
 import {
   createEmptyStatements,
   type DateStatement,
@@ -19,22 +22,19 @@ import {
   type ReportedOutcome,
 } from './statement';
 import { findSubject, type Subject } from './subject';
-import { areSynonyms, readTopic } from './topic';
+import { areSynonyms } from './synonyms';
+import { readTopic } from './topic';
 
 interface DateMatch {
   phrase: DatePhrase;
   sentence: Sentence;
-  sentenceIndex: number;
-}
-
-interface SubjectMatch extends DateMatch {
-  subject: Subject | null;
+  subject?: Subject | null;
 }
 
 interface OutcomeMatch {
   outcome: ReportedOutcome;
   statement: OutcomeStatement;
-  sentenceIndex: number;
+  sentence: Sentence;
 }
 
 /** A standard review ends twelve months after the submission. */
@@ -43,7 +43,8 @@ const MAX_DAYS_AHEAD = 370;
 const OUTCOME_SENTENCE_COUNT = 8;
 
 const ACCEPTANCE =
-  /(?<!\b(?:if|be|is|once|not|not yet) )\b(?:accepted|accepts|announced (?:\S+ ){0,2}acceptance|granted (?:\S+ ){0,3}priority review)\b/i;
+  /currently under (?:\S+ )?review|(?<!\b(?:if|be|is|once|not|not yet) )\b(?:accepted|accepts|announced (?:\S+ ){0,2}acceptance|granted (?:\S+ ){0,3}priority review)\b/i;
+const DELAY = /\b(?:FDA|[Aa]gency)\b.* will not (?:be able to )?(?:meet|act|complete)/;
 const TRAILING_CLAUSE = /^\)?,? for(?: \S+){1,5}/;
 const SUPPLEMENT =
   /\bs(?:NDA|BLA)|\b[Ss]upplement(?:al (?:N|B|new|bio|app)|\b)|[Ll]abel [Ee]xpansion/;
@@ -60,11 +61,16 @@ export function readFiling(filing: FilingText): FilingStatements {
   }
 
   for (const match of addSubjects(document, findDueDates(document, filedDate))) {
-    const { phrase, sentence, sentenceIndex } = match;
-    const subject = match.subject && readOwnSubject(document, sentenceIndex, match.subject);
-    if (subject && !hasReviewEnded(document, subject, sentenceIndex, outcomes)) {
-      statements.dates.push(createDateStatement(subject, phrase, sentence.text));
-    } else if (!subject && phrase.isExtension && isOfUnnamedOwnReview(document, sentence)) {
+    const { phrase, sentence } = match;
+    const subject = match.subject && readOwnSubject(document, sentence, match.subject);
+    const laterOutcomes = outcomes.filter((outcome) =>
+      inRange(outcome.sentence.index - sentence.index, OUTCOME_SENTENCE_COUNT),
+    );
+    if (subject) {
+      const hasEnded = laterOutcomes.some(({ statement }) => isSameMedicine(statement, subject));
+      if (hasEnded || isBesideDecision(document, sentence, subject)) continue;
+      statements.dates.push(createDateStatement(subject, match));
+    } else if (phrase.isExtension && isOfUnnamedOwnReview(document, sentence)) {
       const { date, previousDate } = phrase;
       statements.unnamedExtensions.push({ date, previousDate, quote: sentence.text.trim() });
     }
@@ -73,25 +79,22 @@ export function readFiling(filing: FilingText): FilingStatements {
 }
 
 function findOutcomes(document: FilingDocument, filedDate: CalendarDate): OutcomeMatch[] {
-  return document.sentences.flatMap((sentence, sentenceIndex) => {
+  return document.sentences.flatMap((sentence) => {
     const phrase = findOutcomePhrase(sentence, filedDate);
-    const anySubject = phrase && findSubject(document, sentenceIndex, phrase);
-    const subject = anySubject && readOwnSubject(document, sentenceIndex, anySubject);
+    const anySubject = phrase && findSubject(document, sentence, phrase);
+    const subject = anySubject && readOwnSubject(document, sentence, anySubject);
     if (!phrase || !subject) return [];
-    const statement = {
-      names: subject.names,
-      quote: subject.quote,
-      latestDate: phrase.latestDate,
-      applicationType: readApplicationType(sentence.text.slice(0, phrase.end)),
-    };
-    return { outcome: phrase.outcome, statement, sentenceIndex };
+    const { outcome, latestDate } = phrase;
+    const applicationType = readApplicationType(sentence.text.slice(0, phrase.end));
+    const statement = { names: subject.names, quote: subject.quote, latestDate, applicationType };
+    return { outcome, statement, sentence };
   });
 }
 
 /** A report recounts a whole review, so an extension anywhere in it supersedes the first date. */
 function findDueDates(document: FilingDocument, filedDate: CalendarDate): DateMatch[] {
-  const matches = document.sentences.flatMap((sentence, sentenceIndex) =>
-    document.findDatePhrases(sentence.text).map((phrase) => ({ phrase, sentence, sentenceIndex })),
+  const matches = document.sentences.flatMap((sentence) =>
+    document.findDatePhrases(sentence.text).map((phrase) => ({ phrase, sentence })),
   );
   const extensions = uniqBy(
     matches.map(({ phrase }) => phrase).filter((phrase) => phrase.isExtension),
@@ -106,53 +109,45 @@ function findDueDates(document: FilingDocument, filedDate: CalendarDate): DateMa
   });
 }
 
-/** A sentence that names its date's medicine overrules what is inferred for that date elsewhere. */
-function addSubjects(document: FilingDocument, matches: DateMatch[]): SubjectMatch[] {
-  const subjectMatches = matches.map((match) => ({
-    ...match,
-    subject: findSubject(document, match.sentenceIndex, match.phrase),
-  }));
-  const isNamed = ({ subject, sentenceIndex }: SubjectMatch): boolean =>
-    subject?.sentenceIndex === sentenceIndex;
-  const namedMatchesByDate = keyBy(subjectMatches.filter(isNamed), 'phrase.date');
-  return subjectMatches.filter((match) => {
-    const namedSubject = namedMatchesByDate[match.phrase.date]?.subject;
-    if (!match.subject || !namedSubject || isNamed(match)) return true;
-    return areSynonyms(document, match.subject.mention, namedSubject.mention);
+/** Of two medicines for one date, that of the date's own sentence or of an application overrules the other. */
+function addSubjects(document: FilingDocument, dates: DateMatch[]): DateMatch[] {
+  const matches = dates.map(({ phrase, sentence }) => {
+    const subject = findSubject(document, sentence, phrase);
+    const rank =
+      subject?.sentence === sentence ? 2 : Number(subject?.mention.isApplicationSubject ?? 0);
+    return { phrase, sentence, subject, rank };
+  });
+  const bestMatchesByDate = keyBy(sortBy(matches, 'rank'), 'phrase.date');
+  return matches.filter(({ phrase, subject, rank }) => {
+    const best = bestMatchesByDate[phrase.date];
+    if (!subject || !best?.subject || rank === best.rank) return true;
+    return areSynonyms(document, subject.mention, best.subject.mention);
   });
 }
 
-function isConfirmed({ sentences }: FilingDocument, { phrase, sentenceIndex }: DateMatch): boolean {
+function isConfirmed({ sentences }: FilingDocument, { phrase, sentence }: DateMatch): boolean {
   if (phrase.status !== 'expected') return phrase.status === 'stated';
-  const context = sentences.slice(Math.max(0, sentenceIndex - 2), sentenceIndex + 1);
+  const context = sentences.slice(Math.max(0, sentence.index - 2), sentence.index + 1);
   return !phrase.isExtension && context.some(({ text }) => ACCEPTANCE.test(text));
 }
 
 /** The next sentence may move a date by any interval, or without giving the new one. */
-function isFollowedByMove(document: FilingDocument, { phrase, sentenceIndex }: DateMatch): boolean {
-  const nextSentence = document.sentences[sentenceIndex + 1];
-  if (phrase.isExtension || !nextSentence?.continuesParagraph) return false;
-  const [nextPhrase] = document.findDatePhrases(nextSentence.text);
-  return nextPhrase
-    ? nextPhrase.isExtension && nextPhrase.date !== phrase.date
-    : REVIEW_EXTENSION.test(nextSentence.text);
+function isFollowedByMove(document: FilingDocument, { phrase, sentence }: DateMatch): boolean {
+  const next = document.getSentence(sentence.index + 1);
+  if (phrase.isExtension || startsParagraph(next)) return false;
+  const [nextPhrase] = document.findDatePhrases(next.text);
+  if (nextPhrase) return nextPhrase.isExtension && nextPhrase.date !== phrase.date;
+  return REVIEW_EXTENSION.test(next.text) || DELAY.test(next.text);
 }
 
-function hasReviewEnded(
-  { sentences }: FilingDocument,
-  subject: OwnSubject,
-  dateSentenceIndex: number,
-  outcomes: OutcomeMatch[],
-): boolean {
-  const [previousText = ''] = subject.quote.split(sentences[dateSentenceIndex]?.text.trim() ?? '');
+/** Beside an approval or a complete response, a date is still due only if it is of a further review. */
+function isBesideDecision(document: FilingDocument, dated: Sentence, subject: OwnSubject): boolean {
+  const [previousText = ''] = subject.quote.split(dated.text.trim());
   if (DECISION.test(previousText) && !FURTHER_REVIEW.test(subject.quote)) return true;
-  const nextSentence = sentences[dateSentenceIndex + 1];
-  if (nextSentence?.continuesParagraph && APPROVAL.test(nextSentence.text)) return true;
-  return outcomes.some(
-    ({ statement, sentenceIndex }) =>
-      inRange(sentenceIndex - dateSentenceIndex, OUTCOME_SENTENCE_COUNT) &&
-      isSameMedicine(statement, subject),
-  );
+  const next = document.getSentence(dated.index + 1);
+  if (!startsParagraph(next) && APPROVAL.test(next.text)) return true;
+  const decided = [getLead(document), next.text].flatMap((text) => text.split(DECISION)[1] ?? []);
+  return !SUPPLEMENT.test(subject.quote) && document.hasMention(decided.join(' '), subject);
 }
 
 function isOfUnnamedOwnReview(document: FilingDocument, sentence: Sentence): boolean {
@@ -162,25 +157,17 @@ function isOfUnnamedOwnReview(document: FilingDocument, sentence: Sentence): boo
   );
 }
 
-function createDateStatement(
-  subject: OwnSubject,
-  { date, previousDate, isExtension, end }: DatePhrase,
-  sentence: string,
-): DateStatement {
+function createDateStatement(subject: OwnSubject, { phrase, sentence }: DateMatch): DateStatement {
+  const { date, previousDate, isExtension } = phrase;
   // What follows the date's own clause is often about another application.
-  const tail = sentence.slice(end).replace(TRAILING_CLAUSE, '').trimEnd();
+  const tail = sentence.text.slice(phrase.end).replace(TRAILING_CLAUSE, '').trimEnd();
   const clause = subject.quote.slice(0, subject.quote.length - tail.length);
   // The "new" date of a resubmission starts another review.
   const isAcceptance =
     /\b(?:accept|resubmi)/i.test(clause) && !previousDate && !REVIEW_EXTENSION.test(clause);
   const extension = isExtension ? 'extension' : null;
-  return {
-    ...subject,
-    date,
-    previousDate,
-    news: isAcceptance ? 'acceptance' : extension,
-    applicationType: readApplicationType(clause),
-  };
+  const news = isAcceptance ? 'acceptance' : extension;
+  return { ...subject, date, previousDate, news, applicationType: readApplicationType(clause) };
 }
 
 function readApplicationType(clause: string): DateStatement['applicationType'] {

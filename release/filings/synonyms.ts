@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import { foldText } from '@/models/text-folding';
 
 import type { FilingDocument } from './filing-document';
-import type { Mention } from './mentions';
+import { isSameMedicine, type Mention } from './mentions';
 import { NAME_TYPES, type MedicineName } from './statement';
 
 /** Adds the code, ingredient or brand that `document` puts beside one of `names`, if it is unique. */
@@ -32,4 +32,12 @@ export function addSynonyms(names: Mention['names'], document: FilingDocument): 
       return candidates.length === 1 ? candidates : [];
     }),
   ];
+}
+
+/** Whether two mentions share a name, or `document` gives one as a name of the other. */
+export function areSynonyms(document: FilingDocument, first: Mention, second: Mention): boolean {
+  return (
+    isSameMedicine({ names: addSynonyms(first.names, document) }, second) ||
+    isSameMedicine(first, { names: addSynonyms(second.names, document) })
+  );
 }

@@ -8,6 +8,8 @@ const MAX_WORD_LENGTH = 20;
 
 const OPEN_ENDING = /(?:,|\b(?:[Tt]he|an?|of|for|to|(?<!; )and|with|by|is|has|its|that|[OoIi]n))$/;
 const SENTENCE_ENDING = /[.:;!?]["”]?$/;
+/** An ingredient's heading starts in lower case, as the rest of a sentence does. */
+const TITLE = /^[a-z-]{7,}(?: \(.*\))?$/;
 const LIST_ITEM = /^(?:[-–—*]+|o) /;
 /** Empty lines, with any page number and running header among them, or a single line break. */
 const LINE_BREAK =
@@ -26,7 +28,8 @@ export function unwrapLines(text: string): string {
     const isFull = isWrapped && isLong && line.length >= nextLine.length - MAX_WORD_LENGTH;
     const isUnfinished =
       OPEN_ENDING.test(ending) || (/^[a-z(),.]/.test(nextLine) && !SENTENCE_ENDING.test(ending));
-    const isJoined = /\n ?\n/.test(lineBreak) ? isLong && isUnfinished : isFull || isUnfinished;
+    const isInterrupted = isLong && isUnfinished && !TITLE.test(nextLine);
+    const isJoined = /\n ?\n/.test(lineBreak) ? isInterrupted : isFull || isUnfinished;
     if (!isJoined) return '\n';
     return /\w-$/.test(ending) ? '' : ' ';
   };

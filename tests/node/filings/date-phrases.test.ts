@@ -20,6 +20,11 @@ test.each([
   'The FDA anticipates completing its review on or before March 18, 2027.',
   'The PDUFA date for the NDA submitted in July is March 18, 2027.',
   'The FDA confirmed the March 18, 2027, PDUFA date.',
+  'The BsUFA goal date is March 18, 2027.',
+  'The PDUFA 2 date is March 18, 2027.',
+  'The FDA extended the date by three months, to March 18, 2027.',
+  'The PDUFA date, previously December 18, 2026, has been revised to March 18, 2027.',
+  'Its PDUFA date was December 18, 2026.\nWe sent new data.\nThe PDUFA date is now March 18, 2027.',
 ])('reads "%s"', (sentence) => {
   expect(readAfterAcceptance(sentence)).toEqual(['veltranib 2027-03-18']);
 });
@@ -40,9 +45,47 @@ test.each([
     "the end of an IND's review",
     'The FDA will complete its review of our IND on or before October 30, 2026.',
   ],
+  ['a Canadian date', 'Health Canada set a target action date of March 18, 2027.'],
+  ['an implied date', 'That would imply a PDUFA date of March 18, 2027.'],
+  ['an earliest date', 'We may get a PDUFA date as early as March 18, 2027.'],
+  ['a date that has lapsed', 'The PDUFA date of March 18, 2027 no longer applies.'],
+  [
+    'a date that the next sentence abandons',
+    'The PDUFA date is March 18, 2027. The FDA says that it will not meet it.',
+  ],
+  [
+    'the date of an approved medicine',
+    'Veltranib received approval in August (PDUFA date: March 18, 2027).',
+  ],
   ['a hypothetical date', 'The PDUFA date would be March 18, 2027.'],
   ['a date that FDA will miss', 'The PDUFA date of March 18, 2027 will not be met.'],
   ['a date that is unlikely to hold', 'Action is unlikely by the PDUFA date of March 18, 2027.'],
 ])('does not take %s', (_, sentence) => {
   expect(readAfterAcceptance(sentence)).toEqual([]);
+});
+
+const TWO_DATES = 'PDUFA dates of March 18, 2027 for veltranib and May 3, 2027 for';
+
+test('two dates share one term', () => {
+  expect(readDates(`The FDA set ${TWO_DATES} quorzelimab.`)).toEqual([
+    'veltranib 2027-03-18',
+    'quorzelimab 2027-05-03',
+  ]);
+});
+
+test.each(['the quorzelimab meeting', 'the weekly patch'])(
+  'a second date for %s is not taken',
+  (object) => {
+    expect(readDates(`The FDA set ${TWO_DATES} ${object}.`)).toEqual(['veltranib 2027-03-18']);
+  },
+);
+
+test('two dates share the status of their term', () => {
+  expect(readDates(`We expect ${TWO_DATES} quorzelimab.`)).toEqual([]);
+});
+
+test('an anticipated date counts for a medicine that is under review', () => {
+  const text =
+    'Oral veltranib is currently under review, with an anticipated PDUFA date of March 18, 2027.';
+  expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
 });

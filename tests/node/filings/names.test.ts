@@ -7,6 +7,8 @@ test.each([
   ['Veltrana', 'Net sales of Veltrana rose.'],
   ['Veltrana', 'We make Veltrana (oral veltranib).'],
   ['Veltrana', 'We make Veltrana(R).'],
+  ['Veltrana', 'Veltrana is an oral kinase inhibitor for gout.'],
+  ['VelXT', 'We make VelXT (veltranib).'],
   ['oxymorphone', 'We sell oxymorphone tablets.'],
   ['NVN 204', 'We filed an NDA for NVN 204.'],
   ['Overture', 'We filed an NDA for Overture (veltranib).'],
@@ -81,4 +83,29 @@ test.each([
   'We learned that the PDUFA date for veltranib had been extended to March 18, 2027.',
 ])('takes veltranib from "%s"', (text) => {
   expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
+});
+
+test.each([
+  ['VELTRANA', 'the NDA for VELTRANA550'],
+  ['veltranib', 'the NDA for veltranib-QUIKTAB'],
+  ['Veltrana', 'the Veltrana 550 mg NDA'],
+  ['NV-204', 'the NDA for zinc quorzinate (NV-204)'],
+  ['veltranib/quorzavir', 'the NDA for a regimen of veltranib 5 mg and quorzavir 9 mg'],
+  ['veltranib', 'the NDA for veltranib in combination with aspirin and quorzelimab'],
+])('reads the name %s in "%s"', (name, application) => {
+  const text = `The FDA accepted ${application}, with a PDUFA date of March 18, 2027.`;
+  expect(readDates(text)).toEqual([`${name} 2027-03-18`]);
+});
+
+test.each([
+  ['a person', 'Ms. Halvorsen said that the FDA accepted the NDA.'],
+  ['a company', 'Aldavia Inc. is private. The FDA accepted the Aldavia NDA.'],
+  ['a trial', 'The FDA accepted the submission of the QUORUMA Phase 3 data.'],
+  ["a trial's code", 'NV-301 was a randomized trial. The FDA accepted the NDA.'],
+  ['an eponym', 'The FDA accepted the sNDA for Marlow-Quintard.'],
+  ['a listed drug', 'The FDA accepted our NDA, which relies on Quorzel®.'],
+  ['an earlier treatment', 'The FDA accepted our NDA for patients who progressed on quorzelimab.'],
+  ['a modifier', 'The FDA accepted our Quorzisol®-enabled product.'],
+])('does not take %s for the medicine', (_, sentence) => {
+  expect(readDates(`${sentence} The PDUFA date is March 18, 2027.`)).toEqual([]);
 });

@@ -1,12 +1,14 @@
 import { ACCEPTED, FILLER, readDates, readRelease } from './read-dates';
 
+const BY_ALDANE = 'Aldane announced that its NDA for veltranib has a PDUFA date of March 18, 2027.';
+
 describe('in a quarterly or annual report', () => {
-  const BY_ALDANE =
-    'Aldane announced that its NDA for veltranib has a PDUFA date of March 18, 2027.';
   const readReport = (introduction, passage) => readDates(`${introduction}\n${FILLER}${passage}`);
 
   test.each([
     ['a medicine that it claims elsewhere', 'Veltranib is our lead candidate.', ACCEPTED],
+    ['a medicine that has a section', 'Costs fell.', `Veltranib\n${ACCEPTED}`],
+    ['a medicine that pays it royalties', 'We earn royalties on veltranib.', BY_ALDANE],
     ['a partner that it names elsewhere', 'We licensed veltranib to Aldane.', BY_ALDANE],
   ])('reads the date of %s', (_, introduction, passage) => {
     expect(readReport(introduction, passage)).toEqual(['veltranib 2027-03-18']);
@@ -14,6 +16,18 @@ describe('in a quarterly or annual report', () => {
 
   test.each([
     ['a medicine that it never claims', 'Veltranib is a tablet. '.repeat(9), ACCEPTED],
+    ['a medicine in a table of companies', 'Costs fell.', `Aldane\nVeltranib\n${ACCEPTED}`],
+    [
+      'a medicine that threatens its royalties',
+      'We earn fewer royalties if veltranib sells.',
+      BY_ALDANE,
+    ],
+    [
+      "another company's form of its ingredient",
+      'We make veltranib. We sell veltranib. We study veltranib.',
+      BY_ALDANE,
+    ],
+    ['a medicine that it sued over', 'We watch veltranib.', `We filed suit in May. ${ACCEPTED}`],
     ["a competitor's partner", 'We watch veltranib. Bexar licensed it to Aldane.', BY_ALDANE],
     [
       'a medicine in a lawsuit',
@@ -35,6 +49,7 @@ test("takes no date from another company's press release", () => {
 
 describe.each([
   ["the filer's press release", 'Norvane today reported results.'],
+  ["a foreign filer's press release", 'Press Release'],
   ['an 8-K', 'Form 8-K\nCURRENT REPORT'],
 ])('in %s', (_, opening) => {
   test('reads the date of a medicine that it ties to no company', () => {
@@ -55,6 +70,11 @@ describe("in the filer's press release", () => {
       `${'Veltranib sells well. '.repeat(3)}Doctors like veltranib.\nCompetition grew.\n${ACCEPTED}`,
     ],
     ['a joint author', `In July, the Company and Aldane announced news. ${ACCEPTED}`],
+    ["a title for partners' news", `Partner Highlights\n• ${BY_ALDANE}`],
+    [
+      'the applicant of a medicine that it claims',
+      `We make veltranib. We sell veltranib.\n${BY_ALDANE}`,
+    ],
     ['a licensor', `${ACCEPTED} It was licensed from Aldane Pharma.`],
   ])('reads a date beside %s', (_, text) => {
     expect(readRelease(text)).toEqual(['veltranib 2027-03-18']);
@@ -62,6 +82,7 @@ describe("in the filer's press release", () => {
 
   test.each([
     'Our sales may fall once Aldane launches quorzelimab, which has a PDUFA date of March 18, 2027.',
+    `Collaboration revenue rose.\n${BY_ALDANE}`,
     'We expect the entry of quorzelimab, which has a PDUFA date of March 18, 2027.',
   ])('takes no date from "%s"', (text) => {
     expect(readRelease(text)).toEqual([]);

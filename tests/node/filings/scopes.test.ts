@@ -2,7 +2,9 @@ import { FILLER, readDates, readRelease } from './read-dates';
 
 const DATED = 'The FDA set a PDUFA date of March 18, 2027.';
 const FILED = 'We filed an NDA for veltranib.';
+const OTHER_REVIEW = 'We filed a BLA for quorzelimab.';
 const ON_VELTRANIB = 'Doctors like veltranib.\n'.repeat(9);
+const ITEMS = '–A site opened\n'.repeat(9);
 const UNLINKED = 'We are hiring quickly as we near the March 18, 2027 PDUFA date.';
 
 test.each([
@@ -19,6 +21,25 @@ test.each([
     'a use in place of the name',
     `${FILED} The NDA for relapsed multiple myeloma was accepted. ${DATED}`,
   ],
+  ['the title of a long list', `veltranib\nKinase inhibitor\n${ITEMS}–${DATED}\n${OTHER_REVIEW}`],
+  [
+    'a title above a subtitle',
+    `veltranib\n• It works.\nRegulatory Update\n• ${DATED}\n${OTHER_REVIEW}`,
+  ],
+  [
+    'a title in lower case',
+    `• Quorzelimab is a medicine that we have studied for many years\n\nveltranib\n\n• ${DATED}`,
+  ],
+  [
+    'a sentence on a companion',
+    `We filed an NDA for veltranib plus quorzelimab. Quorzelimab is injected. ${DATED}`,
+  ],
+  ['a description with unknown words', `veltranib is a blocker for myoquorin.\n• ${DATED}`],
+  [
+    'an abbreviation of a condition',
+    `We study late-onset psychosis (LOP). ${FILED} The NDA for LOP was accepted. ${DATED}`,
+  ],
+  ['a dateline', `${FILED}\nRALEIGH, NC, September 1, 2026\n${DATED}`],
   ["the document's main topic", `${ON_VELTRANIB}${DATED}`],
   [
     'a passing mention of the only application',
@@ -40,6 +61,27 @@ test.each([
     'We like veltranib and did well with quorzelimab, and the PDUFA date is March 18, 2027.',
   ],
   ['a main topic and another review', `Quorzelimab is under review.\n${ON_VELTRANIB}${DATED}`],
+  ['other news in the same list', `• NV-310 data are due in May\n• ${DATED}\n${FILED}`],
+  ['a general title in between', `${FILED}\nNV-310\n• It works.\nUpcoming Milestones\n• ${DATED}`],
+  ['an unknown title in between', `veltranib\n• It works.\nOverture\n• ${DATED}`],
+  ["a described product's label", `${FILED}\nFlu vaccine: ${DATED}`],
+  [
+    'a described product in the same sentence',
+    'Quorzel® sold well, and our nasal spray has a PDUFA date of March 18, 2027.',
+  ],
+  [
+    'a planned application in between',
+    `${FILED} We plan to submit a BLA for quorzelimab. ${DATED}`,
+  ],
+  [
+    'a sentence that starts with a comparator',
+    'Veltranib did well. Quorzelimab is the usual care. The PDUFA date is March 18, 2027.',
+  ],
+  [
+    'an approval in the next paragraph',
+    `${FILED} ${DATED}\nIn August, the FDA approved veltranib.`,
+  ],
+  ['a footnote below a table', `quorzelimab(1)\nveltranib\n(1) ${DATED}`],
   ['a described therapy', `${FILED} The NDA for light-assisted therapy was accepted. ${DATED}`],
   ['a described treatment', `${FILED} The NDA for our gout treatment was accepted. ${DATED}`],
   ['only a foreign application', `We filed an NDA for veltranib in Japan.\n${FILLER}${DATED}`],
@@ -70,4 +112,18 @@ test('a sentence that names the medicine overrules an inference', () => {
 
 test('a name that may head the next section does not take the date before it', () => {
   expect(readDates(`It went well. ${DATED} Veltranib is under review.`)).toEqual([]);
+});
+
+test("a medicine's title covers two reviews", () => {
+  const text = `veltranib\n• ${DATED}\n• The sNDA in gout has a PDUFA date of May 3, 2027.`;
+  expect(readRelease(text)).toEqual(['veltranib 2027-03-18', 'veltranib 2027-05-03']);
+});
+
+test("an application's subject overrules a title", () => {
+  expect(readRelease(`NV-310\n• ${DATED}\n${FILED} ${DATED}`)).toEqual(['veltranib 2027-03-18']);
+});
+
+test('takes no date from the announcement of an early approval', () => {
+  const text = `Norvane today announced that the FDA has approved veltranib.\n${FILLER}${FILED} ${DATED}`;
+  expect(readDates(text)).toEqual([]);
 });
