@@ -23,6 +23,9 @@ const ANNOUNCEMENT_HEADING =
   /^ ?(?:CURRENT REPORT|I(?:tem|TEM) \d\.0\d|(?:Press|News) [Rr]elease$)/m;
 const ANNOUNCEMENT =
   /\btoday (?:announce|report|provide)|\b(?:announce|report)\w+ today\b| (?:Announces|ANNOUNCES|Reports(?! on)|REPORTS) |: ?[A-Z]{2,5}\),? (?:announce|report)/;
+/** A dateline, a quotation or a standard heading shows that an excerpt is of a press release. */
+const RELEASE_PART =
+  /NEWSWIRE|Newswire|BUSINESS WIRE|[A-Z]{4}, .{2,12}, \w+\.? \d+, 20\d\d|," said |\. "(?:We|Our|Th)|Financial Results|(?:Business|Corporate) Highlights|Conference Call|\. About [A-Z]/;
 /** The filer is paid for a medicine that another company may own. */
 const INTEREST =
   /\b(?:receive|entitled|eligible|earn|acquired|purchased).*? (?:royalt|milestone)(?:(?! if )[^,])*/;
@@ -31,6 +34,7 @@ const PARTNERS_TITLE = /^[^.\n]{0,50}(?:Partner|the Portfolio|Portfolio Update)[
 const COMPARISON = /landscape|^(?:company|sponsor|developer|manufacturer)(?:$| \|)/im;
 /** A filing dwells on its author's medicines, so a title or this many sentences imply a claim. */
 const SENTENCES_PER_CLAIM = 3;
+const STRONG_CLAIM_MARGIN = 10;
 
 /** A medicine, with the sentences that date it and the text around them. */
 interface DatedMedicine extends Medicine {
@@ -55,12 +59,17 @@ export function weighClaim(document: FilingDocument, medicine: DatedMedicine): C
   const interests = claims.flatMap((text) => INTEREST.exec(text) ?? []).join('; ');
   if (!isContested && document.hasMention(interests, medicine)) return 'strong';
 
+  if (!isContested && document.isExcerpt && RELEASE_PART.test(document.text)) return 'strong';
+
   if (!isOwnAnnouncement(document)) {
     // Slides give titles to competitors' medicines too, so there one title is too little.
     const isImplied =
       impliedCount > competitorCount + 1 || (titleCount > competitorCount && passage.endsWith('.'));
     const isAlone = !namesCompetitor(document, section) && !COMPARISON.test(section);
     const claimCount = claims.filter((text) => document.hasMention(text, medicine)).length;
+    // A competitor may have a product with the filer's ingredient.
+    const isProprietary = names[0]?.type !== 'ingredient' && !namesCompetitor(document, passage);
+    if (isProprietary && claimCount >= competitorCount + STRONG_CLAIM_MARGIN) return 'strong';
     return claimCount > competitorCount || (isImplied && isAlone) ? 'weak' : 'none';
   }
 

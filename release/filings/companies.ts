@@ -1,7 +1,7 @@
 import { getCompanyKey } from '@/models/company';
 
 import { MONTH } from './filing-date';
-import { getNameShape } from './name-shapes';
+import { getNameShape, isConditionWord } from './name-shapes';
 
 const MAX_NAME_WORD_COUNT = 3;
 const NAME = '\\b((?:[A-Z][A-Za-z&-]+ ){0,2}[A-Z][A-Za-z&-]+)';
@@ -12,7 +12,7 @@ const COMPANY_ROLES = [
   `${NAME},? (?:Therapeutics|Pharmaceuticals|Pharma|Biosciences|Inc|Ltd|plc)\\b`,
 ].map((pattern) => new RegExp(pattern, 'g'));
 const NON_COMPANY = new RegExp(
-  `\\b(?:${MONTH}$|[A-Z]+s$|FDA|EMA|CHMP|NMPA|s?NDA|s?BLA|MAA|PDUFA|European|Administration|Agency|Committee|Board|Society|Association|Japan|China|Canada|Enrollment|Division|Application|Company|Registrant|We|It|The$|Recently|Successfully|Today|Also|Previously)\\b`,
+  `\\b(?:${MONTH}$|[A-Z]+s$|FDA|EMA|CHMP|NMPA|s?NDA|s?BLA|MAA|PDUFA|European|Administration|Agency|Committee|Board|Society|Association|Japan|China|Canada|Enrollment|Division|Application|Company|Registrant|We|It|The$|Recently|Successfully|Today|Also|Previously|Any|About)\\b`,
 );
 
 /** The capitalised names that act or own something in `text`, and the coined ones that fill a table's cell. */
@@ -21,7 +21,7 @@ export function listCompanies(text: string): string[] {
   return COMPANY_ROLES.flatMap((role) => [...text.matchAll(role)])
     .map(([, name = '']) => name)
     .concat(cells.filter((cell) => getNameShape(cell)?.spelling === 'coined'))
-    .filter((name) => !NON_COMPANY.test(name));
+    .filter((name) => !NON_COMPANY.test(name) && !isConditionWord(name));
 }
 
 export function containsCompany(text: string, company: string): boolean {

@@ -19,8 +19,8 @@ const TERM_START =
   target date(?=.{0,40} (?:decision|act|action|review)\\b), (?<=extended (?:the|this) )date(?= by three months),
   (?<=(?:FDA|agency)\\W* (?:\\w+ ){0,4}(?:extend|complet)\\w+ (?:the|its) (?:\\w+ )?)review(?: period)?`);
 const TERM_WORD =
-  anyOf(`PDUFA, Prescription Drug, User Fee, Act, VI*, or, FDA, target(?:ed)?, action, goal,
-  review, decision, approval(?= goal), response(?= date), dat[ea], deadline`);
+  anyOf(`PDUFA, Prescription Drug, User Fee, Act, VI*, or, FDA, target(?:ed)?, actions?, goal,
+  review, decision, approval(?= goal), (?:response|due)(?= date), dat[ea], deadline`);
 const TERM = new RegExp(`\\b${TERM_START}(?:[\\s\\d()"'*,-]+${TERM_WORD}\\b)*[)"]*`, 'gi');
 const US_REVIEW = compileCues(
   `PDUFA|User[ -]Fee|target(?:ed)? action|^The (?:\\w+ )?(?:goal|action) date|Agency|${AGENCY}|${APPLICATION}`,
@@ -40,9 +40,9 @@ const OTHER_EVENT = compileCues(
 /** The last words before a date that a term has for its own. */
 const LINK_END = compileCues(
   `${anyOf(`^\\W*(?:(?:expected|anticipated) ?)?(?:on|for|by|at)?, [:–—], on or (?:about|before), has until,
-    \\b(?:of|as|is|be|remains)(?: now| unchanged at| currently| on)?,
-    \\b(?:set|scheduled|slated|assigned|established|confirmed|expected|anticipated|occurs?|falls?|on track)(?: by the FDA)? (?:for|as|at|to|on),
-    \\b(?:review|act|action|decision|respond|response)\\b.* (?:by|no later than), ^ for \\S+ on`)} ?$`,
+    \\b(?:of|as|is|are|be|remains)(?: now| unchanged at| currently| on)?,
+    \\b(?:set|scheduled|planned|slated|assigned|established|confirmed|expected|anticipated|occurs?|falls?|on track)(?: by the FDA)? (?:for|as|at|to|on),
+    \\b(?:review|act|action|decision|respond|response)\\b.* (?:by|no later than), ^ for \\S+ on, ^ for (?:\\S+ ){1,6}\\(`)} ?$`,
 );
 /** The words between a date and the term after it: "… as the new PDUFA date". */
 const REVERSE_LINK = compileCues(

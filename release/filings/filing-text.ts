@@ -1,5 +1,6 @@
 import { decode } from 'he';
 import { Parser } from 'htmlparser2';
+import compact from 'lodash/compact';
 
 import type { Span } from '../labels/text/spans';
 import { FULL_DATE } from './filing-date';
@@ -7,11 +8,14 @@ import { unwrapLines } from './unwrap-lines';
 
 /** A current report states its news within this many characters. */
 export const LEAD_LENGTH = 5000;
+export const CELL_SEPARATOR = ' | ';
 
 const BLOCK_TAG = /^(?:p|div|li|tr|td|th|h[1-6]|table|title)$/;
 /** Filers also lay out a list item as a row of two cells. */
 const MIN_ROW_CELL_COUNT = 3;
 const MAX_ROW_LENGTH = 200;
+const LINE_BREAK = / ?\n\s*/g;
+const DATE_TERM = /PDUFA|action date/i;
 const DATE_CELL = new RegExp(`^${FULL_DATE}$`);
 const INVISIBLE_CHARACTER = /[\u00AD\u200B-\u200D\u2060\uFEFF]/g;
 const HYPHEN_VARIANT = /[\u2010\u2011]/g;
@@ -47,21 +51,28 @@ export interface Sentence extends Span {
 /** One paragraph for each block. A streaming parser, because an annual report has megabytes of markup. */
 export function extractFilingText(html: string): string {
   const parts: string[] = [];
-  let rowStart = 0;
+  let cellStarts: number[] = [];
   let header: string[] = [];
   const separateBlock = (tagName: string): void => {
     if (BLOCK_TAG.test(tagName)) parts.push('\n\n');
     else if (tagName === 'br' || tagName === 'sup') parts.push(' ');
-    if (tagName === 'tr') rowStart = parts.length;
+    if (tagName === 'tr') cellStarts = [];
     if (tagName === 'table') header = [];
   };
+  const closeRow = (): void => {
+    const cells = cellStarts
+      .toReversed()
+      .map((start) => parts.splice(start).join('').replace(INVISIBLE_CHARACTER, '').trim());
+    parts.push(formatRow(cells.reverse(), header));
+    if (header.length < MIN_ROW_CELL_COUNT) header = compact(cells);
+  };
   new Parser({
-    onopentagname: separateBlock,
+    onopentagname(tagName) {
+      if (tagName === 'td' || tagName === 'th') cellStarts.push(parts.length);
+      separateBlock(tagName);
+    },
     onclosetag(tagName) {
-      const row = tagName === 'tr' ? parts.splice(rowStart).join('') : '';
-      const cells = row.match(/\S(?:.*\S)?/g);
-      if (cells) parts.push(formatRow(cells, header));
-      if (cells && header.length < MIN_ROW_CELL_COUNT) header = cells;
+      if (tagName === 'tr') closeRow();
       separateBlock(tagName);
     },
     ontext: (text) => parts.push(text.replace(/[\r\n]/g, ' ')),
@@ -69,13 +80,25 @@ export function extractFilingText(html: string): string {
   return parts.join('');
 }
 
-/** A short row with an action date becomes one sentence, in which a bare date follows its column's header. */
+/**
+ * A short row with an action date becomes one sentence, in which a bare date follows its column's header.
+ * In a long row, each item with an action date repeats the first cell.
+ */
 function formatRow(cells: string[], header: string[]): string {
-  const addLabel = (cell: string, column: number): string =>
-    cells.length === header.length && DATE_CELL.test(cell) ? `${header[column]}: ${cell}` : cell;
-  const row = cells.map(addLabel).join(' | ');
-  const isShort = cells.length >= MIN_ROW_CELL_COUNT && row.length <= MAX_ROW_LENGTH;
-  return isShort && /PDUFA|action date/i.test(row) ? `${row}.` : cells.join('\n\n');
+  const values = compact(cells);
+  const addHeader = (value: string, column: number): string =>
+    values.length === header.length && DATE_CELL.test(value)
+      ? `${header[column]?.replace(LINE_BREAK, ' ')}: ${value}`
+      : value;
+  const text = values.join('\n\n');
+  const row = values.map(addHeader).join('\n').replace(LINE_BREAK, CELL_SEPARATOR);
+  if (values.length < MIN_ROW_CELL_COUNT || !DATE_TERM.test(row)) return text;
+  if (row.length <= MAX_ROW_LENGTH) return `${row}.`;
+  const label = (cells[0] || '…').replace(/\s*\([a-z\d]\)/g, '').replace(LINE_BREAK, ', ');
+  const items = text.split(/\n\s*| (?=–[A-Z])|•/);
+  return items
+    .map((item) => (DATE_TERM.test(item) ? label + CELL_SEPARATOR + item : item))
+    .join('\n\n');
 }
 
 /** Leaves a line for each paragraph, plain punctuation and a trademark sign that touches its name. */

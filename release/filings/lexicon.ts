@@ -38,12 +38,13 @@ const BEFORE_SUBJECT =
 const APPLICATION_CUE = compileCues(
   `${BEFORE_SUBJECT} ${MODIFIERS}<name>`,
   `<name>\\)?(?:'s)? ${QUALIFIERS}(?:s?NDA|s?BLA|resubmission|(?:(?<=(?:drug|licen[sc]e) )|marketing )application|label expansion)`,
-  `<name>\\)? (?:is |remains )?(?:currently )?under (?:\\S+ ){0,2}review`,
+  `<name>\\)?(?:,(?= currently))? (?:is |remains )?(?:currently )?under (?:\\S+ ){0,2}review`,
 );
 /** Any adjectives may precede a word that is known to be a medicine. */
 const MODIFIED_SUBJECT_CUE = compileCues(
   `${BEFORE_SUBJECT} (?:(?!${FUNCTION_WORD})[a-z-]+(?<!ing|s),? ){1,4}<name>`,
   '\\b(?:the|our|its) <name> (?:application|submission)',
+  `<name> (?:(?!${FUNCTION_WORD})[\\w+]{2,5} ){1,3}s(?:NDA|BLA)|if approved, <name>`,
 );
 
 /** Weaker than an application's cue, since a date may be "for" a trial or a company. */
@@ -62,13 +63,14 @@ const USAGE_CUE = compileCues(
   `\\b${anyOf(`sales, launch, commerciali[sz]ation, use, dos(?:es?|ing), efficacy, safety,
     formulation, adoption, availability, trials?, stud(?:y|ies)`)} of ${MODIFIERS}<name>`,
   `\\b${anyOf(`launch(?:ing)?, commerciali[sz](?:e|ing), (?:to|we) market, evaluating, treated with,
-    FDA approved, called, candidate,?`)} ${MODIFIERS}<name>`,
-  `<name> ${anyOf(`cream, foam, gel, ointment, injection, tablets?, capsules?, nasal spray,
+    FDA (?:approved|will approve), (?:indication|PDUFA extension) for, called, candidate,?`)} ${MODIFIERS}<name>`,
+  `<name> ${anyOf(`cream, foam, gel, ointment, (?:auto|subcutaneous )?inject(?:ion|or), tablets?, capsules?, nasal spray,
     inhalation, ophthalmic, [ECSX]R, \\w+-release, oral, label, for the treatment, monotherapy, (?:net )?(?:product )?(?:sales|revenues?), prescri\\w+, launch,
-    is (?:indicated|approved|being developed), (?:would|will|could) (?:be|become|represent) the first,
+    is (?:indicated|approved|being developed|(?:currently |also )?in Phase), has been designated, (?:would|will|could) (?:be|become|represent) the first,
     has an? (?:FDA )?(?:PDUFA|Prescription Drug User)`)}\\b`,
   '<name> (?:[A-Z]{2,4} )?(?:PDUFA|Prescription Drug User)',
   '[®™] \\(<name>',
+  '(?:granted <name>|<name> (?:was |has been )?granted(?: FDA)?) priority review(?! (?:\\w+ )?(?:for|of))',
   '<name> [a-z]+(?:vec|cel)\\b',
 );
 
@@ -81,6 +83,7 @@ const OTHER_CUE = compileCues(
   '(?:Phase [\\dI]\\S*|(?:on|in|from) Study) <name>|the <name> Phase \\S+ (?:data|results)',
   `<name>(?:,| is| was) an? (?:(?!${FUNCTION_WORD})\\S+ ){0,8}(?:trial|study)`,
   `(?:^|\\n)(?:\\w+ )?<name>,(?: [\\w.]+,| (?!on|in|by)\\w\\w){0,2} ${MONTH}\\b`,
+  '<name>, (?:Calif|Mass|Conn|Colo|Fla|Pa|Md|Wash|N\\.[CJY])\\.',
   "<name>(?:'s)? (?:disease|syndrome|vaccine|virus|infection|patient|indication)",
   '<name> (?:platform|technology|(?:drug )?delivery)',
   `<name>,? ${anyOf(`Inc\\b, Ltd, LLC, plc, Corp, Lab(?:s|orator), Pharma(?!co), Therapeutics,
@@ -101,7 +104,7 @@ const POSSESSIVE = /^[a-z](?: and(?: [A-Z]\w+){1,2})?'/;
 function getContext(text: string, { start, end }: Span): string {
   const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
   const after = text.slice(end, end + CONTEXT_LENGTH);
-  return `${before}<name>${after.replace(/^(?: [A-Z]{2,3})?[®™]+/, '')}`;
+  return `${before}<name>${after.replace(/^(?: [A-Z]{2,3})?[®™*]+/, '')}`;
 }
 
 /** Whether the name at `span` is the subject of an application: "the NDA for X", "the X NDA". */

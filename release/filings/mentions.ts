@@ -34,7 +34,7 @@ const DESCRIPTION_GAPS = [
   /^(?!.* and ).*\bwith $/i,
   /^[®™)]*(?:,| is) (?:an?|its|our|the company's) (?!.* (?:and|but|while|for) )/i,
   /\b(?:patients|adults|children) (?!.* and )[a-z -]*$/,
-  /\b(?:effects? of|eligible for|(?:market\w*|known) as|formerly|(?:brand|trade) name|combination of \S+ and) $/,
+  /\b(?:effects? of|eligible for|(?:market\w*|known) as|formerly|(?:brand|trade|proprietary) name|be the first|combination of \S+ and) $/,
 ];
 const SYNONYM_GAP =
   /^[®™]?(?:(?: [\w%.®™-]+){0,2}(?: suspension| solution| injection)? ?\((?:[\w-]+ ){0,3}"?|\/|\)?[,;]? \(?(?:formerly|previously|also)(?: known as| referred to as| called)? )$/;

@@ -17,3 +17,4 @@ export const AGENCY = anyOf('\\bFDA\\b, Food (?:and|&) Drug Administration');
 export const PRODUCT_NOUN = `\\b${anyOf(`product, candidate, asset, vaccine, therapy, antibody, inhibitor,
   (?:ant)?agonist, agent, formulation, patch, spray, gel, cream, solution, suspension, injection, tablet`)}\\b`;
 export const FUNCTION_WORD = `${anyOf('for, in, of, to, with, and, or, by, on, as, is, was, has, will, that, which, under')}\\b`;
+export const NOUN_PHRASE = `(?:(?!${FUNCTION_WORD})[\\w'/-]+ ?)+`;

@@ -7,6 +7,7 @@ import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
 
 import { getLead } from './claims';
 import { REVIEW_EXTENSION, type DatePhrase } from './date-phrases';
+import { announcesDelay, findDelays, isDelayOf } from './delays';
 import { isExtensionOf } from './extension';
 import { createFilingDocument, type FilingDocument, type FilingText } from './filing-document';
 import type { Sentence } from './filing-text';
@@ -44,7 +45,6 @@ const OUTCOME_SENTENCE_COUNT = 8;
 
 const ACCEPTANCE =
   /currently under (?:\S+ )?review|(?<!\b(?:if|be|is|once|not|not yet) )\b(?:accepted|accepts|announced (?:\S+ ){0,2}acceptance|granted (?:\S+ ){0,3}priority review)\b/i;
-const DELAY = /\b(?:FDA|[Aa]gency)\b.* will not (?:be able to )?(?:meet|act|complete)/;
 const TRAILING_CLAUSE = /^\)?,? for(?: \S+){1,5}/;
 const SUPPLEMENT =
   /\bs(?:NDA|BLA)|\b[Ss]upplement(?:al (?:N|B|new|bio|app)|\b)|[Ll]abel [Ee]xpansion/;
@@ -60,7 +60,9 @@ export function readFiling(filing: FilingText): FilingStatements {
     statements[outcome === 'withdrawn' ? 'withdrawals' : 'completeResponses'].push(statement);
   }
 
-  for (const match of addSubjects(document, findDueDates(document, filedDate))) {
+  const dates = findDueDates(document, filedDate);
+  const delays = dates.length > 0 ? findDelays(document, filedDate) : [];
+  for (const match of addSubjects(document, dates)) {
     const { phrase, sentence } = match;
     const subject = match.subject && readOwnSubject(document, sentence, match.subject);
     const laterOutcomes = outcomes.filter((outcome) =>
@@ -68,6 +70,11 @@ export function readFiling(filing: FilingText): FilingStatements {
     );
     if (subject) {
       const hasEnded = laterOutcomes.some(({ statement }) => isSameMedicine(statement, subject));
+      const isNewDate = dates.some(
+        (other) => other.phrase.isExtension && other.phrase.date === phrase.date,
+      );
+      const isDelayed = delays.some((delay) => isDelayOf(document, delay, sentence, subject));
+      if (isDelayed && !isNewDate) continue;
       if (hasEnded || isBesideDecision(document, sentence, subject)) continue;
       statements.dates.push(createDateStatement(subject, match));
     } else if (phrase.isExtension && isOfUnnamedOwnReview(document, sentence)) {
@@ -105,6 +112,8 @@ function findDueDates(document: FilingDocument, filedDate: CalendarDate): DateMa
     const daysAhead = countDaysBetween(filedDate, date);
     if (daysAhead <= 0 || daysAhead > MAX_DAYS_AHEAD) return false;
     if (extensions.some((extension) => isExtensionOf(extension, date))) return false;
+    const next = document.getSentence(match.sentence.index + 1);
+    if (findOutcomePhrase(next, filedDate) && !document.hasMention(next.text)) return false;
     return isConfirmed(document, match) && !isFollowedByMove(document, match);
   });
 }
@@ -137,7 +146,7 @@ function isFollowedByMove(document: FilingDocument, { phrase, sentence }: DateMa
   if (phrase.isExtension || startsParagraph(next)) return false;
   const [nextPhrase] = document.findDatePhrases(next.text);
   if (nextPhrase) return nextPhrase.isExtension && nextPhrase.date !== phrase.date;
-  return REVIEW_EXTENSION.test(next.text) || DELAY.test(next.text);
+  return REVIEW_EXTENSION.test(next.text) || announcesDelay(next.text);
 }
 
 /** Beside an approval or a complete response, a date is still due only if it is of a further review. */

@@ -1,8 +1,9 @@
 import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
 
+import { isOfUnknownProduct } from './anaphora';
 import type { FilingDocument } from './filing-document';
-import { FOOTNOTE, type Sentence } from './filing-text';
+import { CELL_SEPARATOR, FOOTNOTE, type Sentence } from './filing-text';
 import * as roles from './sentence-roles';
 import { addSynonyms, areSynonyms } from './synonyms';
 import { readTopic } from './topic';
@@ -19,7 +20,7 @@ const MIN_DOMINANCE_RATIO = 3;
 const MAX_ANNOUNCEMENT_LENGTH = 100_000;
 
 /** Back to the last name above, if no other medicine of the announcement is under US review. */
-export function listMainTopic(document: FilingDocument, dated: Sentence): Sentence[] {
+function listMainTopic(document: FilingDocument, dated: Sentence): Sentence[] {
   if (document.text.length > MAX_ANNOUNCEMENT_LENGTH) return [];
   const naming = listAbove(document, dated).find(
     (sentence) => document.hasMention(sentence.text) || roles.isHeading(document, sentence),
@@ -32,7 +33,8 @@ export function listMainTopic(document: FilingDocument, dated: Sentence): Senten
     ({ text }) => document.hasMention(text, medicine),
   );
   const isOfUsReview = ({ text }: Sentence): boolean => roles.isOfUsReview(text);
-  const isReviewed = !document.isExcerpt && own.some(isOfUsReview);
+  const isTruncatedHeadline = naming.text.startsWith('…') && others.length === 0;
+  const isReviewed = document.isExcerpt ? isTruncatedHeadline : own.some(isOfUsReview);
   const isMain = isReviewed || own.length >= MIN_DOMINANCE_RATIO * (others.length + 1);
   return isMain && !others.some(isOfUsReview) ? listBetween(document, naming, dated) : [];
 }
@@ -62,12 +64,13 @@ export function listSection(document: FilingDocument, dated: Sentence): Sentence
   const first = sentences.at(-1);
   if (sentences.slice(0, -1).some(({ text }) => roles.GENERAL_TITLE.test(text))) return [];
   const isSection = first && (roles.isHeading(document, first) || roles.isOfUsReview(first.text));
-  return isSection && roles.REFERENCE_TO_REVIEW.test(dated.text) ? sentences : [];
+  return isSection ? sentences : [];
 }
 
-/** A footnote may be of any row above it, so it stands alone. */
+/** A table's row stands alone, and so does a footnote, which may be of any row above it. */
 function listAbove({ sentences }: FilingDocument, dated: Sentence): Sentence[] {
-  const first = FOOTNOTE.test(dated.marker) ? dated.paragraphIndex : 0;
+  const isRow = sentences[dated.paragraphIndex]?.text.includes(CELL_SEPARATOR);
+  const first = isRow || FOOTNOTE.test(dated.marker) ? dated.paragraphIndex : 0;
   const above = sentences.slice(Math.max(first, dated.index - MAX_TITLE_DISTANCE), dated.index);
   return takeWhile(above.reverse(), ({ text }) => text !== '');
 }
@@ -99,6 +102,7 @@ function isBackground(document: FilingDocument, text: string, introduction: stri
   const mentions = document.findMentions(text);
   const hasSubject = mentions.some((mention) => mention.isApplicationSubject);
   if (hasSubject || roles.isOfUsReview(text)) return roles.EVIDENCE.test(text);
+  if (isOfUnknownProduct(document, text)) return false;
   if (mentions.length === 0) return document.listNames(roles.getFirstWord(text)).length === 0;
   return (
     mentions.some((mention) => areSynonyms(document, topic, mention)) ||

@@ -1,28 +1,24 @@
 import type { FilingDocument } from './filing-document';
 import type { Sentence } from './filing-text';
 import { isConditionWord } from './name-shapes';
-import { AGENCY, anyOf, APPLICATION, compileCues, compileWords, PRODUCT_NOUN } from './patterns';
+import { anyOf, APPLICATION, compileCues, compileWords, PRODUCT_NOUN } from './patterns';
 
 const MAX_TITLE_LENGTH = 60;
 
-const REVIEW = compileWords(`${APPLICATION}, accept\\w+, priority review(?! voucher),
-  under (?:\\S+ )?review, (?:potential|FDA) approval, resubmitted, approvable`);
+export const REVIEW = compileWords(`${APPLICATION}, accept\\w+, priority review(?! voucher),
+  under (?:\\S+ )?review, (?:potential|FDA) approval, resubmitted, approvable, being reviewed, filed (?:\\S+ ){0,2}for`);
 /** After a date, these words continue with the same review. */
-const SAME_REVIEW = compileWords(`if (?:it is )?approved, launch\\w*, designations?, review of,
+const SAME_REVIEW =
+  compileWords(`if (?:it is )?approved, launch\\w*, designations?, review of, closer to, the approval of, potential to be(?:come)? the first,
   (?:if|assuming|pending|upon|potential) (?:\\S+ ){0,3}approval, under review, (?:the|our|this) (?:\\S+ ){0,3}${APPLICATION}`);
 const FOREIGN = /\b(?:EMEA|EMA|E[CU]|MAA|Europe\w*|Japan\w*|China|Canada|IND)\b/;
-const PLANNED = compileWords(
+export const PLANNED = compileWords(
   'planned, (?:re)?submit, file, to be (?:submitted|filed), (?:expected|anticipated) (?:in|by)',
 );
 const UNDER_US_REVIEW =
   /\b(?:accept\w+|under (?:\S+ )?review|priority review)\b.*\bFDA\b|\bFDA\b.* (?:accept|grant)/i;
-const NEW_TOPIC = /^\W*(?:also|additionally|in addition|separately)\b|\b(?:accepted|announced)\b/i;
-/** A date's sentence without these words may describe a medicine of its own. */
-export const REFERENCE_TO_REVIEW = compileCues(
-  `^\\W*(?:\\S+ ){0,10}\\W?(?:${REVIEW.source}|${AGENCY}|Agency|review|decision)`,
-  `\\b(?:the|this) ${APPLICATION}`,
-  '^\\W*(?:\\S+ ){0,5}\\W?(?:PDUFA|Prescription Drug|(?:action|goal) date|user fee)',
-);
+const NEW_TOPIC =
+  /^\W*(?:also|additionally|in addition|separately)\b|\b(?:accepted|announced|also (?:\w+ ){1,2}launch\w*)\b/i;
 export const EVIDENCE =
   /^(?:The|This) (?:\w+ ){1,2}(?:(?:is|was|are|were) (?:based|supported)|include|contain|seeks to)/;
 const LINE_START = /^[^\w…]*(?:(?:the|about|oral|subcutaneous|intravenous|IV) )?$/i;
@@ -36,19 +32,22 @@ export const GENERAL_TITLE = compileCues(
 const SUBTITLE =
   /\d|: ?$|step|status|progress|development|regulatory|commercial|U\.S\.|FDA|NDA|BLA|PDUFA/i;
 const LAST_WORD = /\w+(?=\W*$| \()/;
-const FULL_STOP = /\.\W*$/;
+export const FULL_STOP = /\.\W*$/;
 const TITLE = new RegExp(`^.{1,${MAX_TITLE_LENGTH}}(?<!\\.\\W*)(?:$| \\| )`);
 const OTHER_NEWS = compileWords('sales, revenues?, data, results, trials?, stud(?:y|ies), Phase');
 
-export function isOfUsReview(sentence: string): boolean {
-  const isOther = FOREIGN.test(sentence) || PLANNED.test(sentence);
-  return REVIEW.test(sentence) && (!isOther || UNDER_US_REVIEW.test(sentence));
+export function isForeignOrPlanned(text: string): boolean {
+  return FOREIGN.test(text) || PLANNED.test(text);
+}
+
+export function isOfUsReview(text: string): boolean {
+  return REVIEW.test(text) && (!isForeignOrPlanned(text) || UNDER_US_REVIEW.test(text));
 }
 
 /** Whether `text`, which follows a date, is still about that date's review. */
 export function continuesReview(text: string): boolean {
   if (/^\W*if approved,/i.test(text)) return true;
-  return SAME_REVIEW.test(text) && ![NEW_TOPIC, FOREIGN, PLANNED].some((cue) => cue.test(text));
+  return SAME_REVIEW.test(text) && !NEW_TOPIC.test(text) && !isForeignOrPlanned(text);
 }
 
 export function startsParagraph({ index, paragraphIndex }: Sentence): boolean {

@@ -1,16 +1,17 @@
 import uniq from 'lodash/uniq';
 
 import type { Span } from '../labels/text/spans';
+import { isOfUnknownProduct, isUnderReview, mayIntroduceProduct } from './anaphora';
 import { listCompanies } from './companies';
 import type { DatePhrase } from './date-phrases';
 import { isExtensionOf } from './extension';
 import type { FilingDocument } from './filing-document';
-import type { Sentence } from './filing-text';
+import { CELL_SEPARATOR, type Sentence } from './filing-text';
 import type { WordClass } from './lexicon';
 import { findMentions, isListed, type Mention } from './mentions';
 import type { OutcomePhrase } from './outcome-phrases';
-import { anyOf, APPLICATION, compileCues } from './patterns';
-import { listMainTopic, listParagraph, listSection, SCOPES } from './scopes';
+import { anyOf, APPLICATION, compileCues, NOUN_PHRASE } from './patterns';
+import { listParagraph, listSection, SCOPES } from './scopes';
 import * as roles from './sentence-roles';
 import { areSynonyms } from './synonyms';
 import { readTopic, type Topic } from './topic';
@@ -28,7 +29,7 @@ type Phrase = DatePhrase | OutcomePhrase;
 const GAP_BEFORE_PHRASE = /^[®™)]*(?:'s|:|, which has an?| has an?)? (?:s?[A-Z]{2,4} )?$/;
 /** "… for X" and "… to the NDA on X", within one clause. */
 const GAP_AFTER_PHRASE = compileCues(
-  `^\\)?,? (?:(?:set )?for |(?:assigned |with respect )?(?:for|to|on) (?=.*${APPLICATION}))(?:(?! and (?!Drug)|, |\\bwith\\b).){0,160}$`,
+  `^\\)?,? (?:under .{0,45}(?:Act|PDUFA\\W*) )?(?:(?:set )?for |(?:assigned |with respect )?(?:for|to|on|regarding) (?=.*${APPLICATION}))(?:(?! and (?!Drug)|, |\\bwith\\b).){0,160}$`,
 );
 /** A slide or table has no grammar, so that a name may belong to a neighbouring cell. */
 const PROSE_BEFORE_PHRASE = compileCues(
@@ -39,6 +40,10 @@ const PROSE_BEFORE_PHRASE = compileCues(
 const NAME_POSITION = `(?:\\bfor |^ ?(?!.* (?:an?|the) )(?=.*PDUFA)|(?:^ ?|\\bof |\\bto [a-z]+ )(?=[A-Z]{3}))`;
 const COMPLEMENT = /^\)?,? for(?: [^\s,]+){1,8}/;
 const EARLIER_COMPLEMENT = /^\)?,? for .*? and /;
+const LATER_OBJECT = compileCues(
+  `^\\)?,?(?: (?!and )[^\\s,]+){0,8}?( (?:for|regarding|(?<=(?:ed|ies|respect) )to) ${NOUN_PHRASE})`,
+);
+const LATER_NAME = /(?<=\b(?:our|(?<!treatment )of|on|launch) |^, |^ \()[A-Z]\S*/g;
 const MAX_HEADLINE_DISTANCE = 120;
 /** The rest of a sentence, short of its evidence. In flattened text, anything else starts the next line. */
 const CONTINUATION = /^\)?(?:,| [a-z|]).*?(?= based on | supported by |$)/;
@@ -51,9 +56,38 @@ export function findSubject(
 ): Subject | null {
   const document = assumeSoleName(filing, dated, phrase);
   const topic = readClauseTopic(document, dated.text, phrase);
-  if (topic !== 'none') return topic === 'ambiguous' ? null : { mention: topic, sentence: dated };
+  if (topic === 'ambiguous') return findSharedSubject(filing, dated, phrase);
+  return topic === 'none'
+    ? borrowSubject(document, dated, phrase)
+    : { mention: topic, sentence: dated };
+}
 
+/** In "dates of … for gout and … for asthma", the second use is of the first date's medicine. */
+function findSharedSubject(
+  document: FilingDocument,
+  dated: Sentence,
+  phrase: Phrase,
+): Subject | null {
+  const first = document.findDatePhrases(dated.text).findLast(({ end }) => end <= phrase.start);
+  if (!first) return null;
+  const [complement = ''] = COMPLEMENT.exec(dated.text.slice(phrase.end)) ?? [];
+  const firstUse = dated.text.slice(first.end, phrase.start);
+  const uses = firstUse + complement.replace(/^,? for [A-Z]{2,4}\b/, '');
+  const isShared = EARLIER_COMPLEMENT.test(firstUse) && !mayIntroduceProduct(document, uses);
+  return isShared && !document.hasMention(uses) ? findSubject(document, dated, first) : null;
+}
+
+/** A name from outside the clause of `phrase`. Null if the clause may have a product of its own. */
+function borrowSubject(document: FilingDocument, dated: Sentence, phrase: Phrase): Subject | null {
   const [remainder = ''] = CONTINUATION.exec(dated.text.slice(phrase.end)) ?? [];
+  const [, object = ''] = LATER_OBJECT.exec(remainder) ?? [];
+  const tail = remainder.split(' and ')[0] || /^ \(\w+\)/.exec(dated.text.slice(phrase.end))?.[0];
+  const laterParts = [object, ...(tail?.match(LATER_NAME) ?? [])].filter(
+    (part) => !document.hasMention(part),
+  );
+  const parts = [dated.text.slice(0, phrase.end), ...laterParts];
+  if (parts.some((part) => mayIntroduceProduct(document, part))) return null;
+
   const laterTopic = readTopic(document, dated.text, {
     ...phrase,
     end: phrase.end + remainder.length,
@@ -61,6 +95,7 @@ export function findSubject(
   const isDoubtful = (sentence: Sentence): boolean =>
     readTopic(document, sentence.text) === 'ambiguous' ||
     roles.isUnknownTitle(document, sentence) ||
+    isOfUnknownProduct(document, sentence.text) ||
     document.findDatePhrases(sentence.text).some((other) => isOtherReview(phrase, other));
 
   // An outcome may be of a review that the rest of the document no longer mentions.
@@ -79,12 +114,7 @@ export function findSubject(
     const [first] = subjects;
     if (!first) continue;
     if (subjects.some(({ mention }) => !areSynonyms(document, first.mention, mention))) return null;
-    const isLinked =
-      listScope === listMainTopic ||
-      first.sentence.index >= dated.index ||
-      roles.REFERENCE_TO_REVIEW.test(dated.text) ||
-      subjects.some(({ sentence }) => roles.introducesProduct(document, sentence, dated));
-    if (isLinked) return first;
+    if (subjects.some((subject) => isUnderReview(document, subject, dated))) return first;
   }
   return null;
 }
@@ -105,6 +135,13 @@ function readClauseTopic(document: FilingDocument, sentence: string, phrase: Phr
   const attached = readAttachedTopic(document, sentence, phrase);
   if (attached !== 'none') return attached;
 
+  // A row is of the medicine in its first cell, unless another cell has a name.
+  const firstCell = { start: 0, end: sentence.slice(0, phrase.start).indexOf(CELL_SEPARATOR) };
+  const isRow = firstCell.end > 0 && roles.startsWithName(document, sentence);
+  if (isRow && document.listNames(sentence.slice(firstCell.end)).length === 0) {
+    return readTopic(document, sentence, firstCell);
+  }
+
   // Each earlier date of the sentence has a medicine of its own, which may follow it after "for".
   const earlierPhrase = document
     .findDatePhrases(sentence)
@@ -119,7 +156,10 @@ function readClauseTopic(document: FilingDocument, sentence: string, phrase: Phr
 
   const gap = sentence.slice(topic.end, phrase.start);
   const otherLabel = roles.startsWithName(document, sentence) ? /:.*: $/ : /: $/;
-  const isNear = gap.length <= MAX_HEADLINE_DISTANCE && !otherLabel.test(gap);
+  const isSoleSubject =
+    topic.isApplicationSubject &&
+    document.listNames(gap).every((name) => document.hasMention(name, topic));
+  const isNear = (isSoleSubject || gap.length <= MAX_HEADLINE_DISTANCE) && !otherLabel.test(gap);
   const isFirstName = document.listNames(sentence.slice(0, topic.start)).length === 0;
   return isProse || (isNear && (isFirstName || topic.isApplicationSubject)) ? topic : 'ambiguous';
 }

@@ -2,20 +2,18 @@ import type { Span } from '../labels/text/spans';
 import type { FilingDocument } from './filing-document';
 import { isListed, type Mention } from './mentions';
 import { isConditionWord } from './name-shapes';
-import { anyOf, APPLICATION, compileCues, FUNCTION_WORD, PRODUCT_NOUN } from './patterns';
+import { anyOf, APPLICATION, compileCues, NOUN_PHRASE, PRODUCT_NOUN } from './patterns';
 import { PRODUCT_TITLE } from './sentence-roles';
 import { areSynonyms } from './synonyms';
 
 /** The one medicine that some text is about. `ambiguous` if there may be several, or an unnamed one. */
 export type Topic = Mention | 'ambiguous' | 'none';
 
-/** "The weekly patch was accepted" and "a second NDA" have a subject, but no name. */
+/** "A second NDA" and "… while our weekly patch has" have a subject, but no name. */
 const DESCRIBED_PRODUCT = compileCues(
-  `^\\W*(?:the|our) (?:(?!${APPLICATION}|supplement|response|product|FDA)\\S+ ){1,3}(?:was|is|has been) (?:accepted|filed|under)`,
   `\\b(?:another|second|separate|additional) (?:\\S+ ){0,3}?(?!resub)${APPLICATION}|^\\W*separately|also ha(?:s|ve) an? (?:\\S+ ){1,3}under`,
   `\\b(?:and|while|of) (?:our|its) (?:\\S+ ){1,3}${PRODUCT_NOUN},? (?:which )?(?:has|is|was)\\b`,
 );
-const NOUN_PHRASE = `(?:(?!${FUNCTION_WORD})[\\w'/-]+ ?)+`;
 /** So have "the NDA for our patch" and "the OXC NDA", unless the object is a use or a review. */
 const APPLICATION_OBJECTS = [
   compileCues(
@@ -23,6 +21,9 @@ const APPLICATION_OBJECTS = [
   ),
   /(?<=(?:date|, 20\d\d)\W* for )(?!FDA)[A-Z]{3,}|\b(?!FDA)[A-Z]{3,}(?=\)? s?(?:NDA|BLA))/,
 ];
+/** "Our Duo, which contains X, is …" and "an NDA for Duo, and launched X" are not about X. */
+const OTHER_SUBJECT =
+  /\b[Oo]ur (?!Appl|Comp)[A-Z][a-z]+,? (?:which|is|was|has) |(?:NDA|BLA)\W* for [A-Z][a-z]+,? and (?:we|\w+ed) /;
 const USE_OR_REVIEW = compileCues(
   `${APPLICATION}|indication|review|approval|\\b(?:study|trial)\\b`,
   `^(?:both )?(?:the )?${anyOf('marketing, use\\b, treatment, prevention, management, patients, adult, children, drugs, medicines, therapies')}`,
@@ -57,10 +58,12 @@ export function readTopic(document: FilingDocument, sentence: string, span?: Spa
     sentence.slice(mention.end, others[index]?.start ?? end).replace(DETAILS, ''),
   );
   const isSubject = first.isApplicationSubject || DEFINITION.test(rest);
+  const [subject] = OTHER_SUBJECT.exec(text) ?? [];
+  const hasOtherSubject = subject && !document.hasMention(subject);
   const isSole =
     others.every((other) => areSynonyms(document, first, other)) &&
     !isListed(first, sentenceMentions, sentence) &&
-    (isSubject || !gaps.some((gap) => hasOtherProduct(document, gap)));
+    (isSubject || !(hasOtherSubject || gaps.some((gap) => hasOtherProduct(document, gap))));
   return isSole ? first : 'ambiguous';
 }
 
@@ -74,7 +77,7 @@ function hasOtherProduct(document: FilingDocument, text: string): boolean {
 }
 
 /** A condition starts with a word of the vocabulary, or with an abbreviation whose long form ends in one. */
-function isUse(document: FilingDocument, nounPhrase: string): boolean {
+export function isUse(document: FilingDocument, nounPhrase: string): boolean {
   const [firstWord = ''] = nounPhrase.replace(DISEASE_STAGE, '').split(' ');
   const longForms = [` (${firstWord})`, ` ("${firstWord}")`, `, or ${firstWord},`].map(
     (definition) => document.findSentences(definition)[0]?.split(definition)[0] ?? '',

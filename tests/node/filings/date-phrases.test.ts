@@ -89,3 +89,27 @@ test('an anticipated date counts for a medicine that is under review', () => {
     'Oral veltranib is currently under review, with an anticipated PDUFA date of March 18, 2027.';
   expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
 });
+
+test.each([
+  'The FDA aims to act by the target action date for the veltranib NDA (March 18, 2027).',
+  'The NDA for veltranib has a panel meeting on January 12, 2027 and a PDUFA date of March 18, 2027.',
+  'The NDA for veltranib has a January 12, 2027 committee meeting and a March 18, 2027 PDUFA date.',
+  'The NDA for veltranib has a PDUFA action date planned for March 18, 2027.',
+  'The PDUFA due date for veltranib is March 18, 2027.',
+])('reads only the action date in "%s"', (text) => {
+  expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
+});
+
+const TWO_USES =
+  'The FDA accepted the NDAs for veltranib and set PDUFA dates of March 18, 2027 for gout and May 3, 2027';
+
+test.each(['asthma', 'XLT'])('gives a second date for the use "%s" to the same medicine', (use) => {
+  expect(readDates(`${TWO_USES} for ${use}.`)).toEqual([
+    'veltranib 2027-03-18',
+    'veltranib 2027-05-03',
+  ]);
+});
+
+test.each(['Duo', 'our patch'])('takes no second date for the product "%s"', (product) => {
+  expect(readDates(`${TWO_USES} for ${product}.`)).not.toContain('veltranib 2027-05-03');
+});

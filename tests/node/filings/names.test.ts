@@ -109,3 +109,10 @@ test.each([
 ])('does not take %s for the medicine', (_, sentence) => {
   expect(readDates(`${sentence} The PDUFA date is March 18, 2027.`)).toEqual([]);
 });
+
+test.each([
+  'Unlike Quelvara, Veltrana was granted priority review, with a PDUFA date of March 18, 2027.',
+  'Quelvara grew.\nVeltrana* BLA PDUFA date set for March 18, 2027',
+])('recognises Veltrana by its review in "%s"', (text) => {
+  expect(readDates(text)).toEqual(['Veltrana 2027-03-18']);
+});

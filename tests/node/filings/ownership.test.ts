@@ -88,3 +88,15 @@ describe("in the filer's press release", () => {
     expect(readRelease(text)).toEqual([]);
   });
 });
+
+test("takes another company's news from an excerpt of a press release", () => {
+  const text =
+    'Aldane announced that the NDA for veltranib has a PDUFA date of March 18, 2027. Second Quarter Financial Results';
+  expect(readDates(`${text} follow.`)).toEqual(['veltranib 2027-03-18']);
+});
+
+test('takes the date of a brand that a report claims throughout, despite a remark on competition', () => {
+  const claims = Array.from({ length: 12 }, (_, index) => `We sell Veltrana® in ${index} states.`);
+  const dated = 'Competition is rising. The sNDA for Veltrana has a PDUFA date of March 18, 2027.';
+  expect(readDates(`${claims.join('\n')}\n${FILLER}${dated}`)).toEqual(['Veltrana 2027-03-18']);
+});

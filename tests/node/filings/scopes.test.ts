@@ -40,7 +40,7 @@ test.each([
     `We study late-onset psychosis (LOP). ${FILED} The NDA for LOP was accepted. ${DATED}`,
   ],
   ['a dateline', `${FILED}\nRALEIGH, NC, September 1, 2026\n${DATED}`],
-  ["the document's main topic", `${ON_VELTRANIB}${DATED}`],
+  ["the document's main topic", `${FILED}\n${ON_VELTRANIB}${DATED}`],
   [
     'a passing mention of the only application',
     `${FILED}\n${FILLER}We like veltranib. ${UNLINKED}`,
@@ -126,4 +126,14 @@ test("an application's subject overrules a title", () => {
 test('takes no date from the announcement of an early approval', () => {
   const text = `Norvane today announced that the FDA has approved veltranib.\n${FILLER}${FILED} ${DATED}`;
   expect(readDates(text)).toEqual([]);
+});
+
+test.each([
+  'If approved, veltranib would be the first morvastatin product.',
+  '"We are one step closer to bringing veltranib to patients."',
+  'The approval of veltranib would meet a need.',
+])('takes the name from the next sentence "%s"', (text) => {
+  expect(readDates(`The FDA set a PDUFA date of March 18, 2027. ${text}`)).toEqual([
+    'veltranib 2027-03-18',
+  ]);
 });

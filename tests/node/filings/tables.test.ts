@@ -53,3 +53,26 @@ test.each([
 ])('takes no date from a row that %s', (_, ...rows) => {
   expect(readTable(...rows)).toEqual([]);
 });
+
+test('does not count a cell of invisible characters', () => {
+  const item = '&#8203;|◦|The FDA set a PDUFA date of March 18, 2027.';
+  expect(readTable('•|veltranib:', item)).toEqual(['veltranib 2027-03-18']);
+});
+
+const LONG_CELLS = `Gout|${'Enrolled more patients. '.repeat(9)}|–Report data<br>–FDA decision on sBLA for the pen (target action date of March 18, 2027)`;
+
+test('gives a date in a long row to the medicine of its first cell', () => {
+  const row = `<p>Veltrana (veltranib)<sup>(a)</sup></p><p>Oral inhibitor</p>|${LONG_CELLS}`;
+  expect(readTable('quorzelimab|Asthma|None|None', row)).toEqual(['Veltrana 2027-03-18']);
+});
+
+test.each([
+  '',
+  '(continued)',
+  'Duo',
+  'veltranib + quorzelimab',
+  '<p>veltranib</p><p>quorzelimab</p>',
+  'Successor to veltranib',
+])('takes no date from a long row whose first cell is "%s"', (firstCell) => {
+  expect(readTable('veltranib|Gout|NDA accepted|None', `${firstCell}|${LONG_CELLS}`)).toEqual([]);
+});
