@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import map from 'lodash/map';
 import max from 'lodash/max';
 import uniq from 'lodash/uniq';
 
@@ -10,9 +11,7 @@ import { wasEverAuthorised } from '@/models/eu/eu-status';
 import { getPrimaryRecord, type LinkedMedicine } from '@/models/medicine';
 import { getSourceReport, type ReleaseMetadata } from '@/models/release';
 import type { Database } from '@/storage/database';
-import { isCriticalMedicine } from '@/storage/release/critical-repository';
-import { findLabel } from '@/storage/release/label-repository';
-import { findMolecularProfile } from '@/storage/release/molecular-repository';
+import { findMedicineDetail } from '@/storage/release/medicine-detail-repository';
 
 // The overall status is the first of these that either region has, and otherwise the EU's.
 const STATUS_PRECEDENCE = [
@@ -36,7 +35,9 @@ export async function summariseMedicine(
   const { name, ingredient } = getPrimaryRecord(medicine);
   const usStatus = us?.status ?? null;
   const euStatus = eu?.status === 'positiveOpinion' ? 'opinion' : (eu?.status ?? null);
-  const euLabel = eu && (await findLabel(database, eu.key));
+  const { regions = [], isCritical = false } =
+    (await findMedicineDetail(database, medicine.id)) ?? {};
+  const euLabel = regions.find(({ region }) => region === 'EU')?.label;
   return {
     id: medicine.id,
     name,
@@ -69,9 +70,9 @@ export async function summariseMedicine(
     usMarketingStatusKnown: us?.hasMarketingStatus ?? null,
     euStatus,
     unionRegisterConfirmed: eu?.isConfirmedInRegister ?? null,
-    targets: await listTargetNames(database, medicine),
+    targets: uniq(regions.toReversed().flatMap(({ profile }) => map(profile.targets, 'name'))),
     tableAgeLimit: euLabel?.tableAgeLimit ?? null,
-    critical: await isCriticalMedicine(database, medicine.id),
+    critical: isCritical,
     cgt: Boolean(us?.isCellGeneTherapy || eu?.isAtmp),
     sourceUpdated: getLatestSourceDate(medicine, metadata),
   };
@@ -100,12 +101,4 @@ function listAuthorisationTypes(
     { type: initialType, date: record.authorisationDate },
     ...changes.flatMap(({ toType, date }) => (toType ? { type: toType, date } : [])),
   ];
-}
-
-async function listTargetNames(database: Database, { us, eu }: LinkedMedicine): Promise<string[]> {
-  const records = [us, eu].filter((record) => record !== null);
-  const profiles = await Promise.all(
-    records.map((record) => findMolecularProfile(database, record.key)),
-  );
-  return uniq(profiles.flatMap((profile) => profile.targets.map((target) => target.name)));
 }

@@ -9,15 +9,18 @@ import type { MolecularProfile } from './molecular/molecular-profile';
 import type { Region } from './region';
 import type { StoredUsRecord } from './us/us-record';
 
-export interface RegionalDetail {
-  region: Region;
-  record: StoredEuRecord | StoredUsRecord;
+export interface LabelDetail {
   label: Label | null;
   indications: RecordIndication[];
   conditionIndex: IndexEntry[];
   /** Those of the last year, newest first. */
   changes: LabelChange[];
   profile: MolecularProfile;
+}
+
+export interface RegionalDetail extends LabelDetail {
+  region: Region;
+  record: StoredEuRecord | StoredUsRecord;
 }
 
 export interface MedicineDetail {

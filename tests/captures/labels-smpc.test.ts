@@ -5,7 +5,6 @@ import { gunzipSync } from 'node:zlib';
 import countBy from 'lodash/countBy';
 import uniq from 'lodash/uniq';
 
-import { findLabel } from '@/storage/release/label-repository';
 import { convertExtractedText } from '@dev/captures/labels/extracted-text';
 import { convertProduct, readEarlierSmpcs, readProducts } from '@dev/captures/labels/smpc-text';
 import { readTextDosing } from '@dev/captures/labels/text-dosing';
@@ -19,6 +18,7 @@ import type { LabelSections } from '@release/sources/labels/label-rows';
 import { buildPresentation, buildRecordLabel, joinDosingText } from '../support/label-builders';
 import { createReleaseDatabase } from '../support/release-database';
 import { CAPTURES_DIRECTORY } from './support';
+import { findLabel } from '../support/label-detail';
 
 const FILE_SUFFIX = '-epar-product-information_en.pdf';
 const PDF_NAMES = readdirSync(path.join(CAPTURES_DIRECTORY, 'eu/smpc/pdf')).map((fileName) =>

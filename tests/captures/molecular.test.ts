@@ -1,7 +1,7 @@
 import { getPrimaryRecord } from '@/models/medicine';
 import type { Database } from '@/storage/database';
 import { insertMedicines } from '@/storage/release/medicine-repository';
-import { findMolecularProfile, searchMolecularNames } from '@/storage/release/molecular-repository';
+import { searchMolecularNames } from '@/storage/release/molecular-repository';
 import { loadCaptures } from '@dev/captures/load-captures';
 import { buildEuRecords } from '@release/records/eu/build-eu-records';
 import { matchLabels } from '@release/labels/match-labels';
@@ -11,6 +11,7 @@ import { buildUsRecords } from '@release/records/us/build-us-records';
 
 import { createReleaseDatabase } from '../support/release-database';
 import { CAPTURES_DIRECTORY } from './support';
+import { findMolecularProfile } from '../support/label-detail';
 
 let database: Database;
 let medicines: ReturnType<typeof linkMedicines>;

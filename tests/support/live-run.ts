@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { createAppServices } from '@/services/app-services';
 import { createHttpClient } from '@/services/http-client';
 import { createProviderClients } from '@/services/provider-clients';
-import { findLabel } from '@/storage/release/label-repository';
 import { getReleaseMetadata } from '@/storage/release/metadata-repository';
 import { searchMedicines } from '@/storage/release/search/search-repository';
 import { getLiveEndpoints } from '@dev/live/live-endpoints';
@@ -16,6 +15,7 @@ import { createDownloadClient } from '@release/sources/http/download-client';
 
 import { startProviderStandIn, type ProviderRoutes } from './provider-stand-in';
 import { openSqlJsFile } from './sql-js-file';
+import { findLabel } from './label-detail';
 
 /** The parts of `npm run dev -- --live`, from the providers' stand-in to the app's database. */
 export async function startLiveRun(routes: ProviderRoutes, today: string, createDirectory) {

@@ -36,13 +36,3 @@ export async function listCriticalEntries(database: Database): Promise<CriticalE
     })),
   }));
 }
-
-export async function isCriticalMedicine(database: Database, medicineId: string): Promise<boolean> {
-  const rows = await database
-    .select({ entryIndex: criticalProducts.entryIndex })
-    .from(criticalProducts)
-    .innerJoin(euRecords, eq(euRecords.key, criticalProducts.euRecordKey))
-    .where(eq(euRecords.medicineId, medicineId))
-    .limit(1);
-  return rows.length > 0;
-}

@@ -51,6 +51,10 @@ export async function listEvents(
       ),
     )
     .orderBy(events.medicineId, events.id);
+  return parseEventRows(rows);
+}
+
+export function parseEventRows(rows: (typeof events.$inferSelect)[]): MedicineEvent[] {
   return parsePublishedValue(
     eventListSchema,
     rows.map(({ otherFields, date, ...columns }) => ({

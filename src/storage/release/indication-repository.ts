@@ -1,6 +1,7 @@
 import { and, inArray, ne } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import type { IsNarrower } from '@/models/compare/condition-rows';
@@ -11,6 +12,9 @@ import { parsePublishedValue } from '@/models/published-value';
 import type { Database } from '../database';
 import { conditionAncestors, indicationConditions, statedIndications } from './schema/indications';
 
+type IndicationRow = typeof statedIndications.$inferSelect;
+type ConditionRow = typeof indicationConditions.$inferSelect;
+
 /** The indications of each record, in the label's order. A record without any is absent. */
 export async function listIndications(
   database: Database,
@@ -20,33 +24,33 @@ export async function listIndications(
     database
       .select()
       .from(statedIndications)
-      .where(inArray(statedIndications.recordKey, recordKeys))
-      .orderBy(statedIndications.position),
+      .where(inArray(statedIndications.recordKey, recordKeys)),
     database
       .select()
       .from(indicationConditions)
-      .where(inArray(indicationConditions.recordKey, recordKeys))
-      .orderBy(indicationConditions.position),
+      .where(inArray(indicationConditions.recordKey, recordKeys)),
   ]);
-  const conditionRowsByIndication = groupBy(
-    conditionRows,
-    (row) => `${row.recordKey} ${row.indicationPosition}`,
-  );
-
+  const conditionRowsByRecord = groupBy(conditionRows, 'recordKey');
   return new Map(
     Object.entries(groupBy(rows, 'recordKey')).map(([recordKey, recordRows]) => [
       recordKey,
-      recordRows.map((row) =>
-        parseIndication(row, conditionRowsByIndication[`${recordKey} ${row.position}`] ?? []),
-      ),
+      parseIndications(recordRows, conditionRowsByRecord[recordKey] ?? []),
     ]),
   );
 }
 
-function parseIndication(
-  row: typeof statedIndications.$inferSelect,
-  conditionRows: (typeof indicationConditions.$inferSelect)[],
-): RecordIndication {
+/** The indications of one record, in the label's order. */
+export function parseIndications(
+  rows: IndicationRow[],
+  conditionRows: ConditionRow[],
+): RecordIndication[] {
+  const conditionRowsByPosition = groupBy(sortBy(conditionRows, 'position'), 'indicationPosition');
+  return sortBy(rows, 'position').map((row) =>
+    parseIndication(row, conditionRowsByPosition[row.position] ?? []),
+  );
+}
+
+function parseIndication(row: IndicationRow, conditionRows: ConditionRow[]): RecordIndication {
   const [contexts, conditions] = partition(conditionRows, 'isContext');
   return parsePublishedValue(recordIndicationSchema, {
     ...row,
@@ -77,6 +81,10 @@ export async function readHierarchy(
     .select()
     .from(conditionAncestors)
     .where(and(inArray(ancestor, names), ne(ancestor, condition)));
+  return buildHierarchy(rows);
+}
+
+export function buildHierarchy(rows: (typeof conditionAncestors.$inferSelect)[]): IsNarrower {
   const rowsByCondition = indexByKeys(rows, (row) => [row.condition]);
   return (name, otherName) =>
     rowsByCondition.get(name)?.some((row) => row.ancestor === otherName) ?? false;

@@ -1,55 +1,51 @@
+import { eq } from 'drizzle-orm';
 import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
 
 import { sortEvents } from '@/models/events/event-order';
-import { buildConditionIndex } from '@/models/label/condition-index';
-import { getRegionalRecord, type Medicine } from '@/models/medicine';
 import type { MedicineDetail, RegionalDetail } from '@/models/medicine-detail';
-import type { Region } from '@/models/region';
 
 import type { Database } from '../database';
-import { isCriticalMedicine } from './critical-repository';
-import { listEvents } from './event-repository';
-import { listIndications, readHierarchy } from './indication-repository';
-import { findLabel, listLabelChanges } from './label-repository';
-import { findMedicine } from './medicine-repository';
-import { findMolecularProfile } from './molecular-repository';
+import { selectNestedRows } from '../nested-rows';
+import { parseEventRows } from './event-repository';
+import { parseLabelDetail, selectLabelRows } from './label-detail';
+import { MEDICINE_COLUMNS, parseMedicineRow } from './medicine-rows';
+import { criticalProducts } from './schema/critical';
+import { events } from './schema/events';
+import { aliases, euRecords, medicines, usRecords } from './schema/tracking';
 
+const DETAIL_COLUMNS = {
+  ...MEDICINE_COLUMNS,
+  events: selectNestedRows(events, eq(events.medicineId, medicines.id)),
+  criticalProducts: selectNestedRows(
+    criticalProducts,
+    eq(criticalProducts.euRecordKey, euRecords.key),
+  ),
+  euLabel: selectLabelRows(euRecords.key),
+  usLabel: selectLabelRows(usRecords.key),
+};
+
+/** One statement reads the whole page, because round trips to SQLite cost more than its rows. */
 export async function findMedicineDetail(
   database: Database,
   alias: string,
 ): Promise<MedicineDetail | null> {
-  const medicine = await findMedicine(database, alias);
-  if (!medicine) return null;
-  const [events, isCritical, ...regions] = await Promise.all([
-    listEvents(database, { medicineIds: [medicine.id] }),
-    isCriticalMedicine(database, medicine.id),
-    findRegionalDetail(database, medicine, 'EU'),
-    findRegionalDetail(database, medicine, 'US'),
-  ]);
-  return { medicine, regions: compact(regions), events: sortEvents(events), isCritical };
-}
-
-async function findRegionalDetail(
-  database: Database,
-  medicine: Medicine,
-  region: Region,
-): Promise<RegionalDetail | null> {
-  const record = getRegionalRecord(medicine, region);
-  if (!record) return null;
-  const [label, indexedIndications, changes, profile] = await Promise.all([
-    findLabel(database, record.key),
-    readIndexedIndications(database, record.key),
-    listLabelChanges(database, record.key),
-    findMolecularProfile(database, record.key),
-  ]);
-  return { region, record, label, ...indexedIndications, changes, profile };
-}
-
-async function readIndexedIndications(
-  database: Database,
-  recordKey: string,
-): Promise<Pick<RegionalDetail, 'indications' | 'conditionIndex'>> {
-  const indications = (await listIndications(database, [recordKey])).get(recordKey) ?? [];
-  const isNarrower = await readHierarchy(database, indications);
-  return { indications, conditionIndex: buildConditionIndex(indications, isNarrower) };
+  const [row] = await database
+    .select(DETAIL_COLUMNS)
+    .from(aliases)
+    .innerJoin(medicines, eq(medicines.id, aliases.medicineId))
+    .leftJoin(usRecords, eq(usRecords.medicineId, medicines.id))
+    .leftJoin(euRecords, eq(euRecords.medicineId, medicines.id))
+    .where(eq(aliases.alias, alias));
+  if (!row) return null;
+  const medicine = parseMedicineRow(row);
+  return {
+    medicine,
+    regions: compact<RegionalDetail>([
+      medicine.eu && { region: 'EU', record: medicine.eu, ...parseLabelDetail(row.euLabel) },
+      medicine.us && { region: 'US', record: medicine.us, ...parseLabelDetail(row.usLabel) },
+    ]),
+    events: sortEvents(parseEventRows(sortBy(row.events, 'id'))),
+    isCritical: row.criticalProducts.length > 0,
+  };
 }

@@ -9,7 +9,6 @@ import { storedEuRecordSchema } from '@/models/eu/eu-record';
 import { identifyEvents, listMedicineEvents } from '@/models/events/event-identity';
 import { sortEvents } from '@/models/events/event-order';
 import type { LinkedMedicine, Medicine } from '@/models/medicine';
-import { parsePublishedValue } from '@/models/published-value';
 import { buildCompanyTopics } from '@/models/search/topic';
 import { storedUsRecordSchema } from '@/models/us/us-record';
 
@@ -17,7 +16,13 @@ import type { Database } from '../database';
 import { insertRows } from '../insert-rows';
 import { buildValueList } from '../value-list';
 import { insertEvents, listEvents } from './event-repository';
-import { buildEuRow, buildMedicineRow, buildUsRow } from './medicine-rows';
+import {
+  buildEuRow,
+  buildMedicineRow,
+  buildUsRow,
+  MEDICINE_COLUMNS,
+  parseMedicineRow,
+} from './medicine-rows';
 import { events } from './schema/events';
 import { searchTopics } from './schema/search';
 import { aliases, euRecords, medicines, usRecords } from './schema/tracking';
@@ -115,15 +120,11 @@ async function selectMedicines(
   condition: SQL | undefined,
 ): Promise<Medicine[]> {
   const rows = await database
-    .select({ id: medicines.id, us: usRecords.record, eu: euRecords.record })
+    .select(MEDICINE_COLUMNS)
     .from(medicines)
     .leftJoin(usRecords, eq(usRecords.medicineId, medicines.id))
     .leftJoin(euRecords, eq(euRecords.medicineId, medicines.id))
     .where(condition)
     .orderBy(medicines.id);
-  return rows.map(({ id, us, eu }) => ({
-    id,
-    us: us === null ? null : parsePublishedValue(storedUsRecordSchema, us),
-    eu: eu === null ? null : parsePublishedValue(storedEuRecordSchema, eu),
-  }));
+  return rows.map(parseMedicineRow);
 }

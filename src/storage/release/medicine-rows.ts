@@ -1,18 +1,38 @@
 import { cleanBrandName } from '@/models/brand';
 import { getFingerprint } from '@/models/change-mark';
 import { getCompanyKey } from '@/models/company';
-import type { StoredEuRecord } from '@/models/eu/eu-record';
+import { storedEuRecordSchema, type StoredEuRecord } from '@/models/eu/eu-record';
 import { getPrimaryRecord, type Medicine } from '@/models/medicine';
+import { parsePublishedValue } from '@/models/published-value';
 import { buildRecordText } from '@/models/search/product-text';
 import { getNameKey } from '@/models/search/search-query';
 import { getSubstanceKey } from '@/models/substances/substance-key';
 import { foldText } from '@/models/text-folding';
-import type { StoredUsRecord } from '@/models/us/us-record';
+import { storedUsRecordSchema, type StoredUsRecord } from '@/models/us/us-record';
 
-import type { euRecords, medicines, usRecords } from './schema/tracking';
+import { euRecords, medicines, usRecords } from './schema/tracking';
 
 type UsRow = typeof usRecords.$inferInsert;
 type EuRow = typeof euRecords.$inferInsert;
+
+/** The input of `parseMedicineRow`, for a query that joins the three tables. */
+export const MEDICINE_COLUMNS = { id: medicines.id, us: usRecords.record, eu: euRecords.record };
+
+export function parseMedicineRow({
+  id,
+  us,
+  eu,
+}: {
+  id: string;
+  us: unknown;
+  eu: unknown;
+}): Medicine {
+  return {
+    id,
+    us: us === null ? null : parsePublishedValue(storedUsRecordSchema, us),
+    eu: eu === null ? null : parsePublishedValue(storedEuRecordSchema, eu),
+  };
+}
 
 export function buildMedicineRow(medicine: Medicine): typeof medicines.$inferInsert {
   return {

@@ -11,13 +11,8 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 
-import {
-  molecularProfileSchema,
-  type MolecularProfile,
-} from '@/models/molecular/molecular-profile';
 import {
   getMolecularKey,
   getTargetKey,
@@ -26,25 +21,12 @@ import {
   type MolecularMatch,
   type MolecularSearchResult,
 } from '@/models/molecular/molecular-search';
-import { parsePublishedValue } from '@/models/published-value';
 
 import type { Database, Page } from '../database';
-import { listMedicines } from './medicine-repository';
-import { molecularMatches, molecularNames, molecularProfiles } from './schema/molecular';
-import { medicines } from './schema/tracking';
+import { MEDICINE_COLUMNS, parseMedicineRow } from './medicine-rows';
+import { molecularMatches, molecularNames } from './schema/molecular';
+import { euRecords, medicines, usRecords } from './schema/tracking';
 import { TERM_UPPER_BOUND } from './search/term-index';
-
-export async function findMolecularProfile(
-  database: Database,
-  recordKey: string,
-): Promise<MolecularProfile> {
-  const [row] = await database
-    .select({ profile: molecularProfiles.profile })
-    .from(molecularProfiles)
-    .where(eq(molecularProfiles.recordKey, recordKey));
-  if (!row) return { targets: [], biomarkers: [], testingStatements: [], diagnostics: [] };
-  return parsePublishedValue(molecularProfileSchema, row.profile);
-}
 
 /**
  * Matches whole names, synonyms and genes, and their beginnings only when no whole name matches.
@@ -61,25 +43,24 @@ export async function searchMolecularNames(
   const isNegative = sql`${kind} = 'negativeBiomarker'`;
   const selection = database
     .select({
-      medicineId,
+      ...MEDICINE_COLUMNS,
       matchesJson: sql<string>`json_group_array(json_object('kind', ${kind}, 'label', ${label}))`,
     })
     .from(molecularMatches)
     .innerJoin(medicines, eq(medicines.id, medicineId))
+    .leftJoin(usRecords, eq(usRecords.medicineId, medicineId))
+    .leftJoin(euRecords, eq(euRecords.medicineId, medicineId))
     .where(buildMatchCondition(database, query))
     .groupBy(medicineId, isNegative)
     .orderBy(isNegative, desc(sql`max(${kind} = 'target')`), medicines.sortName, medicineId);
   const rows = await (page ? selection.limit(page.limit).offset(page.offset) : selection);
-  const ids = rows.map((row) => row.medicineId);
-  const medicinesById = keyBy(await listMedicines(database, ids), 'id');
   return rows.flatMap((row) => {
-    const medicine = medicinesById[row.medicineId];
     const matches = sortBy<MolecularMatch>(
       JSON.parse(row.matchesJson),
       (match) => MATCH_KINDS.indexOf(match.kind),
       'label',
     );
-    return medicine && matches[0] ? { medicine, group: matches[0].kind, matches } : [];
+    return matches[0] ? { medicine: parseMedicineRow(row), group: matches[0].kind, matches } : [];
   });
 }
 

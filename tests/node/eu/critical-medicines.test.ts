@@ -1,4 +1,5 @@
-import { isCriticalMedicine, listCriticalEntries } from '@/storage/release/critical-repository';
+import { listCriticalEntries } from '@/storage/release/critical-repository';
+import { findMedicineDetail } from '@/storage/release/medicine-detail-repository';
 import { insertMedicines, saveMedicines } from '@/storage/release/medicine-repository';
 import { matchCriticalProducts } from '@release/records/eu/critical-products';
 import { writeCriticalEntries } from '@release/records/eu/write-critical-entries';
@@ -101,7 +102,9 @@ describe('the join with EMA products', () => {
     ['no code', [], true],
     ['the code of another use', ['S01XA98'], false],
   ])('a product of the substance with %s', async (_description, atcCodes, expected) => {
-    expect(await isCriticalMedicine(await writeRelease({ atcCodes }), 'eu-009001')).toBe(expected);
+    expect(
+      (await findMedicineDetail(await writeRelease({ atcCodes }), 'eu-009001')).isCritical,
+    ).toBe(expected);
   });
 
   test('leaves out a delisted product', () => {
@@ -124,6 +127,6 @@ describe('the join with EMA products', () => {
     await saveMedicines(database, [
       { id: 'us-1', aliases: ['eu-009001'], us: null, eu: buildEuRecord() },
     ]);
-    expect(await isCriticalMedicine(database, 'us-1')).toBe(true);
+    expect((await findMedicineDetail(database, 'us-1')).isCritical).toBe(true);
   });
 });

@@ -1,11 +1,11 @@
 import { buildConditionIndex, needsIndex } from '@/models/label/condition-index';
 import { listExcerpts, listNewLeadIns } from '@/models/label/excerpts';
 import { listIndications, readHierarchy } from '@/storage/release/indication-repository';
-import { findLabel } from '@/storage/release/label-repository';
 import { writeLabels } from '@release/labels/write-labels';
 
 import { buildPresentation, buildRecordLabel } from '../../support/label-builders';
 import { createReleaseDatabase } from '../../support/release-database';
+import { findLabel } from '../../support/label-detail';
 
 const GOUT = 'Velmora is indicated for the treatment of gout in adults.';
 const ASTHMA =

@@ -1,9 +1,4 @@
-import {
-  findBoxedWarning,
-  findDosing,
-  findLabel,
-  listLabelChanges,
-} from '@/storage/release/label-repository';
+import { findBoxedWarning, findDosing } from '@/storage/release/label-repository';
 import { dosings, indications } from '@/storage/release/schema/labels';
 import type { RecordLabel } from '@release/labels/record-label';
 import { writeLabels } from '@release/labels/write-labels';
@@ -14,6 +9,7 @@ import {
   buildRecordLabel,
 } from '../../support/label-builders';
 import { createReleaseDatabase } from '../../support/release-database';
+import { findLabel, readLabelDetail } from '../../support/label-detail';
 
 async function createLabelDatabase(labels: Record<string, RecordLabel>) {
   const database = await createReleaseDatabase();
@@ -74,5 +70,5 @@ test('finds the boxed warning of a presentation by its id', async () => {
 test("lists a record's changes, newest first", async () => {
   const changes = [buildLabelChange({ date: '2026-03-01' }), buildLabelChange()];
   const database = await createLabelDatabase({ 'eu-1': buildRecordLabel({ changes }) });
-  expect(await listLabelChanges(database, 'eu-1')).toEqual([changes[1], changes[0]]);
+  expect((await readLabelDetail(database, 'eu-1')).changes).toEqual([changes[1], changes[0]]);
 });

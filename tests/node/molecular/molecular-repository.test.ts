@@ -1,7 +1,7 @@
 import type { EuStatus } from '@/models/eu/eu-record';
 import type { Database } from '@/storage/database';
 import { insertMedicines } from '@/storage/release/medicine-repository';
-import { findMolecularProfile, searchMolecularNames } from '@/storage/release/molecular-repository';
+import { searchMolecularNames } from '@/storage/release/molecular-repository';
 import { writeMolecularData } from '@release/labels/targets/write-molecular-data';
 import { companionDiagnosticsSource } from '@release/sources/companion-diagnostics';
 import { SnapshotSet } from '@release/sources/snapshot-set';
@@ -10,6 +10,7 @@ import { buildEuRecord } from '../../support/eu-builders';
 import { buildDiagnosticRow, buildSingleLabel } from '../../support/molecular-builders';
 import { createReleaseDatabase } from '../../support/release-database';
 import { buildUsRecord } from '../../support/us-builders';
+import { findMolecularProfile } from '../../support/label-detail';
 
 const TODAY = '2026-12-01';
 const EU_PRODUCTS: { name: string; target: string; use?: string; status?: EuStatus }[] = [

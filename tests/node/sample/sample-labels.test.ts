@@ -1,8 +1,9 @@
 import { getPrimaryRecord } from '@/models/medicine';
-import { findDosing, findLabel, listLabelChanges } from '@/storage/release/label-repository';
-import { findMolecularProfile, searchMolecularNames } from '@/storage/release/molecular-repository';
+import { findDosing } from '@/storage/release/label-repository';
+import { searchMolecularNames } from '@/storage/release/molecular-repository';
 
 import { buildSampleRelease, type SampleRelease } from './sample-release';
+import { findLabel, findMolecularProfile, readLabelDetail } from '../../support/label-detail';
 
 let sample: SampleRelease;
 
@@ -94,7 +95,7 @@ describe('the sample labels', () => {
 test('Artivane has a change of each section', async () => {
   const { eu, us } = sample.getMedicine('Artivane');
   const changes = await Promise.all(
-    [eu, us].map(({ key }) => listLabelChanges(sample.database, key)),
+    [eu, us].map(async ({ key }) => (await readLabelDetail(sample.database, key)).changes),
   );
   expect(changes.flat().map(({ section }) => section)).toEqual([
     'indications',
