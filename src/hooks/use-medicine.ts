@@ -1,4 +1,4 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type QueryState, type UseQueryResult } from '@tanstack/react-query';
 
 import type { DosingBlock } from '@/models/label/dosing';
 import type { MedicineDetail } from '@/models/medicine-detail';
@@ -26,10 +26,10 @@ export function useMedicinePrefetch(): (id: string) => Promise<void> {
     });
 }
 
-/** The returned function gives what `useMedicineDetail` would give on its first render. */
-export function useMedicineCache(): (id: string) => MedicineDetail | null | undefined {
+/** The returned function gives the cache entry of `useMedicineDetail`, without reading the release. */
+export function useMedicineCache(): (id: string) => QueryState<MedicineDetail | null> | undefined {
   const queryClient = useQueryClient();
-  return (id) => queryClient.getQueryData(queryKeys.release.medicine(id));
+  return (id) => queryClient.getQueryState(queryKeys.release.medicine(id));
 }
 
 export function useDosings(dosingIds: number[]): UseQueryResult<Map<number, DosingBlock[]>> {

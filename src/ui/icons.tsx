@@ -1,8 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 
-import { useColors } from './theme';
-import { sizes, type ColorName } from './tokens';
+import { useColorStyles } from './theme';
+import { iconSizes, type ColorName } from './tokens';
 
 const GLYPHS = {
   back: 'chevron-back',
@@ -47,10 +49,30 @@ export const iconFontAssets = Ionicons.font;
 interface IconProps {
   name: IconName;
   color?: ColorName;
-  size?: number;
+  size?: keyof typeof iconSizes;
+  style?: TextStyle;
 }
 
-/** Decorative: the control around it carries the accessible name. */
-export function Icon({ name, color = 'text', size = sizes.icon }: IconProps): ReactNode {
-  return <Ionicons aria-hidden name={GLYPHS[name]} color={useColors()[color]} size={size} />;
+/**
+ * Decorative: the control around it carries the accessible name. `AppShell` loads the font, so the
+ * glyph needs neither of the icon set's two wrapper components.
+ */
+export function Icon({ name, color = 'text', size = 'medium', style }: IconProps): ReactNode {
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[sizeStyles[size], useColorStyles()[color], style]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[GLYPHS[name]]))}
+    </Text>
+  );
 }
+
+const sizeStyles = StyleSheet.create(
+  mapValues(iconSizes, (fontSize): TextStyle => ({
+    fontFamily: Ionicons.getFontFamily(),
+    fontSize,
+    userSelect: 'none',
+  })),
+);

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
@@ -32,6 +33,10 @@ export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
     return useColors() === darkColors ? darkStyles : lightStyles;
   };
 }
+
+export const useColorStyles = createStyleHook((colors) =>
+  mapValues(colors, (color) => ({ color })),
+);
 
 /** `size` grown by the user's text size, for boxes that must fit words. */
 export function useTextScaledSize(size: number): number {

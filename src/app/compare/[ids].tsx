@@ -12,7 +12,7 @@ export default function ComparisonRoute(): ReactNode {
   return (
     <ComparisonContent
       query={query}
-      idCount={ids.length}
+      ids={ids}
       preferredRegion={preferredRegion}
       onRegionChange={setPreferredRegion}
     />

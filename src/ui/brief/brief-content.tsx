@@ -45,7 +45,8 @@ export function BriefContent({ brief }: { brief: Brief }): ReactNode {
 
   return (
     <ReleaseListScreen
-      title={getWeekTitle(week)}
+      title={getWeekTitle(week.offset)}
+      isHeaderPreset={week.offset === 0}
       actions={
         week.offset > 1 && (
           <IconButton

@@ -17,7 +17,7 @@ export const SECTION_TITLES: Record<BriefSection | 'dueNext', string> = {
   dueNext: 'Due next',
 };
 
-export function getWeekTitle({ offset }: Week): string {
+export function getWeekTitle(offset: number): string {
   return ['This week', 'Last week'][offset] ?? `${offset} weeks ago`;
 }
 

@@ -3,10 +3,8 @@ import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 
 import { useInstalledRelease } from '@/hooks/use-release-query';
-import { cleanBrandName } from '@/models/brand';
 import type { Comparison } from '@/models/compare/comparison';
 import { MAIN_SOURCE_IDS, SUPPORTING_SOURCE_IDS } from '@/models/data-source';
-import { getPrimaryRecord } from '@/models/medicine';
 import type { Region } from '@/models/region';
 
 import { Banner } from '../components/banner';
@@ -20,6 +18,7 @@ import { DataAgeBanner } from '../release/release-banners';
 import { SourceLine } from '../release/source-line';
 import { ColumnCards } from './column-cards';
 import { ComparisonSections } from './comparison-sections';
+import { getComparisonTitle, useComparisonTitle } from './comparison-title';
 
 const REGION_OPTIONS = (['EU', 'US'] as const).map((region) => ({
   label: `${region} labels`,
@@ -28,27 +27,25 @@ const REGION_OPTIONS = (['EU', 'US'] as const).map((region) => ({
 
 interface ComparisonContentProps {
   query: UseQueryResult<Comparison>;
-  idCount: number;
+  ids: string[];
   preferredRegion: Region;
   onRegionChange: (region: Region) => void;
 }
 
 export function ComparisonContent({
   query,
-  idCount,
+  ids,
   preferredRegion,
   onRegionChange,
 }: ComparisonContentProps): ReactNode {
   const release = useInstalledRelease();
   const medicineColumns = uniqBy(query.data?.columns, 'medicine.id');
   // An id may be unknown, or an alias of another in the link.
-  const isSingleMedicine = idCount === 1 || medicineColumns.length === 1;
-  const medicine = medicineColumns[0]?.medicine;
-  const regionsTitle = medicine
-    ? `${cleanBrandName(getPrimaryRecord(medicine).name)}: EU against US`
-    : 'EU against US';
+  const isSingleMedicine = ids.length === 1 || medicineColumns.length === 1;
+  const title = getComparisonTitle(isSingleMedicine, medicineColumns[0]?.medicine);
+  const getPresetTitle = useComparisonTitle();
   return (
-    <ScrollScreen title={isSingleMedicine ? regionsTitle : 'Labels compared'}>
+    <ScrollScreen title={title} isHeaderPreset={title === getPresetTitle(ids)}>
       <DataAgeBanner />
       {!isSingleMedicine && (
         <Segments

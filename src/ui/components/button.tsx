@@ -43,7 +43,7 @@ export function TextButton({
       <AppText variant="control" color={color}>
         {label}
       </AppText>
-      {icon && <Icon name={icon} color={color} size={sizes.smallIcon} />}
+      {icon && <Icon name={icon} color={color} size="small" />}
     </Touchable>
   );
 }
@@ -61,7 +61,7 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} {...touchableProps} style={styles.iconButton}>
-      <Icon name={icon} color={color} size={sizes.largeIcon} />
+      <Icon name={icon} color={color} size="large" />
     </Touchable>
   );
 }

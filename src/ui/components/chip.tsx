@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import { ScrollView, type ViewProps } from 'react-native';
 
 import { Icon, type IconName } from '../icons';
 import { createStyleHook } from '../theme';
-import { radii, sizes, spacing } from '../tokens';
+import { iconSizes, radii, sizes, spacing } from '../tokens';
 import { AppText } from './app-text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -24,12 +24,14 @@ export function ChipButton({
   const color = isFilled ? 'onBrand' : 'text';
   return (
     <Touchable {...touchableProps} style={styles.target}>
-      <View style={[styles.pill, isFilled && styles.filled]}>
-        <AppText variant="control" color={color}>
-          {label}
-        </AppText>
-        {icon && <Icon name={icon} color={color} size={sizes.smallIcon} />}
-      </View>
+      <AppText
+        variant="control"
+        color={color}
+        style={[styles.pill, icon && styles.pillWithIcon, isFilled && styles.filled]}
+      >
+        {label}
+      </AppText>
+      {icon && <Icon name={icon} color={color} size="small" style={styles.icon} />}
     </Touchable>
   );
 }
@@ -97,19 +99,18 @@ export function Segments<Value>({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  target: { paddingVertical: spacing.xs },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    minHeight: sizes.chip,
+    textAlign: 'center',
+    paddingVertical: spacing.sm - sizes.border,
     paddingHorizontal: spacing.md,
     borderRadius: radii.xl,
     borderWidth: sizes.border,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  pillWithIcon: { paddingRight: spacing.xs + iconSizes.small + spacing.md },
+  icon: { position: 'absolute', right: spacing.md },
   filled: { borderColor: colors.brand, backgroundColor: colors.brand },
   row: { flexGrow: 0, marginHorizontal: -sizes.screenMargin, marginVertical: -spacing.xxs },
   rowContent: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../icons';
 import { useColors } from '../theme';
-import { sizes, spacing, tones, type Tone } from '../tokens';
+import { spacing, tones, type Tone } from '../tokens';
 import { AppText, Caption } from './app-text';
 import { RowCard } from './row-card';
 import { Touchable } from './touchable';
@@ -57,7 +57,7 @@ export function DisclosureRow({
         <Icon
           name={isOpen ? 'collapse' : 'expand'}
           color={toneColors?.foreground ?? 'secondary'}
-          size={sizes.smallIcon}
+          size="small"
         />
       </Touchable>
       {isOpen && <View style={[styles.body, tone && styles.bodyBelowTint]}>{children}</View>}

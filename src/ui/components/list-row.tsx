@@ -98,34 +98,43 @@ function RowText({
   const tagLine = titleTagCount < tags.length && <TagList tags={tags.slice(titleTagCount)} />;
   const summary = use ? <AppText numberOfLines={tagLine ? 1 : lineCount}>{use}</AppText> : detail;
   const secondLine = tagLine || summary;
-  const titleAndTags = (
-    <View style={styles.titleAndTags}>
-      <AppText variant="headline" numberOfLines={lineCount}>
-        {title}
-      </AppText>
-      {tags.slice(0, titleTagCount).map((tag, index) => (
-        <Tag key={index} {...tag} />
-      ))}
-    </View>
+  const titleText = (
+    <AppText variant="headline" numberOfLines={lineCount}>
+      {title}
+    </AppText>
   );
+  const titleLine =
+    titleTagCount === 0 ? (
+      titleText
+    ) : (
+      <View style={styles.titleAndTags}>
+        {titleText}
+        {tags.slice(0, titleTagCount).map((tag, index) => (
+          <Tag key={index} {...tag} />
+        ))}
+      </View>
+    );
   // A captioned date is two lines high, so the second line stands beside it.
+  const linesBesideDate = date?.caption ? (
+    <View style={styles.shrink}>
+      {titleLine}
+      {secondLine}
+    </View>
+  ) : (
+    titleLine
+  );
   return (
     <>
-      <View style={isCompact && styles.line}>
-        {date?.caption ? (
-          <View style={styles.shrink}>
-            {titleAndTags}
-            {secondLine}
-          </View>
-        ) : (
-          titleAndTags
-        )}
-        {date && (
+      {date ? (
+        <View style={isCompact && styles.line}>
+          {linesBesideDate}
           <Caption style={isCompact && styles.date}>
             {joinLines(formatRowDate(date, referenceDate), date.caption)}
           </Caption>
-        )}
-      </View>
+        </View>
+      ) : (
+        titleLine
+      )}
       {!date?.caption && secondLine}
       {tagLine && summary}
       {use ? detail : null}

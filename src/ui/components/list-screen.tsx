@@ -12,7 +12,7 @@ import { EmptyState, FailedState, LoadingState, type EmptyStateProps } from './e
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './screen';
 import { Column } from './stacks';
 
-const DEFAULT_INITIAL_ROW_COUNT = 7;
+const DEFAULT_INITIAL_ROW_COUNT = 6;
 // In screen heights. At the top, where the filters are, a tap redraws little more than it shows.
 const INITIAL_WINDOW = { windowSize: 1, maxToRenderPerBatch: 1, onEndReachedThreshold: 0.2 };
 const SCROLLING_WINDOW = { windowSize: 9, onEndReachedThreshold: 2 };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../icons';
-import { sizes, spacing } from '../tokens';
+import { spacing } from '../tokens';
 import { AppText, Caption } from './app-text';
 import { Column } from './stacks';
 import { Touchable } from './touchable';
@@ -21,7 +21,7 @@ export function NavigationRow({ label, caption, onPress }: NavigationRowProps): 
         <AppText variant="control">{label}</AppText>
         {caption !== undefined && <Caption>{caption}</Caption>}
       </Column>
-      <Icon name="next" color="secondary" size={sizes.smallIcon} />
+      <Icon name="next" color="secondary" size="small" />
     </Touchable>
   );
 }

@@ -100,7 +100,7 @@ function useMenuFrame(
 }
 
 function CollapseIcon(): ReactElement {
-  return <Icon name="collapse" size={sizes.smallIcon} />;
+  return <Icon name="collapse" size="small" />;
 }
 
 /** Replaces the library's row, which has no accessibility role and a fixed height. */
@@ -117,7 +117,7 @@ function PickerOption({ label, value: index }: RenderListItemPropsInterface<numb
       style={styles.option}
     >
       <AppText color={isSelected ? 'brand' : 'text'}>{label}</AppText>
-      {isSelected && <Icon name="selected" color="brand" size={sizes.smallIcon} />}
+      {isSelected && <Icon name="selected" color="brand" size="small" />}
     </Touchable>
   );
 }

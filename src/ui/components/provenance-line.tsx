@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '../icons';
 import { useIsLargeText } from '../theme';
-import { sizes, spacing } from '../tokens';
+import { spacing } from '../tokens';
 import { Caption } from './app-text';
 import { Sheet } from './sheet';
 import { Row } from './stacks';
@@ -32,7 +32,7 @@ export function ProvenanceLine({ summary, warning, children }: ProvenanceLinePro
       >
         <Row gap="xs" style={isLargeText ? styles.wrappedSummary : styles.summary}>
           <Caption numberOfLines={isLargeText ? undefined : 1}>{summary}</Caption>
-          <Icon name="info" color="secondary" size={sizes.smallIcon} />
+          <Icon name="info" color="secondary" size="small" />
         </Row>
         {warning ? <Tag label={warning} tone="notice" /> : null}
       </Touchable>

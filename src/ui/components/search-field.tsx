@@ -21,10 +21,11 @@ interface SearchFieldProps {
 export function SearchField(props: SearchFieldProps): ReactNode {
   const isLargeText = useIsLargeText();
   const placeholder = usePlaceholder(props.label);
+  if (!isLargeText) return <SearchInput {...props} placeholder={placeholder} />;
   return (
     <View>
-      {isLargeText && <Caption>{props.label}</Caption>}
-      <SearchInput {...props} placeholder={isLargeText ? 'Search' : placeholder} />
+      <Caption>{props.label}</Caption>
+      <SearchInput {...props} placeholder="Search" />
     </View>
   );
 }
@@ -60,9 +61,7 @@ function SearchInput({
         enterKeyHint="search"
         style={[styles.input, value !== '' && styles.filledInput]}
       />
-      <View style={styles.searchIcon}>
-        <Icon name="search" color="secondary" />
-      </View>
+      <Icon name="search" color="secondary" style={styles.searchIcon} />
       {value !== '' && (
         <View style={styles.clearButton}>
           <IconButton

@@ -16,11 +16,17 @@ export function Column({ gap = 'md', fill, style, ...viewProps }: StackProps): R
 
 export function Row({
   gap = 'sm',
+  fill,
   wrap,
   style,
-  ...stackProps
+  ...viewProps
 }: StackProps & { wrap?: boolean }): ReactNode {
-  return <Column {...stackProps} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
+  return (
+    <View
+      {...viewProps}
+      style={[styles.row, gapStyles[gap], fill && styles.fill, wrap && styles.wrap, style]}
+    />
+  );
 }
 
 const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));

@@ -1,11 +1,11 @@
 import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { Icon, type IconName } from '../icons';
 import { createStyleHook } from '../theme';
-import { radii, sizes, spacing, tones, typography, type Tone } from '../tokens';
-import { AppText } from './app-text';
+import { radii, sizes, spacing, tones, type Tone } from '../tokens';
+import { useTextStyle } from './app-text';
 import { Row } from './stacks';
 
 export interface TagProps {
@@ -20,15 +20,13 @@ export function Tag({
   isLarge,
 }: TagProps & { icon?: IconName; isLarge?: boolean }): ReactNode {
   const toneStyles = useToneStyles();
+  const color = tones[tone].foreground;
+  const textStyle = useTextStyle(isLarge ? 'strongCaption' : 'tag', color);
   return (
-    <AppText
-      variant={isLarge ? 'strongCaption' : 'tag'}
-      color={tones[tone].foreground}
-      style={[styles.tag, isLarge && styles.largeTag, toneStyles[tone]]}
-    >
+    <Text style={[textStyle, styles.tag, isLarge && styles.largeTag, toneStyles[tone]]}>
       {label}
-      {icon && <Icon name={icon} color={tones[tone].foreground} size={typography.tag.fontSize} />}
-    </AppText>
+      {icon && <Icon name={icon} color={color} size="tag" />}
+    </Text>
   );
 }
 

@@ -32,6 +32,9 @@ import { ConditionRow } from './condition-row';
 const COVERAGE =
   'Authorised medicines whose label is for this condition or a narrower one, by the date of the medicine’s own authorisation. The filters must all hold within one indication, and a row shows the badges that its indications share. A medicine or a presentation whose label is not held cannot be listed, and neither can US generics or national EU authorisations.';
 
+// Badges make the rows tall.
+const VISIBLE_ROW_COUNT = 5;
+
 type Entry = { key: string; sectionTitle: string } & (
   { medicine: ConditionMedicine } | { upcomingDate: UpcomingDate }
 );
@@ -70,6 +73,7 @@ export function ConditionContent({
           <UpcomingRow item={entry.upcomingDate} today={today} />
         )
       }
+      initialRowCount={VISIBLE_ROW_COUNT}
       emptyState={{
         icon: 'search',
         message:

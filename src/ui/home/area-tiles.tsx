@@ -24,7 +24,7 @@ export function AreaTiles(): ReactNode {
           onPress={() => router.navigate(`/${route}`)}
           style={[styles.tile, { width }]}
         >
-          <Icon name={icon} color="brand" size={sizes.largeIcon} />
+          <Icon name={icon} color="brand" size="large" />
           <AppText variant="tag" style={styles.title}>
             {title}
           </AppText>

@@ -44,6 +44,7 @@ export function HomeContent({
     results.items.length <= MAX_PRELOADING_RESULT_COUNT &&
     results.items.find(({ type }) => type === 'medicine');
   const firstResult = results.items?.[0];
+  const firstCompany = results.items?.find(({ type }) => type === 'company');
   return (
     <ListScreen
       list={isSearching ? results : { items: [], error: null, retry: results.retry }}
@@ -63,7 +64,7 @@ export function HomeContent({
           <AreaPreloader />
           {likelyMedicine && <MedicinePreloader id={likelyMedicine.id} />}
           {firstResult?.type === 'condition' && <ConditionPreloader name={firstResult.name} />}
-          {firstResult?.type === 'company' && <CompanyPreloader name={firstResult.name} />}
+          {firstCompany && <CompanyPreloader name={firstCompany.name} />}
         </Deferred>
       )}
       {!isSearching && (

@@ -36,7 +36,7 @@ export function DosingTable({ rows }: { rows: TableCell[][] }): ReactNode {
           <AppText variant="tag" color="brand">
             Scroll sideways for all {columnWidths.length} columns
           </AppText>
-          <Icon name="next" color="brand" size={sizes.smallIcon} />
+          <Icon name="next" color="brand" size="small" />
         </Row>
       )}
       <View>

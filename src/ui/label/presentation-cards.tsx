@@ -14,7 +14,7 @@ import { Touchable } from '../components/touchable';
 import { joinDetails, joinLines } from '../formatting';
 import { Icon } from '../icons';
 import { openWebPage } from '../navigation';
-import { sizes, spacing } from '../tokens';
+import { spacing } from '../tokens';
 import { describeTextOrigin } from './label-provenance';
 
 interface SectionProps {
@@ -76,7 +76,7 @@ export function PresentationHeader({
       {listSources(sectionProps, presentations).map(({ caption, url }) => (
         <Touchable key={url} role="link" onPress={() => openWebPage(url)} style={styles.source}>
           <Caption>{caption}</Caption>
-          <Icon name="externalLink" color="brand" size={sizes.smallIcon} />
+          <Icon name="externalLink" color="brand" size="small" />
         </Touchable>
       ))}
     </Column>

@@ -17,7 +17,6 @@ import { TagList } from '../components/tag';
 import { Touchable } from '../components/touchable';
 import { shortenTitle } from '../formatting';
 import { Icon } from '../icons';
-import { sizes } from '../tokens';
 import { WatchActions, WatchNotes } from '../watchlist/watch-controls';
 import { CopyStatus } from './copy-status';
 import { getLiveFacts, listLiveTags, type SearchLink } from './live-facts';
@@ -89,7 +88,7 @@ function SearchFact({ name, label, query }: SearchLink & { name: string }): Reac
       <Caption>{name}</Caption>
       <Row gap="xs">
         <AppText color="brand">{label}</AppText>
-        <Icon name="search" color="brand" size={sizes.smallIcon} />
+        <Icon name="search" color="brand" size="small" />
       </Row>
     </Touchable>
   );

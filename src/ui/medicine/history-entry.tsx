@@ -76,7 +76,7 @@ function EventLink({ event, onPress, children }: EventLinkProps): ReactNode {
         </Caption>
         {event.detail ? <Caption>{event.detail}</Caption> : null}
       </View>
-      <Icon name={onPress ? 'next' : 'externalLink'} color="brand" size={sizes.smallIcon} />
+      <Icon name={onPress ? 'next' : 'externalLink'} color="brand" size="small" />
     </Touchable>
   );
 }

@@ -57,7 +57,7 @@ function RegionCard({ detail, region }: { detail: MedicineDetail; region: Region
             style={styles.titleLink}
           >
             {title}
-            <Icon name="externalLink" color={color} size={sizes.smallIcon} />
+            <Icon name="externalLink" color={color} size="small" />
           </Touchable>
           {listRegionLines(detail, region).map((line) => (
             <Caption key={line} selectable color={color}>

@@ -10,7 +10,7 @@ import { Caption } from '../components/app-text';
 import { Column, Row } from '../components/stacks';
 import { formatShortTimestamp, joinDetails } from '../formatting';
 import { Icon, type IconName } from '../icons';
-import { sizes, type ColorName } from '../tokens';
+import { type ColorName } from '../tokens';
 import { RefreshProgressView } from './refresh-progress-view';
 
 const INTEGRITY_ICONS: Record<IntegrityState, { name: IconName; color: ColorName }> = {
@@ -35,7 +35,7 @@ export function ReleaseStatus({ showsProgress = true }: { showsProgress?: boolea
   return (
     <Column gap="xs" role="status" aria-label="Data status">
       <Row gap="xs">
-        <Icon {...INTEGRITY_ICONS[integrityState]} size={sizes.smallIcon} />
+        <Icon {...INTEGRITY_ICONS[integrityState]} size="small" />
         <Caption>
           {joinDetails(
             release ? `Release ${release.version}` : 'No release',

@@ -33,16 +33,13 @@ export function GroupContent({
   group: MedicineGroup;
   list: CountedListState<GroupMember>;
 }): ReactNode {
-  const { field, name } = group;
-  const title =
-    field === 'company' ? shortenCompanyName(name) : upperFirst(removeBiologicSuffix(name));
+  const { coverage, emptyMessage } = TEXTS[group.field];
   return (
     <ReleaseListScreen
-      title={title}
       countText={
         list.matchCount ? `${formatCount(list.matchCount, 'medicine')}, newest first` : undefined
       }
-      coverage={TEXTS[field].coverage}
+      coverage={coverage}
       sourceIds={['drugs-fda', 'ema-medicines']}
       list={list}
       getKey={({ medicine }) => medicine.id}
@@ -53,11 +50,15 @@ export function GroupContent({
           date={getRowDate(member)}
         />
       )}
-      emptyState={{ icon: 'search', message: TEXTS[field].emptyMessage }}
+      emptyState={{ icon: 'search', message: emptyMessage }}
     >
-      <LongTitle title={title} headerButtonCount={2} />
+      <LongTitle title={getGroupTitle(group)} headerButtonCount={2} />
     </ReleaseListScreen>
   );
+}
+
+export function getGroupTitle({ field, name }: MedicineGroup): string {
+  return field === 'company' ? shortenCompanyName(name) : upperFirst(removeBiologicSuffix(name));
 }
 
 function getRowDate({ medicine: { eu }, region, date }: GroupMember): RowDate | undefined {

@@ -9,17 +9,12 @@ import {
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { useMedicineCache } from '@/hooks/use-medicine';
-import { pageLinkSchema } from '@/models/medicine-page';
-
 import { IconButton } from '../components/button';
-import { createHeaderOptions } from '../components/header-options';
-import { createMedicineHeader } from '../medicine/medicine-header';
 import { goBack } from '../navigation';
 import { useColors } from '../theme';
 import { darkColors, headerTypography, type Colors } from '../tokens';
 import { RenderErrorScreen } from './error-screens';
-import { FIXED_HEADERS } from './fixed-headers';
+import { useRouteHeaders } from './route-headers';
 
 // The system's button is absent on a screen opened by a link, and acts twice on a double tap.
 const BACK_BUTTON = <IconButton label="Back" icon="back" onPress={goBack} />;
@@ -36,27 +31,14 @@ const HEADER_OPTIONS: NativeStackNavigationOptions = {
   ...(Platform.OS === 'web' && WEB_HEADER_OPTIONS),
 };
 
-/** The app's one navigator. A screen without a fixed header passes `title` and `actions` to its frame. */
+/** The app's one navigator. A screen whose header can change passes `title` and `actions` to its frame. */
 export function AppStack(): ReactNode {
   const colors = useColors();
-  const getCachedDetail = useMedicineCache();
-
-  function getHeaderOptions(
-    routeName: string,
-    params: { id?: string } = {},
-  ): NativeStackNavigationOptions | undefined {
-    if (routeName !== 'medicine/[id]' || !params.id) return FIXED_HEADERS[routeName];
-    const { region } = pageLinkSchema.parse(params);
-    return createHeaderOptions(createMedicineHeader(getCachedDetail(params.id)?.medicine, region));
-  }
-
+  const getRouteHeader = useRouteHeaders();
   return (
     <NavigationThemeProvider value={createNavigationTheme(colors)}>
       <Stack
-        screenOptions={({ route }) => ({
-          ...HEADER_OPTIONS,
-          ...getHeaderOptions(route.name, route.params),
-        })}
+        screenOptions={({ route }) => ({ ...HEADER_OPTIONS, ...getRouteHeader(route) })}
         unstable_screenErrorBoundary={RenderErrorScreen}
       />
     </NavigationThemeProvider>

@@ -8,9 +8,6 @@ export const sizes = {
   control: 48,
   chip: 36,
   screenMargin: 16,
-  smallIcon: 16,
-  icon: 20,
-  largeIcon: 22,
   grabberWidth: 36,
   progressBar: 6,
   timelineDot: 10,
@@ -26,6 +23,8 @@ export const sizes = {
   minTwoColumnWidth: 310,
   minColumnWidth: 114,
 } as const;
+
+export const iconSizes = { tag: 12, small: 16, medium: 20, large: 22 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
