@@ -6,7 +6,6 @@ export const sizes = {
   border: 1,
   touchTarget: 44,
   control: 48,
-  chip: 36,
   screenMargin: 16,
   grabberWidth: 36,
   progressBar: 6,
