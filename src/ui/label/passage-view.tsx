@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Badge, Passage } from '@/models/label/passage';
 import { shiftSpan } from '@/models/label/spans';
-import { formatCondition, type StatedIndication } from '@/models/label/stated-indication';
+import { findConditionName, type StatedIndication } from '@/models/label/stated-indication';
 
 import { Caption } from '../components/app-text';
 import { Banner } from '../components/banner';
@@ -69,16 +69,6 @@ export const PassageView = memo(function PassageView({
     </Column>
   );
 });
-
-function findConditionName(
-  { category, label }: Badge,
-  indications: StatedIndication[],
-): string | undefined {
-  if (category !== 'condition') return undefined;
-  return indications
-    .flatMap(({ conditions }) => conditions)
-    .find((condition) => condition.name === label || formatCondition(condition) === label)?.name;
-}
 
 interface BadgeButtonProps {
   badge: Badge;
