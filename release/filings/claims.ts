@@ -23,9 +23,6 @@ const ANNOUNCEMENT_HEADING =
   /^ ?(?:CURRENT REPORT|I(?:tem|TEM) \d\.0\d|(?:Press|News) [Rr]elease$)/m;
 const ANNOUNCEMENT =
   /\btoday (?:announce|report|provide)|\b(?:announce|report)\w+ today\b| (?:Announces|ANNOUNCES|Reports(?! on)|REPORTS) |: ?[A-Z]{2,5}\),? (?:announce|report)/;
-/** A dateline, a quotation or a standard heading shows that an excerpt is of a press release. */
-const RELEASE_PART =
-  /NEWSWIRE|Newswire|BUSINESS WIRE|[A-Z]{4}, .{2,12}, \w+\.? \d+, 20\d\d|," said |\. "(?:We|Our|Th)|Financial Results|(?:Business|Corporate) Highlights|Conference Call|\. About [A-Z]/;
 /** The filer is paid for a medicine that another company may own. */
 const INTEREST =
   /\b(?:receive|entitled|eligible|earn|acquired|purchased).*? (?:royalt|milestone)(?:(?! if )[^,])*/;
@@ -58,8 +55,6 @@ export function weighClaim(document: FilingDocument, medicine: DatedMedicine): C
   const isContested = COMPETITION.test(section);
   const interests = claims.flatMap((text) => INTEREST.exec(text) ?? []).join('; ');
   if (!isContested && document.hasMention(interests, medicine)) return 'strong';
-
-  if (!isContested && document.isExcerpt && RELEASE_PART.test(document.text)) return 'strong';
 
   if (!isOwnAnnouncement(document)) {
     // Slides give titles to competitors' medicines too, so there one title is too little.

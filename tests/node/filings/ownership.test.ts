@@ -89,10 +89,10 @@ describe("in the filer's press release", () => {
   });
 });
 
-test("takes another company's news from an excerpt of a press release", () => {
+test('takes no date of another company from an excerpt of a press release', () => {
   const text =
-    'Aldane announced that the NDA for veltranib has a PDUFA date of March 18, 2027. Second Quarter Financial Results';
-  expect(readDates(`${text} follow.`)).toEqual(['veltranib 2027-03-18']);
+    'Aldane announced that the NDA for veltranib has a PDUFA date of March 18, 2027. Second Quarter Financial Results follow.';
+  expect(readDates(text)).toEqual([]);
 });
 
 test('takes the date of a brand that a report claims throughout, despite a remark on competition', () => {
