@@ -9,7 +9,8 @@ import { collapseWhitespace } from '@/models/text-folding';
 import { selectBadgedConditions } from './indications/badges';
 import { isKind, listMembers, type Kind } from './indications/keywords/keywords';
 import { readStatements, type PassageReading } from './indications/read-passages';
-import { isContext, type Condition } from './indications/statement/conditions';
+import type { Condition } from './indications/statement/conditions';
+import { isContext } from './indications/statement/contexts';
 import type { Statement } from './indications/statement/read-statement';
 
 const PATIENT_KINDS: Kind[] = ['age', 'weight', 'population', 'biomarker'];

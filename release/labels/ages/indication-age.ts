@@ -106,7 +106,10 @@ function uniteAges(words: AgeWord[]): IndicationAge | null {
   );
   const parts = [...freeGroups, ...limits].filter(
     (age, _, others) =>
-      !others.some((other) => other !== age && contains(other, age) && !contains(age, other)),
+      !others.some(
+        (other) =>
+          (isLimit(age) || isLimit(other)) && contains(other, age) && !contains(age, other),
+      ),
   );
   const range = getCoveringRange(parts);
   const isOneRange =

@@ -57,9 +57,14 @@ export function listBadges(statement: Statement): Badge[] {
     return createBadge('condition', each, formatCondition(named));
   });
   if (purpose && isShared) badges.push(createBadge('purpose', purpose, purpose.label));
+  // After "adults and children", a weight may be the children's only.
+  const hasAdultsAndMinors = statement.qualifiers.some(({ label }) => /^Adults(?:,| and| or) /.test(label));
   for (const word of statement.qualifiers) {
     const category = CATEGORY_BY_KIND[word.kind] ?? CATEGORIES.find((each) => each === word.kind);
-    const label = word.kind === 'age' ? statement.age?.label : word.label;
+    const suffix = word.kind === 'weight' && hasAdultsAndMinors ? ' if under 18' : '';
+    const label = word.kind === 'age' ? statement.age?.label : word.label + suffix;
+    // Without its condition, a stage would read as that of a context.
+    if (category === 'stage' && !conditions[0]) continue;
     if (category && label) badges.push(createBadge(category, word, label));
   }
   return uniqBy(badges, ({ label }) => label).sort((one, other) => getRank(one) - getRank(other));

@@ -93,7 +93,7 @@ export const ASSOCIATION_TERMS: Term[] = [
      that may occur with, which may occur with, which may follow, that may follow,
      which may result from, that may result from, arising in, consequent to, characteristic of,
      typical of, attendant upon, that follows, which follows, that accompanies, which accompanies,
-     seen in, as seen in, that occurs with, occurring with, precipitated by, triggered by,
+     seen in, as seen in, a symptom of, that occurs in association with, that occurs with, occurring with, precipitated by, triggered by,
      provoked by, resulting primarily from, temporally related to, as a consequence of`,
   ),
 ];
@@ -181,7 +181,7 @@ export const FILLER_TERMS: Term[] = [
      and weigh, who weigh,
      one, two, three, in order, and bodyweight, and body weight, bodyweight, orally,
      topically, intravenously, gene, cytogenetic abnormality, been, of reproductive potential,
-     of reproductive age, of childbearing potential, detectable`,
+     of reproductive age, of childbearing potential, detectable, all known subtypes of`,
   ),
   // The initial of a genus.
   { label: 'P', synonyms: ['T'], requiredContext: '\\. ?(?:falciparum|vivax|vaginalis)' },

@@ -53,7 +53,8 @@ export const LINE_TERMS: Term[] = [
     requiredContext:
       ' (?:treatment|therapy|chemotherapy|of remission|and (?:remission )?(?:maintenance|consolidation))',
   },
-  { label: 'Consolidation' },
+  { label: 'remission induction', meaning: 'Induction' },
+  { label: 'Consolidation', synonyms: ['remission consolidation'] },
   {
     label: 'Maintenance',
     requiredContext: ',? (?!dialysis)(?:\\w+ )?(?:treatment|therapy|monotherapy|of remission)',

@@ -14,13 +14,12 @@ export const MODIFIER_TERMS: Term[] = [
      insufficiently intractable recalcitrant disabling debilitating incapacitating significant
      marked pronounced profound excessive major minor partial total complete completely partially
      fully highly very mildly minimally moderately severely rapidly evolving potentially
-     aggressive indolent fulminating fulminant invasive disseminated diffuse generalised localised
-     extensive limited multiple single simple complex mixed reversible irreversible compensated
-     decompensated fatal nonfatal lifethreatening nonlifethreatening haematogenous
+     aggressive indolent fulminating fulminant invasive diffuse generalised localised
+     extensive limited multiple single simple complex mixed reversible irreversible fatal nonfatal lifethreatening nonlifethreatening haematogenous
      painful high higher low intermediate poor risk grade well
      differentiated measurable residual resected resistant multidrug responsive sensitive
      dependent elevated increased reduced normal abnormal excess adverse worsening developing
-     integral healed emetogenic repeat select important unexplained imminent differential
+     integral healed emetogenic repeat important unexplained imminent differential
      antineoplastic irresectable thrombolytic profuse impending human cumulative microinvasive
      small discrete mature multicentric subtotal`,
   ),
@@ -31,13 +30,12 @@ export const MODIFIER_TERMS: Term[] = [
     `cytotoxic inflamed verified current repetitive infrequent
      confirmed documented established proven known definite demonstrated diagnosed evident
      manifest overt visible clinical clinically genetically histologically cytologically
-     molecularly endoscopically biopsy clearly medically selected certain specific nonspecific
+     molecularly endoscopically biopsy clearly medically target select selected certain specific nonspecific
      various some most all any such these this additional resultant underlying appropriate
      eligible susceptible miscellaneous common ordinary typical classic classical true
      predominantly deleterious germline somatic biallelic activating sensitising pathogenic
      isolated integral concurrent concomitant immunocompromised induced associated related
-     palpable molecular existing allogenic diagnostically oncogenic
-     pandemic`,
+     palpable molecular existing allogenic diagnostically oncogenic`,
   ),
   // Origin
   defineWords(
@@ -120,7 +118,7 @@ export const RESTRICTOR_TERMS: Term[] = [
   defineTerm(
     'T-cell',
     `bipolar, bipolar I, bipolar II, minimal change, CCR5-tropic, full-thickness,
-     partial-thickness, Gram-negative, Gram-positive, BCG-unresponsive, BCG-refractory,
+     partial-thickness, Gram-negative, Gram-positive, BCG-unresponsive, Bacillus Calmette-Guérin-unresponsive, BCG-refractory,
      radioactive iodine-refractory, germ cell, autoinflammatory,
      androgen independent, paediatric-onset, juvenile-onset`,
   ),
@@ -136,6 +134,6 @@ export const RESTRICTOR_TERMS: Term[] = [
      extrapulmonary prosthetic valve tonic clonic progressing multinodular involutional
      polymicrobial manic infiltrative conductive extravascular gastroduodenal polyarthritic
      obstructing neuronopathic hypocitraturic conscious isotonic hyperosmolar oliguric
-     macronodular micronodular myeloblastic promyelocytic erythroid`,
+     macronodular micronodular myeloblastic promyelocytic erythroid compensated decompensated disseminated pandemic`,
   ),
 ];

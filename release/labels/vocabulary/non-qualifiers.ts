@@ -23,6 +23,8 @@ export const NON_QUALIFIER_TERMS: Term[] = [
   },
   { label: 'Inhibitor treatment-naive' },
   { label: 'Refractory anaemia' },
+  { label: 'Advanced illness' },
+  { label: 'Product for maintenance treatment' },
   { label: 'Relapsed or progressed' },
   { label: 'No more than two prior', synonyms: ['no more than 2 prior'] },
   {

@@ -11,9 +11,11 @@ export const PERSON_TERMS: Term[] = [
 
 /** Nouns that stand for the condition which they belong to: "attacks of gout", "gout attacks". */
 export const INSTANCE_TERMS: Term[] = [
+  { label: 'attacks' },
+  { label: 'recurrence' },
   defineTerm(
     'episodes',
-    `attacks, recurrence, forms, cases, types, subtype, stages, phase, period, grades, frequency, rate,
+    `forms, cases, types, subtype, stages, phase, period, grades, frequency, rate,
      incidence, occurrence, onset, development, precipitation, number, evidence, appearance,
      formation, re-infection, reactivation, transmission, acquisition, virus, infestation, events,
      reactions, procedures, examinations, elevations, levels, diagnosis, techniques,
@@ -23,15 +25,20 @@ export const INSTANCE_TERMS: Term[] = [
 
 /** As instances, except that to prevent these is not to prevent the condition. */
 export const SYMPTOM_NOUN_TERMS: Term[] = [
+  { label: 'exacerbations' },
+  { label: 'flares' },
   defineTerm(
     'symptoms',
-    `signs, signs and symptoms, symptom complex, manifestations, exacerbations, flares, crises,
+    `signs, signs and symptoms, symptom complex, manifestations, crises,
      relapses, remission, progression, severity, duration, clinical response, physical function,
      structural damage, disease activity, lesions, papules, pustules, discomfort, obsessions,
-     compulsions, obsessions and compulsions, binge eating,
+     compulsions, obsessions and compulsions, nasal symptoms, nasal and non-nasal symptoms, cutaneous lesions, binge eating,
      degree`,
   ),
 ];
+
+/** The instances and symptoms that a badge quotes after a name: `Migraine attacks`. */
+export const EVENT_NAMES = ['attacks', 'recurrence', 'exacerbations', 'flares'];
 
 /** Nouns for an illness that they do not name. */
 export const DISEASE_TERMS: Term[] = [
@@ -50,7 +57,7 @@ export const THERAPY_TERMS: Term[] = [
      supplement, supplementation, indications, situations, settings, programme, chemotherapy,
      antidote, analgesic, anticonvulsant, bronchodilator, disease-modifying, initiation, course,
      standard of care, weeks, diet, physical activity, method,
-     initial therapy, testosterone replacement, androgen replacement, stimulant, expectorant,
+     initial therapy, inotropic support, conjunction, to be used, replacement therapy, testosterone replacement, androgen replacement, stimulant, expectorant,
      antitussive, decongestant, antiemetic, antispasmodic, laxative, mucolytic`,
   ),
 ];
@@ -59,16 +66,22 @@ export const THERAPY_TERMS: Term[] = [
  * What a medicine changes when it treats the condition of the key, or a narrower one. "To improve
  * glycaemic control in type 2 diabetes" therefore treats the diabetes.
  */
-export const MEASURE_TERMS: Term[] = defineMeanings({
+const MEASURES = {
   'Diabetes mellitus': 'glycaemic control, blood glucose, blood sugar',
   Dyslipidaemia:
     'cholesterol, LDL-C, total-C, triglycerides, TG, lipid levels, low-density lipoprotein',
   'Weight management': 'excess body weight, weight reduction, weight loss',
   'Chronic obstructive pulmonary disease': 'airflow obstruction',
   Hypertension: 'blood pressure, arterial pressure',
-  Phenylketonuria: 'phenylalanine, Phe',
-  'Excessive daytime sleepiness': 'wakefulness, alertness',
-  'Pulmonary hypertension': 'exercise ability, exercise capacity, clinical worsening',
+  Hyperphenylalaninaemia: 'phenylalanine, blood phenylalanine, Phe',
+  Neutropenia: 'neutrophil counts',
+  Anaemia: 'haemoglobin concentration, haemoglobin levels',
+  Periodontitis: 'pocket depth',
+  'Alcohol dependence': 'abstinence from alcohol, alcohol consumption',
+  'Metabolic acidosis': 'plasma pH',
+  'Excessive sleepiness': 'wakefulness, alertness',
+  'Pulmonary hypertension':
+    'exercise ability, exercise capacity, walk distance, clinical worsening',
   Osteoporosis: 'bone mass, bone density, bone mineral density',
   Achondroplasia: 'linear growth, growth velocity',
   'Kidney disease':
@@ -76,4 +89,13 @@ export const MEASURE_TERMS: Term[] = defineMeanings({
   'Interstitial lung disease': 'pulmonary function, lung function',
   'Dry eye disease': 'tear production, tear secretion',
   Angina: 'exercise tolerance, exercise time',
-});
+};
+
+export const MEASURE_TERMS: Term[] = [
+  {
+    ...defineTerm('blood pressure', 'mean arterial blood pressure, mean arterial pressure'),
+    meaning: 'Hypotension',
+    requiredContext: '(?<=(?:increas|rais)\\w+ (?:\\w+ ){1,3}pressure)',
+  },
+  ...defineMeanings(MEASURES),
+];

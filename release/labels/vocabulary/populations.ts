@@ -9,4 +9,5 @@ export const POPULATION_TERMS: Term[] = [
   { label: 'Women', synonyms: ['woman'] },
   { label: 'Men' },
   { label: 'Pregnant women', synonyms: ['pregnant individuals'] },
+  { label: 'pregnancy', meaning: 'In pregnancy', requiredContext: '(?<=\\bin pregnancy)' },
 ];

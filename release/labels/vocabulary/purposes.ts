@@ -22,8 +22,15 @@ const NAMED_EFFECTS = {
     delay the progression, delay progression`,
 };
 
-/** Conditions that a medicine brings about, unless its label names another purpose. */
-export const INDUCED_NAMES = ['Amnesia', 'Cycloplegia', 'Miosis', 'Mydriasis'];
+/** The purposes that names imply, unless the label gives another. */
+export const PURPOSE_BY_NAME: Partial<Record<string, string>> = {
+  Amnesia: 'Induction',
+  'Controlled hypotension': 'Induction',
+  Cycloplegia: 'Induction',
+  Miosis: 'Induction',
+  Mydriasis: 'Induction',
+  'Post-exposure inhalational anthrax': 'Prevention',
+};
 
 /** A medicine of these classes does not treat the disease of its patients. */
 export const NON_TREATING_CLASS_PATTERN =
@@ -37,9 +44,13 @@ export function isTreatment(purpose?: { label: string }): boolean {
   return !purpose || UNBADGED_PURPOSES.includes(purpose.label) || isNamedEffect(purpose);
 }
 
+const INDUCED_STATE = ' (?:\\w+ ){0,2}(?:mydriasis|miosis|controlled hypotension)';
 const PREVENTION = '(?:prophylaxis|prevention)';
 
 export const PURPOSE_TERMS: Term[] = [
+  { ...defineTerm('Maintenance', 'maintain, maintaining'), requiredContext: INDUCED_STATE },
+  // Nothing prevents a disease that the patients were born with.
+  { label: 'Prophylactic treatment', requiredContext: ' of (?:congenital|hereditary|inherited)' },
   {
     label: 'reduction',
     synonyms: ['reduce', 'reducing', 'decrease'],
@@ -58,15 +69,14 @@ export const PURPOSE_TERMS: Term[] = [
      combat, restore, sustain, sustaining, promote, shorten, maintenance, repair, close, closure,
      dissolution, enhance, increase, ameliorate, stabilisation, prolongation,
      conversion, mobilisation, increasing, interrupt, terminate, termination,
-     conversion to sinus rhythm, detoxification treatment`,
+     conversion to sinus rhythm, detoxification treatment, initiate treatment, raise, retreatment, extend life`,
   ),
   defineTerm(MANAGEMENT, 'manage, managing, symptomatic treatment, supportive treatment'),
   defineTerm(
     'Prevention',
     `prophylaxis, chemoprophylaxis, thromboprophylaxis, prophylactic, prophylactically,
      prophylactic treatment, prophylactic management, preventive, preventive treatment,
-     preventative treatment, prevent, prevents, preventing, protection, protect, avoid,
-     delay the onset`,
+     preventative treatment, prevent, prevents, preventing, protection, protect, avoid`,
   ),
   defineTerm(
     'Risk reduction',
@@ -75,8 +85,7 @@ export const PURPOSE_TERMS: Term[] = [
      reduction in risk, reduction of risk, reduce the combined risk, reduce the incidence,
      reducing the incidence, decrease the incidence, reduction in the incidence,
      reduction of the incidence, reduce the rate, decrease the rate, reduction in the occurrence,
-     reduce recurrence, reduce the recurrence, decrease the recurrence,
-     decreasing the risk, decreases the risk,
+      decreasing the risk, decreases the risk,
      lowering the risk, decreasing the incidence, minimise the risk`,
   ),
   {
@@ -98,6 +107,13 @@ export const PURPOSE_TERMS: Term[] = [
   { label: 'enhancing', meaning: TREATMENT, requiredContext: '(?<=(?:in|for) enhancing)' },
   ...defineMeanings(NAMED_EFFECTS),
   { label: 'Radical cure' },
+  defineTerm(
+    'Recurrence reduction',
+    'reduce recurrence, reduce the recurrence, decrease the recurrence',
+  ),
+  defineTerm('Prevention or suppression', 'prophylactic or suppressive treatment'),
+  defineTerm('Perioperative management', 'peri-operative management'),
+  defineTerm('Delay of onset', 'delay the onset'),
   defineTerm('Reduction of transmission', 'reduce transmission, reduce the transmission'),
   // These presuppose the diagnosis.
   defineTerm('Localisation', 'localise, localising'),
@@ -107,7 +123,7 @@ export const PURPOSE_TERMS: Term[] = [
   {
     ...defineTerm(
       'Diagnosis',
-      `diagnose, diagnosing, diagnostic, detection, detect, detecting, visualisation, visualise,
+      `establishing the diagnosis, diagnose, diagnosing, diagnostic, detection, detect, detecting, visualisation, visualise,
      evaluation, evaluate, evaluating, assessment, assess, screening, testing, identification,
      identify, imaging`,
     ),

@@ -12,6 +12,15 @@ const EITHER_REGIMEN_TERM: Term = {
   ],
 };
 
+/** Partners that are no medicines, by their badge. */
+const OTHER_PARTNERS = {
+  'Adjunct to diet': 'diet|nutrition|in a regiment? of weight',
+  'With other tests':
+    'diagnostic|tests|biopsy|(?:in|for) (?:\\w+ )?(?:evaluation|diagnosis|visuali|identif|locali|detect)',
+  'With other measures':
+    'safer|measures|fluid intake|light|physical|rest\\b|counsel|percutaneous|scaling',
+};
+
 export const REGIMEN_TERMS: Term[] = [
   { label: 'Monotherapy', synonyms: ['mono-therapy', 'single agent'] },
   {
@@ -20,6 +29,13 @@ export const REGIMEN_TERMS: Term[] = [
     requiredContext: '(?<=(?:or|used|given|indicated|,) alone)',
   },
   EITHER_REGIMEN_TERM,
+  { label: 'Conversion to monotherapy' },
+  ...Object.entries(OTHER_PARTNERS).map(([meaning, partner]) => ({
+    label: 'in combination',
+    synonyms: ['adjunct', 'adjunctive', 'adjunctively', 'concomitantly'],
+    meaning,
+    requiredContext: `(?: (?!in\\b|for\\b|and\\b|of\\b)[\\w-]+){0,5} (?:${partner})`,
+  })),
   {
     label: 'In combination',
     synonyms: [

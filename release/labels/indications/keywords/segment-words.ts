@@ -25,7 +25,7 @@ function addBracket(words: Keyword[], content: Keyword[]): void {
 }
 
 /** The subject names the product and its class. Only a regimen or a fronted phrase there counts. */
-function removeSubject(words: Keyword[], verb: Span): Keyword[] {
+function splitSubject(words: Keyword[], verb: Span): Pick<Segment, 'subject' | 'words'> {
   const subject = words.filter(({ end }) => end <= verb.start);
   const end = subject.findLastIndex(({ kind, label }) => label === ',' || kind === 'exclusion');
   const start = subject.findIndex(({ kind }) => kind === 'regimen');
@@ -34,7 +34,8 @@ function removeSubject(words: Keyword[], verb: Span): Keyword[] {
     ? subject.slice(0, end + 1)
     : regimen;
   const predicate = words.filter(({ start }) => start >= verb.end);
-  return [...fronted, createKeyword('item', verb), ...predicate];
+  const rest = subject.filter((word) => !fronted.includes(word));
+  return { subject: rest, words: [...fronted, createKeyword('item', verb), ...predicate] };
 }
 
 /** The conjunction that a slash stands for, or a capital which is all that remains of a bullet. */
@@ -48,7 +49,7 @@ function inferConjunction(text: string, { kind, start }: Keyword, last?: Keyword
 }
 
 /** Each exclusion becomes one word, so that no later step can take a term from it. */
-function listSegmentWords(text: string, segment: Segment, keywords: Keyword[]): Keyword[] {
+function setSegmentWords(text: string, segment: Segment, keywords: Keyword[]): void {
   const words: Keyword[] = [];
   const bracketed: Keyword[] = [];
   const clauseStart = segment.end - segment.clause.length;
@@ -66,7 +67,7 @@ function listSegmentWords(text: string, segment: Segment, keywords: Keyword[]): 
     readEnd = word.end;
   }
   if (bracketed.length > 0) addBracket(words, bracketed);
-  return segment.verb ? removeSubject(words, segment.verb) : words;
+  Object.assign(segment, segment.verb ? splitSubject(words, segment.verb) : { words });
 }
 
 /** Sets `words` of the uses and headings. Other segments are blanked, so no badge can come from them. */
@@ -74,5 +75,5 @@ export function assignWords(text: string, segments: Segment[]): void {
   const readable = segments.filter(({ isUse, role }) => isUse || role === 'heading');
   const blanked = readable.reduce((kept, each) => kept.padEnd(each.start) + each.text, '');
   const keywords = splitKeywords(blanked);
-  for (const segment of readable) segment.words = listSegmentWords(text, segment, keywords);
+  for (const segment of readable) setSegmentWords(text, segment, keywords);
 }

@@ -1,12 +1,14 @@
 import upperFirst from 'lodash/upperFirst';
 
+import { matchFrom } from '../../text/patterns';
 import type { Span } from '../../text/spans';
-import { BACTERIA_PATTERN, isBroad, isSymptom } from '../../vocabulary/conditions/broad-names';
+import { BACTERIA_PATTERN, isBroad } from '../../vocabulary/conditions/broad-names';
 import { areRelated, isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
 import { startsWithCause } from '../../vocabulary/modifiers';
-import { INDUCED_NAMES, isNamedEffect, isTreatment } from '../../vocabulary/purposes';
+import { EVENT_NAMES } from '../../vocabulary/nouns';
+import { isNamedEffect, isTreatment, PURPOSE_BY_NAME } from '../../vocabulary/purposes';
 import { toRunningText } from '../../vocabulary/running-text';
-import { createKeyword, joinKeywords, type Keyword, type Kind } from '../keywords/keywords';
+import { createKeyword, type Keyword, type Kind } from '../keywords/keywords';
 import type { Phrase } from './phrases';
 
 export interface Condition extends Span {
@@ -20,13 +22,31 @@ export interface Condition extends Span {
   isListed: boolean;
 }
 
+const LIMIT_PATTERN =
+  /(?: ?\(\w+\))?,?\s+(?:when (?:used|complicated)|that,? in the|that include|whose predominant|resistant to)/y;
 const CAVEAT = ', in certain cases';
 
+/** " attacks" for "attacks of gout" and "gout attacks", which are not the whole disease. */
+function findEvent(text: string, { words, link, governor, parallel, isTreated, next }: Phrase): string {
+  if (!isTreated && link !== 'setting') return '';
+  const isAspect = link === 'of' && governor.role === 'aspect' && !(parallel ?? governor.parallel);
+  const event = words
+    .concat(isAspect ? governor.words : [])
+    .find(({ label }) => EVENT_NAMES.includes(label));
+  const isSite = next?.link === 'of' && next.head === 'restrictor' && !next.conjunction && !next.next?.conjunction;
+  const site = isSite && text.slice(next.connective?.start, next.words.at(-1)?.end).replace(/\s+/g, ' ').toLowerCase();
+  return event || (site && /^[a-z ]+$/.test(site)) ? ` ${event?.label ?? site}` : '';
+}
+
 /** `name` after the text's own adjectives of `kinds`, unless they hold a choice or an aside. */
-function quoteName(text: string, phrase: Phrase, name: Keyword, kinds: Kind[]): Keyword {
+export function quoteName(text: string, phrase: Phrase, name: Keyword, kinds: Kind[]): Keyword {
   const { start } = phrase.words.find((word) => word === name || kinds.includes(word.kind)) ?? name;
   const { end } = phrase.words.findLast(({ kind }) => kind === 'condition') ?? name;
-  const bare = createKeyword('context', { start: name.start, end }, toRunningText(name.label));
+  const bare = createKeyword(
+    'context',
+    { start: name.start, end },
+    toRunningText(name.label) + findEvent(text, phrase),
+  );
   const hasChoice = phrase.words.some(({ kind, label }) => kind === 'conjunction' && label !== ',');
   const endsChoice = phrase.conjunction === 'or' && !phrase.parallel?.condition;
   if (start === name.start || hasChoice || endsChoice || phrase.holds('biomarker')) return bare;
@@ -57,6 +77,21 @@ function showsLimit({ kind, label }: Keyword, name: string): boolean {
   return label.startsWith(name) || /^(?:In|After|Before|During|With) (?!or )/.test(label);
 }
 
+/** True when the next words limit any name to a cause or a kind of case. */
+function hasLimit(text: string, { next, condition, words }: Phrase): boolean {
+  if (!next || next.conjunction || next.startsItem) return false;
+  const isComplication =
+    next.link === 'with' && next.role === 'unread' && next.holds('restrictor', 'unknown');
+  if (isComplication) return !isNarrower(condition?.label ?? '', 'Cancer');
+  return (
+    (next.hasLink('cause', 'association') &&
+      !isInfection(condition?.label) &&
+      (!!next.condition ||
+        !BACTERIA_PATTERN.test(text.slice(words[0]?.start, next.words.at(-1)?.end + 60)))) ||
+    !!matchFrom(LIMIT_PATTERN, text, words.at(-1)?.end ?? 0)
+  );
+}
+
 /** A broad name reads as its commonest form, so it stands alone only if no limit can have been lost. */
 function guardBroadName(label: string, text: string, object: Phrase, phrases: Phrase[]): string {
   const { condition, link, next } = object;
@@ -67,13 +102,15 @@ function guardBroadName(label: string, text: string, object: Phrase, phrases: Ph
   const isSite = isInfection(name) && name !== 'Bacterial infections' && link !== 'example';
   if (isSite && BACTERIA_PATTERN.test(wording)) return label;
   if (object.holds('restrictor') && upperFirst(label) === name) return label + CAVEAT;
-  return phrases.some((phrase) => mayLimit(phrase, object, name)) ? label + CAVEAT : label;
+  return phrases.some((phrase) => (phrase !== object || !/ of /.test(label.slice(name.length))) && mayLimit(phrase, object, name)) ? label + CAVEAT : label;
 }
 
 /** "To reduce bleeding" has a purpose of its own. "To reduce the symptoms of gout" treats the gout. */
 function findShownPurpose({ purpose, head, governor, condition }: Phrase): Keyword | undefined {
-  if (!purpose && condition && INDUCED_NAMES.includes(condition.label))
-    return createKeyword('purpose', condition, 'Induction');
+  const implied = PURPOSE_BY_NAME[condition?.label ?? ''];
+  if (!purpose && condition && implied) return createKeyword('purpose', condition, implied);
+  // An imaging method is not itself diagnosed.
+  if (condition && areRelated(condition.label, 'Diagnostic imaging')) return undefined;
   const followsAim = (governor.parallel ?? governor).role === 'aim' || governor.head === 'instance';
   const isDirect = followsAim && head === 'condition';
   return !isTreatment(purpose) || (isDirect && isNamedEffect(purpose)) ? purpose : undefined;
@@ -87,10 +124,13 @@ export function listConditions(text: string, phrases: Phrase[], shown: Keyword[]
     const name = condition?.label;
     if (name) {
       const { start, end, label: quoted } = quoteName(text, phrase, condition, ['restrictor']);
-      const isExplained = next?.role !== 'unread' && shown.some((each) => showsLimit(each, name));
+      const isExplained =
+        next?.role !== 'unread' &&
+        (!!next?.condition || !next?.hasLink('cause', 'association')) &&
+        shown.some((each) => showsLimit(each, name));
       // The words after "A or B" cannot limit A alone.
       const sharesCaveat = conjunction === 'or' && conditions.at(-1)?.label.endsWith(CAVEAT);
-      const isOpen = (isBroad(name) || sharesCaveat) && !isExplained;
+      const isOpen = (isBroad(name) || sharesCaveat || hasLimit(text, phrase)) && !isExplained;
       const label = upperFirst(isOpen ? guardBroadName(quoted, text, phrase, phrases) : quoted);
       const isListed = link === 'example' || !!(parallel ?? governor.parallel);
       conditions.push({ start, end, name, label, purpose, isListed });
@@ -104,44 +144,4 @@ export function listConditions(text: string, phrases: Phrase[], shown: Keyword[]
     }
   }
   return conditions;
-}
-
-/** True when the condition of `phrase` is a cause, a setting or another disease of the patients. */
-export function isContext(phrase: Phrase): phrase is Phrase & { condition: Keyword } {
-  return !!phrase.condition && !phrase.isTreated && phrase.hasRole('context', 'patients');
-}
-
-function findPrefix({ connective, link, governor }: Phrase): string {
-  if (link === 'of' && governor.role === 'aspect') return findPrefix(governor);
-  if (connective?.kind === 'setting') return connective.label;
-  return link === 'with' && governor.isTreated ? 'With' : 'In';
-}
-
-/** A context that may hold for only one of several uses names it: "Hypercalcaemia in". */
-function findOpening(phrase: Phrase, isSure: boolean): string | null {
-  const { condition, parallel, isTreated } = phrase.governor;
-  if (isSure && !parallel?.isTreated) return findPrefix(phrase);
-  if (isSure && isSymptom(condition) && isSymptom(parallel?.condition)) return findPrefix(phrase);
-  // In "gout or gout due to X", the context is an option.
-  const isOption = condition?.label === parallel?.condition?.label || !!phrase.parallel;
-  return isTreated && !isOption ? `${condition?.label} ${findPrefix(phrase).toLowerCase()}` : null;
-}
-
-/** One badge for a `list` of contexts, or none if it cannot name every member. */
-export function readContexts(text: string, list: Phrase[], isSure: boolean): Keyword[] {
-  // A closing "or other conditions" is quoted, and a closing adjective is no member.
-  const last = list.at(-1);
-  const isOpen = !last?.condition && last?.words[0]?.label === 'other';
-  const members = isOpen || last?.head === 'modifier' ? list.slice(0, -1) : list;
-  const [first, ...others] = members;
-  if (!first || !members.every(isContext) || others.at(-1)?.conjunction === ',') return [];
-  if (members.some((each) => findPrefix(each) !== findPrefix(first))) return [];
-  const opening = findOpening(first, isSure);
-  // It is unclear where the list after "with or without" ends.
-  if (!opening || (opening.endsWith('without') && list.length > 1)) return [];
-  const context = members
-    .map((each) => quoteName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
-    .reduce((names, name, index) => joinKeywords(names, members[index]?.conjunction || ',', name));
-  const label = `${opening} ${context.label}${isOpen ? ' or other conditions' : ''}`;
-  return [createKeyword('context', context, label)];
 }

@@ -63,6 +63,7 @@ const RULES_BEFORE_OBJECT: Rule[] = [
   ['object', ['partner'], ['for', 'in'], ILLNESS],
   ['object', ['patients', 'criterion'], ['with', 'clause', 'of', 'for', 'to', 'none'], ILLNESS],
   ['object', ['patients'], ['with'], UNNAMED],
+  ['object', ['context'], ['clause'], ['condition']],
   ['object', ['manner'], ['for'], UNNAMED],
   ...RULES,
 ];

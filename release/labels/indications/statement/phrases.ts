@@ -82,13 +82,16 @@ function findHead(phrase: Phrase, hasCause: boolean): Kind {
   const mayBeName = phrase.startsItem && phrase.holds('restrictor') && phrase.holds('unknown');
   if (PERSON.includes(kind) && !mayBeVerb && (!mayBeName || kind === 'weight')) return 'person';
   // Two items have run together: "gout | treatment of", "in adults | acne".
-  const opensUse = kind === 'purpose' && next?.link === 'of' && label !== 'Diagnosis';
+  const hasObject = next?.conjunction ? next.words[0]?.kind === kind : next?.link === 'of';
+  const opensUse = kind === 'purpose' && hasObject && label !== 'Diagnosis';
   if (condition && (opensUse || (link === 'in' && phrase.holds('age')))) return 'unknown';
   const isRestricted = phrase.holds('restrictor');
   if (condition && NOUN.includes(kind)) {
     // "Ureteral cancer" and "infections due to cocci" are not all cancer or all infections.
     const isNarrowed = isRestricted || kind === 'therapy' || next?.hasLink(...NARROWING_LINKS);
-    const isVague = (isNarrowed || hasCause || phrase.opensClause) && isGeneral(condition.label);
+    const isVague =
+      (isNarrowed || hasCause || phrase.opensClause || (conjunction === 'or' && !words[1])) &&
+      isGeneral(condition.label);
     return isVague || phrase.holds('announcement') ? 'disease' : 'condition';
   }
   if (phrase.holds('unknown', 'condition')) return 'unknown';

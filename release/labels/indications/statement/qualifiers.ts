@@ -1,7 +1,7 @@
 // A badge reads as a requirement, so one side of a choice is never shown alone.
 import { isTreatment } from '../../vocabulary/purposes';
 import { isKind, joinKeywords, listMembers, type Keyword, type Kind } from '../keywords/keywords';
-import { readContexts } from './conditions';
+import { readContexts } from './contexts';
 import { PERSON, QUALIFIERS_BY_ROLE } from './grammar';
 import type { Phrase } from './phrases';
 
@@ -19,7 +19,7 @@ function joinAlternatives(words: Keyword[]): Keyword[] {
   if (!left || !conjunction || !right) return words;
   const families = [COURSE, UNBADGED, [left.kind]];
   if (!families.some((kinds) => isKind(left, kinds) && isKind(right, kinds))) return [];
-  let list = joinKeywords(left, conjunction.label, right);
+  let list = joinKeywords(left, /phase/.test(left.label) ? 'or' : conjunction.label, right);
   const before = words.slice(0, index - 1);
   for (let last = before.at(-1); last; last = before.at(-1)) {
     const member = last.label === ',' ? before.at(-2) : last;
@@ -60,6 +60,8 @@ function mayOpenUse(phrase: Phrase, isRunOn: boolean): boolean {
 /** The index from which the choice at `phrase` leaves it unsure whom the qualifiers describe. */
 function findUnsureIndex(phrase: Phrase, itemIndex: number): number {
   const { parallel, index, role, link, isBare, condition, governor } = phrase;
+  if (phrase.conjunction === ';' && role !== 'object' && itemIndex > 0 && phrase.head !== 'unknown')
+    return itemIndex;
   if (!parallel) return condition && link === 'none' ? governor.index : itemIndex;
   const isDistant = parallel.index < index - 1 || (!isBare && parallel.role !== role);
   if (isDistant) return (parallel.parallel ?? parallel).index;
@@ -98,8 +100,10 @@ function listOwnQualifiers(phrase: Phrase): Keyword[] {
   const isOfDisease = link === 'history' || (role === 'object' && phrase.holds('stage'));
   if (isOfDisease && !isTreatment(purpose)) return [];
   if (connective && link === 'history' && governor.link !== 'example') return [connective];
-  // What follows the last of several conditions may fit the last only.
-  const followsList = role === 'criterion' && governor.parallel?.isTreated;
+  // What follows a context, or the last of several conditions, may fit that one only.
+  const followsList =
+    role === 'criterion' &&
+    (governor.parallel?.isTreated || (head === 'stage' && governor.role === 'context'));
   // The exclusion in "stage III where surgery is not possible, or metastatic" hides an alternative.
   const isCase = head === 'stage' && next?.connective?.label === 'when';
   const kinds = QUALIFIERS_BY_ROLE[role];
@@ -117,10 +121,9 @@ function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
   const { condition, parallel, conjunction } = phrase;
   const right = listOwnQualifiers(phrase);
   const isPair = condition?.label === parallel?.condition?.label && !left[1] && !right[1];
-  // The weight of one group in "adults and children" may be theirs only, so it names them.
-  const { words } = parallel?.holds('weight') && phrase.holds('age') ? parallel : phrase;
-  const [group, weight] = ['age', 'weight'].map((kind) => words.find((word) => word.kind === kind));
-  const shared = group && weight ? [joinKeywords({ ...group, kind: 'weight' }, '', weight)] : [];
+  // A weight after the last age group counts, unless an earlier one has a limit of its own.
+  const hasLimit = left.flatMap(listMembers).some(({ ageLimit }) => ageLimit);
+  const shared = right.filter(({ kind }) => kind === 'weight' && phrase.holds('age') && !hasLimit);
   for (const first of left) {
     const key = isPair || isKind(first, ['age', 'population']) ? 'kind' : 'label';
     const second = right.find((word) => word[key] === first[key]);
@@ -155,9 +158,7 @@ export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean
   const qualifiers: Keyword[] = [];
   for (const list of lists) {
     const isSure = list[0].index < sureCount && list[0].role !== 'digression';
-    const name = list[0].condition?.label;
-    const isRestated = phrases.some((each) => each.isTreated && each.condition?.label === name);
-    if (name && !isRestated) qualifiers.push(...readContexts(text, list, isSure));
+    if (list[0].condition) qualifiers.push(...readContexts(text, list, phrases, isSure));
     if (isSure) qualifiers.push(...list.slice(1).reduce(addMember, listOwnQualifiers(list[0])));
   }
   const shownLabels = qualifiers.flatMap(listMembers).map(({ label }) => label);

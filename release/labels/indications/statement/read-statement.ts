@@ -38,9 +38,10 @@ const isOtherAim = (word: Keyword): boolean => word.kind === 'purpose' && !isTre
 
 /** "Treatment of A and prevention of B", a second "is indicated", or two uses with their patients. */
 function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
-  const leadIns = phrases.filter(({ role, link, head, words }) => {
+  const leadIns = phrases.filter(({ role, link, head, words, conjunction }) => {
     const purpose = words.findLast(({ kind }) => kind === 'purpose');
-    const mayOpenUse = role === 'aim' || head === 'unknown' || link === 'none';
+    const mayOpenUse =
+      role === 'aim' || head === 'unknown' || link === 'none' || conjunction === 'and';
     return purpose && mayOpenUse && matchFrom(LEAD_IN_PATTERN, text, purpose.end);
   });
   // An item may repeat the purpose of its stem. An unread one is an item that lost its bullet.
@@ -60,7 +61,7 @@ function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
 }
 
 /** Reads stems and items as one sentence. Items without a conjunction take that of their list. */
-function readSegments(text: string, segments: Segment[], heading?: Segment): Statement {
+function readSegments(text: string, segments: Segment[], titleWords: Keyword[] = []): Statement {
   const conjunction = segments.some((each) => each.text.endsWith(' and')) ? 'and' : 'or';
   const words = flatMap(segments, (segment, index) => {
     const kind = index === 0 || segments[index - 1]?.isStem ? 'item' : 'conjunction';
@@ -68,7 +69,7 @@ function readSegments(text: string, segments: Segment[], heading?: Segment): Sta
   });
   const phrases = words.length > MAX_WORD_COUNT ? [] : splitPhrases(words);
   const isOtherClass = NON_TREATING_CLASS_PATTERN.test(segments[0]?.clause ?? '');
-  assignRoles(phrases, isOtherClass || !!heading?.words.some(isOtherAim));
+  assignRoles(phrases, isOtherClass || titleWords.some(isOtherAim));
   const isMultiple = statesSeveralUses(text, phrases);
   const isRunOn = segments.slice(1).some(({ bullet, startsLine }) => !bullet && !startsLine);
   const qualifiers = isMultiple ? [] : listQualifiers(text, phrases, isRunOn);
@@ -89,7 +90,11 @@ function leavesNameOpen(phrase: Phrase, { words }: Segment): boolean {
   const { role, head, governor, purpose } = phrase;
   if (role === 'partner' || (role === 'context' && !purpose && words.some(isOtherAim))) return true;
   const mayBeName = head === 'unknown' && governor.awaitsObject && governor.role !== 'patients';
-  return isTreatment(purpose) && !mayBeName && (head === 'disease' || !phrase.holds('condition'));
+  return (
+    isTreatment(purpose) &&
+    !mayBeName &&
+    !phrase.holds(head === 'disease' ? 'restrictor' : 'condition')
+  );
 }
 
 /** A heading may cover several indications, so it supplies only what `statement` leaves unsaid. */
@@ -125,14 +130,27 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   if (!first || !uses[0]) return null;
   const titles = chain.slice(0, firstIndex);
   const heading = titles.at(-1) ?? first.headings.at(-1);
-  const statement = readSegments(text, chain.slice(firstIndex), heading);
+  const statement = readSegments(
+    text,
+    chain.slice(firstIndex),
+    first.subject.concat(heading?.words ?? []),
+  );
   if (!first.verb && !opensWithUse(statement.phrases)) return null;
   const { conditions, qualifiers, phrases } = statement;
+  // An earlier use that runs into the sentence may have other qualifiers.
+  const earlier = titles.filter((each) => uses.includes(each)).flatMap(({ words }) => words);
+  const kinds = earlier.concat(first.subject).map(({ kind }) => kind);
+  // So may a list that runs into the next list's stem.
+  const isFused = chain.some(
+    ({ isStem, verb, words }) =>
+      isStem && !verb && words.filter(({ label }) => label === ';').length > 1,
+  );
+  if (isFused || (kinds.includes('purpose') && kinds.includes('person'))) qualifiers.length = 0;
   // An item with a subject of its own, known or not, takes no condition from an earlier passage.
   const { start } = uses[0];
   const own = phrases.filter(({ words }) => words[0] && words[0].start >= start);
   const { role, link, head } = own[0] ?? {};
-  const isOwnUse = role === 'aim' || (link === 'none' && head !== 'exclusion');
+  const isOwnUse = role === 'aim' || role === 'object' || (link === 'none' && head !== 'exclusion');
   if (isOwnUse && (role === 'unread' || own.some((each) => each.role === 'object')))
     remove(conditions, (each) => each.start < start);
   // A heading governs only the sentence directly under it.

@@ -1,7 +1,7 @@
-import { isSymptom } from '../../vocabulary/conditions/broad-names';
+import { isBroad, isSymptom } from '../../vocabulary/conditions/broad-names';
 import { isInfection, isNarrower, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
-import { isNamedEffect, isTreatment, MANAGEMENT, TREATMENT } from '../../vocabulary/purposes';
-import { joinKeywords, type Keyword } from '../keywords/keywords';
+import { isNamedEffect, isTreatment, MANAGEMENT } from '../../vocabulary/purposes';
+import { joinKeywords, listMembers, type Keyword } from '../keywords/keywords';
 import { attachPhrase } from './attachment';
 import { findRole, type Role } from './grammar';
 import type { Phrase } from './phrases';
@@ -18,8 +18,21 @@ function mayNameUse(phrase: Phrase): boolean {
 /** In "patients with A who have B" and "A patients with B", the medicine may be for B. */
 function hasRival({ head, condition, purpose, next }: Phrase, later: Phrase[]): boolean {
   const rival = next?.link === (head === 'person' ? 'with' : 'clause') && next.condition?.label;
-  if (rival && rival !== condition?.label && !isSettingOnly(rival)) return true;
-  if (later.some((each) => each.condition && each.connective?.label.startsWith('Before ')))
+  if (
+    rival &&
+    rival !== condition?.label &&
+    !isSettingOnly(rival) &&
+    (head === 'person' || !isBroad(rival))
+  )
+    return true;
+  if (
+    later.some(
+      (each) =>
+        each.condition &&
+        (each.connective?.label.startsWith('Before ') ||
+          (each.link === 'for' && each.governor.opensClause)),
+    )
+  )
     return true;
   // To manage patients may be only to relieve one symptom, or to support another treatment.
   const mayBeManaged = ({ opensClause, connective, words }: Phrase): boolean =>
@@ -34,6 +47,9 @@ function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean):
   if (!condition || !isCandidate || isSettingOnly(condition.label)) return false;
   if (governor.link === 'setting' || (governor.link === 'cause' && governor.governor.condition))
     return false;
+  // "Pain or discomfort due to X" treats the pain, and "with A, B and no C" only describes with B.
+  if (governor.role === 'aspect' && governor.parallel?.isTreated && link !== 'of') return false;
+  if (link === 'with' && phrase.conjunction === ',' && next?.head === 'exclusion') return false;
   const isOfPatients = head === 'person' || phrase.hasLink('in', 'with', 'clause', 'association');
   const later = phrases.slice(index + 1);
   if (isOfPatients && hasRival(phrase, later)) return false;
@@ -41,7 +57,7 @@ function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean):
   const followsSymptom = governor.head === 'symptom' && governor.governor.role !== 'manner';
   const isSymptomOnly = followsSymptom || words.at(-1)?.kind === 'symptom';
   const isItself = !isOfPatients && (!isSymptomOnly || isInfection(condition.label));
-  if (purpose) return isTreatment(purpose) || isItself;
+  if (purpose) return isItself || listMembers(purpose).some(isTreatment);
 
   // Without a purpose, a trait or the label of an item is treated only if nothing else could be.
   const isLabel = phrase.startsItem && next?.startsItem && [link, next.link].includes('none');
@@ -67,13 +83,15 @@ function findPurpose(phrase: Phrase, previous?: Phrase): Keyword | undefined {
   const { words, governor, parallel, conjunction } = phrase;
   const purposes = words.filter(({ kind }) => kind === 'purpose');
   const own = purposes.find((purpose) => !isTreatment(purpose)) ?? purposes[0];
-  const isOpen = previous?.awaitsObject && previous.role !== 'context';
+  const isOpen =
+    previous?.awaitsObject &&
+    !previous.hasRole('context', conjunction === ',' ? 'aspect' : 'context');
   const shared = isOpen && parallel?.hasRole('aim', 'aspect') ? parallel.purpose : undefined;
   if (!own || !phrase.hasRole('aim', 'object')) return shared ?? governor.purpose;
   if (shared && !(isTreatment(shared) && isTreatment(own)))
     return joinKeywords(shared, conjunction, own);
   if (shared) return isNamedEffect(own) ? shared : own;
-  const outer = governor.awaitsObject ? governor.purpose : undefined;
+  const outer = governor.awaitsObject && conjunction !== ';' ? governor.purpose : undefined;
   return isTreatment(own) && !isTreatment(outer) ? outer : own;
 }
 
@@ -83,7 +101,7 @@ function mayBeComplement(phrase: Phrase): boolean {
   if (governor.condition) return link === 'of' && phrase.holds('conjunction', 'restrictor');
   if (governor.hasRole('unread', 'context') && governor.holds('unknown')) return true;
   if (governor.role === 'unread') return governor.words.some(isNamedEffect);
-  return link === 'of' && governor.head === 'unknown' && purpose?.label !== TREATMENT;
+  return link === 'of' && governor.head === 'unknown';
 }
 
 /** True where a rule of the grammar fits, but the words have a second reading. */

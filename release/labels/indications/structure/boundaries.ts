@@ -69,16 +69,16 @@ const SENTENCE_END = buildAlternation(
   // US text has lost many bullets, so a list item may follow a full stop in lower case.
   `\\.(?<!\\b(?:${ABBREVIATED_WORD}|etc|spp?|\\w)\\.)${TRAILING_REFERENCE} (?=[a-z])`,
   // EMA's table joins paragraphs without a space.
-  '\\.(?<=[a-z]{4}\\.|[)\\s]\\.|[45]\\.\\d\\.)(?=[A-Z][A-Za-z]{2}|[AI][a-z] |1\\.\\d{1,2} [A-Z])',
+  '\\.(?<=[a-z]{4}\\.|[)\\s]\\.|[45]\\.\\d\\.)(?=[A-Z][A-Za-z]{2}|[AI][a-z] |(?:as|for|to|in|the) |1\\.\\d{1,2} [A-Z])',
 );
 const CONTINUATION = '(?:and|or|in(?! combination)|with|who|when|caused|due|that)\\b';
 const HIGHLIGHT_END = buildAlternation(
   `${SECTION_REFERENCE}(?: ?\\])? ?(?=[A-Z])`,
   `(?=\\( ?1\\.)${SECTION_REFERENCE} (?!${CONTINUATION})(?=[a-z])`,
 );
-const COLON = `(?!${ANSWER_CUE}):${TRAILING_REFERENCE} `;
+const COLON = `(?!${ANSWER_CUE}):${TRAILING_REFERENCE}(?: |(?=[A-Z][a-z]))`;
 // Three or more uses in one sentence are a list.
-const LIST_SEMICOLON = '; ?(?=(?:for|to|as|in the) )(?:(?=[^.;]{1,300};)|(?<=;[^.;]{1,300}; ?))';
+const LIST_SEMICOLON = '; (?=(?:also )?indicated)|; ?(?=(?:for|to|as|in the) )(?:(?=[^.;]{1,300};)|(?<=;[^.;]{1,300}; ?))';
 
 const HEADING_WORD = buildAlternation('(?:[^a-z\\s]|[a-z][A-Z])\\S{0,40}', FUNCTION_WORD, 'due');
 const NEXT_BLOCK = buildAlternation(BULLET_GLYPH, SUBSECTION_NUMBER);
@@ -101,7 +101,7 @@ const CAPITALISED_OPENING = buildAlternation(
 const END_PATTERN = compilePattern([SENTENCE_END, HIGHLIGHT_END, COLON, LIST_SEMICOLON], 'g');
 const STARTS = [
   BULLET_GLYPH,
-  `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
+  `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[,.](?=-)|\\)(?=- [A-Z])|[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
   '[2-9](?<=[a-z)] .)\\. [A-Z](?<=\\b1\\. [A-Z][a-z][^]{1,4000})',
   '\\bo(?<=\\so)(?=\\s)|(?:The|As)(?<=[A-Z][a-z]{3,30} ?[A-Z][a-z]+)(?<!• \\d.{0,50}) [a-z]',
   `(?:Adult|Pa?ediatric)(?<!\\b${FUNCTION_WORD} \\w+|[\\d•] \\w+) Patients(?= ?(?:\\([^()]{1,60}\\) ?)?[:•])`,

@@ -11,7 +11,7 @@ const MAX_WORDLESS_LENGTH = 200;
 const WORD_PATTERN = /[A-Za-z]{2}|[A-Z]\d/;
 const MAX_HEADING_LENGTH = 160;
 const PUNCTUATED_PATTERN = compilePattern(`(?:[.:;,]|${SECTION_REFERENCE})$`);
-const UNFINISHED_PATTERN = /[a-z:)]$(?<!\.\s*\(_+\))/;
+const UNFINISHED_PATTERN = /[A-Za-z:)]$(?<!\.\s*\(_+\))/;
 
 /** One heading, sentence or list item. */
 export class Segment implements Span {
@@ -45,6 +45,8 @@ export class Segment implements Span {
   /** True when the segment stands in a frame of use. Only uses and headings get `words`. */
   isUse = false;
   words: Keyword[] = [];
+  /** The words before `verb` that are not among `words`. */
+  subject: Keyword[] = [];
 
   constructor(source: string, span: Span) {
     const text = source.slice(span.start, span.end).trim();

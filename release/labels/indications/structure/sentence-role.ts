@@ -35,7 +35,7 @@ const PROSE_VERB_PATTERN = compilePattern([
 ]);
 const UNSURE_SUBJECT_PATTERN =
   /\b(?:not?|none|never|neither|whether|less|likely|information|labell?ing|^(?:only|although|results|data))\b/i;
-const EVIDENCE_PATTERN = /\b(?:trials?|study|studies|placebo|in vitro|caution)\b/i;
+const EVIDENCE_PATTERN = /\b(?:trials?|study|studies|placebo|in vitro|caution|trade name)\b/i;
 const OPTIONS = [
   '(?:can|may) (?:\\w+ ){1,3}?(?:used|given|administered|initiated)',
   '(?:is|are) (?:also )?(?:to be|given|administered|initiated|used (?!for|as|in the))',

@@ -15,18 +15,18 @@ export const SYMPTOM_NAMES =
 
 /** Infections, cancers and names of several words that are broad all the same. */
 export const SYNDROME_NAMES =
-  `Abdominal cramps, Abdominal distension, Abscess, Acute kidney injury, Airway obstruction,
-  Allergic reactions, Back pain, Bacteraemia, Behavioural problems, Bladder pain, Bone loss,
+  `Abdominal cramps, Abdominal distension, Abscess, Acute kidney injury, Acute leukaemia, Adrenal hyperplasia, Airway obstruction,
+  Allergic reactions, Back pain, Bacteraemia, Bacteriuria, Behavioural problems, Bladder pain, Bone loss,
   Bone metastases, Brain metastases, Brain tumours, Candidiasis, Cardiac arrest, Cardiac arrhythmia,
   Cardiovascular disease, Chest pain, Chronic liver disease, Chronic lung disease,
   Coagulation disorders, Cognitive impairment, Congenital heart disease, Corneal injury,
   Corneal ulcer, Diagnostic imaging, Electrolyte imbalance, Endocarditis,
-  Excessive daytime sleepiness, Gastrointestinal bleeding, Genital ulcer disease,
+  Dry mouth, Excessive daytime sleepiness, Excessive sleepiness, Gastrointestinal bleeding, Genital ulcer disease,
   Growth disturbance, Growth failure, Haematological malignancies, Head injury, Hearing loss,
   Heart failure, Hepatic impairment, Interstitial lung disease, Intra-abdominal abscess,
-  Joint pain, Kidney disease, Kidney failure, Leukaemia, Liver failure, Liver injury, Lymphoma,
+  Joint pain, Kidney disease, Kidney failure, Leukaemia, Left ventricular dysfunction, Liver failure, Liver fibrosis, Lower respiratory tract disease, Liver injury, Lymphoma,
   Meningitis, Mild cognitive impairment, Muscle cramps, Muscle spasm, Neurological deficits,
-  Nutritional deficiency, Ocular pain, Pelvic pain, Peripheral neuropathy, Peritonitis,
+  Nutritional deficiency, Ocular pain, Pelvic pain, Peripheral neuropathy, Peripheral thyrotoxicosis, Peritonitis,
   Pleural effusion, Pneumonia, Postoperative inflammation, Pulmonary hypertension,
   Pulmonary infection, Renal impairment, Respiratory depression, Respiratory failure, Sepsis,
   Septicaemia, Sexual dysfunction, Short stature, Skin necrosis, Skin ulcers, Solid tumours,
@@ -47,7 +47,7 @@ export const SPECIFIC_NAMES =
   Hyperlipidaemia, Hypertriglyceridaemia, Hypoparathyroidism, Hypophosphatasia, Hypothyroidism,
   Hysterosalpingography, Insomnia, Iridocyclitis, Iritis, Keloids, Lymphangioleiomyomatosis,
   Melasma, Methaemoglobinaemia, Migraine, Mydriasis, Myelography, Myopia, Narcolepsy,
-  Oesophagitis, Osteoarthritis, Osteopetrosis, Osteoporosis, Overweight, Pemphigus, Periodontitis,
+  Oesophagitis, Osteoarthritis, Osteopetrosis, Osteoporosis, Pemphigus, Periodontitis,
   Phenylketonuria, Polymyositis, Porphyria, Pouchitis, Premedication, Presbyopia, Prostatitis,
   Psoriasis, Radiolabelling, Sarcoidosis, Schizophrenia, Sedation, Sinusitis, Sitosterolaemia,
   Strabismus, Stroke, Tenosynovitis, Urography, Urticaria, Uveitis, Venography, Vitiligo`.split(
@@ -68,6 +68,7 @@ export function isSymptom(condition?: { label: string }): boolean {
 
 export function isBroad(condition: string): boolean {
   if (SYMPTOMS.has(condition) || SYNDROMES.has(condition) || isGeneral(condition)) return true;
+  if (/tomography|resonance imaging|^Ultra/.test(condition)) return true;
   if (condition.includes(' ')) return condition.endsWith(' infections');
   return !SPECIFIC.has(condition) && !isInfection(condition) && !isNarrower(condition, 'Cancer');
 }

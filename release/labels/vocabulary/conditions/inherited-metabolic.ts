@@ -99,7 +99,7 @@ export const INHERITED_METABOLIC_TERMS: ConditionTerm[] = [
   },
   { label: 'Refsum disease', parents: ['Peroxisomal disorders'] },
   { label: 'Zellweger spectrum disorders', parents: ['Peroxisomal disorders'] },
-  { label: 'Phenylketonuria', abbreviations: ['PKU'] },
+  { label: 'Phenylketonuria', parents: ['Hyperphenylalaninaemia'], abbreviations: ['PKU'] },
   { label: 'Porphyria' },
   { label: 'Acute hepatic porphyria', parents: ['Porphyria'], abbreviations: ['AHP'] },
   { label: 'Acute intermittent porphyria', parents: ['Acute hepatic porphyria'] },

@@ -3,6 +3,7 @@ import type { ConditionTerm } from './condition-term';
 export const LEUKAEMIA_TERMS: ConditionTerm[] = [
   { label: 'Leukaemia', parents: ['Haematological malignancies'] },
   { label: 'Acute leukaemia', parents: ['Leukaemia'] },
+  { label: 'Mature B-cell acute leukaemia', parents: ['Acute leukaemia'] },
   {
     label: 'Acute lymphoblastic leukaemia',
     parents: ['Acute leukaemia'],

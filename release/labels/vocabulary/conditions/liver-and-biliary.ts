@@ -69,6 +69,7 @@ export const LIVER_AND_BILIARY_TERMS: ConditionTerm[] = [
   { label: 'Liver disease', synonyms: ['hepatic disease', 'liver disorders'], isGeneral: true },
   { label: 'Alcoholic liver disease', parents: ['Liver disease'] },
   { label: 'Compensated liver disease', parents: ['Liver disease'], isSettingOnly: true },
+  { label: 'Decompensated liver disease', parents: ['Liver disease'], isSettingOnly: true },
   { label: 'Chronic liver disease', parents: ['Liver disease'] },
   {
     label: 'Cirrhosis',

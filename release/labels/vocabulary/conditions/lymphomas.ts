@@ -24,7 +24,7 @@ export const LYMPHOMA_TERMS: ConditionTerm[] = [
   {
     label: 'Follicular lymphoma',
     parents: ['B-cell lymphoma'],
-    synonyms: ['giant follicular lymphoma'],
+    synonyms: ['giant follicular lymphoma', 'follicular, non-Hodgkin lymphoma'],
   },
   {
     label: 'Follicular lymphoma grade 3B',
@@ -65,7 +65,12 @@ export const LYMPHOMA_TERMS: ConditionTerm[] = [
     parents: ['Marginal zone lymphoma'],
     synonyms: ['mucosa-associated lymphoid tissue lymphoma'],
   },
-  { label: 'Small lymphocytic lymphoma', parents: ['B-cell lymphoma'], abbreviations: ['SLL'] },
+  {
+    label: 'Small lymphocytic lymphoma',
+    parents: ['B-cell lymphoma'],
+    abbreviations: ['SLL'],
+    synonyms: ['small lymphocytic leukaemia'],
+  },
   { label: "Waldenström's macroglobulinaemia", parents: ['B-cell lymphoma'] },
   {
     label: 'Histiocytic lymphoma',

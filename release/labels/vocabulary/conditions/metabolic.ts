@@ -35,6 +35,7 @@ export const METABOLIC_TERMS: ConditionTerm[] = [
     ],
     abbreviations: ['T1D', 'T1DM'],
   },
+  { label: 'Stage 3 type 1 diabetes', parents: ['Type 1 diabetes'] },
   {
     label: 'Type 2 diabetes',
     parents: ['Diabetes mellitus'],
@@ -94,7 +95,11 @@ export const METABOLIC_TERMS: ConditionTerm[] = [
     parents: ['Hypercholesterolaemia'],
     synonyms: ['nonfamilial hypercholesterolaemia'],
   },
-  { label: 'Hypertriglyceridaemia', parents: ['Hyperlipidaemia'] },
+  {
+    label: 'Hypertriglyceridaemia',
+    parents: ['Hyperlipidaemia'],
+    synonyms: ['elevated serum TG levels', 'elevated serum triglyceride levels'],
+  },
   {
     label: 'Type IV hyperlipidaemia',
     parents: ['Hypertriglyceridaemia'],

@@ -41,8 +41,8 @@ export const RESPIRATORY_TERMS: ConditionTerm[] = [
   {
     label: 'Acute bronchitis',
     parents: ['Bronchitis', 'Lower respiratory tract infections'],
-    synonyms: ['secondary bacterial infections of acute bronchitis'],
   },
+  { label: 'Secondary bacterial infection of acute bronchitis', parents: ['Acute bronchitis'] },
   { label: 'Asthmatic bronchitis', parents: ['Bronchitis'] },
   { label: 'Chronic bronchitis', parents: ['Bronchitis'] },
   {

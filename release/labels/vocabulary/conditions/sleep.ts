@@ -3,7 +3,8 @@ import type { ConditionTerm } from './condition-term';
 export const SLEEP_TERMS: ConditionTerm[] = [
   { label: 'Cataplexy' },
   { label: 'Delayed sleep phase syndrome', synonyms: ['delayed sleep-wake phase disorder'] },
-  { label: 'Excessive daytime sleepiness', synonyms: ['excessive sleepiness'] },
+  { label: 'Excessive sleepiness' },
+  { label: 'Excessive daytime sleepiness', parents: ['Excessive sleepiness'] },
   { label: 'Hypersomnia', synonyms: ['hypersomnolence'] },
   { label: 'Idiopathic hypersomnia', parents: ['Hypersomnia'] },
   { label: 'Insomnia', synonyms: ['sleeplessness'] },

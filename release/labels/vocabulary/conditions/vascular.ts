@@ -52,7 +52,7 @@ export const VASCULAR_TERMS: ConditionTerm[] = [
   },
   { label: 'Intermittent claudication', synonyms: ['claudication'] },
   { label: 'Lymphoedema' },
-  { label: 'Oedema', synonyms: ['oedematous conditions', 'oedematous states', 'anasarca'] },
+  { label: 'Oedema', synonyms: ['oedematous conditions', 'anasarca'] },
   {
     label: 'Peripheral arterial disease',
     parents: ['Atherosclerotic cardiovascular disease'],
@@ -81,7 +81,11 @@ export const VASCULAR_TERMS: ConditionTerm[] = [
     parents: ['Pulmonary hypertension'],
     abbreviations: ['PPHN'],
   },
-  { label: 'Pulmonary arterial hypertension', parents: ['Pulmonary hypertension'] },
+  {
+    label: 'Pulmonary arterial hypertension',
+    parents: ['Pulmonary hypertension'],
+    synonyms: ['primary pulmonary hypertension'],
+  },
   { label: "Raynaud's phenomenon", synonyms: ["Raynaud's syndrome"] },
   { label: "Raynaud's disease", parents: ["Raynaud's phenomenon"] },
   { label: 'Reticular veins' },

@@ -136,7 +136,14 @@ export const VIRAL_INFECTION_TERMS: ConditionTerm[] = [
     synonyms: ['influenza A virus infection', 'influenza A virus'],
     requiredContext: '(?![^.]{0,80}\\bB\\b)',
   },
-  { label: 'Pandemic influenza', parents: ['Influenza'] },
+  {
+    label: 'Pandemic influenza',
+    parents: ['Influenza'],
+    synonyms: [
+      'influenza in an officially declared pandemic',
+      'influenza in an officially declared pandemic situation',
+    ],
+  },
   { label: 'Zoonotic influenza', parents: ['Influenza'] },
   { label: 'Japanese encephalitis', parents: ['Viral infections'] },
   { label: 'Lassa fever', parents: ['Viral infections'] },
@@ -163,10 +170,24 @@ export const VIRAL_INFECTION_TERMS: ConditionTerm[] = [
   {
     label: 'RSV lower respiratory tract disease',
     parents: ['Respiratory syncytial virus'],
-    synonyms: ['respiratory syncytial virus lower respiratory tract disease'],
+    synonyms: [
+      'respiratory syncytial virus lower respiratory tract disease',
+      'lower respiratory tract disease caused by respiratory syncytial virus',
+      'lower respiratory tract disease caused by RSV',
+      'LRTD caused by RSV',
+    ],
   },
   { label: 'Rotavirus', parents: ['Viral infections'] },
-  { label: 'Rotavirus gastroenteritis', parents: ['Rotavirus', 'Gastroenteritis'] },
+  {
+    label: 'Rotavirus gastroenteritis',
+    parents: ['Rotavirus', 'Gastroenteritis'],
+    synonyms: [
+      'gastroenteritis caused by rotavirus',
+      'gastroenteritis due to rotavirus infection',
+      'gastro-enteritis caused by rotavirus',
+      'gastro-enteritis due to rotavirus infection',
+    ],
+  },
   { label: 'Rubella', parents: ['Viral infections'], synonyms: ['German measles'] },
   { label: 'Smallpox', parents: ['Viral infections'], synonyms: ['variola'] },
   { label: 'Tick-borne encephalitis', parents: ['Viral infections'] },
@@ -208,7 +229,14 @@ export const VIRAL_INFECTION_TERMS: ConditionTerm[] = [
   {
     label: 'Hepatitis C',
     parents: ['Viral hepatitis'],
-    synonyms: ['HCV infection', 'hepatitis C virus infection'],
+    synonyms: [
+      'HCV infection',
+      'hepatitis C virus infection',
+      'acute and chronic hepatitis C',
+      'acute or chronic hepatitis C',
+      'acute and chronic hepatitis C virus infection',
+      'acute or chronic HCV',
+    ],
   },
   {
     label: 'Chronic hepatitis C',
