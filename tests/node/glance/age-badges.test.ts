@@ -3,7 +3,8 @@ import { readBadgeLabels } from '../../support/glance-readers';
 test.each([
   ['adults and adolescents aged 12 years and older', '≥12 years'],
   ['adults and children aged 6 to 17 years', '≥6 years'],
-  ['adults, adolescents and children', 'Adults and children'],
+  ['adults, adolescents and children', 'Adults, adolescents and children'],
+  ['infants, children and adults', 'Infants, children and adults'],
   ['adults and children aged 2 to 5 years', 'Adults and 2 to 5 years'],
   ['children from 4 years of age', 'Children ≥4 years'],
   ['adults under 65 years of age', 'Adults <65 years'],

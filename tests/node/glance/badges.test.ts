@@ -172,7 +172,6 @@ test.each([
   ],
   ['the regimen of an earlier therapy', `${STEM} gout after oral therapy as monotherapy.`],
   ['the line of an earlier therapy', `${STEM} gout progressing within a year of adjuvant therapy.`],
-  ['the therapy that causes the condition', `${STEM} gout caused by adjuvant hormone therapy.`],
   ['the line of a current therapy', `${STEM} gout in patients on maintenance steroid therapy.`],
   ['a report of a study', `${STEM} gout. Results of one trial demonstrated an effect on asthma.`],
   ['a warning after a list', `${STEM}: gout. These products increase the risk of asthma.`],

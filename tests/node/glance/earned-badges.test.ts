@@ -23,11 +23,11 @@ test('a state that the medicine produces is not shown as treated', () => {
   expect(readLabels('for mydriasis')).toEqual(['Mydriasis', 'Induction']);
 });
 
-test('a weight after several groups of patients names its group', () => {
+test('a weight after adults and children is shown for minors only', () => {
   expect(readLabels('for gout in adults and children who weigh at least 30 kg')).toEqual([
     'Gout',
     'Adults and children',
-    'Children ≥30 kg',
+    '≥30 kg if under 18',
   ]);
 });
 

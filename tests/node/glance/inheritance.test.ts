@@ -86,3 +86,18 @@ test('an item takes no condition from its stem once the next stem may have run i
 
   expect(readLastLabels(text)).not.toContain('Melanoma');
 });
+
+test('the narrower condition of an item replaces that of its title', () => {
+  expect(readBadgeLabels('Psoriasis:\n• in adults with plaque psoriasis')).toEqual([
+    ['Plaque psoriasis', 'Adults'],
+  ]);
+});
+
+test("an item's own patients replace the age of its stem", () => {
+  const stem = 'Zorvex is indicated for the treatment of psoriasis in adults and children:';
+
+  expect(readLastLabels(`${stem}\n• in adults with plaque psoriasis`)).toEqual([
+    'Plaque psoriasis',
+    'Adults',
+  ]);
+});

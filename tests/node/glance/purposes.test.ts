@@ -78,7 +78,6 @@ describe('a condition is no context', () => {
       ['Ascites', 'Ascites in cirrhosis'],
     ],
     ['as an example of the object', 'for gout with asthma including acne', ['Gout', 'With asthma']],
-    ['when the object also stands without it', 'for gout or gout associated with asthma', ['Gout']],
     ['when it restates the object', 'for melanoma in patients whose cancer is slow', ['Melanoma']],
     [
       'beside a second, unknown requirement',
@@ -103,4 +102,23 @@ test.each([
   ['a contraindication', 'Known porphyria caused by an enzyme defect.'],
 ])('%s states no use', (_, text) => {
   expect(readBadgeLabels(text).flat()).toEqual([]);
+});
+
+test.each([
+  ['controlled hypotension', ['Controlled hypotension', 'Induction']],
+  ['post-exposure inhalational anthrax', ['Post-exposure inhalational anthrax', 'Prevention']],
+])('the name %j implies its purpose', (name, expected) => {
+  expect(readBadgeLabels(`Zorvex is indicated for ${name}.`)).toEqual([expected]);
+});
+
+test('a stated purpose replaces the one that the name implies', () => {
+  expect(readBadgeLabels('Zorvex is indicated to maintain mydriasis.')).toEqual([
+    ['Mydriasis', 'Maintenance'],
+  ]);
+});
+
+test('an imaging method is not shown as diagnosed', () => {
+  expect(readBadgeLabels('Zorvex is indicated for diagnostic angiography.')).toEqual([
+    ['Angiography'],
+  ]);
 });

@@ -1,0 +1,40 @@
+import { readBadgeLabels } from '../../support/glance-readers';
+
+function readLabels(ending) {
+  return readBadgeLabels(`Zorvex is indicated for the treatment of ${ending}.`).flat();
+}
+
+test.each([
+  ['attacks of migraine', 'Migraine attacks'],
+  ['recurrence of melanoma', 'Melanoma recurrence'],
+  ['exacerbations of asthma', 'Asthma exacerbations'],
+  ['gout flares', 'Gout flares'],
+])('the event in %j is quoted after the name', (ending, expected) => {
+  expect(readLabels(ending)).toEqual([expected]);
+});
+
+test.each([
+  ['psoriasis of the scalp', 'Psoriasis of the scalp'],
+  ['psoriasis of the scalp and face', 'Psoriasis of the scalp and face'],
+])('the site in %j is quoted after the name', (ending, expected) => {
+  expect(readLabels(ending)).toEqual([expected]);
+});
+
+test('a broad name needs no caveat for a site that is quoted', () => {
+  expect(readLabels('burns of the eye')).toEqual(['Burns of the eye']);
+});
+
+test.each([
+  ['cause', 'gout caused by lead'],
+  ['complication', 'gout with brittle tophi'],
+])('a specific name has a caveat for a %s that no badge shows', (_, ending) => {
+  expect(readLabels(ending)).toEqual(['Gout, in certain cases']);
+});
+
+test('the line of a therapy that causes the condition gives no badge', () => {
+  expect(readLabels('gout caused by adjuvant hormone therapy')).toEqual(['Gout, in certain cases']);
+});
+
+test('a cancer has no caveat for an unknown feature', () => {
+  expect(readLabels('melanoma with brittle margins')).toEqual(['Melanoma']);
+});

@@ -1,0 +1,34 @@
+import { readBadgeLabels } from '../../support/glance-readers';
+
+test.each([
+  ['a comma before a hyphen bullet', 'for: - gout in adults,- acne in children.'],
+  ['a full stop without a space', 'for gout in adults.as therapy for acne in children.'],
+  ['a colon without a space', 'for:Gout in adults.Acne in children.'],
+  [
+    'a semicolon before a second "indicated"',
+    'for gout in adults; indicated for acne in children.',
+  ],
+])('%s separates two uses', (_, ending) => {
+  expect(readBadgeLabels(`Zorvex is indicated ${ending}`)).toEqual([
+    ['Gout', 'Adults'],
+    ['Acne', 'Children'],
+  ]);
+});
+
+test('the purpose of a run-in heading makes the disease of the patients a context', () => {
+  const text = 'Prevention of falls zorvex tablets are indicated in patients with osteoporosis.';
+
+  expect(readBadgeLabels(text)).toEqual([['In osteoporosis']]);
+});
+
+test('a sentence loses its qualifiers when an earlier use runs into it', () => {
+  const text = 'Treatment of patients with acne Zorvex is indicated for severe gout in adults.';
+
+  expect(readBadgeLabels(text)).toEqual([['Gout']]);
+});
+
+test('a list loses its qualifiers when it runs into the stem of the next list', () => {
+  const text = 'Zorvex is indicated for: Rosacea Psoriasis Gout in adults:\n• as monotherapy';
+
+  expect(readBadgeLabels(text)).toEqual([['Rosacea', 'Psoriasis', 'Gout']]);
+});
