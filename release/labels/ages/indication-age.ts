@@ -1,12 +1,10 @@
 import memoize from 'lodash/memoize';
-import partition from 'lodash/partition';
-import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { IndicationAge } from '@/models/label/stated-indication';
 
 import { AGE_GROUP_TERMS } from '../vocabulary/age-groups';
-import { toRunningText } from '../vocabulary/running-text';
+import { formatList, toRunningText } from '../vocabulary/running-text';
 import { ADULT_AGE_DAYS, DAYS_PER_UNIT, formatAgeRange, type AgeRange } from './age-range';
 
 /** An age group by its label, or an age in numbers. */
@@ -18,7 +16,6 @@ interface AgeWord {
 const GROUPS_BY_LABEL = new Map(AGE_GROUP_TERMS.map((term) => [term.label, term]));
 /** A limit that ends before this age is about the young, even where it reaches past 18 years. */
 const YOUTH_END_DAYS = 30 * DAYS_PER_UNIT.year;
-const LIST_FORMAT = new Intl.ListFormat('en-GB');
 
 function isLimit({ label }: { label: string }): boolean {
   return /\d|birth/.test(label);
@@ -42,16 +39,17 @@ function contains(outer: AgeRange, inner: AgeRange): boolean {
 }
 
 function areContiguous(ages: AgeRange[]): boolean {
-  return sortBy(ages, getStartDay).every(
-    (age, index, sorted) =>
-      index === 0 || getStartDay(age) <= Math.max(...sorted.slice(0, index).map(getEndDay)),
-  );
+  const starts = ages.map(getStartDay);
+  return starts
+    .filter((start) => start > Math.min(...starts))
+    .every((start) => ages.some((age) => getStartDay(age) < start && start <= getEndDay(age)));
 }
 
 function getCoveringRange(ages: AgeRange[]): AgeRange {
   const end = Math.max(...ages.map(getEndDay));
-  const [youngest] = sortBy(ages, ({ minimumDays }) => minimumDays ?? Number.MIN_VALUE);
-  return { minimumDays: youngest?.minimumDays ?? null, maximumDays: end === Infinity ? null : end };
+  const start = Math.min(...ages.map(getStartDay));
+  const isStartStated = ages.some(({ minimumDays }) => minimumDays === start);
+  return { minimumDays: isStartStated ? start : null, maximumDays: end === Infinity ? null : end };
 }
 
 /** "Children from 6 years" ends at adulthood, and "adults under 65 years" starts there. */
@@ -65,8 +63,7 @@ function boundLimit(limit: IndicationAge, groups: IndicationAge[]): IndicationAg
         overlaps(group, { ...limit, maximumDays: (limit.minimumDays ?? 0) + 1 })
       : limit.minimumDays === null && !!minimumDays && group.minimumDays === minimumDays,
   );
-  const groupNames = groups.map(({ label }, index) => (index > 0 ? toRunningText(label) : label));
-  const coveringName = maximumDays === ADULT_AGE_DAYS ? 'Children' : LIST_FORMAT.format(groupNames);
+  const coveringName = maximumDays === ADULT_AGE_DAYS ? 'Children' : formatList(groups);
   const name =
     boundingGroup?.label ?? (limit.maximumDays === null && maximumDays !== null && coveringName);
   return {
@@ -82,7 +79,8 @@ function uniteAges(words: AgeWord[]): IndicationAge | null {
     const range = ageLimit ?? GROUPS_BY_LABEL.get(label);
     return range ? [{ label, minimumDays: range.minimumDays, maximumDays: range.maximumDays }] : [];
   });
-  const [allLimits, groups] = partition(ages, isLimit);
+  const allLimits = ages.filter(isLimit);
+  const groups = ages.filter((age) => !isLimit(age));
   const youngLimits = allLimits.filter(({ label }) => label !== '≥18 years');
   const isQualified = (group: AgeRange, limit: AgeRange): boolean =>
     overlaps(group, limit) &&
@@ -116,8 +114,7 @@ function uniteAges(words: AgeWord[]): IndicationAge | null {
     parts.length > 1 &&
     areContiguous(parts) &&
     limits.some(({ minimumDays }) => minimumDays !== null && minimumDays === range.minimumDays);
-  const names = parts.map(({ label }, index) => (index > 0 ? toRunningText(label) : label));
-  return { label: isOneRange ? formatAgeRange(range) : LIST_FORMAT.format(names), ...range };
+  return { label: isOneRange ? formatAgeRange(range) : formatList(parts), ...range };
 }
 
 /**

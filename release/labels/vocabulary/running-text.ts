@@ -20,3 +20,9 @@ export function joinLabels(first: string, separator: string, second: string): st
   if (first === second) return first;
   return `${first}${separator.replace(/^(?:, )?(?=\w)/, ' ').replace(';', ',')} ${toRunningText(second)}`;
 }
+
+/** "Adults, adolescents and children". `Intl.ListFormat` would take 20 ms to load its locale. */
+export function formatList(items: { label: string }[]): string {
+  const labels = items.map(({ label }, index) => (index > 0 ? toRunningText(label) : label));
+  return [...labels.slice(0, -2), labels.slice(-2).join(' and ')].join(', ');
+}
