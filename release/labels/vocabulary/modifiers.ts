@@ -8,51 +8,52 @@ export const MODIFIER_TERMS: Term[] = [
   defineWords(
     `acute acutely subacute chronic active symptomatic asymptomatic presymptomatic subclinical
      serious complicated uncomplicated progressive persistent recurrent recurring relapsing
-     remitting episodic intermittent paroxysmal frequent frequently occasional sustained prolonged
-     continuous transient ongoing early late initial subsequent first second new recent recently
-     delayed immediate stable unstable haemodynamically uncontrolled controlled inadequately
-     insufficiently intractable recalcitrant disabling debilitating incapacitating significant
-     marked pronounced profound excessive major minor partial total complete completely partially
-     fully highly very mildly minimally moderately severely rapidly evolving potentially
-     aggressive indolent fulminating fulminant invasive diffuse generalised localised
-     extensive limited multiple single simple complex mixed reversible irreversible fatal nonfatal lifethreatening nonlifethreatening haematogenous
-     painful high higher low intermediate poor risk grade well
-     differentiated measurable residual resected resistant multidrug responsive sensitive
-     dependent elevated increased reduced normal abnormal excess adverse worsening developing
-     integral healed emetogenic repeat important unexplained imminent differential
-     antineoplastic irresectable thrombolytic profuse impending human cumulative microinvasive
-     small discrete mature multicentric subtotal`,
+     remitting episodic intermittent paroxysmal frequent frequently occasional sustained
+     prolonged continuous transient ongoing early late initial subsequent first second new
+     recent recently delayed immediate stable unstable haemodynamically uncontrolled controlled
+     inadequately insufficiently intractable recalcitrant disabling debilitating incapacitating
+     significant marked pronounced profound excessive major minor partial total complete
+     completely partially fully highly very mildly minimally moderately severely rapidly
+     evolving potentially aggressive indolent fulminating fulminant invasive diffuse generalised
+     localised extensive limited multiple single simple complex mixed reversible irreversible
+     fatal nonfatal lifethreatening nonlifethreatening haematogenous painful high higher low
+     intermediate poor risk grade well differentiated measurable residual resected resistant
+     multidrug responsive sensitive dependent elevated increased reduced normal abnormal excess
+     adverse worsening developing integral healed emetogenic repeat important unexplained
+     imminent differential antineoplastic irresectable thrombolytic profuse impending human
+     cumulative microinvasive small discrete mature multicentric subtotal`,
   ),
   { label: 'inadequately controlled' },
   { label: 'other' },
   // Certainty and selection
   defineWords(
-    `cytotoxic inflamed verified current repetitive infrequent
-     confirmed documented established proven known definite demonstrated diagnosed evident
-     manifest overt visible clinical clinically genetically histologically cytologically
-     molecularly endoscopically biopsy clearly medically target select selected certain specific nonspecific
-     various some most all any such these this additional resultant underlying appropriate
-     eligible susceptible miscellaneous common ordinary typical classic classical true
-     predominantly deleterious germline somatic biallelic activating sensitising pathogenic
-     isolated integral concurrent concomitant immunocompromised induced associated related
-     palpable molecular existing allogenic diagnostically oncogenic`,
+    `cytotoxic inflamed verified current repetitive infrequent confirmed documented established
+     proven known definite demonstrated diagnosed evident manifest overt visible clinical
+     clinically genetically histologically cytologically molecularly endoscopically biopsy
+     clearly medically target select selected certain specific nonspecific various some most all
+     any such these this additional resultant underlying appropriate eligible susceptible
+     miscellaneous common ordinary typical classic classical true predominantly deleterious
+     germline somatic biallelic activating sensitising pathogenic isolated integral concurrent
+     concomitant immunocompromised induced associated related palpable molecular existing
+     allogenic diagnostically oncogenic`,
   ),
   // Origin
   defineWords(
-    `primary secondary tertiary idiopathic essential acquired congenital hereditary inherited genetic
-     familial sporadic endogenous exogenous spontaneous functional organic benign malignant
-     inflammatory pruritic epithelial serous cell precursor haematopoietic allogeneic autologous`,
+    `primary secondary tertiary idiopathic essential acquired congenital hereditary inherited
+     genetic familial sporadic endogenous exogenous spontaneous functional organic benign
+     malignant inflammatory pruritic epithelial serous cell precursor haematopoietic allogeneic
+     autologous`,
   ),
   // Manner of use
   defineWords(
     `short long longer term extended lifelong continued repeated temporary temporarily routine
-     regular daily twice rapid prompt emergency elective empiric palliative supportive suppressive
-     therapeutic medical pharmacological comprehensive standard conventional optimal effective
-     useful sole dual triple combination combined simultaneous passive booster systemic topical
-     intravenous intramuscular subcutaneous intrathecal parenteral inhaled help helps
-     antihypertensive antiretroviral antiviral supplemental antidiuretic intralesional sublingual transdermal
-     directed intraperitoneal intravesical intravitreal intranasal intradermal additive field day
-     switch empirical parenterally intramuscularly balanced home`,
+     regular daily twice rapid prompt emergency elective empiric palliative supportive
+     suppressive therapeutic medical pharmacological comprehensive standard conventional optimal
+     effective useful sole dual triple combination combined simultaneous passive booster
+     systemic topical intravenous intramuscular subcutaneous intrathecal parenteral inhaled help
+     helps antihypertensive antiretroviral antiviral supplemental antidiuretic intralesional
+     sublingual transdermal directed intraperitoneal intravesical intravitreal intranasal
+     intradermal additive field day switch empirical parenterally intramuscularly balanced home`,
   ),
   defineTerm(
     'life-threatening',
@@ -118,22 +119,23 @@ export const RESTRICTOR_TERMS: Term[] = [
   defineTerm(
     'T-cell',
     `bipolar, bipolar I, bipolar II, minimal change, CCR5-tropic, full-thickness,
-     partial-thickness, Gram-negative, Gram-positive, BCG-unresponsive, Bacillus Calmette-Guérin-unresponsive, BCG-refractory,
-     radioactive iodine-refractory, germ cell, autoinflammatory,
-     androgen independent, paediatric-onset, juvenile-onset`,
+     partial-thickness, Gram-negative, Gram-positive, BCG-unresponsive,
+     Bacillus Calmette-Guérin-unresponsive, BCG-refractory, radioactive iodine-refractory,
+     germ cell, autoinflammatory, androgen independent, paediatric-onset, juvenile-onset`,
   ),
   defineWords(
-    `ruptured draining osteoblastic anovulatory epithelioid
-     erosive nonerosive ulcerative nodular pustular bullous plaque hyperkeratotic
-     nonhyperkeratotic hypertrophic nonhypertrophic fibrosing fistulising obstructive congestive
-     convulsive eosinophilic proliferative lymphocytic lymphoblastic myelogenous monocytic
-     polyarticular course homozygous heterozygous variant atypical euvolaemic hypervolaemic
-     euthyroid tophaceous radiolucent noncalcified excretory retrograde selective contrast
-     enhanced digital subtraction epidermoid lepromatous pneumonic septicaemic inhalational
-     postencephalitic watery solid clear cavitary nonobstructive enhancing uninhibited reflex
-     extrapulmonary prosthetic valve tonic clonic progressing multinodular involutional
-     polymicrobial manic infiltrative conductive extravascular gastroduodenal polyarthritic
-     obstructing neuronopathic hypocitraturic conscious isotonic hyperosmolar oliguric
-     macronodular micronodular myeloblastic promyelocytic erythroid compensated decompensated disseminated pandemic`,
+    `ruptured draining osteoblastic anovulatory epithelioid erosive nonerosive ulcerative
+     nodular pustular bullous plaque hyperkeratotic nonhyperkeratotic hypertrophic
+     nonhypertrophic fibrosing fistulising obstructive congestive convulsive eosinophilic
+     proliferative lymphocytic lymphoblastic myelogenous monocytic polyarticular course
+     homozygous heterozygous variant atypical euvolaemic hypervolaemic euthyroid tophaceous
+     radiolucent noncalcified excretory retrograde selective contrast enhanced digital
+     subtraction epidermoid lepromatous pneumonic septicaemic inhalational postencephalitic
+     watery solid clear cavitary nonobstructive enhancing uninhibited reflex extrapulmonary
+     prosthetic valve tonic clonic progressing multinodular involutional polymicrobial manic
+     infiltrative conductive extravascular gastroduodenal polyarthritic obstructing
+     neuronopathic hypocitraturic conscious isotonic hyperosmolar oliguric macronodular
+     micronodular myeloblastic promyelocytic erythroid compensated decompensated disseminated
+     pandemic`,
   ),
 ];

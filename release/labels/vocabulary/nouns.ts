@@ -29,11 +29,11 @@ export const SYMPTOM_NOUN_TERMS: Term[] = [
   { label: 'flares' },
   defineTerm(
     'symptoms',
-    `signs, signs and symptoms, symptom complex, manifestations, crises,
-     relapses, remission, progression, severity, duration, clinical response, physical function,
-     structural damage, disease activity, lesions, papules, pustules, discomfort, obsessions,
-     compulsions, obsessions and compulsions, nasal symptoms, nasal and non-nasal symptoms, cutaneous lesions, binge eating,
-     degree`,
+    `signs, signs and symptoms, symptom complex, manifestations, crises, relapses, remission,
+     progression, severity, duration, clinical response, physical function, structural damage,
+     disease activity, lesions, papules, pustules, discomfort, obsessions, compulsions,
+     obsessions and compulsions, nasal symptoms, nasal and non-nasal symptoms,
+     cutaneous lesions, binge eating, degree`,
   ),
 ];
 
@@ -56,9 +56,10 @@ export const THERAPY_TERMS: Term[] = [
      aid, part, component, option, alternative, substitution, replacement, enzyme replacement,
      supplement, supplementation, indications, situations, settings, programme, chemotherapy,
      antidote, analgesic, anticonvulsant, bronchodilator, disease-modifying, initiation, course,
-     standard of care, weeks, diet, physical activity, method,
-     initial therapy, inotropic support, conjunction, to be used, replacement therapy, testosterone replacement, androgen replacement, stimulant, expectorant,
-     antitussive, decongestant, antiemetic, antispasmodic, laxative, mucolytic`,
+     standard of care, weeks, diet, physical activity, method, initial therapy,
+     inotropic support, conjunction, to be used, replacement therapy, testosterone replacement,
+     androgen replacement, stimulant, expectorant, antitussive, decongestant, antiemetic,
+     antispasmodic, laxative, mucolytic`,
   ),
 ];
 

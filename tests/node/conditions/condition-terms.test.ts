@@ -9,7 +9,7 @@ import {
 } from '@release/labels/vocabulary/conditions/broad-names';
 import { listAncestors } from '@release/labels/vocabulary/conditions/hierarchy';
 import { NON_CONDITION_TERMS } from '@release/labels/vocabulary/conditions/non-conditions';
-import { INDUCED_NAMES } from '@release/labels/vocabulary/purposes';
+import { PURPOSE_BY_NAME } from '@release/labels/vocabulary/purposes';
 
 const matchConditions = createTermMatcher(CONDITION_TERMS);
 
@@ -34,9 +34,14 @@ describe('the vocabulary of conditions', () => {
     ).toEqual([]);
   });
 
-  test('lists only conditions as broad, specific or induced names', () => {
+  test('lists only conditions as broad or specific names, or with an implied purpose', () => {
     const labels = CONDITION_TERMS.map(({ label }) => label);
-    const names = [...SYMPTOM_NAMES, ...SYNDROME_NAMES, ...SPECIFIC_NAMES, ...INDUCED_NAMES];
+    const names = [
+      ...SYMPTOM_NAMES,
+      ...SYNDROME_NAMES,
+      ...SPECIFIC_NAMES,
+      ...Object.keys(PURPOSE_BY_NAME),
+    ];
     expect(names.filter((name) => !labels.includes(name))).toEqual([]);
   });
 

@@ -71,7 +71,12 @@ function startsNewUse(phrase: Phrase, last: Phrase, isInClause: boolean, object?
   if (!object) return !last.awaitsObject || findRole(last, link, head) === 'unread';
   // "The following infections: …" and "psoriasis: plaque psoriasis" list what is treated.
   const isListed = object.head === 'disease' || object.words[0]?.kind === 'announcement';
-  const isExample = isListed || areAlike(phrase.condition ?? (head === 'person' ? phrase.next?.condition : undefined), object.condition);
+  const isExample =
+    isListed ||
+    areAlike(
+      phrase.condition ?? (head === 'person' ? phrase.next?.condition : undefined),
+      object.condition,
+    );
   return head === 'purpose' || (isExample && phrase.hasLink('none', 'in', 'for'));
 }
 

@@ -27,14 +27,23 @@ const LIMIT_PATTERN =
 const CAVEAT = ', in certain cases';
 
 /** " attacks" for "attacks of gout" and "gout attacks", which are not the whole disease. */
-function findEvent(text: string, { words, link, governor, parallel, isTreated, next }: Phrase): string {
+function findEvent(
+  text: string,
+  { words, link, governor, parallel, isTreated, next }: Phrase,
+): string {
   if (!isTreated && link !== 'setting') return '';
   const isAspect = link === 'of' && governor.role === 'aspect' && !(parallel ?? governor.parallel);
   const event = words
     .concat(isAspect ? governor.words : [])
     .find(({ label }) => EVENT_NAMES.includes(label));
-  const isSite = next?.link === 'of' && next.head === 'restrictor' && !next.conjunction && !next.next?.conjunction;
-  const site = isSite && text.slice(next.connective?.start, next.words.at(-1)?.end).replace(/\s+/g, ' ').toLowerCase();
+  const isSite =
+    next?.link === 'of' &&
+    next.head === 'restrictor' &&
+    !next.conjunction &&
+    !next.next?.conjunction;
+  const site =
+    isSite &&
+    text.slice(next.connective?.start, next.words.at(-1)?.end).replace(/\s+/g, ' ').toLowerCase();
   return event || (site && /^[a-z ]+$/.test(site)) ? ` ${event?.label ?? site}` : '';
 }
 
@@ -102,7 +111,13 @@ function guardBroadName(label: string, text: string, object: Phrase, phrases: Ph
   const isSite = isInfection(name) && name !== 'Bacterial infections' && link !== 'example';
   if (isSite && BACTERIA_PATTERN.test(wording)) return label;
   if (object.holds('restrictor') && upperFirst(label) === name) return label + CAVEAT;
-  return phrases.some((phrase) => (phrase !== object || !/ of /.test(label.slice(name.length))) && mayLimit(phrase, object, name)) ? label + CAVEAT : label;
+  return phrases.some(
+    (phrase) =>
+      (phrase !== object || !/ of /.test(label.slice(name.length))) &&
+      mayLimit(phrase, object, name),
+  )
+    ? label + CAVEAT
+    : label;
 }
 
 /** "To reduce bleeding" has a purpose of its own. "To reduce the symptoms of gout" treats the gout. */

@@ -78,7 +78,8 @@ const HIGHLIGHT_END = buildAlternation(
 );
 const COLON = `(?!${ANSWER_CUE}):${TRAILING_REFERENCE}(?: |(?=[A-Z][a-z]))`;
 // Three or more uses in one sentence are a list.
-const LIST_SEMICOLON = '; (?=(?:also )?indicated)|; ?(?=(?:for|to|as|in the) )(?:(?=[^.;]{1,300};)|(?<=;[^.;]{1,300}; ?))';
+const LIST_SEMICOLON =
+  '; (?=(?:also )?indicated)|; ?(?=(?:for|to|as|in the) )(?:(?=[^.;]{1,300};)|(?<=;[^.;]{1,300}; ?))';
 
 const HEADING_WORD = buildAlternation('(?:[^a-z\\s]|[a-z][A-Z])\\S{0,40}', FUNCTION_WORD, 'due');
 const NEXT_BLOCK = buildAlternation(BULLET_GLYPH, SUBSECTION_NUMBER);

@@ -24,7 +24,12 @@ export const LYMPHOMA_TERMS: ConditionTerm[] = [
   {
     label: 'Follicular lymphoma',
     parents: ['B-cell lymphoma'],
-    synonyms: ['giant follicular lymphoma', 'follicular, non-Hodgkin lymphoma'],
+    synonyms: ['giant follicular lymphoma'],
+  },
+  {
+    label: 'Follicular non-Hodgkin lymphoma',
+    parents: ['Follicular lymphoma'],
+    synonyms: ['follicular, non-Hodgkin lymphoma'],
   },
   {
     label: 'Follicular lymphoma grade 3B',

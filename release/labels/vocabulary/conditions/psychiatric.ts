@@ -131,14 +131,13 @@ export const PSYCHIATRIC_TERMS: ConditionTerm[] = [
   { label: 'Hypomania', synonyms: ['hypomanic episodes'] },
   {
     label: 'Manic episodes',
-    synonyms: [
-      'mania',
-      'manic or mixed episodes',
-      'manic and mixed episodes',
-      'manic type of manic-depressive illness',
-    ],
+    synonyms: ['mania', 'manic type of manic-depressive illness'],
   },
-  { label: "Manic or mixed episodes", parents: ["Manic episodes"], synonyms: ["manic and mixed episodes", "mixed or manic episodes"] },
+  {
+    label: 'Manic or mixed episodes',
+    parents: ['Manic episodes'],
+    synonyms: ['manic and mixed episodes', 'mixed or manic episodes'],
+  },
   { label: 'Bipolar mania', parents: ['Manic episodes', 'Bipolar disorder'] },
   { label: 'Nervousness', synonyms: ['nervous tension'] },
   { label: 'Neurosis', synonyms: ['psychoneurosis', 'neuroses', 'neurotic disorders'] },
