@@ -58,12 +58,10 @@ export function listBadges(statement: Statement): Badge[] {
   });
   if (purpose && isShared) badges.push(createBadge('purpose', purpose, purpose.label));
   // After "adults and children", a weight may be the children's only.
-  const hasAdultsAndMinors = statement.qualifiers.some(({ label }) =>
-    /^Adults(?:,| and| or) /.test(label),
-  );
+  const hasMinors = statement.qualifiers.some(({ label }) => /^Adults(?:,| and| or) /.test(label));
   for (const word of statement.qualifiers) {
     const category = CATEGORY_BY_KIND[word.kind] ?? CATEGORIES.find((each) => each === word.kind);
-    const suffix = word.kind === 'weight' && hasAdultsAndMinors ? ' if under 18' : '';
+    const suffix = word.kind === 'weight' && hasMinors ? ' if under 18' : '';
     const label = word.kind === 'age' ? statement.age?.label : word.label + suffix;
     // Without its condition, a stage would read as that of a context.
     if (category === 'stage' && !conditions[0]) continue;

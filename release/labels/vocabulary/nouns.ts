@@ -27,9 +27,10 @@ export const INSTANCE_TERMS: Term[] = [
 export const SYMPTOM_NOUN_TERMS: Term[] = [
   { label: 'exacerbations' },
   { label: 'flares' },
+  { label: 'relapse' },
   defineTerm(
     'symptoms',
-    `signs, signs and symptoms, symptom complex, manifestations, crises, relapses, remission,
+    `signs, signs and symptoms, symptom complex, manifestations, crises, remission,
      progression, severity, duration, clinical response, physical function, structural damage,
      disease activity, lesions, papules, pustules, discomfort, obsessions, compulsions,
      obsessions and compulsions, nasal symptoms, nasal and non-nasal symptoms,
@@ -38,7 +39,7 @@ export const SYMPTOM_NOUN_TERMS: Term[] = [
 ];
 
 /** The instances and symptoms that a badge quotes after a name: `Migraine attacks`. */
-export const EVENT_NAMES = ['attacks', 'recurrence', 'exacerbations', 'flares'];
+export const EVENT_NAMES = ['attacks', 'recurrence', 'exacerbations', 'flares', 'relapse'];
 
 /** Nouns for an illness that they do not name. */
 export const DISEASE_TERMS: Term[] = [
@@ -56,7 +57,7 @@ export const THERAPY_TERMS: Term[] = [
      aid, part, component, option, alternative, substitution, replacement, enzyme replacement,
      supplement, supplementation, indications, situations, settings, programme, chemotherapy,
      antidote, analgesic, anticonvulsant, bronchodilator, disease-modifying, initiation, course,
-     standard of care, weeks, diet, physical activity, method, initial therapy,
+     standard of care, weeks, diet, physical activity, method, initial therapy, oral administration,
      inotropic support, conjunction, to be used, replacement therapy, testosterone replacement,
      androgen replacement, stimulant, expectorant, antitussive, decongestant, antiemetic,
      antispasmodic, laxative, mucolytic`,
@@ -82,7 +83,7 @@ const MEASURES = {
   'Metabolic acidosis': 'plasma pH',
   'Excessive sleepiness': 'wakefulness, alertness',
   'Pulmonary hypertension':
-    'exercise ability, exercise capacity, walk distance, clinical worsening',
+    'exercise ability, exercise capacity, walk distance, clinical worsening, clinical deterioration',
   Osteoporosis: 'bone mass, bone density, bone mineral density',
   Achondroplasia: 'linear growth, growth velocity',
   'Kidney disease':

@@ -90,7 +90,7 @@ export const PURPOSE_TERMS: Term[] = [
   {
     label: 'the risk',
     meaning: 'Risk reduction',
-    requiredContext: '(?<=reduce[^.]{1,80} and the risk)',
+    requiredContext: '(?<=reduce[^.]{1,80} and the risk|reduce:? [•-](?:[^]{1,900}[•-])? the risk)',
   },
   // After an adjective: "acute and preventive treatment".
   ...defineMeanings({

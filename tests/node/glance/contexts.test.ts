@@ -35,6 +35,13 @@ describe('a context of one of several conditions', () => {
     ]);
   });
 
+  test('takes two synonyms for one case', () => {
+    expect(readLabels('dyspepsia and indigestion due to cirrhosis')).toEqual([
+      'Dyspepsia',
+      'Dyspepsia in cirrhosis',
+    ]);
+  });
+
   test('says when the condition is also listed without it', () => {
     expect(readLabels('gout or gout associated with asthma')).toEqual([
       'Gout',
@@ -69,12 +76,22 @@ describe('"patients with A who have B"', () => {
     ]);
   });
 
+  test('treats A when B only names the patients', () => {
+    const ending = 'the treatment of patients with gout who are liver transplant recipients';
+
+    expect(readLabels(ending)).toEqual(['Gout']);
+  });
+
   test('treats A when B is a broad name', () => {
     expect(readLabels('the treatment of patients with gout who have renal impairment')).toEqual([
       'Gout',
       'In renal impairment',
     ]);
   });
+});
+
+test('a general name of what is treated is no context', () => {
+  expect(readLabels('ringworm due to infections')).toEqual(['Ringworm']);
 });
 
 test('a stage has no badge beside a context alone', () => {

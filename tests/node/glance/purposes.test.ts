@@ -122,3 +122,19 @@ test('an imaging method is not shown as diagnosed', () => {
     ['Angiography'],
   ]);
 });
+
+test('"to reduce" in a stem and "the risk of" in each item make a risk reduction', () => {
+  const text = 'Zorvex is indicated to reduce\n• the risk of stroke.\n• the risk of gout and acne.';
+
+  expect(readBadgeLabels(text)).toEqual([
+    ['Stroke', 'Risk reduction'],
+    ['Gout', 'Acne', 'Risk reduction'],
+  ]);
+});
+
+test('a purpose does not reach over a semicolon', () => {
+  expect(readLabels('for the prevention of gout; in serious cases of asthma')).toEqual([
+    'Gout',
+    'Prevention',
+  ]);
+});

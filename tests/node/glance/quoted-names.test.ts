@@ -9,6 +9,7 @@ test.each([
   ['recurrence of melanoma', 'Melanoma recurrence'],
   ['exacerbations of asthma', 'Asthma exacerbations'],
   ['gout flares', 'Gout flares'],
+  ['relapses of malaria', 'Malaria relapse'],
 ])('the event in %j is quoted after the name', (ending, expected) => {
   expect(readLabels(ending)).toEqual([expected]);
 });
@@ -27,6 +28,7 @@ test('a broad name needs no caveat for a site that is quoted', () => {
 test.each([
   ['cause', 'gout caused by lead'],
   ['complication', 'gout with brittle tophi'],
+  ['list of complications', 'gout with asthma, acne of any origin, and psoriasis'],
 ])('a specific name has a caveat for a %s that no badge shows', (_, ending) => {
   expect(readLabels(ending)).toEqual(['Gout, in certain cases']);
 });
@@ -37,4 +39,14 @@ test('the line of a therapy that causes the condition gives no badge', () => {
 
 test('a cancer has no caveat for an unknown feature', () => {
   expect(readLabels('melanoma with brittle margins')).toEqual(['Melanoma']);
+});
+
+test('a name that is itself an event takes no second one', () => {
+  expect(readLabels('grand mal attacks')).toEqual(['Generalised tonic-clonic seizures']);
+});
+
+test('an infection of a site has a caveat for a pathogen that its name does not suggest', () => {
+  expect(readLabels('pulmonary infections caused by susceptible strains of M. zorvae')).toEqual([
+    'Pulmonary infection, in certain cases',
+  ]);
 });

@@ -1,7 +1,7 @@
 import { AUXILIARY } from '../../text/grammar';
 import { buildAlternation, HYPHEN } from '../../text/patterns';
 
-const ADVERBS = '(?:(?:\\w+ly|yet|be|been|being|well|otherwise|considered|deemed|to) ){0,3}';
+const ADVERBS = '(?:(?:\\w+ly|yet|be|been|being|well|otherwise|considered|deemed|to) ){0,4}';
 const CONTRAINDICATED = `contra${HYPHEN}? ?indicated`;
 
 // "Not adequately controlled" and the like describe the patients who are included.

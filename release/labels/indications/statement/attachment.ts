@@ -19,7 +19,6 @@ function findConditionList(phrase: Phrase, last: Phrase, object = last): Phrase 
   const hasOwnPatients = next?.head === 'person' && last.role === 'unread';
   const closesObjects = conjunction === ', and' && (object.conjunction === ',' || hasOwnPatients);
   if (last.role === 'patients' || followsOrganism || closesObjects) return object;
-  if (areAlike(condition, object.condition) && !areAlike(condition, last.condition)) return;
   const mayBeObject = !!object.parallel || isSymptom(condition);
   const mayEndList = conjunction === ',' ? mayBeObject : /,/.test(conjunction) && !last.isBare;
   return last.role === 'context' && !mayEndList ? last : undefined;
@@ -62,7 +61,7 @@ function findParallel(phrase: Phrase, earlier: Phrase[]): Phrase | undefined {
 
 /** True when `phrase` opens a use afresh, as does an item that does not describe its stem's object. */
 function startsNewUse(phrase: Phrase, last: Phrase, isInClause: boolean, object?: Phrase): boolean {
-  const { link, head, startsItem, conjunction } = phrase;
+  const { link, head, startsItem, conjunction, condition, next } = phrase;
   // The statement's first purpose counts whatever stands before it, except in "who use A to treat".
   const isOutsideClause = phrase.hasLink('to', 'in') && !isInClause;
   const isFirstAim = !last.purpose && (conjunction === ',' || link === 'for' || isOutsideClause);
@@ -71,12 +70,8 @@ function startsNewUse(phrase: Phrase, last: Phrase, isInClause: boolean, object?
   if (!object) return !last.awaitsObject || findRole(last, link, head) === 'unread';
   // "The following infections: …" and "psoriasis: plaque psoriasis" list what is treated.
   const isListed = object.head === 'disease' || object.words[0]?.kind === 'announcement';
-  const isExample =
-    isListed ||
-    areAlike(
-      phrase.condition ?? (head === 'person' ? phrase.next?.condition : undefined),
-      object.condition,
-    );
+  const name = condition ?? (head === 'person' ? next?.condition : undefined);
+  const isExample = isListed || areAlike(name, object.condition);
   return head === 'purpose' || (isExample && phrase.hasLink('none', 'in', 'for'));
 }
 

@@ -24,50 +24,37 @@ export interface Condition extends Span {
 
 const LIMIT_PATTERN =
   /(?: ?\(\w+\))?,?\s+(?:when (?:used|complicated)|that,? in the|that include|whose predominant|resistant to)/y;
+const MAX_CAUSE_LENGTH = 60;
 const CAVEAT = ', in certain cases';
 
-/** " attacks" for "attacks of gout" and "gout attacks", which are not the whole disease. */
-function findEvent(
-  text: string,
-  { words, link, governor, parallel, isTreated, next }: Phrase,
-): string {
-  if (!isTreated && link !== 'setting') return '';
-  const isAspect = link === 'of' && governor.role === 'aspect' && !(parallel ?? governor.parallel);
-  const event = words
-    .concat(isAspect ? governor.words : [])
-    .find(({ label }) => EVENT_NAMES.includes(label));
-  const isSite =
-    next?.link === 'of' &&
-    next.head === 'restrictor' &&
-    !next.conjunction &&
-    !next.next?.conjunction;
-  const site =
-    isSite &&
-    text.slice(next.connective?.start, next.words.at(-1)?.end).replace(/\s+/g, ' ').toLowerCase();
-  return event || (site && /^[a-z ]+$/.test(site)) ? ` ${event?.label ?? site}` : '';
+/** The words after a name that limit it: " attacks" for "attacks of gout", or " of the scalp". */
+function findSuffix(text: string, { words, link, governor, parallel, next }: Phrase): string {
+  const governingWords = link === 'of' && !(parallel ?? governor.parallel) ? governor.words : [];
+  const event = words.concat(governingWords).find(({ label }) => EVENT_NAMES.includes(label));
+  if (event) return words.some(({ label }) => /seizures$/i.test(label)) ? '' : ` ${event.label}`;
+  if (next?.link !== 'of' || next.head !== 'restrictor' || next.conjunction) return '';
+  const site = text.slice(next.connective?.start, next.words.at(-1)?.end).replace(/\s+/g, ' ');
+  return /^[a-z ]+$/i.test(site) && !next.next?.conjunction ? ` ${site.toLowerCase()}` : '';
 }
 
 /** `name` after the text's own adjectives of `kinds`, unless they hold a choice or an aside. */
 export function quoteName(text: string, phrase: Phrase, name: Keyword, kinds: Kind[]): Keyword {
-  const { start } = phrase.words.find((word) => word === name || kinds.includes(word.kind)) ?? name;
-  const { end } = phrase.words.findLast(({ kind }) => kind === 'condition') ?? name;
-  const bare = createKeyword(
-    'context',
-    { start: name.start, end },
-    toRunningText(name.label) + findEvent(text, phrase),
-  );
-  const hasChoice = phrase.words.some(({ kind, label }) => kind === 'conjunction' && label !== ',');
-  const endsChoice = phrase.conjunction === 'or' && !phrase.parallel?.condition;
-  if (start === name.start || hasChoice || endsChoice || phrase.holds('biomarker')) return bare;
+  const { words, link, isTreated, conjunction, parallel } = phrase;
+  const { start } = words.find((word) => word === name || kinds.includes(word.kind)) ?? name;
+  const { end } = words.findLast(({ kind }) => kind === 'condition') ?? name;
+  const suffix = isTreated || link === 'setting' ? findSuffix(text, phrase) : '';
+  const label = toRunningText(name.label) + suffix;
   const prefix = text.slice(start, name.start).replace(/\s+/g, ' ').replace(/\w+/g, toRunningText);
-  if (/[^\w ,‑–-]|\b\d/.test(prefix) || bare.label.startsWith(prefix)) return bare;
-  return createKeyword('context', { start, end }, prefix + bare.label);
+  const hasChoice = words.some((word) => word.kind === 'conjunction' && word.label !== ',');
+  const endsChoice = conjunction === 'or' && !parallel?.condition;
+  if (hasChoice || endsChoice || /[^\w ,‑–-]|\b\d/.test(prefix) || label.startsWith(prefix))
+    return createKeyword('context', { start: name.start, end }, label);
+  return createKeyword('context', { start, end }, prefix + label);
 }
 
 /** True unless `phrase` is known to leave the `name` in `object` as it is. */
 function mayLimit(phrase: Phrase, object: Phrase, name: string): boolean {
-  const { index, link, words, head, condition, purpose, next } = phrase;
-  if (phrase === object) return link === 'example' || next?.head === 'restrictor';
+  const { index, link, words, head, condition, purpose } = phrase;
   // A later name may share the adjective: "fungal blepharitis or keratitis".
   const hasAdjective = phrase.holds('restrictor') || startsWithCause(condition);
   if (phrase.isTreated) return hasAdjective && index < object.index && object.words.length === 1;
@@ -80,25 +67,22 @@ function mayLimit(phrase: Phrase, object: Phrase, name: string): boolean {
   return words.some(({ kind, label }) => kind === 'condition' && !isNarrower(name, label));
 }
 
-/** True for a badge that says in which cases the broad `name` is meant. */
-function showsLimit({ kind, label }: Keyword, name: string): boolean {
-  if (kind !== 'context') return kind === 'biomarker' && areRelated(name, 'Cancer');
-  return label.startsWith(name) || /^(?:In|After|Before|During|With) (?!or )/.test(label);
+/** True when one of `qualifiers` says in which cases the broad `name` is meant. */
+function showsLimit(qualifiers: Keyword[], name: string): boolean {
+  return qualifiers.some(({ kind, label }) => {
+    if (kind !== 'context') return kind === 'biomarker' && areRelated(name, 'Cancer');
+    return label.startsWith(name) || /^(?:In|After|Before|During|With) (?!or )/.test(label);
+  });
 }
 
 /** True when the next words limit any name to a cause or a kind of case. */
-function hasLimit(text: string, { next, condition, words }: Phrase): boolean {
+function hasLimit(text: string, { next, words }: Phrase, name: string): boolean {
   if (!next || next.conjunction || next.startsItem) return false;
-  const isComplication =
-    next.link === 'with' && next.role === 'unread' && next.holds('restrictor', 'unknown');
-  if (isComplication) return !isNarrower(condition?.label ?? '', 'Cancer');
-  return (
-    (next.hasLink('cause', 'association') &&
-      !isInfection(condition?.label) &&
-      (!!next.condition ||
-        !BACTERIA_PATTERN.test(text.slice(words[0]?.start, next.words.at(-1)?.end + 60)))) ||
-    !!matchFrom(LIMIT_PATTERN, text, words.at(-1)?.end ?? 0)
-  );
+  const isComplication = next.link === 'with' && next.holds('restrictor', 'unknown', 'condition');
+  if (isComplication) return !isNarrower(name, 'Cancer');
+  const cause = text.slice(words[0]?.start, (next.words.at(-1)?.end ?? 0) + MAX_CAUSE_LENGTH);
+  const hasCause = next.hasLink('cause', 'association') && !BACTERIA_PATTERN.test(cause);
+  return hasCause ? !isInfection(name) : !!matchFrom(LIMIT_PATTERN, text, words.at(-1)?.end ?? 0);
 }
 
 /** A broad name reads as its commonest form, so it stands alone only if no limit can have been lost. */
@@ -110,25 +94,20 @@ function guardBroadName(label: string, text: string, object: Phrase, phrases: Ph
   const wording = text.slice(phrases[0]?.words[0]?.start, phrases.at(-1)?.words.at(-1)?.end);
   const isSite = isInfection(name) && name !== 'Bacterial infections' && link !== 'example';
   if (isSite && BACTERIA_PATTERN.test(wording)) return label;
-  if (object.holds('restrictor') && upperFirst(label) === name) return label + CAVEAT;
-  return phrases.some(
-    (phrase) =>
-      (phrase !== object || !/ of /.test(label.slice(name.length))) &&
-      mayLimit(phrase, object, name),
-  )
-    ? label + CAVEAT
-    : label;
+  const lostAdjective = object.holds('restrictor') && upperFirst(label) === name;
+  const lostSite = next?.head === 'restrictor' && !label.includes(' of ', name.length);
+  const isLimited = phrases.some((phrase) => phrase !== object && mayLimit(phrase, object, name));
+  return lostAdjective || lostSite || isLimited || link === 'example' ? label + CAVEAT : label;
 }
 
 /** "To reduce bleeding" has a purpose of its own. "To reduce the symptoms of gout" treats the gout. */
-function findShownPurpose({ purpose, head, governor, condition }: Phrase): Keyword | undefined {
+function findShownPurpose({ purpose, governor, condition }: Phrase): Keyword | undefined {
   const implied = PURPOSE_BY_NAME[condition?.label ?? ''];
   if (!purpose && condition && implied) return createKeyword('purpose', condition, implied);
   // An imaging method is not itself diagnosed.
   if (condition && areRelated(condition.label, 'Diagnostic imaging')) return undefined;
   const followsAim = (governor.parallel ?? governor).role === 'aim' || governor.head === 'instance';
-  const isDirect = followsAim && head === 'condition';
-  return !isTreatment(purpose) || (isDirect && isNamedEffect(purpose)) ? purpose : undefined;
+  return !isTreatment(purpose) || (followsAim && isNamedEffect(purpose)) ? purpose : undefined;
 }
 
 export function listConditions(text: string, phrases: Phrase[], shown: Keyword[]): Condition[] {
@@ -139,16 +118,14 @@ export function listConditions(text: string, phrases: Phrase[], shown: Keyword[]
     const name = condition?.label;
     if (name) {
       const { start, end, label: quoted } = quoteName(text, phrase, condition, ['restrictor']);
-      const isExplained =
-        next?.role !== 'unread' &&
-        (!!next?.condition || !next?.hasLink('cause', 'association')) &&
-        shown.some((each) => showsLimit(each, name));
+      const hasUnnamedCause = next?.hasLink('cause', 'association') && !next.condition;
+      const isExplained = !hasUnnamedCause && next?.role !== 'unread' && showsLimit(shown, name);
       // The words after "A or B" cannot limit A alone.
       const sharesCaveat = conjunction === 'or' && conditions.at(-1)?.label.endsWith(CAVEAT);
-      const isOpen = (isBroad(name) || sharesCaveat || hasLimit(text, phrase)) && !isExplained;
-      const label = upperFirst(isOpen ? guardBroadName(quoted, text, phrase, phrases) : quoted);
+      const isOpen = isBroad(name) || sharesCaveat || hasLimit(text, phrase, name);
+      const label = isOpen && !isExplained ? guardBroadName(quoted, text, phrase, phrases) : quoted;
       const isListed = link === 'example' || !!(parallel ?? governor.parallel);
-      conditions.push({ start, end, name, label, purpose, isListed });
+      conditions.push({ start, end, name, label: upperFirst(label), purpose, isListed });
     }
     // Brackets restate or narrow what is treated. Another name in them may be a symptom or a cause.
     for (const { start, end, label: own } of (head !== 'unknown' && words.at(-1)?.members) || []) {

@@ -1,11 +1,13 @@
 import { isSymptom } from '../../vocabulary/conditions/broad-names';
-import { areAlike, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
+import { areAlike, isGeneral, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
 import { createKeyword, joinKeywords, type Keyword } from '../keywords/keywords';
 import { quoteName } from './conditions';
 import type { Phrase } from './phrases';
 
+type Context = Phrase & { condition: Keyword };
+
 /** True when the condition of `phrase` is a cause, a setting or another disease of the patients. */
-export function isContext(phrase: Phrase): phrase is Phrase & { condition: Keyword } {
+export function isContext(phrase: Phrase): phrase is Context {
   return !!phrase.condition && !phrase.isTreated && phrase.hasRole('context', 'patients');
 }
 
@@ -21,61 +23,60 @@ function getSeparator({ conjunction, link, condition, parallel }: Phrase): strin
   return conjunction.replace(mayHaveBoth ? /;/ : /and|;/, 'or');
 }
 
-/** True when `other` repeats `context`, or may be its alternative: "due to A and due to B". */
-function competesWith(other: Phrase, { condition, link, startsItem, governor }: Phrase): boolean {
-  if (other.isTreated && startsItem && link === 'none') return areAlike(condition, other.condition);
-  if (other.isTreated) return other.condition?.label === condition?.label;
-  const isAlike = (other.governor.role === 'patients') === (governor.role === 'patients');
-  const isRival = other.link === link && link !== 'in' && other.role !== 'digression';
-  return isAlike && isRival && other.holds('condition');
+/** True when `other` restates `context`, or may be its alternative: "due to A and due to B". */
+function competesWith(other: Phrase, context: Context): boolean {
+  const { condition, link, governor } = context;
+  const isFamily = link === 'none' || isGeneral(condition.label);
+  if (other.isTreated && isFamily) return areAlike(condition, other.condition);
+  if (other.isTreated) return other.condition?.label === condition.label;
+  const isAlike = other.governor.hasRole('patients') === governor.hasRole('patients');
+  const isRival = isAlike && other.link === link && link !== 'in' && other.holds('condition');
+  return isRival && isShared(context);
+}
+
+/** False for a context that may hold for only the last of several conditions. */
+function isShared({ isSure, governor: { head, condition, parallel } }: Phrase): boolean {
+  const areSymptoms = head === 'symptom' || [condition, parallel?.condition].every(isSymptom);
+  return isSure && (!parallel?.isTreated || areSymptoms);
+}
+
+/** The words before the names. The cause of one of several conditions names it: "Oedema in". */
+function findOpening(first: Phrase, next?: Phrase): string | false {
+  const { conjunction, governor } = first;
+  if (/;|or/.test(conjunction) || governor.head === 'modifier') return false;
+  if (isShared(first)) return findPrefix(first);
+  const isCause = governor.isTreated && first.hasLink('cause', 'association', 'of');
+  const mayBeCause = !next?.condition || isSettingOnly(next.condition.label);
+  const mayContinue = next?.role === 'unread' && next.conjunction[0] === ',' && mayBeCause;
+  return isCause && !mayContinue && `${governor.condition?.label} in`;
+}
+
+/** True when `phrases` name the condition of `object` again, and not just before it as a synonym. */
+function isRepeated(text: string, object: Phrase, phrases: Phrase[]): boolean {
+  const names = phrases.filter(({ condition }) => condition?.label === object.condition?.label);
+  const wordings = names.map(({ condition }) => text.slice(condition?.start, condition?.end));
+  const synonym = new Set(wordings).size > 1 ? object.parallel : undefined;
+  return names.some((each) => each !== object && each !== synonym && each.link !== 'example');
 }
 
 /** One badge for a `list` of contexts, or none if it cannot name every member. */
-export function readContexts(
-  text: string,
-  list: Phrase[],
-  all: Phrase[],
-  isSure: boolean,
-): Keyword[] {
+export function readContexts(text: string, list: Phrase[], phrases: Phrase[]): Keyword[] {
   // A closing "or other conditions" is quoted, and a closing adjective is no member.
   const last = list.at(-1);
   const endsOpen = !last?.condition && last?.words[0]?.label === 'other';
   const members = endsOpen || last?.head === 'modifier' ? list.slice(0, -1) : list;
-  const [first, ...others] = members;
-  if (!first || !members.every(isContext) || others.at(-1)?.conjunction === ',') return [];
-  const prefix = findPrefix(first);
-  if (/;|or/.test(first.conjunction) || others.some((each) => findPrefix(each) !== prefix))
+  if (!members.every(isContext)) return [];
+  const [first, ...rest] = members;
+  const opening = first && findOpening(first, last?.next);
+  // The end of a list is unclear without a conjunction, and after "with or without".
+  if (!opening || rest.at(-1)?.conjunction === ',' || (rest[0] && /without/.test(opening)))
     return [];
-  // It is unclear where the list after "with or without" ends.
-  if (prefix.endsWith('without') && list.length > 1) return [];
-  const { condition, parallel, isTreated, head } = first.governor;
-  const isShared =
-    isSure &&
-    (!parallel?.isTreated ||
-      head === 'symptom' ||
-      [condition, parallel.condition].every(isSymptom));
-  const rivals = all.filter((each) => !list.includes(each) && (isShared || each.isTreated));
-  if (head === 'modifier' || rivals.some((each) => competesWith(each, first))) return [];
-  // A cause that may hold for only one of several uses names it: "Oedema in cirrhosis".
-  const { role, conjunction, condition: nextName } = last?.next ?? {};
-  const mayGoOn =
-    role === 'unread' && conjunction?.[0] === ',' && (!nextName || isSettingOnly(nextName.label));
-  if (!isShared && (!isTreated || mayGoOn || !first.hasLink('cause', 'association', 'of')))
-    return [];
-  const isRepeated = all.some(
-    (each) =>
-      each !== first.governor &&
-      each.link !== 'example' &&
-      each.condition?.label === condition?.label,
-  );
-  const opening = isShared ? prefix : `${condition?.label} in`;
-  const ending = endsOpen
-    ? ' or other conditions'
-    : !isShared && isRepeated
-      ? ' or other listed cases'
-      : '';
-  const context = members
+  if (rest.some((each) => findPrefix(each) !== findPrefix(first))) return [];
+  if (phrases.some((each) => !list.includes(each) && competesWith(each, first))) return [];
+  const names = members
     .map((each) => quoteName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
-    .reduce((names, name, index) => joinKeywords(names, getSeparator(list[index] ?? first), name));
-  return [createKeyword('context', context, `${opening} ${context.label}${ending}`)];
+    .reduce((left, right, index) => joinKeywords(left, getSeparator(list[index] ?? first), right));
+  const hasOtherCases = !isShared(first) && isRepeated(text, first.governor, phrases);
+  const ending = endsOpen ? ' or other conditions' : hasOtherCases ? ' or other listed cases' : '';
+  return [createKeyword('context', names, `${opening} ${names.label}${ending}`)];
 }

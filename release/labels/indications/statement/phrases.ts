@@ -32,6 +32,8 @@ export class Phrase {
   isTreated = false;
   /** True until a phrase has named what the medicine is for, whether or not that has a term. */
   awaitsObject = true;
+  /** True when the phrase describes every patient, however the conjunctions are read. */
+  isSure = false;
 
   /** True for a member of a list that no "and" or "or" closes, and which may be a use of its own. */
   isUnclosed(): boolean {
@@ -88,10 +90,9 @@ function findHead(phrase: Phrase, hasCause: boolean): Kind {
   const isRestricted = phrase.holds('restrictor');
   if (condition && NOUN.includes(kind)) {
     // "Ureteral cancer" and "infections due to cocci" are not all cancer or all infections.
-    const isNarrowed = isRestricted || kind === 'therapy' || next?.hasLink(...NARROWING_LINKS);
-    const isVague =
-      (isNarrowed || hasCause || phrase.opensClause || (conjunction === 'or' && !words[1])) &&
-      isGeneral(condition.label);
+    const isNarrowed = isRestricted || hasCause || next?.hasLink(...NARROWING_LINKS);
+    const isDependent = phrase.opensClause || conjunction === 'or';
+    const isVague = (isNarrowed || isDependent) && isGeneral(condition.label);
     return isVague || phrase.holds('announcement') ? 'disease' : 'condition';
   }
   if (phrase.holds('unknown', 'condition')) return 'unknown';

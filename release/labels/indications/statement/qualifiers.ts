@@ -59,8 +59,8 @@ function mayOpenUse(phrase: Phrase, isRunOn: boolean): boolean {
 
 /** The index from which the choice at `phrase` leaves it unsure whom the qualifiers describe. */
 function findUnsureIndex(phrase: Phrase, itemIndex: number): number {
-  const { parallel, index, role, link, isBare, condition, governor } = phrase;
-  if (phrase.conjunction === ';' && role !== 'object' && itemIndex > 0 && phrase.head !== 'unknown')
+  const { parallel, index, role, link, head, isBare, condition, conjunction, governor } = phrase;
+  if (conjunction === ';' && role !== 'object' && itemIndex > 0 && head !== 'unknown')
     return itemIndex;
   if (!parallel) return condition && link === 'none' ? governor.index : itemIndex;
   const isDistant = parallel.index < index - 1 || (!isBare && parallel.role !== role);
@@ -101,13 +101,11 @@ function listOwnQualifiers(phrase: Phrase): Keyword[] {
   if (isOfDisease && !isTreatment(purpose)) return [];
   if (connective && link === 'history' && governor.link !== 'example') return [connective];
   // What follows a context, or the last of several conditions, may fit that one only.
-  const followsList =
-    role === 'criterion' &&
-    (governor.parallel?.isTreated || (head === 'stage' && governor.role === 'context'));
+  const isLocal = governor.parallel?.isTreated || (head === 'stage' && governor.role === 'context');
   // The exclusion in "stage III where surgery is not possible, or metastatic" hides an alternative.
   const isCase = head === 'stage' && next?.connective?.label === 'when';
   const kinds = QUALIFIERS_BY_ROLE[role];
-  if (!kinds || head === 'unknown' || followsList || isCase) return [];
+  if (!kinds || head === 'unknown' || (role === 'criterion' && isLocal) || isCase) return [];
   const qualifiers = joinAlternatives(words).filter((word) => isKind(word, kinds));
   // "Children aged 2 years and older" is one age.
   const ages = qualifiers.filter(({ kind }) => kind === 'age');
@@ -157,9 +155,10 @@ export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean
   }
   const qualifiers: Keyword[] = [];
   for (const list of lists) {
-    const isSure = list[0].index < sureCount && list[0].role !== 'digression';
-    if (list[0].condition) qualifiers.push(...readContexts(text, list, phrases, isSure));
-    if (isSure) qualifiers.push(...list.slice(1).reduce(addMember, listOwnQualifiers(list[0])));
+    const [first, ...rest] = list;
+    first.isSure = first.index < sureCount && first.role !== 'digression';
+    if (first.condition) qualifiers.push(...readContexts(text, list, phrases));
+    if (first.isSure) qualifiers.push(...rest.reduce(addMember, listOwnQualifiers(first)));
   }
   const shownLabels = qualifiers.flatMap(listMembers).map(({ label }) => label);
   return qualifiers.filter(({ kind, label }) => {

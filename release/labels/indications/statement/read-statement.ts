@@ -89,12 +89,8 @@ function opensWithUse(phrases: Phrase[]): boolean {
 function leavesNameOpen(phrase: Phrase, { words }: Segment): boolean {
   const { role, head, governor, purpose } = phrase;
   if (role === 'partner' || (role === 'context' && !purpose && words.some(isOtherAim))) return true;
-  const mayBeName = head === 'unknown' && governor.awaitsObject && governor.role !== 'patients';
-  return (
-    isTreatment(purpose) &&
-    !mayBeName &&
-    !phrase.holds(head === 'disease' ? 'restrictor' : 'condition')
-  );
+  if (head === 'unknown' && governor.awaitsObject && governor.role !== 'patients') return false;
+  return isTreatment(purpose) && !phrase.holds(head === 'disease' ? 'restrictor' : 'condition');
 }
 
 /** A heading may cover several indications, so it supplies only what `statement` leaves unsaid. */
@@ -120,51 +116,64 @@ function isAgeUnsure(text: string, qualifiers: Keyword[], first: Segment, own: S
   return namesWeight && !qualifiers.some(({ kind }) => kind === 'weight');
 }
 
+/** True for a list whose items have run together, and into the stem of the next list. */
+function isFusedStem({ isStem, verb, words }: Segment): boolean {
+  return isStem && !verb && words.filter(({ label }) => label === ';').length > 1;
+}
+
+/** True when a list item only narrows the use in its stems, and so may show their conditions. */
+function mayInherit({ start, stems }: Segment, inherited: Condition, phrases: Phrase[]): boolean {
+  const own = phrases.filter(({ words }) => words[0] && words[0].start >= start);
+  const { role, link, head } = own[0] ?? {};
+  const opensUse = role === 'aim' || role === 'object' || (link === 'none' && head !== 'exclusion');
+  const hasSubject = role === 'unread' || own.some((each) => each.role === 'object');
+  if ((opensUse && hasSubject) || stems.some(isFusedStem)) return false;
+  // A stem without a verb may be an item that lost its bullet, or the title of an earlier item.
+  if (stems.find(({ end }) => end > inherited.start)?.verb) return true;
+  const ownName = own.find(({ condition }) => condition)?.condition?.label ?? inherited.name;
+  return role !== 'unread' && (!opensUse || ownName === inherited.name);
+}
+
 /** Reads the indication that the segments of `passage` state, with their stems and headings. */
 export function readStatement(text: string, passage: Segment[]): Statement | null {
   const uses = passage.filter(({ isUse, role }) => isUse && role !== 'supplement');
   const chain = uses[0]?.stems.concat(uses) ?? [];
-  // What stands before a whole sentence is its heading: "Asthma: X is indicated …".
-  const firstIndex = chain.findLastIndex(({ verb }, index) => verb || index === 0);
-  const first = chain.at(firstIndex);
+  // What stands before a whole sentence is its title: "Asthma: X is indicated …".
+  const first = chain.findLast(({ verb }) => verb) ?? chain[0];
   if (!first || !uses[0]) return null;
-  const titles = chain.slice(0, firstIndex);
+  const titles = chain.splice(0, chain.indexOf(first));
   const heading = titles.at(-1) ?? first.headings.at(-1);
-  const statement = readSegments(
-    text,
-    chain.slice(firstIndex),
-    first.subject.concat(heading?.words ?? []),
-  );
-  if (!first.verb && !opensWithUse(statement.phrases)) return null;
+  const statement = readSegments(text, chain, first.subject.concat(heading?.words ?? []));
   const { conditions, qualifiers, phrases } = statement;
-  // An earlier use that runs into the sentence may have other qualifiers.
+  if (!first.verb && !opensWithUse(phrases)) return null;
+  // An earlier use that runs into the sentence or its stem may have other qualifiers.
   const earlier = titles.filter((each) => uses.includes(each)).flatMap(({ words }) => words);
   const kinds = earlier.concat(first.subject).map(({ kind }) => kind);
-  // So may a list that runs into the next list's stem.
-  const isFused = chain.some(
-    ({ isStem, verb, words }) =>
-      isStem && !verb && words.filter(({ label }) => label === ';').length > 1,
-  );
-  if (isFused || (kinds.includes('purpose') && kinds.includes('person'))) qualifiers.length = 0;
-  // An item with a subject of its own, known or not, takes no condition from an earlier passage.
+  const followsUse = kinds.includes('purpose') && kinds.includes('person');
+  if (followsUse || chain.some(isFusedStem)) qualifiers.length = 0;
   const { start } = uses[0];
-  const own = phrases.filter(({ words }) => words[0] && words[0].start >= start);
-  const { role, link, head } = own[0] ?? {};
-  const isOwnUse = role === 'aim' || role === 'object' || (link === 'none' && head !== 'exclusion');
-  if (isOwnUse && (role === 'unread' || own.some((each) => each.role === 'object')))
+  if (
+    conditions[0] &&
+    conditions[0].start < start &&
+    !mayInherit(uses[0], conditions[0], phrases)
+  ) {
     remove(conditions, (each) => each.start < start);
+    remove(qualifiers, (each) => each.start < start && each.kind === 'context');
+  }
   // A heading governs only the sentence directly under it.
   if ((titles[0] ?? first).followsHeading) titles.unshift(...first.headings);
   for (const title of titles.reverse()) applyHeading(text, statement, title);
   // "It can also be given alone" is an option, so that the regimen before it is not required.
   if (first.remarks.some(({ clause }) => REGIMEN_PATTERN.test(clause)))
-    remove(qualifiers, { kind: 'regimen' });
+    remove(qualifiers, ({ kind }) => kind === 'regimen');
   remove(qualifiers, (word) => isAge(word) && isAgeUnsure(text, qualifiers, first, uses));
   for (const { words } of first.remarks)
     qualifiers.push(...words.filter(({ label }) => label === 'All ages'));
   const ages = qualifiers.filter(isAge).map(listMembers);
   statement.age = ages.length > 0 ? summariseAges(ages) : null;
   const hasContext = qualifiers.some(({ kind }) => kind === 'context');
-  const hasContent = conditions[0] || hasContext || (statement.age && chain.at(-1)?.verb);
+  // An age alone is no use in "a lower dose is recommended in adults".
+  const isApproval = first === chain.at(-1) && /indicated|approved|intended/.test(first.clause);
+  const hasContent = conditions[0] || hasContext || (statement.age && first.verb && isApproval);
   return hasContent || statement.isMultiple ? statement : null;
 }

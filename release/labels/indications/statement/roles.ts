@@ -6,38 +6,25 @@ import { attachPhrase } from './attachment';
 import { findRole, type Role } from './grammar';
 import type { Phrase } from './phrases';
 
-/** True when `phrase` may name an aim or an unknown function: "to bind urate". */
-function mayNameUse(phrase: Phrase): boolean {
-  const { head, startsItem, connective, conjunction, governor } = phrase;
+/** True for a phrase that may name an aim of its own: "to lower urate". */
+function mayNameUse({ head, link, startsItem, connective, conjunction }: Phrase): boolean {
   if (head === 'purpose' && (startsItem || connective?.label === 'when')) return true;
-  const opensUse = phrase.hasLink('for', 'to', 'as') && !/\w/.test(conjunction);
-  if (head === 'unknown') return opensUse && !governor.hasRole('unread', 'digression', 'manner');
+  const opensUse = ['for', 'to', 'as'].includes(link) && !/\w/.test(conjunction);
   return opensUse && (head === 'purpose' || head === 'condition');
 }
 
 /** In "patients with A who have B" and "A patients with B", the medicine may be for B. */
 function hasRival({ head, condition, purpose, next }: Phrase, later: Phrase[]): boolean {
-  const rival = next?.link === (head === 'person' ? 'with' : 'clause') && next.condition?.label;
-  if (
-    rival &&
-    rival !== condition?.label &&
-    !isSettingOnly(rival) &&
-    (head === 'person' || !isBroad(rival))
-  )
-    return true;
-  if (
-    later.some(
-      (each) =>
-        each.condition &&
-        (each.connective?.label.startsWith('Before ') ||
-          (each.link === 'for' && each.governor.opensClause)),
-    )
-  )
-    return true;
+  const rivalLink = head === 'person' ? 'with' : 'clause';
+  const rival = next?.link === rivalLink && next.head === 'condition' && next.condition?.label;
+  const isTreatable = rival && rival !== condition?.label && !isSettingOnly(rival);
+  if (isTreatable && (head === 'person' || !isBroad(rival))) return true;
   // To manage patients may be only to relieve one symptom, or to support another treatment.
-  const mayBeManaged = ({ opensClause, connective, words }: Phrase): boolean =>
-    (opensClause && connective?.label === 'In') || words.some(isSymptom);
-  return purpose?.label === MANAGEMENT && !isSymptom(condition) && later.some(mayBeManaged);
+  const isManaged = purpose?.label === MANAGEMENT && !isSymptom(condition);
+  return later.some(({ opensClause, connective, words, condition: laterCondition }) => {
+    if (laterCondition && connective?.label.startsWith('Before ')) return true;
+    return isManaged && ((opensClause && connective?.label === 'In') || words.some(isSymptom));
+  });
 }
 
 /** `isOtherUseKnown` is true for a diagnostic agent, and under a heading such as "Prevention of falls". */
@@ -45,8 +32,7 @@ function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean):
   const { role, link, head, words, purpose, governor, parallel, condition, index, next } = phrase;
   const isCandidate = role === 'patients' ? governor.awaitsObject : role === 'object';
   if (!condition || !isCandidate || isSettingOnly(condition.label)) return false;
-  if (governor.link === 'setting' || (governor.link === 'cause' && governor.governor.condition))
-    return false;
+  if (governor.hasLink('setting', 'cause')) return false;
   // "Pain or discomfort due to X" treats the pain, and "with A, B and no C" only describes with B.
   if (governor.role === 'aspect' && governor.parallel?.isTreated && link !== 'of') return false;
   if (link === 'with' && phrase.conjunction === ',' && next?.head === 'exclusion') return false;
@@ -83,21 +69,19 @@ function findPurpose(phrase: Phrase, previous?: Phrase): Keyword | undefined {
   const { words, governor, parallel, conjunction } = phrase;
   const purposes = words.filter(({ kind }) => kind === 'purpose');
   const own = purposes.find((purpose) => !isTreatment(purpose)) ?? purposes[0];
-  const isOpen =
-    previous?.awaitsObject &&
-    !previous.hasRole('context', conjunction === ',' ? 'aspect' : 'context');
+  const closingRoles: Role[] = conjunction === ',' ? ['context', 'aspect'] : ['context'];
+  const isOpen = previous?.awaitsObject && !previous.hasRole(...closingRoles);
   const shared = isOpen && parallel?.hasRole('aim', 'aspect') ? parallel.purpose : undefined;
   if (!own || !phrase.hasRole('aim', 'object')) return shared ?? governor.purpose;
   if (shared && !(isTreatment(shared) && isTreatment(own)))
     return joinKeywords(shared, conjunction, own);
-  if (shared) return isNamedEffect(own) ? shared : own;
   const outer = governor.awaitsObject && conjunction !== ';' ? governor.purpose : undefined;
   return isTreatment(own) && !isTreatment(outer) ? outer : own;
 }
 
 /** In "a fall in X" and "late detection of X", X completes words that may name the use. */
 function mayBeComplement(phrase: Phrase): boolean {
-  const { link, governor, purpose } = phrase;
+  const { link, governor } = phrase;
   if (governor.condition) return link === 'of' && phrase.holds('conjunction', 'restrictor');
   if (governor.hasRole('unread', 'context') && governor.holds('unknown')) return true;
   if (governor.role === 'unread') return governor.words.some(isNamedEffect);
@@ -106,7 +90,7 @@ function mayBeComplement(phrase: Phrase): boolean {
 
 /** True where a rule of the grammar fits, but the words have a second reading. */
 function isAmbiguous(phrase: Phrase): boolean {
-  const { role, link, governor, purpose, parallel, isBare } = phrase;
+  const { role, link, governor, purpose, parallel, isBare, conjunction } = phrase;
   // Only a regimen takes its partner with "to". Any other "to" opens an unknown aim.
   if (role === 'partner') return link === 'to' && !governor.holds('regimen');
   // "Treatment of gout to reduce pain" adds only an outcome.
@@ -116,7 +100,8 @@ function isAmbiguous(phrase: Phrase): boolean {
   if (isBare && !isTreatment(purpose) && phrase.hasRole('aim', 'manner'))
     return parallel?.next === phrase && parallel.role !== role && parallel.awaitsObject;
   // In "prevention of A; B" and in "for A and in B", B may be a use of its own.
-  if (role === 'object') return isBare && !isTreatment(purpose) && phrase.isUnclosed();
+  const mayBeUse = (role === 'object' && isBare) || (role === 'aspect' && conjunction === ';');
+  if (mayBeUse && !isTreatment(purpose) && phrase.isUnclosed()) return true;
   if (role === 'context' && parallel && parallel.role !== 'context') return true;
   return phrase.hasRole('context', 'aspect') && mayBeComplement(phrase);
 }

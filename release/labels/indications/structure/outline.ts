@@ -14,32 +14,26 @@ const LATER_NUMBER_PATTERN = /^(?:• )?(?:1\.(?:[2-9]|1\d)|(?:[2-9]|1\d)[.)])[\
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
 const ANNOUNCEMENT_PATTERN = /\b(?:the\s+following|as\s+follows|listed\s+below)\b(?!.*\n.*,\n)/i;
 
-/** True for words that close a list item's line, and so cannot open a list of their own. */
-function continuesItem({ role, startsLine, text }: Segment): boolean {
-  if (startsLine || role === 'statement') return false;
-  return role !== 'fragment' || SENTENCE_END_PATTERN.test(text);
-}
-
 function usesBullet(stems: Segment[], { bullet }: Segment): boolean {
   return stems.some((stem) => stem.bullet === bullet || stem.lastItem?.bullet === bullet);
 }
 
 function introducesList(segment: Segment, next: Segment | undefined, stems: Segment[]): boolean {
   if (!next || segment.hasRole('heading', 'limitationsHeading')) return false;
-  if (COLON_END_PATTERN.test(segment.clause)) return true;
+  const { text, clause, role, bullet, startsLine } = segment;
+  if (COLON_END_PATTERN.test(clause)) return true;
   if (LATER_NUMBER_PATTERN.test(next.text)) return false;
+  const isOpen = !SENTENCE_END_PATTERN.test(text);
   // A list may have lost both its colon and its bullets.
-  if (!next.bullet && next.startsLine && segment.role !== 'fragment' && !segment.bullet) {
-    const isAnnounced =
-      ANNOUNCEMENT_PATTERN.test(segment.clause) || !SENTENCE_END_PATTERN.test(segment.text);
-    return isAnnounced && (next.role === 'fragment' || next.role === 'heading');
-  }
-  if (!next.bullet || next.bullet === segment.bullet) return false;
-  if (ANNOUNCEMENT_PATTERN.test(segment.clause)) return true;
-  const followsLabel = !segment.startsLine && !stems.at(-1)?.lastItem;
-  const isPartOfItem = segment.bullet !== '' || continuesItem(segment) || followsLabel;
-  if (isPartOfItem && usesBullet(stems, next)) return UNFINISHED_PATTERN.test(segment.clause);
-  return !SENTENCE_END_PATTERN.test(segment.text) || (!segment.bullet && isTitleCase(segment));
+  if (!next.bullet && next.startsLine && role !== 'fragment' && !bullet)
+    return next.hasRole('fragment', 'heading') && (isOpen || ANNOUNCEMENT_PATTERN.test(clause));
+  if (!next.bullet || next.bullet === bullet) return false;
+  if (ANNOUNCEMENT_PATTERN.test(clause)) return true;
+  // Of the words that close an item's line, only a statement or a title opens a list of its own.
+  const opensList = stems.at(-1)?.lastItem && (role === 'fragment' ? isOpen : role === 'statement');
+  const isPartOfItem = bullet || (!startsLine && !opensList);
+  if (isPartOfItem && usesBullet(stems, next)) return UNFINISHED_PATTERN.test(clause);
+  return isOpen || (!bullet && isTitleCase(segment));
 }
 
 /** Where both levels use one bullet, or none, only the wording shows that the inner list is over. */
@@ -63,9 +57,12 @@ function leavesInnerList(stem: Segment, lastItem: Segment, segment: Segment): bo
 }
 
 function isItemOf(stem: Segment, segment: Segment): boolean {
-  if (!stem.lastItem) return true;
-  if (!segment.bullet && segment.role !== 'fragment') return false;
-  return stem.lastItem.bullet === segment.bullet && !leavesInnerList(stem, stem.lastItem, segment);
+  const { lastItem, role } = stem;
+  if (!lastItem) return true;
+  // A title governs one whole sentence, and a whole sentence continues no list.
+  const isSentence = (each: Segment): boolean => !each.bullet && each.role !== 'fragment';
+  if (isSentence(segment) || (role === 'fragment' && isSentence(lastItem))) return false;
+  return lastItem.bullet === segment.bullet && !leavesInnerList(stem, lastItem, segment);
 }
 
 /** Those of the open `stems` whose lists contain `segment`, outermost first. */
@@ -97,8 +94,10 @@ export function buildOutline(text: string): Segment[] {
       segment.stems = selectStems(stems, segment);
       const parent = segment.stems.at(-1);
       if (parent) parent.lastItem = segment;
-      // A remark between two items leaves their list open.
-      if (parent || !segment.hasRole('remark', 'supplement')) stems = segment.stems;
+      // A remark between two items leaves their list open, as does an item that lost its bullet.
+      const isBareItem = !segment.bullet && !segment.isStem && /^-?[a-z]/.test(segment.text);
+      const isAside = parent ? isBareItem : segment.hasRole('remark', 'supplement');
+      if (!isAside) stems = segment.stems;
       if (segment.isStem) stems = [...stems.slice(0, MAX_DEPTH), segment];
     }
   });
@@ -118,7 +117,8 @@ function isUse(segment: Segment, previous?: Segment): boolean {
   if (segment.isExcluded || !segment.hasRole('statement', 'fragment', 'supplement')) return false;
   if (verb || stems.some(({ role }) => role === 'remark')) return !!verb;
   // The title of a warning: "Cardiomyopathy: heart failure can occur".
-  if (lastItem?.role === 'remark' && !lastItem.bullet && !stems[0]) return namesUse(clause);
+  const isTitle = lastItem?.role === 'remark' && !lastItem.bullet;
+  if (isTitle && (!bullet || !stems[0] || lastItem.ruledOut[0])) return namesUse(clause);
   if (!previous || previous.role === 'heading' || namesUse(clause)) return true;
   // A line after an excluded item may be the rest of it.
   if (previous.isExcluded && !bullet && /\w$/.test(previous.text)) return false;

@@ -33,8 +33,10 @@ const PROSE_VERB_PATTERN = compilePattern([
   '^(?:\\w+ ){0,2}(?:indications|category) (?:for(?: \\S+){1,5} )?(?:are(?! approved| granted)|includes?)',
   '(?<=\\w )(?=(?:relieves|treats|cures|prevents|controls) )',
 ]);
-const UNSURE_SUBJECT_PATTERN =
-  /\b(?:not?|none|never|neither|whether|less|likely|information|labell?ing|^(?:only|although|results|data))\b/i;
+const UNSURE_SUBJECT_PATTERN = compilePattern([
+  '\\b(?:not?|none|never|neither|whether|less|likely|information|labell?ing|^(?:only|although|results|data))\\b',
+  '\\b(?:dos(?:es?|age|ing)|caution|care|monitoring|testing|screening|supervision)\\b[^.]{0,80}recommended$',
+]);
 const EVIDENCE_PATTERN = /\b(?:trials?|study|studies|placebo|in vitro|caution|trade name)\b/i;
 const OPTIONS = [
   '(?:can|may) (?:\\w+ ){1,3}?(?:used|given|administered|initiated)',

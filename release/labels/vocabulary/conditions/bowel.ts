@@ -66,7 +66,7 @@ export const BOWEL_TERMS: ConditionTerm[] = [
   {
     label: "Crohn's disease",
     parents: ['Inflammatory bowel disease'],
-    synonyms: ['regional enteritis', 'regional ileitis'],
+    synonyms: ['regional enteritis', 'regional ileitis', "Crohn's ileitis and colitis"],
   },
   { label: 'Ulcerative colitis', parents: ['Inflammatory bowel disease'] },
   { label: 'Ulcerative proctitis', parents: ['Ulcerative colitis', 'Proctitis'] },

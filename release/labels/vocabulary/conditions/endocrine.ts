@@ -111,7 +111,15 @@ export const ENDOCRINE_TERMS: ConditionTerm[] = [
   { label: 'Hypoparathyroidism' },
   { label: 'Hypopituitarism', synonyms: ['pituitary insufficiency'] },
   { label: 'Panhypopituitarism', parents: ['Hypopituitarism'] },
-  { label: 'Hypothyroidism', synonyms: ['underactive thyroid', 'thyroid hormone deficiency'] },
+  {
+    label: 'Hypothyroidism',
+    synonyms: [
+      'underactive thyroid',
+      'thyroid hormone deficiency',
+      'primary, secondary, and tertiary hypothyroidism',
+      'primary, secondary and tertiary hypothyroidism',
+    ],
+  },
   {
     label: 'Central hypothyroidism',
     parents: ['Hypothyroidism'],

@@ -27,11 +27,6 @@ export const LYMPHOMA_TERMS: ConditionTerm[] = [
     synonyms: ['giant follicular lymphoma'],
   },
   {
-    label: 'Follicular non-Hodgkin lymphoma',
-    parents: ['Follicular lymphoma'],
-    synonyms: ['follicular, non-Hodgkin lymphoma'],
-  },
-  {
     label: 'Follicular lymphoma grade 3B',
     parents: ['Follicular lymphoma'],
     abbreviations: ['FL3B'],
@@ -39,7 +34,11 @@ export const LYMPHOMA_TERMS: ConditionTerm[] = [
   {
     label: 'Follicular non-Hodgkin lymphoma',
     parents: ['Follicular lymphoma'],
-    synonyms: ['follicular B-cell non-Hodgkin lymphoma', 'follicular NHL'],
+    synonyms: [
+      'follicular B-cell non-Hodgkin lymphoma',
+      'follicular, non-Hodgkin lymphoma',
+      'follicular NHL',
+    ],
   },
   { label: 'Large B-cell lymphoma', parents: ['B-cell lymphoma'], abbreviations: ['LBCL'] },
   {

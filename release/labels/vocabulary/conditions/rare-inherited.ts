@@ -48,7 +48,12 @@ export const RARE_INHERITED_TERMS: ConditionTerm[] = [
   { label: 'Fanconi anaemia' },
   { label: 'Fibrodysplasia ossificans progressiva' },
   { label: 'Fragile X syndrome' },
-  { label: 'Hereditary angioedema', parents: ['Angioedema'], abbreviations: ['HAE'] },
+  {
+    label: 'Hereditary angioedema',
+    parents: ['Angioedema'],
+    abbreviations: ['HAE'],
+    synonyms: ['hereditary angioneurotic oedema'],
+  },
   {
     label: 'Hutchinson-Gilford progeria syndrome',
     synonyms: ['progeria'],

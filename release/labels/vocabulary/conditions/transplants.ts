@@ -116,6 +116,8 @@ export const TRANSPLANT_TERMS: ConditionTerm[] = [
       'allograft rejection',
       'rejection',
       'organ transplant rejection',
+      'solid organ transplant rejection',
+      'solid organ rejection',
     ],
   },
   { label: 'Antibody-mediated rejection', parents: ['Transplant rejection'] },
