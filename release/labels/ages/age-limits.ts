@@ -1,4 +1,4 @@
-import sumBy from 'lodash/sumBy';
+import sum from 'lodash/sum';
 
 import { PERSON } from '../text/grammar';
 import type { Span } from '@/models/label/passage';
@@ -86,11 +86,14 @@ function parseNumber(wording: string): number {
   const [years = '', months] = wording.split(/\s+years?,?\s+(?:and\s+)?/);
   if (months) return parseNumber(years) * 12 + parseNumber(months);
   if (/^\d/.test(wording)) return Number(wording.replace(',', '.').replace(/\s*(?:½|1\/2)/, '.5'));
-  return sumBy(wording.split(/[^a-z]+/), (word) =>
-    TENS_WORDS.includes(word)
-      ? (TENS_WORDS.indexOf(word) + 2) * 10
-      : Math.max(0, NUMBER_WORDS.indexOf(word)),
-  );
+  const values = wording
+    .split(/[^a-z]+/)
+    .map((word) =>
+      TENS_WORDS.includes(word)
+        ? (TENS_WORDS.indexOf(word) + 2) * 10
+        : Math.max(0, NUMBER_WORDS.indexOf(word)),
+    );
+  return sum(values);
 }
 
 function parseAge(count = '', unit = ''): Age {

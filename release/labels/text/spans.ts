@@ -1,5 +1,3 @@
-import sortedIndexBy from 'lodash/sortedIndexBy';
-
 import type { Span } from '@/models/label/passage';
 import { matchEvery } from './patterns';
 
@@ -31,7 +29,13 @@ export function mergeSpans(spans: Span[]): Span[] {
 
 /** The number of `sorted` spans that start before `offset`. */
 function countSpansBefore(offset: number, sorted: Span[]): number {
-  return sortedIndexBy(sorted, { start: offset, end: offset }, ({ start }) => start);
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((sorted[middle]?.start ?? offset) < offset) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** The `sorted` spans must not overlap each other. */

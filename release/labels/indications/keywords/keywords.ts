@@ -151,7 +151,8 @@ function findKeywords(text: string, tokens: Token[]): Keyword[] {
   const claimedSpans = mergeSpans(keywords);
   for (const match of findTerms(text, tokens)) {
     const { kind, label, meaning = label } = match.term;
-    if (!findOverlap(match, claimedSpans)) keywords.push(createKeyword(kind, match, meaning));
+    const isClaimed = claimedSpans.length > 0 && findOverlap(match, claimedSpans);
+    if (!isClaimed) keywords.push(createKeyword(kind, match, meaning));
   }
   for (const match of matchEvery(NUMBERING_PATTERN, text)) {
     const kind = /^stage/i.test(match[0]) ? 'stage' : 'filler';

@@ -39,11 +39,11 @@ function splitSubject(words: Keyword[], verb: Span): Pick<Segment, 'subject' | '
 }
 
 /** The conjunction that a slash stands for, or a capital which is all that remains of a bullet. */
-function inferConjunction(text: string, { kind, start }: Keyword, last?: Keyword): string | false {
-  const isAlike = last?.kind === kind && kind !== 'unknown';
+function inferConjunction(text: string, { kind, start }: Keyword, lastKind: Kind): string | false {
+  const isAlike = lastKind === kind && kind !== 'unknown';
   if (isAlike && matchFrom(SLASH_PATTERN, text, start)) return 'or';
-  const followsSite = last?.kind === 'restrictor' && text[start - 2] === ')';
-  const mayEndItem = followsSite || last?.kind === 'condition' || isKind(last, LAST_KINDS);
+  const followsSite = lastKind === 'restrictor' && text[start - 2] === ')';
+  const mayEndItem = followsSite || lastKind === 'condition' || LAST_KINDS.includes(lastKind);
   const isNewItem = mayEndItem && !LAST_KINDS.includes(kind) && !CONNECTIVE_KINDS.includes(kind);
   return isNewItem && kind !== 'symptom' && !!matchFrom(CAPITALISED_PATTERN, text, start) && ';';
 }
@@ -61,7 +61,7 @@ function setSegmentWords(text: string, segment: Segment, keywords: Keyword[]): v
     const word = exclusion ? createKeyword('exclusion', exclusion, wording) : keyword;
     const isBracketed = segment.clause[word.start - clauseStart] === '_';
     if (!isBracketed && bracketed.length > 0) addBracket(words, bracketed.splice(0));
-    const conjunction = !isBracketed && inferConjunction(text, word, words.at(-1));
+    const conjunction = !isBracketed && inferConjunction(text, word, words.at(-1)?.kind ?? 'item');
     if (conjunction) words.push(createKeyword('conjunction', word, conjunction));
     (isBracketed ? bracketed : words).push(word);
     readEnd = word.end;

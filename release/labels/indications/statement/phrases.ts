@@ -54,6 +54,7 @@ export class Phrase {
   }
 }
 
+const CONNECTIVES = new Set(CONNECTIVE_KINDS);
 const NARROWING_LINKS = ['of', 'on', 'with', 'clause', 'aside', 'example', 'digression'];
 
 function continuesGroup(last: Keyword | undefined, word: Keyword, next?: Keyword): boolean {
@@ -61,11 +62,12 @@ function continuesGroup(last: Keyword | undefined, word: Keyword, next?: Keyword
   if (kind === 'conjunction')
     return label !== ';' && isKind(last, ADJECTIVE) && isKind(next, ADJECTIVE);
   if (!last || last.kind === 'conjunction') return true;
-  if (CONNECTIVE_KINDS.includes(kind) || kind === 'item' || kind === 'exclusion') return false;
+  if (CONNECTIVES.has(kind) || kind === 'item' || kind === 'exclusion') return false;
   if (last.kind === 'purpose') return kind === 'purpose' || kind === 'therapy';
-  if (isKind(last, ['person', 'weight']) || last.ageLimit) return PERSON.includes(kind);
+  if (last.kind === 'person' || last.kind === 'weight' || last.ageLimit)
+    return PERSON.includes(kind);
   if (kind === 'regimen') return isKind(last, ADJECTIVE);
-  return !isKind(last, NOUN) || !(QUALIFIER.includes(kind) || kind === 'weight' || ageLimit);
+  return !NOUN.includes(last.kind) || !(QUALIFIER.includes(kind) || kind === 'weight' || ageLimit);
 }
 
 /** The condition that a group names. Of two in a row, one must restate the other: "HIV infection". */
@@ -106,11 +108,11 @@ function findHead(phrase: Phrase, hasCause: boolean): Kind {
 
 /** Of connectives in a row ("who are at risk of"), the kind that is listed first counts. */
 function addConnective(phrase: Phrase, word: Keyword): void {
-  const { kind = 'clause' } = phrase.connective ?? {};
+  const kind = phrase.connective?.kind;
   phrase.opensClause ||= word.kind === 'clause' || word.label === 'when';
   // "Such as after X" gives no example of what is treated.
   if (kind === 'example') phrase.link = 'digression';
-  else if (CONNECTIVE_KINDS.indexOf(word.kind) <= CONNECTIVE_KINDS.indexOf(kind)) {
+  else if (!kind || CONNECTIVE_KINDS.indexOf(word.kind) <= CONNECTIVE_KINDS.indexOf(kind)) {
     phrase.connective = word;
     phrase.link = word.kind === 'preposition' ? word.label : word.kind;
   }
@@ -129,7 +131,7 @@ export function splitPhrases(words: Keyword[]): Phrase[] {
       phrase.startsItem = true;
       phrase.conjunction = '';
     } else if (word.kind === 'conjunction' && !isContinued) phrase.conjunction = word.label;
-    else if (CONNECTIVE_KINDS.includes(word.kind)) addConnective(phrase, word);
+    else if (CONNECTIVES.has(word.kind)) addConnective(phrase, word);
     else phrase.words.push(word);
   });
   if (!phrase.connective && !phrase.words[0]) phrases.pop();

@@ -1,6 +1,3 @@
-import flatMap from 'lodash/flatMap';
-import remove from 'lodash/remove';
-
 import type { IndicationAge } from '@/models/label/stated-indication';
 
 import { summariseAges } from '../../ages/indication-age';
@@ -63,9 +60,13 @@ function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
 /** Reads stems and items as one sentence. Items without a conjunction take that of their list. */
 function readSegments(text: string, segments: Segment[], titleWords: Keyword[] = []): Statement {
   const conjunction = segments.some((each) => each.text.endsWith(' and')) ? 'and' : 'or';
-  const words = flatMap(segments, (segment, index) => {
+  const words: Keyword[] = [];
+  segments.forEach((segment, index) => {
     const kind = index === 0 || segments[index - 1]?.isStem ? 'item' : 'conjunction';
-    return [createKeyword(kind, segment, conjunction), ...segment.words];
+    words.push(
+      createKeyword(kind, segment, conjunction),
+      ...segment.words.slice(0, MAX_WORD_COUNT),
+    );
   });
   const phrases = words.length > MAX_WORD_COUNT ? [] : splitPhrases(words);
   const isOtherClass = NON_TREATING_CLASS_PATTERN.test(segments[0]?.clause ?? '');
@@ -105,7 +106,7 @@ function applyHeading(text: string, statement: Statement, heading: Segment): voi
 
 /** True when the age in `qualifiers` may be another use's, or has lost its weight limit. */
 function isAgeUnsure(text: string, qualifiers: Keyword[], first: Segment, own: Segment[]): boolean {
-  const ages = flatMap(qualifiers.filter(isAge), listMembers);
+  const ages = qualifiers.filter(isAge).flatMap(listMembers);
   const textBetween = text.slice(ages.at(-1)?.end, own[0]?.start).slice(-MAX_INSPECTED_LENGTH);
   if (/adult|adolescent|child|pa?ediatric|infant/i.test(textBetween)) return true;
   const otherSentences = own.filter((each) => each.verb && each !== first).concat(first.remarks);
@@ -122,7 +123,9 @@ function isFusedStem({ isStem, verb, words }: Segment): boolean {
 }
 
 /** True when a list item only narrows the use in its stems, and so may show their conditions. */
-function mayInherit({ start, stems }: Segment, inherited: Condition, phrases: Phrase[]): boolean {
+function mayInherit({ start, stems }: Segment, { conditions, phrases }: Statement): boolean {
+  const [inherited] = conditions;
+  if (!inherited || inherited.start >= start) return true;
   const own = phrases.filter(({ words }) => words[0] && words[0].start >= start);
   const { role, link, head } = own[0] ?? {};
   const opensUse = role === 'aim' || role === 'object' || (link === 'none' && head !== 'exclusion');
@@ -132,6 +135,29 @@ function mayInherit({ start, stems }: Segment, inherited: Condition, phrases: Ph
   if (stems.find(({ end }) => end > inherited.start)?.verb) return true;
   const ownName = own.find(({ condition }) => condition)?.condition?.label ?? inherited.name;
   return role !== 'unread' && (!opensUse || ownName === inherited.name);
+}
+
+function removeInherited(statement: Statement, itemStart: number): void {
+  const { conditions, qualifiers } = statement;
+  statement.conditions = conditions.filter(({ start }) => start >= itemStart);
+  statement.qualifiers = qualifiers.filter(
+    ({ start, kind }) => start >= itemStart || kind !== 'context',
+  );
+}
+
+/** Settles the regimen and the age, which the sentences after `first` may widen. */
+function applyRemarks(text: string, statement: Statement, first: Segment, uses: Segment[]): void {
+  // "It can also be given alone" is an option, so that the regimen before it is not required.
+  const hasOption = first.remarks.some(({ clause }) => REGIMEN_PATTERN.test(clause));
+  const lacksAge =
+    !statement.qualifiers.some(isAge) || isAgeUnsure(text, statement.qualifiers, first, uses);
+  statement.qualifiers = statement.qualifiers.filter(({ kind }) =>
+    kind === 'age' ? !lacksAge : kind !== 'regimen' || !hasOption,
+  );
+  for (const { words } of first.remarks)
+    statement.qualifiers.push(...words.filter(({ label }) => label === 'All ages'));
+  const ages = statement.qualifiers.filter(isAge).map(listMembers);
+  statement.age = ages.length > 0 ? summariseAges(ages) : null;
 }
 
 /** Reads the indication that the segments of `passage` state, with their stems and headings. */
@@ -144,36 +170,20 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   const titles = chain.splice(0, chain.indexOf(first));
   const heading = titles.at(-1) ?? first.headings.at(-1);
   const statement = readSegments(text, chain, first.subject.concat(heading?.words ?? []));
-  const { conditions, qualifiers, phrases } = statement;
-  if (!first.verb && !opensWithUse(phrases)) return null;
+  if (!first.verb && !opensWithUse(statement.phrases)) return null;
+  if (!mayInherit(uses[0], statement)) removeInherited(statement, uses[0].start);
   // An earlier use that runs into the sentence or its stem may have other qualifiers.
-  const earlier = titles.filter((each) => uses.includes(each)).flatMap(({ words }) => words);
-  const kinds = earlier.concat(first.subject).map(({ kind }) => kind);
+  const earlier = titles.filter((each) => uses.includes(each)).map(({ words }) => words);
+  const kinds = first.subject.concat(...earlier).map(({ kind }) => kind);
   const followsUse = kinds.includes('purpose') && kinds.includes('person');
-  if (followsUse || chain.some(isFusedStem)) qualifiers.length = 0;
-  const { start } = uses[0];
-  if (
-    conditions[0] &&
-    conditions[0].start < start &&
-    !mayInherit(uses[0], conditions[0], phrases)
-  ) {
-    remove(conditions, (each) => each.start < start);
-    remove(qualifiers, (each) => each.start < start && each.kind === 'context');
-  }
+  if (followsUse || chain.some(isFusedStem)) statement.qualifiers = [];
   // A heading governs only the sentence directly under it.
   if ((titles[0] ?? first).followsHeading) titles.unshift(...first.headings);
   for (const title of titles.reverse()) applyHeading(text, statement, title);
-  // "It can also be given alone" is an option, so that the regimen before it is not required.
-  if (first.remarks.some(({ clause }) => REGIMEN_PATTERN.test(clause)))
-    remove(qualifiers, ({ kind }) => kind === 'regimen');
-  remove(qualifiers, (word) => isAge(word) && isAgeUnsure(text, qualifiers, first, uses));
-  for (const { words } of first.remarks)
-    qualifiers.push(...words.filter(({ label }) => label === 'All ages'));
-  const ages = qualifiers.filter(isAge).map(listMembers);
-  statement.age = ages.length > 0 ? summariseAges(ages) : null;
+  applyRemarks(text, statement, first, uses);
+  // An age alone is no use in "a lower dose is given in adults".
+  const isApproved = chain.at(-1)?.verb && /indicated|approved|intended/.test(first.clause);
+  const { conditions, qualifiers, age, isMultiple } = statement;
   const hasContext = qualifiers.some(({ kind }) => kind === 'context');
-  // An age alone is no use in "a lower dose is recommended in adults".
-  const isApproval = first === chain.at(-1) && /indicated|approved|intended/.test(first.clause);
-  const hasContent = conditions[0] || hasContext || (statement.age && first.verb && isApproval);
-  return hasContent || statement.isMultiple ? statement : null;
+  return conditions[0] || hasContext || (age && isApproved) || isMultiple ? statement : null;
 }

@@ -14,6 +14,13 @@ const LATER_NUMBER_PATTERN = /^(?:• )?(?:1\.(?:[2-9]|1\d)|(?:[2-9]|1\d)[.)])[\
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
 const ANNOUNCEMENT_PATTERN = /\b(?:the\s+following|as\s+follows|listed\s+below)\b(?!.*\n.*,\n)/i;
 
+const isLowerCase = ({ clause }: Segment): boolean => /^[a-z]/.test(clause);
+const isSentence = ({ bullet, role }: Segment): boolean => !bullet && role !== 'fragment';
+
+function mayExclude({ text }: Segment): boolean {
+  return findExclusions(text.slice(-MAX_INSPECTED_LENGTH)).length > 0;
+}
+
 function usesBullet(stems: Segment[], { bullet }: Segment): boolean {
   return stems.some((stem) => stem.bullet === bullet || stem.lastItem?.bullet === bullet);
 }
@@ -46,22 +53,20 @@ function leavesInnerList(stem: Segment, lastItem: Segment, segment: Segment): bo
   if (segment.isStem) return true;
   // Only a phrase of the same form can follow "To reduce the risk of:" in the outer list.
   if (/^To .* of ?:$/.test(stem.clause) && !namesUse(segment.clause)) return false;
-  const isLowerCase = ({ clause }: Segment): boolean => /^[a-z]/.test(clause);
   const hasItemCase = !isLowerCase(stem) && isLowerCase(lastItem) && isLowerCase(segment);
   const hasItemOpening = segment.clause.split(/\s/, 1)[0] === lastItem.clause.split(/\s/, 1)[0];
   if (hasItemOpening || (stem.role === 'fragment' && hasItemCase)) return false;
   // Leaving too early would badge an item that the stem excludes, so that takes a stronger sign.
-  const mayExclude = findExclusions(stem.text.slice(-MAX_INSPECTED_LENGTH)).length > 0;
-  if (stem.role === 'remark') return !mayExclude && REFERENCE_END_PATTERN.test(lastItem.text);
-  return (mayExclude ? REFERENCE_END_PATTERN : SENTENCE_END_PATTERN).test(lastItem.text);
+  if (stem.role === 'remark') return !mayExclude(stem) && REFERENCE_END_PATTERN.test(lastItem.text);
+  return (mayExclude(stem) ? REFERENCE_END_PATTERN : SENTENCE_END_PATTERN).test(lastItem.text);
 }
 
 function isItemOf(stem: Segment, segment: Segment): boolean {
   const { lastItem, role } = stem;
   if (!lastItem) return true;
   // A title governs one whole sentence, and a whole sentence continues no list.
-  const isSentence = (each: Segment): boolean => !each.bullet && each.role !== 'fragment';
-  if (isSentence(segment) || (role === 'fragment' && isSentence(lastItem))) return false;
+  const isTitle = role === 'fragment' && isSentence(lastItem);
+  if (isSentence(segment) || (isTitle && !mayExclude(stem))) return false;
   return lastItem.bullet === segment.bullet && !leavesInnerList(stem, lastItem, segment);
 }
 

@@ -1,5 +1,3 @@
-import uniq from 'lodash/uniq';
-
 import { CONDITION_TERMS, TERMS_BY_SUBJECT } from '.';
 
 const TERMS_BY_LABEL = new Map(CONDITION_TERMS.map((term) => [term.label, term]));
@@ -14,7 +12,7 @@ export function listAncestors(condition: string): string[] {
   const cached = ancestorsByLabel.get(condition);
   if (cached) return cached;
   const parents = TERMS_BY_LABEL.get(condition)?.parents ?? [];
-  const ancestors = uniq([...parents, ...parents.flatMap(listAncestors)]);
+  const ancestors = [...new Set([...parents, ...parents.flatMap(listAncestors)])];
   ancestorsByLabel.set(condition, ancestors);
   return ancestors;
 }
