@@ -6,6 +6,7 @@ const USES = [
   '• Gout: Zorvex is indicated for the relief of gout.',
   'Zorvex is indicated for: the treatment of gout.',
   'Zorvex is indicated for:\n• the treatment of gout.',
+  'Zorvex is indicated for the treatment of gout in: adults.',
   'Gout\nZorvex is indicated for the relief of gout.',
 ];
 const TITLES = ['', 'Children: ', 'Geriatrics (> 65 years of age): ', 'Asthma: ', '• Asthma: '];
@@ -18,6 +19,8 @@ const NON_USES = [
   'A lower dose is recommended in the elderly.',
   'A lower dose is recommended in the elderly with asthma.',
   'Caution is recommended in the treatment of patients with asthma.',
+  'Dose reduction is indicated in patients with asthma.',
+  'No data available.',
   'Patients should be monitored closely.',
 ];
 
@@ -38,10 +41,16 @@ test.each(NON_USES)('%j and its title give no badge after any use', (sentence) =
   expect(badgedTexts).toEqual([]);
 });
 
-const FALSE_STEMS = [
-  'Zorvex is indicated for:\n• Acne. Gout and rosacea\n• ',
-  'Zorvex is indicated for:\n• Acne.\nGout\n• ',
-  'Zorvex is indicated in: Acne Gout Rosacea Tumours for palliative management of: ',
+test('the title of a denial gives no badge even where it names a use', () => {
+  const text = 'Treatment of asthma: Zorvex is not recommended.';
+
+  expect(listLabelsFrom(text, 0)).toEqual([]);
+});
+
+const LIST_OPENINGS = [
+  'Zorvex is indicated for:\n• Acne. Gout and rosacea\n• Psoriasis.\n• ',
+  'Zorvex is indicated for:\n• Acne.\nGout\n• Psoriasis.\n• ',
+  'Zorvex is indicated in: Acne Gout Rosacea Tumours for palliative management of: Psoriasis.\n',
 ];
 
 test.each([
@@ -51,9 +60,7 @@ test.each([
   'Adult patients with asthma',
   'To calm a wobbling knee',
 ])('the item %j takes no condition from an item that lost its bullet', (item) => {
-  const inheritingTexts = FALSE_STEMS.map(
-    (stem) => `${stem}Psoriasis.\n${stem.endsWith('• ') ? '• ' : ''}${item}`,
-  ).filter((text) =>
+  const inheritingTexts = LIST_OPENINGS.map((opening) => opening + item).filter((text) =>
     readPassages(text)
       .at(-1)
       .badges.some(({ label }) => label.includes('Gout')),

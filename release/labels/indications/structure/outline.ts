@@ -5,6 +5,7 @@ import { isTitleCase, splitSegments, type Segment } from './segments';
 import { namesUse } from './sentence-role';
 
 const MAX_DEPTH = 6;
+const MAX_TITLE_LENGTH = 80;
 const MAX_INSPECTED_LENGTH = 200;
 const SENTENCE_END_PATTERN = compilePattern(`(?:\\.|${SECTION_REFERENCE})$`);
 const REFERENCE_END_PATTERN = compilePattern(`${SECTION_REFERENCE} ?\\.?$`);
@@ -121,9 +122,11 @@ function isUse(segment: Segment, previous?: Segment): boolean {
   const { verb, stems, startsLine, isStem, lastItem, bullet, clause } = segment;
   if (segment.isExcluded || !segment.hasRole('statement', 'fragment', 'supplement')) return false;
   if (verb || stems.some(({ role }) => role === 'remark')) return !!verb;
-  // The title of a warning: "Cardiomyopathy: heart failure can occur".
+  // The title of a denial or a warning: "Cardiomyopathy: heart failure can occur".
   const isTitle = lastItem?.role === 'remark' && !lastItem.bullet;
-  if (isTitle && (!bullet || !stems[0] || lastItem.ruledOut[0])) return namesUse(clause);
+  const isDenied = isTitle && lastItem.ruledOut[0]?.start === lastItem.start;
+  if (isDenied && clause.length <= MAX_TITLE_LENGTH) return false;
+  if (isTitle && (!bullet || !stems[0])) return namesUse(clause);
   if (!previous || previous.role === 'heading' || namesUse(clause)) return true;
   // A line after an excluded item may be the rest of it.
   if (previous.isExcluded && !bullet && /\w$/.test(previous.text)) return false;

@@ -14,12 +14,14 @@ export type Role =
 
 const MAX_SUBJECT_LENGTH = 120;
 
+const ADVICE = '\\b(?:dos(?:es?|age|ing)|caution|care|monitoring|testing|screening|supervision)';
 const OTHER_SENSE =
   ' ?[.;]|(?<=^\\w+) (?!for|in|as|to)| (?:that|by(?! intra| subcut)|above|below)\\b';
 const OTHER_BRAND = '(?<=also \\w+)[^.]{1,400}marketed (?:under|as)';
 const INDICATED_PATTERN = compilePattern(`\\bindicated\\b(?!${OTHER_SENSE}|${OTHER_BRAND})`, 'gi');
 const NOT_A_STATEMENT_PATTERN = compilePattern([
   '\\b(?:(?:is|are)?not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
+  `^(?:\\w+ ){0,2}${ADVICE} (?:adjustments? |reductions? )?(?:is|are|be) $`,
   "n['’]t $|\\b(?:as|if|any|the|clinically|who are) $|\\bcontra-? ?$",
   `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$|\\btreat (?:only )?$|^in [^,]*, an? [^,]*$`,
 ]);
@@ -35,7 +37,7 @@ const PROSE_VERB_PATTERN = compilePattern([
 ]);
 const UNSURE_SUBJECT_PATTERN = compilePattern([
   '\\b(?:not?|none|never|neither|whether|less|likely|information|labell?ing|^(?:only|although|results|data))\\b',
-  '\\b(?:dos(?:es?|age|ing)|caution|care|monitoring|testing|screening|supervision)\\b[^.]{0,80}recommended$',
+  `${ADVICE}\\b[^.]{0,80}recommended$`,
 ]);
 const EVIDENCE_PATTERN = /\b(?:trials?|study|studies|placebo|in vitro|caution|trade name)\b/i;
 const OPTIONS = [
@@ -59,7 +61,7 @@ const MAIN_VERB_PATTERN = compilePattern(`\\s(?<!\\b(?:and|or|to) )(?:${VERB})\\
 const OBLIGATION_PATTERN = compilePattern(`\\b(?:should|must)\\b(?<!${RELATIVE_PRONOUN} \\w+)`);
 const REMARK_OPENINGS = [
   '^(?:although|please|select|see|refer|confirm|consider|consult|avoid|limit|discontinue|reserve|initiate|use with caution|contraindicated|known(?! or))\\b',
-  '^(?:the )?(?:efficacy|safety|effectiveness|results|data|studies|table \\d)\\b|^(?:\\w+ ){0,3}information\\b|^[*†]\\w',
+  '^(?:(?:the|no|limited|insufficient) (?:clinical )?)?(?:efficacy|safety|effectiveness|results|data|experience|studies|table \\d)\\b|^(?:\\w+ ){0,3}information\\b|^[*†]\\w',
   // The main verb follows an opening clause: "In patients who …, resistance is frequent".
   `^(?:for|in|when|if|because|since)\\b[^,]{1,300}, (?:(?!${CLAUSE_WORD}|and |or )[\\w-]+ ){1,12}${AUXILIARY}\\b`,
   '^not (?:\\w+ly )?(?:indicated|recommended|for|studied|intended|approved|shown|proven|evaluated|an?)\\b',
