@@ -1,3 +1,6 @@
+import { readStatements } from '@release/labels/indications/read-passages';
+import { describeIndication } from '@release/labels/stated-indications';
+
 import { readBadgeLabels } from '../../support/glance-readers';
 
 function readLabels(ending) {
@@ -104,4 +107,12 @@ test('two phases of treatment leave the disease of the patients a context', () =
   const ending = 'induction and maintenance treatment of gout in patients with cirrhosis';
 
   expect(readLabels(ending)).toEqual(['Gout', 'In cirrhosis', 'Induction and maintenance']);
+});
+
+test('a context without a badge keeps its row', () => {
+  const text = 'Zorvex is indicated for the relief of wobbling due to cirrhosis or overexertion.';
+  const [reading] = readStatements(text);
+
+  expect(reading.passage.badges).toEqual([]);
+  expect(describeIndication(text, reading).contexts).toEqual(['Cirrhosis']);
 });

@@ -77,6 +77,7 @@ export function readContexts(text: string, list: Phrase[], phrases: Phrase[]): K
     .map((each) => quoteName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
     .reduce((left, right, index) => joinKeywords(left, getSeparator(list[index] ?? first), right));
   const hasOtherCases = !isShared(first) && isRepeated(text, first.governor, phrases);
-  const ending = endsOpen ? ' or other conditions' : hasOtherCases ? ' or other listed cases' : '';
+  const otherCases = hasOtherCases ? ' or other listed cases' : '';
+  const ending = endsOpen ? ' or other conditions' : otherCases;
   return [createKeyword('context', names, `${opening} ${names.label}${ending}`)];
 }

@@ -8,6 +8,7 @@ import { isTreatment, NON_TREATING_CLASS_PATTERN } from '../../vocabulary/purpos
 import { createKeyword, listMembers, type Keyword } from '../keywords/keywords';
 import type { Segment } from '../structure/segments';
 import { listConditions, type Condition } from './conditions';
+import { isContext } from './contexts';
 import { splitPhrases, type Phrase } from './phrases';
 import { listQualifiers } from './qualifiers';
 import { assignRoles } from './roles';
@@ -185,5 +186,8 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   const isApproved = chain.at(-1)?.verb && /indicated|approved|intended/.test(first.clause);
   const { conditions, qualifiers, age, isMultiple } = statement;
   const hasContext = qualifiers.some(({ kind }) => kind === 'context');
-  return conditions[0] || hasContext || (age && isApproved) || isMultiple ? statement : null;
+  if (conditions[0] || hasContext || (age && isApproved) || isMultiple) return statement;
+  // Contexts without a badge still get a row, so that a search finds them.
+  const hasRow = first.verb && statement.phrases.some(isContext);
+  return hasRow ? { ...statement, qualifiers: [], age: null } : null;
 }
