@@ -39,21 +39,25 @@ test.each([
     'US',
     'Synagis',
     /prevention/,
-    ['Lower respiratory tract disease', 'Respiratory syncytial virus', 'Prevention', 'Children'],
+    ['RSV lower respiratory tract disease', 'Prevention', 'Children'],
   ],
   [
     'EU',
     'Amyvid',
     /neuritic/,
     [
-      'Positron emission tomography',
-      'Diagnosis',
+      'Positron emission tomography, in certain cases',
       'In cognitive impairment',
       "In suspected Alzheimer's disease or other conditions",
       'Adults',
     ],
   ],
-  ['US', 'Illuccix', /lesions/, ['Positron emission tomography', 'In prostate cancer', 'Men']],
+  [
+    'US',
+    'Illuccix',
+    /lesions/,
+    ['Positron emission tomography, in certain cases', 'In prostate cancer', 'Men'],
+  ],
   [
     'EU',
     'Glivec',
@@ -61,7 +65,7 @@ test.each([
     ['Chronic myeloid leukaemia', 'Philadelphia chromosome-positive', 'Adults and children'],
   ],
   ['EU', 'Glivec', /protuberans/, ['Dermatofibrosarcoma protuberans']],
-  ['EU', 'Kalydeco', /R117H/, ['Cystic fibrosis', '≥6 years', 'Children ≥25 kg', 'Monotherapy']],
+  ['EU', 'Kalydeco', /R117H/, ['Cystic fibrosis', '≥6 years', '≥25 kg if under 18', 'Monotherapy']],
   [
     'EU',
     'Nerlynx',

@@ -62,9 +62,9 @@ test.each([
     ['Gout', 'Monotherapy'],
   ],
   [
-    'the weight of a first group has no badge, and takes the age with it',
+    'the weight of children before adults is shown for minors only',
     'for gout in children weighing over 20 kg and adults',
-    ['Gout'],
+    ['Gout', 'Children and adults', '>20 kg if under 18'],
   ],
 ])('%s', (_, ending, expected) => {
   expect(readBadgeLabels(`Zorvex is indicated ${ending}.`).flat()).toEqual(expected);

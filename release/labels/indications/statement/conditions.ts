@@ -90,7 +90,8 @@ function guardBroadName(label: string, text: string, object: Phrase, phrases: Ph
   const { condition, link, next } = object;
   const name = condition?.label ?? '';
   // Unknown words may belong to the name, which then has no badge: "flushing of catheters".
-  if (next?.link === 'of' && !next.conjunction && next.head === 'unknown') return '';
+  const mayContinue = next?.link === 'of' && !next.conjunction && next.head === 'unknown';
+  if (mayContinue && !isNarrower(name, 'Diagnostic imaging')) return '';
   const wording = text.slice(phrases[0]?.words[0]?.start, phrases.at(-1)?.words.at(-1)?.end);
   const isSite = isInfection(name) && name !== 'Bacterial infections' && link !== 'example';
   if (isSite && BACTERIA_PATTERN.test(wording)) return label;

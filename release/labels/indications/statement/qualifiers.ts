@@ -126,6 +126,8 @@ function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
     const key = isPair || isKind(first, ['age', 'population']) ? 'kind' : 'label';
     const second = right.find((word) => word[key] === first[key]);
     if (second) shared.push(joinKeywords(first, conjunction, second));
+    else if (first.kind === 'weight' && right[0]?.label === 'Adults' && !right[1])
+      shared.push(joinKeywords(first, '', { ...first, label: 'if under 18' }));
   }
   return shared;
 }
