@@ -32,3 +32,9 @@ test('a list loses its qualifiers when it runs into the stem of the next list', 
 
   expect(readBadgeLabels(text)).toEqual([['Rosacea', 'Psoriasis', 'Gout']]);
 });
+
+test.each(['positive', 'negative'])('a hyphen that became "?" still gives the sign %s', (sign) => {
+  expect(readBadgeLabels(`Zorvex is indicated for HER2?${sign} breast cancer.`)).toEqual([
+    ['Breast cancer', `HER2-${sign}`],
+  ]);
+});

@@ -26,7 +26,7 @@ type Candidate = Omit<TermMatch<BiomarkerTerm>, 'isAbbreviation'> & {
 const matchTerms = createTermMatcher(BIOMARKER_TERMS);
 
 const FILLER = 'gene|genetic|genomic|tumou?r|protein|(?:auto)?antibody|IgG|IHC|substitution';
-const GAP = `(?:[\\s)\\]]|${HYPHEN}|\\b(?:${FILLER}|activating|driver|tyrosine kinase domain(?: \\(TKD)?)s?\\b){0,40}`;
+const GAP = `(?:[\\s)\\]?]|${HYPHEN}|\\b(?:${FILLER}|activating|driver|tyrosine kinase domain(?: \\(TKD)?)s?\\b){0,40}`;
 const PROTEIN_CHANGE = '[A-Z]\\d{2,4}[A-Z]?\\b';
 const EXON_CHANGE = `exon \\d{1,2}(?: \\(?${PROTEIN_CHANGE}\\)?)?(?: (?:deletion|insertion|skipping|substitution)s?)?`;
 const VARIANT = `(?:${EXON_CHANGE}|${PROTEIN_CHANGE}|ITD|internal tandem duplication(?: \\(ITD\\))?)`;
