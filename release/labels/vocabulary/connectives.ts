@@ -191,6 +191,8 @@ export const FILLER_TERMS: Term[] = [
     'and its symptoms',
     'and its signs, and its manifestations, and its clinical manifestations',
   ),
+  // At the end of a stem, a conjunction joins nothing.
+  { label: 'and:' },
   { label: 'anti', requiredContext: '[^.]{0,120}antibody.positive' },
   { label: '.', synonyms: [':', '•', '+', '(', ')', '[', ']'] },
 ];

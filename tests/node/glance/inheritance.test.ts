@@ -101,3 +101,9 @@ test("an item's own patients replace the age of its stem", () => {
     'Adults',
   ]);
 });
+
+test('a functional class in a stem does not hide the condition of its item', () => {
+  const stem = 'Zorvex is indicated to treat adults with WHO Functional Class (FC) II or III and:';
+
+  expect(readLastLabels(`${stem}\n• asthma`)).toEqual(['Asthma', 'Adults']);
+});

@@ -38,3 +38,9 @@ test.each(['positive', 'negative'])('a hyphen that became "?" still gives the si
     ['Breast cancer', `HER2-${sign}`],
   ]);
 });
+
+test('a run-in regimen heading does not hide the condition of the title above it', () => {
+  const text = 'Treatment of gout:\nAdd-on therapy Zorvex is indicated in adults.';
+
+  expect(readBadgeLabels(text)).toEqual([['Gout', 'Adults']]);
+});

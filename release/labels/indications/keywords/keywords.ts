@@ -109,7 +109,7 @@ const CLASS = '(?:[Ss]tage|[Gg]enotype|[Ss]ero(?:type|group)|[Gg]rade|[Gg]roup|[
 const NUMERAL = '(?:(?:[IV]{1,3}|\\d{1,2})(?:[a-c]| ?[A-C])?|\\d{0,2}[A-Z](?: ?\\d)?)\\b(?!\\+)';
 const SEPARATOR = `(?: (?:\\([^()]{1,30}\\)|bulky|with \\w+ \\w+))?(?:,? (?:or|and|to) |, | ?${HYPHEN} ?|/)`;
 // Of "stage II or III", "genotype 1, 2 or 4" and bare numbers, only a stage gives a badge.
-const NUMBERING = `(?:NYHA )?${CLASS} ${NUMERAL}(?:${SEPARATOR}(?:[Ss]tage )?${NUMERAL}){0,24}`;
+const NUMBERING = `(?:NYHA |WHO [Ff]unctional )?${CLASS} (?:\\(FC\\) )?${NUMERAL}(?:${SEPARATOR}(?:[Ss]tage )?${NUMERAL}){0,24}`;
 const NUMBERING_PATTERN = compilePattern(`\\b(?:${NUMBERING}(?: infection)?|\\d+\\b)`, 'g');
 // "Fluconazole-resistant" and "HIV-associated" restrict the name after them, whatever their first part.
 const COMPOUND_PATTERN =

@@ -91,7 +91,8 @@ function opensWithUse(phrases: Phrase[]): boolean {
 function leavesNameOpen(phrase: Phrase, { words }: Segment): boolean {
   const { role, head, governor, purpose } = phrase;
   if (role === 'partner' || (role === 'context' && !purpose && words.some(isOtherAim))) return true;
-  if (head === 'unknown' && governor.awaitsObject && governor.role !== 'patients') return false;
+  const mayBeName = head === 'unknown' && !phrase.holds('regimen');
+  if (mayBeName && governor.awaitsObject && governor.role !== 'patients') return false;
   return isTreatment(purpose) && !phrase.holds(head === 'disease' ? 'restrictor' : 'condition');
 }
 
