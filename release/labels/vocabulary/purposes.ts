@@ -1,7 +1,7 @@
 import { defineMeanings, defineTerm, type Term } from './term';
 
 /** The usual purpose, which needs no badge. */
-export const TREATMENT = 'Treatment';
+const TREATMENT = 'Treatment';
 /** Care that need not be aimed at the disease which the patients have. */
 export const MANAGEMENT = 'Management';
 const UNBADGED_PURPOSES = [TREATMENT, MANAGEMENT];
