@@ -3,9 +3,8 @@ import { SQLiteSyncDialect, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 import mapValues from 'lodash/mapValues';
 
 /**
- * A column that holds the rows of `table` which meet `condition`, in no order. One statement can so
- * read several tables, in one statement's round trips. `condition` must have no parameters,
- * because its SQL is built once.
+ * A column that holds the rows of `table` which meet `condition`, in no order, so that one statement
+ * can read several tables. `condition` must have no parameters, because its SQL is built once.
  */
 export function selectNestedRows<Table extends SQLiteTable>(
   table: Table,

@@ -10,7 +10,7 @@ import { Caption } from '../components/app-text';
 import { Column, Row } from '../components/stacks';
 import { formatShortTimestamp, joinDetails } from '../formatting';
 import { Icon, type IconName } from '../icons';
-import { type ColorName } from '../tokens';
+import type { ColorName } from '../tokens';
 import { RefreshProgressView } from './refresh-progress-view';
 
 const INTEGRITY_ICONS: Record<IntegrityState, { name: IconName; color: ColorName }> = {
