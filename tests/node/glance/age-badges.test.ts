@@ -31,3 +31,18 @@ test('two age limits without a conjunction show no age', () => {
     ),
   ).toEqual([['Gout']]);
 });
+
+test('a list of ages before the subject needs no closing comma', () => {
+  expect(
+    readBadgeLabels('In adults, adolescents and children Zorvex is indicated for gout.'),
+  ).toEqual([['Gout', 'Adults, adolescents and children']]);
+});
+
+test.each(['up to their ninth birthday', 'until school entry'])(
+  'an age that ends "%s" is not shown by its start alone',
+  (ending) => {
+    expect(
+      readBadgeLabels(`Zorvex is indicated for gout in children from 2 years of age ${ending}.`),
+    ).toEqual([['Gout']]);
+  },
+);

@@ -70,3 +70,8 @@ test('a bacterial infection without a site has a caveat for its unread limit', (
     'Bacterial infections, in certain cases',
   ]);
 });
+
+test('the title of a group of infections has a caveat above a narrower item', () => {
+  const text = 'Sexually transmitted diseases: Cervicitis due to Chlamydia trachomatis.';
+  expect(readBadgeLabels(text)).toEqual([['Sexually transmitted infections, in certain cases']]);
+});

@@ -20,6 +20,7 @@ const NON_USES = [
   'A lower dose is recommended in the elderly with asthma.',
   'Caution is recommended in the treatment of patients with asthma.',
   'Dose reduction is indicated in patients with asthma.',
+  'A trial evaluated the safety of Zorvex in the treatment of adults with asthma.',
   'No data available.',
   'Patients should be monitored closely.',
 ];

@@ -50,3 +50,9 @@ test('an infection of a site has a caveat for a pathogen that its name does not 
     'Pulmonary infection, in certain cases',
   ]);
 });
+
+test('an item names the event that stands before its patients', () => {
+  expect(readBadgeLabels('Joint Diseases: Acute attacks in patients with gout.')).toEqual([
+    ['Gout attacks'],
+  ]);
+});

@@ -152,3 +152,8 @@ test('an adjective that starts the label of a synonym is not doubled', () => {
     ['Superficial eye infections, in certain cases'],
   ]);
 });
+
+test('an alternative to a normal value is not treated', () => {
+  const text = 'Zorvex is indicated for use in patients with normal or hypokalaemia.';
+  expect(readBadgeLabels(text).flat()).toEqual([]);
+});

@@ -8,6 +8,7 @@ import { createKeyword, isKind, splitKeywords, type Keyword, type Kind } from '.
 // "HR-positive/HER2-negative" requires both results.
 const SLASH_PATTERN = /(?<=(?<!positive|negative|\+)\s?\/\s?)/y;
 const LAST_KINDS: Kind[] = ['person', 'disease', 'instance'];
+const FRONTED_END_KINDS: Kind[] = ['exclusion', 'age'];
 const CAPITALISED_PATTERN = /[A-Z](?<=[a-z)\]*]\s{1,9}.)[a-z]+\b(?!['’]|\s[A-Z\d]+\b)/y;
 
 /** Brackets count only where they restate their phrase: as an age, a result or a list of names. */
@@ -27,7 +28,9 @@ function addBracket(words: Keyword[], content: Keyword[]): void {
 /** The subject names the product and its class. Only a regimen or a fronted phrase there counts. */
 function splitSubject(words: Keyword[], verb: Span): Pick<Segment, 'subject' | 'words'> {
   const subject = words.filter(({ end }) => end <= verb.start);
-  const end = subject.findLastIndex(({ kind, label }) => label === ',' || kind === 'exclusion');
+  const end = subject.findLastIndex(
+    (word) => word.label === ',' || isKind(word, FRONTED_END_KINDS),
+  );
   const start = subject.findIndex(({ kind }) => kind === 'regimen');
   const regimen = start === -1 ? [] : subject.slice(start);
   const fronted = /^(?:in|for|as)$/.test(subject[0]?.label ?? '')

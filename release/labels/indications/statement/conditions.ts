@@ -29,7 +29,10 @@ const CAVEAT = ', in certain cases';
 
 /** The words after a name that limit it: " attacks" for "attacks of gout", or " of the scalp". */
 function findSuffix(text: string, { words, link, governor, parallel, next }: Phrase): string {
-  const governingWords = link === 'of' && !(parallel ?? governor.parallel) ? governor.words : [];
+  // An item may be "attacks in patients with gout".
+  const owner = governor.role === 'patients' && !governor.purpose ? governor.governor : governor;
+  const isOwned = (link === 'of' || owner !== governor) && !(parallel ?? owner.parallel);
+  const governingWords = isOwned ? owner.words : [];
   const event = words.concat(governingWords).find(({ label }) => EVENT_NAMES.includes(label));
   if (event) return words.some(({ label }) => /seizures$/i.test(label)) ? '' : ` ${event.label}`;
   if (next?.link !== 'of' || next.head !== 'restrictor' || next.conjunction) return '';
@@ -94,7 +97,8 @@ function guardBroadName(label: string, text: string, object: Phrase, phrases: Ph
   if (mayContinue && !isNarrower(name, 'Diagnostic imaging')) return '';
   const wording = text.slice(phrases[0]?.words[0]?.start, phrases.at(-1)?.words.at(-1)?.end);
   const isSite = isInfection(name) && name !== 'Bacterial infections' && link !== 'example';
-  if (isSite && BACTERIA_PATTERN.test(wording)) return label;
+  const isTitle = next?.startsItem && next.link === 'none' && next.holds('condition');
+  if (isSite && !isTitle && BACTERIA_PATTERN.test(wording)) return label;
   const lostAdjective = object.holds('restrictor') && upperFirst(label) === name;
   const lostSite = next?.head === 'restrictor' && !label.includes(' of ', name.length);
   const isLimited = phrases.some((phrase) => phrase !== object && mayLimit(phrase, object, name));

@@ -30,6 +30,7 @@ const LEAD_IN_PATTERN = compilePattern(` of(?<=${LEAD_IN})`, 'iy');
 const REGIMEN_PATTERN = /\b(?:can|may|only)\s.{0,40}(?:alone|combination|monotherapy|single)/s;
 // A generic's label leaves out the children for whom another sponsor has exclusivity.
 const CARVE_OUT_PATTERN = /^(?!Additional).*\b(?:is approved for [A-Z]|not labeled for)/s;
+const UNREAD_END_PATTERN = compilePattern(',? (?:and )?(?:up to|until|through) (?!\\S+ kg)', 'y');
 
 const isAge = ({ kind }: Keyword): boolean => kind === 'age';
 const isOtherAim = (word: Keyword): boolean => word.kind === 'purpose' && !isTreatment(word);
@@ -106,11 +107,14 @@ function applyHeading(text: string, statement: Statement, heading: Segment): voi
     conditions.push(...readSegments(text, [heading]).conditions);
 }
 
-/** True when the age in `qualifiers` may be another use's, or has lost its weight limit. */
+/** True when the age in `qualifiers` may be another use's, or has lost a limit. */
 function isAgeUnsure(text: string, qualifiers: Keyword[], first: Segment, own: Segment[]): boolean {
   const ages = qualifiers.filter(isAge).flatMap(listMembers);
   const textBetween = text.slice(ages.at(-1)?.end, own[0]?.start).slice(-MAX_INSPECTED_LENGTH);
   if (/adult|adolescent|child|pa?ediatric|infant/i.test(textBetween)) return true;
+  // "From 2 years until school entry" is not every age from 2 years.
+  if (ages.some(({ end, ageLimit }) => ageLimit && matchFrom(UNREAD_END_PATTERN, text, end)))
+    return true;
   const otherSentences = own.filter((each) => each.verb && each !== first).concat(first.remarks);
   if (otherSentences.some(({ words }) => words.some(isAge))) return true;
   const isCarvedOut = first.remarks.some(({ clause }) => CARVE_OUT_PATTERN.test(clause));

@@ -36,6 +36,8 @@ function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean):
   // "Pain or discomfort due to X" treats the pain, and "with A, B and no C" only describes with B.
   if (governor.role === 'aspect' && governor.parallel?.isTreated && link !== 'of') return false;
   if (link === 'with' && phrase.conjunction === ',' && next?.head === 'exclusion') return false;
+  // "Patients with normal or low X" need no treatment for it.
+  if (link === 'with' && phrase.conjunction === 'or' && parallel?.head === 'modifier') return false;
   const isOfPatients = head === 'person' || phrase.hasLink('in', 'with', 'clause', 'association');
   const later = phrases.slice(index + 1);
   if (isOfPatients && hasRival(phrase, later)) return false;

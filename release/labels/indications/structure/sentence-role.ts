@@ -55,6 +55,7 @@ const SUBORDINATE_CLAUSE_PATTERN = compilePattern(`(?:^|\\s)(?:${CLAUSE_WORD})\\
 const VERB =
   `${AUXILIARY}|includes?|included|contains|provides|reduces|increases|improves|replaces|indicates` +
   '|showed|shows|suggests?|supports|needs|depends|consists|remains|appears?|(?:re)?presents|applies|helps' +
+  '|(?:evaluated|examined|assessed|investigated|compared|demonstrated) the' +
   '|refers|recommends?|begins|implies|consisted|occurs?|occurred|comprises?|requires?|(?<=s )(?:increase|lower|cause)';
 // A verb that opens an item, or follows "and", continues a relative clause.
 const MAIN_VERB_PATTERN = compilePattern(`\\s(?<!\\b(?:and|or|to) )(?:${VERB})\\b`, '');
