@@ -1,9 +1,12 @@
 import { defineTerm, type Term } from './term';
 
-/** The one badge that the description of an earlier treatment gives. */
-export const PREVIOUSLY_TREATED_TERM = defineTerm(
-  'Previously treated',
-  `previously received, previously been treated, received prior, received a prior,
+const LIFESTYLE = '(?:diet|exercise|lifestyle)';
+
+/** The one badge that the description of an earlier treatment gives. A diet is no such treatment. */
+export const PREVIOUSLY_TREATED_TERM: Term = {
+  ...defineTerm(
+    'Previously treated',
+    `previously received, previously been treated, received prior, received a prior,
    received previous, after prior, following prior, after previous, one prior, two prior,
    three prior, four prior, 1 prior, 2 prior, 3 prior, 4 prior, or more prior, prior therapy,
    prior treatment, prior line, prior systemic therapy, prior chemotherapy, or more lines of,
@@ -15,7 +18,9 @@ export const PREVIOUSLY_TREATED_TERM = defineTerm(
    progression during or after, progression during or following, progressing on or after,
    inadequate response, responded inadequately, insufficient response, lost response,
    loss of response, refractory to`,
-);
+  ),
+  requiredContext: `(?<!${LIFESTYLE} ha\\w+ failed)(?! (?:to )?${LIFESTYLE})`,
+};
 
 /** Intolerance alone may be foreseen. As the alternative to a failure, it follows a treatment too. */
 export const INTOLERANCE_TERM: Term = {

@@ -54,14 +54,15 @@ export const THERAPY_TERMS: Term[] = [
   defineTerm(
     'therapy',
     `use, be used, administration, application, injection, infusion, regimen, agent, medication,
-     aid, part, component, option, alternative, substitution, replacement, enzyme replacement,
+     aid, part, component, option, alternative, enzyme replacement,
      supplement, supplementation, indications, situations, settings, programme, chemotherapy,
      antidote, analgesic, anticonvulsant, bronchodilator, disease-modifying, initiation, course,
      standard of care, weeks, diet, physical activity, method, initial therapy, oral administration,
-     inotropic support, conjunction, to be used, replacement therapy, testosterone replacement,
+     inotropic support, conjunction, to be used, testosterone replacement,
      androgen replacement, stimulant, expectorant, antitussive, decongestant, antiemetic,
      antispasmodic, laxative, mucolytic`,
   ),
+  defineTerm('replacement', 'replacement therapy, substitution'),
 ];
 
 /**

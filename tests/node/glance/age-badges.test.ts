@@ -46,3 +46,8 @@ test.each(['up to their ninth birthday', 'until school entry'])(
     ).toEqual([['Gout']]);
   },
 );
+
+test('an age group is not shown without its limit that has no unit', () => {
+  const text = 'Zorvex is indicated for gout in adults and children (aged 13 and older).';
+  expect(readBadgeLabels(text)).toEqual([['Gout']]);
+});

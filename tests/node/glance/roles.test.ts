@@ -157,3 +157,15 @@ test('an alternative to a normal value is not treated', () => {
   const text = 'Zorvex is indicated for use in patients with normal or hypokalaemia.';
   expect(readBadgeLabels(text).flat()).toEqual([]);
 });
+
+test.each([
+  ['the treatment of patients with cirrhosis, and mild gout', 'Cirrhosis'],
+  ['the treatment of patients with cirrhosis and gout to reduce the rate of flares', 'Cirrhosis'],
+  ['replacement therapy in multiple myeloma', 'Multiple myeloma'],
+  ['the treatment of gout and following myocardial infarction', 'After myocardial infarction'],
+  ['the treatment of gout when diet and exercise have failed', 'Previously treated'],
+  ['the treatment of gout in adults who have failed dietary measures', 'Previously treated'],
+])('a use for "%s" has no badge "%s"', (ending, label) => {
+  const labels = readBadgeLabels(`Zorvex is indicated for ${ending}.`).flat();
+  expect(labels.filter((each) => each.startsWith(label))).toEqual([]);
+});

@@ -44,3 +44,8 @@ test('a run-in regimen heading does not hide the condition of the title above it
 
   expect(readBadgeLabels(text)).toEqual([['Gout', 'Adults']]);
 });
+
+test('a hyphen that opens a line is a bullet without its space too', () => {
+  const text = 'Zorvex is indicated for the treatment of:\n-Gout\n-Asthma in adults';
+  expect(readBadgeLabels(text)).toEqual([['Gout'], ['Asthma', 'Adults']]);
+});

@@ -11,7 +11,7 @@ import { listConditions, type Condition } from './conditions';
 import { isContext } from './contexts';
 import { splitPhrases, type Phrase } from './phrases';
 import { listQualifiers } from './qualifiers';
-import { assignRoles } from './roles';
+import { assignRoles, isOtherAim } from './roles';
 
 export interface Statement {
   conditions: Condition[];
@@ -33,7 +33,6 @@ const CARVE_OUT_PATTERN = /^(?!Additional).*\b(?:is approved for [A-Z]|not label
 const UNREAD_END_PATTERN = compilePattern(',? (?:and )?(?:up to|until|through) (?!\\S+ kg)', 'y');
 
 const isAge = ({ kind }: Keyword): boolean => kind === 'age';
-const isOtherAim = (word: Keyword): boolean => word.kind === 'purpose' && !isTreatment(word);
 
 /** "Treatment of A and prevention of B", a second "is indicated", or two uses with their patients. */
 function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
@@ -115,6 +114,8 @@ function isAgeUnsure(text: string, qualifiers: Keyword[], first: Segment, own: S
   // "From 2 years until school entry" is not every age from 2 years.
   if (ages.some(({ end, ageLimit }) => ageLimit && matchFrom(UNREAD_END_PATTERN, text, end)))
     return true;
+  const namesLimit = own.some((each) => /\baged \d/.test(each.text));
+  if (namesLimit && !ages.some(({ ageLimit }) => ageLimit)) return true;
   const otherSentences = own.filter((each) => each.verb && each !== first).concat(first.remarks);
   if (otherSentences.some(({ words }) => words.some(isAge))) return true;
   const isCarvedOut = first.remarks.some(({ clause }) => CARVE_OUT_PATTERN.test(clause));

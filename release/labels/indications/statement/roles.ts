@@ -1,10 +1,17 @@
 import { isBroad, isSymptom } from '../../vocabulary/conditions/broad-names';
-import { isInfection, isNarrower, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
+import {
+  areAlike,
+  isInfection,
+  isNarrower,
+  isSettingOnly,
+} from '../../vocabulary/conditions/hierarchy';
 import { isNamedEffect, isTreatment, MANAGEMENT } from '../../vocabulary/purposes';
 import { joinKeywords, listMembers, type Keyword } from '../keywords/keywords';
 import { attachPhrase } from './attachment';
 import { findRole, type Role } from './grammar';
 import type { Phrase } from './phrases';
+
+export const isOtherAim = (word: Keyword): boolean => word.kind === 'purpose' && !isTreatment(word);
 
 /** True for a phrase that may name an aim of its own: "to lower urate". */
 function mayNameUse({ head, link, startsItem, connective, conjunction }: Phrase): boolean {
@@ -27,12 +34,22 @@ function hasRival({ head, condition, purpose, next }: Phrase, later: Phrase[]): 
   });
 }
 
+/** In "patients with A, and B" and "patients with A and B to slow its course", A is the setting of B. */
+function isSettingOfNext({ condition, parallel, next }: Phrase, later: Phrase[]): boolean {
+  if (parallel || !next?.condition || areAlike(condition, next.condition)) return false;
+  if (next.conjunction === ', and') return true;
+  return next.conjunction === 'and' && !!later.find(mayNameUse)?.words.some(isOtherAim);
+}
+
 /** `isOtherUseKnown` is true for a diagnostic agent, and under a heading such as "Prevention of falls". */
 function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean): boolean {
   const { role, link, head, words, purpose, governor, parallel, condition, index, next } = phrase;
   const isCandidate = role === 'patients' ? governor.awaitsObject : role === 'object';
   if (!condition || !isCandidate || isSettingOnly(condition.label)) return false;
   if (governor.hasLink('setting', 'cause')) return false;
+  // A replacement therapy supplies what a cancer depletes.
+  const isReplacement = phrases[0]?.words.some(({ label }) => label === 'replacement');
+  if (isReplacement && isNarrower(condition.label, 'Cancer')) return false;
   // "Pain or discomfort due to X" treats the pain, and "with A, B and no C" only describes with B.
   if (governor.role === 'aspect' && governor.parallel?.isTreated && link !== 'of') return false;
   if (link === 'with' && phrase.conjunction === ',' && next?.head === 'exclusion') return false;
@@ -40,7 +57,7 @@ function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean):
   if (link === 'with' && phrase.conjunction === 'or' && parallel?.head === 'modifier') return false;
   const isOfPatients = head === 'person' || phrase.hasLink('in', 'with', 'clause', 'association');
   const later = phrases.slice(index + 1);
-  if (isOfPatients && hasRival(phrase, later)) return false;
+  if (isOfPatients && (hasRival(phrase, later) || isSettingOfNext(phrase, later))) return false;
   // To prevent the symptoms of a disease is not to prevent it, unless it is an infection.
   const followsSymptom = governor.head === 'symptom' && governor.governor.role !== 'manner';
   const isSymptomOnly = followsSymptom || words.at(-1)?.kind === 'symptom';
@@ -104,7 +121,8 @@ function isAmbiguous(phrase: Phrase): boolean {
   // In "prevention of A; B" and in "for A and in B", B may be a use of its own.
   const mayBeUse = (role === 'object' && isBare) || (role === 'aspect' && conjunction === ';');
   if (mayBeUse && !isTreatment(purpose) && phrase.isUnclosed()) return true;
-  if (role === 'context' && parallel && parallel.role !== 'context') return true;
+  const isJoined = !!parallel || (/\w/.test(conjunction) && governor.link !== 'with');
+  if (role === 'context' && isJoined && parallel?.role !== 'context') return true;
   return phrase.hasRole('context', 'aspect') && mayBeComplement(phrase);
 }
 

@@ -5,7 +5,7 @@ import type { Keyword } from '../keywords/keywords';
 import { BULLET_CHARACTER, BULLET_GLYPH, findBoundaries, LIST_NUMBER } from './boundaries';
 import { classifySentence, findUseVerb, namesUse, type Role } from './sentence-role';
 
-const TYPED_BULLET = `(?:${BULLET_CHARACTER}|${LIST_NUMBER})(?=\\s)(?! INDICATION| \\d{1,2} [A-Z])`;
+const TYPED_BULLET = `-(?=[A-Z][a-z])|(?:${BULLET_CHARACTER}|${LIST_NUMBER})(?=\\s)(?! INDICATION| \\d{1,2} [A-Z])`;
 const BULLET_PATTERN = compilePattern(`^(?:${BULLET_GLYPH}|${TYPED_BULLET})`, '');
 const MAX_WORDLESS_LENGTH = 200;
 const WORD_PATTERN = /[A-Za-z]{2}|[A-Z]\d/;

@@ -64,7 +64,11 @@ export const POISONING_TERMS: ConditionTerm[] = [
   { label: 'Malignant hyperthermia', synonyms: ['malignant hyperpyrexia'] },
   { label: 'Opioid-induced respiratory depression', parents: ['Respiratory depression'] },
   { label: 'Poisoning', isGeneral: true },
-  { label: 'Alcohol intoxication', parents: ['Poisoning'], synonyms: ['alcohol poisoning'] },
+  {
+    label: 'Alcohol intoxication',
+    parents: ['Poisoning'],
+    synonyms: ['alcohol poisoning', 'acute alcoholism'],
+  },
   {
     label: 'Anticholinergic poisoning',
     parents: ['Poisoning'],
