@@ -49,3 +49,9 @@ test('a hyphen that opens a line is a bullet without its space too', () => {
   const text = 'Zorvex is indicated for the treatment of:\n-Gout\n-Asthma in adults';
   expect(readBadgeLabels(text)).toEqual([['Gout'], ['Asthma', 'Adults']]);
 });
+
+test('a use that has run into the next stem does not take its regimen', () => {
+  const text =
+    'Zorvex is indicated for:\nTreatment of acne.\nGout, in combination with an inhaler for: treatment of asthma.';
+  expect(readBadgeLabels(text).flat()).not.toContain('In combination');
+});

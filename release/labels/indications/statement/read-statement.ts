@@ -1,3 +1,5 @@
+import dropWhile from 'lodash/dropWhile';
+
 import type { IndicationAge } from '@/models/label/stated-indication';
 
 import { summariseAges } from '../../ages/indication-age';
@@ -126,7 +128,9 @@ function isAgeUnsure(text: string, qualifiers: Keyword[], first: Segment, own: S
 
 /** True for a list whose items have run together, and into the stem of the next list. */
 function isFusedStem({ isStem, verb, words }: Segment): boolean {
-  return isStem && !verb && words.filter(({ label }) => label === ';').length > 1;
+  const afterCondition = dropWhile(words, ({ kind }) => kind !== 'condition');
+  const labels = afterCondition.map(({ label }) => label);
+  return isStem && !verb && (labels.includes(';') || labels.at(-1) === 'for');
 }
 
 /** True when a list item only narrows the use in its stems, and so may show their conditions. */
