@@ -18,6 +18,7 @@ import { queryRelease } from '../publish/query-release';
 import { readPublishedRelease } from '../publish/release-directory';
 import { runCommand } from './command-line';
 import { summariseMedicine } from './medicine-summary';
+import { loadRecordLookups } from './record-lookups';
 
 const ALL_ROWS = { limit: Number.MAX_SAFE_INTEGER, offset: 0 };
 
@@ -29,8 +30,9 @@ interface InspectOptions {
 
 async function printMedicines(database: Database): Promise<void> {
   const metadata = await getReleaseMetadata(database);
+  const lookups = await loadRecordLookups(database);
   for (const medicine of await listLinkedMedicines(database)) {
-    console.log(JSON.stringify(await summariseMedicine(database, medicine, metadata)));
+    console.log(JSON.stringify(summariseMedicine(medicine, lookups, metadata)));
   }
 }
 

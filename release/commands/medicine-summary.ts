@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import map from 'lodash/map';
 import max from 'lodash/max';
 import uniq from 'lodash/uniq';
 
@@ -10,8 +9,8 @@ import type { EuRecord } from '@/models/eu/eu-record';
 import { wasEverAuthorised } from '@/models/eu/eu-status';
 import { getPrimaryRecord, type LinkedMedicine } from '@/models/medicine';
 import { getSourceReport, type ReleaseMetadata } from '@/models/release';
-import type { Database } from '@/storage/database';
-import { findMedicineDetail } from '@/storage/release/medicine-detail-repository';
+
+import type { RecordLookups } from './record-lookups';
 
 // The overall status is the first of these that either region has, and otherwise the EU's.
 const STATUS_PRECEDENCE = [
@@ -26,18 +25,15 @@ const STATUS_PRECEDENCE = [
 ];
 
 /** The flat view of a medicine that `release:inspect` prints. */
-export async function summariseMedicine(
-  database: Database,
+export function summariseMedicine(
   medicine: LinkedMedicine,
+  { targetNames, tableAgeLimits, criticalKeys }: RecordLookups,
   metadata: ReleaseMetadata,
-): Promise<Record<string, unknown>> {
+): Record<string, unknown> {
   const { us, eu } = medicine;
   const { name, ingredient } = getPrimaryRecord(medicine);
   const usStatus = us?.status ?? null;
   const euStatus = eu?.status === 'positiveOpinion' ? 'opinion' : (eu?.status ?? null);
-  const { regions = [], isCritical = false } =
-    (await findMedicineDetail(database, medicine.id)) ?? {};
-  const euLabel = regions.find(({ region }) => region === 'EU')?.label;
   return {
     id: medicine.id,
     name,
@@ -70,9 +66,9 @@ export async function summariseMedicine(
     usMarketingStatusKnown: us?.hasMarketingStatus ?? null,
     euStatus,
     unionRegisterConfirmed: eu?.isConfirmedInRegister ?? null,
-    targets: uniq(regions.toReversed().flatMap(({ profile }) => map(profile.targets, 'name'))),
-    tableAgeLimit: euLabel?.tableAgeLimit ?? null,
-    critical: isCritical,
+    targets: uniq(compact([us, eu]).flatMap(({ key }) => targetNames.get(key) ?? [])),
+    tableAgeLimit: (eu && tableAgeLimits.get(eu.key)) ?? null,
+    critical: eu !== null && criticalKeys.has(eu.key),
     cgt: Boolean(us?.isCellGeneTherapy || eu?.isAtmp),
     sourceUpdated: getLatestSourceDate(medicine, metadata),
   };
