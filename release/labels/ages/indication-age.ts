@@ -1,10 +1,10 @@
 import memoize from 'lodash/memoize';
+import uniqBy from 'lodash/uniqBy';
 
 import type { IndicationAge } from '@/models/label/stated-indication';
 
 import { AGE_GROUP_TERMS } from '../vocabulary/age-groups';
 import { formatList, toRunningText } from '../vocabulary/running-text';
-import { selectDistinctLabels } from '../vocabulary/term';
 import { ADULT_AGE_DAYS, DAYS_PER_UNIT, formatAgeRange, type AgeRange } from './age-range';
 
 /** An age group by its label, or an age in numbers. */
@@ -75,7 +75,7 @@ function boundLimit(limit: IndicationAge, groups: IndicationAge[]): IndicationAg
 
 /** The ages of one list, such as "adults and children from 6 years". Null when its limits clash. */
 function uniteAges(words: AgeWord[]): IndicationAge | null {
-  const ages = selectDistinctLabels(words).flatMap(({ label, ageLimit }): IndicationAge[] => {
+  const ages = uniqBy(words, 'label').flatMap(({ label, ageLimit }): IndicationAge[] => {
     const range = ageLimit ?? GROUPS_BY_LABEL.get(label);
     return range ? [{ label, minimumDays: range.minimumDays, maximumDays: range.maximumDays }] : [];
   });
@@ -126,7 +126,7 @@ function findNarrowestAge(lists: AgeWord[][]): IndicationAge | null {
     lists.filter((words) => words.some(test)).length;
   const isOneList = countLists(isLimit) <= 1 && countLists((word) => !isLimit(word)) <= 1;
   // Two limits in two places belong to two groups of patients, even where one holds the other.
-  if (countLists(isLimit) > 1 && selectDistinctLabels(lists.flat().filter(isLimit)).length > 1)
+  if (countLists(isLimit) > 1 && uniqBy(lists.flat().filter(isLimit), 'label').length > 1)
     return null;
   const ages = (isOneList ? [lists.flat()] : lists).map(uniteAges);
   return (

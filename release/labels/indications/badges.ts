@@ -1,8 +1,9 @@
+import uniqBy from 'lodash/uniqBy';
+
 import { badgeCategorySchema, type Badge, type Span } from '@/models/label/passage';
 import { formatCondition } from '@/models/label/stated-indication';
 
 import { isNarrower } from '../vocabulary/conditions/hierarchy';
-import { selectDistinctLabels } from '../vocabulary/term';
 import { MAX_EVIDENCE_LENGTH, type Kind } from './keywords/keywords';
 import type { Condition } from './statement/conditions';
 import type { Statement } from './statement/read-statement';
@@ -66,5 +67,5 @@ export function listBadges(statement: Statement): Badge[] {
     if (category === 'stage' && !conditions[0]) continue;
     if (category && label) badges.push(createBadge(category, word, label));
   }
-  return selectDistinctLabels(badges).sort((one, other) => getRank(one) - getRank(other));
+  return uniqBy(badges, 'label').sort((one, other) => getRank(one) - getRank(other));
 }

@@ -33,8 +33,3 @@ export function defineWords(wordList: string): Term {
   const [label = '', ...synonyms] = wordList.split(/\s+/);
   return { label, synonyms };
 }
-
-/** The first of `items` for each label. */
-export function selectDistinctLabels<T extends { label: string }>(items: T[]): T[] {
-  return items.filter((item) => item === items.find(({ label }) => label === item.label));
-}
