@@ -18,7 +18,7 @@ const REVIEW_NOUN = new RegExp(`${APPLICATION}|review|approval|date`, 'i');
 const NEUTRAL_PHRASE = new RegExp(
   anyOf(`${AGENCY}, (?:Prescription|new|orphan) Drug(?= U| F| app| des), Biosimilar User, Breakthrough Therapy,
     Real.Time Oncology, Table of Contents, Division of(?: \\w+)+? Products, the product(?= is| was| has|'s), this (?:\\w+ )?(?:product|candidate|combination),
-    \\S+ (?:Phase \\S+ (?:\\S+ )?(?:data|study|trial)|indication|study|trial), second resubmission, ^….*(?:${AGENCY}|accepted|review|\\bwith|\\band),
+    (?<=\\bthe)${PHRASE_REST} indication, \\S+ (?:Phase \\S+ (?:\\S+ )?(?:data|study|trial)|indication|study|trial), second resubmission, ^….*(?:${AGENCY}|accepted|review|\\bwith|\\band),
     \\b(?:(?<=[\\w,)] )in(?! ${MONTH}| 20| addition)|in (?:connection|accordance)|based on|supported by|following|due to|(?:result|treatment) of|to treat|to include)\\b${PHRASE_REST}`),
   'gi',
 );
@@ -33,15 +33,15 @@ const PRODUCT_POSITION = new RegExp(
 );
 const REVIEW_WORD = new RegExp(
   `^${anyOf(`${FUNCTION_WORD}, ${APPLICATION}, ${MONTH}, \\w+day, \\w, an, the, this, these, their, they, we, us, our, its?, if, no,
-  are, were, have, had, at, from, after, before, during, upon, given, within, since, once, but, Q\\d, while, although, also, now, thus, however, both, last, later?,
-  earl(?:y|ier), next, pursuant, per, consistent, three, six, ten, days?, months?, years?, quarter, FDA, Agency, company, PDUFA, BsUFA,
-  users?, fr?ee, act, dates?, data, deadline, goals?, actions?, decisions?, priority, standard, substantive, accelerated, full, formal,
-  regulatory, marketing, approval, status, designation, voucher, period, time(?:line|frame)?, pathway, biologics?, licen[sc]e, pediatric,
+  are, were, have, had, at, from, after, before, during, upon, given, within, since, once, but, Q\\d, while, (?:al)?though, even, each, also, now, thus, however, both, last, later?,
+  earl(?:y|ier), next, pursuant, per, consistent, three, six, ten, days?, months?, years?, quarter, FDA, Agency, company, PDUFA\\d*, BsUFA,
+  users?, fr?ee, act, dates?, data, deadline, goals?, actions?, decisions?, priority, standard, substantive, accelerated, full, formal, official, clinical, commercial,
+  regulatory, marketing, potential, launch, approval, status, designation, voucher, period, time(?:line|frame)?, pathway, biologics?, licen[sc]e, pediatric,
   supplement(?:al)?, class(?:ification)?, complet(?:e|ion), responses?, letter, notice, notification, communication, major, amendment,
   information, requests?, extension, new, upcoming, ongoing, fast, track, sets?, due, remains?, filed, (?:re)?submitted, withdrawal,
-  results?, issues, advisory, committee, meeting, PAS, CRL, RTOR, Project, Orbis, E[CU], EMA, MAA, China, Japan, United, States,
+  results?, issues, analys[ie]s, studies, inspections?, evaluation, vote, advisory, committee, meeting, US, PAS, CRL, RTOR, Project, Orbis, E[CU], EMA, MAA, China, Japan, United, States,
   (?:current|recent|previous|subsequent|according|important|final|addition(?:al)?)(?:ly)?,
-  (?:accept|assign|grant|extend|expect|confirm|establish|anticipate|announce|receive|schedule|update|revise|target|review)(?:s|e?d|ing|ance)?`)}$`,
+  (?:accept|assign|grant|extend|expect|confirm|establish|anticipate|announce|receive|schedule|update|revise|target|review|base)(?:s|e?d|ing|ance|ment)?`)}$`,
   'i',
 );
 const PARTICIPLE_OR_ADVERB = /^[a-z]{3,}(?:ed|ing|ly)$/;

@@ -26,6 +26,8 @@ const ANNOUNCEMENT =
 /** The filer is paid for a medicine that another company may own. */
 const INTEREST =
   /\b(?:receive|entitled|eligible|earn|acquired|purchased).*? (?:royalt|milestone)(?:(?! if )[^,])*/;
+const LATER_INTEREST =
+  /^(?=[^.]*th(?:e|is) product)[^.]*\b(?:[Ww]e|[Tt]he Company) (?:are|is|will be) (?:eligible|entitled)[^.]* (?:royalt|milestone)/;
 const PARTNERS_TITLE = /^[^.\n]{0,50}(?:Partner|the Portfolio|Portfolio Update)[^.\n]{0,30}$/m;
 /** The title or a column of a table that compares companies. */
 const COMPARISON = /landscape|^(?:company|sponsor|developer|manufacturer)(?:$| \|)/im;
@@ -37,6 +39,8 @@ const STRONG_CLAIM_MARGIN = 10;
 interface DatedMedicine extends Medicine {
   passage: string;
   section: string;
+  /** The rest of the passage's paragraph. */
+  closing: string;
 }
 
 /** Only a `strong` claim outweighs other companies and remarks on competitors nearby. */
@@ -44,7 +48,7 @@ type Claim = 'strong' | 'weak' | 'none';
 
 /** Weighs the sentences that name the medicine beside the filer against those beside a competitor. */
 export function weighClaim(document: FilingDocument, medicine: DatedMedicine): Claim {
-  const { names, passage, section } = medicine;
+  const { names, passage, section, closing } = medicine;
   const [{ length: competitorCount }, sentences] = partition(
     uniq(names.flatMap(({ text }) => document.findSentences(text))),
     (text) => namesCompetitor(document, text),
@@ -54,7 +58,8 @@ export function weighClaim(document: FilingDocument, medicine: DatedMedicine): C
   const impliedCount = titleCount + Math.floor(sentences.length / SENTENCES_PER_CLAIM);
   const isContested = COMPETITION.test(section);
   const interests = claims.flatMap((text) => INTEREST.exec(text) ?? []).join('; ');
-  if (!isContested && document.hasMention(interests, medicine)) return 'strong';
+  const hasInterest = document.hasMention(interests, medicine) || LATER_INTEREST.test(closing);
+  if (!isContested && hasInterest) return 'strong';
 
   if (!isOwnAnnouncement(document)) {
     // Slides give titles to competitors' medicines too, so there one title is too little.
@@ -80,10 +85,11 @@ export function weighClaim(document: FilingDocument, medicine: DatedMedicine): C
   return hasMajority || competitorCount === 0 ? 'weak' : 'none';
 }
 
+/** A filing may shorten the filer's name to a word that is too common for a company's key. */
 export function listOtherCompanies(document: FilingDocument, text: string): string[] {
-  return listCompanies(text).filter(
-    (name) => !containsCompany(name, document.filer) && !document.hasMention(name),
-  );
+  return listCompanies(text)
+    .filter((name) => !document.filer.toLowerCase().startsWith(`${name.toLowerCase()} `))
+    .filter((name) => !containsCompany(name, document.filer) && !document.hasMention(name));
 }
 
 export function refersToFiler({ filer }: FilingDocument, text: string): boolean {
@@ -92,15 +98,13 @@ export function refersToFiler({ filer }: FilingDocument, text: string): boolean 
 
 /** Competitors have partners too, so outside an announcement the filer must be named as a party. */
 function isPartner(document: FilingDocument, company: string): boolean {
-  return document
-    .findSentences(company)
-    .filter((sentence) => !COMPETITION.test(sentence))
-    .some((sentence) => {
-      const [authors = ''] = JOINT_AUTHORS.exec(sentence) ?? [];
-      if (authors.includes(company) && refersToFiler(document, authors)) return true;
-      if (!PARTNERSHIP.test(sentence)) return false;
-      return isOwnAnnouncement(document) || refersToFiler(document, sentence);
-    });
+  return document.findSentences(company).some((sentence) => {
+    if (COMPETITION.test(sentence)) return false;
+    const [authors = ''] = JOINT_AUTHORS.exec(sentence) ?? [];
+    if (authors.includes(company) && refersToFiler(document, authors)) return true;
+    if (!PARTNERSHIP.test(sentence)) return false;
+    return isOwnAnnouncement(document) || refersToFiler(document, sentence);
+  });
 }
 
 export function namesCompetitor(document: FilingDocument, text: string): boolean {

@@ -24,20 +24,20 @@ const EXPECTED_BEFORE = compileCues(
   `\\b(?:(?<!continues? to )(?:expect|anticipat|project|targeting|believ|planning)\\w*${FILLER}|will ${RESULT}) \\(?$`,
 );
 const INVALID_WITHIN =
-  /\b(?:would|could|should|might|may be|likely|as (?:early|soon)|estimated|projected|(?:originally|initially|previously)(?!.*\d.* to )|had been(?! extended)|not)\b/;
+  /\b(?:would|could|should|might|may be|likely|as (?:early|soon)|estimated|projected|(?:originally|initially|previously|had been(?! extended))(?!.*\d.* (?:to|now) )|not)\b/;
 const EXPECTED_WITHIN = /\b(?:expect|anticipat)/i;
 const CONDITION =
   /\b(?:if|whether|assuming|subject to|(?<!the |our |its )pending|once|upon) (?:\S+ ){0,6}?(?:accept|grant|priority|filed)/i;
 const DECIDED_EARLY =
-  /\b(?:(?:approv(?:e[ds]|al)|decision|complete response letter)\b.*|months? |weeks |days )\b(?:ahead of|in advance of|(?<!on or )before|prior to|earlier than)\b/i;
+  /\b(?:(?<!\b(?:recommend\w*(?: \S+ for)?|toward|potential|favor of) (?:the |FDA )?)(?:approv(?:e[ds]|al)|decision|complete response letter)\b.*|months? |weeks |days )\b(?:ahead of|in advance of|(?<!on or )before|prior to|earlier than)\b/i;
 const APPROVED = /\breceived (?:\S+ ){0,2}approval\b(?!.*(?:NDA|BLA|application|review| and ))/i;
 const MISSED =
-  /\b(?:not|unable to) (?:\S+ ){0,4}?(?:meet|complete|act|take|make|issue)\b|\b(?:miss|(?<!operations |runway )beyond|unlikely)\b/i;
+  /\b(?:not|unable to) (?:\S+ ){0,4}?(?:meet|complete|act|take|ma[dk]e|issue)\b|\b(?:miss|(?<!operations |runway )beyond|unlikely)\b/i;
 /** A lawsuit recounts a date that may have moved since. */
 const ALLEGED = /\b(?:defendant|plaintiff|complaint|alleg)/i;
 const INVALID_BEFORE = [HOPED_BEFORE, CONDITION, DECIDED_EARLY, APPROVED, MISSED, ALLEGED];
 const RETRACTED_AFTER = compileCues(
-  `^(?:,? (?:and|or) ${DATE}|.{0,80}\\b(?:(?:was|been|will be|being|later|subsequently|now|since) (?:\\S+ )?(?:${MOVE_VERB}|changed)|not be met|no longer|approval date|respectively)|.* to be ${MOVE_VERB}|,? (?:by \\S+ \\S+ )?to ${DATE})`,
+  `^(?:,? (?:and|or) ${DATE}|.{0,80}\\b(?:(?:was|been|will be|being|later|subsequently|now|since) (?:\\S+ )?(?:${MOVE_VERB}|changed)\\b(?![^,]* from ${DATE}(?!.* to ))|not be met|no longer|approval date)|.* to be ${MOVE_VERB}|,? (?:by \\S+ \\S+ )?to ${DATE})`,
 );
 
 /** A date is `invalid` if it is former, hoped for, conditional, overtaken by a decision or alleged. */

@@ -1,6 +1,4 @@
-import type { CalendarDate } from '@/models/calendar-date';
-
-import type { FilingDocument } from './filing-document';
+import { memoizeByDocument, type FilingDocument } from './filing-document';
 import type { Sentence } from './filing-text';
 import type { Medicine } from './mentions';
 import { compileCues } from './patterns';
@@ -20,23 +18,21 @@ export function announcesDelay(text: string): boolean {
   return match !== null && !HYPOTHESIS.test(text.slice(0, match.index + match[0].length));
 }
 
-/** Omits the sentences that recount a year before that of `filedDate`. */
-export function findDelays({ sentences }: FilingDocument, filedDate: CalendarDate): Sentence[] {
-  const isCurrent = (text: string): boolean =>
-    (text.match(/\b20\d\d\b/g) ?? []).every((year) => year >= filedDate.slice(0, 4));
-  return sentences.filter(({ text }) => announcesDelay(text) && isCurrent(text));
-}
+/** Omits the sentences that recount a year before `firstYear`. */
+const findDelays = memoizeByDocument(({ sentences }, firstYear: string) =>
+  sentences.filter(
+    ({ text }) =>
+      announcesDelay(text) && !text.match(/\b20\d\d\b/g)?.some((year) => year < firstYear),
+  ),
+);
 
-/** A `delay` is of the medicine that it names, or else of the last one named since the `dated` sentence. */
-export function isDelayOf(
-  document: FilingDocument,
-  delay: Sentence,
-  dated: Sentence,
-  medicine: Medicine,
-): boolean {
-  if (delay.index <= dated.index) return false;
-  if (delay.index - dated.index > MAX_DISTANCE) return document.hasMention(delay.text, medicine);
-  const sentences = document.sentences.slice(dated.index + 1, delay.index + 1);
-  const naming = sentences.findLast(({ text }) => document.hasMention(text));
-  return !naming || document.hasMention(naming.text, medicine);
+/** A delay is of the medicine that it names, or else of the last one named since the `dated` sentence. */
+export function isDelayed(document: FilingDocument, dated: Sentence, medicine: Medicine): boolean {
+  return findDelays(document, document.filedDate.slice(0, 4)).some((delay) => {
+    if (delay.index <= dated.index) return false;
+    if (delay.index - dated.index > MAX_DISTANCE) return document.hasMention(delay.text, medicine);
+    const sentences = document.sentences.slice(dated.index + 1, delay.index + 1);
+    const naming = sentences.findLast(({ text }) => document.hasMention(text));
+    return !naming || document.hasMention(naming.text, medicine);
+  });
 }

@@ -3,7 +3,8 @@ import { countDaysBetween, parseCalendarDate, type CalendarDate } from '@/models
 export const MONTH =
   '(?:Jan(?:uary)?|Feb(?:ruary)?|Mar(?:ch)?|Apr(?:il)?|May|June?|July?|Aug(?:ust)?|Sep(?:t|tember)?|Oct(?:ober)?|Nov(?:ember)?|Dec(?:ember)?)';
 const DAY = '\\d{1,2}(?: ?(?:st|nd|rd|th)\\b)?';
-export const FULL_DATE = `\\b(?:${MONTH}\\.? ${DAY}(?:, ?| | of )|${DAY}(?: of)?[ -]${MONTH}\\.?,?[ -])20\\d\\d(?!\\d)`;
+/** A footnote's number may touch the year. */
+export const FULL_DATE = `\\b(?:${MONTH}\\.? ${DAY}(?:, ?| | of )|${DAY}(?: of)?[ -]${MONTH}\\.?,?[ -])20\\d\\d(?!\\d{3})`;
 /** A day with or without its year. */
 export const DATE = `(?:${FULL_DATE}|\\b${MONTH}\\.? ${DAY}(?![\\w…]|[-–/]\\d|,? \\d))`;
 

@@ -22,6 +22,7 @@ export interface FilingText {
 /** A filing's text, with cached lookups. */
 export interface FilingDocument {
   filer: string;
+  filedDate: CalendarDate;
   text: string;
   /** True for a passage that is too short to be a whole document. */
   isExcerpt: boolean;
@@ -42,8 +43,19 @@ const MIN_DOCUMENT_LENGTH = 1500;
 /** Anything longer is a flattened slide or table. */
 const MAX_SENTENCE_LENGTH = 900;
 /** A filing introduces a name early, and may repeat it a thousand times. */
-const MAX_FOUND_SENTENCE_COUNT = 200;
+const MAX_RESULT_COUNT = 200;
 const EMPTY_SENTENCE = { text: '', start: 0, end: 0, index: -1, paragraphIndex: -1, marker: '' };
+
+/** Caches `compute` by its key, for as long as the document is in use. */
+export function memoizeByDocument<Key, Value>(
+  compute: (document: FilingDocument, key: Key) => Value,
+): typeof compute {
+  const bindDocument = memoize((document: FilingDocument) =>
+    memoize((key: Key) => compute(document, key)),
+  );
+  bindDocument.cache = new WeakMap();
+  return (document, key) => bindDocument(document)(key);
+}
 
 export function createFilingDocument(filing: FilingText): FilingDocument {
   const text = elideTruncatedWords(normaliseFilingText(filing.text));
@@ -54,6 +66,7 @@ export function createFilingDocument(filing: FilingText): FilingDocument {
   const classifyWord = createWordClassifier(text, filing.company);
   return {
     filer: filing.company,
+    filedDate: filing.filedDate,
     text,
     isExcerpt: text.length < MIN_DOCUMENT_LENGTH,
     sentences,
@@ -69,9 +82,7 @@ export function createFilingDocument(filing: FilingText): FilingDocument {
     findDatePhrases: memoize((sentence: string) => findDatePhrases(sentence, filing.filedDate)),
     findSentences: memoize((name: string) => {
       const pattern = new RegExp(escapeRegExp(name), 'i');
-      return sentenceTexts
-        .filter((sentence) => pattern.test(sentence))
-        .slice(0, MAX_FOUND_SENTENCE_COUNT);
+      return sentenceTexts.filter((other) => pattern.test(other)).slice(0, MAX_RESULT_COUNT);
     }),
   };
 }

@@ -11,7 +11,8 @@ import { anyOf, APPLICATION, compileCues, FUNCTION_WORD, PRODUCT_NOUN } from './
 import type { NameType } from './statement';
 
 /** `unknown` is a coined name that the document shows to be neither a medicine nor anything else. */
-export type WordClass = NameType | 'unknown' | 'other';
+type WordClass = NameType | 'unknown' | 'other';
+export type WordClassifier = (word: string) => WordClass;
 
 export const WORD =
   /\b[A-Z]{2,5} (?!19\d\d|20\d\d|505)\d{3,5}(?![\w%-]|[.,]\d| m[gL]| mcg)|[A-Za-z]{7,}(?=\d+\b|-[A-Z]{4})|(?:[A-Z]\/)?[A-Za-z][A-Za-z\d]*(?:-[A-Za-z\d]+)*/g;
@@ -33,12 +34,13 @@ const QUALIFIERS = `(?:${anyOf(`[\\d.]+(?:%| ?mg)(?: \\w{2,3})?, [ECSX]R, SC, U\
 const BEFORE_SUBJECT =
   anyOf(`(?:approval|acceptance) (?:of|for), approval to market, review (?:of|period for),
   ${APPLICATION}["')]* ${REVIEW_WORDS}(?:for|of|relating to|seeking|to (?:market|approve|switch|expand)),
-  response(?: letter)? (?:for|regarding), priority review (?:granted |status |designation )?(?:for|to), expand the use of`);
+  response(?: letter)? (?:for|regarding), priority review (?:granted |status |designation )?(?:for|to), (?:expand|broaden) the (?:\\w+ )?(?:use of|label\\w* (?:for|of))`);
 
 const APPLICATION_CUE = compileCues(
   `${BEFORE_SUBJECT} ${MODIFIERS}<name>`,
   `<name>\\)?(?:'s)? ${QUALIFIERS}(?:s?NDA|s?BLA|resubmission|(?:(?<=(?:drug|licen[sc]e) )|marketing )application|label expansion)`,
   `<name>\\)?(?:,(?= currently))? (?:is |remains )?(?:currently )?under (?:\\S+ ){0,2}review`,
+  '(?:\\bfor|… of) <name> (?:for [^,]* )?(?:has been|was) accepted',
 );
 /** Any adjectives may precede a word that is known to be a medicine. */
 const MODIFIED_SUBJECT_CUE = compileCues(
@@ -54,22 +56,21 @@ const MIXED_CASE = /^[A-Z][a-z]{2,}[A-Z]{2}/;
 const DEFINITION_CUE = compileCues(
   '<name>(?:,| is) (?:\\S+ ){1,2}investigational',
   `<name>(?:,| is) (?:an?|our|its) (?:(?!${FUNCTION_WORD}|company)\\S+ ){0,6}${PRODUCT_NOUN}(?:[,.]| ${FUNCTION_WORD}| (?:designed|targeting|being) )`,
-  '(?:^\\W*|\\b(?:for|of|that) )<name> (?:for the treatment of|in combination with|plus)',
-  '(?:brand|trade|proprietary) name,? "?<name>',
+  '(?:^\\W*|\\b(?:for|of|that) )<name> (?:for the (?:\\S+ )?(?:treatment|prevention) of|to treat|as a treatment|in combination with|plus)',
+  '(?:brand|trade|proprietary)[ -]?named?,? "?<name>',
 );
 
 const USAGE_CUE = compileCues(
   DATE_CUE.source,
   `\\b${anyOf(`sales, launch, commerciali[sz]ation, use, dos(?:es?|ing), efficacy, safety,
-    formulation, adoption, availability, trials?, stud(?:y|ies)`)} of ${MODIFIERS}<name>`,
-  `\\b${anyOf(`launch(?:ing)?, commerciali[sz](?:e|ing), (?:to|we) market, evaluating, treated with,
-    FDA (?:approved|will approve), (?:indication|PDUFA extension) for, called, candidate,?`)} ${MODIFIERS}<name>`,
+    benefits?, formulation, adoption, availability, trials?, stud(?:y|ies)`)} of ${MODIFIERS}<name>`,
+  `\\b${anyOf(`launch(?:ing)?, commerciali[sz](?:e|ing), (?:to|we|will) market, evaluating, treated with,
+    FDA (?:will )?approve[ds]?, (?:indication|extension) for, called, candidate,?, (?:lead|our|its|first) (?:asset|compound|drug|medicine|product),?, to review, resubmitted`)} ${MODIFIERS}<name>`,
   `<name> ${anyOf(`cream, foam, gel, ointment, (?:auto|subcutaneous )?inject(?:ion|or), tablets?, capsules?, nasal spray,
-    inhalation, ophthalmic, [ECSX]R, \\w+-release, oral, label, for the treatment, monotherapy, (?:net )?(?:product )?(?:sales|revenues?), prescri\\w+, launch,
-    is (?:indicated|approved|being developed|(?:currently |also )?in Phase), has been designated, (?:would|will|could) (?:be|become|represent) the first,
-    has an? (?:FDA )?(?:PDUFA|Prescription Drug User)`)}\\b`,
-  '<name> (?:[A-Z]{2,4} )?(?:PDUFA|Prescription Drug User)',
-  '[®™] \\(<name>',
+    inhalation, ophthalmic, alfa, clinical program, will receive \\w* ?approval, [ECSX]R, \\w+-release, oral, label, for the treatment, monotherapy, (?:net )?(?:product )?(?:sales|revenues?), prescri\\w+, launch,
+    is (?:indicated|intended|(?:not (?:yet )?)?approved|being developed|(?:currently |also )?in Phase), has been designated, (?:would|will|could) (?:be|become|represent) the first`)}\\b`,
+  '<name> (?:has an? )?(?:[A-Z]{2,4} )?(?:PDUFA|Prescription Drug User)',
+  `[®™] \\(<name>|(?:for|of|and|,) (?:oral|intravenous|IV) <name>(?! (?!${FUNCTION_WORD})\\w)`,
   '(?:granted <name>|<name> (?:was |has been )?granted(?: FDA)?) priority review(?! (?:\\w+ )?(?:for|of))',
   '<name> [a-z]+(?:vec|cel)\\b',
 );
@@ -113,7 +114,7 @@ export function isApplicationSubject(text: string, span: Span): boolean {
 }
 
 /** Classifies a word by its spelling and by how the whole of `text` uses it. */
-export function createWordClassifier(text: string, filer: string): (word: string) => WordClass {
+export function createWordClassifier(text: string, filer: string): WordClassifier {
   const getOccurrences = once(() => indexOccurrences(text));
   const filerWords = foldText(filer).split(' ');
   return memoize((word: string) => {
@@ -151,7 +152,9 @@ function classifyWord(text: string, { type, spelling }: NameShape, spans: Span[]
   const medicineUses = uses.filter((span) => !otherUses.includes(span) && !isPossessive(span));
   const definitions = medicineUses.filter((span) => isDefinition(text, span));
   const isSubject = medicineUses.some(hasCue(APPLICATION_CUE));
-  if (spelling === 'common' || (spelling === 'coined' && type === 'code' && spans.length === 1)) {
+  const isSpacedSubject = isSubject && words.some((word) => word.includes(' '));
+  const isRareCode = spelling === 'coined' && type === 'code' && spans.length === 1;
+  if (spelling === 'common' || (isRareCode && !isSpacedSubject)) {
     const isReviewed = isSubject || uses.some(hasCue(DATE_CUE)) || MIXED_CASE.test(words.join(' '));
     return definitions.length > 0 && isReviewed ? type : 'other';
   }

@@ -3,7 +3,7 @@ import intersectionBy from 'lodash/intersectionBy';
 import { foldText } from '@/models/text-folding';
 
 import type { Span } from '../labels/text/spans';
-import { isApplicationSubject, WORD, type WordClass } from './lexicon';
+import { isApplicationSubject, WORD, type WordClassifier } from './lexicon';
 import { getNameShape } from './name-shapes';
 import { anyOf, compileCues, FUNCTION_WORD, PRODUCT_NOUN } from './patterns';
 import type { MedicineName, NameType } from './statement';
@@ -24,7 +24,7 @@ const LIST_START = '(?:(?:[\\w-]+, )*[\\w-]+(?: \\([^()]*\\))?,? (?:and|or) )?';
 const AFTER_SECONDARY_ROLE = compileCues(
   `(?:\\+|… (?:with|to)|\\b${anyOf(`without, onto, plus, versus, vs\\.?, than, over, against, after, following, prior,
     unlike, includ(?:ing|ed), such as, failed, received?, receiving, tak(?:e|ing)(?: an?)?, tolerate, referenc\\w+, rel(?:y|ies|ying) on,
-    (?:versions?|forms?|reversal|sales) of, (?:exclusivity|voucher .* approval) (?:for|of), revenues? (?:of|from), (?:progress\\w+|controlled) on,
+    (?:versions?|forms?|prodrug|inhibitor|reversal|sales) of, (?:exclusivity|voucher .* approval) (?:for|of), revenues? (?:of|from), (?:progress\\w+|controlled) on,
     (?:conjunction|along|together|treatment|therapy|use|\\w+ed) with,
     (?:compared|comparing \\S+|resistant|refractory|intolerant|\\w*similar(?: \\w+)?|alternative|addition|adjunct|added|\\w+erior\\w*|\\w*equivalen\\w+) (?:to|of)`)}) ${LIST_START}(?:oral |intravenous |\\w+-dose )?$`,
   `\\bcombinations? with (?:(?!${FUNCTION_WORD})[\\w'-]+ ){0,4}${LIST_START}$`,
@@ -47,10 +47,7 @@ const IDENTIFIED_PRODUCTS: Partial<Record<NameType, RegExp>> = {
 const SECOND_WORD = /^ (?:(?:[Aa]lfa|[Pp]egol|acid|[A-Za-z]+oxil)\b|[A-Z]{2,3}(?=[®™]))/;
 
 /** The medicines that `sentence` names, without comparators and companions. */
-export function findMentions(
-  sentence: string,
-  classifyWord: (word: string) => WordClass,
-): Mention[] {
+export function findMentions(sentence: string, classifyWord: WordClassifier): Mention[] {
   const mentions: Mention[] = [];
   for (const { 0: word, index: start } of sentence.matchAll(WORD)) {
     const previous = mentions.at(-1);
@@ -62,8 +59,9 @@ export function findMentions(
     const isAcid = text.endsWith('ic acid');
     if (!isKnown && !isAcid && getNameShape(word)?.type !== 'ingredient') continue;
 
-    const name: MedicineName = { text, type: isKnown ? wordClass : 'ingredient' };
-    const mention = createMention(sentence, start, name);
+    const span = { start, end: start + text.length };
+    const names: Mention['names'] = [{ text, type: isKnown ? wordClass : 'ingredient' }];
+    const mention = { ...span, names, isApplicationSubject: isApplicationSubject(sentence, span) };
     if (previous && extendMention(previous, mention, sentence)) continue;
     if (previous && isQualifier(word, sentence.slice(previous.end, start))) continue;
     if (isKnown || (isAcid && mention.isApplicationSubject)) mentions.push(mention);
@@ -103,11 +101,6 @@ function isAside({ names, start }: Mention, sentence: string): boolean {
 /** A salt or a dosage form after a name: "veltranib HBr", "Veltrana Depot". */
 function isQualifier(word: string, gap: string): boolean {
   return gap === '-' || (/^[®™]? $/.test(gap) && getNameShape(word)?.spelling === 'common');
-}
-
-function createMention(sentence: string, start: number, name: MedicineName): Mention {
-  const span = { start, end: start + name.text.length };
-  return { ...span, names: [name], isApplicationSubject: isApplicationSubject(sentence, span) };
 }
 
 /** Adds `next` to `mention` if it is a further word, component or synonym of the same medicine. */

@@ -15,22 +15,18 @@ export interface NameShape {
 
 const getEnglishWords = once(() => new Set<string>(englishWords));
 const getConditionWords = once(() => {
-  const wordings = CONDITION_TERMS.flatMap((term) => [
-    term.label,
-    ...(term.synonyms ?? []),
-    ...(term.abbreviations ?? []),
-  ]);
-  return new Set(wordings.flatMap((wording) => foldText(wording).split(' ')));
+  const wordings = CONDITION_TERMS.map((term) => [term.label, term.synonyms, term.abbreviations]);
+  return new Set(foldText(wordings.flat(2).join(' ')).split(' '));
 });
 
 const CODE =
   /^(?:m?[A-Z][A-Za-z]?[A-Z]{1,4}x?(?:-|-[A-Z](?=\d{3}))?\d{2,6}[A-Za-z]{0,2}(?:-\d{2,3}|-[A-Z]{1,2}x)?)$/;
 /** Targets, pathogens, isotopes, fiscal years and rating scales have the shape of a code. */
 const NON_MEDICINE_CODE =
-  /^(?:COVID|AAV|KRAS\w|CD|IL|HPV|PCV|CLDN|FGF|TP(?=53)|CYP|PSMA|FY|CY|ICD|HAMD|MADRS|EASI|PASI|ACR|SF|EX|NDA|BLA)-?\d/;
+  /^(?:COVID|AAV|KRAS\w|CD|IL|HPV|PCV|CLDN|FGF|TP(?=53)|CYP|PSMA|FY|CY|ICD|HAMD|MADRS|EASI|PASI|ACR|SF|EX|A?NDA|BLA|IND|AS[CU]|ISO|STUDY|TRIAL)[- ]?\d/;
 
 /** A short form such as "velta-cel" serves as a code. */
-const SHORT_FORM = /^[A-Za-z][a-z]{1,5}-(?:cel|vec|z)$/;
+const SHORT_FORM = /^[A-Za-z]{1,6}-(?:cel|CEL|vec|VEC|z)$/;
 
 /** Standards, mutations and addresses are written like "V204" and "NVN 204" too. */
 const LOOSE_CODE = /^(?:[A-Z]-?|[A-Z]{2,5} )\d{3,5}$/;
@@ -58,9 +54,7 @@ const INN_STEM = new RegExp(
   orexton glipron padon kinra amig imig stim fadine pipam lepag nepag kalner luzole pramide salazide
   salamine trapib bamate racetam tadine azoline stigmine bulin mustine trozole vatrep sermin poetin
   fensine sapride diplam etanide thiazide trexate arotene calcet ocybin vetug stotug elimer elemer
-  pril binol`
-    .split(/\s+/)
-    .join('|')})$|^cef[a-z]{4,}$`,
+  pril binol`.replace(/\s+/g, '|')})$|^cef[a-z]{4,}$`,
 );
 /** Enzymes and genes are named as often for a disease as for its treatment. */
 const WEAK_STEM = /(?:ase|gene|peptide|nucleotide|thermostat)$/;

@@ -6,7 +6,7 @@ import { getUtcDate, type CalendarDate } from '@/models/calendar-date';
 import type { Span } from '../labels/text/spans';
 import { FULL_DATE, MONTH, parseFilingDate } from './filing-date';
 import { LEAD_LENGTH, type Sentence } from './filing-text';
-import { compileCues } from './patterns';
+import { compileCues, US_CUE } from './patterns';
 import type { ReportedOutcome } from './statement';
 
 /** The words from "received a complete response letter" or "withdrew" to the end of their clause. */
@@ -28,15 +28,6 @@ const COMPLETE_RESPONSE = compileCues(
 const WITHDRAWAL = compileCues(
   `\\b(?:(?:the )?voluntar\\w+ |the )?(?:withdrew|withdrawn|withdrawal of|(?:decided|its decision) to (?:voluntarily )?withdraw) (?:the|its|our) (?:\\S+ ){0,3}?${APPLICATION}${REST_OF_CLAUSE}`,
 );
-/** FDA's own data dates an approval, so this only shows that a stated date is no longer due. */
-export const APPROVAL = new RegExp(
-  `\\bFDA (?:has )?approved (?:the|this|our|its) (?:supplemental )?(?:${APPLICATION}|application)`,
-);
-/** After a decision, a date is that of the ended review, unless a further one is mentioned. */
-export const DECISION = /\bFDA\W* (?:has )?approved\b|\b(?:received|issued) a complete response/i;
-export const FURTHER_REVIEW = /\b(?:accept|resubmi|submitted|sNDA|sBLA|supplement|under review)/i;
-/** Other regulators review applications of the same names. */
-const US_REFERENCE = /\bFDA\b|Food (?:and|&) Drug Administration|\bU\.?S\b|United States/;
 
 /** A clause up to its verb: "that the FDA has ", "we ". */
 const ACTOR = `(?:that,? )?(?:[^,]{0,120}\\bFDA\\b[^,]{0,40}, )?(?:(?:${FDA}|it|we|they|the compan(?:y|ies)) )?(?:ha[sd] |have )?`;
@@ -57,15 +48,11 @@ export function findOutcomePhrase(
 ): OutcomePhrase | null {
   const { text } = sentence;
   const response = COMPLETE_RESPONSE.exec(text);
-  const match = response ?? (US_REFERENCE.test(text) ? WITHDRAWAL.exec(text) : null);
+  const match = response ?? (US_CUE.test(text) ? WITHDRAWAL.exec(text) : null);
   const latestDate = match && readLatestDate(sentence, match, filedDate);
   if (!latestDate) return null;
-  return {
-    outcome: response ? 'completeResponse' : 'withdrawn',
-    start: match.index,
-    end: match.index + match[0].length,
-    latestDate,
-  };
+  const outcome = response ? 'completeResponse' : 'withdrawn';
+  return { outcome, start: match.index, end: match.index + match[0].length, latestDate };
 }
 
 /** Only a time that modifies the phrase's own verb counts. */

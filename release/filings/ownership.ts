@@ -45,20 +45,18 @@ export function getOwner(
 ): 'filer' | 'partner' | 'unknown' {
   const { text, filer } = document;
   const passage = sentences.map((sentence) => sentence.text).join(' ');
-  const section = sentences
-    .map(({ start, end }) =>
-      text.slice(Math.max(0, start - SECTION_LENGTH), end + NEIGHBOURHOOD_LENGTH),
-    )
-    .join('\n');
+  const getSection = ({ start, end }: Sentence): string =>
+    text.slice(Math.max(0, start - SECTION_LENGTH), end + NEIGHBOURHOOD_LENGTH);
+  const section = sentences.map(getSection).join('\n');
   const paragraph = sentences.map((sentence) => getParagraph(text, sentence)).join('\n');
   if (claims.COMPETITION.test(passage)) return 'unknown';
 
   const isClaimed =
     FIRST_PERSON_CLAIM.test(passage) ||
     listCompanies(passage).some((company) => containsCompany(company, filer));
-  const claim = claims.weighClaim(document, { names, passage, section });
+  const [opening = '', closing = ''] = paragraph.split(sentences.at(-1)?.text ?? '');
+  const claim = claims.weighClaim(document, { names, passage, section, closing });
   // Where the filer is named, a company that comes only after the date is not the applicant.
-  const [opening = ''] = paragraph.split(sentences.at(-1)?.text ?? '');
   const neighbourhood = containsCompany(paragraph, filer) ? opening + passage : paragraph;
   const context = isClaimed && claim !== 'strong' ? passage : neighbourhood;
   const isPartnered =

@@ -3,16 +3,16 @@ import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { countDaysBetween, type CalendarDate } from '@/models/calendar-date';
+import { countDaysBetween } from '@/models/calendar-date';
 
 import { getLead } from './claims';
 import { REVIEW_EXTENSION, type DatePhrase } from './date-phrases';
-import { announcesDelay, findDelays, isDelayOf } from './delays';
+import { announcesDelay, isDelayed } from './delays';
 import { isExtensionOf } from './extension';
 import { createFilingDocument, type FilingDocument, type FilingText } from './filing-document';
 import type { Sentence } from './filing-text';
 import { isSameMedicine } from './mentions';
-import { APPROVAL, DECISION, FURTHER_REVIEW, findOutcomePhrase } from './outcome-phrases';
+import { findOutcomePhrase, type OutcomePhrase } from './outcome-phrases';
 import { getOwner, readOwnSubject, type OwnSubject } from './ownership';
 import { startsParagraph } from './sentence-roles';
 import {
@@ -20,31 +20,25 @@ import {
   type DateStatement,
   type FilingStatements,
   type OutcomeStatement,
-  type ReportedOutcome,
 } from './statement';
-import { findSubject, type Subject } from './subject';
+import { findSubject, type Match, type Subject } from './subject';
 import { areSynonyms } from './synonyms';
-import { readTopic } from './topic';
+import { readSentenceTopic } from './topic';
 
-interface DateMatch {
-  phrase: DatePhrase;
-  sentence: Sentence;
-  subject?: Subject | null;
-}
-
-interface OutcomeMatch {
-  outcome: ReportedOutcome;
-  statement: OutcomeStatement;
-  sentence: Sentence;
-}
+type DateMatch = Match<DatePhrase> & { subject?: Subject | null };
+type OutcomeMatch = Match<OutcomePhrase> & { statement: OutcomeStatement };
 
 /** A standard review ends twelve months after the submission. */
 const MAX_DAYS_AHEAD = 370;
 /** Within this many sentences of a review's date, a report states how the review ended. */
-const OUTCOME_SENTENCE_COUNT = 8;
+const MAX_OUTCOME_DISTANCE = 8;
 
 const ACCEPTANCE =
-  /currently under (?:\S+ )?review|(?<!\b(?:if|be|is|once|not|not yet) )\b(?:accepted|accepts|announced (?:\S+ ){0,2}acceptance|granted (?:\S+ ){0,3}priority review)\b/i;
+  /(?:currently|remains) under (?:\S+ )?review|FDA has filed|(?<!\b(?:if|be|is|once|not|not yet) )\b(?:accepted|accepts|announced (?:\S+ ){0,2}acceptance|granted (?:\S+ ){0,3}priority review)\b/i;
+/** FDA's own data dates an approval, so this only shows that a stated date is no longer due. */
+const APPROVAL = /\bFDA (?:has )?approved (?:the|this|our|its) (?:\w+ ){0,3}s?(?:NDA|BLA|appl)/i;
+const DECISION = /\bFDA\W* (?:has )?approved\b|\b(?:received|issued) a complete response/i;
+const FURTHER_REVIEW = /\b(?:accept|resubmi|submitted|sNDA|sBLA|supplement|under review)/i;
 const TRAILING_CLAUSE = /^\)?,? for(?: \S+){1,5}/;
 const SUPPLEMENT =
   /\bs(?:NDA|BLA)|\b[Ss]upplement(?:al (?:N|B|new|bio|app)|\b)|[Ll]abel [Ee]xpansion/;
@@ -52,29 +46,24 @@ const ORIGINAL_APPLICATION = /\b(?:NDA|BLA|new drug application|biologics licens
 
 /** What a filing says of the filer's and its partners' reviews. In doubt it says nothing. */
 export function readFiling(filing: FilingText): FilingStatements {
-  const { filedDate } = filing;
   const document = createFilingDocument(filing);
   const statements = createEmptyStatements();
-  const outcomes = findOutcomes(document, filedDate);
-  for (const { outcome, statement } of outcomes) {
-    statements[outcome === 'withdrawn' ? 'withdrawals' : 'completeResponses'].push(statement);
+  const outcomes = findOutcomes(document);
+  for (const { phrase, statement } of outcomes) {
+    const listName = phrase.outcome === 'withdrawn' ? 'withdrawals' : 'completeResponses';
+    statements[listName].push(statement);
   }
 
-  const dates = findDueDates(document, filedDate);
-  const delays = dates.length > 0 ? findDelays(document, filedDate) : [];
+  const dates = findDueDates(document);
+  const newDates = dates.flatMap(({ phrase }) => (phrase.isExtension ? phrase.date : []));
   for (const match of addSubjects(document, dates)) {
     const { phrase, sentence } = match;
     const subject = match.subject && readOwnSubject(document, sentence, match.subject);
-    const laterOutcomes = outcomes.filter((outcome) =>
-      inRange(outcome.sentence.index - sentence.index, OUTCOME_SENTENCE_COUNT),
-    );
     if (subject) {
-      const hasEnded = laterOutcomes.some(({ statement }) => isSameMedicine(statement, subject));
-      const isNewDate = dates.some(
-        (other) => other.phrase.isExtension && other.phrase.date === phrase.date,
-      );
-      const isDelayed = delays.some((delay) => isDelayOf(document, delay, sentence, subject));
-      if (isDelayed && !isNewDate) continue;
+      const hasEnded = outcomes
+        .filter(({ statement }) => isSameMedicine(statement, subject))
+        .some((outcome) => inRange(outcome.sentence.index - sentence.index, MAX_OUTCOME_DISTANCE));
+      if (!newDates.includes(phrase.date) && isDelayed(document, sentence, subject)) continue;
       if (hasEnded || isBesideDecision(document, sentence, subject)) continue;
       statements.dates.push(createDateStatement(subject, match));
     } else if (phrase.isExtension && isOfUnnamedOwnReview(document, sentence)) {
@@ -85,21 +74,21 @@ export function readFiling(filing: FilingText): FilingStatements {
   return statements;
 }
 
-function findOutcomes(document: FilingDocument, filedDate: CalendarDate): OutcomeMatch[] {
+function findOutcomes(document: FilingDocument): OutcomeMatch[] {
   return document.sentences.flatMap((sentence) => {
-    const phrase = findOutcomePhrase(sentence, filedDate);
-    const anySubject = phrase && findSubject(document, sentence, phrase);
+    const phrase = findOutcomePhrase(sentence, document.filedDate);
+    const anySubject = phrase && findSubject(document, { sentence, phrase });
     const subject = anySubject && readOwnSubject(document, sentence, anySubject);
     if (!phrase || !subject) return [];
-    const { outcome, latestDate } = phrase;
+    const { latestDate } = phrase;
     const applicationType = readApplicationType(sentence.text.slice(0, phrase.end));
     const statement = { names: subject.names, quote: subject.quote, latestDate, applicationType };
-    return { outcome, statement, sentence };
+    return { phrase, sentence, statement };
   });
 }
 
 /** A report recounts a whole review, so an extension anywhere in it supersedes the first date. */
-function findDueDates(document: FilingDocument, filedDate: CalendarDate): DateMatch[] {
+function findDueDates(document: FilingDocument): DateMatch[] {
   const matches = document.sentences.flatMap((sentence) =>
     document.findDatePhrases(sentence.text).map((phrase) => ({ phrase, sentence })),
   );
@@ -109,11 +98,13 @@ function findDueDates(document: FilingDocument, filedDate: CalendarDate): DateMa
   );
   return matches.filter((match) => {
     const { date } = match.phrase;
-    const daysAhead = countDaysBetween(filedDate, date);
+    const daysAhead = countDaysBetween(document.filedDate, date);
     if (daysAhead <= 0 || daysAhead > MAX_DAYS_AHEAD) return false;
     if (extensions.some((extension) => isExtensionOf(extension, date))) return false;
     const next = document.getSentence(match.sentence.index + 1);
-    if (findOutcomePhrase(next, filedDate) && !document.hasMention(next.text)) return false;
+    const hasNextOutcome = findOutcomePhrase(next, document.filedDate) !== null;
+    if (hasNextOutcome && !document.hasMention(next.text)) return false;
+    if (match.phrase.isExtension) return match.phrase.status === 'stated';
     return isConfirmed(document, match) && !isFollowedByMove(document, match);
   });
 }
@@ -121,7 +112,7 @@ function findDueDates(document: FilingDocument, filedDate: CalendarDate): DateMa
 /** Of two medicines for one date, that of the date's own sentence or of an application overrules the other. */
 function addSubjects(document: FilingDocument, dates: DateMatch[]): DateMatch[] {
   const matches = dates.map(({ phrase, sentence }) => {
-    const subject = findSubject(document, sentence, phrase);
+    const subject = findSubject(document, { sentence, phrase });
     const rank =
       subject?.sentence === sentence ? 2 : Number(subject?.mention.isApplicationSubject ?? 0);
     return { phrase, sentence, subject, rank };
@@ -137,16 +128,18 @@ function addSubjects(document: FilingDocument, dates: DateMatch[]): DateMatch[] 
 function isConfirmed({ sentences }: FilingDocument, { phrase, sentence }: DateMatch): boolean {
   if (phrase.status !== 'expected') return phrase.status === 'stated';
   const context = sentences.slice(Math.max(0, sentence.index - 2), sentence.index + 1);
-  return !phrase.isExtension && context.some(({ text }) => ACCEPTANCE.test(text));
+  return context.some(({ text }) => ACCEPTANCE.test(text));
 }
 
-/** The next sentence may move a date by any interval, or without giving the new one. */
+/** The rest of its sentence or the next may move a date by any interval, or without giving the new one. */
 function isFollowedByMove(document: FilingDocument, { phrase, sentence }: DateMatch): boolean {
   const next = document.getSentence(sentence.index + 1);
-  if (phrase.isExtension || startsParagraph(next)) return false;
-  const [nextPhrase] = document.findDatePhrases(next.text);
-  if (nextPhrase) return nextPhrase.isExtension && nextPhrase.date !== phrase.date;
-  return REVIEW_EXTENSION.test(next.text) || announcesDelay(next.text);
+  const nextText = startsParagraph(next) ? '' : next.text;
+  const ownPhrases = document.findDatePhrases(sentence.text);
+  const extension = ownPhrases.find((other) => other.isExtension && other.end > phrase.end);
+  const laterPhrase = extension ?? document.findDatePhrases(nextText)[0];
+  if (laterPhrase) return laterPhrase.isExtension && laterPhrase.date !== phrase.date;
+  return REVIEW_EXTENSION.test(nextText) || announcesDelay(nextText);
 }
 
 /** Beside an approval or a complete response, a date is still due only if it is of a further review. */
@@ -160,10 +153,8 @@ function isBesideDecision(document: FilingDocument, dated: Sentence, subject: Ow
 }
 
 function isOfUnnamedOwnReview(document: FilingDocument, sentence: Sentence): boolean {
-  return (
-    readTopic(document, sentence.text) === 'none' &&
-    getOwner(document, [sentence], []) !== 'unknown'
-  );
+  const isUnnamed = readSentenceTopic(document, sentence.text) === 'none';
+  return isUnnamed && getOwner(document, [sentence], []) !== 'unknown';
 }
 
 function createDateStatement(subject: OwnSubject, { phrase, sentence }: DateMatch): DateStatement {

@@ -2,11 +2,11 @@ import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
 
 import { isOfUnknownProduct } from './anaphora';
-import type { FilingDocument } from './filing-document';
+import { memoizeByDocument, type FilingDocument } from './filing-document';
 import { CELL_SEPARATOR, FOOTNOTE, type Sentence } from './filing-text';
 import * as roles from './sentence-roles';
 import { addSynonyms, areSynonyms } from './synonyms';
-import { readTopic } from './topic';
+import { readSentenceTopic } from './topic';
 
 /** Each scope lists some sentences around the `dated` one, nearest first. */
 export const SCOPES = [listMainTopic, listParagraph, listFollowing, listSection];
@@ -25,18 +25,15 @@ function listMainTopic(document: FilingDocument, dated: Sentence): Sentence[] {
   const naming = listAbove(document, dated).find(
     (sentence) => document.hasMention(sentence.text) || roles.isHeading(document, sentence),
   );
-  const topic = naming ? readTopic(document, naming.text) : 'none';
+  const topic = naming ? readSentenceTopic(document, naming.text) : 'none';
   if (!naming || typeof topic === 'string') return [];
   const medicine = { names: addSynonyms(topic.names, document) };
-  const [own, others] = partition(
-    document.sentences.filter(({ text }) => document.hasMention(text)),
-    ({ text }) => document.hasMention(text, medicine),
-  );
-  const isOfUsReview = ({ text }: Sentence): boolean => roles.isOfUsReview(text);
+  const texts = document.sentences.flatMap(({ text }) => (document.hasMention(text) ? text : []));
+  const [own, others] = partition(texts, (text) => document.hasMention(text, medicine));
   const isTruncatedHeadline = naming.text.startsWith('…') && others.length === 0;
-  const isReviewed = document.isExcerpt ? isTruncatedHeadline : own.some(isOfUsReview);
+  const isReviewed = document.isExcerpt ? isTruncatedHeadline : own.some(roles.isOfUsReview);
   const isMain = isReviewed || own.length >= MIN_DOMINANCE_RATIO * (others.length + 1);
-  return isMain && !others.some(isOfUsReview) ? listBetween(document, naming, dated) : [];
+  return isMain && !others.some(roles.isOfUsReview) ? listBetween(document, naming, dated) : [];
 }
 
 /** The paragraph before the date, back to the sentence that introduces a medicine. */
@@ -76,7 +73,7 @@ function listAbove({ sentences }: FilingDocument, dated: Sentence): Sentence[] {
 }
 
 /** The sentence that introduces the date's product, and those between that may change the topic. */
-function listContext(document: FilingDocument, dated: Sentence): Sentence[] {
+const listContext = memoizeByDocument((document, dated: Sentence): Sentence[] => {
   const above = listAbove(document, dated);
   const itemCount = takeWhile(above, ({ marker }) => marker && dated.marker).length;
   const list = above.slice(0, itemCount + TITLE_LINE_COUNT);
@@ -84,7 +81,7 @@ function listContext(document: FilingDocument, dated: Sentence): Sentence[] {
   const near = above.slice(0, Math.max(MAX_DISTANCE, titleDistance));
   const first = near.find((sentence) => roles.introducesProduct(document, sentence, dated));
   return first ? listBetween(document, first, dated) : near;
-}
+});
 
 function listBetween(document: FilingDocument, first: Sentence, dated: Sentence): Sentence[] {
   const between = document.sentences.slice(first.index + 1, dated.index).reverse();
@@ -93,11 +90,12 @@ function listBetween(document: FilingDocument, first: Sentence, dated: Sentence)
 
 /** A sentence on the trials or the use of the medicine of `introduction` may name comparators, people and places. */
 function isBackground(document: FilingDocument, text: string, introduction: string): boolean {
-  const topic = readTopic(document, introduction);
+  const topic = readSentenceTopic(document, introduction);
   if (typeof topic === 'string' || roles.GENERAL_TITLE.test(text)) return false;
   // A medicine's title covers each of its reviews.
   if (document.findDatePhrases(text).length > 0) {
-    return roles.isMedicineTitle(document, introduction) && readTopic(document, text) === 'none';
+    const isUnnamed = readSentenceTopic(document, text) === 'none';
+    return isUnnamed && roles.isMedicineTitle(document, introduction);
   }
   const mentions = document.findMentions(text);
   const hasSubject = mentions.some((mention) => mention.isApplicationSubject);

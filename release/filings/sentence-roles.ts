@@ -6,14 +6,15 @@ import { anyOf, APPLICATION, compileCues, compileWords, PRODUCT_NOUN } from './p
 const MAX_TITLE_LENGTH = 60;
 
 export const REVIEW = compileWords(`${APPLICATION}, accept\\w+, priority review(?! voucher),
-  under (?:\\S+ )?review, (?:potential|FDA) approval, resubmitted, approvable, being reviewed, filed (?:\\S+ ){0,2}for`);
+  (?:under|extended) (?:\\S+ )?review, (?:potential|FDA) approval, resubmitted, approvable, being reviewed, filed (?:\\S+ ){0,2}for`);
 /** After a date, these words continue with the same review. */
 const SAME_REVIEW =
-  compileWords(`if (?:it is )?approved, launch\\w*, designations?, review of, closer to, the approval of, potential to be(?:come)? the first,
+  compileWords(`if (?:it is )?approved, launch\\w*, designations?, review of, closer to, the approval of, will receive (?:\\S+ )?approval, potential to be(?:come)? the first,
   (?:if|assuming|pending|upon|potential) (?:\\S+ ){0,3}approval, under review, (?:the|our|this) (?:\\S+ ){0,3}${APPLICATION}`);
-const FOREIGN = /\b(?:EMEA|EMA|E[CU]|MAA|Europe\w*|Japan\w*|China|Canada|IND)\b/;
+const FOREIGN =
+  /(?<!review in the U\.S\.[\w, ]{1,18})\b(?:EMEA|EMA|E[CU]|MAA|Europe\w*|Japan\w*|China|Canada|IND)\b/;
 export const PLANNED = compileWords(
-  'planned, (?:re)?submit, file, to be (?:submitted|filed), (?:expected|anticipated) (?:in|by)',
+  'planned(?! (?:U\\.?S\\.? |commercial )+launch), (?:re)?submit, file, to be (?:submitted|filed), (?:expected|anticipated) (?:in|by)',
 );
 const UNDER_US_REVIEW =
   /\b(?:accept\w+|under (?:\S+ )?review|priority review)\b.*\bFDA\b|\bFDA\b.* (?:accept|grant)/i;
@@ -31,6 +32,8 @@ export const GENERAL_TITLE = compileCues(
 /** A title with such a word, or with a page's or a year's number, continues the section above it. */
 const SUBTITLE =
   /\d|: ?$|step|status|progress|development|regulatory|commercial|U\.S\.|FDA|NDA|BLA|PDUFA/i;
+/** Where line breaks were lost, a list's title ends the item above it. */
+const TRAILING_TITLE = /(?:20\d\d|\))(?: [A-Z\d-]+)? [A-Z][\w-]+\W*$/;
 const LAST_WORD = /\w+(?=\W*$| \()/;
 export const FULL_STOP = /\.\W*$/;
 const TITLE = new RegExp(`^.{1,${MAX_TITLE_LENGTH}}(?<!\\.\\W*)(?:$| \\| )`);
@@ -77,7 +80,10 @@ export function isUnknownTitle(document: FilingDocument, sentence: Sentence): bo
 /** Whether `sentence` starts with a new product, or names one in the title of a list. */
 export function isHeading(document: FilingDocument, sentence: Sentence): boolean {
   const { text, index, marker } = sentence;
-  const isAboveList = !marker && document.getSentence(index + 1).marker && !FULL_STOP.test(text);
+  const isAboveList =
+    (!marker || TRAILING_TITLE.test(text)) &&
+    document.getSentence(index + 1).marker &&
+    !FULL_STOP.test(text);
   const isListTitle = isAboveList || /: ?$/.test(text);
   if (isListTitle && document.hasMention(text.slice(-MAX_TITLE_LENGTH))) return true;
 

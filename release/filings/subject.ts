@@ -7,14 +7,14 @@ import type { DatePhrase } from './date-phrases';
 import { isExtensionOf } from './extension';
 import type { FilingDocument } from './filing-document';
 import { CELL_SEPARATOR, type Sentence } from './filing-text';
-import type { WordClass } from './lexicon';
+import type { WordClassifier } from './lexicon';
 import { findMentions, isListed, type Mention } from './mentions';
 import type { OutcomePhrase } from './outcome-phrases';
 import { anyOf, APPLICATION, compileCues, NOUN_PHRASE } from './patterns';
 import { listParagraph, listSection, SCOPES } from './scopes';
 import * as roles from './sentence-roles';
 import { areSynonyms } from './synonyms';
-import { readTopic, type Topic } from './topic';
+import { listPair, readSentenceTopic, readTopic, type Topic } from './topic';
 
 export interface Subject {
   mention: Mention;
@@ -22,14 +22,20 @@ export interface Subject {
   sentence: Sentence;
 }
 
-/** The words that state a date or an outcome. */
 type Phrase = DatePhrase | OutcomePhrase;
 
+/** The words that state a date or an outcome, in their sentence. */
+export interface Match<Words = Phrase> {
+  phrase: Words;
+  sentence: Sentence;
+}
+
 /** An abbreviation may stand between the name and the term: "X NDA PDUFA date", "X COPD PDUFA date". */
-const GAP_BEFORE_PHRASE = /^[®™)]*(?:'s|:|, which has an?| has an?)? (?:s?[A-Z]{2,4} )?$/;
+const GAP_BEFORE_PHRASE =
+  /^[®™)]*(?:'s|:|, which (?:\w+ ){1,3}an?|, for which the| has an?)? (?:s?[A-Z]{2,4} )?$/;
 /** "… for X" and "… to the NDA on X", within one clause. */
 const GAP_AFTER_PHRASE = compileCues(
-  `^\\)?,? (?:under .{0,45}(?:Act|PDUFA\\W*) )?(?:(?:set )?for |(?:assigned |with respect )?(?:for|to|on|regarding) (?=.*${APPLICATION}))(?:(?! and (?!Drug)|, |\\bwith\\b).){0,160}$`,
+  `^\\)?,? (?:under .{0,45}(?:Act|PDUFA\\W*) )?(?:(?:set |assigned )?(?:by (?:the )?FDA )?for |(?:assigned |with respect )?(?:for|to|on|regarding) (?=.*${APPLICATION}))(?:(?! and (?!Drug)|, |\\bwith\\b).){0,160}$`,
 );
 /** A slide or table has no grammar, so that a name may belong to a neighbouring cell. */
 const PROSE_BEFORE_PHRASE = compileCues(
@@ -40,6 +46,9 @@ const PROSE_BEFORE_PHRASE = compileCues(
 const NAME_POSITION = `(?:\\bfor |^ ?(?!.* (?:an?|the) )(?=.*PDUFA)|(?:^ ?|\\bof |\\bto [a-z]+ )(?=[A-Z]{3}))`;
 const COMPLEMENT = /^\)?,? for(?: [^\s,]+){1,8}/;
 const EARLIER_COMPLEMENT = /^\)?,? for .*? and /;
+/** A form or an abbreviation tells the reviews of one medicine apart. */
+const VARIANT =
+  /(?<=\bfor (?:the )?)(?:oral|intravenous|tablets?|capsules?|[A-Z]{2,4})\b(?: formulation)? ?/g;
 const LATER_OBJECT = compileCues(
   `^\\)?,?(?: (?!and )[^\\s,]+){0,8}?( (?:for|regarding|(?<=(?:ed|ies|respect) )to) ${NOUN_PHRASE})`,
 );
@@ -49,32 +58,28 @@ const MAX_HEADLINE_DISTANCE = 120;
 const CONTINUATION = /^\)?(?:,| [a-z|]).*?(?= based on | supported by |$)/;
 
 /** The medicine of the narrowest scope around `phrase` that names one. Null if that scope is ambiguous. */
-export function findSubject(
-  filing: FilingDocument,
-  dated: Sentence,
-  phrase: Phrase,
-): Subject | null {
-  const document = assumeSoleName(filing, dated, phrase);
-  const topic = readClauseTopic(document, dated.text, phrase);
-  if (topic === 'ambiguous') return findSharedSubject(filing, dated, phrase);
-  return topic === 'none'
-    ? borrowSubject(document, dated, phrase)
-    : { mention: topic, sentence: dated };
+export function findSubject(filing: FilingDocument, { sentence, phrase }: Match): Subject | null {
+  const document = assumeSoleName(filing, sentence, phrase);
+  const topic = readClauseTopic(document, sentence.text, phrase);
+  if (typeof topic === 'object') return { mention: topic, sentence };
+  const subject = topic === 'none' ? borrowSubject(document, sentence, phrase) : null;
+  return 'outcome' in phrase ? subject : (subject ?? findSharedSubject(filing, sentence));
 }
 
-/** In "dates of … for gout and … for asthma", the second use is of the first date's medicine. */
-function findSharedSubject(
-  document: FilingDocument,
-  dated: Sentence,
-  phrase: Phrase,
-): Subject | null {
-  const first = document.findDatePhrases(dated.text).findLast(({ end }) => end <= phrase.start);
-  if (!first) return null;
-  const [complement = ''] = COMPLEMENT.exec(dated.text.slice(phrase.end)) ?? [];
-  const firstUse = dated.text.slice(first.end, phrase.start);
-  const uses = firstUse + complement.replace(/^,? for [A-Z]{2,4}\b/, '');
-  const isShared = EARLIER_COMPLEMENT.test(firstUse) && !mayIntroduceProduct(document, uses);
-  return isShared && !document.hasMention(uses) ? findSubject(document, dated, first) : null;
+/** In "dates of … for gout and … for asthma", both uses or forms are of the medicine before the dates. */
+function findSharedSubject(document: FilingDocument, dated: Sentence): Subject | null {
+  const [first, second, third] = document.findDatePhrases(dated.text);
+  if (!first || !second || third) return null;
+  const [complement = ''] = COMPLEMENT.exec(dated.text.slice(second.end)) ?? [];
+  const uses = dated.text.slice(first.end, second.end) + complement;
+  if (!/^\W* for |indication/.test(uses) || document.listNames(uses).length > 0) return null;
+  const firstClause = { ...dated, text: dated.text.slice(0, first.end) };
+  const subject = findSubject(document, { sentence: firstClause, phrase: first });
+  if (!subject) return null;
+  const sentence = document.getSentence(subject.sentence.index);
+  const { isApplicationSubject, end } = subject.mention;
+  const rest = isApplicationSubject || end + 1 === first.start ? uses.replace(VARIANT, '') : uses;
+  return mayIntroduceProduct(document, rest) ? null : { ...subject, sentence };
 }
 
 /** A name from outside the clause of `phrase`. Null if the clause may have a product of its own. */
@@ -88,12 +93,10 @@ function borrowSubject(document: FilingDocument, dated: Sentence, phrase: Phrase
   const parts = [dated.text.slice(0, phrase.end), ...laterParts];
   if (parts.some((part) => mayIntroduceProduct(document, part))) return null;
 
-  const laterTopic = readTopic(document, dated.text, {
-    ...phrase,
-    end: phrase.end + remainder.length,
-  });
+  const laterSpan = { start: phrase.start, end: phrase.end + remainder.length };
+  const laterTopic = readTopic(document, dated.text, laterSpan);
   const isDoubtful = (sentence: Sentence): boolean =>
-    readTopic(document, sentence.text) === 'ambiguous' ||
+    readSentenceTopic(document, sentence.text) === 'ambiguous' ||
     roles.isUnknownTitle(document, sentence) ||
     isOfUnknownProduct(document, sentence.text) ||
     document.findDatePhrases(sentence.text).some((other) => isOtherReview(phrase, other));
@@ -103,7 +106,7 @@ function borrowSubject(document: FilingDocument, dated: Sentence, phrase: Phrase
     const sentences = listScope(document, dated);
     if (sentences.some(isDoubtful)) return null;
     const subjects = sentences.flatMap((sentence) => {
-      const mention = readTopic(document, sentence.text);
+      const mention = readSentenceTopic(document, sentence.text);
       return typeof mention === 'object' ? { mention, sentence } : [];
     });
     // A name later in the date's sentence must agree, and decides if it continues with the review.
@@ -127,11 +130,13 @@ function assumeSoleName(document: FilingDocument, dated: Sentence, phrase: Phras
   if (!name || others.length > 0 || document.hasMention(name)) return document;
   const position = new RegExp(`${NAME_POSITION}(?=[A-Z])${name}(?:[.:]| [A-Za-z])`, 'm');
   if (!position.test(passage) || listCompanies(passage).join().includes(name)) return document;
-  const classifyWord = (word: string): WordClass => (word === name ? 'brand' : 'other');
+  const classifyWord: WordClassifier = (word) => (word === name ? 'brand' : 'other');
   return { ...document, findMentions: (sentence) => findMentions(sentence, classifyWord) };
 }
 
 function readClauseTopic(document: FilingDocument, sentence: string, phrase: Phrase): Topic {
+  const pairIndex = 'date' in phrase ? phrase.pairIndex : -1;
+  if (pairIndex >= 0) return listPair(document, sentence)[pairIndex] ?? 'ambiguous';
   const attached = readAttachedTopic(document, sentence, phrase);
   if (attached !== 'none') return attached;
 

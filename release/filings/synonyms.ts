@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { foldText } from '@/models/text-folding';
@@ -22,16 +23,9 @@ export function addSynonyms(names: Mention['names'], document: FilingDocument): 
   const missingTypes = NAME_TYPES.filter(
     (type) => !names.some((name) => name.type === type) && !(type === 'brand' && isBareIngredient),
   );
-  return [
-    ...names,
-    ...missingTypes.flatMap((type) => {
-      const candidates = uniqBy(
-        synonyms.filter((name) => name.type === type),
-        getKey,
-      );
-      return candidates.length === 1 ? candidates : [];
-    }),
-  ];
+  const synonymsByType = groupBy(synonyms, 'type');
+  const candidates = missingTypes.map((type) => uniqBy(synonymsByType[type], getKey));
+  return [...names, ...candidates.filter(({ length }) => length === 1).flat()];
 }
 
 /** Whether two mentions share a name, or `document` gives one as a name of the other. */

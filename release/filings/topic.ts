@@ -1,5 +1,5 @@
 import type { Span } from '../labels/text/spans';
-import type { FilingDocument } from './filing-document';
+import { memoizeByDocument, type FilingDocument } from './filing-document';
 import { isListed, type Mention } from './mentions';
 import { isConditionWord } from './name-shapes';
 import { anyOf, APPLICATION, compileCues, NOUN_PHRASE, PRODUCT_NOUN } from './patterns';
@@ -19,7 +19,7 @@ const APPLICATION_OBJECTS = [
   compileCues(
     `(?<=${APPLICATION}[")]* for |(?:date|, 20\\d\\d)\\W* for (?=our|its|the company's))${NOUN_PHRASE}`,
   ),
-  /(?<=(?:date|, 20\d\d)\W* for )(?!FDA)[A-Z]{3,}|\b(?!FDA)[A-Z]{3,}(?=\)? s?(?:NDA|BLA))/,
+  /(?<=(?:date|, 20\d\d)\W* for )(?!FDA)[A-Z]{3,}|(?<!\/)\b(?!FDA)[A-Z]{3,}(?=\)? s?(?:NDA|BLA))/,
 ];
 /** "Our Duo, which contains X, is …" and "an NDA for Duo, and launched X" are not about X. */
 const OTHER_SUBJECT =
@@ -30,7 +30,7 @@ const USE_OR_REVIEW = compileCues(
 );
 const NON_CONDITION = compileCues(`^(?:the|an?)?$|${PRODUCT_NOUN}`);
 const DISEASE_STAGE = /^(?:(?:relapsed|refractory|advanced|recurrent|or)[ /])+/i;
-const COMPANION = /\b(?:combination with|[Pp]lus|versus|(?:refractory|intolerant) to) \S+/g;
+const COMPANION = /\b(?:combination with|without|plus|versus|(?:refractory|intolerant) to) \S+/gi;
 /** After a medicine, a parenthesis and a name such as "from Aldane" or "of myostatin" are no second one. */
 const DETAILS = new RegExp(
   anyOf(`(?:^|\\()[^()]*\\), \\b(?:inhibitor|agonist|antagonist|prodrug|analog\\w*) of \\S+,
@@ -40,6 +40,7 @@ const DETAILS = new RegExp(
 /** "X: …" is about X whatever else it names, and "X is an …" despite unknown words. */
 const LABEL = /^[®™)]*(?::| [-–—] [Aa]n? )/;
 const DEFINITION = /^[®™)]* is an? /;
+const PAIR_GAP = /^[®™)]*(?: [a-z]+)? and (?:(?:the|our|its) \w+ for |[Oo]ral )?$/;
 
 /** The topic of `sentence`, or of its part at `span`. An application's subject outranks earlier names. */
 export function readTopic(document: FilingDocument, sentence: string, span?: Span): Topic {
@@ -65,6 +66,16 @@ export function readTopic(document: FilingDocument, sentence: string, span?: Spa
     !isListed(first, sentenceMentions, sentence) &&
     (isSubject || !(hasOtherSubject || gaps.some((gap) => hasOtherProduct(document, gap))));
   return isSole ? first : 'ambiguous';
+}
+
+export const readSentenceTopic = memoizeByDocument<string, Topic>(readTopic);
+
+/** The two medicines that "respectively" refers to. Empty if anything besides them and the dates is paired. */
+export function listPair(document: FilingDocument, sentence: string): Mention[] {
+  const mentions = document.findMentions(sentence);
+  const gap = sentence.slice(mentions[0]?.end, mentions.at(-1)?.start);
+  const pairCount = sentence.match(/ and (?!Drug)(?=.*respectively)/g)?.length;
+  return pairCount === 2 && PAIR_GAP.test(gap) ? mentions : [];
 }
 
 function hasOtherProduct(document: FilingDocument, text: string): boolean {

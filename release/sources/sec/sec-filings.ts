@@ -28,7 +28,7 @@ export const secFilingsSource: Source<Filing> = {
   id: 'sec-filings',
   rowSchema: filingSchema,
   isCumulative: false,
-  readerVersion: 6,
+  readerVersion: 7,
   rowDocuments: {
     listHashes: (filing) => compact([filing.documentHash]),
     async rereadRow(filing, documents) {

@@ -31,6 +31,7 @@ describe.each([
     'The PDUFA date for the implant is March 18, 2027.',
     `Our Duo is being reviewed too. The FDA set a ${DATE}.`,
     `We then filed for approval of Duo. The FDA set a ${DATE}.`,
+    `Our commercial product has a ${DATE}.`,
   ])('borrows no name for "%s"', (text) => {
     expect(read(`${REVIEWED} ${text}`)).toEqual([]);
   });
@@ -42,6 +43,8 @@ describe.each([
     `The FDA granted priority review for the treatment of adults with gout, and set a ${DATE}.`,
     `The FDA set a ${DATE} for the pediatric indication.`,
     `The FDA set a ${DATE} and foresees no inspection of the factory.`,
+    `Even though the FDA set a ${DATE}, it is not bound by it.`,
+    `The FDA requested additional analyses and confirmed the official ${DATE}.`,
   ])('borrows the name above for "%s"', (text) => {
     expect(read(`${REVIEWED} ${text}`)).toEqual(['veltranib 2027-03-18']);
   });

@@ -12,6 +12,14 @@ test.each([
   ['oxymorphone', 'We sell oxymorphone tablets.'],
   ['NVN 204', 'We filed an NDA for NVN 204.'],
   ['Overture', 'We filed an NDA for Overture (veltranib).'],
+  ['Veltrana', 'The capsule is trade-named Veltrana.'],
+  ['Veltrana', 'Our lead asset, Veltrana, grew.'],
+  ['Veltrana', 'A panel weighed the benefits of Veltrana.'],
+  ['Veltrana', 'We will market Veltrana.'],
+  ['Veltrana', 'We resubmitted Veltrana.'],
+  ['veltramulin', 'Work on intravenous and oral veltramulin has ended.'],
+  ['veltramer', 'The dossier for veltramer has been accepted.'],
+  ['V-VEC', 'Costs fell.'],
 ])('recognises %s through "%s"', (name, otherSentence) => {
   expect(readName(name, otherSentence)).toEqual([`${name} 2027-03-18`]);
 });
@@ -35,6 +43,13 @@ test('an ingredient without a stem is a synonym of the brand before it', () => {
   const text = 'The NDA for Veltrana (quorzimin) has a PDUFA date of March 18, 2027.';
   expect(readText(text).dates).toMatchObject([
     { names: [{ text: 'Veltrana' }, { text: 'quorzimin' }] },
+  ]);
+});
+
+test('a name in apposition to a code is its synonym', () => {
+  const text = 'NV-204, veltranib, is under review with a PDUFA date of March 18, 2027.';
+  expect(readText(text).dates).toMatchObject([
+    { names: [{ text: 'NV-204' }, { text: 'veltranib' }] },
   ]);
 });
 
@@ -81,6 +96,10 @@ test.each([
   'The NDA for veltranib plus low-dose quorzumab has a PDUFA date of March 18, 2027.',
   'The NDA for veltranib after a regimen that included quorzumab was accepted. The PDUFA date is March 18, 2027.',
   'We learned that the PDUFA date for veltranib had been extended to March 18, 2027.',
+  'Quorzumab complements veltranib, which has been assigned a PDUFA date of March 18, 2027.',
+  'The PDUFA date is March 18, 2027, with a planned U.S. launch of veltranib in May.',
+  'The FDA set a PDUFA date of March 18, 2027. We cannot say that veltranib will receive approval.',
+  'Our drug veltranib was accepted for review in the U.S. and Europe. The PDUFA date is March 18, 2027.',
 ])('takes veltranib from "%s"', (text) => {
   expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
 });
@@ -92,6 +111,10 @@ test.each([
   ['NV-204', 'the NDA for zinc quorzinate (NV-204)'],
   ['veltranib/quorzavir', 'the NDA for a regimen of veltranib 5 mg and quorzavir 9 mg'],
   ['veltranib', 'the NDA for veltranib in combination with aspirin and quorzelimab'],
+  ['NVN 204', 'the NDA for NVN 204'],
+  ['NV204', 'the NV204/QRZ NDA'],
+  ['Veltrana', 'our request to broaden the current label for Veltrana'],
+  ['veltrosidase alfa', 'our veltrosidase alfa dossier'],
 ])('reads the name %s in "%s"', (name, application) => {
   const text = `The FDA accepted ${application}, with a PDUFA date of March 18, 2027.`;
   expect(readDates(text)).toEqual([`${name} 2027-03-18`]);
@@ -106,6 +129,8 @@ test.each([
   ['a listed drug', 'The FDA accepted our NDA, which relies on Quorzel®.'],
   ['an earlier treatment', 'The FDA accepted our NDA for patients who progressed on quorzelimab.'],
   ['a modifier', 'The FDA accepted our Quorzisol®-enabled product.'],
+  ["an application's number", 'The FDA accepted the submission of NDA 21457.'],
+  ["a prodrug's parent", 'The FDA accepted our NDA for Duo, a prodrug of quorzelimab.'],
 ])('does not take %s for the medicine', (_, sentence) => {
   expect(readDates(`${sentence} The PDUFA date is March 18, 2027.`)).toEqual([]);
 });

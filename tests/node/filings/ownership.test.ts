@@ -1,4 +1,4 @@
-import { ACCEPTED, FILLER, readDates, readRelease } from './read-dates';
+import { ACCEPTED, FILLER, readDates, readRelease, readText } from './read-dates';
 
 const BY_ALDANE = 'Aldane announced that its NDA for veltranib has a PDUFA date of March 18, 2027.';
 
@@ -99,4 +99,27 @@ test('takes the date of a brand that a report claims throughout, despite a remar
   const claims = Array.from({ length: 12 }, (_, index) => `We sell Veltrana® in ${index} states.`);
   const dated = 'Competition is rising. The sNDA for Veltrana has a PDUFA date of March 18, 2027.';
   expect(readDates(`${claims.join('\n')}\n${FILLER}${dated}`)).toEqual(['Veltrana 2027-03-18']);
+});
+
+test('royalties on "the product" claim the medicine of the sentence before', () => {
+  const text = `${BY_ALDANE} We are entitled to royalties on the product.`;
+  expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
+});
+
+test.each([
+  'We are not entitled to royalties on the product.',
+  'We are entitled to royalties on quorzelimab, if approved.',
+  'If approved, it could mean that we receive lower royalties.',
+])('"%s" does not claim the medicine of the sentence before', (sentence) => {
+  expect(readDates(`${BY_ALDANE} ${sentence}`)).toEqual([]);
+});
+
+test("a common word that starts the filer's name is no other company", () => {
+  const { dates } = readText(`${ACCEPTED} Meridian expects a launch.`, 'Meridian Norvane Inc.');
+  expect(dates).toMatchObject([{ date: '2027-03-18', isPartnered: false }]);
+});
+
+test('plans for commercialization are no company', () => {
+  const text = `${ACCEPTED} Commercialization plans are on track.`;
+  expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
 });

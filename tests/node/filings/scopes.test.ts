@@ -137,3 +137,19 @@ test.each([
     'veltranib 2027-03-18',
   ]);
 });
+
+test('a title that ends the item above it heads a list without line breaks', () => {
+  const text = '• Filing planned in 2027 Veltranib • Review extended; PDUFA date March 18, 2027';
+  expect(readDates(text)).toEqual(['Veltranib 2027-03-18']);
+});
+
+test('a comparator that ends an item heads no list', () => {
+  const text = 'Veltranib\n• Lower Dose Than IV Quorzelimab\n• PDUFA date March 18, 2027';
+  expect(readDates(text)).not.toContain('Quorzelimab 2027-03-18');
+});
+
+test("a headline's companions do not hide its medicine", () => {
+  const text =
+    'Veltranib With or Without Quorzelimab Cut Relapses Versus Zorbafenib; FDA Set PDUFA Date of March 18, 2027';
+  expect(readDates(text)).toEqual(['Veltranib 2027-03-18']);
+});
