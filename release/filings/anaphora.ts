@@ -3,7 +3,7 @@ import { foldText } from '@/models/text-folding';
 import { MONTH } from './filing-date';
 import type { FilingDocument } from './filing-document';
 import type { Sentence } from './filing-text';
-import { AGENCY, anyOf, APPLICATION, FUNCTION_WORD } from './patterns';
+import { AGENCY, anyOf, APPLICATION, compileWords, FUNCTION_WORD } from './patterns';
 import * as roles from './sentence-roles';
 import type { Subject } from './subject';
 import { addSynonyms } from './synonyms';
@@ -31,8 +31,8 @@ const PRODUCT_POSITION = new RegExp(
     \\b[a-z]+(?= (?:is|was|has|remains|priority review)\\b)`),
   'g',
 );
-const REVIEW_WORD = new RegExp(
-  `^${anyOf(`${FUNCTION_WORD}, ${APPLICATION}, ${MONTH}, \\w+day, \\w, an, the, this, these, their, they, we, us, our, its?, if, no,
+const REVIEW_WORD =
+  compileWords(`${FUNCTION_WORD}, ${APPLICATION}, ${MONTH}, \\w+day, \\w, an, the, this, these, their, they, we, us, our, its?, if, no,
   are, were, have, had, at, from, after, before, during, upon, given, within, since, once, but, Q\\d, while, (?:al)?though, even, each, also, now, thus, however, both, last, later?,
   earl(?:y|ier), next, pursuant, per, consistent, three, six, ten, days?, months?, years?, quarter, FDA, Agency, company, PDUFA\\d*, BsUFA,
   users?, fr?ee, act, dates?, data, deadline, goals?, actions?, decisions?, priority, standard, substantive, accelerated, full, formal, official, clinical, commercial,
@@ -41,17 +41,19 @@ const REVIEW_WORD = new RegExp(
   information, requests?, extension, new, upcoming, ongoing, fast, track, sets?, due, remains?, filed, (?:re)?submitted, withdrawal,
   results?, issues, analys[ie]s, studies, inspections?, evaluation, vote, advisory, committee, meeting, US, PAS, CRL, RTOR, Project, Orbis, E[CU], EMA, MAA, China, Japan, United, States,
   (?:current|recent|previous|subsequent|according|important|final|addition(?:al)?)(?:ly)?,
-  (?:accept|assign|grant|extend|expect|confirm|establish|anticipate|announce|receive|schedule|update|revise|target|review|base)(?:s|e?d|ing|ance|ment)?`)}$`,
-  'i',
-);
+  (?:accept|assign|grant|extend|expect|confirm|establish|anticipate|announce|receive|schedule|update|revise|target|review|base)(?:s|e?d|ing|ance|ment)?`);
 const PARTICIPLE_OR_ADVERB = /^[a-z]{3,}(?:ed|ing|ly)$/;
 const REVIEW_EVENT = /^.*?\b(?:submitted|filed|accepted|reviewed|under review)\b[^,]*/;
 const INTRODUCTION =
   /^(?!There)[A-Z][a-z]+(?= is (?:our|an investigational) )|(?<=developing )[A-Z]\S*/;
 const REVIEW_STAGE =
   /\bs?(?:NDA|BLA)|supplemental|licen[sc]e application|review period|if approved|advisory committee/i;
+const OTHER_STAGE = /\b(?:sell|sales|market|launch|approved|received|granted|also|Phase|precl)/i;
 /** An excerpt's first sentence may have lost its application: "X for the treatment of …". */
 const TRUNCATED_SUBJECT = /^(?:[…,)]|\S+ for )/;
+/** A subject, or the whole object of "for", may be a name whatever its spelling. */
+const BARE_NOUN =
+  /(?<=^|\s)(?<!(?:[A-Z\d]\w*|\b(?:in|of|for|with)) )[A-Z]\w+(?= (?:is|was|has|would|will)\b)|(?<=\bfor )[A-Z][a-z]+(?!(?: or| and)? [A-Z]|[\w'/)-])/g;
 
 /** A closed vocabulary decides, because a product may have any name or description: "Our Duo", "the implant". */
 export function mayIntroduceProduct(document: FilingDocument, text: string): boolean {
@@ -70,30 +72,37 @@ export function mayIntroduceProduct(document: FilingDocument, text: string): boo
   return !(words ?? []).every(isNeutral);
 }
 
+/** Whether `gap`, between a name and its date, may have a nearer name that was not recognised. */
+export function hasNearerName(document: FilingDocument, gap: string): boolean {
+  const nouns = (gap.match(BARE_NOUN) ?? []).filter((noun) => !document.hasMention(noun));
+  return nouns.some((noun) => mayIntroduceProduct(document, `for ${noun}`));
+}
+
 /** Whether `text` introduces a product that has no recognised name, or tells of its review. */
 export function isOfUnknownProduct(document: FilingDocument, text: string): boolean {
   const [clause = ''] = (roles.isOfUsReview(text) ? REVIEW_EVENT : INTRODUCTION).exec(text) ?? [];
   return !document.hasMention(text) && mayIntroduceProduct(document, clause);
 }
 
-/** Whether the filing speaks of the review of `subject`, or puts `dated` under its title. */
+/** Whether the filing speaks of the review of `mention`, or puts `dated` under its title or description. */
 export function isUnderReview(
   document: FilingDocument,
-  subject: Subject,
+  { mention, sentence }: Subject,
   dated: Sentence,
 ): boolean {
-  const { text, start, index } = subject.sentence;
+  const { text, start, index } = sentence;
   if (index >= dated.index || text.endsWith(';')) return true;
   const passage = document.text.slice(start, dated.end);
   const isTitle = !roles.FULL_STOP.test(text) || /^\S+(?::| is an? )/.test(text);
-  const isIntroduction = roles.introducesProduct(document, subject.sentence, dated);
+  const isIntroduction = roles.introducesProduct(document, sentence, dated);
   if (isIntroduction && (isTitle || roles.REVIEW.test(passage))) return true;
   const isCandidate = /candidate|investigational/.test(text) && roles.REVIEW.test(dated.text);
+  const isDefined = /^[®™]?,? is an? /.test(text.slice(mention.end));
+  const isPending = isDefined && index >= dated.paragraphIndex && !OTHER_STAGE.test(text);
   const isTruncated = index === 0 && TRUNCATED_SUBJECT.test(text);
-  if ((isCandidate || isTruncated) && !roles.isForeignOrPlanned(text)) return true;
-  const names = addSynonyms(subject.mention.names, document);
-  return [text, ...names.flatMap((name) => document.findSentences(name.text))].some(
-    (other) =>
-      roles.isOfUsReview(other) || (REVIEW_STAGE.test(other) && !roles.PLANNED.test(other)),
-  );
+  if ((isCandidate || isPending || isTruncated) && !roles.isForeignOrPlanned(text)) return true;
+  const names = addSynonyms(mention.names, document);
+  const texts = [text, ...names.flatMap((name) => document.findSentences(name.text))];
+  if (texts.some(roles.isOfUsReview)) return true;
+  return texts.some((other) => REVIEW_STAGE.test(other) && !roles.PLANNED.test(other));
 }

@@ -1,4 +1,3 @@
-import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
 
@@ -26,8 +25,11 @@ const ANNOUNCEMENT =
 /** The filer is paid for a medicine that another company may own. */
 const INTEREST =
   /\b(?:receive|entitled|eligible|earn|acquired|purchased).*? (?:royalt|milestone)(?:(?! if )[^,])*/;
-const LATER_INTEREST =
-  /^(?=[^.]*th(?:e|is) product)[^.]*\b(?:[Ww]e|[Tt]he Company) (?:are|is|will be) (?:eligible|entitled)[^.]* (?:royalt|milestone)/;
+const ENTITLEMENT =
+  /^(?!.*\b(?:our|other|from [A-Z]\w+)\b).* (?:are|is|will be) (?:eligible|entitled).* (?:royalt|milestone)/;
+/** A company with which the filer deals in this way is its partner. */
+const DEAL =
+  /^(?!.*(?:settle|litigat|patent|damages)).*\b(?:will pay (?:us|the Company)|(?:[Ww]e|Company) (?:and \w+ (?:will |are )?(?:share|co)|acquired|paid|(?:will )?(?:owe|pay)|.*(?:agreement|together|jointly) with))\b/;
 const PARTNERS_TITLE = /^[^.\n]{0,50}(?:Partner|the Portfolio|Portfolio Update)[^.\n]{0,30}$/m;
 /** The title or a column of a table that compares companies. */
 const COMPARISON = /landscape|^(?:company|sponsor|developer|manufacturer)(?:$| \|)/im;
@@ -39,8 +41,8 @@ const STRONG_CLAIM_MARGIN = 10;
 interface DatedMedicine extends Medicine {
   passage: string;
   section: string;
-  /** The rest of the passage's paragraph. */
-  closing: string;
+  /** The next sentence of the passage's paragraph. */
+  next: string;
 }
 
 /** Only a `strong` claim outweighs other companies and remarks on competitors nearby. */
@@ -48,18 +50,18 @@ type Claim = 'strong' | 'weak' | 'none';
 
 /** Weighs the sentences that name the medicine beside the filer against those beside a competitor. */
 export function weighClaim(document: FilingDocument, medicine: DatedMedicine): Claim {
-  const { names, passage, section, closing } = medicine;
-  const [{ length: competitorCount }, sentences] = partition(
-    uniq(names.flatMap(({ text }) => document.findSentences(text))),
-    (text) => namesCompetitor(document, text),
-  );
+  const { names, passage, section, next } = medicine;
+  const texts = uniq(names.flatMap(({ text }) => document.findSentences(text)));
+  const sentences = texts.filter((text) => !namesCompetitor(document, text));
+  const competitorCount = texts.length - sentences.length;
   const claims = sentences.filter((text) => refersToFiler(document, text));
   const titleCount = sentences.filter((text) => isMedicineTitle(document, text)).length;
   const impliedCount = titleCount + Math.floor(sentences.length / SENTENCES_PER_CLAIM);
   const isContested = COMPETITION.test(section);
   const interests = claims.flatMap((text) => INTEREST.exec(text) ?? []).join('; ');
-  const hasInterest = document.hasMention(interests, medicine) || LATER_INTEREST.test(closing);
-  if (!isContested && hasInterest) return 'strong';
+  const isEntitled =
+    ENTITLEMENT.test(next) && refersToFiler(document, next) && !document.hasMention(next);
+  if (!isContested && (isEntitled || document.hasMention(interests, medicine))) return 'strong';
 
   if (!isOwnAnnouncement(document)) {
     // Slides give titles to competitors' medicines too, so there one title is too little.
@@ -102,16 +104,14 @@ function isPartner(document: FilingDocument, company: string): boolean {
     if (COMPETITION.test(sentence)) return false;
     const [authors = ''] = JOINT_AUTHORS.exec(sentence) ?? [];
     if (authors.includes(company) && refersToFiler(document, authors)) return true;
-    if (!PARTNERSHIP.test(sentence)) return false;
+    if (!PARTNERSHIP.test(sentence)) return DEAL.test(sentence);
     return isOwnAnnouncement(document) || refersToFiler(document, sentence);
   });
 }
 
 export function namesCompetitor(document: FilingDocument, text: string): boolean {
-  return (
-    COMPETITION.test(text) ||
-    listOtherCompanies(document, text).some((company) => !isPartner(document, company))
-  );
+  if (COMPETITION.test(text)) return true;
+  return listOtherCompanies(document, text).some((company) => !isPartner(document, company));
 }
 
 /** The body of an 8-K, or a press release by the filer. Slides and periodic reports are neither. */

@@ -26,9 +26,6 @@ export function listCompanies(text: string): string[] {
 
 export function containsCompany(text: string, company: string): boolean {
   const words = text.split(' ');
-  const companyKey = getCompanyKey(company);
-  return words.some(
-    (_, index) =>
-      getCompanyKey(words.slice(index, index + MAX_NAME_WORD_COUNT).join(' ')) === companyKey,
-  );
+  const names = words.map((_, index) => words.slice(index, index + MAX_NAME_WORD_COUNT).join(' '));
+  return names.map(getCompanyKey).includes(getCompanyKey(company));
 }

@@ -17,13 +17,13 @@ export interface DatePhrase extends Span {
 
 const TERM_START =
   anyOf(`PDUFA, BsUFA, Prescription Drug Users?[ -]Fee, (?:target(?:ed)? )?action (?:goal )?date,
-  (?:user fee )?goal date, user fee (?:action )?date, (?:target review|FDA decision) date,
+  goal date, user fee(?= \\W*PDUFA| (?:goal |action )?date), (?:target review|FDA decision) date,
   target date(?= under (?:PDUFA|the Prescription)|.{0,40} (?:decision|act|action|review)\\b),
-  date(?= for \\S+(?:,| is))(?<=PDUFA.*\\d,\\s20\\d\\d,? and the date), (?<=extended (?:the|this) )date(?= by three months),
+  date(?= for \\S+(?:,| is)| in )(?<=PDUFA.*\\d,\\s20\\d\\d,? and (?:the|its) date), (?<=extended (?:the|this) )date(?= by three months),
   (?<=(?:FDA|agency)\\W* (?:\\w+ ){0,4}(?:extend|complet)\\w+ (?:the|its) (?:\\w+ )?)review(?: period)?`);
 const TERM_WORD =
   anyOf(`PDUFA, Prescription Drug, User Fee, Act, VI*, or, FDA, target(?:ed)?, actions?, goal,
-  review, decision, approval(?= goal), (?:response|due|assign\\w+|of)(?= date), dat[ea], deadline`);
+  review, decision, approval(?= goal), (?:for a decision )?under the(?= Prescription), (?:response|due|assign\\w+|of)(?= date), dat[ea], deadline`);
 const TERM = new RegExp(`\\b${TERM_START}(?:[\\s\\d()"'*,-]+${TERM_WORD}\\b)*[)"]*`, 'gi');
 const US_REVIEW = compileCues(
   `user[ -]fee|target(?:ed)? action|^The (?:\\w+ )?(?:goal|action) date|agency|${APPLICATION}`,
@@ -45,7 +45,7 @@ const LINK_END = compileCues(
   `${anyOf(`^\\W*(?:(?:expected|anticipated) ?)?(?:on|for|by|at)?, [:–—], on or (?:about|before), has until,
     \\b(?:of|as|is|are|be|remains)(?: now| unchanged at| currently| still| on| by)?,
     \\b(?:set|scheduled|planned|slated|targeted|assigned|established|confirmed|expected|anticipated|occurs?|falls?|coming up|on track)(?: by the FDA| for completion)? (?:for|as|at|to|on|by),
-    \\b(?:review|act|action|decision|respond|response)\\b.* (?:by|no later than), ^ for \\S+ on, ^ for (?:\\S+ ){1,6}\\(`)} ?$`,
+    \\b(?:review|act|action|decision|respond|response)(?:ing)?\\b.* (?:by|no later than), ^ for (?:\\S+ ){1,6}\\(, ^ for (?:\\S+ on|[^,]*${APPLICATION} for)`)} ?$`,
 );
 /** The words between a date and the term after it: "… as the new PDUFA date". */
 const REVERSE_LINK = compileCues(

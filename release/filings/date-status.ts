@@ -6,7 +6,7 @@ import { anyOf, compileCues } from './patterns';
 export type DateStatus = 'stated' | 'expected' | 'invalid';
 
 export const MOVE_VERB = anyOf(
-  'extend(?:s|ed|ing)?, extension, moved, postponed, revised, delayed, pushed, reset',
+  'extend(?:s|ed|ing)?, extension, moved, postponed, revised, delayed, pushed, reset, (?<=,\\s)(?:mov|push)ing',
 );
 
 const FORMER_BEFORE = compileCues(
@@ -32,10 +32,10 @@ const DECIDED_EARLY =
   /\b(?:(?<!\b(?:recommend\w*(?: \S+ for)?|toward|potential|favor of) (?:the |FDA )?)(?:approv(?:e[ds]|al)|decision|complete response letter)\b.*|months? |weeks |days )\b(?:ahead of|in advance of|(?<!on or )before|prior to|earlier than)\b/i;
 const APPROVED = /\breceived (?:\S+ ){0,2}approval\b(?!.*(?:NDA|BLA|application|review| and ))/i;
 const MISSED =
-  /\b(?:not|unable to) (?:\S+ ){0,4}?(?:meet|complete|act|take|ma[dk]e|issue)\b|\b(?:miss|(?<!operations |runway )beyond|unlikely)\b/i;
+  /\b(?:not|unable to) (?:\S+ ){0,4}?(?:meet|complete|act|take|ma[dk]e|issue)\b|\b(?:miss|(?<!operations |runway )beyond(?!.* date .* new (?!drug))|unlikely)\b/i;
 /** A lawsuit recounts a date that may have moved since. */
 const ALLEGED = /\b(?:defendant|plaintiff|complaint|alleg)/i;
-const INVALID_BEFORE = [HOPED_BEFORE, CONDITION, DECIDED_EARLY, APPROVED, MISSED, ALLEGED];
+const INVALID_BEFORE = [HOPED_BEFORE, DECIDED_EARLY, APPROVED, MISSED, ALLEGED];
 const RETRACTED_AFTER = compileCues(
   `^(?:,? (?:and|or) ${DATE}|.{0,80}\\b(?:(?:was|been|will be|being|later|subsequently|now|since) (?:\\S+ )?(?:${MOVE_VERB}|changed)\\b(?![^,]* from ${DATE}(?!.* to ))|not be met|no longer|approval date)|.* to be ${MOVE_VERB}|,? (?:by \\S+ \\S+ )?to ${DATE})`,
 );
@@ -45,11 +45,9 @@ export function readDateStatus(sentence: string, span: Span, isMove: boolean): D
   const before = sentence.slice(0, span.start);
   const phrase = sentence.slice(span.start, span.end);
   const after = sentence.slice(span.end);
-  const isInvalid =
-    (!isMove && FORMER_BEFORE.test(before)) ||
-    INVALID_BEFORE.some((pattern) => pattern.test(before)) ||
-    [INVALID_WITHIN, CONDITION].some((pattern) => pattern.test(phrase)) ||
-    [CONDITION, RETRACTED_AFTER].some((pattern) => pattern.test(after));
-  if (isInvalid) return 'invalid';
+  if (!isMove && FORMER_BEFORE.test(before)) return 'invalid';
+  if (INVALID_BEFORE.some((pattern) => pattern.test(before))) return 'invalid';
+  if (INVALID_WITHIN.test(phrase) || RETRACTED_AFTER.test(after)) return 'invalid';
+  if ([before, phrase, after].some((text) => CONDITION.test(text))) return 'invalid';
   return EXPECTED_BEFORE.test(before) || EXPECTED_WITHIN.test(phrase) ? 'expected' : 'stated';
 }

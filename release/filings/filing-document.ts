@@ -73,9 +73,8 @@ export function createFilingDocument(filing: FilingText): FilingDocument {
     getSentence: (index) => sentences[index] ?? EMPTY_SENTENCE,
     findMentions: memoize((sentence: string) => findMentions(sentence, classifyWord)),
     hasMention(passage, medicine) {
-      return this.findMentions(passage).some(
-        (other) => !medicine || isSameMedicine(other, medicine),
-      );
+      const mentions = this.findMentions(passage);
+      return mentions.some((other) => !medicine || isSameMedicine(other, medicine));
     },
     listNames: (passage) =>
       (passage.match(WORD) ?? []).filter((word) => classifyWord(word) !== 'other'),

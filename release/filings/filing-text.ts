@@ -34,7 +34,7 @@ export const FOOTNOTE = /(?<![^\s.])\([\da-h]\)/;
 const MARKER = new RegExp(`${BULLET.source}|${FOOTNOTE.source}(?=\\s?[A-Z])`);
 export const PARAGRAPH_BOUNDARY = new RegExp(`\\n|${MARKER.source}`);
 const SENTENCE_BOUNDARY = new RegExp(
-  `${PARAGRAPH_BOUNDARY.source}|(?<=;) |${SENTENCE_END.source}|(?<=U\\.S\\.) (?=(?:The|We|Our|In) )`,
+  `${PARAGRAPH_BOUNDARY.source}|(?<=;) |${SENTENCE_END.source}|(?<=(?:U\\.S|Inc|Ltd)\\.) (?=(?:The|We|Our|In|On) |\\d{1,2} [A-Z]|[A-Z]\\S+ [–—] )`,
   'g',
 );
 

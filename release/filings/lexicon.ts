@@ -1,12 +1,13 @@
+import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 import union from 'lodash/union';
 
 import { foldText } from '@/models/text-folding';
 
-import type { Span } from '../labels/text/spans';
+import { findSpans, type Span } from '../labels/text/spans';
 import { MONTH } from './filing-date';
-import { getNameShape, type NameShape } from './name-shapes';
+import { getNameShape, isEnglish, type NameShape } from './name-shapes';
 import { anyOf, APPLICATION, compileCues, FUNCTION_WORD, PRODUCT_NOUN } from './patterns';
 import type { NameType } from './statement';
 
@@ -53,21 +54,27 @@ const MODIFIED_SUBJECT_CUE = compileCues(
 const DATE_CUE = /(?:PDUFA|action|goal|target)\W* date(?:(?: \S+){1,5} 20\d\d,?)? for <name>/i;
 const MIXED_CASE = /^[A-Z][a-z]{2,}[A-Z]{2}/;
 
+/** This suffices for any word that no dictionary has. */
+const DECISIVE_CUE = compileCues(
+  `<name>(?:,| is) (?:\\S+ ){1,2}investigational(?! use)|investigational (?:\\S+ ){0,2}${PRODUCT_NOUN},? <name>`,
+  '<name> \\([a-z -]{8,}\\) (?:\\S+-release |\\d\\S* |oral )?(?:tablets|capsules|injection|patch|cream|gel|solution)',
+);
 const DEFINITION_CUE = compileCues(
-  '<name>(?:,| is) (?:\\S+ ){1,2}investigational',
+  DECISIVE_CUE.source,
+  `(?:launch|commerciali[sz]ation|efficacy) of <name>(?:\\.| ${FUNCTION_WORD})|<name> (?:tablets|capsules)`,
   `<name>(?:,| is) (?:an?|our|its) (?:(?!${FUNCTION_WORD}|company)\\S+ ){0,6}${PRODUCT_NOUN}(?:[,.]| ${FUNCTION_WORD}| (?:designed|targeting|being) )`,
   '(?:^\\W*|\\b(?:for|of|that) )<name> (?:for the (?:\\S+ )?(?:treatment|prevention) of|to treat|as a treatment|in combination with|plus)',
-  '(?:brand|trade|proprietary)[ -]?named?,? "?<name>',
+  '(?:brand|trade|proprietary)[ -]?named?,? "?<name>|marketed as <name>',
 );
 
 const USAGE_CUE = compileCues(
   DATE_CUE.source,
   `\\b${anyOf(`sales, launch, commerciali[sz]ation, use, dos(?:es?|ing), efficacy, safety,
-    benefits?, formulation, adoption, availability, trials?, stud(?:y|ies)`)} of ${MODIFIERS}<name>`,
-  `\\b${anyOf(`launch(?:ing)?, commerciali[sz](?:e|ing), (?:to|we|will) market, evaluating, treated with,
-    FDA (?:will )?approve[ds]?, (?:indication|extension) for, called, candidate,?, (?:lead|our|its|first) (?:asset|compound|drug|medicine|product),?, to review, resubmitted`)} ${MODIFIERS}<name>`,
+    benefits?, profile, administration, formulation, adoption, availability, trials?, stud(?:y|ies)`)} of ${MODIFIERS}<name>`,
+  `\\b${anyOf(`launch(?:ing)?, commerciali[sz](?:e|ing), (?:to|we|will) market, evaluating, treat(?:ed|ment) with,
+    FDA (?:\\w+ ){0,2}approve[ds]?, (?:indication|extension) for, called, candidate,?, (?:lead|our|its|first) (?:asset|compound|drug|medicine|product),?, to review, resubmitted`)} ${MODIFIERS}<name>`,
   `<name> ${anyOf(`cream, foam, gel, ointment, (?:auto|subcutaneous )?inject(?:ion|or), tablets?, capsules?, nasal spray,
-    inhalation, ophthalmic, alfa, clinical program, will receive \\w* ?approval, [ECSX]R, \\w+-release, oral, label, for the treatment, monotherapy, (?:net )?(?:product )?(?:sales|revenues?), prescri\\w+, launch,
+    inhalation, ophthalmic, sublingual, buccal, transdermal, topical, to patients, (?:to|will) be (?:commercially )?available, alfa, clinical program, will receive \\w* ?approval, [ECSX]R, \\w+-release, oral, label, REMS, for the treatment, monotherapy, (?:net )?(?:product )?(?:sales|revenues?), prescri\\w+, launch,
     is (?:indicated|intended|(?:not (?:yet )?)?approved|being developed|(?:currently |also )?in Phase), has been designated, (?:would|will|could) (?:be|become|represent) the first`)}\\b`,
   '<name> (?:has an? )?(?:[A-Z]{2,4} )?(?:PDUFA|Prescription Drug User)',
   `[®™] \\(<name>|(?:for|of|and|,) (?:oral|intravenous|IV) <name>(?! (?!${FUNCTION_WORD})\\w)`,
@@ -76,7 +83,7 @@ const USAGE_CUE = compileCues(
 );
 
 const PERSON_CUE =
-  /\b(?:Dr\.|M[rs]\.|said) (?:\w+ (?:\w\. )?)?<name>|<name>,? (?:M\.D|Ph\.D|Chief|President|said|added,|stated|commented)/;
+  /\b(?:Dr\.|M[rs]\.|said) (?:[A-Z]\S* ){0,3}<name>|<name>,? (?:M\.D|Ph\.D|Chief|President|said|added,|stated|commented)/;
 
 /** The word names a trial, a disease, a technology, a company or a person. */
 const OTHER_CUE = compileCues(
@@ -86,7 +93,7 @@ const OTHER_CUE = compileCues(
   `(?:^|\\n)(?:\\w+ )?<name>,(?: [\\w.]+,| (?!on|in|by)\\w\\w){0,2} ${MONTH}\\b`,
   '<name>, (?:Calif|Mass|Conn|Colo|Fla|Pa|Md|Wash|N\\.[CJY])\\.',
   "<name>(?:'s)? (?:disease|syndrome|vaccine|virus|infection|patient|indication)",
-  '<name> (?:platform|technology|(?:drug )?delivery)',
+  '<name> (?:platform|technology|(?:drug )?delivery)|<name>(?:,? (?!manufact|product)\\w+)? facility',
   `<name>,? ${anyOf(`Inc\\b, Ltd, LLC, plc, Corp, Lab(?:s|orator), Pharma(?!co), Therapeutics,
     Bio(?!logic), \\([a-z ]+: , s\\w+holder, (?:has |today |also )?(?:announce|(?:re)?submitted (?:an?|the|its) )`)}`,
   PERSON_CUE.source,
@@ -115,29 +122,18 @@ export function isApplicationSubject(text: string, span: Span): boolean {
 
 /** Classifies a word by its spelling and by how the whole of `text` uses it. */
 export function createWordClassifier(text: string, filer: string): WordClassifier {
-  const getOccurrences = once(() => indexOccurrences(text));
+  const getKey = ({ start, end }: Span): string => text.slice(start, end).toLowerCase();
+  const getSpansByWord = once(() => groupBy(findSpans(WORD, text), getKey));
   const filerWords = foldText(filer).split(' ');
   return memoize((word: string) => {
-    const key = word.toLowerCase();
-    const shape = filerWords.includes(key) ? null : getNameShape(word);
-    return shape ? classifyWord(text, shape, getOccurrences().get(key) ?? []) : 'other';
+    const shape = filerWords.includes(word.toLowerCase()) ? null : getNameShape(word);
+    return shape ? classifyWord(text, shape, getSpansByWord()[word.toLowerCase()] ?? []) : 'other';
   });
 }
 
-function indexOccurrences(text: string): Map<string, Span[]> {
-  const spansByWord = new Map<string, Span[]>();
-  for (const { 0: word, index } of text.matchAll(WORD)) {
-    const key = word.toLowerCase();
-    const spans = spansByWord.get(key) ?? [];
-    if (spans.length === MAX_OCCURRENCE_COUNT) continue;
-    spans.push({ start: index, end: index + word.length });
-    spansByWord.set(key, spans);
-  }
-  return spansByWord;
-}
-
 /** The more common the spelling, the more evidence a name needs. */
-function classifyWord(text: string, { type, spelling }: NameShape, spans: Span[]): WordClass {
+function classifyWord(text: string, { type, spelling }: NameShape, allSpans: Span[]): WordClass {
+  const spans = allSpans.slice(0, MAX_OCCURRENCE_COUNT);
   const words = spans.map(({ start, end }) => text.slice(start, end));
   const isCapitalised = words.every((word) => /[A-Z]/.test(word));
   if (spelling === 'common' && !isCapitalised) return 'other';
@@ -156,10 +152,11 @@ function classifyWord(text: string, { type, spelling }: NameShape, spans: Span[]
   const isRareCode = spelling === 'coined' && type === 'code' && spans.length === 1;
   if (spelling === 'common' || (isRareCode && !isSpacedSubject)) {
     const isReviewed = isSubject || uses.some(hasCue(DATE_CUE)) || MIXED_CASE.test(words.join(' '));
-    return definitions.length > 0 && isReviewed ? type : 'other';
+    const isDecisive = medicineUses.some(hasCue(DECISIVE_CUE)) && !words.some(isEnglish);
+    return definitions.length > 0 && (isReviewed || isDecisive) ? type : 'other';
   }
+  if (uses.some(hasCue(COMPANY_CUE))) return 'other';
   const cueCount = union(definitions, medicineUses.filter(hasCue(USAGE_CUE))).length;
-  if (definitions.length === 0 && uses.some(hasCue(COMPANY_CUE))) return 'other';
   if (isSubject || cueCount > otherUses.length) return type;
   if (otherUses.length > 0 || uses.length === 0) return 'other';
   return spelling === 'evident' ? type : 'unknown';

@@ -4,7 +4,7 @@ import { foldText } from '@/models/text-folding';
 
 import type { Span } from '../labels/text/spans';
 import { isApplicationSubject, WORD, type WordClassifier } from './lexicon';
-import { getNameShape } from './name-shapes';
+import { getNameShape, isEnglish } from './name-shapes';
 import { anyOf, compileCues, FUNCTION_WORD, PRODUCT_NOUN } from './patterns';
 import type { MedicineName, NameType } from './statement';
 
@@ -44,6 +44,7 @@ const IDENTIFIED_PRODUCTS: Partial<Record<NameType, RegExp>> = {
   ingredient: /[A-Z\d]\S* \($/,
   code: compileCues(`(?:${PRODUCT_NOUN}|[a-z]{5}ate) \\($`),
 };
+const NAME_END = /^ (?:\(|(?:for|in|is|was|has|will|would) )/;
 const SECOND_WORD = /^ (?:(?:[Aa]lfa|[Pp]egol|acid|[A-Za-z]+oxil)\b|[A-Z]{2,3}(?=[®™]))/;
 
 /** The medicines that `sentence` names, without comparators and companions. */
@@ -63,7 +64,10 @@ export function findMentions(sentence: string, classifyWord: WordClassifier): Me
     const names: Mention['names'] = [{ text, type: isKnown ? wordClass : 'ingredient' }];
     const mention = { ...span, names, isApplicationSubject: isApplicationSubject(sentence, span) };
     if (previous && extendMention(previous, mention, sentence)) continue;
-    if (previous && isQualifier(word, sentence.slice(previous.end, start))) continue;
+    // A salt or a dosage form after a name: "veltranib HBr", "Veltrana Depot".
+    const gap = previous ? sentence.slice(previous.end, start) : '';
+    if (gap === '-' || (/^[®™]? $/.test(gap) && getNameShape(word)?.spelling === 'common'))
+      continue;
     if (isKnown || (isAcid && mention.isApplicationSubject)) mentions.push(mention);
   }
 
@@ -98,20 +102,14 @@ function isAside({ names, start }: Mention, sentence: string): boolean {
   return before.lastIndexOf('(') > before.lastIndexOf(')') && !isIdentifier;
 }
 
-/** A salt or a dosage form after a name: "veltranib HBr", "Veltrana Depot". */
-function isQualifier(word: string, gap: string): boolean {
-  return gap === '-' || (/^[®™]? $/.test(gap) && getNameShape(word)?.spelling === 'common');
-}
-
 /** Adds `next` to `mention` if it is a further word, component or synonym of the same medicine. */
 function extendMention(mention: Mention, next: Mention, sentence: string): boolean {
   const gap = sentence.slice(mention.end, next.start);
   const lastName = mention.names.at(-1) ?? mention.names[0];
   const [nextName] = next.names;
+  const names = [lastName, nextName];
   const areIngredients =
-    lastName.type === 'ingredient' &&
-    nextName.type === 'ingredient' &&
-    !isSameMedicine(mention, next);
+    names.every(({ type }) => type === 'ingredient') && !isSameMedicine(mention, next);
   const isInParentheses = /\([^)]*$/.test(sentence.slice(mention.start, next.start));
   const isCombination =
     /^(?: [\d.]+ mg)? ?\/ ?$/.test(gap) ||
@@ -120,8 +118,10 @@ function extendMention(mention: Mention, next: Mention, sentence: string): boole
   const isApposition =
     gap === ', ' && lastName.type === 'code' && sentence.startsWith(', is ', next.end);
   const isAlias = (isApposition || /^(?:[®™]|, or) $/.test(gap)) && lastName.type !== nextName.type;
+  const areBrands = names.every(({ type, text }) => type === 'brand' && !isEnglish(text));
+  const isOneName = areIngredients || (areBrands && NAME_END.test(sentence.slice(next.end)));
 
-  if (areIngredients && gap === ' ') lastName.text += ` ${nextName.text}`;
+  if (isOneName && /^[®™]? $/.test(gap)) lastName.text += ` ${nextName.text}`;
   else if (areIngredients && isCombination) lastName.text += `/${nextName.text}`;
   else if (SYNONYM_GAP.test(gap) || isAlias) mention.names.push(nextName);
   else return false;

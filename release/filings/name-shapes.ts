@@ -62,7 +62,7 @@ const BIOLOGIC_SUFFIX = /(?<=[a-z]{6})-[a-z]{4}$/;
 const LETTER_SUFFIX = /(?<=[A-Za-z]{6})-[A-Z]{1,2}$/;
 
 const MEDICAL_TERM_ENDING =
-  /(?:emia|penia|edema|[iu]lar|able|adjuvant|plasia|opia|algia|uria|osis|itis|oma|pathy|therapy|trophy|ology|ism|ity|ic|al|ive|ory|ed|ing|ous|ly|tion|ector|ese|[^aiouy]s)$/;
+  /(?:emia|penia|edema|[iu]lar|able|adjuvant|plasia|opia|algia|uria|osis|itis|oma|pathy|therapy|trophy|ology|ism|ity|ic|al|ive|ory|ed|ing|ous|ly|tion|ector|ese|ness|[^aiouys]s)$/;
 const MEDICAL_TERM_PREFIX =
   /^(?:anti|auto|bio|hyper|hypo|immuno|intra|micro|multi|neuro|non|post|pre|radio|sub|top)(?=[a-z]{4})/i;
 /** The space before an article can be lost with the markup around it. */
@@ -82,7 +82,9 @@ export function getNameShape(word: string): NameShape | null {
   const name = word.replace(LETTER_SUFFIX, '');
   const lowerCaseName = name.toLowerCase();
   const lastPart = lowerCaseName.replace(BIOLOGIC_SUFFIX, '').split('-').at(-1) ?? '';
-  if (hasInnStem(lastPart) && !WEAK_STEM.test(lastPart)) {
+  // The dictionary has older ingredients too, so it rules out only short words such as "parcel".
+  const isShortWord = lastPart.length <= 7 && isEnglish(lastPart);
+  if (INN_STEM.test(lastPart) && !isShortWord && !WEAK_STEM.test(lastPart)) {
     return { type: 'ingredient', spelling: isEnglish(lastPart) ? 'coined' : 'evident' };
   }
   if (NON_MEDICINE_WORD.test(lowerCaseName) || isConditionWord(name)) return null;
@@ -95,11 +97,6 @@ export function getNameShape(word: string): NameShape | null {
 
 export function isConditionWord(word: string): boolean {
   return getConditionWords().has(word.toLowerCase());
-}
-
-function hasInnStem(word: string): boolean {
-  // The dictionary has older ingredients too, so it rules out only short words such as "parcel".
-  return INN_STEM.test(word) && (word.length > 7 || !isEnglish(word));
 }
 
 /** Includes compounds, such as "once-daily" and "QuickPen". */
@@ -115,6 +112,6 @@ function isOrdinary(word: string): boolean {
   );
 }
 
-function isEnglish(word: string): boolean {
+export function isEnglish(word: string): boolean {
   return getEnglishWords().has(word.toLowerCase());
 }

@@ -16,7 +16,7 @@ const SECTION_LENGTH = 2500;
 const NEIGHBOURHOOD_LENGTH = 400;
 
 const FIRST_PERSON_CLAIM =
-  /\b(?:[Oo]ur|Company's) (?!compet)(?:\S+ ){0,3}?\(?(?:s?NDA|s?BLA|[Aa]pplication|partner)|\b(?:[Ww]e|[Tt]he Company) (?:\S+ )?(?:announced|submitted|resubmitted|received|filed)\b/;
+  /\b(?:[Oo]ur|Company's) (?!compet)(?:\S+ ){0,3}?\(?(?:s?NDA|s?BLA|[Aa]pplication|submission|partner)|\b(?:[Ww]e|[Tt]he Company) (?:\S+ )?(?:announced|submitted|resubmitted|received|filed)\b/;
 /** Reported speech or action of a subject that the sentence may not name. */
 const THIRD_PERSON =
   /(?<!\b(?:FDA\W*|Agency)) (?:has|had|which|who) (?:\w+ )?(?:announced|disclosed|reported|stated|filed|submitted)\b/;
@@ -55,10 +55,12 @@ export function getOwner(
     FIRST_PERSON_CLAIM.test(passage) ||
     listCompanies(passage).some((company) => containsCompany(company, filer));
   const [opening = '', closing = ''] = paragraph.split(sentences.at(-1)?.text ?? '');
-  const claim = claims.weighClaim(document, { names, passage, section, closing });
+  const next = splitSentences(closing)[0]?.text ?? '';
+  const claim = claims.weighClaim(document, { names, passage, section, next });
   // Where the filer is named, a company that comes only after the date is not the applicant.
   const neighbourhood = containsCompany(paragraph, filer) ? opening + passage : paragraph;
-  const context = isClaimed && claim !== 'strong' ? passage : neighbourhood;
+  const hasApplicant = isClaimed || claims.listOtherCompanies(document, passage).length > 0;
+  const context = hasApplicant && claim !== 'strong' ? passage : neighbourhood;
   const isPartnered =
     claims.listOtherCompanies(document, context).length > 0 || claims.PARTNERSHIP.test(context);
 
@@ -73,12 +75,11 @@ export function getOwner(
 }
 
 /** The part of its paragraph that is near `sentence`. */
-function getParagraph(text: string, sentence: Sentence): string {
-  const { start, end } = sentence;
+function getParagraph(text: string, { start, end }: Sentence): string {
   const before = text.slice(Math.max(0, start - NEIGHBOURHOOD_LENGTH), start);
   const after = text.slice(end, end + NEIGHBOURHOOD_LENGTH);
   const [paragraphEnd = ''] = after.split(PARAGRAPH_BOUNDARY);
-  return [before.split(PARAGRAPH_BOUNDARY).at(-1), sentence.text, paragraphEnd].join('');
+  return [before.split(PARAGRAPH_BOUNDARY).at(-1), text.slice(start, end), paragraphEnd].join('');
 }
 
 /** A list of competitors has sentences that describe other medicines, and none on the filer. */

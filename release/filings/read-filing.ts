@@ -66,7 +66,8 @@ export function readFiling(filing: FilingText): FilingStatements {
       if (!newDates.includes(phrase.date) && isDelayed(document, sentence, subject)) continue;
       if (hasEnded || isBesideDecision(document, sentence, subject)) continue;
       statements.dates.push(createDateStatement(subject, match));
-    } else if (phrase.isExtension && isOfUnnamedOwnReview(document, sentence)) {
+    } else if (phrase.isExtension && readSentenceTopic(document, sentence.text) === 'none') {
+      if (getOwner(document, [sentence], []) === 'unknown') continue;
       const { date, previousDate } = phrase;
       statements.unnamedExtensions.push({ date, previousDate, quote: sentence.text.trim() });
     }
@@ -96,16 +97,17 @@ function findDueDates(document: FilingDocument): DateMatch[] {
     matches.map(({ phrase }) => phrase).filter((phrase) => phrase.isExtension),
     ({ previousDate, date }) => `${previousDate} ${date}`,
   );
-  return matches.filter((match) => {
-    const { date } = match.phrase;
-    const daysAhead = countDaysBetween(document.filedDate, date);
-    if (daysAhead <= 0 || daysAhead > MAX_DAYS_AHEAD) return false;
-    if (extensions.some((extension) => isExtensionOf(extension, date))) return false;
-    const next = document.getSentence(match.sentence.index + 1);
+  return matches.filter(({ phrase, sentence }) => {
+    const daysAhead = countDaysBetween(document.filedDate, phrase.date);
+    if (phrase.status === 'invalid' || daysAhead <= 0 || daysAhead > MAX_DAYS_AHEAD) return false;
+    if (extensions.some((extension) => isExtensionOf(extension, phrase.date))) return false;
+    const next = document.getSentence(sentence.index + 1);
     const hasNextOutcome = findOutcomePhrase(next, document.filedDate) !== null;
     if (hasNextOutcome && !document.hasMention(next.text)) return false;
-    if (match.phrase.isExtension) return match.phrase.status === 'stated';
-    return isConfirmed(document, match) && !isFollowedByMove(document, match);
+    if (phrase.isExtension) return phrase.status === 'stated';
+    const context = document.sentences.slice(Math.max(0, sentence.index - 2), sentence.index + 1);
+    const isFirm = phrase.status === 'stated' || context.some(({ text }) => ACCEPTANCE.test(text));
+    return isFirm && !isFollowedByMove(document, { phrase, sentence });
   });
 }
 
@@ -123,12 +125,6 @@ function addSubjects(document: FilingDocument, dates: DateMatch[]): DateMatch[] 
     if (!subject || !best?.subject || rank === best.rank) return true;
     return areSynonyms(document, subject.mention, best.subject.mention);
   });
-}
-
-function isConfirmed({ sentences }: FilingDocument, { phrase, sentence }: DateMatch): boolean {
-  if (phrase.status !== 'expected') return phrase.status === 'stated';
-  const context = sentences.slice(Math.max(0, sentence.index - 2), sentence.index + 1);
-  return context.some(({ text }) => ACCEPTANCE.test(text));
 }
 
 /** The rest of its sentence or the next may move a date by any interval, or without giving the new one. */
@@ -150,11 +146,6 @@ function isBesideDecision(document: FilingDocument, dated: Sentence, subject: Ow
   if (!startsParagraph(next) && APPROVAL.test(next.text)) return true;
   const decided = [getLead(document), next.text].flatMap((text) => text.split(DECISION)[1] ?? []);
   return !SUPPLEMENT.test(subject.quote) && document.hasMention(decided.join(' '), subject);
-}
-
-function isOfUnnamedOwnReview(document: FilingDocument, sentence: Sentence): boolean {
-  const isUnnamed = readSentenceTopic(document, sentence.text) === 'none';
-  return isUnnamed && getOwner(document, [sentence], []) !== 'unknown';
 }
 
 function createDateStatement(subject: OwnSubject, { phrase, sentence }: DateMatch): DateStatement {

@@ -45,7 +45,7 @@ export function listParagraph(document: FilingDocument, dated: Sentence): Senten
 function listFollowing(document: FilingDocument, dated: Sentence): Sentence[] {
   const next = document.getSentence(dated.index + 1);
   const naming = document.hasMention(next.text) ? next : document.getSentence(dated.index + 2);
-  if (!document.hasMention(naming.text) || !roles.continuesReview(naming.text)) return [];
+  if (!roles.continuesReview(document, naming.text)) return [];
   const isInParagraph = naming.paragraphIndex === dated.paragraphIndex;
   // Where paragraph breaks were lost, a name may head the next section.
   const mayBeHeading = roles.startsWithName(document, naming.text) && !roles.startsParagraph(dated);

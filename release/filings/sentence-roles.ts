@@ -9,8 +9,10 @@ export const REVIEW = compileWords(`${APPLICATION}, accept\\w+, priority review(
   (?:under|extended) (?:\\S+ )?review, (?:potential|FDA) approval, resubmitted, approvable, being reviewed, filed (?:\\S+ ){0,2}for`);
 /** After a date, these words continue with the same review. */
 const SAME_REVIEW =
-  compileWords(`if (?:it is )?approved, launch\\w*, designations?, review of, closer to, the approval of, will receive (?:\\S+ )?approval, potential to be(?:come)? the first,
-  (?:if|assuming|pending|upon|potential) (?:\\S+ ){0,3}approval, under review, (?:the|our|this) (?:\\S+ ){0,3}${APPLICATION}`);
+  compileWords(`if (?:\\S+ ){0,3}approved, launch\\w*, designations?, review of, closer to, the approval of, be(?:come)? the (?:first|only), inspections?,
+  (?:if|assuming|pending|upon|following|potential|will receive) (?:\\S+ ){0,3}approval, under review, (?:the|our|its|this) (?:\\S+ ){0,3}${APPLICATION}, the extension (?:is|will)`);
+/** The date's own clause goes on to name the medicine: "… is a milestone for X". */
+const SAME_CLAUSE = /^ (?:to|is an?)(?: (?!and|while|but|as |with|than)[a-z-]+)* for (?:the )?$/;
 const FOREIGN =
   /(?<!review in the U\.S\.[\w, ]{1,18})\b(?:EMEA|EMA|E[CU]|MAA|Europe\w*|Japan\w*|China|Canada|IND)\b/;
 export const PLANNED = compileWords(
@@ -18,8 +20,11 @@ export const PLANNED = compileWords(
 );
 const UNDER_US_REVIEW =
   /\b(?:accept\w+|under (?:\S+ )?review|priority review)\b.*\bFDA\b|\bFDA\b.* (?:accept|grant)/i;
-const NEW_TOPIC =
-  /^\W*(?:also|additionally|in addition|separately)\b|\b(?:accepted|announced|also (?:\w+ ){1,2}launch\w*)\b/i;
+const NEW_TOPIC = /^\W*(?:additionally|in addition|separately)\b|\b(?:accepted|announced)\b/i;
+/** Before a name, these words show that it is a further medicine. */
+const FURTHER_MEDICINE =
+  compileWords(`(?<!(?:FDA|agency) (?:ha\\w )?)also, (?:an)?other(?! (?:\\w+ )?(?:step|milestone)), second, next, meanwhile, not (?:affect|impact|apply|delay),
+  (?:continue[ds]?|ongoing|recent|strong) (?:\\S+ ){0,2}launch, (?:it|they|(?<=approved,\\s)the (?!company)\\w+) (?:would|will|could)`);
 export const EVIDENCE =
   /^(?:The|This) (?:\w+ ){1,2}(?:(?:is|was|are|were) (?:based|supported)|include|contain|seeks to)/;
 const LINE_START = /^[^\w…]*(?:(?:the|about|oral|subcutaneous|intravenous|IV) )?$/i;
@@ -47,10 +52,14 @@ export function isOfUsReview(text: string): boolean {
   return REVIEW.test(text) && (!isForeignOrPlanned(text) || UNDER_US_REVIEW.test(text));
 }
 
-/** Whether `text`, which follows a date, is still about that date's review. */
-export function continuesReview(text: string): boolean {
+/** Whether `text`, which follows a date, names the medicine of that date's review. */
+export function continuesReview(document: FilingDocument, text: string): boolean {
+  const [mention] = document.findMentions(text);
+  const lead = text.slice(0, mention?.start);
+  if (!mention || FURTHER_MEDICINE.test(lead)) return false;
   if (/^\W*if approved,/i.test(text)) return true;
-  return SAME_REVIEW.test(text) && !NEW_TOPIC.test(text) && !isForeignOrPlanned(text);
+  if (NEW_TOPIC.test(text) || isForeignOrPlanned(text)) return false;
+  return SAME_REVIEW.test(text) || (SAME_CLAUSE.test(lead) && !OTHER_NEWS.test(text));
 }
 
 export function startsParagraph({ index, paragraphIndex }: Sentence): boolean {
@@ -80,11 +89,8 @@ export function isUnknownTitle(document: FilingDocument, sentence: Sentence): bo
 /** Whether `sentence` starts with a new product, or names one in the title of a list. */
 export function isHeading(document: FilingDocument, sentence: Sentence): boolean {
   const { text, index, marker } = sentence;
-  const isAboveList =
-    (!marker || TRAILING_TITLE.test(text)) &&
-    document.getSentence(index + 1).marker &&
-    !FULL_STOP.test(text);
-  const isListTitle = isAboveList || /: ?$/.test(text);
+  const isTitle = (!marker || TRAILING_TITLE.test(text)) && !FULL_STOP.test(text);
+  const isListTitle = (isTitle && document.getSentence(index + 1).marker) || /: ?$/.test(text);
   if (isListTitle && document.hasMention(text.slice(-MAX_TITLE_LENGTH))) return true;
 
   const previous = document.getSentence(index - 1).text;

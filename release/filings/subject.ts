@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 
 import type { Span } from '../labels/text/spans';
-import { isOfUnknownProduct, isUnderReview, mayIntroduceProduct } from './anaphora';
+import { hasNearerName, isOfUnknownProduct, isUnderReview, mayIntroduceProduct } from './anaphora';
 import { listCompanies } from './companies';
 import type { DatePhrase } from './date-phrases';
 import { isExtensionOf } from './extension';
@@ -32,7 +32,7 @@ export interface Match<Words = Phrase> {
 
 /** An abbreviation may stand between the name and the term: "X NDA PDUFA date", "X COPD PDUFA date". */
 const GAP_BEFORE_PHRASE =
-  /^[®™)]*(?:'s|:|, which (?:\w+ ){1,3}an?|, for which the| has an?)? (?:s?[A-Z]{2,4} )?$/;
+  /^[®™)]*(?:'s|:| \([^()]*\)|, which (?:\w+ ){1,3}an?|, for which(?: (?!and)\w+){1,6}| has an?)? (?:s?[A-Z]{2,4} )?$/;
 /** "… for X" and "… to the NDA on X", within one clause. */
 const GAP_AFTER_PHRASE = compileCues(
   `^\\)?,? (?:under .{0,45}(?:Act|PDUFA\\W*) )?(?:(?:set |assigned )?(?:by (?:the )?FDA )?for |(?:assigned |with respect )?(?:for|to|on|regarding) (?=.*${APPLICATION}))(?:(?! and (?!Drug)|, |\\bwith\\b).){0,160}$`,
@@ -43,9 +43,10 @@ const PROSE_BEFORE_PHRASE = compileCues(
     received, assign\\w+, sets?, new, updated, \\w+'s`)} )(?:[\\w.-]+[ -]){0,3}"?$`,
 );
 /** After "for" or at the start of a headline. A word in capitals, unlike a company, may stand elsewhere. */
-const NAME_POSITION = `(?:\\bfor |^ ?(?!.* (?:an?|the) )(?=.*PDUFA)|(?:^ ?|\\bof |\\bto [a-z]+ )(?=[A-Z]{3}))`;
+const NAME_POSITION = `(?:\\bfor |^ ?(?!.* (?:an?|the) )(?=.*PDUFA)|(?:^…? ?|\\bof |\\bto [a-z]+ )(?=[A-Z]{3}))`;
 const COMPLEMENT = /^\)?,? for(?: [^\s,]+){1,8}/;
 const EARLIER_COMPLEMENT = /^\)?,? for .*? and /;
+const TWO_USES = /^\W* for |indication|(?:review|date) in (?!the |[A-Z][a-z]|\d)/;
 /** A form or an abbreviation tells the reviews of one medicine apart. */
 const VARIANT =
   /(?<=\bfor (?:the )?)(?:oral|intravenous|tablets?|capsules?|[A-Z]{2,4})\b(?: formulation)? ?/g;
@@ -61,9 +62,14 @@ const CONTINUATION = /^\)?(?:,| [a-z|]).*?(?= based on | supported by |$)/;
 export function findSubject(filing: FilingDocument, { sentence, phrase }: Match): Subject | null {
   const document = assumeSoleName(filing, sentence, phrase);
   const topic = readClauseTopic(document, sentence.text, phrase);
-  if (typeof topic === 'object') return { mention: topic, sentence };
-  const subject = topic === 'none' ? borrowSubject(document, sentence, phrase) : null;
-  return 'outcome' in phrase ? subject : (subject ?? findSharedSubject(filing, sentence));
+  const borrowed = topic === 'none' ? borrowSubject(document, sentence, phrase) : null;
+  const subject = typeof topic === 'object' ? { mention: topic, sentence } : borrowed;
+  if (!subject) return 'outcome' in phrase ? null : findSharedSubject(filing, sentence);
+  const nameStart = Math.max(subject.sentence.start + subject.mention.start, sentence.start);
+  const dateEnd = sentence.start + phrase.end;
+  const laterNames = document.listNames(document.text.slice(dateEnd, nameStart));
+  if (laterNames.some((name) => /[A-Z]/.test(name) && !document.hasMention(name))) return null;
+  return hasNearerName(document, document.text.substring(nameStart, dateEnd)) ? null : subject;
 }
 
 /** In "dates of … for gout and … for asthma", both uses or forms are of the medicine before the dates. */
@@ -72,7 +78,8 @@ function findSharedSubject(document: FilingDocument, dated: Sentence): Subject |
   if (!first || !second || third) return null;
   const [complement = ''] = COMPLEMENT.exec(dated.text.slice(second.end)) ?? [];
   const uses = dated.text.slice(first.end, second.end) + complement;
-  if (!/^\W* for |indication/.test(uses) || document.listNames(uses).length > 0) return null;
+  if (!TWO_USES.test(uses) || document.listNames(uses).length > 0) return null;
+  if (roles.isForeignOrPlanned(uses) || hasNearerName(document, uses)) return null;
   const firstClause = { ...dated, text: dated.text.slice(0, first.end) };
   const subject = findSubject(document, { sentence: firstClause, phrase: first });
   if (!subject) return null;
@@ -87,10 +94,9 @@ function borrowSubject(document: FilingDocument, dated: Sentence, phrase: Phrase
   const [remainder = ''] = CONTINUATION.exec(dated.text.slice(phrase.end)) ?? [];
   const [, object = ''] = LATER_OBJECT.exec(remainder) ?? [];
   const tail = remainder.split(' and ')[0] || /^ \(\w+\)/.exec(dated.text.slice(phrase.end))?.[0];
-  const laterParts = [object, ...(tail?.match(LATER_NAME) ?? [])].filter(
-    (part) => !document.hasMention(part),
-  );
-  const parts = [dated.text.slice(0, phrase.end), ...laterParts];
+  const laterParts = [object, ...(tail?.match(LATER_NAME) ?? [])];
+  const unnamedParts = laterParts.filter((part) => !document.hasMention(part));
+  const parts = [dated.text.slice(0, phrase.end), ...unnamedParts];
   if (parts.some((part) => mayIntroduceProduct(document, part))) return null;
 
   const laterSpan = { start: phrase.start, end: phrase.end + remainder.length };
@@ -110,7 +116,7 @@ function borrowSubject(document: FilingDocument, dated: Sentence, phrase: Phrase
       return typeof mention === 'object' ? { mention, sentence } : [];
     });
     // A name later in the date's sentence must agree, and decides if it continues with the review.
-    const isLaterRelevant = subjects.length > 0 || roles.continuesReview(remainder);
+    const isLaterRelevant = subjects.length > 0 || roles.continuesReview(document, remainder);
     if (typeof laterTopic === 'object' && isLaterRelevant) {
       subjects.push({ mention: laterTopic, sentence: dated });
     }

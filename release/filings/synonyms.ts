@@ -1,21 +1,18 @@
-import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { foldText } from '@/models/text-folding';
 
 import type { FilingDocument } from './filing-document';
-import { isSameMedicine, type Mention } from './mentions';
-import { NAME_TYPES, type MedicineName } from './statement';
+import { isSameMedicine, type Medicine, type Mention } from './mentions';
+import { NAME_TYPES } from './statement';
 
 /** Adds the code, ingredient or brand that `document` puts beside one of `names`, if it is unique. */
 export function addSynonyms(names: Mention['names'], document: FilingDocument): Mention['names'] {
-  const getKey = ({ text }: MedicineName): string => foldText(text);
-  const keys = names.map(getKey);
   const synonyms = names
     .flatMap((name) => document.findSentences(name.text))
     .filter((sentence) => sentence.includes('('))
     .flatMap((sentence) => document.findMentions(sentence))
-    .filter((mention) => mention.names.some((name) => keys.includes(getKey(name))))
+    .filter((mention) => isSameMedicine(mention, { names }))
     .flatMap((mention) => mention.names);
 
   // The brand beside a bare ingredient may be another company's product.
@@ -23,15 +20,13 @@ export function addSynonyms(names: Mention['names'], document: FilingDocument): 
   const missingTypes = NAME_TYPES.filter(
     (type) => !names.some((name) => name.type === type) && !(type === 'brand' && isBareIngredient),
   );
-  const synonymsByType = groupBy(synonyms, 'type');
-  const candidates = missingTypes.map((type) => uniqBy(synonymsByType[type], getKey));
+  const distinct = uniqBy(synonyms, ({ text, type }) => type + foldText(text));
+  const candidates = missingTypes.map((type) => distinct.filter((name) => name.type === type));
   return [...names, ...candidates.filter(({ length }) => length === 1).flat()];
 }
 
 /** Whether two mentions share a name, or `document` gives one as a name of the other. */
 export function areSynonyms(document: FilingDocument, first: Mention, second: Mention): boolean {
-  return (
-    isSameMedicine({ names: addSynonyms(first.names, document) }, second) ||
-    isSameMedicine(first, { names: addSynonyms(second.names, document) })
-  );
+  const addNames = ({ names }: Mention): Medicine => ({ names: addSynonyms(names, document) });
+  return isSameMedicine(addNames(first), second) || isSameMedicine(first, addNames(second));
 }

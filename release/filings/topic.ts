@@ -31,15 +31,16 @@ const USE_OR_REVIEW = compileCues(
 const NON_CONDITION = compileCues(`^(?:the|an?)?$|${PRODUCT_NOUN}`);
 const DISEASE_STAGE = /^(?:(?:relapsed|refractory|advanced|recurrent|or)[ /])+/i;
 const COMPANION = /\b(?:combination with|without|plus|versus|(?:refractory|intolerant) to) \S+/gi;
-/** After a medicine, a parenthesis and a name such as "from Aldane" or "of myostatin" are no second one. */
+/** After a medicine, an apposition, a parenthesis and a name such as "from Aldane" or "of myostatin" are no second one. */
 const DETAILS = new RegExp(
-  anyOf(`(?:^|\\()[^()]*\\), \\b(?:inhibitor|agonist|antagonist|prodrug|analog\\w*) of \\S+,
+  anyOf(`^[®™]?,\\s(?:an?|our) [^,]*,(?= (?:has|is|was) ), (?:^|\\()[^()]*\\), \\b(?:inhibitor|agonist|antagonist|prodrug|analog\\w*) of \\S+,
     \\b(?:with|from|by|in|at|to)(?: the)?(?: [A-Z][\\w-]+)+`),
   'g',
 );
-/** "X: …" is about X whatever else it names, and "X is an …" despite unknown words. */
+/** "X: …" is about X whatever else it names, and "X is an …" or "X, our …" despite unknown words. */
 const LABEL = /^[®™)]*(?::| [-–—] [Aa]n? )/;
-const DEFINITION = /^[®™)]* is an? /;
+const DEFINITION =
+  /^[®™)]*(?: is an? |(?:, is|,| is) (?:an?|our) (?!.*(?:, and|and (?:are|is|we|will) |while|which|but|as well)))/;
 const PAIR_GAP = /^[®™)]*(?: [a-z]+)? and (?:(?:the|our|its) \w+ for |[Oo]ral )?$/;
 
 /** The topic of `sentence`, or of its part at `span`. An application's subject outranks earlier names. */
@@ -52,8 +53,8 @@ export function readTopic(document: FilingDocument, sentence: string, span?: Spa
   const [first, ...others] = mentions.slice(Math.max(0, subjectIndex));
   if (!first && PRODUCT_TITLE.test(text)) return 'ambiguous';
   if (!first) return hasOtherProduct(document, text) ? 'ambiguous' : 'none';
-  const rest = !span && first.start <= 1 ? sentence.slice(first.end) : '';
-  if (LABEL.test(rest)) return first;
+  const rest = span ? '' : sentence.slice(first.end);
+  if (first.start <= 1 && LABEL.test(rest)) return first;
 
   const gaps = [first, ...others].map((mention, index) =>
     sentence.slice(mention.end, others[index]?.start ?? end).replace(DETAILS, ''),

@@ -34,6 +34,10 @@ test.each([
   'The PDUFA date is coming up on March 18, 2027.',
   'The PDUFA decision is targeted to occur by March 18, 2027.',
   'It has a PDUFA4 goal date of March 18, 202712.',
+  'The FDA wants more data, moving the PDUFA date to March 18, 2027.',
+  'The FDA set the PDUFA date for its review of the NDA for March 18, 2027.',
+  'The FDA has a PDUFA goal of acting on it by March 18, 2027.',
+  'The FDA extended the action date for a decision under the Prescription Drug User Fee Act to March 18, 2027.',
   'The committee recommended approval ahead of the Mar. 18, 2027 PDUFA date.',
 ])('reads "%s"', (sentence) => {
   expect(readAfterAcceptance(sentence)).toEqual(['veltranib 2027-03-18']);
@@ -67,6 +71,11 @@ test.each([
     'the date of an approved medicine',
     'Veltranib received approval in August (PDUFA date: March 18, 2027).',
   ],
+  [
+    'a move that is only considered',
+    'The FDA is considering moving the PDUFA date to March 18, 2027.',
+  ],
+  ['the day of a discussion', 'We will discuss the PDUFA date for the NDA on March 18, 2027.'],
   ['a hypothetical date', 'The PDUFA date would be March 18, 2027.'],
   ['a date that FDA will miss', 'The PDUFA date of March 18, 2027 will not be met.'],
   ['a date that is unlikely to hold', 'Action is unlikely by the PDUFA date of March 18, 2027.'],
@@ -95,6 +104,7 @@ test.each([
   'The NDA for veltranib has a panel meeting on January 12, 2027 and a PDUFA date of March 18, 2027.',
   'The NDA for veltranib has a January 12, 2027 committee meeting and a March 18, 2027 PDUFA date.',
   'The NDA for veltranib has a PDUFA action date planned for March 18, 2027.',
+  'The review of veltranib runs beyond the December 18, 2026 PDUFA date and the new action date for veltranib is March 18, 2027.',
   'The PDUFA due date for veltranib is March 18, 2027.',
   'Norvane Reports Second Quarter Results March 18, 2027 PDUFA date for veltranib',
 ])('reads only the action date in "%s"', (text) => {

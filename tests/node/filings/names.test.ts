@@ -20,6 +20,12 @@ test.each([
   ['veltramulin', 'Work on intravenous and oral veltramulin has ended.'],
   ['veltramer', 'The dossier for veltramer has been accepted.'],
   ['V-VEC', 'Costs fell.'],
+  ['VLT', "VLT, the Company's investigational medicine, works."],
+  ['VLTR', 'We make VLTR (zinc quorzinate) extended-release tablets.'],
+  ['VLT', 'We filed an NDA for VLT, and prepare the launch of VLT in May.'],
+  ['V204', 'We make the investigational flu vaccine V204.'],
+  ['Veltrana', 'The FDA did not approve Veltrana at first.'],
+  ['Veltrana', 'We expect Veltrana to be commercially available soon.'],
 ])('recognises %s through "%s"', (name, otherSentence) => {
   expect(readName(name, otherSentence)).toEqual([`${name} 2027-03-18`]);
 });
@@ -29,6 +35,10 @@ test.each([
   ['VELTRANA', 'The VELTRANA trial ended.'],
   ['Duchenne', 'We filed an NDA for Duchenne.'],
   ['Overture', 'We filed an NDA for Overture.'],
+  ['QRD', 'We filed an NDA for QRD (quorzal renal disease) with injection data.'],
+  ['TKI', 'We make an investigational tyrosine kinase inhibitor (TKI).'],
+  ['DTC', 'We prepare the launch of DTC in May.'],
+  ['Aldavia', 'The launch of Aldavia in May went well. Aldavia expects growth.'],
 ])('does not take %s for a medicine after "%s"', (name, otherSentence) => {
   expect(readName(name, otherSentence)).toEqual([]);
 });
@@ -99,6 +109,8 @@ test.each([
   'Quorzumab complements veltranib, which has been assigned a PDUFA date of March 18, 2027.',
   'The PDUFA date is March 18, 2027, with a planned U.S. launch of veltranib in May.',
   'The FDA set a PDUFA date of March 18, 2027. We cannot say that veltranib will receive approval.',
+  'Our newest asset, veltranib, is a kinase blocker. The FDA set a PDUFA date of March 18, 2027.',
+  'The PDUFA date of March 18, 2027 is a key event for the veltranib team.',
   'Our drug veltranib was accepted for review in the U.S. and Europe. The PDUFA date is March 18, 2027.',
 ])('takes veltranib from "%s"', (text) => {
   expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
@@ -125,6 +137,10 @@ test.each([
   ['a company', 'Aldavia Inc. is private. The FDA accepted the Aldavia NDA.'],
   ['a trial', 'The FDA accepted the submission of the QUORUMA Phase 3 data.'],
   ["a trial's code", 'NV-301 was a randomized trial. The FDA accepted the NDA.'],
+  ['a marketed medicine', 'Our first brand, Quorzel®, is a tablet that we sell.'],
+  ['a replaced medicine', 'We are making a patch to replace Quorzel®.'],
+  ['the usual treatment', 'Most patients depend on Quorzel®, which must be injected.'],
+  ['a discontinued medicine', 'We discontinued quorzelimab to save cash.'],
   ['an eponym', 'The FDA accepted the sNDA for Marlow-Quintard.'],
   ['a listed drug', 'The FDA accepted our NDA, which relies on Quorzel®.'],
   ['an earlier treatment', 'The FDA accepted our NDA for patients who progressed on quorzelimab.'],
@@ -140,4 +156,20 @@ test.each([
   'Quelvara grew.\nVeltrana* BLA PDUFA date set for March 18, 2027',
 ])('recognises Veltrana by its review in "%s"', (text) => {
   expect(readDates(text)).toEqual(['Veltrana 2027-03-18']);
+});
+
+test('a brand may have two words', () => {
+  const text =
+    'We sell Veltrana® Quorzo®.\nThe sBLA for Veltrana Quorzo in gout has a PDUFA date of March 18, 2027.';
+  expect(readDates(text)).toEqual(['Veltrana Quorzo 2027-03-18']);
+});
+
+test.each([
+  'We are developing veltranib, our lead candidate, against resistant Quorzibacter. The FDA accepted our NDA and set a PDUFA date of March 18, 2027.',
+  'We filed an NDA for veltranib, which our Aldaville facility will make. The PDUFA date is March 18, 2027.',
+  'We have Quorzel®, which sells well, and veltranib, for which the FDA has set a PDUFA date of March 18, 2027.',
+  'Of these, veltranib, our quorzamine tablet, has a PDUFA date of March 18, 2027.',
+  'NV-310 trial start: Q1 2027 veltranib (gout) PDUFA date: March 18, 2027',
+])('tells veltranib from the other coined word in "%s"', (text) => {
+  expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
 });

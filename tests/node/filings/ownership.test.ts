@@ -109,6 +109,11 @@ test('royalties on "the product" claim the medicine of the sentence before', () 
 test.each([
   'We are not entitled to royalties on the product.',
   'We are entitled to royalties on quorzelimab, if approved.',
+  'We are eligible for milestones from Bexar on our own program.',
+  'Its approval could limit the sales on which we earn royalties.',
+  'In May we entered into arbitration with Aldane.',
+  'We and Aldane will target the same prescribers.',
+  'We signed a settlement agreement with Aldane.',
   'If approved, it could mean that we receive lower royalties.',
 ])('"%s" does not claim the medicine of the sentence before', (sentence) => {
   expect(readDates(`${BY_ALDANE} ${sentence}`)).toEqual([]);
@@ -122,4 +127,21 @@ test("a common word that starts the filer's name is no other company", () => {
 test('plans for commercialization are no company', () => {
   const text = `${ACCEPTED} Commercialization plans are on track.`;
   expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
+});
+
+test.each([
+  ['milestones in the next sentence', `${BY_ALDANE} Norvane is eligible for two milestones.`],
+  ['a joint plan', `${BY_ALDANE} We and Aldane will share the profits.`],
+  ['a payment by the filer', `${BY_ALDANE} We paid Aldane $9 million upfront.`],
+  ['an agreement with the filer', `${BY_ALDANE} We signed a worldwide agreement with Aldane.`],
+  [
+    'a payment for the approval',
+    'Aldane Inc. will pay us $9 million on approval of veltranib, which has a PDUFA date of March 18, 2027.',
+  ],
+  [
+    'a licence, despite a third company',
+    `We licensed it to Aldane. ${BY_ALDANE} Bexar announced news.`,
+  ],
+])("takes another company's date because of %s", (_, text) => {
+  expect(readText(text).dates).toMatchObject([{ date: '2027-03-18', isPartnered: true }]);
 });

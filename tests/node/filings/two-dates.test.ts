@@ -79,3 +79,22 @@ test('an updated date supersedes an earlier one in its sentence', () => {
     'The NDA for veltranib received a PDUFA date of May 3, 2027 for gout, and later an updated PDUFA date of March 18, 2027.';
   expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
 });
+
+test.each([
+  "veltranib's PDUFA date in gout is March 18, 2027, and its date in asthma is May 3, 2027.",
+  'The FDA accepted the NDA for veltranib, with priority review in gout and a PDUFA date of March 18, 2027, and standard review in XLT with an action date of May 3, 2027.',
+])('gives the dates of two uses to the medicine of "%s"', (text) => {
+  expect(readDates(`Sales rose. Next: ${text}`)).toEqual([
+    'veltranib 2027-03-18',
+    'veltranib 2027-05-03',
+  ]);
+});
+
+test.each([
+  ', and its date in the United Kingdom is May 3, 2027.',
+  ' in the U.S. and a target action date of May 3, 2027 in Canada.',
+  ' in gout, and in asthma Duo has a PDUFA date of May 3, 2027.',
+])('takes no second date from "%s"', (ending) => {
+  const text = `The NDA for veltranib has a PDUFA date of March 18, 2027${ending}`;
+  expect(readDates(text)).toEqual(['veltranib 2027-03-18']);
+});
