@@ -24,7 +24,7 @@ export function readIndicationText(text: string): TextReading {
   const ages = readAges(text, readings);
   return {
     indication: { text, passages, ageLimit: formatAgeLimit(ages) },
-    statedIndications: readings.map((reading) => describeIndication(text, reading)),
+    statedIndications: readings.map(describeIndication),
     uses: listUses(text, readings),
     ages,
   };

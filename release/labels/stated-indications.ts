@@ -37,9 +37,9 @@ function keepsEveryQualifier({ isMultiple, phrases, qualifiers, age }: Statement
   return !isMultiple && namedWords.every(({ label }) => keptLabels.includes(label));
 }
 
-/** The row of one passage of `text`. Under the notice it still has the passage's conditions. */
-export function describeIndication(text: string, reading: PassageReading): StatedIndication | null {
-  const { passage, statement, isAccelerated, restoreSpan } = reading;
+/** The row of one passage. Under the notice it still has the passage's conditions. */
+export function describeIndication(reading: PassageReading): StatedIndication | null {
+  const { passage, statement, isAccelerated } = reading;
   if (!statement) return null;
   const conditions = statement.conditions.map(describeCondition);
   const contexts = statement.phrases.filter(isContext).map(({ condition }) => condition);
@@ -62,8 +62,7 @@ export function describeIndication(text: string, reading: PassageReading): State
     exclusions: statement.phrases
       .flatMap(({ words }) => words)
       .filter(({ kind }) => kind === 'exclusion')
-      .map(restoreSpan)
-      .map(({ start, end }) => collapseWhitespace(text.slice(start, end))),
+      .map(({ label }) => collapseWhitespace(label)),
     isAccelerated,
     isUnderstood: keepsEveryQualifier(statement),
   };

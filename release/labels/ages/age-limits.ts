@@ -45,11 +45,14 @@ const PLAIN_NUMBER = buildAlternation(
 // In "2 years 6 months", all that precedes the last unit is its number.
 const NUMBER = `(?:${PLAIN_NUMBER} years?,? (?:and )?(?=\\w+ months?))?${PLAIN_NUMBER}`;
 const UNIT = buildAlternation(...Object.keys(DAYS_PER_UNIT));
-const UNIT_PATTERN = compilePattern(UNIT, 'gi');
+// A number after "aged" or "the age of" needs no unit.
+const AGE_WORD = '\\bage[ds]? (?:of )?';
+const IMPLIED_UNIT = `(?<=${AGE_WORD}\\d+(?: to \\d+)?)(?! ?(?:[\\d½]|[.,]\\d|${HYPHEN}|to\\b|hour))`;
+const UNIT_PATTERN = compilePattern(`${UNIT}|${AGE_WORD}(?=\\d)`, 'gi');
 /** How far the wording of a limit reaches before and after its unit. */
 const MAX_REACH = { before: 80, after: 45 };
 const OF_AGE = '(?: (?:of age|age|old)\\b)?';
-const PREFIX = `(?<prefix>(?:${buildAlternation('(?:the )?age of', 'age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,4})`;
+const PREFIX = `(?<prefix>(?:${buildAlternation('(?:the )?age of', '(?:of )?age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,4})`;
 // A bare space or "?" between two numbers is a hyphen that EMA's table lost.
 const CONNECTOR = buildAlternation(
   ` ?${buildAlternation('(?:and )?up to(?: and including)?', 'to', 'through', '(?!(?<=years? )and \\w+ months?)and', `(?<!ty)${HYPHEN}`)} ?(?:(?:<|≤|less than|under|below|younger than) ?)?`,
@@ -57,7 +60,8 @@ const CONNECTOR = buildAlternation(
 );
 const RANGE_START = `(?:(?<from>${NUMBER}|newborn)(?: ?(?<fromUnit>${UNIT})s?${OF_AGE})?(?:(?<=birth) \\([^()\\d]{1,40}\\))?(?<connector>${CONNECTOR}))?`;
 const LIMIT_PATTERN = compilePattern(
-  `(?<![\\w.]|\\d[,/])${PREFIX}${RANGE_START}(?<count>${NUMBER}) ?${HYPHEN}?(?<unit>${UNIT})s?\\b` +
+  `(?<![\\w.]|\\d[,/])${PREFIX}${RANGE_START}(?<count>${NUMBER})` +
+    `(?: ?${HYPHEN}?(?<unit>${UNIT})s?\\b|${IMPLIED_UNIT})` +
     `${OF_AGE}(?:,? (?<suffix>${COMPARATOR_SUFFIX})${OF_AGE})?`,
   'gi',
 );
@@ -70,6 +74,8 @@ const OTHER_AGE_AFTER_PATTERN = compilePattern(
   ' (?:of )?(?:gestation|pregnancy|amenorrh|after|post|prior|before|following)',
   'iy',
 );
+// "From 2 years until school entry" is not every age from 2 years.
+const UNREAD_END_PATTERN = compilePattern(',? (?:and )?(?:up to|until|through) (?!\\S+ kg)', 'y');
 
 export function followsPersonNoun(text: string, index: number): boolean {
   return matchBefore(PERSON_BEFORE_PATTERN, text, index) !== null;
@@ -78,6 +84,7 @@ export function followsPersonNoun(text: string, index: number): boolean {
 /** Tells a patient's age from a duration ("for at least 6 months") or a gestational age. */
 function isPatientAge(text: string, { start, end }: Span): boolean {
   if (matchBefore(OTHER_AGE_BEFORE_PATTERN, text, start)) return false;
+  if (matchFrom(UNREAD_END_PATTERN, text, end)) return false;
   if (AGE_WORD_PATTERN.test(text.slice(start, end))) return true;
   return followsPersonNoun(text, start) && !matchFrom(OTHER_AGE_AFTER_PATTERN, text, end);
 }
@@ -96,7 +103,7 @@ function parseNumber(wording: string): number {
   return sum(values);
 }
 
-function parseAge(count = '', unit = ''): Age {
+function parseAge(count = '', unit = 'year'): Age {
   return { count: parseNumber(count.toLowerCase()), unit: unit.toLowerCase() as AgeUnit };
 }
 

@@ -4,14 +4,14 @@ import { badgeCategorySchema, type Badge, type Span } from '@/models/label/passa
 import { formatCondition } from '@/models/label/stated-indication';
 
 import { isNarrower } from '../vocabulary/conditions/hierarchy';
-import { MAX_EVIDENCE_LENGTH, type Kind } from './keywords/keywords';
+import { MAX_EVIDENCE_LENGTH } from './keywords/keywords';
 import type { Condition } from './statement/conditions';
 import type { Statement } from './statement/read-statement';
 
 const CATEGORIES = badgeCategorySchema.options;
 const getRank = ({ category }: Badge): number => CATEGORIES.indexOf(category);
 /** The category of each kind of qualifier that is not a category itself. */
-const CATEGORY_BY_KIND: Partial<Record<Kind, Badge['category']>> = {
+const ALIASES: Record<string, string> = {
   weight: 'population',
   severity: 'stage',
   history: 'line',
@@ -58,9 +58,11 @@ export function listBadges(statement: Statement): Badge[] {
   });
   if (purpose && isShared) badges.push(createBadge('purpose', purpose, purpose.label));
   // After "adults and children", a weight may be the children's only.
-  const hasMinors = statement.qualifiers.some(({ label }) => /^Adults(?:,| and| or) /.test(label));
+  const hasMinors = statement.qualifiers.some(({ label }) =>
+    /^Adults(?:,| and| or) | (?:and|or) adults$/.test(label),
+  );
   for (const word of statement.qualifiers) {
-    const category = CATEGORY_BY_KIND[word.kind] ?? CATEGORIES.find((each) => each === word.kind);
+    const category = CATEGORIES.find((each) => each === (ALIASES[word.kind] ?? word.kind));
     const suffix = word.kind === 'weight' && hasMinors ? ' if under 18' : '';
     const label = word.kind === 'age' ? statement.age?.label : word.label + suffix;
     // Without its condition, a stage would read as that of a context.

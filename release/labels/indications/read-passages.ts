@@ -38,8 +38,6 @@ export interface PassageReading {
   /** Null when the passage states no use. */
   statement: Statement | null;
   isAccelerated: boolean;
-  /** Turns offsets of `statement` into offsets of the text. */
-  restoreSpan: <T extends Span>(span: T) => T;
 }
 
 // A footnote, or a sentence about only some of the patients, does not say which passage it means.
@@ -88,10 +86,7 @@ export function readStatements(source: string): PassageReading[] {
     // The evidence of a list stops at an exclusion between its members.
     for (const badge of badges)
       badge.end = selectSpansWithin(badge, ruledOut)[0]?.start ?? badge.end;
-    // Unread patients may be a second use, and the one that a note is about.
-    const unread = statement?.phrases.filter(({ role }) => role === 'unread');
-    const mayHideUse = unread?.some(({ head, next }) => head === 'person' && next?.condition);
-    const approval = !mayHideUse && group.map((each) => acceleratedUses.get(each)).find(Boolean);
+    const approval = group.map((each) => acceleratedUses.get(each)).find(Boolean);
     if (approval && badges.length > 0)
       badges.push(createBadge('approval', approval, 'Accelerated approval'));
     const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0 };
@@ -102,7 +97,7 @@ export function readStatements(source: string): PassageReading[] {
     });
     const leadIns = listLeadIns(group).map(restoreSpan);
     if (leadIns.length > 0) passage.leadIns = leadIns;
-    return { passage: restoreSpan(passage), statement, isAccelerated: !!approval, restoreSpan };
+    return { passage: restoreSpan(passage), statement, isAccelerated: !!approval };
   });
 }
 

@@ -1,3 +1,5 @@
+import sortedIndexBy from 'lodash/sortedIndexBy';
+
 import type { Span } from '@/models/label/passage';
 import { matchEvery } from './patterns';
 
@@ -29,13 +31,7 @@ export function mergeSpans(spans: Span[]): Span[] {
 
 /** The number of `sorted` spans that start before `offset`. */
 function countSpansBefore(offset: number, sorted: Span[]): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((sorted[middle]?.start ?? offset) < offset) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return sortedIndexBy(sorted, { start: offset, end: offset }, (span) => span.start);
 }
 
 /** The `sorted` spans must not overlap each other. */
@@ -50,27 +46,15 @@ export function selectSpansWithin<T extends Span>({ start, end }: Span, sorted: 
 }
 
 // Labels have unclosed brackets. The limit keeps one from pairing with a much later one.
-const MAX_BRACKET_LENGTH = 450;
-
-/** The outermost bracket pairs of `text`, brackets included. */
-export function findBrackets(text: string): Span[] {
-  if (!/[)\]]/.test(text)) return [];
-  const openIndexes: number[] = [];
-  const contents: Span[] = [];
-  for (const { 0: bracket, index } of matchEvery(/[()[\]]/g, text)) {
-    const start = '(['.includes(bracket) ? undefined : openIndexes.pop();
-    if ('(['.includes(bracket)) openIndexes.push(index);
-    if (start === undefined || index - start > MAX_BRACKET_LENGTH) continue;
-    const holdsStatement = /\n.* indicated for /.test(text.slice(start, index));
-    if (!holdsStatement) contents.push({ start: start + 1, end: index });
-  }
-  return mergeSpans(contents).map(({ start, end }) => ({ start: start - 1, end: end + 1 }));
-}
+const enclose = (content: string): string => `[([](?:[^()[\\]]|${content}){0,450}[)\\]]`;
+const HOLDS_STATEMENT = '[([][^)\\]]{0,450}\\n[^)\\]\\n]{0,450} indicated for ';
+/** The outermost of up to three levels of brackets. */
+export const BRACKETS_PATTERN = new RegExp(
+  `(?!${HOLDS_STATEMENT})${enclose(enclose(enclose('[]')))}`,
+  'g',
+);
 
 /** Replaces bracketed text with `(___)` of the same length, so that patterns see one clause level. */
-export function maskBrackets(text: string, brackets: Span[]): string {
-  let masked = '';
-  for (const { start, end } of brackets)
-    masked += `${text.slice(masked.length, start)}(${'_'.repeat(end - start - 2)})`;
-  return masked + text.slice(masked.length);
+export function maskBrackets(text: string): string {
+  return text.replace(BRACKETS_PATTERN, (brackets) => `(${'_'.repeat(brackets.length - 2)})`);
 }

@@ -7,10 +7,10 @@ import type { Span } from './spans';
 
 /** `key` is `word` folded in case, accents, number and spelling. A symbol is faster to look up. */
 export type Token = Span & { word: string; key: symbol };
-export type TermMatch<T extends Term> = Span & { term: T; isAbbreviation: boolean };
+export type TermMatch<T> = Span & { term: T; index: number; isAbbreviation: boolean };
 /** A term with a wording that ends at a node. An abbreviation must have its exact `firstWord`. */
-type Entry<T> = { term: T; firstWord?: string };
-type TrieNode<T> = { entries: Entry<T>[]; children: Map<symbol, TrieNode<T>> | null };
+type Entry<T> = { term: T; firstWord: string };
+type TrieNode<T> = { entries: Entry<T>[]; children: Map<symbol | undefined, TrieNode<T>> | null };
 
 // Punctuation is a token so that no phrase runs across it. Hyphens and slashes count as spaces.
 const TOKEN_PATTERN = /[A-Za-z0-9À-ÖØ-öø-ſΑ-ω]+(?:['’`´ ]s\b)?|[.,;:()[\]•+]/g;
@@ -47,7 +47,7 @@ function addChild<T>(node: TrieNode<T>, { key }: Token): TrieNode<T> {
 
 /** The index after `index`. A phrase may run over a short aside: "growth hormone (GH) deficiency". */
 function findNextIndex<T>({ children }: TrieNode<T>, tokens: Token[], index: number): number {
-  if (tokens.at(index + 1)?.word !== '(' || children?.has(Symbol.for('('))) return index + 1;
+  if (tokens[index + 1]?.word !== '(' || children?.has(Symbol.for('('))) return index + 1;
   const aside = tokens.slice(index + 1, index + 1 + MAX_ASIDE_TOKENS);
   return index + aside.findIndex(({ word }) => word === ')') + 2;
 }
@@ -57,12 +57,14 @@ export function createTermMatcher<T extends Term>(terms: T[]) {
   const root: TrieNode<T> = { entries: [], children: null };
   for (const term of terms) {
     const { label, synonyms = [], abbreviations = [] } = term;
-    for (const wording of [label].concat(synonyms, abbreviations)) {
+    for (const wording of [label, ...synonyms, ...abbreviations]) {
       const tokens = splitTokens(wording);
       // A label such as "MET" is an abbreviation too, and must not match "met".
       const isExact = abbreviations.includes(wording) || /^[A-Z]+$/.test(wording);
-      const firstWord = isExact ? tokens[0]?.word : undefined;
-      tokens.reduce(addChild<T>, root).entries.push({ term, firstWord });
+      const firstWord = (isExact && tokens[0]?.word) || '';
+      const { entries } = tokens.reduce(addChild<T>, root);
+      if (!entries.some((each) => each.term === term && firstWord.startsWith(each.firstWord)))
+        entries.push({ term, firstWord });
     }
   }
 
@@ -70,22 +72,18 @@ export function createTermMatcher<T extends Term>(terms: T[]) {
     const matches: TermMatch<T>[] = [];
     let end = 0;
     tokens.forEach(({ start, word, key }, index) => {
-      const earlierCount = matches.length;
       let node = start < end ? undefined : root.children?.get(key);
-      let token = tokens[index];
-      while (node && token) {
-        for (const { term, firstWord } of node.entries) {
-          if (firstWord && !word.startsWith(firstWord)) continue;
-          // A longer wording replaces the shorter ones, and no term is listed twice.
-          if (token.end === end && matches.at(-1)?.term === term) continue;
-          while (token.end > end && matches.length > earlierCount) matches.pop();
-          end = token.end;
-          matches.push({ term, start, end, isAbbreviation: !!firstWord });
+      let longest: Entry<T>[] | undefined;
+      for (let last = index; node; node = node.children?.get(tokens[last]?.key)) {
+        if (node.entries.some(({ firstWord }) => word.startsWith(firstWord))) {
+          longest = node.entries;
+          end = tokens[last]?.end ?? end;
         }
-        index = findNextIndex(node, tokens, index);
-        token = tokens.at(index);
-        node = token && node.children?.get(token.key);
+        last = findNextIndex(node, tokens, last);
       }
+      for (const { term, firstWord } of longest ?? [])
+        if (word.startsWith(firstWord))
+          matches.push({ term, start, end, index, isAbbreviation: !!firstWord });
     });
     return matches;
   };

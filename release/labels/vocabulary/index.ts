@@ -1,3 +1,4 @@
+import { compilePattern } from '../text/patterns';
 import { AGE_GROUP_TERMS } from './age-groups';
 import { CONDITION_TERMS } from './conditions';
 import { NON_CONDITION_TERMS } from './conditions/non-conditions';
@@ -61,6 +62,7 @@ export type TermKind = keyof typeof TERMS_BY_KIND;
 export interface VocabularyTerm extends Term {
   kind: TermKind;
   isMedical: boolean;
+  contextPattern: RegExp | null;
 }
 
 /** Every term but the biomarkers, whose wordings have a grammar of their own. */
@@ -71,7 +73,7 @@ export const VOCABULARY: VocabularyTerm[] = Object.entries(TERMS_BY_KIND).flatMa
     synonyms,
     abbreviations,
     meaning,
-    requiredContext,
+    contextPattern: requiredContext ? compilePattern(requiredContext, 'iy') : null,
     kind: kind as TermKind,
     isMedical: kind in MEDICAL_TERMS,
   })),

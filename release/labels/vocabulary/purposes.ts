@@ -32,10 +32,6 @@ export const PURPOSE_BY_NAME: Partial<Record<string, string>> = {
   'Post-exposure inhalational anthrax': 'Prevention',
 };
 
-/** A medicine of these classes does not treat the disease of its patients. */
-export const NON_TREATING_CLASS_PATTERN =
-  /\b(?:diagnostic|contrast|imaging)\s(?:agent|drug|medium|radiopharm)|\ba vaccine/;
-
 export function isNamedEffect(purpose?: { label: string }): boolean {
   return !!purpose && purpose.label in NAMED_EFFECTS;
 }
@@ -117,6 +113,8 @@ export const PURPOSE_TERMS: Term[] = [
   // These presuppose the diagnosis.
   defineTerm('Localisation', 'localise, localising'),
   { label: 'Staging' },
+  // Such a medicine does not treat the disease of its patients.
+  { label: 'contrast agent', synonyms: ['contrast medium'], meaning: 'Diagnosis' },
   defineTerm('Immunisation', 'vaccination, revaccination'),
   // "A confirmed diagnosis of X" is what the patients have.
   {

@@ -114,5 +114,5 @@ test('a context without a badge keeps its row', () => {
   const [reading] = readStatements(text);
 
   expect(reading.passage.badges).toEqual([]);
-  expect(describeIndication(text, reading).contexts).toEqual(['Cirrhosis']);
+  expect(describeIndication(reading).contexts).toEqual(['Cirrhosis']);
 });

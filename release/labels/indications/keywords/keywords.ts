@@ -1,5 +1,3 @@
-import memoize from 'lodash/memoize';
-
 import { collapseWhitespace } from '@/models/text-folding';
 
 import { findAgeLimits } from '../../ages/age-limits';
@@ -7,7 +5,7 @@ import type { AgeRange } from '../../ages/age-range';
 import { findWeightMentions } from '../../ages/weight-mentions';
 import { NON_PREFIX } from '../../text/grammar';
 import { compilePattern, HYPHEN, matchBefore, matchEvery, matchFrom } from '../../text/patterns';
-import { findOverlap, getMatchSpan, mergeSpans, type Span } from '../../text/spans';
+import { getMatchSpan, type Span } from '../../text/spans';
 import { createTermMatcher, splitTokens, type Token } from '../../text/term-matcher';
 import { VOCABULARY, type TermKind, type VocabularyTerm } from '../../vocabulary';
 import { joinLabels } from '../../vocabulary/running-text';
@@ -15,10 +13,6 @@ import { findBiomarkerMentions, type BiomarkerMention } from './biomarker-mentio
 
 const matchVocabulary = createTermMatcher(VOCABULARY);
 type Match = ReturnType<typeof matchVocabulary>[number];
-const matchWording = memoize((wording: string) =>
-  matchVocabulary(wording).find(({ start, end }) => end - start === wording.length),
-);
-const compileContext = memoize((source: string) => compilePattern(source, 'iy'));
 
 // "Non-metastatic", "HIV-negative" and "influenza-like" do not mean the term inside them.
 const PREFIX = `${NON_PREFIX}|(?:anti|pre|post|re)${HYPHEN}\\n?`;
@@ -31,35 +25,29 @@ const SUFFIX_PATTERN = compilePattern(`(?:(?: ?\\(\\w{1,9})?\\))?(?:${SUFFIX})(?
 // "WHO" is not "who", and the "of" in "end-of-dose" opens no phrase.
 const NON_CONNECTIVE_PATTERN = /WHO|W?AS|(?<=\w\s)A\b|(?<=\w-)(?:of|to|on|in|and)|(?:on|in|at)-/y;
 const DEFINITION_PATTERN = /\s{0,3}\(\s?(?:\w{2,5}\+\s)?([a-z]{0,2}[A-Z][a-z]?[A-Z]\w{0,5})\s?\)/y;
-const LAST_SEPARATOR_PATTERN = compilePattern(`(?<=(${HYPHEN}?,? (?:and/or|and|or) ))`, 'y');
-const COMMA_PATTERN = compilePattern(`(?<=(${HYPHEN}?, ))`, 'y');
-const MEMBER_PATTERN = compilePattern('(?<![\\w-])(?:[\\w-]+ ){0,2}[\\w-]+$');
+const SEPARATORS = [',', 'and', 'or'];
+const [MAX_MEMBER_TOKENS, MAX_TOKENS] = [3, 12];
 
 function isMeant(text: string, { term, start, end }: Match): boolean {
-  const { requiredContext, isMedical } = term;
-  if (requiredContext && !matchFrom(compileContext(requiredContext), text, end)) return false;
-  if (!isMedical) return end - start > 3 || !matchFrom(NON_CONNECTIVE_PATTERN, text, start);
+  if (term.contextPattern && !matchFrom(term.contextPattern, text, end)) return false;
+  if (!term.isMedical) return end - start > 3 || !matchFrom(NON_CONNECTIVE_PATTERN, text, start);
   return !matchFrom(PREFIX_PATTERN, text, start) && !matchFrom(SUFFIX_PATTERN, text, end);
 }
 
-/** "Small intestine cancer" gives itself, "intestine cancer" and "cancer". */
-function listEndings(wording = ''): string[] {
-  return matchEvery(/\S+/g, wording).map(({ index }) => wording.slice(index));
-}
-
-/** The members before `start` that share the last words of `last`: "breast, lung or ovarian cancer". */
-function findListedTerms(text: string, last: Match, start: number, minimumStart: number): Match[] {
-  const pattern = start === last.start ? LAST_SEPARATOR_PATTERN : COMMA_PATTERN;
-  const end = start - (matchFrom(pattern, text, start)?.[1]?.length ?? start);
-  if (end <= minimumStart) return [];
-  for (const member of listEndings(matchBefore(MEMBER_PATTERN, text, end)?.[0])) {
-    for (const sharedEnding of listEndings(text.slice(last.start, last.end)).slice(1)) {
-      const match = matchWording(`${member} ${sharedEnding}`);
-      if (match?.term.kind !== last.term.kind || end - member.length < minimumStart) continue;
-      const listed = { term: match.term, start: end - member.length, end, isAbbreviation: false };
-      return [...findListedTerms(text, last, listed.start, minimumStart), listed];
+/** The members before token `index` that share an ending of `last`: "breast, lung or ovarian cancer". */
+function findListedTerms(tokens: Token[], last: Match, index: number, minimum: number): Match[] {
+  let end = index;
+  while (end > 0 && SEPARATORS.includes(tokens[end - 1]?.word ?? '')) end -= 1;
+  if (end === index || (index === last.index && tokens[index - 1]?.word === ',')) return [];
+  const name = tokens.slice(last.index, last.index + MAX_TOKENS).filter((t) => t.end <= last.end);
+  for (let start = Math.max(0, end - MAX_MEMBER_TOKENS); start < end; start += 1)
+    for (let shared = 1; shared < name.length; shared += 1) {
+      const [match] = matchVocabulary('', tokens.slice(start, end).concat(name.slice(shared)));
+      const isWhole = match?.index === 0 && match.end === last.end && match.start >= minimum;
+      if (!isWhole || match.term.kind !== last.term.kind) continue;
+      match.end = tokens[end - 1]?.end ?? 0;
+      return [...findListedTerms(tokens, last, start, minimum), match];
     }
-  }
   return [];
 }
 
@@ -77,7 +65,7 @@ function findTerms(text: string, tokens: Token[]): Match[] {
     if ((word && definitions.has(word)) || !isMeant(text, match)) continue;
     matches.push(match);
     if (!term.isMedical) continue;
-    derived.push(...findListedTerms(text, match, start, medicalEnd));
+    derived.push(...findListedTerms(tokens, match, match.index, medicalEnd));
     medicalEnd = end;
     const short = term.kind === 'condition' && matchFrom(DEFINITION_PATTERN, text, end)?.[1];
     const hasInitial = short && short.toLowerCase().includes(text.charAt(start).toLowerCase());
@@ -85,7 +73,7 @@ function findTerms(text: string, tokens: Token[]): Match[] {
   }
   for (const { start, end, word } of definitions.size > 0 ? tokens : []) {
     const term = definitions.get(word);
-    if (term) derived.push({ term, start, end, isAbbreviation: true });
+    if (term) derived.push({ term, start, end, index: 0, isAbbreviation: true });
   }
   return derived.filter((match) => isMeant(text, match)).concat(matches);
 }
@@ -129,6 +117,11 @@ export function listMembers(keyword: Keyword): Keyword[] {
   return keyword.members ?? [keyword];
 }
 
+/** True when `word` is one of `keywords`, or a member of one. */
+export function isAmong({ label }: Keyword, keywords: Keyword[]): boolean {
+  return keywords.some((each) => listMembers(each).some((member) => member.label === label));
+}
+
 export function joinKeywords(first: Keyword, separator: string, second: Keyword): Keyword {
   const end = second.end - first.start <= MAX_EVIDENCE_LENGTH ? second.end : first.end;
   const label = joinLabels(first.label, separator, second.label);
@@ -147,13 +140,8 @@ function findKeywords(text: string, tokens: Token[]): Keyword[] {
     keywords.push(Object.assign(createKeyword('age', age, age.label), { ageLimit: age }));
   for (const weight of findWeightMentions(text))
     keywords.push(createKeyword('weight', weight, weight.label));
-  // "From birth to 5 years" and "HIV-negative" hide the terms inside them.
-  const claimedSpans = mergeSpans(keywords);
-  for (const match of findTerms(text, tokens)) {
-    const { kind, label, meaning = label } = match.term;
-    const isClaimed = claimedSpans.length > 0 && findOverlap(match, claimedSpans);
-    if (!isClaimed) keywords.push(createKeyword(kind, match, meaning));
-  }
+  for (const match of findTerms(text, tokens))
+    keywords.push(createKeyword(match.term.kind, match, match.term.meaning ?? match.term.label));
   for (const match of matchEvery(NUMBERING_PATTERN, text)) {
     const kind = /^stage/i.test(match[0]) ? 'stage' : 'filler';
     const numbers = collapseWhitespace(match[0]).replace(/ \(.*?\)|stages? /gi, '');
@@ -173,7 +161,8 @@ export function splitKeywords(text: string): Keyword[] {
     if (token.start < end) continue;
     while ((known[index]?.start ?? end) < end) index += 1;
     const next = known[index];
-    const keyword = next && next.start < token.end ? next : createKeyword('unknown', token);
+    const keyword =
+      next && next.start < token.end ? next : createKeyword('unknown', token, token.word);
     if (COMPOUND_KINDS.includes(keyword.kind) && matchFrom(COMPOUND_PATTERN, text, keyword.end))
       keyword.kind = 'restrictor';
     if (keyword.kind !== 'filler') keywords.push(keyword);

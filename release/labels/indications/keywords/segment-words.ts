@@ -8,37 +8,35 @@ import { createKeyword, isKind, splitKeywords, type Keyword, type Kind } from '.
 // "HR-positive/HER2-negative" requires both results.
 const SLASH_PATTERN = /(?<=(?<!positive|negative|\+)\s?\/\s?)/y;
 const LAST_KINDS: Kind[] = ['person', 'disease', 'instance'];
-const FRONTED_END_KINDS: Kind[] = ['exclusion', 'age'];
+const FRONTED_ENDS: Kind[] = ['exclusion', 'age'];
 const CAPITALISED_PATTERN = /[A-Z](?<=[a-z)\]*]\s{1,9}.)[a-z]+\b(?!['’]|\s[A-Z\d]+\b)/y;
 
 /** Brackets count only where they restate their phrase: as an age, a result or a list of names. */
-function addBracket(words: Keyword[], content: Keyword[]): void {
+function addBracket({ words, otherWords }: Segment, content: Keyword[]): void {
   const previous = words.at(-1);
   const kinds = content.map(({ kind }) => kind);
   const isPlain = kinds.every((kind) => !CONNECTIVE_KINDS.includes(kind) || kind === 'example');
   if (isPlain && previous && isKind(previous, [...NOUN, 'restrictor', 'measure']))
     previous.members = content.filter(({ kind }) => kind === 'condition');
-  if (content[0]?.label === 'or' && previous?.ageLimit) words.pop();
-  if (kinds.includes('example') || content.some(({ label }) => /^(?:, )?or$/.test(label))) return;
-  const qualifiers = content.filter((word) => isKind(word, ['age', 'weight', 'biomarker']));
+  const isChoice = kinds.includes('example') || content.some(({ label }) => /\bor$/.test(label));
   const isKnown = isPlain && !kinds.includes('unknown') && !kinds.includes('exclusion');
-  if (isKnown || content.findLastIndex(({ ageLimit }) => ageLimit) === 0) words.push(...qualifiers);
+  if (!isChoice && (isKnown || content.findLastIndex(({ ageLimit }) => ageLimit) === 0))
+    words.push(...content.filter((word) => isKind(word, ['age', 'weight', 'biomarker'])));
+  else if (content[0]?.label === 'or' && previous?.ageLimit) words.pop();
+  else otherWords.push(...content.filter(({ kind, ageLimit }) => ageLimit || kind === 'weight'));
 }
 
 /** The subject names the product and its class. Only a regimen or a fronted phrase there counts. */
-function splitSubject(words: Keyword[], verb: Span): Pick<Segment, 'subject' | 'words'> {
-  const subject = words.filter(({ end }) => end <= verb.start);
-  const end = subject.findLastIndex(
-    (word) => word.label === ',' || isKind(word, FRONTED_END_KINDS),
-  );
+function removeSubject({ words, otherWords }: Segment, verb: Span): void {
+  const subject = words
+    .splice(0, words.findLastIndex(({ start }) => start < verb.end) + 1)
+    .filter(({ end }) => end <= verb.start);
+  const end = subject.findLastIndex((word) => word.label === ',' || isKind(word, FRONTED_ENDS));
   const start = subject.findIndex(({ kind }) => kind === 'regimen');
-  const regimen = start === -1 ? [] : subject.slice(start);
-  const fronted = /^(?:in|for|as)$/.test(subject[0]?.label ?? '')
-    ? subject.slice(0, end + 1)
-    : regimen;
-  const predicate = words.filter(({ start }) => start >= verb.end);
-  const rest = subject.filter((word) => !fronted.includes(word));
-  return { subject: rest, words: [...fronted, createKeyword('item', verb), ...predicate] };
+  words.unshift(createKeyword('item', verb));
+  if (/^(?:in|for|as)$/.test(subject[0]?.label ?? '')) words.unshift(...subject.splice(0, end + 1));
+  else if (start !== -1) words.unshift(...subject.splice(start));
+  otherWords.push(...subject);
 }
 
 /** The conjunction that a slash stands for, or a capital which is all that remains of a bullet. */
@@ -53,7 +51,7 @@ function inferConjunction(text: string, { kind, start }: Keyword, lastKind: Kind
 
 /** Each exclusion becomes one word, so that no later step can take a term from it. */
 function setSegmentWords(text: string, segment: Segment, keywords: Keyword[]): void {
-  const words: Keyword[] = [];
+  const { words } = segment;
   const bracketed: Keyword[] = [];
   const clauseStart = segment.end - segment.clause.length;
   let readEnd = clauseStart;
@@ -63,14 +61,14 @@ function setSegmentWords(text: string, segment: Segment, keywords: Keyword[]): v
     const wording = exclusion && text.slice(exclusion.start, exclusion.end);
     const word = exclusion ? createKeyword('exclusion', exclusion, wording) : keyword;
     const isBracketed = segment.clause[word.start - clauseStart] === '_';
-    if (!isBracketed && bracketed.length > 0) addBracket(words, bracketed.splice(0));
+    if (!isBracketed && bracketed.length > 0) addBracket(segment, bracketed.splice(0));
     const conjunction = !isBracketed && inferConjunction(text, word, words.at(-1)?.kind ?? 'item');
     if (conjunction) words.push(createKeyword('conjunction', word, conjunction));
     (isBracketed ? bracketed : words).push(word);
     readEnd = word.end;
   }
-  if (bracketed.length > 0) addBracket(words, bracketed);
-  Object.assign(segment, segment.verb ? splitSubject(words, segment.verb) : { words });
+  if (bracketed.length > 0) addBracket(segment, bracketed);
+  if (segment.verb) removeSubject(segment, segment.verb);
 }
 
 /** Sets `words` of the uses and headings. Other segments are blanked, so no badge can come from them. */

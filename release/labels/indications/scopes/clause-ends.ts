@@ -30,7 +30,7 @@ const PARENTHESIS_END_PATTERN = compilePattern(`${SENTENCE_PART_END}|${RESUMPTIO
 const ATTRIBUTE_END = buildAlternation(
   SENTENCE_PART_END,
   `\\b(?:and|or|but) ${buildAlternation(NEW_CLAUSE, AUXILIARY, REGIMEN)}\\b`,
-  ', (?:is|are|has|have)\\b',
+  ', (?:is|are|has|have|aged)\\b',
   '(?<=\\b(?:is|are) (?:available|indicated))\\b',
   // "That" and "which" are left out: they usually describe the thing denied.
   '\\b(?<relative>who|whose|when|where|(?:for|in) (?:whom|which))\\b',

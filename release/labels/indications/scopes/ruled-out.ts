@@ -31,7 +31,7 @@ function excludesItems({ start, end, clause, ruledOut }: Segment): boolean {
 }
 
 /** "Children: not recommended", "EGFR mutation: none". */
-function isDenied({ isStem, role }: Segment, next?: Segment): boolean {
+function isDenied({ isStem, role, next }: Segment): boolean {
   const pattern = next?.role === 'remark' ? DENIAL_OPENING_PATTERN : NEGATIVE_ANSWER_PATTERN;
   return isStem && role === 'fragment' && pattern.test(next?.clause ?? '');
 }
@@ -42,14 +42,15 @@ function getReferencedSubsection(segment: Segment | undefined): number {
 }
 
 /** "Limitations of Use" has no end mark. It ends where the text clearly returns to indications. */
-function endsLimitations(segment: Segment, subsection: number, next?: Segment): boolean {
-  if (segment.role === 'heading') return /^\d/.test(segment.text) || next?.role === 'statement';
+function endsLimitations(segment: Segment, subsection: number): boolean {
+  const { role, text, isStem, next } = segment;
+  if (role === 'heading') return /^\d/.test(text) || next?.role === 'statement';
   // A label such as "Asthma:" belongs to what follows it.
-  const item = segment.role === 'fragment' && segment.isStem ? next : segment;
+  const item = role === 'fragment' && isStem ? next : segment;
   if (item?.role === 'statement')
     return item.clause.includes('indicated') && !/\b(?:only|solely)\b/i.test(item.clause);
   // Highlights put a limitation between two items, and the second points to a later subsection.
-  return segment.role === 'fragment' && !!subsection && getReferencedSubsection(item) > subsection;
+  return role === 'fragment' && !!subsection && getReferencedSubsection(item) > subsection;
 }
 
 /** Drops the bullet, closing punctuation and cross-references, which should not be underlined. */
@@ -64,18 +65,17 @@ function trimSpan(text: string, { start, end }: Span): Span {
 export function markRuledOut(text: string, segments: Segment[]): Span[] {
   let isLimitation = false;
   let subsection = 0;
-  segments.forEach((segment, index) => {
-    const { role, stems, headings, start } = segment;
-    const next = segments[index + 1];
-    isLimitation &&= !endsLimitations(segment, subsection, next);
-    isLimitation ||= [role, segments[index - 1]?.role].includes('limitationsHeading');
+  for (const segment of segments) {
+    const { role, stems, headings, start, previous } = segment;
+    isLimitation &&= !endsLimitations(segment, subsection);
+    isLimitation ||= [role, previous?.role].includes('limitationsHeading');
     if (!isLimitation) subsection = getReferencedSubsection(segment) || subsection;
     const parents = role === 'fragment' && stems.length === 0 ? headings : stems;
-    segment.isExcluded = isLimitation || parents.some(excludesItems) || isDenied(segment, next);
-    if (segment.isExcluded && !segment.isStem && role !== 'heading') return;
+    segment.isExcluded = isLimitation || parents.some(excludesItems) || isDenied(segment);
+    if (segment.isExcluded && !segment.isStem && role !== 'heading') continue;
     const exclusions = findExclusions(segment.text, role === 'remark');
     segment.ruledOut = exclusions.map((span) => shiftSpan(span, start));
-  });
+  }
   for (const segment of segments.filter((each) => each.isExcluded || each.ruledOut.length > 0)) {
     const spans = segment.isExcluded ? [segment] : mergeSpans(segment.ruledOut);
     const trimmed = spans.map((span) => trimSpan(text, span));

@@ -1,5 +1,5 @@
 import { isSymptom } from '../../vocabulary/conditions/broad-names';
-import { areAlike, isGeneral, isSettingOnly } from '../../vocabulary/conditions/hierarchy';
+import { areAlike, isGeneral } from '../../vocabulary/conditions/hierarchy';
 import { createKeyword, joinKeywords, type Keyword } from '../keywords/keywords';
 import { quoteName } from './conditions';
 import type { Phrase } from './phrases';
@@ -46,17 +46,8 @@ function findOpening(first: Phrase, next?: Phrase): string | false {
   if (/;|or/.test(conjunction) || governor.head === 'modifier') return false;
   if (isShared(first)) return findPrefix(first);
   const isCause = governor.isTreated && first.hasLink('cause', 'association', 'of');
-  const mayBeCause = !next?.condition || isSettingOnly(next.condition.label);
-  const mayContinue = next?.role === 'unread' && next.conjunction[0] === ',' && mayBeCause;
+  const mayContinue = next?.role === 'unread' && next.conjunction[0] === ',';
   return isCause && !mayContinue && `${governor.condition?.label} in`;
-}
-
-/** True when `phrases` name the condition of `object` again, and not just before it as a synonym. */
-function isRepeated(text: string, object: Phrase, phrases: Phrase[]): boolean {
-  const names = phrases.filter(({ condition }) => condition?.label === object.condition?.label);
-  const wordings = names.map(({ condition }) => text.slice(condition?.start, condition?.end));
-  const synonym = new Set(wordings).size > 1 ? object.parallel : undefined;
-  return names.some((each) => each !== object && each !== synonym && each.link !== 'example');
 }
 
 /** One badge for a `list` of contexts, or none if it cannot name every member. */
@@ -76,8 +67,6 @@ export function readContexts(text: string, list: Phrase[], phrases: Phrase[]): K
   const names = members
     .map((each) => quoteName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
     .reduce((left, right, index) => joinKeywords(left, getSeparator(list[index] ?? first), right));
-  const hasOtherCases = !isShared(first) && isRepeated(text, first.governor, phrases);
-  const otherCases = hasOtherCases ? ' or other listed cases' : '';
-  const ending = endsOpen ? ' or other conditions' : otherCases;
+  const ending = endsOpen ? ' or other conditions' : '';
   return [createKeyword('context', names, `${opening} ${names.label}${ending}`)];
 }

@@ -13,7 +13,8 @@ export type Role =
   | 'digression' // Risks, outcomes and options, with all that follows them.
   | 'unread';
 
-export const PERSON: Kind[] = ['person', 'age', 'population', 'weight'];
+export const SIZE: Kind[] = ['age', 'weight'];
+export const PERSON: Kind[] = ['person', 'population', ...SIZE];
 export const ASPECT: Kind[] = ['instance', 'symptom'];
 export const NOUN: Kind[] = ['condition', 'disease', 'therapy', 'purpose', ...ASPECT];
 export const QUALIFIER: Kind[] = ['biomarker', 'stage', 'severity', 'line'];

@@ -35,6 +35,8 @@ export class Phrase {
   /** True when the phrase describes every patient, however the conjunctions are read. */
   isSure = false;
 
+  constructor(readonly previous?: Phrase) {}
+
   /** True for a member of a list that no "and" or "or" closes, and which may be a use of its own. */
   isUnclosed(): boolean {
     if (this.conjunction !== ',') return this.conjunction === ';';
@@ -55,6 +57,7 @@ export class Phrase {
 }
 
 const CONNECTIVES = new Set(CONNECTIVE_KINDS);
+const ADJECTIVE_PATTERN = /^[A-Z]?[a-z]{3,14}(?:al|ar|ary|ed|ic|ive|oid|ory|ous)$/;
 const NARROWING_LINKS = ['of', 'on', 'with', 'clause', 'aside', 'example', 'digression'];
 
 function continuesGroup(last: Keyword | undefined, word: Keyword, next?: Keyword): boolean {
@@ -73,7 +76,11 @@ function continuesGroup(last: Keyword | undefined, word: Keyword, next?: Keyword
 /** The condition that a group names. Of two in a row, one must restate the other: "HIV infection". */
 function findCondition(phrase: Phrase): Keyword | undefined {
   const [first, second] = phrase.words.filter(({ kind }) => kind === 'condition');
-  if (!first || phrase.holds('unknown')) return undefined;
+  if (!first) return undefined;
+  // An unknown adjective restricts the name, so that the badge quotes it.
+  for (const word of phrase.words.slice(0, phrase.words.indexOf(first)))
+    if (word.kind === 'unknown' && ADJECTIVE_PATTERN.test(word.label)) word.kind = 'restrictor';
+  if (phrase.holds('unknown')) return undefined;
   if (!second || isNarrower(second.label, first.label)) return second ?? first;
   return areRelated(first.label, second.label) ? first : undefined;
 }
@@ -124,7 +131,7 @@ export function splitPhrases(words: Keyword[]): Phrase[] {
   words.forEach((word, index) => {
     const isContinued = continuesGroup(phrase.words.at(-1), word, words[index + 1]);
     if (!isContinued && (phrase.connective || phrase.words[0])) {
-      phrase = phrase.next = new Phrase();
+      phrase = phrase.next = new Phrase(phrase);
       phrases.push(phrase);
     }
     if (word.kind === 'item') {

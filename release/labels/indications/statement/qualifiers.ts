@@ -1,8 +1,8 @@
 // A badge reads as a requirement, so one side of a choice is never shown alone.
 import { isTreatment } from '../../vocabulary/purposes';
-import { isKind, joinKeywords, listMembers, type Keyword, type Kind } from '../keywords/keywords';
+import { isAmong, isKind, joinKeywords, type Keyword, type Kind } from '../keywords/keywords';
 import { readContexts } from './contexts';
-import { PERSON, QUALIFIERS_BY_ROLE } from './grammar';
+import { PERSON, QUALIFIERS_BY_ROLE, SIZE } from './grammar';
 import type { Phrase } from './phrases';
 
 const COURSE: Kind[] = ['stage', 'severity', 'line'];
@@ -33,8 +33,8 @@ function joinAlternatives(words: Keyword[]): Keyword[] {
 
 /** "Who have A and B" requires both, but "for A and B" and "in men and boys" offer a choice. */
 function isChoice(phrase: Phrase): boolean {
-  const { conjunction, parallel, role, link, head, isBare } = phrase;
-  if (role === 'partner' || (link === 'example' && role === 'unread')) return false;
+  const { conjunction, parallel, role, head, isBare } = phrase;
+  if (role === 'partner') return false;
   if (conjunction.endsWith('or') || (conjunction === ';' && head !== 'exclusion')) return true;
   const isJoined = parallel ? !parallel.hasRole('unread', 'digression') : /and/.test(conjunction);
   if (head === 'exclusion' || !isJoined) return false;
@@ -59,9 +59,8 @@ function mayOpenUse(phrase: Phrase, isRunOn: boolean): boolean {
 
 /** The index from which the choice at `phrase` leaves it unsure whom the qualifiers describe. */
 function findUnsureIndex(phrase: Phrase, itemIndex: number): number {
-  const { parallel, index, role, link, head, isBare, condition, conjunction, governor } = phrase;
-  if (conjunction === ';' && role !== 'object' && itemIndex > 0 && head !== 'unknown')
-    return itemIndex;
+  const { parallel, index, role, link, isBare, condition, conjunction, governor } = phrase;
+  if (conjunction === ';' && role !== 'object' && itemIndex > 0) return itemIndex;
   if (!parallel) return condition && link === 'none' ? governor.index : itemIndex;
   const isDistant = parallel.index < index - 1 || (!isBare && parallel.role !== role);
   if (isDistant) return (parallel.parallel ?? parallel).index;
@@ -90,22 +89,21 @@ function countSurePhrases(phrases: Phrase[], isRunOn: boolean): number {
 
 /** Two different values of one of these kinds belong to two uses. */
 const SINGLE_KINDS: Kind[] = ['weight', 'severity', 'regimen'];
-const USE_KINDS: Kind[] = ['line', 'history', 'regimen'];
+const LINE_KINDS: Kind[] = ['line', 'history'];
 const DISEASE_KINDS: Kind[] = ['biomarker', 'stage', 'severity'];
 
 function listOwnQualifiers(phrase: Phrase): Keyword[] {
   const { words, role, link, head, connective, governor, purpose, next } = phrase;
-  if (role === 'digression' || link === 'example') return [];
   // Nothing has treated a disease that is yet to be prevented, and its stage is not the patients'.
   const isOfDisease = link === 'history' || (role === 'object' && phrase.holds('stage'));
   if (isOfDisease && !isTreatment(purpose)) return [];
   if (connective && link === 'history' && governor.link !== 'example') return [connective];
   // What follows a context, or the last of several conditions, may fit that one only.
-  const isLocal = governor.parallel?.isTreated || (head === 'stage' && governor.role === 'context');
-  // The exclusion in "stage III where surgery is not possible, or metastatic" hides an alternative.
-  const isCase = head === 'stage' && next?.connective?.label === 'when';
+  const isLocal =
+    governor.parallel?.isTreated ||
+    (head === 'stage' && (governor.role === 'context' || next?.connective?.label === 'when'));
   const kinds = QUALIFIERS_BY_ROLE[role];
-  if (!kinds || head === 'unknown' || (role === 'criterion' && isLocal) || isCase) return [];
+  if (!kinds || head === 'unknown' || (role === 'criterion' && isLocal)) return [];
   const qualifiers = joinAlternatives(words).filter((word) => isKind(word, kinds));
   // "Children aged 2 years and older" is one age.
   const ages = qualifiers.filter(({ kind }) => kind === 'age');
@@ -120,31 +118,27 @@ function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
   const right = listOwnQualifiers(phrase);
   const isPair = condition?.label === parallel?.condition?.label && !left[1] && !right[1];
   // A weight after the last age group counts, unless an earlier one has a limit of its own.
-  const hasLimit = left.flatMap(listMembers).some(({ ageLimit }) => ageLimit);
+  const hasLimit = left.some(({ kind, label }) => kind === 'age' && /\d/.test(label));
   const shared = right.filter(({ kind }) => kind === 'weight' && phrase.holds('age') && !hasLimit);
   for (const first of left) {
     const key = isPair || isKind(first, ['age', 'population']) ? 'kind' : 'label';
     const second = right.find((word) => word[key] === first[key]);
     if (second) shared.push(joinKeywords(first, conjunction, second));
-    else if (first.kind === 'weight' && right[0]?.label === 'Adults' && !right[1])
-      shared.push(joinKeywords(first, '', { ...first, label: 'if under 18' }));
+    else if (first.kind === 'weight' && right.at(-1)?.label === 'Adults') shared.push(first);
   }
   return shared;
 }
 
 /** True when `phrase` holds a word of `kind` that has no badge and may be an alternative: "or alone". */
-function holdsAlternative(phrase: Phrase, kind: Kind, shownLabels: string[]): boolean {
-  const { role, conjunction, connective } = phrase;
+function holdsAlternative(phrase: Phrase, kind: Kind, shown: Keyword[]): boolean {
+  const { role, conjunction, connective, words } = phrase;
   // A risk factor or a subgroup is no alternative, nor is the stage of an earlier treatment.
-  if (role === 'digression' && !USE_KINDS.includes(kind)) return false;
-  if (role === 'criterion' && kind === 'age') return false;
+  if (role === 'digression' && kind !== 'regimen' && !LINE_KINDS.includes(kind)) return false;
   if (DISEASE_KINDS.includes(kind) && !conjunction && !phrase.holds('condition')) return false;
   if (role === 'unread' && PERSON.includes(kind)) return phrase.holds(kind);
-  const kinds: Kind[] = kind === 'line' || kind === 'history' ? ['line', 'history'] : [kind];
-  const isEarlier = phrase.hasLink('history', 'aside') || connective?.label === 'After';
-  const words = isEarlier && role === 'unread' && !conjunction ? [] : phrase.words;
+  const kinds = [LINE_KINDS, SIZE].find((pair) => pair.includes(kind)) ?? [kind];
   const candidates = connective?.kind === 'history' ? [connective, ...words] : words;
-  return candidates.some((word) => kinds.includes(word.kind) && !shownLabels.includes(word.label));
+  return candidates.some((word) => isKind(word, kinds) && !isAmong(word, shown));
 }
 
 /** The contexts and qualifiers that hold for every patient. */
@@ -162,10 +156,9 @@ export function listQualifiers(text: string, phrases: Phrase[], isRunOn: boolean
     if (first.condition) qualifiers.push(...readContexts(text, list, phrases));
     if (first.isSure) qualifiers.push(...rest.reduce(addMember, listOwnQualifiers(first)));
   }
-  const shownLabels = qualifiers.flatMap(listMembers).map(({ label }) => label);
   return qualifiers.filter(({ kind, label }) => {
     const hasRival = qualifiers.some((other) => other.kind === kind && other.label !== label);
     if (hasRival && SINGLE_KINDS.includes(kind)) return false;
-    return !phrases.some((phrase) => holdsAlternative(phrase, kind, shownLabels));
+    return !phrases.some((phrase) => holdsAlternative(phrase, kind, qualifiers));
   });
 }

@@ -1,6 +1,6 @@
 import { AUXILIARY, FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
 import { buildAlternation, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
-import { findBrackets, findOverlap, findSpans, mergeSpans, type Span } from '../../text/spans';
+import { BRACKETS_PATTERN, findOverlap, findSpans, type Span } from '../../text/spans';
 import { ANSWER_CUE } from '../scopes/exclusion-cues';
 import { findExclusions } from '../scopes/exclusions';
 
@@ -26,20 +26,11 @@ const NUMBERED_ITEM_PATTERN = compilePattern(`${LIST_NUMBER} \\S|${SUBSECTION_NU
 const LINE_START_PATTERN = /[A-Z]|as (?:\S+ ){0,2}(?:mono)?therapy[^\n]{0,40}\n\s{0,40}[^\w\s] /y;
 const UNFINISHED_LINE_PATTERN = compilePattern(`(?:\\b${FUNCTION_WORD}|[-,/])$`, '');
 const VERB_PATTERN = compilePattern(`\\b(?:${AUXILIARY}|indicated)\\b`, '');
-const SHORT_FIRST_LINE_PATTERN = /(?:^|[.:\n]\s{0,9}\n)[^\n]{1,80}$/;
+const TITLE_PATTERN = /(?:^|[.:\n]\s{0,9}\n)[^\n]{1,80}$/;
 // A full printed line, after which the sentence goes on.
 const LINE_WRAP_PATTERN = /^.{60,130}\w\n[a-z]{2}/m;
 const OPEN_LIST_PATTERN = /(?:\b(?:and|or|an?|the|Limitations?\s+of)|[-,/])$/;
-const CAPITALISED_WORD_PATTERN = /^[A-Z][a-z]+\b(?!['’])/;
-
-/** A wrong cut could part a term from its cue, so a break beside an exclusion needs a statement after it. */
-function endsUnwrappedLine(lastLine: string, nextSentence: string): boolean {
-  if (nextSentence.includes(' is indicated')) return true;
-  const isCapitalised = CAPITALISED_WORD_PATTERN.test(nextSentence);
-  if (!isCapitalised && !VERB_PATTERN.test(nextSentence)) return false;
-  const exclusions = findExclusions(`${lastLine} ${nextSentence}`);
-  return !findOverlap({ start: lastLine.length, end: lastLine.length }, mergeSpans(exclusions));
-}
+const CAPITAL_PATTERN = /^[A-Z][a-z]+\b(?!['’])/;
 
 /** True for a line break that ends a paragraph or heading, as opposed to a line wrap. */
 function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boolean): boolean {
@@ -51,15 +42,16 @@ function isParagraphBreak(text: string, { start, end }: Span, isUnwrapped: boole
   const unfinishedPattern = isUnwrapped ? OPEN_LIST_PATTERN : UNFINISHED_LINE_PATTERN;
   if (matchBefore(unfinishedPattern, textBefore, textBefore.length)) return false;
 
-  const textAfter = text.slice(end, end + MAX_INSPECTED_LENGTH);
-  const [nextSentence = ''] = textAfter.split(/(?<=[.:])\s|\n\s*\n/, 1);
-  const hasVerb = VERB_PATTERN.test(nextSentence);
-  // A page break leaves a blank line inside a sentence, which must not end an exclusion.
-  if (text.slice(start + 1, end).includes('\n'))
-    return hasVerb || !nextSentence.endsWith('.') || findExclusions(lastLine).length === 0;
-  const isTitle = !VERB_PATTERN.test(lastLine) && SHORT_FIRST_LINE_PATTERN.test(textBefore);
-  if (hasVerb && isTitle && findExclusions(lastLine).length === 0) return true;
-  return isUnwrapped && endsUnwrappedLine(lastLine, nextSentence);
+  const [next = ''] = text.slice(end, end + MAX_INSPECTED_LENGTH).split(/(?<=[.:])\s|\n\s*\n/, 1);
+  const hasVerb = VERB_PATTERN.test(next);
+  const isBlank = text.slice(start + 1, end).includes('\n');
+  if (isBlank && (hasVerb || !next.endsWith('.'))) return true;
+  const isTitle = hasVerb && !VERB_PATTERN.test(lastLine) && TITLE_PATTERN.test(textBefore);
+  const mayEnd = isBlank || isTitle || (isUnwrapped && (hasVerb || CAPITAL_PATTERN.test(next)));
+  // A wrong cut could part a term from its cue, as at the blank line that a page break leaves.
+  const exclusions = mayEnd && findExclusions(`${lastLine} ${next}`);
+  const cut = lastLine.length;
+  return exclusions && exclusions.every((span) => span.end <= cut || span.start >= cut);
 }
 
 const ABBREVIATED_WORD = '(?:e\\.g|i\\.e|U\\.S|vs|approx|incl|excl|var|subsp|St|No|cf)';
@@ -125,7 +117,7 @@ export function findBoundaries(text: string): number[] {
   for (const { start } of findSpans(START_PATTERN, text)) offsets.push(start);
   for (const pattern of HEADING_PATTERNS)
     for (const { start, end } of findSpans(pattern, text)) offsets.push(start, end);
-  const brackets = findBrackets(text);
+  const brackets = findSpans(BRACKETS_PATTERN, text);
   const outside = offsets.filter((start) => !findOverlap({ start, end: start }, brackets));
   return outside.sort((first, second) => first - second);
 }

@@ -26,9 +26,9 @@ function usesBullet(stems: Segment[], { bullet }: Segment): boolean {
   return stems.some((stem) => stem.bullet === bullet || stem.lastItem?.bullet === bullet);
 }
 
-function introducesList(segment: Segment, next: Segment | undefined, stems: Segment[]): boolean {
+function introducesList(segment: Segment, stems: Segment[]): boolean {
+  const { text, clause, role, bullet, startsLine, next } = segment;
   if (!next || segment.hasRole('heading', 'limitationsHeading')) return false;
-  const { text, clause, role, bullet, startsLine } = segment;
   if (COLON_END_PATTERN.test(clause)) return true;
   if (LATER_NUMBER_PATTERN.test(next.text)) return false;
   const isOpen = !SENTENCE_END_PATTERN.test(text);
@@ -46,10 +46,9 @@ function introducesList(segment: Segment, next: Segment | undefined, stems: Segm
 
 /** Where both levels use one bullet, or none, only the wording shows that the inner list is over. */
 function leavesInnerList(stem: Segment, lastItem: Segment, segment: Segment): boolean {
-  const isInline = !segment.bullet && !segment.startsLine && /^(?:For|To|As) /.test(segment.clause);
   // An item that ends like its stem may have run into the next stem: "… Breast cancer (1.2)".
   const endsAlike = [stem, lastItem].every(({ text }) => REFERENCE_END_PATTERN.test(text));
-  if (stem.bullet !== segment.bullet && !isInline) return endsAlike && !stem.verb && !stem.bullet;
+  if (stem.bullet !== segment.bullet) return endsAlike && !stem.verb && !stem.bullet;
   if (stem.role === 'statement' && !stem.bullet) return segment.startsLine && !lastItem.startsLine;
   if (segment.isStem) return true;
   // Only a phrase of the same form can follow "To reduce the risk of:" in the outer list.
@@ -86,15 +85,15 @@ export function buildOutline(text: string): Segment[] {
   let stems: Segment[] = [];
   let headings: Segment[] = [];
   let remarks: Segment[] = [];
-  segments.forEach((segment, index) => {
-    segment.isStem = introducesList(segment, segments[index + 1], stems);
+  for (const segment of segments) {
+    segment.isStem = introducesList(segment, stems);
     segment.headings = headings;
-    segment.followsHeading = segments[index - 1]?.role === 'heading';
     if (segment.hasRole('statement', 'heading')) remarks = [];
     if (segment.hasRole('remark', 'supplement')) remarks.push(segment);
     segment.remarks = remarks;
     if (segment.role === 'heading') {
-      headings = segment.followsHeading ? [...headings, segment].slice(-MAX_DEPTH) : [segment];
+      if (segment.previous?.role !== 'heading') headings = [];
+      headings = [...headings, segment].slice(-MAX_DEPTH);
       segment.stems = stems = stems.filter((stem) => !stem.lastItem);
     } else if (segment.role !== 'limitationsHeading') {
       segment.stems = selectStems(stems, segment);
@@ -106,20 +105,20 @@ export function buildOutline(text: string): Segment[] {
       if (!isAside) stems = segment.stems;
       if (segment.isStem) stems = [...stems.slice(0, MAX_DEPTH), segment];
     }
-  });
+  }
   return segments;
 }
 
 /** Remarks longer than this would push the badges far below the words that they come from. */
-const MAX_ATTACHED_REMARK_LENGTH = 400;
+const MAX_ATTACHED_LENGTH = 400;
 // The items of such a list are criteria of one indication, not indications.
 const CRITERIA_STEM_PATTERN = compilePattern(
   '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|(?<!other )risk factors?) ?:?$',
 );
 
 /** Names without a verb or a purpose state a use only in a list that a use or the text's start opens. */
-function isUse(segment: Segment, previous?: Segment): boolean {
-  const { verb, stems, startsLine, isStem, lastItem, bullet, clause } = segment;
+function isUse(segment: Segment): boolean {
+  const { verb, stems, startsLine, isStem, lastItem, bullet, clause, previous } = segment;
   if (segment.isExcluded || !segment.hasRole('statement', 'fragment', 'supplement')) return false;
   if (verb || stems.some(({ role }) => role === 'remark')) return !!verb;
   // The title of a denial or a warning: "Cardiomyopathy: heart failure can occur".
@@ -136,35 +135,28 @@ function isUse(segment: Segment, previous?: Segment): boolean {
   return /\b(?:due to|caused by)\b/.test(clause);
 }
 
+function continuesGroup(group: Segment[], previous: Segment, segment: Segment): boolean {
+  if (previous.hasRole('heading', 'limitationsHeading')) return true;
+  if (segment.role === 'limitationsHeading') return false;
+  if (previous.isStem || segment.isExcluded) return true;
+  if (segment.hasRole('heading', 'statement') || previous.isExcluded) return false;
+  const isCriterion = CRITERIA_STEM_PATTERN.test(segment.stems.at(-1)?.clause.slice(-80) ?? '');
+  if (isCriterion || segment.stems.some(({ role }) => role === 'remark')) return true;
+  if (segment.bullet || segment.role === 'fragment') return false;
+  const use = group
+    .slice(-MAX_ATTACHED_LENGTH)
+    .findLast((each) => each.verb || each.role === 'fragment');
+  return !use || (!segment.startsLine && segment.end - use.end <= MAX_ATTACHED_LENGTH);
+}
+
 /** Sets `isUse`, and groups `segments` so that each group holds one indication with its remarks. */
 export function groupPassages(segments: Segment[]): Segment[][] {
   const groups: Segment[][] = [];
-  let group: Segment[] = [];
-  let lastUse: Segment | undefined;
-
-  function continuesGroup(previous: Segment, segment: Segment): boolean {
-    if (previous.hasRole('heading', 'limitationsHeading')) return true;
-    if (segment.role === 'limitationsHeading') return false;
-    if (previous.isStem || segment.isExcluded) return true;
-    if (segment.hasRole('heading', 'statement') || previous.isExcluded) return false;
-    const isCriterion = CRITERIA_STEM_PATTERN.test(segment.stems.at(-1)?.clause.slice(-80) ?? '');
-    if (isCriterion || segment.stems.some(({ role }) => role === 'remark')) return true;
-    if (segment.bullet || segment.role === 'fragment') return false;
-    if (segment.role === 'supplement') return !segment.startsLine || groups.length === 1;
-    if (!lastUse) return true;
-    return !segment.startsLine && segment.end - lastUse.end <= MAX_ATTACHED_REMARK_LENGTH;
-  }
-
   for (const segment of segments) {
-    const previous = group.at(-1);
-    segment.isUse = isUse(segment, previous);
-    if (!previous || !continuesGroup(previous, segment)) {
-      group = [];
-      lastUse = undefined;
-      groups.push(group);
-    }
-    group.push(segment);
-    if (segment.hasRole('statement', 'fragment', 'supplement')) lastUse = segment;
+    const group = groups.at(-1) ?? [];
+    segment.isUse = isUse(segment);
+    if (segment.previous && continuesGroup(group, segment.previous, segment)) group.push(segment);
+    else groups.push([segment]);
   }
   return groups;
 }

@@ -1,6 +1,6 @@
 import { compilePattern, matchBefore } from '../../text/patterns';
 import { SECTION_REFERENCE } from '../../text/grammar';
-import { findBrackets, maskBrackets, shiftSpan, type Span } from '../../text/spans';
+import { maskBrackets, shiftSpan, type Span } from '../../text/spans';
 import type { Keyword } from '../keywords/keywords';
 import { BULLET_CHARACTER, BULLET_GLYPH, findBoundaries, LIST_NUMBER } from './boundaries';
 import { classifySentence, findUseVerb, namesUse, type Role } from './sentence-role';
@@ -28,6 +28,8 @@ export class Segment implements Span {
   verb?: Span;
 
   // Later steps fill these in.
+  previous?: Segment;
+  next?: Segment;
   /** True when the segment introduces a list: "X is indicated for:". */
   isStem = false;
   /** The stems that this list item completes, outermost first. */
@@ -36,7 +38,6 @@ export class Segment implements Span {
   lastItem?: Segment;
   /** The closest run of headings above the segment. */
   headings: Segment[] = [];
-  followsHeading = false;
   /** Of a statement, the remarks and supplements before the next one. */
   remarks: Segment[] = [];
   /** The phrases that exclude or deny something, cue words included. */
@@ -45,8 +46,8 @@ export class Segment implements Span {
   /** True when the segment stands in a frame of use. Only uses and headings get `words`. */
   isUse = false;
   words: Keyword[] = [];
-  /** The words before `verb` that are not among `words`. */
-  subject: Keyword[] = [];
+  /** What is not among `words`: the subject, and the ages in brackets that were not understood. */
+  otherWords: Keyword[] = [];
 
   constructor(source: string, span: Span) {
     const text = source.slice(span.start, span.end).trim();
@@ -54,7 +55,7 @@ export class Segment implements Span {
     this.text = text;
     this.start = source.indexOf(text.charAt(0), span.start);
     this.end = this.start + text.length;
-    this.clause = maskBrackets(text, findBrackets(text)).slice(bullet.length).trimStart();
+    this.clause = maskBrackets(text).slice(bullet.length).trimStart();
     this.bullet = bullet.replace(/\d+/, '1').replace(/[a-i]+/, 'a');
     this.startsLine = matchBefore(/(?:^|\n)\s*$/, source, this.start, 40) !== null;
     const verb = findUseVerb(this.clause);
@@ -76,26 +77,23 @@ function isSubsection(segment?: Segment): boolean {
 }
 
 /** Bare lines in a row, or under an unfinished sentence, are items, as are two on one line. */
-function isListed(segments: Segment[], index: number): boolean {
-  const [earlier, previous, next, later] = [-2, -1, 1, 2].map((offset) => segments[index + offset]);
+function isListed({ previous, next }: Segment): boolean {
   if (next?.role === 'fragment' && !next.startsLine) return true;
-  if (isBareFragment(next) && isBareFragment(later)) return true;
+  if (isBareFragment(next) && isBareFragment(next?.next)) return true;
   if (!previous || previous.role === 'heading' || !UNFINISHED_PATTERN.test(previous.clause))
     return false;
-  return previous.role !== 'fragment' || isBareFragment(next) || isBareFragment(earlier);
+  return previous.role !== 'fragment' || isBareFragment(next) || isBareFragment(previous.previous);
 }
 
 /** Tells headings from list items, which takes their neighbours. */
-function findRole(segment: Segment, index: number, segments: Segment[]): Role {
-  const [previous, next] = [segments[index - 1], segments[index + 1]];
+function findRole(segment: Segment): Role {
+  const { previous, next, role, text, clause, startsLine } = segment;
   // Subsections without a body are a list of indications: "indicated for: 1.1 Acne 1.2 Rosacea".
   if (isSubsection(segment) && (isSubsection(previous) || isSubsection(next))) return 'fragment';
-  if (!isBareFragment(segment) || !next || next.bullet || segment.text.length > MAX_HEADING_LENGTH)
-    return segment.role;
-  if (next.role === 'statement')
-    return segment.startsLine || isTitleCase(segment) ? 'heading' : 'fragment';
-  const isHeading = segment.startsLine && !isListed(segments, index) && !namesUse(segment.clause);
-  return isHeading ? 'heading' : 'fragment';
+  if (!isBareFragment(segment) || !next || next.bullet || text.length > MAX_HEADING_LENGTH)
+    return role;
+  if (next.role === 'statement') return startsLine || isTitleCase(segment) ? 'heading' : role;
+  return startsLine && !isListed(segment) && !namesUse(clause) ? 'heading' : role;
 }
 
 export function isTitleCase({ clause }: Segment): boolean {
@@ -117,6 +115,8 @@ export function splitSegments(text: string): Segment[] {
     start = end;
   }
   const segments = spans.map((span) => new Segment(text, span)).filter((each) => each.text);
+  for (const [index, segment] of segments.entries())
+    [segment.previous, segment.next] = [segments[index - 1], segments[index + 1]];
   const roles = segments.map(findRole);
   return segments.map((segment, index) => Object.assign(segment, { role: roles[index] }));
 }

@@ -64,6 +64,13 @@ const SPECIFIC = new Set(SPECIFIC_NAMES);
 export const BACTERIA_PATTERN =
   /cocc(?!al men|us neo)|(?<!myco)bacter|(?<!tubercle\s)bacill|coli\b|aureus|pneumoniae|influenzae|pyogenes|aeruginosa|Klebsiella|Proteus|viridans|epidermidis|MRSA|Gram-|anaerob|susceptible (?:strains|isolates|(?:micro)?organisms)(?! of (?!the|designated|(?:micro)?organisms))/i;
 
+/** True for the infection or inflammation of a site, which needs no caveat for a bacterial cause. */
+export function suggestsBacteria(name: string): boolean {
+  return isInfection(name)
+    ? name !== 'Bacterial infections'
+    : /itis\b/.test(name) && !isBroad(name);
+}
+
 export function isSymptom(condition?: { label: string }): boolean {
   return !!condition && SYMPTOMS.has(condition.label);
 }
