@@ -46,7 +46,7 @@ test.each([
     'Amyvid',
     /neuritic/,
     [
-      'Positron emission tomography, in certain cases',
+      'Positron emission tomography, as specified',
       'In cognitive impairment',
       "In suspected Alzheimer's disease or other conditions",
       'Adults',
@@ -56,7 +56,7 @@ test.each([
     'US',
     'Illuccix',
     /lesions/,
-    ['Positron emission tomography, in certain cases', 'In prostate cancer', 'Men'],
+    ['Positron emission tomography, as specified', 'In prostate cancer', 'Men'],
   ],
   [
     'EU',

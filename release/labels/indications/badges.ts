@@ -16,8 +16,10 @@ const ALIASES: Record<string, string> = {
   severity: 'stage',
   history: 'line',
 };
+// After "adults and children", a weight may be the children's only.
+const MIXED_AGES_PATTERN = /^Adults(?:,| and| or) | (?:and|or) adults$/;
 
-export function createBadge(category: Badge['category'], span: Span, label: string): Badge {
+function createBadge(category: Badge['category'], span: Span, label: string): Badge {
   const end = Math.min(span.end, span.start + MAX_EVIDENCE_LENGTH);
   return { start: span.start, end, label, category };
 }
@@ -47,7 +49,7 @@ export function selectBadgedConditions({ conditions }: Statement): Condition[] {
   return shown;
 }
 
-export function listBadges(statement: Statement): Badge[] {
+export function listBadges(statement: Statement, approval?: Span): Badge[] {
   const conditions = selectBadgedConditions(statement);
   // One purpose gets a badge of its own. Different purposes are named beside their conditions.
   const { purpose } = conditions[0] ?? {};
@@ -57,10 +59,7 @@ export function listBadges(statement: Statement): Badge[] {
     return createBadge('condition', each, formatCondition(named));
   });
   if (purpose && isShared) badges.push(createBadge('purpose', purpose, purpose.label));
-  // After "adults and children", a weight may be the children's only.
-  const hasMinors = statement.qualifiers.some(({ label }) =>
-    /^Adults(?:,| and| or) | (?:and|or) adults$/.test(label),
-  );
+  const hasMinors = statement.qualifiers.some(({ label }) => MIXED_AGES_PATTERN.test(label));
   for (const word of statement.qualifiers) {
     const category = CATEGORIES.find((each) => each === (ALIASES[word.kind] ?? word.kind));
     const suffix = word.kind === 'weight' && hasMinors ? ' if under 18' : '';
@@ -69,5 +68,11 @@ export function listBadges(statement: Statement): Badge[] {
     if (category === 'stage' && !conditions[0]) continue;
     if (category && label) badges.push(createBadge(category, word, label));
   }
+  // Unread patients may be a second use, and the one that a note is about.
+  const mayHideUse = statement.phrases.some(
+    (each) => each.role === 'unread' && each.head === 'person' && each.next?.condition,
+  );
+  if (approval && badges[0] && !mayHideUse)
+    badges.push(createBadge('approval', approval, 'Accelerated approval'));
   return uniqBy(badges, 'label').sort((one, other) => getRank(one) - getRank(other));
 }

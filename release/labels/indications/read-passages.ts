@@ -5,7 +5,7 @@ import type { Passage, Span } from '@/models/label/passage';
 import { compilePattern } from '../text/patterns';
 import { getMatchSpan, selectSpansWithin, shiftSpan, sortSpans } from '../text/spans';
 import { VOCABULARY } from '../vocabulary';
-import { createBadge, listBadges } from './badges';
+import { listBadges } from './badges';
 import { assignWords } from './keywords/segment-words';
 import { ABSENCE_CUE, EXCEPTION_CUE, PREDICATE_CUE } from './scopes/exclusion-cues';
 import { markRuledOut } from './scopes/ruled-out';
@@ -35,8 +35,7 @@ function joinBrokenWords(source: string): [string, <T extends Span>(span: T) => 
 
 export interface PassageReading {
   passage: Passage;
-  /** Null when the passage states no use. */
-  statement: Statement | null;
+  statement: Statement | null; // Null when the passage states no use.
   isAccelerated: boolean;
 }
 
@@ -46,9 +45,8 @@ const NOTE_PATTERN = compilePattern([
   'accelerated(?<=indicated,? under \\w+) approval|^Accelerated approval(?= (?:was|is) granted for (?:this|these))',
 ]);
 
-/** Maps the uses that the text puts under accelerated approval to the words that do. */
-function findAcceleratedUses(segments: Segment[]): Map<Segment, Span> {
-  const evidenceByUse = new Map<Segment, Span>();
+/** Sets `approval` of the uses that the text puts under accelerated approval. */
+function markAcceleratedUses(segments: Segment[]): void {
   let siblings: Segment[] = [];
   for (const segment of segments) {
     const { text, start, stems, isUse, isExcluded, role } = segment;
@@ -59,9 +57,8 @@ function findAcceleratedUses(segments: Segment[]): Map<Segment, Span> {
     const note = text.includes('ccelerated') && NOTE_PATTERN.exec(text);
     if (!note) continue;
     const uses = siblings.splice(0).slice(/^These|granted for these/.test(text) ? 0 : -1);
-    for (const use of uses) evidenceByUse.set(use, shiftSpan(getMatchSpan(note), start));
+    for (const use of uses) use.approval = shiftSpan(getMatchSpan(note), start);
   }
-  return evidenceByUse;
 }
 
 /** The headings and stems that govern `group` from earlier passages. */
@@ -78,20 +75,17 @@ export function readStatements(source: string): PassageReading[] {
   const ruledOut = markRuledOut(text, segments);
   const groups = groupPassages(segments);
   assignWords(text, segments);
-  const acceleratedUses = findAcceleratedUses(segments);
+  markAcceleratedUses(segments);
 
   return groups.map((group) => {
     const statement = readStatement(text, group);
-    const badges = statement && !statement.isMultiple ? listBadges(statement) : [];
+    const approval = group.find((each) => each.approval)?.approval;
+    const multiIndication = statement?.isMultiple ?? false;
+    const badges = statement && !multiIndication ? listBadges(statement, approval) : [];
     // The evidence of a list stops at an exclusion between its members.
-    for (const badge of badges)
-      badge.end = selectSpansWithin(badge, ruledOut)[0]?.start ?? badge.end;
-    const approval = group.map((each) => acceleratedUses.get(each)).find(Boolean);
-    if (approval && badges.length > 0)
-      badges.push(createBadge('approval', approval, 'Accelerated approval'));
-    const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0 };
+    for (const each of badges) each.end = selectSpansWithin(each, ruledOut)[0]?.start ?? each.end;
+    const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0, multiIndication };
     const passage: Passage = Object.assign(span, {
-      multiIndication: statement?.isMultiple ?? false,
       badges: badges.map(restoreSpan),
       ruledOut: selectSpansWithin(span, ruledOut).map(restoreSpan),
     });

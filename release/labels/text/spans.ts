@@ -49,12 +49,9 @@ export function selectSpansWithin<T extends Span>({ start, end }: Span, sorted: 
 const enclose = (content: string): string => `[([](?:[^()[\\]]|${content}){0,450}[)\\]]`;
 const HOLDS_STATEMENT = '[([][^)\\]]{0,450}\\n[^)\\]\\n]{0,450} indicated for ';
 /** The outermost of up to three levels of brackets. */
-export const BRACKETS_PATTERN = new RegExp(
-  `(?!${HOLDS_STATEMENT})${enclose(enclose(enclose('[]')))}`,
-  'g',
-);
+export const BRACKETS = new RegExp(`(?!${HOLDS_STATEMENT})${enclose(enclose(enclose('[]')))}`, 'g');
 
 /** Replaces bracketed text with `(___)` of the same length, so that patterns see one clause level. */
 export function maskBrackets(text: string): string {
-  return text.replace(BRACKETS_PATTERN, (brackets) => `(${'_'.repeat(brackets.length - 2)})`);
+  return text.replace(BRACKETS, (brackets) => `(${'_'.repeat(brackets.length - 2)})`);
 }

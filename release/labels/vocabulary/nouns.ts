@@ -39,7 +39,7 @@ export const SYMPTOM_NOUN_TERMS: Term[] = [
 ];
 
 /** The instances and symptoms that a badge quotes after a name: `Migraine attacks`. */
-export const EVENT_NAMES = ['attacks', 'recurrence', 'exacerbations', 'flares', 'relapse'];
+export const EVENTS = ['attacks', 'recurrence', 'exacerbations', 'flares', 'relapse'];
 
 /** Nouns for an illness that they do not name. */
 export const DISEASE_TERMS: Term[] = [

@@ -7,7 +7,7 @@ const indications = ['Colitis', 'Ulcerative colitis', 'Pain'].map((name) => ({
 test.each([
   ['Colitis', 'Colitis'],
   ['Pain (prevention)', 'Pain'],
-  ['Pain, in certain cases', 'Pain'],
+  ['Pain, as specified', 'Pain'],
   ['Distal ulcerative colitis', 'Ulcerative colitis'],
 ])('the badge "%s" belongs to the condition "%s"', (label, expected) => {
   expect(findConditionName({ category: 'condition', label }, indications)).toBe(expected);

@@ -25,7 +25,7 @@ test.each([
   [
     'does not read "non-" as the term after it',
     'pain in non-cancer patients.',
-    ['Pain, in certain cases'],
+    ['Pain, as specified'],
   ],
   [
     'does not read an earlier treatment as the line or regimen',
@@ -88,11 +88,11 @@ test.each([
     'gout in patients newborn and older.',
     ['Gout', 'From birth'],
   ],
-  ['reads "non" before a lost hyphen', 'pain in non?cancer patients.', ['Pain, in certain cases']],
+  ['reads "non" before a lost hyphen', 'pain in non?cancer patients.', ['Pain, as specified']],
   [
     'badges the condition that follows a history',
     "adults receiving chemotherapy for melanoma, at the patient's request, for the treatment of anaemia.",
-    ['Anaemia, in certain cases', 'Adults'],
+    ['Anaemia, as specified', 'Adults'],
   ],
   [
     'reads an item that holds an infinitive',

@@ -48,7 +48,7 @@ test.each([
   [
     'an adjunct of the medicine does not make it an add-on',
     'Zorvex is indicated for migraine with adjunctive antiemetics.',
-    ['Migraine, in certain cases'],
+    ['Migraine, as specified'],
   ],
   [
     'the setting that a stem names is not treated',

@@ -17,7 +17,7 @@ describe('a context is dropped', () => {
     [
       'beside a rival cause of the same symptom',
       'pain associated with gout, at any age, and pain associated with psoriasis',
-      ['Pain, in certain cases'],
+      ['Pain, as specified'],
     ],
     [
       'when it is a setting that may hold for one condition only',

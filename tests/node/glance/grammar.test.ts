@@ -169,5 +169,5 @@ test('a stage is not shown when the exclusion after it may hide an alternative',
 test("the patients' disease is not treated after a purpose of prevention", () => {
   const ending = 'in adults to prevent anaemia, as manifested by fatigue, in patients with gout.';
 
-  expect(readLabels(ending)).toEqual(['Anaemia, in certain cases', 'Prevention']);
+  expect(readLabels(ending)).toEqual(['Anaemia, as specified', 'Prevention']);
 });

@@ -29,7 +29,7 @@ describe('a broad name has a caveat', () => {
       'Peritonitis',
     ],
   ])('%s', (_, ending, name) => {
-    expect(readLabels(ending)).toContain(`${name}, in certain cases`);
+    expect(readLabels(ending)).toContain(`${name}, as specified`);
   });
 });
 
@@ -67,11 +67,11 @@ test('a name does not take in the end of the list before it', () => {
 
 test('a bacterial infection without a site has a caveat for its unread limit', () => {
   expect(readLabels('control of bacterial infection when sprayed on burns')).toEqual([
-    'Bacterial infections, in certain cases',
+    'Bacterial infections, as specified',
   ]);
 });
 
 test('the title of a group of infections has a caveat above a narrower item', () => {
   const text = 'Sexually transmitted diseases: Cervicitis due to Chlamydia trachomatis.';
-  expect(readBadgeLabels(text)).toEqual([['Sexually transmitted infections, in certain cases']]);
+  expect(readBadgeLabels(text)).toEqual([['Sexually transmitted infections, as specified']]);
 });

@@ -30,11 +30,11 @@ test.each([
   ['complication', 'gout with brittle tophi'],
   ['list of complications', 'gout with asthma, acne of any origin, and psoriasis'],
 ])('a specific name has a caveat for a %s that no badge shows', (_, ending) => {
-  expect(readLabels(ending)).toEqual(['Gout, in certain cases']);
+  expect(readLabels(ending)).toEqual(['Gout, as specified']);
 });
 
 test('the line of a therapy that causes the condition gives no badge', () => {
-  expect(readLabels('gout caused by adjuvant hormone therapy')).toEqual(['Gout, in certain cases']);
+  expect(readLabels('gout caused by adjuvant hormone therapy')).toEqual(['Gout, as specified']);
 });
 
 test('a cancer has no caveat for an unknown feature', () => {
@@ -47,7 +47,7 @@ test('a name that is itself an event takes no second one', () => {
 
 test('an infection of a site has a caveat for a pathogen that its name does not suggest', () => {
   expect(readLabels('pulmonary infections caused by susceptible strains of M. zorvae')).toEqual([
-    'Pulmonary infection, in certain cases',
+    'Pulmonary infection, as specified',
   ]);
 });
 

@@ -39,7 +39,7 @@ test.each([
   [
     'gives an example of a cause no badge',
     'pain such as that due to burns or stroke.',
-    ['Pain, in certain cases'],
+    ['Pain, as specified'],
   ],
   [
     'keeps a cause that stands before the name in the name',
@@ -95,7 +95,7 @@ test.each([
   [
     'does not treat an unrelated item under a condition',
     'oedema in these settings:\n• cirrhosis',
-    ['Oedema, in certain cases'],
+    ['Oedema, as specified'],
   ],
 ])('%s', (_, ending, labels) => {
   expect(readBadgeLabels(`${STEM} ${ending}`)).toEqual([labels]);
@@ -149,7 +149,7 @@ test('a condition that is listed after an unread use is no context', () => {
 
 test('an adjective that starts the label of a synonym is not doubled', () => {
   expect(readBadgeLabels(`${STEM} superficial external ocular infections.`)).toEqual([
-    ['Superficial eye infections, in certain cases'],
+    ['Superficial eye infections, as specified'],
   ]);
 });
 

@@ -41,7 +41,7 @@ describe('a condition is not shown as treated', () => {
 });
 
 test('a condition that depends on an unknown noun is no context', () => {
-  expect(readLabels('for pain after removal of melanoma.')).toEqual(['Pain, in certain cases']);
+  expect(readLabels('for pain after removal of melanoma.')).toEqual(['Pain, as specified']);
 });
 
 test('a test that selects the patients is not the purpose', () => {
@@ -123,7 +123,7 @@ test.each([
   [
     'an earlier treatment is no lead-in',
     'for fever following induction or salvage treatment of patients with lymphoma.',
-    ['Fever, in certain cases', 'In lymphoma'],
+    ['Fever, as specified', 'In lymphoma'],
   ],
 ])('%s', (_, ending, expected) => {
   expect(readLabels(ending)).toEqual(expected);

@@ -4,7 +4,7 @@ test.each([
   [
     'a list of contexts with an unknown member has no badge',
     'for oedema due to cirrhosis or long flights',
-    ['Oedema, in certain cases'],
+    ['Oedema, as specified'],
   ],
   [
     'a list of contexts quotes its open end',
@@ -29,7 +29,7 @@ test.each([
   [
     'a name with its own cause is a second use',
     'for the treatment of impetigo caused by cocci and gout caused by lead',
-    ['Impetigo', 'Gout, in certain cases'],
+    ['Impetigo', 'Gout, as specified'],
   ],
   [
     'therapy beside prevention is treatment',
@@ -44,7 +44,7 @@ test.each([
   [
     'both sides of a choice have the caveat',
     'for the treatment of anaemia or gout in the presence of a rare trait',
-    ['Anaemia, in certain cases', 'Gout, in certain cases'],
+    ['Anaemia, as specified', 'Gout, as specified'],
   ],
   [
     'an adjective after an unknown alternative is not quoted',

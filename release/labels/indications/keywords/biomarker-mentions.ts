@@ -9,10 +9,8 @@ import { BIOMARKER_TERMS, NEGATIVE, STATUSES, type BiomarkerTerm } from '../../v
 /** The span covers the label's wording, status included. */
 export interface BiomarkerMention extends Span {
   name: string;
-  /** A sequence change (`G12C`) or a cut-off (`CPS ≥10`). */
-  variant: string | null;
-  /** Null when the wording gives no result: "EGFR mutation status", "with or without". */
-  sign: 'positive' | 'negative' | null;
+  variant: string | null; // A sequence change (`G12C`) or a cut-off (`CPS ≥10`).
+  sign: 'positive' | 'negative' | null; // Null without a result: "EGFR mutation status".
   label: string;
 }
 

@@ -15,8 +15,8 @@ const matchVocabulary = createTermMatcher(VOCABULARY);
 type Match = ReturnType<typeof matchVocabulary>[number];
 
 // "Non-metastatic", "HIV-negative" and "influenza-like" do not mean the term inside them.
-const PREFIX = `${NON_PREFIX}|(?:anti|pre|post|re)${HYPHEN}\\n?`;
-const PREFIX_PATTERN = compilePattern(`(?<=\\b(?:${PREFIX}))`, 'iy');
+const PREFIX = `(?<=\\b(?:${NON_PREFIX}|(?:anti|pre|post|re)${HYPHEN}\\n?))`;
+const PREFIX_PATTERN = compilePattern(PREFIX, 'iy');
 const SUFFIX =
   `${HYPHEN} ?(?:like|free|risk|ineligible|onset|independent)` +
   `|(?:${HYPHEN}|\\s){1,3}(?:(?:sero)?negative|uninfected|excluded|excepted|ineligible(?! for))` +
@@ -68,7 +68,7 @@ function findTerms(text: string, tokens: Token[]): Match[] {
     derived.push(...findListedTerms(tokens, match, match.index, medicalEnd));
     medicalEnd = end;
     const short = term.kind === 'condition' && matchFrom(DEFINITION_PATTERN, text, end)?.[1];
-    const hasInitial = short && short.toLowerCase().includes(text.charAt(start).toLowerCase());
+    const hasInitial = short && new RegExp(`${text[start]}.`, 'i').test(short);
     if (hasInitial) definitions.set(short, term);
   }
   for (const { start, end, word } of definitions.size > 0 ? tokens : []) {
@@ -86,8 +86,7 @@ export interface Keyword extends Span {
   label: string;
   biomarker: BiomarkerMention | null;
   ageLimit: AgeRange | null;
-  /** The parts of "unresectable or metastatic", or the conditions in brackets after a noun. */
-  members: Keyword[] | null;
+  members: Keyword[] | null; // The parts of "mild or severe", or the names in brackets after a noun.
 }
 
 /** A longer highlight would no longer point at the badge's words. */
@@ -160,9 +159,8 @@ export function splitKeywords(text: string): Keyword[] {
   for (const token of tokens) {
     if (token.start < end) continue;
     while ((known[index]?.start ?? end) < end) index += 1;
-    const next = known[index];
-    const keyword =
-      next && next.start < token.end ? next : createKeyword('unknown', token, token.word);
+    const isKnown = (known[index]?.start ?? token.end) < token.end;
+    const keyword = (isKnown && known[index]) || createKeyword('unknown', token, token.word);
     if (COMPOUND_KINDS.includes(keyword.kind) && matchFrom(COMPOUND_PATTERN, text, keyword.end))
       keyword.kind = 'restrictor';
     if (keyword.kind !== 'filler') keywords.push(keyword);

@@ -22,15 +22,15 @@ function addBracket({ words, otherWords }: Segment, content: Keyword[]): void {
   const isKnown = isPlain && !kinds.includes('unknown') && !kinds.includes('exclusion');
   if (!isChoice && (isKnown || content.findLastIndex(({ ageLimit }) => ageLimit) === 0))
     words.push(...content.filter((word) => isKind(word, ['age', 'weight', 'biomarker'])));
-  else if (content[0]?.label === 'or' && previous?.ageLimit) words.pop();
+  else if ((previous?.ageLimit ? /^or$/ : /^unless/).test(content[0]?.label ?? ''))
+    words.push(...content);
   else otherWords.push(...content.filter(({ kind, ageLimit }) => ageLimit || kind === 'weight'));
 }
 
 /** The subject names the product and its class. Only a regimen or a fronted phrase there counts. */
 function removeSubject({ words, otherWords }: Segment, verb: Span): void {
-  const subject = words
-    .splice(0, words.findLastIndex(({ start }) => start < verb.end) + 1)
-    .filter(({ end }) => end <= verb.start);
+  const earlier = words.splice(0, words.findLastIndex(({ start }) => start < verb.end) + 1);
+  const subject = earlier.filter(({ end }) => end <= verb.start);
   const end = subject.findLastIndex((word) => word.label === ',' || isKind(word, FRONTED_ENDS));
   const start = subject.findIndex(({ kind }) => kind === 'regimen');
   words.unshift(createKeyword('item', verb));

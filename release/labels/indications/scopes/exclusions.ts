@@ -1,13 +1,7 @@
 import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
 import { compilePattern, matchBefore, matchEvery, matchFrom } from '../../text/patterns';
-import {
-  BRACKETS_PATTERN,
-  findSpans,
-  getMatchSpan,
-  maskBrackets,
-  shiftSpan,
-} from '../../text/spans';
+import { BRACKETS, findSpans, getMatchSpan, maskBrackets, shiftSpan } from '../../text/spans';
 import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
 import * as cues from './exclusion-cues';
 
@@ -74,7 +68,7 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
 /** What one sentence rules out. A cue inside brackets reaches no further than they do. */
 export function findExclusions(sentence: string, isRemark = false): Span[] {
   const spans = findClauseExclusions(maskBrackets(sentence), isRemark);
-  for (const { start, end } of findSpans(BRACKETS_PATTERN, sentence)) {
+  for (const { start, end } of findSpans(BRACKETS, sentence)) {
     if (matchFrom(ABBREVIATION_OR_REFERENCE_PATTERN, sentence, start)) continue;
     const bracketed = findExclusions(sentence.slice(start + 1, end - 1));
     spans.push(...bracketed.map((span) => shiftSpan(span, start + 1)));

@@ -8,35 +8,32 @@ import {
 } from '../../vocabulary/conditions/broad-names';
 import { areRelated, isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
 import { startsWithCause } from '../../vocabulary/modifiers';
-import { EVENT_NAMES } from '../../vocabulary/nouns';
+import { EVENTS } from '../../vocabulary/nouns';
 import { isNamedEffect, isTreatment, PURPOSE_BY_NAME } from '../../vocabulary/purposes';
 import { toRunningText } from '../../vocabulary/running-text';
 import { createKeyword, type Keyword, type Kind } from '../keywords/keywords';
-import { QUALIFIER } from './grammar';
+import { CAUSES, QUALIFIER } from './grammar';
 import type { Phrase } from './phrases';
 
 export interface Condition extends Span {
-  /** The vocabulary's label. */
-  name: string;
-  /** The name with the words that restrict it: `Ocular burns`. Empty if the name could mislead. */
-  label: string;
-  /** Undefined for plain treatment. */
-  purpose?: Keyword;
-  /** True for an example, and for a member of a list after its first. */
-  isListed: boolean;
+  name: string; // The vocabulary's label.
+  label: string; // The name with the words that restrict it. Empty if the name could mislead.
+  purpose?: Keyword; // Undefined for plain treatment.
+  isListed: boolean; // True for an example, and for a member of a list after its first.
 }
 
 type Reading = { text: string; phrases: Phrase[]; qualifiers: Keyword[] };
 
-const CAVEAT = ', in certain cases';
+const CAVEAT = ', as specified';
 
 /** The words after a name that limit it: " attacks" for "attacks of gout", or " of the scalp". */
 function findSuffix(text: string, { words, link, governor, parallel, next }: Phrase): string {
   // An item may be "attacks in patients with gout".
   const owner = governor.role === 'patients' && !governor.purpose ? governor.governor : governor;
-  const ownerWords =
-    (link === 'of' || owner !== governor) && !(parallel ?? owner.parallel) ? owner.words : [];
-  const event = words.concat(ownerWords).find(({ label }) => EVENT_NAMES.includes(label));
+  const isOwned = (link === 'of' || owner !== governor) && !(parallel ?? owner.parallel);
+  const event = words
+    .concat(isOwned ? owner.words : [])
+    .find(({ label }) => EVENTS.includes(label));
   if (event) return words.some(({ label }) => /seizures$/i.test(label)) ? '' : ` ${event.label}`;
   if (next?.link !== 'of' || next.head !== 'restrictor' || next.conjunction) return '';
   const site = text.slice(next.connective?.start, next.words.at(-1)?.end).replace(/\s+/g, ' ');
@@ -71,9 +68,10 @@ function showsLimit({ kind, label }: Keyword, name: string): boolean {
 /** True when the next words limit even a specific `name`: to a cause, a complication or a case. */
 function isLimitedByNext({ link, next }: Phrase, name: string): boolean {
   if (!next || next.conjunction || next.startsItem) return false;
-  if (next.hasLink('cause', 'association')) return !isInfection(name);
+  if (next.hasLink(...CAUSES)) return !isInfection(name);
   const isComplication = next.link === 'with' && next.holds('restrictor', 'unknown', 'condition');
-  const isCase = link !== 'with' && next.opensClause && next.role === 'unread';
+  const isCase =
+    next.role === 'unread' && next.opensClause && (link !== 'with' || next.link === 'clause');
   return (isComplication || isCase) && !isNarrower(name, 'Cancer');
 }
 
@@ -83,7 +81,7 @@ function mayLimit(phrase: Phrase, object: Phrase): boolean {
   const hasAdjective = phrase.holds('restrictor') || startsWithCause(phrase.condition);
   if (phrase.isTreated) return hasAdjective && phrase.index < object.index;
   const isOpen = phrase.holds('unknown', 'restrictor', 'biomarker', 'condition');
-  return phrase.role !== 'partner' && (isOpen || phrase.hasLink('cause', 'association', 'setting'));
+  return phrase.role !== 'partner' && (isOpen || phrase.hasLink(...CAUSES, 'setting'));
 }
 
 /** A broad name reads as its commonest form, so it stands alone only if no limit can have been lost. */
@@ -91,9 +89,8 @@ function addCaveat(label: string, name: string, object: Phrase, reading: Reading
   const { text, phrases, qualifiers } = reading;
   const { link, next } = object;
   if (!isBroad(name) && !isLimitedByNext(object, name)) return label;
-  const isNextRead =
-    next?.role !== 'unread' && (!next?.hasLink('cause', 'association') || next.condition);
-  if (isNextRead && qualifiers.some((qualifier) => showsLimit(qualifier, name))) return label;
+  const isUnread = next?.role === 'unread' || (next?.hasLink(...CAUSES) && !next.condition);
+  if (!isUnread && qualifiers.some((qualifier) => showsLimit(qualifier, name))) return label;
   // Unknown words may belong to the name, which then has no badge: "flushing of catheters".
   const mayContinue = next?.link === 'of' && !next.conjunction && next.head === 'unknown';
   if (mayContinue && !isNarrower(name, 'Diagnostic imaging')) return '';

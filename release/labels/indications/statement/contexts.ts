@@ -43,7 +43,10 @@ function isShared({ isSure, governor: { head, condition, parallel } }: Phrase): 
 /** The words before the names. The cause of one of several conditions names it: "Oedema in". */
 function findOpening(first: Phrase, next?: Phrase): string | false {
   const { conjunction, governor } = first;
-  if (/;|or/.test(conjunction) || governor.head === 'modifier') return false;
+  // After an example, the list may go on.
+  const isInterrupted =
+    next?.link === 'example' && next.conjunction && next.next?.conjunction === ',';
+  if (isInterrupted || /;|or/.test(conjunction) || governor.head === 'modifier') return false;
   if (isShared(first)) return findPrefix(first);
   const isCause = governor.isTreated && first.hasLink('cause', 'association', 'of');
   const mayContinue = next?.role === 'unread' && next.conjunction[0] === ',';
@@ -67,6 +70,9 @@ export function readContexts(text: string, list: Phrase[], phrases: Phrase[]): K
   const names = members
     .map((each) => quoteName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
     .reduce((left, right, index) => joinKeywords(left, getSeparator(list[index] ?? first), right));
-  const ending = endsOpen ? ' or other conditions' : '';
+  const cases = phrases.filter(
+    ({ condition }) => condition?.label === first.governor.condition?.label,
+  );
+  const ending = endsOpen || (!isShared(first) && cases[1]) ? ' or other cases' : '';
   return [createKeyword('context', names, `${opening} ${names.label}${ending}`)];
 }

@@ -22,6 +22,7 @@ export const ADJECTIVE: Kind[] = ['regimen', 'modifier', 'restrictor', ...QUALIF
 const ILLNESS: Kind[] = ['condition', 'disease', 'measure'];
 const THERAPY: Kind[] = ['therapy', 'regimen'];
 const UNNAMED: Kind[] = ['unknown', 'modifier', 'restrictor'];
+export const CAUSES = ['cause', 'association'];
 
 const OPENING: Role[] = ['manner', 'aim', 'aspect'];
 const DESCRIBED: Role[] = ['object', 'patients', 'context', 'criterion'];

@@ -6,16 +6,12 @@ import { ADJECTIVE, ASPECT, NOUN, PERSON, QUALIFIER, type Role } from './grammar
 /** A conjunction, a connective and a noun group, each of them optional: "or | in | frail adults". */
 export class Phrase {
   conjunction = '';
-  /** True after the verb of use, and for the first phrase of a list item. */
-  startsItem = false;
-  /** True for "who have received" and "for whom". */
-  opensClause = false;
+  startsItem = false; // True after the verb of use, and for the first phrase of a list item.
+  opensClause = false; // True for "who have received" and "for whom".
   connective?: Keyword;
-  /** The connective's preposition, or else its kind. */
-  link = 'none';
+  link = 'none'; // The connective's preposition, or else its kind.
   words: Keyword[] = [];
-  /** The kind of thing that the noun group names. One unknown word in it makes that unknown. */
-  head: Kind = 'unknown';
+  head: Kind = 'unknown'; // What the noun group names. One unknown word in it makes that unknown.
   condition?: Keyword;
   next?: Phrase;
 
@@ -23,17 +19,12 @@ export class Phrase {
   index = 0;
   role: Role = 'manner';
   governor: Phrase = this;
-  /** The earlier phrase that the conjunction joins this one to. Both have the same governor. */
-  parallel?: Phrase;
-  /** A bare phrase has no connective of its own, and takes that of its parallel. */
-  isBare = false;
+  parallel?: Phrase; // The earlier phrase that the conjunction joins this one to.
+  isBare = false; // A bare phrase has no connective of its own, and takes that of its parallel.
   purpose?: Keyword;
-  /** True when `condition` is what the medicine is for. */
-  isTreated = false;
-  /** True until a phrase has named what the medicine is for, whether or not that has a term. */
-  awaitsObject = true;
-  /** True when the phrase describes every patient, however the conjunctions are read. */
-  isSure = false;
+  isTreated = false; // True when `condition` is what the medicine is for.
+  awaitsObject = true; // True until a phrase has named what the medicine is for, in any words.
+  isSure = false; // True when the phrase describes every patient, however conjunctions are read.
 
   constructor(readonly previous?: Phrase) {}
 
@@ -59,6 +50,7 @@ export class Phrase {
 const CONNECTIVES = new Set(CONNECTIVE_KINDS);
 const ADJECTIVE_PATTERN = /^[A-Z]?[a-z]{3,14}(?:al|ar|ary|ed|ic|ive|oid|ory|ous)$/;
 const NARROWING_LINKS = ['of', 'on', 'with', 'clause', 'aside', 'example', 'digression'];
+const isSite = ({ link, head }: Phrase): boolean => link === 'of' && head === 'restrictor';
 
 function continuesGroup(last: Keyword | undefined, word: Keyword, next?: Keyword): boolean {
   const { kind, label, ageLimit } = word;
@@ -67,8 +59,7 @@ function continuesGroup(last: Keyword | undefined, word: Keyword, next?: Keyword
   if (!last || last.kind === 'conjunction') return true;
   if (CONNECTIVES.has(kind) || kind === 'item' || kind === 'exclusion') return false;
   if (last.kind === 'purpose') return kind === 'purpose' || kind === 'therapy';
-  if (last.kind === 'person' || last.kind === 'weight' || last.ageLimit)
-    return PERSON.includes(kind);
+  if (last.ageLimit || isKind(last, ['person', 'weight'])) return PERSON.includes(kind);
   if (kind === 'regimen') return isKind(last, ADJECTIVE);
   return !NOUN.includes(last.kind) || !(QUALIFIER.includes(kind) || kind === 'weight' || ageLimit);
 }
@@ -117,9 +108,7 @@ function findHead(phrase: Phrase, hasCause: boolean): Kind {
 function addConnective(phrase: Phrase, word: Keyword): void {
   const kind = phrase.connective?.kind;
   phrase.opensClause ||= word.kind === 'clause' || word.label === 'when';
-  // "Such as after X" gives no example of what is treated.
-  if (kind === 'example') phrase.link = 'digression';
-  else if (!kind || CONNECTIVE_KINDS.indexOf(word.kind) <= CONNECTIVE_KINDS.indexOf(kind)) {
+  if (!kind || CONNECTIVE_KINDS.indexOf(word.kind) <= CONNECTIVE_KINDS.indexOf(kind)) {
     phrase.connective = word;
     phrase.link = word.kind === 'preposition' ? word.label : word.kind;
   }
@@ -149,8 +138,5 @@ export function splitPhrases(words: Keyword[]): Phrase[] {
     if (each.head !== 'condition' && each.head !== 'person') each.condition = undefined;
   }
   // A site is part of the name before it: "burns of the skin".
-  return phrases.filter(
-    ({ link, head }, index) =>
-      link !== 'of' || head !== 'restrictor' || phrases[index - 1]?.holds('purpose', ...PERSON),
-  );
+  return phrases.filter((each) => !isSite(each) || each.previous?.holds('purpose', ...PERSON));
 }

@@ -99,9 +99,8 @@ function listOwnQualifiers(phrase: Phrase): Keyword[] {
   if (isOfDisease && !isTreatment(purpose)) return [];
   if (connective && link === 'history' && governor.link !== 'example') return [connective];
   // What follows a context, or the last of several conditions, may fit that one only.
-  const isLocal =
-    governor.parallel?.isTreated ||
-    (head === 'stage' && (governor.role === 'context' || next?.connective?.label === 'when'));
+  const isCase = governor.role === 'context' || next?.connective?.label === 'when';
+  const isLocal = governor.parallel?.isTreated || (head === 'stage' && isCase);
   const kinds = QUALIFIERS_BY_ROLE[role];
   if (!kinds || head === 'unknown' || (role === 'criterion' && isLocal)) return [];
   const qualifiers = joinAlternatives(words).filter((word) => isKind(word, kinds));

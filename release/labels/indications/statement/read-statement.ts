@@ -1,3 +1,5 @@
+import remove from 'lodash/remove';
+
 import type { IndicationAge } from '@/models/label/stated-indication';
 
 import { summariseAges } from '../../ages/indication-age';
@@ -15,11 +17,9 @@ import { assignRoles, isOtherAim } from './roles';
 
 export interface Statement {
   conditions: Condition[];
-  /** Contexts included. All of these hold, and any of each one's members. */
-  qualifiers: Keyword[];
+  qualifiers: Keyword[]; // Contexts included. All of these hold, and any of each one's members.
   age: IndicationAge | null;
-  /** True when the words may state several indications, so that they show the notice. */
-  isMultiple: boolean;
+  isMultiple: boolean; // True when the words may state several indications, and show the notice.
   phrases: Phrase[];
 }
 
@@ -33,6 +33,7 @@ const AGE_PATTERN = /adult|adolescent|child|pa?ediatric|infant/i;
 const CARVE_OUT_PATTERN = /^(?!Additional).*\b(?:is approved for [A-Z]|not labeled for)/s;
 
 const isAge = ({ kind }: Keyword): boolean => kind === 'age';
+const isAllAges = ({ label }: Keyword): boolean => label === 'All ages';
 
 /** "Treatment of A and prevention of B", a second "is indicated", or two uses with their patients. */
 function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
@@ -144,31 +145,28 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   const first = chain.findLast(({ verb }) => verb) ?? chain[0];
   if (!first || !item) return null;
   const titles = chain.splice(0, chain.indexOf(first));
-  const heading = titles.at(-1) ?? first.headings.at(-1);
+  const opening = first.previous?.verb ? undefined : first.previous;
+  const heading = titles.at(-1) ?? first.headings.at(-1) ?? opening;
   const statement = readSegments(text, chain, first.otherWords.concat(heading?.words ?? []));
-  const { phrases, qualifiers } = statement;
+  const { phrases, conditions, qualifiers } = statement;
   if (!first.verb && !opensWithUse(phrases)) return null;
 
   const ownStart = mayInherit(item, statement) ? 0 : item.start;
+  remove(conditions, ({ start }) => start < ownStart);
+  remove(qualifiers, ({ start, kind }) => start < ownStart && kind === 'context');
   // "It can also be given alone" is an option, so that the regimen before it is not required.
   const hasOption = first.remarks.some(({ clause }) => REGIMEN_PATTERN.test(clause));
-  const isSingle = !chain.some(isFused) && !titles.some((each) => each.verb && uses.includes(each));
-  statement.conditions = statement.conditions.filter(({ start }) => start >= ownStart);
-  statement.qualifiers = qualifiers.filter(
-    ({ kind, start }) =>
-      isSingle && (kind === 'context' ? start >= ownStart : kind !== 'regimen' || !hasOption),
-  );
+  const isMixed = chain.some(isFused) || titles.some((each) => each.verb && uses.includes(each));
+  remove(qualifiers, ({ kind }) => isMixed || (hasOption && kind === 'regimen'));
   // A heading governs only the sentence directly under it.
   if ((titles[0] ?? first).previous?.role === 'heading') titles.unshift(...first.headings);
   for (const title of titles.reverse()) applyHeading(text, statement, title);
-  for (const { words } of first.remarks)
-    statement.qualifiers.push(...words.filter(({ label }) => label === 'All ages'));
-  statement.age = findAge(text, statement.qualifiers, item);
+  for (const { words } of first.remarks) qualifiers.push(...words.filter(isAllAges));
+  statement.age = findAge(text, qualifiers, item);
 
   // An age alone is no use in "a lower dose is given in adults".
   const isApproved = chain.at(-1)?.verb && /indicated|approved|intended/.test(first.clause);
-  const hasBadge =
-    statement.conditions[0] || statement.qualifiers.some(({ kind }) => kind === 'context');
+  const hasBadge = conditions[0] || qualifiers.some(({ kind }) => kind === 'context');
   if (hasBadge || (statement.age && isApproved) || statement.isMultiple) return statement;
   // Contexts without a badge still get a row, so that a search finds them.
   return first.verb && phrases.some(isContext) ? { ...statement, qualifiers: [], age: null } : null;

@@ -26,6 +26,7 @@ function hasRival({ head, condition, purpose, next }: Phrase, later: Phrase[]): 
   const rival = next?.link === rivalLink && next.head === 'condition' && next.condition?.label;
   const isTreatable = rival && rival !== condition?.label && !isSettingOnly(rival);
   if (isTreatable && (head === 'person' || !isBroad(rival))) return true;
+  if (head === 'person' && next?.connective?.label === 'After') return true;
   // To manage patients may be only to relieve one symptom, or to support another treatment.
   const isManaged = purpose?.label === MANAGEMENT && !isSymptom(condition);
   return later.some(({ opensClause, connective, words, condition: laterCondition }) => {
@@ -136,9 +137,8 @@ function findPathogenRole({ governor, purpose }: Phrase): Role {
 export function assignRoles(phrases: Phrase[], isOtherUseKnown: boolean): void {
   phrases.forEach((phrase, index) => {
     attachPhrase(phrase, phrases.slice(0, index));
-    const { link, head, conjunction, governor, parallel } = phrase;
-    const lacksParallel = !parallel && link === 'none' && /\w|;/.test(conjunction);
-    phrase.role = lacksParallel ? 'unread' : findRole(governor, link, head);
+    const { link, head, governor } = phrase;
+    phrase.role = findRole(governor, link, head);
     phrase.purpose = findPurpose(phrase, phrases[index - 1]);
     if (phrase.role === 'context' && link === 'cause' && isInfection(phrase.condition?.label))
       phrase.role = findPathogenRole(phrase);

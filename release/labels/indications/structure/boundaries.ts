@@ -1,6 +1,6 @@
 import { AUXILIARY, FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
 import { buildAlternation, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
-import { BRACKETS_PATTERN, findOverlap, findSpans, type Span } from '../../text/spans';
+import { BRACKETS, findOverlap, findSpans, type Span } from '../../text/spans';
 import { ANSWER_CUE } from '../scopes/exclusion-cues';
 import { findExclusions } from '../scopes/exclusions';
 
@@ -104,8 +104,8 @@ const STARTS = [
   `\\b(?=[A-Z])${AFTER_CONTENT_WORD}${CAPITALISED_OPENING}`,
 ];
 const START_PATTERN = compilePattern(STARTS, 'g');
-const HEADINGS = [SECTION_TITLE, NUMBERED_HEADING, LIMITATIONS_HEADING];
-const HEADING_PATTERNS = HEADINGS.map((source) => compilePattern(source, 'g'));
+const HEADING_PATTERN = compilePattern([SECTION_TITLE, LIMITATIONS_HEADING], 'g');
+const NUMBERED_HEADING_PATTERN = compilePattern(NUMBERED_HEADING, 'g');
 
 /** Offsets at which a heading, sentence or list item starts, in order. */
 export function findBoundaries(text: string): number[] {
@@ -115,9 +115,9 @@ export function findBoundaries(text: string): number[] {
     if (isParagraphBreak(text, lineBreak, isUnwrapped)) offsets.push(lineBreak.end);
   for (const { end } of findSpans(END_PATTERN, text)) offsets.push(end);
   for (const { start } of findSpans(START_PATTERN, text)) offsets.push(start);
-  for (const pattern of HEADING_PATTERNS)
+  for (const pattern of [HEADING_PATTERN, NUMBERED_HEADING_PATTERN])
     for (const { start, end } of findSpans(pattern, text)) offsets.push(start, end);
-  const brackets = findSpans(BRACKETS_PATTERN, text);
+  const brackets = findSpans(BRACKETS, text);
   const outside = offsets.filter((start) => !findOverlap({ start, end: start }, brackets));
   return outside.sort((first, second) => first - second);
 }

@@ -2,8 +2,9 @@ import { FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
 import { compilePattern } from '../../text/patterns';
 import { findExclusions } from '../scopes/exclusions';
 import { isTitleCase, splitSegments, type Segment } from './segments';
-import { namesUse } from './sentence-role';
+import { namesUse, type Role } from './sentence-role';
 
+const USE_ROLES: Role[] = ['statement', 'fragment', 'supplement'];
 const MAX_DEPTH = 6;
 const MAX_TITLE_LENGTH = 80;
 const MAX_INSPECTED_LENGTH = 200;
@@ -50,7 +51,7 @@ function leavesInnerList(stem: Segment, lastItem: Segment, segment: Segment): bo
   const endsAlike = [stem, lastItem].every(({ text }) => REFERENCE_END_PATTERN.test(text));
   if (stem.bullet !== segment.bullet) return endsAlike && !stem.verb && !stem.bullet;
   if (stem.role === 'statement' && !stem.bullet) return segment.startsLine && !lastItem.startsLine;
-  if (segment.isStem) return true;
+  if (segment.isStem) return !lastItem.isStem || !/with\s?:$/.test(stem.clause);
   // Only a phrase of the same form can follow "To reduce the risk of:" in the outer list.
   if (/^To .* of ?:$/.test(stem.clause) && !namesUse(segment.clause)) return false;
   const hasItemCase = !isLowerCase(stem) && isLowerCase(lastItem) && isLowerCase(segment);
@@ -119,7 +120,7 @@ const CRITERIA_STEM_PATTERN = compilePattern(
 /** Names without a verb or a purpose state a use only in a list that a use or the text's start opens. */
 function isUse(segment: Segment): boolean {
   const { verb, stems, startsLine, isStem, lastItem, bullet, clause, previous } = segment;
-  if (segment.isExcluded || !segment.hasRole('statement', 'fragment', 'supplement')) return false;
+  if (segment.isExcluded || !segment.hasRole(...USE_ROLES)) return false;
   if (verb || stems.some(({ role }) => role === 'remark')) return !!verb;
   // The title of a denial or a warning: "Cardiomyopathy: heart failure can occur".
   const isTitle = lastItem?.role === 'remark' && !lastItem.bullet;
@@ -130,8 +131,8 @@ function isUse(segment: Segment): boolean {
   // A line after an excluded item may be the rest of it.
   if (previous.isExcluded && !bullet && /\w$/.test(previous.text)) return false;
   if (stems.at(-1)?.isUse === false) return false;
-  if (bullet || (previous.isUse && (stems.length > 0 || startsLine || isStem))) return true;
-  if (stems.length > 0 && (startsLine || !clause.endsWith('.'))) return true;
+  if (previous.isUse ? bullet || stems[0] || startsLine || isStem : bullet[0] === '1') return true;
+  if (stems.length > 0 && (bullet || startsLine || !clause.endsWith('.'))) return true;
   return /\b(?:due to|caused by)\b/.test(clause);
 }
 
@@ -143,9 +144,7 @@ function continuesGroup(group: Segment[], previous: Segment, segment: Segment): 
   const isCriterion = CRITERIA_STEM_PATTERN.test(segment.stems.at(-1)?.clause.slice(-80) ?? '');
   if (isCriterion || segment.stems.some(({ role }) => role === 'remark')) return true;
   if (segment.bullet || segment.role === 'fragment') return false;
-  const use = group
-    .slice(-MAX_ATTACHED_LENGTH)
-    .findLast((each) => each.verb || each.role === 'fragment');
+  const use = group.slice(-MAX_ATTACHED_LENGTH).findLast((each) => each.hasRole(...USE_ROLES));
   return !use || (!segment.startsLine && segment.end - use.end <= MAX_ATTACHED_LENGTH);
 }
 

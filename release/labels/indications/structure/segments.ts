@@ -11,47 +11,38 @@ const MAX_WORDLESS_LENGTH = 200;
 const WORD_PATTERN = /[A-Za-z]{2}|[A-Z]\d/;
 const MAX_HEADING_LENGTH = 160;
 const PUNCTUATED_PATTERN = compilePattern(`(?:[.:;,]|${SECTION_REFERENCE})$`);
-const UNFINISHED_PATTERN = /[A-Za-z:)]$(?<!\.\s*\(_+\))/;
+const OPEN_END_PATTERN = /[A-Za-z:)]$(?<!\.\s*\(_+\))/;
 
 /** One heading, sentence or list item. */
 export class Segment implements Span {
   start: number;
   end: number;
   text: string;
-  /** `text` without its bullet, and with bracketed text masked. */
-  clause: string;
-  /** The kind of bullet, equal for the items of one list; empty without a bullet. */
-  bullet: string;
+  clause: string; // `text` without its bullet, and with bracketed text masked.
+  bullet: string; // The kind of bullet, equal for the items of one list; empty without a bullet.
   startsLine: boolean;
   role: Role;
-  /** The verb with which a statement or supplement names the use. */
-  verb?: Span;
+  previous?: Segment;
+  verb?: Span; // The verb with which a statement or supplement names the use.
 
   // Later steps fill these in.
-  previous?: Segment;
   next?: Segment;
-  /** True when the segment introduces a list: "X is indicated for:". */
-  isStem = false;
-  /** The stems that this list item completes, outermost first. */
-  stems: Segment[] = [];
-  /** Of a stem, the last of its items so far. */
-  lastItem?: Segment;
-  /** The closest run of headings above the segment. */
-  headings: Segment[] = [];
-  /** Of a statement, the remarks and supplements before the next one. */
-  remarks: Segment[] = [];
-  /** The phrases that exclude or deny something, cue words included. */
-  ruledOut: Span[] = [];
+  isStem = false; // True when the segment introduces a list: "X is indicated for:".
+  stems: Segment[] = []; // The stems that this list item completes, outermost first.
+  lastItem?: Segment; // Of a stem, the last of its items so far.
+  headings: Segment[] = []; // The closest run of headings above the segment.
+  remarks: Segment[] = []; // Of a statement, the remarks and supplements before the next one.
+  ruledOut: Span[] = []; // The phrases that exclude or deny something, cue words included.
   isExcluded = false;
-  /** True when the segment stands in a frame of use. Only uses and headings get `words`. */
-  isUse = false;
+  isUse = false; // True in a frame of use. Only uses and headings get `words`.
   words: Keyword[] = [];
-  /** What is not among `words`: the subject, and the ages in brackets that were not understood. */
-  otherWords: Keyword[] = [];
+  otherWords: Keyword[] = []; // The subject, and the ages in brackets that were not understood.
+  approval?: Span; // The words that put the use under accelerated approval.
 
-  constructor(source: string, span: Span) {
+  constructor(source: string, span: Span, previous?: Segment) {
     const text = source.slice(span.start, span.end).trim();
     const bullet = BULLET_PATTERN.exec(text)?.[0] ?? '';
+    if (previous) [this.previous, previous.next] = [previous, this];
     this.text = text;
     this.start = source.indexOf(text.charAt(0), span.start);
     this.end = this.start + text.length;
@@ -68,7 +59,7 @@ export class Segment implements Span {
   }
 }
 
-function isBareFragment(segment?: Segment): boolean {
+function isBare(segment?: Segment): boolean {
   return segment?.role === 'fragment' && !segment.bullet && !PUNCTUATED_PATTERN.test(segment.text);
 }
 
@@ -79,10 +70,9 @@ function isSubsection(segment?: Segment): boolean {
 /** Bare lines in a row, or under an unfinished sentence, are items, as are two on one line. */
 function isListed({ previous, next }: Segment): boolean {
   if (next?.role === 'fragment' && !next.startsLine) return true;
-  if (isBareFragment(next) && isBareFragment(next?.next)) return true;
-  if (!previous || previous.role === 'heading' || !UNFINISHED_PATTERN.test(previous.clause))
-    return false;
-  return previous.role !== 'fragment' || isBareFragment(next) || isBareFragment(previous.previous);
+  if (isBare(next) && isBare(next?.next)) return true;
+  if (previous?.role === 'heading' || !OPEN_END_PATTERN.test(previous?.clause ?? '')) return false;
+  return previous?.role !== 'fragment' || isBare(next) || isBare(previous.previous);
 }
 
 /** Tells headings from list items, which takes their neighbours. */
@@ -90,8 +80,7 @@ function findRole(segment: Segment): Role {
   const { previous, next, role, text, clause, startsLine } = segment;
   // Subsections without a body are a list of indications: "indicated for: 1.1 Acne 1.2 Rosacea".
   if (isSubsection(segment) && (isSubsection(previous) || isSubsection(next))) return 'fragment';
-  if (!isBareFragment(segment) || !next || next.bullet || text.length > MAX_HEADING_LENGTH)
-    return role;
+  if (!isBare(segment) || !next || next.bullet || text.length > MAX_HEADING_LENGTH) return role;
   if (next.role === 'statement') return startsLine || isTitleCase(segment) ? 'heading' : role;
   return startsLine && !isListed(segment) && !namesUse(clause) ? 'heading' : role;
 }
@@ -109,14 +98,15 @@ export function splitSegments(text: string): Segment[] {
     const previous = spans.at(-1);
     const isLast = end === text.length;
     // A piece without a word is punctuation of the previous segment, or numbering of the next.
-    if (WORD_PATTERN.test(piece) || (isLast && !previous)) spans.push({ start, end });
+    if (WORD_PATTERN.test(piece)) spans.push({ start, end });
     else if (previous && (isLast || /^\s*[:.,;(]/.test(piece))) previous.end = end;
     else continue;
     start = end;
   }
-  const segments = spans.map((span) => new Segment(text, span)).filter((each) => each.text);
-  for (const [index, segment] of segments.entries())
-    [segment.previous, segment.next] = [segments[index - 1], segments[index + 1]];
+  if (!spans[0] && text.trim()) spans.push({ start: 0, end: text.length });
+  const segments: Segment[] = [];
+  for (const span of spans) segments.push(new Segment(text, span, segments.at(-1)));
   const roles = segments.map(findRole);
-  return segments.map((segment, index) => Object.assign(segment, { role: roles[index] }));
+  segments.forEach((segment, index) => (segment.role = roles[index] ?? segment.role));
+  return segments;
 }
