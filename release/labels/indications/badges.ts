@@ -17,7 +17,7 @@ const ALIASES: Record<string, string> = {
   history: 'line',
 };
 // After "adults and children", a weight may be the children's only.
-const MIXED_AGES_PATTERN = /^Adults(?:,| and| or) | (?:and|or) adults$/;
+const MIXED_AGES_PATTERN = /^Adults,? [a-z]| (?:and|or) adults$/;
 
 function createBadge(category: Badge['category'], span: Span, label: string): Badge {
   const end = Math.min(span.end, span.start + MAX_EVIDENCE_LENGTH);

@@ -78,7 +78,7 @@ export function readStatements(source: string): PassageReading[] {
   markAcceleratedUses(segments);
 
   return groups.map((group) => {
-    const statement = readStatement(text, group);
+    const statement = readStatement(text, group, segments[0]);
     const approval = group.find((each) => each.approval)?.approval;
     const multiIndication = statement?.isMultiple ?? false;
     const badges = statement && !multiIndication ? listBadges(statement, approval) : [];

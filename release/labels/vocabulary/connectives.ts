@@ -153,6 +153,11 @@ export const ASIDE_TERMS: Term[] = [
 
 /** Open words that say nothing of whom the use is for: risks, outcomes, options, definitions. */
 export const DIGRESSION_TERMS: Term[] = [
+  // "Such as after X" gives no example of what is treated.
+  {
+    ...defineTerm('including', 'such as, e.g., for example'),
+    requiredContext: ',? (?:when|after|following|during|before|in|with|that|due|associated)\\b',
+  },
   defineTerm(
     'risk factor',
     `risk of, risk for, comorbidity, co-morbidity, comorbid, co-morbid, family history of,

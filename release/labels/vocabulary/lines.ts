@@ -42,6 +42,7 @@ export const LINE_TERMS: Term[] = [
     label: 'Initial therapy',
     requiredContext: '(?<=as initial therapy)',
   },
+  { label: 'Emergency', requiredContext: ' (?:treatment|management|therapy)' },
   { label: 'Newly diagnosed' },
   { label: 'Previously untreated', synonyms: ['treatment-naive', 'untreated'] },
   // As an adjective, it opens no description of the earlier treatment.

@@ -7,7 +7,7 @@ export const MODIFIER_TERMS: Term[] = [
   // Course and degree
   defineWords(
     `acute acutely subacute chronic active symptomatic asymptomatic presymptomatic subclinical
-     serious complicated uncomplicated progressive persistent recurrent recurring relapsing
+     serious progressive persistent recurring relapsing
      remitting episodic intermittent paroxysmal frequent frequently occasional sustained
      prolonged continuous transient ongoing early late initial subsequent first second new
      recent recently delayed immediate stable unstable haemodynamically uncontrolled controlled
@@ -17,8 +17,8 @@ export const MODIFIER_TERMS: Term[] = [
      evolving potentially aggressive indolent fulminating fulminant invasive diffuse generalised
      localised extensive limited multiple single simple complex mixed reversible irreversible
      fatal nonfatal lifethreatening nonlifethreatening haematogenous painful high higher low
-     intermediate poor risk grade well differentiated measurable residual resected resistant
-     multidrug responsive sensitive dependent elevated increased reduced normal abnormal excess
+     intermediate poor risk grade well differentiated measurable residual resected
+     responsive sensitive dependent elevated increased reduced normal abnormal excess
      adverse worsening developing integral healed emetogenic repeat important unexplained
      imminent differential antineoplastic irresectable thrombolytic profuse impending human
      cumulative microinvasive small discrete mature multicentric subtotal`,
@@ -30,7 +30,7 @@ export const MODIFIER_TERMS: Term[] = [
     `cytotoxic inflamed verified current repetitive infrequent confirmed documented established
      proven known definite demonstrated diagnosed evident manifest overt visible clinical
      clinically genetically histologically cytologically molecularly endoscopically biopsy
-     clearly medically target select selected certain specific nonspecific various some most all
+     clearly medically target nonspecific various some most all
      any such these this additional resultant underlying appropriate eligible susceptible
      miscellaneous common ordinary typical classic classical true predominantly deleterious
      germline somatic biallelic activating sensitising pathogenic isolated integral concurrent
@@ -56,8 +56,8 @@ export const MODIFIER_TERMS: Term[] = [
      intradermal additive field day switch empirical parenterally intramuscularly balanced home`,
   ),
   defineTerm(
-    'life-threatening',
-    `non-fatal, on-demand, once-daily, de novo, as-needed, pre-exposure, post-exposure,
+    'non-fatal',
+    `on-demand, once-daily, de novo, as-needed, pre-exposure, post-exposure,
      suspected deleterious, B-cell, stand-alone, confirmed or suspected, known or suspected,
      definite or suspected, proven or suspected, suspected or confirmed, suspected or proven,
      suspected or known, proven or strongly suspected, homozygous for, heterozygous for,
@@ -121,7 +121,8 @@ export const RESTRICTOR_TERMS: Term[] = [
     `bipolar, bipolar I, bipolar II, minimal change, CCR5-tropic, full-thickness,
      partial-thickness, Gram-negative, Gram-positive, BCG-unresponsive,
      Bacillus Calmette-Guérin-unresponsive, BCG-refractory, radioactive iodine-refractory,
-     germ cell, autoinflammatory, androgen independent, paediatric-onset, juvenile-onset`,
+     germ cell, autoinflammatory, androgen independent, paediatric-onset, juvenile-onset,
+     late infantile, life-threatening, small bowel`,
   ),
   defineWords(
     `ruptured draining osteoblastic anovulatory epithelioid erosive nonerosive ulcerative
@@ -136,6 +137,7 @@ export const RESTRICTOR_TERMS: Term[] = [
      infiltrative conductive extravascular gastroduodenal polyarthritic obstructing
      neuronopathic hypocitraturic conscious isotonic hyperosmolar oliguric macronodular
      micronodular myeloblastic promyelocytic erythroid compensated decompensated disseminated
-     pandemic`,
+     pandemic complicated uncomplicated recurrent resistant multidrug select selected certain
+     specific`,
   ),
 ];

@@ -100,8 +100,16 @@ export const PURPOSE_TERMS: Term[] = [
   },
   { label: 'lower', meaning: TREATMENT, requiredContext: '(?<=to lower)' },
   { label: 'enhancing', meaning: TREATMENT, requiredContext: '(?<=(?:in|for) enhancing)' },
+  // "Induction" would read as the first phase of anaesthesia.
+  {
+    label: 'produce',
+    synonyms: ['production'],
+    meaning: TREATMENT,
+    requiredContext: '[^.]{1,40}ana?esthesia',
+  },
   ...defineMeanings(NAMED_EFFECTS),
   { label: 'Radical cure' },
+  defineTerm('Maintenance of healing', 'maintain healing, maintaining healing'),
   defineTerm(
     'Recurrence reduction',
     'reduce recurrence, reduce the recurrence, decrease the recurrence',

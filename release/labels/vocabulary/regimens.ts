@@ -15,7 +15,7 @@ const EITHER_REGIMEN_TERM: Term = {
 /** Partners that are no medicines, by their badge. */
 const OTHER_PARTNERS = {
   'Adjunct to diet': 'diet|nutrition|in a regiment? of weight',
-  'With other tests':
+  'Diagnostic adjunct':
     'diagnostic|tests|biopsy|(?:in|for) (?:\\w+ )?(?:evaluation|diagnosis|visuali|identif|locali|detect)',
   'With other measures':
     'safer|measures|fluid intake|light|physical|rest\\b|counsel|percutaneous|scaling',
@@ -56,7 +56,7 @@ export const REGIMEN_TERMS: Term[] = [
   {
     label: 'in addition',
     meaning: 'Add-on',
-    requiredContext: ' to\\b(?! (?:the above|these|this))',
+    requiredContext: ' to\\b(?! (?:the above|the indications?|these|this))',
   },
   {
     label: 'Adjunct to diet',

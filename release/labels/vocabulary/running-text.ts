@@ -11,7 +11,7 @@ const PROPER_NAMES = new Set(
 
 /** `label` as it is written after another word: "in chronic hepatitis C", "in Fabry disease". */
 export function toRunningText(label: string): string {
-  const word = /^[A-ZÀ-Þ][a-zß-ÿ]+(?![A-Za-zÀ-ω'])/.exec(label)?.[0];
+  const word = /^(?:[A-ZÀ-Þ][a-zß-ÿ]+|[A-Z]{8,})(?![A-Za-zÀ-ω'])/.exec(label)?.[0];
   return word && !PROPER_NAMES.has(word) ? word.toLowerCase() + label.slice(word.length) : label;
 }
 

@@ -54,7 +54,8 @@ export const STATUSES: BiomarkerTerm[] = [
     ' overexpression': `overexpression, overexpressing, overexpressed, overexpress, over-expression,
       over-expressing, over-express`,
     ' expression': 'expression, expressing, express',
-    '-positive': 'positive, seropositive, allele, +, positive status, positive test',
+    '-seropositive': 'seropositive',
+    '-positive': 'positive, allele, +, positive status, positive test',
   }),
 ];
 

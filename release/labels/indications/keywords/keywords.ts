@@ -44,7 +44,7 @@ function findListedTerms(tokens: Token[], last: Match, index: number, minimum: n
     for (let shared = 1; shared < name.length; shared += 1) {
       const [match] = matchVocabulary('', tokens.slice(start, end).concat(name.slice(shared)));
       const isWhole = match?.index === 0 && match.end === last.end && match.start >= minimum;
-      if (!isWhole || match.term.kind !== last.term.kind) continue;
+      if (!isWhole || match.term.kind !== last.term.kind || match.term === last.term) continue;
       match.end = tokens[end - 1]?.end ?? 0;
       return [...findListedTerms(tokens, last, start, minimum), match];
     }

@@ -52,7 +52,7 @@ export function quoteName(text: string, phrase: Phrase, name: Keyword, kinds: Ki
   const wording = text.slice(start, name.start).replace(/\s*\([^()]*\)/g, '');
   const prefix = wording.replace(/\s+/g, ' ').replace(/\w+/g, toRunningText);
   // The choice may have started before this phrase, or have badges of its own.
-  const isCut = (hasChoice ? !!conjunction : conjunction === 'or') && !previous?.condition;
+  const isCut = hasChoice ? !!conjunction : conjunction === 'or' && !previous?.condition;
   const isQuotable = !isCut && !(hasChoice && isTreated && phrase.holds(...QUALIFIER));
   if (!isQuotable || /[^\w ,‑–-]|\b\d/.test(prefix) || label.startsWith(prefix))
     return createKeyword('context', { start: name.start, end }, label);
@@ -65,13 +65,22 @@ function showsLimit({ kind, label }: Keyword, name: string): boolean {
   return label.startsWith(name) || /^(?:In|After|Before|During|With) (?!or )/.test(label);
 }
 
-/** True when the next words limit even a specific `name`: to a cause, a complication or a case. */
-function isLimitedByNext({ link, next }: Phrase, name: string): boolean {
+/** True when the words beside it limit even a specific `name`: a cause, a complication or a case. */
+function hasAdjacentLimit(object: Phrase, name: string): boolean {
+  const { conjunction, link, words, purpose, parallel, next } = object;
+  // The names of a list may share words: "fungal gout or acne", "zonal or plaque psoriasis".
+  if (
+    parallel?.role === 'object' &&
+    (parallel.condition ? !words[1] && parallel.holds('restrictor') : conjunction === 'or')
+  )
+    return true;
   if (!next || next.conjunction || next.startsItem) return false;
-  if (next.hasLink(...CAUSES)) return !isInfection(name);
+  if (next.hasLink(...CAUSES))
+    return !isInfection(name) || !(isTreatment(purpose) || next.condition);
   const isComplication = next.link === 'with' && next.holds('restrictor', 'unknown', 'condition');
-  const isCase =
-    next.role === 'unread' && next.opensClause && (link !== 'with' || next.link === 'clause');
+  const isDescribed =
+    link !== 'with' && (next.opensClause || next.connective?.label === 'received');
+  const isCase = next.role === 'unread' && (next.hasLink('clause', 'of') || isDescribed);
   return (isComplication || isCase) && !isNarrower(name, 'Cancer');
 }
 
@@ -87,18 +96,20 @@ function mayLimit(phrase: Phrase, object: Phrase): boolean {
 /** A broad name reads as its commonest form, so it stands alone only if no limit can have been lost. */
 function addCaveat(label: string, name: string, object: Phrase, reading: Reading): string {
   const { text, phrases, qualifiers } = reading;
-  const { link, next } = object;
-  if (!isBroad(name) && !isLimitedByNext(object, name)) return label;
+  const { link, next, purpose } = object;
+  const isLimited = hasAdjacentLimit(object, name);
+  if (!isLimited && !isBroad(name)) return label;
   const isUnread = next?.role === 'unread' || (next?.hasLink(...CAUSES) && !next.condition);
   if (!isUnread && qualifiers.some((qualifier) => showsLimit(qualifier, name))) return label;
   // Unknown words may belong to the name, which then has no badge: "flushing of catheters".
   const mayContinue = next?.link === 'of' && !next.conjunction && next.head === 'unknown';
-  if (mayContinue && !isNarrower(name, 'Diagnostic imaging')) return '';
+  if (mayContinue && isBroad(name) && !isNarrower(name, 'Diagnostic imaging')) return '';
   if (link === 'example' || (next?.startsItem && next.holds('condition'))) return label + CAVEAT;
   const wording = text.slice(phrases[0]?.words[0]?.start, phrases.at(-1)?.words.at(-1)?.end);
-  if (suggestsBacteria(name) && BACTERIA_PATTERN.test(wording)) return label;
+  if (suggestsBacteria(name) && isTreatment(purpose) && BACTERIA_PATTERN.test(wording))
+    return label;
   const lostSite = next?.head === 'restrictor' && !label.includes(' of ', name.length);
-  const isPlain = isBroad(name) && !lostSite && !phrases.some((each) => mayLimit(each, object));
+  const isPlain = !isLimited && !lostSite && !phrases.some((each) => mayLimit(each, object));
   return isPlain ? label : label + CAVEAT;
 }
 

@@ -48,7 +48,7 @@ export class Phrase {
 }
 
 const CONNECTIVES = new Set(CONNECTIVE_KINDS);
-const ADJECTIVE_PATTERN = /^[A-Z]?[a-z]{3,14}(?:al|ar|ary|ed|ic|ive|oid|ory|ous)$/;
+const ADJECTIVE_PATTERN = /^(?!or|and|with)[A-Z]?[a-z]{3,12}(?:al|ary?|ed|ic|ive|oid|ory|ous)$/;
 const NARROWING_LINKS = ['of', 'on', 'with', 'clause', 'aside', 'example', 'digression'];
 const isSite = ({ link, head }: Phrase): boolean => link === 'of' && head === 'restrictor';
 

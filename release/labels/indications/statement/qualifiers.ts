@@ -88,15 +88,14 @@ function countSurePhrases(phrases: Phrase[], isRunOn: boolean): number {
 }
 
 /** Two different values of one of these kinds belong to two uses. */
-const SINGLE_KINDS: Kind[] = ['weight', 'severity', 'regimen'];
+const SINGLE_KINDS: Kind[] = ['weight', 'population', 'severity', 'regimen'];
 const LINE_KINDS: Kind[] = ['line', 'history'];
 const DISEASE_KINDS: Kind[] = ['biomarker', 'stage', 'severity'];
 
 function listOwnQualifiers(phrase: Phrase): Keyword[] {
   const { words, role, link, head, connective, governor, purpose, next } = phrase;
   // Nothing has treated a disease that is yet to be prevented, and its stage is not the patients'.
-  const isOfDisease = link === 'history' || (role === 'object' && phrase.holds('stage'));
-  if (isOfDisease && !isTreatment(purpose)) return [];
+  if ((link === 'history' || phrase.holds('stage')) && !isTreatment(purpose)) return [];
   if (connective && link === 'history' && governor.link !== 'example') return [connective];
   // What follows a context, or the last of several conditions, may fit that one only.
   const isCase = governor.role === 'context' || next?.connective?.label === 'when';

@@ -58,7 +58,7 @@ function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
 }
 
 /** Reads stems and items as one sentence. Items without a conjunction take that of their list. */
-function readSegments(text: string, segments: Segment[], titleWords: Keyword[] = []): Statement {
+function readSegments(text: string, segments: Segment[], hasOtherAim = false): Statement {
   const conjunction = segments.some((each) => each.text.endsWith(' and')) ? 'and' : 'or';
   const words: Keyword[] = [];
   segments.forEach((segment, index) => {
@@ -66,7 +66,7 @@ function readSegments(text: string, segments: Segment[], titleWords: Keyword[] =
     words.push(createKeyword(kind, segment, conjunction), ...segment.words.slice(0, MAX_WORDS));
   });
   const phrases = words.length > MAX_WORDS ? [] : splitPhrases(words);
-  assignRoles(phrases, titleWords.some(isOtherAim));
+  assignRoles(phrases, hasOtherAim);
   const isMultiple = statesSeveralUses(text, phrases);
   const isRunOn = segments.slice(1).some(({ bullet, startsLine }) => !bullet && !startsLine);
   const qualifiers = isMultiple ? [] : listQualifiers(text, phrases, isRunOn);
@@ -137,7 +137,11 @@ function findAge(text: string, shown: Keyword[], item: Segment): IndicationAge |
 }
 
 /** Reads the indication that the segments of `passage` state, with their stems and headings. */
-export function readStatement(text: string, passage: Segment[]): Statement | null {
+export function readStatement(
+  text: string,
+  passage: Segment[],
+  opening?: Segment,
+): Statement | null {
   const uses = passage.filter(({ isUse, role }) => isUse && role !== 'supplement');
   const [item] = uses;
   const chain = item?.stems.concat(uses) ?? [];
@@ -145,9 +149,9 @@ export function readStatement(text: string, passage: Segment[]): Statement | nul
   const first = chain.findLast(({ verb }) => verb) ?? chain[0];
   if (!first || !item) return null;
   const titles = chain.splice(0, chain.indexOf(first));
-  const opening = first.previous?.verb ? undefined : first.previous;
-  const heading = titles.at(-1) ?? first.headings.at(-1) ?? opening;
-  const statement = readSegments(text, chain, first.otherWords.concat(heading?.words ?? []));
+  const headings = [titles.at(-1) ?? first.headings.at(-1), opening?.verb ? undefined : opening];
+  const titleWords = first.otherWords.concat(...headings.map((each) => each?.words ?? []));
+  const statement = readSegments(text, chain, titleWords.some(isOtherAim));
   const { phrases, conditions, qualifiers } = statement;
   if (!first.verb && !opensWithUse(phrases)) return null;
 

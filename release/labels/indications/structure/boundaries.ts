@@ -78,7 +78,7 @@ const NEXT_BLOCK = buildAlternation(BULLET_GLYPH, SUBSECTION_NUMBER);
 // A run-in heading ends before its last capitalised word, which starts the sentence.
 const NUMBERED_HEADING =
   `(?<![\\w.,]|(?:[Ss]ections?|and) )${SUBSECTION_NUMBER}` +
-  `(?:(?:(?!(?:is|are)\\b|${NEXT_BLOCK})${HEADING_WORD}(?: |$)){1,30}(?=[A-Z]|${NEXT_BLOCK}|$))?`;
+  `(?:(?:(?! (?:is|are) )[^\\n•:.]){1,160}(?=\\n ?[A-Z])|(?:(?!(?:is|are)\\b|${NEXT_BLOCK})${HEADING_WORD}(?: |$)){1,30}(?=[A-Z]|${NEXT_BLOCK}|$))?`;
 
 const AFTER_CONTENT_WORD = `(?<=(?:\\b[a-z]{2,30}|[a-z] [A-Z]{2,6}|[)\\]]) )(?<!\\b(?:${FUNCTION_WORD}|when|if|because|which) )`;
 const PRODUCT_AND_VERB = '(?:[A-Z][\\w-]{2,30} ){1,2}(?:[®™] )?(?:is|are)';

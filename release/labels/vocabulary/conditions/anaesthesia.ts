@@ -125,6 +125,7 @@ export const ANAESTHESIA_TERMS: ConditionTerm[] = [
   { label: 'Conscious sedation', parents: ['Sedation'] },
   {
     label: 'Monitored anaesthesia care',
+    isSettingOnly: true,
     parents: ['Sedation'],
     synonyms: ['monitored anaesthesia care sedation', 'MAC sedation'],
   },

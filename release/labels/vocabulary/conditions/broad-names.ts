@@ -62,7 +62,7 @@ const SPECIFIC = new Set(SPECIFIC_NAMES);
 
 /** The bare name of an infection already suggests these causes. */
 export const BACTERIA_PATTERN =
-  /cocc(?!al men|us neo)|(?<!myco)bacter|(?<!tubercle\s)bacill|coli\b|aureus|pneumoniae|influenzae|pyogenes|aeruginosa|Klebsiella|Proteus|viridans|epidermidis|MRSA|Gram-|anaerob|susceptible (?:strains|isolates|(?:micro)?organisms)(?! of (?!the|designated|(?:micro)?organisms))/i;
+  /cocc(?!al men|us neo)|(?<!myco)bacter(?!a?emia|iuria)|(?<!tubercle\s)bacill|coli\b|aureus|pneumoniae|influenzae|pyogenes|aeruginosa|Klebsiella|Proteus|viridans|epidermidis|MRSA|Gram-|anaerob|susceptible (?:strains|isolates|(?:micro)?organisms)(?! of (?!the|designated|(?:micro)?organisms))/i;
 
 /** True for the infection or inflammation of a site, which needs no caveat for a bacterial cause. */
 export function suggestsBacteria(name: string): boolean {

@@ -23,10 +23,12 @@ export const TRANSPLANT_TERMS: ConditionTerm[] = [
   { label: 'Organ preservation' },
   {
     label: 'Organ transplant',
+    isSettingOnly: true,
     synonyms: ['organ transplantation', 'solid organ transplant', 'solid organ transplantation'],
   },
   {
     label: 'Heart transplant',
+    isSettingOnly: true,
     parents: ['Organ transplant'],
     synonyms: [
       'cardiac transplant',
@@ -38,6 +40,7 @@ export const TRANSPLANT_TERMS: ConditionTerm[] = [
   },
   {
     label: 'Kidney transplant',
+    isSettingOnly: true,
     parents: ['Organ transplant'],
     synonyms: [
       'renal transplant',
@@ -50,16 +53,19 @@ export const TRANSPLANT_TERMS: ConditionTerm[] = [
   },
   {
     label: 'Kidney or liver transplant',
+    isSettingOnly: true,
     parents: ['Kidney transplant', 'Liver transplant'],
     synonyms: ['kidney or liver allograft'],
   },
   {
     label: 'Kidney, heart or liver transplant',
+    isSettingOnly: true,
     parents: ['Kidney transplant', 'Liver transplant', 'Heart transplant'],
     synonyms: ['renal, cardiac or hepatic transplant', 'kidney, liver or heart allograft'],
   },
   {
     label: 'Liver transplant',
+    isSettingOnly: true,
     parents: ['Organ transplant'],
     synonyms: [
       'hepatic transplant',
@@ -69,9 +75,15 @@ export const TRANSPLANT_TERMS: ConditionTerm[] = [
       'hepatic allograft',
     ],
   },
-  { label: 'Lung transplant', parents: ['Organ transplant'], synonyms: ['lung transplantation'] },
+  {
+    label: 'Lung transplant',
+    isSettingOnly: true,
+    parents: ['Organ transplant'],
+    synonyms: ['lung transplantation'],
+  },
   {
     label: 'Pancreas transplant',
+    isSettingOnly: true,
     parents: ['Organ transplant'],
     synonyms: ['pancreas transplantation'],
   },
@@ -90,11 +102,13 @@ export const TRANSPLANT_TERMS: ConditionTerm[] = [
   },
   {
     label: 'Stem cell transplant',
+    isSettingOnly: true,
     synonyms: ['stem cell transplantation', 'progenitor cell transplantation'],
     abbreviations: ['HSCT'],
   },
   {
     label: 'Bone marrow transplant',
+    isSettingOnly: true,
     parents: ['Stem cell transplant'],
     synonyms: ['bone marrow transplantation'],
   },
@@ -121,5 +135,5 @@ export const TRANSPLANT_TERMS: ConditionTerm[] = [
     ],
   },
   { label: 'Antibody-mediated rejection', parents: ['Transplant rejection'] },
-  { label: 'Kidney-pancreas transplant', parents: ['Organ transplant'] },
+  { label: 'Kidney-pancreas transplant', isSettingOnly: true, parents: ['Organ transplant'] },
 ];
