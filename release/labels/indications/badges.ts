@@ -1,3 +1,4 @@
+import get from 'lodash/get';
 import uniqBy from 'lodash/uniqBy';
 
 import { badgeCategorySchema, type Badge, type Span } from '@/models/label/passage';
@@ -10,12 +11,7 @@ import type { Statement } from './statement/read-statement';
 
 const CATEGORIES = badgeCategorySchema.options;
 const getRank = ({ category }: Badge): number => CATEGORIES.indexOf(category);
-/** The category of each kind of qualifier that is not a category itself. */
-const ALIASES: Record<string, string> = {
-  weight: 'population',
-  severity: 'stage',
-  history: 'line',
-};
+const CATEGORY_BY_KIND = { weight: 'population', severity: 'stage', history: 'line' };
 // After "adults and children", a weight may be the children's only.
 const MIXED_AGES_PATTERN = /^Adults,? [a-z]| (?:and|or) adults$/;
 
@@ -50,6 +46,7 @@ export function selectBadgedConditions({ conditions }: Statement): Condition[] {
 }
 
 export function listBadges(statement: Statement, approval?: Span): Badge[] {
+  const { phrases, qualifiers, age } = statement;
   const conditions = selectBadgedConditions(statement);
   // One purpose gets a badge of its own. Different purposes are named beside their conditions.
   const { purpose } = conditions[0] ?? {};
@@ -59,20 +56,20 @@ export function listBadges(statement: Statement, approval?: Span): Badge[] {
     return createBadge('condition', each, formatCondition(named));
   });
   if (purpose && isShared) badges.push(createBadge('purpose', purpose, purpose.label));
-  const hasMinors = statement.qualifiers.some(({ label }) => MIXED_AGES_PATTERN.test(label));
-  for (const word of statement.qualifiers) {
-    const category = CATEGORIES.find((each) => each === (ALIASES[word.kind] ?? word.kind));
+  const hasMinors = qualifiers.some(({ label }) => MIXED_AGES_PATTERN.test(label));
+  for (const word of qualifiers) {
+    const category = CATEGORIES.find(
+      (each) => each === get(CATEGORY_BY_KIND, word.kind, word.kind),
+    );
     const suffix = word.kind === 'weight' && hasMinors ? ' if under 18' : '';
-    const label = word.kind === 'age' ? statement.age?.label : word.label + suffix;
+    const label = word.kind === 'age' ? age?.label : word.label + suffix;
     // Without its condition, a stage would read as that of a context.
     if (category === 'stage' && !conditions[0]) continue;
     if (category && label) badges.push(createBadge(category, word, label));
   }
   // Unread patients may be a second use, and the one that a note is about.
-  const mayHideUse = statement.phrases.some(
-    (each) => each.role === 'unread' && each.head === 'person' && each.next?.condition,
-  );
-  if (approval && badges[0] && !mayHideUse)
-    badges.push(createBadge('approval', approval, 'Accelerated approval'));
+  const unread = phrases.filter(({ role, head }) => role === 'unread' && head === 'person');
+  const isMarked = approval && badges[0] && !unread.some(({ next }) => next?.condition);
+  if (isMarked) badges.push(createBadge('approval', approval, 'Accelerated approval'));
   return uniqBy(badges, 'label').sort((one, other) => getRank(one) - getRank(other));
 }

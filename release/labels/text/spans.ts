@@ -29,10 +29,8 @@ export function mergeSpans(spans: Span[]): Span[] {
   return merged;
 }
 
-/** The number of `sorted` spans that start before `offset`. */
-function countSpansBefore(offset: number, sorted: Span[]): number {
-  return sortedIndexBy(sorted, { start: offset, end: offset }, (span) => span.start);
-}
+const countSpansBefore = (offset: number, sorted: Span[]): number =>
+  sortedIndexBy(sorted, { start: offset, end: offset }, (span) => span.start);
 
 /** The `sorted` spans must not overlap each other. */
 export function findOverlap({ start, end }: Span, sorted: Span[]): Span | undefined {

@@ -161,7 +161,7 @@ export const DIGRESSION_TERMS: Term[] = [
   defineTerm(
     'risk factor',
     `risk of, risk for, comorbidity, co-morbidity, comorbid, co-morbid, family history of,
-     in the presence or absence of, particularly, in particular, especially, usually, expected to,
+     in the presence or absence of, normal or, particularly, in particular, especially, usually, expected to,
      may, can, could, might, should, must, will, would, lead to, leading to, result in,
      resulting in, progression to, arising from, exposure to, exposed to, contact with, born to,
      characterised by, manifested by, as manifested by, as evidenced by, as indicated by,

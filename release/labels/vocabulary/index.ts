@@ -35,6 +35,11 @@ const CONNECTIVE_TERMS = {
   clause: connectives.CLAUSE_TERMS,
 };
 export const CONNECTIVE_KINDS = Object.keys(CONNECTIVE_TERMS);
+const CONNECTIVE_KIND_SET = new Set(CONNECTIVE_KINDS);
+
+export function isConnective({ kind }: { kind: string }): boolean {
+  return CONNECTIVE_KIND_SET.has(kind);
+}
 
 // Of two terms with one wording, the first whose context fits is taken.
 const TERMS_BY_KIND = {

@@ -108,13 +108,9 @@ export function createKeyword(kind: Kind, { start, end }: Span, label = ''): Key
   return { start, end, kind, label, biomarker: null, ageLimit: null, members: null };
 }
 
-export function isKind(keyword: Keyword | undefined, kinds: Kind[]): boolean {
-  return keyword !== undefined && kinds.includes(keyword.kind);
-}
-
-export function listMembers(keyword: Keyword): Keyword[] {
-  return keyword.members ?? [keyword];
-}
+export const listMembers = (keyword: Keyword): Keyword[] => keyword.members ?? [keyword];
+export const isKind = (keyword: Keyword | undefined, kinds: Kind[]): boolean =>
+  keyword !== undefined && kinds.includes(keyword.kind);
 
 /** True when `word` is one of `keywords`, or a member of one. */
 export function isAmong({ label }: Keyword, keywords: Keyword[]): boolean {

@@ -1,6 +1,6 @@
 import { matchFrom } from '../../text/patterns';
 import { findOverlap, selectSpansWithin, type Span } from '../../text/spans';
-import { CONNECTIVE_KINDS } from '../../vocabulary';
+import { isConnective } from '../../vocabulary';
 import { NOUN } from '../statement/grammar';
 import type { Segment } from '../structure/segments';
 import { createKeyword, isKind, splitKeywords, type Keyword, type Kind } from './keywords';
@@ -14,12 +14,11 @@ const CAPITALISED_PATTERN = /[A-Z](?<=[a-z)\]*]\s{1,9}.)[a-z]+\b(?!['’]|\s[A-Z
 /** Brackets count only where they restate their phrase: as an age, a result or a list of names. */
 function addBracket({ words, otherWords }: Segment, content: Keyword[]): void {
   const previous = words.at(-1);
-  const kinds = content.map(({ kind }) => kind);
-  const isPlain = kinds.every((kind) => !CONNECTIVE_KINDS.includes(kind) || kind === 'example');
+  const isPlain = content.every((word) => !isConnective(word) || word.kind === 'example');
   if (isPlain && previous && isKind(previous, [...NOUN, 'restrictor', 'measure']))
     previous.members = content.filter(({ kind }) => kind === 'condition');
-  const isChoice = kinds.includes('example') || content.some(({ label }) => /\bor$/.test(label));
-  const isKnown = isPlain && !kinds.includes('unknown') && !kinds.includes('exclusion');
+  const isChoice = content.some(({ kind, label }) => kind === 'example' || /\bor$/.test(label));
+  const isKnown = isPlain && !content.some((word) => isKind(word, ['unknown', 'exclusion']));
   if (!isChoice && (isKnown || content.findLastIndex(({ ageLimit }) => ageLimit) === 0))
     words.push(...content.filter((word) => isKind(word, ['age', 'weight', 'biomarker'])));
   else if ((previous?.ageLimit ? /^or$/ : /^unless/).test(content[0]?.label ?? ''))
@@ -45,22 +44,22 @@ function inferConjunction(text: string, { kind, start }: Keyword, lastKind: Kind
   if (isAlike && matchFrom(SLASH_PATTERN, text, start)) return 'or';
   const followsSite = lastKind === 'restrictor' && text[start - 2] === ')';
   const mayEndItem = followsSite || lastKind === 'condition' || LAST_KINDS.includes(lastKind);
-  const isNewItem = mayEndItem && !LAST_KINDS.includes(kind) && !CONNECTIVE_KINDS.includes(kind);
+  const isNewItem = mayEndItem && !LAST_KINDS.includes(kind) && !isConnective({ kind });
   return isNewItem && kind !== 'symptom' && !!matchFrom(CAPITALISED_PATTERN, text, start) && ';';
 }
 
 /** Each exclusion becomes one word, so that no later step can take a term from it. */
 function setSegmentWords(text: string, segment: Segment, keywords: Keyword[]): void {
-  const { words } = segment;
+  const { words, clause, ruledOut, verb } = segment;
   const bracketed: Keyword[] = [];
-  const clauseStart = segment.end - segment.clause.length;
+  const clauseStart = segment.end - clause.length;
   let readEnd = clauseStart;
   for (const keyword of selectSpansWithin(segment, keywords)) {
     if (keyword.start < readEnd) continue;
-    const exclusion = segment.ruledOut[0] && findOverlap(keyword, segment.ruledOut);
+    const exclusion = ruledOut[0] && findOverlap(keyword, ruledOut);
     const wording = exclusion && text.slice(exclusion.start, exclusion.end);
     const word = exclusion ? createKeyword('exclusion', exclusion, wording) : keyword;
-    const isBracketed = segment.clause[word.start - clauseStart] === '_';
+    const isBracketed = clause[word.start - clauseStart] === '_';
     if (!isBracketed && bracketed.length > 0) addBracket(segment, bracketed.splice(0));
     const conjunction = !isBracketed && inferConjunction(text, word, words.at(-1)?.kind ?? 'item');
     if (conjunction) words.push(createKeyword('conjunction', word, conjunction));
@@ -68,7 +67,7 @@ function setSegmentWords(text: string, segment: Segment, keywords: Keyword[]): v
     readEnd = word.end;
   }
   if (bracketed.length > 0) addBracket(segment, bracketed);
-  if (segment.verb) removeSubject(segment, segment.verb);
+  if (verb) removeSubject(segment, verb);
 }
 
 /** Sets `words` of the uses and headings. Other segments are blanked, so no badge can come from them. */

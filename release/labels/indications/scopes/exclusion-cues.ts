@@ -16,8 +16,7 @@ const NOT = `(?:(?:${AUXILIARY}|but)?not|never|no longer|${CONTRACTION})(?! ${IN
 
 const UNSUITABLE = buildAlternation(
   `ineligible|ineligibility|non${HYPHEN}?(?:eligible|candidates?)|unsuitable|unsuited|unfit`,
-  'inappropriate|inadvisable|unavailable|impossible',
-  CONTRAINDICATED,
+  `inappropriate|inadvisable|unavailable|impossible|${CONTRAINDICATED}`,
 );
 const ENDORSED = buildAlternation(
   'indicated|recommended|intended|approved|authori[sz]ed|licensed|used|given|administered',
@@ -31,8 +30,7 @@ export const EXCEPTION_CUE = buildAlternation(
   'excluding|excl\\.?|excludes?|except(?:ing)?|(?:(?:with )?the )?(?:exception|exclusion) of',
   'other than|apart from|aside from|save for|rather than|instead of|as opposed to|unless',
   'exclusive of|outside of|barring|(?:except(?!ion|ed)|excluding|without)[a-z]{2,30}',
-  `but ${NOT}`,
-  '(?<!\\bor )(?:not|never) (?:in|for|including|those|if|when)',
+  `but ${NOT}|(?<!\\bor )(?:not|never) (?:in|for|including|those|if|when)`,
   `${NOT} ${ADVERBS}${ENDORSED} (?:in|for|as|to|with|by|against|on)`,
   `(?:${CONTRAINDICATED}|avoided|ineffective) (?:in|for)`,
   `${MISSING_EVIDENCE} (?:(?:is |are )?(?:available|exists?) )?(?:in|for|on|with|regarding|to support)`,
@@ -47,8 +45,7 @@ export const ABSENCE_CUE = buildAlternation(
   'none of|neither|nor|absence of|absent|lack(?:s|ing)?|devoid of|free (?:of|from)|negative for',
   'undetectable|unable|unwilling|refuses?|inability|precludes?|precluding|rul(?:e|ing) out',
   'unrelated to|unaccompanied by|na[iï]ve to|yet to',
-  `contra${HYPHEN}?indications? (?:to|for)`,
-  `${UNSUITABLE}(?= (?:for|to|candidates?)\\b)`,
+  `contra${HYPHEN}?indications? (?:to|for)|${UNSUITABLE}(?= (?:for|to|candidates?)\\b)`,
   'regardless|irrespective|independent(?:ly)? of|whatever|whether',
 );
 
@@ -70,8 +67,7 @@ export const PREDICATE_CUE = buildAlternation(
 /** Makes a whole remark negative. */
 export const NEGATIVE_REMARK_CUE = buildAlternation(
   '^\\W{0,9}(?:not?|avoid|never|contraindicated)',
-  'there (?:is|are|was|were|(?:has|have) been) (?:\\w+ly )?no',
-  MISSING_EVIDENCE,
+  `there (?:is|are|was|were|(?:has|have) been) (?:\\w+ly )?no|${MISSING_EVIDENCE}`,
 );
 
 /** Rules out the word before it: "cisplatin-ineligible". */

@@ -1,11 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 
 import type { Span } from '../../text/spans';
-import {
-  BACTERIA_PATTERN,
-  isBroad,
-  suggestsBacteria,
-} from '../../vocabulary/conditions/broad-names';
+import { hasUsualCause, isBroad } from '../../vocabulary/conditions/broad-names';
 import { areRelated, isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
 import { startsWithCause } from '../../vocabulary/modifiers';
 import { EVENTS } from '../../vocabulary/nouns';
@@ -31,9 +27,8 @@ function findSuffix(text: string, { words, link, governor, parallel, next }: Phr
   // An item may be "attacks in patients with gout".
   const owner = governor.role === 'patients' && !governor.purpose ? governor.governor : governor;
   const isOwned = (link === 'of' || owner !== governor) && !(parallel ?? owner.parallel);
-  const event = words
-    .concat(isOwned ? owner.words : [])
-    .find(({ label }) => EVENTS.includes(label));
+  const nouns = isOwned ? words.concat(owner.words) : words;
+  const event = nouns.find(({ label }) => EVENTS.includes(label));
   if (event) return words.some(({ label }) => /seizures$/i.test(label)) ? '' : ` ${event.label}`;
   if (next?.link !== 'of' || next.head !== 'restrictor' || next.conjunction) return '';
   const site = text.slice(next.connective?.start, next.words.at(-1)?.end).replace(/\s+/g, ' ');
@@ -69,24 +64,17 @@ function showsLimit({ kind, label }: Keyword, name: string): boolean {
 function hasAdjacentLimit(object: Phrase, name: string): boolean {
   const { conjunction, link, words, purpose, parallel, next } = object;
   // The names of a list may share words: "fungal gout or acne", "zonal or plaque psoriasis".
-  if (
-    parallel?.role === 'object' &&
-    (parallel.condition ? !words[1] && parallel.holds('restrictor') : conjunction === 'or')
-  )
-    return true;
-  if (!next || next.conjunction || next.startsItem) return false;
-  if (next.hasLink(...CAUSES))
-    return !isInfection(name) || !(isTreatment(purpose) || next.condition);
-  const isComplication = next.link === 'with' && next.holds('restrictor', 'unknown', 'condition');
-  const isDescribed =
-    link !== 'with' && (next.opensClause || next.connective?.label === 'received');
-  const isCase = next.role === 'unread' && (next.hasLink('clause', 'of') || isDescribed);
-  return (isComplication || isCase) && !isNarrower(name, 'Cancer');
+  const sharesWords = parallel?.condition ? parallel.holds('restrictor') : conjunction === 'or';
+  if (parallel?.role === 'object' && sharesWords && !words[1]) return true;
+  if (!next || next.conjunction || next.startsItem || isNarrower(name, 'Cancer')) return false;
+  if (next.hasLink(...CAUSES)) return !isInfection(name) || !isTreatment(purpose);
+  if (next.link === 'with') return next.holds('restrictor', 'unknown', 'condition');
+  const isCase = link !== 'with' && (next.opensClause || next.connective?.label === 'received');
+  return next.role === 'unread' && (isCase || next.hasLink('clause', 'of'));
 }
 
 /** True unless `phrase` is known to leave the broad name of `object` as it is. */
 function mayLimit(phrase: Phrase, object: Phrase): boolean {
-  // A later name may share the adjective: "fungal blepharitis or keratitis".
   const hasAdjective = phrase.holds('restrictor') || startsWithCause(phrase.condition);
   if (phrase.isTreated) return hasAdjective && phrase.index < object.index;
   const isOpen = phrase.holds('unknown', 'restrictor', 'biomarker', 'condition');
@@ -106,8 +94,7 @@ function addCaveat(label: string, name: string, object: Phrase, reading: Reading
   if (mayContinue && isBroad(name) && !isNarrower(name, 'Diagnostic imaging')) return '';
   if (link === 'example' || (next?.startsItem && next.holds('condition'))) return label + CAVEAT;
   const wording = text.slice(phrases[0]?.words[0]?.start, phrases.at(-1)?.words.at(-1)?.end);
-  if (suggestsBacteria(name) && isTreatment(purpose) && BACTERIA_PATTERN.test(wording))
-    return label;
+  if (isTreatment(purpose) && hasUsualCause(name, wording)) return label;
   const lostSite = next?.head === 'restrictor' && !label.includes(' of ', name.length);
   const isPlain = !isLimited && !lostSite && !phrases.some((each) => mayLimit(each, object));
   return isPlain ? label : label + CAVEAT;
@@ -130,14 +117,10 @@ export function listConditions(reading: Reading): Condition[] {
     const purpose = findShownPurpose(phrase);
     const name = condition?.label;
     if (name) {
-      const {
-        start,
-        end,
-        label: quoted,
-      } = quoteName(reading.text, phrase, condition, ['restrictor']);
-      const label = upperFirst(addCaveat(quoted, name, phrase, reading));
+      const quoted = quoteName(reading.text, phrase, condition, ['restrictor']);
+      const label = upperFirst(addCaveat(quoted.label, name, phrase, reading));
       const isListed = link === 'example' || !!(parallel ?? governor.parallel);
-      conditions.push({ start, end, name, label, purpose, isListed });
+      conditions.push({ start: quoted.start, end: quoted.end, name, label, purpose, isListed });
     }
     // Brackets restate or narrow what is treated. Another name in them may be a symptom or a cause.
     for (const { start, end, label: own } of (head !== 'unknown' && words.at(-1)?.members) || []) {

@@ -6,6 +6,9 @@ import type { Phrase } from './phrases';
 
 type Context = Phrase & { condition: Keyword };
 
+const repeats = (phrase: Phrase, other: Phrase): boolean =>
+  phrase !== other && phrase.condition?.label === other.condition?.label;
+
 /** True when the condition of `phrase` is a cause, a setting or another disease of the patients. */
 export function isContext(phrase: Phrase): phrase is Context {
   return !!phrase.condition && !phrase.isTreated && phrase.hasRole('context', 'patients');
@@ -28,7 +31,7 @@ function competesWith(other: Phrase, context: Context): boolean {
   const { condition, link, governor } = context;
   const isFamily = link === 'none' || isGeneral(condition.label);
   if (other.isTreated && isFamily) return areAlike(condition, other.condition);
-  if (other.isTreated) return other.condition?.label === condition.label;
+  if (other.isTreated) return repeats(other, context);
   const isAlike = other.governor.hasRole('patients') === governor.hasRole('patients');
   const isRival = isAlike && other.link === link && link !== 'in' && other.holds('condition');
   return isRival && isShared(context);
@@ -44,9 +47,8 @@ function isShared({ isSure, governor: { head, condition, parallel } }: Phrase): 
 function findOpening(first: Phrase, next?: Phrase): string | false {
   const { conjunction, governor } = first;
   // After an example, the list may go on.
-  const isInterrupted =
-    next?.link === 'example' && next.conjunction && next.next?.conjunction === ',';
-  if (isInterrupted || /;|or/.test(conjunction) || governor.head === 'modifier') return false;
+  if (next?.link === 'example' && next.conjunction && next.next?.conjunction === ',') return false;
+  if (/;|or/.test(conjunction) || governor.head === 'modifier') return false;
   if (isShared(first)) return findPrefix(first);
   const isCause = governor.isTreated && first.hasLink('cause', 'association', 'of');
   const mayContinue = next?.role === 'unread' && next.conjunction[0] === ',';
@@ -70,9 +72,7 @@ export function readContexts(text: string, list: Phrase[], phrases: Phrase[]): K
   const names = members
     .map((each) => quoteName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
     .reduce((left, right, index) => joinKeywords(left, getSeparator(list[index] ?? first), right));
-  const cases = phrases.filter(
-    ({ condition }) => condition?.label === first.governor.condition?.label,
-  );
-  const ending = endsOpen || (!isShared(first) && cases[1]) ? ' or other cases' : '';
+  const isOneCase = !isShared(first) && phrases.some((each) => repeats(each, first.governor));
+  const ending = endsOpen ? ' or other conditions' : isOneCase ? ' or other listed cases' : '';
   return [createKeyword('context', names, `${opening} ${names.label}${ending}`)];
 }

@@ -1,4 +1,4 @@
-import { CONNECTIVE_KINDS } from '../../vocabulary';
+import { CONNECTIVE_KINDS, isConnective } from '../../vocabulary';
 import { areRelated, isGeneral, isNarrower } from '../../vocabulary/conditions/hierarchy';
 import { isKind, type Keyword, type Kind } from '../keywords/keywords';
 import { ADJECTIVE, ASPECT, NOUN, PERSON, QUALIFIER, type Role } from './grammar';
@@ -47,7 +47,6 @@ export class Phrase {
   }
 }
 
-const CONNECTIVES = new Set(CONNECTIVE_KINDS);
 const ADJECTIVE_PATTERN = /^(?!or|and|with)[A-Z]?[a-z]{3,12}(?:al|ary?|ed|ic|ive|oid|ory|ous)$/;
 const NARROWING_LINKS = ['of', 'on', 'with', 'clause', 'aside', 'example', 'digression'];
 const isSite = ({ link, head }: Phrase): boolean => link === 'of' && head === 'restrictor';
@@ -57,7 +56,7 @@ function continuesGroup(last: Keyword | undefined, word: Keyword, next?: Keyword
   if (kind === 'conjunction')
     return label !== ';' && isKind(last, ADJECTIVE) && isKind(next, ADJECTIVE);
   if (!last || last.kind === 'conjunction') return true;
-  if (CONNECTIVES.has(kind) || kind === 'item' || kind === 'exclusion') return false;
+  if (isConnective(word) || kind === 'item' || kind === 'exclusion') return false;
   if (last.kind === 'purpose') return kind === 'purpose' || kind === 'therapy';
   if (last.ageLimit || isKind(last, ['person', 'weight'])) return PERSON.includes(kind);
   if (kind === 'regimen') return isKind(last, ADJECTIVE);
@@ -127,7 +126,7 @@ export function splitPhrases(words: Keyword[]): Phrase[] {
       phrase.startsItem = true;
       phrase.conjunction = '';
     } else if (word.kind === 'conjunction' && !isContinued) phrase.conjunction = word.label;
-    else if (CONNECTIVES.has(word.kind)) addConnective(phrase, word);
+    else if (isConnective(word)) addConnective(phrase, word);
     else phrase.words.push(word);
   });
   if (!phrase.connective && !phrase.words[0]) phrases.pop();

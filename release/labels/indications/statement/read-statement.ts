@@ -136,20 +136,16 @@ function findAge(text: string, shown: Keyword[], item: Segment): IndicationAge |
   return isCarvedOut && age?.label !== 'Adults' ? null : age;
 }
 
-/** Reads the indication that the segments of `passage` state, with their stems and headings. */
-export function readStatement(
-  text: string,
-  passage: Segment[],
-  opening?: Segment,
-): Statement | null {
-  const uses = passage.filter(({ isUse, role }) => isUse && role !== 'supplement');
+/** Reads the indication that the segments of `group` state. `title` is the text's first segment. */
+export function readStatement(text: string, group: Segment[], title?: Segment): Statement | null {
+  const uses = group.filter(({ isUse, role }) => isUse && role !== 'supplement');
   const [item] = uses;
   const chain = item?.stems.concat(uses) ?? [];
   // What stands before a whole sentence is its title: "Asthma: X is indicated …".
   const first = chain.findLast(({ verb }) => verb) ?? chain[0];
   if (!first || !item) return null;
   const titles = chain.splice(0, chain.indexOf(first));
-  const headings = [titles.at(-1) ?? first.headings.at(-1), opening?.verb ? undefined : opening];
+  const headings = [titles.at(-1) ?? first.headings.at(-1), title?.verb ? undefined : title];
   const titleWords = first.otherWords.concat(...headings.map((each) => each?.words ?? []));
   const statement = readSegments(text, chain, titleWords.some(isOtherAim));
   const { phrases, conditions, qualifiers } = statement;
@@ -164,7 +160,7 @@ export function readStatement(
   remove(qualifiers, ({ kind }) => isMixed || (hasOption && kind === 'regimen'));
   // A heading governs only the sentence directly under it.
   if ((titles[0] ?? first).previous?.role === 'heading') titles.unshift(...first.headings);
-  for (const title of titles.reverse()) applyHeading(text, statement, title);
+  for (const heading of titles.reverse()) applyHeading(text, statement, heading);
   for (const { words } of first.remarks) qualifiers.push(...words.filter(isAllAges));
   statement.age = findAge(text, qualifiers, item);
 

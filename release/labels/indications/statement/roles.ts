@@ -1,6 +1,7 @@
 import { isBroad, isSymptom } from '../../vocabulary/conditions/broad-names';
 import {
   areAlike,
+  isGeneral,
   isInfection,
   isNarrower,
   isSettingOnly,
@@ -20,26 +21,20 @@ function mayNameUse({ head, link, startsItem, connective, conjunction }: Phrase)
   return opensUse && (head === 'purpose' || head === 'condition');
 }
 
-/** In "patients with A who have B" and "A patients with B", the medicine may be for B. */
-function hasRival({ head, condition, purpose, next }: Phrase, later: Phrase[]): boolean {
-  const rivalLink = head === 'person' ? 'with' : 'clause';
-  const rival = next?.link === rivalLink && next.head === 'condition' && next.condition?.label;
-  const isTreatable = rival && rival !== condition?.label && !isSettingOnly(rival);
-  if (isTreatable && (head === 'person' || !isBroad(rival))) return true;
-  if (head === 'person' && next?.connective?.label === 'After') return true;
+/** In "A patients with B", "patients with A who have B" and "with A, and B", B may be the target. */
+function hasRival({ head, condition, purpose, parallel, next }: Phrase, later: Phrase[]): boolean {
+  const rival = next?.head === 'condition' && next.condition?.label;
+  if (rival && rival !== condition?.label && !isSettingOnly(rival)) {
+    if (head === 'person' ? next.link === 'with' : next.link === 'clause' && !isBroad(rival))
+      return true;
+    const conjunction = later.find(mayNameUse)?.words.some(isOtherAim) ? 'and' : ', and';
+    if (next.conjunction === conjunction && !parallel) return !areAlike(condition, next.condition);
+  }
   // To manage patients may be only to relieve one symptom, or to support another treatment.
-  const isManaged = purpose?.label === MANAGEMENT && !isSymptom(condition);
-  return later.some(({ opensClause, connective, words, condition: laterCondition }) => {
-    if (laterCondition && connective?.label.startsWith('Before ')) return true;
-    return isManaged && ((opensClause && connective?.label === 'In') || words.some(isSymptom));
-  });
-}
-
-/** In "patients with A, and B" and "patients with A and B to slow its course", A is the setting of B. */
-function isSettingOfNext({ condition, parallel, next }: Phrase, later: Phrase[]): boolean {
-  if (parallel || !next?.condition || areAlike(condition, next.condition)) return false;
-  if (next.conjunction === ', and') return true;
-  return next.conjunction === 'and' && !!later.find(mayNameUse)?.words.some(isOtherAim);
+  const mayBeSupport = purpose?.label === MANAGEMENT || isGeneral(condition?.label ?? '');
+  const isTarget = (each: Phrase): boolean =>
+    /^(?:In|After)$/.test(each.connective?.label ?? '') || each.words.some(isSymptom);
+  return mayBeSupport && !isSymptom(condition) && later.some(isTarget);
 }
 
 /** `isOtherUseKnown` is true for a diagnostic agent, and under a heading such as "Prevention of falls". */
@@ -54,11 +49,9 @@ function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean):
   // "Pain or discomfort due to X" treats the pain, and "with A, B and no C" only describes with B.
   if (governor.role === 'aspect' && governor.parallel?.isTreated && link !== 'of') return false;
   if (link === 'with' && phrase.conjunction === ',' && next?.head === 'exclusion') return false;
-  // "Patients with normal or low X" need no treatment for it.
-  if (link === 'with' && phrase.conjunction === 'or' && parallel?.head === 'modifier') return false;
   const isOfPatients = head === 'person' || phrase.hasLink('in', 'with', 'clause', 'association');
   const later = phrases.slice(index + 1);
-  if (isOfPatients && (hasRival(phrase, later) || isSettingOfNext(phrase, later))) return false;
+  if (isOfPatients && hasRival(phrase, later)) return false;
   // To prevent the symptoms of a disease is not to prevent it, unless it is an infection.
   const followsSymptom = governor.head === 'symptom' && governor.governor.role !== 'manner';
   const isSymptomOnly = followsSymptom || words.at(-1)?.kind === 'symptom';

@@ -18,14 +18,10 @@ const ANNOUNCEMENT_PATTERN = /\b(?:the\s+following|as\s+follows|listed\s+below)\
 
 const isLowerCase = ({ clause }: Segment): boolean => /^[a-z]/.test(clause);
 const isSentence = ({ bullet, role }: Segment): boolean => !bullet && role !== 'fragment';
-
-function mayExclude({ text }: Segment): boolean {
-  return findExclusions(text.slice(-MAX_INSPECTED_LENGTH)).length > 0;
-}
-
-function usesBullet(stems: Segment[], { bullet }: Segment): boolean {
-  return stems.some((stem) => stem.bullet === bullet || stem.lastItem?.bullet === bullet);
-}
+const mayExclude = ({ text }: Segment): boolean =>
+  findExclusions(text.slice(-MAX_INSPECTED_LENGTH)).length > 0;
+const usesBullet = (stems: Segment[], { bullet }: Segment): boolean =>
+  stems.some((stem) => stem.bullet === bullet || stem.lastItem?.bullet === bullet);
 
 function introducesList(segment: Segment, stems: Segment[]): boolean {
   const { text, clause, role, bullet, startsLine, next } = segment;

@@ -59,13 +59,11 @@ export class Segment implements Span {
   }
 }
 
-function isBare(segment?: Segment): boolean {
-  return segment?.role === 'fragment' && !segment.bullet && !PUNCTUATED_PATTERN.test(segment.text);
-}
-
-function isSubsection(segment?: Segment): boolean {
-  return segment?.role === 'heading' && /^1 ?\. ?\d/.test(segment.text);
-}
+const isBare = (segment?: Segment): boolean =>
+  segment?.role === 'fragment' && !segment.bullet && !PUNCTUATED_PATTERN.test(segment.text);
+const isSubsection = (segment?: Segment): boolean =>
+  segment?.role === 'heading' && /^1 ?\. ?\d/.test(segment.text);
+export const isTitleCase = ({ clause }: Segment): boolean => !/(?:^|\s)[a-z]{5}/.test(clause);
 
 /** Bare lines in a row, or under an unfinished sentence, are items, as are two on one line. */
 function isListed({ previous, next }: Segment): boolean {
@@ -85,10 +83,6 @@ function findRole(segment: Segment): Role {
   return startsLine && !isListed(segment) && !namesUse(clause) ? 'heading' : role;
 }
 
-export function isTitleCase({ clause }: Segment): boolean {
-  return !/(?:^|\s)[a-z]{5}/.test(clause);
-}
-
 /** The segments are in order and hold all of `text` but white space. */
 export function splitSegments(text: string): Segment[] {
   const spans: Span[] = [];
@@ -96,10 +90,9 @@ export function splitSegments(text: string): Segment[] {
   for (const end of [...findBoundaries(text), text.length]) {
     const piece = text.slice(Math.max(start, end - MAX_WORDLESS_LENGTH), end);
     const previous = spans.at(-1);
-    const isLast = end === text.length;
     // A piece without a word is punctuation of the previous segment, or numbering of the next.
     if (WORD_PATTERN.test(piece)) spans.push({ start, end });
-    else if (previous && (isLast || /^\s*[:.,;(]/.test(piece))) previous.end = end;
+    else if (previous && (end === text.length || /^\s*[:.,;(]/.test(piece))) previous.end = end;
     else continue;
     start = end;
   }

@@ -61,14 +61,15 @@ const SYNDROMES = new Set(SYNDROME_NAMES);
 const SPECIFIC = new Set(SPECIFIC_NAMES);
 
 /** The bare name of an infection already suggests these causes. */
-export const BACTERIA_PATTERN =
+const BACTERIA_PATTERN =
   /cocc(?!al men|us neo)|(?<!myco)bacter(?!a?emia|iuria)|(?<!tubercle\s)bacill|coli\b|aureus|pneumoniae|influenzae|pyogenes|aeruginosa|Klebsiella|Proteus|viridans|epidermidis|MRSA|Gram-|anaerob|susceptible (?:strains|isolates|(?:micro)?organisms)(?! of (?!the|designated|(?:micro)?organisms))/i;
 
-/** True for the infection or inflammation of a site, which needs no caveat for a bacterial cause. */
-export function suggestsBacteria(name: string): boolean {
-  return isInfection(name)
+/** True when `name` is the infection of a site, and `wording` gives it a bacterial cause. */
+export function hasUsualCause(name: string, wording: string): boolean {
+  const isOfSite = isInfection(name)
     ? name !== 'Bacterial infections'
-    : /itis\b/.test(name) && !isBroad(name);
+    : name.endsWith('itis') && !isBroad(name);
+  return isOfSite && BACTERIA_PATTERN.test(wording);
 }
 
 export function isSymptom(condition?: { label: string }): boolean {
