@@ -1,6 +1,3 @@
-import memoize from 'lodash/memoize';
-import uniqBy from 'lodash/uniqBy';
-
 import type { IndicationAge } from '@/models/label/stated-indication';
 
 import { AGE_GROUP_TERMS } from '../vocabulary/age-groups';
@@ -19,6 +16,11 @@ const YOUTH_END_DAYS = 30 * DAYS_PER_UNIT.year;
 
 function isLimit({ label }: { label: string }): boolean {
   return /\d|birth/.test(label);
+}
+
+// lodash's `uniqBy` and `memoize` load 117 modules, a quarter of the badge reader's start-up.
+function listDistinct(words: AgeWord[]): AgeWord[] {
+  return [...new Map(words.map((word) => [word.label, word])).values()];
 }
 
 // Not spans: one fractional or infinite end makes the engine box the offsets of every span of text.
@@ -75,7 +77,7 @@ function boundLimit(limit: IndicationAge, groups: IndicationAge[]): IndicationAg
 
 /** The ages of one list, such as "adults and children from 6 years". Null when its limits clash. */
 function uniteAges(words: AgeWord[]): IndicationAge | null {
-  const ages = uniqBy(words, 'label').flatMap(({ label, ageLimit }): IndicationAge[] => {
+  const ages = listDistinct(words).flatMap(({ label, ageLimit }): IndicationAge[] => {
     const range = ageLimit ?? GROUPS_BY_LABEL.get(label);
     return range ? [{ label, minimumDays: range.minimumDays, maximumDays: range.maximumDays }] : [];
   });
@@ -126,18 +128,21 @@ function findNarrowestAge(lists: AgeWord[][]): IndicationAge | null {
     lists.filter((words) => words.some(test)).length;
   const isOneList = countLists(isLimit) <= 1 && countLists((word) => !isLimit(word)) <= 1;
   // Two limits in two places belong to two groups of patients, even where one holds the other.
-  if (countLists(isLimit) > 1 && uniqBy(lists.flat().filter(isLimit), 'label').length > 1)
-    return null;
+  if (countLists(isLimit) > 1 && listDistinct(lists.flat().filter(isLimit)).length > 1) return null;
   const ages = (isOneList ? [lists.flat()] : lists).map(uniteAges);
   return (
     ages.findLast((age) => ages.every((other) => age && other && contains(other, age))) ?? null
   );
 }
 
+const ageByLabels = new Map<string, IndicationAge | null>();
+
 /** Labels repeat a few dozen ages, and an age's label decides its range. */
-export const summariseAges = memoize(findNarrowestAge, (lists) =>
-  lists.map((words) => words.map(({ label }) => label)).join(';'),
-);
+export function summariseAges(lists: AgeWord[][]): IndicationAge | null {
+  const key = lists.map((words) => words.map(({ label }) => label).join()).join(';');
+  if (!ageByLabels.has(key)) ageByLabels.set(key, findNarrowestAge(lists));
+  return ageByLabels.get(key) ?? null;
+}
 
 /** "Under 65 years" states no start, and so does not say that children are included. */
 export function includesChildren({ minimumDays, maximumDays }: AgeRange): boolean {

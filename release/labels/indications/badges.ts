@@ -1,6 +1,3 @@
-import get from 'lodash/get';
-import uniqBy from 'lodash/uniqBy';
-
 import { badgeCategorySchema, type Badge, type Span } from '@/models/label/passage';
 import { formatCondition } from '@/models/label/stated-indication';
 
@@ -9,9 +6,10 @@ import { MAX_EVIDENCE_LENGTH } from './keywords/keywords';
 import type { Condition } from './statement/conditions';
 import type { Statement } from './statement/read-statement';
 
+type Aliases = Partial<Record<string, Badge['category']>>;
 const CATEGORIES = badgeCategorySchema.options;
 const getRank = ({ category }: Badge): number => CATEGORIES.indexOf(category);
-const CATEGORY_BY_KIND = { weight: 'population', severity: 'stage', history: 'line' };
+const CATEGORY_BY_KIND = { weight: 'population', severity: 'stage', history: 'line' } as Aliases;
 // After "adults and children", a weight may be the children's only.
 const MIXED_AGES_PATTERN = /^Adults,? [a-z]| (?:and|or) adults$/;
 
@@ -46,7 +44,8 @@ export function selectBadgedConditions({ conditions }: Statement): Condition[] {
 }
 
 export function listBadges(statement: Statement, approval?: Span): Badge[] {
-  const { phrases, qualifiers, age } = statement;
+  const { phrases, qualifiers, age, isMultiple } = statement;
+  if (isMultiple) return [];
   const conditions = selectBadgedConditions(statement);
   // One purpose gets a badge of its own. Different purposes are named beside their conditions.
   const { purpose } = conditions[0] ?? {};
@@ -58,9 +57,7 @@ export function listBadges(statement: Statement, approval?: Span): Badge[] {
   if (purpose && isShared) badges.push(createBadge('purpose', purpose, purpose.label));
   const hasMinors = qualifiers.some(({ label }) => MIXED_AGES_PATTERN.test(label));
   for (const word of qualifiers) {
-    const category = CATEGORIES.find(
-      (each) => each === get(CATEGORY_BY_KIND, word.kind, word.kind),
-    );
+    const category = CATEGORIES.find((each) => each === (CATEGORY_BY_KIND[word.kind] ?? word.kind));
     const suffix = word.kind === 'weight' && hasMinors ? ' if under 18' : '';
     const label = word.kind === 'age' ? age?.label : word.label + suffix;
     // Without its condition, a stage would read as that of a context.
@@ -71,5 +68,7 @@ export function listBadges(statement: Statement, approval?: Span): Badge[] {
   const unread = phrases.filter(({ role, head }) => role === 'unread' && head === 'person');
   const isMarked = approval && badges[0] && !unread.some(({ next }) => next?.condition);
   if (isMarked) badges.push(createBadge('approval', approval, 'Accelerated approval'));
-  return uniqBy(badges, 'label').sort((one, other) => getRank(one) - getRank(other));
+  const labels = badges.map(({ label }) => label);
+  const distinct = badges.filter(({ label }, index) => labels.indexOf(label) === index);
+  return distinct.sort((one, other) => getRank(one) - getRank(other));
 }

@@ -1,9 +1,10 @@
+import flatten from 'lodash/flatten';
 import sortedIndex from 'lodash/sortedIndex';
 
 import type { Passage, Span } from '@/models/label/passage';
 
 import { compilePattern } from '../text/patterns';
-import { getMatchSpan, selectSpansWithin, shiftSpan, sortSpans } from '../text/spans';
+import { findOverlap, getMatchSpan, shiftSpan, sortSpans } from '../text/spans';
 import { VOCABULARY } from '../vocabulary';
 import { listBadges } from './badges';
 import { assignWords } from './keywords/segment-words';
@@ -72,7 +73,7 @@ function listLeadIns(group: Segment[]): Span[] {
 export function readStatements(source: string): PassageReading[] {
   const [text, restoreSpan] = joinBrokenWords(source);
   const segments = buildOutline(text);
-  const ruledOut = markRuledOut(text, segments);
+  markRuledOut(text, segments);
   const groups = groupPassages(segments);
   assignWords(text, segments);
   markAcceleratedUses(segments);
@@ -80,15 +81,17 @@ export function readStatements(source: string): PassageReading[] {
   return groups.map((group) => {
     const statement = readStatement(text, group, segments[0]);
     const approval = group.find((each) => each.approval)?.approval;
-    const multiIndication = statement?.isMultiple ?? false;
-    const badges = statement && !multiIndication ? listBadges(statement, approval) : [];
+    const badges = statement ? listBadges(statement, approval) : [];
     // The evidence of a list stops at an exclusion between its members.
-    for (const each of badges) each.end = selectSpansWithin(each, ruledOut)[0]?.start ?? each.end;
-    const span = { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0, multiIndication };
-    const passage: Passage = Object.assign(span, {
+    for (const { ruledOut } of group.concat(group[0]?.stems ?? []))
+      for (const badge of badges) badge.end = findOverlap(badge, ruledOut)?.start ?? badge.end;
+    const passage: Passage = {
+      start: group[0]?.start ?? 0,
+      end: group.at(-1)?.end ?? 0,
+      multiIndication: statement?.isMultiple ?? false,
       badges: badges.map(restoreSpan),
-      ruledOut: selectSpansWithin(span, ruledOut).map(restoreSpan),
-    });
+      ruledOut: flatten(group.map(({ ruledOut }) => ruledOut)).map(restoreSpan),
+    };
     const leadIns = listLeadIns(group).map(restoreSpan);
     if (leadIns.length > 0) passage.leadIns = leadIns;
     return { passage: restoreSpan(passage), statement, isAccelerated: !!approval };

@@ -1,5 +1,3 @@
-import sortedIndexBy from 'lodash/sortedIndexBy';
-
 import type { Span } from '@/models/label/passage';
 import { matchEvery } from './patterns';
 
@@ -29,27 +27,20 @@ export function mergeSpans(spans: Span[]): Span[] {
   return merged;
 }
 
-const countSpansBefore = (offset: number, sorted: Span[]): number =>
-  sortedIndexBy(sorted, { start: offset, end: offset }, (span) => span.start);
-
-/** The `sorted` spans must not overlap each other. */
+/** The first of the `sorted` spans that overlaps the given one. They must not overlap each other. */
 export function findOverlap({ start, end }: Span, sorted: Span[]): Span | undefined {
-  const last = sorted.length > 0 && sorted[Math.max(0, countSpansBefore(end, sorted) - 1)];
-  return last && last.start < end && start < last.end ? last : undefined;
+  const next = sorted.find((span) => span.end > start);
+  return next && next.start < end ? next : undefined;
 }
 
-/** The `sorted` spans that start inside the given span. */
-export function selectSpansWithin<T extends Span>({ start, end }: Span, sorted: T[]): T[] {
-  return sorted.slice(countSpansBefore(start, sorted), countSpansBefore(end, sorted));
-}
-
-// Labels have unclosed brackets. The limit keeps one from pairing with a much later one.
-const enclose = (content: string): string => `[([](?:[^()[\\]]|${content}){0,450}[)\\]]`;
-const HOLDS_STATEMENT = '[([][^)\\]]{0,450}\\n[^)\\]\\n]{0,450} indicated for ';
-/** The outermost of up to three levels of brackets. */
-export const BRACKETS = new RegExp(`(?!${HOLDS_STATEMENT})${enclose(enclose(enclose('[]')))}`, 'g');
+// Labels have unclosed brackets. The limits keep one from pairing with a much later one.
+const PLAIN = '[^()[\\]]{0,450}';
+const enclose = (inner: string): string => `[([]${PLAIN}(?:${inner}${PLAIN}){0,20}[)\\]]`;
+const BRACKETS_PATTERN = new RegExp(enclose(enclose(`[([]${PLAIN}[)\\]]`)), 'g');
 
 /** Replaces bracketed text with `(___)` of the same length, so that patterns see one clause level. */
 export function maskBrackets(text: string): string {
-  return text.replace(BRACKETS, (brackets) => `(${'_'.repeat(brackets.length - 2)})`);
+  return text.replace(BRACKETS_PATTERN, (match) =>
+    /\n.* indicated for /.test(match) ? match : `(${'_'.repeat(match.length - 2)})`,
+  );
 }

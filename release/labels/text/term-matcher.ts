@@ -22,11 +22,10 @@ const keyByWord = new Map([['A', Symbol.for('A')]]);
 function createKey(word: string): symbol {
   const stem = word.toLowerCase().replace(/['’`´ ]s$/, '');
   const latin = stem.replace(/[ß-ω]/g, (letter) => GREEK_LETTER_NAMES[letter] ?? deburr(letter));
-  const key = foldRegionalSpelling(latin)
-    .replace(/(..)ies$/, '$1y')
-    .replace(/(ss|sh|x)es$|(..[^s])s$/, '$1$2');
-  keyByWord.set(word, Symbol.for(key));
-  return Symbol.for(key);
+  const folded = foldRegionalSpelling(latin).replace(/(?<=..)ies$/, 'y');
+  const key = Symbol.for(folded.replace(/es$(?<=(?:ss|sh|x)es)|s$(?<=..[^s]s)/, ''));
+  keyByWord.set(word, key);
+  return key;
 }
 
 export function splitTokens(text: string): Token[] {
@@ -75,14 +74,14 @@ export function createTermMatcher<T extends Term>(terms: T[]) {
       let node = start < end ? undefined : root.children?.get(key);
       let longest: Entry<T>[] | undefined;
       for (let last = index; node; node = node.children?.get(tokens[last]?.key)) {
-        if (node.entries.some(({ firstWord }) => word.startsWith(firstWord))) {
+        if (node.entries.some(({ firstWord }) => !firstWord || word.startsWith(firstWord))) {
           longest = node.entries;
           end = tokens[last]?.end ?? end;
         }
         last = findNextIndex(node, tokens, last);
       }
       for (const { term, firstWord } of longest ?? [])
-        if (word.startsWith(firstWord))
+        if (!firstWord || word.startsWith(firstWord))
           matches.push({ term, start, end, index, isAbbreviation: !!firstWord });
     });
     return matches;

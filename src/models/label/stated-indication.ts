@@ -1,7 +1,6 @@
-import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 
-import { badgeCategorySchema, type Badge } from './passage';
+import { badgeCategorySchema } from './passage';
 
 const indicationAgeSchema = z.object({
   /** The badge's text, such as `Adults` or `≥12 years`. */
@@ -43,16 +42,4 @@ export type RecordIndication = z.infer<typeof recordIndicationSchema>;
 /** "Gout", or "Stroke (risk reduction)" where the purpose is not plain treatment. */
 export function formatCondition({ name, purpose }: StatedIndication['conditions'][number]): string {
   return purpose ? `${name} (${purpose.toLowerCase()})` : name;
-}
-
-/** A condition's badge may add words to its name, as in "Distal ulcerative colitis". */
-export function findConditionName(
-  { category, label }: Badge,
-  indications: StatedIndication[],
-): string | undefined {
-  if (category !== 'condition') return undefined;
-  const names = indications
-    .flatMap(({ conditions }) => conditions.map(({ name }) => name))
-    .filter((name) => label.toLowerCase().includes(name.toLowerCase()));
-  return maxBy(names, 'length');
 }

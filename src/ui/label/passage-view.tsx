@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { findConditionName } from '@/models/label/badge-condition';
 import type { Badge, Passage } from '@/models/label/passage';
 import { shiftSpan } from '@/models/label/spans';
-import { findConditionName, type StatedIndication } from '@/models/label/stated-indication';
+import type { StatedIndication } from '@/models/label/stated-indication';
 
 import { Caption } from '../components/app-text';
 import { Banner } from '../components/banner';

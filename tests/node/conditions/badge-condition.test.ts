@@ -1,4 +1,4 @@
-import { findConditionName } from '@/models/label/stated-indication';
+import { findConditionName } from '@/models/label/badge-condition';
 
 const indications = ['Colitis', 'Ulcerative colitis', 'Pain'].map((name) => ({
   conditions: [{ name, purpose: null }],

@@ -68,8 +68,8 @@ function findTerms(text: string, tokens: Token[]): Match[] {
     derived.push(...findListedTerms(tokens, match, match.index, medicalEnd));
     medicalEnd = end;
     const short = term.kind === 'condition' && matchFrom(DEFINITION_PATTERN, text, end)?.[1];
-    const hasInitial = short && new RegExp(`${text[start]}.`, 'i').test(short);
-    if (hasInitial) definitions.set(short, term);
+    const initial = text.charAt(start).toLowerCase();
+    if (short && short.slice(0, -1).toLowerCase().includes(initial)) definitions.set(short, term);
   }
   for (const { start, end, word } of definitions.size > 0 ? tokens : []) {
     const term = definitions.get(word);

@@ -1,5 +1,5 @@
 import { matchFrom } from '../../text/patterns';
-import { findOverlap, selectSpansWithin, type Span } from '../../text/spans';
+import { findOverlap, type Span } from '../../text/spans';
 import { isConnective } from '../../vocabulary';
 import { NOUN } from '../statement/grammar';
 import type { Segment } from '../structure/segments';
@@ -7,6 +7,8 @@ import { createKeyword, isKind, splitKeywords, type Keyword, type Kind } from '.
 
 // "HR-positive/HER2-negative" requires both results.
 const SLASH_PATTERN = /(?<=(?<!positive|negative|\+)\s?\/\s?)/y;
+// No statement of this length is read, and the limit keeps the search for exclusions linear.
+const MAX_KEYWORDS = 5000;
 const LAST_KINDS: Kind[] = ['person', 'disease', 'instance'];
 const FRONTED_ENDS: Kind[] = ['exclusion', 'age'];
 const CAPITALISED_PATTERN = /[A-Z](?<=[a-z)\]*]\s{1,9}.)[a-z]+\b(?!['’]|\s[A-Z\d]+\b)/y;
@@ -54,7 +56,7 @@ function setSegmentWords(text: string, segment: Segment, keywords: Keyword[]): v
   const bracketed: Keyword[] = [];
   const clauseStart = segment.end - clause.length;
   let readEnd = clauseStart;
-  for (const keyword of selectSpansWithin(segment, keywords)) {
+  for (const keyword of keywords.slice(0, MAX_KEYWORDS)) {
     if (keyword.start < readEnd) continue;
     const exclusion = ruledOut[0] && findOverlap(keyword, ruledOut);
     const wording = exclusion && text.slice(exclusion.start, exclusion.end);
@@ -75,5 +77,10 @@ export function assignWords(text: string, segments: Segment[]): void {
   const readable = segments.filter(({ isUse, role }) => isUse || role === 'heading');
   const blanked = readable.reduce((kept, each) => kept.padEnd(each.start) + each.text, '');
   const keywords = splitKeywords(blanked);
-  for (const segment of readable) setSegmentWords(text, segment, keywords);
+  let end = 0;
+  for (const segment of readable) {
+    const start = end;
+    while ((keywords[end]?.start ?? segment.end) < segment.end) end += 1;
+    setSegmentWords(text, segment, keywords.slice(start, end));
+  }
 }

@@ -71,7 +71,7 @@ export const NEGATIVE_REMARK_CUE = buildAlternation(
 );
 
 /** Rules out the word before it: "cisplatin-ineligible". */
-export const SUFFIX_CUE = `(?:(?:${HYPHEN} ?| )(?:ineligible|unfit)(?! (?:for|to)\\b)|${HYPHEN} ?free)`;
+export const SUFFIX_CUE = `(?:(?:ineligible|unfit)(?! (?:for|to)\\b)|free(?<=${HYPHEN} ?free))`;
 
 /** Rules out the criterion before it: "EGFR mutation: none". */
 export const ANSWER_CUE =

@@ -1,7 +1,7 @@
 import { RELATIVE_PRONOUN, SECTION_REFERENCE, SUBORDINATOR } from '../../text/grammar';
 import type { Span } from '@/models/label/passage';
 import { compilePattern, matchBefore, matchEvery, matchFrom } from '../../text/patterns';
-import { BRACKETS, findSpans, getMatchSpan, maskBrackets, shiftSpan } from '../../text/spans';
+import { findSpans, getMatchSpan, maskBrackets, shiftSpan } from '../../text/spans';
 import { findAttributeEnd, findExceptionEnd, findScopes } from './clause-ends';
 import * as cues from './exclusion-cues';
 
@@ -59,7 +59,8 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
   if (isDenial) return [{ start: 0, end: clause.length }];
   const spans = findScopes(clause, EXCEPTION_PATTERN, findExceptionEnd);
   for (const cue of predicates) spans.push({ start: findSubjectStart(clause, cue), end: cue.end });
-  for (const cue of findSpans(SUFFIX_PATTERN, clause)) spans.push(extendBack(clause, cue, /\w*$/));
+  for (const cue of findSpans(SUFFIX_PATTERN, clause))
+    spans.push(extendBack(clause, cue, /\w*\W*$/));
   for (const cue of findSpans(ANSWER_PATTERN, clause))
     spans.push(extendBack(clause, cue, /[^,;:\n]*$/));
   return spans.concat(findScopes(clause, ABSENCE_PATTERN, findAttributeEnd));
@@ -67,8 +68,9 @@ function findClauseExclusions(clause: string, isRemark: boolean): Span[] {
 
 /** What one sentence rules out. A cue inside brackets reaches no further than they do. */
 export function findExclusions(sentence: string, isRemark = false): Span[] {
-  const spans = findClauseExclusions(maskBrackets(sentence), isRemark);
-  for (const { start, end } of findSpans(BRACKETS, sentence)) {
+  const clause = maskBrackets(sentence);
+  const spans = findClauseExclusions(clause, isRemark);
+  for (const { start, end } of findSpans(/\(_+\)/g, clause)) {
     if (matchFrom(ABBREVIATION_OR_REFERENCE_PATTERN, sentence, start)) continue;
     const bracketed = findExclusions(sentence.slice(start + 1, end - 1));
     spans.push(...bracketed.map((span) => shiftSpan(span, start + 1)));

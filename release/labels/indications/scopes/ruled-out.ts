@@ -61,8 +61,8 @@ function trimSpan(text: string, { start, end }: Span): Span {
   };
 }
 
-/** Sets `ruledOut` and `isExcluded` of each segment, and returns all that is ruled out, in order. */
-export function markRuledOut(text: string, segments: Segment[]): Span[] {
+/** Sets `ruledOut` and `isExcluded` of each segment. */
+export function markRuledOut(text: string, segments: Segment[]): void {
   let isLimitation = false;
   let subsection = 0;
   for (const segment of segments) {
@@ -81,5 +81,4 @@ export function markRuledOut(text: string, segments: Segment[]): Span[] {
     const trimmed = spans.map((span) => trimSpan(text, span));
     segment.ruledOut = trimmed.filter(({ start, end }) => start < end);
   }
-  return segments.flatMap(({ ruledOut }) => ruledOut);
 }

@@ -1,5 +1,3 @@
-import remove from 'lodash/remove';
-
 import type { IndicationAge } from '@/models/label/stated-indication';
 
 import { summariseAges } from '../../ages/indication-age';
@@ -52,7 +50,8 @@ function statesSeveralUses(text: string, phrases: Phrase[]): boolean {
     if (connective?.label === 'indicated') return conjunction || phrase.holds('purpose', 'regimen');
     const regimen = phrase.holds('regimen') && phrases.find((each) => each.holds('regimen'));
     const first = (phrase.hasRole('aim', 'manner') && parallel) || regimen;
-    const sides = first ? [phrases.slice(first.index, index), phrases.slice(index)] : [[]];
+    if (!first) return false;
+    const sides = [phrases.slice(first.index, index), phrases.slice(index)];
     return sides.every((side) => side.some((each) => each.role === 'patients'));
   });
 }
@@ -146,18 +145,19 @@ export function readStatement(text: string, group: Segment[], title?: Segment): 
   if (!first || !item) return null;
   const titles = chain.splice(0, chain.indexOf(first));
   const headings = [titles.at(-1) ?? first.headings.at(-1), title?.verb ? undefined : title];
-  const titleWords = first.otherWords.concat(...headings.map((each) => each?.words ?? []));
-  const statement = readSegments(text, chain, titleWords.some(isOtherAim));
-  const { phrases, conditions, qualifiers } = statement;
-  if (!first.verb && !opensWithUse(phrases)) return null;
+  const hasOtherAim = headings.some((each) => each?.words.some(isOtherAim));
+  const statement = readSegments(text, chain, hasOtherAim || first.otherWords.some(isOtherAim));
+  if (!first.verb && !opensWithUse(statement.phrases)) return null;
 
   const ownStart = mayInherit(item, statement) ? 0 : item.start;
-  remove(conditions, ({ start }) => start < ownStart);
-  remove(qualifiers, ({ start, kind }) => start < ownStart && kind === 'context');
   // "It can also be given alone" is an option, so that the regimen before it is not required.
   const hasOption = first.remarks.some(({ clause }) => REGIMEN_PATTERN.test(clause));
   const isMixed = chain.some(isFused) || titles.some((each) => each.verb && uses.includes(each));
-  remove(qualifiers, ({ kind }) => isMixed || (hasOption && kind === 'regimen'));
+  statement.conditions = statement.conditions.filter(({ start }) => start >= ownStart);
+  statement.qualifiers = (isMixed ? [] : statement.qualifiers).filter(({ kind, start }) =>
+    kind === 'context' ? start >= ownStart : kind !== 'regimen' || !hasOption,
+  );
+  const { phrases, conditions, qualifiers } = statement;
   // A heading governs only the sentence directly under it.
   if ((titles[0] ?? first).previous?.role === 'heading') titles.unshift(...first.headings);
   for (const heading of titles.reverse()) applyHeading(text, statement, heading);

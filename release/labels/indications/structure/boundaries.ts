@@ -1,6 +1,6 @@
 import { AUXILIARY, FUNCTION_WORD, SECTION_REFERENCE } from '../../text/grammar';
 import { buildAlternation, compilePattern, matchBefore, matchFrom } from '../../text/patterns';
-import { BRACKETS, findOverlap, findSpans, type Span } from '../../text/spans';
+import { findSpans, maskBrackets, type Span } from '../../text/spans';
 import { ANSWER_CUE } from '../scopes/exclusion-cues';
 import { findExclusions } from '../scopes/exclusions';
 
@@ -28,7 +28,7 @@ const UNFINISHED_LINE_PATTERN = compilePattern(`(?:\\b${FUNCTION_WORD}|[-,/])$`,
 const VERB_PATTERN = compilePattern(`\\b(?:${AUXILIARY}|indicated)\\b`, '');
 const TITLE_PATTERN = /(?:^|[.:\n]\s{0,9}\n)[^\n]{1,80}$/;
 // A full printed line, after which the sentence goes on.
-const LINE_WRAP_PATTERN = /^.{60,130}\w\n[a-z]{2}/m;
+const LINE_WRAP_PATTERN = /\n[a-z]{2}(?<=^.{60,130}\w\n..)/m;
 const OPEN_LIST_PATTERN = /(?:\b(?:and|or|an?|the|Limitations?\s+of)|[-,/])$/;
 const CAPITAL_PATTERN = /^[A-Z][a-z]+\b(?!['’])/;
 
@@ -117,7 +117,7 @@ export function findBoundaries(text: string): number[] {
   for (const { start } of findSpans(START_PATTERN, text)) offsets.push(start);
   for (const pattern of [HEADING_PATTERN, NUMBERED_HEADING_PATTERN])
     for (const { start, end } of findSpans(pattern, text)) offsets.push(start, end);
-  const brackets = findSpans(BRACKETS, text);
-  const outside = offsets.filter((start) => !findOverlap({ start, end: start }, brackets));
+  const masked = maskBrackets(text);
+  const outside = offsets.filter((offset) => !matchFrom(/(?<=[(_])_*\)/y, masked, offset));
   return outside.sort((first, second) => first - second);
 }

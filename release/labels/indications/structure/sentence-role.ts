@@ -93,7 +93,7 @@ export function findUseVerb(clause: string): Span | undefined {
 
 /** The role that the words of `clause` give it, whatever stands around it. */
 export function classifySentence(clause: string, hasBullet: boolean, verb?: Span): Role {
-  if (LIMITATIONS_HEADING_PATTERN.test(`${clause}\n`)) return 'limitationsHeading';
+  if (LIMITATIONS_HEADING_PATTERN.test(`${clause.slice(0, 80)}\n`)) return 'limitationsHeading';
   if (verb) {
     const isOption = matchFrom(OPTION_PATTERN, clause, verb.start) && !PURPOSE_PATTERN.test(clause);
     return isOption && !clause.endsWith(':') ? 'supplement' : 'statement';
@@ -102,7 +102,7 @@ export function classifySentence(clause: string, hasBullet: boolean, verb?: Span
   if (REMARK_OPENING_PATTERN.test(clause) || clause.includes('| ')) return 'remark';
   if (/^(?:is|are|has|have)\s/.test(clause)) return 'fragment';
 
-  const [mainClause = ''] = clause.split(SUBORDINATE_CLAUSE_PATTERN, 1);
+  const mainClause = clause.slice(0, SUBORDINATE_CLAUSE_PATTERN.exec(clause)?.index);
   if (OBLIGATION_PATTERN.test(hasBullet ? mainClause : clause)) return 'remark';
   if (MAIN_VERB_PATTERN.test(mainClause)) return 'remark';
   return /^[A-Z]/.test(clause) && hasNegativeMainVerb(clause) ? 'remark' : 'fragment';
