@@ -3,12 +3,8 @@ import { Command } from 'commander';
 import { getUtcDate, type CalendarDate } from '@/models/calendar-date';
 import { withArchive } from '@release/archive/with-archive';
 import { buildAndPublish } from '@release/commands/build-and-publish';
-import {
-  parseDateOption,
-  parseFileOption,
-  printProgress,
-  runCommand,
-} from '@release/commands/command-line';
+import { printProgress, runCommand } from '@release/commands/command-line';
+import { parseDateOption, parseFileOption } from '@release/commands/option-parsers';
 
 import { archiveCaptures, checkCaptures, prepareHistoryCache } from './archive-captures';
 import { loadCaptures } from './load-captures';

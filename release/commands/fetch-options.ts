@@ -8,7 +8,8 @@ import type { DownloadBytes } from '../sources/http/download-client';
 import { SAVED_FILE_RULES } from '../sources/http/saved-files';
 import type { FetchEnvironment } from '../sources/source';
 import { DEFAULT_ACTION_DATES_FILE } from '../sources/us/action-dates';
-import { parseCountOption, parseFileOption, printProgress } from './command-line';
+import { printProgress } from './command-line';
+import { parseCountOption, parseFileOption } from './option-parsers';
 import type { SourceFilePaths } from './import-source-files';
 
 const SOURCE_FILE_ARGUMENT = /^([^=]+)=(.+)$/;

@@ -28,8 +28,12 @@ export async function mapJsonLines<Input>(
     }
   };
   const lines = (await readText(process.stdin)).split('\n');
-  lines.forEach((line, index) => {
-    if (line.trim() === '') return;
-    process.stdout.write(`${JSON.stringify(mapInput(parseLine(line, index + 1)))}\n`);
-  });
+  const output: string[] = [];
+  try {
+    for (const [index, line] of lines.entries())
+      if (line.trim()) output.push(`${JSON.stringify(mapInput(parseLine(line, index + 1)))}\n`);
+  } finally {
+    // The lines before an invalid one are printed too.
+    process.stdout.write(output.join(''));
+  }
 }

@@ -68,7 +68,6 @@ export function listBadges(statement: Statement, approval?: Span): Badge[] {
   const unread = phrases.filter(({ role, head }) => role === 'unread' && head === 'person');
   const isMarked = approval && badges[0] && !unread.some(({ next }) => next?.condition);
   if (isMarked) badges.push(createBadge('approval', approval, 'Accelerated approval'));
-  const labels = badges.map(({ label }) => label);
-  const distinct = badges.filter(({ label }, index) => labels.indexOf(label) === index);
+  const distinct = badges.filter((badge) => badge === badges.find((b) => b.label === badge.label));
   return distinct.sort((one, other) => getRank(one) - getRank(other));
 }

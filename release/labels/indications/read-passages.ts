@@ -1,4 +1,3 @@
-import flatten from 'lodash/flatten';
 import sortedIndex from 'lodash/sortedIndex';
 
 import type { Passage, Span } from '@/models/label/passage';
@@ -38,6 +37,7 @@ export interface PassageReading {
   passage: Passage;
   statement: Statement | null; // Null when the passage states no use.
   isAccelerated: boolean;
+  restoreSpan: <T extends Span>(span: T) => T; // Turns offsets of `statement` into the text's.
 }
 
 // A footnote, or a sentence about only some of the patients, does not say which passage it means.
@@ -83,18 +83,18 @@ export function readStatements(source: string): PassageReading[] {
     const approval = group.find((each) => each.approval)?.approval;
     const badges = statement ? listBadges(statement, approval) : [];
     // The evidence of a list stops at an exclusion between its members.
-    for (const { ruledOut } of group.concat(group[0]?.stems ?? []))
+    for (const { ruledOut } of group.concat(group.find((each) => each.isUse)?.stems ?? []))
       for (const badge of badges) badge.end = findOverlap(badge, ruledOut)?.start ?? badge.end;
     const passage: Passage = {
       start: group[0]?.start ?? 0,
       end: group.at(-1)?.end ?? 0,
       multiIndication: statement?.isMultiple ?? false,
       badges: badges.map(restoreSpan),
-      ruledOut: flatten(group.map(({ ruledOut }) => ruledOut)).map(restoreSpan),
+      ruledOut: group.flatMap(({ ruledOut }) => ruledOut.map(restoreSpan)),
     };
     const leadIns = listLeadIns(group).map(restoreSpan);
     if (leadIns.length > 0) passage.leadIns = leadIns;
-    return { passage: restoreSpan(passage), statement, isAccelerated: !!approval };
+    return { passage: restoreSpan(passage), statement, isAccelerated: !!approval, restoreSpan };
   });
 }
 

@@ -6,7 +6,7 @@ import {
   SPECIFIC_NAMES,
   SYMPTOM_NAMES,
   SYNDROME_NAMES,
-} from '@release/labels/vocabulary/conditions/broad-names';
+} from '@release/labels/vocabulary/conditions/breadth';
 import { listAncestors } from '@release/labels/vocabulary/conditions/hierarchy';
 import { NON_CONDITION_TERMS } from '@release/labels/vocabulary/conditions/non-conditions';
 import { PURPOSE_BY_NAME } from '@release/labels/vocabulary/purposes';

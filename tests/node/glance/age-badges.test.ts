@@ -13,6 +13,9 @@ test.each([
   ['patients aged 2 years 6 months and older', '≥30 months'],
   ['patients from 2 years and 6 months of age', '≥30 months'],
   ['patients aged twenty-one years and older', '≥21 years'],
+  ['adults and children (aged 13 and older)', '≥13 years'],
+  ['adults and adolescents from the age of 12', '≥12 years'],
+  ['patients of ages 2 to 11', '2 to 11 years'],
   ['patients aged 2,5 years and older', '≥2.5 years'],
 ])('%j has the one age badge %j', (patients, label) => {
   expect(readBadgeLabels(`Treatment of gout in ${patients}.`)).toEqual([['Gout', label]]);
@@ -43,11 +46,21 @@ test.each(['up to their ninth birthday', 'until school entry'])(
   (ending) => {
     expect(
       readBadgeLabels(`Zorvex is indicated for gout in children from 2 years of age ${ending}.`),
-    ).toEqual([['Gout']]);
+    ).toEqual([['Gout', 'Children']]);
   },
 );
 
-test('an age group is not shown without its limit that has no unit', () => {
-  const text = 'Zorvex is indicated for gout in adults and children (aged 13 and older).';
+test("a heading's age group bounds the limit under it", () => {
+  const text = 'Children\nZorvex is indicated for gout in patients over 2 years of age.';
+  expect(readBadgeLabels(text)).toEqual([['Gout', 'Children >2 years']]);
+});
+
+test('an age group is not shown without a limit in brackets that was not understood', () => {
+  const text = 'Zorvex is indicated for gout in children (if frail, from 6 years of age).';
   expect(readBadgeLabels(text)).toEqual([['Gout']]);
+});
+
+test('a weight is not shown without the age that it belongs to', () => {
+  const patients = 'adults and in children weighing 50 kg or more who are at least 6 years of age';
+  expect(readBadgeLabels(`Treatment of gout in ${patients}.`)).toEqual([['Gout']]);
 });

@@ -45,7 +45,7 @@ test.each([
   [
     'does not badge a list of risk factors',
     'atrial fibrillation with one of these risk factors:\n• hypertension\n• age ≥ 70 years',
-    ['Atrial fibrillation'],
+    ['Atrial fibrillation, as specified'],
   ],
   [
     'reads a history as context',
@@ -81,7 +81,7 @@ test.each([
   [
     'keeps every organ of a list',
     'kidney or liver allograft recipients.',
-    ['Kidney or liver transplant'],
+    ['In kidney or liver transplant'],
   ],
   [
     'reads "newborn and older" as no age limit',
@@ -107,7 +107,7 @@ test.each([
   [
     'does not read a prevented recurrence as a stage',
     'the prevention of recurrent gout.',
-    ['Gout', 'Prevention'],
+    ['Recurrent gout', 'Prevention'],
   ],
   ['does not read ordinary words as abbreviations', 'all adults who met the criteria.', ['Adults']],
   [

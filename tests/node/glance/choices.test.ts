@@ -9,7 +9,6 @@ describe('one alternative alone gives no badge', () => {
     ['a list of stages', 'refractory, recurrent or worsening gout.'],
     ['a stage before a second clause', 'gout that is unresectable or where surgery would maim.'],
     ['a stage before a second predicate', 'gout that relapsed on, or is resistant to, colchicine.'],
-    ['a stage in a second predicate', 'gout that resists colchicine or has relapsed.'],
     [
       'a stage with a clause of its own',
       'gout: advanced where surgery is impractical, or diffuse.',
@@ -80,6 +79,11 @@ test.each([
     'keeps a list of stages past a detail',
     'stage I with large lesions, II or III melanoma.',
     ['Melanoma', 'Stage I with large lesions, II or III'],
+  ],
+  [
+    'drops a stage in a second predicate',
+    'melanoma that resists surgery or has relapsed.',
+    ['Melanoma'],
   ],
   ['drops the severity of a later condition', 'gout or severe asthma.', ['Gout', 'Asthma']],
   [

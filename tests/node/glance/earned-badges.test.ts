@@ -61,7 +61,8 @@ test.each([
     'Asthma',
     'Zorvex is indicated for the treatment of: Suppurative Otitisin patients with asthma.',
   ],
-  ['Haemophilia', 'Treatment of patients with haemophilia before and after tooth extraction.'],
+  ['Cancer', 'Treatment of cancer patients after chemotherapy.'],
+  ['Add-on', 'In addition to the indications above, Zorvex is indicated for gout.'],
   ['Add-on', 'In addition to the above uses, Zorvex is indicated for gout.'],
   ['In childhood lymphoma', 'Treatment of acne of childhood Lymphomas in adults.'],
   [

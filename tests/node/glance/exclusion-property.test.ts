@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk';
 
 import { readPassages } from '@release/labels/indications/read-passages';
 import { VOCABULARY } from '@release/labels/vocabulary';
-import { isSettingOnly } from '@release/labels/vocabulary/conditions/hierarchy';
+import { isSettingOnly } from '@release/labels/vocabulary/conditions/breadth';
 import {
   BIOMARKER_NAME_TERMS,
   BIOMARKER_RESULT_TERMS,

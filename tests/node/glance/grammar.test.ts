@@ -8,7 +8,7 @@ function readLabels(ending) {
 
 describe('a noun group', () => {
   test.each([
-    ['gives no condition after an unknown adjective', 'for the treatment of feigned gout.', []],
+    ['gives no condition after an unknown word', 'for the treatment of sham gout.', []],
     [
       'gives no condition for two unrelated names in a row',
       'for the treatment of gout asthma.',
@@ -16,7 +16,17 @@ describe('a noun group', () => {
     ],
     ['omits an adjective that leaves the name true', 'for documented active gout.', ['Gout']],
     ['quotes an adjective that restricts the name', 'for facial eczema.', ['Facial eczema']],
-    ['quotes no side of a choice of adjectives', 'for acute or traumatic gout.', ['Gout']],
+    [
+      'quotes a choice of adjectives whole',
+      'for acute or traumatic gout.',
+      ['Acute or traumatic gout'],
+    ],
+    ['quotes an adjective that it knows only by its ending', 'for lobular gout.', ['Lobular gout']],
+    [
+      'gives no condition after an adjective that has lost its space',
+      'for mild ormetastatic gout.',
+      [],
+    ],
     ['quotes an unknown cause', 'for zorvexine-induced gout.', ['Zorvexine-induced gout']],
     [
       'keeps the age of patients with an unknown adjective',

@@ -107,3 +107,22 @@ test('a functional class in a stem does not hide the condition of its item', () 
 
   expect(readLastLabels(`${stem}\n• asthma`)).toEqual(['Asthma', 'Adults']);
 });
+
+test('every titled item stays under a stem that ends in "with"', () => {
+  const text =
+    'Zorvex is indicated for:\nOedema in patients with:\nAsthma:\n• if it is severe.\nCirrhosis:\n• if it is severe.';
+
+  expect(readLastLabels(text)).toEqual(['Oedema', 'In cirrhosis']);
+});
+
+test('a bulleted name without a stem or a use before it has no badge', () => {
+  const text = 'Zorvex is indicated for gout. Some effects are common.\n• Asthma.';
+
+  expect(readLastLabels(text)).toEqual([]);
+});
+
+test('a numbered heading keeps its lower-case words', () => {
+  const text = '1.1 Prevention of Pneumocystis jiroveci Pneumonia\nZorvex is indicated in adults.';
+
+  expect(readBadgeLabels(text)).toEqual([['Pneumocystis pneumonia', 'Prevention', 'Adults']]);
+});

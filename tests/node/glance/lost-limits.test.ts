@@ -20,14 +20,34 @@ describe('a broad name has a caveat', () => {
       'fungal keratitis and conjunctivitis',
       'Conjunctivitis',
     ],
-    ['after a member with unknown words', 'the treatment of feigned gout or apnoea', 'Apnoea'],
+    ['after a member with unknown words', 'the treatment of sham gout or apnoea', 'Apnoea'],
     ['when it has one word and is not listed as specific', 'ileitis due to moulds', 'Ileitis'],
+    [
+      'when only the name itself suggests bacteria',
+      'bacteraemia due to any of these',
+      'Bacteraemia',
+    ],
     ['as an example', 'pelvic infections such as abscess', 'Abscess'],
     [
       'under a stem that names its cause',
       'the following Candida infections: peritonitis',
       'Peritonitis',
     ],
+  ])('%s', (_, ending, name) => {
+    expect(readLabels(ending)).toContain(`${name}, as specified`);
+  });
+});
+
+describe('a specific name has a caveat', () => {
+  test.each([
+    ['after an adjective that it may share', 'facial eczema and psoriasis', 'Psoriasis'],
+    [
+      'as the last of a choice of forms',
+      'relief of severe or plaque psoriasis',
+      'Plaque psoriasis',
+    ],
+    ['before an unread case', 'insomnia when dawn wakes the sleeper', 'Insomnia'],
+    ['when one strain is prevented', 'prevention of influenza caused by strain Q7', 'Influenza'],
   ])('%s', (_, ending, name) => {
     expect(readLabels(ending)).toContain(`${name}, as specified`);
   });

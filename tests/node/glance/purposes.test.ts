@@ -15,6 +15,10 @@ test.each([
   ['to reduce the symptoms of gout', ['Gout']],
   ['to reduce the severity of measles', ['Measles', 'Severity reduction']],
   ['to abort or prevent gout', ['Gout', 'Treatment or prevention']],
+  ['for the maintenance of healing of gastric ulcer', ['Gastric ulcer', 'Maintenance of healing']],
+  ['for the production of spinal anaesthesia', ['Spinal anaesthesia']],
+  ['for the emergency treatment of gout', ['Gout', 'Emergency']],
+  ['to prevent gout in patients with advanced disease', ['Gout', 'Prevention']],
   ['to quell or prevent gout', []],
 ])('"%s" gives %j', (ending, expected) => {
   expect(readLabels(ending)).toEqual(expected);
@@ -22,7 +26,7 @@ test.each([
 
 describe("the patients' disease is a context", () => {
   test.each([
-    ['after an unread name', 'to treat feigned acne patients with gout', ['In gout']],
+    ['after an unread name', 'to treat sham acne patients with gout', ['In gout']],
     [
       'when only the risk of its worsening is reduced',
       'to reduce the risk of eGFR decline and stroke in patients with chronic kidney disease',
@@ -42,6 +46,13 @@ describe("the patients' disease is a context", () => {
     ],
   ])('%s', (_, ending, expected) => {
     expect(readLabels(ending)).toEqual(expected);
+  });
+
+  test('under a later heading of a text whose title names a prevention', () => {
+    const text =
+      'Prevention of falls\n\nZorvex is indicated in men.\n\nIn the frail\n\nZorvex is indicated in patients with gout.';
+
+    expect(readBadgeLabels(text).at(-1)).toEqual(['In gout']);
   });
 
   test('for a diagnostic agent', () => {
@@ -75,7 +86,7 @@ describe('a condition is no context', () => {
     [
       'as a symptom in a list of causes',
       'for ascites due to cirrhosis, fever, and gout',
-      ['Ascites', 'Ascites in cirrhosis'],
+      ['Ascites, as specified'],
     ],
     ['as an example of the object', 'for gout with asthma including acne', ['Gout', 'With asthma']],
     ['when it restates the object', 'for melanoma in patients whose cancer is slow', ['Melanoma']],

@@ -69,7 +69,7 @@ test.each([
   [
     'prevents the infection that causes a disease',
     'the prevention of pneumonia caused by measles.',
-    ['Pneumonia', 'Measles', 'Prevention'],
+    ['Pneumonia, as specified', 'Measles', 'Prevention'],
   ],
   [
     'names different purposes beside their conditions',
@@ -143,13 +143,13 @@ test('offsets after a broken word index the text as given', () => {
 });
 
 test('a condition that is listed after an unread use is no context', () => {
-  const text = `${STEM} use in feigned acne, asthma, as an adjunct in the treatment of gout.`;
+  const text = `${STEM} use in sham acne, asthma, as an adjunct in the treatment of gout.`;
   expect(readBadgeLabels(text).flat()).toEqual(['Gout', 'Add-on']);
 });
 
 test('an adjective that starts the label of a synonym is not doubled', () => {
   expect(readBadgeLabels(`${STEM} superficial external ocular infections.`)).toEqual([
-    ['Superficial eye infections, as specified'],
+    ['Superficial eye infections'],
   ]);
 });
 

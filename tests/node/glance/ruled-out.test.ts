@@ -17,6 +17,7 @@ test.each([
   ['before an alternative', 'CML {without prior therapy}, or in blast phase.'],
   ['before a relative clause', 'adults {without cirrhosis} who have gout.'],
   ['after the relative clause of those excluded', 'gout {except adults who smoke and who cough}.'],
+  ['before an age', 'children {without asthma}, aged 6 to 11 years, with gout.'],
   ['before the next verb', 'adults who {do not have asthma} and have gout.'],
   ['before a cross-reference', 'gout {without asthma} (see section 5.1).'],
   ['with its predicate', 'gout when {colchicine is inappropriate} in adults.'],

@@ -25,7 +25,7 @@ describe('a qualifier gives no badge', () => {
     [
       'beside a second severity',
       'for severe eczema of the scalp and mild eczema of hairless regions.',
-      ['Eczema'],
+      ['Eczema, as specified'],
     ],
     [
       'when it describes a subgroup',
@@ -58,6 +58,12 @@ describe('a qualifier gives no badge', () => {
       'for severe gout in patients not given colchicine, or any gout in frail patients.',
       ['Gout'],
     ],
+    ['for two populations without a conjunction', 'for gout in women in men.', ['Gout']],
+    [
+      'with an exception in brackets',
+      'for gout after prior therapy (unless unsuitable).',
+      ['Gout'],
+    ],
     ['after "and" with a comma', 'for gout and, as an adjunct to rest, for gloom.', ['Gout']],
     [
       'for one of two groups of patients',
@@ -67,7 +73,7 @@ describe('a qualifier gives no badge', () => {
     [
       'as the first alternative of a stem',
       'for gout that has relapsed or progressed after:\n• colchicine',
-      ['Gout'],
+      ['Gout, as specified'],
     ],
   ])('%s', (_, ending, expected) => {
     expect(readLabels(ending).flat()).toEqual(expected);

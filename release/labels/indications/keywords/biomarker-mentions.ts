@@ -15,7 +15,7 @@ export interface BiomarkerMention extends Span {
 }
 
 /** A name with its own status words, and the one before its list: "wild-type KRAS and NRAS". */
-type Candidate = Omit<TermMatch<BiomarkerTerm>, 'isAbbreviation'> & {
+type Candidate = Omit<TermMatch<BiomarkerTerm>, 'index' | 'isAbbreviation'> & {
   statuses: BiomarkerTerm[];
   leading?: BiomarkerTerm;
   variant?: string;

@@ -4,7 +4,7 @@ import { findAgeLimits } from '../../ages/age-limits';
 import type { AgeRange } from '../../ages/age-range';
 import { findWeightMentions } from '../../ages/weight-mentions';
 import { NON_PREFIX } from '../../text/grammar';
-import { compilePattern, HYPHEN, matchBefore, matchEvery, matchFrom } from '../../text/patterns';
+import { compilePattern, HYPHEN, matchEvery, matchFrom } from '../../text/patterns';
 import { getMatchSpan, type Span } from '../../text/spans';
 import { createTermMatcher, splitTokens, type Token } from '../../text/term-matcher';
 import { VOCABULARY, type TermKind, type VocabularyTerm } from '../../vocabulary';
@@ -26,7 +26,7 @@ const SUFFIX_PATTERN = compilePattern(`(?:(?: ?\\(\\w{1,9})?\\))?(?:${SUFFIX})(?
 const NON_CONNECTIVE_PATTERN = /WHO|W?AS|(?<=\w\s)A\b|(?<=\w-)(?:of|to|on|in|and)|(?:on|in|at)-/y;
 const DEFINITION_PATTERN = /\s{0,3}\(\s?(?:\w{2,5}\+\s)?([a-z]{0,2}[A-Z][a-z]?[A-Z]\w{0,5})\s?\)/y;
 const SEPARATORS = [',', 'and', 'or'];
-const [MAX_MEMBER_TOKENS, MAX_TOKENS] = [3, 12];
+const [MAX_MEMBER_TOKENS, MAX_NAME_TOKENS] = [3, 12];
 
 function isMeant(text: string, { term, start, end }: Match): boolean {
   if (term.contextPattern && !matchFrom(term.contextPattern, text, end)) return false;
@@ -39,9 +39,9 @@ function findListedTerms(tokens: Token[], last: Match, index: number, minimum: n
   let end = index;
   while (end > 0 && SEPARATORS.includes(tokens[end - 1]?.word ?? '')) end -= 1;
   if (end === index || (index === last.index && tokens[index - 1]?.word === ',')) return [];
-  const name = tokens.slice(last.index, last.index + MAX_TOKENS).filter((t) => t.end <= last.end);
+  const name = tokens.slice(last.index, last.index + MAX_NAME_TOKENS);
   for (let start = Math.max(0, end - MAX_MEMBER_TOKENS); start < end; start += 1)
-    for (let shared = 1; shared < name.length; shared += 1) {
+    for (let shared = 1; (name[shared]?.end ?? Infinity) <= last.end; shared += 1) {
       const [match] = matchVocabulary('', tokens.slice(start, end).concat(name.slice(shared)));
       const isWhole = match?.index === 0 && match.end === last.end && match.start >= minimum;
       if (!isWhole || match.term.kind !== last.term.kind || match.term === last.term) continue;

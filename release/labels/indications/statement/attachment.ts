@@ -1,4 +1,4 @@
-import { isSymptom } from '../../vocabulary/conditions/broad-names';
+import { isSymptom } from '../../vocabulary/conditions/breadth';
 import { areAlike, isInfection, mayExemplify } from '../../vocabulary/conditions/hierarchy';
 import { findRole } from './grammar';
 import { Phrase } from './phrases';

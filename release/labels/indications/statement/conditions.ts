@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 
 import type { Span } from '../../text/spans';
-import { hasUsualCause, isBroad } from '../../vocabulary/conditions/broad-names';
+import { hasUsualCause, isBroad } from '../../vocabulary/conditions/breadth';
 import { areRelated, isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
 import { startsWithCause } from '../../vocabulary/modifiers';
 import { EVENTS } from '../../vocabulary/nouns';
@@ -19,7 +19,6 @@ export interface Condition extends Span {
 }
 
 type Reading = { text: string; phrases: Phrase[]; qualifiers: Keyword[] };
-
 const CAVEAT = ', as specified';
 
 /** The words after a name that limit it: " attacks" for "attacks of gout", or " of the scalp". */

@@ -1,13 +1,10 @@
-import { isSymptom } from '../../vocabulary/conditions/broad-names';
-import { areAlike, isGeneral } from '../../vocabulary/conditions/hierarchy';
+import { isGeneral, isSymptom } from '../../vocabulary/conditions/breadth';
+import { areAlike } from '../../vocabulary/conditions/hierarchy';
 import { createKeyword, joinKeywords, type Keyword } from '../keywords/keywords';
 import { quoteName } from './conditions';
 import type { Phrase } from './phrases';
 
 type Context = Phrase & { condition: Keyword };
-
-const repeats = (phrase: Phrase, other: Phrase): boolean =>
-  phrase !== other && phrase.condition?.label === other.condition?.label;
 
 /** True when the condition of `phrase` is a cause, a setting or another disease of the patients. */
 export function isContext(phrase: Phrase): phrase is Context {
@@ -31,7 +28,7 @@ function competesWith(other: Phrase, context: Context): boolean {
   const { condition, link, governor } = context;
   const isFamily = link === 'none' || isGeneral(condition.label);
   if (other.isTreated && isFamily) return areAlike(condition, other.condition);
-  if (other.isTreated) return repeats(other, context);
+  if (other.isTreated) return other.condition?.label === condition.label;
   const isAlike = other.governor.hasRole('patients') === governor.hasRole('patients');
   const isRival = isAlike && other.link === link && link !== 'in' && other.holds('condition');
   return isRival && isShared(context);
@@ -72,7 +69,8 @@ export function readContexts(text: string, list: Phrase[], phrases: Phrase[]): K
   const names = members
     .map((each) => quoteName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
     .reduce((left, right, index) => joinKeywords(left, getSeparator(list[index] ?? first), right));
-  const isOneCase = !isShared(first) && phrases.some((each) => repeats(each, first.governor));
-  const ending = endsOpen ? ' or other conditions' : isOneCase ? ' or other listed cases' : '';
+  const cases = phrases.filter((each) => each.condition?.label === first.governor.condition?.label);
+  const otherCases = !isShared(first) && cases.length > 1 ? ' or other listed cases' : '';
+  const ending = endsOpen ? ' or other conditions' : otherCases;
   return [createKeyword('context', names, `${opening} ${names.label}${ending}`)];
 }

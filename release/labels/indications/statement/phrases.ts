@@ -1,5 +1,6 @@
 import { CONNECTIVE_KINDS, isConnective } from '../../vocabulary';
-import { areRelated, isGeneral, isNarrower } from '../../vocabulary/conditions/hierarchy';
+import { isGeneral } from '../../vocabulary/conditions/breadth';
+import { areRelated, isNarrower } from '../../vocabulary/conditions/hierarchy';
 import { isKind, type Keyword, type Kind } from '../keywords/keywords';
 import { ADJECTIVE, ASPECT, NOUN, PERSON, QUALIFIER, type Role } from './grammar';
 

@@ -11,6 +11,10 @@ const DESCRIPTION_LINKS = ['with', 'clause', 'history', 'aside', 'setting', 'dig
 // An exclusion errs on the long side, and can run over an alternative or the next use.
 const ALTERNATIVE_PATTERN = /^unless|^not[^,]*,\sor\s|,\sor\s.*(?:patients|adults|children|men)\b/s;
 const ITEM_KINDS: Kind[] = ['condition', 'purpose', 'regimen', ...PERSON];
+/** Two different values of one of these kinds belong to two uses. */
+const SINGLE_KINDS: Kind[] = ['weight', 'population', 'severity', 'regimen'];
+const LINE_KINDS: Kind[] = ['line', 'history'];
+const DISEASE_KINDS: Kind[] = ['biomarker', 'stage', 'severity'];
 
 /** Makes one keyword of each list of adjectives. "Refractory or idiopathic" mixes kinds, and gives none. */
 function joinAlternatives(words: Keyword[]): Keyword[] {
@@ -86,11 +90,6 @@ function countSurePhrases(phrases: Phrase[], isRunOn: boolean): number {
   }
   return Math.min(...limits);
 }
-
-/** Two different values of one of these kinds belong to two uses. */
-const SINGLE_KINDS: Kind[] = ['weight', 'population', 'severity', 'regimen'];
-const LINE_KINDS: Kind[] = ['line', 'history'];
-const DISEASE_KINDS: Kind[] = ['biomarker', 'stage', 'severity'];
 
 function listOwnQualifiers(phrase: Phrase): Keyword[] {
   const { words, role, link, head, connective, governor, purpose, next } = phrase;

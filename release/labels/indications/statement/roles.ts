@@ -1,11 +1,5 @@
-import { isBroad, isSymptom } from '../../vocabulary/conditions/broad-names';
-import {
-  areAlike,
-  isGeneral,
-  isInfection,
-  isNarrower,
-  isSettingOnly,
-} from '../../vocabulary/conditions/hierarchy';
+import { isBroad, isGeneral, isSettingOnly, isSymptom } from '../../vocabulary/conditions/breadth';
+import { areAlike, isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
 import { isNamedEffect, isTreatment, MANAGEMENT } from '../../vocabulary/purposes';
 import { joinKeywords, listMembers, type Keyword } from '../keywords/keywords';
 import { attachPhrase } from './attachment';
@@ -25,16 +19,16 @@ function mayNameUse({ head, link, startsItem, connective, conjunction }: Phrase)
 function hasRival({ head, condition, purpose, parallel, next }: Phrase, later: Phrase[]): boolean {
   const rival = next?.head === 'condition' && next.condition?.label;
   if (rival && rival !== condition?.label && !isSettingOnly(rival)) {
-    if (head === 'person' ? next.link === 'with' : next.link === 'clause' && !isBroad(rival))
-      return true;
+    const isCloser = head === 'person' ? next.link === 'with' : next.link === 'clause';
+    if (isCloser) return head === 'person' || !isBroad(rival);
     const conjunction = later.find(mayNameUse)?.words.some(isOtherAim) ? 'and' : ', and';
     if (next.conjunction === conjunction && !parallel) return !areAlike(condition, next.condition);
   }
   // To manage patients may be only to relieve one symptom, or to support another treatment.
   const mayBeSupport = purpose?.label === MANAGEMENT || isGeneral(condition?.label ?? '');
-  const isTarget = (each: Phrase): boolean =>
-    /^(?:In|After)$/.test(each.connective?.label ?? '') || each.words.some(isSymptom);
-  return mayBeSupport && !isSymptom(condition) && later.some(isTarget);
+  const hasSetting = later.some(({ connective }) => /^(?:In|After)$/.test(connective?.label ?? ''));
+  const hasSymptom = later.some(({ words }) => words.some(isSymptom));
+  return mayBeSupport && !isSymptom(condition) && (hasSetting || hasSymptom);
 }
 
 /** `isOtherUseKnown` is true for a diagnostic agent, and under a heading such as "Prevention of falls". */

@@ -15,6 +15,12 @@ const UNFINISHED_PATTERN = compilePattern(`\\b${FUNCTION_WORD}$`, '');
 const LATER_NUMBER_PATTERN = /^(?:• )?(?:1\.(?:[2-9]|1\d)|(?:[2-9]|1\d)[.)])[\sA-Z]/;
 const COLON_END_PATTERN = /:[\s(_)]{0,40}$/;
 const ANNOUNCEMENT_PATTERN = /\b(?:the\s+following|as\s+follows|listed\s+below)\b(?!.*\n.*,\n)/i;
+/** Remarks longer than this would push the badges far below the words that they come from. */
+const MAX_ATTACHED_LENGTH = 400;
+// The items of such a list are criteria of one indication, not indications.
+const CRITERIA_STEM_PATTERN = compilePattern(
+  '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|(?<!other )risk factors?) ?:?$',
+);
 
 const isLowerCase = ({ clause }: Segment): boolean => /^[a-z]/.test(clause);
 const isSentence = ({ bullet, role }: Segment): boolean => !bullet && role !== 'fragment';
@@ -43,9 +49,10 @@ function introducesList(segment: Segment, stems: Segment[]): boolean {
 
 /** Where both levels use one bullet, or none, only the wording shows that the inner list is over. */
 function leavesInnerList(stem: Segment, lastItem: Segment, segment: Segment): boolean {
+  const isInline = !segment.bullet && !segment.startsLine && /^(?:For|To|As) /.test(segment.clause);
   // An item that ends like its stem may have run into the next stem: "… Breast cancer (1.2)".
   const endsAlike = [stem, lastItem].every(({ text }) => REFERENCE_END_PATTERN.test(text));
-  if (stem.bullet !== segment.bullet) return endsAlike && !stem.verb && !stem.bullet;
+  if (stem.bullet !== segment.bullet && !isInline) return endsAlike && !stem.verb && !stem.bullet;
   if (stem.role === 'statement' && !stem.bullet) return segment.startsLine && !lastItem.startsLine;
   if (segment.isStem) return !lastItem.isStem || !/with\s?:$/.test(stem.clause);
   // Only a phrase of the same form can follow "To reduce the risk of:" in the outer list.
@@ -59,11 +66,11 @@ function leavesInnerList(stem: Segment, lastItem: Segment, segment: Segment): bo
 }
 
 function isItemOf(stem: Segment, segment: Segment): boolean {
-  const { lastItem, role } = stem;
+  const { lastItem } = stem;
   if (!lastItem) return true;
   // A title governs one whole sentence, and a whole sentence continues no list.
-  const isTitle = role === 'fragment' && isSentence(lastItem);
-  if (isSentence(segment) || (isTitle && !mayExclude(stem))) return false;
+  const isTitle = stem.role === 'fragment' && isSentence(lastItem) && !mayExclude(stem);
+  if (isSentence(segment) || isTitle) return false;
   return lastItem.bullet === segment.bullet && !leavesInnerList(stem, lastItem, segment);
 }
 
@@ -105,13 +112,6 @@ export function buildOutline(text: string): Segment[] {
   }
   return segments;
 }
-
-/** Remarks longer than this would push the badges far below the words that they come from. */
-const MAX_ATTACHED_LENGTH = 400;
-// The items of such a list are criteria of one indication, not indications.
-const CRITERIA_STEM_PATTERN = compilePattern(
-  '\\b(?:that|who|and|when|if|criteria|all of the following|defined by(?: either)?|such as|(?<!other )risk factors?) ?:?$',
-);
 
 /** Names without a verb or a purpose state a use only in a list that a use or the text's start opens. */
 function isUse(segment: Segment): boolean {

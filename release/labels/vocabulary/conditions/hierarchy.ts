@@ -37,17 +37,10 @@ export function mayExemplify(example?: { label: string }, condition?: { label: s
   if (!example || !condition) return true;
   const isSameSubject =
     SUBJECT_BY_LABEL.get(example.label) === SUBJECT_BY_LABEL.get(condition.label);
-  return isSameSubject || isGeneral(condition.label) || areAlike(example, condition);
-}
-
-export function isGeneral(condition: string): boolean {
-  return TERMS_BY_LABEL.get(condition)?.isGeneral ?? false;
+  const { isGeneral = false } = TERMS_BY_LABEL.get(condition.label) ?? {};
+  return isSameSubject || isGeneral || areAlike(example, condition);
 }
 
 export function isInfection(condition = ''): boolean {
   return isNarrower(condition, 'Infections');
-}
-
-export function isSettingOnly(condition: string): boolean {
-  return TERMS_BY_LABEL.get(condition)?.isSettingOnly ?? false;
 }

@@ -1,5 +1,6 @@
 // Names that mean another use once the words that limit them are gone. Each is a condition's label.
-import { isGeneral, isInfection, isNarrower } from './hierarchy';
+import { CONDITION_TERMS } from '.';
+import { isInfection, isNarrower } from './hierarchy';
 
 /** Signs and symptoms. They have many causes, and are not themselves listed as one. */
 export const SYMPTOM_NAMES =
@@ -59,6 +60,20 @@ export const SPECIFIC_NAMES =
 const SYMPTOMS = new Set(SYMPTOM_NAMES);
 const SYNDROMES = new Set(SYNDROME_NAMES);
 const SPECIFIC = new Set(SPECIFIC_NAMES);
+const GENERAL = selectLabels('isGeneral');
+const SETTING_ONLY = selectLabels('isSettingOnly');
+
+function selectLabels(flag: 'isGeneral' | 'isSettingOnly'): Set<string> {
+  return new Set(CONDITION_TERMS.filter((term) => term[flag]).map(({ label }) => label));
+}
+
+export function isGeneral(condition: string): boolean {
+  return GENERAL.has(condition);
+}
+
+export function isSettingOnly(condition: string): boolean {
+  return SETTING_ONLY.has(condition);
+}
 
 /** The bare name of an infection already suggests these causes. */
 const BACTERIA_PATTERN =
