@@ -51,7 +51,7 @@ const IMPLIED_UNIT = `(?<=${AGE_WORD}\\d+(?: to \\d+)?)(?! ?(?:[\\d½]|[.,]\\d|$
 const UNIT_PATTERN = compilePattern(`${UNIT}|${AGE_WORD}(?=\\d)`, 'gi');
 /** How far the wording of a limit reaches before and after its unit. */
 const MAX_REACH = { before: 80, after: 45 };
-const OF_AGE = '(?: (?:of age|age|old)\\b)?';
+const OF_AGE = '(?: (?:of ages?|age|old)\\b)?';
 const PREFIX = `(?<prefix>(?:${buildAlternation('(?:the )?age of', '(?:of )?age[ds]?', 'between', COMPARATOR_PREFIX)} ?){0,4})`;
 // A bare space or "?" between two numbers is a hyphen that EMA's table lost.
 const CONNECTOR = buildAlternation(

@@ -1,6 +1,6 @@
 import type { IndicationAge } from '@/models/label/stated-indication';
 
-import { AGE_GROUP_TERMS } from '../vocabulary/age-groups';
+import { AGE_GROUP_TERMS, UNREAD_AGE_TERM } from '../vocabulary/age-groups';
 import { formatList, toRunningText } from '../vocabulary/running-text';
 import { ADULT_AGE_DAYS, DAYS_PER_UNIT, formatAgeRange, type AgeRange } from './age-range';
 
@@ -81,6 +81,7 @@ function uniteAges(words: AgeWord[]): IndicationAge | null {
     const range = ageLimit ?? GROUPS_BY_LABEL.get(label);
     return range ? [{ label, minimumDays: range.minimumDays, maximumDays: range.maximumDays }] : [];
   });
+  if (words.some(({ label }) => label === UNREAD_AGE_TERM.label)) return null;
   const allLimits = ages.filter(isLimit);
   const groups = ages.filter((age) => !isLimit(age));
   const youngLimits = allLimits.filter(({ label }) => label !== '≥18 years');

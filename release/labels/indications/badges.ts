@@ -55,7 +55,8 @@ export function listBadges(statement: Statement, approval?: Span): Badge[] {
     return createBadge('condition', each, formatCondition(named));
   });
   if (purpose && isShared) badges.push(createBadge('purpose', purpose, purpose.label));
-  const hasMinors = qualifiers.some(({ label }) => MIXED_AGES_PATTERN.test(label));
+  const isSetOff = phrases.some(({ words }) => words[0]?.kind === 'weight');
+  const hasMinors = !isSetOff && qualifiers.some(({ label }) => MIXED_AGES_PATTERN.test(label));
   for (const word of qualifiers) {
     const category = CATEGORIES.find((each) => each === (CATEGORY_BY_KIND[word.kind] ?? word.kind));
     const suffix = word.kind === 'weight' && hasMinors ? ' if under 18' : '';

@@ -3,6 +3,12 @@ import type { Term } from './term';
 
 const YEAR = DAYS_PER_UNIT.year;
 
+/** What is left of an age limit that was not understood. Beside it, no other age is shown. */
+export const UNREAD_AGE_TERM: Term = {
+  label: 'years of age',
+  synonyms: ['months of age', 'weeks of age', 'years old', 'months old', 'birthday'],
+};
+
 // Labels use "children" for any minor, so it has no lower bound and ends at adulthood.
 export const AGE_GROUP_TERMS: (Term & AgeRange)[] = [
   {

@@ -182,6 +182,11 @@ export const BIOMARKER_RESULT_TERMS: BiomarkerResultTerm[] = [
     result: { name: 'CFTR', variant: 'F508del', sign: 'positive' },
   },
   {
+    label: 'CFTR F508del homozygous',
+    synonyms: ['homozygous for the F508del', 'homozygous for F508del'],
+    result: { name: 'CFTR', variant: 'F508del', sign: 'positive' },
+  },
+  {
     label: 'CFTR non-class I mutation',
     synonyms: ['non-class I mutation'],
     result: { name: 'CFTR', variant: 'non-class I', sign: 'positive' },

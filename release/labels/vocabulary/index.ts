@@ -1,5 +1,5 @@
 import { compilePattern } from '../text/patterns';
-import { AGE_GROUP_TERMS } from './age-groups';
+import { AGE_GROUP_TERMS, UNREAD_AGE_TERM } from './age-groups';
 import { CONDITION_TERMS } from './conditions';
 import { NON_CONDITION_TERMS } from './conditions/non-conditions';
 import * as connectives from './connectives';
@@ -15,7 +15,7 @@ import type { Term } from './term';
 
 const MEDICAL_TERMS = {
   condition: CONDITION_TERMS,
-  age: AGE_GROUP_TERMS,
+  age: [...AGE_GROUP_TERMS, UNREAD_AGE_TERM],
   population: POPULATION_TERMS,
   line: LINE_TERMS,
   stage: STAGE_TERMS,

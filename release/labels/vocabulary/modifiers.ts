@@ -1,5 +1,4 @@
 // The words that may stand before a noun. A noun phrase with any other word is not understood.
-import { toRunningText } from './running-text';
 import { defineTerm, defineWords, type Term } from './term';
 
 /** These leave a name true as it is, so a badge omits them: "acute gout" is `Gout`. */
@@ -83,12 +82,6 @@ const CAUSE_WORDS = defineWords(
      Chlamydia trachomatis Plasmodium falciparum vivax Pseudomonas aeruginosa Mycoplasma cold
      nosocomial neurobehavioural dietary vagal postanaesthesia atherothrombotic`,
 );
-
-/** True for a name such as "Fungal keratitis", whose first word the rest of a list may share. */
-export function startsWithCause(condition?: { label: string }): boolean {
-  const [word = ''] = toRunningText(condition?.label ?? '').split(/[ -]/, 1);
-  return word === CAUSE_WORDS.label || !!CAUSE_WORDS.synonyms?.includes(word);
-}
 
 /** These restrict a name to a site, a cause or a variety, so a badge quotes them: `Ocular burns`. */
 export const RESTRICTOR_TERMS: Term[] = [

@@ -47,6 +47,14 @@ export const PURPOSE_TERMS: Term[] = [
   { ...defineTerm('Maintenance', 'maintain, maintaining'), requiredContext: INDUCED_STATE },
   // Nothing prevents a disease that the patients were born with.
   { label: 'Prophylactic treatment', requiredContext: ' of (?:congenital|hereditary|inherited)' },
+  // As a purpose, the recurrence holds for every member of a list.
+  ...defineMeanings({
+    'Recurrence reduction': `reduce the risk of recurrence, reduction in the risk of recurrence,
+      reduction of the risk of recurrence, reducing the risk of recurrence, reduction in risk of recurrence`,
+    'Prevention of recurrence':
+      'prevention of recurrence, prevent recurrence, prevent the recurrence',
+    'Prevention of relapse': 'prevention of relapse, prophylaxis of relapse, prevent relapse',
+  }),
   {
     label: 'reduction',
     synonyms: ['reduce', 'reducing', 'decrease'],

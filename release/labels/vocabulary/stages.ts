@@ -4,7 +4,8 @@ import type { Term } from './term';
 export const STAGE_TERMS: Term[] = [
   {
     label: 'Early',
-    requiredContext: '(?<=stage)| (?:invasive |symptomatic )?(?:breast|Alzheimer|Parkinson)',
+    requiredContext:
+      '(?<=stage)(?![^]{1,250}late.stage)| (?:invasive |symptomatic )?(?:breast|Alzheimer|Parkinson)',
     synonyms: ['early-stage'],
   },
   { label: 'Localised', requiredContext: ' (?:and|or) (?:locally|advanced|metastatic)' },

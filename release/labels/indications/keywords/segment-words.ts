@@ -10,6 +10,7 @@ const SLASH_PATTERN = /(?<=(?<!positive|negative|\+)\s?\/\s?)/y;
 // No statement of this length is read, and the limit keeps the search for exclusions linear.
 const MAX_KEYWORDS = 5000;
 const LAST_KINDS: Kind[] = ['person', 'disease', 'instance'];
+const MAX_FRONTED_WORDS = 36;
 const FRONTED_ENDS: Kind[] = ['exclusion', 'age'];
 const CAPITALISED_PATTERN = /[A-Z](?<=[a-z)\]*]\s{1,9}.)[a-z]+\b(?!['’]|\s[A-Z\d]+\b)/y;
 
@@ -33,9 +34,10 @@ function removeSubject({ words, otherWords }: Segment, verb: Span): void {
   const earlier = words.splice(0, words.findLastIndex(({ start }) => start < verb.end) + 1);
   const subject = earlier.filter(({ end }) => end <= verb.start);
   const end = subject.findLastIndex((word) => word.label === ',' || isKind(word, FRONTED_ENDS));
+  const isFronted = end < MAX_FRONTED_WORDS && /^(?:in|for|as)$/.test(subject[0]?.label ?? '');
   const start = subject.findIndex(({ kind }) => kind === 'regimen');
   words.unshift(createKeyword('item', verb));
-  if (/^(?:in|for|as)$/.test(subject[0]?.label ?? '')) words.unshift(...subject.splice(0, end + 1));
+  if (isFronted) words.unshift(...subject.splice(0, end + 1));
   else if (start !== -1) words.unshift(...subject.splice(start));
   otherWords.push(...subject);
 }

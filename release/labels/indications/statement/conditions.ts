@@ -3,7 +3,6 @@ import upperFirst from 'lodash/upperFirst';
 import type { Span } from '../../text/spans';
 import { hasUsualCause, isBroad } from '../../vocabulary/conditions/breadth';
 import { areRelated, isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
-import { startsWithCause } from '../../vocabulary/modifiers';
 import { EVENTS } from '../../vocabulary/nouns';
 import { isNamedEffect, isTreatment, PURPOSE_BY_NAME } from '../../vocabulary/purposes';
 import { toRunningText } from '../../vocabulary/running-text';
@@ -19,6 +18,7 @@ export interface Condition extends Span {
 }
 
 type Reading = { text: string; phrases: Phrase[]; qualifiers: Keyword[] };
+const SETTING_PATTERN = /^(?:In|After|Before|During|With)\b(?! or )/;
 const CAVEAT = ', as specified';
 
 /** The words after a name that limit it: " attacks" for "attacks of gout", or " of the scalp". */
@@ -56,7 +56,7 @@ export function quoteName(text: string, phrase: Phrase, name: Keyword, kinds: Ki
 /** True when `qualifier` says in which cases `name` is meant. */
 function showsLimit({ kind, label }: Keyword, name: string): boolean {
   if (kind !== 'context') return kind === 'biomarker' && areRelated(name, 'Cancer');
-  return label.startsWith(name) || /^(?:In|After|Before|During|With) (?!or )/.test(label);
+  return label.startsWith(name) || SETTING_PATTERN.test(label);
 }
 
 /** True when the words beside it limit even a specific `name`: a cause, a complication or a case. */
@@ -65,27 +65,21 @@ function hasAdjacentLimit(object: Phrase, name: string): boolean {
   // The names of a list may share words: "fungal gout or acne", "zonal or plaque psoriasis".
   const sharesWords = parallel?.condition ? parallel.holds('restrictor') : conjunction === 'or';
   if (parallel?.role === 'object' && sharesWords && !words[1]) return true;
-  if (!next || next.conjunction || next.startsItem || isNarrower(name, 'Cancer')) return false;
+  if (link === 'cause' && object.governor.head !== 'disease') return true;
+  if (!next || next.conjunction || next.startsItem) return false;
   if (next.hasLink(...CAUSES)) return !isInfection(name) || !isTreatment(purpose);
-  if (next.link === 'with') return next.holds('restrictor', 'unknown', 'condition');
+  if (isNarrower(name, 'Cancer')) return false;
+  if (next.link === 'with' || SETTING_PATTERN.test(next.connective?.label ?? ''))
+    return next.holds('restrictor', 'unknown', 'condition');
   const isCase = link !== 'with' && (next.opensClause || next.connective?.label === 'received');
   return next.role === 'unread' && (isCase || next.hasLink('clause', 'of'));
 }
 
-/** True unless `phrase` is known to leave the broad name of `object` as it is. */
-function mayLimit(phrase: Phrase, object: Phrase): boolean {
-  const hasAdjective = phrase.holds('restrictor') || startsWithCause(phrase.condition);
-  if (phrase.isTreated) return hasAdjective && phrase.index < object.index;
-  const isOpen = phrase.holds('unknown', 'restrictor', 'biomarker', 'condition');
-  return phrase.role !== 'partner' && (isOpen || phrase.hasLink(...CAUSES, 'setting'));
-}
-
-/** A broad name reads as its commonest form, so it stands alone only if no limit can have been lost. */
+/** A broad name reads as its commonest form, so it stands alone only where its limit is shown. */
 function addCaveat(label: string, name: string, object: Phrase, reading: Reading): string {
   const { text, phrases, qualifiers } = reading;
   const { link, next, purpose } = object;
-  const isLimited = hasAdjacentLimit(object, name);
-  if (!isLimited && !isBroad(name)) return label;
+  if (!isBroad(name) && !hasAdjacentLimit(object, name)) return label;
   const isUnread = next?.role === 'unread' || (next?.hasLink(...CAUSES) && !next.condition);
   if (!isUnread && qualifiers.some((qualifier) => showsLimit(qualifier, name))) return label;
   // Unknown words may belong to the name, which then has no badge: "flushing of catheters".
@@ -93,10 +87,7 @@ function addCaveat(label: string, name: string, object: Phrase, reading: Reading
   if (mayContinue && isBroad(name) && !isNarrower(name, 'Diagnostic imaging')) return '';
   if (link === 'example' || (next?.startsItem && next.holds('condition'))) return label + CAVEAT;
   const wording = text.slice(phrases[0]?.words[0]?.start, phrases.at(-1)?.words.at(-1)?.end);
-  if (isTreatment(purpose) && hasUsualCause(name, wording)) return label;
-  const lostSite = next?.head === 'restrictor' && !label.includes(' of ', name.length);
-  const isPlain = !isLimited && !lostSite && !phrases.some((each) => mayLimit(each, object));
-  return isPlain ? label : label + CAVEAT;
+  return isTreatment(purpose) && hasUsualCause(name, wording) ? label : label + CAVEAT;
 }
 
 /** "To reduce bleeding" has a purpose of its own. "To reduce the symptoms of gout" treats the gout. */

@@ -65,7 +65,8 @@ export function readContexts(text: string, list: Phrase[], phrases: Phrase[]): K
   if (!opening || rest.at(-1)?.conjunction === ',' || (rest[0] && /without/.test(opening)))
     return [];
   if (rest.some((each) => findPrefix(each) !== findPrefix(first))) return [];
-  if (phrases.some((each) => !list.includes(each) && competesWith(each, first))) return [];
+  const others = phrases.filter((each) => !list.includes(each));
+  if (others.some((other) => members.some((member) => competesWith(other, member)))) return [];
   const names = members
     .map((each) => quoteName(text, each, each.condition, ['restrictor', 'stage', 'severity']))
     .reduce((left, right, index) => joinKeywords(left, getSeparator(list[index] ?? first), right));

@@ -24,7 +24,7 @@ export interface Statement {
 // Reading time grows with the square of a statement's words. Real ones have fewer than this.
 const MAX_WORDS = 400;
 const MAX_INSPECTED_LENGTH = 3000;
-const LEAD_IN_PATTERN = compilePattern(` of(?<=${LEAD_IN})`, 'iy');
+const LEAD_IN_PATTERN = compilePattern(`(?: of)?(?<=${LEAD_IN}(?: re\\w+)?)|(?<=is) against`, 'iy');
 const REGIMEN_PATTERN = /\b(?:can|may|only)\s.{0,40}(?:alone|combination|monotherapy|single)/s;
 const AGE_PATTERN = /adult|adolescent|child|pa?ediatric|infant/i;
 // A generic's label leaves out the children for whom another sponsor has exclusivity.

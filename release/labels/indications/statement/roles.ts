@@ -56,7 +56,9 @@ function isTreated(phrase: Phrase, phrases: Phrase[], isOtherUseKnown: boolean):
   const isLabel = phrase.startsItem && next?.startsItem && [link, next.link].includes('none');
   const earlier = phrases.slice(0, index).filter((each) => !each.isTreated);
   const continuesTrait = earlier.at(-1)?.role === 'context' && earlier.at(-1)?.link === 'with';
-  if (!isOfPatients && !isLabel && !continuesTrait) return true;
+  const titlesAim =
+    link === 'none' && later.find((each) => each.startsItem)?.words.some(isOtherAim);
+  if (!isOfPatients && !isLabel && !titlesAim && !continuesTrait) return true;
   const followsUse = earlier.some((each) => each.role === 'unread' || each.holds('condition'));
   return !isOtherUseKnown && (!followsUse || !!parallel?.isTreated) && !later.some(mayNameUse);
 }

@@ -141,7 +141,9 @@ function continuesGroup(group: Segment[], previous: Segment, segment: Segment): 
   if (isCriterion || segment.stems.some(({ role }) => role === 'remark')) return true;
   if (segment.bullet || segment.role === 'fragment') return false;
   const use = group.slice(-MAX_ATTACHED_LENGTH).findLast((each) => each.hasRole(...USE_ROLES));
-  return !use || (!segment.startsLine && segment.end - use.end <= MAX_ATTACHED_LENGTH);
+  // After a guessed cut, or with "also", a remark may hold a use that the badges do not describe.
+  const isAside = SENTENCE_END_PATTERN.test(previous.text) && !/\balso\b/.test(segment.clause);
+  return !use || (isAside && !segment.startsLine && segment.end - use.end <= MAX_ATTACHED_LENGTH);
 }
 
 /** Sets `isUse`, and groups `segments` so that each group holds one indication with its remarks. */

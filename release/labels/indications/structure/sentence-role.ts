@@ -33,7 +33,7 @@ const PROSE_VERB_PATTERN = compilePattern([
   '\\b(?:(?:can|may) (?:also )?be|(?:is|are)(?: to be)?) (?:also )?(?:used|given|administered|initiated)\\b',
   '\\bhas (?:also )?(?:demonstrated effectiveness|been (?:recommended|used successfully|(?<=effectiveness has been )documented))(?= (?:in|for))',
   '^(?:\\w+ ){0,2}(?:indications|category) (?:for(?: \\S+){1,5} )?(?:are(?! approved| granted)|includes?)',
-  '(?<=\\w )(?=(?:relieves|treats|cures|prevents|controls) )',
+  '(?=(?:relieves|treats|cures|prevents|controls) )(?<=\\w )(?<!\\b(?:in|of|the|to|with|than) )',
 ]);
 const UNSURE_SUBJECT_PATTERN = compilePattern([
   '\\b(?:not?|none|never|neither|whether|less|likely|information|labell?ing|^(?:only|although|results|data))\\b',

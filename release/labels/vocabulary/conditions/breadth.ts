@@ -5,14 +5,15 @@ import { isInfection, isNarrower } from './hierarchy';
 /** Signs and symptoms. They have many causes, and are not themselves listed as one. */
 export const SYMPTOM_NAMES =
   `Abdominal pain, Acute pain, Aggression, Agitation, Amenorrhoea, Anorexia, Apnoea, Belching,
-  Bleeding, Blood loss, Bone pain, Breakthrough pain, Chorea, Chronic pain, Colic, Coma,
-  Combativeness, Confusion, Constipation, Cough, Cramps, Cyanosis, Delusions, Diarrhoea,
+  Bleeding, Blood loss, Bone pain, Breakthrough pain, Bronchospasm, Chorea, Chronic pain, Colic,
+  Coma, Combativeness, Confusion, Constipation, Cough, Cramps, Cyanosis, Delusions, Diarrhoea,
   Dizziness, Drowsiness, Dyskinesia, Dysphagia, Dyspnoea, Dysuria, Erythema, Fatigue, Fever,
   Flushing, Hallucinations, Headache, Hostility, Hyperactivity, Hyperexcitability,
   Hyperpigmentation, Hypopigmentation, Inflammation, Irritability, Jaundice, Malaise,
   Muscle weakness, Nausea, Nausea and vomiting, Nocturia, Oedema, Pain, Paraesthesia, Polydipsia,
-  Polyuria, Proteinuria, Pruritus, Rash, Restlessness, Rigidity, Soreness, Splenomegaly,
-  Stiffness, Tachycardia, Tenesmus, Tics, Tremor, Vomiting, Wasting, Weakness`.split(/,\s+/);
+  Polyuria, Postoperative pain, Proteinuria, Pruritus, Rash, Restlessness, Rigidity, Soreness,
+  Splenomegaly, Stiffness, Tachycardia, Tenesmus, Tics, Tremor, Vocal tics, Vomiting, Wasting,
+  Weakness`.split(/,\s+/);
 
 /** Infections, cancers and names of several words that are broad all the same. */
 export const SYNDROME_NAMES =
@@ -22,40 +23,42 @@ export const SYNDROME_NAMES =
   Brain tumours, Candidiasis, Cardiac arrest, Cardiac arrhythmia, Cardiovascular disease,
   Chest pain, Chronic liver disease, Chronic lung disease, Coagulation disorders,
   Cognitive impairment, Congenital heart disease, Corneal injury, Corneal ulcer,
-  Diagnostic imaging, Electrolyte imbalance, Endocarditis, Dry mouth,
+  Diagnostic imaging, Dry mouth, Electrolyte imbalance, Endocarditis,
   Excessive daytime sleepiness, Excessive sleepiness, Gastrointestinal bleeding,
   Genital ulcer disease, Growth disturbance, Growth failure, Haematological malignancies,
-  Head injury, Hearing loss, Heart failure, Hepatic impairment, Interstitial lung disease,
-  Intra-abdominal abscess, Joint pain, Kidney disease, Kidney failure, Leukaemia,
-  Left ventricular dysfunction, Liver failure, Liver fibrosis, Lower respiratory tract disease,
-  Liver injury, Lymphoma, Meningitis, Mild cognitive impairment, Muscle cramps, Muscle spasm,
-  Neurological deficits, Nutritional deficiency, Ocular pain, Pelvic pain,
-  Peripheral neuropathy, Peripheral thyrotoxicosis, Peritonitis, Pleural effusion, Pneumonia,
-  Postoperative inflammation, Pulmonary hypertension, Pulmonary infection, Renal impairment,
-  Respiratory depression, Respiratory failure, Sepsis, Septicaemia, Sexual dysfunction,
-  Short stature, Skin necrosis, Skin ulcers, Solid tumours, Spinal cord injury,
-  Steroid-responsive inflammation, Urinary incontinence, Urinary obstruction, Urinary retention,
-  Uterine bleeding, Visual impairment, Vitamin deficiency, Weight management`.split(/,\s+/);
+  Haemolytic anaemia, Head injury, Hearing loss, Hepatic impairment, Interstitial lung disease,
+  Intra-abdominal abscess, Joint pain, Kidney disease, Kidney failure,
+  Left ventricular dysfunction, Leukaemia, Liver failure, Liver fibrosis, Liver injury,
+  Lower respiratory tract disease, Lymphoma, Meningitis, Mild cognitive impairment,
+  Muscle cramps, Muscle spasm, Neurological deficits, Nutritional deficiency, Ocular pain,
+  Pelvic pain, Peripheral neuropathy, Peripheral thyrotoxicosis, Peritonitis, Pleural effusion,
+  Pneumonia, Postoperative inflammation, Pulmonary hypertension, Pulmonary infection,
+  Renal impairment, Respiratory depression, Respiratory failure, Sepsis, Septicaemia,
+  Sexual dysfunction, Short stature, Skin necrosis, Skin ulcers, Solid tumours,
+  Spinal cord injury, Steroid-responsive inflammation, Urinary incontinence, Urinary obstruction,
+  Urinary retention, Uterine bleeding,
+  Ventricular arrhythmia, Visual impairment, Vitamin deficiency, Weight management`.split(/,\s+/);
 
 /** The diseases and uses whose name of one word may stand alone. Any other such name is broad. */
 export const SPECIFIC_NAMES =
   `Achondroplasia, Acne, Acromegaly, Alkaptonuria, Alpha-mannosidosis, Alpha-thalassaemia,
   Anaphylaxis, Angina, Angiocardiography, Angiography, Aortography, Arteriography, Arthrography,
   Asthma, Atherosclerosis, Berylliosis, Beta-thalassaemia, Blepharospasm, Bronchospasm, Bursitis,
-  Cataplexy, Cholangiography, Chorioretinitis, Choroiditis, Cisternography, Contraception,
-  Cyclitis, Cycloplegia, Cystinosis, Cystinuria, Cystourethrography, Dandruff, Dermatographism,
-  Dermatomyositis, Dysbetalipoproteinaemia, Dyslipidaemia, Dysmenorrhoea, Eczema, Emphysema,
-  Endometriosis, Enuresis, Epicondylitis, Epilepsy, Fibromyalgia, Frostbite, Gingivitis, Glaucoma,
-  Gout, Haemophilia, Haemorrhoids, Heartburn, Homocystinuria, Hypercholesterolaemia,
-  Hyperlipidaemia, Hypertriglyceridaemia, Hypoparathyroidism, Hypophosphatasia, Hypothyroidism,
+  Cataplexy, Cholangiography, Cholangiopancreatography, Chorioretinitis, Choroiditis,
+  Cisternography, Contraception, Cryptitis, Cyclitis, Cycloplegia, Cystinosis, Cystinuria,
+  Cystourethrography, Dandruff, Depression, Dermatographism, Dermatomyositis,
+  Dysbetalipoproteinaemia, Dyslipidaemia, Dysmenorrhoea, Eczema, Emphysema, Endometriosis,
+  Enuresis, Epicondylitis, Epilepsy, Fibromyalgia, Frostbite, Gingivitis, Glaucoma, Gout,
+  Haemophilia, Haemorrhoids, Heartburn, Herniography, Hiccups, Homocystinuria,
+  Hypercholesterolaemia, Hyperkalaemia, Hyperlipidaemia, Hypertension, Hyperthyroidism,
+  Hypertriglyceridaemia, Hypoparathyroidism, Hypophosphatasia, Hypothyroidism,
   Hysterosalpingography, Insomnia, Iridocyclitis, Iritis, Keloids, Lymphangioleiomyomatosis,
-  Melasma, Methaemoglobinaemia, Migraine, Mydriasis, Myelography, Myopia, Narcolepsy,
-  Oesophagitis, Osteoarthritis, Osteopetrosis, Osteoporosis, Pemphigus, Periodontitis,
-  Phenylketonuria, Polymyositis, Porphyria, Pouchitis, Premedication, Presbyopia, Prostatitis,
-  Psoriasis, Radiolabelling, Sarcoidosis, Schizophrenia, Sedation, Sinusitis, Sitosterolaemia,
-  Strabismus, Stroke, Tenosynovitis, Urography, Urticaria, Uveitis, Venography, Vitiligo`.split(
-    /,\s+/,
-  );
+  Melasma, Methaemoglobinaemia, Migraine, Mydriasis, Myelography, Myopia, Narcolepsy, Obesity,
+  Oesophagitis, Osteoarthritis, Osteopetrosis, Osteoporosis, Pancreatography, Pemphigus,
+  Periodontitis, Phenylketonuria, Polymyositis, Porphyria, Pouchitis, Premedication, Presbyopia,
+  Prostatitis, Psoriasis, Radiolabelling, Rosacea, Sarcoidosis, Schizophrenia, Scurvy, Sedation,
+  Sinusitis, Sitosterolaemia, Strabismus, Stroke, Tendinitis, Tenosynovitis, Urography,
+  Urticaria, Uveitis, Venography, Vitiligo`.split(/,\s+/);
 
 const SYMPTOMS = new Set(SYMPTOM_NAMES);
 const SYNDROMES = new Set(SYNDROME_NAMES);
@@ -79,12 +82,14 @@ export function isSettingOnly(condition: string): boolean {
 const BACTERIA_PATTERN =
   /cocc(?!al men|us neo)|(?<!myco)bacter(?!a?emia|iuria)|(?<!tubercle\s)bacill|coli\b|aureus|pneumoniae|influenzae|pyogenes|aeruginosa|Klebsiella|Proteus|viridans|epidermidis|MRSA|Gram-|anaerob|susceptible (?:strains|isolates|(?:micro)?organisms)(?! of (?!the|designated|(?:micro)?organisms))/i;
 
-/** True when `name` is the infection of a site, and `wording` gives it a bacterial cause. */
+const CAUSE_PATTERN = /caused|due\s|associat|candid|fung|vir[au]|occur|when\s|during/i;
+
+/** True when `name` is the infection of a site, and `wording` gives it a bacterial cause or none. */
 export function hasUsualCause(name: string, wording: string): boolean {
   const isOfSite = isInfection(name)
     ? name !== 'Bacterial infections'
     : name.endsWith('itis') && !isBroad(name);
-  return isOfSite && BACTERIA_PATTERN.test(wording);
+  return isOfSite && (BACTERIA_PATTERN.test(wording) || !CAUSE_PATTERN.test(wording));
 }
 
 export function isSymptom(condition?: { label: string }): boolean {

@@ -96,7 +96,7 @@ export const EPILEPSY_TERMS: ConditionTerm[] = [
   {
     label: 'Primary generalised tonic-clonic seizures',
     parents: ['Generalised tonic-clonic seizures'],
-    synonyms: ['PGTC seizures'],
+    synonyms: ['PGTC seizures', 'primary generalised tonicoclonic seizures'],
   },
   { label: 'Minor motor seizures', parents: ['Seizures'] },
   {

@@ -97,6 +97,7 @@ export const IMAGING_TERMS: ConditionTerm[] = [
   { label: 'Discography', parents: ['Diagnostic imaging'], synonyms: ['diskography'] },
   { label: 'Echocardiography', parents: ['Diagnostic imaging'], synonyms: ['echocardiogram'] },
   { label: 'Stress echocardiography', parents: ['Echocardiography'] },
+  { label: 'Suboptimal echocardiograms', parents: ['Echocardiography'], isSettingOnly: true },
   { label: 'Fluorescence imaging', parents: ['Diagnostic imaging'] },
   {
     label: 'Hepatobiliary imaging',

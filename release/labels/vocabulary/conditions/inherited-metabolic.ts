@@ -125,9 +125,9 @@ export const INHERITED_METABOLIC_TERMS: ConditionTerm[] = [
   { label: 'Smith-Lemli-Opitz syndrome' },
   {
     label: 'Sucrase-isomaltase deficiency',
-    synonyms: ['sucrase deficiency'],
     abbreviations: ['CSID'],
   },
+  { label: 'Sucrase deficiency', parents: ['Sucrase-isomaltase deficiency'] },
   { label: 'Tetrahydrobiopterin deficiency', synonyms: ['BH4 deficiency'] },
   { label: 'Urea cycle disorders' },
   {

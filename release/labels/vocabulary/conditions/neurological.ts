@@ -32,6 +32,7 @@ export const NEUROLOGICAL_TERMS: ConditionTerm[] = [
   { label: 'Cluster headache', parents: ['Headache'], synonyms: ['histaminic cephalalgia'] },
   { label: 'Medication overuse headache', parents: ['Headache'] },
   { label: 'Migraine', parents: ['Headache'], synonyms: ['migraine headache'] },
+  { label: 'Chronic migraine', parents: ['Migraine'] },
   { label: 'Basilar migraine', parents: ['Migraine'] },
   { label: 'Hemiplegic migraine', parents: ['Migraine'] },
   { label: 'Menstrual migraine', parents: ['Migraine'] },
