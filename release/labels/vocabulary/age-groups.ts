@@ -6,7 +6,16 @@ const YEAR = DAYS_PER_UNIT.year;
 /** What is left of an age limit that was not understood. Beside it, no other age is shown. */
 export const UNREAD_AGE_TERM: Term = {
   label: 'years of age',
-  synonyms: ['months of age', 'weeks of age', 'years old', 'months old', 'birthday'],
+  synonyms: [
+    'months of age',
+    'weeks of age',
+    'years old',
+    'months old',
+    'birthday',
+    'school',
+    'preschool',
+    'pre-school',
+  ],
 };
 
 // Labels use "children" for any minor, so it has no lower bound and ends at adulthood.

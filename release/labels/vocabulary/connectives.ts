@@ -198,6 +198,6 @@ export const FILLER_TERMS: Term[] = [
   ),
   // At the end of a stem, a conjunction joins nothing.
   { label: 'and:' },
-  { label: 'anti', requiredContext: '[^.]{0,120}antibody.positive' },
+  { label: 'anti', requiredContext: '[^.]{0,120}(?:antibody.|sero)positive' },
   { label: '.', synonyms: [':', '•', '+', '(', ')', '[', ']'] },
 ];

@@ -52,7 +52,8 @@ export const MODIFIER_TERMS: Term[] = [
      systemic topical intravenous intramuscular subcutaneous intrathecal parenteral inhaled help
      helps antihypertensive antiretroviral antiviral supplemental antidiuretic intralesional
      sublingual transdermal directed intraperitoneal intravesical intravitreal intranasal
-     intradermal additive field day switch empirical parenterally intramuscularly balanced home`,
+     intradermal additive field day switch empirical parenterally intramuscularly balanced home
+     cystoscopic endoscopic scintigraphic radiographic`,
   ),
   defineTerm(
     'non-fatal',
@@ -115,7 +116,8 @@ export const RESTRICTOR_TERMS: Term[] = [
      partial-thickness, Gram-negative, Gram-positive, BCG-unresponsive,
      Bacillus Calmette-Guérin-unresponsive, BCG-refractory, radioactive iodine-refractory,
      germ cell, autoinflammatory, androgen independent, paediatric-onset, juvenile-onset,
-     late infantile, life-threatening, small bowel`,
+     late infantile, later-onset, post-transplant, B-precursor, grass pollen, CAR T cell-induced,
+     chimeric antigen receptor T cell-induced, nonsteroidal anti-inflammatory drug, life-threatening, small bowel`,
   ),
   defineWords(
     `ruptured draining osteoblastic anovulatory epithelioid erosive nonerosive ulcerative

@@ -114,9 +114,9 @@ test.each([
   [
     'completes stages that share their last word',
     'accelerated or blast phase leukaemia.',
-    ['Leukaemia', 'Accelerated phase or blast phase'],
+    ['Leukaemia, as specified', 'Accelerated phase or blast phase'],
   ],
-  ['completes no list under an exclusion', 'pain without breast or pancreatic cancer.', ['Pain']],
+  ['completes no list under an exclusion', 'gout without breast or pancreatic cancer.', ['Gout']],
   [
     'shows no regimen when an item and its stem differ in it',
     'use alone or in combination in:\n• gout, in combination with colchicine',

@@ -12,7 +12,7 @@ describe('a context is dropped', () => {
     [
       'beside a rival setting',
       'gout after cataract surgery in adults, and after hysterectomy',
-      ['Gout', 'Adults'],
+      ['Gout, as specified', 'Adults'],
     ],
     [
       'beside a rival cause of the same symptom',
@@ -22,7 +22,7 @@ describe('a context is dropped', () => {
     [
       'when it is a setting that may hold for one condition only',
       'gout and acne after liver transplant',
-      ['Gout', 'Acne'],
+      ['Gout', 'Acne, as specified'],
     ],
   ])('%s', (_, ending, expected) => {
     expect(readLabels(ending)).toEqual(expected);

@@ -95,3 +95,18 @@ test('the title of a group of infections has a caveat above a narrower item', ()
   const text = 'Sexually transmitted diseases: Cervicitis due to Chlamydia trachomatis.';
   expect(readBadgeLabels(text)).toEqual([['Sexually transmitted infections, as specified']]);
 });
+
+test.each([
+  [
+    'the zygosity of a mutation',
+    'cystic fibrosis in patients who are homozygous for the F508del mutation',
+    'CFTR F508del homozygous',
+  ],
+  [
+    'the serogroup of a vaccine',
+    'immunisation against disease caused by Neisseria meningitidis serogroup B',
+    'Meningococcal group B disease',
+  ],
+])('a badge keeps %s', (_, ending, expected) => {
+  expect(readLabels(ending)).toContain(expected);
+});

@@ -148,7 +148,7 @@ describe('the multi-indication notice', () => {
 });
 
 test.each([
-  ['Zorvex is indicated for gout, and for the reduction of pain.', ['Gout', 'Pain']],
+  ['Zorvex is indicated for gout, and for the reduction of acne.', ['Gout', 'Acne']],
   ['Zorvex is indicated in: severe gout; relapsed melanoma.', ['Gout', 'Melanoma']],
   ['Zorvex is indicated for untreated melanoma and for patients who have relapsed.', ['Melanoma']],
   [

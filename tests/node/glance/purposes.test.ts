@@ -149,3 +149,11 @@ test('a purpose does not reach over a semicolon', () => {
     'Prevention',
   ]);
 });
+
+test('a recurrence that is prevented is the purpose of every member of a list', () => {
+  expect(readLabels('for the prevention of recurrence of gout and acne')).toEqual([
+    'Gout',
+    'Acne',
+    'Prevention of recurrence',
+  ]);
+});

@@ -21,8 +21,8 @@ test.each([
   expect(readLabels(ending)).toEqual([expected]);
 });
 
-test('a broad name needs no caveat for a site that is quoted', () => {
-  expect(readLabels('burns of the eye')).toEqual(['Burns of the eye']);
+test('the site of a broad name is quoted before its caveat', () => {
+  expect(readLabels('burns of the eye')).toEqual(['Burns of the eye, as specified']);
 });
 
 test.each([

@@ -44,7 +44,7 @@ test.each([
   [
     'keeps a cause that stands before the name in the name',
     'HIV-associated lipodystrophy.',
-    ['HIV-associated lipodystrophy'],
+    ['HIV-associated lipodystrophy, as specified'],
   ],
   [
     'keeps the severity with its context',
@@ -69,7 +69,7 @@ test.each([
   [
     'prevents the infection that causes a disease',
     'the prevention of pneumonia caused by measles.',
-    ['Pneumonia, as specified', 'Measles', 'Prevention'],
+    ['Pneumonia, as specified', 'Measles, as specified', 'Prevention'],
   ],
   [
     'names different purposes beside their conditions',
@@ -90,7 +90,7 @@ test.each([
   [
     'shows the broad name when the exact one is a case of it',
     'pain, including neuropathic pain.',
-    ['Pain'],
+    ['Pain, as specified'],
   ],
   [
     'does not treat an unrelated item under a condition',

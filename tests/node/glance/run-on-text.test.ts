@@ -55,3 +55,12 @@ test('a use that has run into the next stem does not take its regimen', () => {
     'Zorvex is indicated for:\nTreatment of acne.\nGout, in combination with an inhaler for: treatment of asthma.';
   expect(readBadgeLabels(text).flat()).not.toContain('In combination');
 });
+
+test('a hyphen bullet that touches the last word of its stem opens an item', () => {
+  const text = 'Zorvex is indicated for- gout in adults,- acne in children.';
+
+  expect(readBadgeLabels(text)).toEqual([
+    ['Gout', 'Adults'],
+    ['Acne', 'Children'],
+  ]);
+});

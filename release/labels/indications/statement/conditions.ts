@@ -61,11 +61,11 @@ function showsLimit({ kind, label }: Keyword, name: string): boolean {
 
 /** True when the words beside it limit even a specific `name`: a cause, a complication or a case. */
 function hasAdjacentLimit(object: Phrase, name: string): boolean {
-  const { conjunction, link, words, purpose, parallel, next } = object;
+  const { conjunction, link, words, purpose, governor, parallel, next } = object;
   // The names of a list may share words: "fungal gout or acne", "zonal or plaque psoriasis".
   const sharesWords = parallel?.condition ? parallel.holds('restrictor') : conjunction === 'or';
   if (parallel?.role === 'object' && sharesWords && !words[1]) return true;
-  if (link === 'cause' && object.governor.head !== 'disease') return true;
+  if (link === 'cause' && governor.role === 'object' && governor.head !== 'disease') return true;
   if (!next || next.conjunction || next.startsItem) return false;
   if (next.hasLink(...CAUSES)) return !isInfection(name) || !isTreatment(purpose);
   if (isNarrower(name, 'Cancer')) return false;

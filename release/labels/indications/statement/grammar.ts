@@ -34,7 +34,7 @@ type Governor = { role: Role; awaitsObject: boolean };
 
 const RULES: Rule[] = [
   ['manner', DESCRIBED, ['as', 'none'], THERAPY],
-  ['partner', ['manner', 'partner'], ['with', 'to'], ['purpose', ...THERAPY, ...UNNAMED]],
+  ['partner', ['manner', 'aim', 'partner'], ['with', 'to'], ['purpose', ...THERAPY, ...UNNAMED]],
   ['partner', ['partner'], ['of', 'none', 'example'], ['therapy', ...UNNAMED]],
   ['aim', READ, ['to'], ['purpose']],
   ['aspect', DESCRIBED, ['with', 'clause', 'setting', 'association', 'cause'], ASPECT],

@@ -14,6 +14,7 @@ const ITEM_KINDS: Kind[] = ['condition', 'purpose', 'regimen', ...PERSON];
 /** Two different values of one of these kinds belong to two uses. */
 const SINGLE_KINDS: Kind[] = ['weight', 'population', 'severity', 'regimen'];
 const LINE_KINDS: Kind[] = ['line', 'history'];
+const USE_KINDS: Kind[] = ['regimen', ...LINE_KINDS];
 const DISEASE_KINDS: Kind[] = ['biomarker', 'stage', 'severity'];
 
 /** Makes one keyword of each list of adjectives. "Refractory or idiopathic" mixes kinds, and gives none. */
@@ -52,7 +53,7 @@ function mayOpenUse(phrase: Phrase, isRunOn: boolean): boolean {
   if (head === 'exclusion') return words.some(({ label }) => ALTERNATIVE_PATTERN.test(label));
   if (role === 'patients') return isRunOn && governor.hasRole('unread', 'partner');
   if (head !== 'unknown' && !phrase.hasRole('unread', 'digression')) return false;
-  const isUnjoined = role === 'unread' && !parallel && !phrase.startsItem;
+  const isUnjoined = role === 'unread' && !parallel && !phrase.startsItem && conjunction !== 'and';
   if (isUnjoined && link === 'none' && governor.role !== 'unread') return true;
   if (isUnjoined && link === 'with' && conjunction === ',' && head === 'condition') return true;
   if (conjunction === ', or' && head === 'person') return true;
@@ -83,7 +84,7 @@ function countSurePhrases(phrases: Phrase[], isRunOn: boolean): number {
     if (startsItem) itemIndex = index;
     if (mayOpenUse(phrase, isRunOn)) limits.push(itemIndex);
     if (isChoice(phrase)) limits.push(findUnsureIndex(phrase, itemIndex));
-    if (role !== 'patients' || !phrase.holds('age', 'population')) continue;
+    if (role !== 'patients') continue;
     // What stands between two groups of patients may describe either.
     if (!parallel && groupIndex >= itemIndex && groupIndex < index - 1) limits.push(groupIndex + 1);
     groupIndex = index;
@@ -130,7 +131,7 @@ function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
 function holdsAlternative(phrase: Phrase, kind: Kind, shown: Keyword[]): boolean {
   const { role, conjunction, connective, words } = phrase;
   // A risk factor or a subgroup is no alternative, nor is the stage of an earlier treatment.
-  if (role === 'digression' && kind !== 'regimen' && !LINE_KINDS.includes(kind)) return false;
+  if (role === 'digression' && conjunction !== ', and' && !USE_KINDS.includes(kind)) return false;
   if (DISEASE_KINDS.includes(kind) && !conjunction && !phrase.holds('condition')) return false;
   if (role === 'unread' && PERSON.includes(kind)) return phrase.holds(kind);
   const kinds = [LINE_KINDS, SIZE].find((pair) => pair.includes(kind)) ?? [kind];

@@ -101,7 +101,8 @@ function mayBeComplement(phrase: Phrase): boolean {
 function isAmbiguous(phrase: Phrase): boolean {
   const { role, link, governor, purpose, parallel, isBare, conjunction } = phrase;
   // Only a regimen takes its partner with "to". Any other "to" opens an unknown aim.
-  if (role === 'partner') return link === 'to' && !governor.holds('regimen');
+  if (role === 'partner')
+    return link === 'to' ? !governor.holds('regimen') : governor.role === 'aim';
   // "Treatment of gout to reduce pain" adds only an outcome.
   if (role === 'aim' && isTreatment(purpose)) return !governor.awaitsObject;
   // One purpose of "to quell or prevent" is never shown alone.

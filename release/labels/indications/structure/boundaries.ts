@@ -94,7 +94,7 @@ const CAPITALISED_OPENING = buildAlternation(
 const END_PATTERN = compilePattern([SENTENCE_END, HIGHLIGHT_END, COLON, LIST_SEMICOLON], 'g');
 const STARTS = [
   BULLET_GLYPH,
-  `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[,.](?=-)|\\)(?=- [A-Z])|[;,] (?:and|or) |\\d ?\\) |indicated ).)(?=\\s)`,
+  `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[,.](?=-)|\\)(?=- [A-Z])|[;,] (?:and|or) |\\d ?\\) |indicated |\\b(?:with|for|of)(?=- (?!and|or))).)(?=\\s)`,
   '-(?<=\\n-)(?=[A-Z][a-z])|-(?= [A-Z][a-z])(?<=:- [^.\\n]{1,600}[a-z]-)',
   '[2-9](?<=[a-z)] .)\\. [A-Z](?<=\\b1\\. [A-Z][a-z][^]{1,4000})',
   '\\bo(?<=\\so)(?=\\s)|(?:The|As)(?<=[A-Z][a-z]{3,30} ?[A-Z][a-z]+)(?<!• \\d.{0,50}) [a-z]',

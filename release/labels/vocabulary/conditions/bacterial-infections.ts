@@ -168,6 +168,16 @@ export const BACTERIAL_INFECTION_TERMS: ConditionTerm[] = [
     synonyms: ['meningococcal infections', 'disease caused by Neisseria meningitidis'],
   },
   {
+    label: 'Meningococcal group B disease',
+    parents: ['Meningococcal disease'],
+    synonyms: [
+      'disease caused by Neisseria meningitidis serogroup B',
+      'disease caused by Neisseria meningitidis group B',
+      'meningococcal disease caused by Neisseria meningitidis serogroup B',
+      'meningococcal disease caused by Neisseria meningitidis group B',
+    ],
+  },
+  {
     label: 'Meningococcaemia',
     parents: ['Meningococcal disease', 'Bloodstream infections'],
     synonyms: ['meningococcal septicaemia'],

@@ -10,10 +10,10 @@ export const SYMPTOM_NAMES =
   Dizziness, Drowsiness, Dyskinesia, Dysphagia, Dyspnoea, Dysuria, Erythema, Fatigue, Fever,
   Flushing, Hallucinations, Headache, Hostility, Hyperactivity, Hyperexcitability,
   Hyperpigmentation, Hypopigmentation, Inflammation, Irritability, Jaundice, Malaise,
-  Muscle weakness, Nausea, Nausea and vomiting, Nocturia, Oedema, Pain, Paraesthesia, Polydipsia,
-  Polyuria, Postoperative pain, Proteinuria, Pruritus, Rash, Restlessness, Rigidity, Soreness,
-  Splenomegaly, Stiffness, Tachycardia, Tenesmus, Tics, Tremor, Vocal tics, Vomiting, Wasting,
-  Weakness`.split(/,\s+/);
+  Muscle weakness, Nausea, Nausea and vomiting, Nocturia, Oedema, Pain, Paraesthesia,
+  Polydipsia, Polyuria, Postoperative pain, Proteinuria, Pruritus, Rash, Restlessness, Rigidity,
+  Soreness, Splenomegaly, Stiffness, Tachycardia, Tenesmus, Tics, Tremor, Vocal tics, Vomiting,
+  Wasting, Weakness`.split(/,\s+/);
 
 /** Infections, cancers and names of several words that are broad all the same. */
 export const SYNDROME_NAMES =
@@ -24,7 +24,7 @@ export const SYNDROME_NAMES =
   Chest pain, Chronic liver disease, Chronic lung disease, Coagulation disorders,
   Cognitive impairment, Congenital heart disease, Corneal injury, Corneal ulcer,
   Diagnostic imaging, Dry mouth, Electrolyte imbalance, Endocarditis,
-  Excessive daytime sleepiness, Excessive sleepiness, Gastrointestinal bleeding,
+  Excessive daytime sleepiness, Excessive sleepiness, Fluid overload, Gastrointestinal bleeding,
   Genital ulcer disease, Growth disturbance, Growth failure, Haematological malignancies,
   Haemolytic anaemia, Head injury, Hearing loss, Hepatic impairment, Interstitial lung disease,
   Intra-abdominal abscess, Joint pain, Kidney disease, Kidney failure,
@@ -35,30 +35,43 @@ export const SYNDROME_NAMES =
   Pneumonia, Postoperative inflammation, Pulmonary hypertension, Pulmonary infection,
   Renal impairment, Respiratory depression, Respiratory failure, Sepsis, Septicaemia,
   Sexual dysfunction, Short stature, Skin necrosis, Skin ulcers, Solid tumours,
-  Spinal cord injury, Steroid-responsive inflammation, Urinary incontinence, Urinary obstruction,
-  Urinary retention, Uterine bleeding,
-  Ventricular arrhythmia, Visual impairment, Vitamin deficiency, Weight management`.split(/,\s+/);
+  Spinal cord injury, Steroid-responsive inflammation, Urinary incontinence,
+  Urinary obstruction, Urinary retention, Uterine bleeding, Ventricular arrhythmia,
+  Visual impairment, Vitamin deficiency, Weight management`.split(/,\s+/);
 
 /** The diseases and uses whose name of one word may stand alone. Any other such name is broad. */
 export const SPECIFIC_NAMES =
-  `Achondroplasia, Acne, Acromegaly, Alkaptonuria, Alpha-mannosidosis, Alpha-thalassaemia,
-  Anaphylaxis, Angina, Angiocardiography, Angiography, Aortography, Arteriography, Arthrography,
-  Asthma, Atherosclerosis, Berylliosis, Beta-thalassaemia, Blepharospasm, Bronchospasm, Bursitis,
-  Cataplexy, Cholangiography, Cholangiopancreatography, Chorioretinitis, Choroiditis,
-  Cisternography, Contraception, Cryptitis, Cyclitis, Cycloplegia, Cystinosis, Cystinuria,
-  Cystourethrography, Dandruff, Depression, Dermatographism, Dermatomyositis,
-  Dysbetalipoproteinaemia, Dyslipidaemia, Dysmenorrhoea, Eczema, Emphysema, Endometriosis,
-  Enuresis, Epicondylitis, Epilepsy, Fibromyalgia, Frostbite, Gingivitis, Glaucoma, Gout,
-  Haemophilia, Haemorrhoids, Heartburn, Herniography, Hiccups, Homocystinuria,
-  Hypercholesterolaemia, Hyperkalaemia, Hyperlipidaemia, Hypertension, Hyperthyroidism,
-  Hypertriglyceridaemia, Hypoparathyroidism, Hypophosphatasia, Hypothyroidism,
-  Hysterosalpingography, Insomnia, Iridocyclitis, Iritis, Keloids, Lymphangioleiomyomatosis,
-  Melasma, Methaemoglobinaemia, Migraine, Mydriasis, Myelography, Myopia, Narcolepsy, Obesity,
-  Oesophagitis, Osteoarthritis, Osteopetrosis, Osteoporosis, Pancreatography, Pemphigus,
-  Periodontitis, Phenylketonuria, Polymyositis, Porphyria, Pouchitis, Premedication, Presbyopia,
-  Prostatitis, Psoriasis, Radiolabelling, Rosacea, Sarcoidosis, Schizophrenia, Scurvy, Sedation,
-  Sinusitis, Sitosterolaemia, Strabismus, Stroke, Tendinitis, Tenosynovitis, Urography,
-  Urticaria, Uveitis, Venography, Vitiligo`.split(/,\s+/);
+  `Abetalipoproteinaemia, Achalasia, Achondroplasia, Achromatopsia, Acne, Acromegaly, Adenomyosis,
+  Adrenoleukodystrophy, Afibrinogenaemia, Agammaglobulinaemia, Agoraphobia, Alkaptonuria,
+  Alpha-mannosidosis, Alpha-thalassaemia, Amblyopia, Anaphylaxis, Angina, Angiocardiography,
+  Angiography, Aortography, Arteriography, Arthrography, Asbestosis, Asthma, Astigmatism,
+  Ataxia-telangiectasia, Atherosclerosis, Beriberi, Berylliosis, Beta-thalassaemia, Blepharitis,
+  Blepharoconjunctivitis, Blepharoptosis, Blepharospasm, Botulism, Bronchiectasis,
+  Bronchiolitis, Bronchospasm, Bursitis, Calciphylaxis, Cardioplegia, Cataplexy, Cataract,
+  Cellulite, Chalazion, Chilblains, Cholangiography, Cholangiopancreatography, Cholecystography,
+  Chorioretinitis, Choroideraemia, Choroiditis, Cisternography, Citrullinaemia, Contraception,
+  Croup, Cryptitis, Cryptorchidism, Cyclitis, Cycloplegia, Cystinosis, Cystinuria, Cystography,
+  Cystourethrography, Dacryocystitis, Dacryoscintigraphy, Dandruff, Depression, Dermatographism,
+  Dermatomyositis, Discography, Diverticulitis, Dysbetalipoproteinaemia, Dysfibrinogenaemia,
+  Dyslipidaemia, Dysmenorrhoea, Dyspepsia, Dysthymia, Echocardiography, Eclampsia, Eczema,
+  Emphysema, Endometriosis, Enuresis, Epicondylitis, Epilepsy, Episcleritis, Fibromyalgia,
+  Frostbite, Galactosaemia, Gallstones, Gastroparesis, Gigantism, Gingivitis, Glaucoma, Gout,
+  Haemangioblastoma, Haemochromatosis, Haemophilia, Haemorrhoids, Heartburn, Herniography,
+  Hiccups, Hirsutism, Homocystinuria, Hypercholesterolaemia, Hyperkalaemia, Hyperlipidaemia,
+  Hyperphenylalaninaemia, Hyperphosphataemia, Hyperprolactinaemia, Hypertension,
+  Hyperthyroidism, Hypertriglyceridaemia, Hypochondroplasia, Hypofibrinogenaemia, Hypokalaemia,
+  Hypomagnesaemia, Hypoparathyroidism, Hypophosphatasia, Hypothyroidism, Hysterosalpingography,
+  Ichthyosis, Insomnia, Intertrigo, Iridocyclitis, Iritis, Keloids, Keratoconus,
+  Lymphangioleiomyomatosis, Lymphography, Lymphoscintigraphy, Mammography, Meibomianitis,
+  Melasma, Methaemoglobinaemia, Migraine, Mydriasis, Myelography, Myopia, Myxoedema, Narcolepsy,
+  Nephrotomography, Oesophagitis, Oesophagography, Osteoarthritis, Osteomalacia, Osteopetrosis,
+  Osteoporosis, Pancreatography, Panuveitis, Pellagra, Pemphigoid, Pemphigus, Periodontitis,
+  Phenylketonuria, Pleurodesis, Polymyositis, Porphyria, Pouchitis, Pre-eclampsia,
+  Premedication, Presbyopia, Prolactinoma, Prostatitis, Pseudogout, Pseudohypoparathyroidism,
+  Psoriasis, Pterygium, Pyelography, Radiolabelling, Rosacea, Sarcoidosis, Schizophrenia,
+  Sciatica, Scleritis, Scleroderma, Scurvy, Sedation, Sialography, Sinusitis, Sitosterolaemia,
+  Sonohysterosalpingography, Strabismus, Stroke, Stye, Sunburn, Tendinitis, Tenosynovitis,
+  Urethrography, Urography, Urticaria, Uveitis, Venography, Vitiligo, Warts`.split(/,\s+/);
 
 const SYMPTOMS = new Set(SYMPTOM_NAMES);
 const SYNDROMES = new Set(SYNDROME_NAMES);

@@ -12,6 +12,8 @@ export const BREAST_AND_GYNAECOLOGICAL_CANCER_TERMS: ConditionTerm[] = [
       'mammary cancer',
       'mammary carcinoma',
       'breast adenocarcinoma',
+      'mammary adenocarcinoma',
+      'mammary carcinoma',
     ],
   },
   { label: 'Ductal carcinoma in situ', parents: ['Breast cancer'], abbreviations: ['DCIS'] },
