@@ -2,8 +2,8 @@ import { badgeCategorySchema, type Badge, type Span } from '@/models/label/passa
 import { formatCondition } from '@/models/label/stated-indication';
 
 import { isNarrower } from '../vocabulary/conditions/hierarchy';
-import { MAX_EVIDENCE_LENGTH } from './keywords/keywords';
-import type { Condition } from './statement/conditions';
+import { MAX_EVIDENCE_LENGTH, type Keyword } from './keywords/keywords';
+import { CAVEAT, type Condition } from './statement/conditions';
 import type { Statement } from './statement/read-statement';
 
 type Aliases = Partial<Record<string, Badge['category']>>;
@@ -43,6 +43,14 @@ export function selectBadgedConditions({ conditions }: Statement): Condition[] {
   return shown;
 }
 
+/** A mutation "that is amenable to …" is not every mutation. */
+function findLimit(word: Keyword, { phrases, qualifiers }: Statement): string {
+  const { words, next } = phrases.find((each) => each.words.includes(word)) ?? {};
+  if (word.label.endsWith('mutation') && next?.opensClause && next.link === 'aside') return CAVEAT;
+  const hasMinors = qualifiers.some(({ label }) => MIXED_AGES_PATTERN.test(label));
+  return word.kind === 'weight' && words?.[0] !== word && hasMinors ? ' if under 18' : '';
+}
+
 export function listBadges(statement: Statement, approval?: Span): Badge[] {
   const { phrases, qualifiers, age, isMultiple } = statement;
   if (isMultiple) return [];
@@ -55,12 +63,9 @@ export function listBadges(statement: Statement, approval?: Span): Badge[] {
     return createBadge('condition', each, formatCondition(named));
   });
   if (purpose && isShared) badges.push(createBadge('purpose', purpose, purpose.label));
-  const isSetOff = phrases.some(({ words }) => words[0]?.kind === 'weight');
-  const hasMinors = !isSetOff && qualifiers.some(({ label }) => MIXED_AGES_PATTERN.test(label));
   for (const word of qualifiers) {
     const category = CATEGORIES.find((each) => each === (CATEGORY_BY_KIND[word.kind] ?? word.kind));
-    const suffix = word.kind === 'weight' && hasMinors ? ' if under 18' : '';
-    const label = word.kind === 'age' ? age?.label : word.label + suffix;
+    const label = word.kind === 'age' ? age?.label : word.label + findLimit(word, statement);
     // Without its condition, a stage would read as that of a context.
     if (category === 'stage' && !conditions[0]) continue;
     if (category && label) badges.push(createBadge(category, word, label));

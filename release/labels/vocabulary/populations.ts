@@ -6,6 +6,7 @@ export const POPULATION_TERMS: Term[] = [
   { label: 'Premenopausal', synonyms: ['pre-menopausal'] },
   { label: 'Postmenopausal women', synonyms: ['post-menopausal women'] },
   { label: 'Premenopausal women', synonyms: ['pre-menopausal women'] },
+  { label: 'Menopausal women' },
   { label: 'Women', synonyms: ['woman'] },
   { label: 'Men' },
   { label: 'Pregnant women', synonyms: ['pregnant individuals'] },

@@ -74,3 +74,9 @@ test('a weight that a comma sets off holds for adults too', () => {
 test.each(['pre-school children', 'school-age children'])('"%s" are not all children', (group) => {
   expect(readBadgeLabels(`Zorvex is indicated for gout in ${group}.`)).toEqual([['Gout']]);
 });
+
+test('a title gives no age to a sentence that names other patients', () => {
+  const text = 'Children (under 16 years): Zorvex is indicated only for gout in pregnant women.';
+
+  expect(readBadgeLabels(text)).toEqual([['Gout', 'Pregnant women']]);
+});

@@ -72,6 +72,7 @@ describe('a name gives no badge', () => {
   test.each([
     ['unlike the example before it', 'disorders such as iritis, acne', ['Iritis']],
     ['when general and defined by its outcome', 'poisoning which leads to gout', []],
+    ['when a cause may change its meaning', 'depression due to lead', []],
     ['before an unknown complement', 'flushing of feeding tubes', []],
     ['as an example from another subject', 'atrial flutter, including goitre', ['Atrial flutter']],
   ])('%s', (_, ending, expected) => {
@@ -107,6 +108,12 @@ test.each([
     'immunisation against disease caused by Neisseria meningitidis serogroup B',
     'Meningococcal group B disease',
   ],
+  [
+    'a caveat for the clause that limits a mutation',
+    'cystic fibrosis in patients with a CFTR mutation that is responsive to it',
+    'CFTR mutation, as specified',
+  ],
+  ['the menopause of its patients', 'migraine in menopausal women', 'Menopausal women'],
 ])('a badge keeps %s', (_, ending, expected) => {
   expect(readLabels(ending)).toContain(expected);
 });

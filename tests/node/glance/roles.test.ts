@@ -169,3 +169,9 @@ test.each([
   const labels = readBadgeLabels(`Zorvex is indicated for ${ending}.`).flat();
   expect(labels.filter((each) => each.startsWith(label))).toEqual([]);
 });
+
+test('of patients with a disease and a symptom, the disease is not shown as treated', () => {
+  const text = 'Zorvex is indicated for the treatment of patients with cirrhosis and pruritus.';
+
+  expect(readBadgeLabels(text)).toEqual([['Pruritus, as specified']]);
+});

@@ -64,3 +64,12 @@ test('a hyphen bullet that touches the last word of its stem opens an item', () 
     ['Acne', 'Children'],
   ]);
 });
+
+test('a dash bullet that touches the item before it opens an item', () => {
+  const text = 'Zorvex is indicated for:– gout in adults– acne in children';
+
+  expect(readBadgeLabels(text)).toEqual([
+    ['Gout', 'Adults'],
+    ['Acne', 'Children'],
+  ]);
+});

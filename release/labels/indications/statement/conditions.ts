@@ -19,7 +19,7 @@ export interface Condition extends Span {
 
 type Reading = { text: string; phrases: Phrase[]; qualifiers: Keyword[] };
 const SETTING_PATTERN = /^(?:In|After|Before|During|With)\b(?! or )/;
-const CAVEAT = ', as specified';
+export const CAVEAT = ', as specified';
 
 /** The words after a name that limit it: " attacks" for "attacks of gout", or " of the scalp". */
 function findSuffix(text: string, { words, link, governor, parallel, next }: Phrase): string {
@@ -48,7 +48,7 @@ export function quoteName(text: string, phrase: Phrase, name: Keyword, kinds: Ki
   // The choice may have started before this phrase, or have badges of its own.
   const isCut = hasChoice ? !!conjunction : conjunction === 'or' && !previous?.condition;
   const isQuotable = !isCut && !(hasChoice && isTreated && phrase.holds(...QUALIFIER));
-  if (!isQuotable || /[^\w ,‑–-]|\b\d/.test(prefix) || label.startsWith(prefix))
+  if (!isQuotable || /[^\w ,‑–-]|– |\b\d/.test(prefix) || label.startsWith(prefix))
     return createKeyword('context', { start: name.start, end }, label);
   return createKeyword('context', { start, end }, prefix + label);
 }

@@ -93,7 +93,8 @@ function leavesNameOpen(phrase: Phrase, { words }: Segment): boolean {
 function applyHeading(text: string, statement: Statement, heading: Segment): void {
   const { phrases, qualifiers, conditions } = statement;
   if (heading.verb || heading.words.some(({ kind }) => kind === 'unknown')) return;
-  if (heading.words.some(isAge) && (qualifiers.some(isAge) || !phrases.some((p) => p.holds('age'))))
+  const hasOwnPatients = phrases.some((each) => each.holds('age', 'population'));
+  if (heading.words.some(isAge) && (qualifiers.some(isAge) || !hasOwnPatients))
     qualifiers.unshift(...readSegments(text, [heading]).qualifiers.filter(isAge));
   if (!conditions[0] && phrases[0] && phrases.every((each) => leavesNameOpen(each, heading)))
     conditions.push(...readSegments(text, [heading]).conditions);

@@ -21,6 +21,7 @@ function hasRival({ head, condition, purpose, parallel, next }: Phrase, later: P
   if (rival && rival !== condition?.label && !isSettingOnly(rival)) {
     const isCloser = head === 'person' ? next.link === 'with' : next.link === 'clause';
     if (isCloser) return head === 'person' || !isBroad(rival);
+    if (next.conjunction === 'and' && isSymptom(next.condition)) return !isSymptom(condition);
     const conjunction = later.find(mayNameUse)?.words.some(isOtherAim) ? 'and' : ', and';
     if (next.conjunction === conjunction && !parallel) return !areAlike(condition, next.condition);
   }

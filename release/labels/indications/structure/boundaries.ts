@@ -81,7 +81,7 @@ const NUMBERED_HEADING =
   `(?:(?:(?! (?:is|are) )[^\\n•:.]){1,160}(?=\\n ?[A-Z])|(?:(?!(?:is|are)\\b|${NEXT_BLOCK})${HEADING_WORD}(?: |$)){1,30}(?=[A-Z]|${NEXT_BLOCK}|$))?`;
 
 const AFTER_CONTENT_WORD = `(?<=(?:\\b[a-z]{2,30}|[a-z] [A-Z]{2,6}|[)\\]]) )(?<!\\b(?:${FUNCTION_WORD}|when|if|because|which) )`;
-const PRODUCT_AND_VERB = '(?:[A-Z][\\w-]{2,30} ){1,2}(?:[®™] )?(?:is|are)';
+const PRODUCT_AND_VERB = '(?:[A-Z][\\w-]{2,30} ){1,2}(?:[®™] |as monotherapy )?(?:is|are)';
 const CAPITALISED_OPENING = buildAlternation(
   '(?:Treatment|Prevention|Prophylaxis|Reduction|Management|Maintenance|Relief|Adjunctive) [a-z]',
   '(?:For|To|As|In|The|This) [a-z]',
@@ -96,6 +96,7 @@ const STARTS = [
   BULLET_GLYPH,
   `${BULLET_CHARACTER}(?<=(?:\\n[^\\S\\n]{0,40}|[:;]|[:;,.] |[,.](?=-)|\\)(?=- [A-Z])|[;,] (?:and|or) |\\d ?\\) |indicated |\\b(?:with|for|of)(?=- (?!and|or))).)(?=\\s)`,
   '-(?<=\\n-)(?=[A-Z][a-z])|-(?= [A-Z][a-z])(?<=:- [^.\\n]{1,600}[a-z]-)',
+  '[–—](?= )(?<=: ?[–—] [^.\\n]{1,600}[a-z)].)',
   '[2-9](?<=[a-z)] .)\\. [A-Z](?<=\\b1\\. [A-Z][a-z][^]{1,4000})',
   '\\bo(?<=\\so)(?=\\s)|(?:The|As)(?<=[A-Z][a-z]{3,30} ?[A-Z][a-z]+)(?<!• \\d.{0,50}) [a-z]',
   `(?:Adult|Pa?ediatric)(?<!\\b${FUNCTION_WORD} \\w+|[\\d•] \\w+) Patients(?= ?(?:\\([^()]{1,60}\\) ?)?[:•])`,

@@ -23,7 +23,7 @@ export const SYNDROME_NAMES =
   Brain tumours, Candidiasis, Cardiac arrest, Cardiac arrhythmia, Cardiovascular disease,
   Chest pain, Chronic liver disease, Chronic lung disease, Coagulation disorders,
   Cognitive impairment, Congenital heart disease, Corneal injury, Corneal ulcer,
-  Diagnostic imaging, Dry mouth, Electrolyte imbalance, Endocarditis,
+  Diagnostic imaging, Dry mouth, Electrolyte imbalance, Endocarditis, Enterocutaneous fistulas,
   Excessive daytime sleepiness, Excessive sleepiness, Fluid overload, Gastrointestinal bleeding,
   Genital ulcer disease, Growth disturbance, Growth failure, Haematological malignancies,
   Haemolytic anaemia, Head injury, Hearing loss, Hepatic impairment, Interstitial lung disease,

@@ -75,6 +75,8 @@ export const PSYCHIATRIC_TERMS: ConditionTerm[] = [
   { label: 'Delirium' },
   {
     label: 'Depression',
+    // With a cause, the word may mean a depressed body function.
+    requiredContext: '(?<!depression(?= (?:due to|(?:caused|induced|produced) by)))',
     synonyms: [
       'depressive disorder',
       'depressive illness',
