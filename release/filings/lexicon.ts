@@ -102,7 +102,7 @@ const OTHER_CUE = compileCues(
 
 /** A company has applications, sales and launches too, so this outweighs any number of those cues. */
 const COMPANY_CUE =
-  /<name>,? (?:Inc\b|Ltd|LLC|Laboratories|Pharmaceutical|Therapeutics|expects|anticipates|believes|intends)/;
+  /<name>,? (?:Inc\b|Ltd|LLC|Laboratories|Pharmaceutical|Therapeutics|expects|anticipates|believes|intends|will (?:run|lead (?!to)|manage|handle|commerciali[sz]e|market|distribute|(?:co-)?promote|sell|pay|fund))/;
 
 /** "The Lumiqor® lamp" is no medicine. */
 const AFTER_DETERMINER = /\b(?:the|our|its|proprietary) <name>/i;

@@ -23,10 +23,10 @@ const LIST_START = '(?:(?:[\\w-]+, )*[\\w-]+(?: \\([^()]*\\))?,? (?:and|or) )?';
 /** The medicine is a comparator, a companion or an earlier treatment. */
 const AFTER_SECONDARY_ROLE = compileCues(
   `(?:\\+|… (?:with|to)|\\b${anyOf(`without, onto, plus, versus, vs\\.?, than, over, against, after, following, prior,
-    unlike, includ(?:ing|ed), such as, failed, received?, receiving, tak(?:e|ing)(?: an?)?, tolerate, referenc\\w+, rel(?:y|ies|ying) on,
+    unlike, succeeds, replaces, includ(?:ing|ed), such as, failed, received?, receiving, tak(?:e|ing)(?: an?)?, tolerate, referenc\\w+, rel(?:y|ies|ying) on,
     (?:versions?|forms?|prodrug|inhibitor|reversal|sales) of, (?:exclusivity|voucher .* approval) (?:for|of), revenues? (?:of|from), (?:progress\\w+|controlled) on,
     (?:conjunction|along|together|treatment|therapy|use|\\w+ed) with,
-    (?:compared|comparing \\S+|resistant|refractory|intolerant|\\w*similar(?: \\w+)?|alternative|addition|adjunct|added|\\w+erior\\w*|\\w*equivalen\\w+) (?:to|of)`)}) ${LIST_START}(?:oral |intravenous |\\w+-dose )?$`,
+    (?:compared|comparing \\S+|resistant|refractory|intolerant|\\w*similar(?: \\w+)?|alternative|successor|addition|adjunct|added|\\w+erior\\w*|\\w*equivalen\\w+) (?:to|of)`)}) ${LIST_START}(?:oral |intravenous |\\w+-dose )?$`,
   `\\bcombinations? with (?:(?!${FUNCTION_WORD})[\\w'-]+ ){0,4}${LIST_START}$`,
 );
 /** After another medicine: "X with Y", "X, a prodrug of Y" and "X for patients on Y". */

@@ -28,7 +28,7 @@ export const secFilingsSource: Source<Filing> = {
   id: 'sec-filings',
   rowSchema: filingSchema,
   isCumulative: false,
-  readerVersion: 7,
+  readerVersion: 8,
   rowDocuments: {
     listHashes: (filing) => compact([filing.documentHash]),
     async rereadRow(filing, documents) {

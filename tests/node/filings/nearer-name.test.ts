@@ -41,3 +41,18 @@ test.each([
 ])('borrows the later name from "%s"', (text) => {
   expect(readDates(`${DATED}. ${text}`)).toEqual(['veltranib 2027-03-18']);
 });
+
+test.each(['will run our launch', 'will distribute it', 'will pay us a fee'])(
+  'a name that "%s" is a company',
+  (predicate) => {
+    expect(readDates(`ALDANOVA ${predicate} after the PDUFA date of March 18, 2027.`)).toEqual([]);
+  },
+);
+
+test.each(['succeeds', 'replaces', 'is the successor to'])(
+  'a medicine that another "%s" does not take the date',
+  (verb) => {
+    const text = `Veltrana ${verb} Quorzel®, our first product candidate. ${DATED}.`;
+    expect(readDates(text)).not.toContain('Quorzel 2027-03-18');
+  },
+);
