@@ -53,7 +53,11 @@ function selectPassageAges(
     ? statement.qualifiers.flatMap(listMembers)
     : listPatientWords(statement?.phrases ?? []);
   const words = named.filter(({ kind }) => kind === 'age');
-  const spans = mergeSpans(words.map(restoreSpan));
+  // Above "children from 2 years", the heading "Children" names no further patients.
+  const statementStart = statement?.phrases[0]?.words[0]?.start ?? 0;
+  const ownWords = words.filter(({ start }) => start >= statementStart);
+  const namesGroup = ownWords.some(({ ageLimit }) => !ageLimit);
+  const spans = mergeSpans((namesGroup ? ownWords : words).map(restoreSpan));
   return ages.filter((age) => findOverlap(age, spans));
 }
 

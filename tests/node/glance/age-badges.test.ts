@@ -80,3 +80,9 @@ test('a title gives no age to a sentence that names other patients', () => {
 
   expect(readBadgeLabels(text)).toEqual([['Gout', 'Pregnant women']]);
 });
+
+test('a title gives its age to the patients that it names itself', () => {
+  const text = 'In adult men: Zorvex is indicated for gout in men.';
+
+  expect(readBadgeLabels(text)).toEqual([['Gout', 'Adults', 'Men']]);
+});

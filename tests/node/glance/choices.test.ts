@@ -125,3 +125,10 @@ test.each([
 ])('%s', (_, ending, labels) => {
   expect(readBadgeLabels(`${STEM} ${ending}`)).toEqual([labels]);
 });
+
+test('"unless" makes a regimen optional, and leaves the age', () => {
+  const text =
+    'Zorvex is indicated for gout in adults in combination with colchicine, unless it is unsuitable.';
+
+  expect(readBadgeLabels(text)).toEqual([['Gout', 'Adults']]);
+});

@@ -9,7 +9,7 @@ const COURSE: Kind[] = ['stage', 'severity', 'line'];
 const UNBADGED: Kind[] = ['modifier', 'restrictor'];
 const DESCRIPTION_LINKS = ['with', 'clause', 'history', 'aside', 'setting', 'digression'];
 // An exclusion errs on the long side, and can run over an alternative or the next use.
-const ALTERNATIVE_PATTERN = /^unless|^not[^,]*,\sor\s|,\sor\s.*(?:patients|adults|children|men)\b/s;
+const ALTERNATIVE_PATTERN = /^not[^,]*,\sor\s|,\sor\s.*(?:patients|adults|children|men)\b/s;
 const ITEM_KINDS: Kind[] = ['condition', 'purpose', 'regimen', ...PERSON];
 /** Two different values of one of these kinds belong to two uses. */
 const SINGLE_KINDS: Kind[] = ['weight', 'population', 'severity', 'regimen'];
@@ -130,6 +130,7 @@ function addMember(left: Keyword[], phrase: Phrase): Keyword[] {
 /** True when `phrase` holds a word of `kind` that has no badge and may be an alternative: "or alone". */
 function holdsAlternative(phrase: Phrase, kind: Kind, shown: Keyword[]): boolean {
   const { role, conjunction, connective, words } = phrase;
+  if (words.some(({ label }) => label.startsWith('unless'))) return USE_KINDS.includes(kind);
   // A risk factor or a subgroup is no alternative, nor is the stage of an earlier treatment.
   if (role === 'digression' && conjunction !== ', and' && !USE_KINDS.includes(kind)) return false;
   if (DISEASE_KINDS.includes(kind) && !conjunction && !phrase.holds('condition')) return false;

@@ -93,7 +93,8 @@ function leavesNameOpen(phrase: Phrase, { words }: Segment): boolean {
 function applyHeading(text: string, statement: Statement, heading: Segment): void {
   const { phrases, qualifiers, conditions } = statement;
   if (heading.verb || heading.words.some(({ kind }) => kind === 'unknown')) return;
-  const hasOwnPatients = phrases.some((each) => each.holds('age', 'population'));
+  const ownKind = heading.words.some(({ kind }) => kind === 'population') ? 'age' : 'population';
+  const hasOwnPatients = phrases.some((each) => each.holds('age', ownKind));
   if (heading.words.some(isAge) && (qualifiers.some(isAge) || !hasOwnPatients))
     qualifiers.unshift(...readSegments(text, [heading]).qualifiers.filter(isAge));
   if (!conditions[0] && phrases[0] && phrases.every((each) => leavesNameOpen(each, heading)))
