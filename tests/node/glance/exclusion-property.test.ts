@@ -57,9 +57,7 @@ describe.each(EXCLUSION_FRAMES)('under %j', (frame) => {
   });
 
   test('the indication keeps its badges', () => {
-    // "Unless" may lift the requirement before it: "with methotrexate unless contraindicated".
-    const expected = frame.includes('adults unless') ? ['Gout'] : ['Gout', 'Adults'];
-    expect(readBadgeLabels(frame.replace(PLACEHOLDER, 'asthma'))[0]).toEqual(expected);
+    expect(readBadgeLabels(frame.replace(PLACEHOLDER, 'asthma'))[0]).toEqual(['Gout', 'Adults']);
   });
 });
 

@@ -55,6 +55,21 @@ describe('age limit', () => {
     expect(summariseTexts([text]).ageLimit).toBeNull();
   });
 
+  test('is unknown when an indication for an unknown condition names no age', () => {
+    const text = `${buildIndicationText('adults')}\nVelmora is indicated for the treatment of brumpox.`;
+    expect(summariseTexts([text]).ageLimit).toBeNull();
+  });
+
+  test("ignores the use of the patients' earlier medicine", () => {
+    const text = `${buildIndicationText('adults')}\nReserve it for a poor response to another drug indicated for asthma.`;
+    expect(summariseTexts([text]).ageLimit).toBe('≥18 years');
+  });
+
+  test("is not widened by a heading that repeats an indication's age group", () => {
+    const text = `${buildIndicationText('adults')}\nChildren:\n${buildIndicationText('children aged 6 years and older')}`;
+    expect(summariseTexts([text]).ageLimit).toBe('≥6 years');
+  });
+
   test('is unknown when a remark reaches past the indicated ages', () => {
     const text = `${buildIndicationText('patients aged 4 to 17 years')} Velmora may be continued in patients 18 years of age and older.`;
     expect(summariseTexts([text]).ageLimit).toBeNull();

@@ -170,6 +170,8 @@ export function readStatement(text: string, group: Segment[], title?: Segment): 
   const isApproved = chain.at(-1)?.verb && /indicated|approved|intended/.test(first.clause);
   const hasBadge = conditions[0] || qualifiers.some(({ kind }) => kind === 'context');
   if (hasBadge || (statement.age && isApproved) || statement.isMultiple) return statement;
-  // Contexts without a badge still get a row, so that a search finds them.
-  return first.verb && phrases.some(isContext) ? { ...statement, qualifiers: [], age: null } : null;
+  // A use without a badge still gets a row, so that its label does not pass for wholly read.
+  const namesUse = isApproved && phrases.some((each) => each.role === 'object' || each.condition);
+  const hasRow = namesUse || (first.verb && phrases.some(isContext));
+  return hasRow ? { ...statement, qualifiers: [], age: null } : null;
 }

@@ -23,6 +23,7 @@ const NOT_A_STATEMENT_PATTERN = compilePattern([
   '\\b(?:(?:is|are)?not|never|neither|nor|no longer)(?:(?:,? \\w+){0,2},?|(?: (?:\\w+ly|or|and|yet|be)){1,5}) $',
   `^(?:\\w+ ){0,2}${ADVICE} (?:adjustments? |reductions? )?(?:is|are|be) $`,
   "n['’]t $|\\b(?:as|if|any|the|clinically|who are) $|\\bcontra-? ?$",
+  '\\b(?:response to|tolerate,?) (?:\\w+ ){1,4}(?:drugs?|medicines?|therap(?:y|ies)) $',
   `\\b(?:${SUBORDINATOR}|no)\\b[^,;]*$|\\btreat (?:only )?$|^in [^,]*, an? [^,]*$`,
 ]);
 // Older labels state a use in these words.
