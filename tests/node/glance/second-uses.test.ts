@@ -107,12 +107,12 @@ test('numbered uses in one sentence are passages of their own', () => {
 });
 
 test.each([
-  ['a limitation', 'for gout.\nLimitations of Use: Not for tophi. Adults with acne.'],
-  ['unread patients', 'for gout after rest adults with acne.'],
-])('a note on accelerated approval marks no use across %s', (_, ending) => {
+  ['a limitation', 'for gout.\nLimitations of Use: Not for tophi. Adults with acne.', ['Gout']],
+  ['unread patients', 'for gout after rest adults with acne.', ['Gout, as specified']],
+])('a note on accelerated approval marks no use across %s', (_, ending, expected) => {
   const note = 'This indication is approved under accelerated approval.';
 
-  expect(readLabels(`${ending} ${note}`).flat()).toEqual([expect.stringMatching(/^Gout/)]);
+  expect(readLabels(`${ending} ${note}`).flat()).toEqual(expected);
 });
 
 test('an item without a preposition stays under a stem that has one', () => {

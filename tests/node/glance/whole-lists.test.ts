@@ -62,6 +62,16 @@ test.each([
     ['Eczema'],
   ],
   [
+    'both sides of a choice have the caveat',
+    'for the treatment of anaemia or gout in the presence of a rare trait',
+    ['Anaemia, as specified', 'Gout, as specified'],
+  ],
+  [
+    'the words of a second aim put no caveat on the first',
+    'for the treatment of hypertension or to enhance the action of diuretics',
+    ['Hypertension'],
+  ],
+  [
     'a choice among the patients leaves the regimen before it',
     'as monotherapy for gout in patients who are frail or who dread needles',
     ['Gout', 'Monotherapy'],
