@@ -7,7 +7,7 @@ import { formatCondition, type StatedIndication } from '@/models/label/stated-in
 import { collapseWhitespace } from '@/models/text-folding';
 
 import { selectBadgedConditions } from './indications/badges';
-import { isKind, listMembers, type Kind } from './indications/keywords/keywords';
+import { isAmong, isKind, listMembers, type Kind } from './indications/keywords/keywords';
 import { readStatements, type PassageReading } from './indications/read-passages';
 import type { Condition } from './indications/statement/conditions';
 import { isContext } from './indications/statement/contexts';
@@ -23,10 +23,7 @@ function describeCondition({ name, purpose }: Condition): StatedIndication['cond
 
 /** False when the statement names a qualifier that its row lacks. */
 function keepsEveryQualifier({ isMultiple, phrases, qualifiers, age }: Statement): boolean {
-  const keptLabels = qualifiers
-    .filter(({ kind }) => kind !== 'age' || age)
-    .flatMap(listMembers)
-    .map(({ label }) => label);
+  const keptQualifiers = qualifiers.filter(({ kind }) => kind !== 'age' || age);
   const namedWords = phrases.flatMap((phrase) =>
     phrase.words.filter(
       (word) =>
@@ -34,7 +31,7 @@ function keepsEveryQualifier({ isMultiple, phrases, qualifiers, age }: Statement
         (isKind(word, USE_KINDS) && phrase.hasRole('manner', 'aim', 'object', 'patients')),
     ),
   );
-  return !isMultiple && namedWords.every(({ label }) => keptLabels.includes(label));
+  return !isMultiple && namedWords.every((word) => isAmong(word, keptQualifiers));
 }
 
 /** The row of one passage. Under the notice it still has the passage's conditions. */

@@ -1,5 +1,6 @@
 import type { IndicationAge } from '@/models/label/stated-indication';
 
+import { listDistinct } from '../text/distinct-labels';
 import { AGE_GROUP_TERMS, UNREAD_AGE_TERM } from '../vocabulary/age-groups';
 import { formatList, toRunningText } from '../vocabulary/running-text';
 import { ADULT_AGE_DAYS, DAYS_PER_UNIT, formatAgeRange, type AgeRange } from './age-range';
@@ -16,11 +17,6 @@ const YOUTH_END_DAYS = 30 * DAYS_PER_UNIT.year;
 
 function isLimit({ label }: { label: string }): boolean {
   return /\d|birth/.test(label);
-}
-
-// lodash's `uniqBy` and `memoize` load 117 modules, a quarter of the badge reader's start-up.
-function listDistinct(words: AgeWord[]): AgeWord[] {
-  return [...new Map(words.map((word) => [word.label, word])).values()];
 }
 
 // Not spans: one fractional or infinite end makes the engine box the offsets of every span of text.
@@ -136,6 +132,7 @@ function findNarrowestAge(lists: AgeWord[][]): IndicationAge | null {
   );
 }
 
+// lodash's `memoize` would add its many modules to start-up.
 const ageByLabels = new Map<string, IndicationAge | null>();
 
 /** Labels repeat a few dozen ages, and an age's label decides its range. */

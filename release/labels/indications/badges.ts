@@ -1,15 +1,20 @@
 import { badgeCategorySchema, type Badge, type Span } from '@/models/label/passage';
 import { formatCondition } from '@/models/label/stated-indication';
 
+import { listDistinct } from '../text/distinct-labels';
 import { isNarrower } from '../vocabulary/conditions/hierarchy';
-import { MAX_EVIDENCE_LENGTH, type Keyword } from './keywords/keywords';
+import { MAX_EVIDENCE_LENGTH, type Keyword, type Kind } from './keywords/keywords';
 import { CAVEAT, type Condition } from './statement/conditions';
 import type { Statement } from './statement/read-statement';
 
-type Aliases = Partial<Record<string, Badge['category']>>;
 const CATEGORIES = badgeCategorySchema.options;
 const getRank = ({ category }: Badge): number => CATEGORIES.indexOf(category);
-const CATEGORY_BY_KIND = { weight: 'population', severity: 'stage', history: 'line' } as Aliases;
+/** The category of each kind of qualifier that is not a category itself. */
+const CATEGORY_BY_KIND: Partial<Record<Kind, Badge['category']>> = {
+  weight: 'population',
+  severity: 'stage',
+  history: 'line',
+};
 // After "adults and children", a weight may be the children's only.
 const MIXED_AGES_PATTERN = /^Adults,? [a-z]| (?:and|or) adults$/;
 
@@ -43,12 +48,13 @@ export function selectBadgedConditions({ conditions }: Statement): Condition[] {
   return shown;
 }
 
-/** A mutation "that is amenable to …" is not every mutation. */
+/** The words that follow the label of the qualifier `word` in its badge. */
 function findLimit(word: Keyword, { phrases, qualifiers }: Statement): string {
   const { words, next } = phrases.find((each) => each.words.includes(word)) ?? {};
+  // A mutation "that is amenable to …" is not every mutation.
   if (word.label.endsWith('mutation') && next?.opensClause && next.link === 'aside') return CAVEAT;
-  const hasMinors = qualifiers.some(({ label }) => MIXED_AGES_PATTERN.test(label));
-  return word.kind === 'weight' && words?.[0] !== word && hasMinors ? ' if under 18' : '';
+  if (word.kind !== 'weight' || words?.[0] === word) return '';
+  return qualifiers.some(({ label }) => MIXED_AGES_PATTERN.test(label)) ? ' if under 18' : '';
 }
 
 export function listBadges(statement: Statement, approval?: Span): Badge[] {
@@ -64,7 +70,7 @@ export function listBadges(statement: Statement, approval?: Span): Badge[] {
   });
   if (purpose && isShared) badges.push(createBadge('purpose', purpose, purpose.label));
   for (const word of qualifiers) {
-    const category = CATEGORIES.find((each) => each === (CATEGORY_BY_KIND[word.kind] ?? word.kind));
+    const category = CATEGORY_BY_KIND[word.kind] ?? CATEGORIES.find((each) => each === word.kind);
     const label = word.kind === 'age' ? age?.label : word.label + findLimit(word, statement);
     // Without its condition, a stage would read as that of a context.
     if (category === 'stage' && !conditions[0]) continue;
@@ -74,6 +80,5 @@ export function listBadges(statement: Statement, approval?: Span): Badge[] {
   const unread = phrases.filter(({ role, head }) => role === 'unread' && head === 'person');
   const isMarked = approval && badges[0] && !unread.some(({ next }) => next?.condition);
   if (isMarked) badges.push(createBadge('approval', approval, 'Accelerated approval'));
-  const distinct = badges.filter((badge) => badge === badges.find((b) => b.label === badge.label));
-  return distinct.sort((one, other) => getRank(one) - getRank(other));
+  return listDistinct(badges).sort((one, other) => getRank(one) - getRank(other));
 }

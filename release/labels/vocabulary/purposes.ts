@@ -50,7 +50,8 @@ export const PURPOSE_TERMS: Term[] = [
   // As a purpose, the recurrence holds for every member of a list.
   ...defineMeanings({
     'Recurrence reduction': `reduce the risk of recurrence, reduction in the risk of recurrence,
-      reduction of the risk of recurrence, reducing the risk of recurrence, reduction in risk of recurrence`,
+      reduction of the risk of recurrence, reducing the risk of recurrence, reduction in risk of recurrence,
+      recurrence reduction, reduce recurrence, reduce the recurrence, decrease the recurrence`,
     'Prevention of recurrence':
       'prevention of recurrence, prevent recurrence, prevent the recurrence',
     'Prevention of relapse': 'prevention of relapse, prophylaxis of relapse, prevent relapse',
@@ -118,10 +119,6 @@ export const PURPOSE_TERMS: Term[] = [
   ...defineMeanings(NAMED_EFFECTS),
   { label: 'Radical cure' },
   defineTerm('Maintenance of healing', 'maintain healing, maintaining healing'),
-  defineTerm(
-    'Recurrence reduction',
-    'reduce recurrence, reduce the recurrence, decrease the recurrence',
-  ),
   defineTerm('Prevention or suppression', 'prophylactic or suppressive treatment'),
   defineTerm('Perioperative management', 'peri-operative management'),
   defineTerm('Delay of onset', 'delay the onset'),

@@ -3,7 +3,8 @@ import chunk from 'lodash/chunk';
 
 import { readPassages } from '@release/labels/indications/read-passages';
 import { VOCABULARY } from '@release/labels/vocabulary';
-import { isSettingOnly } from '@release/labels/vocabulary/conditions/breadth';
+import { isBroad } from '@release/labels/vocabulary/conditions/breadth';
+import { isSettingOnly } from '@release/labels/vocabulary/conditions/hierarchy';
 import {
   BIOMARKER_NAME_TERMS,
   BIOMARKER_RESULT_TERMS,
@@ -82,7 +83,9 @@ test('every condition gives its badge when nothing excludes it', () => {
     .filter((label) => !isSettingOnly(label))
     .filter((label) => {
       const [badges] = readBadgeLabels(`Zorvex is indicated in ${label}.`);
-      return !badges.includes(label) && !badges.includes(`${label}, as specified`);
+      return (
+        !badges.includes(label) && !(isBroad(label) && badges.includes(`${label}, as specified`))
+      );
     });
   expect(unbadgedLabels).toEqual([]);
 });

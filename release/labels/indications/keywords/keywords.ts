@@ -26,7 +26,8 @@ const SUFFIX_PATTERN = compilePattern(`(?:(?: ?\\(\\w{1,9})?\\))?(?:${SUFFIX})(?
 const NON_CONNECTIVE_PATTERN = /WHO|W?AS|(?<=\w\s)A\b|(?<=\w-)(?:of|to|on|in|and)|(?:on|in|at)-/y;
 const DEFINITION_PATTERN = /\s{0,3}\(\s?(?:\w{2,5}\+\s)?([a-z]{0,2}[A-Z][a-z]?[A-Z]\w{0,5})\s?\)/y;
 const SEPARATORS = [',', 'and', 'or'];
-const [MAX_MEMBER_TOKENS, MAX_NAME_TOKENS] = [3, 12];
+const MAX_MEMBER_TOKEN_COUNT = 3;
+const MAX_NAME_TOKEN_COUNT = 12;
 
 function isMeant(text: string, { term, start, end }: Match): boolean {
   if (term.contextPattern && !matchFrom(term.contextPattern, text, end)) return false;
@@ -35,18 +36,23 @@ function isMeant(text: string, { term, start, end }: Match): boolean {
 }
 
 /** The members before token `index` that share an ending of `last`: "breast, lung or ovarian cancer". */
-function findListedTerms(tokens: Token[], last: Match, index: number, minimum: number): Match[] {
+function findListedTerms(
+  tokens: Token[],
+  last: Match,
+  index: number,
+  minimumStart: number,
+): Match[] {
   let end = index;
   while (end > 0 && SEPARATORS.includes(tokens[end - 1]?.word ?? '')) end -= 1;
   if (end === index || (index === last.index && tokens[index - 1]?.word === ',')) return [];
-  const name = tokens.slice(last.index, last.index + MAX_NAME_TOKENS);
-  for (let start = Math.max(0, end - MAX_MEMBER_TOKENS); start < end; start += 1)
+  const name = tokens.slice(last.index, last.index + MAX_NAME_TOKEN_COUNT);
+  for (let start = Math.max(0, end - MAX_MEMBER_TOKEN_COUNT); start < end; start += 1)
     for (let shared = 1; (name[shared]?.end ?? Infinity) <= last.end; shared += 1) {
       const [match] = matchVocabulary('', tokens.slice(start, end).concat(name.slice(shared)));
-      const isWhole = match?.index === 0 && match.end === last.end && match.start >= minimum;
+      const isWhole = match?.index === 0 && match.end === last.end && match.start >= minimumStart;
       if (!isWhole || match.term.kind !== last.term.kind || match.term === last.term) continue;
       match.end = tokens[end - 1]?.end ?? 0;
-      return [...findListedTerms(tokens, last, start, minimum), match];
+      return [...findListedTerms(tokens, last, start, minimumStart), match];
     }
   return [];
 }

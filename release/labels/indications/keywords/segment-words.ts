@@ -8,9 +8,9 @@ import { createKeyword, isKind, splitKeywords, type Keyword, type Kind } from '.
 // "HR-positive/HER2-negative" requires both results.
 const SLASH_PATTERN = /(?<=(?<!positive|negative|\+)\s?\/\s?)/y;
 // No statement of this length is read, and the limit keeps the search for exclusions linear.
-const MAX_KEYWORDS = 5000;
+const MAX_KEYWORD_COUNT = 5000;
 const LAST_KINDS: Kind[] = ['person', 'disease', 'instance'];
-const MAX_FRONTED_WORDS = 36;
+const MAX_FRONTED_WORD_COUNT = 36;
 const FRONTED_ENDS: Kind[] = ['exclusion', 'age'];
 const CAPITALISED_PATTERN = /[A-Z](?<=[a-z)\]*]\s{1,9}.)[a-z]+\b(?!['’]|\s[A-Z\d]+\b)/y;
 
@@ -34,7 +34,7 @@ function removeSubject({ words, otherWords }: Segment, verb: Span): void {
   const earlier = words.splice(0, words.findLastIndex(({ start }) => start < verb.end) + 1);
   const subject = earlier.filter(({ end }) => end <= verb.start);
   const end = subject.findLastIndex((word) => word.label === ',' || isKind(word, FRONTED_ENDS));
-  const isFronted = end < MAX_FRONTED_WORDS && /^(?:in|for|as)$/.test(subject[0]?.label ?? '');
+  const isFronted = end < MAX_FRONTED_WORD_COUNT && /^(?:in|for|as)$/.test(subject[0]?.label ?? '');
   const start = subject.findIndex(({ kind }) => kind === 'regimen');
   words.unshift(createKeyword('item', verb));
   if (isFronted) words.unshift(...subject.splice(0, end + 1));
@@ -58,7 +58,7 @@ function setSegmentWords(text: string, segment: Segment, keywords: Keyword[]): v
   const bracketed: Keyword[] = [];
   const clauseStart = segment.end - clause.length;
   let readEnd = clauseStart;
-  for (const keyword of keywords.slice(0, MAX_KEYWORDS)) {
+  for (const keyword of keywords.slice(0, MAX_KEYWORD_COUNT)) {
     if (keyword.start < readEnd) continue;
     const exclusion = ruledOut[0] && findOverlap(keyword, ruledOut);
     const wording = exclusion && text.slice(exclusion.start, exclusion.end);

@@ -1,5 +1,5 @@
-import { isGeneral, isSymptom } from '../../vocabulary/conditions/breadth';
-import { areAlike } from '../../vocabulary/conditions/hierarchy';
+import { isSymptom } from '../../vocabulary/conditions/breadth';
+import { areAlike, isGeneral } from '../../vocabulary/conditions/hierarchy';
 import { createKeyword, joinKeywords, type Keyword } from '../keywords/keywords';
 import { quoteName } from './conditions';
 import type { Phrase } from './phrases';

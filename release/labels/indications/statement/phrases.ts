@@ -1,6 +1,5 @@
 import { CONNECTIVE_KINDS, isConnective } from '../../vocabulary';
-import { isGeneral } from '../../vocabulary/conditions/breadth';
-import { areRelated, isNarrower } from '../../vocabulary/conditions/hierarchy';
+import { areRelated, isGeneral, isNarrower } from '../../vocabulary/conditions/hierarchy';
 import { isKind, type Keyword, type Kind } from '../keywords/keywords';
 import { ADJECTIVE, ASPECT, NOUN, PERSON, QUALIFIER, type Role } from './grammar';
 

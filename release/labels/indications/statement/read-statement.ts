@@ -22,7 +22,7 @@ export interface Statement {
 }
 
 // Reading time grows with the square of a statement's words. Real ones have fewer than this.
-const MAX_WORDS = 400;
+const MAX_WORD_COUNT = 400;
 const MAX_INSPECTED_LENGTH = 3000;
 const LEAD_IN_PATTERN = compilePattern(`(?: of)?(?<=${LEAD_IN}(?: re\\w+)?)|(?<=is) against`, 'iy');
 const REGIMEN_PATTERN = /\b(?:can|may|only)\s.{0,40}(?:alone|combination|monotherapy|single)/s;
@@ -62,9 +62,12 @@ function readSegments(text: string, segments: Segment[], hasOtherAim = false): S
   const words: Keyword[] = [];
   segments.forEach((segment, index) => {
     const kind = index === 0 || segments[index - 1]?.isStem ? 'item' : 'conjunction';
-    words.push(createKeyword(kind, segment, conjunction), ...segment.words.slice(0, MAX_WORDS));
+    words.push(
+      createKeyword(kind, segment, conjunction),
+      ...segment.words.slice(0, MAX_WORD_COUNT),
+    );
   });
-  const phrases = words.length > MAX_WORDS ? [] : splitPhrases(words);
+  const phrases = words.length > MAX_WORD_COUNT ? [] : splitPhrases(words);
   assignRoles(phrases, hasOtherAim);
   const isMultiple = statesSeveralUses(text, phrases);
   const isRunOn = segments.slice(1).some(({ bullet, startsLine }) => !bullet && !startsLine);
@@ -171,7 +174,7 @@ export function readStatement(text: string, group: Segment[], title?: Segment): 
   const hasBadge = conditions[0] || qualifiers.some(({ kind }) => kind === 'context');
   if (hasBadge || (statement.age && isApproved) || statement.isMultiple) return statement;
   // A use without a badge still gets a row, so that its label does not pass for wholly read.
-  const namesUse = isApproved && phrases.some((each) => each.role === 'object' || each.condition);
-  const hasRow = namesUse || (first.verb && phrases.some(isContext));
+  const hasObject = isApproved && phrases.some((each) => each.role === 'object' || each.condition);
+  const hasRow = hasObject || (first.verb && phrases.some(isContext));
   return hasRow ? { ...statement, qualifiers: [], age: null } : null;
 }

@@ -1,5 +1,11 @@
-import { isBroad, isGeneral, isSettingOnly, isSymptom } from '../../vocabulary/conditions/breadth';
-import { areAlike, isInfection, isNarrower } from '../../vocabulary/conditions/hierarchy';
+import { isBroad, isSymptom } from '../../vocabulary/conditions/breadth';
+import {
+  areAlike,
+  isGeneral,
+  isInfection,
+  isNarrower,
+  isSettingOnly,
+} from '../../vocabulary/conditions/hierarchy';
 import { isNamedEffect, isTreatment, MANAGEMENT } from '../../vocabulary/purposes';
 import { joinKeywords, listMembers, type Keyword } from '../keywords/keywords';
 import { attachPhrase } from './attachment';

@@ -42,7 +42,8 @@ export class Segment implements Span {
   constructor(source: string, span: Span, previous?: Segment) {
     const text = source.slice(span.start, span.end).trim();
     const bullet = BULLET_PATTERN.exec(text)?.[0] ?? '';
-    if (previous) [this.previous, previous.next] = [previous, this];
+    this.previous = previous;
+    if (previous) previous.next = this;
     this.text = text;
     this.start = source.indexOf(text.charAt(0), span.start);
     this.end = this.start + text.length;

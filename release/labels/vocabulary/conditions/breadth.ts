@@ -1,6 +1,5 @@
 // Names that mean another use once the words that limit them are gone. Each is a condition's label.
-import { CONDITION_TERMS } from '.';
-import { isInfection, isNarrower } from './hierarchy';
+import { isGeneral, isInfection, isNarrower } from './hierarchy';
 
 /** Signs and symptoms. They have many causes, and are not themselves listed as one. */
 export const SYMPTOM_NAMES =
@@ -47,7 +46,7 @@ export const SPECIFIC_NAMES =
   Angiography, Aortography, Arteriography, Arthrography, Asbestosis, Asthma, Astigmatism,
   Ataxia-telangiectasia, Atherosclerosis, Beriberi, Berylliosis, Beta-thalassaemia, Blepharitis,
   Blepharoconjunctivitis, Blepharoptosis, Blepharospasm, Botulism, Bronchiectasis,
-  Bronchiolitis, Bronchospasm, Bursitis, Calciphylaxis, Cardioplegia, Cataplexy, Cataract,
+  Bronchiolitis, Bursitis, Calciphylaxis, Cardioplegia, Cataplexy, Cataract,
   Cellulite, Chalazion, Chilblains, Cholangiography, Cholangiopancreatography, Cholecystography,
   Chorioretinitis, Choroideraemia, Choroiditis, Cisternography, Citrullinaemia, Contraception,
   Croup, Cryptitis, Cryptorchidism, Cyclitis, Cycloplegia, Cystinosis, Cystinuria, Cystography,
@@ -76,20 +75,6 @@ export const SPECIFIC_NAMES =
 const SYMPTOMS = new Set(SYMPTOM_NAMES);
 const SYNDROMES = new Set(SYNDROME_NAMES);
 const SPECIFIC = new Set(SPECIFIC_NAMES);
-const GENERAL = selectLabels('isGeneral');
-const SETTING_ONLY = selectLabels('isSettingOnly');
-
-function selectLabels(flag: 'isGeneral' | 'isSettingOnly'): Set<string> {
-  return new Set(CONDITION_TERMS.filter((term) => term[flag]).map(({ label }) => label));
-}
-
-export function isGeneral(condition: string): boolean {
-  return GENERAL.has(condition);
-}
-
-export function isSettingOnly(condition: string): boolean {
-  return SETTING_ONLY.has(condition);
-}
 
 /** The bare name of an infection already suggests these causes. */
 const BACTERIA_PATTERN =

@@ -37,8 +37,15 @@ export function mayExemplify(example?: { label: string }, condition?: { label: s
   if (!example || !condition) return true;
   const isSameSubject =
     SUBJECT_BY_LABEL.get(example.label) === SUBJECT_BY_LABEL.get(condition.label);
-  const { isGeneral = false } = TERMS_BY_LABEL.get(condition.label) ?? {};
-  return isSameSubject || isGeneral || areAlike(example, condition);
+  return isSameSubject || isGeneral(condition.label) || areAlike(example, condition);
+}
+
+export function isGeneral(condition: string): boolean {
+  return TERMS_BY_LABEL.get(condition)?.isGeneral ?? false;
+}
+
+export function isSettingOnly(condition: string): boolean {
+  return TERMS_BY_LABEL.get(condition)?.isSettingOnly ?? false;
 }
 
 export function isInfection(condition = ''): boolean {
